@@ -1,0 +1,13 @@
+import { defineConfig } from "vitest/config";
+
+// A time with no zone is read as local, a mistake that a machine on UTC would hide.
+process.env.TZ = "America/New_York";
+
+export default defineConfig({
+  resolve: { alias: { "@": new URL("apps/native/src", import.meta.url).pathname } },
+  test: {
+    include: ["{apps,packages}/*/test/**/*.test.ts", "dev/test/**/*.test.ts"],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});

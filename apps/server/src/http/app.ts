@@ -1,0 +1,62 @@
+import { Hono, type MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { routePath } from "hono/route";
+import { secureHeaders } from "hono/secure-headers";
+
+import type { Context } from "@skyglint/core/context";
+import { Refusal } from "@skyglint/core/refusal";
+
+import type { Auth } from "../auth";
+import { createApi } from "./api";
+import { readClientAddress } from "./client-address";
+import { replyToError } from "./errors";
+import type { AppEnv } from "./router";
+
+const MAX_BODY_KB = 64;
+
+export interface HttpOptions {
+  /** How many of our own proxies stand in front of the server. */
+  trustedProxies: number;
+  /** Runs before every route. */
+  middleware?: MiddlewareHandler;
+}
+
+/** Logs the route's pattern and never its URL, which may hold a position or a handle. */
+const logRequest: MiddlewareHandler<AppEnv> = async (c, next) => {
+  const startMs = performance.now();
+  await next();
+  const durationMs = Math.round(performance.now() - startMs);
+  const request = { method: c.req.method, route: routePath(c, -1), status: c.res.status };
+  c.var.context.log.debug({ ...request, durationMs }, "Answered");
+};
+
+/** Both phone platforms cache replies unless told not to, so a route has to opt in. */
+const forbidCaching: MiddlewareHandler<AppEnv> = (c, next) => {
+  c.header("Cache-Control", "no-store");
+  return next();
+};
+
+const limitBody = bodyLimit({
+  maxSize: MAX_BODY_KB * 1024,
+  onError() {
+    throw new Refusal("too_large", `A request may hold at most ${MAX_BODY_KB} KB.`);
+  },
+});
+
+export function createApp(context: Context, auth: Auth, options: HttpOptions): Hono<AppEnv> {
+  const app = new Hono<AppEnv>();
+  app.use((c, next) => {
+    c.set("context", context);
+    c.set("auth", auth);
+    c.set("clientAddress", readClientAddress(c, options.trustedProxies));
+    return next();
+  });
+  if (options.middleware) app.use(options.middleware);
+  app.use(logRequest, secureHeaders(), forbidCaching, limitBody);
+  app.route("/", createApi());
+  app.notFound((c) =>
+    replyToError(new Refusal("not_found", "There is nothing at this address."), c),
+  );
+  app.onError(replyToError);
+  return app;
+}

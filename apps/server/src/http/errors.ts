@@ -1,0 +1,24 @@
+import type { Context as RequestContext } from "hono";
+import { HTTPException } from "hono/http-exception";
+import { routePath } from "hono/route";
+
+import { STATUS_BY_ERROR_CODE } from "@skyglint/api/errors";
+import { Refusal } from "@skyglint/core/refusal";
+
+import type { AppEnv } from "./router";
+
+function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
+  if (error instanceof Refusal) return error;
+  // Hono throws these for a body that is not JSON.
+  if (error instanceof HTTPException && error.status < 500) {
+    return new Refusal("invalid_request", error.message || "The request could not be read.");
+  }
+  c.var.context.log.error({ err: error, route: routePath(c, -1) }, "A request failed");
+  return new Refusal("internal", "Something went wrong on our side. Try again in a moment.");
+}
+
+export function replyToError(error: Error, c: RequestContext<AppEnv>): Response {
+  const { code, message, retryAfterMs } = toRefusal(error, c);
+  if (retryAfterMs !== undefined) c.header("Retry-After", String(Math.ceil(retryAfterMs / 1000)));
+  return c.json({ code, message }, STATUS_BY_ERROR_CODE[code]);
+}

@@ -1,0 +1,56 @@
+import { OpenAPIHono } from "@hono/zod-openapi";
+import type { z } from "zod";
+
+import { RefusalBody } from "@skyglint/api/errors";
+import type { Context } from "@skyglint/core/context";
+import { Refusal } from "@skyglint/core/refusal";
+
+import type { Auth } from "../auth";
+
+export interface AppEnv {
+  Variables: { context: Context; auth: Auth; clientAddress: string };
+}
+
+export type Router = OpenAPIHono<AppEnv>;
+
+function describeIssue({ path, message }: z.core.$ZodIssue): string {
+  return path.length > 0 ? `${path.join(".")}: ${message}` : message;
+}
+
+export function createRouter(): Router {
+  return new OpenAPIHono<AppEnv>({
+    defaultHook(result) {
+      if (result.success) return;
+      const firstIssues = result.error.issues.slice(0, 3);
+      throw new Refusal("invalid_request", firstIssues.map(describeIssue).join("; "));
+    },
+  });
+}
+
+interface JsonContent<Schema> {
+  description: string;
+  content: { "application/json": { schema: Schema } };
+}
+
+function json<Schema extends z.ZodType>(schema: Schema, description: string): JsonContent<Schema> {
+  return { description, content: { "application/json": { schema } } };
+}
+
+const REFUSED = json(RefusalBody, "Refused");
+
+/** A route's request body. Unless it is `required`, a missing body skips validation. */
+export function jsonBody<Schema extends z.ZodType>(
+  schema: Schema,
+): JsonContent<Schema> & { required: true } {
+  return { ...json(schema, "JSON"), required: true };
+}
+
+/** The responses of a route that answers with `schema`. */
+export function jsonReply<Schema extends z.ZodType>(
+  schema: Schema,
+): { 200: JsonContent<Schema>; default: typeof REFUSED } {
+  return { 200: json(schema, "Done"), default: REFUSED };
+}
+
+/** The responses of a route that has nothing to say when it succeeds. */
+export const EMPTY_REPLY = { 204: { description: "Done" }, default: REFUSED };

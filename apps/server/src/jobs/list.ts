@@ -1,0 +1,34 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { importCatalog } from "@skyglint/core/catalog/import";
+import { importConjunctions } from "@skyglint/core/conjunctions/import";
+import type { Context } from "@skyglint/core/context";
+import { estimateDecays } from "@skyglint/core/decays";
+import { importDescriptions } from "@skyglint/core/descriptions/import";
+import { deleteExpiredRows } from "@skyglint/core/housekeeping";
+import { importPastLaunches } from "@skyglint/core/launches/import-past";
+import { importLaunchSchedule } from "@skyglint/core/launches/import-schedule";
+import { importUpcomingLaunches } from "@skyglint/core/launches/import-upcoming";
+import { importNews } from "@skyglint/core/news/import";
+import { announceEvents } from "@skyglint/core/notifications/announce";
+import { importTransmitters } from "@skyglint/core/transmitters";
+
+import type { Job } from "./runner";
+
+async function refreshCatalog(context: Context): Promise<void> {
+  await importCatalog(context);
+  await estimateDecays(context);
+}
+
+/** Each job stands below the one that it needs. */
+export const JOBS: Job[] = [
+  { name: "catalog", everyMs: 8 * HOUR_MS, run: refreshCatalog },
+  { name: "conjunctions", everyMs: 8 * HOUR_MS, needs: "catalog", run: importConjunctions },
+  { name: "transmitters", everyMs: DAY_MS, needs: "catalog", run: importTransmitters },
+  { name: "descriptions", everyMs: 7 * DAY_MS, needs: "catalog", run: importDescriptions },
+  { name: "past-launches", everyMs: DAY_MS, needs: "catalog", run: importPastLaunches },
+  { name: "upcoming-launches", everyMs: 15 * MINUTE_MS, run: importUpcomingLaunches },
+  { name: "launch-schedule", everyMs: DAY_MS, run: importLaunchSchedule },
+  { name: "news", everyMs: HOUR_MS, needs: "catalog", run: importNews },
+  { name: "events", everyMs: MINUTE_MS, run: announceEvents },
+  { name: "housekeeping", everyMs: HOUR_MS, run: deleteExpiredRows },
+];

@@ -1,0 +1,19 @@
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from "pino";
+
+import { unwrapQueryError } from "@skyglint/db/errors";
+
+/** Keeps to a few fields, since drivers hang rows and addresses on their errors. */
+function describeError(thrown: unknown): object {
+  const error = unwrapQueryError(thrown);
+  if (!(error instanceof Error)) return { message: String(error) };
+  return {
+    type: error.name,
+    message: error.message,
+    stack: error.stack,
+    cause: error.cause ? describeError(error.cause) : undefined,
+  };
+}
+
+export function openLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: describeError } }, destination);
+}

@@ -1,0 +1,5 @@
+import { createRouter, type Router } from "../http/router";
+
+export function eventsRoutes(): Router {
+  return createRouter();
+}

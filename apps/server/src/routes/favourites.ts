@@ -1,0 +1,5 @@
+import { createRouter, type Router } from "../http/router";
+
+export function favouritesRoutes(): Router {
+  return createRouter();
+}

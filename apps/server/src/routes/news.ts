@@ -1,0 +1,5 @@
+import { createRouter, type Router } from "../http/router";
+
+export function newsRoutes(): Router {
+  return createRouter();
+}

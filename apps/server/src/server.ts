@@ -1,0 +1,50 @@
+import type { Context } from "@skyglint/core/context";
+import { closeDatabase } from "@skyglint/db/client";
+import { migrateDatabase } from "@skyglint/db/migrate";
+import type { FeedSettings } from "@skyglint/feeds/settings";
+
+import { type AuthOptions, createAuth } from "./auth";
+import { createApp, type HttpOptions } from "./http/app";
+import { listen } from "./http/listen";
+import { JOBS } from "./jobs/list";
+import { createJobRunner, type JobRunner } from "./jobs/runner";
+
+const STOP_GRACE_MS = 8000;
+
+export type ServerParts = Omit<Context, "feeds"> & { feeds: FeedSettings };
+
+export interface ServerOptions extends HttpOptions, AuthOptions {
+  port: number;
+  /** Every interface, unless one is named. */
+  host?: string;
+}
+
+export interface Server {
+  port: number;
+  context: Context;
+  /** Not yet started. */
+  jobs: JobRunner;
+  /** Waits for requests and jobs, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(parts: ServerParts, options: ServerOptions): Promise<Server> {
+  const stopping = new AbortController();
+  const context: Context = { ...parts, feeds: { ...parts.feeds, stopSignal: stopping.signal } };
+  await migrateDatabase(context.db);
+
+  const jobs = createJobRunner(context, JOBS);
+  const app = createApp(context, createAuth(context, options), options);
+  const listener = await listen(app.fetch, { port: options.port, host: options.host });
+
+  return {
+    port: listener.port,
+    context,
+    jobs,
+    async stop() {
+      stopping.abort(new Error("The server is stopping"));
+      await Promise.all([listener.close(STOP_GRACE_MS), jobs.stop()]);
+      await closeDatabase(context.db);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { z } from "zod";
+
+/** Catalog numbers passed five digits in 2026, and the catalog's format allows nine. */
+export const NoradId = z.int().min(1).max(999_999_999);
+
+export const Instant = z.iso.datetime({ offset: true });
+
+/** A number in a path or query. `z.coerce.number()` would read an empty value as 0. */
+export function numberParam(schema: z.ZodNumber): z.ZodType<number, unknown> {
+  return z.preprocess(
+    (value) => (typeof value === "string" && value.trim() !== "" ? Number(value) : value),
+    schema,
+  );
+}
+
+/** One line that a person typed. Control characters are refused: PostgreSQL cannot store NUL. */
+export function typedText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), "Leave out control characters.");
+}
+
+export const ObjectParams = z.object({ id: numberParam(NoradId) });
+
+export const PageQuery = z.object({
+  limit: numberParam(z.int().min(1).max(100)).default(50),
+  offset: numberParam(z.int().min(0).max(1_000_000)).default(0),
+});
+export type PageQuery = z.infer<typeof PageQuery>;
+
+export const NextOffset = z
+  .int()
+  .nullable()
+  .describe("Where the next page starts, if there is one.");

@@ -1,0 +1,19 @@
+import { z } from "zod";
+
+export interface Parsed<Row> {
+  rows: Row[];
+  /** How many rows could not be read. */
+  skipped: number;
+}
+
+/** A provider's text, less the NUL characters that PostgreSQL cannot store. */
+export const FeedText = z.string().overwrite((text) => text.replaceAll("\0", "").trim());
+
+/** Keeps the rows that fit the schema, so that one bad row does not cost the rest. */
+export function parseRows<Row>(schema: z.ZodType<Row>, records: unknown[]): Parsed<Row> {
+  const rows = records.flatMap((record) => {
+    const result = schema.safeParse(record);
+    return result.success ? [result.data] : [];
+  });
+  return { rows, skipped: records.length - rows.length };
+}

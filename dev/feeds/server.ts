@@ -1,0 +1,92 @@
+import { Hono } from "hono";
+
+import type { FeedSettings } from "@skyglint/feeds/settings";
+import { listen } from "@skyglint/server/http/listen";
+
+import { aircraftStandIn } from "./aircraft";
+import { celestrakStandIn } from "./celestrak";
+import { gcatStandIn } from "./gcat";
+import { launchLibraryStandIn } from "./launch-library";
+import { nasaStandIn } from "./nasa";
+import { satnogsStandIn } from "./satnogs";
+import { ScriptedReply } from "./scripted-reply";
+import { socratesStandIn } from "./socrates";
+import type { FeedSource } from "./source";
+import { spaceflightNewsStandIn } from "./spaceflight-news";
+import { wikimediaStandIn } from "./wikimedia";
+
+export interface StandInFeeds {
+  url: string;
+  settings: FeedSettings;
+  /** The path and query of each request so far. */
+  requests: string[];
+  /** The latest script that matches a request wins. */
+  script(reply: ScriptedReply): void;
+  /** Forgets the scripts and the requests. */
+  reset(): void;
+  stop(): Promise<void>;
+}
+
+/** The stand-ins need no sparing, so the providers' pauses and allowances are lifted. */
+function settingsFor(url: string): FeedSettings {
+  return {
+    userAgent: "Skyglint/dev",
+    timeoutMs: 60_000,
+    celestrak: { url: `${url}/celestrak`, requestGapMs: 0, pauseMs: 0 },
+    satnogs: { url: `${url}/satnogs` },
+    gcat: { url: `${url}/gcat` },
+    launchLibrary: { url: `${url}/launch-library`, requestsPerHour: 1_000_000 },
+    nasa: { url: `${url}/nasa` },
+    spaceflightNews: { url: `${url}/spaceflight-news` },
+    wikimedia: {
+      wikidataUrl: `${url}/wikimedia/wikidata`,
+      wikipediaUrl: `${url}/wikimedia/wikipedia`,
+      commonsUrl: `${url}/wikimedia/commons`,
+    },
+    aircraft: {
+      urlTemplate: `${url}/aircraft/{lat}/{lon}/{nm}`,
+      headers: {},
+      requestsPerDay: 1_000_000,
+    },
+  };
+}
+
+/** One small server that speaks each provider's own format, so that the real clients run on it. */
+export async function startStandInFeeds(source: FeedSource): Promise<StandInFeeds> {
+  const requests: string[] = [];
+  const scripts: ScriptedReply[] = [];
+
+  const app = new Hono()
+    .use(async (c, next) => {
+      const { pathname, search } = new URL(c.req.url);
+      const request = pathname + search;
+      requests.push(request);
+      const script = scripts.findLast(({ path }) => request.startsWith(path));
+      if (!script) return next();
+      const { hang, body, status, headers } = ScriptedReply.parse(script);
+      return hang ? new Promise<never>(() => {}) : new Response(body || null, { status, headers });
+    })
+    .route("/celestrak/SOCRATES", socratesStandIn(source))
+    .route("/celestrak", celestrakStandIn(source))
+    .route("/satnogs", satnogsStandIn(source))
+    .route("/gcat", gcatStandIn(source))
+    .route("/launch-library", launchLibraryStandIn(source))
+    .route("/nasa", nasaStandIn(source))
+    .route("/spaceflight-news", spaceflightNewsStandIn(source))
+    .route("/wikimedia", wikimediaStandIn(source))
+    .route("/aircraft", aircraftStandIn(source));
+
+  const listener = await listen(app.fetch, { port: 0, host: "127.0.0.1" });
+  const url = `http://127.0.0.1:${listener.port}`;
+  return {
+    url,
+    settings: settingsFor(url),
+    requests,
+    script: (reply) => void scripts.push(reply),
+    reset() {
+      scripts.length = 0;
+      requests.length = 0;
+    },
+    stop: () => listener.close(0),
+  };
+}

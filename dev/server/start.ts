@@ -1,0 +1,87 @@
+import { cors } from "hono/cors";
+import type { Logger } from "pino";
+
+import { openDatabase } from "@skyglint/db/client";
+import type { FeedSettings } from "@skyglint/feeds/settings";
+import { JOBS } from "@skyglint/server/jobs/list";
+import type { JobOutcome } from "@skyglint/server/jobs/runner";
+import { createSmtpMailer } from "@skyglint/server/mailer";
+import { type Server, startServer } from "@skyglint/server/server";
+
+import { chooseTestCode } from "../logins";
+import type { MovableClock } from "./clock";
+import { createFakePushGateway, type FakePushGateway } from "./fake-push";
+import { type MailCatcher, startMailCatcher } from "./mail-catcher";
+
+/** What production demands of its operator. */
+export const DEV_SETTINGS = {
+  AUTH_SECRET: "skyglint-dev-only-0f3Zq8LwT5xBv1NcK7yHd2Rm",
+  MAIL_FROM: "Skyglint <hello@skyglint.test>",
+  OPERATOR_EMAIL: "operator@skyglint.test",
+};
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  port: number;
+  host?: string;
+  clock: MovableClock;
+  feeds: FeedSettings;
+  log: Logger;
+}
+
+export interface DevServer extends Server {
+  clock: MovableClock;
+  mailCatcher: MailCatcher;
+  push: FakePushGateway;
+  /** Gives undefined if no job has this name. */
+  runJob(name: string): Promise<JobOutcome | undefined>;
+}
+
+/** The real server, handed a mail catcher, a fake push gateway and the test logins. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { clock, feeds, log } = options;
+  const db = openDatabase(options.databaseUrl, (err) =>
+    log.warn({ err }, "Lost a database connection"),
+  );
+  const mailCatcher = await startMailCatcher(({ to, text }) => log.info(`Mail to ${to}:\n${text}`));
+  const push = createFakePushGateway(db);
+
+  const server = await startServer(
+    {
+      db,
+      log,
+      clock,
+      push,
+      feeds,
+      mailer: createSmtpMailer(mailCatcher.url, DEV_SETTINGS.MAIL_FROM),
+      secret: DEV_SETTINGS.AUTH_SECRET,
+      operatorEmail: DEV_SETTINGS.OPERATOR_EMAIL,
+    },
+    {
+      port: options.port,
+      host: options.host,
+      trustedProxies: 0,
+      chooseCode: chooseTestCode,
+      // The browser preview is served from another port. Phones need no CORS.
+      middleware: cors({
+        allowHeaders: ["Authorization", "Content-Type", "If-None-Match"],
+        exposeHeaders: ["ETag"],
+      }),
+    },
+  );
+
+  return {
+    ...server,
+    clock,
+    mailCatcher,
+    push,
+    async runJob(name) {
+      const job = JOBS.find((candidate) => candidate.name === name);
+      return job && server.jobs.runNow(job);
+    },
+    async stop() {
+      await server.stop();
+      await mailCatcher.stop();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { createHash, randomUUID } from "node:crypto";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { closeDatabase, openDatabase } from "@skyglint/db/client";
+import { migrateDatabase, MIGRATIONS_FOLDER } from "@skyglint/db/migrate";
+import {
+  addressOfDatabase,
+  databaseExists,
+  findPostgres,
+  withConnection,
+} from "@skyglint/dev/postgres";
+
+/** Named for the migrations that it holds, so that a change to them gets a new template. */
+function templateName() {
+  const hash = createHash("sha256");
+  for (const file of readdirSync(MIGRATIONS_FOLDER).filter((name) => name.endsWith(".sql"))) {
+    hash.update(readFileSync(join(MIGRATIONS_FOLDER, file)));
+  }
+  return `skyglint_template_${hash.digest("hex").slice(0, 12)}`;
+}
+
+async function createTemplate(client, serverUrl, template) {
+  const old = await client.query(
+    "select datname from pg_database where starts_with(datname, 'skyglint_template_')",
+  );
+  for (const { datname } of old.rows) await client.query(`drop database ${datname} with (force)`);
+
+  // It gets its real name last, so that an interrupted run leaves no half-made template.
+  const draft = "skyglint_template_draft";
+  await client.query(`create database ${draft}`);
+  const db = openDatabase(addressOfDatabase(serverUrl, draft), () => {});
+  await migrateDatabase(db).finally(() => closeDatabase(db));
+  await client.query(`alter database ${draft} rename to ${template}`);
+}
+
+/** A new, migrated and empty database, beside the one at `DATABASE_URL` or on this machine. */
+export async function createTestDatabase() {
+  const serverUrl = process.env.DATABASE_URL || (await findPostgres());
+  const name = `skyglint_test_${randomUUID().replaceAll("-", "")}`;
+
+  await withConnection(serverUrl, async (client) => {
+    await client.query("select pg_advisory_lock(hashtext('skyglint template'))");
+    const template = templateName();
+    if (!(await databaseExists(client, template)))
+      await createTemplate(client, serverUrl, template);
+    await client.query(`create database ${name} template ${template}`);
+  });
+
+  return {
+    url: addressOfDatabase(serverUrl, name),
+    drop: () =>
+      withConnection(serverUrl, (client) => client.query(`drop database ${name} with (force)`)),
+  };
+}

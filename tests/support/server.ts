@@ -1,0 +1,70 @@
+import { startStandInFeeds } from "@skyglint/dev/feeds/server";
+import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
+import { createMovableClock } from "@skyglint/dev/server/clock";
+import { startDevServer } from "@skyglint/dev/server/start";
+import { openLog } from "@skyglint/server/logger";
+
+import { createTestDatabase } from "./database";
+import { createHttpClient } from "./http";
+import { TEST_NOW } from "./now";
+
+/**
+ * The dev server on a free port and a database of its own, with its clock held at `now`.
+ * No job runs unless `jobs` names it or the test asks for it.
+ *
+ * - `catalog`: the objects that the stand-in feeds know, in place of the small sample.
+ * - `recordings`: a folder to replay instead.
+ * - `databaseUrl`: another test server's database, which makes this a second instance.
+ * - `changeFeeds`: takes the feed settings and returns others.
+ */
+export async function startTestServer({
+  now = TEST_NOW,
+  jobs = [],
+  catalog = createSampleCatalog(new Date(now), "small"),
+  recordings,
+  databaseUrl,
+  changeFeeds = (settings) => settings,
+} = {}) {
+  const clock = createMovableClock();
+  clock.holdAt(new Date(now));
+  const database = databaseUrl ? { url: databaseUrl, drop() {} } : await createTestDatabase();
+  const feeds = await startStandInFeeds(
+    recordings
+      ? { kind: "recordings", clock, folder: recordings }
+      : { kind: "sample", clock, catalog },
+  );
+  const logLines = [];
+  const server = await startDevServer({
+    databaseUrl: database.url,
+    port: 0,
+    host: "127.0.0.1",
+    clock,
+    feeds: changeFeeds(feeds.settings),
+    log: openLog("debug", { write: (line) => logLines.push(line) }),
+  });
+
+  async function stop() {
+    await server.stop();
+    await feeds.stop();
+    await database.drop();
+  }
+
+  for (const name of jobs) {
+    if ((await server.runJob(name)) !== "succeeded") {
+      await stop();
+      throw new Error(`The ${name} job did not succeed:\n${logLines.join("")}`);
+    }
+  }
+
+  const url = `http://127.0.0.1:${server.port}`;
+  return {
+    ...server,
+    url,
+    api: createHttpClient(url),
+    databaseUrl: database.url,
+    catalog,
+    feeds,
+    logLines,
+    stop,
+  };
+}

@@ -1,0 +1,43 @@
+/**
+ * Long work, written as a generator that yields whenever it has done a slice. A slice is at most a
+ * twentieth of propagating the whole catalog once: about 400 new orbits or 1,500 propagations.
+ */
+export type SlicedWork<Result = void> = Generator<void, Result, void>;
+
+/** Runs a slice at a time, with touches and frames in between. Gives a function that cancels it. */
+export function runInSlices<Result>(
+  work: SlicedWork<Result>,
+  onDone?: (result: Result) => void,
+): () => void {
+  let timer = setTimeout(runSlice, 0);
+  let cancelled = false;
+
+  function runSlice(): void {
+    const step = work.next();
+    if (cancelled) return;
+    if (step.done) onDone?.(step.value);
+    else timer = setTimeout(runSlice, 0);
+  }
+
+  return () => {
+    cancelled = true;
+    clearTimeout(timer);
+  };
+}
+
+/** For work that an async function awaits and never cancels. A slice that throws rejects it. */
+export async function awaitSlices<Result>(work: SlicedWork<Result>): Promise<Result> {
+  for (;;) {
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Runs every slice at once, for when the result cannot wait. */
+export function runToEnd<Result>(work: SlicedWork<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}

@@ -1,0 +1,25 @@
+import { Hono } from "hono";
+import { afterAll, expect, test } from "vitest";
+
+import { createHttpClient } from "@skyglint/tests/support/http";
+
+import { readClientAddress } from "../src/http/client-address";
+import { listen } from "../src/http/listen";
+
+const echo = new Hono().get("/:proxies", (c) =>
+  c.text(readClientAddress(c, Number(c.req.param("proxies")))),
+);
+const listener = await listen(echo.fetch, { port: 0, host: "127.0.0.1" });
+afterAll(() => listener.close(0));
+
+const caller = createHttpClient(`http://127.0.0.1:${listener.port}`, {
+  "X-Forwarded-For": "127.0.0.8, 127.0.0.9",
+});
+
+test("X-Forwarded-For is ignored unless a proxy is trusted", async () => {
+  expect((await caller.get("/0")).body).toBe("127.0.0.1");
+});
+
+test("behind one proxy, only the address that it appended is believed", async () => {
+  expect((await caller.get("/1")).body).toBe("127.0.0.9");
+});

@@ -1,3 +1,10 @@
+CREATE TABLE "catalog_revisions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "catalog_revisions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"subject" text NOT NULL,
+	"cursor" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "catalog_revisions_cursor_unique" UNIQUE("cursor")
+);
+--> statement-breakpoint
 CREATE TABLE "element_sets" (
 	"norad_id" integer PRIMARY KEY NOT NULL,
 	"epoch" timestamp (3) with time zone NOT NULL,
@@ -25,7 +32,10 @@ CREATE TABLE "objects" (
 	"launch_date" date,
 	"launch_site" text,
 	"added_at" timestamp (3) with time zone NOT NULL,
-	"decayed_at" timestamp (3) with time zone
+	"decayed_at" timestamp (3) with time zone,
+	"rcs_m_2" double precision,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"new_in_revision" integer
 );
 --> statement-breakpoint
 CREATE TABLE "superseded_element_sets" (
@@ -43,6 +53,55 @@ CREATE TABLE "superseded_element_sets" (
 	CONSTRAINT "superseded_element_sets_norad_id_epoch_pk" PRIMARY KEY("norad_id","epoch")
 );
 --> statement-breakpoint
+CREATE TABLE "celestrak_requests" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "celestrak_requests_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"path" text NOT NULL,
+	"sent_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"status" integer,
+	"bytes" integer DEFAULT 0 NOT NULL,
+	"failed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"norad_id" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"error_deg" double precision NOT NULL,
+	"elevation_deg" double precision NOT NULL,
+	"points" integer NOT NULL,
+	"bonus_points" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cheers" (
+	"check_in_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "cheers_check_in_id_user_id_pk" PRIMARY KEY("check_in_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conjunctions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"primary_id" integer NOT NULL,
+	"secondary_id" integer NOT NULL,
+	"tca" timestamp (3) with time zone NOT NULL,
+	"miss_km" double precision NOT NULL,
+	"relative_speed_km_s" double precision NOT NULL,
+	"probability" double precision,
+	"withdrawn_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "decay_predictions" (
+	"norad_id" integer PRIMARY KEY NOT NULL,
+	"predicted_at" timestamp (3) with time zone NOT NULL,
+	"window_hours" integer NOT NULL,
+	"perigee_km" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
@@ -52,8 +111,99 @@ CREATE TABLE "jobs" (
 	"failing" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "friendships_from_id_to_id_pk" PRIMARY KEY("from_id","to_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
 );
+--> statement-breakpoint
+CREATE TABLE "score_tallies" (
+	"board" text NOT NULL,
+	"width" integer NOT NULL,
+	"from_points" integer NOT NULL,
+	"players" integer NOT NULL,
+	CONSTRAINT "score_tallies_board_width_from_points_pk" PRIMARY KEY("board","width","from_points")
+);
+--> statement-breakpoint
+CREATE TABLE "scores" (
+	"user_id" uuid NOT NULL,
+	"board" text NOT NULL,
+	"points" integer NOT NULL,
+	CONSTRAINT "scores_user_id_board_pk" PRIMARY KEY("user_id","board")
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"handle" text NOT NULL,
+	"handle_chosen" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"email_verified" boolean NOT NULL,
+	"image" text,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_check_in_id_check_ins_id_fk" FOREIGN KEY ("check_in_id") REFERENCES "public"."check_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conjunctions" ADD CONSTRAINT "conjunctions_primary_id_objects_norad_id_fk" FOREIGN KEY ("primary_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conjunctions" ADD CONSTRAINT "conjunctions_secondary_id_objects_norad_id_fk" FOREIGN KEY ("secondary_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decay_predictions" ADD CONSTRAINT "decay_predictions_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scores" ADD CONSTRAINT "scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "objects_revision_index" ON "objects" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "objects_added_at_index" ON "objects" USING btree ("added_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "check_ins_user_client_id" ON "check_ins" USING btree ("user_id","client_id");--> statement-breakpoint
+CREATE INDEX "check_ins_user_at" ON "check_ins" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "cheers_user" ON "cheers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conjunctions_tca_index" ON "conjunctions" USING btree ("tca");--> statement-breakpoint
+CREATE INDEX "conjunctions_primary_id_index" ON "conjunctions" USING btree ("primary_id");--> statement-breakpoint
+CREATE INDEX "conjunctions_secondary_id_index" ON "conjunctions" USING btree ("secondary_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id");--> statement-breakpoint
+CREATE INDEX "scores_standing" ON "scores" USING btree ("board","points","user_id");--> statement-breakpoint
+CREATE INDEX "email_codes_identifier" ON "email_codes" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle" collate "C"));

@@ -1,7 +1,31 @@
-import { count, eq } from "drizzle-orm";
+import { and, count, eq, gte, isNotNull, ne, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 
+import type { ObjectSummary } from "@skyglint/api/objects";
+
+import { inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";
+import { asRecordset } from "../recordset";
 import { elementSets, objects } from "../schema/catalog";
+import { reviseObjects } from "./catalog-revisions";
+
+/** What CelesTrak's catalog says about an object, and may later edit. */
+const CATALOG_FIELDS = [
+  "name",
+  "intlDesignator",
+  "type",
+  "owner",
+  "active",
+  "inOrbit",
+  "hostId",
+  "launchDate",
+  "launchSite",
+  "decayedAt",
+  "rcsM2",
+] as const;
+
+export type ObjectRow = typeof objects.$inferSelect;
+export type CatalogEntry = Pick<ObjectRow, "noradId" | (typeof CATALOG_FIELDS)[number]>;
 
 export interface CatalogCounts {
   objects: number;
@@ -15,4 +39,120 @@ export async function countCatalog(db: Executor): Promise<CatalogCounts> {
     .leftJoin(elementSets, eq(elementSets.noradId, objects.noradId))
     .where(eq(objects.inOrbit, true));
   return counts;
+}
+
+export async function hasObjects(db: Executor): Promise<boolean> {
+  return (await db.$count(objects)) > 0;
+}
+
+/** Stores all of the entries or none. `addedAt` and `areNews` apply only to unknown objects. */
+export async function upsertObjects(
+  db: Executor,
+  entries: (CatalogEntry & { addedAt: Date })[],
+  { areNews }: { areNews: boolean },
+): Promise<void> {
+  const offered = offeredValues(CATALOG_FIELDS);
+  const stored = CATALOG_FIELDS.map((field) => objects[field]);
+
+  await reviseObjects(db, async (tx, revision) => {
+    const ours = {
+      otherNames: [],
+      bright: false,
+      revision,
+      newInRevision: areNews ? revision : null,
+    };
+    for (const batch of inBatches(entries)) {
+      const rows = batch.map((entry) => ({ ...entry, ...ours }));
+      await tx
+        .insert(objects)
+        .select(asRecordset(objects, rows))
+        .onConflictDoUpdate({
+          target: objects.noradId,
+          set: { ...offered, revision },
+          setWhere: sql`${stored} is distinct from ${Object.values(offered)}`,
+        });
+    }
+  });
+}
+
+/** Marks these objects as bright, and no others. */
+export async function replaceBrightObjects(db: Executor, noradIds: number[]): Promise<void> {
+  const bright = sql`(${objects.noradId} = any(${sql.param(noradIds)}))`;
+  await reviseObjects(db, async (tx, revision) => {
+    await tx.update(objects).set({ bright, revision }).where(ne(objects.bright, bright));
+  });
+}
+
+/** Gives these objects their other names, and takes them from every object that is not listed. */
+export async function replaceOtherNames(
+  db: Executor,
+  namesById: ReadonlyMap<number, string[]>,
+): Promise<void> {
+  const listed = JSON.stringify([...namesById].map(([id, names]) => ({ id, names })));
+  await reviseObjects(db, async (tx, revision) => {
+    await tx
+      .update(objects)
+      .set({ otherNames: sql`listed.names`, revision })
+      .from(sql`json_to_recordset(${listed}) as listed(id integer, names text[])`)
+      .where(sql`${objects.noradId} = listed.id and ${objects.otherNames} <> listed.names`);
+    await tx
+      .update(objects)
+      .set({ otherNames: [], revision })
+      .where(
+        sql`${objects.otherNames} <> '{}' and ${objects.noradId} <> all(${sql.param([...namesById.keys()])})`,
+      );
+  });
+}
+
+export async function selectObject(db: Executor, noradId: number): Promise<ObjectRow | undefined> {
+  const [object] = await db.select().from(objects).where(eq(objects.noradId, noradId));
+  return object;
+}
+
+/** Maps each of these objects that is in orbit to its host, or to itself if it is not docked. */
+export async function selectHostIds(
+  db: Executor,
+  noradIds: number[],
+): Promise<Map<number, number>> {
+  const hosts = alias(objects, "hosts");
+  const rows = await db
+    .select({ noradId: objects.noradId, hostId: hosts.noradId })
+    .from(objects)
+    .leftJoin(hosts, eq(hosts.noradId, objects.hostId))
+    .where(and(eq(objects.inOrbit, true), sql`${objects.noradId} = any(${sql.param(noradIds)})`));
+  return new Map(rows.map(({ noradId, hostId }) => [noradId, hostId ?? noradId]));
+}
+
+/** The years, newest first, whose launches still have objects in orbit. */
+export async function selectDesignatorYears(db: Executor): Promise<string[]> {
+  const year = sql<string>`substring(${objects.intlDesignator} from '^[0-9]{4}')`;
+  const rows = await db
+    .selectDistinct({ year })
+    .from(objects)
+    .where(and(eq(objects.inOrbit, true), isNotNull(year)))
+    .orderBy(sql`1 desc`);
+  return rows.map((row) => row.year);
+}
+
+export interface NewObject extends ObjectSummary {
+  /** Shared by the objects that one import saw first. */
+  importId: number;
+  intlDesignator: string;
+  addedAt: Date;
+}
+
+/** The objects first seen since then. Those of the first import are never among them. */
+export function selectNewObjects(db: Executor, since: Date): Promise<NewObject[]> {
+  return db
+    .select({
+      importId: sql<number>`${objects.newInRevision}`,
+      noradId: objects.noradId,
+      name: objects.name,
+      type: objects.type,
+      intlDesignator: objects.intlDesignator,
+      addedAt: objects.addedAt,
+    })
+    .from(objects)
+    .where(and(isNotNull(objects.newInRevision), gte(objects.addedAt, since)))
+    .orderBy(objects.noradId);
 }

@@ -2,35 +2,55 @@ import {
   boolean,
   date,
   doublePrecision,
+  index,
   integer,
   pgTable,
   primaryKey,
   text,
+  uuid,
 } from "drizzle-orm/pg-core";
 
 import { OBJECT_TYPES } from "@skyglint/api/objects";
 
 import { instant } from "../columns";
 
-/** Everything that was ever catalogued. A row is never deleted. */
-export const objects = pgTable("objects", {
-  noradId: integer().primaryKey(),
-  name: text().notNull(),
-  otherNames: text().array().notNull().default([]),
-  intlDesignator: text().notNull(),
-  type: text({ enum: OBJECT_TYPES }).notNull(),
-  owner: text().notNull(),
-  active: boolean().notNull(),
-  inOrbit: boolean().notNull(),
-  /** The station that it is docked to. */
-  hostId: integer(),
-  /** On CelesTrak's list of the brightest objects. */
-  bright: boolean().notNull().default(false),
-  launchDate: date(),
-  launchSite: text(),
-  addedAt: instant().notNull(),
-  decayedAt: instant(),
+/** One row for each change to the objects or to their elements. Instances cache replies by it. */
+export const catalogRevisions = pgTable("catalog_revisions", {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  subject: text({ enum: ["objects", "elements"] }).notNull(),
+  /** Random, so that no other database, nor this one after a restore, can issue the same. */
+  cursor: uuid().notNull().unique().defaultRandom(),
 });
+
+/** Everything that was ever catalogued. A row is never deleted. */
+export const objects = pgTable(
+  "objects",
+  {
+    noradId: integer().primaryKey(),
+    name: text().notNull(),
+    otherNames: text().array().notNull().default([]),
+    intlDesignator: text().notNull(),
+    type: text({ enum: OBJECT_TYPES }).notNull(),
+    owner: text().notNull(),
+    active: boolean().notNull(),
+    inOrbit: boolean().notNull(),
+    /** The station that it is docked to. */
+    hostId: integer(),
+    /** On CelesTrak's list of the brightest objects. */
+    bright: boolean().notNull().default(false),
+    launchDate: date(),
+    launchSite: text(),
+    addedAt: instant().notNull(),
+    decayedAt: instant(),
+    /** Radar cross-section. */
+    rcsM2: doublePrecision(),
+    /** The revision that last changed this row. */
+    revision: integer().notNull().default(0),
+    /** The revision that brought it as news. What the first import held has none. */
+    newInRevision: integer(),
+  },
+  (table) => [index().on(table.revision), index().on(table.addedAt)],
+);
 
 const elementColumns = {
   epoch: instant().notNull(),

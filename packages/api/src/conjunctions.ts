@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+import { Instant } from "./fields";
+import { ObjectSummary } from "./objects";
+
+export const ConjunctionParams = z.object({
+  id: z.guid("This is not the id of a close approach."),
+});
+
+export const Conjunction = z
+  .object({
+    id: z.string(),
+    primaryId: z.int(),
+    secondaryId: z.int(),
+    primary: ObjectSummary,
+    secondary: ObjectSummary,
+    tca: Instant.describe("The time of closest approach."),
+    missKm: z.number(),
+    relativeSpeedKmS: z.number(),
+    probability: z
+      .number()
+      .nullable()
+      .describe("A worst-case bound, not the chance of a collision."),
+    status: z
+      .enum(["upcoming", "past", "withdrawn"])
+      .describe("It is withdrawn when a later screening no longer predicts it."),
+  })
+  .meta({ id: "Conjunction" });
+export type Conjunction = z.infer<typeof Conjunction>;

@@ -111,6 +111,44 @@ CREATE TABLE "jobs" (
 	"failing" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "launch_payloads" (
+	"norad_id" integer PRIMARY KEY NOT NULL,
+	"designator_prefix" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "launches" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"merged_into" text,
+	"designator_prefix" text,
+	"name" text NOT NULL,
+	"date" timestamp (3) with time zone NOT NULL,
+	"precision" text NOT NULL,
+	"status" text NOT NULL,
+	"vehicle" text NOT NULL,
+	"site" text NOT NULL,
+	"provider" text,
+	"pad" text,
+	"orbit" text,
+	"description" text,
+	"vehicle_terms" text NOT NULL,
+	"site_terms" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"body_md" text NOT NULL,
+	"full_text" boolean NOT NULL,
+	"source" text NOT NULL,
+	"url" text NOT NULL,
+	"image_url" text,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"norad_ids" integer[] NOT NULL,
+	"launch_ids" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -201,6 +239,13 @@ CREATE INDEX "cheers_user" ON "cheers" USING btree ("user_id");--> statement-bre
 CREATE INDEX "conjunctions_tca_index" ON "conjunctions" USING btree ("tca");--> statement-breakpoint
 CREATE INDEX "conjunctions_primary_id_index" ON "conjunctions" USING btree ("primary_id");--> statement-breakpoint
 CREATE INDEX "conjunctions_secondary_id_index" ON "conjunctions" USING btree ("secondary_id");--> statement-breakpoint
+CREATE INDEX "launch_payloads_designator_prefix" ON "launch_payloads" USING btree ("designator_prefix");--> statement-breakpoint
+CREATE INDEX "launches_date" ON "launches" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "launches_designator_prefix" ON "launches" USING btree ("designator_prefix");--> statement-breakpoint
+CREATE INDEX "launches_merged_into" ON "launches" USING btree ("merged_into");--> statement-breakpoint
+CREATE INDEX "articles_published_at" ON "articles" USING btree ("published_at");--> statement-breakpoint
+CREATE INDEX "articles_norad_ids" ON "articles" USING gin ("norad_ids");--> statement-breakpoint
+CREATE INDEX "articles_launch_ids" ON "articles" USING gin ("launch_ids");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "scores_standing" ON "scores" USING btree ("board","points","user_id");--> statement-breakpoint

@@ -1,0 +1,41 @@
+import { parseDesignator } from "@skyglint/api/designators";
+import type { LaunchResults, LaunchSearch } from "@skyglint/api/launches";
+import { selectTruePrefix } from "@skyglint/db/queries/launch-objects";
+import {
+  countMatchingLaunches,
+  type LaunchFilter,
+  selectMatchingLaunches,
+} from "@skyglint/db/queries/launches";
+
+import type { Context } from "../context";
+import { getOldestPlanDate, readLaunchPage } from "./read";
+import { toSiteTerms, toVehicleTerm } from "./search-terms";
+
+/** A full designator names an object, which may have gone up on another launch than it says. */
+async function findDesignatorStart({ db }: Context, typed: string): Promise<string | undefined> {
+  const designator = parseDesignator(typed);
+  if (!designator?.piece) return designator?.prefix;
+  return (await selectTruePrefix(db, designator.prefix + designator.piece)) ?? designator.prefix;
+}
+
+export async function searchLaunches(
+  context: Context,
+  search: LaunchSearch,
+): Promise<LaunchResults> {
+  const { from, to, vehicle = "", site = "", designator = "" } = search;
+  const filter: LaunchFilter = {
+    from: from ? new Date(`${from}T00:00:00.000Z`) : undefined,
+    to: to ? new Date(`${to}T23:59:59.999Z`) : undefined,
+    vehicleTerm: toVehicleTerm(vehicle),
+    siteTerms: toSiteTerms(site),
+    designatorStart: await findDesignatorStart(context, designator),
+    plannedSince: getOldestPlanDate(context),
+  };
+  const isOnlyPunctuation = (vehicle && !filter.vehicleTerm) || (site && !filter.siteTerms.length);
+  if (isOnlyPunctuation) return { launches: [], total: 0, nextOffset: null };
+
+  const { rows, nextOffset } = await readLaunchPage(context, search, (range) =>
+    selectMatchingLaunches(context.db, filter, range),
+  );
+  return { launches: rows, total: await countMatchingLaunches(context.db, filter), nextOffset };
+}

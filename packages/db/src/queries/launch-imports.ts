@@ -1,0 +1,109 @@
+import { and, eq, gt, gte, inArray, isNotNull, lt, or, sql } from "drizzle-orm";
+
+import { FLOWN_STATUSES, type LaunchStatus } from "@skyglint/api/launches";
+
+import { inBatches, offeredValues } from "../bulk";
+import type { Executor } from "../client";
+import { launches, launchPayloads } from "../schema/launches";
+
+type StoredLaunch = typeof launches.$inferSelect;
+type Source = StoredLaunch["source"];
+
+export type NewLaunch = typeof launches.$inferInsert;
+
+export type MergeCandidate = Pick<
+  StoredLaunch,
+  "id" | "designatorPrefix" | "date" | "status" | "mergedInto"
+>;
+
+/** Makes the launch jobs take turns until the transaction ends: they write the same rows. */
+export async function lockLaunches(transaction: Executor): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('skyglint launches'))`);
+}
+
+export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<void> {
+  const set = offeredValues([
+    "designatorPrefix",
+    "name",
+    "date",
+    "precision",
+    "status",
+    "vehicle",
+    "site",
+    "provider",
+    "pad",
+    "orbit",
+    "description",
+    "vehicleTerms",
+    "siteTerms",
+  ]);
+  for (const batch of inBatches(rows)) {
+    await db.insert(launches).values(batch).onConflictDoUpdate({ target: launches.id, set });
+  }
+}
+
+export async function upsertLaunchPayloads(
+  db: Executor,
+  rows: (typeof launchPayloads.$inferInsert)[],
+): Promise<void> {
+  const set = offeredValues(["designatorPrefix"]);
+  const setWhere = sql`${launchPayloads.designatorPrefix} <> ${set.designatorPrefix}`;
+  for (const batch of inBatches(rows)) {
+    await db
+      .insert(launchPayloads)
+      .values(batch)
+      .onConflictDoUpdate({ target: launchPayloads.noradId, set, setWhere });
+  }
+}
+
+/** All that a provider lists with these statuses, between two dates that are not included. */
+export interface Listing {
+  source: Source;
+  statuses: readonly LaunchStatus[];
+  ids: string[];
+  after?: Date;
+  before?: Date;
+}
+
+export async function withdrawUnlistedLaunches(db: Executor, listing: Listing): Promise<void> {
+  await db
+    .update(launches)
+    .set({ status: "withdrawn" })
+    .where(
+      and(
+        eq(launches.source, listing.source),
+        inArray(launches.status, listing.statuses),
+        listing.after && gt(launches.date, listing.after),
+        listing.before && lt(launches.date, listing.before),
+        sql`${launches.id} <> all(${sql.param(listing.ids)})`,
+      ),
+    );
+}
+
+/** A provider's launches that have flown or are merged, earliest first. */
+export function selectMergeCandidates(
+  db: Executor,
+  source: Source,
+  since?: Date,
+): Promise<MergeCandidate[]> {
+  const { id, designatorPrefix, date, status, mergedInto } = launches;
+  return db
+    .select({ id, designatorPrefix, date, status, mergedInto })
+    .from(launches)
+    .where(
+      and(
+        eq(launches.source, source),
+        or(inArray(status, FLOWN_STATUSES), isNotNull(mergedInto)),
+        since && gte(date, since),
+      ),
+    )
+    .orderBy(date, id);
+}
+
+export async function updateMergedInto(
+  db: Executor,
+  id: string,
+  mergedInto: string | null,
+): Promise<void> {
+  await db.update(launches).set({ mergedInto }).where(eq(launches.id, id));
+}

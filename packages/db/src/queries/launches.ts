@@ -1,0 +1,132 @@
+import {
+  and,
+  asc,
+  between,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  like,
+  lte,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import type { PageQuery } from "@skyglint/api/fields";
+import { FLOWN_STATUSES, PLANNED_STATUSES } from "@skyglint/api/launches";
+
+import type { Executor } from "../client";
+import { launches } from "../schema/launches";
+
+type Bookkeeping = "source" | "mergedInto" | "vehicleTerms" | "siteTerms";
+
+export interface LaunchRow extends Omit<typeof launches.$inferSelect, Bookkeeping> {
+  /** The id that the launch had before it was merged. */
+  formerId: string | null;
+}
+
+export interface LaunchFilter {
+  from?: Date;
+  to?: Date;
+  /** Terms and the designator hold no wildcard: only letters, digits and a hyphen. */
+  vehicleTerm?: string;
+  siteTerms: string[];
+  designatorStart?: string;
+  /** A launch that was planned for before this and has not flown is left out. */
+  plannedSince: Date;
+}
+
+const twins = alias(launches, "twins");
+const isUnmerged = isNull(launches.mergedInto);
+const hasFlown = inArray(launches.status, FLOWN_STATUSES);
+
+/** GCAT has the facts of a merged launch, and Launch Library the words. */
+const mergedColumns = {
+  id: launches.id,
+  formerId: twins.id,
+  designatorPrefix: launches.designatorPrefix,
+  date: launches.date,
+  precision: launches.precision,
+  status: launches.status,
+  vehicle: launches.vehicle,
+  site: launches.site,
+  name: sql<string>`coalesce(${twins.name}, ${launches.name})`,
+  provider: sql<string | null>`coalesce(${twins.provider}, ${launches.provider})`,
+  pad: sql<string | null>`coalesce(${twins.pad}, ${launches.pad})`,
+  orbit: sql<string | null>`coalesce(${twins.orbit}, ${launches.orbit})`,
+  description: sql<string | null>`coalesce(${twins.description}, ${launches.description})`,
+};
+
+function selectMerged(
+  db: Executor,
+  where: SQL | undefined,
+  order: SQL[],
+  page?: PageQuery,
+): Promise<LaunchRow[]> {
+  const rows = db
+    .select(mergedColumns)
+    .from(launches)
+    .leftJoin(twins, eq(twins.mergedInto, launches.id))
+    .where(and(isUnmerged, where))
+    .orderBy(...order, launches.id);
+  return page ? rows.limit(page.limit).offset(page.offset) : rows;
+}
+
+function isPlannedSince(since: Date): SQL | undefined {
+  return and(inArray(launches.status, PLANNED_STATUSES), gte(launches.date, since));
+}
+
+function matchFilter(filter: LaunchFilter): SQL | undefined {
+  const { from, to, vehicleTerm, siteTerms, designatorStart } = filter;
+  return and(
+    or(hasFlown, isPlannedSince(filter.plannedSince)),
+    from && gte(launches.date, from),
+    to && lte(launches.date, to),
+    vehicleTerm ? like(launches.vehicleTerms, `% ${vehicleTerm}%`) : undefined,
+    ...siteTerms.map((term) => like(launches.siteTerms, `% ${term}%`)),
+    designatorStart ? like(launches.designatorPrefix, `${designatorStart}%`) : undefined,
+  );
+}
+
+/** Finds each launch by its present id or its former one. */
+export function selectLaunchesByIds(db: Executor, ids: string[]): Promise<LaunchRow[]> {
+  const presentIds = db
+    .select({ id: sql`coalesce(${launches.mergedInto}, ${launches.id})` })
+    .from(launches)
+    .where(inArray(launches.id, ids));
+  return selectMerged(db, inArray(launches.id, presentIds), [asc(launches.date)]);
+}
+
+export function selectPlannedLaunches(
+  db: Executor,
+  since: Date,
+  page: PageQuery,
+): Promise<LaunchRow[]> {
+  return selectMerged(db, isPlannedSince(since), [asc(launches.date)], page);
+}
+
+export function selectFlownLaunches(db: Executor, page: PageQuery): Promise<LaunchRow[]> {
+  return selectMerged(db, hasFlown, [desc(launches.date)], page);
+}
+
+export function selectScheduleBetween(db: Executor, from: Date, to: Date): Promise<LaunchRow[]> {
+  const where = and(eq(launches.source, "launch_library"), between(launches.date, from, to));
+  return selectMerged(db, where, [asc(launches.date)]);
+}
+
+/** Flown launches come first, latest first, so that far-off placeholders do not bury them. */
+export function selectMatchingLaunches(
+  db: Executor,
+  filter: LaunchFilter,
+  page: PageQuery,
+): Promise<LaunchRow[]> {
+  const latestFlown = sql`case when ${hasFlown} then ${launches.date} end desc nulls last`;
+  return selectMerged(db, matchFilter(filter), [latestFlown, asc(launches.date)], page);
+}
+
+export function countMatchingLaunches(db: Executor, filter: LaunchFilter): Promise<number> {
+  return db.$count(launches, and(isUnmerged, matchFilter(filter)));
+}

@@ -1,0 +1,94 @@
+import { and, arrayContains, arrayOverlaps, desc, eq, gt, inArray } from "drizzle-orm";
+
+import type { PageQuery } from "@skyglint/api/fields";
+import type { ObjectSummary } from "@skyglint/api/objects";
+
+import { inBatches, offeredValues } from "../bulk";
+import type { Executor } from "../client";
+import { objects } from "../schema/catalog";
+import { launches } from "../schema/launches";
+import { articles } from "../schema/news";
+
+export type ArticleRow = typeof articles.$inferSelect;
+
+export interface ArticleFilter {
+  noradId?: number;
+  /** An article needs one of these. */
+  launchIds?: string[];
+}
+
+export function selectArticles(
+  db: Executor,
+  { noradId, launchIds }: ArticleFilter,
+  { limit, offset }: PageQuery,
+): Promise<ArticleRow[]> {
+  return db
+    .select()
+    .from(articles)
+    .where(
+      and(
+        noradId ? arrayContains(articles.noradIds, [noradId]) : undefined,
+        launchIds && arrayOverlaps(articles.launchIds, launchIds),
+      ),
+    )
+    .orderBy(desc(articles.publishedAt), articles.id)
+    .limit(limit)
+    .offset(offset);
+}
+
+export function selectArticlesByIds(db: Executor, ids: string[]): Promise<ArticleRow[]> {
+  return db.select().from(articles).where(inArray(articles.id, ids));
+}
+
+export async function upsertArticles(db: Executor, rows: ArticleRow[]): Promise<void> {
+  const set = offeredValues([
+    "title",
+    "summary",
+    "bodyMd",
+    "fullText",
+    "source",
+    "url",
+    "imageUrl",
+    "publishedAt",
+    "noradIds",
+    "launchIds",
+  ]);
+  for (const batch of inBatches(rows)) {
+    await db.insert(articles).values(batch).onConflictDoUpdate({ target: articles.id, set });
+  }
+}
+
+export function selectTaggedObjects(db: Executor, noradIds: number[]): Promise<ObjectSummary[]> {
+  return db
+    .select({ noradId: objects.noradId, name: objects.name, type: objects.type })
+    .from(objects)
+    .where(inArray(objects.noradId, noradIds))
+    .orderBy(objects.noradId);
+}
+
+export type PayloadNames = Pick<
+  typeof objects.$inferSelect,
+  "noradId" | "name" | "otherNames" | "active"
+>;
+
+/** The next `limit` payloads after a catalog number. */
+export function selectPayloadNames(
+  db: Executor,
+  afterNoradId: number,
+  limit: number,
+): Promise<PayloadNames[]> {
+  const { noradId, name, otherNames, active } = objects;
+  return db
+    .select({ noradId, name, otherNames, active })
+    .from(objects)
+    .where(and(eq(objects.type, "payload"), gt(noradId, afterNoradId)))
+    .orderBy(noradId)
+    .limit(limit);
+}
+
+export function selectMissionNames(db: Executor): Promise<{ id: string; name: string }[]> {
+  return db
+    .select({ id: launches.id, name: launches.name })
+    .from(launches)
+    .where(eq(launches.source, "launch_library"));
+}

@@ -1,5 +1,28 @@
-import { createRouter, type Router } from "../http/router";
+import { createRoute } from "@hono/zod-openapi";
+
+import { AircraftList, AircraftQuery } from "@skyglint/api/aircraft";
+import { createTrafficCache, findAircraft } from "@skyglint/core/aircraft";
+
+import { createRouter, jsonReply, type Router } from "../http/router";
+
+const listAircraft = createRoute({
+  method: "get",
+  path: "/aircraft",
+  summary: "Airborne aircraft within 100 km that were heard in the last minute.",
+  request: { query: AircraftQuery },
+  responses: jsonReply(AircraftList),
+});
 
 export function aircraftRoutes(): Router {
-  return createRouter();
+  const router = createRouter();
+  const cache = createTrafficCache();
+  router.openapi(listAircraft, async (c) => {
+    const { lat, lon } = c.req.valid("query");
+    const aircraft = await findAircraft(c.var.context, cache, {
+      observer: { latDeg: lat, lonDeg: lon },
+      clientAddress: c.var.clientAddress,
+    });
+    return c.json({ aircraft }, 200);
+  });
+  return router;
 }

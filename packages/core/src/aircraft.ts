@@ -1,0 +1,86 @@
+import { LRUCache } from "lru-cache";
+
+import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/aircraft";
+import { type GroundPoint, measureGroundDistanceKm } from "@skyglint/astro/ground";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { fetchAircraft } from "@skyglint/feeds/aircraft";
+
+import type { Context } from "./context";
+import { askProvider } from "./provider-limits";
+import { enforceRateLimit, type RateLimit } from "./rate-limits";
+import { Refusal } from "./refusal";
+
+const CLIENT_LIMIT: RateLimit = { name: "requests for aircraft", uses: 60, windowMs: MINUTE_MS };
+const CACHE_MS = 15 * SECOND_MS;
+/** From the centre of a one-degree cell to its corner, at the equator, where cells are widest. */
+const CELL_REACH_KM = 79;
+
+interface CellTraffic {
+  askedAtMs: number;
+  /** Null if the feed failed. That is kept too, so that retries do not drain the allowance. */
+  aircraft: Promise<Aircraft[] | null>;
+}
+
+export type TrafficCache = LRUCache<string, CellTraffic>;
+
+export function createTrafficCache(): TrafficCache {
+  return new LRUCache({ max: 500 });
+}
+
+/** Neighbours share a cell's request, and the provider learns only the cell. */
+function findCellCentre(point: GroundPoint): GroundPoint {
+  const latDeg = Math.round(point.latDeg);
+  const lonDeg = Math.round(point.lonDeg);
+  if (Math.abs(latDeg) === 90) return { latDeg, lonDeg: 0 };
+  return { latDeg, lonDeg: lonDeg === -180 ? 180 : lonDeg };
+}
+
+async function downloadCell(context: Context, centre: GroundPoint): Promise<Aircraft[] | null> {
+  const { feeds, log } = context;
+  const provider = { name: "aircraft", uses: feeds.aircraft.requestsPerDay, windowMs: DAY_MS };
+  const area = { ...centre, radiusKm: CELL_REACH_KM + AIRCRAFT_RANGE_KM };
+  try {
+    const { rows, skipped } = await askProvider(context, provider, () =>
+      fetchAircraft(feeds, area),
+    );
+    log.debug({ aircraft: rows.length, skipped }, "Downloaded aircraft");
+    return rows;
+  } catch (err) {
+    log.warn({ err }, "The aircraft feed is unavailable");
+    return null;
+  }
+}
+
+function readCell(context: Context, cache: TrafficCache, centre: GroundPoint): CellTraffic {
+  const key = `${centre.latDeg},${centre.lonDeg}`;
+  const nowMs = context.clock.now().getTime();
+  const cached = cache.get(key);
+  if (cached && Math.abs(nowMs - cached.askedAtMs) < CACHE_MS) return cached;
+
+  const traffic = { askedAtMs: nowMs, aircraft: downloadCell(context, centre) };
+  cache.set(key, traffic);
+  return traffic;
+}
+
+/** The aircraft in range of the observer that were heard lately, nearest first. */
+export async function findAircraft(
+  context: Context,
+  cache: TrafficCache,
+  request: { observer: GroundPoint; clientAddress: string },
+): Promise<Aircraft[]> {
+  const { observer, clientAddress } = request;
+  await enforceRateLimit(context, CLIENT_LIMIT, clientAddress);
+  const inCell = await readCell(context, cache, findCellCentre(observer)).aircraft;
+  if (!inCell) throw new Refusal("unavailable", "The aircraft feed is unavailable right now.");
+
+  const oldestMs = context.clock.now().getTime() - AIRCRAFT_MAX_AGE_MS;
+  return inCell
+    .filter(({ seenAt }) => Date.parse(seenAt) >= oldestMs)
+    .map((aircraft) => ({
+      aircraft,
+      distanceKm: measureGroundDistanceKm(observer, { latDeg: aircraft.lat, lonDeg: aircraft.lon }),
+    }))
+    .filter(({ distanceKm }) => distanceKm <= AIRCRAFT_RANGE_KM)
+    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .map(({ aircraft }) => aircraft);
+}

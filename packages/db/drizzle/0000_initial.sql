@@ -102,6 +102,19 @@ CREATE TABLE "decay_predictions" (
 	"withdrawn_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "descriptions" (
+	"norad_id" integer PRIMARY KEY NOT NULL,
+	"article_title" text,
+	"image_file" text,
+	"description" text,
+	"article_url" text,
+	"image_url" text,
+	"image_credit" text,
+	"image_licence" text,
+	"image_page_url" text,
+	"refresh_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
@@ -164,6 +177,11 @@ CREATE TABLE "friendships" (
 	CONSTRAINT "friendships_from_id_to_id_pk" PRIMARY KEY("from_id","to_id")
 );
 --> statement-breakpoint
+CREATE TABLE "provider_pauses" (
+	"provider" text PRIMARY KEY NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -183,6 +201,21 @@ CREATE TABLE "scores" (
 	"board" text NOT NULL,
 	"points" integer NOT NULL,
 	CONSTRAINT "scores_user_id_board_pk" PRIMARY KEY("user_id","board")
+);
+--> statement-breakpoint
+CREATE TABLE "transmitters" (
+	"id" text PRIMARY KEY NOT NULL,
+	"norad_id" integer NOT NULL,
+	"description" text NOT NULL,
+	"downlink_hz" bigint,
+	"downlink_high_hz" bigint,
+	"uplink_hz" bigint,
+	"uplink_high_hz" bigint,
+	"mode" text,
+	"uplink_mode" text,
+	"invert" boolean NOT NULL,
+	"baud" double precision,
+	"status" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "email_codes" (
@@ -249,6 +282,7 @@ CREATE INDEX "articles_launch_ids" ON "articles" USING gin ("launch_ids");--> st
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "scores_standing" ON "scores" USING btree ("board","points","user_id");--> statement-breakpoint
+CREATE INDEX "transmitters_by_object" ON "transmitters" USING btree ("norad_id");--> statement-breakpoint
 CREATE INDEX "email_codes_identifier" ON "email_codes" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle_unique" ON "users" USING btree (lower("handle" collate "C"));

@@ -1,5 +1,36 @@
-import { createRouter, type Router } from "../http/router";
+import { readFile } from "node:fs/promises";
+
+import { createRoute } from "@hono/zod-openapi";
+import { etag } from "hono/etag";
+
+import { ModelParams } from "@skyglint/api/models";
+
+import { createRouter, EMPTY_REPLY, type Router } from "../http/router";
+
+const MODELS_FOLDER = new URL("../../assets/models/", import.meta.url);
+const GLB = "model/gltf-binary";
+
+const readModel = createRoute({
+  method: "get",
+  path: "/models/{file}",
+  summary: "A simplified 3D model, in metres, with no textures and no compression.",
+  middleware: [etag()],
+  request: { params: ModelParams },
+  responses: {
+    200: {
+      description: "Done",
+      content: { [GLB]: { schema: { type: "string", format: "binary" } } },
+    },
+    304: { description: "Unchanged" },
+    default: EMPTY_REPLY.default,
+  },
+});
 
 export function modelsRoutes(): Router {
-  return createRouter();
+  const router = createRouter();
+  router.openapi(readModel, async (c) => {
+    const bytes = await readFile(new URL(c.req.valid("param").file, MODELS_FOLDER));
+    return c.body(bytes, 200, { "Content-Type": GLB, "Cache-Control": "public, max-age=604800" });
+  });
+  return router;
 }

@@ -1,0 +1,48 @@
+import { eq, inArray } from "drizzle-orm";
+import { differenceBy } from "es-toolkit";
+
+import { inBatches } from "../bulk";
+import type { Executor } from "../client";
+import { descriptions } from "../schema/descriptions";
+
+export type DescriptionRow = typeof descriptions.$inferSelect;
+
+type DescriptionSource = Pick<DescriptionRow, "noradId" | "articleTitle" | "imageFile">;
+
+function identifySource({ noradId, articleTitle, imageFile }: DescriptionSource): string {
+  return JSON.stringify([noradId, articleTitle, imageFile]);
+}
+
+/** A row whose article and image are unchanged keeps what was fetched for it. */
+export async function replaceDescriptionSources(
+  db: Executor,
+  sources: DescriptionSource[],
+): Promise<void> {
+  const { noradId, articleTitle, imageFile } = descriptions;
+  await db.transaction(async (tx) => {
+    const stored = await tx.select({ noradId, articleTitle, imageFile }).from(descriptions);
+    const outdatedIds = differenceBy(stored, sources, identifySource).map((row) => row.noradId);
+    for (const batch of inBatches(outdatedIds)) {
+      await tx.delete(descriptions).where(inArray(noradId, batch));
+    }
+    for (const batch of inBatches(differenceBy(sources, stored, identifySource))) {
+      await tx.insert(descriptions).values(batch);
+    }
+  });
+}
+
+export async function selectDescription(
+  db: Executor,
+  noradId: number,
+): Promise<DescriptionRow | undefined> {
+  const [row] = await db.select().from(descriptions).where(eq(descriptions.noradId, noradId));
+  return row;
+}
+
+export async function updateDescription(
+  db: Executor,
+  noradId: number,
+  changes: Partial<DescriptionRow>,
+): Promise<void> {
+  await db.update(descriptions).set(changes).where(eq(descriptions.noradId, noradId));
+}

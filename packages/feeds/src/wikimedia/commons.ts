@@ -1,0 +1,78 @@
+import { truncate } from "es-toolkit/compat";
+import { compile } from "html-to-text";
+import { z } from "zod";
+
+import { downloadText, MEGABYTE } from "../download";
+import { FeedText } from "../rows";
+import type { Feeds } from "../settings";
+
+/** Commons makes thumbnails only at certain widths, and this is one of them. */
+const IMAGE_WIDTH_PX = 960;
+const MAX_CREDIT_LENGTH = 200;
+
+export interface CreditedImage {
+  imageUrl: string;
+  imageCredit: string;
+  imageLicence: string;
+  imagePageUrl: string;
+}
+
+const Field = z.object({ value: FeedText }).optional();
+
+const ImageInfo = z.object({
+  thumburl: FeedText.pipe(z.url()),
+  descriptionurl: FeedText.pipe(z.httpUrl()),
+  extmetadata: z.object({ Artist: Field, LicenseShortName: Field }),
+});
+
+const Envelope = z.object({
+  query: z.object({
+    pages: z.record(z.string(), z.object({ imageinfo: z.array(ImageInfo).optional() })),
+  }),
+});
+
+const convertHtml = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: "a", format: "inline" },
+    { selector: "ul", format: "block" },
+    { selector: "li", format: "block" },
+    { selector: "img", format: "skip" },
+    // Commons' templates repeat their text in a hidden element, for machines.
+    { selector: '[style*="display: none"]', format: "skip" },
+    { selector: '[style*="display:none"]', format: "skip" },
+  ],
+});
+
+function toCredit(artistHtml = ""): string {
+  const artist = convertHtml(artistHtml).replaceAll(/\s+/g, " ").trim();
+  return truncate(artist, { length: MAX_CREDIT_LENGTH, omission: "…" }) || "Wikimedia Commons";
+}
+
+/** Null for a file that is gone, or that states no licence. */
+export function parseImage(text: string): CreditedImage | null {
+  const [page] = Object.values(Envelope.parse(JSON.parse(text)).query.pages);
+  if (!page) throw new Error("Commons sent an empty reply");
+  const info = page.imageinfo?.[0];
+  const licence = info?.extmetadata.LicenseShortName?.value;
+  if (!licence) return null;
+  return {
+    imageUrl: info.thumburl,
+    imageCredit: toCredit(info.extmetadata.Artist?.value),
+    imageLicence: licence,
+    imagePageUrl: info.descriptionurl,
+  };
+}
+
+export async function fetchImage(feeds: Feeds, file: string): Promise<CreditedImage | null> {
+  const query = new URLSearchParams({
+    action: "query",
+    prop: "imageinfo",
+    iiprop: "url|extmetadata",
+    iiurlwidth: String(IMAGE_WIDTH_PX),
+    format: "json",
+    titles: `File:${file}`,
+  });
+  const url = `${feeds.wikimedia.commonsUrl}?${query}`;
+  return parseImage(await downloadText(feeds, url, { maxBytes: MEGABYTE, timeoutMs: 10_000 }));
+}

@@ -1,0 +1,26 @@
+// The horizon bound: from an object's height over the horizon plane, its speed toward the plane and
+// a ceiling on its acceleration follows a time before which it cannot rise or set.
+import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM, EARTH_SPIN_RAD_S } from "./earth";
+import type { Site } from "./frames";
+import { orbitShape, type OrbitElements } from "./orbit";
+import { SECOND_MS } from "./time";
+
+const MARGIN = 1.1;
+
+/** Gravity at perigee, plus the Coriolis and centrifugal terms of the turning horizon. */
+export function accelerationCeilingKmS2(elements: OrbitElements, site: Site): number {
+  const { perigeeKm, apogeeKm } = orbitShape(elements);
+  const nearestKm = EARTH_RADIUS_KM + Math.max(0, perigeeKm);
+  const fastestKmS = Math.sqrt((EARTH_GM_KM3_S2 * (1 + elements.eccentricity)) / nearestKm);
+  const gravity = EARTH_GM_KM3_S2 / (nearestKm * nearestKm);
+  const coriolis = 2 * EARTH_SPIN_RAD_S * fastestKmS;
+  const centrifugal = EARTH_SPIN_RAD_S * EARTH_SPIN_RAD_S * (EARTH_RADIUS_KM + apogeeKm);
+  return MARGIN * (gravity + (coriolis + centrifugal) * site.cosLat);
+}
+
+/** The least time in which an object can reach the horizon, from above or below. */
+export function timeToHorizonMs(upKm: number, upKmS: number, ceilingKmS2: number): number {
+  const awayKmS = upKm > 0 ? upKmS : -upKmS;
+  const arrivalKmS = Math.sqrt(upKmS * upKmS + 2 * ceilingKmS2 * Math.abs(upKm));
+  return ((awayKmS + arrivalKmS) / ceilingKmS2) * SECOND_MS;
+}

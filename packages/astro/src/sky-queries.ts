@@ -1,0 +1,59 @@
+import { readArc } from "./arcs";
+import { EARTH_RADIUS_KM } from "./earth";
+import { toLocalDirection, toTemeKm } from "./frames";
+import { NONE } from "./sky-slots";
+import { skyTimeS, type SkyTracker } from "./sky-tracker";
+import { isSunlit, sunDirectionTeme } from "./sun";
+import { elevationDegOf, length, normalise, type Vector } from "./vectors";
+import { isVisible } from "./visibility";
+
+/** `isSunlit` for a vertex shader. All three vectors are in the local frame. */
+export const SUNLIT_GLSL = `
+  bool isSunlit(vec3 positionKm, vec3 earthCentreKm, vec3 sunDirection) {
+    vec3 fromCentreKm = positionKm - earthCentreKm;
+    float behindKm = min(0.0, dot(fromCentreKm, sunDirection));
+    return length(fromCentreKm - behindKm * sunDirection) > ${EARTH_RADIUS_KM};
+  }
+`;
+
+export interface SkyObject {
+  direction: Vector;
+  elevationDeg: number;
+  rangeKm: number;
+  sunlit: boolean;
+  visible: boolean;
+}
+
+export function localSunDirection(sky: SkyTracker, timeMs: number): Vector {
+  return toLocalDirection(sky.site, sunDirectionTeme(timeMs), timeMs);
+}
+
+/** One object, where its dot is drawn. Null unless it is above the horizon. */
+export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyObject | null {
+  const slot = sky.slots.slotOf[index] ?? NONE;
+  const localKm: Vector = [0, 0, 0];
+  if (slot === NONE || !readArc(sky.slots.arcs, slot, skyTimeS(sky, timeMs), localKm)) return null;
+  if (localKm[2] <= 0) return null;
+  const temeKm = toTemeKm(sky.site, localKm, timeMs);
+  return {
+    direction: normalise(localKm),
+    elevationDeg: elevationDegOf(localKm),
+    rangeKm: length(localKm),
+    sunlit: isSunlit(temeKm, timeMs),
+    visible: isVisible(temeKm, sky.source.observer, timeMs),
+  };
+}
+
+/** Visits every object above the horizon. The one vector is reused, so copy it to keep it. */
+export function forEachInSky(
+  sky: SkyTracker,
+  timeMs: number,
+  visit: (index: number, localKm: Vector) => void,
+): void {
+  const { arcs, objectIndexes } = sky.slots;
+  const timeS = skyTimeS(sky, timeMs);
+  const localKm: Vector = [0, 0, 0];
+  for (let slot = 0; slot < objectIndexes.length; slot++) {
+    if (readArc(arcs, slot, timeS, localKm) && localKm[2] > 0) visit(objectIndexes[slot]!, localKm);
+  }
+}

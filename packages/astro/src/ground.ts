@@ -1,31 +1,45 @@
-import { eciToGeodetic } from "satellite.js";
-
-import { DEG_PER_RAD } from "./angles";
-import { altitudeKmOf } from "./earth";
-import { siderealRad } from "./frames";
-import { stateAt, type Orbit } from "./orbit";
-import { length } from "./vectors";
+const MEAN_EARTH_RADIUS_KM = 6371;
+const RAD_PER_DEG = Math.PI / 180;
 
 export interface GroundPoint {
   latDeg: number;
   lonDeg: number;
 }
 
-export interface GroundPosition extends GroundPoint {
-  altitudeKm: number;
-  /** Along the orbit, not over the turning ground. */
-  speedKmS: number;
+/** The great-circle distance, which takes the short way over the date line and the poles. */
+export function measureGroundDistanceKm(from: GroundPoint, to: GroundPoint): number {
+  const fromLat = from.latDeg * RAD_PER_DEG;
+  const toLat = to.latDeg * RAD_PER_DEG;
+  const lonGap = (to.lonDeg - from.lonDeg) * RAD_PER_DEG;
+  const haversine =
+    Math.sin((toLat - fromLat) / 2) ** 2 +
+    Math.cos(fromLat) * Math.cos(toLat) * Math.sin(lonGap / 2) ** 2;
+  return 2 * MEAN_EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-export function groundPositionAt(orbit: Orbit, timeMs: number): GroundPosition | null {
-  const state = stateAt(orbit, timeMs);
-  if (!state) return null;
-  const [x, y, z] = state.positionKm;
-  const { latitude, longitude } = eciToGeodetic({ x, y, z }, siderealRad(timeMs));
+/** Where a great circle leads, and the heading on arrival. A negative distance goes backwards. */
+export function moveOverGround(
+  from: GroundPoint,
+  headingDeg: number,
+  distanceKm: number,
+): GroundPoint & { headingDeg: number } {
+  const lat = from.latDeg * RAD_PER_DEG;
+  const heading = headingDeg * RAD_PER_DEG;
+  const arc = distanceKm / MEAN_EARTH_RADIUS_KM;
+
+  // The destination as a unit vector, with x in the plane of the starting meridian.
+  const northward = Math.sin(arc) * Math.cos(heading);
+  const x = Math.cos(lat) * Math.cos(arc) - Math.sin(lat) * northward;
+  const y = Math.sin(arc) * Math.sin(heading);
+  const z = Math.sin(lat) * Math.cos(arc) + Math.cos(lat) * northward;
+  const arrival = Math.atan2(
+    Math.cos(lat) * Math.sin(heading),
+    Math.cos(lat) * Math.cos(arc) * Math.cos(heading) - Math.sin(lat) * Math.sin(arc),
+  );
+
   return {
-    latDeg: latitude * DEG_PER_RAD,
-    lonDeg: longitude * DEG_PER_RAD,
-    altitudeKm: altitudeKmOf(state.positionKm),
-    speedKmS: length(state.velocityKmS),
+    latDeg: Math.atan2(z, Math.hypot(x, y)) / RAD_PER_DEG,
+    lonDeg: ((from.lonDeg + Math.atan2(y, x) / RAD_PER_DEG + 540) % 360) - 180,
+    headingDeg: (arrival / RAD_PER_DEG + 360) % 360,
   };
 }

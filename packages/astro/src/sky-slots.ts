@@ -23,7 +23,9 @@ export function createSkySlots(objectCount: number): SkySlots {
   };
 }
 
+/** The slot that an object holds, or else a free one. */
 export function takeSlot(slots: SkySlots, index: number): number {
+  if (slots.slotOf[index] !== NONE) return slots.slotOf[index]!;
   const slot = slots.free.pop() ?? slots.objectIndexes.length;
   if (slot * ARC_FLOATS === slots.arcs.length) {
     const arcs = new Float32Array(2 * slots.arcs.length);

@@ -2,6 +2,7 @@
 // long as it cannot rise.
 import { writeArc } from "./arcs";
 import { createDueQueue, type DueQueue } from "./due-queue";
+import { altitudeKmOf } from "./earth";
 import { createSite, toLocalState, type Observer, type Site, type State } from "./frames";
 import { accelerationCeilingKmS2, timeToHorizonMs } from "./horizon";
 import { localStateAt } from "./look";
@@ -31,8 +32,8 @@ export interface SkySource {
   /** Null for an object that has no orbit, or is never to be shown. */
   elementsAt(index: number): OrbitElements | null;
   observer: Observer;
-  /** Told when an object takes a slot, so that the caller can keep data of its own by slot. */
-  onSlotTaken?(slot: number, index: number): void;
+  /** Told of each new or renewed arc, so that the caller can keep data of its own by slot. */
+  onArc?(slot: number, index: number, altitudeKm: number): void;
 }
 
 export interface SkyTracker {
@@ -62,14 +63,6 @@ function sleep(sky: SkyTracker, index: number, untilMs: number): void {
   sky.queue.add(index, untilMs - LEAD_MS);
 }
 
-function slotFor({ slots, source }: SkyTracker, index: number): number {
-  const held = slots.slotOf[index]!;
-  if (held !== NONE) return held;
-  const slot = takeSlot(slots, index);
-  source.onSlotTaken?.(slot, index);
-  return slot;
-}
-
 function arcSpanMs({ positionKm, velocityKmS }: State): number {
   const spanS = (ARC_SHARE_OF_RADIUS * length(positionKm)) / length(velocityKmS);
   return Math.max(MIN_ARC_MS, Math.min(spanS * SECOND_MS, MAX_ARC_MS));
@@ -91,9 +84,10 @@ function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: 
   const spanMs = arcSpanMs(teme);
   const end = localStateAt(orbit, sky.site, nowMs + spanMs);
   if (!end) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
-  const slot = slotFor(sky, index);
+  const slot = takeSlot(sky.slots, index);
   writeArc(sky.slots.arcs, slot, start, end, skyTimeS(sky, nowMs), spanMs / SECOND_MS);
   sky.queue.add(index, nowMs + spanMs - LEAD_MS);
+  sky.source.onArc?.(slot, index, altitudeKmOf(teme.positionKm));
 }
 
 /** Returns the work that it took. */

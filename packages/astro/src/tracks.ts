@@ -1,6 +1,7 @@
 import { wrap180 } from "./angles";
 import { createSite, toLocalState, type Observer } from "./frames";
-import { groundPositionAt, type GroundPoint } from "./ground";
+import type { GroundPoint } from "./ground";
+import { groundPositionAt } from "./ground-position";
 import { orbitShape, stateAt, type Orbit } from "./orbit";
 import { spanOfPass } from "./pass-list";
 import type { Pass } from "./passes";

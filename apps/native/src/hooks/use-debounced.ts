@@ -1,0 +1,15 @@
+import { useEffect, useState } from "react";
+
+const TYPING_PAUSE_MS = 300;
+
+/** `value`, once it has stopped changing: for a search that calls the server. */
+export function useDebounced<Value>(value: Value): Value {
+  const [settled, setSettled] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return settled;
+}

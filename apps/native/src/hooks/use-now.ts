@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+
+import { SECOND_MS } from "@skyglint/astro/time";
+
+import { useInFront } from "./use-in-front";
+import { useServices } from "./use-services";
+
+/** The time, ticking while the screen is in front. Call it in the leaf that shows it. */
+export function useNow(intervalMs: number = SECOND_MS): number {
+  const { clock } = useServices();
+  const inFront = useInFront();
+  const [nowMs, setNowMs] = useState(clock.nowMs);
+
+  useEffect(() => {
+    if (!inFront) return undefined;
+    const tick = (): void => setNowMs(clock.nowMs());
+    tick();
+    return clock.every(intervalMs, tick);
+  }, [clock, inFront, intervalMs]);
+
+  return nowMs;
+}

@@ -1,0 +1,25 @@
+import { useCallback, useState } from "react";
+
+import type { Permission, PermissionState } from "@/services/permission";
+
+import { useOnForeground } from "./use-on-foreground";
+
+export interface WatchedPermission {
+  /** Null until the system has answered. */
+  state: PermissionState | null;
+  request(): Promise<PermissionState>;
+}
+
+/** Follows a permission, also when it is changed in Settings. */
+export function usePermission(permission: Permission): WatchedPermission {
+  const [state, setState] = useState<PermissionState | null>(null);
+  useOnForeground(() => void permission.check().then(setState));
+
+  const request = useCallback(async () => {
+    const answer = await permission.request();
+    setState(answer);
+    return answer;
+  }, [permission]);
+
+  return { state, request };
+}

@@ -1,0 +1,7 @@
+import { type Session, sessionStore } from "@/lib/session";
+
+import { useAppStore } from "./use-app-store";
+
+export function useSession(): Session {
+  return useAppStore(sessionStore, (session) => session);
+}

@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+import type { Services } from "@/services/services";
+
+import { oncePerApp } from "./once-per-app";
+import { createStoredState } from "./stored-state";
+
+const Settings = z.object({
+  onboarded: z.boolean().default(false),
+  nightMode: z.boolean().default(false),
+  utcTimes: z.boolean().default(false),
+  /** Lists of passes leave out those that stay lower than this. */
+  leastPeakElevationDeg: z.number().min(0).max(90).default(10),
+});
+export type Settings = z.infer<typeof Settings>;
+
+export const settingsStore = oncePerApp((services) =>
+  createStoredState(services, {
+    key: "settings",
+    version: 1,
+    schema: Settings,
+    initial: Settings.parse({}),
+  }),
+);
+
+export function changeSettings(services: Services, change: Partial<Settings>): void {
+  settingsStore(services).setState(change);
+}

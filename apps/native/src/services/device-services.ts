@@ -1,0 +1,33 @@
+import { createApi } from "./api";
+import { deviceCamera } from "./camera";
+import { deviceClock } from "./clock";
+import { startCrashReporter } from "./crash-reporter";
+import { deviceDialogs } from "./dialogs";
+import { deviceLifecycle } from "./lifecycle";
+import { deviceLocation } from "./location";
+import { deviceMotion } from "./motion";
+import { deviceNetwork } from "./network";
+import { startNotifications } from "./notifications";
+import { deviceSecrets } from "./secrets";
+import type { Services } from "./services";
+import { openStorage } from "./storage";
+import { deviceSystem } from "./system";
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    crashReporter: startCrashReporter(),
+    api: createApi(apiUrl, fetch),
+    camera: deviceCamera,
+    catalogStorage: openStorage("catalog"),
+    clock: deviceClock,
+    dialogs: deviceDialogs,
+    lifecycle: deviceLifecycle,
+    location: deviceLocation,
+    motion: deviceMotion,
+    network: deviceNetwork,
+    notifications: startNotifications(),
+    secrets: deviceSecrets,
+    storage: openStorage("app"),
+    system: deviceSystem,
+  };
+}

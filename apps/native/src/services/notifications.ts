@@ -1,0 +1,118 @@
+import * as Expo from "expo-notifications";
+
+import { SECOND_MS } from "@skyglint/astro/time";
+
+import { adaptPermission, type Permission } from "./permission";
+
+/** The server names this channel in its pushes. */
+const EVENTS_CHANNEL = "events";
+const REMINDERS_CHANNEL = "reminders";
+const TOKEN_TIMEOUT_MS = 15 * SECOND_MS;
+
+export interface PushToken {
+  platform: "ios" | "android";
+  token: string;
+}
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  /** Android may deliver it late, so name the time of day, never "in 5 minutes". */
+  body: string;
+  /** The route that a tap opens. */
+  url: string;
+  atMs: number;
+}
+
+export interface Notifications {
+  permission: Permission;
+  /** Gives null when offline, and in a build that is not set up for pushes. */
+  getPushToken(): Promise<PushToken | null>;
+  onPushToken(listener: (token: PushToken) => void): () => void;
+  /** Replaces any with the same id. iOS keeps 64 and silently drops the rest. */
+  schedule(notification: LocalNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Reports each tap once, starting with the one that opened the app. The URL is unchecked. */
+  onTap(listener: (url: string) => void): () => void;
+}
+
+async function createChannels(): Promise<void> {
+  const importance = Expo.AndroidImportance.HIGH;
+  await Expo.setNotificationChannelAsync(EVENTS_CHANNEL, { name: "Space events", importance });
+  await Expo.setNotificationChannelAsync(REMINDERS_CHANNEL, { name: "Pass reminders", importance });
+}
+
+function toPushToken({ type, data }: Expo.DevicePushToken): PushToken {
+  return { platform: type === "ios" ? "ios" : "android", token: data };
+}
+
+function awaitPushToken(): Promise<PushToken | null> {
+  return Promise.race([
+    Expo.getDevicePushTokenAsync().then(toPushToken, () => null),
+    new Promise<null>((resolve) => setTimeout(() => resolve(null), TOKEN_TIMEOUT_MS)),
+  ]);
+}
+
+async function schedule({ id, title, body, url, atMs }: LocalNotification): Promise<void> {
+  await Expo.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { url }, sound: true },
+    trigger: {
+      type: Expo.SchedulableTriggerInputTypes.DATE,
+      date: atMs,
+      channelId: REMINDERS_CHANNEL,
+    },
+  });
+}
+
+function onTap(listener: (url: string) => void): () => void {
+  let lastTap: string | undefined;
+
+  function report(response: Expo.NotificationResponse | null): void {
+    if (!response) return;
+    const { request, date } = response.notification;
+    Expo.clearLastNotificationResponse();
+    // The tap that opened the app can arrive both ways.
+    const tap = `${request.identifier} ${date}`;
+    const url = request.content.data?.url;
+    if (tap !== lastTap && typeof url === "string") listener(url);
+    lastTap = tap;
+  }
+
+  const subscription = Expo.addNotificationResponseReceivedListener(report);
+  report(Expo.getLastNotificationResponse());
+  return () => subscription.remove();
+}
+
+export function startNotifications(): Notifications {
+  Expo.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  // Android neither prompts nor issues a token until a channel exists.
+  const channels = createChannels();
+
+  return {
+    permission: adaptPermission(Expo.getPermissionsAsync, () =>
+      channels.then(() => Expo.requestPermissionsAsync()),
+    ),
+    getPushToken: () => channels.then(awaitPushToken),
+    onPushToken(listener) {
+      const subscription = Expo.addPushTokenListener((token) => listener(toPushToken(token)));
+      return () => subscription.remove();
+    },
+    schedule: (notification) => channels.then(() => schedule(notification)),
+    cancel: Expo.cancelScheduledNotificationAsync,
+    async listScheduledIds() {
+      const requests = await Expo.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier }) => identifier);
+    },
+    onTap,
+  };
+}

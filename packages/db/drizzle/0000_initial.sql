@@ -1,7 +1,7 @@
 CREATE TABLE "catalog_revisions" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "catalog_revisions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"subject" text NOT NULL,
-	"cursor" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"cursor" text DEFAULT gen_random_uuid() NOT NULL,
 	CONSTRAINT "catalog_revisions_cursor_unique" UNIQUE("cursor")
 );
 --> statement-breakpoint
@@ -36,6 +36,13 @@ CREATE TABLE "objects" (
 	"rcs_m_2" double precision,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"new_in_revision" integer
+);
+--> statement-breakpoint
+CREATE TABLE "sourced_names" (
+	"source" text NOT NULL,
+	"norad_id" integer NOT NULL,
+	"names" text[] NOT NULL,
+	CONSTRAINT "sourced_names_source_norad_id_pk" PRIMARY KEY("source","norad_id")
 );
 --> statement-breakpoint
 CREATE TABLE "superseded_element_sets" (
@@ -115,6 +122,14 @@ CREATE TABLE "descriptions" (
 	"refresh_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"norad_id" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "favourites_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "favourites_user_id_norad_id_pk" PRIMARY KEY("user_id","norad_id")
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
@@ -175,6 +190,21 @@ CREATE TABLE "friendships" (
 	"requested_at" timestamp (3) with time zone NOT NULL,
 	"cancelled" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "friendships_from_id_to_id_pk" PRIMARY KEY("from_id","to_id")
+);
+--> statement-breakpoint
+CREATE TABLE "presets" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "presets_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"types" text[] NOT NULL,
+	"active_only" boolean NOT NULL,
+	"added_within_days" integer,
+	"alt_min_km" integer,
+	"alt_max_km" integer,
+	"owners" text[] NOT NULL,
+	"favourites_only" boolean NOT NULL,
+	CONSTRAINT "presets_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "provider_pauses" (
@@ -258,20 +288,25 @@ ALTER TABLE "cheers" ADD CONSTRAINT "cheers_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "conjunctions" ADD CONSTRAINT "conjunctions_primary_id_objects_norad_id_fk" FOREIGN KEY ("primary_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conjunctions" ADD CONSTRAINT "conjunctions_secondary_id_objects_norad_id_fk" FOREIGN KEY ("secondary_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decay_predictions" ADD CONSTRAINT "decay_predictions_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presets" ADD CONSTRAINT "presets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "objects_revision_index" ON "objects" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "objects_added_at_index" ON "objects" USING btree ("added_at");--> statement-breakpoint
+CREATE INDEX "objects_designator_prefix" ON "objects" USING btree (left("intl_designator", 8));--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_user_client_id" ON "check_ins" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "check_ins_user_at" ON "check_ins" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "cheers_user" ON "cheers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "conjunctions_tca_index" ON "conjunctions" USING btree ("tca");--> statement-breakpoint
 CREATE INDEX "conjunctions_primary_id_index" ON "conjunctions" USING btree ("primary_id");--> statement-breakpoint
 CREATE INDEX "conjunctions_secondary_id_index" ON "conjunctions" USING btree ("secondary_id");--> statement-breakpoint
+CREATE INDEX "favourites_object" ON "favourites" USING btree ("norad_id");--> statement-breakpoint
 CREATE INDEX "launch_payloads_designator_prefix" ON "launch_payloads" USING btree ("designator_prefix");--> statement-breakpoint
 CREATE INDEX "launches_date" ON "launches" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "launches_designator_prefix" ON "launches" USING btree ("designator_prefix");--> statement-breakpoint

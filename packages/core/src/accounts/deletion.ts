@@ -1,0 +1,25 @@
+import type { CodeAnswer } from "@skyglint/api/accounts";
+import { tallyScoreMoves } from "@skyglint/db/queries/score-tallies";
+import { selectScores } from "@skyglint/db/queries/scores";
+import { deleteUser, lockUsers, selectUserByEmail } from "@skyglint/db/queries/users";
+
+import type { Context } from "../context";
+import { countGuess, type Visit, wrongCode } from "./codes";
+
+export async function deleteAccount({ db }: Context, userId: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    await lockUsers(tx, [userId]);
+    const departures = (await selectScores(tx, userId)).map((score) => ({ ...score, players: -1 }));
+    await deleteUser(tx, userId);
+    await tallyScoreMoves(tx, departures);
+  });
+}
+
+/** Ends in the same way whether or not the address has an account. */
+export async function deleteAccountByCode(visit: Visit, answer: CodeAnswer): Promise<void> {
+  const { context, auth } = visit;
+  await countGuess(visit);
+  if (!(await auth.redeemDeletionCode(answer))) throw wrongCode();
+  const user = await selectUserByEmail(context.db, answer.email);
+  if (user) await deleteAccount(context, user.id);
+}

@@ -1,0 +1,21 @@
+import type { Database, Executor } from "@skyglint/db/client";
+import { lockUsers } from "@skyglint/db/queries/users";
+
+import { noSuchPlayer, signedOut } from "./refusals";
+
+/**
+ * Runs `work` in a transaction that holds the signed-in user and any other player whom it concerns.
+ * So their limits hold under concurrent requests, and none of them is deleted meanwhile.
+ */
+export function withPlayersLocked<Result>(
+  db: Database,
+  [userId, ...otherIds]: [userId: string, ...otherIds: string[]],
+  work: (tx: Executor) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    const lockedIds = await lockUsers(tx, [userId, ...otherIds]);
+    if (!lockedIds.includes(userId)) throw signedOut();
+    if (!otherIds.every((id) => lockedIds.includes(id))) throw noSuchPlayer();
+    return work(tx);
+  });
+}

@@ -1,0 +1,49 @@
+import type { CheckIn, CheckInClaim, CheckInHistory, CheckInResult } from "@skyglint/api/check-ins";
+import type { PageQuery } from "@skyglint/api/fields";
+import { MINUTE_MS } from "@skyglint/astro/time";
+import { insertCheckIn, selectCheckIn, selectCheckInHistory } from "@skyglint/db/queries/check-ins";
+
+import { withPlayersLocked } from "../accounts/lock";
+import { getProfile } from "../accounts/profile";
+import type { Context } from "../context";
+import { readPage } from "../paging";
+import { enforceRateLimit, type RateLimit } from "../rate-limits";
+import { awardPoints } from "../scores";
+import { judgeClaim } from "./judge";
+
+const CHECK_IN_TRIES: RateLimit = { name: "check-in tries", uses: 120, windowMs: MINUTE_MS };
+
+function saveOnce({ db, clock }: Context, userId: string, claim: CheckInClaim): Promise<CheckIn> {
+  return withPlayersLocked(db, [userId], async (tx) => {
+    // The phone sends a claim again when our reply was lost.
+    const saved = await selectCheckIn(tx, userId, claim.id);
+    if (saved) return saved;
+
+    const earned = await judgeClaim(tx, userId, claim, clock.now());
+    const checkIn = await insertCheckIn(tx, earned);
+    await awardPoints(tx, earned);
+    return checkIn;
+  });
+}
+
+export async function recordCheckIn(
+  context: Context,
+  userId: string,
+  claim: CheckInClaim,
+): Promise<CheckInResult> {
+  await enforceRateLimit(context, CHECK_IN_TRIES, userId);
+  const checkIn = await saveOnce(context, userId, claim);
+  const { points, checkInsLeftToday } = await getProfile(context, userId);
+  return { ...checkIn, totalPoints: points, checkInsLeftToday };
+}
+
+export async function listCheckIns(
+  { db }: Context,
+  userId: string,
+  page: PageQuery,
+): Promise<CheckInHistory> {
+  const { rows, nextOffset } = await readPage(page, (range) =>
+    selectCheckInHistory(db, userId, range),
+  );
+  return { checkIns: rows, nextOffset };
+}

@@ -1,0 +1,66 @@
+import { type SQL, sql } from "drizzle-orm";
+import {
+  type AnyPgColumn,
+  boolean,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { instant } from "../columns";
+
+/** A handle without its case. In the "C" collation one index serves uniqueness and prefix search. */
+export function foldHandle(handle: AnyPgColumn): SQL<string> {
+  return sql`lower(${handle} collate "C")`;
+}
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    handle: text().notNull(),
+    handleChosen: boolean().notNull().default(false),
+    createdAt: instant().notNull().defaultNow(),
+    // Only Better Auth uses the rest.
+    updatedAt: instant().notNull().defaultNow(),
+    emailVerified: boolean().notNull(),
+    image: text(),
+  },
+  (table) => [uniqueIndex("users_handle_unique").on(foldHandle(table.handle))],
+);
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    /** Of no use as a bearer token without its signature, which is not stored. */
+    token: text().notNull().unique(),
+    expiresAt: instant().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    // Better Auth needs these two. They stay empty, since it is not shown the sign-in's headers.
+    ipAddress: text(),
+    userAgent: text(),
+  },
+  (table) => [index("sessions_user").on(table.userId)],
+);
+
+/** Codes that were mailed and not yet used. The address and the code are both keyed hashes. */
+export const emailCodes = pgTable(
+  "email_codes",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    identifier: text().notNull(),
+    value: text().notNull(),
+    expiresAt: instant().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [index("email_codes_identifier").on(table.identifier)],
+);

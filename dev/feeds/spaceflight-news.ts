@@ -1,7 +1,44 @@
 import { Hono } from "hono";
 
-import type { FeedSource } from "./source";
+import { toLaunchId } from "../sample/launches/schedule";
+import { BRIEFS } from "../sample/news/briefs";
+import { type Publication, publish } from "../sample/news/publication";
+import { type FeedSource, readRecording } from "./source";
 
-export function spaceflightNewsStandIn(_source: FeedSource): Hono {
-  return new Hono();
+export interface SpaceflightNewsItem extends Publication {
+  title: string;
+  summary: string;
+  source: string;
+  imageUrl?: string;
+  launchIds?: string[];
+}
+
+export function formatSpaceflightNews(items: SpaceflightNewsItem[]): string {
+  const results = items.map((item, index) => ({
+    id: index + 1,
+    title: item.title,
+    url: item.url,
+    image_url: item.imageUrl ?? "",
+    news_site: item.source,
+    summary: item.summary,
+    published_at: item.publishedAt,
+    launches: (item.launchIds ?? []).map((id) => ({ launch_id: id, provider: "Launch Library 2" })),
+  }));
+  return JSON.stringify({ count: results.length, next: null, results });
+}
+
+export function spaceflightNewsStandIn(source: FeedSource): Hono {
+  const start = source.clock.now();
+
+  return new Hono().get("/articles/", async (c) => {
+    if (source.kind === "recordings") {
+      return c.body(await readRecording(source, "news/spaceflight-news.json"));
+    }
+    const items = BRIEFS.map((brief) => ({
+      ...brief,
+      ...publish(brief, start),
+      launchIds: brief.mission && [toLaunchId(brief.mission)],
+    }));
+    return c.body(formatSpaceflightNews(items));
+  });
 }

@@ -1,3 +1,7 @@
 import type { Context } from "../context";
+import { importLibraryPage, withdrawMissingPlans } from "./library";
 
-export async function importUpcomingLaunches(_context: Context): Promise<void> {}
+/** Reads the schedule's first page, which holds every launch that is near. */
+export async function importUpcomingLaunches(context: Context): Promise<void> {
+  await withdrawMissingPlans(context, [await importLibraryPage(context, "upcoming", 0)]);
+}

@@ -21,7 +21,7 @@ export function getOldestPlanDate({ clock }: Context): Date {
   return new Date(clock.now().getTime() - DAY_MS);
 }
 
-export function toLaunchSummary(row: LaunchRow): LaunchSummary {
+export function toLaunchSummary(row: Omit<LaunchRow, "formerId">): LaunchSummary {
   return {
     ...pick(row, ["id", "name", "precision", "status", "vehicle", "site", "designatorPrefix"]),
     date: row.date.toISOString(),

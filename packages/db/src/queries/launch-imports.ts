@@ -10,6 +10,7 @@ type StoredLaunch = typeof launches.$inferSelect;
 type Source = StoredLaunch["source"];
 
 export type NewLaunch = typeof launches.$inferInsert;
+export type NewPayload = typeof launchPayloads.$inferInsert;
 
 export type MergeCandidate = Pick<
   StoredLaunch,
@@ -42,10 +43,7 @@ export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<v
   }
 }
 
-export async function upsertLaunchPayloads(
-  db: Executor,
-  rows: (typeof launchPayloads.$inferInsert)[],
-): Promise<void> {
+export async function upsertLaunchPayloads(db: Executor, rows: NewPayload[]): Promise<void> {
   const set = offeredValues(["designatorPrefix"]);
   const setWhere = sql`${launchPayloads.designatorPrefix} <> ${set.designatorPrefix}`;
   for (const batch of inBatches(rows)) {

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
-import { QueryBuilder, unionAll } from "drizzle-orm/pg-core";
+import { QueryBuilder } from "drizzle-orm/pg-core";
 
 import type { PageQuery } from "@skyglint/api/fields";
 import type { LaunchObject } from "@skyglint/api/launches";
@@ -11,27 +11,28 @@ import { launches, launchPayloads } from "../schema/launches";
 const query = new QueryBuilder();
 const isSameObject = eq(launchPayloads.noradId, objects.noradId);
 
+const byPayload = query
+  .select({
+    noradId: objects.noradId,
+    prefix: sql<string>`${launchPayloads.designatorPrefix}`.as("prefix"),
+  })
+  .from(objects)
+  .innerJoin(launchPayloads, isSameObject);
+
+const byDesignator = query
+  .select({
+    noradId: objects.noradId,
+    prefix: sql<string>`left(${objects.intlDesignator}, 8)`.as("prefix"),
+  })
+  .from(objects)
+  .leftJoin(launchPayloads, isSameObject)
+  .where(isNull(launchPayloads.noradId));
+
 /**
  * Each object with the designator of its true launch. GCAT's word comes first, since a satellite
  * released from a station carries the station's designator. As a union, both halves use an index.
  */
-const origins = unionAll(
-  query
-    .select({
-      noradId: objects.noradId,
-      prefix: sql<string>`${launchPayloads.designatorPrefix}`.as("prefix"),
-    })
-    .from(objects)
-    .innerJoin(launchPayloads, isSameObject),
-  query
-    .select({
-      noradId: objects.noradId,
-      prefix: sql<string>`left(${objects.intlDesignator}, 8)`.as("prefix"),
-    })
-    .from(objects)
-    .leftJoin(launchPayloads, isSameObject)
-    .where(isNull(launchPayloads.noradId)),
-).as("origins");
+const origins = byPayload.unionAll(byDesignator).as("origins");
 
 export async function selectObjectIdsByPrefix(
   db: Executor,

@@ -66,10 +66,7 @@ export function selectTaggedObjects(db: Executor, noradIds: number[]): Promise<O
     .orderBy(objects.noradId);
 }
 
-export type PayloadNames = Pick<
-  typeof objects.$inferSelect,
-  "noradId" | "name" | "otherNames" | "active"
->;
+export type PayloadNames = Pick<typeof objects.$inferSelect, "noradId" | "name" | "otherNames">;
 
 /** The next `limit` payloads after a catalog number. */
 export function selectPayloadNames(
@@ -77,9 +74,9 @@ export function selectPayloadNames(
   afterNoradId: number,
   limit: number,
 ): Promise<PayloadNames[]> {
-  const { noradId, name, otherNames, active } = objects;
+  const { noradId, name, otherNames } = objects;
   return db
-    .select({ noradId, name, otherNames, active })
+    .select({ noradId, name, otherNames })
     .from(objects)
     .where(and(eq(objects.type, "payload"), gt(noradId, afterNoradId)))
     .orderBy(noradId)

@@ -1,0 +1,116 @@
+import { groupBy } from "es-toolkit";
+import { z } from "zod";
+
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+
+import { downloadText, MEGABYTE } from "../download";
+import type { Parsed } from "../rows";
+import type { Feeds } from "../settings";
+import { Cell, LikelyCell, parseTable } from "./table";
+
+export interface LoggedLaunch {
+  /** The designator, or a tag such as `1957-F01` for a launch that got none. */
+  id: string;
+  designatorPrefix: string | null;
+  name: string;
+  date: Date;
+  precision: DatePrecision;
+  status: LaunchStatus;
+  vehicle: string;
+  siteCode: string;
+  /** The catalog numbers of the payloads that it carried. */
+  payloadIds: number[];
+}
+
+const GREEK_LETTERS =
+  "ALP BET GAM DEL EPS ZET ETA THE IOT KAP LAM MU NU XI OMI PI RHO SIG TAU UPS PHI CHI PSI OME".split(
+    " ",
+  );
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+
+const DATE = /^\d{4} (\w{3}) +(\d\d?)(?: (\d\d)(\d\d)(?::(\d\d))?)?(\?)?$/;
+const IsoInstant = z.iso.datetime();
+
+/** Until 1962 launches were lettered in Greek, going round again after `A` and after `B`. */
+function readTag(tag: string): string | null {
+  if (/^(?:19|20)\d\d-[\dA-Z]\d\d$/.test(tag)) return tag;
+  const [, year, round = "", letter = ""] = /^(19\d\d) (?:([AB]) )?(\w+)$/.exec(tag) ?? [];
+  const place = GREEK_LETTERS.indexOf(letter) + 1;
+  if (place === 0) return null;
+  const number = ["", "A", "B"].indexOf(round) * GREEK_LETTERS.length + place;
+  return `${year}-${String(number).padStart(3, "0")}`;
+}
+
+/** Takes the year from the tag, since a date's has been mistyped before. */
+function readDate(text: string, tag: string): Pick<LoggedLaunch, "date" | "precision"> | null {
+  const [, monthName = "", day = "", hour, minute, second, doubt] = DATE.exec(text) ?? [];
+  const month = String(MONTHS.indexOf(monthName) + 1);
+  const isoDay = `${tag.slice(0, 4)}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+  const iso = `${isoDay}T${hour ?? "00"}:${minute ?? "00"}:${second ?? "00"}Z`;
+  if (!IsoInstant.safeParse(iso).success) return null;
+
+  const date = new Date(iso);
+  if (second) return { date, precision: doubt ? "minute" : "second" };
+  if (minute) return { date, precision: doubt ? "hour" : "minute" };
+  return { date, precision: "day" };
+}
+
+const PayloadRow = z
+  .object({
+    Launch_Tag: Cell,
+    Launch_Date: Cell,
+    Name: Cell,
+    JCAT: Cell,
+    LV_Type: LikelyCell.min(1),
+    Launch_Site: LikelyCell,
+    Launch_Code: Cell.min(2),
+  })
+  .transform((row, check) => {
+    const id = readTag(row.Launch_Tag);
+    const time = readDate(row.Launch_Date, row.Launch_Tag);
+    if (id && time) return { id, time, row };
+    check.addIssue("The tag or the date cannot be read");
+    return z.NEVER;
+  });
+type PayloadRow = z.infer<typeof PayloadRow>;
+
+/** A code's second letter is `F` for a failure. One that still reached orbit was partial. */
+function readStatus(code: string, reachedOrbit: boolean): LaunchStatus {
+  if (code[1] !== "F") return "success";
+  return reachedOrbit ? "partial_failure" : "failure";
+}
+
+function readCatalogNumber({ row }: PayloadRow): number[] {
+  return /^S\d{1,9}$/.test(row.JCAT) ? [Number(row.JCAT.slice(1))] : [];
+}
+
+function toLaunch(payloads: PayloadRow[]): LoggedLaunch {
+  const { id, time, row } = payloads[0]!;
+  const reachedOrbit = /-\d{3}$/.test(id);
+  // Brackets hold the name that a lost payload would have had.
+  const name = row.Name.replace(/[[\]]/g, "") || "Unknown payload";
+  return {
+    id,
+    designatorPrefix: reachedOrbit ? id : null,
+    name: payloads.length > 1 ? `${name} and ${payloads.length - 1} more` : name,
+    ...time,
+    status: readStatus(row.Launch_Code, reachedOrbit),
+    vehicle: row.LV_Type.replace("Chang Zheng", "Long March")
+      .replace("Gushenxing", "Ceres")
+      .replace("Shuang Quxian", "Hyperbola")
+      .replace("Yinli", "Gravity"),
+    siteCode: row.Launch_Site,
+    payloadIds: payloads.flatMap(readCatalogNumber),
+  };
+}
+
+/** The log has a line for each payload, earliest first. `skipped` counts lines. */
+export async function parseLaunchLog(text: string): Promise<Parsed<LoggedLaunch>> {
+  const { rows, skipped } = await parseTable(text, PayloadRow);
+  return { rows: Object.values(groupBy(rows, (row) => row.id)).map(toLaunch), skipped };
+}
+
+export async function fetchLaunchLog(feeds: Feeds): Promise<Parsed<LoggedLaunch>> {
+  const url = `${feeds.gcat.url}/derived/launchlog.tsv`;
+  return parseLaunchLog(await downloadText(feeds, url, { maxBytes: 80 * MEGABYTE }));
+}

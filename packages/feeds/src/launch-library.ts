@@ -1,0 +1,134 @@
+import { z } from "zod";
+
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+
+import { downloadText, MEGABYTE } from "./download";
+import { FeedText, type Parsed, parseRows } from "./rows";
+import type { Feeds } from "./settings";
+
+export const LAUNCHES_PER_PAGE = 100;
+
+export interface LibraryLaunch {
+  id: string;
+  designatorPrefix: string | null;
+  name: string;
+  date: Date;
+  precision: DatePrecision;
+  status: LaunchStatus;
+  vehicle: string;
+  site: string;
+  provider: string | null;
+  pad: string | null;
+  orbit: string | null;
+  description: string | null;
+}
+
+export interface LibraryPage extends Parsed<LibraryLaunch> {
+  /** Those of the skipped rows too. */
+  listedIds: string[];
+  hasMore: boolean;
+}
+
+export type LibraryList = "upcoming" | "previous";
+
+export const STATUS_BY_ID: Record<number, LaunchStatus> = {
+  1: "go",
+  2: "to_be_determined",
+  3: "success",
+  4: "failure",
+  5: "hold",
+  6: "in_flight",
+  7: "partial_failure",
+  8: "to_be_confirmed",
+  9: "deployed",
+};
+
+export const PRECISION_BY_ID: Record<number, DatePrecision> = {
+  0: "second",
+  1: "minute",
+  2: "hour",
+  5: "day",
+  7: "month",
+  8: "quarter",
+  9: "quarter",
+  10: "quarter",
+  11: "quarter",
+  12: "half_year",
+  13: "half_year",
+  14: "year",
+  15: "fiscal_year",
+  16: "decade",
+};
+
+const Identified = z.object({ id: z.guid() });
+const Name = FeedText.min(1).max(500);
+const Named = z.object({ name: Name });
+
+const Result = z.object({
+  ...Identified.shape,
+  name: Name,
+  launch_designator: z.string().nullish(),
+  net: z.iso.datetime({ offset: true }).regex(/^(?:19|20)/),
+  net_precision: z.object({ id: z.int() }).nullish(),
+  status: z.object({ id: z.int().refine((id) => id in STATUS_BY_ID) }),
+  launch_service_provider: Named.nullish(),
+  rocket: z.object({ configuration: Named }),
+  mission: z.object({ description: FeedText.nullish(), orbit: Named.nullish() }).nullish(),
+  pad: z.object({ name: Name, location: Named }).nullish(),
+});
+type Result = z.infer<typeof Result>;
+
+/** The field has held typos, so it must have the right form and the launch's own year. */
+function readDesignator({ launch_designator: typed, net }: Result): string | null {
+  return typed && /^\d{4}-\d{3}$/.test(typed) && typed.startsWith(net.slice(0, 4)) ? typed : null;
+}
+
+/** "Unknown", "Unknown Pad", "N/A" and "Details TBD." stand where nothing is known. */
+function readKnown(text: string | null | undefined): string | null {
+  return text && !/^(?:Unknown(?: Pad)?|N\/A|Details TBD\.?)$/.test(text) ? text : null;
+}
+
+const LaunchResult = Result.transform((result): LibraryLaunch => ({
+  id: result.id,
+  designatorPrefix: readDesignator(result),
+  // The name reads "vehicle | mission", and is there even when `mission` is null.
+  name: result.name.replace(/^.*? \| /, ""),
+  date: new Date(result.net),
+  // A date of unknown precision is taken for a placeholder, as most dates are.
+  precision: PRECISION_BY_ID[result.net_precision?.id ?? -1] ?? "month",
+  status: STATUS_BY_ID[result.status.id]!,
+  vehicle: result.rocket.configuration.name,
+  site: result.pad?.location.name ?? "Unknown site",
+  provider: readKnown(result.launch_service_provider?.name),
+  pad: readKnown(result.pad?.name),
+  orbit: readKnown(result.mission?.orbit?.name),
+  description: readKnown(result.mission?.description),
+}));
+
+const Reply = z.object({ next: z.string().nullable(), results: z.array(z.unknown()) });
+
+export function parseLibraryPage(text: string): LibraryPage {
+  const { next, results } = Reply.parse(JSON.parse(text));
+  const launches = parseRows(LaunchResult, results);
+  if (launches.rows.length === 0)
+    throw new Error("Launch Library sent no launch that could be read");
+  const listedIds = parseRows(Identified, results).rows.map(({ id }) => id);
+  return { ...launches, listedIds, hasMore: next !== null };
+}
+
+/** Pages by offset, because a reply's `next` names the provider's own host. */
+export async function fetchLibraryPage(
+  feeds: Feeds,
+  list: LibraryList,
+  offset: number,
+): Promise<LibraryPage> {
+  const query = `format=json&limit=${LAUNCHES_PER_PAGE}&mode=normal&offset=${offset}`;
+  const url = `${feeds.launchLibrary.url}/launches/${list}/?${query}`;
+  return parseLibraryPage(await downloadText(feeds, url, { maxBytes: 10 * MEGABYTE }));
+}
+
+export async function fetchLibraryLaunch(feeds: Feeds, id: string): Promise<LibraryLaunch> {
+  const url = `${feeds.launchLibrary.url}/launches/${id}/?format=json&mode=normal`;
+  const text = await downloadText(feeds, url, { maxBytes: MEGABYTE, timeoutMs: 15_000 });
+  return LaunchResult.parse(JSON.parse(text));
+}

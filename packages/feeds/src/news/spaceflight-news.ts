@@ -1,0 +1,47 @@
+import { z } from "zod";
+
+import { downloadText, MEGABYTE } from "../download";
+import { type Parsed, parseRows } from "../rows";
+import type { Feeds } from "../settings";
+import { type FeedArticle, Line, PublicationDate, tidySummary, toWebUrl, WebUrl } from "./article";
+import { escapeMarkdown } from "./markdown";
+
+const LaunchLink = z.object({ launch_id: z.guid() }).transform((link) => link.launch_id);
+
+const Result = z
+  .object({
+    title: Line.min(1),
+    url: WebUrl,
+    image_url: z.string().nullish(),
+    news_site: Line.min(1),
+    summary: Line.overwrite(tidySummary),
+    published_at: PublicationDate,
+    launches: z.array(z.unknown()).default([]),
+  })
+  .transform((result): FeedArticle => ({
+    title: result.title,
+    summary: result.summary,
+    bodyMd: escapeMarkdown(result.summary),
+    fullText: false,
+    source: result.news_site,
+    url: result.url,
+    imageUrl: toWebUrl(result.image_url),
+    publishedAt: result.published_at,
+    launchIds: parseRows(LaunchLink, result.launches).rows,
+  }));
+
+const Reply = z.object({ results: z.array(z.unknown()) });
+
+export function parseSpaceflightNews(text: string): Parsed<FeedArticle> {
+  const articles = parseRows(Result, Reply.parse(JSON.parse(text)).results);
+  if (articles.rows.length === 0) {
+    throw new Error("Spaceflight News sent no article that could be read");
+  }
+  return articles;
+}
+
+/** The latest hundred, read again each time: an article's launches are often added later. */
+export async function fetchSpaceflightNews(feeds: Feeds): Promise<Parsed<FeedArticle>> {
+  const url = `${feeds.spaceflightNews.url}/articles/?limit=100&ordering=-published_at`;
+  return parseSpaceflightNews(await downloadText(feeds, url, { maxBytes: 2 * MEGABYTE }));
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { Pressable, View, type ViewProps } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { twMerge } from "@/lib/classes";
+
+const CARD = "border-continuous overflow-hidden rounded-xl border border-edge bg-surface p-4";
+
+interface CardProps extends ViewProps {
+  onPress?(): void;
+}
+
+export function Card({ onPress, className, ...props }: CardProps): ReactNode {
+  const whenPressed = useReducedMotion() ? "active:opacity-70" : "active:scale-[0.97]";
+  if (!onPress) return <View className={twMerge(CARD, className)} {...props} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={twMerge(CARD, whenPressed, className)}
+      {...props}
+    />
+  );
+}

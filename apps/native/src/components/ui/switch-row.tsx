@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { Pressable, Switch, View } from "react-native";
+
+import { useColours } from "@/hooks/use-colours";
+import { twMerge } from "@/lib/classes";
+import { haptics } from "@/lib/haptics";
+
+import { SETTINGS_ROW, SettingsLabel, type SettingsLabelProps } from "./settings-label";
+
+interface SwitchRowProps extends Omit<SettingsLabelProps, "destructive"> {
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, for thumbs and for screen readers. */
+export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProps): ReactNode {
+  const colours = useColours();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label.label}
+      accessibilityHint={label.description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => {
+        haptics.tap();
+        onChange(!value);
+      }}
+      className={twMerge(SETTINGS_ROW, "active:bg-raised", disabled && "opacity-40")}
+    >
+      <SettingsLabel {...label} />
+      <View aria-hidden className="pointer-events-none">
+        <Switch
+          value={value}
+          trackColor={{ false: colours.line, true: colours.glint }}
+          thumbColor={value ? colours.raised : colours.muted}
+        />
+      </View>
+    </Pressable>
+  );
+}

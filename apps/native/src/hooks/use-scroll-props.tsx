@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { RefreshControl, type ScrollViewProps } from "react-native";
+
+import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useColours } from "@/hooks/use-colours";
+
+const END_GAP = 24;
+
+type ScrollProps = Pick<
+  ScrollViewProps,
+  | "contentContainerStyle"
+  | "contentInsetAdjustmentBehavior"
+  | "keyboardDismissMode"
+  | "keyboardShouldPersistTaps"
+  | "refreshControl"
+>;
+
+/** What any screen's scroll view or list needs to clear the header, the tab bar and the home bar. */
+export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollProps {
+  const bottomInset = useBottomInset();
+  const { glint, raised } = useColours();
+  // Only a pull shows the spinner; a refresh in the background does not.
+  const [pulled, setPulled] = useState(false);
+
+  function refresh(): void {
+    setPulled(true);
+    void onRefresh?.().finally(() => setPulled(false));
+  }
+
+  return {
+    contentContainerStyle: { paddingBottom: bottomInset + END_GAP },
+    contentInsetAdjustmentBehavior: "automatic",
+    keyboardDismissMode: "on-drag",
+    keyboardShouldPersistTaps: "handled",
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={pulled}
+        onRefresh={refresh}
+        tintColor={glint}
+        colors={[glint]}
+        progressBackgroundColor={raised}
+      />
+    ),
+  };
+}

@@ -1,0 +1,67 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+
+import type { Services } from "@/services/services";
+import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
+
+import { ApiError } from "./api-error";
+import { oncePerApp } from "./once-per-app";
+import { onAccountLeft, sessionStore } from "./session";
+
+const STORAGE_KEY = "queries";
+const MOST_RETRIES = 2;
+
+// A 4xx would only be repeated, and a server out of reach is asked again when it is back.
+function shouldRetry(failures: number, error: Error): boolean {
+  const status = error instanceof ApiError ? error.refusal?.status : undefined;
+  return status !== undefined && status >= 500 && failures < MOST_RETRIES;
+}
+
+export const queryClientOf = oncePerApp((services) => {
+  function onError(error: Error): void {
+    if (!(error instanceof ApiError)) services.crashReporter.report(error);
+  }
+
+  const client = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
+    defaultOptions: {
+      // The phone's own idea of being online is often wrong, so every request is tried.
+      queries: { networkMode: "always", staleTime: MINUTE_MS, gcTime: DAY_MS, retry: shouldRetry },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+
+  onAccountLeft(services, () => {
+    services.storage.remove(STORAGE_KEY);
+    void client.resetQueries();
+  });
+  sessionStore(services).subscribe(({ status }, previous) => {
+    if (status === "signed-in" && previous.status !== status) void client.invalidateQueries();
+  });
+  return client;
+});
+
+/** Keeps what was fetched for use offline. A new release starts afresh: its types may differ. */
+export function createPersistOptions(
+  { storage }: Services,
+  release: string,
+): Omit<PersistQueryClientOptions, "queryClient"> {
+  return {
+    buster: release,
+    maxAge: DAY_MS,
+    persister: createAsyncStoragePersister({
+      key: STORAGE_KEY,
+      storage: {
+        getItem: (key) => storage.getString(key),
+        setItem: (key, value) => storage.set(key, value),
+        removeItem: (key) => storage.remove(key),
+      },
+    }),
+    dehydrateOptions: {
+      // The default drops good data as soon as a refresh of it fails, which is when it is needed.
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
+    },
+  };
+}

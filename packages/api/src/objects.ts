@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ObjectDescription } from "./descriptions";
 import { Instant } from "./fields";
 
 export const OBJECT_TYPES = ["payload", "rocket_body", "debris", "unknown"] as const;
@@ -45,9 +46,7 @@ export const SpaceObject = z
     launchSite: z.string().nullable().describe("CelesTrak's code for the site."),
     addedAt: Instant,
     decayedAt: Instant.nullable().describe("The start of the UTC day on which it came down."),
-    imageUrl: z.string().nullable(),
-    description: z.string().nullable(),
-    modelUrl: z.string().nullable(),
+    ...ObjectDescription.shape,
     elements: z.union([ElementSet, z.null()]).describe("None unless it has a published orbit."),
   })
   .meta({ id: "SpaceObject" });

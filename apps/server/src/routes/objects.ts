@@ -1,5 +1,23 @@
-import { createRouter, type Router } from "../http/router";
+import { createRoute } from "@hono/zod-openapi";
+
+import { ObjectParams } from "@skyglint/api/fields";
+import { SpaceObject } from "@skyglint/api/objects";
+import { getObject } from "@skyglint/core/catalog/objects";
+
+import { createRouter, jsonReply, type Router } from "../http/router";
+
+const readObject = createRoute({
+  method: "get",
+  path: "/objects/{id}",
+  summary: "Any object that was ever catalogued, by its catalog number.",
+  request: { params: ObjectParams },
+  responses: jsonReply(SpaceObject),
+});
 
 export function objectsRoutes(): Router {
-  return createRouter();
+  const router = createRouter();
+  router.openapi(readObject, async (c) => {
+    return c.json(await getObject(c.var.context, c.req.valid("param").id), 200);
+  });
+  return router;
 }

@@ -1,5 +1,6 @@
 import { and, count, eq, gte, isNotNull, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { uniqBy } from "es-toolkit";
 
 import type { ObjectSummary } from "@skyglint/api/objects";
 
@@ -45,11 +46,17 @@ export async function hasObjects(db: Executor): Promise<boolean> {
   return (await db.$count(objects)) > 0;
 }
 
-/** Stores all of the entries or none. `addedAt` and `areNews` apply only to unknown objects. */
+/** What to record about the objects that were not known before. */
+export interface Arrivals {
+  areNews: boolean;
+  addedAt(entry: CatalogEntry): Date;
+}
+
+/** Stores all of the entries or none, and leaves the unchanged ones out of the next delta. */
 export async function upsertObjects(
   db: Executor,
-  entries: (CatalogEntry & { addedAt: Date })[],
-  { areNews }: { areNews: boolean },
+  entries: CatalogEntry[],
+  { areNews, addedAt }: Arrivals,
 ): Promise<void> {
   const offered = offeredValues(CATALOG_FIELDS);
   const stored = CATALOG_FIELDS.map((field) => objects[field]);
@@ -62,7 +69,9 @@ export async function upsertObjects(
       newInRevision: areNews ? revision : null,
     };
     for (const batch of inBatches(entries)) {
-      const rows = batch.map((entry) => ({ ...entry, ...ours }));
+      // PostgreSQL refuses a statement that offers one key twice.
+      const unique = uniqBy(batch, (entry) => entry.noradId);
+      const rows = unique.map((entry) => ({ ...entry, ...ours, addedAt: addedAt(entry) }));
       await tx
         .insert(objects)
         .select(asRecordset(objects, rows))
@@ -80,27 +89,6 @@ export async function replaceBrightObjects(db: Executor, noradIds: number[]): Pr
   const bright = sql`(${objects.noradId} = any(${sql.param(noradIds)}))`;
   await reviseObjects(db, async (tx, revision) => {
     await tx.update(objects).set({ bright, revision }).where(ne(objects.bright, bright));
-  });
-}
-
-/** Gives these objects their other names, and takes them from every object that is not listed. */
-export async function replaceOtherNames(
-  db: Executor,
-  namesById: ReadonlyMap<number, string[]>,
-): Promise<void> {
-  const listed = JSON.stringify([...namesById].map(([id, names]) => ({ id, names })));
-  await reviseObjects(db, async (tx, revision) => {
-    await tx
-      .update(objects)
-      .set({ otherNames: sql`listed.names`, revision })
-      .from(sql`json_to_recordset(${listed}) as listed(id integer, names text[])`)
-      .where(sql`${objects.noradId} = listed.id and ${objects.otherNames} <> listed.names`);
-    await tx
-      .update(objects)
-      .set({ otherNames: [], revision })
-      .where(
-        sql`${objects.otherNames} <> '{}' and ${objects.noradId} <> all(${sql.param([...namesById.keys()])})`,
-      );
   });
 }
 

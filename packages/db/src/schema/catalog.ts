@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -7,7 +8,6 @@ import {
   pgTable,
   primaryKey,
   text,
-  uuid,
 } from "drizzle-orm/pg-core";
 
 import { OBJECT_TYPES } from "@skyglint/api/objects";
@@ -19,7 +19,10 @@ export const catalogRevisions = pgTable("catalog_revisions", {
   id: integer().primaryKey().generatedAlwaysAsIdentity(),
   subject: text({ enum: ["objects", "elements"] }).notNull(),
   /** Random, so that no other database, nor this one after a restore, can issue the same. */
-  cursor: uuid().notNull().unique().defaultRandom(),
+  cursor: text()
+    .notNull()
+    .unique()
+    .default(sql`gen_random_uuid()`),
 });
 
 /** Everything that was ever catalogued. A row is never deleted. */
@@ -49,7 +52,22 @@ export const objects = pgTable(
     /** The revision that brought it as news. What the first import held has none. */
     newInRevision: integer(),
   },
-  (table) => [index().on(table.revision), index().on(table.addedAt)],
+  (table) => [
+    index().on(table.revision),
+    index().on(table.addedAt),
+    index("objects_designator_prefix").on(sql`left(${table.intlDesignator}, 8)`),
+  ],
+);
+
+/** What each source calls an object. `objects.otherNames` is these, merged. */
+export const sourcedNames = pgTable(
+  "sourced_names",
+  {
+    source: text({ enum: ["satnogs", "wikipedia"] }).notNull(),
+    noradId: integer().notNull(),
+    names: text().array().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.source, table.noradId] })],
 );
 
 const elementColumns = {

@@ -1,0 +1,100 @@
+import { createHash } from "node:crypto";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
+
+import { LRUCache } from "lru-cache";
+
+import type { CatalogReply, ElementsReply } from "@skyglint/api/catalog";
+import { SECOND_MS } from "@skyglint/astro/time";
+import {
+  selectCatalogColumns,
+  selectElementColumns,
+  selectRemovedIds,
+} from "@skyglint/db/queries/catalog-columns";
+import {
+  type Revision,
+  selectLatestRevision,
+  selectRevision,
+} from "@skyglint/db/queries/catalog-revisions";
+
+import type { Context } from "../context";
+import { Refusal } from "../refusal";
+
+/** A reply that is ready to send. */
+export interface Snapshot {
+  json: Uint8Array<ArrayBuffer>;
+  gzipped: Uint8Array<ArrayBuffer>;
+  /** Of the content, so that every instance arrives at the same. */
+  hash: string;
+}
+
+type BuildReply = () => Promise<CatalogReply | ElementsReply>;
+
+export type SnapshotCache = LRUCache<string, Snapshot, BuildReply>;
+
+const compress = promisify(gzip);
+
+async function takeSnapshot(buildReply: BuildReply): Promise<Snapshot> {
+  const json = Buffer.from(JSON.stringify(await buildReply()));
+  const hash = createHash("sha256").update(json).digest("base64url");
+  return { json, gzipped: await compress(json), hash };
+}
+
+/** Requests that arrive together share one build. Most entries are small deltas. */
+export function createSnapshotCache(): SnapshotCache {
+  return new LRUCache({
+    max: 20,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: buildReply }) => takeSnapshot(buildReply),
+  });
+}
+
+async function requireLatestRevision(
+  { db }: Context,
+  subject: Revision["subject"],
+): Promise<Revision> {
+  const revision = await selectLatestRevision(db, subject);
+  if (revision) return revision;
+  const message = "The server is still fetching the catalog. Try again in a minute.";
+  throw new Refusal("unavailable", message, 10 * SECOND_MS);
+}
+
+async function buildCatalogReply(
+  { db }: Context,
+  latest: Revision,
+  since: Revision | undefined,
+): Promise<CatalogReply> {
+  return {
+    cursor: latest.cursor,
+    replacement: !since,
+    objects: await selectCatalogColumns(db, since?.id),
+    removedIds: since ? await selectRemovedIds(db, since.id) : [],
+  };
+}
+
+export async function buildElementsReply({ db }: Context): Promise<ElementsReply> {
+  return { elements: await selectElementColumns(db) };
+}
+
+/** What changed since the cursor, or the whole catalog if this database did not issue it. */
+export async function getCatalogSnapshot(
+  context: Context,
+  cache: SnapshotCache,
+  cursor: string | undefined,
+): Promise<Snapshot> {
+  const latest = await requireLatestRevision(context, "objects");
+  const since = cursor ? await selectRevision(context.db, cursor) : undefined;
+  return cache.forceFetch(`catalog ${since?.id} to ${latest.cursor}`, {
+    context: () => buildCatalogReply(context, latest, since),
+  });
+}
+
+export async function getElementsSnapshot(
+  context: Context,
+  cache: SnapshotCache,
+): Promise<Snapshot> {
+  const latest = await requireLatestRevision(context, "elements");
+  return cache.forceFetch(`elements ${latest.cursor}`, {
+    context: () => buildElementsReply(context),
+  });
+}

@@ -1,0 +1,36 @@
+import { download, type DownloadOptions, type Reply, UnexpectedReply } from "../download";
+import type { Parsed } from "../rows";
+import type { Feeds } from "../settings";
+
+export interface CelestrakRequest<Row> extends Pick<DownloadOptions, "maxBytes" | "headers"> {
+  path: string;
+  parse(text: string): Promise<Parsed<Row>>;
+}
+
+export function sendToCelestrak(
+  feeds: Feeds,
+  { path, maxBytes, headers }: CelestrakRequest<unknown>,
+): Promise<Reply> {
+  // Redirects count towards CelesTrak's firewall, so one must be noticed and not followed.
+  return download(feeds, feeds.celestrak.url + path, { maxBytes, headers, redirect: "manual" });
+}
+
+/**
+ * The rows of a reply, or null when nothing has changed since our last download. The status alone
+ * does not tell: a bad query gets a 200, and a query with no match a 200 or a 404.
+ */
+export async function readCelestrakReply<Row>(
+  request: CelestrakRequest<Row>,
+  reply: Reply,
+): Promise<Parsed<Row> | null> {
+  const { status, text } = reply;
+  if (status === 403 && text.startsWith("GP data has not updated")) return null;
+  if ([200, 404].includes(status) && text.startsWith("No GP data found")) {
+    return { rows: [], skipped: 0 };
+  }
+  if ([200, 206].includes(status)) {
+    const parsed = await request.parse(text);
+    if (parsed.rows.length > 0) return parsed;
+  }
+  throw new UnexpectedReply(`CelesTrak's ${request.path}`, reply);
+}

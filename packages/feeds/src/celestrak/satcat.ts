@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import { NoradId, numberParam } from "@skyglint/api/fields";
+
+import { MEGABYTE } from "../download";
+import { FeedText, type Parsed } from "../rows";
+import { DayCell, orEmpty, parseCsv } from "./csv";
+import type { CelestrakRequest } from "./request";
+
+const TYPE_BY_CODE = {
+  PAY: "payload",
+  "R/B": "rocket_body",
+  DEB: "debris",
+  UNK: "unknown",
+} as const;
+
+/** Operational, partly so, on standby, a spare, and on an extended mission. */
+const ACTIVE_CODES = new Set(["+", "P", "B", "S", "X"]);
+
+const SatcatRow = z
+  .object({
+    OBJECT_NAME: FeedText.min(1),
+    OBJECT_ID: FeedText,
+    NORAD_CAT_ID: numberParam(NoradId),
+    OBJECT_TYPE: z.enum(["PAY", "R/B", "DEB", "UNK"]),
+    OPS_STATUS_CODE: FeedText,
+    OWNER: FeedText,
+    LAUNCH_DATE: orEmpty(DayCell),
+    LAUNCH_SITE: orEmpty(FeedText),
+    DECAY_DATE: orEmpty(DayCell),
+    RCS: orEmpty(numberParam(z.number().min(0))),
+    /** A body such as `EA` for Earth, or the catalog number of what the object is docked to. */
+    ORBIT_CENTER: FeedText,
+  })
+  .transform((row) => {
+    const docked = !row.DECAY_DATE && /^\d{1,9}$/.test(row.ORBIT_CENTER);
+    return {
+      noradId: row.NORAD_CAT_ID,
+      name: row.OBJECT_NAME,
+      intlDesignator: row.OBJECT_ID,
+      type: TYPE_BY_CODE[row.OBJECT_TYPE],
+      owner: row.OWNER,
+      active: ACTIVE_CODES.has(row.OPS_STATUS_CODE),
+      inOrbit: docked || (!row.DECAY_DATE && row.ORBIT_CENTER === "EA"),
+      hostId: docked ? Number(row.ORBIT_CENTER) : null,
+      launchDate: row.LAUNCH_DATE,
+      launchSite: row.LAUNCH_SITE,
+      decayedAt: row.DECAY_DATE ? new Date(row.DECAY_DATE) : null,
+      rcsM2: row.RCS,
+    };
+  });
+export type SatcatRow = z.infer<typeof SatcatRow>;
+
+export function parseSatcat(text: string): Promise<Parsed<SatcatRow>> {
+  return parseCsv(SatcatRow, text);
+}
+
+export const SATCAT_REQUEST: CelestrakRequest<SatcatRow> = {
+  path: "/pub/satcat.csv",
+  maxBytes: 100 * MEGABYTE,
+  parse: parseSatcat,
+};

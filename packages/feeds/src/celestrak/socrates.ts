@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+import { NoradId, numberParam } from "@skyglint/api/fields";
+
+import { MEGABYTE } from "../download";
+import type { Parsed } from "../rows";
+import { orEmpty, parseCsv, TimeCell } from "./csv";
+import type { CelestrakRequest } from "./request";
+
+/** The file is 22 MB, closest first, and every approach under 1 km is well within this much. */
+const WANTED_BYTES = 2 * MEGABYTE;
+
+const Approach = z
+  .object({
+    NORAD_CAT_ID_1: numberParam(NoradId),
+    NORAD_CAT_ID_2: numberParam(NoradId),
+    TCA: TimeCell,
+    TCA_RANGE: numberParam(z.number().min(0)),
+    TCA_RELATIVE_SPEED: numberParam(z.number().min(0)),
+    MAX_PROB: orEmpty(numberParam(z.number().min(0).max(1))),
+  })
+  .transform((row) => ({
+    primaryId: row.NORAD_CAT_ID_1,
+    secondaryId: row.NORAD_CAT_ID_2,
+    tca: row.TCA,
+    missKm: row.TCA_RANGE,
+    relativeSpeedKmS: row.TCA_RELATIVE_SPEED,
+    probability: row.MAX_PROB,
+  }));
+export type Approach = z.infer<typeof Approach>;
+
+/** Reads the whole lines of the range that we ask for, even when the whole file was sent. */
+export function parseApproaches(text: string): Promise<Parsed<Approach>> {
+  const end = text.length < WANTED_BYTES ? text.length : text.lastIndexOf("\n", WANTED_BYTES - 1);
+  return parseCsv(Approach, text.slice(0, end));
+}
+
+export const APPROACHES_REQUEST: CelestrakRequest<Approach> = {
+  path: "/SOCRATES/sort-minRange.csv",
+  headers: { Range: `bytes=0-${WANTED_BYTES - 1}` },
+  maxBytes: 50 * MEGABYTE,
+  parse: parseApproaches,
+};

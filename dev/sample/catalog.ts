@@ -1,4 +1,14 @@
+import { range, sortBy } from "es-toolkit";
+
 import type { ObjectType } from "@skyglint/api/objects";
+import { DAY_MS } from "@skyglint/astro/time";
+
+import { FAMILIES } from "./objects/families";
+import { drawFlights, drawTrain } from "./objects/flights";
+import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
+import { createRandom } from "./objects/random";
+import { createRegistry, type Register } from "./objects/registry";
+import { createWellKnownObjects } from "./objects/well-known";
 
 export interface SampleElements {
   epochMs: number;
@@ -25,11 +35,60 @@ export interface SampleObject {
   launchDate: string;
   launchSite: string;
   decayDate: string | null;
+  rcsM2?: number;
   elements: SampleElements | null;
 }
 
 export type SampleSize = "small" | "full";
 
-export function createSampleCatalog(_now: Date, _size: SampleSize): SampleObject[] {
-  return [];
+const TRAIN_EVERY_DAYS = 5;
+const TRAIN_LENGTH = 23;
+const RECENT_TRAINS = 8;
+
+function scale(count: number, size: SampleSize): number {
+  return size === "full" ? count : Math.max(3, Math.round(count / 150));
+}
+
+/** Roughly the number that the real catalog had reached. */
+function estimateNoradId(timeMs: number): number {
+  const year = 1970 + timeMs / (365.25 * DAY_MS);
+  return Math.round(690 * (year - 1957) + 2200 * Math.max(0, year - 2019));
+}
+
+function launchFamilies(register: Register, size: SampleSize): SampleObject[] {
+  const flights = FAMILIES.flatMap((family, seed) =>
+    drawFlights({ ...family, count: scale(family.count, size) }, createRandom(seed)),
+  );
+  return sortBy(flights, ["timeMs"]).flatMap((flight) =>
+    register(flight, estimateNoradId(flight.timeMs)),
+  );
+}
+
+/** Trains leave by a fixed timetable that also numbers them, so a later day only adds new ones. */
+function launchRecentTrains(register: Register, size: SampleSize, now: Date): SampleObject[] {
+  const today = Math.floor(now.getTime() / DAY_MS);
+  const nextTrain = Math.ceil((today - 1) / TRAIN_EVERY_DAYS);
+  return range(nextTrain - RECENT_TRAINS, nextTrain).flatMap((train) => {
+    const day = train * TRAIN_EVERY_DAYS;
+    const firstId = 2300 + train * (TRAIN_LENGTH + 1);
+    const serials = range(scale(TRAIN_LENGTH, size)).map((place) => firstId - 60_000 + place);
+    return register(drawTrain(day * DAY_MS, today - day, serials), firstId);
+  });
+}
+
+/** After whole turns of the Earth, the same elements put every object over the same place. */
+function bringUpToDate(objects: SampleObject[], now: Date): SampleObject[] {
+  const shiftMs = Math.trunc((now.getTime() - DRAWN_AT_MS) / EARTH_TURN_MS) * EARTH_TURN_MS;
+  return objects.map(({ elements, ...object }) => ({
+    ...object,
+    elements: elements && { ...elements, epochMs: elements.epochMs + shiftMs },
+  }));
+}
+
+/** A made-up catalog with the real one's shape. A number means the same object on any day. */
+export function createSampleCatalog(now: Date, size: SampleSize): SampleObject[] {
+  const wellKnown = createWellKnownObjects();
+  const register = createRegistry(wellKnown);
+  const madeUp = [...launchFamilies(register, size), ...launchRecentTrains(register, size, now)];
+  return bringUpToDate(sortBy([...wellKnown, ...madeUp], ["noradId"]), now);
 }

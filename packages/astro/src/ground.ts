@@ -1,5 +1,6 @@
+import { DEG_PER_RAD, RAD_PER_DEG, wrap180, wrap360 } from "./angles";
+
 const MEAN_EARTH_RADIUS_KM = 6371;
-const RAD_PER_DEG = Math.PI / 180;
 
 export interface GroundPoint {
   latDeg: number;
@@ -38,8 +39,8 @@ export function moveOverGround(
   );
 
   return {
-    latDeg: Math.atan2(z, Math.hypot(x, y)) / RAD_PER_DEG,
-    lonDeg: ((from.lonDeg + Math.atan2(y, x) / RAD_PER_DEG + 540) % 360) - 180,
-    headingDeg: (arrival / RAD_PER_DEG + 360) % 360,
+    latDeg: Math.atan2(z, Math.hypot(x, y)) * DEG_PER_RAD,
+    lonDeg: wrap180(from.lonDeg + Math.atan2(y, x) * DEG_PER_RAD),
+    headingDeg: wrap360(arrival * DEG_PER_RAD),
   };
 }

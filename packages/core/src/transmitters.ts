@@ -1,26 +1,38 @@
 import type { Transmitter } from "@skyglint/api/transmitters";
-import { hasJobSucceeded } from "@skyglint/db/queries/jobs";
-import { replaceTransmitters, selectTransmitters } from "@skyglint/db/queries/transmitters";
-import { fetchTransmitters } from "@skyglint/feeds/satnogs";
+import {
+  hasTransmitters,
+  replaceTransmitters,
+  selectTransmitters,
+} from "@skyglint/db/queries/transmitters";
+import { fetchSatelliteNames, fetchTransmitters } from "@skyglint/feeds/satnogs";
 
+import { replaceOtherNames } from "./catalog/other-names";
 import type { Context } from "./context";
 import { Refusal } from "./refusal";
 
+async function importRadioNames(context: Context): Promise<void> {
+  const { rows, skipped } = await fetchSatelliteNames(context.feeds);
+  // Several payloads can ride on one object.
+  const namesById = new Map<number, string[]>();
+  for (const { noradId, names } of rows) {
+    namesById.set(noradId, [...(namesById.get(noradId) ?? []), ...names]);
+  }
+  await replaceOtherNames(context, "satnogs", namesById);
+  context.log.info({ satellites: rows.length, skipped }, "Imported radio amateurs' names");
+}
+
 export async function importTransmitters(context: Context): Promise<void> {
-  const { db, feeds, log } = context;
-  const transmitters = await fetchTransmitters(feeds);
-  await replaceTransmitters(db, transmitters.rows);
-  log.info(
-    { rows: transmitters.rows.length, skipped: transmitters.skipped },
-    "Imported transmitters",
-  );
+  const { rows, skipped } = await fetchTransmitters(context.feeds);
+  await replaceTransmitters(context.db, rows);
+  context.log.info({ transmitters: rows.length, skipped }, "Imported transmitters");
+  await importRadioNames(context);
 }
 
 export async function listTransmitters({ db }: Context, noradId: number): Promise<Transmitter[]> {
   const transmitters = await selectTransmitters(db, noradId);
-  if (!transmitters) throw new Refusal("not_found", "No object has this catalog number.");
+  if (!transmitters) throw new Refusal("not_found", `The catalog has no object ${noradId}.`);
   // Phones keep an empty list as "this one has none", which we cannot know before the first import.
-  if (transmitters.length === 0 && !(await hasJobSucceeded(db, "transmitters"))) {
+  if (transmitters.length === 0 && !(await hasTransmitters(db))) {
     throw new Refusal("unavailable", "Transmitter data has not arrived yet. Try again later.");
   }
   return transmitters;

@@ -35,3 +35,7 @@ export async function selectTransmitters(
     );
   return rows.length > 0 ? rows.flatMap(({ transmitter }) => transmitter ?? []) : null;
 }
+
+export async function hasTransmitters(db: Executor): Promise<boolean> {
+  return (await db.select({ id: transmitters.id }).from(transmitters).limit(1)).length > 0;
+}

@@ -1,0 +1,12 @@
+import { favouritesStore } from "@/lib/favourites";
+
+import { useAppStore } from "./use-app-store";
+
+/** Catalog numbers, oldest first. */
+export function useFavourites(): number[] {
+  return useAppStore(favouritesStore, ({ noradIds }) => noradIds);
+}
+
+export function useIsFavourite(noradId: number): boolean {
+  return useAppStore(favouritesStore, ({ noradIds }) => noradIds.includes(noradId));
+}

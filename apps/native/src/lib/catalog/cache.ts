@@ -1,0 +1,114 @@
+// The cache has two slots. A new catalog goes into the idle one, and only then does the small
+// header switch to it, so a crash or a full phone part-way leaves the old catalog whole.
+import { z } from "zod";
+
+import type { Storage } from "@/services/storage";
+
+import { runToEnd, type SlicedWork } from "../slices";
+import type { Catalog } from "./catalog";
+import { viewColumns } from "./columns";
+
+/** Raise it when the columns or the text change their layout. */
+const VERSION = 1;
+const HEADER_KEY = "header";
+const WORDS_PER_SLICE = 200_000;
+
+const SyncMarks = z.object({
+  cursor: z.string(),
+  elementsTag: z.string().nullable(),
+  syncedAtMs: z.number(),
+});
+/** What the next sync needs in order to ask only for what has changed. */
+export type SyncMarks = z.infer<typeof SyncMarks>;
+
+const Header = z.object({
+  version: z.literal(VERSION),
+  slot: z.enum(["a", "b"]),
+  byteLength: z.int(),
+  checksum: z.int(),
+  textLength: z.int(),
+  owners: z.array(z.string()),
+  marks: SyncMarks,
+});
+type Header = z.infer<typeof Header>;
+
+export interface SyncedCatalog {
+  catalog: Catalog;
+  marks: SyncMarks;
+}
+
+function addWords(sum: number, words: Int32Array): number {
+  let total = sum;
+  for (let index = 0, count = words.length; index < count; index++) {
+    total = (total + words[index]!) | 0;
+  }
+  return total;
+}
+
+function* computeChecksum(buffer: ArrayBuffer): SlicedWork<number> {
+  const words = new Int32Array(buffer);
+  let sum = 0;
+  for (let start = 0; start < words.length; start += WORDS_PER_SLICE) {
+    sum = addWords(sum, words.subarray(start, start + WORDS_PER_SLICE));
+    yield;
+  }
+  return sum;
+}
+
+function readHeader(storage: Storage): Header | "empty" | "damaged" {
+  const json = storage.getString(HEADER_KEY);
+  if (json === undefined) return "empty";
+  try {
+    const header = JSON.parse(json);
+    return header.version === VERSION ? Header.parse(header) : "empty";
+  } catch {
+    return "damaged";
+  }
+}
+
+/** A cache that another version of the app wrote counts as empty. */
+export function readCache(storage: Storage): SyncedCatalog | "empty" | "damaged" {
+  const header = readHeader(storage);
+  if (typeof header === "string") return header;
+
+  const buffer = storage.getBuffer(`numbers.${header.slot}`);
+  const text = storage.getString(`text.${header.slot}`);
+  if (buffer?.byteLength !== header.byteLength) return "damaged";
+  if (text?.length !== header.textLength) return "damaged";
+  if (runToEnd(computeChecksum(buffer)) !== header.checksum) return "damaged";
+  return { catalog: { ...viewColumns(buffer), text, owners: header.owners }, marks: header.marks };
+}
+
+export function* writeCache(storage: Storage, { catalog, marks }: SyncedCatalog): SlicedWork {
+  const old = readHeader(storage);
+  const oldSlot = typeof old === "string" ? "b" : old.slot;
+  const header: Header = {
+    version: VERSION,
+    slot: oldSlot === "a" ? "b" : "a",
+    byteLength: catalog.buffer.byteLength,
+    checksum: yield* computeChecksum(catalog.buffer),
+    textLength: catalog.text.length,
+    owners: catalog.owners,
+    marks,
+  };
+  const holdsSameCatalog =
+    typeof old !== "string" &&
+    old.checksum === header.checksum &&
+    storage.getString(`text.${oldSlot}`) === catalog.text;
+  if (holdsSameCatalog) {
+    storage.set(HEADER_KEY, JSON.stringify({ ...header, slot: oldSlot }));
+    return;
+  }
+
+  storage.set(`numbers.${header.slot}`, catalog.buffer);
+  storage.set(`text.${header.slot}`, catalog.text);
+  storage.set(HEADER_KEY, JSON.stringify(header));
+  yield;
+  storage.remove(`numbers.${oldSlot}`);
+  storage.remove(`text.${oldSlot}`);
+  storage.trim();
+}
+
+export function discardCache(storage: Storage): void {
+  storage.remove(HEADER_KEY);
+}

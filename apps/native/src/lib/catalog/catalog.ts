@@ -1,0 +1,131 @@
+import { type ElementSet, OBJECT_TYPES, type ObjectSummary } from "@skyglint/api/objects";
+import { createOrbit, type Orbit } from "@skyglint/astro/orbit";
+
+import { findFirstAtLeast } from "../sorted";
+import type { Columns } from "./columns";
+
+/**
+ * Every object in Earth orbit, one to a row, in order of catalog number. It never changes: a sync
+ * makes a new one.
+ */
+export interface Catalog extends Columns {
+  /** Each row's words, as `packText` joins them. One string weighs far less than 100,000. */
+  text: string;
+  /** Owner codes. */
+  owners: string[];
+}
+
+export interface ObjectFacts extends ObjectSummary {
+  otherNames: string[];
+  intlDesignator: string;
+  owner: string;
+  active: boolean;
+  addedAtMs: number;
+  /** As `YYYY-MM-DD`. */
+  launchDate: string | null;
+  hostId: number | null;
+  bright: boolean;
+  rcsM2: number | null;
+}
+
+export interface CatalogObject extends ObjectFacts {
+  elements: ElementSet | null;
+}
+
+type Words = Pick<ObjectFacts, "name" | "intlDesignator" | "launchDate" | "otherNames">;
+
+const SEPARATOR = "\u001f";
+
+export function packText({ name, intlDesignator, launchDate, otherNames }: Words): string {
+  return [name, intlDesignator, launchDate ?? ""].concat(otherNames).join(SEPARATOR);
+}
+
+export function wordsAt({ text, textEnd }: Catalog, row: number): Words {
+  const parts = text.slice(row === 0 ? 0 : textEnd[row - 1], textEnd[row]).split(SEPARATOR);
+  return {
+    name: parts[0]!,
+    intlDesignator: parts[1] ?? "",
+    launchDate: parts[2] || null,
+    otherNames: parts.slice(3),
+  };
+}
+
+export function nameAt(catalog: Catalog, row: number): string {
+  return wordsAt(catalog, row).name;
+}
+
+export function findRow(catalog: Catalog, noradId: number): number | undefined {
+  const row = findFirstAtLeast(catalog.noradId, noradId);
+  return catalog.noradId[row] === noradId ? row : undefined;
+}
+
+/** The rows of those of these objects that are in the catalog. */
+export function findRows(catalog: Catalog, noradIds: number[]): number[] {
+  return noradIds.flatMap((noradId) => findRow(catalog, noradId) ?? []);
+}
+
+/** The rows whose designators start with a launch's, such as `2021-006`. */
+export function findLaunchRows(catalog: Catalog, designatorPrefix: string): number[] {
+  const needle = SEPARATOR + designatorPrefix;
+  const rows: number[] = [];
+  for (let at = catalog.text.indexOf(needle); at >= 0;) {
+    const row = findFirstAtLeast(catalog.textEnd, at + 1);
+    if (wordsAt(catalog, row).intlDesignator.startsWith(designatorPrefix)) rows.push(row);
+    at = catalog.text.indexOf(needle, catalog.textEnd[row]);
+  }
+  return rows;
+}
+
+export function factsAt(catalog: Catalog, row: number): ObjectFacts {
+  const { name, intlDesignator, launchDate, otherNames } = wordsAt(catalog, row);
+  const rcsM2 = catalog.rcsM2[row]!;
+  return {
+    noradId: catalog.noradId[row]!,
+    name,
+    otherNames,
+    intlDesignator,
+    type: OBJECT_TYPES[catalog.type[row]!]!,
+    owner: catalog.owners[catalog.owner[row]!]!,
+    active: catalog.active[row] === 1,
+    addedAtMs: catalog.addedAtMs[row]!,
+    launchDate,
+    hostId: catalog.hostId[row] || null,
+    bright: catalog.bright[row] === 1,
+    rcsM2: Number.isNaN(rcsM2) ? null : rcsM2,
+  };
+}
+
+export function hasOrbit(catalog: Catalog, row: number): boolean {
+  return catalog.elements.meanMotion[row]! > 0;
+}
+
+export function elementsAt(catalog: Catalog, row: number): ElementSet | null {
+  if (!hasOrbit(catalog, row)) return null;
+  const { elements } = catalog;
+  return {
+    noradId: catalog.noradId[row]!,
+    epochMs: elements.epochMs[row]!,
+    meanMotion: elements.meanMotion[row]!,
+    eccentricity: elements.eccentricity[row]!,
+    inclination: elements.inclination[row]!,
+    raan: elements.raan[row]!,
+    argPerigee: elements.argPerigee[row]!,
+    meanAnomaly: elements.meanAnomaly[row]!,
+    bstar: elements.bstar[row]!,
+  };
+}
+
+/** An orbit weighs 4 KB and takes 25 µs to make, so make one when needed and let it go. */
+export function orbitAt(catalog: Catalog, row: number): Orbit | null {
+  const elements = elementsAt(catalog, row);
+  return elements && createOrbit(elements);
+}
+
+export function objectAt(catalog: Catalog, row: number): CatalogObject {
+  return { ...factsAt(catalog, row), elements: elementsAt(catalog, row) };
+}
+
+export function findObject(catalog: Catalog, noradId: number): CatalogObject | undefined {
+  const row = findRow(catalog, noradId);
+  return row === undefined ? undefined : objectAt(catalog, row);
+}

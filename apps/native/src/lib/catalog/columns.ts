@@ -1,0 +1,73 @@
+export const ELEMENT_FIELDS = [
+  "epochMs",
+  "meanMotion",
+  "eccentricity",
+  "inclination",
+  "raan",
+  "argPerigee",
+  "meanAnomaly",
+  "bstar",
+] as const;
+export type ElementField = (typeof ELEMENT_FIELDS)[number];
+
+/** The catalog's numbers, by row. All are views of one buffer, which is cached as it is. */
+export interface Columns {
+  buffer: ArrayBuffer;
+  size: number;
+  /** NaN for an object with no published orbit. */
+  elements: Record<ElementField, Float64Array>;
+  addedAtMs: Float64Array;
+  /** NaN when unknown. */
+  rcsM2: Float64Array;
+  /** Ascending. */
+  noradId: Uint32Array;
+  /** The station that it is docked to, or 0. */
+  hostId: Uint32Array;
+  /** Where the row's part of the catalog's `text` ends. */
+  textEnd: Uint32Array;
+  /** An index into the catalog's `owners`. */
+  owner: Uint16Array;
+  /** An index into `OBJECT_TYPES`. */
+  type: Uint8Array;
+  active: Uint8Array;
+  bright: Uint8Array;
+}
+
+/** What `viewColumns` takes for a row, rounded up so that the buffer is whole 32-bit words. */
+const BYTES_PER_ROW = 100;
+
+export function viewColumns(buffer: ArrayBuffer): Columns {
+  const size = buffer.byteLength / BYTES_PER_ROW;
+  let offset = 0;
+
+  function take<View extends ArrayBufferView>(
+    Type: new (buffer: ArrayBuffer, offset: number, length: number) => View,
+  ): View {
+    const view = new Type(buffer, offset, size);
+    offset += view.byteLength;
+    return view;
+  }
+
+  // Widest first: a typed array must start at a multiple of its width.
+  const elements = Object.fromEntries(ELEMENT_FIELDS.map((field) => [field, take(Float64Array)]));
+  return {
+    buffer,
+    size,
+    elements: elements as Columns["elements"],
+    addedAtMs: take(Float64Array),
+    rcsM2: take(Float64Array),
+    noradId: take(Uint32Array),
+    hostId: take(Uint32Array),
+    textEnd: take(Uint32Array),
+    owner: take(Uint16Array),
+    type: take(Uint8Array),
+    active: take(Uint8Array),
+    bright: take(Uint8Array),
+  };
+}
+
+export function createColumns(size: number): Columns {
+  const columns = viewColumns(new ArrayBuffer(size * BYTES_PER_ROW));
+  for (const field of ELEMENT_FIELDS) columns.elements[field].fill(NaN);
+  return columns;
+}

@@ -1,0 +1,29 @@
+import type { Api } from "@/services/api";
+import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog";
+
+import { ApiError, unwrap } from "../api-error";
+import { awaitSlices } from "../slices";
+import { parseCatalogReply, parseElementsReply } from "./replies";
+
+export interface TaggedElements {
+  columns: ElementColumns;
+  tag: string | null;
+}
+
+export async function downloadObjects(api: Api, since: string | undefined): Promise<CatalogReply> {
+  const json = await unwrap(api.GET("/catalog", { params: { query: { since } }, parseAs: "text" }));
+  return awaitSlices(parseCatalogReply(json));
+}
+
+/** Gives null if the server still has the elements that `knownTag` names. */
+export async function downloadElements(
+  api: Api,
+  knownTag: string | null,
+): Promise<TaggedElements | null> {
+  const request = api.GET("/elements", { headers: { "If-None-Match": knownTag }, parseAs: "text" });
+  const { response } = await request.catch(() => Promise.reject(new ApiError(null)));
+  const tag = response.headers.get("ETag");
+  // On iOS, the system's cache can turn a 304 into a 200 with the body that it kept.
+  if (response.status === 304 || (response.ok && tag !== null && tag === knownTag)) return null;
+  return { columns: await awaitSlices(parseElementsReply(await unwrap(request))), tag };
+}

@@ -1,0 +1,42 @@
+import type { Filters } from "@skyglint/api/filters";
+import { OBJECT_TYPES } from "@skyglint/api/objects";
+import { DAY_MS } from "@skyglint/astro/time";
+
+import { type Catalog, findRows } from "./catalog";
+
+/** In two parts, because an altitude costs far more to find than the facts. */
+export interface RowFilter {
+  passesFacts(row: number): boolean;
+  passesAltitude(altitudeKm: number): boolean;
+}
+
+/** For each of `values`, whether it was chosen. Choosing none allows all. */
+function markAllowed<Value>(values: readonly Value[], chosen: Value[]): boolean[] {
+  return values.map((value) => chosen.length === 0 || chosen.includes(value));
+}
+
+export function createRowFilter(
+  catalog: Catalog,
+  filters: Filters,
+  favouriteIds: number[],
+  nowMs: number,
+): RowFilter {
+  const { type, owner, active, addedAtMs } = catalog;
+  const { activeOnly, addedWithinDays, favouritesOnly } = filters;
+  const allowedTypes = markAllowed(OBJECT_TYPES, filters.types);
+  const allowedOwners = markAllowed(catalog.owners, filters.owners);
+  const favouriteRows = new Set(findRows(catalog, favouriteIds));
+  const addedSinceMs = addedWithinDays === null ? null : nowMs - addedWithinDays * DAY_MS;
+  const lowestKm = filters.altMinKm ?? -Infinity;
+  const highestKm = filters.altMaxKm ?? Infinity;
+
+  return {
+    passesFacts: (row) =>
+      allowedTypes[type[row]!]! &&
+      allowedOwners[owner[row]!]! &&
+      (!activeOnly || active[row] === 1) &&
+      (addedSinceMs === null || addedAtMs[row]! >= addedSinceMs) &&
+      (!favouritesOnly || favouriteRows.has(row)),
+    passesAltitude: (altitudeKm) => altitudeKm >= lowestKm && altitudeKm <= highestKm,
+  };
+}

@@ -1,0 +1,71 @@
+import type { Services } from "@/services/services";
+import type { CatalogReply } from "@skyglint/api/catalog";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+import { ApiError, isRefusal } from "../api-error";
+import { awaitSlices } from "../slices";
+import { buildCatalog } from "./build";
+import { type SyncedCatalog, writeCache } from "./cache";
+import { downloadElements, downloadObjects } from "./download";
+import { catalogStore, type SyncFailure } from "./store";
+
+const SLOW_AFTER_MS = 8 * SECOND_MS;
+const MALFORMED = "The download arrived damaged. Try again in a moment.";
+
+function hasChanges({ objects, removedIds }: CatalogReply): boolean {
+  return objects.noradId.length > 0 || removedIds.length > 0;
+}
+
+async function downloadCatalog(services: Services): Promise<SyncedCatalog> {
+  const store = catalogStore(services);
+  const { catalog: previous, marks } = store.getState();
+
+  store.setState({ step: "objects" });
+  const reply = await downloadObjects(services.api, marks?.cursor);
+
+  // An import between the last sync's two requests gave elements for objects that only arrive
+  // now. They were dropped then, so a change of objects asks for the elements afresh.
+  const knownTag = hasChanges(reply) ? null : (marks?.elementsTag ?? null);
+  store.setState({ step: "elements" });
+  const elements = await downloadElements(services.api, knownTag);
+
+  store.setState({ step: "preparing" });
+  return {
+    catalog: elements
+      ? await awaitSlices(buildCatalog(previous, reply, elements.columns))
+      : previous!,
+    marks: {
+      cursor: reply.cursor,
+      elementsTag: elements ? elements.tag : knownTag,
+      syncedAtMs: services.clock.nowMs(),
+    },
+  };
+}
+
+function describeFailure(error: unknown): SyncFailure {
+  return {
+    message: error instanceof ApiError ? error.message : MALFORMED,
+    isServerStarting: isRefusal(error, "unavailable"),
+  };
+}
+
+/** Brings the catalog up to date, unless that is under way. A failure leaves the old one in use. */
+export async function syncCatalog(services: Services): Promise<void> {
+  const { catalogStorage, clock, crashReporter } = services;
+  const store = catalogStore(services);
+  if (store.getState().step) return;
+
+  const stopTiming = clock.every(SLOW_AFTER_MS, () => store.setState({ isSlow: true }));
+  try {
+    const synced = await downloadCatalog(services);
+    // A full phone costs only the cache: the catalog is still good for this run.
+    await awaitSlices(writeCache(catalogStorage, synced)).catch(crashReporter.report);
+    store.setState({ ...synced, failure: null });
+  } catch (error) {
+    if (!(error instanceof ApiError)) crashReporter.report(error);
+    store.setState({ failure: describeFailure(error) });
+  } finally {
+    stopTiming();
+    store.setState({ step: null, isSlow: false });
+  }
+}

@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+import type { Services } from "@/services/services";
+import { NoradId } from "@skyglint/api/fields";
+
+import { oncePerApp } from "./once-per-app";
+import { createStoredState } from "./stored-state";
+
+/** Oldest first. */
+export const favouritesStore = oncePerApp((services) =>
+  createStoredState(services, {
+    key: "favourites",
+    version: 1,
+    schema: z.object({ noradIds: z.array(NoradId) }),
+    initial: { noradIds: [] },
+  }),
+);
+
+export function replaceFavourites(services: Services, noradIds: number[]): void {
+  favouritesStore(services).setState({ noradIds });
+}
+
+/** Every change that the user makes goes through here. */
+export function setFavourite(services: Services, noradId: number, isFavourite: boolean): void {
+  const others = favouritesStore(services)
+    .getState()
+    .noradIds.filter((id) => id !== noradId);
+  replaceFavourites(services, isFavourite ? [...others, noradId] : others);
+}

@@ -1,0 +1,35 @@
+import type { Filters } from "@skyglint/api/filters";
+
+import { type Catalog, findLaunchRows, findRows } from "../catalog/catalog";
+import { createRowFilter, type RowFilter } from "../catalog/row-filter";
+
+export const HIDDEN = 0;
+
+/** Gives `HIDDEN`, or one more than the index of the object's type, negated for a favourite. */
+export type DotStyler = (row: number, altitudeKm: number) => number;
+
+export interface DotChoice {
+  filters: Filters;
+  favouriteIds: number[];
+  /** A launch's designator. Its objects are then shown, whatever the filters. */
+  launch: string | null;
+}
+
+function createLaunchFilter(catalog: Catalog, launch: string): RowFilter {
+  const rows = new Set(findLaunchRows(catalog, launch));
+  return { passesFacts: (row) => rows.has(row), passesAltitude: () => true };
+}
+
+export function createDotStyler(catalog: Catalog, choice: DotChoice, nowMs: number): DotStyler {
+  const { filters, favouriteIds, launch } = choice;
+  const { passesFacts, passesAltitude } = launch
+    ? createLaunchFilter(catalog, launch)
+    : createRowFilter(catalog, filters, favouriteIds, nowMs);
+  const favouriteRows = new Set(findRows(catalog, favouriteIds));
+
+  return (row, altitudeKm) => {
+    if (!passesAltitude(altitudeKm) || !passesFacts(row)) return HIDDEN;
+    const style = catalog.type[row]! + 1;
+    return favouriteRows.has(row) ? -style : style;
+  };
+}

@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+import type { Services } from "@/services/services";
+import { FilterPreset, type Filters, MAX_PRESETS, PresetName } from "@skyglint/api/filters";
+
+import { oncePerApp } from "./once-per-app";
+import { createStoredState } from "./stored-state";
+
+export const presetsStore = oncePerApp((services) =>
+  createStoredState(services, {
+    key: "presets",
+    version: 1,
+    schema: z.object({ presets: z.array(FilterPreset) }),
+    initial: { presets: [] },
+  }),
+);
+
+export function replacePresets(services: Services, presets: FilterPreset[]): void {
+  presetsStore(services).setState({ presets });
+}
+
+function listOthers(services: Services, id: string): FilterPreset[] {
+  const { presets } = presetsStore(services).getState();
+  return presets.filter((preset) => preset.id !== id);
+}
+
+/** Every change that the user makes goes through this or `deletePreset`. */
+export function savePreset(services: Services, preset: FilterPreset): void {
+  replacePresets(services, [...listOthers(services, preset.id), preset]);
+}
+
+export function deletePreset(services: Services, id: string): void {
+  replacePresets(services, listOthers(services, id));
+}
+
+/** Gives the reason if it cannot be saved, and null if it was. */
+export function createPreset(
+  services: Services,
+  typedName: string,
+  filters: Filters,
+): string | null {
+  const parsed = PresetName.safeParse(typedName);
+  if (!parsed.success) return parsed.error.issues[0]!.message;
+
+  const name = parsed.data;
+  const { presets } = presetsStore(services).getState();
+  if (presets.some((preset) => preset.name.toLowerCase() === name.toLowerCase())) {
+    return "You already have a preset with this name.";
+  }
+  if (presets.length >= MAX_PRESETS)
+    return `You can keep ${MAX_PRESETS} presets. Delete one first.`;
+
+  savePreset(services, { ...filters, id: services.system.randomUuid(), name });
+  return null;
+}

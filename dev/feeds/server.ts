@@ -32,7 +32,7 @@ function settingsFor(url: string): FeedSettings {
   return {
     userAgent: "Skyglint/dev",
     timeoutMs: 60_000,
-    celestrak: { url: `${url}/celestrak`, requestGapMs: 0, pauseMs: 0 },
+    celestrak: { url: `${url}/celestrak`, requestGapMs: 0, pauseMs: 0, bytesPerDay: Infinity },
     satnogs: { url: `${url}/satnogs` },
     gcat: { url: `${url}/gcat` },
     launchLibrary: { url: `${url}/launch-library`, requestsPerHour: 1_000_000 },
@@ -73,7 +73,7 @@ export async function startStandInFeeds(source: FeedSource): Promise<StandInFeed
     .route("/launch-library", launchLibraryStandIn(source))
     .route("/nasa", nasaStandIn(source))
     .route("/spaceflight-news", spaceflightNewsStandIn(source))
-    .route("/wikimedia", wikimediaStandIn(source))
+    .route("/wikimedia", wikimediaStandIn())
     .route("/aircraft", aircraftStandIn(source));
 
   const listener = await listen(app.fetch, { port: 0, host: "127.0.0.1" });

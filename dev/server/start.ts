@@ -1,6 +1,7 @@
 import { cors } from "hono/cors";
 import type { Logger } from "pino";
 
+import { UNCOMPRESSED_LENGTH_HEADER } from "@skyglint/api/catalog";
 import { openDatabase } from "@skyglint/db/client";
 import type { FeedSettings } from "@skyglint/feeds/settings";
 import { JOBS } from "@skyglint/server/jobs/list";
@@ -65,7 +66,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       // The browser preview is served from another port. Phones need no CORS.
       middleware: cors({
         allowHeaders: ["Authorization", "Content-Type", "If-None-Match"],
-        exposeHeaders: ["ETag"],
+        exposeHeaders: ["ETag", UNCOMPRESSED_LENGTH_HEADER],
       }),
     },
   );

@@ -1,22 +1,28 @@
 import { startStandInFeeds } from "@skyglint/dev/feeds/server";
-import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
+import { createSampleCatalog, type SampleObject } from "@skyglint/dev/sample/catalog";
 import { createMovableClock } from "@skyglint/dev/server/clock";
 import { startDevServer } from "@skyglint/dev/server/start";
+import type { FeedSettings } from "@skyglint/feeds/settings";
 import { openLog } from "@skyglint/server/logger";
 
 import { createTestDatabase } from "./database";
 import { createHttpClient } from "./http";
 import { TEST_NOW } from "./now";
 
-/**
- * The dev server on a free port and a database of its own, with its clock held at `now`.
- * No job runs unless `jobs` names it or the test asks for it.
- *
- * - `catalog`: the objects that the stand-in feeds know, in place of the small sample.
- * - `recordings`: a folder to replay instead.
- * - `databaseUrl`: another test server's database, which makes this a second instance.
- * - `changeFeeds`: takes the feed settings and returns others.
- */
+interface TestServerOptions {
+  now?: string;
+  /** The jobs to run at the start, in order. No other runs unless the test asks for it. */
+  jobs?: string[];
+  /** The objects that the stand-in feeds know, in place of the small sample. */
+  catalog?: SampleObject[];
+  /** A folder to replay instead. */
+  recordings?: string;
+  /** Another test server's database, which makes this a second instance. */
+  databaseUrl?: string;
+  changeFeeds?: (settings: FeedSettings) => FeedSettings;
+}
+
+/** The dev server on a free port and a database of its own, with its clock held at `now`. */
 export async function startTestServer({
   now = TEST_NOW,
   jobs = [],
@@ -24,7 +30,7 @@ export async function startTestServer({
   recordings,
   databaseUrl,
   changeFeeds = (settings) => settings,
-} = {}) {
+}: TestServerOptions = {}) {
   const clock = createMovableClock();
   clock.holdAt(new Date(now));
   const database = databaseUrl ? { url: databaseUrl, drop() {} } : await createTestDatabase();
@@ -33,7 +39,7 @@ export async function startTestServer({
       ? { kind: "recordings", clock, folder: recordings }
       : { kind: "sample", clock, catalog },
   );
-  const logLines = [];
+  const logLines: string[] = [];
   const server = await startDevServer({
     databaseUrl: database.url,
     port: 0,

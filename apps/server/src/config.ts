@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MINUTE_MS } from "@skyglint/astro/time";
+import { MEGABYTE } from "@skyglint/feeds/download";
 import type { FeedSettings } from "@skyglint/feeds/settings";
 
 import manifest from "../package.json" with { type: "json" };
@@ -78,6 +79,8 @@ export function toFeedSettings(config: Config): FeedSettings {
       requestGapMs: 300,
       // CelesTrak updates every two hours, and blocks those who ask again sooner.
       pauseMs: 125 * MINUTE_MS,
+      // It allows 100 MB, and the reply that crosses our line can be 22.
+      bytesPerDay: 75 * MEGABYTE,
     },
     satnogs: { url: config.SATNOGS_URL },
     gcat: { url: config.GCAT_URL },

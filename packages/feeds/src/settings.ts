@@ -10,6 +10,8 @@ export interface FeedSettings {
     requestGapMs: number;
     /** How long a query, or the whole provider after an unexpected reply, is left alone. */
     pauseMs: number;
+    /** No request is sent once this much has come in a day. */
+    bytesPerDay: number;
   };
   satnogs: { url: string };
   gcat: { url: string };

@@ -3,7 +3,6 @@ import { aircraftRoutes } from "../routes/aircraft";
 import { catalogRoutes } from "../routes/catalog";
 import { checkInsRoutes } from "../routes/check-ins";
 import { deletionPageRoutes } from "../routes/deletion-page";
-import { descriptionsRoutes } from "../routes/descriptions";
 import { eventsRoutes } from "../routes/events";
 import { favouritesRoutes } from "../routes/favourites";
 import { healthRoutes } from "../routes/health";
@@ -25,7 +24,6 @@ const SUBJECTS = [
   catalogRoutes,
   checkInsRoutes,
   deletionPageRoutes,
-  descriptionsRoutes,
   eventsRoutes,
   favouritesRoutes,
   healthRoutes,

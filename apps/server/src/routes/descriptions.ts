@@ -1,5 +1,0 @@
-import { createRouter, type Router } from "../http/router";
-
-export function descriptionsRoutes(): Router {
-  return createRouter();
-}

@@ -1,0 +1,84 @@
+import type { Services } from "@/services/services";
+import type { CheckInResult } from "@skyglint/api/check-ins";
+
+import { ApiError, unwrap } from "../api-error";
+import { oncePerApp } from "../once-per-app";
+import { queryClientOf } from "../query-client";
+import { sessionStore } from "../session";
+import {
+  checkInQueue,
+  dequeue,
+  dropExpired,
+  dropWithNotice,
+  enqueue,
+  type PendingCheckIn,
+} from "./queue";
+
+/** The first parts of the keys of the queries that show points. */
+const QUERIES_WITH_POINTS = ["me", "leaderboards"];
+
+export type CheckInOutcome =
+  | { kind: "accepted"; result: CheckInResult }
+  | { kind: "queued"; points: number }
+  | { kind: "refused"; message: string };
+
+const inFlightOf = oncePerApp(() => new Set<PendingCheckIn>());
+
+function isWorthRetrying(status: number): boolean {
+  return status === 401 || status === 429 || status >= 500;
+}
+
+async function send(
+  services: Services,
+  checkIn: PendingCheckIn,
+  queuedMs: number,
+): Promise<CheckInOutcome> {
+  inFlightOf(services).add(checkIn);
+  try {
+    const body = { ...checkIn.claim, queuedMs };
+    const result = await unwrap(services.api.POST("/checkins", { body }));
+    for (const key of QUERIES_WITH_POINTS) {
+      void queryClientOf(services).invalidateQueries({ queryKey: [key] });
+    }
+    return { kind: "accepted", result };
+  } catch (error) {
+    const refusal = error instanceof ApiError ? error.refusal : null;
+    if (!refusal || isWorthRetrying(refusal.status))
+      return { kind: "queued", points: checkIn.points };
+    return { kind: "refused", message: refusal.message };
+  } finally {
+    inFlightOf(services).delete(checkIn);
+  }
+}
+
+export async function submitCheckIn(
+  services: Services,
+  checkIn: PendingCheckIn,
+): Promise<CheckInOutcome> {
+  // Queued first, so that it is not lost if the app is closed before the server answers.
+  enqueue(services, checkIn);
+  const outcome = await send(services, checkIn, 0);
+  if (outcome.kind !== "queued") dequeue(services, checkIn);
+  return outcome;
+}
+
+/** Sends the queue in order until one has to wait, and gives the points that were won. */
+export async function sendQueued(services: Services): Promise<number> {
+  let points = 0;
+  for (;;) {
+    dropExpired(services);
+    const checkIn = checkInQueue(services).getState().pending[0];
+    const signedIn = sessionStore(services).getState().status === "signed-in";
+    if (!checkIn || !signedIn || inFlightOf(services).has(checkIn)) return points;
+
+    const queuedMs = services.clock.nowMs() - Date.parse(checkIn.claim.at);
+    const outcome = await send(services, checkIn, queuedMs);
+    if (outcome.kind === "queued") return points;
+    if (outcome.kind === "refused") {
+      dropWithNotice(services, checkIn, outcome.message);
+    } else {
+      dequeue(services, checkIn);
+      points += outcome.result.points;
+    }
+  }
+}

@@ -30,7 +30,8 @@ export function modelsRoutes(): Router {
   const router = createRouter();
   router.openapi(readModel, async (c) => {
     const bytes = await readFile(new URL(c.req.valid("param").file, MODELS_FOLDER));
-    return c.body(bytes, 200, { "Content-Type": GLB, "Cache-Control": "public, max-age=604800" });
+    c.header("Cache-Control", "public, max-age=604800");
+    return c.body(bytes, 200, { "Content-Type": GLB });
   });
   return router;
 }

@@ -14,7 +14,19 @@ export interface PastLaunch {
   payloads: { name: string; noradId?: number }[];
 }
 
-/** The vehicles that flew from each site, each from the year before it on. */
+const VEHICLE_BY_STAGE: Record<string, string> = {
+  "ARIANE 5 R/B": "Ariane 5ECA",
+  "ATLAS 5 CENTAUR R/B": "Atlas V 401",
+  "CZ-4B R/B": "Chang Zheng 4B",
+  "DELTA 1 R/B": "Delta 2310",
+  "FALCON 9 R/B": "Falcon 9",
+  "H-2A R/B": "H-IIA 202",
+  "SL-4 R/B": "Soyuz-U",
+  "SL-8 R/B": "Kosmos 11K65M",
+  "SL-12 R/B": "Proton-K",
+};
+
+/** For a launch whose stage does not tell: what flew from each site, by the year that it began. */
 const VEHICLES_BY_SITE: Record<string, Record<number, string>> = {
   AFETR: { 1957: "Atlas Centaur", 1981: "Space Shuttle", 1994: "Delta 7925", 2013: "Falcon 9" },
   AFWTR: { 1957: "Thor Agena D", 1972: "Delta 2310", 1990: "Delta 7920", 2018: "Falcon 9" },
@@ -32,7 +44,9 @@ const VEHICLES_BY_SITE: Record<string, Record<number, string>> = {
   XICLF: { 1957: "Chang Zheng 3B" },
 };
 
-function chooseVehicle(siteCode: string, date: Date): string {
+function chooseVehicle(objects: SampleObject[], siteCode: string, date: Date): string {
+  const byStage = objects.map(({ name }) => VEHICLE_BY_STAGE[name]).find(Boolean);
+  if (byStage) return byStage;
   const eras = Object.entries(VEHICLES_BY_SITE[siteCode] ?? {});
   return eras.findLast(([year]) => Number(year) <= date.getUTCFullYear())?.[1] ?? "Pegasus XL";
 }
@@ -45,7 +59,7 @@ function toLaunch(tag: string, objects: SampleObject[], now: Date): PastLaunch {
   return {
     tag,
     date,
-    vehicle: chooseVehicle(launchSite, date),
+    vehicle: chooseVehicle(objects, launchSite, date),
     siteCode: launchSite,
     payloads: payloads.length > 0 ? payloads : [{ name: "Test payload" }],
   };

@@ -22,6 +22,8 @@ const WELL_KNOWN: [RegExp, number][] = [
   [/\bChandra\sX-ray\b/, 25867],
 ];
 
+const SENTENCE_OPENER = /^(?:An?|After|And|As|Both|But|For|From|In|On|The|These|This|When|With)$/;
+
 /** What each name stands for, or null where several share it. */
 type Names<Id> = Map<string, Id | null>;
 
@@ -59,6 +61,11 @@ function isNumberedName({ key }: Phrase): boolean {
   return /^\p{L}{2}.*\d/u.test(key) && !isCommon && !/ 20[0-4]\d$/.test(key);
 }
 
+/** "Blue Ghost 1" is not GHOST-1, though "These Landsat 9 images" are LANDSAT 9's. */
+function startsItsName({ wordBefore }: Phrase): boolean {
+  return !/^\p{Lu}\p{Ll}+$/u.test(wordBefore) || SENTENCE_OPENER.test(wordBefore);
+}
+
 /** A name that is also a word needs its noun: "the Terra satellite", "SWOT mission". */
 function isCalledASatellite({ text, key, wordBefore, wordAfter }: Phrase): boolean {
   if (key.length < 3) return false;
@@ -86,12 +93,10 @@ export function findTags(article: FeedArticle, index: NameIndex): Tags {
   const text = readText(article);
   const phrases = listPhrases(text);
   const numbered = phrases.filter(isNumberedName);
+  const satellites = [...numbered.filter(startsItsName), ...phrases.filter(isCalledASatellite)];
   const wellKnown = WELL_KNOWN.filter(([name, id]) => index.payloadIds.has(id) && name.test(text));
 
-  const noradIds = [
-    ...wellKnown.map(([, id]) => id),
-    ...lookUp(index.payloads, [...numbered, ...phrases.filter(isCalledASatellite)]),
-  ];
+  const noradIds = [...wellKnown.map(([, id]) => id), ...lookUp(index.payloads, satellites)];
   const launchIds = [...article.launchIds, ...lookUp(index.missions, numbered)];
   return {
     noradIds: uniq(noradIds).slice(0, MAX_TAGS),

@@ -1,4 +1,5 @@
 import { and, eq, gt, gte, inArray, isNotNull, lt, or, sql } from "drizzle-orm";
+import { chunk } from "es-toolkit";
 
 import { FLOWN_STATUSES, type LaunchStatus } from "@skyglint/api/launches";
 
@@ -38,7 +39,8 @@ export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<v
     "vehicleTerms",
     "siteTerms",
   ]);
-  for (const batch of inBatches(rows)) {
+  // Building the statement for a usual batch of such wide rows would keep requests waiting.
+  for (const batch of chunk(rows, 200)) {
     await db.insert(launches).values(batch).onConflictDoUpdate({ target: launches.id, set });
   }
 }

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import TurndownService from "turndown";
 
 import { Line, toWebUrl } from "./article";
@@ -12,19 +13,34 @@ function toDestination(url: string): string {
   return url.replaceAll("(", "%28").replaceAll(")", "%29").replaceAll("\\", "%5C");
 }
 
+/** A mark that follows a line break would not close, so trailing breaks go outside it. */
+function enclose(content: string, mark: string): string {
+  const text = content.trimEnd();
+  return text ? mark + text.trimStart() + mark + content.slice(text.length) : content;
+}
+
+function createConverter(): TurndownService {
+  const converter = new TurndownService({ headingStyle: "atx", bulletListMarker: "-" });
+  converter.escape = escapeMarkdown;
+  return converter
+    .addRule("bold", { filter: ["strong", "b"], replacement: (content) => enclose(content, "**") })
+    .addRule("italic", { filter: ["em", "i"], replacement: (content) => enclose(content, "*") })
+    .addRule("captions", {
+      filter: (node) => node.matches("figcaption") && !node.matches("figcaption figcaption"),
+      replacement(content) {
+        const captionAndCredit = compact(content.split("\n").map((line) => line.trim()));
+        return `\n\n${enclose(captionAndCredit.join(" · "), "_")}\n\n`;
+      },
+    });
+}
+
 /** Keeps only http and https links and images, and no raw HTML. */
 export function toMarkdown(
   html: string,
   pageUrl: string,
   isUnwanted: TurndownService.FilterFunction,
 ): string {
-  const converter = new TurndownService({
-    headingStyle: "atx",
-    bulletListMarker: "-",
-    emDelimiter: "*",
-  });
-  converter.escape = escapeMarkdown;
-
+  const converter = createConverter();
   converter.addRule("links", {
     filter: "a",
     replacement(content, node) {

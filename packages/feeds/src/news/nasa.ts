@@ -23,11 +23,13 @@ const SITE_BLOCKS = [
   "related-link",
   "secondary-navigation",
   "topic-cards",
+  "video",
 ];
 
 /** The parts of NASA's web page that come along with an article. */
 const FURNITURE = [
   "nav, svg, button, video, audio, iframe, form, script, style, noscript, h1",
+  ".wp-block-nasa-blocks-article-hero-header .label",
   ...SITE_BLOCKS.map((block) => `.wp-block-nasa-blocks-${block}`),
 ].join(", ");
 

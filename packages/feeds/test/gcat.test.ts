@@ -1,0 +1,105 @@
+import { expect, test } from "vitest";
+
+import { parseLaunchLog } from "../src/gcat/launch-log";
+import { parseSites } from "../src/gcat/sites";
+
+const PAYLOAD = {
+  Launch_Tag: "2020-014  ",
+  Launch_Date: "2020 Mar  4 1928:34",
+  Name: 'Lark "One"',
+  JCAT: "S45001   ",
+  LV_Type: "Falcon 9",
+  Launch_Site: "CC",
+  Launch_Code: "OS  ",
+};
+
+function formatLog(...changes) {
+  const lines = changes.map((change) => Object.values({ ...PAYLOAD, ...change }).join("\t"));
+  return [`#${Object.keys(PAYLOAD).join("\t")}`, "# Updated today", ...lines, ""].join("\n");
+}
+
+async function readLaunch(...changes) {
+  return (await parseLaunchLog(formatLog(...changes))).rows[0];
+}
+
+test("a launch's payload lines make one launch", async () => {
+  expect(await readLaunch({}, { JCAT: "S100002" }, { JCAT: "A09001" }, { JCAT: "-" })).toEqual({
+    id: "2020-014",
+    designatorPrefix: "2020-014",
+    name: 'Lark "One" and 3 more',
+    date: new Date("2020-03-04T19:28:34Z"),
+    precision: "second",
+    status: "success",
+    vehicle: "Falcon 9",
+    siteCode: "CC",
+    payloadIds: [45001, 100002],
+  });
+});
+
+test.each([
+  ["2020 Feb  5 0733", "2020-02-05T07:33:00Z", "minute"],
+  ["2020 Jul 25", "2020-07-25T00:00:00Z", "day"],
+  ["2020 Jul 25?", "2020-07-25T00:00:00Z", "day"],
+  ["2020 Dec 26 0330?", "2020-12-26T03:30:00Z", "hour"],
+  ["2020 Dec 27 1356:35?", "2020-12-27T13:56:35Z", "minute"],
+])("the date %j is %s, good to the %s", async (text, iso, precision) => {
+  expect(await readLaunch({ Launch_Date: text })).toMatchObject({ date: new Date(iso), precision });
+});
+
+test("a mistyped year gives way to the tag's", async () => {
+  const { date } = await readLaunch({ Launch_Date: "2002 Mar  4" });
+  expect(date).toEqual(new Date("2020-03-04T00:00:00Z"));
+});
+
+test.each([
+  ["1957 ALP", "1957-001"],
+  ["1961 MU", "1961-012"],
+  ["1962 A EPS", "1962-029"],
+  ["1962 B OME", "1962-072"],
+])("the Greek tag %s is launch %s", async (tag, id) => {
+  expect(await readLaunch({ Launch_Tag: tag })).toMatchObject({ id, designatorPrefix: id });
+});
+
+test("a launch that fell short of orbit has no designator", async () => {
+  const launch = await readLaunch({ Launch_Tag: "2020-F01", Launch_Code: "OF" });
+  expect(launch).toMatchObject({ id: "2020-F01", designatorPrefix: null, status: "failure" });
+});
+
+test("a failure that reached orbit is partial", async () => {
+  expect((await readLaunch({ Launch_Code: "OF40" })).status).toBe("partial_failure");
+});
+
+test("a vehicle gets its English name", async () => {
+  expect((await readLaunch({ LV_Type: "Chang Zheng 3B" })).vehicle).toBe("Long March 3B");
+});
+
+test("an uncertain site is still that site", async () => {
+  expect((await readLaunch({ Launch_Site: "TYSC?" })).siteCode).toBe("TYSC");
+});
+
+test.each([{ Launch_Date: "2020 Feb 30" }, { Launch_Date: "-" }, { Launch_Tag: "1960 XYZ" }])(
+  "a line with %j is skipped and counted",
+  async (change) => {
+    const log = await parseLaunchLog(formatLog(change, {}));
+    expect(log).toMatchObject({ rows: [{ id: "2020-014" }], skipped: 1 });
+  },
+);
+
+test("CRLF line ends change nothing", async () => {
+  const text = formatLog({});
+  expect(await parseLaunchLog(text.replaceAll("\n", "\r\n"))).toEqual(await parseLaunchLog(text));
+});
+
+test("a site has its usual name, or else the table's", async () => {
+  const { rows } = await parseSites(
+    [
+      "#Site\tUCode\tShortName\tName\tLocation\tEName",
+      "NIIP-5\tGIK-5\tBaykonur\tTest Range 5\t-\t-",
+      "FJ\tFJ\tFjord\tFjord romhavn\tNorge\tFjord Spaceport",
+    ].join("\n"),
+  );
+  expect(rows.map(({ name }) => name)).toEqual([
+    "Baikonur Cosmodrome, Kazakhstan",
+    "Fjord Spaceport",
+  ]);
+});

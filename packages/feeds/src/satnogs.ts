@@ -18,7 +18,11 @@ export interface NamedSatellite {
   names: string[];
 }
 
-const Numbered = z.object({ norad_cat_id: NoradId.nullish(), norad_follow_id: NoradId.nullish() });
+const Numbered = z.object({
+  norad_cat_id: NoradId.nullish(),
+  // "None" is sometimes entered as 0.
+  norad_follow_id: NoradId.nullish().catch(null),
+});
 
 const Hertz = z
   .int()

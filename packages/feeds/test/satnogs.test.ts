@@ -44,6 +44,7 @@ test.each([
   [98_765, 60_001, 60_001],
   [101_840, null, 101_840],
   [44_909, 60_001, 44_909],
+  [44_909, 0, 44_909],
 ])("number %i that follows %s belongs to object %i", (norad_cat_id, norad_follow_id, noradId) => {
   expect(parseRecords({ norad_cat_id, norad_follow_id }).rows).toMatchObject([{ noradId }]);
 });

@@ -1,0 +1,92 @@
+import { afterAll, expect, test } from "vitest";
+
+import { findModelUrl } from "@skyglint/core/models";
+import { readRecording } from "@skyglint/dev/feeds/source";
+import { parseSatelliteNames, parseTransmitters } from "@skyglint/feeds/satnogs";
+import { parseWikidataItems } from "@skyglint/feeds/wikimedia/wikidata";
+import { parseSummary } from "@skyglint/feeds/wikimedia/wikipedia";
+
+import { startTestServer } from "../support/server";
+import { RECORDINGS } from "./folders";
+
+const server = await startTestServer({
+  recordings: RECORDINGS,
+  jobs: ["catalog", "transmitters", "descriptions"],
+});
+afterAll(() => server.stop());
+
+const { objects } = (await server.api.get("/catalog")).body;
+
+function read(path) {
+  return readRecording({ folder: RECORDINGS }, path);
+}
+
+async function listTransmitters(noradId) {
+  return (await server.api.get(`/objects/${noradId}/transmitters`)).body.transmitters;
+}
+
+test.each([
+  [25544, 50],
+  [43700, 23],
+])("object %i has %i transmitters", async (noradId, count) => {
+  expect(await listTransmitters(noradId)).toHaveLength(count);
+});
+
+test("QO-100's 10 GHz frequencies arrive as they were recorded", async () => {
+  const recorded = JSON.parse(await read("satnogs/transmitters.json"))
+    .filter((record) => record.norad_cat_id === 43700)
+    .map((record) => record.downlink_low);
+  const served = (await listTransmitters(43700)).map(({ downlinkHz }) => downlinkHz);
+  expect(served).toContain(10_489_503_000);
+  expect(served.sort()).toEqual(recorded.sort());
+});
+
+test.each([
+  ["satnogs/transmitters.json", parseTransmitters, 4875, 0],
+  ["satnogs/satellites.json", parseSatelliteNames, 2509, 0],
+  ["wikimedia/wikidata-excerpt.json", parseWikidataItems, 17, 1],
+])("%s is read", async (path, parse, rowCount, skipped) => {
+  const parsed = parse(await read(path));
+  expect([parsed.rows.length, parsed.skipped]).toEqual([rowCount, skipped]);
+});
+
+test("the recorded Wikipedia summary is read", async () => {
+  const summary = parseSummary(await read("wikimedia/wikipedia-summary.json"));
+  expect(summary.articleUrl).toBe("https://en.wikipedia.org/wiki/Shillong");
+});
+
+test("a replay describes the ISS, and not the recorded city", async () => {
+  await expect
+    .poll(async () => (await server.api.get("/objects/25544")).body.description, {
+      timeout: 20_000,
+    })
+    .toMatch(/^The International Space Station/);
+});
+
+test.each([
+  ["AO-91", 43017],
+  ["SO-50", 27607],
+  ["RS-44", 44909],
+  ["QO-100", 43700],
+  ["ISS", 25544],
+  ["Tiangong", 48274],
+  ["Hubble Space Telescope", 20580],
+])("the name %s reaches phones for object %i alone", (name, noradId) => {
+  expect(objects.noradId.filter((_, row) => objects.otherNames[row].includes(name))).toEqual([
+    noradId,
+  ]);
+});
+
+test.each([
+  ["STARLINK", "/models/starlink.glb"],
+  ["NAVSTAR", "/models/gps.glb"],
+])("every %s payload has its model, and nothing else does", (family, modelUrl) => {
+  const all = objects.noradId.map((noradId, row) => ({
+    noradId,
+    name: objects.name[row],
+    type: objects.type[row],
+  }));
+  const payloads = all.filter(({ name, type }) => name.includes(family) && type === "payload");
+  expect(payloads.length).toBeGreaterThan(70);
+  expect(all.filter((object) => findModelUrl(object) === modelUrl)).toEqual(payloads);
+});

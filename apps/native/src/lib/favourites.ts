@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Services } from "@/services/services";
 import { NoradId } from "@skyglint/api/fields";
+import { MAX_FAVOURITES } from "@skyglint/api/saved";
 
 import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
@@ -18,6 +19,10 @@ export const favouritesStore = oncePerApp((services) =>
 
 export function replaceFavourites(services: Services, noradIds: number[]): void {
   favouritesStore(services).setState({ noradIds });
+}
+
+export function hasRoomForFavourite(services: Services): boolean {
+  return favouritesStore(services).getState().noradIds.length < MAX_FAVOURITES;
 }
 
 /** Every change that the user makes goes through here. */

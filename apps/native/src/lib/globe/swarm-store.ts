@@ -24,8 +24,8 @@ interface SwarmState {
   /** A newer catalog's swarm. It fills out of sight, so that a sync does not empty the Globe. */
   successor: ChosenSwarm | null;
   shownCount: number;
-  /** The swarm's revision when it last had nothing left to do, or null during the first fill. */
-  settledRevision: number | null;
+  /** Replaced each time that the swarm comes to rest with other dots. Null during the first fill. */
+  settled: { swarm: Swarm; revision: number; shownCount: number } | null;
 }
 
 export const swarmStore = oncePerApp(() =>
@@ -33,7 +33,7 @@ export const swarmStore = oncePerApp(() =>
     swarm: null,
     successor: null,
     shownCount: 0,
-    settledRevision: null,
+    settled: null,
   })),
 );
 
@@ -62,11 +62,15 @@ function advance(services: Services, swarm: ChosenSwarm): boolean {
   return advanceSwarm(swarm, nowMs);
 }
 
+function settle(services: Services, swarm: ChosenSwarm): void {
+  const store = swarmStore(services);
+  const { revision, shownCount } = swarm;
+  const settled = { swarm, revision, shownCount };
+  if (!shallow(settled, store.getState().settled)) store.setState({ swarm, shownCount, settled });
+}
+
 function* catchUp(services: Services, catalog: Catalog): SlicedWork {
   const store = swarmStore(services);
-  const settle = (swarm: ChosenSwarm): void =>
-    store.setState({ swarm, shownCount: swarm.shownCount, settledRevision: swarm.revision });
-
   let { swarm, successor } = store.getState();
   if (!swarm) {
     swarm = startSwarm(services, catalog);
@@ -77,7 +81,7 @@ function* catchUp(services: Services, catalog: Catalog): SlicedWork {
     store.setState({ shownCount: swarm.shownCount });
     yield;
   }
-  settle(swarm);
+  settle(services, swarm);
   if (swarm.catalog === catalog) return;
 
   if (successor?.catalog !== catalog) {
@@ -88,7 +92,7 @@ function* catchUp(services: Services, catalog: Catalog): SlicedWork {
   do yield;
   while (advance(services, successor));
   store.setState({ successor: null });
-  settle(successor);
+  settle(services, successor);
 }
 
 /** Keeps the swarm in step with the clock, the catalog and the filters, until it is stopped. */

@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+
+import { ObjectRow } from "@/components/objects/object-row";
+import { Hairline } from "@/components/ui/hairline";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useScrollProps } from "@/hooks/use-scroll-props";
+import { type Catalog, factsAt, hasOrbit } from "@/lib/catalog/catalog";
+
+interface CatalogListProps {
+  catalog: Catalog;
+  rows: number[];
+  /** What was asked for. When it changes, the list goes back to its top. */
+  subject?: string;
+  empty: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** A tap turns the Globe to an object, or opens its details if it has no orbit to show. */
+export function CatalogList({
+  catalog,
+  rows,
+  subject,
+  empty,
+  header,
+  footer,
+}: CatalogListProps): ReactNode {
+  const openTab = useOpenTab();
+  const scrollProps = useScrollProps();
+  const list = useRef<FlashListRef<number>>(null);
+
+  useEffect(() => {
+    if (subject) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
+
+  function renderRow({ item: row }: { item: number }): ReactElement {
+    const object = factsAt(catalog, row);
+    if (!hasOrbit(catalog, row)) return <ObjectRow object={object} facts="No published orbit" />;
+    return (
+      <ObjectRow
+        object={object}
+        facts={object.intlDesignator}
+        onPress={() => openTab(`/?focus=${object.noradId}`)}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={list}
+      data={rows}
+      keyExtractor={String}
+      renderItem={renderRow}
+      // Otherwise a better match would be put in above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Hairline}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { useAppStore } from "@/hooks/use-app-store";
+import { useNow } from "@/hooks/use-now";
+import { useReachable } from "@/hooks/use-reachable";
+import { useServices } from "@/hooks/use-services";
+import { type CatalogState, catalogStore } from "@/lib/catalog/store";
+import { syncCatalog } from "@/lib/catalog/sync";
+import { formatRelative } from "@/lib/format/durations";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+function describeTrouble({ failure, isSlow }: CatalogState): string | null {
+  if (failure) return "Could not update.";
+  return isSlow ? "Slow connection." : null;
+}
+
+/** Says how old the catalog is, but only while it cannot be brought up to date. */
+export function SyncBanner({ className }: { className?: string }): ReactNode {
+  const services = useServices();
+  const nowMs = useNow(MINUTE_MS);
+  const syncedAtMs = useAppStore(catalogStore, ({ marks }) => marks?.syncedAtMs);
+  const syncTrouble = useAppStore(catalogStore, describeTrouble);
+  const trouble = useReachable() ? syncTrouble : "Offline.";
+  if (!trouble || syncedAtMs === undefined) return null;
+
+  return (
+    <Banner
+      icon={IconCloudOff}
+      message={`${trouble} Last synced ${formatRelative(Math.min(syncedAtMs, nowMs), nowMs)}.`}
+      action={{ label: "Retry", onPress: () => void syncCatalog(services) }}
+      className={className}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
+import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation";
+import IconMapPin from "@tabler/icons-react-native/IconMapPin";
+import IconMinus from "@tabler/icons-react-native/IconMinus";
+import IconPlus from "@tabler/icons-react-native/IconPlus";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { TypeDot } from "@/components/objects/type-dot";
+import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { usePlace } from "@/hooks/use-place";
+import { useShownCount } from "@/hooks/use-swarm";
+import { formatCount } from "@/lib/format/numbers";
+import { TYPE_LABELS } from "@/lib/object-types";
+import { OBJECT_TYPES } from "@skyglint/api/objects";
+
+import type { CameraControls } from "./use-globe-camera";
+
+const ZOOM_STEP = 2;
+
+function ObjectCount(): ReactNode {
+  const router = useRouter();
+  const count = formatCount(useShownCount(), "object");
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Opens them as a list."
+      onPress={() => router.push("/objects")}
+      className="min-h-11 flex-row items-center gap-1 self-start active:opacity-70"
+    >
+      <Text variant="title" className="tabular-nums">
+        {count}
+      </Text>
+      <Icon icon={IconChevronRight} colour="muted" />
+    </Pressable>
+  );
+}
+
+function Legend(): ReactNode {
+  return (
+    <View aria-hidden pointerEvents="none" className="flex-row flex-wrap gap-x-3">
+      {OBJECT_TYPES.map((type) => (
+        <View key={type} className="flex-row items-center gap-1">
+          <TypeDot type={type} />
+          <Text variant="caption">{TYPE_LABELS[type]}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function GlobeFooter({ controls }: { controls: CameraControls }): ReactNode {
+  const router = useRouter();
+  const place = usePlace();
+  const { zoomBy, recentre } = controls;
+  return (
+    <View pointerEvents="box-none" className="px-4 pb-3">
+      <ObjectCount />
+      <Legend />
+      <View pointerEvents="box-none" className="mt-2.5 flex-row items-center gap-2">
+        <View pointerEvents="box-none" className="flex-1 items-start">
+          <Chip
+            icon={IconMapPin}
+            label={place?.label ?? "Set location"}
+            onPress={() => router.push("/location")}
+          />
+        </View>
+        <IconButton
+          variant="floating"
+          icon={IconMinus}
+          label="Zoom out"
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          variant="floating"
+          icon={IconPlus}
+          label="Zoom in"
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+        <IconButton
+          variant="floating"
+          icon={IconCurrentLocation}
+          label="Recentre"
+          onPress={recentre}
+        />
+      </View>
+    </View>
+  );
+}

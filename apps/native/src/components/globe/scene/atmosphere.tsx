@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import type { SunlitProps } from "./earth";
+import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+
+const GLOW_RADIUS = 1.5;
+
+const VERTEX_SHADER = `
+  varying vec3 shell;
+
+  void main() {
+    shell = position;
+    gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  uniform vec3 sunDirection, airColour;
+  varying vec3 shell;
+  ${SIGHT_GLSL}
+
+  void main() {
+    vec3 graze = closestApproach(shell);
+    float height = length(graze) - 1.0;
+    float sunlight = 0.3 + 0.7 * smoothstep(-0.35, 0.3, dot(graze, sunDirection));
+
+    // The rim straddles the Earth's edge, which also hides that edge's steps on Android.
+    float rim = exp(-abs(height) / 0.014);
+    float fade = 1.0 - clamp(height / ${GLOW_RADIUS - 1}, 0.0, 1.0);
+    float halo = smoothstep(-0.01, 0.0, height) * fade * fade * fade;
+    gl_FragColor = vec4(airColour * sunlight * (0.75 * rim + 0.14 * halo), 0.6 * rim);
+  }
+`;
+
+export function Atmosphere({ sunDirection, colours }: SunlitProps): ReactNode {
+  return (
+    <mesh renderOrder={LAYERS.atmosphere}>
+      <sphereGeometry args={[GLOW_RADIUS, 32, 16]} />
+      <shaderMaterial
+        {...PAINTED}
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={FRAGMENT_SHADER}
+        uniforms={{ sunDirection: { value: sunDirection }, airColour: { value: colours.sky } }}
+      />
+    </mesh>
+  );
+}

@@ -1,0 +1,142 @@
+import { useFrame } from "@react-three/fiber/native";
+import { clamp } from "es-toolkit";
+import { type ReactNode, useEffect, useMemo } from "react";
+import {
+  BufferAttribute,
+  BufferGeometry,
+  InterleavedBuffer,
+  InterleavedBufferAttribute,
+  ShaderMaterial,
+} from "three";
+
+import { SOFT_DOT_GLSL } from "@/components/gl/glsl";
+import { useServices } from "@/hooks/use-services";
+import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
+import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
+import { ARC_ATTRIBUTES, ARC_FLOATS, ARC_GLSL } from "@skyglint/astro/arcs";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
+import { SUNLIT_GLSL } from "@skyglint/astro/sky-queries";
+
+import type { SunlitProps } from "./earth";
+import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+
+const VERTEX_SHADER = `
+  uniform float timeS, pixelRatio, crowding;
+  uniform vec3 sunDirection, typeColours[4];
+  attribute float style;
+  varying vec4 paint;
+  ${ARC_GLSL}
+  ${SIGHT_GLSL}
+  ${SUNLIT_GLSL}
+
+  void main() {
+    vec3 positionKm;
+    bool isPlaced = readArc(timeS, positionKm);
+    vec3 place = positionKm / ${EARTH_RADIUS_KM};
+    if (!isPlaced || style == 0.0 || isBehindEarth(place)) {
+      gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
+      gl_PointSize = 1.0;
+      paint = vec4(0.0);
+      return;
+    }
+
+    // Only low orbits are crowded. There the dots shrink, and thin out in front of the Earth.
+    bool isFavourite = style < 0.0;
+    float crowd = isFavourite ? 0.0 : crowding * (1.0 - 0.25 * smoothstep(1.3, 2.5, length(place)));
+    float overEarth = 1.0 - smoothstep(0.9, 1.02, length(closestApproach(place)));
+    float shadow = isSunlit(positionKm, vec3(0.0), sunDirection) ? 0.0 : 1.0;
+    float opacity = 1.0 - crowd * crowd * (0.25 + 0.17 * overEarth + 0.1 * shadow);
+
+    vec3 colour = typeColours[int(abs(style) - 0.5)];
+    paint = opacity * vec4(colour, 1.0 - 0.25 * crowd);
+    gl_PointSize = pixelRatio * (isFavourite ? 7.0 : mix(5.5, 1.5, crowd));
+    gl_Position = projectionMatrix * viewMatrix * vec4(place, 1.0);
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  varying vec4 paint;
+  ${SOFT_DOT_GLSL}
+
+  void main() {
+    gl_FragColor = paint * softDot();
+  }
+`;
+
+interface DrawnBlock {
+  geometry: BufferGeometry;
+  upload(): void;
+}
+
+function drawBlock(block: Block): DrawnBlock {
+  const arcs = new InterleavedBuffer(block.arcs, ARC_FLOATS);
+  const styles = new BufferAttribute(block.styles, 1);
+  const geometry = new BufferGeometry().setAttribute("style", styles);
+  for (const { name, size, offset } of ARC_ATTRIBUTES) {
+    geometry.setAttribute(name, new InterleavedBufferAttribute(arcs, size, offset));
+  }
+  geometry.setDrawRange(0, block.rows.length);
+
+  let uploadedVersion = block.version;
+  return {
+    geometry,
+    upload() {
+      if (uploadedVersion === block.version) return;
+      uploadedVersion = block.version;
+      // Whole, because expo-gl uploads the wrong bytes for a range.
+      arcs.needsUpdate = true;
+      styles.needsUpdate = true;
+    },
+  };
+}
+
+/** From 0 for a handful of dots on the screen, to 1 for the whole catalog. */
+function measureCrowding(shownCount: number, distance: number): number {
+  const spread = (distance - 1) / (HOME_DISTANCE - 1);
+  return clamp(Math.log10((shownCount * spread) / 10) / 3.5, 0, 1);
+}
+
+function setUniforms(material: ShaderMaterial, values: Record<string, number>): void {
+  for (const name in values) material.uniforms[name]!.value = values[name];
+}
+
+export function Dots({ swarm, sunDirection, colours }: SunlitProps & { swarm: Swarm }): ReactNode {
+  const { clock } = useServices();
+  const blocks = useMemo(() => swarm.blocks.map(drawBlock), [swarm]);
+  const material = useMemo(
+    () =>
+      new ShaderMaterial({
+        ...PAINTED,
+        vertexShader: VERTEX_SHADER,
+        fragmentShader: FRAGMENT_SHADER,
+        uniforms: {
+          timeS: { value: 0 },
+          pixelRatio: { value: 1 },
+          crowding: { value: 0 },
+          sunDirection: { value: sunDirection },
+          typeColours: { value: colours.types },
+        },
+      }),
+    [colours, sunDirection],
+  );
+  useEffect(() => () => blocks.forEach(({ geometry }) => geometry.dispose()), [blocks]);
+  useEffect(() => () => material.dispose(), [material]);
+
+  useFrame(({ camera, viewport }) => {
+    for (const block of blocks) block.upload();
+    setUniforms(material, {
+      timeS: swarmTimeS(swarm, clock.nowMs()),
+      pixelRatio: viewport.dpr,
+      crowding: measureCrowding(swarm.shownCount, camera.position.length()),
+    });
+  });
+
+  return blocks.map(({ geometry }) => (
+    <points
+      key={geometry.id}
+      args={[geometry, material]}
+      frustumCulled={false}
+      renderOrder={LAYERS.dots}
+    />
+  ));
+}

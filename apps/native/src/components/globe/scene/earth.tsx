@@ -1,0 +1,91 @@
+import { useFrame, useLoader } from "@react-three/fiber/native";
+import { type ReactNode, useRef } from "react";
+import { type Mesh, TextureLoader, type Vector3 } from "three";
+
+import type { SceneColours } from "@/components/gl/use-scene-colours";
+import { useServices } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
+import { siderealRad } from "@skyglint/astro/frames";
+
+import dayPicture from "../../../../assets/earth/day.jpg";
+import lightsPicture from "../../../../assets/earth/lights.jpg";
+import { LAYERS, PAINTED } from "./layers";
+
+const VERTEX_SHADER = `
+  varying vec2 mapPoint;
+  varying vec3 ground;
+
+  void main() {
+    mapPoint = uv;
+    ground = (modelMatrix * vec4(position, 1.0)).xyz;
+    gl_Position = projectionMatrix * viewMatrix * vec4(ground, 1.0);
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  uniform sampler2D dayMap, lightsMap;
+  uniform vec3 sunDirection, airColour, lightColour;
+  uniform bool nightMode;
+  varying vec2 mapPoint;
+  varying vec3 ground;
+
+  void main() {
+    vec3 up = normalize(ground);
+    vec3 toEye = normalize(cameraPosition - ground);
+    float sunHeight = dot(up, sunDirection);
+    float daylight = smoothstep(-0.12, 0.16, sunHeight);
+
+    vec3 surface = texture2D(dayMap, mapPoint).rgb;
+    float water = smoothstep(0.02, 0.07, surface.b - max(surface.r, 0.8 * surface.g));
+    // Calmer seas and dimmer ice let the dots stand out everywhere.
+    surface = mix(surface, airColour * vec3(0.1, 0.2, 0.32), 0.7 * water);
+    surface = 1.45 * surface / (1.0 + 0.9 * surface);
+
+    float sheen = pow(max(dot(up, normalize(sunDirection + toEye)), 0.0), 70.0);
+    vec3 day = surface * (0.55 + 0.5 * sqrt(max(sunHeight, 0.0))) + 0.16 * water * sheen;
+    float lights = texture2D(lightsMap, mapPoint).r * (1.0 - smoothstep(-0.1, 0.02, sunHeight));
+    vec3 moonlit = mix(airColour, vec3(0.6), 0.3) * mix(0.13 + 0.2 * surface.g, 0.045, water);
+    vec3 colour = mix(moonlit, day, daylight) + lightColour * lightColour * lights;
+
+    float haze = pow(1.0 - clamp(dot(up, toEye), 0.0, 1.0), 3.0);
+    colour = mix(colour, airColour, haze * (0.1 + 0.55 * daylight));
+
+    if (nightMode) colour = vec3(0.6 * max(colour.r, colour.g), 0.0, 0.0);
+    gl_FragColor = vec4(colour, 1.0);
+  }
+`;
+
+export interface SunlitProps {
+  sunDirection: Vector3;
+  colours: SceneColours;
+}
+
+/** The pictures are NASA's Blue Marble and Black Marble. */
+export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
+  const { clock } = useServices();
+  const nightMode = useSetting("nightMode");
+  const [dayMap, lightsMap] = useLoader(TextureLoader, [dayPicture, lightsPicture]);
+  const mesh = useRef<Mesh>(null);
+
+  // three's sphere has its poles on y, so it is stood upright and then turned with the Earth.
+  useFrame(() => mesh.current?.rotation.set(Math.PI / 2, 0, siderealRad(clock.nowMs()), "ZYX"));
+
+  return (
+    <mesh ref={mesh} renderOrder={LAYERS.earth}>
+      <sphereGeometry args={[1, 96, 48]} />
+      <shaderMaterial
+        {...PAINTED}
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={FRAGMENT_SHADER}
+        uniforms={{
+          dayMap: { value: dayMap },
+          lightsMap: { value: lightsMap },
+          sunDirection: { value: sunDirection },
+          airColour: { value: colours.sky },
+          lightColour: { value: colours.glint },
+          nightMode: { value: nightMode },
+        }}
+      />
+    </mesh>
+  );
+}

@@ -1,0 +1,75 @@
+import { useFrame, useThree } from "@react-three/fiber/native";
+import { type ReactNode, useRef } from "react";
+import type { Color, Points } from "three";
+
+import { useServices } from "@/hooks/use-services";
+import type { Vector } from "@skyglint/astro/vectors";
+
+import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+
+/** In points. On the densest screens this is still under the 64 pixels that every driver allows. */
+const SIZE = 18;
+const ONE_POINT = new Float32Array(3);
+
+const VERTEX_SHADER = `
+  uniform float sizePx;
+  ${SIGHT_GLSL}
+
+  void main() {
+    vec4 place = modelMatrix * vec4(position, 1.0);
+    gl_Position = isBehindEarth(place.xyz) ? vec4(2.0, 2.0, 2.0, 1.0) : projectionMatrix * viewMatrix * place;
+    gl_PointSize = sizePx;
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  uniform vec3 colour;
+  uniform float ringOpacity;
+
+  void main() {
+    float radius = 2.0 * length(gl_PointCoord - 0.5);
+    float core = 1.0 - smoothstep(0.34, 0.42, radius);
+    float ring = 1.0 - smoothstep(0.04, 0.11, abs(radius - 0.85));
+    float ink = max(core, ring * ringOpacity);
+    float shade = 0.55 * (1.0 - smoothstep(0.85, 1.0, radius));
+    gl_FragColor = vec4(colour * ink, max(ink, shade));
+  }
+`;
+
+interface MarkerProps {
+  colour: Color;
+  ringOpacity: number;
+  positionAt(timeMs: number): Vector | null;
+}
+
+/** A dot in a ring, the same size at any distance. */
+export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactNode {
+  const { clock } = useServices();
+  const pixelRatio = useThree(({ viewport }) => viewport.dpr);
+  const points = useRef<Points>(null);
+
+  useFrame(() => {
+    if (!points.current) return;
+    const position = positionAt(clock.nowMs());
+    points.current.visible = position !== null;
+    if (position) points.current.position.fromArray(position);
+  });
+
+  return (
+    <points ref={points} frustumCulled={false} renderOrder={LAYERS.markers}>
+      <bufferGeometry>
+        <bufferAttribute attach="attributes-position" args={[ONE_POINT, 3]} />
+      </bufferGeometry>
+      <shaderMaterial
+        {...PAINTED}
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={FRAGMENT_SHADER}
+        uniforms={{
+          sizePx: { value: SIZE * pixelRatio },
+          colour: { value: colour },
+          ringOpacity: { value: ringOpacity },
+        }}
+      />
+    </points>
+  );
+}

@@ -1,0 +1,110 @@
+import { useFrame, useThree } from "@react-three/fiber/native";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { BufferGeometry, type Color, DoubleSide, Float32BufferAttribute } from "three";
+
+import { useServices } from "@/hooks/use-services";
+import { focalLengthOf } from "@/lib/globe/viewpoint";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
+import { type Orbit, stateAt } from "@skyglint/astro/orbit";
+import { MINUTE_MS } from "@skyglint/astro/time";
+import { traceOrbitRing } from "@skyglint/astro/tracks";
+import { scale, subtract, type Vector } from "@skyglint/astro/vectors";
+
+import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+import { Marker } from "./marker";
+
+/** In points. GL's own lines are one pixel wide on a phone, so the orbit is a ribbon. */
+const HALF_WIDTH = 1.3;
+
+const VERTEX_SHADER = `
+  uniform float halfWidthRad;
+  attribute vec3 heading;
+  varying vec3 place;
+  varying vec2 ribbonPoint;
+
+  void main() {
+    vec3 sight = position - cameraPosition;
+    place = position + normalize(cross(heading, sight)) * uv.y * halfWidthRad * length(sight);
+    ribbonPoint = uv;
+    gl_Position = projectionMatrix * viewMatrix * vec4(place, 1.0);
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  uniform vec3 colour;
+  varying vec3 place;
+  varying vec2 ribbonPoint;
+  ${SIGHT_GLSL}
+
+  void main() {
+    if (isBehindEarth(place)) discard;
+    // The ends fade, as they do not quite meet: an orbit's plane turns a little each time round.
+    vec2 fade = 1.0 - smoothstep(vec2(0.5, 0.3), vec2(1.25, 1.0), abs(ribbonPoint));
+    gl_FragColor = vec4(colour, 1.0) * fade.x * fade.y;
+  }
+`;
+
+/** Two vertices for each point. Their `uv` runs from -1 to 1, along the ribbon and across it. */
+function createRibbon(path: Vector[]): BufferGeometry {
+  const positions: number[] = [];
+  const headings: number[] = [];
+  const uvs: number[] = [];
+  const corners: number[] = [];
+
+  path.forEach((point, index) => {
+    const heading = subtract(path[index + 1] ?? point, path[index - 1] ?? point);
+    const along = (2 * index) / (path.length - 1) - 1;
+    const left = 2 * index;
+    positions.push(...point, ...point);
+    headings.push(...heading, ...heading);
+    uvs.push(along, -1, along, 1);
+    if (index > 0) corners.push(left - 2, left - 1, left, left, left - 1, left + 1);
+  });
+
+  return new BufferGeometry()
+    .setAttribute("position", new Float32BufferAttribute(positions, 3))
+    .setAttribute("heading", new Float32BufferAttribute(headings, 3))
+    .setAttribute("uv", new Float32BufferAttribute(uvs, 2))
+    .setIndex(corners);
+}
+
+function toEarthRadii(positionKm: Vector): Vector {
+  return scale(positionKm, 1 / EARTH_RADIUS_KM);
+}
+
+export function SelectedOrbit({ orbit, colour }: { orbit: Orbit; colour: Color }): ReactNode {
+  const { clock } = useServices();
+  const focalLength = useThree(({ size }) => focalLengthOf(size));
+  const [tracedAtMs, setTracedAtMs] = useState(clock.nowMs);
+  const ribbon = useMemo(
+    () => createRibbon(traceOrbitRing(orbit, tracedAtMs).map(toEarthRadii)),
+    [orbit, tracedAtMs],
+  );
+  useEffect(() => () => ribbon.dispose(), [ribbon]);
+  useFrame(() => {
+    if (Math.abs(clock.nowMs() - tracedAtMs) > MINUTE_MS) setTracedAtMs(clock.nowMs());
+  });
+
+  function positionAt(timeMs: number): Vector | null {
+    const state = stateAt(orbit, timeMs);
+    return state && toEarthRadii(state.positionKm);
+  }
+
+  return (
+    <>
+      <mesh geometry={ribbon} frustumCulled={false} renderOrder={LAYERS.orbit}>
+        <shaderMaterial
+          {...PAINTED}
+          side={DoubleSide}
+          vertexShader={VERTEX_SHADER}
+          fragmentShader={FRAGMENT_SHADER}
+          uniforms={{
+            halfWidthRad: { value: HALF_WIDTH / focalLength },
+            colour: { value: colour },
+          }}
+        />
+      </mesh>
+      <Marker colour={colour} ringOpacity={1} positionAt={positionAt} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useFrame } from "@react-three/fiber/native";
+import { useReducedMotion } from "react-native-reanimated";
+import type { PerspectiveCamera } from "three";
+
+import { useServices } from "@/hooks/use-services";
+import { type GlobeCamera, type Pose, settleCamera, stepCamera } from "@/lib/globe/camera";
+import { lensAt, type Size, verticalFieldDegOf } from "@/lib/globe/viewpoint";
+
+/** The first frame after a rest would otherwise count the whole rest as movement. */
+const LONGEST_STEP_S = 0.05;
+
+function aim(view: PerspectiveCamera, pose: Pose, size: Size, nowMs: number): void {
+  const { width, height } = size;
+  const { position, up } = lensAt(pose, nowMs);
+  view.position.fromArray(position);
+  view.up.fromArray(up);
+  view.lookAt(0, 0, 0);
+  view.fov = verticalFieldDegOf(size);
+  view.setViewOffset(width, height, 0, pose.lift * height, width, height);
+}
+
+/** Puts three's camera where ours is, and keeps frames coming while ours is moving. */
+export function useCameraRig(camera: GlobeCamera): void {
+  const { clock } = useServices();
+  const reducedMotion = useReducedMotion();
+
+  useFrame((scene, elapsedS) => {
+    if (reducedMotion) settleCamera(camera);
+    else if (stepCamera(camera, Math.min(elapsedS, LONGEST_STEP_S))) scene.invalidate();
+    aim(scene.camera as PerspectiveCamera, camera.pose, scene.size, clock.nowMs());
+  });
+}

@@ -1,0 +1,30 @@
+import IconStar from "@tabler/icons-react-native/IconStar";
+import IconStarFilled from "@tabler/icons-react-native/IconStarFilled";
+import type { ReactNode } from "react";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { useIsFavourite } from "@/hooks/use-favourites";
+import { useServices } from "@/hooks/use-services";
+import { hasRoomForFavourite, setFavourite } from "@/lib/favourites";
+import { formatNumber } from "@/lib/format/numbers";
+import { toast } from "@/lib/toast";
+import { MAX_FAVOURITES } from "@skyglint/api/saved";
+
+export function FavouriteButton({ noradId, name }: { noradId: number; name: string }): ReactNode {
+  const services = useServices();
+  const isFavourite = useIsFavourite(noradId);
+
+  function toggle(): void {
+    if (isFavourite || hasRoomForFavourite(services)) setFavourite(services, noradId, !isFavourite);
+    else toast.error(`At most ${formatNumber(MAX_FAVOURITES)} favourites`);
+  }
+
+  return (
+    <IconButton
+      icon={isFavourite ? IconStarFilled : IconStar}
+      label={isFavourite ? `Remove ${name} from favourites` : `Add ${name} to favourites`}
+      colour={isFavourite ? "glint" : "muted"}
+      onPress={toggle}
+    />
+  );
+}

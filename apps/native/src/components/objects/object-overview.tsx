@@ -1,0 +1,84 @@
+import IconX from "@tabler/icons-react-native/IconX";
+import { useRouter } from "expo-router";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useHasMotion } from "@/hooks/use-has-motion";
+import type { CatalogObject } from "@/lib/catalog/catalog";
+import { TYPE_LABELS } from "@/lib/object-types";
+import { nameOwner } from "@skyglint/api/owners";
+import { createOrbit } from "@skyglint/astro/orbit";
+
+import { FavouriteButton } from "./favourite-button";
+import { LiveFigures } from "./live-figures";
+import { NextPass } from "./next-pass";
+import { StaleBadge } from "./stale-badge";
+import { TypeDot } from "./type-dot";
+
+export interface ObjectOverviewProps {
+  object: CatalogObject;
+  onClose(): void;
+}
+
+function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
+  const { noradId, name, type, owner, elements } = object;
+  return (
+    <View>
+      <View className="-mr-2.5 flex-row items-center">
+        <Text variant="figure" role="heading" numberOfLines={2} className="flex-1">
+          {name}
+        </Text>
+        <FavouriteButton noradId={noradId} name={name} />
+        <IconButton icon={IconX} label="Close" colour="muted" onPress={onClose} />
+      </View>
+      <View className="flex-row items-center gap-2">
+        <TypeDot type={type} />
+        <Text className="font-medium">{TYPE_LABELS[type]}</Text>
+        <Text variant="muted" numberOfLines={1} className="shrink">
+          {nameOwner(owner)}
+        </Text>
+        {elements && <StaleBadge epochMs={elements.epochMs} />}
+      </View>
+    </View>
+  );
+}
+
+/** What the object sheet holds. */
+export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
+  const router = useRouter();
+  const hasMotion = useHasMotion();
+  const { noradId, elements } = object;
+  const orbit = useMemo(() => elements && createOrbit(elements), [elements]);
+
+  return (
+    <View className="gap-4 px-4 pb-4">
+      <Heading object={object} onClose={onClose} />
+      {orbit ? (
+        <>
+          <LiveFigures orbit={orbit} />
+          <NextPass orbit={orbit} />
+        </>
+      ) : (
+        <Text variant="muted">No orbit is published for this object, so it cannot be tracked.</Text>
+      )}
+      <View className="flex-row gap-3">
+        {orbit && hasMotion && (
+          <Button
+            label="Find in the sky"
+            variant="secondary"
+            onPress={() => router.navigate(`/sky?find=${noradId}`)}
+            className="flex-1 px-2"
+          />
+        )}
+        <Button
+          label="Details"
+          onPress={() => router.push(`/object/${noradId}`)}
+          className="flex-1 px-2"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+// The Globe's scene is in TEME, measured in Earth radii, with z to the north.
+import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/angles";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
+import { siderealRad } from "@skyglint/astro/frames";
+import type { GroundPoint } from "@skyglint/astro/ground";
+import { cross, normalise, scale, type Vector } from "@skyglint/astro/vectors";
+
+export const HOME_DISTANCE = 4.8;
+export const NEAREST_DISTANCE = 1.7;
+/** Far enough for the geostationary ring with room around it. */
+export const FARTHEST_DISTANCE = 40;
+
+const HALF_FIELD_TAN = Math.tan(15 * RAD_PER_DEG);
+/** The share of the screen's height that the controls above and below leave to the scene. */
+const CLEAR_HEIGHT = 0.6;
+/** From straight above an object, its orbit would be a bare line. */
+const ORBIT_TILT_DEG = 14;
+
+/** The camera hangs above this point and turns with the Earth. */
+export interface Viewpoint extends GroundPoint {
+  /** From the Earth's centre. */
+  distance: number;
+}
+
+/** In points. */
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Lens {
+  position: Vector;
+  right: Vector;
+  up: Vector;
+  forward: Vector;
+}
+
+/** Above the user, or failing that above the middle of their time zone. */
+export function viewOfHome(place: GroundPoint | undefined, nowMs: number): Viewpoint {
+  const zoneLonDeg = -new Date(nowMs).getTimezoneOffset() / 4;
+  return {
+    // Nearer the equator than the user, where the Earth looks as people know it.
+    latDeg: 0.7 * (place?.latDeg ?? 30),
+    lonDeg: place?.lonDeg ?? zoneLonDeg,
+    distance: HOME_DISTANCE,
+  };
+}
+
+/** Nearly above an object, and far enough out to see an orbit of its height whole. */
+export function viewOfObject(position: GroundPoint & { altitudeKm: number }): Viewpoint {
+  const radius = 1 + position.altitudeKm / EARTH_RADIUS_KM;
+  return {
+    latDeg: position.latDeg - ORBIT_TILT_DEG,
+    lonDeg: position.lonDeg,
+    distance: Math.max(Math.min(radius * HOME_DISTANCE, FARTHEST_DISTANCE), 3 * radius),
+  };
+}
+
+export function focalLengthOf({ width, height }: Size): number {
+  return Math.min(width, height * CLEAR_HEIGHT) / 2 / HALF_FIELD_TAN;
+}
+
+export function verticalFieldDegOf(size: Size): number {
+  return 2 * Math.atan(size.height / 2 / focalLengthOf(size)) * DEG_PER_RAD;
+}
+
+/** Where a point of the Earth's surface is in the scene. */
+export function toScenePosition({ latDeg, lonDeg }: GroundPoint, timeMs: number): Vector {
+  const latRad = latDeg * RAD_PER_DEG;
+  const turnRad = lonDeg * RAD_PER_DEG + siderealRad(timeMs);
+  const fromAxis = Math.cos(latRad);
+  return [fromAxis * Math.cos(turnRad), fromAxis * Math.sin(turnRad), Math.sin(latRad)];
+}
+
+export function lensAt(viewpoint: Viewpoint, timeMs: number): Lens {
+  const outward = toScenePosition(viewpoint, timeMs);
+  const right = normalise(cross([0, 0, 1], outward));
+  return {
+    position: scale(outward, viewpoint.distance),
+    right,
+    up: cross(outward, right),
+    forward: scale(outward, -1),
+  };
+}

@@ -1,11 +1,97 @@
+import type { NewSession } from "@skyglint/core/accounts/authenticator";
+import { inventHandle } from "@skyglint/core/accounts/handles";
 import type { Context } from "@skyglint/core/context";
+import { acceptRequest, sendRequest } from "@skyglint/core/orbit/requests";
+import { claimHandle, selectUserByEmail } from "@skyglint/db/queries/users";
+import { createAuth } from "@skyglint/server/auth";
+
+import { type Habits, seedCheckIns } from "./sample/check-ins";
 
 export const TEST_CODE = "424242";
 
-export const TEST_LOGINS: { email: string; handle: string }[] = [];
+interface TestLogin extends Habits {
+  email: string;
+  handle: string;
+  /** How this player starts out with the first one. */
+  tie?: "friend" | "asking";
+}
+
+interface Account {
+  id: string;
+  isNew: boolean;
+}
+
+export const TEST_LOGINS: TestLogin[] = [
+  {
+    email: "vera@skyglint.test",
+    handle: "VeraLooksUp",
+    place: { latDeg: 52.37, lonDeg: 4.9 },
+    noradIds: [25544, 27607, 27386],
+  },
+  {
+    email: "kenji@skyglint.test",
+    handle: "kenji_73",
+    place: { latDeg: 35.68, lonDeg: 139.69 },
+    noradIds: [25544, 44909, 48274, 7530],
+    tie: "friend",
+  },
+  {
+    email: "amara@skyglint.test",
+    handle: "AmaraZenith",
+    place: { latDeg: -1.29, lonDeg: 36.82 },
+    noradIds: [20580, 48274],
+    tie: "friend",
+  },
+  {
+    email: "mateo@skyglint.test",
+    handle: "CruzDelSur",
+    place: { latDeg: -33.45, lonDeg: -70.67 },
+    noradIds: [25544, 16908],
+    tie: "asking",
+  },
+  {
+    email: "ingrid@skyglint.test",
+    handle: "polar_ingrid",
+    place: { latDeg: 69.65, lonDeg: 18.96 },
+    noradIds: [57166],
+  },
+];
 
 export function chooseTestCode(email: string): string | undefined {
   return TEST_LOGINS.some((login) => login.email === email) ? TEST_CODE : undefined;
 }
 
-export async function seedPlayers(_context: Context): Promise<void> {}
+/** Signs in without mail or rate limits. */
+export async function openSession(
+  context: Context,
+  email: string,
+  handleIfNew: string,
+): Promise<NewSession> {
+  const auth = createAuth(context, {});
+  const code = await auth.issueCode(email, "sign-in");
+  const session = await auth.redeemSignInCode({ email, code }, handleIfNew);
+  if (!session) throw new Error(`A fresh code for ${email} was refused.`);
+  return session;
+}
+
+async function ensureAccount(context: Context, { email, handle }: TestLogin): Promise<Account> {
+  const user = await selectUserByEmail(context.db, email);
+  if (user) return { id: user.id, isNew: false };
+  const { userId } = await openSession(context, email, await inventHandle(context));
+  await claimHandle(context.db, userId, handle);
+  return { id: userId, isNew: true };
+}
+
+/** Adds what is missing, and leaves the handles and friends that a developer has changed. */
+export async function seedPlayers(context: Context): Promise<void> {
+  let first: Account | undefined;
+  for (const login of TEST_LOGINS) {
+    const account = await ensureAccount(context, login);
+    first ??= account;
+    if (login.tie && (account.isNew || first.isNew)) {
+      await sendRequest(context, account.id, first.id);
+      if (login.tie === "friend") await acceptRequest(context, first.id, account.id);
+    }
+    await seedCheckIns(context, account.id, login);
+  }
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { createAuth } from "@skyglint/server/auth";
+import { openSession } from "@skyglint/dev/logins";
 
 import { createHttpClient } from "./http";
 
@@ -42,9 +42,7 @@ export async function signIn(server, { email = newAddress(), handle } = {}) {
 
 /** Like `signIn`, but quick, since it skips the mail and the rate limits. */
 export async function createPlayer(server, { email = newAddress(), handle = newName() } = {}) {
-  const auth = createAuth(server.context, {});
-  const code = await auth.issueCode(email, "sign-in");
-  const { token, userId } = await auth.redeemSignInCode({ email, code }, handle);
+  const { token, userId } = await openSession(server.context, email, handle);
   return { id: userId, email, handle, token, api: clientWithToken(server, token) };
 }
 

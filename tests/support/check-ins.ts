@@ -1,0 +1,44 @@
+import { randomUUID } from "node:crypto";
+
+import { groundPositionAt } from "@skyglint/astro/ground-position";
+import { createOrbit } from "@skyglint/astro/orbit";
+import { aimAt } from "@skyglint/dev/sample/check-ins";
+
+export const ISS = 25544;
+
+/** The sample's objects that can each be checked in on their own. */
+export function listTargets(server) {
+  return server.catalog
+    .filter((object) => object.elements && !object.hostId && !object.decayDate)
+    .map((object) => object.noradId);
+}
+
+/** An honest claim. Unless told otherwise, it is perfect and made now from right below the object. */
+export function claimFor(
+  server,
+  { noradId = ISS, errorDeg = 0, at = server.clock.now(), place } = {},
+) {
+  const atMs = new Date(at).getTime();
+  const elements = {
+    noradId,
+    ...server.catalog.find((object) => object.noradId === noradId).elements,
+  };
+  const below = groundPositionAt(createOrbit(elements), atMs);
+  return aimAt(elements, { id: randomUUID(), place: place ?? below, atMs, errorDeg });
+}
+
+export function checkIn(server, player, options) {
+  return player.api.post("/checkins", claimFor(server, options));
+}
+
+/** Navigation and geostationary satellites are too high for the bonus. */
+const HIGH_OBJECTS = [43700, 51850, 60133, 24876, 37846, 43873];
+
+/** Gives a player who has no check-ins yet exactly these points: 10 to 600. */
+export async function earn(server, player, points) {
+  const count = Math.ceil(points / 100);
+  for (const [index, noradId] of HIGH_OBJECTS.slice(0, count).entries()) {
+    const share = Math.floor((points + index) / count);
+    await checkIn(server, player, { noradId, errorDeg: (100 - share) / 10 });
+  }
+}

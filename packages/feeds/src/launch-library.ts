@@ -3,19 +3,13 @@ import { z } from "zod";
 import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
 
 import { downloadText, MEGABYTE } from "./download";
+import type { LaunchFacts } from "./launch-facts";
 import { FeedText, type Parsed, parseRows } from "./rows";
 import type { Feeds } from "./settings";
 
 export const LAUNCHES_PER_PAGE = 100;
 
-export interface LibraryLaunch {
-  id: string;
-  designatorPrefix: string | null;
-  name: string;
-  date: Date;
-  precision: DatePrecision;
-  status: LaunchStatus;
-  vehicle: string;
+export interface LibraryLaunch extends LaunchFacts {
   site: string;
   provider: string | null;
   pad: string | null;

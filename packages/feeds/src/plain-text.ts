@@ -5,6 +5,9 @@ const convert = compile({
   selectors: [
     { selector: "a", options: { ignoreHref: true } },
     { selector: "img", format: "skip" },
+    // Commons' templates repeat their text in a hidden element, for machines.
+    { selector: '[style*="display: none"]', format: "skip" },
+    { selector: '[style*="display:none"]', format: "skip" },
   ],
 });
 

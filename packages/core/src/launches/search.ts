@@ -15,7 +15,7 @@ import { toSiteTerms, toVehicleTerm } from "./search-terms";
 async function findDesignatorStart({ db }: Context, typed: string): Promise<string | undefined> {
   const designator = parseDesignator(typed);
   if (!designator?.piece) return designator?.prefix;
-  return (await selectTruePrefix(db, designator.prefix + designator.piece)) ?? designator.prefix;
+  return (await selectTruePrefix(db, designator)) ?? designator.prefix;
 }
 
 export async function searchLaunches(

@@ -53,5 +53,9 @@ export async function importNews(context: Context): Promise<void> {
   const fetched = replies.flatMap((reply) => reply.rows);
   const articles = await saveArticles(context, fetched);
   log.info({ articles, skipped: sumBy(replies, (reply) => reply.skipped) }, "Imported news");
-  if (failures.length > 0) throw new AggregateError(failures, "A news feed failed");
+  if (failures.length > 0) {
+    throw new Error(`${failures.length} of ${results.length} news feeds failed`, {
+      cause: failures[0],
+    });
+  }
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
 import { QueryBuilder } from "drizzle-orm/pg-core";
 
+import type { Designator } from "@skyglint/api/designators";
 import type { PageQuery } from "@skyglint/api/fields";
 import type { LaunchObject } from "@skyglint/api/launches";
 
@@ -10,6 +11,7 @@ import { launches, launchPayloads } from "../schema/launches";
 
 const query = new QueryBuilder();
 const isSameObject = eq(launchPayloads.noradId, objects.noradId);
+const ownPrefix = sql<string>`left(${objects.intlDesignator}, 8)`;
 
 const byPayload = query
   .select({
@@ -22,7 +24,7 @@ const byPayload = query
 const byDesignator = query
   .select({
     noradId: objects.noradId,
-    prefix: sql<string>`left(${objects.intlDesignator}, 8)`.as("prefix"),
+    prefix: ownPrefix.as("prefix"),
   })
   .from(objects)
   .leftJoin(launchPayloads, isSameObject)
@@ -88,13 +90,13 @@ export async function selectLaunchIdOfObject(
 /** The designator of the launch that carried the object with this full designator. */
 export async function selectTruePrefix(
   db: Executor,
-  intlDesignator: string,
+  { prefix, piece }: Designator,
 ): Promise<string | undefined> {
   const [origin] = await db
     .select({ prefix: launchPayloads.designatorPrefix })
     .from(objects)
     .innerJoin(launchPayloads, isSameObject)
-    .where(eq(objects.intlDesignator, intlDesignator))
+    .where(and(eq(ownPrefix, prefix), eq(objects.intlDesignator, prefix + piece)))
     .limit(1);
   return origin?.prefix;
 }

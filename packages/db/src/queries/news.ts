@@ -83,6 +83,7 @@ export function selectPayloadNames(
     .limit(limit);
 }
 
+/** Only Launch Library names a launch as the press does. */
 export function selectMissionNames(db: Executor): Promise<{ id: string; name: string }[]> {
   return db
     .select({ id: launches.id, name: launches.name })

@@ -1,22 +1,16 @@
 import { groupBy } from "es-toolkit";
 import { z } from "zod";
 
-import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+import type { LaunchStatus } from "@skyglint/api/launches";
 
 import { downloadText, MEGABYTE } from "../download";
+import type { LaunchFacts } from "../launch-facts";
 import type { Parsed } from "../rows";
 import type { Feeds } from "../settings";
 import { Cell, LikelyCell, parseTable } from "./table";
 
-export interface LoggedLaunch {
-  /** The designator, or a tag such as `1957-F01` for a launch that got none. */
-  id: string;
-  designatorPrefix: string | null;
-  name: string;
-  date: Date;
-  precision: DatePrecision;
-  status: LaunchStatus;
-  vehicle: string;
+/** Its id is its designator, or a tag such as `1957-F01` if it got none. */
+export interface LoggedLaunch extends LaunchFacts {
   siteCode: string;
   /** The catalog numbers of the payloads that it carried. */
   payloadIds: number[];

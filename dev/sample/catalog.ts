@@ -3,6 +3,7 @@ import { range, sortBy } from "es-toolkit";
 import type { ObjectType } from "@skyglint/api/objects";
 import { DAY_MS } from "@skyglint/astro/time";
 
+import { arrangeEncounters } from "./objects/encounters";
 import { FAMILIES } from "./objects/families";
 import { drawFlights, drawTrain } from "./objects/flights";
 import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
@@ -37,6 +38,8 @@ export interface SampleObject {
   decayDate: string | null;
   rcsM2?: number;
   elements: SampleElements | null;
+  /** The object that it passes closely, and when. */
+  meets?: { noradId: number; afterEpochMs: number };
 }
 
 export type SampleSize = "small" | "full";
@@ -89,6 +92,7 @@ function bringUpToDate(objects: SampleObject[], now: Date): SampleObject[] {
 export function createSampleCatalog(now: Date, size: SampleSize): SampleObject[] {
   const wellKnown = createWellKnownObjects();
   const register = createRegistry(wellKnown);
-  const madeUp = [...launchFamilies(register, size), ...launchRecentTrains(register, size, now)];
-  return bringUpToDate(sortBy([...wellKnown, ...madeUp], ["noradId"]), now);
+  const settled = arrangeEncounters([...wellKnown, ...launchFamilies(register, size)]);
+  const recent = launchRecentTrains(register, size, now);
+  return bringUpToDate(sortBy([...settled, ...recent], ["noradId"]), now);
 }

@@ -27,3 +27,11 @@ export const Conjunction = z
   })
   .meta({ id: "Conjunction" });
 export type Conjunction = z.infer<typeof Conjunction>;
+
+export const ListedConjunction = z
+  .object({
+    ...Conjunction.shape,
+    favourite: z.boolean().describe("Either object is a favourite."),
+  })
+  .meta({ id: "ListedConjunction" });
+export type ListedConjunction = z.infer<typeof ListedConjunction>;

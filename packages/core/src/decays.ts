@@ -1,3 +1,74 @@
-import type { Context } from "./context";
+import { addHours } from "date-fns";
+import { pick } from "es-toolkit";
 
-export async function estimateDecays(_context: Context): Promise<void> {}
+import type { DecayPrediction } from "@skyglint/api/decays";
+import type { PageQuery } from "@skyglint/api/fields";
+import { estimateDecay } from "@skyglint/astro/decay";
+import {
+  type DecayRow,
+  type NewPrediction,
+  replacePredictions,
+  selectComingDecays,
+  selectDecay,
+  selectSinkingElementSets,
+} from "@skyglint/db/queries/decays";
+import type { ElementSetRow } from "@skyglint/db/queries/element-sets";
+
+import type { Context } from "./context";
+import { type Page, readPage } from "./paging";
+import { Refusal } from "./refusal";
+
+/** What sinks more slowly than this has months left, which spares reading most of the catalog. */
+const MIN_MEAN_MOTION_DOT = 1e-4;
+
+function predict({ noradId, epoch, ...elements }: ElementSetRow): NewPrediction[] {
+  const estimate = estimateDecay({ ...elements, epochMs: epoch.getTime() });
+  if (!estimate) return [];
+  const { predictedAtMs, windowHours, perigeeKm } = estimate;
+  return [
+    {
+      noradId,
+      predictedAt: new Date(predictedAtMs),
+      windowHours,
+      perigeeKm: Math.round(perigeeKm),
+    },
+  ];
+}
+
+export async function estimateDecays({ db, clock }: Context): Promise<void> {
+  const sinking = await selectSinkingElementSets(db, MIN_MEAN_MOTION_DOT);
+  await replacePredictions(db, sinking.flatMap(predict), clock.now());
+}
+
+function judgeStatus(row: DecayRow, now: Date): DecayPrediction["status"] {
+  if (row.decayedAt) return "decayed";
+  if (row.withdrawnAt) return "withdrawn";
+  return addHours(row.predictedAt, row.windowHours) < now ? "unconfirmed" : "predicted";
+}
+
+function toDecayPrediction(row: DecayRow, now: Date): DecayPrediction {
+  return {
+    ...pick(row, ["noradId", "name", "type", "windowHours", "perigeeKm"]),
+    predictedAt: row.predictedAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    decayedAt: row.decayedAt?.toISOString() ?? null,
+    status: judgeStatus(row, now),
+  };
+}
+
+export function listDecays(
+  { db, clock }: Context,
+  page: PageQuery,
+): Promise<Page<DecayPrediction>> {
+  const now = clock.now();
+  return readPage(page, async (range) => {
+    return (await selectComingDecays(db, now, range)).map((row) => toDecayPrediction(row, now));
+  });
+}
+
+/** A prediction that no longer stands is still given, since a notification may link to it. */
+export async function getDecay({ db, clock }: Context, noradId: number): Promise<DecayPrediction> {
+  const row = await selectDecay(db, noradId);
+  if (!row) throw new Refusal("not_found", "No re-entry is expected for this object.");
+  return toDecayPrediction(row, clock.now());
+}

@@ -1,5 +1,51 @@
-import { createRouter, type Router } from "../http/router";
+import { createRoute } from "@hono/zod-openapi";
+
+import { Conjunction, ConjunctionParams } from "@skyglint/api/conjunctions";
+import { DecayPrediction } from "@skyglint/api/decays";
+import { Events, EventsQuery } from "@skyglint/api/events";
+import { ObjectParams } from "@skyglint/api/fields";
+import { getConjunction } from "@skyglint/core/conjunctions/read";
+import { getDecay } from "@skyglint/core/decays";
+import { listEvents } from "@skyglint/core/events";
+
+import { createRouter, jsonReply, type Router } from "../http/router";
+import { MAYBE_SIGNED_IN } from "../http/session";
+
+const readEvents = createRoute({
+  ...MAYBE_SIGNED_IN,
+  method: "get",
+  path: "/events",
+  summary: "Launches, expected re-entries and close approaches.",
+  request: { query: EventsQuery },
+  responses: jsonReply(Events),
+});
+
+const readConjunction = createRoute({
+  method: "get",
+  path: "/conjunctions/{id}",
+  summary: "A close approach, also once it has passed or been withdrawn.",
+  request: { params: ConjunctionParams },
+  responses: jsonReply(Conjunction),
+});
+
+const readDecay = createRoute({
+  method: "get",
+  path: "/decays/{id}",
+  summary: "An object's latest re-entry estimate, by its catalog number.",
+  request: { params: ObjectParams },
+  responses: jsonReply(DecayPrediction),
+});
 
 export function eventsRoutes(): Router {
-  return createRouter();
+  const router = createRouter();
+  router.openapi(readEvents, async (c) => {
+    return c.json(await listEvents(c.var.context, c.var.userId, c.req.valid("query")), 200);
+  });
+  router.openapi(readConjunction, async (c) => {
+    return c.json(await getConjunction(c.var.context, c.req.valid("param").id), 200);
+  });
+  router.openapi(readDecay, async (c) => {
+    return c.json(await getDecay(c.var.context, c.req.valid("param").id), 200);
+  });
+  return router;
 }

@@ -1,0 +1,49 @@
+import { EARTH_RADIUS_KM } from "./earth";
+import { type OrbitElements, orbitShape } from "./orbit";
+import { DAY_MS } from "./time";
+
+// Past these limits, a satellite that is lowering its own orbit looks like one that is falling.
+const MAX_PERIGEE_KM = 300;
+const MAX_ECCENTRICITY = 0.1;
+const MAX_DAYS = 30;
+
+/** The air's scale height as a share of the height itself, fitted to real re-entries of 2026. */
+const SCALE_HEIGHT_SHARE = 0.13;
+
+export interface DecayElements extends Pick<
+  OrbitElements,
+  "epochMs" | "meanMotion" | "eccentricity"
+> {
+  /** As published, which is half of the rate at which the mean motion grows. */
+  meanMotionDot: number;
+}
+
+export interface DecayEstimate {
+  predictedAtMs: number;
+  /** How far to either side of that time the re-entry may fall. */
+  windowHours: number;
+  perigeeKm: number;
+}
+
+/**
+ * When an object will re-enter, or null if that is not soon. As King-Hele proposed, the life comes
+ * from the present rate of decay: running SGP4 until it fails is late by more than the time left.
+ */
+export function estimateDecay(elements: DecayElements): DecayEstimate | null {
+  const { epochMs, meanMotion, eccentricity, meanMotionDot } = elements;
+  const { perigeeKm, apogeeKm } = orbitShape(elements);
+  if (meanMotionDot <= 0 || perigeeKm >= MAX_PERIGEE_KM || eccentricity >= MAX_ECCENTRICITY) {
+    return null;
+  }
+
+  const semiMajorKm = EARTH_RADIUS_KM + (perigeeKm + apogeeKm) / 2;
+  const scaleHeightKm = SCALE_HEIGHT_SHARE * perigeeKm;
+  const shrinkage = Math.hypot(eccentricity, (2 * scaleHeightKm) / semiMajorKm);
+  const days = (0.75 * shrinkage * meanMotion) / (2 * meanMotionDot);
+  if (days > MAX_DAYS) return null;
+  return {
+    predictedAtMs: Math.round(epochMs + days * DAY_MS),
+    windowHours: Math.ceil(12 + 7.2 * days),
+    perigeeKm,
+  };
+}

@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-/** In the order in which transmitters are listed. */
 export const TRANSMITTER_STATUSES = ["active", "inactive", "invalid"] as const;
 
 const Frequency = z.int().nullable().describe("The frequency, or the lower edge of a band.");

@@ -1,8 +1,8 @@
 import { truncate } from "es-toolkit/compat";
-import { compile } from "html-to-text";
 import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
+import { toPlainText } from "../plain-text";
 import { FeedText } from "../rows";
 import type { Feeds } from "../settings";
 
@@ -31,21 +31,8 @@ const Envelope = z.object({
   }),
 });
 
-const convertHtml = compile({
-  wordwrap: false,
-  selectors: [
-    { selector: "a", format: "inline" },
-    { selector: "ul", format: "block" },
-    { selector: "li", format: "block" },
-    { selector: "img", format: "skip" },
-    // Commons' templates repeat their text in a hidden element, for machines.
-    { selector: '[style*="display: none"]', format: "skip" },
-    { selector: '[style*="display:none"]', format: "skip" },
-  ],
-});
-
 function toCredit(artistHtml = ""): string {
-  const artist = convertHtml(artistHtml).replaceAll(/\s+/g, " ").trim();
+  const artist = toPlainText(artistHtml);
   return truncate(artist, { length: MAX_CREDIT_LENGTH, omission: "…" }) || "Wikimedia Commons";
 }
 

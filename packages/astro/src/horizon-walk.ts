@@ -4,7 +4,8 @@ import { createSite, type Observer, type Site, type State } from "./frames";
 import { accelerationCeilingKmS2, timeToHorizonMs } from "./horizon";
 import { localStateAt } from "./look";
 import type { Orbit } from "./orbit";
-import { createRoughOrbit, timeOutOfSightMs, type RoughOrbit } from "./rough-orbit";
+import { timeOutOfSightMs } from "./out-of-sight";
+import { createRoughOrbit, type RoughOrbit } from "./rough-orbit";
 import { MINUTE_MS, SECOND_MS } from "./time";
 
 export interface Walk {

@@ -74,15 +74,18 @@ export function isStale(epochMs: number, nowMs: number): boolean {
   return nowMs - epochMs > STALE_AFTER_MS;
 }
 
+export function semiMajorAxisKm(meanMotion: number): number {
+  const secondsPerRad = DAY_MS / SECOND_MS / (meanMotion * TURN_RAD);
+  return Math.cbrt(EARTH_GM_KM3_S2 * secondsPerRad * secondsPerRad);
+}
+
 export function orbitShape({
   meanMotion,
   eccentricity,
 }: Pick<OrbitElements, "meanMotion" | "eccentricity">): OrbitShape {
-  const periodMs = DAY_MS / meanMotion;
-  const secondsPerRad = periodMs / SECOND_MS / TURN_RAD;
-  const semiMajorKm = Math.cbrt(EARTH_GM_KM3_S2 * secondsPerRad * secondsPerRad);
+  const semiMajorKm = semiMajorAxisKm(meanMotion);
   return {
-    periodMs,
+    periodMs: DAY_MS / meanMotion,
     perigeeKm: semiMajorKm * (1 - eccentricity) - EARTH_RADIUS_KM,
     apogeeKm: semiMajorKm * (1 + eccentricity) - EARTH_RADIUS_KM,
   };

@@ -7,7 +7,8 @@ import { createSite, toLocalState, type Observer, type Site, type State } from "
 import { accelerationCeilingKmS2, timeToHorizonMs } from "./horizon";
 import { localStateAt } from "./look";
 import { createOrbit, stateAt, type OrbitElements } from "./orbit";
-import { createRoughOrbit, timeOutOfSightMs } from "./rough-orbit";
+import { timeOutOfSightMs } from "./out-of-sight";
+import { createRoughOrbit } from "./rough-orbit";
 import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time";
 import { length } from "./vectors";
@@ -24,8 +25,8 @@ const LEAD_MS = 2 * SECOND_MS;
 const MAX_PAUSE_MS = 30 * MINUTE_MS;
 
 /** Work is counted in rough checks. A step is well under a twentieth of propagating the catalog. */
-const STEP_WORK = 1200;
-const SGP4_WORK = 15;
+const STEP_WORK = 1500;
+const SGP4_WORK = 20;
 
 export interface SkySource {
   count: number;
@@ -95,7 +96,7 @@ function visit(sky: SkyTracker, index: number, nowMs: number): number {
   const elements = sky.source.elementsAt(index);
   if (!elements) return 1;
   const downMs = timeOutOfSightMs(createRoughOrbit(elements), sky.site, nowMs);
-  if (downMs > MIN_SLEEP_MS) {
+  if (downMs > 0) {
     sleep(sky, index, nowMs + downMs);
     return 1;
   }

@@ -6,6 +6,8 @@ import { type CatalogColumns, CatalogReply, type ElementColumns } from "@skyglin
 
 import type { SlicedWork } from "../slices";
 
+const LAST_DATE_MS = 8.64e15;
+
 type Check = (value: unknown) => boolean;
 type Checks<Table> = Record<keyof Table, Check>;
 
@@ -31,7 +33,7 @@ const OBJECT_CHECKS: Checks<CatalogColumns> = {
 
 const ELEMENT_CHECKS: Checks<ElementColumns> = {
   noradId: Number.isInteger,
-  epochMs: isNumber,
+  epochMs: (value) => typeof value === "number" && Math.abs(value) <= LAST_DATE_MS,
   meanMotion: isNumber,
   eccentricity: isNumber,
   inclination: isNumber,

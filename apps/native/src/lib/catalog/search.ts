@@ -22,7 +22,7 @@ function toKey(text: string): string {
 
 /** `SAUDISAT 1C (SO-50)` is also known by each of its parts. */
 function listNameParts(name: string): string[] {
-  return name.includes("(") || name.includes("&") ? name.split(/[()&]/) : [];
+  return name.includes(" (") || name.includes(" &") ? name.split(/ [(&]/) : [];
 }
 
 function addKey(group: RowsByKey, key: string, row: number): void {

@@ -1,0 +1,59 @@
+import { buildCatalog } from "@/lib/catalog/build";
+import { runToEnd } from "@/lib/slices";
+
+export const NOW_MS = Date.parse("2027-01-02T21:00:00Z");
+
+export const ISS_ELEMENTS = {
+  epochMs: Date.parse("2027-01-01T09:46:59.938Z"),
+  meanMotion: 15.50093012,
+  eccentricity: 0.0006358,
+  inclination: 51.6329,
+  raan: 38.9552,
+  argPerigee: 190.6818,
+  meanAnomaly: 169.4037,
+  bstar: 1.2103e-4,
+};
+
+const PLAIN_FACTS = {
+  name: "OBJECT",
+  otherNames: [],
+  intlDesignator: "2020-001A",
+  type: "payload",
+  owner: "US",
+  active: false,
+  addedAtMs: 0,
+  launchDate: null,
+  hostId: null,
+  bright: false,
+  rcsM2: null,
+};
+
+function toColumns(rows, defaults) {
+  const fields = ["noradId", ...Object.keys(defaults)];
+  return Object.fromEntries(
+    fields.map((field) => [field, rows.map((row) => row[field] ?? defaults[field])]),
+  );
+}
+
+export function toCatalogReply(objects, change = {}) {
+  return {
+    cursor: "1",
+    replacement: true,
+    objects: toColumns(objects, PLAIN_FACTS),
+    removedIds: [],
+    ...change,
+  };
+}
+
+/** An object is in the ISS's orbit, unless its `elements` change that or are null. */
+export function toElementColumns(objects) {
+  const rows = objects.filter(({ elements }) => elements !== null);
+  return toColumns(
+    rows.map(({ noradId, elements }) => ({ noradId, ...elements })),
+    ISS_ELEMENTS,
+  );
+}
+
+export function makeCatalog(objects) {
+  return runToEnd(buildCatalog(null, toCatalogReply(objects), toElementColumns(objects)));
+}

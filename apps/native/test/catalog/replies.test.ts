@@ -1,0 +1,41 @@
+import { expect, test } from "vitest";
+
+import { parseCatalogReply, parseElementsReply } from "@/lib/catalog/replies";
+import { runToEnd } from "@/lib/slices";
+
+import { toCatalogReply, toElementColumns } from "./builders";
+
+const OBJECTS = [{ noradId: 1 }, { noradId: 2 }];
+const reply = toCatalogReply(OBJECTS);
+const elements = toElementColumns(OBJECTS);
+
+function parse(parser, value) {
+  return runToEnd(parser(JSON.stringify(value)));
+}
+
+test("a whole reply is accepted", () => {
+  expect(parse(parseCatalogReply, reply)).toEqual(reply);
+});
+
+test.each([
+  ["a missing column", { name: undefined }, "Bad column: name"],
+  ["a value of the wrong kind", { otherNames: [[], [7]] }, "Bad column: otherNames"],
+  ["a short column", { owner: ["US"] }, "differ in length"],
+  ["rows out of order", { noradId: [2, 1] }, "out of order"],
+  ["a repeated row", { noradId: [1, 1] }, "out of order"],
+  ["no objects", toCatalogReply([]).objects, "empty"],
+])("a catalog with %s is refused", (_, change, message) => {
+  expect(() =>
+    parse(parseCatalogReply, { ...reply, objects: { ...reply.objects, ...change } }),
+  ).toThrow(message);
+});
+
+test.each([
+  ["a null", { bstar: [0, null] }, "Bad column: bstar"],
+  ["an epoch that is no date", { epochMs: [0, 1e20] }, "Bad column: epochMs"],
+  ["no rows", toElementColumns([]), "no element sets"],
+])("elements with %s are refused", (_, change, message) => {
+  expect(() => parse(parseElementsReply, { elements: { ...elements, ...change } })).toThrow(
+    message,
+  );
+});

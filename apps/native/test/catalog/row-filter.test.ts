@@ -1,0 +1,38 @@
+import { expect, test } from "vitest";
+
+import { createRowFilter } from "@/lib/catalog/row-filter";
+import { NO_FILTERS } from "@skyglint/api/filters";
+import { DAY_MS } from "@skyglint/astro/time";
+
+import { makeCatalog, NOW_MS } from "./builders";
+
+const catalog = makeCatalog([
+  { noradId: 1, type: "payload", owner: "US", active: true },
+  { noradId: 2, type: "debris", owner: "PRC", addedAtMs: NOW_MS - 7 * DAY_MS },
+  { noradId: 3, type: "debris", owner: "US", addedAtMs: NOW_MS - 7 * DAY_MS - 1 },
+  { noradId: 4, type: "rocket_body", owner: "CIS" },
+]);
+
+function filterBy(change) {
+  return createRowFilter(catalog, { ...NO_FILTERS, ...change }, [4, 99], NOW_MS);
+}
+
+test.each([
+  [{}, [1, 2, 3, 4]],
+  [{ types: ["payload", "rocket_body"] }, [1, 4]],
+  [{ activeOnly: true }, [1]],
+  [{ addedWithinDays: 7 }, [2]],
+  [{ owners: ["PRC", "CIS"] }, [2, 4]],
+  [{ favouritesOnly: true }, [4]],
+  [{ types: ["debris"], owners: ["US"] }, [3]],
+])("%j lets through %j", (change, noradIds) => {
+  const { passesFacts } = filterBy(change);
+
+  expect([...catalog.noradId].filter((_, row) => passesFacts(row))).toEqual(noradIds);
+});
+
+test("an altitude band includes both of its ends", () => {
+  const { passesAltitude } = filterBy({ altMinKm: 400, altMaxKm: 500 });
+
+  expect([399, 400, 500, 501].filter(passesAltitude)).toEqual([400, 500]);
+});

@@ -1,0 +1,28 @@
+import { createDotStyler } from "@/lib/globe/dot-styles";
+import { advanceSwarm, createSwarm } from "@/lib/globe/swarm";
+import { NO_FILTERS } from "@skyglint/api/filters";
+
+import { makeCatalog, NOW_MS } from "../catalog/builders";
+
+export function makeStyler(catalog, { filters, favouriteIds = [], launch = null } = {}) {
+  return createDotStyler(
+    catalog,
+    { filters: { ...NO_FILTERS, ...filters }, favouriteIds, launch },
+    NOW_MS,
+  );
+}
+
+export function makeEmptySwarm(objects, choice) {
+  const catalog = makeCatalog(objects);
+  return createSwarm(catalog, choice?.favouriteIds ?? [], makeStyler(catalog, choice), NOW_MS);
+}
+
+export function catchUp(swarm, nowMs) {
+  while (advanceSwarm(swarm, nowMs));
+}
+
+export function makeSwarm(objects, choice) {
+  const swarm = makeEmptySwarm(objects, choice);
+  catchUp(swarm, NOW_MS);
+  return swarm;
+}

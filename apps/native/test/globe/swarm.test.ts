@@ -1,0 +1,133 @@
+import { range } from "es-toolkit";
+import { expect, test } from "vitest";
+
+import { orbitAt } from "@/lib/catalog/catalog";
+import { advanceSwarm, listShownRows, swarmTimeS } from "@/lib/globe/swarm";
+import { readArc } from "@skyglint/astro/arcs";
+import { stateAt } from "@skyglint/astro/orbit";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { length, subtract } from "@skyglint/astro/vectors";
+
+import { NOW_MS } from "../catalog/builders";
+import { catchUp, makeEmptySwarm, makeStyler, makeSwarm } from "./builders";
+
+/** At perigee, about 1,100 km up, at `NOW_MS`. */
+const CLIMBER = { epochMs: NOW_MS, meanMotion: 2, eccentricity: 0.72, meanAnomaly: 0 };
+
+function makeTrain(count) {
+  return range(1, count + 1).map((noradId) => ({
+    noradId,
+    elements: { meanAnomaly: noradId % 360 },
+  }));
+}
+
+function listShownIds(swarm) {
+  return listShownRows(swarm).map((row) => swarm.catalog.noradId[row]);
+}
+
+/** Infinite if any dot is missing. */
+function measureWorstErrorKm(swarm, nowMs) {
+  const errorsKm = swarm.blocks.flatMap(({ rows, arcs }) =>
+    rows.map((row, slot) => {
+      const drawnKm = [0, 0, 0];
+      if (!readArc(arcs, slot, Math.fround(swarmTimeS(swarm, nowMs)), drawnKm)) return Infinity;
+      return length(subtract(drawnKm, stateAt(orbitAt(swarm.catalog, row), nowMs).positionKm));
+    }),
+  );
+  return Math.max(...errorsKm);
+}
+
+test("every dot stays within 15 km of its object for half an hour", () => {
+  const swarm = makeSwarm(makeTrain(60));
+
+  for (const nowMs of range(NOW_MS, NOW_MS + 30 * MINUTE_MS, 7 * SECOND_MS)) {
+    expect(measureWorstErrorKm(swarm, nowMs)).toBeLessThan(15);
+    catchUp(swarm, nowMs);
+  }
+});
+
+test("renewals are spread evenly from the first second on", () => {
+  const swarm = makeSwarm(makeTrain(5700));
+
+  const renewals = range(1, 1200).map((second) => {
+    const before = swarm.written;
+    catchUp(swarm, NOW_MS + second * SECOND_MS);
+    return swarm.written - before;
+  });
+
+  expect(new Set(renewals)).toEqual(new Set([10]));
+});
+
+test.each([
+  ["five minutes on", 5 * MINUTE_MS],
+  ["ten minutes on", 10 * MINUTE_MS],
+  ["two months on", 60 * DAY_MS],
+  ["ten seconds back", -10 * SECOND_MS],
+  ["a day back", -DAY_MS],
+])("every dot is right after the clock jumps %s", (_, jumpMs) => {
+  const swarm = makeSwarm(makeTrain(500));
+
+  catchUp(swarm, NOW_MS + jumpMs);
+
+  expect(measureWorstErrorKm(swarm, NOW_MS + jumpMs + SECOND_MS)).toBeLessThan(15);
+});
+
+test("favourites, stations and bright objects are the first to appear", () => {
+  const objects = [
+    ...makeTrain(1000),
+    { noradId: 2000, bright: true },
+    { noradId: 2001, hostId: 900 },
+  ];
+  const swarm = makeEmptySwarm(objects, { favouriteIds: [950] });
+
+  const hasMore = advanceSwarm(swarm, NOW_MS);
+
+  expect(listShownIds(swarm).slice(0, 4)).toEqual([950, 900, 2000, 1]);
+  expect(hasMore).toBe(true);
+});
+
+test("an object with no orbit, or whose orbit has run out, has no dot and is not counted", () => {
+  const fallen = { epochMs: NOW_MS - 300 * DAY_MS, meanMotion: 16.3, bstar: 0.01 };
+
+  const swarm = makeSwarm(
+    [{ noradId: 1 }, { noradId: 2, elements: null }, { noradId: 3, elements: fallen }],
+    { favouriteIds: [2] },
+  );
+
+  expect([listShownIds(swarm), swarm.shownCount]).toEqual([[1], 1]);
+});
+
+test("a catalog with no orbits at all has no dots", () => {
+  expect(makeSwarm([{ noradId: 1, elements: null }]).shownCount).toBe(0);
+});
+
+test("a change of filter needs no new arcs", () => {
+  const swarm = makeSwarm([{ noradId: 1 }, { noradId: 2, type: "debris" }]);
+
+  swarm.styler = makeStyler(swarm.catalog, { filters: { types: ["debris"] } });
+  catchUp(swarm, NOW_MS);
+
+  expect([listShownIds(swarm), swarm.shownCount, swarm.written]).toEqual([[2], 1, 2]);
+});
+
+test("an object that climbs out of the altitude band goes when its arc is renewed", () => {
+  const swarm = makeSwarm([{ noradId: 1, elements: CLIMBER }, { noradId: 2 }], {
+    filters: { altMaxKm: 1200 },
+  });
+  expect(listShownIds(swarm)).toEqual([1, 2]);
+
+  catchUp(swarm, NOW_MS + 9 * MINUTE_MS);
+
+  expect(listShownIds(swarm)).toEqual([2]);
+});
+
+test("a launch's objects are shown whatever the filters", () => {
+  const objects = [
+    { noradId: 1, intlDesignator: "2021-006A" },
+    { noradId: 2, type: "debris" },
+  ];
+
+  const swarm = makeSwarm(objects, { launch: "2021-006", filters: { types: ["debris"] } });
+
+  expect(listShownIds(swarm)).toEqual([1]);
+});

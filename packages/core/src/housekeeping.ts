@@ -1,3 +1,13 @@
+import { deleteExpiredRateLimits } from "@skyglint/db/queries/rate-limits";
+import { deleteExpiredSessionsAndCodes } from "@skyglint/db/queries/users";
+
+import { pruneCatalog } from "./catalog/prune";
+import { pruneConjunctions } from "./conjunctions/import";
 import type { Context } from "./context";
 
-export async function deleteExpiredRows(_context: Context): Promise<void> {}
+export async function deleteExpiredRows(context: Context): Promise<void> {
+  await deleteExpiredSessionsAndCodes(context.db);
+  await deleteExpiredRateLimits(context.db);
+  await pruneCatalog(context);
+  await pruneConjunctions(context);
+}

@@ -6,8 +6,13 @@ export interface Parsed<Row> {
   skipped: number;
 }
 
-/** A provider's text, less the NUL characters that PostgreSQL cannot store. */
-export const FeedText = z.string().overwrite((text) => text.replaceAll("\0", "").trim());
+/** A provider's text, less the NULs and half characters that PostgreSQL cannot store. */
+export const FeedText = z.string().overwrite((text) =>
+  text
+    .replaceAll("\0", "")
+    .replace(/\p{Cs}/gu, "")
+    .trim(),
+);
 
 /** Keeps the rows that fit the schema, so that one bad row does not cost the rest. */
 export function parseRows<Row>(schema: z.ZodType<Row>, records: unknown[]): Parsed<Row> {

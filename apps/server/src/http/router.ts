@@ -36,7 +36,7 @@ function json<Schema extends z.ZodType>(schema: Schema, description: string): Js
   return { description, content: { "application/json": { schema } } };
 }
 
-const REFUSED = json(RefusalBody, "Refused");
+export const REFUSED = json(RefusalBody, "Refused");
 
 /** A route's request body. Unless it is `required`, a missing body skips validation. */
 export function jsonBody<Schema extends z.ZodType>(

@@ -5,7 +5,7 @@ import { etag } from "hono/etag";
 
 import { ModelParams } from "@skyglint/api/models";
 
-import { createRouter, EMPTY_REPLY, type Router } from "../http/router";
+import { createRouter, REFUSED, type Router } from "../http/router";
 
 const MODELS_FOLDER = new URL("../../assets/models/", import.meta.url);
 const GLB = "model/gltf-binary";
@@ -22,7 +22,7 @@ const readModel = createRoute({
       content: { [GLB]: { schema: { type: "string", format: "binary" } } },
     },
     304: { description: "Unchanged" },
-    default: EMPTY_REPLY.default,
+    default: REFUSED,
   },
 });
 

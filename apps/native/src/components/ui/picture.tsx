@@ -1,0 +1,47 @@
+import Constants from "expo-constants";
+import { Image, type ImageProps } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { useServices } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
+import { twMerge } from "@/lib/classes";
+
+const FADE_MS = 300;
+
+interface PictureProps
+  extends
+    Pick<ImageProps, "contentFit" | "onError" | "onLoad">,
+    Pick<ViewProps, "className" | "style"> {
+  url: string;
+  /** What a screen reader says. Without it, the picture is skipped. */
+  label?: string;
+}
+
+/** A picture from the web, red in night mode. It needs a size from `className` or `style`. */
+export function Picture({ url, label, className, style, ...props }: PictureProps): ReactNode {
+  const { api } = useServices();
+  const nightMode = useSetting("nightMode");
+  // Wikimedia refuses a request that does not say who is asking.
+  const userAgent = `Skyglint/${Constants.expoConfig?.version} (${api.baseUrl})`;
+
+  return (
+    <View
+      className={twMerge("bg-surface overflow-hidden", className)}
+      style={[{ isolation: "isolate" }, style]}
+    >
+      <Image
+        source={{ uri: url, headers: { "User-Agent": userAgent } }}
+        recyclingKey={url}
+        accessible={Boolean(label)}
+        accessibilityLabel={label}
+        transition={FADE_MS}
+        style={StyleSheet.absoluteFill}
+        {...props}
+      />
+      {nightMode && (
+        <View className="bg-muted absolute inset-0" style={{ mixBlendMode: "multiply" }} />
+      )}
+    </View>
+  );
+}

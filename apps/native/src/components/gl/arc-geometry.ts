@@ -1,0 +1,41 @@
+import {
+  BufferAttribute,
+  BufferGeometry,
+  InterleavedBuffer,
+  InterleavedBufferAttribute,
+  type TypedArray,
+} from "three";
+
+import { ARC_ATTRIBUTES, ARC_FLOATS } from "@skyglint/astro/arcs";
+
+export interface ArcGeometry {
+  geometry: BufferGeometry;
+  /** Sends the arrays to the GPU again, unless it already has this version of them. */
+  upload(version: number): void;
+}
+
+/** Points for a shader that includes `ARC_GLSL`, each with a `style` of `styleSize` numbers. */
+export function createArcGeometry(
+  arcs: Float32Array,
+  styles: TypedArray,
+  styleSize: number,
+): ArcGeometry {
+  const arcBuffer = new InterleavedBuffer(arcs, ARC_FLOATS);
+  const styleBuffer = new BufferAttribute(styles, styleSize);
+  const geometry = new BufferGeometry().setAttribute("style", styleBuffer);
+  for (const { name, size, offset } of ARC_ATTRIBUTES) {
+    geometry.setAttribute(name, new InterleavedBufferAttribute(arcBuffer, size, offset));
+  }
+
+  let uploadedVersion: number | undefined;
+  return {
+    geometry,
+    upload(version) {
+      if (uploadedVersion === version) return;
+      uploadedVersion = version;
+      // Whole, because expo-gl uploads the wrong bytes for a range.
+      arcBuffer.needsUpdate = true;
+      styleBuffer.needsUpdate = true;
+    },
+  };
+}

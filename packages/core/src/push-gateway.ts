@@ -1,7 +1,8 @@
-export interface PushToken {
-  userId: string;
-  platform: "ios" | "android";
-  token: string;
+import type { DeviceToken } from "@skyglint/api/notifications";
+
+export interface PushToken extends DeviceToken {
+  /** The session on the phone, through which the token belongs to a user. */
+  sessionId: string;
 }
 
 export interface PushPayload {
@@ -13,6 +14,6 @@ export interface PushPayload {
 
 export interface PushGateway {
   register(token: PushToken): Promise<void>;
-  /** Rejects if the push may go through on another try. */
-  send(userId: string, payload: PushPayload): Promise<void>;
+  /** Gives false if there is no phone to push to. Rejects if the push may go through on another try. */
+  send(userId: string, payload: PushPayload): Promise<boolean>;
 }

@@ -177,6 +177,47 @@ CREATE TABLE "articles" (
 	"launch_ids" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notices_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"event" text NOT NULL,
+	"stage" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"url" text NOT NULL,
+	"norad_ids" integer[] NOT NULL,
+	"useful_until" timestamp (3) with time zone NOT NULL,
+	"standing" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"notice_id" bigint NOT NULL,
+	"followed" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"push" text DEFAULT 'waiting' NOT NULL,
+	"push_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_notice_id_user_id_pk" PRIMARY KEY("notice_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_tokens_session" UNIQUE("session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "subscriptions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"norad_id" integer,
+	"favourites_only" boolean NOT NULL,
+	"enabled" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -290,6 +331,11 @@ ALTER TABLE "conjunctions" ADD CONSTRAINT "conjunctions_secondary_id_objects_nor
 ALTER TABLE "decay_predictions" ADD CONSTRAINT "decay_predictions_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_norad_id_objects_norad_id_fk" FOREIGN KEY ("norad_id") REFERENCES "public"."objects"("norad_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +360,11 @@ CREATE INDEX "launches_merged_into" ON "launches" USING btree ("merged_into");--
 CREATE INDEX "articles_published_at" ON "articles" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "articles_norad_ids" ON "articles" USING gin ("norad_ids");--> statement-breakpoint
 CREATE INDEX "articles_launch_ids" ON "articles" USING gin ("launch_ids");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_stage" ON "notices" USING btree ("kind","event","stage");--> statement-breakpoint
+CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_unsent" ON "notifications" USING btree ("push","followed","notice_id") WHERE "notifications"."push" in ('waiting', 'queued');--> statement-breakpoint
+CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_topic" ON "subscriptions" USING btree ("norad_id","kind");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "scores_standing" ON "scores" USING btree ("board","points","user_id");--> statement-breakpoint

@@ -1,0 +1,19 @@
+import type { PageQuery } from "@skyglint/api/fields";
+import type { Inbox, ReadMark } from "@skyglint/api/notifications";
+import { countUnread, selectInbox, updateAsRead } from "@skyglint/db/queries/inbox";
+
+import type { Context } from "../context";
+import { readPage } from "../paging";
+
+export async function readInbox({ db }: Context, userId: string, page: PageQuery): Promise<Inbox> {
+  const { rows, nextOffset } = await readPage(page, (range) => selectInbox(db, userId, range));
+  return {
+    notifications: rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    unread: await countUnread(db, userId),
+    nextOffset,
+  };
+}
+
+export function markAsRead({ db }: Context, userId: string, mark: ReadMark): Promise<void> {
+  return updateAsRead(db, userId, mark);
+}

@@ -2,9 +2,6 @@
 @import "uniwind";
 
 @theme {
-  /* Only our own colours exist, so that night mode leaves nothing out. */
-  --color-*: initial;
-
   /* Android cannot pick a weight within a loaded font, so `font-medium` is a family of its own. */
   --font-weight-*: initial;
   --font-sans: "DMSans-Regular";
@@ -51,6 +48,26 @@
       --color-rocket-body: #d42014;
       --color-debris: #a5120b;
       --color-unknown: #7a0c07;
+    }
+
+    /* Root never chooses this theme, but Uniwind demands that it name every colour. */
+    @variant light {
+      --color-ground: transparent;
+      --color-surface: transparent;
+      --color-raised: transparent;
+      --color-ink: transparent;
+      --color-muted: transparent;
+      --color-edge: transparent;
+      --color-line: transparent;
+      --color-glint: transparent;
+      --color-on-glint: transparent;
+      --color-good: transparent;
+      --color-warning: transparent;
+      --color-danger: transparent;
+      --color-payload: transparent;
+      --color-rocket-body: transparent;
+      --color-debris: transparent;
+      --color-unknown: transparent;
     }
   }
 }

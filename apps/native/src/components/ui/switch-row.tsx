@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, Switch, View } from "react-native";
 
-import { useColours } from "@/hooks/use-colours";
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
 
@@ -15,7 +14,6 @@ interface SwitchRowProps extends Omit<SettingsLabelProps, "destructive"> {
 
 /** The whole row is the switch, for thumbs and for screen readers. */
 export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProps): ReactNode {
-  const colours = useColours();
   return (
     <Pressable
       role="switch"
@@ -33,8 +31,9 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
       <View aria-hidden className="pointer-events-none">
         <Switch
           value={value}
-          trackColor={{ false: colours.line, true: colours.glint }}
-          thumbColor={value ? colours.raised : colours.muted}
+          trackColorOffClassName="accent-line"
+          trackColorOnClassName="accent-glint/40"
+          thumbColorClassName={value ? "accent-glint" : "accent-muted"}
         />
       </View>
     </Pressable>

@@ -10,7 +10,7 @@ const VARIANTS = {
   muted: "text-muted",
   row: "text-base",
   section: "font-display text-xl",
-  figure: "font-display text-2xl tabular-nums",
+  figure: "font-display text-2xl",
   title: "font-display text-3xl",
   mono: "font-mono",
 };

@@ -1,0 +1,19 @@
+// What the build tools share. They load it as CommonJS, with no TypeScript.
+const { readFileSync } = require("node:fs");
+
+function findFirebaseFiles() {
+  const { GOOGLE_SERVICES_JSON: android, GOOGLE_SERVICES_PLIST: ios } = process.env;
+  if (android && ios) return { android, ios };
+  if (android || ios) throw new Error("Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST.");
+  return null;
+}
+
+/** A colour of global.css, such as "ground". */
+function readColour(name, theme = "dark") {
+  const css = readFileSync(`${__dirname}/src/global.css`, "utf8");
+  return css.match(new RegExp(`@variant ${theme} {[^}]*--color-${name}: (#\\w+)`))[1];
+}
+
+const firebaseFiles = findFirebaseFiles();
+
+module.exports = { firebaseFiles, readColour };

@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+
+import { TabStack } from "@/components/navigation/tab-stack";
+
+export const unstable_settings = { anchor: "index" };
+
+export default function ProfileLayout(): ReactNode {
+  return <TabStack title="Profile" />;
+}

@@ -1,0 +1,32 @@
+import { Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+
+import { BackgroundWork } from "@/components/background-work";
+import { useNavigationTheme } from "@/components/navigation/use-navigation-theme";
+import { useSetting } from "@/hooks/use-setting";
+
+export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
+
+// A link that opens a modal from cold gets the tabs beneath it, so that closing it leads home.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout(): ReactNode {
+  const theme = useNavigationTheme();
+  const onboarded = useSetting("onboarded");
+  const nightMode = useSetting("nightMode");
+  return (
+    <ThemeProvider value={theme}>
+      {/* The system's clock and icons cannot turn red. */}
+      <StatusBar style="light" hidden={nightMode} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
+        <Stack.Screen name="(details)" options={{ presentation: "modal" }} />
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" options={{ animation: "fade" }} />
+        </Stack.Protected>
+      </Stack>
+      <BackgroundWork />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,18 @@
+import { useCatalogSync } from "@/hooks/use-catalog-sync";
+import { useCheckInSending } from "@/hooks/use-check-in-sending";
+import { useOnForeground } from "@/hooks/use-on-foreground";
+import { useQueryRefresh } from "@/hooks/use-query-refresh";
+import { useServerProbe } from "@/hooks/use-server-probe";
+import { useServices } from "@/hooks/use-services";
+import { refreshPlace } from "@/lib/place";
+
+/** Everything that runs for as long as the app does, whichever screen is open. */
+export function BackgroundWork(): null {
+  const services = useServices();
+  useOnForeground(() => void refreshPlace(services));
+  useServerProbe();
+  useQueryRefresh();
+  useCatalogSync();
+  useCheckInSending();
+  return null;
+}

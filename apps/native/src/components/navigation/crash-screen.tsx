@@ -1,0 +1,23 @@
+import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
+import type { ErrorBoundaryProps } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { useServices } from "@/hooks/use-services";
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { crashReporter } = useServices();
+  useEffect(() => {
+    crashReporter.report(error);
+  }, [crashReporter, error]);
+
+  return (
+    <EmptyState
+      icon={IconAlertTriangle}
+      title="Something went wrong"
+      message="Skyglint could not show this screen. Your favourites and check-ins are safe."
+      action={{ label: "Try again", onPress: retry }}
+      className="bg-ground"
+    />
+  );
+}

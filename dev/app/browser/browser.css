@@ -1,0 +1,41 @@
+:root {
+  color-scheme: dark;
+  background: black;
+}
+
+/* A phone has no scroll bars, and the app's fields show their own focus. */
+* {
+  scrollbar-width: none;
+}
+input {
+  outline: none;
+}
+
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(+ input[role="switch"]:checked) {
+  background-color: var(--color-glint) !important;
+}
+
+.panel-handle {
+  position: fixed;
+  top: 45%;
+  left: 0;
+  padding: 8px 1px;
+  border: 0;
+  border-radius: 0 6px 6px 0;
+  background: #333c;
+  font: 9px/11px system-ui;
+  writing-mode: vertical-rl;
+  cursor: pointer;
+}
+
+.panel {
+  padding: 16px 20px;
+  border: 0;
+  border-radius: 16px;
+  background: #252528;
+  font: 14px/32px system-ui;
+}
+.panel label {
+  display: block;
+}

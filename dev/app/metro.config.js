@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("@skyglint/native/create-metro-config");
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,27 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+
+import { Root } from "@/root";
+import { routes } from "@/routes";
+import { createDeviceServices } from "@/services/device-services";
+
+import { DataMark } from "./data-mark";
+import { API_PORT, CLOCK_OFFSET_MS, createShiftedClock } from "./launch";
+
+// The API runs on the machine that served this bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+
+const services = {
+  ...createDeviceServices(`http://${hostname}:${API_PORT}`),
+  clock: createShiftedClock(CLOCK_OFFSET_MS),
+};
+
+export function PhoneApp(): ReactNode {
+  return (
+    <>
+      <Root services={services} routes={routes} />
+      <DataMark top={(initialWindowMetrics?.insets.top ?? 0) - 6} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Camera } from "@/services/camera";
+import type { Clock } from "@/services/clock";
+import type { Motion } from "@/services/motion";
+import type { PermissionState } from "@/services/permission";
+
+import { createStandInCameraView } from "./camera";
+import { createStandInDialogs, type StandInDialogs } from "./dialogs";
+import { createStandInLifecycle, type StandInLifecycle } from "./lifecycle";
+import { createStandInLocation, type StandInLocation } from "./location";
+import { createStandInMotion, type StandInMotion } from "./motion";
+import { createStandInNotifications, type StandInNotifications } from "./notifications";
+import { createStandInPermission, type StandInPermission } from "./permission";
+
+export interface StandInPhone {
+  camera: Camera & { permission: StandInPermission };
+  dialogs: StandInDialogs;
+  lifecycle: StandInLifecycle;
+  location: StandInLocation;
+  motion: StandInMotion;
+  notifications: StandInNotifications;
+}
+
+/** The services that the browser preview and the screen tests have in common. */
+export function createStandInPhone(platform: Motion["platform"], clock: Clock): StandInPhone {
+  const motion = createStandInMotion(platform, clock);
+  return {
+    camera: {
+      permission: createStandInPermission("askable"),
+      View: createStandInCameraView(motion),
+    },
+    dialogs: createStandInDialogs(),
+    lifecycle: createStandInLifecycle(),
+    location: createStandInLocation(),
+    motion,
+    notifications: createStandInNotifications(platform),
+  };
+}
+
+/** As a user does it: leave the app, change it in Settings, and come back. */
+export function changePermission(
+  phone: StandInPhone,
+  name: "camera" | "location" | "notifications",
+  state: PermissionState,
+): void {
+  phone.lifecycle.setActive(false);
+  phone[name].permission.state = state;
+  phone.lifecycle.setActive(true);
+}

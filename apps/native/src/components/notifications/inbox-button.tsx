@@ -1,0 +1,25 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { useUnreadCount } from "@/hooks/use-inbox";
+import { formatNumber } from "@/lib/format/numbers";
+
+export function InboxButton(): ReactNode {
+  const router = useRouter();
+  const unread = useUnreadCount();
+  return (
+    <View>
+      <IconButton
+        icon={IconBell}
+        label={unread > 0 ? `Inbox, ${formatNumber(unread)} unread` : "Inbox"}
+        onPress={() => router.push("/inbox")}
+      />
+      {unread > 0 && (
+        <View className="border-ground bg-glint pointer-events-none absolute top-2 right-2 size-3 rounded-full border-2" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { RowGroup } from "@/components/ui/row-group";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useIsFavourite } from "@/hooks/use-favourites";
+import { usePushPermission } from "@/hooks/use-push-permission";
+import { useServices } from "@/hooks/use-services";
+import { useSession } from "@/hooks/use-session";
+import { useSubscriptions } from "@/hooks/use-subscriptions";
+import { isFollowed, toObjectChanges } from "@/lib/notifications/subscriptions";
+import { DEFAULT_SUBSCRIPTIONS } from "@skyglint/api/subscriptions";
+
+import { PermissionBanner } from "./permission-banner";
+
+/** Turns one object's conjunction and decay alerts on or off, whether or not it is a favourite. */
+export function SubscribeToggle({ noradId }: { noradId: number }): ReactNode {
+  const { dialogs } = useServices();
+  const router = useRouter();
+  const signedIn = useSession().status === "signed-in";
+  const isFavourite = useIsFavourite(noradId);
+  const permission = usePushPermission();
+  const { query, change, failure } = useSubscriptions();
+  const subscriptions = query.data ?? Object.values(DEFAULT_SUBSCRIPTIONS);
+  const followed = signedIn && isFollowed(subscriptions, noradId, isFavourite);
+
+  async function offerSignIn(): Promise<void> {
+    const agreed = await dialogs.confirm({
+      title: "Sign in for alerts",
+      message:
+        "With a free account, Skyglint tells you when this object has a close approach or is coming down.",
+      action: "Sign in",
+    });
+    if (agreed) router.push("/sign-in");
+  }
+
+  function follow(enabled: boolean): void {
+    change(toObjectChanges(noradId, enabled));
+    if (enabled && permission.state === "askable") void permission.request();
+  }
+
+  return (
+    <View className="gap-3">
+      <RowGroup>
+        <SwitchRow
+          icon={IconBell}
+          label="Alerts"
+          description="Close approaches and re-entry"
+          value={followed}
+          onChange={signedIn ? follow : offerSignIn}
+        />
+      </RowGroup>
+      {failure !== null && <Banner tone="danger" message={failure} />}
+      {followed && <PermissionBanner permission={permission} />}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { unwrap } from "@/lib/api-error";
+import { BY_OFFSET } from "@/lib/paging";
+import type { Inbox, ReadMark } from "@skyglint/api/notifications";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+import { useInFront } from "./use-in-front";
+import { useServices } from "./use-services";
+import { useSession } from "./use-session";
+
+export function useInbox(): UseInfiniteQueryResult<InfiniteData<Inbox>> {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    queryKey: ["inbox", "list"],
+    queryFn: ({ pageParam: offset, signal }) =>
+      unwrap(api.GET("/inbox", { params: { query: { offset } }, signal })),
+    staleTime: 0,
+    ...BY_OFFSET,
+  });
+}
+
+/** Kept up to date for as long as the screen is in front. */
+export function useUnreadCount(): number {
+  const { api, clock } = useServices();
+  const signedIn = useSession().status === "signed-in";
+  const watching = useInFront() && signedIn;
+  const { data, refetch } = useQuery({
+    queryKey: ["inbox", "unread"],
+    queryFn: ({ signal }) => unwrap(api.GET("/inbox", { params: { query: { limit: 1 } }, signal })),
+    staleTime: 0,
+    enabled: watching,
+  });
+
+  useEffect(
+    () => (watching ? clock.every(MINUTE_MS, () => void refetch()) : undefined),
+    [clock, refetch, watching],
+  );
+  return signedIn && data ? data.unread : 0;
+}
+
+export function useMarkAsRead(): UseMutationResult<unknown, Error, ReadMark> {
+  const { api } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body: ReadMark) => unwrap(api.POST("/inbox/read", { body })),
+    onSuccess: () => client.invalidateQueries({ queryKey: ["inbox"] }),
+  });
+}

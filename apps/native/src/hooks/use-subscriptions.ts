@@ -1,0 +1,56 @@
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { describeError, unwrap } from "@/lib/api-error";
+import {
+  applyChanges,
+  type Subscription,
+  type SubscriptionChange,
+} from "@skyglint/api/subscriptions";
+
+import { useServices } from "./use-services";
+import { useSession } from "./use-session";
+
+export interface Subscriptions {
+  /** With the changes that are still being saved, so that a switch moves at once. */
+  query: UseQueryResult<Subscription[]>;
+  change(changes: SubscriptionChange[]): void;
+  /** Why the latest change was not saved. */
+  failure: string | null;
+}
+
+export function useSubscriptions(): Subscriptions {
+  const { api } = useServices();
+  const client = useQueryClient();
+  const { status, user } = useSession();
+  const key = ["subscriptions", user?.id];
+
+  const { mutate, error } = useMutation({
+    mutationKey: key,
+    // Quick taps reach the server in their order.
+    scope: { id: "subscriptions" },
+    mutationFn: (subscriptions: SubscriptionChange[]) =>
+      unwrap(api.PUT("/subscriptions", { body: { subscriptions } })),
+    async onSuccess(saved) {
+      await client.cancelQueries({ queryKey: key });
+      client.setQueryData(key, saved);
+    },
+  });
+  const unsaved = useMutationState({
+    filters: { mutationKey: key, status: "pending" },
+    select: ({ state }) => state.variables as SubscriptionChange[],
+  });
+  const query = useQuery({
+    queryKey: key,
+    queryFn: ({ signal }) => unwrap(api.GET("/subscriptions", { signal })),
+    select: ({ subscriptions }) => applyChanges(subscriptions, unsaved.flat()),
+    enabled: status === "signed-in",
+  });
+
+  return { query, change: mutate, failure: error && `Not saved. ${describeError(error)}` };
+}

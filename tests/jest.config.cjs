@@ -1,0 +1,54 @@
+// A time with no zone is read as local, a mistake that a machine on UTC would hide.
+process.env.TZ = "America/New_York";
+
+const PACKAGES_TO_COMPILE = [
+  "@expo",
+  "@gorhom",
+  "@react-native",
+  "@shopify/flash-list",
+  "burnt",
+  "expo",
+  "react-native",
+  "satellite.js",
+  "standard-navigation",
+  "three",
+  "uniwind",
+];
+
+function createProject(platform) {
+  const { haste, moduleFileExtensions, moduleNameMapper, setupFiles, transform } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  const caller = { name: "metro", bundler: "jest", platform };
+  return {
+    displayName: platform,
+    rootDir: `${__dirname}/..`,
+    roots: ["<rootDir>/tests"],
+    testMatch: ["<rootDir>/tests/{acceptance,screens}/**/*.test.tsx"],
+    testEnvironment: "<rootDir>/tests/support/app/environment.cjs",
+    resolver: "<rootDir>/tests/support/app/resolver.cjs",
+    setupFiles: [...setupFiles, "<rootDir>/tests/support/app/native-edges.ts"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/app/set-up.ts"],
+    haste,
+    moduleFileExtensions,
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/tests/support/app/no-styles.cjs",
+      "^@/(.*)$": "<rootDir>/apps/native/src/$1",
+      ...moduleNameMapper,
+    },
+    transform: {
+      ...transform,
+      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${PACKAGES_TO_COMPILE.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  testTimeout: 120_000,
+  slowTestThreshold: 60,
+};

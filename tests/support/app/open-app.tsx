@@ -1,0 +1,114 @@
+import { join } from "node:path";
+
+import { act, render, userEvent, waitFor } from "@testing-library/react-native";
+import { toast } from "burnt";
+import { router } from "expo-router";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+
+import { queryClientOf } from "@/lib/query-client";
+import { signIn } from "@/lib/session";
+import { changeSettings } from "@/lib/settings";
+import { Root } from "@/root";
+import { createApi } from "@/services/api";
+import { changePermission } from "@skyglint/dev-app/stand-ins/phone";
+
+import { createTestPhone } from "./phone";
+
+const ROUTES_FOLDER = join(__dirname, "../../../apps/native/src/app");
+const ALL_GRANTED = { camera: "granted", location: "granted", notifications: "granted" };
+
+let closeRunningApp = null;
+
+afterEach(() => {
+  closeRunningApp?.();
+  toast.mockClear();
+});
+
+/** One run of the app. Like a killed process, a closed one sends nothing more and hears no reply. */
+async function launch({ phone, apiUrl, routes }, route, prepare) {
+  let running = true;
+  const whileRunning = () => (running ? undefined : new Promise(() => {}));
+  const send = (request, init) =>
+    whileRunning() ?? phone.network.send(request, init).finally(whileRunning);
+  const services = { ...phone, api: createApi(apiUrl, send) };
+  await prepare?.(services);
+
+  const view = render(
+    <>
+      <Root services={services} routes={routes} location={route} />
+      <phone.dialogs.Host />
+    </>,
+  );
+  closeRunningApp = () => {
+    closeRunningApp = null;
+    running = false;
+    view.unmount();
+    queryClientOf(services).clear();
+  };
+  await waitFor(() => expect(view.toJSON()).not.toBeNull());
+  return services;
+}
+
+/**
+ * Opens the app on a new stand-in phone: past onboarding, at 52°N 5°E, with every permission.
+ *
+ * - `player`: from `server.createPlayer`, to start signed in.
+ * - `now`: where both clocks stand.
+ * - `permissions`: such as `{ camera: "blocked" }`.
+ * - `prepare(services)`: runs before the first render, to fill a store or change a stand-in.
+ * - `send`: stands between the app and the server, in place of `nodeFetch`.
+ * - `extraRoutes`: components by route file, for testing a shared piece on its own.
+ */
+export async function openApp(
+  server,
+  {
+    route = "/",
+    player,
+    now,
+    offline = false,
+    settings,
+    permissions,
+    prepare,
+    send,
+    extraRoutes = {},
+  } = {},
+) {
+  if (now) await server.setClock(now);
+  const phone = createTestPhone(server.nowMs, send);
+  phone.network.setOnline(!offline);
+  for (const [name, state] of Object.entries({ ...ALL_GRANTED, ...permissions })) {
+    phone[name].permission.state = state;
+  }
+
+  const routes = getMockContext({ appDir: ROUTES_FOLDER, overrides: extraRoutes });
+  const install = { phone, apiUrl: server.url, routes };
+  const app = {
+    phone,
+    user: userEvent.setup(),
+    services: await launch(install, route, async (services) => {
+      changeSettings(services, { onboarded: true, ...settings });
+      if (player) await signIn(services, { token: player.token, user: player });
+      await prepare?.(services);
+    }),
+    /** Moves the clocks of the server and the phone: in one jump, or in steps that each tick. */
+    async advance(durationMs, { stepMs = durationMs } = {}) {
+      await server.setClock(server.nowMs + durationMs);
+      const endMs = phone.clock.nowMs() + durationMs;
+      while (phone.clock.nowMs() < endMs) {
+        await act(async () => phone.clock.moveTo(Math.min(phone.clock.nowMs() + stepMs, endMs)));
+      }
+    },
+    go: (href) => act(async () => router.navigate(href)),
+    setOnline: (online) => act(async () => phone.network.setOnline(online)),
+    setActive: (active) => act(async () => phone.lifecycle.setActive(active)),
+    setPermission: (name, state) => act(async () => changePermission(phone, name, state)),
+    tapNotification: (url) => act(async () => phone.notifications.tap(url)),
+    readToasts: () => toast.mock.calls.map(([{ title }]) => title),
+    close: () => closeRunningApp?.(),
+    async restart(startRoute = "/") {
+      app.close();
+      app.services = await launch(install, startRoute);
+    },
+  };
+  return app;
+}

@@ -1,6 +1,7 @@
 import { range, sortBy } from "es-toolkit";
 
 import type { ObjectType } from "@skyglint/api/objects";
+import type { OrbitElements } from "@skyglint/astro/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { arrangeEncounters } from "./objects/encounters";
@@ -11,15 +12,7 @@ import { createRandom } from "./objects/random";
 import { createRegistry, type Register } from "./objects/registry";
 import { createWellKnownObjects } from "./objects/well-known";
 
-export interface SampleElements {
-  epochMs: number;
-  meanMotion: number;
-  eccentricity: number;
-  inclination: number;
-  raan: number;
-  argPerigee: number;
-  meanAnomaly: number;
-  bstar: number;
+export interface SampleElements extends OrbitElements {
   meanMotionDot: number;
 }
 
@@ -73,6 +66,7 @@ function launchRecentTrains(register: Register, size: SampleSize, now: Date): Sa
   const nextTrain = Math.ceil((today - 1) / TRAIN_EVERY_DAYS);
   return range(nextTrain - RECENT_TRAINS, nextTrain).flatMap((train) => {
     const day = train * TRAIN_EVERY_DAYS;
+    // In late 2026 this gives numbers from 102000 and serials from 42000, close to the real ones.
     const firstId = 2300 + train * (TRAIN_LENGTH + 1);
     const serials = range(scale(TRAIN_LENGTH, size)).map((place) => firstId - 60_000 + place);
     return register(drawTrain(day * DAY_MS, today - day, serials), firstId);

@@ -11,6 +11,7 @@ import { DRAWN_AT_MS, toPublishedAngle } from "./orbits";
 import { createRandom } from "./random";
 
 const WELL_KNOWN_TARGETS = new Set([20580, 27386, 27607, 43017, 49260]);
+const OTHER_TARGETS_ONE_IN = 90;
 
 /** How far an orbit's plane must turn, and the object move along it, to pass over a point going north. */
 function measureOffsetsDeg(state: State, pointKm: Vector): { raanDeg: number; alongDeg: number } {
@@ -62,7 +63,10 @@ function aimAt(target: SampleObject, debris: SampleObject): SampleObject {
 
 function isTarget({ noradId, active, hostId, elements }: SampleObject): boolean {
   const isLow = elements !== null && elements.meanMotion > 14 && elements.meanMotion < 15.4;
-  return WELL_KNOWN_TARGETS.has(noradId) || (active && !hostId && isLow && noradId % 90 === 0);
+  return (
+    WELL_KNOWN_TARGETS.has(noradId) ||
+    (active && !hostId && isLow && noradId % OTHER_TARGETS_ONE_IN === 0)
+  );
 }
 
 /** Redirects some debris, so that each piece really passes a satellite closely in the coming week. */

@@ -39,7 +39,7 @@ const PSLV = { owner: "IND", site: "SRILR", stageName: "PSLV R/B" };
 const ELECTRON = { owner: "NZ", site: "RLLB", stageName: "ELECTRON R/B" };
 
 function shell(perigeeKm: number, inclinationDeg: number, planes: number): FamilyOrbit {
-  return { perigeeKm, climbKm: 2, inclinationDeg, planes, argPerigeeDeg: 90 };
+  return { perigeeKm, climbKm: 2, inclinationDeg, planes, argPerigeeDeg: 90, ageDays: [0.3, 0.35] };
 }
 
 const POLAR: OrbitShape = { perigeeKm: [440, 680], climbKm: [2, 30], inclinationDeg: [97, 98.3] };

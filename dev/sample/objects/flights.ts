@@ -20,12 +20,15 @@ export interface Flight {
 }
 
 /** Catalog numbers jumped to six digits soon after this. */
-export const HISTORY_END_MS = Date.parse("2026-06-01");
+const HISTORY_END_MS = Date.parse("2026-06-01");
 
 const ACTIVE_SINCE_MS = Date.parse("2005-01-01");
 
 /** Since about then, spent stages are brought down and radar sizes are not published. */
 const MODERN_SINCE_MS = Date.parse("2017-01-01");
+
+/** The golden angle, which keeps the members of neighbouring planes from lining up. */
+const PLANE_STAGGER_DEG = 137.5;
 
 const RCS_M2: Record<Piece["type"], Spread> = {
   payload: [0.3, 8],
@@ -46,8 +49,8 @@ function placeMember(
 ): SampleElements {
   if (!orbit.planes) return drawElements(orbit, random);
   const plane = member % orbit.planes;
-  const raanDeg = (360 * plane) / orbit.planes + random(orbit.perigeeKm);
-  const meanAnomalyDeg = (360 * member) / count + 137.5 * plane;
+  const raanDeg = (360 * plane) / orbit.planes;
+  const meanAnomalyDeg = (360 * member) / count + PLANE_STAGGER_DEG * plane;
   return drawElements({ ...orbit, raanDeg, meanAnomalyDeg }, random);
 }
 

@@ -1,0 +1,83 @@
+import { countBy, keyBy, pick, uniqBy } from "es-toolkit";
+import { expect, test } from "vitest";
+
+import { estimateDecay } from "@skyglint/astro/decay";
+import { groundPositionAt } from "@skyglint/astro/ground-position";
+import { createOrbit, isStale, stateAt } from "@skyglint/astro/orbit";
+import { DAY_MS } from "@skyglint/astro/time";
+import { length, subtract } from "@skyglint/astro/vectors";
+
+import { createSampleCatalog } from "../sample/catalog";
+
+const NOW_MS = Date.parse("2028-03-10T08:00:00Z");
+
+const full = createSampleCatalog(new Date(NOW_MS), "full");
+const small = createSampleCatalog(new Date(NOW_MS), "small");
+const byId = keyBy(full, (object) => object.noradId);
+
+function toIdentity(object) {
+  return pick(object, ["noradId", "name", "intlDesignator", "launchDate", "type"]);
+}
+
+test("the full sample has about as many objects of each type as the real catalog", () => {
+  const counts = countBy(
+    full.filter((object) => object.elements),
+    (object) => object.type,
+  );
+  expect(counts).toEqual({
+    payload: expect.closeTo(19_000, -3.5),
+    rocket_body: expect.closeTo(2200, -3),
+    debris: expect.closeTo(10_400, -3),
+    unknown: 9,
+  });
+});
+
+test.each(["noradId", "intlDesignator"])("no two objects share a %s", (field) => {
+  expect(uniqBy(full, (object) => object[field])).toHaveLength(full.length);
+});
+
+test("every object with elements has a position today", () => {
+  const lost = full.filter(({ elements }) => elements && !stateAt(createOrbit(elements), NOW_MS));
+  expect(lost).toEqual([]);
+});
+
+test.each([
+  [
+    "launched in the last 30 days",
+    ({ launchDate }) => NOW_MS - Date.parse(launchDate) < 30 * DAY_MS,
+  ],
+  ["decayed", ({ decayDate }) => decayDate],
+  ["without a published orbit", ({ decayDate, elements }) => !decayDate && !elements],
+  ["stale", ({ elements }) => elements && isStale(elements.epochMs, NOW_MS)],
+  [
+    "about to re-enter",
+    ({ elements }) => elements && estimateDecay(elements)?.predictedAtMs > NOW_MS,
+  ],
+  ["docked", ({ hostId }) => hostId],
+])("even the small sample has objects that are %s", (_, isOfKind) => {
+  expect(small.filter(isOfKind).length).toBeGreaterThanOrEqual(3);
+});
+
+test("a week later there are new objects, and every old number means the same", () => {
+  const later = createSampleCatalog(new Date(NOW_MS + 7 * DAY_MS), "full");
+  const known = later.filter(({ noradId }) => noradId in byId);
+  expect(known.length).toBeLessThan(later.length);
+  expect(known.map(toIdentity)).toEqual(known.map(({ noradId }) => toIdentity(byId[noradId])));
+});
+
+test("QO-100 stands over its real longitude on any day", () => {
+  expect(groundPositionAt(createOrbit(byId[43700].elements), NOW_MS).lonDeg).toBeCloseTo(25.9, 0);
+});
+
+test("objects that are said to meet come within a kilometre", () => {
+  const missesKm = full
+    .filter(({ meets }) => meets)
+    .map(({ elements, meets }) => {
+      const [first, second] = [elements, byId[meets.noradId].elements].map(
+        (set) => stateAt(createOrbit(set), elements.epochMs + meets.afterEpochMs).positionKm,
+      );
+      return length(subtract(first, second));
+    });
+  expect(missesKm.length).toBeGreaterThan(100);
+  expect(Math.max(...missesKm)).toBeLessThan(1);
+});

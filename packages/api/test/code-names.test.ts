@@ -1,0 +1,12 @@
+import { expect, test } from "vitest";
+
+import { nameLaunchSite } from "../src/launch-sites";
+import { nameOwner } from "../src/owners";
+
+test("owner and site codes are spelled out", () => {
+  expect([nameOwner("PRC"), nameLaunchSite("TYMSC")]).toEqual(["China", "Baikonur, Kazakhstan"]);
+});
+
+test("an unknown code is shown as it is", () => {
+  expect([nameOwner("NEWCO"), nameLaunchSite("NEWPD")]).toEqual(["NEWCO", "NEWPD"]);
+});

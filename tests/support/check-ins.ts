@@ -5,6 +5,9 @@ import { createOrbit } from "@skyglint/astro/orbit";
 import { aimAt } from "@skyglint/dev/sample/check-ins";
 
 export const ISS = 25544;
+export const GEOSTATIONARY = 43700;
+export const SO_50 = 27607;
+export const HOME = { latDeg: 52, lonDeg: 5 };
 
 /** The sample's objects that can each be checked in on their own. */
 export function listTargets(server) {
@@ -32,7 +35,7 @@ export function checkIn(server, player, options) {
 }
 
 /** Navigation and geostationary satellites are too high for the bonus. */
-const HIGH_OBJECTS = [43700, 51850, 60133, 24876, 37846, 43873];
+const HIGH_OBJECTS = [GEOSTATIONARY, 51850, 60133, 24876, 37846, 43873];
 
 /** Gives a player who has no check-ins yet exactly these points: 10 to 600. */
 export async function earn(server, player, points) {

@@ -32,12 +32,12 @@ export async function requestCode(server, email) {
 }
 
 /** Signs in as the app does, through real mail. Gives `{ id, email, handle, token, api }`. */
-export async function signIn(server, { email = newAddress(), handle } = {}) {
+export async function signIn(server, { email = newAddress(), handle = "" } = {}) {
   const code = await requestCode(server, email);
   const { token, user } = demandSuccess(await server.api.post("/auth/verify", { email, code }));
   const api = clientWithToken(server, token);
   if (handle) demandSuccess(await api.patch("/me", { handle }));
-  return { id: user.id, email, handle: handle ?? user.handle, token, api };
+  return { id: user.id, email, handle: handle || user.handle, token, api };
 }
 
 /** Like `signIn`, but quick, since it skips the mail and the rate limits. */

@@ -1,14 +1,18 @@
 import { countBy, range, sumBy } from "es-toolkit";
 import { afterAll, beforeEach, expect, test } from "vitest";
 
-import { checkIn, claimFor, listTargets } from "@skyglint/tests/support/check-ins";
+import {
+  checkIn,
+  claimFor,
+  GEOSTATIONARY,
+  HOME,
+  SO_50,
+  listTargets,
+} from "@skyglint/tests/support/check-ins";
 import { TEST_NOW } from "@skyglint/tests/support/now";
 import { createPlayer } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
 
-const GEOSTATIONARY = 43700;
-const SO_50 = 27607;
-const HOME = { latDeg: 52, lonDeg: 5 };
 const SAME_PASS = { code: "already_checked_in", message: "Already checked in this pass" };
 
 const server = await startTestServer({ jobs: ["catalog"] });

@@ -2,15 +2,19 @@ import { afterAll, beforeEach, expect, test } from "vitest";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { mergeElementSets } from "@skyglint/db/queries/element-sets";
-import { checkIn, claimFor, ISS } from "@skyglint/tests/support/check-ins";
+import {
+  checkIn,
+  claimFor,
+  GEOSTATIONARY,
+  HOME,
+  SO_50,
+  ISS,
+} from "@skyglint/tests/support/check-ins";
 import { TEST_NOW } from "@skyglint/tests/support/now";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { createPlayer } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
 
-const GEOSTATIONARY = 43700;
-const SO_50 = 27607;
-const HOME = { latDeg: 52, lonDeg: 5 };
 const NOW_MS = Date.parse(TEST_NOW);
 
 const server = await startTestServer({ jobs: ["catalog"] });

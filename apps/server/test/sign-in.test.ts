@@ -215,3 +215,20 @@ test("signing out ends that phone's session and no other", async () => {
   expect((await phone.api.get("/me")).status).toBe(401);
   expect((await tablet.api.get("/me")).status).toBe(200);
 });
+
+test("housekeeping deletes only the sessions and codes that have expired", async () => {
+  const own = await startOwnServer();
+  const ownPool = own.context.db.$client;
+  const leaveSessionAndCode = async () => requestCode(own, (await signIn(own)).email);
+  await leaveSessionAndCode();
+  await ownPool.query("update sessions set expires_at = created_at");
+  await ownPool.query("update email_codes set expires_at = created_at");
+  await leaveSessionAndCode();
+
+  await own.runJob("housekeeping");
+
+  for (const table of ["sessions", "email_codes"]) {
+    const { rows } = await ownPool.query(`select expires_at > now() as live from ${table}`);
+    expect(rows).toEqual([{ live: true }]);
+  }
+});

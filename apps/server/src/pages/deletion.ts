@@ -7,8 +7,15 @@ import { type Html, renderPage } from "./layout";
 export const DELETION_PATH = "/delete-account";
 export const CONFIRMATION_PATH = "/delete-account/confirm";
 
-function renderProblem(problem: string | undefined): Html | null {
-  return problem ? html`<p id="problem" role="alert">${problem}</p>` : null;
+function renderField(label: string, attributes: Html, problem: string | undefined): Html {
+  return html`<label for="field">${label}</label>
+    <input
+      id="field"
+      ${attributes}
+      required
+      ${problem && html`aria-invalid="true" aria-describedby="problem"`}
+    />
+    ${problem && html`<p id="problem" role="alert">${problem}</p>`}`;
 }
 
 export function renderAddressStep(email = "", problem?: string): Html {
@@ -24,18 +31,7 @@ export function renderAddressStep(email = "", problem?: string): Html {
         </ul>
       </section>
       <form method="post" action="${DELETION_PATH}">
-        <label for="email">Email address</label>
-        <input
-          id="email"
-          name="email"
-          type="email"
-          autocomplete="email"
-          value="${email}"
-          required
-          aria-invalid="${String(Boolean(problem))}"
-          aria-describedby="problem"
-        />
-        ${renderProblem(problem)}
+        ${renderField("Email address", html`name="email" type="email" autocomplete="email" value="${email}"`, problem)}
         <button>Email me a code</button>
       </form>
       <p>You can also delete your account from Profile in the app.</p>`,
@@ -50,17 +46,7 @@ export function renderCodeStep(email = "", problem?: string): Html {
       </p>
       <form method="post" action="${CONFIRMATION_PATH}">
         <input type="hidden" name="email" value="${email}" />
-        <label for="code">Code</label>
-        <input
-          id="code"
-          name="code"
-          inputmode="numeric"
-          autocomplete="one-time-code"
-          required
-          aria-invalid="${String(Boolean(problem))}"
-          aria-describedby="problem"
-        />
-        ${renderProblem(problem)}
+        ${renderField("Code", html`name="code" inputmode="numeric" autocomplete="one-time-code"`, problem)}
         <button class="danger">Delete my account for good</button>
       </form>
       <a href="${DELETION_PATH}">Ask for a new code</a>`,

@@ -11,7 +11,7 @@ import {
 
 import { instant } from "../columns";
 import { objects } from "./catalog";
-import { users } from "./users";
+import { userReference } from "./users";
 
 export const checkIns = pgTable(
   "check_ins",
@@ -19,9 +19,7 @@ export const checkIns = pgTable(
     /** The id that friends see. It is random, where the phone's may hold the time. */
     id: uuid().primaryKey().defaultRandom(),
     clientId: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     noradId: integer()
       .notNull()
       .references(() => objects.noradId),
@@ -46,9 +44,7 @@ export const cheers = pgTable(
     checkInId: uuid()
       .notNull()
       .references(() => checkIns.id, { onDelete: "cascade" }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
   },
   (table) => [
     primaryKey({ columns: [table.checkInId, table.userId] }),

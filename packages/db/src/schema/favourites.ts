@@ -1,15 +1,13 @@
-import { bigint, index, integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, integer, pgTable, primaryKey } from "drizzle-orm/pg-core";
 
 import { instant } from "../columns";
 import { objects } from "./catalog";
-import { users } from "./users";
+import { userReference } from "./users";
 
 export const favourites = pgTable(
   "favourites",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     noradId: integer()
       .notNull()
       .references(() => objects.noradId),

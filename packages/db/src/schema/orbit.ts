@@ -1,18 +1,14 @@
-import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 
 import { instant } from "../columns";
-import { users } from "./users";
+import { userReference } from "./users";
 
 /** A request and what came of it. Two friends have one accepted row, whoever asked. */
 export const friendships = pgTable(
   "friendships",
   {
-    fromId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    toId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    fromId: userReference(),
+    toId: userReference(),
     state: text({ enum: ["pending", "accepted", "declined"] }).notNull(),
     requestedAt: instant().notNull(),
     /** A declined request outlives its cancelling, or its sender could ask again at once. */
@@ -27,12 +23,8 @@ export const friendships = pgTable(
 export const blocks = pgTable(
   "blocks",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
+    blockedId: userReference(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.blockedId] }),

@@ -2,14 +2,12 @@ import { bigint, boolean, integer, pgTable, primaryKey, text, uuid } from "drizz
 
 import { OBJECT_TYPES } from "@skyglint/api/objects";
 
-import { users } from "./users";
+import { userReference } from "./users";
 
 export const presets = pgTable(
   "presets",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     /** Made by a phone, so two accounts may hold the same one. */
     id: uuid().notNull(),
     position: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),

@@ -1,6 +1,6 @@
-import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 
-import { users } from "./users";
+import { userReference } from "./users";
 
 /** The board of all time. Each week has a board too, named for its Monday: "2027-01-04". */
 export const GLOBAL_BOARD = "global";
@@ -9,9 +9,7 @@ export const GLOBAL_BOARD = "global";
 export const scores = pgTable(
   "scores",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     board: text().notNull(),
     points: integer().notNull(),
   },

@@ -1,9 +1,10 @@
-import { type SQL, sql } from "drizzle-orm";
+import { type NotNull, type SQL, sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
   index,
   pgTable,
+  type PgUUIDBuilderInitial,
   text,
   uniqueIndex,
   uuid,
@@ -32,13 +33,18 @@ export const users = pgTable(
   (table) => [uniqueIndex("users_handle_unique").on(foldHandle(table.handle))],
 );
 
+/** A column that names a user. Its row is deleted with them. */
+export function userReference(): NotNull<PgUUIDBuilderInitial<"">> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+}
+
 export const sessions = pgTable(
   "sessions",
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     /** Of no use as a bearer token without its signature, which is not stored. */
     token: text().notNull().unique(),
     expiresAt: instant().notNull(),

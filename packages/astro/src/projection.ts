@@ -62,17 +62,25 @@ export function isInside({ x, y }: ScreenPoint, box: ScreenBox): boolean {
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 }
 
+function countStepsToEdge(from: number, step: number, low: number, high: number): number {
+  return step === 0 ? Infinity : ((step > 0 ? high : low) - from) / step;
+}
+
 /** An arrow on the edge of a box that shows the shortest turn to something, even if it is behind. */
-export function placeEdgeArrow(local: Vector, axes: CameraAxes, box: ScreenBox): EdgeArrow {
+export function placeEdgeArrow(
+  local: Vector,
+  axes: CameraAxes,
+  viewport: Viewport,
+  box: ScreenBox,
+): EdgeArrow {
   const turnRad = Math.atan2(dot(local, axes.right), dot(local, axes.up));
   const across = Math.sin(turnRad);
   const down = -Math.cos(turnRad);
-  const halfWidth = (box.right - box.left) / 2;
-  const halfHeight = (box.bottom - box.top) / 2;
-  const reach = Math.min(halfWidth / Math.abs(across), halfHeight / Math.abs(down));
-  return {
-    x: box.left + halfWidth + reach * across,
-    y: box.top + halfHeight + reach * down,
-    turnRad,
-  };
+  const x = Math.max(box.left, Math.min(viewport.width / 2, box.right));
+  const y = Math.max(box.top, Math.min(viewport.height / 2, box.bottom));
+  const reach = Math.min(
+    countStepsToEdge(x, across, box.left, box.right),
+    countStepsToEdge(y, down, box.top, box.bottom),
+  );
+  return { x: x + reach * across, y: y + reach * down, turnRad };
 }

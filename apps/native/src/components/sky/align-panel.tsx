@@ -1,0 +1,100 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { Text } from "@/components/ui/text";
+import { TextButton } from "@/components/ui/text-button";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAppStore } from "@/hooks/use-app-store";
+import { useServices } from "@/hooks/use-services";
+import { twMerge } from "@/lib/classes";
+import { haptics } from "@/lib/haptics";
+import { alignOn, resetAlignment } from "@/lib/sky/align";
+import { enterMode, leaveMode } from "@/lib/sky/mode";
+import { alignmentStore } from "@/lib/sky/pointing";
+import type { Sky } from "@/lib/sky/sky";
+import { nameInSentence } from "@/lib/sky/visible-lights";
+import { toast } from "@/lib/toast";
+import type { NaturalLight } from "@skyglint/astro/natural-lights";
+
+import { PanelBody, SkyPanel } from "./sky-panel";
+
+interface AlignPanelProps {
+  sky: Sky;
+  references: NaturalLight[];
+  chosen: NaturalLight | undefined;
+}
+
+function AlignSteps({
+  sky,
+  references,
+  chosen,
+}: AlignPanelProps & { chosen: NaturalLight }): ReactNode {
+  const services = useServices();
+  const [refusal, setRefusal] = useState<string | null>(null);
+  useAnnouncement(refusal);
+
+  function choose(light: NaturalLight): void {
+    setRefusal(null);
+    enterMode(services, { name: "align", references, chosen: light });
+  }
+
+  function align(): void {
+    const reason = alignOn(services, sky, chosen);
+    setRefusal(reason);
+    if (reason) return haptics.error();
+    toast.success("Compass aligned");
+    leaveMode(services);
+  }
+
+  return (
+    <PanelBody>
+      <Text variant="muted" className={twMerge(refusal !== null && "text-warning")}>
+        {refusal ??
+          `Put the crosshair on ${nameInSentence(chosen)} in the real sky, not on its marker. Never aim at the Sun.`}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2"
+        >
+          {references.map((light) => (
+            <Chip
+              key={light.name}
+              label={light.name}
+              selected={light === chosen}
+              onPress={() => choose(light)}
+            />
+          ))}
+        </ScrollView>
+        <Button label="Align" onPress={align} />
+      </View>
+    </PanelBody>
+  );
+}
+
+export function AlignPanel({ chosen, ...props }: AlignPanelProps): ReactNode {
+  const services = useServices();
+  const isAligned = useAppStore(alignmentStore, ({ offsetDeg }) => offsetDeg !== 0);
+
+  return (
+    <SkyPanel
+      title="Align the compass"
+      aside={isAligned && <TextButton label="Reset" onPress={() => resetAlignment(services)} />}
+      onClose={() => leaveMode(services)}
+    >
+      {chosen ? (
+        <AlignSteps {...props} chosen={chosen} />
+      ) : (
+        <PanelBody>
+          <Text variant="muted">
+            This needs the Moon, a planet or a bright star, and none can be seen now. Try again
+            after dark, and never aim at the Sun.
+          </Text>
+        </PanelBody>
+      )}
+    </SkyPanel>
+  );
+}

@@ -1,0 +1,83 @@
+import { useFrame } from "@react-three/fiber/native";
+import { type ReactNode, useMemo, useState } from "react";
+import { type Color, ShaderMaterial } from "three";
+
+import { createArcGeometry } from "@/components/gl/arc-geometry";
+import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import { useServices } from "@/hooks/use-services";
+import { DOT_FLOATS, type Sky } from "@/lib/sky/sky";
+import { ARC_GLSL } from "@skyglint/astro/arcs";
+import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
+import { localSunDirection, SUNLIT_GLSL } from "@skyglint/astro/sky-queries";
+import { skyTimeS } from "@skyglint/astro/sky-tracker";
+
+import { LAYERS, POINT_SHADER } from "./layers";
+
+const VERTEX_SHADER = `
+  uniform float timeS, pixelRatio;
+  uniform vec3 earthCentreKm, sunDirection, typeColours[4];
+  attribute vec2 style;
+  varying vec4 paint;
+  ${ARC_GLSL}
+  ${SUNLIT_GLSL}
+
+  void main() {
+    vec3 positionKm;
+    bool isPlaced = readArc(timeS, positionKm);
+    bool isShown = isPlaced && style.x != 0.0 && positionKm.z > 0.0;
+    bool isLit = isSunlit(positionKm, earthCentreKm, sunDirection);
+
+    // What the eye could see stands out from the thousands that it could not.
+    float magnitude = style.y + 5.0 * log(length(positionKm) / ${STANDARD_RANGE_KM}.0) / log(10.0);
+    float prominence = 1.0 - smoothstep(1.0, 11.0, magnitude);
+    float opacity = mix(0.6, 1.0, prominence) * (isLit ? 1.0 : 0.4);
+
+    paint = opacity * vec4(typeColours[int(abs(style.x) - 0.5)], 1.0);
+    gl_PointSize = pixelRatio * mix(3.5, 10.0, prominence);
+    gl_Position = isShown ? projectionMatrix * viewMatrix * vec4(normalize(positionKm), 1.0) : vec4(2.0, 2.0, 2.0, 1.0);
+  }
+`;
+
+export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Color[] }): ReactNode {
+  const { clock } = useServices();
+  const { tracker } = sky;
+  const [drawn, setDrawn] = useState({ arcs: tracker.slots.arcs, dots: sky.dots });
+  const { geometry, upload } = useMemo(
+    () => createArcGeometry(drawn.arcs, drawn.dots, DOT_FLOATS),
+    [drawn],
+  );
+  const material = useMemo(
+    () =>
+      new ShaderMaterial({
+        ...PAINTED,
+        vertexShader: VERTEX_SHADER,
+        fragmentShader: POINT_SHADER,
+        uniforms: {
+          typeColours: { value: typeColours },
+          earthCentreKm: { value: tracker.site.earthCentreKm },
+          sunDirection: { value: [0, 0, 1] },
+          pixelRatio: { value: 1 },
+          timeS: { value: 0 },
+        },
+      }),
+    [tracker, typeColours],
+  );
+  useDisposal(geometry);
+  useDisposal(material);
+
+  useFrame(({ viewport }) => {
+    if (drawn.dots !== sky.dots) return setDrawn({ arcs: tracker.slots.arcs, dots: sky.dots });
+    const nowMs = clock.nowMs();
+    upload(sky.revision);
+    geometry.setDrawRange(0, tracker.slots.objectIndexes.length);
+    setUniforms(material, {
+      sunDirection: localSunDirection(tracker, nowMs),
+      pixelRatio: viewport.dpr,
+      timeS: skyTimeS(tracker, nowMs),
+    });
+  });
+
+  return (
+    <points args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.satellites} />
+  );
+}

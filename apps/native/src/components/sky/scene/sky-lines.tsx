@@ -1,0 +1,69 @@
+import { useFrame } from "@react-three/fiber/native";
+import { type ReactNode, useMemo } from "react";
+import { type Color, DoubleSide, ShaderMaterial } from "three";
+
+import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import { createRibbons } from "@/components/gl/ribbon";
+import type { Vector } from "@skyglint/astro/vectors";
+
+import { LAYERS } from "./layers";
+
+/** About a point on a phone. */
+const HALF_WIDTH_RAD = 0.0018;
+
+const VERTEX_SHADER = `
+  attribute vec3 heading;
+  varying vec2 ribbonPoint;
+  varying float height;
+
+  void main() {
+    vec3 sideways = normalize(cross(heading, position)) * uv.y * ${HALF_WIDTH_RAD};
+    vec4 place = modelMatrix * vec4(position + sideways, 1.0);
+    ribbonPoint = uv;
+    height = place.z;
+    gl_Position = projectionMatrix * viewMatrix * place;
+  }
+`;
+
+const FRAGMENT_SHADER = `
+  uniform vec3 colour;
+  uniform float opacity, spent;
+  varying vec2 ribbonPoint;
+  varying float height;
+
+  void main() {
+    float edge = 1.0 - smoothstep(0.3, 1.0, abs(ribbonPoint.y));
+    float aboveGround = smoothstep(-0.04, 0.0, height);
+    float ahead = (ribbonPoint.x + 1.0) / 2.0 < spent ? 0.3 : 1.0;
+    gl_FragColor = vec4(colour, 1.0) * opacity * edge * aboveGround * ahead;
+  }
+`;
+
+interface SkyLinesProps {
+  /** Of unit vectors. */
+  paths: Vector[][];
+  colour: Color;
+  opacity: number;
+  /** The share of each path, from its start, that is drawn fainter. */
+  readSpent?(): number;
+}
+
+export function SkyLines({ paths, colour, opacity, readSpent }: SkyLinesProps): ReactNode {
+  const geometry = useMemo(() => createRibbons(paths), [paths]);
+  const material = useMemo(
+    () =>
+      new ShaderMaterial({
+        ...PAINTED,
+        side: DoubleSide,
+        vertexShader: VERTEX_SHADER,
+        fragmentShader: FRAGMENT_SHADER,
+        uniforms: { colour: { value: colour }, opacity: { value: opacity }, spent: { value: 0 } },
+      }),
+    [colour, opacity],
+  );
+  useDisposal(geometry);
+  useDisposal(material);
+  useFrame(() => readSpent && setUniforms(material, { spent: readSpent() }));
+
+  return <mesh args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.lines} />;
+}

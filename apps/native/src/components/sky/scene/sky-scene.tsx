@@ -1,0 +1,72 @@
+import { useFrame, useThree } from "@react-three/fiber/native";
+import { range } from "es-toolkit";
+import { type ReactNode, useEffect, useMemo } from "react";
+import type { Color, PerspectiveCamera } from "three";
+
+import { useSceneColours } from "@/components/gl/use-scene-colours";
+import { useServices } from "@/hooks/use-services";
+import { pointingStore } from "@/lib/sky/pointing";
+import type { Sky } from "@/lib/sky/sky";
+import { createViewport, verticalFieldDeg } from "@skyglint/astro/projection";
+import type { TrackPoint } from "@skyglint/astro/tracks";
+import { toDirection } from "@skyglint/astro/vectors";
+
+import { orient } from "./orient";
+import { SatelliteDots } from "./satellite-dots";
+import { SkyLines } from "./sky-lines";
+import { StarChart } from "./star-chart";
+
+const HORIZON = [
+  range(0, 361, 5).map((azimuthDeg) => toDirection({ azimuthDeg, elevationDeg: 0 })),
+  ...range(0, 360, 5).map((azimuthDeg) => [
+    toDirection({ azimuthDeg, elevationDeg: 0 }),
+    toDirection({ azimuthDeg, elevationDeg: azimuthDeg % 45 === 0 ? -1.2 : -0.5 }),
+  ]),
+];
+
+/** Draws a frame for each reading of the sensors, through a camera like the phone's own. */
+function usePhoneCamera(): void {
+  const pointing = pointingStore(useServices());
+  const invalidate = useThree((state) => state.invalidate);
+  useEffect(() => pointing.subscribe(() => invalidate()), [invalidate, pointing]);
+
+  useFrame(({ camera, scene, size }) => {
+    const { axes } = pointing.getState();
+    const lens = camera as PerspectiveCamera;
+    lens.position.set(0, 0, 0);
+    lens.fov = verticalFieldDeg(createViewport(size.width, size.height));
+    lens.updateProjectionMatrix();
+    scene.visible = axes !== null;
+    if (axes) orient(lens, axes.up, axes.forward);
+  });
+}
+
+function PassPath({ track, colour }: { track: TrackPoint[]; colour: Color }): ReactNode {
+  const { clock } = useServices();
+  const paths = useMemo(() => [track.map(({ direction }) => direction)], [track]);
+  const riseMs = track[0]!.timeMs;
+  const setMs = track.at(-1)!.timeMs;
+  const readSpent = (): number => (clock.nowMs() - riseMs) / (setMs - riseMs);
+  return <SkyLines paths={paths} colour={colour} opacity={0.8} readSpent={readSpent} />;
+}
+
+export interface SkySceneProps {
+  sky: Sky;
+  showsStars: boolean;
+  /** The selected object's. */
+  track: TrackPoint[] | undefined;
+}
+
+export function SkyScene({ sky, showsStars, track }: SkySceneProps): ReactNode {
+  const colours = useSceneColours();
+  usePhoneCamera();
+
+  return (
+    <>
+      {showsStars && <StarChart sky={sky} colours={colours} />}
+      <SkyLines paths={HORIZON} colour={colours.ink} opacity={0.45} />
+      {track && track.length > 1 && <PassPath track={track} colour={colours.glint} />}
+      <SatelliteDots sky={sky} typeColours={colours.types} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useFrame } from "@react-three/fiber/native";
+import { windowed } from "es-toolkit";
+import { type ReactNode, useMemo, useRef, useState } from "react";
+import {
+  BufferGeometry,
+  type Color,
+  Float32BufferAttribute,
+  type Group,
+  ShaderMaterial,
+} from "three";
+import { useStore } from "zustand";
+
+import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import type { SceneColours } from "@/components/gl/use-scene-colours";
+import { useServices } from "@/hooks/use-services";
+import type { Sky } from "@/lib/sky/sky";
+import { toLocalDirection } from "@skyglint/astro/frames";
+import { listConstellationLines, listStars, type Star } from "@skyglint/astro/stars";
+import type { Vector } from "@skyglint/astro/vectors";
+
+import { Dome } from "./dome";
+import { LAYERS, POINT_SHADER } from "./layers";
+import { orient } from "./orient";
+import { SkyLines } from "./sky-lines";
+
+const VERTEX_SHADER = `
+  uniform float pixelRatio;
+  uniform vec3 colour;
+  attribute float magnitude;
+  varying vec4 paint;
+
+  void main() {
+    vec4 place = modelMatrix * vec4(position, 1.0);
+    paint = vec4(colour, 1.0) * step(0.0, place.z) * min(1.5 - 0.2 * magnitude, 1.0);
+    // The Moon stops at 18 points, which is under the 64 pixels that every driver allows.
+    gl_PointSize = pixelRatio * min(9.0 - 1.4 * magnitude, 18.0);
+    gl_Position = projectionMatrix * viewMatrix * place;
+  }
+`;
+
+function StarPoints({ stars, colour }: { stars: Star[]; colour: Color }): ReactNode {
+  const geometry = useMemo(() => {
+    const positions = stars.flatMap(({ teme }) => teme);
+    const magnitudes = stars.map(({ magnitude }) => magnitude);
+    return new BufferGeometry()
+      .setAttribute("position", new Float32BufferAttribute(positions, 3))
+      .setAttribute("magnitude", new Float32BufferAttribute(magnitudes, 1));
+  }, [stars]);
+  const material = useMemo(
+    () =>
+      new ShaderMaterial({
+        ...PAINTED,
+        vertexShader: VERTEX_SHADER,
+        fragmentShader: POINT_SHADER,
+        uniforms: { colour: { value: colour }, pixelRatio: { value: 1 } },
+      }),
+    [colour],
+  );
+  useDisposal(geometry);
+  useDisposal(material);
+  useFrame(({ viewport }) => setUniforms(material, { pixelRatio: viewport.dpr }));
+
+  return <points args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.stars} />;
+}
+
+export function StarChart({ sky, colours }: { sky: Sky; colours: SceneColours }): ReactNode {
+  const { clock } = useServices();
+  const heavens = useRef<Group>(null);
+  const [stars] = useState(() => listStars(clock.nowMs()));
+  // Each stroke is a path of its own, since a ribbon pinches at a sharp corner.
+  const [strokes] = useState(() =>
+    listConstellationLines(clock.nowMs()).flatMap((line) => windowed(line, 2)),
+  );
+  const lights = useStore(sky.survey, (survey) => survey.lights);
+  const bodies = useMemo(() => lights.filter(({ kind }) => kind !== "star"), [lights]);
+
+  useFrame(() => {
+    const toLocal = (teme: Vector): Vector =>
+      toLocalDirection(sky.tracker.site, teme, clock.nowMs());
+    if (heavens.current) orient(heavens.current, toLocal([0, 1, 0]), toLocal([0, 0, 1]));
+  });
+
+  return (
+    <>
+      <Dome colour={colours.sky} />
+      <group ref={heavens}>
+        <SkyLines paths={strokes} colour={colours.ink} opacity={0.16} />
+        <StarPoints stars={stars} colour={colours.ink} />
+        <StarPoints stars={bodies} colour={colours.glint} />
+      </group>
+    </>
+  );
+}

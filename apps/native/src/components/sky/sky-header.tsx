@@ -1,0 +1,86 @@
+import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
+import IconFilter from "@tabler/icons-react-native/IconFilter";
+import IconMoon from "@tabler/icons-react-native/IconMoon";
+import { useRouter } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useAppStore } from "@/hooks/use-app-store";
+import { useFilters } from "@/hooks/use-filters";
+import { useServices } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
+import { countFilters } from "@/lib/filters";
+import { formatCompassPoint } from "@/lib/format/directions";
+import { formatDegrees, UNKNOWN } from "@/lib/format/numbers";
+import { changeSettings } from "@/lib/settings";
+import { enterMode } from "@/lib/sky/mode";
+import { pointingStore } from "@/lib/sky/pointing";
+import type { CameraAxes } from "@skyglint/astro/pointing";
+import { toSkyPoint } from "@skyglint/astro/vectors";
+
+const HEADING_INTERVAL_MS = 250;
+
+function formatHeading(axes: CameraAxes | null): string {
+  if (!axes) return UNKNOWN;
+  const { azimuthDeg, elevationDeg } = toSkyPoint(axes.forward);
+  const tilt = `${formatDegrees(Math.abs(elevationDeg))} ${elevationDeg < -0.5 ? "down" : "up"}`;
+  return `${formatCompassPoint(azimuthDeg)} · ${tilt}`;
+}
+
+function Heading(): ReactNode {
+  const services = useServices();
+  const isPointing = useAppStore(pointingStore, ({ axes }) => axes !== null);
+  const [heading, setHeading] = useState(UNKNOWN);
+
+  useEffect(() => {
+    if (!isPointing) return undefined;
+    const read = (): void => setHeading(formatHeading(pointingStore(services).getState().axes));
+    read();
+    return services.clock.every(HEADING_INTERVAL_MS, read);
+  }, [isPointing, services]);
+
+  return (
+    <View className="border-line bg-surface/90 mr-auto min-h-11 min-w-32 shrink justify-center rounded-full border px-3">
+      <Text numberOfLines={1} className="text-center font-medium tabular-nums">
+        {heading}
+      </Text>
+    </View>
+  );
+}
+
+export function SkyHeader(): ReactNode {
+  const services = useServices();
+  const router = useRouter();
+  const nightMode = useSetting("nightMode");
+  const isFiltered = countFilters(useFilters()) > 0;
+
+  return (
+    <View pointerEvents="box-none" className="flex-row gap-2">
+      <Heading />
+      {isFiltered && (
+        <IconButton
+          icon={IconFilter}
+          label="Filters are on"
+          variant="floating"
+          selected
+          onPress={() => router.push("/filters")}
+        />
+      )}
+      <IconButton
+        icon={IconMoon}
+        label="Night mode"
+        variant="floating"
+        selected={nightMode}
+        onPress={() => changeSettings(services, { nightMode: !nightMode })}
+      />
+      <IconButton
+        icon={IconAdjustmentsHorizontal}
+        label="Sky options"
+        variant="floating"
+        onPress={() => enterMode(services, { name: "options" })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import IconCamera from "@tabler/icons-react-native/IconCamera";
+import IconCameraOff from "@tabler/icons-react-native/IconCameraOff";
+import IconPlaneOff from "@tabler/icons-react-native/IconPlaneOff";
+import IconX from "@tabler/icons-react-native/IconX";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SyncBanner } from "@/components/catalog/sync-banner";
+import { Banner } from "@/components/ui/banner";
+import { IconButton } from "@/components/ui/icon-button";
+import { useServices } from "@/hooks/use-services";
+
+import type { Backdrop, CameraTrouble } from "./use-backdrop";
+
+const CAMERA_WORDS: Record<CameraTrouble, { message: string; label: string }> = {
+  "not-asked": { message: "Use the camera to see the real sky.", label: "Allow" },
+  denied: { message: "No camera access, so this is a star chart.", label: "Settings" },
+  failed: { message: "The camera failed, so this is a star chart.", label: "Retry" },
+};
+
+function CameraNotice({ backdrop: { trouble, chooseCamera } }: { backdrop: Backdrop }): ReactNode {
+  const { system } = useServices();
+  if (!trouble) return null;
+
+  const { message, label } = CAMERA_WORDS[trouble];
+  const onPress = (): void =>
+    void (trouble === "denied" ? system.openSettings() : chooseCamera(true));
+  return (
+    <View className="justify-center">
+      <Banner
+        icon={trouble === "not-asked" ? IconCamera : IconCameraOff}
+        message={message}
+        action={{ label, onPress }}
+        className="pr-11"
+      />
+      <IconButton
+        icon={IconX}
+        label="Keep the star chart"
+        colour="muted"
+        onPress={() => void chooseCamera(false)}
+        className="absolute right-0"
+      />
+    </View>
+  );
+}
+
+interface SkyNoticesProps {
+  backdrop: Backdrop;
+  aircraftFailure: string | null;
+}
+
+export function SkyNotices({ backdrop, aircraftFailure }: SkyNoticesProps): ReactNode {
+  return (
+    <>
+      <CameraNotice backdrop={backdrop} />
+      <SyncBanner />
+      {aircraftFailure !== null && (
+        <Banner icon={IconPlaneOff} tone="warning" message={aircraftFailure} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import IconX from "@tabler/icons-react-native/IconX";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useBackButton } from "@/hooks/use-back-button";
+import { twMerge } from "@/lib/classes";
+
+interface SkyPanelProps {
+  title: string;
+  /** Beside the title. */
+  aside?: ReactNode;
+  onClose(): void;
+  className?: string;
+  children: ReactNode;
+}
+
+/** A card at the foot of the sky. It scrolls if it has too little room. */
+export function SkyPanel({ title, aside, onClose, className, children }: SkyPanelProps): ReactNode {
+  useAnnouncement(title);
+  useBackButton(onClose);
+
+  return (
+    <Card className={twMerge("border-line shrink p-0", className)}>
+      <View className="flex-row items-center gap-2 pt-1 pr-1 pl-4">
+        <Text variant="section" role="heading" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
+        {aside}
+        <IconButton icon={IconX} label="Close" colour="muted" onPress={onClose} />
+      </View>
+      <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+    </Card>
+  );
+}
+
+export function PanelBody({ children }: { children: ReactNode }): ReactNode {
+  return <View className="gap-3 px-4 pb-4">{children}</View>;
+}

@@ -1,0 +1,94 @@
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector, type TapGesture } from "react-native-gesture-handler";
+
+import { SceneCanvas } from "@/components/gl/scene-canvas";
+import { useInFront } from "@/hooks/use-in-front";
+import { useServices } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
+import { twMerge } from "@/lib/classes";
+import { haptics } from "@/lib/haptics";
+import { leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
+import { pointingStore } from "@/lib/sky/pointing";
+import { hasDot, listRowsNear, type Sky } from "@/lib/sky/sky";
+import type { Services } from "@/services/services";
+import { DEG_PER_RAD } from "@skyglint/astro/angles";
+import { type ScreenPoint, unproject, type Viewport } from "@skyglint/astro/projection";
+
+import { SkyScene, type SkySceneProps } from "./scene/sky-scene";
+import type { Backdrop } from "./use-backdrop";
+
+const FINGER_RADIUS = 22;
+
+/** Picks the nearest dot. A tap that finds none closes the sheet, but never ends an aim. */
+function tapSky(services: Services, sky: Sky, viewport: Viewport, point: ScreenPoint): void {
+  const { axes } = pointingStore(services).getState();
+  const { mode } = skyModeStore(services).getState();
+  const isAiming = mode.name === "align" || (mode.name === "spot" && mode.noradId !== null);
+  if (!axes || isAiming) return;
+
+  const reachDeg = (FINGER_RADIUS / viewport.focalLength) * DEG_PER_RAD;
+  const near = listRowsNear(
+    sky,
+    unproject(point, axes, viewport),
+    reachDeg,
+    services.clock.nowMs(),
+  );
+  const row = near.find((candidate) => hasDot(sky, candidate));
+  if (row !== undefined) {
+    haptics.tap();
+    pickObject(services, sky.catalog.noradId[row]!);
+  } else if (mode.name !== "spot") {
+    leaveMode(services);
+  }
+}
+
+function createTap(services: Services, sky: Sky, viewport: Viewport): TapGesture {
+  return Gesture.Tap()
+    .withTestId("sky")
+    .runOnJS(true)
+    .maxDistance(10)
+    .onStart((point) => tapSky(services, sky, viewport, point));
+}
+
+function CameraPicture({ onFailure }: { onFailure(): void }): ReactNode {
+  const { camera } = useServices();
+  const isNight = useSetting("nightMode");
+  if (!useInFront()) return null;
+  // The veil lets dots show against a daytime sky. At night it takes the glare out of lamps.
+  return (
+    <>
+      <camera.View onFailure={onFailure} />
+      <View className={twMerge("absolute inset-0", isNight ? "bg-surface/85" : "bg-ground/35")} />
+    </>
+  );
+}
+
+interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
+  backdrop: Backdrop;
+  viewport: Viewport;
+}
+
+/** The camera or the star chart, with a dot for every object. */
+export function SkyPicture({ sky, track, backdrop, viewport }: SkyPictureProps): ReactNode {
+  const services = useServices();
+  const showsStars = backdrop.picture === "star-chart";
+  const tap = useMemo(() => createTap(services, sky, viewport), [services, sky, viewport]);
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View
+        collapsable={false}
+        accessible
+        role="img"
+        aria-label={showsStars ? "Star chart" : "Camera view of the sky"}
+        className="absolute inset-0"
+      >
+        {backdrop.picture === "camera" && <CameraPicture onFailure={backdrop.reportFailure} />}
+        <SceneCanvas>
+          <SkyScene sky={sky} track={track} showsStars={showsStars} />
+        </SceneCanvas>
+      </View>
+    </GestureDetector>
+  );
+}

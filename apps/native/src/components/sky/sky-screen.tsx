@@ -1,0 +1,37 @@
+import IconMapPinOff from "@tabler/icons-react-native/IconMapPinOff";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CatalogMissing } from "@/components/catalog/catalog-missing";
+import { EmptyState } from "@/components/ui/empty-state";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useCatalog } from "@/hooks/use-catalog";
+import { usePlace } from "@/hooks/use-place";
+
+import { SkyView } from "./sky-view";
+
+export function SkyScreen(): ReactNode {
+  const router = useRouter();
+  const catalog = useCatalog();
+  const place = usePlace();
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = useBottomInset();
+  if (catalog && place) return <SkyView catalog={catalog} observer={place.observer} />;
+
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop, paddingBottom }}>
+      {place ? (
+        <CatalogMissing />
+      ) : (
+        <EmptyState
+          icon={IconMapPinOff}
+          title="Where are you watching from?"
+          message="Sky needs a place to show what is above it. Use your location, or enter a city or coordinates."
+          action={{ label: "Set location", onPress: () => router.push("/location") }}
+        />
+      )}
+    </ScrollView>
+  );
+}

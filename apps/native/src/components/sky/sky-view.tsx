@@ -1,0 +1,95 @@
+import { type ReactNode, useCallback, useMemo } from "react";
+import { View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ObjectSheet } from "@/components/objects/object-sheet";
+import { SpotPanel } from "@/components/spot/spot-panel";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useSelectedId } from "@/hooks/use-selection";
+import { useServices } from "@/hooks/use-services";
+import type { Catalog } from "@/lib/catalog/catalog";
+import { markCourse } from "@/lib/sky/course";
+import { type Interests, markLight } from "@/lib/sky/markers";
+import { leaveMode } from "@/lib/sky/mode";
+import type { Observer } from "@skyglint/astro/frames";
+import { scoringObserver } from "@skyglint/astro/scoring";
+
+import { AlignPanel } from "./align-panel";
+import { AnswersPanel } from "./answers-panel";
+import { CompassPoints } from "./compass-points";
+import { Crosshair } from "./crosshair";
+import { LookControls } from "./look-controls";
+import { OptionsPanel } from "./options-panel";
+import { SkyHeader } from "./sky-header";
+import { SkyLabels } from "./sky-labels";
+import { SkyNotices } from "./sky-notices";
+import { SkyPicture } from "./sky-picture";
+import { useAircraftLayer } from "./use-aircraft";
+import { useBackdrop } from "./use-backdrop";
+import { useCourse } from "./use-course";
+import { useFavouriteRows, useSky } from "./use-sky";
+import { useSkyFrame } from "./use-sky-frame";
+import { useSkyMode } from "./use-sky-mode";
+
+export function SkyView({
+  catalog,
+  observer,
+}: {
+  catalog: Catalog;
+  observer: Observer;
+}): ReactNode {
+  const services = useServices();
+  const margins = { paddingTop: useSafeAreaInsets().top + 8, paddingBottom: useBottomInset() + 12 };
+  const { frame, onViewLayout, onGapLayout } = useSkyFrame();
+  const sky = useSky(catalog, observer);
+  const mode = useSkyMode(catalog);
+  const backdrop = useBackdrop();
+  const { aircraft, failure } = useAircraftLayer(observer);
+  const favouriteRows = useFavouriteRows(catalog);
+  const holdProgress = useSharedValue(0);
+  const closeSheet = useCallback(() => leaveMode(services), [services]);
+
+  const selectedId = useSelectedId();
+  const spotter = useMemo(() => scoringObserver(observer), [observer]);
+  const isSpotting = mode.name === "spot";
+  const course = useCourse(
+    catalog,
+    isSpotting ? mode.noradId : selectedId,
+    isSpotting ? spotter : observer,
+  );
+
+  const reference = mode.name === "align" ? mode.chosen : undefined;
+  const namesLights = backdrop.picture === "star-chart";
+  const interests = useMemo((): Interests => {
+    const target = reference ? markLight(sky, reference, "target") : course && markCourse(course);
+    return { target, favouriteRows, aircraft, namesLights };
+  }, [aircraft, course, favouriteRows, namesLights, reference, sky]);
+
+  return (
+    <View collapsable={false} onLayout={onViewLayout} className="bg-ground flex-1 overflow-hidden">
+      <SkyPicture sky={sky} track={course?.track} backdrop={backdrop} viewport={frame.viewport} />
+      <CompassPoints viewport={frame.viewport} />
+      <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
+      <SkyLabels sky={sky} interests={interests} frame={frame} />
+
+      <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
+        <SkyHeader />
+        {(mode.name === "look" || mode.name === "options") && (
+          <SkyNotices backdrop={backdrop} aircraftFailure={failure} />
+        )}
+        <View onLayout={onGapLayout} className="pointer-events-none min-h-20 grow" />
+        {mode.name === "look" && <LookControls sky={sky} course={course} />}
+        {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}
+        {mode.name === "identify" && <AnswersPanel sky={sky} question={mode.question} />}
+        {mode.name === "align" && (
+          <AlignPanel sky={sky} references={mode.references} chosen={mode.chosen} />
+        )}
+        {mode.name === "spot" && (
+          <SpotPanel sky={sky} course={course} holdProgress={holdProgress} />
+        )}
+      </View>
+      <ObjectSheet noradId={mode.name === "sheet" ? selectedId : null} onClose={closeSheet} />
+    </View>
+  );
+}

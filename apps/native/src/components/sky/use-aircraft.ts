@@ -1,0 +1,56 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useAppStore } from "@/hooks/use-app-store";
+import { useInFront } from "@/hooks/use-in-front";
+import { useServices } from "@/hooks/use-services";
+import { describeError, unwrap } from "@/lib/api-error";
+import { skyOptionsStore } from "@/lib/sky/options";
+import type { Aircraft } from "@skyglint/api/aircraft";
+import type { Observer } from "@skyglint/astro/frames";
+import { roundCoordinate } from "@skyglint/astro/scoring";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
+
+export interface AircraftReport {
+  aircraft: Aircraft[];
+  /** Why there are none. */
+  failure: string | null;
+}
+
+const NO_AIRCRAFT: AircraftReport = { aircraft: [], failure: null };
+
+/** A failure is a report like any other: it empties the layer, and stands until the next one. */
+export function useAircraftQuery(
+  observer: Observer,
+  enabled: boolean,
+): UseQueryResult<AircraftReport> {
+  const { api } = useServices();
+  const query = { lat: roundCoordinate(observer.latDeg), lon: roundCoordinate(observer.lonDeg) };
+  return useQuery({
+    queryKey: ["aircraft", query],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/aircraft", { params: { query }, signal })).then(
+        ({ aircraft }): AircraftReport => ({ aircraft, failure: null }),
+        (error): AircraftReport => ({ aircraft: [], failure: describeError(error) }),
+      ),
+    enabled,
+    staleTime: 0,
+    meta: { stored: false },
+  });
+}
+
+export function useAircraftLayer(observer: Observer): AircraftReport {
+  const { clock } = useServices();
+  const isOn = useAppStore(skyOptionsStore, ({ aircraft }) => aircraft);
+  const isLive = useInFront() && isOn;
+  const { data = NO_AIRCRAFT, refetch } = useAircraftQuery(observer, isLive);
+
+  useEffect(() => {
+    if (!isLive) return undefined;
+    return clock.every(POLL_INTERVAL_MS, () => void refetch({ cancelRefetch: false }));
+  }, [clock, isLive, refetch]);
+
+  return isOn ? data : NO_AIRCRAFT;
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import { useAppStore } from "@/hooks/use-app-store";
+import { usePermission } from "@/hooks/use-permission";
+import { useServices } from "@/hooks/use-services";
+import { changeSkyOptions, skyOptionsStore } from "@/lib/sky/options";
+
+export type CameraTrouble = "not-asked" | "denied" | "failed";
+
+export interface Backdrop {
+  /** Null until the system has said whether the camera is allowed. */
+  picture: "camera" | "star-chart" | null;
+  /** Why the star chart shows, unless that is by choice. */
+  trouble: CameraTrouble | null;
+  wantsCamera: boolean;
+  chooseCamera(wanted: boolean): Promise<void>;
+  reportFailure(): void;
+}
+
+export function useBackdrop(): Backdrop {
+  const services = useServices();
+  const { state, request } = usePermission(services.camera.permission);
+  const wantsCamera = useAppStore(skyOptionsStore, ({ camera }) => camera);
+  const [hasFailed, setHasFailed] = useState(false);
+  // After one refusal Android would still ask again, so its answer looks the same as before.
+  const [hasAsked, setHasAsked] = useState(false);
+
+  function findTrouble(): CameraTrouble | null {
+    if (!wantsCamera || state === null) return null;
+    if (state === "granted") return hasFailed ? "failed" : null;
+    return state === "askable" && !hasAsked ? "not-asked" : "denied";
+  }
+
+  async function chooseCamera(wanted: boolean): Promise<void> {
+    changeSkyOptions(services, { camera: wanted });
+    setHasFailed(false);
+    if (!wanted) return;
+    await request();
+    setHasAsked(true);
+  }
+
+  const trouble = findTrouble();
+  return {
+    picture: !wantsCamera || trouble ? "star-chart" : state && "camera",
+    trouble,
+    wantsCamera,
+    chooseCamera,
+    reportFailure: () => setHasFailed(true),
+  };
+}

@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from "react";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+
+import { useAppStore } from "@/hooks/use-app-store";
+import { useServices } from "@/hooks/use-services";
+import { chooseLabels, type Label, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
+import { placeLabel, type Placement, type SkyFrame } from "@/lib/sky/label-placement";
+import type { Interests } from "@/lib/sky/markers";
+import { pointingStore } from "@/lib/sky/pointing";
+import type { Sky } from "@/lib/sky/sky";
+
+/** By marker id. */
+export type Placements = SharedValue<Record<string, Placement | null>>;
+
+/** Chooses the labels twice a second, and at once when there is something new to show. */
+export function useLabels(sky: Sky, interests: Interests, frame: SkyFrame): Label[] {
+  const services = useServices();
+  const isPointing = useAppStore(pointingStore, ({ axes }) => axes !== null);
+  const [labels, setLabels] = useState<Label[]>([]);
+  const latest = useRef(labels);
+
+  useEffect(() => {
+    if (!isPointing) return undefined;
+
+    function choose(): void {
+      const { axes } = pointingStore(services).getState();
+      if (!axes) return;
+      const view = { axes, frame, nowMs: services.clock.nowMs() };
+      latest.current = chooseLabels(sky, interests, latest.current, view);
+      setLabels(latest.current);
+    }
+
+    choose();
+    const stops = [services.clock.every(LABEL_INTERVAL_MS, choose), sky.survey.subscribe(choose)];
+    return () => stops.forEach((stop) => stop());
+  }, [frame, interests, isPointing, services, sky]);
+
+  return labels;
+}
+
+/** Moves the labels with each reading of the sensors, and renders nothing to do so. */
+export function usePlacements(labels: Label[], frame: SkyFrame): Placements {
+  const services = useServices();
+  const placements: Placements = useSharedValue({});
+
+  useEffect(() => {
+    function place(): void {
+      const { axes } = pointingStore(services).getState();
+      if (!axes) return;
+      const nowMs = services.clock.nowMs();
+      const entries = labels.map(({ marker }) => {
+        const local = marker.locate(nowMs);
+        return [marker.id, local && placeLabel(marker, local, axes, frame)];
+      });
+      placements.set(Object.fromEntries(entries));
+    }
+
+    place();
+    return pointingStore(services).subscribe(place);
+  }, [frame, labels, placements, services]);
+
+  return placements;
+}

@@ -1,0 +1,67 @@
+import { useEffect, useMemo } from "react";
+
+import { useFavourites } from "@/hooks/use-favourites";
+import { useFilters } from "@/hooks/use-filters";
+import { useInFront } from "@/hooks/use-in-front";
+import { useServices } from "@/hooks/use-services";
+import type { Catalog } from "@/lib/catalog/catalog";
+import { createDotStyler } from "@/lib/globe/dot-styles";
+import { followMotion } from "@/lib/sky/pointing";
+import { createSky, findSkyRow, restyleSky, type Sky } from "@/lib/sky/sky";
+import { catchUpSky } from "@/lib/sky/survey";
+import { runInSlices } from "@/lib/slices";
+import type { Clock } from "@/services/clock";
+import type { Observer } from "@skyglint/astro/frames";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+function keepUp(sky: Sky, clock: Clock): () => void {
+  let cancelWork = runInSlices(catchUpSky(sky, clock.nowMs));
+  const stopTicks = clock.every(SECOND_MS, () => {
+    cancelWork();
+    cancelWork = runInSlices(catchUpSky(sky, clock.nowMs));
+  });
+  return () => {
+    stopTicks();
+    cancelWork();
+  };
+}
+
+export function useFavouriteRows(catalog: Catalog): number[] {
+  const noradIds = useFavourites();
+  return useMemo(
+    () => noradIds.flatMap((id) => findSkyRow(catalog, id) ?? []),
+    [catalog, noradIds],
+  );
+}
+
+/** Runs the sky and the sensors, and keeps the display on, while the screen is in front. */
+export function useSky(catalog: Catalog, observer: Observer): Sky {
+  const services = useServices();
+  const { clock, system } = services;
+  const inFront = useInFront();
+  const filters = useFilters();
+  const favouriteRows = useFavouriteRows(catalog);
+  const sky = useMemo(
+    () => createSky(catalog, observer, clock.nowMs()),
+    [catalog, clock, observer],
+  );
+
+  useEffect(() => {
+    if (!inFront) return undefined;
+    const nowMs = clock.nowMs();
+    const favouriteIds = favouriteRows.map((row) => sky.catalog.noradId[row]!);
+    restyleSky(
+      sky,
+      createDotStyler(sky.catalog, { filters, favouriteIds, launch: null }, nowMs),
+      nowMs,
+    );
+    return keepUp(sky, clock);
+  }, [clock, favouriteRows, filters, inFront, sky]);
+
+  useEffect(
+    () => (inFront ? followMotion(services, observer) : undefined),
+    [inFront, observer, services],
+  );
+  useEffect(() => (inFront ? system.keepAwake() : undefined), [inFront, system]);
+  return sky;
+}

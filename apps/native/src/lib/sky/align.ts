@@ -1,0 +1,51 @@
+import type { Services } from "@/services/services";
+import { wrap180 } from "@skyglint/astro/angles";
+import { toLocalDirection } from "@skyglint/astro/frames";
+import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import { measureMisalignment } from "@skyglint/astro/pointing";
+import { localSunDirection } from "@skyglint/astro/sky-queries";
+import { angleBetweenDeg, elevationDegOf } from "@skyglint/astro/vectors";
+
+import { formatDegrees } from "../format/numbers";
+import { alignmentStore, pointingStore } from "./pointing";
+import type { Sky } from "./sky";
+import { listVisibleLights, nameInSentence, type VisibleLight } from "./visible-lights";
+
+const MOST_REFERENCES = 6;
+/** Nearer the zenith, a slip of the hand is a large turn of the compass. */
+const HIGHEST_REFERENCE_DEG = 70;
+const LEAST_FROM_SUN_DEG = 30;
+/** Refraction shows the Sun until it is this far below the horizon. */
+const SUNSET_DEG = -1;
+const MOST_TILT_ERROR_DEG = 5;
+
+/** What there is to align on, brightest first. Nothing that would have the user look towards the Sun. */
+export function listReferences(sky: Sky, nowMs: number): VisibleLight[] {
+  const sun = localSunDirection(sky.tracker, nowMs);
+  const sunHasSet = elevationDegOf(sun) < SUNSET_DEG;
+  return listVisibleLights(sky, nowMs)
+    .filter(({ direction }) => elevationDegOf(direction) <= HIGHEST_REFERENCE_DEG)
+    .filter(({ direction }) => sunHasSet || angleBetweenDeg(direction, sun) >= LEAST_FROM_SUN_DEG)
+    .slice(0, MOST_REFERENCES);
+}
+
+/** Takes it that the crosshair is on the real light. Gives the reason if that cannot be so. */
+export function alignOn(services: Services, sky: Sky, light: NaturalLight): string | null {
+  const { axes } = pointingStore(services).getState();
+  if (!axes) return "The motion sensors have not answered yet. Try again in a moment.";
+
+  const direction = toLocalDirection(sky.tracker.site, light.teme, services.clock.nowMs());
+  const { turnDeg, tooHighDeg } = measureMisalignment(axes.forward, direction);
+  if (Math.abs(tooHighDeg) > MOST_TILT_ERROR_DEG) {
+    const error = `${formatDegrees(Math.abs(tooHighDeg))} too ${tooHighDeg > 0 ? "high" : "low"}`;
+    return `The crosshair is ${error} to be on ${nameInSentence(light)}.`;
+  }
+  alignmentStore(services).setState(({ offsetDeg }) => ({
+    offsetDeg: wrap180(offsetDeg + turnDeg),
+  }));
+  return null;
+}
+
+export function resetAlignment(services: Services): void {
+  alignmentStore(services).setState({ offsetDeg: 0 });
+}

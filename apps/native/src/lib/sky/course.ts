@@ -1,0 +1,69 @@
+import type { Observer } from "@skyglint/astro/frames";
+import { lookAt } from "@skyglint/astro/look";
+import type { Orbit } from "@skyglint/astro/orbit";
+import { findNextPass, type NextPass } from "@skyglint/astro/pass-list";
+import { HOUR_MS } from "@skyglint/astro/time";
+import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/tracks";
+import { toDirection, type Vector } from "@skyglint/astro/vectors";
+
+import { type Catalog, factsAt, type ObjectFacts, orbitAt } from "../catalog/catalog";
+import type { Marker } from "./markers";
+import { findSkyRow } from "./sky";
+
+/** The selected object's pass: the one under way, or else the next. */
+export interface Course {
+  object: ObjectFacts;
+  orbit: Orbit;
+  observer: Observer;
+  next: NextPass;
+  /** From rise to set. Empty if there is no pass. */
+  track: TrackPoint[];
+  /** When the object rises or sets, and the course must be plotted again. */
+  untilMs: number;
+}
+
+export interface CourseRequest {
+  noradId: number;
+  observer: Observer;
+  leastPeakDeg: number;
+}
+
+function findEndMs(next: NextPass): number | null {
+  if (next.kind === "upcoming") return next.pass.riseMs;
+  return next.kind === "up-now" ? next.pass.setMs : null;
+}
+
+/** Null for an object that has no orbit. */
+export function plotCourse(catalog: Catalog, request: CourseRequest, nowMs: number): Course | null {
+  const { noradId, observer, leastPeakDeg } = request;
+  const row = findSkyRow(catalog, noradId);
+  const orbit = row === undefined ? null : orbitAt(catalog, row);
+  if (row === undefined || !orbit) return null;
+
+  // A pass too low to wait for is still followed while it is under way.
+  const soonest = findNextPass(orbit, observer, nowMs, 0);
+  const next =
+    soonest.kind === "upcoming" ? findNextPass(orbit, observer, nowMs, leastPeakDeg) : soonest;
+  return {
+    object: factsAt(catalog, row),
+    orbit,
+    observer,
+    next,
+    track: "pass" in next ? traceSkyTrack(orbit, observer, next.pass) : [],
+    untilMs: findEndMs(soonest) ?? nowMs + HOUR_MS,
+  };
+}
+
+/** Marks the object, or while it is down, the point where it will rise. */
+export function markCourse({ object, orbit, observer, next, track }: Course): Marker {
+  const riseDirection = next.kind === "upcoming" ? track[0]?.direction : undefined;
+
+  function locate(timeMs: number): Vector | null {
+    if (riseDirection) return riseDirection;
+    const look = lookAt(orbit, observer, timeMs);
+    return look && look.elevationDeg > 0 ? toDirection(look) : null;
+  }
+
+  const name = riseDirection ? `${object.name} rises here` : object.name;
+  return { id: object.noradId, kind: "target", name, locate };
+}

@@ -1,0 +1,136 @@
+import type { CameraAxes } from "@skyglint/astro/pointing";
+import { isInside, type ScreenBox } from "@skyglint/astro/projection";
+import { SECOND_MS } from "@skyglint/astro/time";
+import { elevationDegOf, type Vector } from "@skyglint/astro/vectors";
+
+import { findRows } from "../catalog/catalog";
+import {
+  hasArrow,
+  outlineLabel,
+  placeLabel,
+  type Placement,
+  type SkyFrame,
+} from "./label-placement";
+import { type Interests, listMarkers, type Marker, MARKER_KINDS } from "./markers";
+import type { Sky } from "./sky";
+
+export const LABEL_INTERVAL_MS = 500;
+
+/** Arrows to favourites count among the satellites too. */
+const MOST_LABELS = { satellite: 15, aircraft: 10, light: 6, arrow: 3 };
+type Quota = keyof typeof MOST_LABELS;
+
+// A label that is showing has the edge over a newcomer in every test, so that none flickers.
+const LEAST_SHOWN_MS = 2 * SECOND_MS;
+const GAP_TO_APPEAR = 10;
+const GAP_TO_STAY = 3;
+const SHOWN_DISTANCE_SHARE = 0.35;
+const SHOWN_MAGNITUDE_BONUS = 1;
+
+export interface Label {
+  marker: Marker;
+  /** In whole degrees. */
+  elevationDeg: number;
+  shownSinceMs: number;
+}
+
+export interface SkyView {
+  axes: CameraAxes;
+  frame: SkyFrame;
+  nowMs: number;
+}
+
+interface Candidate {
+  marker: Marker;
+  local: Vector;
+  outline: ScreenBox;
+  isArrow: boolean;
+  shown: Label | undefined;
+  tier: number;
+  rank: number;
+}
+
+function rankInTier(
+  { magnitude }: Marker,
+  { x, y }: Placement,
+  shown: Label | undefined,
+  { frame, nowMs }: SkyView,
+): number {
+  if (shown && nowMs - shown.shownSinceMs < LEAST_SHOWN_MS) return Number.MIN_SAFE_INTEGER;
+  if (magnitude !== undefined) return shown ? magnitude - SHOWN_MAGNITUDE_BONUS : magnitude;
+  const distance = Math.hypot(x - frame.viewport.width / 2, y - frame.viewport.height / 2);
+  return shown ? distance * SHOWN_DISTANCE_SHARE : distance;
+}
+
+/** Null if the label would not be in clear view. One that is showing may slide off either side. */
+function consider(marker: Marker, shown: Label | undefined, view: SkyView): Candidate | null {
+  const { clear, fontScale } = view.frame;
+  const local = marker.locate(view.nowMs);
+  const placement = local && placeLabel(marker, local, view.axes, view.frame);
+  if (!placement) return null;
+
+  const outline = outlineLabel(marker, placement, fontScale);
+  const isWhole = outline.left >= clear.left && outline.right <= clear.right;
+  const isClear = isInside(placement, clear) && outline.top >= clear.top && (isWhole || shown);
+  if (!isClear && !hasArrow(marker)) return null;
+
+  return {
+    marker,
+    local,
+    outline,
+    isArrow: placement.turnRad !== null,
+    shown,
+    tier: MARKER_KINDS.indexOf(marker.kind),
+    rank: rankInTier(marker, placement, shown, view),
+  };
+}
+
+function areWithin(gap: number, a: ScreenBox, b: ScreenBox): boolean {
+  return (
+    a.top < b.bottom + gap &&
+    b.top < a.bottom + gap &&
+    a.left < b.right + gap &&
+    b.left < a.right + gap
+  );
+}
+
+function listQuotas({ marker: { kind }, isArrow }: Candidate): Quota[] {
+  if (kind === "aircraft" || kind === "light") return [kind];
+  return kind === "favourite" && isArrow ? ["satellite", "arrow"] : ["satellite"];
+}
+
+function fitOnScreen(candidates: Candidate[]): Candidate[] {
+  const left = { ...MOST_LABELS };
+  const fitted: Candidate[] = [];
+  for (const candidate of candidates) {
+    const gap = candidate.shown ? GAP_TO_STAY : GAP_TO_APPEAR;
+    const quotas = listQuotas(candidate);
+    if (quotas.some((quota) => left[quota] === 0)) continue;
+    if (fitted.some(({ outline }) => areWithin(gap, outline, candidate.outline))) continue;
+    for (const quota of quotas) left[quota]--;
+    fitted.push(candidate);
+  }
+  return fitted;
+}
+
+/** The labels to show from now on, given those that are showing. None overlaps another. */
+export function chooseLabels(
+  sky: Sky,
+  interests: Interests,
+  showing: Label[],
+  view: SkyView,
+): Label[] {
+  const shownById = new Map(showing.map((label) => [label.marker.id, label]));
+  const shownIds = showing.map(({ marker }) => marker.id).filter((id) => typeof id === "number");
+  const shownRows = findRows(sky.catalog, shownIds);
+  const candidates = listMarkers(sky, interests, shownRows, view.axes.forward, view.nowMs)
+    .map((marker) => consider(marker, shownById.get(marker.id), view))
+    .filter((candidate) => candidate !== null)
+    .sort((a, b) => a.tier - b.tier || a.rank - b.rank);
+
+  return fitOnScreen(candidates).map(({ marker, local, shown }) => ({
+    marker,
+    elevationDeg: Math.round(elevationDegOf(local)),
+    shownSinceMs: shown?.shownSinceMs ?? view.nowMs,
+  }));
+}

@@ -1,0 +1,109 @@
+import type { CameraAxes } from "@skyglint/astro/pointing";
+import {
+  isInside,
+  placeEdgeArrow,
+  project,
+  type ScreenBox,
+  type ScreenPoint,
+  type Viewport,
+} from "@skyglint/astro/projection";
+import type { Vector } from "@skyglint/astro/vectors";
+
+import type { Marker } from "./markers";
+
+const TAG_HEIGHT = 20;
+/** Enough for capitals at 12 points. A name that is wider all the same is cut short. */
+const LETTER_WIDTH = 8;
+/** The padding and the elevation. */
+const TAG_EXTRA_WIDTH = 44;
+const TAG_LIFT = 12;
+/** Clears the ring that SatSpot draws around the crosshair. */
+const TARGET_TAG_LIFT = 36;
+const MARK_RADIUS = 8;
+const ARROW_MARGIN = 20;
+const SIDE_MARGIN = 4;
+
+export interface SkyFrame {
+  viewport: Viewport;
+  /** The part of the viewport that no control covers. */
+  clear: ScreenBox;
+  fontScale: number;
+}
+
+/** A label is a mark at `x` and `y`, under a tag that holds its words. */
+export interface Placement extends ScreenPoint {
+  tagLeft: number;
+  tagTop: number;
+  /** Set when the marker is out of view, and the mark is an arrow that leads to it. */
+  turnRad: number | null;
+}
+
+export function measureTag(
+  { name }: Pick<Marker, "name">,
+  fontScale: number,
+): { width: number; height: number } {
+  return {
+    width: (name.length * LETTER_WIDTH + TAG_EXTRA_WIDTH) * fontScale,
+    height: TAG_HEIGHT * fontScale,
+  };
+}
+
+export function hasArrow({ kind }: Pick<Marker, "kind">): boolean {
+  return kind === "target" || kind === "favourite";
+}
+
+/** Its tag stays whole on the screen, and its mark becomes an arrow at the edge. */
+function placeWithArrow(
+  marker: Marker,
+  local: Vector,
+  axes: CameraAxes,
+  frame: SkyFrame,
+): Placement {
+  const { viewport, clear, fontScale } = frame;
+  const { width, height } = measureTag(marker, fontScale);
+  const box: ScreenBox = {
+    left: clear.left + ARROW_MARGIN,
+    right: clear.right - ARROW_MARGIN,
+    top: clear.top + height + ARROW_MARGIN,
+    bottom: clear.bottom - ARROW_MARGIN,
+  };
+  const point = project(local, axes, viewport);
+  const { x, y, turnRad } =
+    point && isInside(point, box)
+      ? { x: point.x, y: point.y, turnRad: null }
+      : placeEdgeArrow(local, axes, viewport, box);
+  const lift = marker.kind === "target" && turnRad === null ? TARGET_TAG_LIFT : TAG_LIFT;
+  const rightmost = clear.right - SIDE_MARGIN - width;
+  return {
+    x,
+    y,
+    turnRad,
+    tagLeft: Math.max(clear.left + SIDE_MARGIN, Math.min(x - width / 2, rightmost)),
+    tagTop: Math.max(clear.top, y - lift - height),
+  };
+}
+
+/** Null for what is behind the camera and has no arrow. */
+export function placeLabel(
+  marker: Marker,
+  local: Vector,
+  axes: CameraAxes,
+  frame: SkyFrame,
+): Placement | null {
+  if (hasArrow(marker)) return placeWithArrow(marker, local, axes, frame);
+  const point = project(local, axes, frame.viewport);
+  if (!point) return null;
+  const { x, y } = point;
+  const { width, height } = measureTag(marker, frame.fontScale);
+  return { x, y, turnRad: null, tagLeft: x - width / 2, tagTop: y - TAG_LIFT - height };
+}
+
+/** The box around a label's tag and mark. */
+export function outlineLabel(marker: Marker, placement: Placement, fontScale: number): ScreenBox {
+  return {
+    left: placement.tagLeft,
+    right: placement.tagLeft + measureTag(marker, fontScale).width,
+    top: placement.tagTop,
+    bottom: placement.y + MARK_RADIUS,
+  };
+}

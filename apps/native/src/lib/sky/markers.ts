@@ -1,0 +1,106 @@
+import type { Aircraft } from "@skyglint/api/aircraft";
+import { toLocalDirection } from "@skyglint/astro/frames";
+import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import type { Vector } from "@skyglint/astro/vectors";
+
+import { nameAt } from "../catalog/catalog";
+import { findAircraft, nameAircraft } from "./aircraft";
+import { hasDot, locateRow, type Sky } from "./sky";
+import { listRowsToLabel } from "./survey";
+
+const FAINTEST_NAMED_MAGNITUDE = 1.5;
+
+/** In order of their claim to a place on the screen. */
+export const MARKER_KINDS = [
+  "target",
+  "favourite",
+  "aircraft",
+  "bright",
+  "light",
+  "nearby",
+] as const;
+export type MarkerKind = (typeof MARKER_KINDS)[number];
+
+/** Something in the sky that could have a label. */
+export interface Marker {
+  /** For a satellite, its catalog number. */
+  id: number | string;
+  kind: MarkerKind;
+  name: string;
+  /** Markers that have one rank by it, and the rest by their distance from the crosshair. */
+  magnitude?: number;
+  /** A vector of any length in the local frame, or null while there is nothing to show. */
+  locate(timeMs: number): Vector | null;
+}
+
+/** What the user has asked to see. */
+export interface Interests {
+  target: Marker | null;
+  favouriteRows: number[];
+  aircraft: Aircraft[];
+  /** Whether the Moon, the planets and the brightest stars are named. */
+  namesLights: boolean;
+}
+
+function markSatellite(sky: Sky, row: number, kind: MarkerKind, magnitude?: number): Marker {
+  return {
+    id: sky.catalog.noradId[row]!,
+    kind,
+    name: nameAt(sky.catalog, row),
+    magnitude,
+    locate: (timeMs) => locateRow(sky, row, timeMs),
+  };
+}
+
+function markAircraft({ observer }: Sky, aircraft: Aircraft): Marker {
+  return {
+    id: `aircraft ${aircraft.icao24}`,
+    kind: "aircraft",
+    name: nameAircraft(aircraft),
+    locate: (timeMs) => findAircraft(aircraft, observer, timeMs)?.direction ?? null,
+  };
+}
+
+export function markLight(sky: Sky, light: NaturalLight, kind: MarkerKind): Marker {
+  const { name, magnitude, teme } = light;
+
+  function locate(timeMs: number): Vector | null {
+    const direction = toLocalDirection(sky.tracker.site, teme, timeMs);
+    return direction[2] > 0 ? direction : null;
+  }
+
+  return { id: name, kind, name, magnitude, locate };
+}
+
+function isWorthNaming({ kind, name, magnitude }: NaturalLight): boolean {
+  return magnitude <= FAINTEST_NAMED_MAGNITUDE || kind !== "star" || name === "Polaris";
+}
+
+/** The candidates for a label. `labelledRows` are always among them, so that a label can stay. */
+export function listMarkers(
+  sky: Sky,
+  { target, favouriteRows, aircraft, namesLights }: Interests,
+  labelledRows: number[],
+  aim: Vector,
+  nowMs: number,
+): Marker[] {
+  const { brightest, lights } = sky.survey.getState();
+  const markers = new Map(target ? [[target.id, target]] : []);
+
+  function add(marker: Marker): void {
+    if (!markers.has(marker.id)) markers.set(marker.id, marker);
+  }
+
+  function addSatellite(row: number, kind: MarkerKind, magnitude?: number): void {
+    if (hasDot(sky, row)) add(markSatellite(sky, row, kind, magnitude));
+  }
+
+  for (const row of favouriteRows) addSatellite(row, "favourite");
+  for (const { row, magnitude } of brightest) addSatellite(row, "bright", magnitude);
+  for (const row of labelledRows) addSatellite(row, "nearby");
+  for (const row of listRowsToLabel(sky, aim, nowMs)) addSatellite(row, "nearby");
+  for (const plane of aircraft) add(markAircraft(sky, plane));
+  if (namesLights)
+    for (const light of lights.filter(isWorthNaming)) add(markLight(sky, light, "light"));
+  return [...markers.values()];
+}

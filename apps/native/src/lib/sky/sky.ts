@@ -1,0 +1,160 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { RAD_PER_DEG } from "@skyglint/astro/angles";
+import { ARC_FLOATS, readArc } from "@skyglint/astro/arcs";
+import { estimateSatelliteMagnitude } from "@skyglint/astro/brightness";
+import { altitudeKmOf } from "@skyglint/astro/earth";
+import { type Observer, toTemeKm } from "@skyglint/astro/frames";
+import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import {
+  findInSky,
+  forEachInSky,
+  localSunDirection,
+  type SkyObject,
+} from "@skyglint/astro/sky-queries";
+import { NONE } from "@skyglint/astro/sky-slots";
+import { createSkyTracker, skyTimeS, type SkyTracker } from "@skyglint/astro/sky-tracker";
+import { dot, length, type Vector } from "@skyglint/astro/vectors";
+
+import { type Catalog, elementsAt, findRow } from "../catalog/catalog";
+import { type DotStyler, HIDDEN } from "../globe/dot-styles";
+import { estimateStandardMagnitude } from "./standard-magnitude";
+
+/** A dot's style, as a `DotStyler` gives it, and then its standard magnitude. */
+export const DOT_FLOATS = 2;
+
+/** The dots in a patch of sky about ten degrees across. */
+export interface Patch {
+  centre: Vector;
+  rows: number[];
+}
+
+/** What a look at the whole sky found. Choosing labels reads this instead of every object. */
+export interface Survey {
+  atMs: number;
+  patches: Patch[];
+  /** The dots that the eye can see, brightest first. */
+  brightest: Sighting[];
+  lights: NaturalLight[];
+  lightsAtMs: number;
+}
+
+/** Everything above one observer's horizon, whatever the filters. It changes in place. */
+export interface Sky {
+  catalog: Catalog;
+  observer: Observer;
+  tracker: SkyTracker;
+  styler: DotStyler;
+  /** By the tracker's slot. A larger array replaces it when the tracker's grows. */
+  dots: Float32Array;
+  /** Rises whenever the arcs or the dots change. */
+  revision: number;
+  survey: StoreApi<Survey>;
+}
+
+export interface Sighting extends SkyObject {
+  row: number;
+  /** If it is sunlit. */
+  magnitude: number;
+}
+
+function paintDot(sky: Sky, slot: number, row: number, altitudeKm: number): void {
+  const floats = (sky.tracker.slots.arcs.length / ARC_FLOATS) * DOT_FLOATS;
+  if (sky.dots.length < floats) {
+    const dots = new Float32Array(floats);
+    dots.set(sky.dots);
+    sky.dots = dots;
+  }
+  sky.dots[slot * DOT_FLOATS] = sky.styler(row, altitudeKm);
+  sky.dots[slot * DOT_FLOATS + 1] = estimateStandardMagnitude(sky.catalog, row);
+  sky.revision++;
+}
+
+/** It is empty until `catchUpSky` has filled it, and its dots are hidden until it has a styler. */
+export function createSky(catalog: Catalog, observer: Observer, nowMs: number): Sky {
+  const tracker = createSkyTracker(
+    {
+      count: catalog.size,
+      observer,
+      elementsAt: (row) => (catalog.hostId[row] ? null : elementsAt(catalog, row)),
+      onArc: (slot, row, altitudeKm) => paintDot(sky, slot, row, altitudeKm),
+    },
+    nowMs,
+  );
+  const sky: Sky = {
+    catalog,
+    observer,
+    tracker,
+    styler: () => HIDDEN,
+    dots: new Float32Array(),
+    revision: 0,
+    survey: createStore<Survey>(() => ({
+      atMs: -Infinity,
+      patches: [],
+      brightest: [],
+      lights: [],
+      lightsAtMs: -Infinity,
+    })),
+  };
+  return sky;
+}
+
+export function restyleSky(sky: Sky, styler: DotStyler, nowMs: number): void {
+  const { site, slots } = sky.tracker;
+  const localKm: Vector = [0, 0, 0];
+  sky.styler = styler;
+  slots.objectIndexes.forEach((row, slot) => {
+    // An arc that has run out is painted when it is renewed.
+    if (!readArc(slots.arcs, slot, skyTimeS(sky.tracker, nowMs), localKm)) return;
+    paintDot(sky, slot, row, altitudeKmOf(toTemeKm(site, localKm, nowMs)));
+  });
+  sky.survey.setState({ atMs: -Infinity });
+}
+
+export function hasDot(sky: Sky, row: number): boolean {
+  return (sky.dots[sky.tracker.slots.slotOf[row]! * DOT_FLOATS] ?? HIDDEN) !== HIDDEN;
+}
+
+/** Where the row's dot is, in kilometres from the observer. Null unless it is above the horizon. */
+export function locateRow({ tracker }: Sky, row: number, timeMs: number): Vector | null {
+  const { arcs, slotOf } = tracker.slots;
+  const localKm: Vector = [0, 0, 0];
+  const slot = slotOf[row]!;
+  const found = slot !== NONE && readArc(arcs, slot, skyTimeS(tracker, timeMs), localKm);
+  return found && localKm[2] > 0 ? localKm : null;
+}
+
+export function sightRow({ tracker, catalog }: Sky, row: number, timeMs: number): Sighting | null {
+  const object = findInSky(tracker, row, timeMs);
+  if (!object) return null;
+  const standard = estimateStandardMagnitude(catalog, row);
+  const magnitude = estimateSatelliteMagnitude(
+    standard,
+    object,
+    localSunDirection(tracker, timeMs),
+  );
+  return { ...object, row, magnitude };
+}
+
+/** Every object within an angle of a direction, whatever the filters, nearest first. */
+export function listRowsNear(
+  sky: Sky,
+  direction: Vector,
+  withinDeg: number,
+  timeMs: number,
+): number[] {
+  const leastCosine = Math.cos(withinDeg * RAD_PER_DEG);
+  const near: { row: number; cosine: number }[] = [];
+  forEachInSky(sky.tracker, timeMs, (row, localKm) => {
+    const cosine = dot(localKm, direction) / length(localKm);
+    if (cosine >= leastCosine) near.push({ row, cosine });
+  });
+  return near.sort((a, b) => b.cosine - a.cosine).map(({ row }) => row);
+}
+
+/** The row that stands for an object in the sky, which for a docked craft is its station's. */
+export function findSkyRow(catalog: Catalog, noradId: number): number | undefined {
+  const row = findRow(catalog, noradId);
+  const hostId = row === undefined ? 0 : catalog.hostId[row]!;
+  return hostId ? findRow(catalog, hostId) : row;
+}

@@ -1,0 +1,107 @@
+import { RAD_PER_DEG } from "@skyglint/astro/angles";
+import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
+import { listNaturalLights } from "@skyglint/astro/natural-lights";
+import { forEachInSky } from "@skyglint/astro/sky-queries";
+import { advanceSky } from "@skyglint/astro/sky-tracker";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { dot, length, normalise, type Vector } from "@skyglint/astro/vectors";
+import { isDark } from "@skyglint/astro/visibility";
+
+import { HIDDEN } from "../globe/dot-styles";
+import type { SlicedWork } from "../slices";
+import { DOT_FLOATS, locateRow, type Patch, type Sighting, sightRow, type Sky } from "./sky";
+
+/** The fastest objects move a degree a second, so none strays more than a patch between surveys. */
+const SURVEY_INTERVAL_MS = 10 * SECOND_MS;
+const LIGHTS_INTERVAL_MS = 5 * MINUTE_MS;
+/** Patches are where the sky's unit sphere cuts a grid of cubes, this many to its radius. */
+const CUBES_PER_RADIUS = 6;
+const CUBES_ACROSS = 2 * CUBES_PER_RADIUS + 1;
+const EASILY_SEEN_MAGNITUDE = 5.5;
+/** How much brighter than half lit an object gets, with the Sun not far below the horizon. */
+const PHASE_GAIN_MAGNITUDE = 1;
+
+const AIMED_DEG = 3;
+const AIMED_PATCHES_DEG = 11;
+const NEAR_PATCHES_DEG = 22;
+const SCREEN_PATCHES_DEG = 45;
+const ENOUGH_ROWS = 40;
+
+function listBrightest(sky: Sky, rows: number[], nowMs: number): Sighting[] {
+  if (!isDark(sky.observer, nowMs)) return [];
+  return rows
+    .flatMap((row) => sightRow(sky, row, nowMs) ?? [])
+    .filter(({ visible, magnitude }) => visible && magnitude <= EASILY_SEEN_MAGNITUDE)
+    .sort((a, b) => a.magnitude - b.magnitude);
+}
+
+function surveyDots(sky: Sky, nowMs: number): void {
+  const { dots, tracker } = sky;
+  const { slotOf } = tracker.slots;
+  const patches = new Map<number, Patch>();
+  const maybeBright: number[] = [];
+
+  forEachInSky(tracker, nowMs + SURVEY_INTERVAL_MS / 2, (row, localKm) => {
+    const at = slotOf[row]! * DOT_FLOATS;
+    if (dots[at] === HIDDEN) return;
+    const rangeKm = length(localKm);
+    const halfLit = dots[at + 1]! + 5 * Math.log10(rangeKm / STANDARD_RANGE_KM);
+    if (halfLit - PHASE_GAIN_MAGNITUDE <= EASILY_SEEN_MAGNITUDE) maybeBright.push(row);
+
+    const cubesPerKm = CUBES_PER_RADIUS / rangeKm;
+    const east = Math.round(localKm[0] * cubesPerKm);
+    const north = Math.round(localKm[1] * cubesPerKm);
+    const up = Math.round(localKm[2] * cubesPerKm);
+    const key = (up * CUBES_ACROSS + north) * CUBES_ACROSS + east;
+    const patch = patches.get(key);
+    if (patch) patch.rows.push(row);
+    else patches.set(key, { centre: normalise([east, north, up]), rows: [row] });
+  });
+
+  const brightest = listBrightest(sky, maybeBright, nowMs);
+  sky.survey.setState({ atMs: nowMs, patches: [...patches.values()], brightest });
+}
+
+/** Does whatever is due. Run it every second. */
+export function* catchUpSky(sky: Sky, readClock: () => number): SlicedWork {
+  while (advanceSky(sky.tracker, readClock())) yield;
+
+  const { atMs, lightsAtMs } = sky.survey.getState();
+  const nowMs = readClock();
+  if (Math.abs(nowMs - lightsAtMs) >= LIGHTS_INTERVAL_MS) {
+    yield;
+    sky.survey.setState({ lights: listNaturalLights(sky.observer, nowMs), lightsAtMs: nowMs });
+  }
+  if (Math.abs(nowMs - atMs) >= SURVEY_INTERVAL_MS) {
+    yield;
+    surveyDots(sky, nowMs);
+  }
+}
+
+function keepWithin(patches: Patch[], aim: Vector, withinDeg: number): Patch[] {
+  const leastCosine = Math.cos(withinDeg * RAD_PER_DEG);
+  return patches.filter(({ centre }) => dot(centre, aim) >= leastCosine);
+}
+
+function sampleRows(patches: Patch[]): number[] {
+  const perPatch = Math.ceil(ENOUGH_ROWS / patches.length);
+  return patches.flatMap(({ rows }) => rows.slice(0, perPatch));
+}
+
+/**
+ * Every dot that is all but under the crosshair, and a few from each patch around it. A patch has room
+ * for only a label or two, so the rest need not be looked at.
+ */
+export function listRowsToLabel(sky: Sky, aim: Vector, nowMs: number): number[] {
+  const onScreen = keepWithin(sky.survey.getState().patches, aim, SCREEN_PATCHES_DEG);
+  const near = keepWithin(onScreen, aim, NEAR_PATCHES_DEG);
+  const leastCosine = Math.cos(AIMED_DEG * RAD_PER_DEG);
+  const aimed = keepWithin(near, aim, AIMED_PATCHES_DEG)
+    .flatMap(({ rows }) => rows)
+    .filter((row) => {
+      const localKm = locateRow(sky, row, nowMs);
+      return localKm !== null && dot(localKm, aim) >= leastCosine * length(localKm);
+    });
+  const around = sampleRows(near);
+  return aimed.concat(around.length >= ENOUGH_ROWS / 2 ? around : sampleRows(onScreen));
+}

@@ -1,9 +1,13 @@
 import { useCatalogSync } from "@/hooks/use-catalog-sync";
 import { useCheckInSending } from "@/hooks/use-check-in-sending";
 import { useOnForeground } from "@/hooks/use-on-foreground";
+import { useNotificationTaps } from "@/hooks/use-open-notification";
+import { usePushTokenSync } from "@/hooks/use-push-token-sync";
 import { useQueryRefresh } from "@/hooks/use-query-refresh";
+import { useReminderUpkeep } from "@/hooks/use-reminders";
 import { useServerProbe } from "@/hooks/use-server-probe";
 import { useServices } from "@/hooks/use-services";
+import { useFavouritesRadioDownload } from "@/hooks/use-transmitters";
 import { refreshPlace } from "@/lib/place";
 
 /** Everything that runs for as long as the app does, whichever screen is open. */
@@ -14,5 +18,9 @@ export function BackgroundWork(): null {
   useQueryRefresh();
   useCatalogSync();
   useCheckInSending();
+  useReminderUpkeep();
+  useFavouritesRadioDownload();
+  usePushTokenSync();
+  useNotificationTaps();
   return null;
 }

@@ -1,0 +1,96 @@
+import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
+import IconBell from "@tabler/icons-react-native/IconBell";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { PagedList } from "@/components/ui/paged-list";
+import { Text } from "@/components/ui/text";
+import { TextButton } from "@/components/ui/text-button";
+import { useInbox, useMarkAsRead } from "@/hooks/use-inbox";
+import { useOpenNotification } from "@/hooks/use-open-notification";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { usePushPermission } from "@/hooks/use-push-permission";
+import { useSession } from "@/hooks/use-session";
+import { describeError } from "@/lib/api-error";
+import { formatNumber } from "@/lib/format/numbers";
+
+import { AlertsSignIn } from "./alerts-sign-in";
+import { NotificationRow } from "./notification-row";
+import { PermissionBanner } from "./permission-banner";
+
+function useOpenSettings(): () => void {
+  const openTab = useOpenTab();
+  return () => openTab("/profile/notifications");
+}
+
+function SettingsButton(): ReactNode {
+  return (
+    <IconButton
+      icon={IconAdjustmentsHorizontal}
+      label="Notification settings"
+      onPress={useOpenSettings()}
+    />
+  );
+}
+
+function renderSettingsButton(): ReactNode {
+  return <SettingsButton />;
+}
+
+function InboxHeader({ unread }: { unread: number }): ReactNode {
+  const permission = usePushPermission();
+  const { mutate, error } = useMarkAsRead();
+  return (
+    <View className="gap-1 px-4 pt-2">
+      <PermissionBanner permission={permission} />
+      {unread > 0 && (
+        <View className="flex-row items-center justify-between">
+          <Text variant="muted">{formatNumber(unread)} unread</Text>
+          <TextButton label="Mark all as read" onPress={() => mutate({})} className="-mr-2" />
+        </View>
+      )}
+      {error && <Banner tone="danger" message={describeError(error)} />}
+    </View>
+  );
+}
+
+function InboxList(): ReactNode {
+  const inbox = useInbox();
+  const open = useOpenNotification();
+  const openSettings = useOpenSettings();
+  return (
+    <PagedList
+      query={inbox}
+      rowsOf={(page) => page.notifications}
+      keyOf={({ id }) => String(id)}
+      renderItem={({ item }) => (
+        <NotificationRow notification={item} onPress={() => open(item.url)} />
+      )}
+      header={<InboxHeader unread={inbox.data?.pages[0]?.unread ?? 0} />}
+      empty={
+        <EmptyState
+          icon={IconBell}
+          title="No alerts yet"
+          message="When a favourite has a close approach or is coming down, you will read it here."
+          action={{ label: "Choose alerts", onPress: openSettings }}
+        />
+      }
+    />
+  );
+}
+
+export function InboxScreen(): ReactNode {
+  const signedIn = useSession().status === "signed-in";
+  return (
+    <>
+      <Stack.Screen
+        options={{ title: "Inbox", headerRight: signedIn ? renderSettingsButton : undefined }}
+      />
+      {signedIn ? <InboxList /> : <AlertsSignIn />}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { SavedCopyBanner } from "@/components/ui/query-failure";
+import { QueryView } from "@/components/ui/query-view";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { SettingsSection } from "@/components/ui/settings-section";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
+import { usePushPermission } from "@/hooks/use-push-permission";
+import { useSession } from "@/hooks/use-session";
+import { useSubscriptions } from "@/hooks/use-subscriptions";
+import { findChoice, toObjectChanges } from "@/lib/notifications/subscriptions";
+import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications";
+import { DEFAULT_SUBSCRIPTIONS as TOPICS } from "@skyglint/api/subscriptions";
+
+import { AlertsSignIn } from "./alerts-sign-in";
+import { KIND_ICONS } from "./kind-icons";
+import { ObjectChoices } from "./object-choices";
+import { PermissionBanner } from "./permission-banner";
+
+const SECTIONS = {
+  "Your favourites": [
+    {
+      topic: TOPICS.favouriteConjunctions,
+      label: "Close approaches",
+      description: "When one will pass within 1 km of another object.",
+    },
+    {
+      topic: TOPICS.favouriteDecays,
+      label: "Re-entries",
+      description: "A week ahead, and when the estimate moves.",
+    },
+  ],
+  "All of space": [
+    { topic: TOPICS.launches, label: "Launches", description: "An hour before, and at liftoff." },
+    {
+      topic: TOPICS.newObjects,
+      label: "New objects",
+      description: "When they join the catalog, grouped by launch.",
+    },
+    {
+      topic: TOPICS.allDecays,
+      label: "All re-entries",
+      description: "Debris too. Expect dozens of alerts a day.",
+    },
+  ],
+};
+
+function Settings(): ReactNode {
+  const permission = usePushPermission();
+  const { query, change, failure } = useSubscriptions();
+  return (
+    <ScrollScreen onRefresh={query.refetch}>
+      <Text variant="muted">
+        Every alert goes to your inbox in Events. At most {MAX_PUSHES_PER_DAY} a day also appear on
+        your phone, favourites first.
+      </Text>
+      <PermissionBanner permission={permission} />
+      {failure ? (
+        <Banner tone="danger" message={failure} />
+      ) : (
+        query.data && <SavedCopyBanner query={query} />
+      )}
+      <QueryView query={query}>
+        {(subscriptions) => (
+          <>
+            {Object.entries(SECTIONS).map(([title, rows]) => (
+              <SettingsSection key={title} title={title}>
+                {rows.map(({ topic, ...words }) => (
+                  <SwitchRow
+                    key={words.label}
+                    {...words}
+                    icon={KIND_ICONS[topic.kind]}
+                    value={findChoice(subscriptions, topic) === true}
+                    onChange={(enabled) => change([{ ...topic, enabled }])}
+                  />
+                ))}
+              </SettingsSection>
+            ))}
+            <ObjectChoices
+              subscriptions={subscriptions}
+              onRemove={(noradId) => change(toObjectChanges(noradId, null))}
+            />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
+
+export function NotificationSettingsScreen(): ReactNode {
+  const signedIn = useSession().status === "signed-in";
+  return (
+    <>
+      <Stack.Screen options={{ title: "Notifications" }} />
+      {signedIn ? <Settings /> : <AlertsSignIn />}
+    </>
+  );
+}

@@ -361,7 +361,9 @@ CREATE INDEX "articles_published_at" ON "articles" USING btree ("published_at");
 CREATE INDEX "articles_norad_ids" ON "articles" USING gin ("norad_ids");--> statement-breakpoint
 CREATE INDEX "articles_launch_ids" ON "articles" USING gin ("launch_ids");--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_stage" ON "notices" USING btree ("kind","event","stage");--> statement-breakpoint
+CREATE INDEX "notices_standing" ON "notices" USING btree ("kind","standing");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_sent" ON "notifications" USING btree ("user_id","push_at") WHERE "notifications"."push" = 'sent';--> statement-breakpoint
 CREATE INDEX "notifications_unsent" ON "notifications" USING btree ("push","followed","notice_id") WHERE "notifications"."push" in ('waiting', 'queued');--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_topic" ON "subscriptions" USING btree ("norad_id","kind");--> statement-breakpoint

@@ -1,9 +1,14 @@
 import type { PageQuery } from "@skyglint/api/fields";
 import type { Inbox, ReadMark } from "@skyglint/api/notifications";
+import { DAY_MS } from "@skyglint/astro/time";
 import { countUnread, selectInbox, updateAsRead } from "@skyglint/db/queries/inbox";
+import { deleteNoticesBefore } from "@skyglint/db/queries/notices";
 
 import type { Context } from "../context";
 import { readPage } from "../paging";
+
+/** How long after its event a notification stays. */
+const KEPT_MS = 30 * DAY_MS;
 
 export async function readInbox({ db }: Context, userId: string, page: PageQuery): Promise<Inbox> {
   const { rows, nextOffset } = await readPage(page, (range) => selectInbox(db, userId, range));
@@ -16,4 +21,8 @@ export async function readInbox({ db }: Context, userId: string, page: PageQuery
 
 export function markAsRead({ db }: Context, userId: string, mark: ReadMark): Promise<void> {
   return updateAsRead(db, userId, mark);
+}
+
+export function pruneInboxes({ db, clock }: Context): Promise<void> {
+  return deleteNoticesBefore(db, new Date(clock.now().getTime() - KEPT_MS));
 }

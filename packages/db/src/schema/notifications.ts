@@ -67,7 +67,10 @@ export const notices = pgTable(
     standing: boolean().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [uniqueIndex("notices_stage").on(table.kind, table.event, table.stage)],
+  (table) => [
+    uniqueIndex("notices_stage").on(table.kind, table.event, table.stage),
+    index("notices_standing").on(table.kind, table.standing),
+  ],
 );
 
 /** A notice in one player's inbox. */
@@ -94,6 +97,9 @@ export const notifications = pgTable(
   (table) => [
     primaryKey({ columns: [table.noticeId, table.userId] }),
     index("notifications_inbox").on(table.userId, table.createdAt),
+    index("notifications_sent")
+      .on(table.userId, table.pushAt)
+      .where(sql`${table.push} = 'sent'`),
     index("notifications_unsent")
       .on(table.push, table.followed, table.noticeId)
       .where(sql`${table.push} in ('waiting', 'queued')`),

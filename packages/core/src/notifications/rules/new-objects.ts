@@ -1,0 +1,46 @@
+import { addHours, subHours } from "date-fns";
+import { groupBy } from "es-toolkit";
+
+import { type NewObject, selectNewObjects } from "@skyglint/db/queries/catalog";
+import { selectLaunchIdOfObject } from "@skyglint/db/queries/launch-objects";
+import type { Notice } from "@skyglint/db/queries/notices";
+
+import type { Context } from "../../context";
+
+const NEWS_HOURS = 24;
+const NAMES_SHOWN = 3;
+const LIST_FORMAT = new Intl.ListFormat("en-GB");
+
+function nameLaunch({ intlDesignator }: NewObject): string {
+  return intlDesignator.slice(0, "1998-067".length);
+}
+
+function listNames(objects: NewObject[]): string {
+  const names = objects.slice(0, NAMES_SHOWN).map((object) => object.name);
+  const others = objects.length - names.length;
+  return LIST_FORMAT.format(others > 0 ? [...names, `${others} more`] : names);
+}
+
+async function toNotice({ db }: Context, event: string, objects: NewObject[]): Promise<Notice> {
+  const first = objects[0]!;
+  const isGroup = objects.length > 1;
+  const launchId = isGroup ? await selectLaunchIdOfObject(db, first.noradId) : null;
+  return {
+    event,
+    stage: "catalogued",
+    title: isGroup ? `${objects.length} new objects in the catalog` : "A new object in the catalog",
+    body: `${listNames(objects)}, from launch ${nameLaunch(first)}.`,
+    url: launchId ? `/launch/${launchId}` : `/object/${first.noradId}`,
+    noradIds: [],
+    usefulUntil: addHours(first.addedAt, NEWS_HOURS),
+  };
+}
+
+export async function listNewObjectNotices(context: Context): Promise<Notice[]> {
+  const objects = await selectNewObjects(context.db, subHours(context.clock.now(), NEWS_HOURS));
+  const groups = groupBy(objects, (object) => `${object.importId} ${nameLaunch(object)}`);
+  const notices = [];
+  for (const [event, group] of Object.entries(groups))
+    notices.push(await toNotice(context, event, group));
+  return notices;
+}

@@ -5,11 +5,14 @@ import { stateAt, type Orbit } from "./orbit";
 import { SECOND_MS } from "./time";
 import type { Vector } from "./vectors";
 
-export const GLOBE_ARC_MS = 600 * SECOND_MS;
+/** Samples 600 s apart, and the overhang at both ends. That keeps every orbit within 15 km. */
+export const GLOBE_ARC_MS = 840 * SECOND_MS;
 export const ARC_FLOATS = 14;
 const START = 12;
 const SPAN = 13;
-/** An arc is followed this far past its ends, so that a late renewal does not make a dot blink. */
+/** Out to this share of the span beyond a sample, the curve is no worse than midway between the two. */
+const OVERHANG = 0.2;
+/** An arc is followed this much further still, so that a late renewal does not make a dot blink. */
 const GRACE_S = 5;
 
 /** A slot's floats as interleaved attributes: the cubic's four terms, then its start and span. */
@@ -30,7 +33,8 @@ export const ARC_GLSL = `
     float sinceS = timeS - arcTime.x;
     float u = sinceS / max(arcTime.y, 0.001);
     positionKm = arc0 + u * (arc1 + u * (arc2 + u * arc3));
-    return arcTime.y > 0.0 && sinceS >= -${GRACE_S}.0 && sinceS <= arcTime.y + ${GRACE_S}.0;
+    float beyondS = ${OVERHANG} * arcTime.y + ${GRACE_S}.0;
+    return arcTime.y > 0.0 && sinceS >= -beyondS && sinceS <= arcTime.y + beyondS;
   }
 `;
 
@@ -72,7 +76,8 @@ export function readArc(
   const at = slot * ARC_FLOATS;
   const spanS = arcs[at + SPAN]!;
   const sinceS = timeS - arcs[at + START]!;
-  if (!(spanS > 0 && sinceS >= -GRACE_S && sinceS <= spanS + GRACE_S)) return false;
+  const beyondS = OVERHANG * spanS + GRACE_S;
+  if (!(spanS > 0 && sinceS >= -beyondS && sinceS <= spanS + beyondS)) return false;
   const u = sinceS / spanS;
   for (let axis = 0; axis < 3; axis++) {
     const i = at + axis;
@@ -82,8 +87,8 @@ export function readArc(
 }
 
 /**
- * Writes an arc in TEME that lasts at most `GLOBE_ARC_MS`, and returns the state at its start.
- * If the object lacks a position at either end, it empties the slot and returns null.
+ * Writes an arc in TEME that lasts at most `GLOBE_ARC_MS`, and returns where it starts.
+ * If the object has no position or decays first, it empties the slot and returns null.
  */
 export function writeGlobeArc(
   arcs: Float32Array,
@@ -92,13 +97,17 @@ export function writeGlobeArc(
   originMs: number,
   startMs: number,
   spanMs: number,
-): State | null {
-  const start = stateAt(orbit, startMs);
-  const end = stateAt(orbit, startMs + spanMs);
-  if (!start || !end) {
+): { positionKm: Vector } | null {
+  const apartMs = spanMs / (1 + 2 * OVERHANG);
+  const firstMs = startMs + OVERHANG * apartMs;
+  const first = stateAt(orbit, firstMs);
+  const second = stateAt(orbit, firstMs + apartMs);
+  if (!first || !second) {
     clearArc(arcs, slot);
     return null;
   }
-  writeArc(arcs, slot, start, end, (startMs - originMs) / SECOND_MS, spanMs / SECOND_MS);
-  return start;
+  writeArc(arcs, slot, first, second, (firstMs - originMs) / SECOND_MS, apartMs / SECOND_MS);
+  const positionKm: Vector = [0, 0, 0];
+  readArc(arcs, slot, (startMs - originMs) / SECOND_MS, positionKm);
+  return { positionKm };
 }

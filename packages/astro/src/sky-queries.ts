@@ -2,7 +2,7 @@ import { readArc } from "./arcs";
 import { EARTH_RADIUS_KM } from "./earth";
 import { toLocalDirection, toTemeKm } from "./frames";
 import { NONE } from "./sky-slots";
-import { skyTimeS, type SkyTracker } from "./sky-tracker";
+import { SKY_FLOOR_KM, skyTimeS, type SkyTracker } from "./sky-tracker";
 import { isSunlit, sunDirectionTeme } from "./sun";
 import { elevationDegOf, length, normalise, type Vector } from "./vectors";
 import { isVisible } from "./visibility";
@@ -33,11 +33,11 @@ export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyOb
   const slot = sky.slots.slotOf[index] ?? NONE;
   const localKm: Vector = [0, 0, 0];
   if (slot === NONE || !readArc(sky.slots.arcs, slot, skyTimeS(sky, timeMs), localKm)) return null;
-  if (localKm[2] <= 0) return null;
+  if (localKm[2] <= SKY_FLOOR_KM) return null;
   const temeKm = toTemeKm(sky.site, localKm, timeMs);
   return {
     direction: normalise(localKm),
-    elevationDeg: elevationDegOf(localKm),
+    elevationDeg: Math.max(0, elevationDegOf(localKm)),
     rangeKm: length(localKm),
     sunlit: isSunlit(temeKm, timeMs),
     visible: isVisible(temeKm, sky.source.observer, timeMs),
@@ -54,6 +54,7 @@ export function forEachInSky(
   const timeS = skyTimeS(sky, timeMs);
   const localKm: Vector = [0, 0, 0];
   for (let slot = 0; slot < objectIndexes.length; slot++) {
-    if (readArc(arcs, slot, timeS, localKm) && localKm[2] > 0) visit(objectIndexes[slot]!, localKm);
+    if (readArc(arcs, slot, timeS, localKm) && localKm[2] > SKY_FLOOR_KM)
+      visit(objectIndexes[slot]!, localKm);
   }
 }

@@ -13,6 +13,9 @@ import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sk
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time";
 import { length } from "./vectors";
 
+/** The sky reaches just under the horizon plane, as the Earth's turn is known only to a second. */
+export const SKY_FLOOR_KM = -3;
+
 /** An arc covers this share of the object's distance from the Earth's centre, which holds 0.03°. */
 const ARC_SHARE_OF_RADIUS = 0.2;
 const MIN_ARC_MS = MINUTE_MS;
@@ -76,9 +79,10 @@ function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: 
   if (!teme) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
 
   const start = toLocalState(sky.site, teme, nowMs);
-  if (start.positionKm[2] < 0) {
+  const upKm = start.positionKm[2] - SKY_FLOOR_KM;
+  if (upKm < 0) {
     const ceilingKmS2 = accelerationCeilingKmS2(elements, sky.site);
-    const downMs = timeToHorizonMs(start.positionKm[2], start.velocityKmS[2], ceilingKmS2);
+    const downMs = timeToHorizonMs(upKm, start.velocityKmS[2], ceilingKmS2);
     if (downMs > MIN_SLEEP_MS) return sleep(sky, index, nowMs + downMs);
   }
 

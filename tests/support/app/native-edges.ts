@@ -17,6 +17,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
 
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
 jest.mock("uniwind", () => {
   const { memoize } = require("es-toolkit");
   const { useMemo } = require("react");

@@ -47,7 +47,7 @@ test("every dot stays within 15 km of its object for half an hour", () => {
 });
 
 test("renewals are spread evenly from the first second on", () => {
-  const swarm = makeSwarm(makeTrain(5700));
+  const swarm = makeSwarm(makeTrain(8100));
 
   const renewals = range(1, 1200).map((second) => {
     const before = swarm.written;
@@ -60,7 +60,7 @@ test("renewals are spread evenly from the first second on", () => {
 
 test.each([
   ["five minutes on", 5 * MINUTE_MS],
-  ["ten minutes on", 10 * MINUTE_MS],
+  ["a quarter of an hour on", 15 * MINUTE_MS],
   ["two months on", 60 * DAY_MS],
   ["ten seconds back", -10 * SECOND_MS],
   ["a day back", -DAY_MS],
@@ -116,7 +116,7 @@ test("an object that climbs out of the altitude band goes when its arc is renewe
   });
   expect(listShownIds(swarm)).toEqual([1, 2]);
 
-  catchUp(swarm, NOW_MS + 9 * MINUTE_MS);
+  catchUp(swarm, NOW_MS + 7 * MINUTE_MS);
 
   expect(listShownIds(swarm)).toEqual([2]);
 });

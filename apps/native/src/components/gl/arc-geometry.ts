@@ -27,6 +27,8 @@ export function createArcGeometry(
     geometry.setAttribute(name, new InterleavedBufferAttribute(arcBuffer, size, offset));
   }
 
+  geometry.setDrawRange(0, arcBuffer.count);
+
   let uploadedVersion: number | undefined;
   return {
     geometry,

@@ -32,9 +32,7 @@ function ObjectCount(): ReactNode {
       onPress={() => router.push("/objects")}
       className="min-h-11 flex-row items-center gap-1 self-start active:opacity-70"
     >
-      <Text variant="title" className="tabular-nums">
-        {count}
-      </Text>
+      <Text variant="title">{count}</Text>
       <Icon icon={IconChevronRight} colour="muted" />
     </Pressable>
   );

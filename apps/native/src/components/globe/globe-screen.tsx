@@ -1,11 +1,13 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useCallback } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { ObjectSheet } from "@/components/objects/object-sheet";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useCatalog } from "@/hooks/use-catalog";
+import { useColour } from "@/hooks/use-colours";
 import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
 import { useRunningSwarm } from "@/hooks/use-swarm";
@@ -33,6 +35,19 @@ function ClearArea({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Dims the scene behind the controls, so that they can be read over a sunlit desert too. */
+function Shade(): ReactNode {
+  const ground = useColour("ground");
+  return (
+    <LinearGradient
+      pointerEvents="none"
+      colors={[`${ground}f0`, `${ground}00`, `${ground}00`, `${ground}d0`, ground]}
+      locations={[0.04, 0.22, 0.68, 0.78, 1]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   const services = useServices();
   const selectedId = useSelectedId();
@@ -44,6 +59,7 @@ function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   return (
     <View collapsable={false} className="flex-1">
       <GlobeView camera={controls.camera} />
+      <Shade />
       <ClearArea>
         <GlobeHeader />
         {selectedId === null && <GlobeFooter controls={controls} />}

@@ -12,8 +12,13 @@ export function LiveFigures({ orbit }: { orbit: Orbit }): ReactNode {
   const position = groundPositionAt(orbit, useNow());
   return (
     <View className="flex-row gap-3">
-      <Figure label="Altitude" value={formatDistance(position?.altitudeKm)} className="flex-1" />
-      <Figure label="Speed" value={formatSpeed(position?.speedKmS)} className="flex-1" />
+      <Figure
+        mono
+        label="Altitude"
+        value={formatDistance(position?.altitudeKm)}
+        className="flex-1"
+      />
+      <Figure mono label="Speed" value={formatSpeed(position?.speedKmS)} className="flex-1" />
     </View>
   );
 }

@@ -21,7 +21,7 @@ function NextPassFrom({ orbit, observer }: { orbit: Orbit; observer: Observer })
   return (
     <View accessible className="gap-0.5">
       <Text variant="caption">Next pass</Text>
-      <Text variant="row" className="font-medium tabular-nums">
+      <Text variant="row" className="font-medium">
         {headline}
       </Text>
       <Text variant="muted">{detail}</Text>

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useHasMotion } from "@/hooks/use-has-motion";
+import { useOpenTab } from "@/hooks/use-open-tab";
 import type { CatalogObject } from "@/lib/catalog/catalog";
 import { TYPE_LABELS } from "@/lib/object-types";
 import { nameOwner } from "@skyglint/api/owners";
@@ -49,6 +50,7 @@ function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
 /** What the object sheet holds. */
 export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
   const router = useRouter();
+  const openTab = useOpenTab();
   const hasMotion = useHasMotion();
   const { noradId, elements } = object;
   const orbit = useMemo(() => elements && createOrbit(elements), [elements]);
@@ -69,7 +71,7 @@ export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactN
           <Button
             label="Find in the sky"
             variant="secondary"
-            onPress={() => router.navigate(`/sky?find=${noradId}`)}
+            onPress={() => openTab(`/sky?find=${noradId}`)}
             className="flex-1 px-2"
           />
         )}

@@ -1,10 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
-import { BackHandler } from "react-native";
+import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useColours } from "@/hooks/use-colours";
@@ -16,16 +15,7 @@ function OpenSheet({ object, onClose }: ObjectOverviewProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   useAnnouncement(object.name);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose);
 
   return (
     <BottomSheet

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 
+import { PAINTED } from "@/components/gl/materials";
+
 import type { SunlitProps } from "./earth";
-import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+import { LAYERS, SIGHT_GLSL } from "./layers";
 
 const GLOW_RADIUS = 1.5;
 

@@ -1,24 +1,20 @@
 import { useFrame } from "@react-three/fiber/native";
 import { clamp } from "es-toolkit";
-import { type ReactNode, useEffect, useMemo } from "react";
-import {
-  BufferAttribute,
-  BufferGeometry,
-  InterleavedBuffer,
-  InterleavedBufferAttribute,
-  ShaderMaterial,
-} from "three";
+import { type ReactNode, useMemo } from "react";
+import { ShaderMaterial } from "three";
 
+import { createArcGeometry } from "@/components/gl/arc-geometry";
 import { SOFT_DOT_GLSL } from "@/components/gl/glsl";
+import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
 import { useServices } from "@/hooks/use-services";
 import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
 import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
-import { ARC_ATTRIBUTES, ARC_FLOATS, ARC_GLSL } from "@skyglint/astro/arcs";
+import { ARC_GLSL } from "@skyglint/astro/arcs";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
 import { SUNLIT_GLSL } from "@skyglint/astro/sky-queries";
 
 import type { SunlitProps } from "./earth";
-import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+import { LAYERS, SIGHT_GLSL } from "./layers";
 
 const VERTEX_SHADER = `
   uniform float timeS, pixelRatio, crowding;
@@ -42,7 +38,7 @@ const VERTEX_SHADER = `
 
     // Only low orbits are crowded. There the dots shrink, and thin out in front of the Earth.
     bool isFavourite = style < 0.0;
-    float crowd = isFavourite ? 0.0 : crowding * (1.0 - 0.25 * smoothstep(1.3, 2.5, length(place)));
+    float crowd = isFavourite ? 0.0 : crowding * (1.0 - 0.18 * smoothstep(1.3, 2.5, length(place)));
     float overEarth = 1.0 - smoothstep(0.9, 1.02, length(closestApproach(place)));
     float shadow = isSunlit(positionKm, vec3(0.0), sunDirection) ? 0.0 : 1.0;
     float opacity = 1.0 - crowd * crowd * (0.25 + 0.17 * overEarth + 0.1 * shadow);
@@ -63,31 +59,14 @@ const FRAGMENT_SHADER = `
   }
 `;
 
-interface DrawnBlock {
-  geometry: BufferGeometry;
-  upload(): void;
-}
-
-function drawBlock(block: Block): DrawnBlock {
-  const arcs = new InterleavedBuffer(block.arcs, ARC_FLOATS);
-  const styles = new BufferAttribute(block.styles, 1);
-  const geometry = new BufferGeometry().setAttribute("style", styles);
-  for (const { name, size, offset } of ARC_ATTRIBUTES) {
-    geometry.setAttribute(name, new InterleavedBufferAttribute(arcs, size, offset));
-  }
-  geometry.setDrawRange(0, block.rows.length);
-
-  let uploadedVersion = block.version;
-  return {
-    geometry,
-    upload() {
-      if (uploadedVersion === block.version) return;
-      uploadedVersion = block.version;
-      // Whole, because expo-gl uploads the wrong bytes for a range.
-      arcs.needsUpdate = true;
-      styles.needsUpdate = true;
-    },
-  };
+function BlockOfDots({ block, material }: { block: Block; material: ShaderMaterial }): ReactNode {
+  const { geometry, upload } = useMemo(
+    () => createArcGeometry(block.arcs, block.styles, 1),
+    [block],
+  );
+  useDisposal(geometry);
+  useFrame(() => upload(block.version));
+  return <points args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.dots} />;
 }
 
 /** From 0 for a handful of dots on the screen, to 1 for the whole catalog. */
@@ -96,13 +75,8 @@ function measureCrowding(shownCount: number, distance: number): number {
   return clamp(Math.log10((shownCount * spread) / 10) / 3.5, 0, 1);
 }
 
-function setUniforms(material: ShaderMaterial, values: Record<string, number>): void {
-  for (const name in values) material.uniforms[name]!.value = values[name];
-}
-
 export function Dots({ swarm, sunDirection, colours }: SunlitProps & { swarm: Swarm }): ReactNode {
   const { clock } = useServices();
-  const blocks = useMemo(() => swarm.blocks.map(drawBlock), [swarm]);
   const material = useMemo(
     () =>
       new ShaderMaterial({
@@ -119,11 +93,9 @@ export function Dots({ swarm, sunDirection, colours }: SunlitProps & { swarm: Sw
       }),
     [colours, sunDirection],
   );
-  useEffect(() => () => blocks.forEach(({ geometry }) => geometry.dispose()), [blocks]);
-  useEffect(() => () => material.dispose(), [material]);
+  useDisposal(material);
 
   useFrame(({ camera, viewport }) => {
-    for (const block of blocks) block.upload();
     setUniforms(material, {
       timeS: swarmTimeS(swarm, clock.nowMs()),
       pixelRatio: viewport.dpr,
@@ -131,12 +103,7 @@ export function Dots({ swarm, sunDirection, colours }: SunlitProps & { swarm: Sw
     });
   });
 
-  return blocks.map(({ geometry }) => (
-    <points
-      key={geometry.id}
-      args={[geometry, material]}
-      frustumCulled={false}
-      renderOrder={LAYERS.dots}
-    />
+  return swarm.blocks.map((block) => (
+    <BlockOfDots key={block.rows[0]} block={block} material={material} />
   ));
 }

@@ -2,6 +2,7 @@ import { useFrame, useLoader } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import { type Mesh, TextureLoader, type Vector3 } from "three";
 
+import { PAINTED } from "@/components/gl/materials";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
@@ -9,7 +10,7 @@ import { siderealRad } from "@skyglint/astro/frames";
 
 import dayPicture from "../../../../assets/earth/day.jpg";
 import lightsPicture from "../../../../assets/earth/lights.jpg";
-import { LAYERS, PAINTED } from "./layers";
+import { LAYERS } from "./layers";
 
 const VERTEX_SHADER = `
   varying vec2 mapPoint;
@@ -42,10 +43,10 @@ const FRAGMENT_SHADER = `
     surface = 1.45 * surface / (1.0 + 0.9 * surface);
 
     float sheen = pow(max(dot(up, normalize(sunDirection + toEye)), 0.0), 70.0);
-    vec3 day = surface * (0.55 + 0.5 * sqrt(max(sunHeight, 0.0))) + 0.16 * water * sheen;
+    vec3 day = surface * (0.62 + 0.55 * sqrt(max(sunHeight, 0.0))) + 0.16 * water * sheen;
     float lights = texture2D(lightsMap, mapPoint).r * (1.0 - smoothstep(-0.1, 0.02, sunHeight));
-    vec3 moonlit = mix(airColour, vec3(0.6), 0.3) * mix(0.13 + 0.2 * surface.g, 0.045, water);
-    vec3 colour = mix(moonlit, day, daylight) + lightColour * lightColour * lights;
+    vec3 moonlit = airColour * vec3(1.1, 0.85, 1.1) * mix(0.19 + 0.17 * surface.g, 0.095, water);
+    vec3 colour = mix(moonlit, day, daylight) + 1.5 * pow(lightColour, vec3(2.5)) * lights;
 
     float haze = pow(1.0 - clamp(dot(up, toEye), 0.0, 1.0), 3.0);
     colour = mix(colour, airColour, haze * (0.1 + 0.55 * daylight));

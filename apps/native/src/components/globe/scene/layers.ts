@@ -2,14 +2,6 @@
 // painted in order, and each hides for itself whatever the Earth covers.
 export const LAYERS = { earth: 0, atmosphere: 1, dots: 2, orbit: 3, markers: 4 };
 
-/** With premultiplied colours, a shader glows by giving less alpha than colour. */
-export const PAINTED = {
-  transparent: true,
-  premultipliedAlpha: true,
-  depthTest: false,
-  depthWrite: false,
-};
-
 export const SIGHT_GLSL = `
   // The point nearest to the Earth's centre on the line of sight to a position.
   vec3 closestApproach(vec3 position) {

@@ -2,10 +2,11 @@ import { useFrame, useThree } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import type { Color, Points } from "three";
 
+import { PAINTED } from "@/components/gl/materials";
 import { useServices } from "@/hooks/use-services";
 import type { Vector } from "@skyglint/astro/vectors";
 
-import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+import { LAYERS, SIGHT_GLSL } from "./layers";
 
 /** In points. On the densest screens this is still under the 64 pixels that every driver allows. */
 const SIZE = 18;

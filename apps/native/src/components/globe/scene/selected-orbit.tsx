@@ -1,19 +1,21 @@
 import { useFrame, useThree } from "@react-three/fiber/native";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
-import { BufferGeometry, type Color, DoubleSide, Float32BufferAttribute } from "three";
+import { type ReactNode, useMemo, useState } from "react";
+import { type Color, DoubleSide } from "three";
 
+import { PAINTED, useDisposal } from "@/components/gl/materials";
+import { createRibbons } from "@/components/gl/ribbon";
 import { useServices } from "@/hooks/use-services";
 import { focalLengthOf } from "@/lib/globe/viewpoint";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
 import { type Orbit, stateAt } from "@skyglint/astro/orbit";
 import { MINUTE_MS } from "@skyglint/astro/time";
 import { traceOrbitRing } from "@skyglint/astro/tracks";
-import { scale, subtract, type Vector } from "@skyglint/astro/vectors";
+import { scale, type Vector } from "@skyglint/astro/vectors";
 
-import { LAYERS, PAINTED, SIGHT_GLSL } from "./layers";
+import { LAYERS, SIGHT_GLSL } from "./layers";
 import { Marker } from "./marker";
 
-/** In points. GL's own lines are one pixel wide on a phone, so the orbit is a ribbon. */
+/** In points. */
 const HALF_WIDTH = 1.3;
 
 const VERTEX_SHADER = `
@@ -44,30 +46,6 @@ const FRAGMENT_SHADER = `
   }
 `;
 
-/** Two vertices for each point. Their `uv` runs from -1 to 1, along the ribbon and across it. */
-function createRibbon(path: Vector[]): BufferGeometry {
-  const positions: number[] = [];
-  const headings: number[] = [];
-  const uvs: number[] = [];
-  const corners: number[] = [];
-
-  path.forEach((point, index) => {
-    const heading = subtract(path[index + 1] ?? point, path[index - 1] ?? point);
-    const along = (2 * index) / (path.length - 1) - 1;
-    const left = 2 * index;
-    positions.push(...point, ...point);
-    headings.push(...heading, ...heading);
-    uvs.push(along, -1, along, 1);
-    if (index > 0) corners.push(left - 2, left - 1, left, left, left - 1, left + 1);
-  });
-
-  return new BufferGeometry()
-    .setAttribute("position", new Float32BufferAttribute(positions, 3))
-    .setAttribute("heading", new Float32BufferAttribute(headings, 3))
-    .setAttribute("uv", new Float32BufferAttribute(uvs, 2))
-    .setIndex(corners);
-}
-
 function toEarthRadii(positionKm: Vector): Vector {
   return scale(positionKm, 1 / EARTH_RADIUS_KM);
 }
@@ -77,10 +55,10 @@ export function SelectedOrbit({ orbit, colour }: { orbit: Orbit; colour: Color }
   const focalLength = useThree(({ size }) => focalLengthOf(size));
   const [tracedAtMs, setTracedAtMs] = useState(clock.nowMs);
   const ribbon = useMemo(
-    () => createRibbon(traceOrbitRing(orbit, tracedAtMs).map(toEarthRadii)),
+    () => createRibbons([traceOrbitRing(orbit, tracedAtMs).map(toEarthRadii)]),
     [orbit, tracedAtMs],
   );
-  useEffect(() => () => ribbon.dispose(), [ribbon]);
+  useDisposal(ribbon);
   useFrame(() => {
     if (Math.abs(clock.nowMs() - tracedAtMs) > MINUTE_MS) setTracedAtMs(clock.nowMs());
   });

@@ -1,0 +1,115 @@
+import { afterAll, expect, test, vi } from "vitest";
+
+import { findObject } from "@/lib/catalog/catalog";
+import { catalogStore } from "@/lib/catalog/store";
+import { syncCatalog } from "@/lib/catalog/sync";
+import { createApi } from "@/services/api";
+import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
+import { formatElements, formatSatcat } from "@skyglint/dev/feeds/celestrak-csv";
+import { createTestClock } from "@skyglint/tests/support/app/clock";
+import { startOwnServer } from "@skyglint/tests/support/own-server";
+import { startTestServer } from "@skyglint/tests/support/server";
+
+import { NOW_MS } from "./builders";
+
+const server = await startTestServer({ jobs: ["catalog"] });
+afterAll(() => server.stop());
+
+function createPhone({ url }, send = fetch) {
+  return {
+    api: createApi(url, send),
+    catalogStorage: createMemoryStorage(),
+    clock: createTestClock(NOW_MS),
+    crashReporter: { report: vi.fn() },
+  };
+}
+
+async function sync(phone) {
+  await syncCatalog(phone);
+  return catalogStore(phone).getState();
+}
+
+/** Vanguard 1 comes down, and a new object takes its orbit. */
+async function importChanges({ catalog, clock, feeds, runJob }) {
+  const vanguard = catalog.find(({ noradId }) => noradId === 5);
+  const objects = [
+    ...catalog.filter((object) => object !== vanguard),
+    { ...vanguard, decayDate: "2027-01-02" },
+    { ...vanguard, noradId: 900_000, name: "NEWCOMER" },
+  ];
+  feeds.script({ path: "/celestrak/pub", body: formatSatcat(objects) });
+  feeds.script({ path: "/celestrak/NORAD", body: formatElements(objects.slice(-1)) });
+  clock.holdAt(new Date(NOW_MS + 1000));
+  await runJob("catalog");
+}
+
+test("a second sync asks only for changes, and keeps the catalog that it has", async () => {
+  const send = vi.fn(fetch);
+  const phone = createPhone(server, send);
+  const first = await sync(phone);
+  phone.clock.moveTo(NOW_MS + 1000);
+
+  const second = await sync(phone);
+
+  expect(send.mock.calls[2][0].url).toContain("/catalog?since=");
+  expect(send.mock.settledResults[3].value.status).toBe(304);
+  expect(second.catalog).toBe(first.catalog);
+  expect(second.marks.syncedAtMs).toBe(NOW_MS + 1000);
+});
+
+test("a 200 with the known ETag, as iOS gives for a 304, counts as unchanged", async () => {
+  const phone = createPhone(server, (request) => fetch(request.url));
+  const { catalog } = await sync(phone);
+
+  const second = await sync(phone);
+
+  expect([second.catalog === catalog, second.failure]).toEqual([true, null]);
+});
+
+test("a sync after an import gains the new objects and loses the decayed", async () => {
+  const own = await startOwnServer({ jobs: ["catalog"] });
+  const phone = createPhone(own);
+  await sync(phone);
+  await importChanges(own);
+
+  const { catalog } = await sync(phone);
+
+  expect([5, 25_544, 900_000].map((id) => findObject(catalog, id)?.name)).toEqual([
+    undefined,
+    "ISS (ZARYA)",
+    "NEWCOMER",
+  ]);
+});
+
+test("an object imported between a sync's two requests has its orbit after the next", async () => {
+  const own = await startOwnServer({ jobs: ["catalog"] });
+  const send = vi
+    .fn(fetch)
+    .mockImplementationOnce((request) => fetch(request).finally(() => importChanges(own)));
+  const phone = createPhone(own, send);
+  await sync(phone);
+
+  const { catalog } = await sync(phone);
+
+  expect(findObject(catalog, 900_000).elements.inclination).toBeCloseTo(34.3, 0);
+});
+
+test("syncs that overlap download once", async () => {
+  const send = vi.fn(fetch);
+  const phone = createPhone(server, send);
+
+  await Promise.all([sync(phone), sync(phone)]);
+
+  expect(send).toHaveBeenCalledTimes(2);
+});
+
+test("a phone too full for the cache still gets the catalog", async () => {
+  const phone = createPhone(server);
+  vi.spyOn(phone.catalogStorage, "set").mockImplementation(() => {
+    throw new Error("No space left");
+  });
+
+  const { catalog } = await sync(phone);
+
+  expect(findObject(catalog, 25_544).name).toBe("ISS (ZARYA)");
+});

@@ -1,0 +1,144 @@
+import { screen } from "@testing-library/react-native";
+
+import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
+
+import { fetchOrbitingObjects, findCount, pressButton } from "../support/app/globe";
+import { openApp } from "../support/app/open-app";
+import { serverForFile } from "../support/app/server";
+
+const server = serverForFile({ jobs: ["catalog"] });
+
+async function search(app, query) {
+  await pressButton(app, "Search the catalog");
+  await app.user.paste(screen.getByLabelText("Name, number or designator"), query);
+}
+
+test("a search result leads back to the Globe with that object's sheet open", async () => {
+  const app = await openApp(server);
+  await search(app, "so 50");
+
+  await app.user.press(await screen.findByText("SAUDISAT 1C (SO-50)"));
+
+  expect(await screen.findByRole("heading", { name: "SAUDISAT 1C (SO-50)" })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Name, number or designator")).toBeNull();
+});
+
+test("the same object can be found again after its sheet was closed", async () => {
+  const app = await openApp(server, { route: "/?focus=20580" });
+  await pressButton(app, "Close");
+  expect(screen.queryByText("HST")).toBeNull();
+
+  await pressButton(app, "Search the catalog");
+  await app.user.press(await screen.findByText("HST"));
+
+  expect(await screen.findByRole("heading", { name: "HST" })).toBeOnTheScreen();
+});
+
+test("a search that finds nothing says what to try", async () => {
+  await search(await openApp(server), "death star");
+
+  expect(await screen.findByText("Nothing found")).toBeOnTheScreen();
+});
+
+test("an object with a six-digit number stays a favourite after a restart", async () => {
+  const app = await openApp(server);
+  await search(app, "101840");
+  await pressButton(app, "Add IRIDE NIMBUS SAR OBJECT F to favourites");
+
+  await app.restart();
+  await pressButton(app, "Favourites");
+  await app.user.press(await findCount(1));
+
+  expect(await screen.findByText("IRIDE NIMBUS SAR OBJECT F")).toBeOnTheScreen();
+});
+
+test("removing the last favourite leaves a prompt", async () => {
+  const app = await openApp(server, { route: "/?focus=20580" });
+  await pressButton(app, "Add HST to favourites");
+  await pressButton(app, "Favourites");
+
+  await pressButton(app, "Remove HST from favourites");
+
+  expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
+});
+
+test("the sheet's altitude and speed follow the clock", async () => {
+  const app = await openApp(server, { route: "/?focus=25544" });
+  expect(await screen.findByLabelText("Altitude: 433 km")).toBeOnTheScreen();
+
+  await app.advance(20 * MINUTE_MS);
+
+  expect(screen.getByLabelText("Altitude: 422 km")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Speed: 7.66 km/s")).toBeOnTheScreen();
+});
+
+test("the sheet's next pass skips those that stay under 10°", async () => {
+  await openApp(server, {
+    route: "/?focus=25544",
+    now: "2027-01-02T01:00:00Z",
+    settings: { utcTimes: true },
+    prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -31, lonDeg: 152 }),
+  });
+
+  expect(await screen.findByText(/^Today, 07:10:0[1-7] UTC$/)).toBeOnTheScreen();
+  expect(screen.getByText("Rises in 6 hours and peaks at 59°.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["IO-117", 53_109, "Up now"],
+  ["QO-100", 43_700, "Always up"],
+  ["GOES 18", 51_850, "Does not rise here"],
+])("the sheet of %s (%d) says %j", async (_, noradId, words) => {
+  await openApp(server, { route: `/?focus=${noradId}`, now: "2027-01-02T10:00:00Z" });
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test("with no place, the sheet asks for one", async () => {
+  await openApp(server, { route: "/?focus=25544", permissions: { location: "blocked" } });
+
+  expect(
+    await screen.findByText("Set your location to see when it passes over."),
+  ).toBeOnTheScreen();
+});
+
+test("elements are marked stale once they are 14 days old", async () => {
+  const app = await openApp(server, { route: "/?focus=25544", now: "2027-01-15T09:00:00Z" });
+  await screen.findByText("ISS (ZARYA)");
+  expect(screen.queryByText("Stale")).toBeNull();
+
+  await app.advance(DAY_MS);
+
+  expect(screen.getByText("Stale")).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("when motion sensors are %s, the sheet has %d way into the sky", async (available, count) => {
+  await openApp(server, {
+    route: "/?focus=25544",
+    prepare: ({ motion }) => (motion.available = available),
+  });
+
+  await screen.findByText("Details");
+
+  expect(screen.queryAllByText("Find in the sky")).toHaveLength(count);
+});
+
+test("a link to an object that is not in orbit says so", async () => {
+  const app = await openApp(server, { route: "/?focus=nonsense" });
+
+  await screen.findByText(/^[1-9]\d+ objects$/);
+
+  expect(app.readToasts()).toEqual(["That object is not in orbit"]);
+});
+
+test("a launch's objects are shown alone until its chip is removed", async () => {
+  const app = await openApp(server, { route: "/?launch=2017-073" });
+  await findCount(2);
+
+  await pressButton(app, "Remove Launch 2017-073");
+
+  expect(await findCount((await fetchOrbitingObjects(server)).length)).toBeOnTheScreen();
+});

@@ -1,0 +1,42 @@
+// A pass is known by its object and the time of its peak. New elements or a new place move that
+// time a little, so a pass is found again by looking near it.
+import { minBy } from "es-toolkit";
+
+import type { Observer } from "@skyglint/astro/frames";
+import type { Orbit } from "@skyglint/astro/orbit";
+import { listPasses, spanOfPass } from "@skyglint/astro/pass-list";
+import type { Pass } from "@skyglint/astro/passes";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+
+/** Two passes in low orbit are over an hour apart. */
+const LEEWAY_MS = 20 * MINUTE_MS;
+
+export interface PassKey {
+  noradId: number;
+  peakMs: number;
+}
+
+/** "25544-1798912345". */
+export function formatPassId({ noradId, peakMs }: PassKey): string {
+  return `${noradId}-${Math.round(peakMs / SECOND_MS)}`;
+}
+
+export function parsePassId(id: string): PassKey | null {
+  const match = /^(\d{1,9})-(\d{1,10})$/.exec(id);
+  return match && { noradId: Number(match[1]), peakMs: Number(match[2]) * SECOND_MS };
+}
+
+export function routeOfPass(key: PassKey): string {
+  return `/pass/${formatPassId(key)}`;
+}
+
+export function isPassNear(pass: Pass, timeMs: number): boolean {
+  const { fromMs, toMs } = spanOfPass(pass);
+  return timeMs >= fromMs - LEEWAY_MS && timeMs <= toMs + LEEWAY_MS;
+}
+
+/** However low the pass is. */
+export function findPassNear(orbit: Orbit, observer: Observer, timeMs: number): Pass | undefined {
+  const around = { fromMs: timeMs - LEEWAY_MS, toMs: timeMs + LEEWAY_MS, minPeakDeg: 0 };
+  return minBy(listPasses(orbit, observer, around), ({ peakMs }) => Math.abs(peakMs - timeMs));
+}

@@ -1,0 +1,85 @@
+import { difference, Mutex } from "es-toolkit";
+
+import type { Services } from "@/services/services";
+import { spanOfPass } from "@skyglint/astro/pass-list";
+
+import { catalogStore } from "../catalog/store";
+import { describePass } from "../format/passes";
+import { createTimeFormat, type TimeFormat } from "../format/times";
+import { oncePerApp } from "../once-per-app";
+import { findForecast, type Forecast } from "../passes/forecast";
+import { formatPassId, routeOfPass } from "../passes/identity";
+import { placeStore, selectPlace } from "../place";
+import { settingsStore } from "../settings";
+import { type Reminder, remindersStore } from "./store";
+
+const turnOf = oncePerApp(() => new Mutex());
+
+function replaceReminder(services: Services, old: Reminder, replacement: Reminder | null): void {
+  remindersStore(services).setState(({ reminders }) => ({
+    reminders: reminders.flatMap((reminder) => (reminder === old ? (replacement ?? []) : reminder)),
+  }));
+}
+
+/** When it is too late to give notice, the reminder goes off at the rise itself. */
+function chooseDueMs(services: Services, forecast: Forecast): number | null {
+  const { fromMs } = spanOfPass(forecast);
+  const { leadMs } = remindersStore(services).getState();
+  return [fromMs - leadMs, fromMs].find((timeMs) => timeMs > services.clock.nowMs()) ?? null;
+}
+
+async function renew(
+  services: Services,
+  reminder: Reminder,
+  forecast: Forecast | null,
+  times: TimeFormat,
+): Promise<void> {
+  const { clock, notifications } = services;
+  const endMs = forecast ? spanOfPass(forecast).toMs : reminder.peakMs;
+  if (endMs <= clock.nowMs()) return replaceReminder(services, reminder, null);
+  const hasGoneOff = reminder.dueMs !== null && reminder.dueMs <= clock.nowMs();
+  if (hasGoneOff) return;
+
+  const dueMs = forecast && chooseDueMs(services, forecast);
+  if (forecast && dueMs !== null) {
+    await notifications.schedule({
+      id: formatPassId(reminder),
+      title: `${forecast.name} passes over`,
+      body: describePass(forecast, times),
+      url: routeOfPass(reminder),
+      atMs: dueMs,
+    });
+  }
+  if (dueMs !== reminder.dueMs) replaceReminder(services, reminder, { ...reminder, dueMs });
+}
+
+async function renewAll(services: Services): Promise<void> {
+  const { catalog } = catalogStore(services).getState();
+  const place = selectPlace(placeStore(services).getState());
+  // With nothing to forecast from, what is already scheduled is the best that is known.
+  if (!catalog || !place) return;
+  if ((await services.notifications.permission.check()) !== "granted") return;
+
+  const times = createTimeFormat(settingsStore(services).getState().utcTimes ? "utc" : "local");
+  for (const reminder of remindersStore(services).getState().reminders) {
+    await renew(services, reminder, findForecast(catalog, reminder, place.observer), times);
+  }
+}
+
+async function cancelUnwanted(services: Services): Promise<void> {
+  const scheduledIds = await services.notifications.listScheduledIds();
+  const { reminders } = remindersStore(services).getState();
+  const wantedIds = reminders.filter(({ dueMs }) => dueMs !== null).map(formatPassId);
+  for (const id of difference(scheduledIds, wantedIds)) await services.notifications.cancel(id);
+}
+
+/** Makes the phone's waiting notifications agree with the reminders, the elements and the place. */
+export async function scheduleReminders(services: Services): Promise<void> {
+  const turn = turnOf(services);
+  await turn.acquire();
+  try {
+    await renewAll(services).finally(() => cancelUnwanted(services));
+  } finally {
+    turn.release();
+  }
+}

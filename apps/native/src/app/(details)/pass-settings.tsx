@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { PassSettingsScreen } from "@/components/passes/pass-settings-screen";
+
+export default function PassSettingsRoute(): ReactNode {
+  return <PassSettingsScreen />;
+}

@@ -1,0 +1,96 @@
+import { Stack } from "expo-router";
+import { type ReactNode, useCallback, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { NotFoundScreen } from "@/components/navigation/not-found-screen";
+import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
+import { FavouriteButton } from "@/components/objects/favourite-button";
+import { RadioSection } from "@/components/radio/radio-section";
+import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-failure";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { useScrollProps } from "@/hooks/use-scroll-props";
+import type { KnownObject } from "@/lib/detail/known-object";
+import { ObjectParams } from "@skyglint/api/fields";
+
+import { CatalogSection } from "./catalog-section";
+import { Description } from "./description";
+import { Hero, HERO_HEIGHT } from "./hero";
+import { LaunchSection } from "./launch-section";
+import { ModelSection } from "./model-section";
+import { ElementsSection, OrbitSection } from "./orbit-section";
+import { PassesSection } from "./passes-section";
+import { useKnownObject } from "./use-known-object";
+import { Whereabouts } from "./whereabouts";
+
+const TITLE_HEIGHT = 30;
+
+const SKELETON = (
+  <Skeleton className="gap-4 px-4">
+    <SkeletonBlock className="h-52 rounded-xl" />
+    <SkeletonBlock className="h-8 w-3/5" />
+    <SkeletonBlock className="h-4 w-2/5" />
+    <SkeletonBlock className="h-32 rounded-xl" />
+  </Skeleton>
+);
+
+/** The name moves into the header once it has scrolled out of sight. */
+function TitledScroll({
+  object,
+  children,
+}: {
+  object: KnownObject;
+  children: ReactNode;
+}): ReactNode {
+  const { noradId, name } = object;
+  const scrollProps = useScrollProps();
+  const [isPastTitle, setIsPastTitle] = useState(false);
+  const headerRight = useCallback(
+    () => <FavouriteButton noradId={noradId} name={name} />,
+    [name, noradId],
+  );
+  return (
+    <ScrollView
+      {...scrollProps}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) =>
+        setIsPastTitle(nativeEvent.contentOffset.y > HERO_HEIGHT + TITLE_HEIGHT)
+      }
+    >
+      {/* On iOS, a swipe back from anywhere on the screen would take the drags that turn a model. */}
+      <Stack.Screen
+        options={{ title: isPastTitle ? name : "", headerRight, fullScreenGestureEnabled: false }}
+      />
+      {children}
+    </ScrollView>
+  );
+}
+
+function Detail({ noradId }: { noradId: number }): ReactNode {
+  const { object, query } = useKnownObject(noradId);
+  if (!object) return query.isError ? <QueryFailure query={query} /> : SKELETON;
+
+  const { name, elements, modelUrl, inOrbit } = object;
+  return (
+    <TitledScroll object={object}>
+      <Hero object={object} />
+      <View className="gap-6 px-4 pt-5">
+        <SavedCopyBanner query={query} />
+        <Whereabouts object={object} />
+        <Description object={object} />
+        {elements && <PassesSection noradId={noradId} />}
+        <RadioSection noradId={noradId} />
+        {modelUrl ? <ModelSection modelUrl={modelUrl} name={name} /> : null}
+        {elements && <OrbitSection elements={elements} />}
+        {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
+        {elements && <ElementsSection elements={elements} />}
+        <CatalogSection object={object} />
+        <LaunchSection object={object} hasFailed={query.isError} />
+      </View>
+    </TitledScroll>
+  );
+}
+
+export function DetailScreen({ id }: { id: string }): ReactNode {
+  const { data: params } = ObjectParams.safeParse({ id });
+  return params ? <Detail key={params.id} noradId={params.id} /> : <NotFoundScreen />;
+}

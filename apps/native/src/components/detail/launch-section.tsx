@@ -1,0 +1,79 @@
+import IconRocket from "@tabler/icons-react-native/IconRocket";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { type ReactNode, useMemo } from "react";
+
+import { ObjectRow } from "@/components/objects/object-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsSection } from "@/components/ui/settings-section";
+import { useCatalog } from "@/hooks/use-catalog";
+import { useServices } from "@/hooks/use-services";
+import { unwrap } from "@/lib/api-error";
+import type { KnownObject } from "@/lib/detail/known-object";
+import { findCachedMates } from "@/lib/detail/launch-mates";
+import { formatCount } from "@/lib/format/numbers";
+import { UTC_FORMAT } from "@/lib/format/times";
+import type { LaunchObject } from "@skyglint/api/launches";
+
+const TITLE = "On the same launch";
+const MOST_MATES = 5;
+
+function renderMate(mate: LaunchObject): ReactNode {
+  return (
+    <ObjectRow key={mate.noradId} object={mate} facts={mate.decayed ? "Decayed" : undefined} />
+  );
+}
+
+function CachedMates({ object }: { object: KnownObject }): ReactNode {
+  const catalog = useCatalog();
+  const mates = useMemo(
+    () => (catalog ? findCachedMates(catalog, object, MOST_MATES) : []),
+    [catalog, object],
+  );
+  if (mates.length === 0) return null;
+  return (
+    <Section title={TITLE}>
+      <SettingsSection footnote="From the saved catalog. The whole launch needs a connection.">
+        {mates.map(renderMate)}
+      </SettingsSection>
+    </Section>
+  );
+}
+
+interface LaunchSectionProps {
+  object: KnownObject;
+  /** The server could not say which launch it was. */
+  hasFailed: boolean;
+}
+
+export function LaunchSection({ object, hasFailed }: LaunchSectionProps): ReactNode {
+  const { api } = useServices();
+  const id = object.launchId;
+  const { data: launch, isError } = useQuery({
+    queryKey: ["launch-mates", id],
+    queryFn: id
+      ? ({ signal }) => {
+          const params = { path: { id }, query: { limit: MOST_MATES + 1 } };
+          return unwrap(api.GET("/launches/{id}", { params, signal }));
+        }
+      : skipToken,
+  });
+  if (!launch) return (hasFailed || isError) && <CachedMates object={object} />;
+
+  const mates = launch.objects.filter(({ noradId }) => noradId !== object.noradId);
+  return (
+    <Section title={mates.length > 0 ? TITLE : "Launch"}>
+      <RowGroup>
+        <SettingsRow
+          icon={IconRocket}
+          label={launch.vehicle}
+          description={`${UTC_FORMAT.date(Date.parse(launch.date))} · ${formatCount(launch.objectIds.length, "object")}`}
+          onPress={() => router.push(`/launch/${launch.id}`)}
+        />
+        {mates.slice(0, MOST_MATES).map(renderMate)}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { StaleBadge } from "@/components/objects/stale-badge";
+import { Fact, FactGrid } from "@/components/ui/facts";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/use-now";
+import { formatRelative } from "@/lib/format/durations";
+import { formatDegrees, formatDistance, formatNumber } from "@/lib/format/numbers";
+import { UTC_FORMAT } from "@/lib/format/times";
+import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+function Term({ name, meaning, value }: Record<"name" | "meaning" | "value", string>): ReactNode {
+  return (
+    <ListRow
+      title={name}
+      facts={meaning}
+      trailing={<Text variant="section">{value}</Text>}
+      accessibilityLabel={`${name}: ${value}. ${meaning}.`}
+    />
+  );
+}
+
+function Age({ epochMs }: { epochMs: number }): ReactNode {
+  const nowMs = useNow(MINUTE_MS);
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text variant="muted" className="shrink">
+        Every position comes from these numbers, dated {formatRelative(epochMs, nowMs)}.
+      </Text>
+      <StaleBadge epochMs={epochMs} />
+    </View>
+  );
+}
+
+export function OrbitSection({ elements }: { elements: OrbitElements }): ReactNode {
+  const { periodMs, perigeeKm, apogeeKm } = orbitShape(elements);
+  return (
+    <Section title="Orbit">
+      <RowGroup>
+        <Term
+          name="Period"
+          meaning="Once round the Earth"
+          value={`${formatNumber(periodMs / MINUTE_MS, 1)} min`}
+        />
+        <Term name="Perigee" meaning="The lowest point" value={formatDistance(perigeeKm)} />
+        <Term name="Apogee" meaning="The highest point" value={formatDistance(apogeeKm)} />
+        <Term
+          name="Inclination"
+          meaning="The tilt from the equator"
+          value={formatDegrees(elements.inclination, 1)}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ElementsSection({ elements }: { elements: OrbitElements }): ReactNode {
+  const { epochMs, meanMotion, eccentricity, inclination, raan, argPerigee, meanAnomaly, bstar } =
+    elements;
+  return (
+    <Section title="Elements">
+      <Age epochMs={epochMs} />
+      <FactGrid>
+        <Fact
+          label="Epoch"
+          value={`${UTC_FORMAT.date(epochMs)}, ${UTC_FORMAT.exactTime(epochMs)}`}
+          className="w-full"
+        />
+        <Fact label="Revolutions a day" value={formatNumber(meanMotion, 7)} mono />
+        <Fact label="Eccentricity" value={formatNumber(eccentricity, 7)} mono />
+        <Fact label="Inclination" value={formatDegrees(inclination, 4)} mono />
+        <Fact label="Ascending node" value={formatDegrees(raan, 4)} mono />
+        <Fact label="Argument of perigee" value={formatDegrees(argPerigee, 4)} mono />
+        <Fact label="Mean anomaly" value={formatDegrees(meanAnomaly, 4)} mono />
+        <Fact label="Drag term, B*" value={bstar.toExponential(4)} mono />
+      </FactGrid>
+    </Section>
+  );
+}

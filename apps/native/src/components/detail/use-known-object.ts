@@ -1,0 +1,37 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+
+import { useCatalogObject } from "@/hooks/use-catalog";
+import { useServices } from "@/hooks/use-services";
+import { unwrap } from "@/lib/api-error";
+import { syncCatalog } from "@/lib/catalog/sync";
+import { combineKnowledge, type KnownObject } from "@/lib/detail/known-object";
+import type { SpaceObject } from "@skyglint/api/objects";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+const DESCRIPTION_WAIT_MS = 3 * SECOND_MS;
+
+/** What the catalog knows at once, and what the server adds when it answers. */
+export function useKnownObject(noradId: number): {
+  object: KnownObject | undefined;
+  query: UseQueryResult<SpaceObject>;
+} {
+  const services = useServices();
+  const cached = useCatalogObject(noradId);
+  const query = useQuery({
+    queryKey: ["objects", noradId],
+    queryFn: ({ signal }) =>
+      unwrap(services.api.GET("/objects/{id}", { params: { path: { id: noradId } }, signal })),
+    refetchInterval: ({ state }) =>
+      state.data?.descriptionPending && !state.error ? DESCRIPTION_WAIT_MS : false,
+  });
+
+  // An object can be announced before the phone has its orbit, and passes come from the catalog.
+  const isCatalogBehind = Boolean(query.data?.elements) && !cached?.elements;
+  useEffect(() => {
+    if (isCatalogBehind) void syncCatalog(services);
+  }, [isCatalogBehind, services]);
+
+  const object = useMemo(() => combineKnowledge(cached, query.data), [cached, query.data]);
+  return { object, query };
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Fact } from "@/components/ui/facts";
+import { useNow } from "@/hooks/use-now";
+import { formatDegrees, formatDistance } from "@/lib/format/numbers";
+import { formatBearing } from "@/lib/format/passes";
+import { lookAtSubject, type Subject } from "@/lib/passes/forecast";
+
+/** Where to aim an antenna, or an eye, at this second. */
+export function LivePointing({ subject }: { subject: Subject }): ReactNode {
+  const look = lookAtSubject(subject, useNow());
+  return (
+    <View className="flex-row">
+      <Fact
+        label="Direction"
+        value={formatBearing(look?.azimuthDeg)}
+        mono
+        className="w-[37%] pr-1"
+      />
+      <Fact
+        label="Elevation"
+        value={formatDegrees(look?.elevationDeg, 1)}
+        mono
+        className="w-[27%] pr-1"
+      />
+      <Fact label="Distance" value={formatDistance(look?.rangeKm)} mono className="w-[36%] pr-0" />
+    </View>
+  );
+}

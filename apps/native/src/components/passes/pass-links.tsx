@@ -1,0 +1,35 @@
+import IconCalendarPlus from "@tabler/icons-react-native/IconCalendarPlus";
+import IconSatellite from "@tabler/icons-react-native/IconSatellite";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { RemindersRow } from "@/components/reminders/reminders-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { useServices } from "@/hooks/use-services";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import { createCalendarFile } from "@/lib/passes/calendar";
+import type { Forecast } from "@/lib/passes/forecast";
+import { toast } from "@/lib/toast";
+
+export function PassLinks({ forecast }: { forecast: Forecast }): ReactNode {
+  const { clock, system } = useServices();
+  const times = useTimeFormat();
+
+  function share(): void {
+    const file = createCalendarFile(forecast, times, clock.nowMs());
+    system.shareFile(file).catch(() => toast.error("Could not share this pass"));
+  }
+
+  return (
+    <RowGroup>
+      <SettingsRow icon={IconCalendarPlus} label="Share to a calendar" onPress={share} />
+      <SettingsRow
+        icon={IconSatellite}
+        label={`About ${forecast.name}`}
+        onPress={() => router.push(`/object/${forecast.noradId}`)}
+      />
+      <RemindersRow />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,95 @@
+import IconClockExclamation from "@tabler/icons-react-native/IconClockExclamation";
+import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
+import { router, Stack } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+
+import { CatalogMissing } from "@/components/catalog/catalog-missing";
+import { FindInSkyButton } from "@/components/detail/find-in-sky-button";
+import { NotFoundScreen } from "@/components/navigation/not-found-screen";
+import { PassRadio } from "@/components/radio/pass-radio";
+import { RemindButton } from "@/components/reminders/remind-button";
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FormScreen } from "@/components/ui/form-screen";
+import { useCatalog } from "@/hooks/use-catalog";
+import { useForecast } from "@/hooks/use-forecast";
+import { useInFront } from "@/hooks/use-in-front";
+import { usePlace } from "@/hooks/use-place";
+import { useServices } from "@/hooks/use-services";
+import type { Forecast } from "@/lib/passes/forecast";
+import { parsePassId, type PassKey } from "@/lib/passes/identity";
+import { isStale } from "@skyglint/astro/orbit";
+
+import { LivePointing } from "./live-pointing";
+import { PassCountdown } from "./pass-countdown";
+import { PassLinks } from "./pass-links";
+import { PassTimetable } from "./pass-timetable";
+import { PlaceNeeded } from "./place-needed";
+import { PolarPlot } from "./polar-plot";
+import { usePassStage } from "./use-pass-stage";
+
+function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
+  const { clock, system } = useServices();
+  const stage = usePassStage(forecast);
+  const isUp = stage === "up";
+  const isWatched = useInFront() && isUp;
+  // Someone who holds a radio and an antenna has no hand free to wake the screen.
+  useEffect(() => (isWatched ? system.keepAwake() : undefined), [isWatched, system]);
+
+  return (
+    <FormScreen>
+      <Stack.Screen options={{ title: forecast.name, fullScreenGestureEnabled: false }} />
+      <View className="gap-3">
+        {isStale(forecast.orbit.elements.epochMs, clock.nowMs()) && (
+          <Banner
+            icon={IconClockExclamation}
+            tone="warning"
+            message="This orbit is stale, so the times may be minutes out."
+          />
+        )}
+        <PassCountdown pass={forecast} />
+        <PolarPlot forecast={forecast} isUp={isUp} />
+        {stage === "coming" && <RemindButton forecast={forecast} />}
+        {isUp ? (
+          <Card className="py-3">
+            <LivePointing subject={forecast} />
+          </Card>
+        ) : (
+          <PassTimetable forecast={forecast} />
+        )}
+        {isUp && <FindInSkyButton noradId={forecast.noradId} variant="primary" />}
+      </View>
+      {stage !== "over" && <PassRadio forecast={forecast} />}
+      {isUp && <PassTimetable forecast={forecast} />}
+      <PassLinks forecast={forecast} />
+    </FormScreen>
+  );
+}
+
+function KnownPass({ passKey }: { passKey: PassKey }): ReactNode {
+  const catalog = useCatalog();
+  const place = usePlace();
+  const forecast = useForecast(passKey);
+
+  if (forecast) return <PassSections forecast={forecast} />;
+  if (!catalog) return <CatalogMissing />;
+  if (!place) return <PlaceNeeded />;
+  return (
+    <EmptyState
+      icon={IconSatelliteOff}
+      title="No pass at that time"
+      message="The orbit or your location has changed, and the object no longer rises then."
+      action={{
+        label: "See its passes",
+        onPress: () => router.replace(`/object/${passKey.noradId}`),
+      }}
+    />
+  );
+}
+
+export function PassScreen({ id }: { id: string }): ReactNode {
+  const passKey = parsePassId(id);
+  return passKey ? <KnownPass key={id} passKey={passKey} /> : <NotFoundScreen />;
+}

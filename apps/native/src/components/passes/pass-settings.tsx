@@ -1,0 +1,39 @@
+import IconClock from "@tabler/icons-react-native/IconClock";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { PickerField } from "@/components/ui/picker-field";
+import { SettingsSection } from "@/components/ui/settings-section";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useServices } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
+import { formatDegrees } from "@/lib/format/numbers";
+import { changeSettings } from "@/lib/settings";
+
+const PEAK_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
+  label: value === 0 ? "Every pass" : `${formatDegrees(value)} or higher`,
+  value,
+}));
+
+export function PassSettings(): ReactNode {
+  const services = useServices();
+  return (
+    <SettingsSection title="Passes">
+      <View className="p-4">
+        <PickerField
+          label="Least peak elevation"
+          hint="Lower passes are left out. A fist at arm's length is about 10°."
+          options={PEAK_OPTIONS}
+          value={useSetting("leastPeakElevationDeg")}
+          onChange={(leastPeakElevationDeg) => changeSettings(services, { leastPeakElevationDeg })}
+        />
+      </View>
+      <SwitchRow
+        icon={IconClock}
+        label="Show times in UTC"
+        value={useSetting("utcTimes")}
+        onChange={(utcTimes) => changeSettings(services, { utcTimes })}
+      />
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+
+import { useFavourites } from "@/hooks/use-favourites";
+import type { Catalog } from "@/lib/catalog/catalog";
+import type { Forecast } from "@/lib/passes/forecast";
+import { searchTonight, type TonightKind } from "@/lib/passes/tonight";
+import { runInSlices } from "@/lib/slices";
+import type { Observer } from "@skyglint/astro/frames";
+import type { PassQuery } from "@skyglint/astro/pass-list";
+
+export interface TonightSetting {
+  catalog: Catalog;
+  observer: Observer;
+  kind: TonightKind;
+}
+
+/** Null until the first search ends. During a later one, the last answer stays. */
+export function useTonight(
+  { catalog, observer, kind }: TonightSetting,
+  query: PassQuery,
+): Forecast[] | null {
+  const favouriteIds = useFavourites();
+  const [found, setFound] = useState<Forecast[] | null>(null);
+  useEffect(
+    () => runInSlices(searchTonight(catalog, { ...query, kind, favouriteIds, observer }), setFound),
+    [catalog, favouriteIds, kind, observer, query],
+  );
+  return found;
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from "react";
+
+import { PickerField } from "@/components/ui/picker-field";
+import { Section } from "@/components/ui/section";
+import { useServices } from "@/hooks/use-services";
+import { useTransmitters } from "@/hooks/use-transmitters";
+import { formatChoice, formatMode } from "@/lib/format/radio";
+import type { Forecast } from "@/lib/passes/forecast";
+import { findSavedRadio, pickTransmitter, rememberChoice } from "@/lib/radio/transmitters";
+import { isTunable, tuneTo, tuneToMiddle, type Tuning } from "@/lib/radio/tuning";
+import type { Transmitter } from "@skyglint/api/transmitters";
+
+import { BandTuner } from "./band-tuner";
+import { DopplerDials } from "./doppler-dials";
+import { TransmittersMissing } from "./transmitters-missing";
+
+/** What to tune to during a pass. Shows nothing for an object with no known frequency. */
+export function PassRadio({ forecast }: { forecast: Forecast }): ReactNode {
+  const services = useServices();
+  const { data, isError, refetch } = useTransmitters(forecast.noradId);
+  const [chosenId, setChosenId] = useState(findSavedRadio(services, forecast.noradId)?.chosenId);
+  const [ownTuning, setOwnTuning] = useState<Tuning | null>(null);
+
+  if (!data) return isError && <TransmittersMissing onRetry={refetch} />;
+  const transmitters = data.filter(isTunable);
+  const transmitter = pickTransmitter(transmitters, chosenId);
+  if (!transmitter) return null;
+  const tuning = ownTuning ?? tuneToMiddle(transmitter);
+
+  function choose(chosen: Transmitter): void {
+    rememberChoice(services, chosen);
+    setChosenId(chosen.id);
+    setOwnTuning(null);
+  }
+
+  return (
+    <Section title="Radio">
+      <DopplerDials forecast={forecast} tuning={tuning} />
+      <PickerField
+        label="Transmitter"
+        hint={`${transmitter.description} · ${formatMode(transmitter)}`}
+        options={transmitters.map((value) => ({ label: formatChoice(value), value }))}
+        value={transmitter}
+        onChange={choose}
+      />
+      <BandTuner
+        key={transmitter.id}
+        transmitter={transmitter}
+        tuning={tuning}
+        onTune={(link, frequencyHz) => setOwnTuning(tuneTo(transmitter, link, frequencyHz))}
+      />
+    </Section>
+  );
+}

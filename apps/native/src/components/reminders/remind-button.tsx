@@ -1,0 +1,52 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
+import IconBellOff from "@tabler/icons-react-native/IconBellOff";
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { usePushPermission } from "@/hooks/use-push-permission";
+import { useReminder } from "@/hooks/use-reminders";
+import { useServices } from "@/hooks/use-services";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import type { Forecast } from "@/lib/passes/forecast";
+import { cancelReminder, setReminder } from "@/lib/reminders/actions";
+import { MAX_REMINDERS } from "@/lib/reminders/store";
+import { toast } from "@/lib/toast";
+
+import { SilencedBanner } from "./silenced-banner";
+
+export function RemindButton({ forecast }: { forecast: Forecast }): ReactNode {
+  const services = useServices();
+  const times = useTimeFormat();
+  const permission = usePushPermission();
+  const reminder = useReminder(forecast);
+  const [wasRefused, setWasRefused] = useState(false);
+
+  async function remind(): Promise<void> {
+    const isAllowed = (await permission.request()) === "granted";
+    setWasRefused(!isAllowed);
+    if (!isAllowed) return;
+
+    const outcome = await setReminder(services, forecast);
+    if (outcome === "set") toast.success("Reminder set");
+    else if (outcome === "too-many") toast.error(`At most ${MAX_REMINDERS} reminders`);
+    else toast.error("Could not set the reminder");
+  }
+
+  return (
+    <>
+      {reminder ? (
+        <Button
+          label={
+            reminder.dueMs ? `Cancel ${times.time(reminder.dueMs)} reminder` : "Cancel reminder"
+          }
+          icon={IconBellOff}
+          variant="secondary"
+          onPress={() => cancelReminder(services, reminder)}
+        />
+      ) : (
+        <Button label="Remind me" icon={IconBell} onPress={remind} />
+      )}
+      {(reminder || wasRefused) && <SilencedBanner permission={permission} />}
+    </>
+  );
+}

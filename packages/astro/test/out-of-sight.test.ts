@@ -1,0 +1,58 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { createSite } from "../src/frames";
+import { lookAt } from "../src/look";
+import { createOrbit, semiMajorAxisKm } from "../src/orbit";
+import { timeOutOfSightMs } from "../src/out-of-sight";
+import { createRoughOrbit } from "../src/rough-orbit";
+import { spreadTimes } from "../src/spans";
+import { DAY_MS, HOUR_MS } from "../src/time";
+import { at, ISS, UTRECHT } from "./known-orbits";
+
+const between = (min, max) => fc.nat(10_000).map((step) => min + ((max - min) * step) / 10_000);
+const LOWEST_PERIGEE_KM = 6500;
+
+const anyObserver = fc.record({
+  latDeg: between(-90, 90),
+  lonDeg: between(-180, 180),
+  heightM: between(0, 5000),
+});
+const anyElements = between(0.9, 16.3).chain((meanMotion) =>
+  fc.record({
+    epochMs: fc.constant(at("00:00")),
+    meanMotion: fc.constant(meanMotion),
+    eccentricity: between(0, 1 - LOWEST_PERIGEE_KM / semiMajorAxisKm(meanMotion)),
+    inclination: between(0, 150),
+    raan: between(0, 360),
+    argPerigee: between(0, 360),
+    meanAnomaly: between(0, 360),
+    bstar: between(-0.001, 0.005),
+  }),
+);
+
+function waitMs(elements, observer, timeMs) {
+  return timeOutOfSightMs(createRoughOrbit(elements), createSite(observer), timeMs);
+}
+
+test("no object is up while its rough orbit says that it is out of sight", () => {
+  const staysDown = fc.property(
+    anyElements,
+    anyObserver,
+    between(-5, 60),
+    (elements, observer, days) => {
+      const orbit = createOrbit(elements);
+      const fromMs = elements.epochMs + days * DAY_MS;
+      const toMs = fromMs + waitMs(elements, observer, fromMs);
+      fc.pre(toMs > fromMs);
+      return !spreadTimes({ fromMs, toMs }, 8).some(
+        (ms) => lookAt(orbit, observer, ms)?.elevationDeg > 0,
+      );
+    },
+  );
+  fc.assert(staysDown, { seed: 1, numRuns: 10_000 });
+});
+
+test("an orbit whose plane is far from the observer is out of sight for hours", () => {
+  expect(waitMs(ISS.elements, UTRECHT, at("12:00"))).toBeGreaterThan(3 * HOUR_MS);
+});

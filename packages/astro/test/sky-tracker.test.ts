@@ -1,0 +1,100 @@
+import { expect, test, vi } from "vitest";
+
+import {
+  catchUpSky,
+  findSkyFaults,
+  runSkyUntil,
+  trackSky,
+} from "@skyglint/tests/support/tracked-sky";
+
+import { groundPositionAt } from "../src/ground-position";
+import { findInSky, forEachInSky } from "../src/sky-queries";
+import { NONE } from "../src/sky-slots";
+import { advanceSky, createSkyTracker } from "../src/sky-tracker";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../src/time";
+import { at, MADE_UP, MADE_UP_DAY, SO_50, UTRECHT } from "./known-orbits";
+
+const START_MS = MADE_UP_DAY.fromMs;
+const FLEET = Array.from({ length: 1050 }, (_, i) => ({
+  ...MADE_UP[i % MADE_UP.length].orbit.elements,
+  raan: (i * 47.3) % 360,
+  meanAnomaly: (i * 137.5) % 360,
+}));
+
+function listInSky(sky, timeMs) {
+  const indexes = [];
+  forEachInSky(sky, timeMs, (index) => indexes.push(index));
+  return indexes;
+}
+
+test("the sky is right at every minute of an hour of running", () => {
+  const sky = trackSky(FLEET, UTRECHT, START_MS);
+  for (let nowMs = START_MS; nowMs <= START_MS + HOUR_MS; nowMs += MINUTE_MS) {
+    runSkyUntil(sky, nowMs);
+    expect(findSkyFaults(sky, nowMs + 900)).toEqual([]);
+  }
+});
+
+test.each([
+  ["a second back", -SECOND_MS],
+  ["a minute back", -MINUTE_MS],
+  ["a day back", -DAY_MS],
+  ["ten minutes on", 10 * MINUTE_MS],
+  ["a month on", 30 * DAY_MS],
+])("the sky is right after the clock jumps %s", (_, jumpMs) => {
+  const sky = trackSky(FLEET, UTRECHT, START_MS);
+  catchUpSky(sky, START_MS + jumpMs);
+  expect(findSkyFaults(sky, START_MS + jumpMs)).toEqual([]);
+});
+
+test("a step of the first fill sets up at most 75 orbits", () => {
+  const sky = createSkyTracker(
+    { count: 1000, elementsAt: () => SO_50.elements, observer: UTRECHT },
+    at("18:03"),
+  );
+  expect(advanceSky(sky, at("18:03"))).toBe(true);
+  expect(listInSky(sky, at("18:03"))).toHaveLength(75);
+});
+
+test("once filled, the sky looks at under one object in a hundred each second", () => {
+  const sky = trackSky(FLEET, UTRECHT, START_MS);
+  const elementsAt = vi.spyOn(sky.source, "elementsAt");
+  runSkyUntil(sky, START_MS + 1000 * SECOND_MS);
+  expect(elementsAt.mock.calls.length / 1000).toBeLessThan(FLEET.length / 100);
+});
+
+test("a crowded sky gets more slots", () => {
+  const sky = trackSky(Array(6000).fill(SO_50.elements), UTRECHT, at("18:03"));
+  expect(listInSky(sky, at("18:03"))).toHaveLength(6000);
+});
+
+test("an object with no elements is left out", () => {
+  expect(listInSky(trackSky([null, SO_50.elements], UTRECHT, at("18:03")), at("18:03"))).toEqual([
+    1,
+  ]);
+});
+
+test("an object gives up its slot after it has set", () => {
+  const sky = trackSky([SO_50.elements], UTRECHT, at("18:03"));
+  runSkyUntil(sky, at("18:15"));
+  expect(sky.slots.objectIndexes).toEqual([NONE]);
+});
+
+test("the caller is told of each arc, with the object's altitude", () => {
+  const onArc = vi.fn();
+  const source = {
+    count: 2,
+    elementsAt: (index) => [null, SO_50.elements][index],
+    observer: UTRECHT,
+    onArc,
+  };
+  catchUpSky(createSkyTracker(source, at("18:03")), at("18:03"));
+  expect(onArc.mock.calls).toEqual([[0, 1, groundPositionAt(SO_50, at("18:03")).altitudeKm]]);
+});
+
+test("an object dims when it enters the shadow", () => {
+  const sky = trackSky([SO_50.elements], UTRECHT, at("18:00"));
+  expect(findInSky(sky, 0, at("18:00"))).toMatchObject({ sunlit: true, visible: true });
+  runSkyUntil(sky, at("18:10"));
+  expect(findInSky(sky, 0, at("18:10"))).toMatchObject({ sunlit: false, visible: false });
+});

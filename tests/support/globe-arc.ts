@@ -1,0 +1,17 @@
+import { ARC_FLOATS, GLOBE_ARC_MS, readArc, writeGlobeArc } from "@skyglint/astro/arcs";
+import { stateAt } from "@skyglint/astro/orbit";
+import { SECOND_MS } from "@skyglint/astro/time";
+import { length, subtract } from "@skyglint/astro/vectors";
+
+/** How far an arc strays from SGP4 where it is worst: at its ends and its middle. */
+export function measureGlobeArcErrorKm(orbit, originMs, startMs) {
+  const arcs = new Float32Array(ARC_FLOATS);
+  writeGlobeArc(arcs, 0, orbit, originMs, startMs, GLOBE_ARC_MS);
+  const errorsKm = [0, 0.5, 1].map((share) => {
+    const timeMs = startMs + share * GLOBE_ARC_MS;
+    const drawnKm = [0, 0, 0];
+    readArc(arcs, 0, (timeMs - originMs) / SECOND_MS, drawnKm);
+    return length(subtract(drawnKm, stateAt(orbit, timeMs).positionKm));
+  });
+  return Math.max(...errorsKm);
+}

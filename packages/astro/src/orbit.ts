@@ -1,11 +1,11 @@
-import { json2satrec, sgp4, type SatRec } from "satellite.js";
+import { json2satrec, sgp4, type OMMJsonObject, type SatRec } from "satellite.js";
 
 import { TURN_RAD } from "./angles";
 import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "./earth";
 import type { State } from "./frames";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time";
 
-export const STALE_AFTER_MS = 14 * DAY_MS;
+const STALE_AFTER_MS = 14 * DAY_MS;
 
 /** SGP4 mean elements as they are published: revolutions a day, and angles in degrees. */
 export interface OrbitElements {
@@ -32,8 +32,9 @@ export interface OrbitShape {
   apogeeKm: number;
 }
 
-export function createOrbit(elements: OrbitElements): Orbit {
-  const satrec = json2satrec({
+/** The elements as an Orbit Mean-Elements Message, the form in which satellite.js takes them. */
+export function toOmm(elements: OrbitElements): OMMJsonObject {
+  return {
     // The format requires these six, but SGP4 uses none of them.
     OBJECT_NAME: "",
     OBJECT_ID: "",
@@ -49,8 +50,11 @@ export function createOrbit(elements: OrbitElements): Orbit {
     ARG_OF_PERICENTER: elements.argPerigee,
     MEAN_ANOMALY: elements.meanAnomaly,
     BSTAR: elements.bstar,
-  });
-  return { elements, satrec };
+  };
+}
+
+export function createOrbit(elements: OrbitElements): Orbit {
+  return { elements, satrec: json2satrec(toOmm(elements)) };
 }
 
 /** SGP4 squares its drag factor, so days after a decay the orbit would grow again with no error. */

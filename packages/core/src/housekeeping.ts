@@ -4,10 +4,12 @@ import { deleteExpiredSessionsAndCodes } from "@skyglint/db/queries/users";
 import { pruneCatalog } from "./catalog/prune";
 import { pruneConjunctions } from "./conjunctions/import";
 import type { Context } from "./context";
+import { deleteLapsedRequests } from "./orbit/requests";
 
 export async function deleteExpiredRows(context: Context): Promise<void> {
   await deleteExpiredSessionsAndCodes(context.db);
   await deleteExpiredRateLimits(context.db);
+  await deleteLapsedRequests(context);
   await pruneCatalog(context);
   await pruneConjunctions(context);
 }

@@ -1,5 +1,7 @@
 // A time with no zone is read as local, a mistake that a machine on UTC would hide.
 process.env.TZ = "America/New_York";
+// The app follows the system's locale, which must not decide whether a test passes.
+process.env.LC_ALL = "en_US.UTF-8";
 
 const PACKAGES_TO_COMPILE = [
   "@expo",
@@ -29,6 +31,7 @@ function createProject(platform) {
     resolver: "<rootDir>/tests/support/app/resolver.cjs",
     setupFiles: [...setupFiles, "<rootDir>/tests/support/app/native-edges.ts"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/app/set-up.ts"],
+    modulePaths: ["<rootDir>/apps/native/node_modules"],
     haste,
     moduleFileExtensions,
     moduleNameMapper: {

@@ -8,12 +8,15 @@ import { createDeviceServices } from "@/services/device-services";
 
 import { DataMark } from "./data-mark";
 import { API_PORT, CLOCK_OFFSET_MS, createShiftedClock } from "./launch";
+import { keepOnRealTime } from "./real-time-notifications";
 
 // The API runs on the machine that served this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
 
+const device = createDeviceServices(`http://${hostname}:${API_PORT}`);
 const services = {
-  ...createDeviceServices(`http://${hostname}:${API_PORT}`),
+  ...device,
+  notifications: keepOnRealTime(device.notifications, CLOCK_OFFSET_MS),
   clock: createShiftedClock(CLOCK_OFFSET_MS),
 };
 

@@ -1,9 +1,22 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 
-/** Expo replaces `fetch` with a stub here. Node's own lets the app talk to a real server. */
 module.exports = class extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
+    // Expo replaces `fetch` with a stub here. Node's own lets the app talk to a real server.
     this.global.nodeFetch = fetch;
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.#timers.push(timer);
+      return timer;
+    };
+  }
+
+  async teardown() {
+    // The query cache sets timers for a day ahead, which would keep Jest from ending.
+    for (const timer of this.#timers) clearTimeout(timer);
+    await super.teardown();
   }
 };

@@ -104,6 +104,9 @@ export async function openApp(
     setPermission: (name, state) => act(async () => changePermission(phone, name, state)),
     tapNotification: (url) => act(async () => phone.notifications.tap(url)),
     readToasts: () => toast.mock.calls.map(([{ title }]) => title),
+    /** What was fetched is written to storage at most once a second. */
+    waitUntilStored: (text) =>
+      waitFor(() => expect(phone.storage.getString("queries")).toContain(text)),
     close: () => closeRunningApp?.(),
     async restart(startRoute = "/") {
       app.close();

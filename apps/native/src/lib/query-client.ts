@@ -9,7 +9,6 @@ import { ApiError } from "./api-error";
 import { oncePerApp } from "./once-per-app";
 import { onAccountLeft, sessionStore } from "./session";
 
-const STORAGE_KEY = "queries";
 const MOST_RETRIES = 2;
 
 // A 4xx would only be repeated, and a server out of reach is asked again when it is back.
@@ -33,10 +32,7 @@ export const queryClientOf = oncePerApp((services) => {
     },
   });
 
-  onAccountLeft(services, () => {
-    services.storage.remove(STORAGE_KEY);
-    void client.resetQueries();
-  });
+  onAccountLeft(services, () => void client.resetQueries());
   sessionStore(services).subscribe(({ status }, previous) => {
     if (status === "signed-in" && previous.status !== status) void client.invalidateQueries();
   });
@@ -52,7 +48,7 @@ export function createPersistOptions(
     buster: release,
     maxAge: DAY_MS,
     persister: createAsyncStoragePersister({
-      key: STORAGE_KEY,
+      key: "queries",
       storage: {
         getItem: (key) => storage.getString(key),
         setItem: (key, value) => storage.set(key, value),

@@ -1,5 +1,14 @@
 import Constants from "expo-constants";
 
+import { ApiError } from "@/lib/api-error";
+
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+};
+
 export interface CrashReporter {
   /** The message is uploaded, so it must hold no handle, address or position. */
   report(error: unknown): void;
@@ -9,15 +18,25 @@ export function startCrashReporter(): CrashReporter {
   // A build without Google's files links no Firebase code, and importing it there would throw.
   if (!Constants.expoConfig?.extra?.hasFirebase) return { report() {} };
 
-  const reporter = import("@react-native-firebase/crashlytics").then((firebase) => {
+  const recorder = import("@react-native-firebase/crashlytics").then((firebase) => {
     // This call also installs the handler for uncaught errors.
     const crashlytics = firebase.getCrashlytics();
     return (error: Error) => firebase.recordError(crashlytics, error);
   });
-  return {
-    report(thrown) {
-      const error = thrown instanceof Error ? thrown : new Error(`A ${typeof thrown} was thrown`);
-      void reporter.then((record) => record(error));
-    },
-  };
+
+  function report(thrown: unknown): void {
+    // A failed request is no fault of the app's, and the server's message may name a player.
+    if (thrown instanceof ApiError) return;
+    const error = thrown instanceof Error ? thrown : new Error(`A ${typeof thrown} was thrown`);
+    void recorder.then((record) => record(error));
+  }
+
+  // Crashlytics' own hook watches a Promise library that Hermes does not use.
+  void recorder.then(() =>
+    HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_, reason) => report(reason),
+    }),
+  );
+  return { report };
 }

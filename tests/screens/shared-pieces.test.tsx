@@ -1,0 +1,98 @@
+import { screen } from "@testing-library/react-native";
+
+import { Button } from "@/components/ui/button";
+import { PickerField } from "@/components/ui/picker-field";
+import { Text } from "@/components/ui/text";
+import { useColour } from "@/hooks/use-colours";
+import { useNow } from "@/hooks/use-now";
+import { useOpenLink } from "@/hooks/use-open-link";
+import { usePlace } from "@/hooks/use-place";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import { changeSettings } from "@/lib/settings";
+import { readColour } from "@skyglint/native/build-settings";
+
+import { openApp } from "../support/app/open-app";
+import { pickOption } from "../support/app/picker";
+import { serverForFile } from "../support/app/server";
+
+const server = serverForFile();
+
+function openPiece(Piece) {
+  return openApp(server, {
+    route: "/piece",
+    extraRoutes: { "(details)/piece": Piece },
+    settings: { utcTimes: true },
+  });
+}
+
+const Time = () => <Text>{useTimeFormat().exactTime(useNow())}</Text>;
+const Ink = () => <Text>{useColour("ink")}</Text>;
+const Place = () => <Text>{usePlace()?.label ?? "Nowhere"}</Text>;
+
+function Link({ url }) {
+  const openLink = useOpenLink();
+  return <Button label="Open" onPress={() => openLink(url)} />;
+}
+
+test("a time on screen ticks with the clock", async () => {
+  const app = await openPiece(Time);
+
+  await app.advance(5000);
+
+  expect(screen.getByText("21:00:05 UTC")).toBeOnTheScreen();
+});
+
+test("a time rests in the background and catches up on return", async () => {
+  const app = await openPiece(Time);
+  await app.setActive(false);
+  await app.advance(60_000);
+  expect(screen.getByText("21:00:00 UTC")).toBeOnTheScreen();
+
+  await app.setActive(true);
+
+  expect(screen.getByText("21:01:00 UTC")).toBeOnTheScreen();
+});
+
+test("night mode recolours a screen that is open", async () => {
+  const app = await openPiece(Ink);
+
+  changeSettings(app.services, { nightMode: true });
+
+  expect(await screen.findByText(readColour("ink", "night"))).toBeOnTheScreen();
+});
+
+test("the place is dropped when its permission is taken away in Settings", async () => {
+  const app = await openPiece(Place);
+  await screen.findByText("Your location");
+
+  await app.setPermission("location", "blocked");
+
+  expect(await screen.findByText("Nowhere")).toBeOnTheScreen();
+});
+
+test("a picker gives the value of the chosen option, even null", async () => {
+  const onChange = jest.fn();
+  const options = [
+    { label: "No limit", value: null },
+    { label: "500 km", value: 500 },
+  ];
+  await openPiece(() => (
+    <PickerField label="Ceiling" options={options} value={500} onChange={onChange} />
+  ));
+
+  pickOption("Ceiling", "No limit");
+
+  expect(onChange.mock.calls).toEqual([[null]]);
+});
+
+test.each([
+  ["https://example.test/story", 1],
+  ["tel:5550100", 0],
+  ["skyglint://profile", 0],
+])("a link to %s opens %d pages", async (url, count) => {
+  const { user, phone } = await openPiece(() => <Link url={url} />);
+
+  await user.press(screen.getByText("Open"));
+
+  expect(phone.system.openUrl).toHaveBeenCalledTimes(count);
+});

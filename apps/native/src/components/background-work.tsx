@@ -5,6 +5,7 @@ import { useNotificationTaps } from "@/hooks/use-open-notification";
 import { usePushTokenSync } from "@/hooks/use-push-token-sync";
 import { useQueryRefresh } from "@/hooks/use-query-refresh";
 import { useReminderUpkeep } from "@/hooks/use-reminders";
+import { useSavedItemsSync } from "@/hooks/use-saved-items-sync";
 import { useServerProbe } from "@/hooks/use-server-probe";
 import { useServices } from "@/hooks/use-services";
 import { useFavouritesRadioDownload } from "@/hooks/use-transmitters";
@@ -18,6 +19,7 @@ export function BackgroundWork(): null {
   useQueryRefresh();
   useCatalogSync();
   useCheckInSending();
+  useSavedItemsSync();
   useReminderUpkeep();
   useFavouritesRadioDownload();
   usePushTokenSync();

@@ -4,6 +4,7 @@ import type { Services } from "@/services/services";
 import { NoradId } from "@skyglint/api/fields";
 import { MAX_FAVOURITES } from "@skyglint/api/saved";
 
+import { queueChange } from "./account/outbox";
 import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
@@ -31,4 +32,5 @@ export function setFavourite(services: Services, noradId: number, isFavourite: b
     .getState()
     .noradIds.filter((id) => id !== noradId);
   replaceFavourites(services, isFavourite ? [...others, noradId] : others);
+  queueChange(services, { kind: isFavourite ? "add-favourite" : "remove-favourite", id: noradId });
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Services } from "@/services/services";
 import { FilterPreset, type Filters, MAX_PRESETS, PresetName } from "@skyglint/api/filters";
 
+import { queueChange } from "./account/outbox";
 import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
@@ -27,10 +28,12 @@ function listOthers(services: Services, id: string): FilterPreset[] {
 /** Every change that the user makes goes through this or `deletePreset`. */
 export function savePreset(services: Services, preset: FilterPreset): void {
   replacePresets(services, [...listOthers(services, preset.id), preset]);
+  queueChange(services, { kind: "save-preset", id: preset.id, preset });
 }
 
 export function deletePreset(services: Services, id: string): void {
   replacePresets(services, listOthers(services, id));
+  queueChange(services, { kind: "delete-preset", id });
 }
 
 /** Gives the reason if it cannot be saved, and null if it was. */

@@ -1,0 +1,7 @@
+import { ApiError } from "./api-error";
+
+/** Whether sending the request again, later or after signing in, would be no use. */
+export function isFinalRefusal(error: unknown): error is ApiError {
+  const status = error instanceof ApiError ? error.refusal?.status : undefined;
+  return status !== undefined && status < 500 && status !== 401 && status !== 429;
+}

@@ -1,0 +1,52 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/use-now";
+import { useServices } from "@/hooks/use-services";
+import { requestCode } from "@/lib/account/enter";
+import { describeError } from "@/lib/api-error";
+import { formatCountdown } from "@/lib/format/durations";
+import { toast } from "@/lib/toast";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+/** A new code cancels the last, so that one must have time to arrive. */
+const RESEND_WAIT_MS = 30 * SECOND_MS;
+
+export function ResendButton({ email, onSent }: { email: string; onSent(): void }): ReactNode {
+  const services = useServices();
+  const [sentAtMs, setSentAtMs] = useState(services.clock.nowMs);
+  const waitMs = RESEND_WAIT_MS - Math.max(0, useNow() - sentAtMs);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => requestCode(services, email),
+    onSuccess() {
+      setSentAtMs(services.clock.nowMs());
+      toast.success("New code sent");
+      onSent();
+    },
+  });
+
+  if (waitMs > 0) {
+    return (
+      <View className="min-h-12 items-center justify-center">
+        <Text variant="muted">
+          Send a new code in <Text className="text-muted font-mono">{formatCountdown(waitMs)}</Text>
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Send a new code"
+        variant="secondary"
+        busy={isPending}
+        onPress={() => mutate()}
+      />
+      {error && <Banner tone="danger" message={describeError(error)} />}
+    </>
+  );
+}

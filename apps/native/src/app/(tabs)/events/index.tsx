@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { EventsScreen } from "@/components/events/events-screen";
+
 export default function EventsRoute(): ReactNode {
-  return null;
+  return <EventsScreen />;
 }

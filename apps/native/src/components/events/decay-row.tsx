@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+
+import { TypeDot } from "@/components/objects/type-dot";
+import { useNow } from "@/hooks/use-now";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import { formatOutlook } from "@/lib/events/decays";
+import { formatDuration } from "@/lib/format/durations";
+import { TYPE_LABELS } from "@/lib/object-types";
+import type { DecayPrediction } from "@skyglint/api/decays";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+
+import { EventName, EventRow } from "./event-row";
+
+export function DecayRow({ decay }: { decay: DecayPrediction }): ReactNode {
+  const nowMs = useNow(MINUTE_MS);
+  const format = useTimeFormat();
+  const day = format.day(Date.parse(decay.predictedAt), nowMs);
+  const leeway = formatDuration(decay.windowHours * HOUR_MS);
+  return (
+    <EventRow
+      href={`/decay/${decay.noradId}`}
+      when={formatOutlook(decay, nowMs)}
+      facts={`${TYPE_LABELS[decay.type]} · ${day}, give or take ${leeway}`}
+    >
+      <EventName name={decay.name} leading={<TypeDot type={decay.type} />} />
+    </EventRow>
+  );
+}

@@ -1,0 +1,56 @@
+import { type TimeFormat, UTC_FORMAT } from "@/lib/format/times";
+import { isGoodToTheHour, type LaunchSummary, PLANNED_STATUSES } from "@skyglint/api/launches";
+
+const ORDINALS = ["First", "Second", "Third", "Fourth"];
+const OCTOBER = 9;
+
+export function isPlanned({ status }: Pick<LaunchSummary, "status">): boolean {
+  return PLANNED_STATUSES.some((planned) => planned === status);
+}
+
+/** Only a firm launch gets a countdown. */
+export function isFirm({
+  status,
+  precision,
+}: Pick<LaunchSummary, "status" | "precision">): boolean {
+  return status === "go" && isGoodToTheHour(precision);
+}
+
+/** Shows only what is known. A placeholder is midnight in UTC, which is the day before further west. */
+export function formatLaunchDate(
+  { date, precision }: Pick<LaunchSummary, "date" | "precision">,
+  format: TimeFormat,
+): string {
+  const timeMs = Date.parse(date);
+  const year = new Date(timeMs).getUTCFullYear();
+  const month = new Date(timeMs).getUTCMonth();
+  switch (precision) {
+    case "second":
+    case "minute":
+      return format.dateAndTime(timeMs);
+    case "hour":
+      return `${format.date(timeMs)}, around ${format.time(timeMs)}`;
+    case "day":
+      return UTC_FORMAT.date(timeMs);
+    case "month":
+      return UTC_FORMAT.month(timeMs);
+    case "quarter":
+      return `${ORDINALS[Math.floor(month / 3)]} quarter of ${year}`;
+    case "half_year":
+      return `${ORDINALS[Math.floor(month / 6)]} half of ${year}`;
+    case "year":
+      return `During ${year}`;
+    case "fiscal_year":
+      return `US fiscal year ${month < OCTOBER ? year : year + 1}`;
+    case "decade":
+      return `During the ${Math.floor(year / 10) * 10}s`;
+  }
+}
+
+export function explainNoObjects(launch: Pick<LaunchSummary, "status">): string {
+  if (launch.status === "failure") return "Nothing from this launch was catalogued in orbit.";
+  if (launch.status === "withdrawn" || isPlanned(launch)) {
+    return "Its objects will be listed here once it has flown.";
+  }
+  return "None has been catalogued. New objects usually appear about five days after liftoff.";
+}

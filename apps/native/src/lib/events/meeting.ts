@@ -1,0 +1,65 @@
+import { geoCircle, geoGraticule, geoOrthographic, geoPath } from "d3-geo";
+import { feature } from "topojson-client";
+import atlas from "world-atlas/land-110m.json";
+
+import { DEG_PER_RAD } from "@skyglint/astro/angles";
+import { siderealRad } from "@skyglint/astro/frames";
+import type { GroundPoint } from "@skyglint/astro/ground";
+import { type GroundPosition, groundPositionAt } from "@skyglint/astro/ground-position";
+import type { Orbit } from "@skyglint/astro/orbit";
+import { sunDirectionTeme } from "@skyglint/astro/sun";
+import { MINUTE_MS } from "@skyglint/astro/time";
+import { traceGroundTrack } from "@skyglint/astro/tracks";
+
+/** The Earth's radius in the drawing, whose origin is the place of the meeting. */
+export const DISC_RADIUS = 140;
+/** How far each track reaches before and after the meeting. */
+export const TRACK_REACH_MS = 10 * MINUTE_MS;
+
+type LonLat = [number, number];
+
+/** The strings are SVG paths. */
+export interface MeetingDrawing {
+  place: GroundPosition;
+  land: string;
+  grid: string;
+  night: string;
+  tracks: { path: string; start: { x: number; y: number } }[];
+}
+
+function toLonLat({ lonDeg, latDeg }: GroundPoint): LonLat {
+  return [lonDeg, latDeg];
+}
+
+/** The point on the ground that faces straight away from the Sun. */
+function locateMidnight(timeMs: number): LonLat {
+  const [x, y, z] = sunDirectionTeme(timeMs);
+  return [(Math.atan2(-y, -x) - siderealRad(timeMs)) * DEG_PER_RAD, Math.asin(-z) * DEG_PER_RAD];
+}
+
+/** The Earth from above the place where two objects meet. Null if either has no position then. */
+export function drawMeeting(orbits: [Orbit, Orbit], timeMs: number): MeetingDrawing | null {
+  const [place, otherPlace] = orbits.map((orbit) => groundPositionAt(orbit, timeMs));
+  if (!place || !otherPlace) return null;
+
+  const project = geoOrthographic()
+    .rotate([-place.lonDeg, -place.latDeg])
+    .scale(DISC_RADIUS)
+    .translate([0, 0])
+    // Every line here has points enough already, so none need be added along the curves.
+    .precision(0);
+  const draw = geoPath(project).digits(1);
+  const span = { fromMs: timeMs - TRACK_REACH_MS, toMs: timeMs + TRACK_REACH_MS };
+
+  return {
+    place,
+    land: draw(feature(atlas, atlas.objects.land)) ?? "",
+    grid: draw(geoGraticule().step([30, 30]).precision(5)()) ?? "",
+    night: draw(geoCircle().center(locateMidnight(timeMs))()) ?? "",
+    tracks: orbits.map((orbit) => {
+      const coordinates = traceGroundTrack(orbit, span).map(toLonLat);
+      const [x, y] = project(coordinates[0]!)!;
+      return { path: draw({ type: "LineString", coordinates }) ?? "", start: { x, y } };
+    }),
+  };
+}

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { NewsScreen } from "@/components/news/news-screen";
+
 export default function NewsRoute(): ReactNode {
-  return null;
+  return <NewsScreen />;
 }

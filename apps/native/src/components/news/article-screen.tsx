@@ -1,0 +1,87 @@
+import IconExternalLink from "@tabler/icons-react-native/IconExternalLink";
+import IconRocket from "@tabler/icons-react-native/IconRocket";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { TypeDot } from "@/components/objects/type-dot";
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { QueryView } from "@/components/ui/query-view";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Text } from "@/components/ui/text";
+import { useArticle } from "@/hooks/use-news";
+import { useOpenLink } from "@/hooks/use-open-link";
+import type { NewsArticle, NewsArticleDetail } from "@skyglint/api/news";
+
+import { ArticleBody } from "./article-body";
+import { ArticlePicture } from "./article-picture";
+import { Byline } from "./byline";
+
+function Tags({ article: { objects, launches } }: { article: NewsArticleDetail }): ReactNode {
+  const router = useRouter();
+  if (objects.length + launches.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {objects.map(({ noradId, name, type }) => (
+        <Chip
+          key={noradId}
+          label={name}
+          leading={<TypeDot type={type} />}
+          onPress={() => router.push(`/object/${noradId}`)}
+        />
+      ))}
+      {launches.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          icon={IconRocket}
+          onPress={() => router.push(`/launch/${id}`)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Credit({ article: { source, url, fullText } }: { article: NewsArticle }): ReactNode {
+  const openLink = useOpenLink();
+  return (
+    <View className="gap-3">
+      <Button
+        label={`Read at ${source}`}
+        variant={fullText ? "secondary" : "primary"}
+        icon={IconExternalLink}
+        onPress={() => openLink(url)}
+      />
+      <Text variant="caption" className="text-center">
+        {fullText
+          ? `Written and published by ${source}.`
+          : `This is a summary by ${source}, found through the Spaceflight News API.`}
+      </Text>
+    </View>
+  );
+}
+
+export function ArticleScreen({ id }: { id: string }): ReactNode {
+  const query = useArticle(id);
+  return (
+    <QueryView query={query}>
+      {(article) => (
+        <ScrollScreen className="gap-5">
+          <View className="gap-2">
+            <Byline article={article} />
+            <Text variant="title" role="heading">
+              {article.title}
+            </Text>
+            <Tags article={article} />
+          </View>
+          {!article.fullText && article.imageUrl !== null && (
+            <ArticlePicture url={article.imageUrl} />
+          )}
+          <ArticleBody markdown={article.bodyMd} />
+          <Credit article={article} />
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}

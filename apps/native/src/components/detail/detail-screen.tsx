@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import { NotFoundScreen } from "@/components/navigation/not-found-screen";
+import { RelatedNews } from "@/components/news/related-news";
 import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
 import { FavouriteButton } from "@/components/objects/favourite-button";
 import { RadioSection } from "@/components/radio/radio-section";
@@ -10,7 +10,6 @@ import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-failure";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { useScrollProps } from "@/hooks/use-scroll-props";
 import type { KnownObject } from "@/lib/detail/known-object";
-import { ObjectParams } from "@skyglint/api/fields";
 
 import { CatalogSection } from "./catalog-section";
 import { Description } from "./description";
@@ -65,7 +64,7 @@ function TitledScroll({
   );
 }
 
-function Detail({ noradId }: { noradId: number }): ReactNode {
+export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
   const { object, query } = useKnownObject(noradId);
   if (!object) return query.isError ? <QueryFailure query={query} /> : SKELETON;
 
@@ -85,12 +84,8 @@ function Detail({ noradId }: { noradId: number }): ReactNode {
         {elements && <ElementsSection elements={elements} />}
         <CatalogSection object={object} />
         <LaunchSection object={object} hasFailed={query.isError} />
+        <RelatedNews noradId={noradId} />
       </View>
     </TitledScroll>
   );
-}
-
-export function DetailScreen({ id }: { id: string }): ReactNode {
-  const { data: params } = ObjectParams.safeParse({ id });
-  return params ? <Detail key={params.id} noradId={params.id} /> : <NotFoundScreen />;
 }

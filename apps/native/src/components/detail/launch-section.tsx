@@ -1,5 +1,4 @@
 import IconRocket from "@tabler/icons-react-native/IconRocket";
-import { skipToken, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 
@@ -9,8 +8,7 @@ import { Section } from "@/components/ui/section";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useServices } from "@/hooks/use-services";
-import { unwrap } from "@/lib/api-error";
+import { useLaunch } from "@/hooks/use-launches";
 import type { KnownObject } from "@/lib/detail/known-object";
 import { findCachedMates } from "@/lib/detail/launch-mates";
 import { formatCount } from "@/lib/format/numbers";
@@ -42,25 +40,10 @@ function CachedMates({ object }: { object: KnownObject }): ReactNode {
   );
 }
 
-interface LaunchSectionProps {
-  object: KnownObject;
-  /** The server could not say which launch it was. */
-  hasFailed: boolean;
-}
-
-export function LaunchSection({ object, hasFailed }: LaunchSectionProps): ReactNode {
-  const { api } = useServices();
-  const id = object.launchId;
-  const { data: launch, isError } = useQuery({
-    queryKey: ["launch-mates", id],
-    queryFn: id
-      ? ({ signal }) => {
-          const params = { path: { id }, query: { limit: MOST_MATES + 1 } };
-          return unwrap(api.GET("/launches/{id}", { params, signal }));
-        }
-      : skipToken,
-  });
-  if (!launch) return (hasFailed || isError) && <CachedMates object={object} />;
+function TrueLaunch({ object, launchId }: { object: KnownObject; launchId: string }): ReactNode {
+  const { data, isError } = useLaunch(launchId);
+  const launch = data?.pages[0];
+  if (!launch) return isError && <CachedMates object={object} />;
 
   const mates = launch.objects.filter(({ noradId }) => noradId !== object.noradId);
   return (
@@ -76,4 +59,15 @@ export function LaunchSection({ object, hasFailed }: LaunchSectionProps): ReactN
       </RowGroup>
     </Section>
   );
+}
+
+interface LaunchSectionProps {
+  object: KnownObject;
+  /** The server could not say which launch it was. */
+  hasFailed: boolean;
+}
+
+export function LaunchSection({ object, hasFailed }: LaunchSectionProps): ReactNode {
+  if (object.launchId) return <TrueLaunch object={object} launchId={object.launchId} />;
+  return hasFailed && <CachedMates object={object} />;
 }

@@ -1,22 +1,26 @@
-import { useFrame } from "@react-three/fiber/native";
-import { type ReactNode, useRef } from "react";
-import type { DirectionalLight, Object3D, Spherical } from "three";
+import { useFrame, useThree } from "@react-three/fiber/native";
+import { type ReactNode, useEffect, useRef } from "react";
+import type { DirectionalLight, Object3D } from "three";
 
 import { useColour } from "@/hooks/use-colours";
+import type { Viewpoint } from "@/lib/detail/viewpoint";
 
 export function ModelScene({
   model,
   viewpoint,
 }: {
   model: Object3D;
-  viewpoint: Spherical;
+  viewpoint: Viewpoint;
 }): ReactNode {
   // In night mode the light is red, and so is all that it falls on.
   const light = useColour("ink");
   const lamp = useRef<DirectionalLight>(null);
+  const invalidate = useThree((scene) => scene.invalidate);
+  useEffect(() => viewpoint.subscribe(() => invalidate()), [invalidate, viewpoint]);
 
   useFrame(({ camera }) => {
-    camera.position.setFromSpherical(viewpoint);
+    const { distanceRadii, fromPoleRad, aroundRad } = viewpoint.getState();
+    camera.position.setFromSphericalCoords(distanceRadii, fromPoleRad, aroundRad);
     camera.lookAt(0, 0, 0);
     lamp.current?.position.set(-0.5, 0.7, 1).applyQuaternion(camera.quaternion);
   });

@@ -1,17 +1,16 @@
-import { invalidate } from "@react-three/fiber/native";
 import IconMinus from "@tabler/icons-react-native/IconMinus";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconRotate360 from "@tabler/icons-react-native/IconRotate360";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { type ComposedGesture, Gesture, GestureDetector } from "react-native-gesture-handler";
-import type { Object3D, Spherical } from "three";
+import type { Object3D } from "three";
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { createViewpoint, turnViewpoint, zoomViewpoint } from "@/lib/detail/model";
+import { createViewpoint, turn, type Viewpoint, zoom } from "@/lib/detail/viewpoint";
 
 import { ModelScene } from "./model-scene";
 
@@ -26,18 +25,8 @@ const CANNOT_DRAW = (
   </Text>
 );
 
-function turn(viewpoint: Spherical, acrossPoints: number, downPoints: number): void {
-  turnViewpoint(viewpoint, acrossPoints, downPoints);
-  invalidate();
-}
-
-function zoom(viewpoint: Spherical, factor: number): void {
-  zoomViewpoint(viewpoint, factor);
-  invalidate();
-}
-
 // A drag that starts sideways takes hold of the model. One that starts up or down scrolls the page.
-function createGestures(viewpoint: Spherical): ComposedGesture {
+function createGestures(viewpoint: Viewpoint): ComposedGesture {
   return Gesture.Simultaneous(
     Gesture.Pan()
       .runOnJS(true)

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { StaleBadge } from "@/components/objects/stale-badge";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { ListRow } from "@/components/ui/list-row";
-import { RowGroup } from "@/components/ui/row-group";
 import { Section } from "@/components/ui/section";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { formatRelative } from "@/lib/format/durations";
@@ -41,7 +41,7 @@ export function OrbitSection({ elements }: { elements: OrbitElements }): ReactNo
   const { periodMs, perigeeKm, apogeeKm } = orbitShape(elements);
   return (
     <Section title="Orbit">
-      <RowGroup>
+      <SettingsSection footnote="Heights are taken over the equator. The Earth is flatter towards its poles, so the live altitude can be a little higher.">
         <Term
           name="Period"
           meaning="Once round the Earth"
@@ -54,7 +54,7 @@ export function OrbitSection({ elements }: { elements: OrbitElements }): ReactNo
           meaning="The tilt from the equator"
           value={formatDegrees(elements.inclination, 1)}
         />
-      </RowGroup>
+      </SettingsSection>
     </Section>
   );
 }

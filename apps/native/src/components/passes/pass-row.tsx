@@ -1,4 +1,5 @@
 import IconBellFilled from "@tabler/icons-react-native/IconBellFilled";
+import IconEye from "@tabler/icons-react-native/IconEye";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -27,7 +28,7 @@ interface PassRowProps {
 export const PassRow = memo(function PassRow({ forecast, isUp, named }: PassRowProps): ReactNode {
   const times = useTimeFormat();
   const hasReminder = useReminder(forecast) !== undefined;
-  const rating = rateSighting(forecast);
+  const rating = rateSighting(forecast)?.word;
   const { rise, set } = formatEnds(forecast, formatCompassPoint);
   const notes = [named && forecast.name, isUp && "Up now", rating, hasReminder && "Reminder set"];
 
@@ -45,7 +46,9 @@ export const PassRow = memo(function PassRow({ forecast, isUp, named }: PassRowP
             {times.time(spanOfPass(forecast).fromMs)}
           </Text>
           {isUp && <Badge label="Up now" tone="good" />}
-          {rating && <Badge label={rating} tone={rating === "Bright" ? "glint" : "muted"} />}
+          {rating && (
+            <Badge label={rating} icon={IconEye} tone={rating === "Bright" ? "glint" : "muted"} />
+          )}
           {hasReminder && <Icon icon={IconBellFilled} size={14} colour="glint" />}
         </View>
         {named && <Text numberOfLines={1}>{forecast.name}</Text>}

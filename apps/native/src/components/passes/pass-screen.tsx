@@ -6,7 +6,6 @@ import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { FindInSkyButton } from "@/components/detail/find-in-sky-button";
-import { NotFoundScreen } from "@/components/navigation/not-found-screen";
 import { PassRadio } from "@/components/radio/pass-radio";
 import { RemindButton } from "@/components/reminders/remind-button";
 import { Banner } from "@/components/ui/banner";
@@ -19,7 +18,7 @@ import { useInFront } from "@/hooks/use-in-front";
 import { usePlace } from "@/hooks/use-place";
 import { useServices } from "@/hooks/use-services";
 import type { Forecast } from "@/lib/passes/forecast";
-import { parsePassId, type PassKey } from "@/lib/passes/identity";
+import type { PassKey } from "@/lib/passes/identity";
 import { isStale } from "@skyglint/astro/orbit";
 
 import { LivePointing } from "./live-pointing";
@@ -68,7 +67,7 @@ function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
   );
 }
 
-function KnownPass({ passKey }: { passKey: PassKey }): ReactNode {
+export function PassScreen({ passKey }: { passKey: PassKey }): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
   const forecast = useForecast(passKey);
@@ -87,9 +86,4 @@ function KnownPass({ passKey }: { passKey: PassKey }): ReactNode {
       }}
     />
   );
-}
-
-export function PassScreen({ id }: { id: string }): ReactNode {
-  const passKey = parsePassId(id);
-  return passKey ? <KnownPass key={id} passKey={passKey} /> : <NotFoundScreen />;
 }

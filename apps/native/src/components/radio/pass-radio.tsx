@@ -38,7 +38,7 @@ export function PassRadio({ forecast }: { forecast: Forecast }): ReactNode {
       <DopplerDials forecast={forecast} tuning={tuning} />
       <PickerField
         label="Transmitter"
-        hint={`${transmitter.description} · ${formatMode(transmitter)}`}
+        hint={`${transmitter.description}. Mode: ${formatMode(transmitter)}`}
         options={transmitters.map((value) => ({ label: formatChoice(value), value }))}
         value={transmitter}
         onChange={choose}

@@ -7,14 +7,16 @@ import { Text } from "@/components/ui/text";
 import { formatLink, formatMode } from "@/lib/format/radio";
 import type { Transmitter } from "@skyglint/api/transmitters";
 
-function LinkLine({ label, frequency }: { label: string; frequency: string | null }): ReactNode {
-  if (frequency === null) return null;
+function Line({ label, value }: { label: string; value: string | null }): ReactNode {
+  if (value === null) return null;
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-2">
+    <View className="flex-row items-baseline gap-2">
       <Text variant="caption" className="min-w-9">
         {label}
       </Text>
-      <Text variant="mono">{frequency}</Text>
+      <Text variant="mono" className="flex-1">
+        {value}
+      </Text>
     </View>
   );
 }
@@ -33,9 +35,9 @@ export function TransmitterRow({ transmitter }: { transmitter: Transmitter }): R
           className="mt-0.5"
         />
       </View>
-      <LinkLine label="Down" frequency={formatLink(transmitter, "downlink")} />
-      <LinkLine label="Up" frequency={formatLink(transmitter, "uplink")} />
-      <Text variant="muted">{formatMode(transmitter)}</Text>
+      <Line label="Down" value={formatLink(transmitter, "downlink")} />
+      <Line label="Up" value={formatLink(transmitter, "uplink")} />
+      <Line label="Mode" value={formatMode(transmitter)} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ const STEP_DEG = 3;
 /** The orbit is seen from a little above its plane. */
 const FORESHORTENING = 0.36;
 /** Leans the whole drawing, so that no orbit lies flat along the page. */
-export const AXIS_TILT_DEG = -12;
+export const AXIS_TILT_DEG = -23;
 
 export type SketchedOrbit = Pick<OrbitElements, "meanMotion" | "eccentricity" | "inclination">;
 

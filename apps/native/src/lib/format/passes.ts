@@ -13,8 +13,12 @@ import { formatDuration } from "./durations";
 import { formatDegrees, formatNumber, UNKNOWN } from "./numbers";
 import type { TimeFormat } from "./times";
 
-/** About as bright as the stars of the Plough, which show from a town. */
-const BRIGHT_MAGNITUDE = 2.5;
+const RATINGS = [
+  { faintest: 2.5, word: "Bright", ease: "Easy to spot, even in a town" },
+  { faintest: 4.5, word: "Visible", ease: "Like a modest star" },
+  { faintest: NAKED_EYE_MAGNITUDE, word: "Faint", ease: "It needs a dark sky" },
+];
+const TOO_FAINT = { word: "Faint", ease: "It needs binoculars or more" };
 
 /** "248° WSW". */
 export function formatBearing(azimuthDeg: number | undefined): string {
@@ -49,18 +53,12 @@ export function formatPassLength(pass: Pass): string {
   return formatDuration(Math.max(1, Math.round((toMs - fromMs) / MINUTE_MS)) * MINUTE_MS);
 }
 
-export function rateSighting(forecast: Forecast): "Bright" | "Visible" | null {
+/** How easy a pass is to see, in a word and in a sentence. Null if it is not visible. */
+export function rateSighting(forecast: Forecast): { word: string; sentence: string } | null {
   const magnitude = estimateMagnitude(forecast);
   if (magnitude === null) return null;
-  return magnitude <= BRIGHT_MAGNITUDE ? "Bright" : "Visible";
-}
-
-function describeBrightness(magnitude: number | null): string {
-  if (magnitude === null || magnitude > NAKED_EYE_MAGNITUDE) {
-    return "It is probably too faint to see without binoculars.";
-  }
-  const ease = magnitude <= BRIGHT_MAGNITUDE ? "easy to spot" : "best seen from a dark place";
-  return `At about magnitude ${formatNumber(magnitude)}, it is ${ease}.`;
+  const { word, ease } = RATINGS.find(({ faintest }) => magnitude <= faintest) ?? TOO_FAINT;
+  return { word, sentence: `${ease}: about magnitude ${formatNumber(magnitude)}.` };
 }
 
 function explainUnseen({ orbit, observer, peakMs }: Forecast): string {
@@ -77,10 +75,11 @@ export interface LightWords {
 
 export function describeLight(forecast: Forecast, times: TimeFormat): LightWords {
   const { sighting } = forecast;
-  if (!sighting) return { headline: "Not visible", detail: explainUnseen(forecast) };
+  const rating = rateSighting(forecast);
+  if (!sighting || !rating) return { headline: "Not visible", detail: explainUnseen(forecast) };
   return {
     headline: `Visible from ${times.time(sighting.fromMs)} to ${times.time(sighting.toMs)}`,
-    detail: describeBrightness(estimateMagnitude(forecast)),
+    detail: rating.sentence,
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Transmitter } from "@skyglint/api/transmitters";
 
 import { type Band, findBand, type Link } from "../radio/tuning";
-import { formatNumber } from "./numbers";
+import { formatNumber, UNKNOWN } from "./numbers";
 
 const HZ_PER_MHZ = 1e6;
 
@@ -42,7 +42,7 @@ export function formatLink(transmitter: Transmitter, link: Link): string | null 
 /** "AFSK · 1,200 baud", "USB down, LSB up · Inverting". */
 export function formatMode({ mode, uplinkMode, baud, invert }: Transmitter): string {
   const differs = mode && uplinkMode && uplinkMode !== mode;
-  const modes = differs ? `${mode} down, ${uplinkMode} up` : (mode ?? uplinkMode ?? "Mode unknown");
+  const modes = differs ? `${mode} down, ${uplinkMode} up` : (mode ?? uplinkMode ?? UNKNOWN);
   return [modes, baud && `${formatNumber(baud)} baud`, invert && "Inverting"]
     .filter(Boolean)
     .join(" · ");

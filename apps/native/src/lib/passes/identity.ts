@@ -1,6 +1,7 @@
 // A pass is known by its object and the time of its peak. New elements or a new place move that
 // time a little, so a pass is found again by looking near it.
 import { minBy } from "es-toolkit";
+import { z } from "zod";
 
 import type { Observer } from "@skyglint/astro/frames";
 import type { Orbit } from "@skyglint/astro/orbit";
@@ -21,10 +22,17 @@ export function formatPassId({ noradId, peakMs }: PassKey): string {
   return `${noradId}-${Math.round(peakMs / SECOND_MS)}`;
 }
 
-export function parsePassId(id: string): PassKey | null {
-  const match = /^(\d{1,9})-(\d{1,10})$/.exec(id);
-  return match && { noradId: Number(match[1]), peakMs: Number(match[2]) * SECOND_MS };
+function parsePassId(id: string): PassKey {
+  const [noradId, peakS] = id.split("-");
+  return { noradId: Number(noradId), peakMs: Number(peakS) * SECOND_MS };
 }
+
+export const PassParams = z.object({
+  id: z
+    .string()
+    .regex(/^\d{1,9}-\d{1,10}$/)
+    .transform(parsePassId),
+});
 
 export function routeOfPass(key: PassKey): string {
   return `/pass/${formatPassId(key)}`;

@@ -1,9 +1,13 @@
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { DetailScreen } from "@/components/detail/detail-screen";
+import { DetailRoute } from "@/components/navigation/detail-route";
+import { ObjectParams } from "@skyglint/api/fields";
 
-export default function DetailRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <DetailScreen id={id} />;
+export default function ObjectRoute(): ReactNode {
+  return (
+    <DetailRoute title="" params={ObjectParams}>
+      {(noradId) => <DetailScreen key={noradId} noradId={noradId} />}
+    </DetailRoute>
+  );
 }

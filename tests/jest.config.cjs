@@ -9,7 +9,9 @@ const PACKAGES_TO_COMPILE = [
   "@react-native",
   "@shopify/flash-list",
   "burnt",
+  "d3-",
   "expo",
+  "internmap",
   "react-native",
   "satellite.js",
   "standard-navigation",
@@ -22,6 +24,7 @@ function createProject(platform) {
     `jest-expo/${platform}/jest-preset`,
   );
   const caller = { name: "metro", bundler: "jest", platform };
+  const babel = ["babel-jest", { presets: ["babel-preset-expo"], caller }];
   return {
     displayName: platform,
     rootDir: `${__dirname}/..`,
@@ -41,7 +44,8 @@ function createProject(platform) {
     },
     transform: {
       ...transform,
-      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
+      "\\.[jt]sx?$": babel,
+      "\\.mjs$": babel,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${PACKAGES_TO_COMPILE.join("|")})`,

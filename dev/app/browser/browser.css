@@ -30,6 +30,7 @@ div:has(+ input[role="switch"]:checked) {
 }
 
 .panel {
+  margin: auto;
   padding: 16px 20px;
   border: 0;
   border-radius: 16px;

@@ -1,3 +1,4 @@
+import { placeStore } from "@/lib/place";
 import { signIn } from "@/lib/session";
 import { changeSettings } from "@/lib/settings";
 import { createApi } from "@/services/api";
@@ -54,6 +55,8 @@ export function createBrowserServices(
     storage: openStorage(DATA_SOURCE),
     system: createBrowserSystem(openPanel),
   };
+  // Stand-ins forget their permissions on a reload, which would lose the place each time.
+  if (placeStore(services).getState().device) services.location.permission.state = "granted";
   applyOptions(services, options);
   return services;
 }

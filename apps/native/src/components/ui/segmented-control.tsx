@@ -43,7 +43,7 @@ export function SegmentedControl<Value>({
             <View
               className={twMerge(
                 "border-continuous min-h-9 justify-center rounded-lg px-2",
-                selected && "bg-glint/12",
+                selected && "bg-muted/15",
               )}
             >
               <Text

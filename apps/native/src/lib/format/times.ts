@@ -2,6 +2,10 @@ import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
+const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
+/** "09:04" on a 24-hour clock, but "9:04 AM". */
+const LOCAL_HOUR = hour12 === false ? "2-digit" : "numeric";
+
 /** Wording and order follow the phone's locale. A time in UTC says so. */
 export interface TimeFormat {
   /** "21:04". */
@@ -39,7 +43,7 @@ export function createTimeFormat(zone: "local" | "utc"): TimeFormat {
   function prepareClock(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
     return isUtc
       ? prepare({ ...options, hour: "2-digit", hourCycle: "h23" }, " UTC")
-      : prepare({ ...options, hour: "numeric" });
+      : prepare({ ...options, hour: LOCAL_HOUR });
   }
 
   function dayNumber(timeMs: number): number {

@@ -4,6 +4,7 @@ import { deleteExpiredSessionsAndCodes } from "@skyglint/db/queries/users";
 import { pruneCatalog } from "./catalog/prune";
 import { pruneConjunctions } from "./conjunctions/import";
 import type { Context } from "./context";
+import { pruneInboxes } from "./notifications/inbox";
 import { deleteLapsedRequests } from "./orbit/requests";
 
 export async function deleteExpiredRows(context: Context): Promise<void> {
@@ -12,4 +13,5 @@ export async function deleteExpiredRows(context: Context): Promise<void> {
   await deleteLapsedRequests(context);
   await pruneCatalog(context);
   await pruneConjunctions(context);
+  await pruneInboxes(context);
 }

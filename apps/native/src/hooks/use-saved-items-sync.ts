@@ -23,10 +23,7 @@ function watchOutbox(services: Services): () => void {
     services.clock.every(RETRY_INTERVAL_MS, sendChanges),
     outbox.subscribe(sendChanges),
     outbox.subscribe(({ notices }, previous) => {
-      // The same refusal twice makes a new list of the same length.
-      const wasRefused =
-        notices !== previous.notices && notices.length >= Math.max(1, previous.notices.length);
-      if (wasRefused) toast.error("Not saved. See Profile");
+      if (notices.length > previous.notices.length) toast.error("Not saved. See Profile");
     }),
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,4 +1,3 @@
-import { union } from "es-toolkit";
 import { z } from "zod";
 
 import { oncePerApp } from "@/lib/once-per-app";
@@ -48,7 +47,7 @@ export function settleChange(services: Services, change: Change, notice?: string
   if (!changes.includes(change)) return;
   store.setState({
     changes: changes.filter((other) => other !== change),
-    notices: notice ? union(notices, [notice]) : notices,
+    notices: notice ? [...notices, notice] : notices,
   });
 }
 

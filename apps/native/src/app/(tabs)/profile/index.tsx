@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { ProfileScreen } from "@/components/profile/profile-screen";
+
 export default function ProfileRoute(): ReactNode {
-  return null;
+  return <ProfileScreen />;
 }

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { CheckInsScreen } from "@/components/profile/check-ins-screen";
+
+export default function CheckInsRoute(): ReactNode {
+  return <CheckInsScreen />;
+}

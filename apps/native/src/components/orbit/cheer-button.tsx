@@ -1,0 +1,53 @@
+import IconConfetti from "@tabler/icons-react-native/IconConfetti";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useServices } from "@/hooks/use-services";
+import { unwrap } from "@/lib/api-error";
+import { twMerge } from "@/lib/classes";
+import { formatCount, formatNumber } from "@/lib/format/numbers";
+import { haptics } from "@/lib/haptics";
+import { toast } from "@/lib/toast";
+import type { FriendCheckIn } from "@skyglint/api/orbit";
+
+export function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
+  const { api } = useServices();
+  const client = useQueryClient();
+  const { mutate, isPending, variables } = useMutation({
+    // Quick taps reach the server in their order.
+    scope: { id: `cheer ${checkIn.id}` },
+    mutationFn(isCheering: boolean) {
+      const path = "/orbit/cheers/{checkInId}";
+      const params = { path: { checkInId: checkIn.id } };
+      return unwrap(isCheering ? api.PUT(path, { params }) : api.DELETE(path, { params }));
+    },
+    onSuccess: () => client.invalidateQueries({ queryKey: ["orbit", "feed"] }),
+    onError: () => toast.error("That did not go through"),
+  });
+
+  // It answers the tap at once, without waiting for the server.
+  const cheered = isPending ? variables : checkIn.cheered;
+  const cheers = checkIn.cheers - Number(checkIn.cheered) + Number(cheered);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Cheer ${checkIn.player.handle} for ${checkIn.object.name}, ${formatCount(cheers, "cheer")}`}
+      aria-selected={cheered}
+      onPress={() => {
+        haptics.tap();
+        mutate(!cheered);
+      }}
+      className="min-h-14 min-w-14 items-center justify-center gap-0.5 active:opacity-60"
+    >
+      <Icon icon={IconConfetti} size={22} colour={cheered ? "glint" : "muted"} />
+      <Text variant="caption" className={twMerge(cheered && "text-glint font-medium")}>
+        {cheered ? "Cheered" : "Cheer"}
+        {cheers > 0 && ` ${formatNumber(cheers)}`}
+      </Text>
+    </Pressable>
+  );
+}

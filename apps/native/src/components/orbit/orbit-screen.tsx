@@ -1,0 +1,76 @@
+import IconUsers from "@tabler/icons-react-native/IconUsers";
+import { Stack } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
+import { Keyboard, type TextInput, View } from "react-native";
+
+import { PlayersOnly } from "@/components/account/players-only";
+import { PlayerSheet } from "@/components/players/player-sheet";
+import { SearchField } from "@/components/ui/search-field";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useDebounced } from "@/hooks/use-debounced";
+import { MAX_HANDLE_LENGTH, tidyHandle } from "@skyglint/api/accounts";
+import type { Player } from "@skyglint/api/orbit";
+
+import { FriendFeed } from "./friend-feed";
+import { FriendList } from "./friend-list";
+import { PlayerSearch } from "./player-search";
+
+const SEGMENTS = [
+  { label: "Friends", value: "friends" },
+  { label: "Recent check-ins", value: "feed" },
+] as const;
+
+/** With room for an @ and stray spaces. */
+const MAX_SEARCH_LENGTH = 2 * MAX_HANDLE_LENGTH;
+
+function OrbitView(): ReactNode {
+  const searchField = useRef<TextInput>(null);
+  const [segment, setSegment] = useState<"friends" | "feed">("friends");
+  const [typed, setTyped] = useState("");
+  const [opened, setOpened] = useState<Player | null>(null);
+  const handle = useDebounced(tidyHandle(typed));
+  const shown = typed && handle ? "matches" : segment;
+
+  function open(player: Player): void {
+    Keyboard.dismiss();
+    setOpened(player);
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="gap-3 px-4 py-2">
+        <SearchField
+          ref={searchField}
+          label="Search by handle"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        {shown !== "matches" && (
+          <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
+        )}
+      </View>
+      {shown === "matches" && <PlayerSearch handle={handle} onOpen={open} />}
+      {shown === "friends" && (
+        <FriendList onOpen={open} onFindFriends={() => searchField.current?.focus()} />
+      )}
+      {shown === "feed" && <FriendFeed />}
+      {opened && <PlayerSheet player={opened} onClose={() => setOpened(null)} />}
+    </View>
+  );
+}
+
+export function OrbitScreen(): ReactNode {
+  return (
+    <>
+      <Stack.Screen options={{ title: "Orbit" }} />
+      <PlayersOnly
+        icon={IconUsers}
+        title="Add friends to build your Orbit"
+        message="Sign in to find them by handle and see what they have spotted."
+      >
+        <OrbitView />
+      </PlayersOnly>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import IconAt from "@tabler/icons-react-native/IconAt";
+import IconLogout from "@tabler/icons-react-native/IconLogout";
+import IconMail from "@tabler/icons-react-native/IconMail";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SIGN_IN } from "@/components/account/players-only";
+import { Banner } from "@/components/ui/banner";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsSection } from "@/components/ui/settings-section";
+import { useMe } from "@/hooks/use-me";
+import { useServices } from "@/hooks/use-services";
+import { confirmDeletion, confirmSignOut, deleteAccount, endSession } from "@/lib/account/leave";
+import { describeError, isRefusal } from "@/lib/api-error";
+import { toast } from "@/lib/toast";
+
+export function AccountSection(): ReactNode {
+  const services = useServices();
+  const me = useMe().data;
+  const signOut = useMutation({
+    mutationFn: () => endSession(services),
+    onSuccess: () => toast.info("Signed out"),
+  });
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(services),
+    onSuccess: () => toast.success("Account deleted"),
+  });
+  const busy = signOut.isPending || deletion.isPending;
+
+  async function askToSignOut(): Promise<void> {
+    if (!busy && (await confirmSignOut(services))) signOut.mutate();
+  }
+
+  async function askToDelete(): Promise<void> {
+    if (!busy && (await confirmDeletion(services))) deletion.mutate();
+  }
+
+  return (
+    <View className="gap-2">
+      <SettingsSection title="Account">
+        {me && <SettingsRow icon={IconMail} label="Email" description={me.email} />}
+        <SettingsRow
+          icon={IconAt}
+          label="Change handle"
+          onPress={() => router.push("/profile/handle")}
+        />
+        <SettingsRow
+          destructive
+          icon={IconLogout}
+          label={signOut.isPending ? "Signing out…" : "Sign out"}
+          onPress={askToSignOut}
+        />
+        <SettingsRow
+          destructive
+          icon={IconTrash}
+          label={deletion.isPending ? "Deleting…" : "Delete account"}
+          onPress={askToDelete}
+        />
+      </SettingsSection>
+      {deletion.error && (
+        <Banner
+          tone="danger"
+          message={`The deletion did not go through. ${describeError(deletion.error)}`}
+          action={isRefusal(deletion.error, "signed_out") ? SIGN_IN : undefined}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
+import IconMapPin from "@tabler/icons-react-native/IconMapPin";
+import IconMoon from "@tabler/icons-react-native/IconMoon";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsSection } from "@/components/ui/settings-section";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { usePlace } from "@/hooks/use-place";
+import { useServices } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
+import { changeSettings } from "@/lib/settings";
+
+export function PreferencesSection(): ReactNode {
+  const services = useServices();
+  const place = usePlace();
+  const isNight = useSetting("nightMode");
+  return (
+    <SettingsSection title="Settings">
+      <SettingsRow
+        icon={IconMapPin}
+        label="Location"
+        value={place?.label ?? "Not set"}
+        onPress={() => router.push("/location")}
+      />
+      <SettingsRow
+        icon={IconBell}
+        label="Notifications"
+        onPress={() => router.push("/profile/notifications")}
+      />
+      <SwitchRow
+        icon={IconMoon}
+        label="Night mode"
+        description="Red on black, to keep your eyes used to the dark"
+        value={isNight}
+        onChange={(nightMode) => changeSettings(services, { nightMode })}
+      />
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,65 @@
+import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
+import { useQueryClient } from "@tanstack/react-query";
+import { router, Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { InboxButton } from "@/components/notifications/inbox-button";
+import { PassSettings } from "@/components/passes/pass-settings";
+import { PendingCheckIns } from "@/components/spot/pending-check-ins";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsSection } from "@/components/ui/settings-section";
+import { useServices } from "@/hooks/use-services";
+import { useSession } from "@/hooks/use-session";
+import { syncSavedItems } from "@/lib/account/sync";
+
+import { AccountSection } from "./account-section";
+import { GameSection } from "./game-section";
+import { GuestCard } from "./guest-card";
+import { PlayerCard } from "./player-card";
+import { PreferencesSection } from "./preferences-section";
+import { SavedSection } from "./saved-section";
+import { SessionNotice } from "./session-notice";
+import { SyncNotices } from "./sync-notices";
+
+const HEADER = { headerRight: () => <InboxButton /> };
+
+export function ProfileScreen(): ReactNode {
+  const services = useServices();
+  const client = useQueryClient();
+  const { status, user } = useSession();
+
+  function refresh(): Promise<unknown> {
+    return Promise.all([
+      client.invalidateQueries({ queryKey: ["me"] }),
+      client.invalidateQueries({ queryKey: ["orbit"] }),
+      syncSavedItems(services),
+    ]);
+  }
+
+  return (
+    // The key takes the screen back to its top when a player signs out from its foot.
+    <ScrollScreen key={user?.id} onRefresh={user ? refresh : undefined}>
+      <Stack.Screen options={HEADER} />
+      <View className="gap-3">
+        {user && <SessionNotice />}
+        {user ? <PlayerCard user={user} /> : <GuestCard />}
+        <PendingCheckIns />
+        <SyncNotices />
+      </View>
+      <GameSection />
+      <SavedSection />
+      <PreferencesSection />
+      <PassSettings />
+      {user && <AccountSection key={status} />}
+      <SettingsSection>
+        <SettingsRow
+          icon={IconInfoCircle}
+          label="About Skyglint"
+          onPress={() => router.push("/about")}
+        />
+      </SettingsSection>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { type OrbitAction, takeOrbitAction } from "@/lib/account/orbit-actions";
+import { unwrap } from "@/lib/api-error";
+import { haptics } from "@/lib/haptics";
+import type { OrbitLists, Player } from "@skyglint/api/orbit";
+
+import { useInFront } from "./use-in-front";
+import { useServices } from "./use-services";
+import { useSession } from "./use-session";
+
+/** Other players change these lists, so they are fetched each time that a screen comes into view. */
+export function useOrbitLists(): UseQueryResult<OrbitLists> {
+  const { api } = useServices();
+  const inFront = useInFront();
+  return useQuery({
+    queryKey: ["orbit", "lists"],
+    queryFn: ({ signal }) => unwrap(api.GET("/orbit", { signal })),
+    enabled: useSession().status === "signed-in" && inFront,
+    staleTime: 0,
+  });
+}
+
+/** It stays pending until the lists show its outcome. */
+export function useOrbitAction(player: Player): UseMutationResult<void, Error, OrbitAction> {
+  const services = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (action: OrbitAction) => takeOrbitAction(services, action, player),
+    onError: () => haptics.error(),
+    // A refusal often means that the other player got there first.
+    onSettled() {
+      void client.invalidateQueries({ queryKey: ["leaderboards", "orbit"] });
+      return client.invalidateQueries({ queryKey: ["orbit"] });
+    },
+  });
+}

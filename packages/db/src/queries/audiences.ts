@@ -10,23 +10,6 @@ import { conjunctions } from "../schema/conjunctions";
 import { isStanding } from "./notices";
 import { wantsEvery } from "./subscriptions";
 
-/** Who follows which object, by favourite or by subscription. A docked craft counts as its host. */
-function followers(kind: AlertKind): SQL {
-  return sql`(
-    select user_id, coalesce(host_id, norad_id) as norad_id
-    from (
-      select user_id, norad_id from favourites
-      where not exists (
-        select from subscriptions
-        where user_id = favourites.user_id and kind = ${kind} and not enabled
-          and (favourites_only or norad_id = favourites.norad_id))
-      union all
-      select user_id, norad_id from subscriptions where kind = ${kind} and enabled
-    ) as chosen
-    join objects using (norad_id)
-  ) as followers`;
-}
-
 export interface FollowedConjunction {
   id: string;
   tca: Date;
@@ -42,9 +25,11 @@ export function selectFollowedConjunctions(
   now: Date,
 ): Promise<FollowedConjunction[]> {
   const { id, tca, missKm, primaryId, secondaryId, withdrawnAt } = conjunctions;
-  const followed = db
-    .$with("followed", {})
-    .as(sql`select distinct norad_id from ${followers("conjunction")}`);
+  const followed = db.$with("followed", {}).as(sql`
+    select coalesce(host_id, norad_id) from objects
+    where in_orbit and (
+      exists (select from favourites where norad_id = objects.norad_id)
+      or exists (select from subscriptions where norad_id = objects.norad_id))`);
   const first = alias(objects, "first");
   const second = alias(objects, "second");
   return db
@@ -76,18 +61,28 @@ async function fillInboxes(db: Executor, audience: SQL, now: Date): Promise<void
     await tx.execute(sql`
       insert into notifications (notice_id, user_id, followed, created_at, push_at)
       select notice_id, user_id, followed, ${now}, ${now} from (${audience}) as audience
-      where not exists (
-        select from notifications where (notice_id, user_id) = (audience.notice_id, audience.user_id))
       on conflict do nothing`);
   });
 }
 
-/** Gives each standing notice to those who follow one of its objects. */
+/**
+ * Gives each standing notice to those who follow one of its objects, or a craft docked to one.
+ * The lateral join keeps PostgreSQL on the indexes when a burst of notices outdates its statistics.
+ */
 export function notifyFollowers(db: Executor, kind: AlertKind, now: Date): Promise<void> {
   const audience = sql`
+    with docked as materialized (select norad_id, host_id from objects where host_id is not null)
     select notices.id as notice_id, user_id, true as followed
-    from notices cross join unnest(norad_ids) as norad_id
-    join ${followers(kind)} using (norad_id)
+    from notices
+    cross join unnest(norad_ids || array(select norad_id from docked where host_id = any(norad_ids))) as object_id
+    cross join lateral (
+      select user_id from subscriptions where norad_id = object_id and kind = ${kind} and enabled
+      union all
+      select user_id from favourites where norad_id = object_id and not exists (
+        select from subscriptions
+        where user_id = favourites.user_id and kind = ${kind} and not enabled
+          and (favourites_only or norad_id = favourites.norad_id))
+    ) as followers
     where ${isStanding(kind)}`;
   return fillInboxes(db, audience, now);
 }

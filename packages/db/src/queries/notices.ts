@@ -53,11 +53,8 @@ export async function replaceStandingNotices(
   current: Notice[],
   now: Date,
 ): Promise<void> {
-  const events = sql.param(current.map((notice) => notice.event));
-  const stages = sql.param(current.map((notice) => notice.stage));
-  const isCurrent = sql`exists (
-    select from unnest(${events}::text[], ${stages}::text[]) as listed (event, stage)
-    where (listed.event, listed.stage) = (${notices.event}, ${notices.stage}))`;
+  const keys = current.map(({ event, stage }) => `${event} ${stage}`);
+  const isCurrent = sql`(${notices.event} || ' ' || ${notices.stage} = any(${sql.param(keys)}))`;
 
   await db.transaction(async (tx) => {
     await takeTurn(tx, `${kind} notices`);

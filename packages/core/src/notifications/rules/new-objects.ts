@@ -21,12 +21,13 @@ function listNames(objects: NewObject[]): string {
   return LIST_FORMAT.format(others > 0 ? [...names, `${others} more`] : names);
 }
 
-async function toNotice({ db }: Context, event: string, objects: NewObject[]): Promise<Notice> {
+async function toNotice({ db }: Context, objects: NewObject[]): Promise<Notice> {
   const first = objects[0]!;
   const isGroup = objects.length > 1;
   const launchId = isGroup ? await selectLaunchIdOfObject(db, first.noradId) : null;
   return {
-    event,
+    // Not the designator, which the catalog may yet correct.
+    event: String(first.noradId),
     stage: "catalogued",
     title: isGroup ? `${objects.length} new objects in the catalog` : "A new object in the catalog",
     body: `${listNames(objects)}, from launch ${nameLaunch(first)}.`,
@@ -40,7 +41,6 @@ export async function listNewObjectNotices(context: Context): Promise<Notice[]> 
   const objects = await selectNewObjects(context.db, subHours(context.clock.now(), NEWS_HOURS));
   const groups = groupBy(objects, (object) => `${object.importId} ${nameLaunch(object)}`);
   const notices = [];
-  for (const [event, group] of Object.entries(groups))
-    notices.push(await toNotice(context, event, group));
+  for (const group of Object.values(groups)) notices.push(await toNotice(context, group));
   return notices;
 }

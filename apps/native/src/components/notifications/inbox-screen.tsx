@@ -1,6 +1,6 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconBell from "@tabler/icons-react-native/IconBell";
-import { Stack } from "expo-router";
+import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,7 +12,6 @@ import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { useInbox, useMarkAsRead } from "@/hooks/use-inbox";
 import { useOpenNotification } from "@/hooks/use-open-notification";
-import { useOpenTab } from "@/hooks/use-open-tab";
 import { usePushPermission } from "@/hooks/use-push-permission";
 import { useSession } from "@/hooks/use-session";
 import { describeError } from "@/lib/api-error";
@@ -22,23 +21,18 @@ import { AlertsSignIn } from "./alerts-sign-in";
 import { NotificationRow } from "./notification-row";
 import { PermissionBanner } from "./permission-banner";
 
-function useOpenSettings(): () => void {
-  const openTab = useOpenTab();
-  return () => openTab("/profile/notifications");
+function openSettings(): void {
+  router.push("/notification-settings");
 }
 
-function SettingsButton(): ReactNode {
+function renderSettingsButton(): ReactNode {
   return (
     <IconButton
       icon={IconAdjustmentsHorizontal}
       label="Notification settings"
-      onPress={useOpenSettings()}
+      onPress={openSettings}
     />
   );
-}
-
-function renderSettingsButton(): ReactNode {
-  return <SettingsButton />;
 }
 
 function InboxHeader({ unread }: { unread: number }): ReactNode {
@@ -61,7 +55,6 @@ function InboxHeader({ unread }: { unread: number }): ReactNode {
 function InboxList(): ReactNode {
   const inbox = useInbox();
   const open = useOpenNotification();
-  const openSettings = useOpenSettings();
   return (
     <PagedList
       query={inbox}

@@ -25,12 +25,12 @@ const SECTIONS = {
     {
       topic: TOPICS.favouriteConjunctions,
       label: "Close approaches",
-      description: "When one will pass within 1 km of another object.",
+      description: "Within 1 km of another object.",
     },
     {
       topic: TOPICS.favouriteDecays,
       label: "Re-entries",
-      description: "A week ahead, and when the estimate moves.",
+      description: "A week ahead, and any changes.",
     },
   ],
   "All of space": [
@@ -38,7 +38,7 @@ const SECTIONS = {
     {
       topic: TOPICS.newObjects,
       label: "New objects",
-      description: "When they join the catalog, grouped by launch.",
+      description: "As they join the catalog.",
     },
     {
       topic: TOPICS.allDecays,

@@ -5,15 +5,25 @@ import { Banner } from "@/components/ui/banner";
 import type { WatchedPermission } from "@/hooks/use-permission";
 import { useServices } from "@/hooks/use-services";
 
-/** Explains why no push will arrive, for as long as the system does not allow them. */
-export function PermissionBanner({ permission }: { permission: WatchedPermission }): ReactNode {
+const NO_PUSHES = "Notifications are off on this phone, so alerts only reach your inbox.";
+
+interface PermissionBannerProps {
+  permission: WatchedPermission;
+  message?: string;
+}
+
+/** Shown for as long as the system allows no notifications. */
+export function PermissionBanner({
+  permission,
+  message = NO_PUSHES,
+}: PermissionBannerProps): ReactNode {
   const { system } = useServices();
   if (permission.state === null || permission.state === "granted") return null;
   return (
     <Banner
       icon={IconBellOff}
       tone="warning"
-      message="Notifications are off on this phone, so alerts only reach your inbox."
+      message={message}
       action={
         permission.state === "askable"
           ? { label: "Turn on", onPress: permission.request }

@@ -1,0 +1,110 @@
+import { expect, test } from "vitest";
+
+import { formatLibraryLaunch, formatLibraryPage } from "@skyglint/dev/feeds/launch-library";
+import { toLaunchId } from "@skyglint/dev/sample/launches/schedule";
+
+import { hoursOn, startWithPlayer } from "./notification-support";
+
+const LIFTOFF_HOUR = 2;
+const PLAN = { name: "Tidewatch 4", date: hoursOn(LIFTOFF_HOUR) };
+const ID = toLaunchId(PLAN.name);
+const REFRESH_PATH = `/launch-library/launches/${ID}/`;
+
+function answerRefresh(server, change) {
+  server.feeds.script({ path: REFRESH_PATH, body: formatLibraryLaunch({ ...PLAN, ...change }) });
+}
+
+function countRefreshes(server) {
+  return server.feeds.requests.filter((request) => request.startsWith(REFRESH_PATH)).length;
+}
+
+async function startWithLaunch(change, subscriptions = [{ kind: "launch", enabled: true }]) {
+  const server = await startWithPlayer({ subscriptions });
+  server.feeds.script({
+    path: "/launch-library/launches/upcoming",
+    body: formatLibraryPage([{ ...PLAN, ...change }]),
+  });
+  answerRefresh(server, change);
+  expect(await server.runJob("upcoming-launches")).toBe("succeeded");
+  return server;
+}
+
+test("a launch is announced once, an hour before", async () => {
+  const server = await startWithLaunch();
+  expect(await server.announce(0.99)).toEqual([]);
+  expect(await server.announce(1)).toEqual([
+    {
+      title: "Launch within the hour: Tidewatch 4",
+      body: "Falcon 9 is set to lift off from Cape Canaveral SFS, FL, USA on 2 January at 23:00 UTC.",
+      url: `/launch/${ID}`,
+    },
+  ]);
+  expect(await server.announce(1.5)).toEqual([]);
+});
+
+test.each([
+  ["go", 1],
+  ["in_flight", 1],
+  ["success", 1],
+  ["deployed", 1],
+  ["hold", 0],
+  ["failure", 0],
+])("at liftoff, a launch that is now %s gets %i", async (status, count) => {
+  const server = await startWithLaunch();
+  await server.announce(1);
+  answerRefresh(server, { status });
+  const pushes = await server.announce(LIFTOFF_HOUR);
+  expect(pushes.map(({ title }) => title)).toEqual(Array(count).fill("Liftoff: Tidewatch 4"));
+});
+
+test("a launch scrubbed to the next day gets no liftoff", async () => {
+  const server = await startWithLaunch();
+  answerRefresh(server, { date: hoursOn(26) });
+  expect(await server.announce(LIFTOFF_HOUR)).toEqual([]);
+});
+
+test("liftoff waits until Launch Library can confirm it", async () => {
+  const server = await startWithLaunch();
+  server.feeds.script({ path: REFRESH_PATH, status: 500 });
+  expect(await server.announce(LIFTOFF_HOUR)).toEqual([]);
+
+  answerRefresh(server, { status: "in_flight" });
+
+  expect(await server.announce(2.1)).toMatchObject([
+    { body: expect.stringContaining("lifted off") },
+  ]);
+});
+
+test("a liftoff costs one request, however often the job runs", async () => {
+  const server = await startWithLaunch();
+  for (const hour of [2, 2.1, 2.2]) await server.announce(hour);
+  expect(countRefreshes(server)).toBe(1);
+});
+
+test.each([
+  [30, 1],
+  [31, 0],
+])("a liftoff %i minutes ago gets %i", async (minutes, count) => {
+  const server = await startWithLaunch();
+  expect(await server.announce(LIFTOFF_HOUR + minutes / 60)).toHaveLength(count);
+});
+
+test.each(["hold", "to_be_confirmed"])("a launch that is %s gets no warning", async (status) => {
+  const server = await startWithLaunch({ status });
+  expect(await server.announce(1.5)).toEqual([]);
+});
+
+test("a placeholder date gets no push, before it or at it", async () => {
+  const server = await startWithLaunch({ date: new Date("2027-03-31T00:00Z"), precision: "month" });
+  for (const time of ["2027-03-30T23:30Z", "2027-03-31T00:00Z"]) {
+    server.clock.holdAt(new Date(time));
+    expect(await server.runJob("events")).toBe("succeeded");
+  }
+  expect(server.push.sent).toEqual([]);
+});
+
+test("launches are neither announced nor refreshed until a player chooses them", async () => {
+  const server = await startWithLaunch({}, []);
+  expect([...(await server.announce(1)), ...(await server.announce(LIFTOFF_HOUR))]).toEqual([]);
+  expect(countRefreshes(server)).toBe(0);
+});

@@ -1,0 +1,208 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { InboxButton } from "@/components/notifications/inbox-button";
+import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
+import { setFavourite } from "@/lib/favourites";
+
+import { predictApproaches } from "../support/app/approaches";
+import { openApp } from "../support/app/open-app";
+import { serverForFile } from "../support/app/server";
+
+const server = serverForFile({ jobs: ["catalog"] });
+
+const SETTINGS = "/profile/notifications";
+const TOGGLE = {
+  route: "/toggle",
+  extraRoutes: { "(details)/toggle": () => <SubscribeToggle noradId={25544} /> },
+};
+const BELL = { route: "/bell", extraRoutes: { "(details)/bell": InboxButton } };
+const PERMISSION_OFF = /Notifications are off on this phone/;
+
+function findSwitch(name, checked) {
+  return screen.findByRole("switch", { name, checked });
+}
+
+function findButton(name) {
+  return screen.findByRole("button", { name });
+}
+
+function expectSaved(player, expected) {
+  return waitFor(async () => {
+    const { subscriptions } = (await player.api.get("/subscriptions")).body;
+    expect(subscriptions).toEqual(expected);
+  });
+}
+
+function issAlerts(enabled) {
+  return ["conjunction", "decay"].map((kind) => ({
+    kind,
+    noradId: 25544,
+    favouritesOnly: false,
+    enabled,
+  }));
+}
+
+async function sendTwoAlerts(player) {
+  await player.api.put("/me/favourites/27607");
+  await predictApproaches(server, 30, 40);
+  await server.runJob("events");
+}
+
+async function openInboxOfTwo() {
+  const player = await server.createPlayer();
+  await sendTwoAlerts(player);
+  const app = await openApp(server, { route: "/inbox", player });
+  await screen.findByText("2 unread");
+  return app;
+}
+
+test("the toggle turns on both of an object's alerts", async () => {
+  const player = await server.createPlayer();
+  const { user } = await openApp(server, { ...TOGGLE, player });
+
+  await user.press(await findSwitch("Alerts", false));
+
+  await expectSaved(player, expect.arrayContaining(issAlerts(true)));
+  expect(await findSwitch("Alerts")).toBeChecked();
+});
+
+test("a favourite's toggle starts on, and mutes it", async () => {
+  const player = await server.createPlayer();
+  const { user } = await openApp(server, {
+    ...TOGGLE,
+    player,
+    prepare: (services) => setFavourite(services, 25544, true),
+  });
+
+  await user.press(await findSwitch("Alerts", true));
+
+  await expectSaved(player, expect.arrayContaining(issAlerts(false)));
+});
+
+test("the toggle asks for the system's permission when it is turned on", async () => {
+  const player = await server.createPlayer();
+  const app = await openApp(server, {
+    ...TOGGLE,
+    player,
+    permissions: { notifications: "askable" },
+  });
+
+  await app.user.press(await findSwitch("Alerts"));
+
+  expect(app.phone.notifications.permission.prompts).toBe(1);
+});
+
+test("the toggle asks a guest to sign in", async () => {
+  const { user } = await openApp(server, TOGGLE);
+
+  await user.press(await findSwitch("Alerts", false));
+
+  expect(screen.getByText("Sign in for alerts")).toBeOnTheScreen();
+});
+
+test.each(["/inbox", SETTINGS])("%s asks a guest to sign in", async (route) => {
+  await openApp(server, { route });
+
+  expect(await screen.findByText("Sign in for alerts")).toBeOnTheScreen();
+});
+
+test("a switch in the settings is saved", async () => {
+  const player = await server.createPlayer();
+  const { user } = await openApp(server, { route: SETTINGS, player });
+
+  await user.press(await findSwitch("Launches", false));
+
+  await expectSaved(
+    player,
+    expect.arrayContaining([expect.objectContaining({ kind: "launch", enabled: true })]),
+  );
+});
+
+test("a switch that could not be saved goes back and says why", async () => {
+  const app = await openApp(server, { route: SETTINGS, player: await server.createPlayer() });
+  await findSwitch("Launches");
+  await app.setOnline(false);
+
+  await app.user.press(await findSwitch("Launches"));
+
+  expect(await screen.findByText(/Not saved.*cannot reach its server/)).toBeOnTheScreen();
+  expect(await findSwitch("Launches")).not.toBeChecked();
+});
+
+test("a muted object is listed in the settings, and can be removed", async () => {
+  const player = await server.createPlayer();
+  await player.api.put("/subscriptions", { subscriptions: issAlerts(false) });
+  const { user } = await openApp(server, { route: SETTINGS, player });
+  await screen.findByText("Muted");
+
+  await user.press(await findButton("Remove ISS (ZARYA)"));
+
+  expect(await screen.findByText("None yet")).toBeOnTheScreen();
+  await expectSaved(
+    player,
+    expect.not.arrayContaining([expect.objectContaining({ noradId: 25544 })]),
+  );
+});
+
+test("a blocked permission is explained, with the way to the system's settings", async () => {
+  const player = await server.createPlayer();
+  const app = await openApp(server, {
+    route: SETTINGS,
+    player,
+    permissions: { notifications: "blocked" },
+  });
+  await screen.findByText(PERMISSION_OFF);
+
+  await app.user.press(await findButton("Settings"));
+
+  expect(app.phone.system.openSettings).toHaveBeenCalled();
+});
+
+test("the bell counts what arrives while it is on screen", async () => {
+  const player = await server.createPlayer();
+  const app = await openApp(server, { ...BELL, player });
+  await findButton("Inbox");
+
+  await sendTwoAlerts(player);
+  await app.advance(60_000);
+
+  expect(await findButton("Inbox, 2 unread")).toBeOnTheScreen();
+});
+
+test("an empty inbox leads to the settings", async () => {
+  const { user } = await openApp(server, { route: "/inbox", player: await server.createPlayer() });
+
+  await user.press(await findButton("Choose alerts"));
+
+  expect(await findSwitch("Close approaches")).toBeChecked();
+});
+
+test("opening an alert makes it read", async () => {
+  const app = await openInboxOfTwo();
+
+  await app.user.press(await findButton(/^Unread.*03:00 UTC/));
+  await act(async () => router.back());
+
+  expect(await findButton(/^Close approach ahead.*03:00 UTC/)).toBeOnTheScreen();
+  expect(await screen.findByText("1 unread")).toBeOnTheScreen();
+});
+
+test("the whole inbox can be marked as read", async () => {
+  const { user } = await openInboxOfTwo();
+
+  await user.press(await findButton("Mark all as read"));
+
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
+});
+
+test("the inbox stays readable when the server is out of reach", async () => {
+  const app = await openInboxOfTwo();
+  await app.user.press(await findButton("Close"));
+  await app.setOnline(false);
+
+  await app.go("/inbox");
+
+  expect(await screen.findByText("Offline. Showing a saved copy.")).toBeOnTheScreen();
+  expect(screen.getAllByText("Close approach ahead")).toHaveLength(2);
+});

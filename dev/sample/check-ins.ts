@@ -3,7 +3,6 @@ import { range } from "es-toolkit";
 import type { CheckInClaim } from "@skyglint/api/check-ins";
 import type { ElementSet } from "@skyglint/api/objects";
 import type { GroundPoint } from "@skyglint/astro/ground";
-import { lookAt } from "@skyglint/astro/look";
 import { createOrbit } from "@skyglint/astro/orbit";
 import { findPasses } from "@skyglint/astro/passes";
 import { isOverhead, scoringObserver } from "@skyglint/astro/scoring";
@@ -13,6 +12,8 @@ import type { Context } from "@skyglint/core/context";
 import { Refusal } from "@skyglint/core/refusal";
 import { selectNewestElementSet } from "@skyglint/db/queries/element-sets";
 
+import { aimAt } from "./aim";
+
 /** Over a week, so that weekly and global points differ. */
 const HISTORY_DAYS = 8;
 
@@ -20,31 +21,6 @@ export interface Habits {
   place: GroundPoint;
   /** The objects that this player looks for, once a day each. */
   noradIds: number[];
-}
-
-export interface Attempt {
-  id: string;
-  place: GroundPoint;
-  atMs: number;
-  errorDeg: number;
-}
-
-/** What an honest phone sends when it points `errorDeg` below the object. */
-export function aimAt(elements: ElementSet, { id, place, atMs, errorDeg }: Attempt): CheckInClaim {
-  const look = lookAt(createOrbit(elements), scoringObserver(place), atMs);
-  if (!look) throw new Error(`Object ${elements.noradId} has no position at that time.`);
-  return {
-    id,
-    noradId: elements.noradId,
-    at: new Date(atMs).toISOString(),
-    queuedMs: 0,
-    lat: place.latDeg,
-    lon: place.lonDeg,
-    aimAzimuthDeg: look.azimuthDeg,
-    aimElevationDeg: look.elevationDeg - errorDeg,
-    errorDeg,
-    elementsEpochMs: elements.epochMs,
-  };
 }
 
 function claimEachDay(elements: ElementSet, place: GroundPoint, nowMs: number): CheckInClaim[] {

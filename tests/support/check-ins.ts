@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { groundPositionAt } from "@skyglint/astro/ground-position";
 import { createOrbit } from "@skyglint/astro/orbit";
-import { aimAt } from "@skyglint/dev/sample/check-ins";
+import { aimAt } from "@skyglint/dev/sample/aim";
 
 export const ISS = 25544;
 export const GEOSTATIONARY = 43700;

@@ -86,7 +86,7 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
   ],
-  extra: { hasFirebase: firebaseFiles !== null },
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase: firebaseFiles !== null },
 };
 
 export default config;

@@ -1,11 +1,13 @@
 import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
 import type { ReactNode } from "react";
 
 import { Root } from "@/root";
 import { routes } from "@/routes";
 import { createDeviceServices } from "@/services/device-services";
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Through the app config: Metro would inline the variable, and keep an old value in its cache.
+const apiUrl: string | undefined = Constants.expoConfig?.extra?.apiUrl;
 if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL: see apps/native/.env.example.");
 
 const services = createDeviceServices(apiUrl);

@@ -83,7 +83,9 @@ export function InboxScreen(): ReactNode {
       <Stack.Screen
         options={{ title: "Inbox", headerRight: signedIn ? renderSettingsButton : undefined }}
       />
-      {signedIn ? <InboxList /> : <AlertsSignIn />}
+      <AlertsSignIn>
+        <InboxList />
+      </AlertsSignIn>
     </>
   );
 }

@@ -9,7 +9,6 @@ import { SettingsSection } from "@/components/ui/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { usePushPermission } from "@/hooks/use-push-permission";
-import { useSession } from "@/hooks/use-session";
 import { useSubscriptions } from "@/hooks/use-subscriptions";
 import { findChoice, toObjectChanges } from "@/lib/notifications/subscriptions";
 import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications";
@@ -91,11 +90,12 @@ function Settings(): ReactNode {
 }
 
 export function NotificationSettingsScreen(): ReactNode {
-  const signedIn = useSession().status === "signed-in";
   return (
     <>
       <Stack.Screen options={{ title: "Notifications" }} />
-      {signedIn ? <Settings /> : <AlertsSignIn />}
+      <AlertsSignIn>
+        <Settings />
+      </AlertsSignIn>
     </>
   );
 }

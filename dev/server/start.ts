@@ -1,7 +1,6 @@
 import { cors } from "hono/cors";
 import type { Logger } from "pino";
 
-import { UNCOMPRESSED_LENGTH_HEADER } from "@skyglint/api/catalog";
 import { openDatabase } from "@skyglint/db/client";
 import type { FeedSettings } from "@skyglint/feeds/settings";
 import { JOBS } from "@skyglint/server/jobs/list";
@@ -66,7 +65,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       // The browser preview is served from another port. Phones need no CORS.
       middleware: cors({
         allowHeaders: ["Authorization", "Content-Type", "If-None-Match"],
-        exposeHeaders: ["ETag", UNCOMPRESSED_LENGTH_HEADER],
+        exposeHeaders: ["ETag"],
       }),
     },
   );

@@ -3,9 +3,6 @@ import { z } from "zod";
 import { typedText } from "./fields";
 import { ObjectType } from "./objects";
 
-/** A reply's size in bytes once it is unzipped, which is what a download's progress counts. */
-export const UNCOMPRESSED_LENGTH_HEADER = "X-Uncompressed-Length";
-
 export const CatalogQuery = z.object({
   since: typedText(200).optional().describe("The `cursor` of the last reply."),
 });

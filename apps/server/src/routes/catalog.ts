@@ -2,12 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 import type { Context as RequestContext } from "hono";
 import { accepts } from "hono/accepts";
 
-import {
-  CatalogQuery,
-  CatalogReply,
-  ElementsReply,
-  UNCOMPRESSED_LENGTH_HEADER,
-} from "@skyglint/api/catalog";
+import { CatalogQuery, CatalogReply, ElementsReply } from "@skyglint/api/catalog";
 import {
   createSnapshotCache,
   getCatalogSnapshot,
@@ -39,7 +34,6 @@ function sendSnapshot(c: RequestContext, { json, gzipped, hash }: Snapshot): Res
   if (c.req.header("If-None-Match")?.includes(`"${hash}"`)) return c.body(null, 304);
 
   c.header("Content-Type", "application/json");
-  c.header(UNCOMPRESSED_LENGTH_HEADER, String(json.length));
   const encoding = accepts(c, {
     header: "Accept-Encoding",
     supports: ["gzip"],

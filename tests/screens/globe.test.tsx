@@ -135,7 +135,7 @@ test("a link to an object that is not in orbit says so", async () => {
 });
 
 test("a launch's objects are shown alone until its chip is removed", async () => {
-  const app = await openApp(server, { route: "/?launch=2017-073" });
+  const app = await openApp(server, { route: "/?launch=2017-073&objects=43013,43017" });
   await findCount(2);
 
   await pressButton(app, "Remove Launch 2017-073");

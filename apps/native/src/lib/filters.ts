@@ -4,6 +4,7 @@ import type { Services } from "@/services/services";
 import { Filters, NO_FILTERS } from "@skyglint/api/filters";
 import type { ObjectType } from "@skyglint/api/objects";
 
+import { showLaunch } from "./globe/shown-launch";
 import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
@@ -14,6 +15,8 @@ export const filtersStore = oncePerApp((services) =>
 /** A preset will do as the change: its id and name are left out. */
 export function changeFilters(services: Services, change: Partial<Filters>): void {
   filtersStore(services).setState((filters) => Filters.parse({ ...filters, ...change }));
+  // A launch on the Globe would hide the effect.
+  showLaunch(services, null);
 }
 
 export function toggleType(services: Services, type: ObjectType): void {

@@ -84,7 +84,7 @@ export function FilterBar(): ReactNode {
           selected
           removable
           icon={IconRocket}
-          label={`Launch ${launch}`}
+          label={`Launch ${launch.name}`}
           onPress={() => showLaunch(services, null)}
         />
       ) : (

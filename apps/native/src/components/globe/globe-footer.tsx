@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { usePlace } from "@/hooks/use-place";
 import { useShownCount } from "@/hooks/use-swarm";
 import { formatCount } from "@/lib/format/numbers";
+import { zoom } from "@/lib/globe/camera";
 import { TYPE_LABELS } from "@/lib/object-types";
 import { OBJECT_TYPES } from "@skyglint/api/objects";
 
@@ -51,10 +52,9 @@ function Legend(): ReactNode {
   );
 }
 
-export function GlobeFooter({ controls }: { controls: CameraControls }): ReactNode {
+export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
   const router = useRouter();
   const place = usePlace();
-  const { zoomBy, recentre } = controls;
   return (
     <View pointerEvents="box-none" className="px-4 pb-3">
       <ObjectCount />
@@ -71,13 +71,13 @@ export function GlobeFooter({ controls }: { controls: CameraControls }): ReactNo
           variant="floating"
           icon={IconMinus}
           label="Zoom out"
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onPress={() => zoom(camera, 1 / ZOOM_STEP)}
         />
         <IconButton
           variant="floating"
           icon={IconPlus}
           label="Zoom in"
-          onPress={() => zoomBy(ZOOM_STEP)}
+          onPress={() => zoom(camera, ZOOM_STEP)}
         />
         <IconButton
           variant="floating"

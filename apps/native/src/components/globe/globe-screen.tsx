@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { ObjectSheet } from "@/components/objects/object-sheet";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
-import { useCatalog } from "@/hooks/use-catalog";
+import { useCatalog, useCatalogObject } from "@/hooks/use-catalog";
 import { useColour } from "@/hooks/use-colours";
 import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
@@ -51,18 +51,19 @@ function Shade(): ReactNode {
 function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   const services = useServices();
   const selectedId = useSelectedId();
-  const controls = useGlobeCamera();
+  const isSheetOpen = useCatalogObject(selectedId) !== undefined;
+  const { camera, recentre } = useGlobeCamera(isSheetOpen);
   const deselect = useCallback(() => selectObject(services, null), [services]);
-  useGlobeLinks(catalog, controls);
+  useGlobeLinks(catalog, camera);
   useRunningSwarm();
 
   return (
     <View collapsable={false} className="flex-1">
-      <GlobeView camera={controls.camera} />
+      <GlobeView camera={camera} />
       <Shade />
       <ClearArea>
         <GlobeHeader />
-        {selectedId === null && <GlobeFooter controls={controls} />}
+        {!isSheetOpen && <GlobeFooter camera={camera} recentre={recentre} />}
       </ClearArea>
       <ObjectSheet noradId={selectedId} onClose={deselect} />
     </View>

@@ -1,4 +1,3 @@
-import { invalidate } from "@react-three/fiber/native";
 import IconWorldOff from "@tabler/icons-react-native/IconWorldOff";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
@@ -46,20 +45,11 @@ function createGestures(services: Services, camera: GlobeCamera): ComposedGestur
     .runOnJS(true)
     .averageTouches(true)
     .onBegin(() => setFling(camera, null))
-    .onChange(({ changeX, changeY }) => {
-      drag(camera, { x: changeX, y: changeY });
-      invalidate();
-    })
-    .onEnd(({ velocityX, velocityY }) => {
-      setFling(camera, { x: velocityX, y: velocityY });
-      invalidate();
-    });
+    .onChange(({ changeX, changeY }) => drag(camera, { x: changeX, y: changeY }))
+    .onEnd(({ velocityX, velocityY }) => setFling(camera, { x: velocityX, y: velocityY }));
   const pinching = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => {
-      pinch(camera, scaleChange);
-      invalidate();
-    });
+    .onChange(({ scaleChange }) => pinch(camera, scaleChange));
   const tapping = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)

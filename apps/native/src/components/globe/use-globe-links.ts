@@ -2,27 +2,29 @@ import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useServices } from "@/hooks/use-services";
-import { type Catalog, findLaunchRows, findRow, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
+import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
+import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { showLaunch } from "@/lib/globe/shown-launch";
 import { viewOfObject } from "@/lib/globe/viewpoint";
 import { selectObject } from "@/lib/selection";
 import { toast } from "@/lib/toast";
 import { groundPositionAt } from "@skyglint/astro/ground-position";
 
-import type { CameraControls } from "./use-globe-camera";
+type GlobeParams = { focus?: string; launch?: string; objects?: string };
 
-type GlobeParams = { focus?: string; launch?: string };
-
-/** Acts on `?focus=25544` and `?launch=2021-006`, then clears them so that they work again. */
-export function useGlobeLinks(catalog: Catalog, { glide }: CameraControls): void {
+/**
+ * Acts on `?focus=25544` and `?launch=2017-073&objects=43013,43017`, then clears them so that the
+ * same link works again.
+ */
+export function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
   const services = useServices();
   const navigation = useNavigation<{ setParams(params: GlobeParams): void }>();
-  const { focus, launch } = useLocalSearchParams<GlobeParams>();
+  const { focus, launch, objects } = useLocalSearchParams<GlobeParams>();
 
   function turnTo(row: number | undefined): void {
     const orbit = row === undefined ? null : orbitAt(catalog, row);
     const position = orbit && groundPositionAt(orbit, services.clock.nowMs());
-    if (position) glide(viewOfObject(position));
+    if (position) glideTo(camera, viewOfObject(position));
   }
 
   const focusOn = useEffectEvent((noradId: number) => {
@@ -32,15 +34,16 @@ export function useGlobeLinks(catalog: Catalog, { glide }: CameraControls): void
     turnTo(row);
   });
 
-  const narrowTo = useEffectEvent((designatorPrefix: string) => {
-    showLaunch(services, designatorPrefix);
+  const narrowTo = useEffectEvent((name: string, noradIds: number[]) => {
+    showLaunch(services, { name, noradIds });
     selectObject(services, null);
-    turnTo(findLaunchRows(catalog, designatorPrefix).find((row) => hasOrbit(catalog, row)));
+    turnTo(findRows(catalog, noradIds).find((row) => hasOrbit(catalog, row)));
   });
 
   useEffect(() => {
-    if (launch) narrowTo(launch);
+    if (launch) narrowTo(launch, String(objects).split(",").map(Number));
     if (focus) focusOn(Number(focus));
-    if (launch || focus) navigation.setParams({ focus: undefined, launch: undefined });
-  }, [focus, launch, navigation]);
+    if (launch || focus)
+      navigation.setParams({ focus: undefined, launch: undefined, objects: undefined });
+  }, [focus, launch, navigation, objects]);
 }

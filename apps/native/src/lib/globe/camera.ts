@@ -36,11 +36,22 @@ export interface GlobeCamera {
   /** In points a second. */
   fling: Point | null;
   size: Size;
+  watchers: Set<() => void>;
 }
 
 export function createCamera(viewpoint: Viewpoint, size: Size): GlobeCamera {
   const pose = { ...viewpoint, lift: 0 };
-  return { pose, goal: pose, fling: null, size };
+  return { pose, goal: pose, fling: null, size, watchers: new Set() };
+}
+
+/** Calls `onStir` whenever the camera is moved or set moving, until the returned function is called. */
+export function watchCamera(camera: GlobeCamera, onStir: () => void): () => void {
+  camera.watchers.add(onStir);
+  return () => void camera.watchers.delete(onStir);
+}
+
+function stir(camera: GlobeCamera): void {
+  for (const onStir of camera.watchers) onStir();
 }
 
 export function resizeCamera(camera: GlobeCamera, size: Size): void {
@@ -51,11 +62,13 @@ export function glideTo(camera: GlobeCamera, change: Partial<Pose>): void {
   const goal = { ...camera.goal, ...change };
   camera.goal = { ...goal, latDeg: clamp(goal.latDeg, -MAX_LAT_DEG, MAX_LAT_DEG) };
   camera.fling = null;
+  stir(camera);
 }
 
 function jumpTo(camera: GlobeCamera, change: Partial<Pose>): void {
   camera.pose = { ...camera.pose, ...change };
   camera.goal = { ...camera.goal, ...change };
+  stir(camera);
 }
 
 /** Turns the Earth so that the ground in the middle follows a finger that moved this far. */
@@ -72,6 +85,7 @@ export function drag(camera: GlobeCamera, { x, y }: Point): void {
 
 export function setFling(camera: GlobeCamera, velocity: Point | null): void {
   camera.fling = velocity;
+  stir(camera);
 }
 
 /** A view of a distant object may start beyond the usual limit, and must not snap back to it. */

@@ -1,7 +1,8 @@
 import type { Filters } from "@skyglint/api/filters";
 
-import { type Catalog, findLaunchRows, findRows } from "../catalog/catalog";
+import { type Catalog, findRows } from "../catalog/catalog";
 import { createRowFilter, type RowFilter } from "../catalog/row-filter";
+import type { ShownLaunch } from "./shown-launch";
 
 export const HIDDEN = 0;
 
@@ -11,12 +12,12 @@ export type DotStyler = (row: number, altitudeKm: number) => number;
 export interface DotChoice {
   filters: Filters;
   favouriteIds: number[];
-  /** A launch's designator. Its objects are then shown, whatever the filters. */
-  launch: string | null;
+  /** Its objects are shown alone, whatever the filters. */
+  launch: ShownLaunch | null;
 }
 
-function createLaunchFilter(catalog: Catalog, launch: string): RowFilter {
-  const rows = new Set(findLaunchRows(catalog, launch));
+function createLaunchFilter(catalog: Catalog, launch: ShownLaunch): RowFilter {
+  const rows = new Set(findRows(catalog, launch.noradIds));
   return { passesFacts: (row) => rows.has(row), passesAltitude: () => true };
 }
 

@@ -4,11 +4,17 @@ import type { Services } from "@/services/services";
 
 import { oncePerApp } from "../once-per-app";
 
+export interface ShownLaunch {
+  name: string;
+  /** Listed, because what a station releases has the station's designator and not its launch's. */
+  noradIds: number[];
+}
+
 export const shownLaunchStore = oncePerApp(() =>
-  createStore<{ launch: string | null }>(() => ({ launch: null })),
+  createStore<{ launch: ShownLaunch | null }>(() => ({ launch: null })),
 );
 
-/** Narrows the Globe to the objects of one launch, such as `2021-006`. Null ends that. */
-export function showLaunch(services: Services, designatorPrefix: string | null): void {
-  shownLaunchStore(services).setState({ launch: designatorPrefix });
+/** Narrows the Globe to the objects of one launch. Null ends that. */
+export function showLaunch(services: Services, launch: ShownLaunch | null): void {
+  shownLaunchStore(services).setState({ launch });
 }

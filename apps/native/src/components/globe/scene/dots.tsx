@@ -38,10 +38,14 @@ const VERTEX_SHADER = `
 
     // Only low orbits are crowded. There the dots shrink, and thin out in front of the Earth.
     bool isFavourite = style < 0.0;
-    float crowd = isFavourite ? 0.0 : crowding * (1.0 - 0.18 * smoothstep(1.3, 2.5, length(place)));
+    float low = 1.0 - smoothstep(1.3, 2.5, length(place));
+    float crowd = isFavourite ? 0.0 : crowding * (0.82 + 0.18 * low);
     float overEarth = 1.0 - smoothstep(0.9, 1.02, length(closestApproach(place)));
     float shadow = isSunlit(positionKm, vec3(0.0), sunDirection) ? 0.0 : 1.0;
     float opacity = 1.0 - crowd * crowd * (0.25 + 0.17 * overEarth + 0.1 * shadow);
+    // From afar they would pile up into one blot.
+    float nearness = min(1.0, float(${HOME_DISTANCE}) / length(cameraPosition));
+    opacity *= pow(nearness, low * pow(crowd, 4.0) * (0.8 + 0.6 * overEarth));
 
     vec3 colour = typeColours[int(abs(style) - 0.5)];
     paint = opacity * vec4(colour, 1.0 - 0.25 * crowd);
@@ -72,7 +76,7 @@ function BlockOfDots({ block, material }: { block: Block; material: ShaderMateri
 /** From 0 for a handful of dots on the screen, to 1 for the whole catalog. */
 function measureCrowding(shownCount: number, distance: number): number {
   const spread = (distance - 1) / (HOME_DISTANCE - 1);
-  return clamp(Math.log10((shownCount * spread) / 10) / 3.5, 0, 1);
+  return clamp(Math.log10((shownCount * spread ** 2) / 10) / 3.5, 0, 1);
 }
 
 export function Dots({ swarm, sunDirection, colours }: SunlitProps & { swarm: Swarm }): ReactNode {

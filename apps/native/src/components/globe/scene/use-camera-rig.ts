@@ -1,9 +1,16 @@
-import { useFrame } from "@react-three/fiber/native";
+import { useFrame, useThree } from "@react-three/fiber/native";
+import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import type { PerspectiveCamera } from "three";
 
 import { useServices } from "@/hooks/use-services";
-import { type GlobeCamera, type Pose, settleCamera, stepCamera } from "@/lib/globe/camera";
+import {
+  type GlobeCamera,
+  type Pose,
+  settleCamera,
+  stepCamera,
+  watchCamera,
+} from "@/lib/globe/camera";
 import { lensAt, type Size, verticalFieldDegOf } from "@/lib/globe/viewpoint";
 
 /** The first frame after a rest would otherwise count the whole rest as movement. */
@@ -23,10 +30,12 @@ function aim(view: PerspectiveCamera, pose: Pose, size: Size, nowMs: number): vo
 export function useCameraRig(camera: GlobeCamera): void {
   const { clock } = useServices();
   const reducedMotion = useReducedMotion();
+  const invalidate = useThree((scene) => scene.invalidate);
 
+  useEffect(() => watchCamera(camera, invalidate), [camera, invalidate]);
   useFrame((scene, elapsedS) => {
     if (reducedMotion) settleCamera(camera);
-    else if (stepCamera(camera, Math.min(elapsedS, LONGEST_STEP_S))) scene.invalidate();
+    else if (stepCamera(camera, Math.min(elapsedS, LONGEST_STEP_S))) invalidate();
     aim(scene.camera as PerspectiveCamera, camera.pose, scene.size, clock.nowMs());
   });
 }

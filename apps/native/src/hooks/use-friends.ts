@@ -34,8 +34,7 @@ export function useOrbitAction(player: Player): UseMutationResult<void, Error, O
   return useMutation({
     mutationFn: (action: OrbitAction) => takeOrbitAction(services, action, player),
     onError: () => haptics.error(),
-    // A refusal often means that the other player got there first.
-    onSettled() {
+    onSuccess() {
       void client.invalidateQueries({ queryKey: ["leaderboards", "orbit"] });
       return client.invalidateQueries({ queryKey: ["orbit"] });
     },

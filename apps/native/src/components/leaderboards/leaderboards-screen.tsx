@@ -1,10 +1,9 @@
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import { PlayersOnly } from "@/components/account/players-only";
-import { PlayerSheet } from "@/components/players/player-sheet";
+import { PlayerSheetHost } from "@/components/players/player-sheet-host";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { LeaderboardScope } from "@skyglint/api/leaderboards";
 import type { Player } from "@skyglint/api/orbit";
@@ -17,14 +16,12 @@ const SCOPES: { label: string; value: LeaderboardScope }[] = [
   { label: "Weekly", value: "weekly" },
 ];
 
-export function LeaderboardsScreen(): ReactNode {
+function Boards({ onOpen }: { onOpen(player: Player): void }): ReactNode {
   const [scope, setScope] = useState<LeaderboardScope>("global");
-  const [opened, setOpened] = useState<Player | null>(null);
-  const board = <Board key={scope} scope={scope} onOpen={setOpened} />;
+  const board = <Board key={scope} scope={scope} onOpen={onOpen} />;
 
   return (
-    <View className="flex-1">
-      <Stack.Screen options={{ title: "Leaderboards" }} />
+    <>
       <SegmentedControl options={SCOPES} value={scope} onChange={setScope} className="mx-4 my-2" />
       {scope === "orbit" ? (
         <PlayersOnly
@@ -37,7 +34,15 @@ export function LeaderboardsScreen(): ReactNode {
       ) : (
         board
       )}
-      {opened && <PlayerSheet player={opened} onClose={() => setOpened(null)} />}
-    </View>
+    </>
+  );
+}
+
+export function LeaderboardsScreen(): ReactNode {
+  return (
+    <>
+      <Stack.Screen options={{ title: "Leaderboards" }} />
+      <PlayerSheetHost>{(open) => <Boards onOpen={open} />}</PlayerSheetHost>
+    </>
   );
 }

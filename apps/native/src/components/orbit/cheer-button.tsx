@@ -45,8 +45,7 @@ export function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode 
     >
       <Icon icon={IconConfetti} size={22} colour={cheered ? "glint" : "muted"} />
       <Text variant="caption" className={twMerge(cheered && "text-glint font-medium")}>
-        {cheered ? "Cheered" : "Cheer"}
-        {cheers > 0 && ` ${formatNumber(cheers)}`}
+        {cheers > 0 ? formatNumber(cheers) : "Cheer"}
       </Text>
     </Pressable>
   );

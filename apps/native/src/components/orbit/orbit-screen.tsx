@@ -1,10 +1,10 @@
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { Stack } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
-import { Keyboard, type TextInput, View } from "react-native";
+import { type TextInput, View } from "react-native";
 
 import { PlayersOnly } from "@/components/account/players-only";
-import { PlayerSheet } from "@/components/players/player-sheet";
+import { PlayerSheetHost } from "@/components/players/player-sheet-host";
 import { SearchField } from "@/components/ui/search-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useDebounced } from "@/hooks/use-debounced";
@@ -23,21 +23,15 @@ const SEGMENTS = [
 /** With room for an @ and stray spaces. */
 const MAX_SEARCH_LENGTH = 2 * MAX_HANDLE_LENGTH;
 
-function OrbitView(): ReactNode {
+function OrbitView({ onOpen }: { onOpen(player: Player): void }): ReactNode {
   const searchField = useRef<TextInput>(null);
   const [segment, setSegment] = useState<"friends" | "feed">("friends");
   const [typed, setTyped] = useState("");
-  const [opened, setOpened] = useState<Player | null>(null);
   const handle = useDebounced(tidyHandle(typed));
   const shown = typed && handle ? "matches" : segment;
 
-  function open(player: Player): void {
-    Keyboard.dismiss();
-    setOpened(player);
-  }
-
   return (
-    <View className="flex-1">
+    <>
       <View className="gap-3 px-4 py-2">
         <SearchField
           ref={searchField}
@@ -50,13 +44,12 @@ function OrbitView(): ReactNode {
           <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
         )}
       </View>
-      {shown === "matches" && <PlayerSearch handle={handle} onOpen={open} />}
+      {shown === "matches" && <PlayerSearch handle={handle} onOpen={onOpen} />}
       {shown === "friends" && (
-        <FriendList onOpen={open} onFindFriends={() => searchField.current?.focus()} />
+        <FriendList onOpen={onOpen} onFindFriends={() => searchField.current?.focus()} />
       )}
       {shown === "feed" && <FriendFeed />}
-      {opened && <PlayerSheet player={opened} onClose={() => setOpened(null)} />}
-    </View>
+    </>
   );
 }
 
@@ -69,7 +62,7 @@ export function OrbitScreen(): ReactNode {
         title="Add friends to build your Orbit"
         message="Sign in to find them by handle and see what they have spotted."
       >
-        <OrbitView />
+        <PlayerSheetHost>{(open) => <OrbitView onOpen={open} />}</PlayerSheetHost>
       </PlayersOnly>
     </>
   );

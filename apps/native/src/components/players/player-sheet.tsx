@@ -63,7 +63,7 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose(): vo
             className="-mr-2"
           />
         </View>
-        <Choices key={player.id} player={player} />
+        <Choices player={player} />
       </View>
     </Sheet>
   );

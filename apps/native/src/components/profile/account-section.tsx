@@ -38,6 +38,11 @@ export function AccountSection(): ReactNode {
     if (!busy && (await confirmDeletion(services))) deletion.mutate();
   }
 
+  function signInAgain(): void {
+    deletion.reset();
+    SIGN_IN.onPress();
+  }
+
   return (
     <View className="gap-2">
       <SettingsSection title="Account">
@@ -63,8 +68,12 @@ export function AccountSection(): ReactNode {
       {deletion.error && (
         <Banner
           tone="danger"
-          message={`The deletion did not go through. ${describeError(deletion.error)}`}
-          action={isRefusal(deletion.error, "signed_out") ? SIGN_IN : undefined}
+          message={`The deletion could not be confirmed. ${describeError(deletion.error)}`}
+          action={
+            isRefusal(deletion.error, "signed_out")
+              ? { ...SIGN_IN, onPress: signInAgain }
+              : undefined
+          }
         />
       )}
     </View>

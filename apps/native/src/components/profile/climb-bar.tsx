@@ -11,11 +11,11 @@ export function ClimbBar({ points }: { points: number }): ReactNode {
   const { next, fraction } = climb;
   return (
     <View className="gap-2">
-      <View aria-hidden className="flex-row items-center">
-        <View className="bg-glint/70 h-0.5 rounded-full" style={{ flexGrow: fraction }} />
-        <View className="bg-glint size-2 rounded-full" />
-        <View className="bg-line h-px" style={{ flexGrow: 1 - fraction }} />
-        <View className="border-muted size-3 rounded-full border" />
+      <View aria-hidden className="bg-raised h-1.5 rounded-full">
+        <View
+          className="bg-glint h-full min-w-1.5 rounded-full"
+          style={{ width: `${100 * fraction}%` }}
+        />
       </View>
       <Text variant="caption">
         Each point lifts you a kilometre: {formatNumber(next.points - points)} more to reach{" "}

@@ -21,7 +21,7 @@ export function PreferencesSection(): ReactNode {
       <SettingsRow
         icon={IconMapPin}
         label="Location"
-        value={place?.label ?? "Not set"}
+        value={place?.source === "device" ? "Automatic" : (place?.label ?? "Not set")}
         onPress={() => router.push("/location")}
       />
       <SettingsRow
@@ -32,7 +32,7 @@ export function PreferencesSection(): ReactNode {
       <SwitchRow
         icon={IconMoon}
         label="Night mode"
-        description="Red on black, to keep your eyes used to the dark"
+        description="Red light spares your night vision"
         value={isNight}
         onChange={(nightMode) => changeSettings(services, { nightMode })}
       />

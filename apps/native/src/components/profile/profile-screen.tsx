@@ -28,7 +28,7 @@ const HEADER = { headerRight: () => <InboxButton /> };
 export function ProfileScreen(): ReactNode {
   const services = useServices();
   const client = useQueryClient();
-  const { status, user } = useSession();
+  const { user } = useSession();
 
   function refresh(): Promise<unknown> {
     return Promise.all([
@@ -39,8 +39,7 @@ export function ProfileScreen(): ReactNode {
   }
 
   return (
-    // The key takes the screen back to its top when a player signs out from its foot.
-    <ScrollScreen key={user?.id} onRefresh={user ? refresh : undefined}>
+    <ScrollScreen onRefresh={user ? refresh : undefined}>
       <Stack.Screen options={HEADER} />
       <View className="gap-3">
         {user && <SessionNotice />}
@@ -52,7 +51,7 @@ export function ProfileScreen(): ReactNode {
       <SavedSection />
       <PreferencesSection />
       <PassSettings />
-      {user && <AccountSection key={status} />}
+      {user && <AccountSection />}
       <SettingsSection>
         <SettingsRow
           icon={IconInfoCircle}

@@ -20,7 +20,7 @@ export function SessionNotice(): ReactNode {
       <Banner
         icon={IconLock}
         tone="warning"
-        message="Your session has ended. Nothing has been lost."
+        message="Your session has ended. Everything on this phone is kept."
         action={SIGN_IN}
       />
     );

@@ -17,7 +17,7 @@ async function mayReplaceSession(services: Services, newcomer: Me): Promise<bool
   if (!user || user.id === newcomer.id || !unsent) return true;
   return services.dialogs.confirm({
     title: "Switch accounts?",
-    message: `That is not the address of ${user.handle}. ${unsent}`,
+    message: `You were signed in as ${user.handle}, and this is another account. ${unsent}`,
     action: "Switch anyway",
     destructive: true,
   });

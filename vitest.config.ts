@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 // A time with no zone is read as local, a mistake that a machine on UTC would hide.
 process.env.TZ = "America/New_York";
+// Dates and numbers are formatted in the system's locale.
+process.env.LC_ALL = "en_US.UTF-8";
 
 export default defineConfig({
   resolve: { alias: { "@": new URL("apps/native/src", import.meta.url).pathname } },

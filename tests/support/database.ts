@@ -20,11 +20,20 @@ function templateName() {
   return `skyglint_template_${hash.digest("hex").slice(0, 12)}`;
 }
 
+/** `with (force)` would fail on an autovacuum worker, which an ordinary role may not end. */
+async function dropDatabase(client, name) {
+  await client.query(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user",
+    [name],
+  );
+  await client.query(`drop database ${name}`);
+}
+
 async function createTemplate(client, serverUrl, template) {
   const old = await client.query(
     "select datname from pg_database where starts_with(datname, 'skyglint_template_')",
   );
-  for (const { datname } of old.rows) await client.query(`drop database ${datname} with (force)`);
+  for (const { datname } of old.rows) await dropDatabase(client, datname);
 
   // It gets its real name last, so that an interrupted run leaves no half-made template.
   const draft = "skyglint_template_draft";
@@ -49,7 +58,6 @@ export async function createTestDatabase() {
 
   return {
     url: addressOfDatabase(serverUrl, name),
-    drop: () =>
-      withConnection(serverUrl, (client) => client.query(`drop database ${name} with (force)`)),
+    drop: () => withConnection(serverUrl, (client) => dropDatabase(client, name)),
   };
 }

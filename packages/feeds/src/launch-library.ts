@@ -1,9 +1,8 @@
 import { z } from "zod";
 
-import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
-
 import { downloadText, MEGABYTE } from "./download";
 import type { LaunchFacts } from "./launch-facts";
+import { PRECISION_BY_ID, STATUS_BY_ID } from "./launch-library-ids";
 import { FeedText, type Parsed, parseRows } from "./rows";
 import type { Feeds } from "./settings";
 
@@ -24,35 +23,6 @@ export interface LibraryPage extends Parsed<LibraryLaunch> {
 }
 
 export type LibraryList = "upcoming" | "previous";
-
-export const STATUS_BY_ID: Record<number, LaunchStatus> = {
-  1: "go",
-  2: "to_be_determined",
-  3: "success",
-  4: "failure",
-  5: "hold",
-  6: "in_flight",
-  7: "partial_failure",
-  8: "to_be_confirmed",
-  9: "deployed",
-};
-
-export const PRECISION_BY_ID: Record<number, DatePrecision> = {
-  0: "second",
-  1: "minute",
-  2: "hour",
-  5: "day",
-  7: "month",
-  8: "quarter",
-  9: "quarter",
-  10: "quarter",
-  11: "quarter",
-  12: "half_year",
-  13: "half_year",
-  14: "year",
-  15: "fiscal_year",
-  16: "decade",
-};
 
 const Identified = z.object({ id: z.guid() });
 const Name = FeedText.min(1).max(500);

@@ -1,0 +1,30 @@
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+
+export const STATUS_BY_ID: Record<number, LaunchStatus> = {
+  1: "go",
+  2: "to_be_determined",
+  3: "success",
+  4: "failure",
+  5: "hold",
+  6: "in_flight",
+  7: "partial_failure",
+  8: "to_be_confirmed",
+  9: "deployed",
+};
+
+export const PRECISION_BY_ID: Record<number, DatePrecision> = {
+  0: "second",
+  1: "minute",
+  2: "hour",
+  5: "day",
+  7: "month",
+  8: "quarter",
+  9: "quarter",
+  10: "quarter",
+  11: "quarter",
+  12: "half_year",
+  13: "half_year",
+  14: "year",
+  15: "fiscal_year",
+  16: "decade",
+};

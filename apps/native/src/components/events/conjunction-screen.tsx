@@ -16,6 +16,7 @@ import { formatDistance, formatSpeed } from "@/lib/format/numbers";
 import type { Conjunction } from "@skyglint/api/conjunctions";
 
 import { EventHeading, type StatusLook } from "./event-heading";
+import { MeetingPlace } from "./meeting-place";
 
 const STATUSES: Record<Conjunction["status"], StatusLook> = {
   upcoming: { label: "Predicted", tone: "glint" },
@@ -81,6 +82,7 @@ export function ConjunctionScreen({ id }: { id: string }): ReactNode {
               smaller. Thousands of approaches like this pass without incident every week.
             </Text>
           </Section>
+          {conjunction.status !== "withdrawn" && <MeetingPlace conjunction={conjunction} />}
           <Text variant="caption">Predicted by CelesTrak's SOCRATES from public orbits.</Text>
         </ScrollScreen>
       )}

@@ -10,10 +10,12 @@ import { Horizon } from "@/components/ui/horizon";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useOpenTab } from "@/hooks/use-open-tab";
+import { useSetting } from "@/hooks/use-setting";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { formatLaunchDate, isFirm } from "@/lib/events/launches";
-import type { LaunchDetail } from "@skyglint/api/launches";
+import { UTC_FORMAT } from "@/lib/format/times";
+import { isGoodToTheHour, type LaunchDetail } from "@skyglint/api/launches";
 
 import { Countdown } from "./countdown";
 import { EventHeading } from "./event-heading";
@@ -38,6 +40,7 @@ function GlobeButton({ launch }: { launch: LaunchDetail }): ReactNode {
 
 function Facts({ launch }: { launch: LaunchDetail }): ReactNode {
   const { vehicle, provider, site, pad, orbit, designatorPrefix } = launch;
+  const isTimeLocal = !useSetting("utcTimes") && isGoodToTheHour(launch.precision);
   return (
     <FactGrid>
       <Fact label="Vehicle" value={vehicle} />
@@ -45,6 +48,13 @@ function Facts({ launch }: { launch: LaunchDetail }): ReactNode {
       {orbit !== null && <Fact label="Bound for" value={orbit} />}
       {provider !== null && <Fact label="Launch provider" value={provider} className="w-full" />}
       <Fact label="Site" value={pad ? `${site} (${pad})` : site} className="w-full" />
+      {isTimeLocal && (
+        <Fact
+          label="In universal time"
+          value={formatLaunchDate(launch, UTC_FORMAT)}
+          className="w-full"
+        />
+      )}
     </FactGrid>
   );
 }

@@ -5,7 +5,7 @@ import type { StatusLook } from "./event-heading";
 export const LAUNCH_STATUS_LOOKS: Record<LaunchStatus, StatusLook> = {
   go: { label: "Go for launch", tone: "good" },
   to_be_confirmed: { label: "To be confirmed", tone: "muted" },
-  to_be_determined: { label: "Date not set", tone: "muted" },
+  to_be_determined: { label: "Tentative", tone: "muted" },
   hold: { label: "On hold", tone: "warning" },
   in_flight: { label: "In flight", tone: "glint" },
   deployed: { label: "Payload deployed", tone: "good" },

@@ -67,12 +67,17 @@ export function LaunchSearchScreen(): ReactNode {
   const header = (
     <View className="gap-3 px-4 pt-4 pb-1">
       <View className="flex-row gap-3">
-        <TextField label="Vehicle" placeholder="Falcon 9" className="flex-1" {...bind("vehicle")} />
-        <TextField label="Site" placeholder="Baikonur" className="flex-1" {...bind("site")} />
+        <TextField
+          label="Vehicle"
+          placeholder="e.g. Falcon 9"
+          className="flex-1"
+          {...bind("vehicle")}
+        />
+        <TextField label="Site" placeholder="e.g. Baikonur" className="flex-1" {...bind("site")} />
       </View>
       <TextField
         label="Designator"
-        placeholder="1998-067A, or just a year"
+        placeholder="e.g. 1998-067A, or just a year"
         autoCapitalize="characters"
         {...bind("designator")}
       />

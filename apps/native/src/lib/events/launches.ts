@@ -2,7 +2,6 @@ import { type TimeFormat, UTC_FORMAT } from "@/lib/format/times";
 import { isGoodToTheHour, type LaunchSummary, PLANNED_STATUSES } from "@skyglint/api/launches";
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];
-const OCTOBER = 9;
 
 export function isPlanned({ status }: Pick<LaunchSummary, "status">): boolean {
   return PLANNED_STATUSES.some((planned) => planned === status);
@@ -41,7 +40,7 @@ export function formatLaunchDate(
     case "year":
       return `During ${year}`;
     case "fiscal_year":
-      return `US fiscal year ${month < OCTOBER ? year : year + 1}`;
+      return `Fiscal year ${year}`;
     case "decade":
       return `During the ${Math.floor(year / 10) * 10}s`;
   }

@@ -1,0 +1,30 @@
+import { expect, test } from "vitest";
+
+import { describeReach, formatOutlook } from "@/lib/events/decays";
+
+const DECAY = {
+  predictedAt: "2027-01-10T12:00Z",
+  windowHours: 24,
+  status: "predicted",
+  decayedAt: null,
+};
+
+test.each([
+  ["2027-01-05T00:00Z", "In about 6 days"],
+  ["2027-01-09T06:00Z", "In about 30 hours"],
+  ["2027-01-11T11:00Z", "Any time now"],
+  ["2027-01-11T13:00Z", "Probably down"],
+])("at %s, a re-entry due at noon on the 10th reads %s", (now, expected) => {
+  expect(formatOutlook(DECAY, Date.parse(now))).toBe(expected);
+});
+
+test.each([
+  ["decayed", "2027-01-09T00:00Z", "Came down on Jan 9, 2027"],
+  ["withdrawn", null, "No longer predicted"],
+])("a prediction that ended as %s gives no time left", (status, decayedAt, expected) => {
+  expect(formatOutlook({ ...DECAY, status, decayedAt }, Date.parse("2027-01-10"))).toBe(expected);
+});
+
+test("a retrograde orbit reaches as far from the equator as its mirror image", () => {
+  expect(describeReach(98)).toContain("from 82° north to 82° south");
+});

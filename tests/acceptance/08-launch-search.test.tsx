@@ -1,0 +1,27 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton } from "../support/app/globe";
+import { openApp } from "../support/app/open-app";
+import { pickOption } from "../support/app/picker";
+import { createRideshare } from "../support/app/rideshare";
+import { serverForFile } from "../support/app/server";
+
+const objects = createRideshare(8);
+const server = serverForFile({
+  catalog: objects,
+  jobs: ["catalog", "past-launches", "upcoming-launches"],
+});
+
+test("searching a known launch date leads to every object from that launch", async () => {
+  const app = await openApp(server, { route: "/events" });
+
+  await pressButton(app, "Search launches");
+  await pressButton(app, "Dates, in UTC");
+  pickOption("Year", "2021");
+  await pressButton(app, "Jan 24, 2021");
+  await screen.findByText("1 launch");
+  await pressButton(app, /Falcon 9 · 8 objects/);
+
+  await screen.findByRole("heading", { name: "8 objects" });
+  for (const { name } of objects) expect(await screen.findByText(name)).toBeOnTheScreen();
+});

@@ -1,0 +1,107 @@
+import { FlashList } from "@shopify/flash-list";
+import { screen, waitFor } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+
+import { setFavourite } from "@/lib/favourites";
+import { HOUR_MS } from "@skyglint/astro/time";
+
+import { predictApproaches } from "../support/app/approaches";
+import { pressButton } from "../support/app/globe";
+import { findRow, scrollDownTo } from "../support/app/lists";
+import { openApp } from "../support/app/open-app";
+import { serverForFile } from "../support/app/server";
+
+const server = serverForFile({ jobs: ["catalog"] });
+const LANDSAT_9 = 49260;
+
+beforeEach(async () => {
+  await server.resetFeeds();
+  await server.runJob("conjunctions");
+});
+
+async function openConjunctions(options) {
+  const app = await openApp(server, { route: "/events", ...options });
+  await app.user.press(await screen.findByText("Conjunctions"));
+  await screen.findAllByText(/ apart, at /);
+  return app;
+}
+
+async function fetchFirstRoute() {
+  const { conjunctions } = (await server.api.get("/events?kind=conjunctions")).body;
+  return `/conjunction/${conjunctions[0].id}`;
+}
+
+test("a conjunction's detail has both objects and every figure", async () => {
+  await pressButton(await openConjunctions(), "HST");
+
+  expect(await screen.findByText("Payload · 20580")).toBeOnTheScreen();
+  expect(screen.getByText("Debris · 12767")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Closest approach: Jan 4, 2027, 4:37:31 AM")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Miss distance: 629 m")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Relative speed: 13.39 km/s")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Worst-case probability: 1 in 20,000")).toBeOnTheScreen();
+});
+
+test("a conjunction's detail pictures where it happens", async () => {
+  await openApp(server, { route: await fetchFirstRoute() });
+  expect(await screen.findByLabelText("The two paths over the Earth")).toBeOnTheScreen();
+  expect(screen.getByText(/^4[67]\d km above /)).toBeOnTheScreen();
+});
+
+test("a guest's favourite comes first, though it is the last to happen", async () => {
+  await openConjunctions({ prepare: (services) => setFavourite(services, LANDSAT_9, true) });
+  const [firstRow] = screen.getAllByRole("button", { name: / apart, at / });
+  expect(firstRow).toHaveTextContent(/Favourite.*LANDSAT 9/);
+});
+
+test("a favourite chosen in a detail has moved up on going back", async () => {
+  const app = await openConjunctions();
+
+  await pressButton(app, "LANDSAT 9");
+  await pressButton(app, "Add LANDSAT 9 to favourites");
+  await pressButton(app, "Close");
+
+  // The list moves its rows without reordering their views, so only its data shows the order.
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(FlashList.type).props.data[0].primaryId).toBe(LANDSAT_9),
+  );
+});
+
+test("the list runs on past the first page", async () => {
+  await predictApproaches(server, ...range(1, 61));
+  await openConjunctions();
+  expect(await scrollDownTo("Tue, Jan 5, 4:00 AM")).toBeOnTheScreen();
+});
+
+test("a link to a withdrawn conjunction says so", async () => {
+  const route = await fetchFirstRoute();
+  await predictApproaches(server, 5);
+
+  await openApp(server, { route });
+
+  expect(await screen.findByRole("heading", { name: "No longer predicted" })).toBeOnTheScreen();
+});
+
+test("a link to a past conjunction says so", async () => {
+  await openApp(server, { route: await fetchFirstRoute(), now: "2027-01-04T12:00Z" });
+  expect(await screen.findByText(/^This approach is over.* 2 hours ago\.$/)).toBeOnTheScreen();
+});
+
+test("a listed conjunction is marked once its time has gone by", async () => {
+  const app = await openConjunctions();
+  await app.advance(40 * HOUR_MS);
+  expect((await findRow("HST")).getByText("Past")).toBeOnTheScreen();
+});
+
+test("offline after a restart, a conjunction that was only listed still opens", async () => {
+  const app = await openConjunctions();
+  await app.waitUntilStored("LANDSAT 9");
+  await app.setOnline(false);
+  setFavourite(app.services, LANDSAT_9, true);
+  await app.restart("/events");
+
+  await app.user.press(await screen.findByText("Conjunctions"));
+  await pressButton(app, "LANDSAT 9");
+
+  expect(await screen.findByLabelText("Miss distance: 128 m")).toBeOnTheScreen();
+});

@@ -76,11 +76,11 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
         <SavedCopyBanner query={query} />
         <Whereabouts object={object} />
         <Description object={object} />
+        {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
         <RadioSection noradId={noradId} />
         {modelUrl ? <ModelSection modelUrl={modelUrl} name={name} /> : null}
         {elements && <OrbitSection elements={elements} />}
-        {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
         {elements && <ElementsSection elements={elements} />}
         <CatalogSection object={object} />
         <LaunchSection object={object} hasFailed={query.isError} />

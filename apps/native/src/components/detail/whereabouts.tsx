@@ -22,8 +22,8 @@ function Tracking({ elements }: { elements: ElementSet }): ReactNode {
   const orbit = useMemo(() => createOrbit(elements), [elements]);
   return (
     <>
-      <Card className="gap-4">
-        <LiveFigures orbit={orbit} />
+      <LiveFigures orbit={orbit} />
+      <Card className="mt-1">
         <NextPass orbit={orbit} />
       </Card>
       <View className="flex-row flex-wrap gap-3">

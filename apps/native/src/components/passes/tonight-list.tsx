@@ -2,8 +2,10 @@ import { FlashList } from "@shopify/flash-list";
 import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconStar from "@tabler/icons-react-native/IconStar";
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { View } from "react-native";
 
+import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -14,7 +16,7 @@ import { usePassWindow } from "@/hooks/use-pass-window";
 import { useScrollProps } from "@/hooks/use-scroll-props";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { groupByDay } from "@/lib/passes/days";
-import type { Forecast } from "@/lib/passes/forecast";
+import { type Forecast, isBright } from "@/lib/passes/forecast";
 import { formatPassId } from "@/lib/passes/identity";
 import { dropEnded, stageOfPass } from "@/lib/passes/stage";
 import type { TonightKind } from "@/lib/passes/tonight";
@@ -24,7 +26,7 @@ import { PassRow } from "./pass-row";
 import { type TonightSetting, useTonight } from "./use-tonight";
 
 const INTRODUCTIONS: Record<TonightKind, string> = {
-  visible: "The brightest objects and your favourites, when they are sunlit in a dark sky.",
+  visible: "The brightest objects and your favourites, sunlit in a dark sky.",
   favourites: "Every pass of your favourites in the next day, in daylight too.",
 };
 
@@ -58,7 +60,9 @@ export function TonightList(setting: TonightSetting): ReactNode {
   const times = useTimeFormat();
   const { query, nowMs } = usePassWindow(DAY_MS);
   const found = useTonight(setting, query);
-  const days = groupByDay(dropEnded(found ?? [], nowMs), times, nowMs);
+  const [brightOnly, setBrightOnly] = useState(false);
+  const listed = useMemo(() => (brightOnly ? found?.filter(isBright) : found), [brightOnly, found]);
+  const days = groupByDay(dropEnded(listed ?? [], nowMs), times, nowMs);
 
   function renderLine({ item }: { item: Line }): ReactElement {
     if (typeof item === "string") return <SectionHeader title={item} className="px-4 pt-4 pb-2" />;
@@ -70,6 +74,19 @@ export function TonightList(setting: TonightSetting): ReactNode {
     );
   }
 
+  function renderEmpty(): ReactElement {
+    if (!found) return <SkeletonRows />;
+    if (!brightOnly) return <NoPasses kind={setting.kind} />;
+    return (
+      <EmptyState
+        icon={IconMoonStars}
+        title="No bright passes tonight"
+        message="There may be fainter ones, for a darker sky."
+        action={{ label: "Show all", onPress: () => setBrightOnly(false) }}
+      />
+    );
+  }
+
   return (
     <FlashList<Line>
       {...scrollProps}
@@ -78,11 +95,22 @@ export function TonightList(setting: TonightSetting): ReactNode {
       getItemType={(line) => typeof line}
       renderItem={renderLine}
       ListHeaderComponent={
-        <Text variant="muted" className="px-4 pt-1">
-          {INTRODUCTIONS[setting.kind]}
-        </Text>
+        <View className="flex-row items-center gap-3 px-4 pt-1">
+          <Text variant="muted" className="flex-1">
+            {INTRODUCTIONS[setting.kind]}
+          </Text>
+          {setting.kind === "visible" && (
+            <Chip
+              label="Bright only"
+              selected={brightOnly}
+              onPress={() => setBrightOnly(!brightOnly)}
+            />
+          )}
+        </View>
       }
-      ListEmptyComponent={found ? <NoPasses kind={setting.kind} /> : <SkeletonRows />}
+      ListEmptyComponent={renderEmpty()}
+      // Otherwise, passes that a filter lets back in would be put above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

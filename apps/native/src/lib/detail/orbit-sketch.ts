@@ -6,6 +6,8 @@ import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit";
 import type { ScreenPoint } from "@skyglint/astro/projection";
 
 const STEP_DEG = 3;
+/** How far the Earth's glow reaches. */
+const GLOW_RADII = 1.15;
 /** The orbit is seen from a little above its plane. */
 const FORESHORTENING = 0.36;
 /** Leans the whole drawing, so that no orbit lies flat along the page. */
@@ -43,8 +45,8 @@ function traceRing(orbit: SketchedOrbit): ScreenPoint[] {
 
 /** Along one axis, of the ring together with the Earth. */
 function measure(positions: number[]): { middle: number; extent: number } {
-  const least = Math.min(-1, ...positions);
-  const most = Math.max(1, ...positions);
+  const least = Math.min(-GLOW_RADII, ...positions);
+  const most = Math.max(GLOW_RADII, ...positions);
   return { middle: (least + most) / 2, extent: most - least };
 }
 

@@ -7,14 +7,19 @@ import { isSunlit } from "@skyglint/astro/sun";
 import { MINUTE_MS } from "@skyglint/astro/time";
 import { isDark } from "@skyglint/astro/visibility";
 
-import { estimateMagnitude, type Forecast, lookAtSubject } from "../passes/forecast";
+import {
+  BRIGHT_MAGNITUDE,
+  estimateMagnitude,
+  type Forecast,
+  lookAtSubject,
+} from "../passes/forecast";
 import { formatCompassName, formatCompassPoint } from "./directions";
 import { formatDuration } from "./durations";
 import { formatDegrees, formatNumber, UNKNOWN } from "./numbers";
 import type { TimeFormat } from "./times";
 
 const RATINGS = [
-  { faintest: 2.5, word: "Bright", ease: "Easy to spot, even in a town" },
+  { faintest: BRIGHT_MAGNITUDE, word: "Bright", ease: "Easy to spot, even in a town" },
   { faintest: 4.5, word: "Visible", ease: "Like a modest star" },
   { faintest: NAKED_EYE_MAGNITUDE, word: "Faint", ease: "It needs a dark sky" },
 ];

@@ -14,6 +14,9 @@ import { type Catalog, findRow, nameAt, orbitAt } from "../catalog/catalog";
 import { estimateStandardMagnitude } from "../sky/standard-magnitude";
 import { findPassNear, type PassKey } from "./identity";
 
+/** About as bright as the stars of the Plough, which show from a town. */
+export const BRIGHT_MAGNITUDE = 2.5;
+
 /** An object, as it is watched from one place. */
 export interface Subject {
   noradId: number;
@@ -85,4 +88,8 @@ export function estimateMagnitude(forecast: Forecast): number | null {
   const sun = toLocalDirection(createSite(observer), sunDirectionTeme(timeMs), timeMs);
   const position = { direction: toDirection(look), rangeKm: look.rangeKm };
   return estimateSatelliteMagnitude(standardMagnitude, position, sun);
+}
+
+export function isBright(forecast: Forecast): boolean {
+  return (estimateMagnitude(forecast) ?? Infinity) <= BRIGHT_MAGNITUDE;
 }

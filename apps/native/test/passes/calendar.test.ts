@@ -1,0 +1,19 @@
+import { expect, test } from "vitest";
+
+import { UTC_FORMAT } from "@/lib/format/times";
+import { createCalendarFile } from "@/lib/passes/calendar";
+import { findForecast } from "@/lib/passes/forecast";
+
+import { makeCatalog } from "../catalog/builders";
+import { RISE_MS, SO_50_ELEMENTS, UTRECHT } from "./builders";
+
+test("an object's name stays text in a calendar file", () => {
+  const catalog = makeCatalog([
+    { noradId: 1, name: "A, B; C\nEND:VEVENT", elements: SO_50_ELEMENTS },
+  ]);
+  const forecast = findForecast(catalog, { noradId: 1, peakMs: RISE_MS }, UTRECHT);
+
+  const { text } = createCalendarFile(forecast, UTC_FORMAT, RISE_MS);
+
+  expect(text.split("\r\n")).toContain(String.raw`SUMMARY:A\, B\; C\nEND:VEVENT pass`);
+});

@@ -1,0 +1,116 @@
+import { afterEach, expect, test, vi } from "vitest";
+
+import { catalogStore } from "@/lib/catalog/store";
+import { findForecast } from "@/lib/passes/forecast";
+import { setManualPlace } from "@/lib/place";
+import { cancelReminder, refreshReminders, setReminder } from "@/lib/reminders/actions";
+import { remindersStore } from "@/lib/reminders/store";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { createStandInNotifications } from "@skyglint/dev-app/stand-ins/notifications";
+import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
+
+import { makeCatalog } from "../catalog/builders";
+import { RISE_MS, riseAt, UTRECHT } from "./builders";
+
+afterEach(() => vi.unstubAllEnvs());
+
+/** Object 1 rises at the first time, object 2 at the second. */
+function loadRises(phone, risesMs) {
+  const objects = risesMs.map((riseMs, index) => ({
+    noradId: index + 1,
+    elements: riseAt(riseMs),
+  }));
+  catalogStore(phone).setState({ catalog: makeCatalog(objects) });
+}
+
+function createPhone(risesMs) {
+  const phone = {
+    clock: { nowMs: () => Math.min(...risesMs) - HOUR_MS },
+    storage: createMemoryStorage(),
+    catalogStorage: createMemoryStorage(),
+    notifications: createStandInNotifications("ios"),
+    crashReporter: { report: expect.unreachable },
+  };
+  phone.notifications.permission.state = "granted";
+  setManualPlace(phone, { observer: UTRECHT, label: "Utrecht" });
+  loadRises(phone, risesMs);
+  return phone;
+}
+
+function remind(phone, noradId, peakMs) {
+  return setReminder(
+    phone,
+    findForecast(catalogStore(phone).getState().catalog, { noradId, peakMs }, UTRECHT),
+  );
+}
+
+function listScheduled({ notifications }) {
+  return [...notifications.scheduled.values()];
+}
+
+test("as summer time ends in Berlin, two passes both read 2:30, in order, with reminders an hour apart", async () => {
+  vi.stubEnv("TZ", "Europe/Berlin");
+  const risesMs = ["2027-10-31T01:30:20Z", "2027-10-31T00:30:20Z"].map(Date.parse);
+  const phone = createPhone(risesMs);
+
+  await remind(phone, 1, risesMs[0]);
+  await remind(phone, 2, risesMs[1]);
+
+  const [later, earlier] = listScheduled(phone);
+  expect([earlier.body, later.body]).toEqual(
+    Array(2).fill(expect.stringMatching(/^Rises at 0?2:30/)),
+  );
+  expect((later.atMs - earlier.atMs) / MINUTE_MS).toBeCloseTo(60, 1);
+  expect(
+    remindersStore(phone)
+      .getState()
+      .reminders.map(({ noradId }) => noradId),
+  ).toEqual([2, 1]);
+});
+
+test("elements that delay a pass delay its reminder as much", async () => {
+  const phone = createPhone([RISE_MS]);
+  await remind(phone, 1, RISE_MS);
+
+  loadRises(phone, [RISE_MS + 12 * MINUTE_MS]);
+  await refreshReminders(phone);
+
+  expect(listScheduled(phone).map(({ atMs }) => (atMs - RISE_MS) / MINUTE_MS)).toEqual([
+    expect.closeTo(7, 1),
+  ]);
+});
+
+test("a pass that new elements have moved gets no second reminder", async () => {
+  const phone = createPhone([RISE_MS]);
+  await remind(phone, 1, RISE_MS);
+
+  loadRises(phone, [RISE_MS + 2 * MINUTE_MS]);
+  await remind(phone, 1, RISE_MS);
+
+  expect(listScheduled(phone)).toHaveLength(1);
+});
+
+test("the next pass of the same object gets a reminder of its own", async () => {
+  const phone = createPhone([RISE_MS]);
+
+  await remind(phone, 1, RISE_MS);
+  await remind(phone, 1, RISE_MS + 100 * MINUTE_MS);
+
+  expect(listScheduled(phone)).toHaveLength(2);
+});
+
+test("a reminder cancelled while the phone is still taking it leaves no notification", async () => {
+  const phone = createPhone([RISE_MS]);
+  const { schedule } = phone.notifications;
+  let cancelling;
+  phone.notifications.schedule = (notification) => {
+    cancelling = cancelReminder(phone, remindersStore(phone).getState().reminders[0]);
+    return schedule(notification);
+  };
+
+  await remind(phone, 1, RISE_MS);
+  await cancelling;
+
+  expect(listScheduled(phone)).toEqual([]);
+  expect(remindersStore(phone).getState().reminders).toEqual([]);
+});

@@ -1,0 +1,72 @@
+import { screen } from "@testing-library/react-native";
+
+import { replaceFavourites } from "@/lib/favourites";
+
+import { findPassRows, ISS, openAt, readLabel, SO_50 } from "../support/app/passes";
+import { serverForFile } from "../support/app/server";
+
+const server = serverForFile({ jobs: ["catalog", "transmitters"] });
+
+const WITH_FAVOURITES = { prepare: (services) => replaceFavourites(services, [ISS, SO_50]) };
+
+test("one tap from the Globe lists the passes that can be seen", async () => {
+  const { user } = await openAt(server, "17:50:00", "/", WITH_FAVOURITES);
+
+  await user.press(await screen.findByText("Tonight"));
+
+  const labels = (await findPassRows()).map(readLabel);
+  expect(labels).toContainEqual(expect.stringMatching(/SO-50.*Rises at 17:56 UTC/));
+  expect(labels).toContainEqual(expect.stringMatching(/^ENVISAT/));
+  expect(labels.filter((label) => !/Bright|Visible|Faint/.test(label))).toEqual([]);
+});
+
+test("the favourites' list also has their passes that cannot be seen", async () => {
+  const { user } = await openAt(server, "20:00:00", "/tonight", WITH_FAVOURITES);
+
+  await user.press(await screen.findByRole("tab", { name: "Favourites" }));
+
+  const labels = (await findPassRows()).map(readLabel);
+  expect(labels[0]).toMatch(/^ISS \(ZARYA\)\. Rises at 21:33 UTC/);
+  expect(labels.filter((label) => !/^(ISS|SAUDISAT)/.test(label))).toEqual([]);
+});
+
+test("the faint passes can be left out", async () => {
+  const { user } = await openAt(server, "07:00:00", "/tonight", {
+    prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -45, lonDeg: 170 }),
+  });
+  const all = (await findPassRows()).map(readLabel);
+
+  await user.press(screen.getByText("Bright only"));
+
+  const bright = (await findPassRows()).map(readLabel);
+  expect(all).toContainEqual(expect.stringContaining("Faint"));
+  expect(bright.filter((label) => !label.includes("Bright"))).toEqual([]);
+});
+
+test("with no favourites, their list says how to get some", async () => {
+  const { user } = await openAt(server, "18:00:00", "/tonight");
+
+  await user.press(await screen.findByRole("tab", { name: "Favourites" }));
+
+  expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
+});
+
+test("under the midnight sun there is nothing to see", async () => {
+  await openAt(server, "18:00:00", "/tonight", {
+    prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -78 }),
+  });
+
+  expect(await screen.findByText("Nothing to see tonight")).toBeOnTheScreen();
+});
+
+test("Tonight asks for a place when none is set", async () => {
+  await openAt(server, "18:00:00", "/tonight", { permissions: { location: "blocked" } });
+
+  expect(await screen.findByText("Where are you watching from?")).toBeOnTheScreen();
+});
+
+test("Tonight waits for the catalog on a first run offline", async () => {
+  await openAt(server, "18:00:00", "/tonight", { offline: true });
+
+  expect(await screen.findByText("Catalog not yet downloaded")).toBeOnTheScreen();
+});

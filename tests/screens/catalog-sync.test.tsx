@@ -73,7 +73,7 @@ test("the banner goes when the network returns", async () => {
 
   await app.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText(/Last synced/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/Last synced/).length).toBe(0));
 });
 
 test("a slow server brings up the banner over the cached catalog", async () => {

@@ -1,4 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import "@/polyfills";
+import { Canvas } from "@react-three/fiber/native";
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
@@ -124,6 +127,36 @@ test.each([
   await screen.findByText("Details");
 
   expect(screen.queryAllByText("Find in the sky")).toHaveLength(count);
+});
+
+if (Platform.OS === "android") {
+  test("the back button closes the sheet", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    await openApp(server, { route: "/?focus=20580" });
+    await screen.findByText("HST");
+
+    const [, pressBack] = listen.mock.lastCall;
+    await act(async () => pressBack());
+
+    expect(screen.queryByText("HST")).toBeNull();
+  });
+}
+
+test("the Globe draws no frames while the app is inactive", async () => {
+  const app = await openApp(server);
+  await screen.findByText("Tonight");
+
+  await app.setActive(false);
+
+  expect(screen.UNSAFE_getByType(Canvas).props.frameloop).toBe("never");
+});
+
+test("the Globe gives up its GL view while another screen is in front", async () => {
+  const app = await openApp(server);
+
+  await pressButton(app, "Filters");
+
+  expect(screen.UNSAFE_queryAllByType(Canvas)).toHaveLength(0);
 });
 
 test("a link to an object that is not in orbit says so", async () => {

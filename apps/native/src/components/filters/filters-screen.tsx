@@ -72,6 +72,7 @@ export function FiltersScreen(): ReactNode {
     <>
       <Stack.Screen options={{ title: "Filters" }} />
       <FormScreen>
+        <PresetList />
         <Field label="Type of object">
           <View className="flex-row flex-wrap gap-x-2">
             <TypeChips />
@@ -81,8 +82,7 @@ export function FiltersScreen(): ReactNode {
         <AltitudePickers />
         <OwnerPicker />
         <AddedWithinPicker />
-        <Section title="Presets">
-          <PresetList />
+        <Section title="Keep as a preset">
           <PresetForm />
         </Section>
       </FormScreen>

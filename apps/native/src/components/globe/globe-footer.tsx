@@ -59,7 +59,7 @@ export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
     <View pointerEvents="box-none" className="px-4 pb-3">
       <ObjectCount />
       <Legend />
-      <View pointerEvents="box-none" className="mt-2.5 flex-row items-center gap-2">
+      <View pointerEvents="box-none" className="mt-2.5 flex-row items-center gap-1">
         <View pointerEvents="box-none" className="flex-1 items-start">
           <Chip
             icon={IconMapPin}

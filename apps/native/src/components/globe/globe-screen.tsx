@@ -1,13 +1,11 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useCallback } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { ObjectSheet } from "@/components/objects/object-sheet";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useCatalog, useCatalogObject } from "@/hooks/use-catalog";
-import { useColour } from "@/hooks/use-colours";
 import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
 import { useRunningSwarm } from "@/hooks/use-swarm";
@@ -17,6 +15,7 @@ import { selectObject } from "@/lib/selection";
 import { GlobeFooter } from "./globe-footer";
 import { GlobeHeader } from "./globe-header";
 import { GlobeView } from "./globe-view";
+import { Shade } from "./shade";
 import { useGlobeCamera } from "./use-globe-camera";
 import { useGlobeLinks } from "./use-globe-links";
 
@@ -32,19 +31,6 @@ function ClearArea({ children }: { children: ReactNode }): ReactNode {
     >
       {children}
     </View>
-  );
-}
-
-/** Dims the scene behind the controls, so that they can be read over a sunlit desert too. */
-function Shade(): ReactNode {
-  const ground = useColour("ground");
-  return (
-    <LinearGradient
-      pointerEvents="none"
-      colors={[`${ground}f0`, `${ground}00`, `${ground}00`, `${ground}d0`, ground]}
-      locations={[0.04, 0.22, 0.68, 0.78, 1]}
-      style={StyleSheet.absoluteFill}
-    />
   );
 }
 

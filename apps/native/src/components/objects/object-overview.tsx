@@ -3,11 +3,10 @@ import { useRouter } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
+import { FindInSkyButton } from "@/components/detail/find-in-sky-button";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { useHasMotion } from "@/hooks/use-has-motion";
-import { useOpenTab } from "@/hooks/use-open-tab";
 import type { CatalogObject } from "@/lib/catalog/catalog";
 import { TYPE_LABELS } from "@/lib/object-types";
 import { nameOwner } from "@skyglint/api/owners";
@@ -19,7 +18,7 @@ import { NextPass } from "./next-pass";
 import { StaleBadge } from "./stale-badge";
 import { TypeDot } from "./type-dot";
 
-export interface ObjectOverviewProps {
+interface ObjectOverviewProps {
   object: CatalogObject;
   onClose(): void;
 }
@@ -50,8 +49,6 @@ function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
 /** What the object sheet holds. */
 export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
   const router = useRouter();
-  const openTab = useOpenTab();
-  const hasMotion = useHasMotion();
   const { noradId, elements } = object;
   const orbit = useMemo(() => elements && createOrbit(elements), [elements]);
 
@@ -67,14 +64,7 @@ export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactN
         <Text variant="muted">No orbit is published for this object, so it cannot be tracked.</Text>
       )}
       <View className="flex-row gap-3">
-        {orbit && hasMotion && (
-          <Button
-            label="Find in the sky"
-            variant="secondary"
-            onPress={() => openTab(`/sky?find=${noradId}`)}
-            className="flex-1 px-2"
-          />
-        )}
+        {orbit && <FindInSkyButton noradId={noradId} variant="secondary" className="flex-1 px-2" />}
         <Button
           label="Details"
           onPress={() => router.push(`/object/${noradId}`)}

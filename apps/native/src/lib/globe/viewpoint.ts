@@ -12,7 +12,7 @@ export const FARTHEST_DISTANCE = 40;
 
 const HALF_FIELD_TAN = Math.tan(15 * RAD_PER_DEG);
 /** The share of the screen's height that the controls above and below leave to the scene. */
-const CLEAR_HEIGHT = 0.6;
+const CLEAR_HEIGHT = 0.5;
 /** From straight above an object, its orbit would be a bare line. */
 const ORBIT_TILT_DEG = 14;
 

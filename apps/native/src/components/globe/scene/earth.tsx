@@ -2,7 +2,7 @@ import { useFrame, useLoader } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import { type Mesh, TextureLoader, type Vector3 } from "three";
 
-import { PAINTED } from "@/components/gl/materials";
+import { PAINTED, useDisposal } from "@/components/gl/materials";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
@@ -67,6 +67,9 @@ export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
   const nightMode = useSetting("nightMode");
   const [dayMap, lightsMap] = useLoader(TextureLoader, [dayPicture, lightsPicture]);
   const mesh = useRef<Mesh>(null);
+  // The loader keeps its textures, and they would keep every renderer that has drawn them.
+  useDisposal(dayMap!);
+  useDisposal(lightsMap!);
 
   // three's sphere has its poles on y, so it is stood upright and then turned with the Earth.
   useFrame(() => mesh.current?.rotation.set(Math.PI / 2, 0, siderealRad(clock.nowMs()), "ZYX"));

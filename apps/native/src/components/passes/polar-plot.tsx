@@ -17,7 +17,12 @@ import { DEG_PER_RAD } from "@skyglint/astro/angles";
 import { spanOfPass } from "@skyglint/astro/pass-list";
 import type { ScreenPoint } from "@skyglint/astro/projection";
 
-const VIEW_BOX = "-144 -144 288 288";
+const LAYER = {
+  viewBox: "-144 -144 288 288",
+  width: "100%",
+  height: "100%",
+  style: StyleSheet.absoluteFill,
+};
 const PLOT = { horizonRadius: 122, pointCount: 81 };
 /** The points of the path that get an arrowhead. */
 const ARROW_INDEXES = [26, 54];
@@ -94,7 +99,7 @@ function LivePosition({ forecast }: { forecast: Forecast }): ReactNode {
   if (!look) return null;
   const { x, y } = toPolar(look, PLOT.horizonRadius);
   return (
-    <Svg viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+    <Svg {...LAYER}>
       <Circle cx={x} cy={y} r={14} fill={good} fillOpacity={0.22} />
       <Circle
         testID="live-position"
@@ -119,7 +124,7 @@ export function PolarPlot({ forecast, isUp }: { forecast: Forecast; isUp: boolea
       aria-label={`The path across the sky. ${describePass(forecast, times)}`}
       className="aspect-square w-full max-w-76 self-center"
     >
-      <Svg viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+      <Svg {...LAYER}>
         <Grid />
         <Track forecast={forecast} />
       </Svg>

@@ -1,7 +1,7 @@
 import IconConfetti from "@tabler/icons-react-native/IconConfetti";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -43,10 +43,10 @@ export function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode 
       }}
       className="min-h-14 min-w-14 items-center justify-center gap-0.5 active:opacity-60"
     >
-      <Icon icon={IconConfetti} size={22} colour={cheered ? "glint" : "muted"} />
-      <Text variant="caption" className={twMerge(cheered && "text-glint font-medium")}>
-        {cheers > 0 ? formatNumber(cheers) : "Cheer"}
-      </Text>
+      <View className={twMerge("rounded-full p-1.5", cheered ? "bg-glint" : "bg-raised")}>
+        <Icon icon={IconConfetti} colour={cheered ? "on-glint" : "muted"} />
+      </View>
+      <Text variant="caption">{cheers > 0 ? formatNumber(cheers) : "Cheer"}</Text>
     </Pressable>
   );
 }

@@ -52,11 +52,11 @@ export function FriendList({ onOpen, onFindFriends }: FriendListProps): ReactNod
     );
   }
 
-  function renderHeader({ friends, incoming }: OrbitLists): ReactElement {
+  function renderHeader({ friends, incoming, outgoing }: OrbitLists): ReactElement {
     return (
       <>
         <SavedCopyBanner query={query} className="mx-4 mt-2" />
-        {friends.length === 0 && incoming.length === 0 && (
+        {friends.length + incoming.length + outgoing.length === 0 && (
           <EmptyState
             icon={IconUsers}
             title="Add friends to build your Orbit"

@@ -52,7 +52,13 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose(): vo
       <View className="gap-3 px-4 pt-2 pb-4">
         <View className="flex-row items-center gap-3">
           <Avatar player={player} size={52} />
-          <Text variant="section" role="heading" className="flex-1">
+          <Text
+            variant="section"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="flex-1"
+          >
             {player.handle}
           </Text>
           <IconButton

@@ -11,7 +11,7 @@ export function ClimbBar({ points }: { points: number }): ReactNode {
   const { next, fraction } = climb;
   return (
     <View className="gap-2">
-      <View aria-hidden className="bg-raised h-1.5 rounded-full">
+      <View aria-hidden className="bg-line h-1.5 rounded-full">
         <View
           className="bg-glint h-full min-w-1.5 rounded-full"
           style={{ width: `${100 * fraction}%` }}

@@ -1,33 +1,37 @@
 import { FlashList } from "@shopify/flash-list";
 import IconStar from "@tabler/icons-react-native/IconStar";
+import { useQuery } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useKnownObject } from "@/components/detail/use-known-object";
 import { ObjectRow } from "@/components/objects/object-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useFavourites } from "@/hooks/use-favourites";
 import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useServices } from "@/hooks/use-services";
+import { unwrap } from "@/lib/api-error";
 
 import { SyncNotices } from "./sync-notices";
 import { useSyncOnOpen } from "./use-sync-on-open";
 
-/** The phone's catalog holds only what is in orbit, so the server must name the rest. */
-function UnlistedRow({ noradId }: { noradId: number }): ReactNode {
-  const { data } = useKnownObject(noradId).query;
+function FavouriteRow({ noradId }: { noradId: number }): ReactNode {
+  const { api } = useServices();
+  const inOrbit = useCatalogObject(noradId);
+  // The phone's catalog holds only what is in orbit, so the server must name the rest.
+  const { data } = useQuery({
+    queryKey: ["objects", noradId],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/objects/{id}", { params: { path: { id: noradId } }, signal })),
+    enabled: !inOrbit,
+  });
   return (
     <ObjectRow
-      object={data ?? { noradId, name: `Object ${noradId}`, type: "unknown" }}
+      object={inOrbit ?? data ?? { noradId, name: `Object ${noradId}`, type: "unknown" }}
       facts={data?.decayedAt ? "Has re-entered" : undefined}
     />
   );
-}
-
-function FavouriteRow({ noradId }: { noradId: number }): ReactNode {
-  const object = useCatalogObject(noradId);
-  return object ? <ObjectRow object={object} /> : <UnlistedRow noradId={noradId} />;
 }
 
 export function FavouritesScreen(): ReactNode {

@@ -1,0 +1,196 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  askToBeFriends,
+  befriend,
+  createScorer,
+  fillIn,
+  pressAndConfirm,
+} from "../support/app/account";
+import { pressButton } from "../support/app/globe";
+import { openApp } from "../support/app/open-app";
+import { serverForFile } from "../support/app/server";
+
+const server = serverForFile({ jobs: ["catalog"] });
+
+const NOBODY = { friends: [], incoming: [], outgoing: [], blocked: [] };
+
+const readLists = async (player) => (await player.api.get("/orbit")).body;
+
+/** Opens one new player's Orbit, after `relate` has tied them to another. */
+async function openOrbit(relate) {
+  const me = await server.createPlayer();
+  const other = await createScorer(server, 80);
+  await relate?.(me, other);
+  return { me, other, app: await openApp(server, { route: "/profile/orbit", player: me }) };
+}
+
+async function openSheet(relate) {
+  const opened = await openOrbit(relate);
+  await opened.app.user.press(await screen.findByText(opened.other.handle));
+  return opened;
+}
+
+async function openFeed() {
+  const opened = await openOrbit(befriend);
+  await opened.app.user.press(screen.getByRole("tab", { name: "Recent check-ins" }));
+  await screen.findByText("Cheer");
+  return opened;
+}
+
+const beAsked = (me, other) => askToBeFriends(other, me);
+
+function expectCheers(player, cheers) {
+  return waitFor(async () => {
+    expect((await player.api.get("/me/checkins")).body.checkIns).toMatchObject([{ cheers }]);
+  });
+}
+
+test("a search finds the start of a handle, whatever its case and with an @", async () => {
+  await server.createPlayer({ handle: "Tycho_Brahe" });
+  const { app } = await openOrbit();
+
+  await fillIn(app, "Search by handle", " @tYCHO ");
+
+  expect(await screen.findByText("Tycho_Brahe")).toBeOnTheScreen();
+});
+
+test("a search marks a friend, and does not offer to add them", async () => {
+  const { app, other } = await openOrbit(befriend);
+
+  await fillIn(app, "Search by handle", other.handle);
+
+  expect(await screen.findByText("In your Orbit · 80 points")).toBeOnTheScreen();
+  expect(screen.queryByLabelText(`Add ${other.handle}`)).toBeNull();
+});
+
+test("a request that the server refuses shows its reason", async () => {
+  const { app, me, other } = await openOrbit();
+  await fillIn(app, "Search by handle", other.handle);
+  await screen.findByText(other.handle);
+  await askToBeFriends(me, other);
+
+  await pressButton(app, `Add ${other.handle}`);
+
+  expect(await screen.findByText("You have already sent that player a request.")).toBeOnTheScreen();
+});
+
+test("a request can be cancelled", async () => {
+  const { app, other } = await openSheet(askToBeFriends);
+
+  await pressButton(app, "Cancel request");
+
+  await screen.findByText("Add to Orbit");
+  expect(await readLists(other)).toEqual(NOBODY);
+});
+
+test("a declined request leaves the list, and makes no friend", async () => {
+  const { app, me, other } = await openOrbit(beAsked);
+
+  await pressButton(app, `Decline ${other.handle}`);
+
+  await screen.findByText("Add friends to build your Orbit");
+  expect(await readLists(me)).toEqual(NOBODY);
+});
+
+test("accepting a request that was just cancelled says so", async () => {
+  const { app, me, other } = await openOrbit(beAsked);
+  await screen.findByText(other.handle);
+  await other.api.delete(`/orbit/requests/${me.id}`);
+
+  await pressButton(app, `Accept ${other.handle}`);
+
+  expect(await screen.findByText("That request is no longer open.")).toBeOnTheScreen();
+});
+
+test("an answer that cannot reach the server says so, and the request stays", async () => {
+  const { app, other } = await openOrbit(beAsked);
+  await screen.findByText(other.handle);
+  await app.setOnline(false);
+
+  await pressButton(app, `Accept ${other.handle}`);
+
+  expect(await screen.findByText(/cannot reach its server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Accept ${other.handle}`)).toBeOnTheScreen();
+});
+
+test("a friend can be removed", async () => {
+  const { app, other } = await openSheet(befriend);
+
+  await pressButton(app, "Remove from Orbit");
+  await pressButton(app, "Remove");
+
+  await screen.findByText("Add to Orbit");
+  expect(await readLists(other)).toEqual(NOBODY);
+});
+
+test("a friend stays if their removal is not confirmed", async () => {
+  const { app, me } = await openSheet(befriend);
+
+  await pressButton(app, "Remove from Orbit");
+  await pressButton(app, "Cancel");
+
+  await screen.findByRole("button", { name: "Remove from Orbit", busy: false });
+  expect((await readLists(me)).friends).toHaveLength(1);
+});
+
+test("blocking a friend ends the friendship", async () => {
+  const { app, me, other } = await openSheet(befriend);
+
+  await pressAndConfirm(app, "Block");
+
+  await screen.findByText("You have blocked this player.");
+  expect(await readLists(me)).toMatchObject({ friends: [], blocked: [{ id: other.id }] });
+});
+
+test("a blocked player can be unblocked", async () => {
+  const { app, me } = await openSheet(({ api }, { id }) => api.put(`/orbit/blocks/${id}`));
+
+  await pressButton(app, "Unblock");
+
+  await screen.findByText("Add to Orbit");
+  expect(await readLists(me)).toEqual(NOBODY);
+});
+
+test("a report reaches the operator with the chosen reason", async () => {
+  const { app, other } = await openSheet(beAsked);
+
+  await pressButton(app, "Report");
+  await pressButton(app, "Cheating");
+  await pressButton(app, "Send report");
+
+  await waitFor(() => expect(app.readToasts()).toContain("Report sent"));
+  expect((await server.readMail()).at(-1)).toMatchObject({
+    subject: `Skyglint report about ${other.handle}`,
+    text: expect.stringContaining("Reason: Cheating"),
+  });
+});
+
+test("a friend's check-in shows its object, points and UTC day", async () => {
+  const { other } = await openFeed();
+
+  expect(screen.getByText(/ES'HAIL 2/)).toBeOnTheScreen();
+  expect(screen.getByText(`${other.handle} 80 points · Today`)).toBeOnTheScreen();
+});
+
+test("a cheer reaches the friend, and a second tap takes it back", async () => {
+  const { app, other } = await openFeed();
+
+  await pressButton(app, /^Cheer .*0 cheers$/);
+  await expectCheers(other, 1);
+  await pressButton(app, /^Cheer .*1 cheer$/);
+
+  await expectCheers(other, 0);
+});
+
+test("a cheer that cannot be sent is taken back, with a notice", async () => {
+  const { app } = await openFeed();
+  await app.setOnline(false);
+
+  await pressButton(app, /^Cheer /);
+
+  await waitFor(() => expect(app.readToasts()).toContain("That did not go through"));
+  expect(
+    await screen.findByRole("button", { name: /0 cheers$/, selected: false }),
+  ).toBeOnTheScreen();
+});

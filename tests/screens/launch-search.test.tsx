@@ -77,9 +77,13 @@ test("a result is dated in UTC, like the day that found it", async () => {
 });
 
 test("text that is no designator is explained beside its field, and finds nothing", async () => {
-  await openSearch({ Designator: "hubble" });
+  const app = await openSearch({ Designator: "1998-067" });
+  await screen.findByText("ISS (ZARYA)");
+
+  await app.user.paste(screen.getByLabelText("Designator"), "hubble");
+
   expect(await screen.findByRole("alert")).toHaveTextContent(/such as 1998-067A/);
-  await waitFor(() => expect(screen.queryAllByText(/^Falcon 9 · /)).toEqual([]));
+  await waitFor(() => expect(screen.queryByText("ISS (ZARYA)")).not.toBeOnTheScreen());
 });
 
 test("a search that finds nothing can be cleared", async () => {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
 import { RelatedNews } from "@/components/news/related-news";
+import { DAY_MS } from "@skyglint/astro/time";
 import { formatNasaFeed } from "@skyglint/dev/feeds/nasa";
 import { readColour } from "@skyglint/native/build-settings";
 
@@ -133,4 +134,16 @@ test("offline after a restart, an article that was only listed can be read in fu
   await pressButton(app, REBOOST);
 
   expect(await screen.findByText(/^Predictions settle within a day/)).toBeOnTheScreen();
+});
+
+test("the news is still there after a weekend offline", async () => {
+  const app = await openApp(server, { route: "/news" });
+  await app.waitUntilStored(REBOOST);
+  await app.setOnline(false);
+  const readRealTime = Date.now;
+  const laterTime = jest.spyOn(Date, "now").mockImplementation(() => readRealTime() + 3 * DAY_MS);
+
+  await app.restart("/news");
+
+  expect(await screen.findByText(REBOOST).finally(() => laterTime.mockRestore())).toBeOnTheScreen();
 });

@@ -10,6 +10,8 @@ import { oncePerApp } from "./once-per-app";
 import { onAccountLeft, sessionStore } from "./session";
 
 const MOST_RETRIES = 2;
+/** Long enough for a trip to a dark site with no signal. */
+const STORED_FOR_MS = 7 * DAY_MS;
 
 // A 4xx would only be repeated, and a server out of reach is asked again when it is back.
 function shouldRetry(failures: number, error: Error): boolean {
@@ -46,7 +48,7 @@ export function createPersistOptions(
 ): Omit<PersistQueryClientOptions, "queryClient"> {
   return {
     buster: release,
-    maxAge: DAY_MS,
+    maxAge: STORED_FOR_MS,
     persister: createAsyncStoragePersister({
       key: "queries",
       storage: {
@@ -57,7 +59,9 @@ export function createPersistOptions(
     }),
     dehydrateOptions: {
       // The default drops good data as soon as a refresh of it fails, which is when it is needed.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
+      // The library dates its data by the real time, not by our clock.
+      shouldDehydrateQuery: ({ state, meta }) =>
+        Date.now() - state.dataUpdatedAt < STORED_FOR_MS && meta?.stored !== false,
     },
   };
 }

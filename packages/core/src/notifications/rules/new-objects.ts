@@ -40,7 +40,7 @@ async function toNotice({ db }: Context, objects: NewObject[]): Promise<Notice> 
 export async function listNewObjectNotices(context: Context): Promise<Notice[]> {
   const objects = await selectNewObjects(context.db, subHours(context.clock.now(), NEWS_HOURS));
   const groups = groupBy(objects, (object) => `${object.importId} ${nameLaunch(object)}`);
-  const notices = [];
+  const notices: Notice[] = [];
   for (const group of Object.values(groups)) notices.push(await toNotice(context, group));
   return notices;
 }

@@ -30,6 +30,8 @@ export const ElementSet = z
   .meta({ id: "ElementSet" });
 export type ElementSet = z.infer<typeof ElementSet>;
 
+export const ORBIT_FIELDS = ElementSet.keyof().exclude(["noradId", "epochMs"]).options;
+
 export const SpaceObject = z
   .object({
     ...ObjectSummary.shape,

@@ -122,12 +122,12 @@ test("an object that climbs out of the altitude band goes when its arc is renewe
 });
 
 test("a launch's objects are shown whatever the filters", () => {
-  const objects = [
-    { noradId: 1, intlDesignator: "2021-006A" },
-    { noradId: 2, type: "debris" },
-  ];
+  const objects = [{ noradId: 1 }, { noradId: 2, type: "debris" }];
 
-  const swarm = makeSwarm(objects, { launch: "2021-006", filters: { types: ["debris"] } });
+  const swarm = makeSwarm(objects, {
+    launch: { name: "2021-006", noradIds: [1] },
+    filters: { types: ["debris"] },
+  });
 
   expect(listShownIds(swarm)).toEqual([1]);
 });

@@ -1,22 +1,12 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
-import type { ElementSet } from "@skyglint/api/objects";
+import { type ElementSet, ORBIT_FIELDS } from "@skyglint/api/objects";
 
 import { inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";
 import { asRecordset } from "../recordset";
 import { elementSets, supersededElementSets } from "../schema/catalog";
-
-const ORBIT_FIELDS = [
-  "meanMotion",
-  "eccentricity",
-  "inclination",
-  "raan",
-  "argPerigee",
-  "meanAnomaly",
-  "bstar",
-] as const;
 
 export type ElementSetRow = typeof elementSets.$inferSelect;
 

@@ -1,14 +1,7 @@
-export const ELEMENT_FIELDS = [
-  "epochMs",
-  "meanMotion",
-  "eccentricity",
-  "inclination",
-  "raan",
-  "argPerigee",
-  "meanAnomaly",
-  "bstar",
-] as const;
-export type ElementField = (typeof ELEMENT_FIELDS)[number];
+import { ORBIT_FIELDS } from "@skyglint/api/objects";
+
+export const ELEMENT_FIELDS = ["epochMs", ...ORBIT_FIELDS] as const;
+type ElementField = (typeof ELEMENT_FIELDS)[number];
 
 /** The catalog's numbers, by row. All are views of one buffer, which is cached as it is. */
 export interface Columns {

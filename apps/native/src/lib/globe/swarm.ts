@@ -9,7 +9,7 @@ import { type Catalog, findRows, hasOrbit, orbitAt } from "../catalog/catalog";
 import { type DotStyler, HIDDEN } from "./dot-styles";
 
 /** A block is one draw call, and is uploaded whole when any of its arcs changes. */
-export const BLOCK_SIZE = 4096;
+const BLOCK_SIZE = 4096;
 const ARCS_PER_SLICE = 140;
 /** An arc outlasts its turn for renewal by this much, so that a busy moment makes no dot blink. */
 const SPARE_MS = 30 * SECOND_MS;

@@ -1,0 +1,36 @@
+import { afterAll, expect, inject, onTestFinished } from "vitest";
+
+import { launchChromium, openPhonePage } from "../support/chromium";
+import { TEST_NOW } from "../support/now";
+import { startTestServer } from "../support/server";
+
+/**
+ * A test server and a browser for the tests of one file. `open(route, options)` gives a page that
+ * is past onboarding, with its clock held; the options are those of dev/app/browser/options.ts.
+ * An error in the page, such as a shader that does not compile, fails the test.
+ */
+export async function startPreview(serverOptions) {
+  const browser = await launchChromium();
+  const server = await startTestServer(serverOptions);
+  afterAll(() => Promise.all([browser.close(), server.stop()]));
+
+  async function open(route, options) {
+    const page = await openPhonePage(browser);
+    const errors = [];
+    page.setDefaultTimeout(60_000);
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    onTestFinished(async () => {
+      await page.close();
+      expect(errors).toEqual([]);
+    });
+
+    const url = new URL(route, inject("appUrl"));
+    const settings = { api: server.url, now: TEST_NOW, hold: "", bare: "", ready: "", ...options };
+    for (const [name, value] of Object.entries(settings)) url.searchParams.set(name, value);
+    await page.goto(url.href);
+    return page;
+  }
+
+  return { server, open };
+}

@@ -1,7 +1,6 @@
-import { geoCircle, geoGraticule, geoOrthographic, geoPath } from "d3-geo";
-import { feature } from "topojson-client";
-import atlas from "world-atlas/land-110m.json";
+import { geoCircle } from "d3-geo";
 
+import { viewEarthAbove } from "@/lib/earth-view";
 import { DEG_PER_RAD } from "@skyglint/astro/angles";
 import { siderealRad } from "@skyglint/astro/frames";
 import type { GroundPoint } from "@skyglint/astro/ground";
@@ -42,19 +41,13 @@ export function drawMeeting(orbits: [Orbit, Orbit], timeMs: number): MeetingDraw
   const [place, otherPlace] = orbits.map((orbit) => groundPositionAt(orbit, timeMs));
   if (!place || !otherPlace) return null;
 
-  const project = geoOrthographic()
-    .rotate([-place.lonDeg, -place.latDeg])
-    .scale(DISC_RADIUS)
-    .translate([0, 0])
-    // Every line here has points enough already, so none need be added along the curves.
-    .precision(0);
-  const draw = geoPath(project).digits(1);
+  const { land, grid, project, draw } = viewEarthAbove(place, DISC_RADIUS);
   const span = { fromMs: timeMs - TRACK_REACH_MS, toMs: timeMs + TRACK_REACH_MS };
 
   return {
     place,
-    land: draw(feature(atlas, atlas.objects.land)) ?? "",
-    grid: draw(geoGraticule().step([30, 30]).precision(5)()) ?? "",
+    land,
+    grid,
     night: draw(geoCircle().center(locateMidnight(timeMs))()) ?? "",
     tracks: orbits.map((orbit) => {
       const coordinates = traceGroundTrack(orbit, span).map(toLonLat);

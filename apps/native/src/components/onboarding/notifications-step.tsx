@@ -1,0 +1,23 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { usePushPermission } from "@/hooks/use-push-permission";
+
+import { PermissionStep } from "./permission-step";
+import { ReminderPicture } from "./pictures/reminder-picture";
+
+export function NotificationsStep({ onDone }: { onDone(): void }): ReactNode {
+  const { request } = usePushPermission();
+  const { mutate, isPending } = useMutation({ mutationFn: request, onSettled: onDone });
+  return (
+    <PermissionStep
+      picture={<ReminderPicture />}
+      title="Never miss a pass"
+      text="Get a reminder before the passes that you pick. Sign in later to hear of launches and re-entries too."
+    >
+      <Button label="Allow notifications" busy={isPending} onPress={() => mutate()} />
+      <Button variant="plain" label="Not now" onPress={onDone} />
+    </PermissionStep>
+  );
+}

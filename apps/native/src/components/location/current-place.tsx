@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Svg } from "react-native-svg";
+
+import { EarthMap } from "@/components/drawing/earth-map";
+import { Pin } from "@/components/drawing/pin";
+import { Stars } from "@/components/drawing/stars";
+import { Fact, FactGrid } from "@/components/ui/facts";
+import { Text } from "@/components/ui/text";
+import { formatCoordinates } from "@/lib/format/directions";
+import type { Place } from "@/lib/place";
+import { toLocator } from "@skyglint/astro/locator";
+
+const VIEW_WITH_NO_PLACE = { latDeg: 20, lonDeg: 0 };
+const SOURCES = {
+  device: "From your phone, each time you open Skyglint.",
+  manual: "Check-ins need your phone’s own location.",
+};
+
+export function CurrentPlace({ place }: { place: Place | null }): ReactNode {
+  return (
+    <View className="gap-3">
+      <View aria-hidden className="-mt-4 -mb-2 aspect-[2/1] w-full">
+        <Svg width="100%" height="100%" viewBox="-200 -100 400 200">
+          <Stars width={400} height={200} count={40} />
+          <EarthMap centre={place?.observer ?? VIEW_WITH_NO_PLACE} radius={80} />
+          {place && <Pin scale={0.8} />}
+        </Svg>
+      </View>
+      <View className="gap-1">
+        <Text variant="figure" role="heading" className="text-center">
+          {place?.label ?? "No location yet"}
+        </Text>
+        <Text variant="muted" className="text-center">
+          {place ? SOURCES[place.source] : "The sky and its passes depend on where you stand."}
+        </Text>
+      </View>
+      {place && (
+        <FactGrid>
+          <Fact
+            mono
+            label="Coordinates"
+            value={formatCoordinates(place.observer)}
+            className="w-auto grow"
+          />
+          <Fact mono label="Locator" value={toLocator(place.observer)} className="w-auto" />
+        </FactGrid>
+      )}
+    </View>
+  );
+}

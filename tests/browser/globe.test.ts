@@ -8,7 +8,7 @@ import { MINUTE_MS } from "@skyglint/astro/time";
 import { pickColoured, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 
-const { server, open } = await startPreview({ jobs: ["catalog"] });
+const { server, open } = await startPreview({ jobs: ["catalog", "transmitters"] });
 
 // For a user at 0° N, 0° E, the camera is 4.8 Earth radii out along the x axis and sees 30° across.
 const FIX = "0,0";

@@ -6,8 +6,8 @@ import { startTestServer } from "../support/server";
 
 /**
  * A test server and a browser for the tests of one file. `open(route, options)` gives a page that
- * is past onboarding, with its clock held; the options are those of dev/app/browser/options.ts.
- * An error in the page, such as a shader that does not compile, fails the test.
+ * is past onboarding, with its clock held; the options are those of dev/app/browser/options.ts, and
+ * null turns one off. An error in the page, such as a shader that does not compile, fails the test.
  */
 export async function startPreview(serverOptions) {
   const browser = await launchChromium();
@@ -27,7 +27,9 @@ export async function startPreview(serverOptions) {
 
     const url = new URL(route, inject("appUrl"));
     const settings = { api: server.url, now: TEST_NOW, hold: "", bare: "", ready: "", ...options };
-    for (const [name, value] of Object.entries(settings)) url.searchParams.set(name, value);
+    for (const [name, value] of Object.entries(settings)) {
+      if (value !== null) url.searchParams.set(name, value);
+    }
     await page.goto(url.href);
     return page;
   }

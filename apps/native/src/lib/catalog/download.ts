@@ -24,6 +24,7 @@ export async function downloadElements(
   const { response } = await request.catch(() => Promise.reject(new ApiError(null)));
   const tag = response.headers.get("ETag");
   // On iOS, the system's cache can turn a 304 into a 200 with the body that it kept.
-  if (response.status === 304 || (response.ok && tag !== null && tag === knownTag)) return null;
+  const isUnchanged = response.status === 304 || (response.ok && tag === knownTag);
+  if (knownTag !== null && isUnchanged) return null;
   return { columns: await awaitSlices(parseElementsReply(await unwrap(request))), tag };
 }

@@ -2,7 +2,7 @@ import { RAD_PER_DEG } from "./angles";
 import { angleBetweenDeg, elevationDegOf, type Vector } from "./vectors";
 
 /** Standard deviations. A hand errs in every direction, and a compass only from side to side. */
-const HAND_ERROR_DEG = 2.5;
+const HAND_ERROR_DEG = 3;
 const COMPASS_ERROR_DEG = 5;
 const MAX_DEVIATIONS = 2.5;
 /** A light one magnitude brighter is about twice as likely to have caught the eye. */

@@ -40,6 +40,7 @@ function AnswerRow({ answer, isBest }: { answer: Answer; isBest: boolean }): Rea
     <ListRow
       title={name}
       facts={description}
+      accessibilityLabel={`${isBest ? "Likeliest" : "Or"}: ${name}. ${description}`}
       leading={<Icon icon={ICONS[kind]} colour={isBest ? "glint" : "muted"} />}
       trailing={isBest && <Badge label="Likeliest" tone="glint" />}
       onPress={typeof id === "number" ? () => pickObject(services, id) : undefined}

@@ -9,13 +9,15 @@ import Animated, {
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
 import { formatCompassPoint } from "@/lib/format/directions";
+import type { SkyFrame } from "@/lib/sky/label-placement";
 import { type Pointing, pointingStore } from "@/lib/sky/pointing";
-import { project, type ScreenPoint, type Viewport } from "@skyglint/astro/projection";
+import { project, type ScreenPoint } from "@skyglint/astro/projection";
 import { toDirection } from "@skyglint/astro/vectors";
 
 import { moveTo } from "./move-to";
 
-const AZIMUTHS_DEG = range(0, 360, 45);
+/** All sixteen, since the screen is only some 35° across. */
+const AZIMUTHS_DEG = range(16).map((index) => index * 22.5);
 /** Under the horizon, where no label goes. */
 const DIRECTIONS = AZIMUTHS_DEG.map((azimuthDeg) =>
   toDirection({ azimuthDeg, elevationDeg: -2.8 }),
@@ -30,23 +32,29 @@ function CompassPoint({ index, points }: CompassPointProps): ReactNode {
   const position = useAnimatedStyle(() => moveTo(points.get()[index]));
   return (
     <Animated.View aria-hidden style={[{ position: "absolute", pointerEvents: "none" }, position]}>
-      <Text variant="section" allowFontScaling={false} className="-mt-3.5 -ml-6 w-12 text-center">
+      <Text
+        variant={index % 2 === 0 ? "section" : "caption"}
+        allowFontScaling={false}
+        className="-mt-3.5 -ml-6 w-12 text-center leading-7"
+      >
         {formatCompassPoint(AZIMUTHS_DEG[index]!)}
       </Text>
     </Animated.View>
   );
 }
 
-export function CompassPoints({ viewport }: { viewport: Viewport }): ReactNode {
+export function CompassPoints({ frame }: { frame: SkyFrame }): ReactNode {
   const pointing = pointingStore(useServices());
   const points = useSharedValue<(ScreenPoint | null)[]>([]);
 
   useEffect(() => {
     function place({ axes }: Pointing): void {
-      if (axes) points.set(DIRECTIONS.map((direction) => project(direction, axes, viewport)));
+      if (!axes) return;
+      const projected = DIRECTIONS.map((direction) => project(direction, axes, frame.viewport));
+      points.set(projected.map((point) => (point && point.y < frame.clear.bottom ? point : null)));
     }
     return pointing.subscribe(place);
-  }, [pointing, points, viewport]);
+  }, [frame, pointing, points]);
 
   return AZIMUTHS_DEG.map((azimuthDeg, index) => (
     <CompassPoint key={azimuthDeg} index={index} points={points} />

@@ -26,7 +26,7 @@ function formatHeading(axes: CameraAxes | null): string {
   if (!axes) return UNKNOWN;
   const { azimuthDeg, elevationDeg } = toSkyPoint(axes.forward);
   const tilt = `${formatDegrees(Math.abs(elevationDeg))} ${elevationDeg < -0.5 ? "down" : "up"}`;
-  return `${formatCompassPoint(azimuthDeg)} · ${tilt}`;
+  return `${formatCompassPoint(azimuthDeg)} ${tilt}`;
 }
 
 function Heading(): ReactNode {
@@ -42,8 +42,8 @@ function Heading(): ReactNode {
   }, [isPointing, services]);
 
   return (
-    <View className="border-line bg-surface/90 mr-auto min-h-11 min-w-32 shrink justify-center rounded-full border px-3">
-      <Text numberOfLines={1} className="text-center font-medium tabular-nums">
+    <View className="border-line bg-surface/90 mr-auto min-h-11 min-w-28 shrink justify-center rounded-full border px-3">
+      <Text numberOfLines={1} className="text-center font-mono">
         {heading}
       </Text>
     </View>

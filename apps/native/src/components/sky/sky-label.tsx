@@ -28,8 +28,10 @@ const MARK_BOX: ViewStyle = {
   justifyContent: "center",
   pointerEvents: "none",
 };
-/** Makes a tag 44 points high to the touch, its dot included. */
-const TAG_SLOP = { top: 6, bottom: 18 };
+/** A name of wide letters may push the tag's padding this far out of its measured place. */
+const TAG_SLACK = 6;
+/** The part that takes a touch: 44 points high, from just above the tag to below its dot. */
+const TAG_BOX: ViewStyle = { position: "absolute", left: -TAG_SLACK, top: -TAG_SLACK };
 
 const LOOKS: Record<
   MarkerKind,
@@ -67,6 +69,7 @@ interface SkyLabelProps extends Pick<Marker, "id" | "kind" | "name"> {
 function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelProps): ReactNode {
   const services = useServices();
   const looks = LOOKS[kind];
+  const { width, height } = measureTag({ name }, fontScale);
   const position = useAnimatedStyle(() => {
     const placement = placements.get()[id];
     return moveTo(placement && { x: placement.tagLeft, y: placement.tagTop });
@@ -78,21 +81,27 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
   }
 
   return (
-    <Animated.View style={[{ position: "absolute", ...measureTag({ name }, fontScale) }, position]}>
+    <Animated.View style={[TAG_BOX, position]}>
       <Pressable
-        {...(typeof id === "number" && { role: "button", onPress: pick, hitSlop: TAG_SLOP })}
+        {...(typeof id === "number" && { role: "button", onPress: pick })}
         aria-label={`${name}, ${formatCount(elevationDeg, "degree")} up`}
-        className={twMerge(
-          "bg-ground/75 max-w-full flex-1 flex-row items-center gap-1 self-center rounded-full px-1.5 active:opacity-70",
-          looks.tag,
-        )}
+        className="items-center pt-1.5 pb-4.5 active:opacity-70"
+        style={{ width: width + 2 * TAG_SLACK }}
       >
-        <Text variant="caption" numberOfLines={1} className={twMerge("shrink", looks.name)}>
-          {name}
-        </Text>
-        <Text variant="caption" className={twMerge("tabular-nums", looks.elevation)}>
-          {formatDegrees(elevationDeg)}
-        </Text>
+        <View
+          className={twMerge(
+            "bg-ground/75 max-w-full flex-row items-center gap-1 rounded-full px-1.5",
+            looks.tag,
+          )}
+          style={{ height }}
+        >
+          <Text variant="caption" numberOfLines={1} className={twMerge("shrink", looks.name)}>
+            {name}
+          </Text>
+          <Text variant="caption" className={twMerge("font-mono", looks.elevation)}>
+            {formatDegrees(elevationDeg)}
+          </Text>
+        </View>
       </Pressable>
     </Animated.View>
   );

@@ -13,9 +13,9 @@ import { useServices } from "@/hooks/use-services";
 import type { Backdrop, CameraTrouble } from "./use-backdrop";
 
 const CAMERA_WORDS: Record<CameraTrouble, { message: string; label: string }> = {
-  "not-asked": { message: "Use the camera to see the real sky.", label: "Allow" },
-  denied: { message: "No camera access, so this is a star chart.", label: "Settings" },
-  failed: { message: "The camera failed, so this is a star chart.", label: "Retry" },
+  "not-asked": { message: "See the real sky with your camera.", label: "Allow" },
+  denied: { message: "Star chart: camera access is off.", label: "Settings" },
+  failed: { message: "The camera could not start.", label: "Retry" },
 };
 
 function CameraNotice({ backdrop: { trouble, chooseCamera } }: { backdrop: Backdrop }): ReactNode {

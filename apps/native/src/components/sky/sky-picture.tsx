@@ -8,7 +8,7 @@ import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
-import { leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
+import { isAiming, leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
 import { pointingStore } from "@/lib/sky/pointing";
 import { hasDot, listRowsNear, type Sky } from "@/lib/sky/sky";
 import type { Services } from "@/services/services";
@@ -24,8 +24,7 @@ const FINGER_RADIUS = 22;
 function tapSky(services: Services, sky: Sky, viewport: Viewport, point: ScreenPoint): void {
   const { axes } = pointingStore(services).getState();
   const { mode } = skyModeStore(services).getState();
-  const isAiming = mode.name === "align" || (mode.name === "spot" && mode.noradId !== null);
-  if (!axes || isAiming) return;
+  if (!axes || isAiming(mode)) return;
 
   const reachDeg = (FINGER_RADIUS / viewport.focalLength) * DEG_PER_RAD;
   const near = listRowsNear(
@@ -45,7 +44,6 @@ function tapSky(services: Services, sky: Sky, viewport: Viewport, point: ScreenP
 
 function createTap(services: Services, sky: Sky, viewport: Viewport): TapGesture {
   return Gesture.Tap()
-    .withTestId("sky")
     .runOnJS(true)
     .maxDistance(10)
     .onStart((point) => tapSky(services, sky, viewport, point));

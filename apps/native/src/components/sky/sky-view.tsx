@@ -11,7 +11,7 @@ import { useServices } from "@/hooks/use-services";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { markCourse } from "@/lib/sky/course";
 import { type Interests, markLight } from "@/lib/sky/markers";
-import { leaveMode } from "@/lib/sky/mode";
+import { isAiming, leaveMode } from "@/lib/sky/mode";
 import type { Observer } from "@skyglint/astro/frames";
 import { scoringObserver } from "@skyglint/astro/scoring";
 
@@ -60,25 +60,31 @@ export function SkyView({
   );
 
   const reference = mode.name === "align" ? mode.chosen : undefined;
+  const targetOnly = isAiming(mode);
   const namesLights = backdrop.picture === "star-chart";
   const interests = useMemo((): Interests => {
     const target = reference ? markLight(sky, reference, "target") : course && markCourse(course);
-    return { target, favouriteRows, aircraft, namesLights };
-  }, [aircraft, course, favouriteRows, namesLights, reference, sky]);
+    return { target, targetOnly, favouriteRows, aircraft, namesLights };
+  }, [aircraft, course, favouriteRows, namesLights, reference, sky, targetOnly]);
 
   return (
     <View collapsable={false} onLayout={onViewLayout} className="bg-ground flex-1 overflow-hidden">
-      <SkyPicture sky={sky} track={course?.track} backdrop={backdrop} viewport={frame.viewport} />
-      <CompassPoints viewport={frame.viewport} />
-      <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
+      <SkyPicture
+        sky={sky}
+        track={reference ? undefined : course?.track}
+        backdrop={backdrop}
+        viewport={frame.viewport}
+      />
+      <CompassPoints frame={frame} />
       <SkyLabels sky={sky} interests={interests} frame={frame} />
+      <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
 
       <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
         <SkyHeader />
         {(mode.name === "look" || mode.name === "options") && (
           <SkyNotices backdrop={backdrop} aircraftFailure={failure} />
         )}
-        <View onLayout={onGapLayout} className="pointer-events-none min-h-20 grow" />
+        <View onLayout={onGapLayout} pointerEvents="none" className="min-h-20 grow" />
         {mode.name === "look" && <LookControls sky={sky} course={course} />}
         {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}
         {mode.name === "identify" && <AnswersPanel sky={sky} question={mode.question} />}

@@ -40,11 +40,13 @@ export function AimPanel({ course, holdProgress, onHeld, onClose }: AimPanelProp
       <PanelBody>
         <View className="flex-row items-center gap-3">
           <Figure
+            mono
             label="Off target"
             value={formatDegrees(sample?.errorDeg, 1)}
-            className="min-w-18"
+            className="min-w-22"
           />
           <Figure
+            mono
             label="Points"
             value={formatNumber(sample?.overhead ? sample.points : null)}
             className="min-w-11"

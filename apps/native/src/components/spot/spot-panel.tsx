@@ -118,7 +118,7 @@ function Game({ sky, course, holdProgress }: SpotPanelProps): ReactNode {
   return (
     <SkyPanel title="SatSpot" onClose={() => leaveMode(services)} className="max-h-96">
       <Text variant="muted" className="px-4 pb-3">
-        Choose a target, or tap any dot. The closer you aim, the more you win.
+        Choose a target, or tap any dot. Close aim wins most, and visible ones add a bonus.
       </Text>
       <PendingCheckIns className="px-4 pb-3" />
       <TargetList sky={sky} checkIns={checkIns} />

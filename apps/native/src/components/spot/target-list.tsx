@@ -1,5 +1,6 @@
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { Fragment, type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
 
 import { TypeDot } from "@/components/objects/type-dot";
 import { PanelBody } from "@/components/sky/sky-panel";
@@ -9,14 +10,15 @@ import { Hairline } from "@/components/ui/hairline";
 import { ListRow } from "@/components/ui/list-row";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
-import { formatDegrees, formatNumber } from "@/lib/format/numbers";
-import { describeSkyPoint } from "@/lib/sky/describe-course";
+import { formatCompassName } from "@/lib/format/directions";
+import { formatDegrees } from "@/lib/format/numbers";
 import { pickObject } from "@/lib/sky/mode";
-import type { Sky } from "@/lib/sky/sky";
+import { findSkyRow, type Sky } from "@/lib/sky/sky";
 import { runInSlices } from "@/lib/slices";
 import { listTargets, type PastCheckIn, type SpotTarget } from "@/lib/spot/targets";
-import { OVERHEAD_DEG, VISIBLE_BONUS } from "@skyglint/astro/scoring";
+import { OVERHEAD_DEG } from "@skyglint/astro/scoring";
 import { toSkyPoint } from "@skyglint/astro/vectors";
 
 interface TargetListProps {
@@ -28,11 +30,14 @@ interface TargetListProps {
 function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
   const { clock } = useServices();
   const favouriteRows = useFavouriteRows(sky.catalog);
+  const selectedId = useSelectedId();
   const [targets, setTargets] = useState<SpotTarget[] | null>(null);
 
   useEffect(() => {
+    const selectedRow = selectedId === null ? undefined : findSkyRow(sky.catalog, selectedId);
+    const wantedRows = favouriteRows.concat(selectedRow ?? []);
     const list = (): (() => void) =>
-      runInSlices(listTargets(sky, favouriteRows, checkIns, clock.nowMs), setTargets);
+      runInSlices(listTargets(sky, wantedRows, checkIns, clock.nowMs), setTargets);
     let cancel = list();
     const unsubscribe = sky.survey.subscribe(() => {
       cancel();
@@ -42,7 +47,7 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
       unsubscribe();
       cancel();
     };
-  }, [checkIns, clock, favouriteRows, sky]);
+  }, [checkIns, clock, favouriteRows, selectedId, sky]);
 
   return targets;
 }
@@ -53,13 +58,13 @@ function TargetRow({
   target: SpotTarget;
 }): ReactNode {
   const services = useServices();
-  const bonus = visible && (
-    <Badge label={`Visible ×${formatNumber(VISIBLE_BONUS, 1)}`} tone="glint" />
-  );
+  const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
+  const where = `${formatDegrees(elevationDeg)} up, ${formatCompassName(azimuthDeg)}`;
+  const bonus = visible && <Badge label="Visible" tone="glint" />;
   return (
     <ListRow
       title={object.name}
-      facts={done ? "Checked in this pass" : describeSkyPoint(toSkyPoint(direction))}
+      facts={done ? "Checked in this pass" : where}
       leading={<TypeDot type={object.type} />}
       trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}
       onPress={() => pickObject(services, object.noradId)}
@@ -77,10 +82,14 @@ export function TargetList(props: TargetListProps): ReactNode {
       </PanelBody>
     );
   }
-  return targets.map((target) => (
-    <Fragment key={target.object.noradId}>
-      <Hairline />
-      <TargetRow target={target} />
-    </Fragment>
-  ));
+  return (
+    <View aria-label="Targets">
+      {targets.map((target) => (
+        <Fragment key={target.object.noradId}>
+          <Hairline />
+          <TargetRow target={target} />
+        </Fragment>
+      ))}
+    </View>
+  );
 }

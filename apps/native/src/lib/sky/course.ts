@@ -64,6 +64,6 @@ export function markCourse({ object, orbit, observer, next, track }: Course): Ma
     return look && look.elevationDeg > 0 ? toDirection(look) : null;
   }
 
-  const name = riseDirection ? `${object.name} rises here` : object.name;
+  const name = riseDirection ? "Rises here" : object.name;
   return { id: object.noradId, kind: "target", name, locate };
 }

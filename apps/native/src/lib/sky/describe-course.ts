@@ -1,5 +1,4 @@
 import { lookAt } from "@skyglint/astro/look";
-import type { SkyPoint } from "@skyglint/astro/vectors";
 import { isVisibleAt } from "@skyglint/astro/visibility";
 
 import { formatCompassName } from "../format/directions";
@@ -8,11 +7,6 @@ import { formatNextPass } from "../format/next-pass";
 import { formatDegrees } from "../format/numbers";
 import type { TimeFormat } from "../format/times";
 import type { Course } from "./course";
-
-/** "40° up in the south-west". */
-export function describeSkyPoint({ azimuthDeg, elevationDeg }: SkyPoint): string {
-  return `${formatDegrees(elevationDeg)} up in the ${formatCompassName(azimuthDeg)}`;
-}
 
 /** Where to look for the object, or when and where it will rise. */
 export function describeCourse(
@@ -23,10 +17,11 @@ export function describeCourse(
   const rise = next.kind === "upcoming" && track[0];
   if (rise) {
     const when = `${formatRelative(rise.timeMs, nowMs)}, at ${times.time(rise.timeMs)}`;
-    return `Below the horizon. Rises ${when}, in the ${formatCompassName(rise.azimuthDeg)}.`;
+    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}.`;
   }
   const { detail } = formatNextPass(next, times, nowMs);
   const look = lookAt(orbit, observer, nowMs);
   if (!look || look.elevationDeg < 0) return detail;
-  return `${describeSkyPoint(look)}${isVisibleAt(orbit, observer, nowMs) ? ", visible" : ""}. ${detail}`;
+  const where = `${formatDegrees(look.elevationDeg)} up in the ${formatCompassName(look.azimuthDeg)}`;
+  return `${where}${isVisibleAt(orbit, observer, nowMs) ? ", visible" : ""}. ${detail}`;
 }

@@ -1,4 +1,3 @@
-import type { CameraAxes } from "@skyglint/astro/pointing";
 import { isInside, type ScreenBox } from "@skyglint/astro/projection";
 import { SECOND_MS } from "@skyglint/astro/time";
 import { elevationDegOf, type Vector } from "@skyglint/astro/vectors";
@@ -9,7 +8,7 @@ import {
   outlineLabel,
   placeLabel,
   type Placement,
-  type SkyFrame,
+  type SkyView,
 } from "./label-placement";
 import { type Interests, listMarkers, type Marker, MARKER_KINDS } from "./markers";
 import type { Sky } from "./sky";
@@ -22,8 +21,9 @@ type Quota = keyof typeof MOST_LABELS;
 
 // A label that is showing has the edge over a newcomer in every test, so that none flickers.
 const LEAST_SHOWN_MS = 2 * SECOND_MS;
-const GAP_TO_APPEAR = 10;
-const GAP_TO_STAY = 3;
+const GAP_TO_APPEAR = 7;
+const GAP_TO_STAY = 1;
+const FOOT_MARGIN = 20;
 const SHOWN_DISTANCE_SHARE = 0.35;
 const SHOWN_MAGNITUDE_BONUS = 1;
 
@@ -32,12 +32,6 @@ export interface Label {
   /** In whole degrees. */
   elevationDeg: number;
   shownSinceMs: number;
-}
-
-export interface SkyView {
-  axes: CameraAxes;
-  frame: SkyFrame;
-  nowMs: number;
 }
 
 interface Candidate {
@@ -62,7 +56,16 @@ function rankInTier(
   return shown ? distance * SHOWN_DISTANCE_SHARE : distance;
 }
 
-/** Null if the label would not be in clear view. One that is showing may slide off either side. */
+function isWellInside(outline: ScreenBox, clear: ScreenBox): boolean {
+  return (
+    outline.left >= clear.left &&
+    outline.right <= clear.right &&
+    outline.top >= clear.top &&
+    outline.bottom <= clear.bottom - FOOT_MARGIN
+  );
+}
+
+/** Null if the label would be out of view. One that is showing stays for as long as its mark does. */
 function consider(marker: Marker, shown: Label | undefined, view: SkyView): Candidate | null {
   const { clear, fontScale } = view.frame;
   const local = marker.locate(view.nowMs);
@@ -70,9 +73,8 @@ function consider(marker: Marker, shown: Label | undefined, view: SkyView): Cand
   if (!placement) return null;
 
   const outline = outlineLabel(marker, placement, fontScale);
-  const isWhole = outline.left >= clear.left && outline.right <= clear.right;
-  const isClear = isInside(placement, clear) && outline.top >= clear.top && (isWhole || shown);
-  if (!isClear && !hasArrow(marker)) return null;
+  const isInView = shown ? isInside(placement, clear) : isWellInside(outline, clear);
+  if (!isInView && !hasArrow(marker)) return null;
 
   return {
     marker,
@@ -104,9 +106,9 @@ function fitOnScreen(candidates: Candidate[]): Candidate[] {
   const fitted: Candidate[] = [];
   for (const candidate of candidates) {
     const gap = candidate.shown ? GAP_TO_STAY : GAP_TO_APPEAR;
+    if (fitted.some(({ outline }) => areWithin(gap, outline, candidate.outline))) continue;
     const quotas = listQuotas(candidate);
     if (quotas.some((quota) => left[quota] === 0)) continue;
-    if (fitted.some(({ outline }) => areWithin(gap, outline, candidate.outline))) continue;
     for (const quota of quotas) left[quota]--;
     fitted.push(candidate);
   }
@@ -123,7 +125,7 @@ export function chooseLabels(
   const shownById = new Map(showing.map((label) => [label.marker.id, label]));
   const shownIds = showing.map(({ marker }) => marker.id).filter((id) => typeof id === "number");
   const shownRows = findRows(sky.catalog, shownIds);
-  const candidates = listMarkers(sky, interests, shownRows, view.axes.forward, view.nowMs)
+  const candidates = listMarkers(sky, interests, shownRows, view)
     .map((marker) => consider(marker, shownById.get(marker.id), view))
     .filter((candidate) => candidate !== null)
     .sort((a, b) => a.tier - b.tier || a.rank - b.rank);

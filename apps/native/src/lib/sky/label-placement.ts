@@ -12,14 +12,16 @@ import type { Vector } from "@skyglint/astro/vectors";
 import type { Marker } from "./markers";
 
 const TAG_HEIGHT = 20;
-/** Enough for capitals at 12 points. A name that is wider all the same is cut short. */
-const LETTER_WIDTH = 8;
+/** The mean for catalog names at 12 points. A name that does not fit is cut short. */
+const LETTER_WIDTH = 7.5;
+const MOST_LETTERS = 22;
 /** The padding and the elevation. */
-const TAG_EXTRA_WIDTH = 44;
-const TAG_LIFT = 12;
+const TAG_EXTRA_WIDTH = 42;
+const TAG_LIFT = 9;
+const ARROW_TAG_LIFT = 13;
 /** Clears the ring that SatSpot draws around the crosshair. */
 const TARGET_TAG_LIFT = 36;
-const MARK_RADIUS = 8;
+const MARK_RADIUS = 6;
 const ARROW_MARGIN = 20;
 const SIDE_MARGIN = 4;
 
@@ -28,6 +30,12 @@ export interface SkyFrame {
   /** The part of the viewport that no control covers. */
   clear: ScreenBox;
   fontScale: number;
+}
+
+export interface SkyView {
+  axes: CameraAxes;
+  frame: SkyFrame;
+  nowMs: number;
 }
 
 /** A label is a mark at `x` and `y`, under a tag that holds its words. */
@@ -43,7 +51,7 @@ export function measureTag(
   fontScale: number,
 ): { width: number; height: number } {
   return {
-    width: (name.length * LETTER_WIDTH + TAG_EXTRA_WIDTH) * fontScale,
+    width: (Math.min(name.length, MOST_LETTERS) * LETTER_WIDTH + TAG_EXTRA_WIDTH) * fontScale,
     height: TAG_HEIGHT * fontScale,
   };
 }
@@ -72,7 +80,7 @@ function placeWithArrow(
     point && isInside(point, box)
       ? { x: point.x, y: point.y, turnRad: null }
       : placeEdgeArrow(local, axes, viewport, box);
-  const lift = marker.kind === "target" && turnRad === null ? TARGET_TAG_LIFT : TAG_LIFT;
+  const lift = marker.kind === "target" && turnRad === null ? TARGET_TAG_LIFT : ARROW_TAG_LIFT;
   const rightmost = clear.right - SIDE_MARGIN - width;
   return {
     x,

@@ -5,8 +5,9 @@ import type { Vector } from "@skyglint/astro/vectors";
 
 import { nameAt } from "../catalog/catalog";
 import { findAircraft, nameAircraft } from "./aircraft";
+import type { SkyView } from "./label-placement";
 import { hasDot, locateRow, type Sky } from "./sky";
-import { listRowsToLabel } from "./survey";
+import { listBrightestInView, listRowsToLabel } from "./survey";
 
 const FAINTEST_NAMED_MAGNITUDE = 1.5;
 
@@ -36,6 +37,8 @@ export interface Marker {
 /** What the user has asked to see. */
 export interface Interests {
   target: Marker | null;
+  /** While the user aims at the target, no other label distracts. */
+  targetOnly: boolean;
   favouriteRows: number[];
   aircraft: Aircraft[];
   /** Whether the Moon, the planets and the brightest stars are named. */
@@ -79,12 +82,12 @@ function isWorthNaming({ kind, name, magnitude }: NaturalLight): boolean {
 /** The candidates for a label. `labelledRows` are always among them, so that a label can stay. */
 export function listMarkers(
   sky: Sky,
-  { target, favouriteRows, aircraft, namesLights }: Interests,
+  { target, targetOnly, favouriteRows, aircraft, namesLights }: Interests,
   labelledRows: number[],
-  aim: Vector,
-  nowMs: number,
+  view: SkyView,
 ): Marker[] {
-  const { brightest, lights } = sky.survey.getState();
+  if (targetOnly) return target ? [target] : [];
+  const { lights } = sky.survey.getState();
   const markers = new Map(target ? [[target.id, target]] : []);
 
   function add(marker: Marker): void {
@@ -96,9 +99,10 @@ export function listMarkers(
   }
 
   for (const row of favouriteRows) addSatellite(row, "favourite");
-  for (const { row, magnitude } of brightest) addSatellite(row, "bright", magnitude);
+  for (const { row, magnitude } of listBrightestInView(sky, view))
+    addSatellite(row, "bright", magnitude);
   for (const row of labelledRows) addSatellite(row, "nearby");
-  for (const row of listRowsToLabel(sky, aim, nowMs)) addSatellite(row, "nearby");
+  for (const row of listRowsToLabel(sky, view)) addSatellite(row, "nearby");
   for (const plane of aircraft) add(markAircraft(sky, plane));
   if (namesLights)
     for (const light of lights.filter(isWorthNaming)) add(markLight(sky, light, "light"));

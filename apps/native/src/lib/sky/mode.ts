@@ -31,6 +31,10 @@ export function leaveMode(services: Services): void {
   enterMode(services, { name: "look" });
 }
 
+export function isAiming(mode: SkyMode): boolean {
+  return mode.name === "align" || (mode.name === "spot" && mode.noradId !== null);
+}
+
 /** In SatSpot the object becomes the target. Anywhere else its sheet opens. */
 export function pickObject(services: Services, noradId: number): void {
   if (skyModeStore(services).getState().mode.name === "spot") {

@@ -26,7 +26,10 @@ export const DOT_FLOATS = 2;
 /** The dots in a patch of sky about ten degrees across. */
 export interface Patch {
   centre: Vector;
+  /** The most prominent comes first. */
   rows: number[];
+  /** Of that one, were it half lit. */
+  magnitude: number;
 }
 
 /** What a look at the whole sky found. Choosing labels reads this instead of every object. */

@@ -1,6 +1,7 @@
 import { RAD_PER_DEG } from "@skyglint/astro/angles";
 import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
 import { listNaturalLights } from "@skyglint/astro/natural-lights";
+import { isInside, project } from "@skyglint/astro/projection";
 import { forEachInSky } from "@skyglint/astro/sky-queries";
 import { advanceSky } from "@skyglint/astro/sky-tracker";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -9,6 +10,7 @@ import { isDark } from "@skyglint/astro/visibility";
 
 import { HIDDEN } from "../globe/dot-styles";
 import type { SlicedWork } from "../slices";
+import type { SkyView } from "./label-placement";
 import { DOT_FLOATS, locateRow, type Patch, type Sighting, sightRow, type Sky } from "./sky";
 
 /** The fastest objects move a degree a second, so none strays more than a patch between surveys. */
@@ -21,11 +23,10 @@ const EASILY_SEEN_MAGNITUDE = 5.5;
 /** How much brighter than half lit an object gets, with the Sun not far below the horizon. */
 const PHASE_GAIN_MAGNITUDE = 1;
 
-const AIMED_DEG = 3;
-const AIMED_PATCHES_DEG = 11;
-const NEAR_PATCHES_DEG = 22;
-const SCREEN_PATCHES_DEG = 45;
-const ENOUGH_ROWS = 40;
+const AIMED_DEG = 2;
+const AIMED_PATCHES_DEG = 10;
+const SCREEN_RADIUS_DEG = 42;
+const ENOUGH_ROWS = 70;
 
 function listBrightest(sky: Sky, rows: number[], nowMs: number): Sighting[] {
   if (!isDark(sky.observer, nowMs)) return [];
@@ -54,8 +55,14 @@ function surveyDots(sky: Sky, nowMs: number): void {
     const up = Math.round(localKm[2] * cubesPerKm);
     const key = (up * CUBES_ACROSS + north) * CUBES_ACROSS + east;
     const patch = patches.get(key);
-    if (patch) patch.rows.push(row);
-    else patches.set(key, { centre: normalise([east, north, up]), rows: [row] });
+    if (!patch) {
+      patches.set(key, { centre: normalise([east, north, up]), rows: [row], magnitude: halfLit });
+    } else if (halfLit < patch.magnitude) {
+      patch.rows.unshift(row);
+      patch.magnitude = halfLit;
+    } else {
+      patch.rows.push(row);
+    }
   });
 
   const brightest = listBrightest(sky, maybeBright, nowMs);
@@ -78,30 +85,45 @@ export function* catchUpSky(sky: Sky, readClock: () => number): SlicedWork {
   }
 }
 
+export function listBrightestInView(sky: Sky, { axes }: SkyView): Sighting[] {
+  const leastCosine = Math.cos(SCREEN_RADIUS_DEG * RAD_PER_DEG);
+  const { brightest } = sky.survey.getState();
+  return brightest.filter(({ direction }) => dot(direction, axes.forward) >= leastCosine);
+}
+
 function keepWithin(patches: Patch[], aim: Vector, withinDeg: number): Patch[] {
   const leastCosine = Math.cos(withinDeg * RAD_PER_DEG);
   return patches.filter(({ centre }) => dot(centre, aim) >= leastCosine);
 }
 
-function sampleRows(patches: Patch[]): number[] {
-  const perPatch = Math.ceil(ENOUGH_ROWS / patches.length);
-  return patches.flatMap(({ rows }) => rows.slice(0, perPatch));
+function keepOnScreen(patches: Patch[], { axes, frame }: SkyView): Patch[] {
+  const { left, top, right, bottom } = frame.clear;
+  const margin = frame.viewport.focalLength / CUBES_PER_RADIUS / 2;
+  const box = {
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  };
+  return keepWithin(patches, axes.forward, SCREEN_RADIUS_DEG).filter(({ centre }) =>
+    isInside(project(centre, axes, frame.viewport)!, box),
+  );
 }
 
 /**
- * Every dot that is all but under the crosshair, and a few from each patch around it. A patch has room
- * for only a label or two, so the rest need not be looked at.
+ * Every dot that is all but under the crosshair, and a few from each patch on the screen. A patch has
+ * room for only a label or two, so the rest need not be looked at.
  */
-export function listRowsToLabel(sky: Sky, aim: Vector, nowMs: number): number[] {
-  const onScreen = keepWithin(sky.survey.getState().patches, aim, SCREEN_PATCHES_DEG);
-  const near = keepWithin(onScreen, aim, NEAR_PATCHES_DEG);
+export function listRowsToLabel(sky: Sky, view: SkyView): number[] {
+  const aim = view.axes.forward;
+  const patches = keepOnScreen(sky.survey.getState().patches, view);
+  const perPatch = Math.max(1, Math.round(ENOUGH_ROWS / patches.length));
   const leastCosine = Math.cos(AIMED_DEG * RAD_PER_DEG);
-  const aimed = keepWithin(near, aim, AIMED_PATCHES_DEG)
+  const aimed = keepWithin(patches, aim, AIMED_PATCHES_DEG)
     .flatMap(({ rows }) => rows)
     .filter((row) => {
-      const localKm = locateRow(sky, row, nowMs);
+      const localKm = locateRow(sky, row, view.nowMs);
       return localKm !== null && dot(localKm, aim) >= leastCosine * length(localKm);
     });
-  const around = sampleRows(near);
-  return aimed.concat(around.length >= ENOUGH_ROWS / 2 ? around : sampleRows(onScreen));
+  return aimed.concat(patches.flatMap(({ rows }) => rows.slice(0, perPatch)));
 }

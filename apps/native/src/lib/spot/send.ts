@@ -1,7 +1,8 @@
 import type { Services } from "@/services/services";
 import type { CheckInResult } from "@skyglint/api/check-ins";
 
-import { ApiError, unwrap } from "../api-error";
+import { unwrap } from "../api-error";
+import { isFinalRefusal } from "../final-refusal";
 import { oncePerApp } from "../once-per-app";
 import { queryClientOf } from "../query-client";
 import { sessionStore } from "../session";
@@ -24,10 +25,6 @@ export type CheckInOutcome =
 
 const inFlightOf = oncePerApp(() => new Set<PendingCheckIn>());
 
-function isWorthRetrying(status: number): boolean {
-  return status === 401 || status === 429 || status >= 500;
-}
-
 async function send(
   services: Services,
   checkIn: PendingCheckIn,
@@ -42,10 +39,8 @@ async function send(
     }
     return { kind: "accepted", result };
   } catch (error) {
-    const refusal = error instanceof ApiError ? error.refusal : null;
-    if (!refusal || isWorthRetrying(refusal.status))
-      return { kind: "queued", points: checkIn.points };
-    return { kind: "refused", message: refusal.message };
+    if (isFinalRefusal(error)) return { kind: "refused", message: error.message };
+    return { kind: "queued", points: checkIn.points };
   } finally {
     inFlightOf(services).delete(checkIn);
   }

@@ -1,8 +1,10 @@
+import { union } from "es-toolkit";
+
 import type { Observer } from "@skyglint/astro/frames";
 import { lookAt } from "@skyglint/astro/look";
 import type { Orbit } from "@skyglint/astro/orbit";
 import { staysUp } from "@skyglint/astro/passes";
-import { isOverhead } from "@skyglint/astro/scoring";
+import { isOverhead, OVERHEAD_DEG } from "@skyglint/astro/scoring";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { factsAt, type ObjectFacts, orbitAt } from "../catalog/catalog";
@@ -11,7 +13,6 @@ import { catchUpSky } from "../sky/survey";
 import type { SlicedWork } from "../slices";
 
 const MOST_TARGETS = 30;
-const FROM_ZENITH_DEG = 80;
 /** Time enough to choose a target, find it and hold. */
 const LEAST_TIME_LEFT_MS = 20 * SECOND_MS;
 
@@ -22,7 +23,7 @@ export interface PastCheckIn {
 
 export interface SpotTarget extends Sighting {
   object: ObjectFacts;
-  favourite: boolean;
+  wanted: boolean;
   done: boolean;
 }
 
@@ -37,19 +38,29 @@ export function isDoneThisPass(
   );
 }
 
-/** Visible objects earn the bonus, and the brightest are the easiest to find; after them, the highest. */
+/** Visible objects earn the bonus, and the brightest are the easiest to find. Then the well known, and the highest. */
 function compareTargets(a: SpotTarget, b: SpotTarget): number {
   return (
+    Number(b.wanted) - Number(a.wanted) ||
     Number(b.visible) - Number(a.visible) ||
-    Number(b.favourite) - Number(a.favourite) ||
-    (a.visible ? a.magnitude - b.magnitude : b.elevationDeg - a.elevationDeg)
+    (a.visible ? a.magnitude - b.magnitude : Number(b.object.bright) - Number(a.object.bright)) ||
+    b.elevationDeg - a.elevationDeg
   );
 }
 
-/** The best objects that are overhead, best first. Those done this pass come on top of the thirty. */
+/** A few dozen of the thousands overhead, since looking at each closely would hold up the screen. */
+function shortlistRows(sky: Sky, nowMs: number): number[] {
+  const brightest = sky.survey.getState().brightest.slice(0, MOST_TARGETS);
+  const highestAndWellKnown = listRowsNear(sky, [0, 0, 1], 90 - OVERHEAD_DEG, nowMs).filter(
+    (row, place) => place < MOST_TARGETS || sky.catalog.bright[row],
+  );
+  return [...brightest.map(({ row }) => row), ...highestAndWellKnown];
+}
+
+/** The best objects overhead, best first. `wantedRows`, such as favourites, lead the list. */
 export function* listTargets(
   sky: Sky,
-  favouriteRows: number[],
+  wantedRows: number[],
   checkIns: PastCheckIn[],
   readClock: () => number,
 ): SlicedWork<SpotTarget[]> {
@@ -57,11 +68,10 @@ export function* listTargets(
   yield;
   const { catalog, observer } = sky;
   const nowMs = readClock();
-  const brightest = sky.survey.getState().brightest.map(({ row }) => row);
-  const highest = listRowsNear(sky, [0, 0, 1], FROM_ZENITH_DEG, nowMs).slice(0, 2 * MOST_TARGETS);
+  const rows = union(wantedRows, shortlistRows(sky, nowMs));
   yield;
 
-  const targets = [...new Set([...favouriteRows, ...brightest, ...highest])].flatMap((row) => {
+  const targets = rows.flatMap((row) => {
     const sighting = sightRow(sky, row, nowMs);
     if (!sighting || !isOverhead(sighting.elevationDeg)) return [];
     const orbit = orbitAt(catalog, row)!;
@@ -70,8 +80,7 @@ export function* listTargets(
 
     const object = factsAt(catalog, row);
     const done = isDoneThisPass({ object, orbit, observer }, checkIns, nowMs);
-    return [{ ...sighting, object, favourite: favouriteRows.includes(row), done }];
+    return [{ ...sighting, object, wanted: wantedRows.includes(row), done }];
   });
-  const doneCount = targets.filter(({ done }) => done).length;
-  return targets.sort(compareTargets).slice(0, MOST_TARGETS + doneCount);
+  return targets.sort(compareTargets).slice(0, MOST_TARGETS);
 }

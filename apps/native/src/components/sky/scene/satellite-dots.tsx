@@ -30,10 +30,10 @@ const VERTEX_SHADER = `
     // What the eye could see stands out from the thousands that it could not.
     float magnitude = style.y + 5.0 * log(length(positionKm) / ${STANDARD_RANGE_KM}.0) / log(10.0);
     float prominence = 1.0 - smoothstep(1.0, 11.0, magnitude);
-    float opacity = mix(0.6, 1.0, prominence) * (isLit ? 1.0 : 0.4);
+    float opacity = mix(0.8, 1.0, prominence) * (isLit ? 1.0 : 0.45);
 
     paint = opacity * vec4(typeColours[int(abs(style.x) - 0.5)], 1.0);
-    gl_PointSize = pixelRatio * mix(3.5, 10.0, prominence);
+    gl_PointSize = pixelRatio * mix(4.0, 10.0, prominence);
     gl_Position = isShown ? projectionMatrix * viewMatrix * vec4(normalize(positionKm), 1.0) : vec4(2.0, 2.0, 2.0, 1.0);
   }
 `;

@@ -16,11 +16,12 @@ import { SatelliteDots } from "./satellite-dots";
 import { SkyLines } from "./sky-lines";
 import { StarChart } from "./star-chart";
 
+const TICKS_DEG = range(48).map((index) => index * 7.5);
 const HORIZON = [
-  range(0, 361, 5).map((azimuthDeg) => toDirection({ azimuthDeg, elevationDeg: 0 })),
-  ...range(0, 360, 5).map((azimuthDeg) => [
+  [...TICKS_DEG, 360].map((azimuthDeg) => toDirection({ azimuthDeg, elevationDeg: 0 })),
+  ...TICKS_DEG.map((azimuthDeg) => [
     toDirection({ azimuthDeg, elevationDeg: 0 }),
-    toDirection({ azimuthDeg, elevationDeg: azimuthDeg % 45 === 0 ? -1.2 : -0.5 }),
+    toDirection({ azimuthDeg, elevationDeg: azimuthDeg % 22.5 === 0 ? -1.2 : -0.5 }),
   ]),
 ];
 

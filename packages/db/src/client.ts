@@ -2,18 +2,51 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 
+import { isDatabaseOutage } from "./errors";
+
+const CONNECT_TIMEOUT_MS = 15_000;
+/** A host that vanishes closes no connection, and TCP takes a quarter of an hour to give up. */
+const QUERY_TIMEOUT_MS = 60_000;
+const CASING = "snake_case";
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or one of its transactions. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+/**
+ * Drizzle's own never returns a connection that failed at `begin`, and ten of those would empty the
+ * pool. So we borrow the connection, and hand Drizzle only that.
+ */
+function transactOn(pool: pg.Pool): Database["transaction"] {
+  return async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const result = await drizzle({ client, casing: CASING }).transaction(work, config);
+      client.release();
+      return result;
+    } catch (error) {
+      const shouldClose = isDatabaseOutage(error);
+      client.release(shouldClose);
+      throw error;
+    }
+  };
+}
+
 export function openDatabase(url: string, onConnectionLost: (error: Error) => void): Database {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 15_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   // An error event that nobody hears ends the process. A client emits one when its connection
   // drops, and the pool repeats it if that client was idle.
   pool.on("connect", (client) => client.on("error", onConnectionLost));
   pool.on("error", () => {});
-  return drizzle({ client: pool, casing: "snake_case" });
+
+  const db = drizzle({ client: pool, casing: CASING });
+  db.transaction = transactOn(pool);
+  return db;
 }
 
 export async function closeDatabase(db: Database): Promise<void> {

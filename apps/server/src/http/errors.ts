@@ -3,7 +3,9 @@ import { HTTPException } from "hono/http-exception";
 import { routePath } from "hono/route";
 
 import { STATUS_BY_ERROR_CODE } from "@skyglint/api/errors";
+import { SECOND_MS } from "@skyglint/astro/time";
 import { Refusal } from "@skyglint/core/refusal";
+import { isDatabaseOutage } from "@skyglint/db/errors";
 
 import type { AppEnv } from "./router";
 
@@ -14,6 +16,10 @@ function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
     return new Refusal("invalid_request", error.message || "The request could not be read.");
   }
   c.var.context.log.error({ err: error, route: routePath(c, -1) }, "A request failed");
+  if (isDatabaseOutage(error)) {
+    const message = "Skyglint is unavailable just now. Try again shortly.";
+    return new Refusal("unavailable", message, 5 * SECOND_MS);
+  }
   return new Refusal("internal", "Something went wrong on our side. Try again in a moment.");
 }
 

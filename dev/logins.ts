@@ -68,8 +68,9 @@ export async function openSession(
   handleIfNew: string,
 ): Promise<NewSession> {
   const auth = createAuth(context, {});
-  const code = await auth.issueCode(email, "sign-in");
-  const session = await auth.redeemSignInCode({ email, code }, handleIfNew);
+  const answer = { email, code: auth.drawCode(email) };
+  await auth.activateCode(answer, "sign-in");
+  const session = await auth.redeemSignInCode(answer, handleIfNew);
   if (!session) throw new Error(`A fresh code for ${email} was refused.`);
   return session;
 }

@@ -1,4 +1,4 @@
-import { createHmac } from "node:crypto";
+import { createHmac, randomInt } from "node:crypto";
 
 import { drizzleAdapter } from "better-auth/adapters/drizzle";
 import { type APIError, isAPIError } from "better-auth/api";
@@ -56,13 +56,17 @@ function baseSettings(db: Executor, secret: string): Omit<BetterAuthOptions, "pl
   };
 }
 
-function codeSettings(secret: string, { chooseCode }: AuthOptions): EmailOTPOptions {
+function drawRandomCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+}
+
+function codeSettings(secret: string, nextCode: string | undefined): EmailOTPOptions {
   return {
     otpLength: CODE_LENGTH,
     expiresIn: CODE_LIFE_MINUTES * 60,
     allowedAttempts: GUESSES_PER_CODE,
     storeOTP: keyedHash(secret),
-    generateOTP: ({ email }) => chooseCode?.(email),
+    generateOTP: () => nextCode,
     // We mail codes ourselves, since Better Auth reports success when this fails.
     async sendVerificationOTP() {},
   };
@@ -101,34 +105,33 @@ async function verifyAddress(api: BetterAuthApi, { email, code }: CodeAnswer): P
 }
 
 /** Better Auth, behind our own routes. Its handler is not mounted. */
-export function createAuth({ db, secret }: Context, options: AuthOptions): Auth {
-  const connect = (executor: Executor): BetterAuthApi =>
+export function createAuth({ db, secret }: Context, { chooseCode }: AuthOptions): Auth {
+  const connect = (executor: Executor, nextCode?: string): BetterAuthApi =>
     betterAuth<Settings>({
       ...baseSettings(executor, secret),
-      plugins: [emailOTP(codeSettings(secret, options)), bearer({ requireSignature: true })],
+      plugins: [emailOTP(codeSettings(secret, nextCode)), bearer({ requireSignature: true })],
     }).api;
   const sessionApi = connect(db);
 
   // Calls about one address take turns. When they overlap, Better Auth fails to issue some codes
   // and to count some guesses.
-  function inTurn<Result>(
-    email: string,
-    call: (api: BetterAuthApi) => Promise<Result>,
-  ): Promise<Result> {
+  function inTurn<Result>(email: string, call: (tx: Executor) => Promise<Result>): Promise<Result> {
     return db.transaction(async (tx) => {
       await takeTurn(tx, `codes for ${email}`);
-      return call(connect(tx));
+      return call(tx);
     });
   }
 
   return {
-    issueCode: (email, purpose) =>
-      inTurn(email, (api) =>
-        api.createVerificationOTP({ body: { email, type: CODE_TYPES[purpose] } }),
-      ),
+    drawCode: (email) => chooseCode?.(email) ?? drawRandomCode(),
+    async activateCode({ email, code }, purpose) {
+      const body = { email, type: CODE_TYPES[purpose] };
+      await inTurn(email, (tx) => connect(tx, code).createVerificationOTP({ body }));
+    },
     redeemSignInCode: (answer, handleIfNew) =>
-      inTurn(answer.email, (api) => startSession(api, answer, handleIfNew)),
-    redeemDeletionCode: (answer) => inTurn(answer.email, (api) => verifyAddress(api, answer)),
+      inTurn(answer.email, (tx) => startSession(connect(tx), answer, handleIfNew)),
+    redeemDeletionCode: (answer) =>
+      inTurn(answer.email, (tx) => verifyAddress(connect(tx), answer)),
     async findSession(authorization) {
       const found = await sessionApi
         .getSession({ headers: new Headers({ authorization }) })

@@ -2,7 +2,7 @@ import { createHmac } from "node:crypto";
 
 import { formatDistanceStrict } from "date-fns";
 
-import { type Allowance, countUse } from "@skyglint/db/queries/rate-limits";
+import { type Allowance, countUse, refundUse } from "@skyglint/db/queries/rate-limits";
 
 import type { Context } from "./context";
 import { Refusal } from "./refusal";
@@ -10,6 +10,18 @@ import { Refusal } from "./refusal";
 export interface RateLimit extends Allowance {
   /** What is counted, as it reads after "Too many": "sign-in codes". */
   name: string;
+}
+
+/** `who` may be an email or IP address, which the table must not hold. */
+function toKey({ secret }: Context, limit: RateLimit, who: string): string {
+  return createHmac("sha256", secret)
+    .update(`${limit.name}:${limit.windowMs}:${who}`)
+    .digest("base64url");
+}
+
+export function tooMany(name: RateLimit["name"], waitMs: number): Refusal {
+  const wait = formatDistanceStrict(0, waitMs, { roundingMethod: "ceil" });
+  return new Refusal("rate_limited", `Too many ${name}. Try again in ${wait}.`, waitMs);
 }
 
 /**
@@ -21,12 +33,22 @@ export async function enforceRateLimit(
   limit: RateLimit,
   who: string,
 ): Promise<void> {
-  // `who` may be an email or IP address, which the table must not hold.
-  const key = createHmac("sha256", context.secret)
-    .update(`${limit.name}:${limit.windowMs}:${who}`)
-    .digest("base64url");
-  const waitMs = await countUse(context.db, key, limit);
-  if (waitMs === null) return;
-  const wait = formatDistanceStrict(0, waitMs, { roundingMethod: "ceil" });
-  throw new Refusal("rate_limited", `Too many ${limit.name}. Try again in ${wait}.`, waitMs);
+  const waitMs = await countUse(context.db, toKey(context, limit, who), limit);
+  if (waitMs !== null) throw tooMany(limit.name, waitMs);
+}
+
+/** Does `work` as one use of each limit. Work that fails uses up nothing. */
+export async function attemptWithinLimits(
+  context: Context,
+  limits: RateLimit[],
+  who: string,
+  work: () => Promise<void>,
+): Promise<void> {
+  for (const limit of limits) await enforceRateLimit(context, limit, who);
+  try {
+    await work();
+  } catch (error) {
+    for (const limit of limits) await refundUse(context.db, toKey(context, limit, who), limit);
+    throw error;
+  }
 }

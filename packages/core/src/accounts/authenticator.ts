@@ -15,8 +15,10 @@ export interface NewSession {
 
 /** Keeps codes and sessions. Both expire in real time, whatever the context's clock says. */
 export interface Authenticator {
+  /** A code does not work until it is activated. */
+  drawCode(email: string): string;
   /** The new code replaces the address's last one. */
-  issueCode(email: string, purpose: CodePurpose): Promise<string>;
+  activateCode(answer: CodeAnswer, purpose: CodePurpose): Promise<void>;
   /** Starts a session, opening the account if there is none. Null for a wrong code. */
   redeemSignInCode(answer: CodeAnswer, handleIfNew: string): Promise<NewSession | null>;
   /** Whether the code is right, with or without an account behind it. */

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { Context, Mail } from "../context";
 import { sendOrRefuse } from "../mail";
-import { enforceRateLimit, type RateLimit } from "../rate-limits";
+import { attemptWithinLimits, enforceRateLimit, type RateLimit } from "../rate-limits";
 import { Refusal } from "../refusal";
 import type { Authenticator, CodePurpose } from "./authenticator";
 
@@ -57,13 +57,17 @@ export async function mailCode(
   purpose: CodePurpose,
 ): Promise<void> {
   await enforceRateLimit(context, CODES_PER_NETWORK, clientAddress);
-  for (const limit of CODES_PER_ADDRESS) await enforceRateLimit(context, limit, email);
-  const mail = writeMail(email, await auth.issueCode(email, purpose), purpose);
-  await sendOrRefuse(
-    context,
-    mail,
-    "The code could not be sent. Check the address, or try again in a few minutes.",
+
+  const code = auth.drawCode(email);
+  await attemptWithinLimits(context, CODES_PER_ADDRESS, email, () =>
+    sendOrRefuse(
+      context,
+      writeMail(email, code, purpose),
+      "The code could not be sent. Check the address, or try again in a few minutes.",
+    ),
   );
+  // Only now, or a mail that failed, and so was not counted, would still bring new guesses.
+  await auth.activateCode({ email, code }, purpose);
 }
 
 export function countGuess({ context, clientAddress }: Visit): Promise<void> {

@@ -8,7 +8,7 @@ import { selectPlayer } from "@skyglint/db/queries/players";
 import { noSuchPlayer } from "../accounts/refusals";
 import type { Context } from "../context";
 import { sendOrRefuse } from "../mail";
-import { enforceRateLimit, type RateLimit } from "../rate-limits";
+import { attemptWithinLimits, type RateLimit } from "../rate-limits";
 import { Refusal } from "../refusal";
 import { changePair, dissolve, refuseSelf } from "./pair";
 
@@ -38,7 +38,6 @@ export async function reportPlayer(
   { playerId, reason }: PlayerReport,
 ): Promise<void> {
   refuseSelf(userId, playerId);
-  await enforceRateLimit(context, REPORTS, userId);
   const reported = await selectPlayer(context.db, playerId);
   if (!reported) throw noSuchPlayer();
 
@@ -49,13 +48,12 @@ export async function reportPlayer(
     `Reason: ${REPORT_REASON_LABELS[reason]}`,
     `Reported by: ${userId}`,
   ];
-  await sendOrRefuse(
-    context,
-    {
-      to: context.operatorEmail,
-      subject: `Skyglint report about ${reported.handle}`,
-      text: lines.join("\n"),
-    },
-    "The report could not be sent. Try again in a few minutes.",
+  const mail = {
+    to: context.operatorEmail,
+    subject: `Skyglint report about ${reported.handle}`,
+    text: lines.join("\n"),
+  };
+  await attemptWithinLimits(context, [REPORTS], userId, () =>
+    sendOrRefuse(context, mail, "The report could not be sent. Try again in a few minutes."),
   );
 }

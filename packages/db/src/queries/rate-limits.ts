@@ -9,13 +9,8 @@ export interface Allowance {
   windowMs: number;
 }
 
-/** Counts one use. Returns null if it is within the allowance, and otherwise the wait in ms. */
-export async function countUse(
-  db: Database,
-  key: string,
-  allowance: Allowance,
-): Promise<number | null> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(db: Database, allowance: Allowance): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: "pool",
     tableName: getTableName(rateLimits),
@@ -24,13 +19,25 @@ export async function countUse(
     points: allowance.uses,
     duration: allowance.windowMs / 1000,
   });
+}
+
+/** Counts one use. Returns null if it is within the allowance, and otherwise the wait in ms. */
+export async function countUse(
+  db: Database,
+  key: string,
+  allowance: Allowance,
+): Promise<number | null> {
   try {
-    await limiter.consume(key);
+    await createLimiter(db, allowance).consume(key);
     return null;
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes) return rejection.msBeforeNext;
     throw rejection;
   }
+}
+
+export async function refundUse(db: Database, key: string, allowance: Allowance): Promise<void> {
+  await createLimiter(db, allowance).reward(key);
 }
 
 export async function deleteExpiredRateLimits(db: Executor): Promise<void> {

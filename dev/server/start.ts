@@ -61,6 +61,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       port: options.port,
       host: options.host,
       trustedProxies: 0,
+      // Tests and benchmarks send everything from one address.
+      clientRequestsPerMinute: 10_000_000,
       chooseCode: chooseTestCode,
       // The browser preview is served from another port. Phones need no CORS.
       middleware: cors({

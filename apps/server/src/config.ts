@@ -20,6 +20,7 @@ const Environment = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "Set it to an smtp:// or smtps:// address." }),
   MAIL_FROM: z.string("Set it to the sender of sign-in codes.").includes("@"),
   OPERATOR_EMAIL: z.email("Set it to the address that gets reports and providers' questions."),
+  HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z
     .string()
@@ -27,6 +28,7 @@ const Environment = z.object({
     .pipe(z.enum(["debug", "info", "warn", "error"]))
     .default("info"),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  CLIENT_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
   PUSH_RELAY_URL: WebAddress.optional(),
   IOS_BUNDLE_ID: z.string().default("app.skyglint"),
   CELESTRAK_URL: WebAddress.default("https://celestrak.org"),
@@ -52,7 +54,7 @@ const Environment = z.object({
     .regex(/^[\w-]+\s*:\s*\S.*$/, "Write it like Name: value.")
     .transform((line): Record<string, string> => Object.fromEntries([line.split(/\s*:\s*(.*)/, 2)]))
     .default({}),
-  AIRCRAFT_REQUESTS_PER_DAY: z.coerce.number().int().min(0).default(500),
+  AIRCRAFT_REQUESTS_PER_DAY: z.coerce.number().int().min(1).default(500),
 });
 export type Config = z.infer<typeof Environment>;
 
@@ -65,8 +67,10 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     value?.trim() || undefined,
   ]);
   const result = Environment.safeParse(Object.fromEntries(trimmed));
-  if (!result.success) throw new ConfigError(z.prettifyError(result.error));
-  return result.data;
+  if (result.success) return result.data;
+  throw new ConfigError(
+    `Skyglint cannot start with these settings (see .env.example):\n${z.prettifyError(result.error)}`,
+  );
 }
 
 export function toFeedSettings(config: Config): FeedSettings {

@@ -2,7 +2,8 @@ import { once } from "node:events";
 
 import { openDatabase } from "@skyglint/db/client";
 
-import { type Config, ConfigError, readConfig, toFeedSettings } from "./config";
+import { runCommand } from "./command";
+import { type Config, toFeedSettings } from "./config";
 import { openLog } from "./logger";
 import { createSmtpMailer } from "./mailer";
 import { createRelayGateway } from "./push-relay";
@@ -27,7 +28,12 @@ async function serveUntilSignalled(config: Config): Promise<void> {
       secret: config.AUTH_SECRET,
       operatorEmail: config.OPERATOR_EMAIL,
     },
-    { port: config.PORT, trustedProxies: config.TRUSTED_PROXIES },
+    {
+      host: config.HOST,
+      port: config.PORT,
+      trustedProxies: config.TRUSTED_PROXIES,
+      clientRequestsPerMinute: config.CLIENT_REQUESTS_PER_MINUTE,
+    },
   );
   const signalled = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   server.jobs.start();
@@ -39,12 +45,4 @@ async function serveUntilSignalled(config: Config): Promise<void> {
   log.info("Stopped");
 }
 
-try {
-  await serveUntilSignalled(readConfig(process.env));
-} catch (error) {
-  if (!(error instanceof ConfigError)) throw error;
-  process.stderr.write(
-    `Skyglint cannot start with these settings (see .env.example):\n${error.message}\n`,
-  );
-  process.exitCode = 1;
-}
+await runCommand(serveUntilSignalled);

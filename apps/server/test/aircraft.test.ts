@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { measureGroundDistanceKm, moveOverGround } from "@skyglint/astro/ground";
+import { createTrafficCache, findAircraft } from "@skyglint/core/aircraft";
 import { formatAircraftReply } from "@skyglint/dev/feeds/aircraft-reply";
 import { FEED_FAULTS, withShortTimeout } from "@skyglint/tests/support/feed-faults";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
@@ -30,8 +31,13 @@ function passSeconds(server, seconds) {
   server.clock.holdAt(new Date(server.clock.now().getTime() + seconds * 1000));
 }
 
-function allowTwoRequests(settings) {
-  return { ...settings, aircraft: { ...settings.aircraft, requestsPerDay: 2 } };
+function allowRequests(requestsPerDay) {
+  return (settings) => ({ ...settings, aircraft: { ...settings.aircraft, requestsPerDay } });
+}
+
+function askAs(clientAddress, { context }) {
+  const observer = { latDeg: 52, lonDeg: 5 };
+  return findAircraft(context, createTrafficCache(), { observer, clientAddress });
 }
 
 test("an aircraft comes with its position, course and time", async () => {
@@ -139,15 +145,27 @@ test("every instance waits out a Retry-After, and no longer", async () => {
 });
 
 test("instances share the daily allowance", async () => {
-  const first = await startOwnServer({ changeFeeds: allowTwoRequests });
-  const second = await startOwnServer({
-    changeFeeds: allowTwoRequests,
-    databaseUrl: first.databaseUrl,
-  });
-  await ask(first, 10, 10);
-  await ask(second, 20, 20);
+  const changeFeeds = allowRequests(2);
+  const first = await startOwnServer({ changeFeeds });
+  const second = await startOwnServer({ changeFeeds, databaseUrl: first.databaseUrl });
+  await askAs("ada", first);
+  await askAs("bea", second);
   expect(await ask(second, 30, 30)).toMatchObject(UNAVAILABLE);
-  expect(second.feeds.requests).toEqual(["/aircraft/20/20/97"]);
+  expect(second.feeds.requests).toEqual(["/aircraft/52/5/97"]);
+});
+
+test("one client can use up only a fifth of the daily allowance", async () => {
+  const server = await startOwnServer({ changeFeeds: allowRequests(10) });
+  scriptFlights(server, [{}]);
+  const replies = await Promise.all(Array.from({ length: 12 }, (_, lat) => ask(server, lat)));
+  expect(replies.filter(({ status }) => status === 429)).toHaveLength(10);
+  expect(await askAs("ada", server)).toMatchObject([PLANE]);
+});
+
+test("an answer from the cache is not taken from the client's share", async () => {
+  const server = await startOwnServer({ changeFeeds: allowRequests(5) });
+  await ask(server);
+  expect((await ask(server)).status).toBe(200);
 });
 
 test("a client gets 60 answers a minute", async () => {

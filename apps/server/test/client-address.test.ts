@@ -12,9 +12,8 @@ const echo = new Hono().get("/:proxies", (c) =>
 const listener = await listen(echo.fetch, { port: 0, host: "127.0.0.1" });
 afterAll(() => listener.close(0));
 
-const caller = createHttpClient(`http://127.0.0.1:${listener.port}`, {
-  "X-Forwarded-For": "127.0.0.8, 127.0.0.9",
-});
+const url = `http://127.0.0.1:${listener.port}`;
+const caller = createHttpClient(url, { "X-Forwarded-For": "127.0.0.8, 127.0.0.9" });
 
 test("X-Forwarded-For is ignored unless a proxy is trusted", async () => {
   expect((await caller.get("/0")).body).toBe("127.0.0.1");
@@ -22,4 +21,13 @@ test("X-Forwarded-For is ignored unless a proxy is trusted", async () => {
 
 test("behind one proxy, only the address that it appended is believed", async () => {
   expect((await caller.get("/1")).body).toBe("127.0.0.9");
+});
+
+test.each([
+  ["an IPv6 address counts as its /64", "2001:DB8:0:7:aaaa:bbbb:cccc:dddd", "2001:db8:0:7::"],
+  ["an IPv4 address in IPv6's form counts as itself", "::ffff:127.0.0.9", "127.0.0.9"],
+  ["an entry that is no address counts as the proxy", "unknown", "127.0.0.1"],
+])("%s", async (_, forwarded, counted) => {
+  const proxy = createHttpClient(url, { "X-Forwarded-For": forwarded });
+  expect((await proxy.get("/1")).body).toBe(counted);
 });

@@ -11,6 +11,8 @@ import { enforceRateLimit, type RateLimit } from "./rate-limits";
 import { Refusal } from "./refusal";
 
 const CLIENT_LIMIT: RateLimit = { name: "requests for aircraft", uses: 60, windowMs: MINUTE_MS };
+/** How much of the provider's daily allowance one client may use up. */
+const CLIENT_SHARE = 1 / 5;
 const CACHE_MS = 15 * SECOND_MS;
 /** From the centre of a one-degree cell to its corner, at the equator, where cells are widest. */
 const CELL_REACH_KM = 79;
@@ -51,15 +53,30 @@ async function downloadCell(context: Context, centre: GroundPoint): Promise<Airc
   }
 }
 
-function readCell(context: Context, cache: TrafficCache, centre: GroundPoint): CellTraffic {
+function countDownload(context: Context, clientAddress: string): Promise<void> {
+  const uses = Math.ceil(context.feeds.aircraft.requestsPerDay * CLIENT_SHARE);
+  const limit = { name: "aircraft updates for this network", uses, windowMs: DAY_MS };
+  return enforceRateLimit(context, limit, clientAddress);
+}
+
+async function readCell(
+  context: Context,
+  cache: TrafficCache,
+  centre: GroundPoint,
+  clientAddress: string,
+): Promise<Aircraft[] | null> {
   const key = `${centre.latDeg},${centre.lonDeg}`;
   const nowMs = context.clock.now().getTime();
-  const cached = cache.get(key);
-  if (cached && Math.abs(nowMs - cached.askedAtMs) < CACHE_MS) return cached;
+  const findFresh = (): CellTraffic | undefined => {
+    const cached = cache.get(key);
+    return cached && Math.abs(nowMs - cached.askedAtMs) < CACHE_MS ? cached : undefined;
+  };
+  if (!findFresh()) await countDownload(context, clientAddress);
 
-  const traffic = { askedAtMs: nowMs, aircraft: downloadCell(context, centre) };
+  // A neighbour may have started the download while we were counting.
+  const traffic = findFresh() ?? { askedAtMs: nowMs, aircraft: downloadCell(context, centre) };
   cache.set(key, traffic);
-  return traffic;
+  return traffic.aircraft;
 }
 
 /** The aircraft in range of the observer that were heard lately, nearest first. */
@@ -70,7 +87,7 @@ export async function findAircraft(
 ): Promise<Aircraft[]> {
   const { observer, clientAddress } = request;
   await enforceRateLimit(context, CLIENT_LIMIT, clientAddress);
-  const inCell = await readCell(context, cache, findCellCentre(observer)).aircraft;
+  const inCell = await readCell(context, cache, findCellCentre(observer), clientAddress);
   if (!inCell) throw new Refusal("unavailable", "The aircraft feed is unavailable right now.");
 
   const oldestMs = context.clock.now().getTime() - AIRCRAFT_MAX_AGE_MS;

@@ -1,5 +1,4 @@
 import { Hono, type MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
 import { routePath } from "hono/route";
 import { secureHeaders } from "hono/secure-headers";
 
@@ -10,13 +9,13 @@ import type { Auth } from "../auth";
 import { createApi } from "./api";
 import { readClientAddress } from "./client-address";
 import { replyToError } from "./errors";
+import { limitBody, limitRequests } from "./limits";
 import type { AppEnv } from "./router";
-
-const MAX_BODY_KB = 64;
 
 export interface HttpOptions {
   /** How many of our own proxies stand in front of the server. */
   trustedProxies: number;
+  clientRequestsPerMinute: number;
   /** Runs before every route. */
   middleware?: MiddlewareHandler;
 }
@@ -36,13 +35,6 @@ const forbidCaching: MiddlewareHandler<AppEnv> = (c, next) => {
   return next();
 };
 
-const limitBody = bodyLimit({
-  maxSize: MAX_BODY_KB * 1024,
-  onError() {
-    throw new Refusal("too_large", `A request may hold at most ${MAX_BODY_KB} KB.`);
-  },
-});
-
 export function createApp(context: Context, auth: Auth, options: HttpOptions): Hono<AppEnv> {
   const app = new Hono<AppEnv>();
   app.use((c, next) => {
@@ -52,7 +44,8 @@ export function createApp(context: Context, auth: Auth, options: HttpOptions): H
     return next();
   });
   if (options.middleware) app.use(options.middleware);
-  app.use(logRequest, secureHeaders(), forbidCaching, limitBody);
+  app.use(logRequest, secureHeaders(), forbidCaching);
+  app.use(limitRequests(options.clientRequestsPerMinute), limitBody);
   app.route("/", createApi());
   app.notFound((c) =>
     replyToError(new Refusal("not_found", "There is nothing at this address."), c),

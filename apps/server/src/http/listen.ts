@@ -4,6 +4,9 @@ import type { AddressInfo } from "node:net";
 
 import { getRequestListener } from "@hono/node-server";
 
+/** How long a request may take to arrive. Node's own limit is five minutes. */
+const REQUEST_TIMEOUT_MS = 30_000;
+
 export interface Listener {
   port: number;
   /** Gives the requests under way `graceMs` to finish, and then cuts them off. */
@@ -14,8 +17,8 @@ export async function listen(
   handle: Parameters<typeof getRequestListener>[0],
   address: { port: number; host?: string },
 ): Promise<Listener> {
-  const server = createServer(getRequestListener(handle)).listen(address);
-  await once(server, "listening");
+  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, getRequestListener(handle));
+  await once(server.listen(address), "listening");
   return {
     port: (server.address() as AddressInfo).port,
     async close(graceMs) {

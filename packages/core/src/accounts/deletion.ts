@@ -1,12 +1,13 @@
 import type { CodeAnswer } from "@skyglint/api/accounts";
 import { tallyScoreMoves } from "@skyglint/db/queries/score-tallies";
 import { selectScores } from "@skyglint/db/queries/scores";
-import { deleteUser, lockUsers, selectUserByEmail } from "@skyglint/db/queries/users";
+import { deleteUser, lockUsers, selectUser, selectUserByEmail } from "@skyglint/db/queries/users";
 
 import type { Context } from "../context";
 import { countGuess, type Visit, wrongCode } from "./codes";
+import { noSuchPlayer } from "./refusals";
 
-export async function deleteAccount({ db }: Context, userId: string): Promise<void> {
+export async function deleteAccount({ db }: Pick<Context, "db">, userId: string): Promise<void> {
   await db.transaction(async (tx) => {
     await lockUsers(tx, [userId]);
     const departures = (await selectScores(tx, userId)).map((score) => ({ ...score, players: -1 }));
@@ -22,4 +23,12 @@ export async function deleteAccountByCode(visit: Visit, answer: CodeAnswer): Pro
   if (!(await auth.redeemDeletionCode(answer))) throw wrongCode();
   const user = await selectUserByEmail(context.db, answer.email);
   if (user) await deleteAccount(context, user.id);
+}
+
+/** For the operator. Gives the handle that the player had. */
+export async function removePlayer({ db }: Pick<Context, "db">, userId: string): Promise<string> {
+  const user = await selectUser(db, userId);
+  if (!user) throw noSuchPlayer();
+  await deleteAccount({ db }, userId);
+  return user.handle;
 }

@@ -1,0 +1,14 @@
+import { Refusal } from "@skyglint/core/refusal";
+
+import { type Config, ConfigError, readConfig } from "./config";
+
+/** Runs one of the operator's commands. A mistake of theirs gets a message and no stack trace. */
+export async function runCommand(command: (config: Config) => Promise<void>): Promise<void> {
+  try {
+    await command(readConfig(process.env));
+  } catch (error) {
+    if (!(error instanceof ConfigError || error instanceof Refusal)) throw error;
+    process.stderr.write(`${error.message}\n`);
+    process.exitCode = 1;
+  }
+}

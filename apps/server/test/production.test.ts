@@ -1,0 +1,91 @@
+import { expect, test } from "vitest";
+
+import { startOwnServer } from "@skyglint/tests/support/own-server";
+import { readMailedCode } from "@skyglint/tests/support/players";
+
+import { HUBBLE, ISS, SO_50, withElements } from "./catalog-support";
+import { PATIENTLY, settingsFor, startEntry, startProductionServer } from "./production-support";
+
+/** A test server that lends its database and stand-ins. Production reads the real clock. */
+function startHost() {
+  const catalog = [HUBBLE, ISS, SO_50].map((object) =>
+    withElements({ ...object, bright: false }, { epochMs: Date.now() }),
+  );
+  return startOwnServer({ now: new Date().toISOString(), catalog });
+}
+
+async function waitForElements({ api }) {
+  await expect.poll(async () => (await api.get("/elements")).status, PATIENTLY).toBe(200);
+  return (await api.get("/elements")).body.elements;
+}
+
+/** Starts the server, and gives it once its import has done 2002 and is waiting for 1998. */
+async function startMidImport(host) {
+  const path = "/celestrak/NORAD/elements/gp.php?INTDES=1998&FORMAT=csv";
+  host.feeds.script({ path, hang: true });
+  const server = await startProductionServer(settingsFor(host));
+  await expect.poll(() => host.feeds.requests, PATIENTLY).toContain(path);
+  return server;
+}
+
+test("the production server imports the catalog by itself", async () => {
+  const server = await startProductionServer(settingsFor(await startHost()));
+  expect((await waitForElements(server)).noradId).toEqual([20580, 25544, 27607]);
+});
+
+test("in production a test login needs its mailed code like anyone else", async () => {
+  const host = await startHost();
+  const { api } = await startProductionServer(settingsFor(host));
+  const email = "vera@skyglint.test";
+
+  await api.post("/auth/code", { email });
+
+  const code = readMailedCode(host, email);
+  expect(code).not.toBe("424242");
+  expect((await api.post("/auth/verify", { email, code })).status).toBe(200);
+});
+
+test.each([
+  ["missing", undefined],
+  ["weak", "changeme"],
+])("the production server does not start with a %s secret", async (_, AUTH_SECRET) => {
+  const settings = { ...settingsFor(await startHost()), AUTH_SECRET };
+  expect(await startEntry("main.ts", settings).ended).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^Skyglint cannot start.*openssl rand.*AUTH_SECRET\n$/s),
+  });
+});
+
+test("SIGTERM in the middle of an import stops the server cleanly, and leaves the job due", async () => {
+  const host = await startHost();
+  const server = await startMidImport(host);
+
+  expect(await server.kill("SIGTERM")).toEqual({
+    exitCode: 0,
+    output: expect.stringMatching(/"msg":"Stopped"}\n$/),
+  });
+
+  const { rows } = await host.context.db.$client.query(
+    "select name from jobs where leased_until is null and due_at <= now()",
+  );
+  expect(rows).toContainEqual({ name: "catalog" });
+});
+
+test("an import whose server was killed is taken up, and asks CelesTrak nothing twice", async () => {
+  const host = await startHost();
+  const killed = await startMidImport(host);
+  await killed.kill("SIGKILL");
+  host.feeds.reset();
+  await host.context.db.$client.query(
+    "update jobs set leased_until = leased_until - interval '1 minute'",
+  );
+
+  const elements = await waitForElements(await startProductionServer(settingsFor(host)));
+
+  // CelesTrak has counted the query that was cut, so the ISS waits for the next sweep.
+  expect(elements.noradId).toEqual([20580, 27607]);
+  expect(host.feeds.requests.filter((path) => /satcat|gp\.php/.test(path))).toEqual([
+    "/celestrak/NORAD/elements/gp.php?INTDES=1990&FORMAT=csv",
+    "/celestrak/NORAD/elements/gp.php?GROUP=visual&FORMAT=csv",
+  ]);
+});

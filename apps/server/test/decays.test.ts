@@ -71,3 +71,10 @@ test.each([
   expect(await listIds(server)).toEqual(listed);
   expect(await server.read("/decays/27607")).toMatchObject({ status });
 });
+
+test("a sweep that fails half way still estimates from what it got", async () => {
+  const server = await startWithObjects([HUBBLE, FALLING], { jobs: [] });
+  server.feeds.script({ path: "/celestrak/NORAD/elements/gp.php?INTDES=1990", status: 500 });
+  expect(await server.runJob("catalog")).toBe("failed");
+  expect(await listIds(server)).toEqual([27607]);
+});

@@ -15,8 +15,12 @@ import { importTransmitters } from "@skyglint/core/transmitters";
 import type { Job } from "./runner";
 
 async function refreshCatalog(context: Context): Promise<void> {
-  await importCatalog(context);
-  await estimateDecays(context);
+  try {
+    await importCatalog(context);
+  } finally {
+    // A sweep that fails keeps the elements that it got.
+    await estimateDecays(context);
+  }
 }
 
 /** Each job stands below the one that it needs. */

@@ -100,14 +100,14 @@ const LAUNCH_ID = "0a1b2c3d-0000-4000-8000-000000000001";
 const RESULT = {
   title: "Lark 2 Flies",
   url: "https://example.org/lark",
-  image_url: "file:///lark.png",
+  image_url: "https://example.org/lark.png",
   news_site: "Pad Report",
   summary: "It cost *less*.\nThe post Lark 2 Flies appeared first on Pad Report.",
   published_at: "2027-01-02T10:00:00Z",
   launches: [{ launch_id: LAUNCH_ID }, { launch_id: null }],
 };
 
-test("a result of Spaceflight News becomes a summary with its launches", () => {
+test("a result of Spaceflight News becomes a summary with its launches and no thumbnail", () => {
   expect(parseSpaceflightNews(JSON.stringify({ results: [RESULT] })).rows).toEqual([
     {
       title: "Lark 2 Flies",

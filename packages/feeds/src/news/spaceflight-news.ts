@@ -3,7 +3,7 @@ import { z } from "zod";
 import { downloadText, MEGABYTE } from "../download";
 import { type Parsed, parseRows } from "../rows";
 import type { Feeds } from "../settings";
-import { type FeedArticle, Line, PublicationDate, tidySummary, toWebUrl, WebUrl } from "./article";
+import { type FeedArticle, Line, PublicationDate, tidySummary, WebUrl } from "./article";
 import { escapeMarkdown } from "./markdown";
 
 const LaunchLink = z.object({ launch_id: z.guid() }).transform((link) => link.launch_id);
@@ -12,7 +12,6 @@ const Result = z
   .object({
     title: Line.min(1),
     url: WebUrl,
-    image_url: z.string().nullish(),
     news_site: Line.min(1),
     summary: Line.overwrite(tidySummary),
     published_at: PublicationDate,
@@ -25,7 +24,8 @@ const Result = z
     fullText: false,
     source: result.news_site,
     url: result.url,
-    imageUrl: toWebUrl(result.image_url),
+    // Its thumbnail is the publisher's, and comes with no licence.
+    imageUrl: null,
     publishedAt: result.published_at,
     launchIds: parseRows(LaunchLink, result.launches).rows,
   }));

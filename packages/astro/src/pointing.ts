@@ -8,7 +8,7 @@ const SMOOTHING_S = 0.06;
 const LEAST_BLENDED_COSINE = 0.5;
 
 /** With all angles zero, Android lies face up with its top edge north, and iOS its right edge. */
-export const YAW_ORIGIN_RAD = { android: 0, ios: Math.PI / 2 };
+const YAW_ORIGIN_RAD = { android: 0, ios: Math.PI / 2 };
 export type SensorPlatform = keyof typeof YAW_ORIGIN_RAD;
 
 /** Yaw from magnetic north, pitch and roll, in radians. */

@@ -35,7 +35,7 @@ export function Crosshair({
 }): ReactNode {
   const { ink } = useColours();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-center">
+    <View aria-hidden pointerEvents="none" className="absolute inset-0 items-center justify-center">
       <Svg width={64} height={64} viewBox="-32 -32 64 64" fill="none">
         <Path
           d="M-20 0h8M12 0h8M0 -20v8M0 12v8"

@@ -1,0 +1,33 @@
+import { createDotStyler } from "@/lib/globe/dot-styles";
+import { createSky, restyleSky } from "@/lib/sky/sky";
+import { catchUpSky } from "@/lib/sky/survey";
+import { runToEnd } from "@/lib/slices";
+import { NO_FILTERS } from "@skyglint/api/filters";
+import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
+
+import { makeCatalog } from "../catalog/builders";
+
+export const HOME = { latDeg: 52, lonDeg: 5, heightM: 0 };
+/** The sky is dark, and low orbits are still in sunlight. */
+export const DUSK_MS = Date.parse("2027-01-02T17:00:00Z");
+
+export function makeFullCatalog() {
+  const objects = createSampleCatalog(new Date(DUSK_MS), "full");
+  return makeCatalog(objects.filter(({ decayDate }) => !decayDate));
+}
+
+export function runSkyTo(sky, nowMs) {
+  runToEnd(catchUpSky(sky, () => nowMs));
+}
+
+export function filterSky(sky, change, nowMs) {
+  const choice = { filters: { ...NO_FILTERS, ...change }, favouriteIds: [], launch: null };
+  restyleSky(sky, createDotStyler(sky.catalog, choice, nowMs), nowMs);
+  runSkyTo(sky, nowMs);
+}
+
+export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters } = {}) {
+  const sky = createSky(catalog, observer, nowMs);
+  filterSky(sky, filters, nowMs);
+  return sky;
+}

@@ -1,0 +1,73 @@
+import { range } from "es-toolkit";
+import { expect, test } from "vitest";
+
+import { orbitAt } from "@/lib/catalog/catalog";
+import { listReferences } from "@/lib/sky/align";
+import { hasDot, listRowsNear } from "@/lib/sky/sky";
+import { runToEnd } from "@/lib/slices";
+import { listTargets } from "@/lib/spot/targets";
+import { groundPositionAt } from "@skyglint/astro/ground-position";
+
+import { makeCatalog } from "../catalog/builders";
+import { DUSK_MS, filterSky, makeFullCatalog, makeSky } from "./builders";
+
+const catalog = makeFullCatalog();
+const ISS_OVERHEAD_MS = Date.parse("2027-01-02T00:02:45Z");
+
+const listUp = (sky, nowMs) => listRowsNear(sky, [0, 0, 1], 90, nowMs);
+
+test("a change of the altitude filter is judged by where each object is now", () => {
+  const sky = makeSky(catalog);
+  const up = listUp(sky, DUSK_MS);
+
+  filterSky(sky, { altMaxKm: 700 }, DUSK_MS);
+
+  const low = up.filter(
+    (row) => groundPositionAt(orbitAt(catalog, row), DUSK_MS).altitudeKm <= 700,
+  );
+  expect(low.length).toBeGreaterThan(100);
+  expect(up.filter((row) => hasDot(sky, row))).toEqual(low);
+});
+
+test("every object has a dot even when more are up than there were slots", () => {
+  const crowd = makeCatalog(range(1, 6001).map((noradId) => ({ noradId })));
+
+  const sky = makeSky(crowd, { nowMs: ISS_OVERHEAD_MS });
+
+  expect(listUp(sky, ISS_OVERHEAD_MS).filter((row) => hasDot(sky, row))).toHaveLength(6000);
+});
+
+test("a craft docked to a station is not in the sky on its own", () => {
+  const station = makeCatalog([{ noradId: 25544 }, { noradId: 100057, hostId: 25544 }]);
+
+  expect(listUp(makeSky(station, { nowMs: ISS_OVERHEAD_MS }), ISS_OVERHEAD_MS)).toEqual([0]);
+});
+
+test.each([
+  ["a morning Moon and Venus", "2027-01-02T09:00:00Z", ["Moon", "Venus"]],
+  ["no Moon that is near the Sun", "2027-01-06T10:00:00Z", ["Venus"]],
+])("by day, Align offers %s", (_, now, names) => {
+  const nowMs = Date.parse(now);
+
+  expect(
+    listReferences(makeSky(makeCatalog([]), { nowMs }), nowMs).map(({ name }) => name),
+  ).toEqual(names);
+});
+
+test("at dusk SatSpot's targets are thirty visible objects, brightest first", () => {
+  const targets = runToEnd(listTargets(makeSky(catalog), [], [], () => DUSK_MS));
+
+  const magnitudes = targets.filter(({ visible }) => visible).map(({ magnitude }) => magnitude);
+  expect(magnitudes).toHaveLength(30);
+  expect(magnitudes).toEqual(magnitudes.toSorted((a, b) => a - b));
+});
+
+test.each([
+  ["a minute left above 10° is a", "2027-01-02T00:05:00Z", 1],
+  ["seconds left above 10° is no", "2027-01-02T00:05:55Z", 0],
+])("an object with %s target", (_, now, count) => {
+  const nowMs = Date.parse(now);
+  const sky = makeSky(makeCatalog([{ noradId: 25544 }]), { nowMs });
+
+  expect(runToEnd(listTargets(sky, [], [], () => nowMs))).toHaveLength(count);
+});

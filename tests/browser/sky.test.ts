@@ -1,0 +1,124 @@
+import { maxBy, sum } from "es-toolkit";
+import { expect, test } from "vitest";
+
+import { magneticDeclinationDeg } from "@skyglint/astro/declination";
+import { lookAt } from "@skyglint/astro/look";
+import { createOrbit } from "@skyglint/astro/orbit";
+
+import { TEST_NOW } from "../support/now";
+import { readPixels } from "./pixels";
+import { startPreview } from "./preview";
+
+const { server, open } = await startPreview({ jobs: ["catalog"] });
+
+const HOME = { latDeg: 52, lonDeg: 5, heightM: 0 };
+const MIDDLE = { x: 195, y: 422 };
+const SIRIUS = { azimuthDeg: 141.44, elevationDeg: 13.24 };
+const ISS = 25_544;
+const ISS_IN_SHADOW = "2027-01-02T00:01:46Z";
+/** The sum of the three channels. */
+const LEAST_DOT_LIGHT = 90;
+
+function locate(noradId, time) {
+  const { elements } = server.catalog.find((object) => object.noradId === noradId);
+  return lookAt(createOrbit(elements), HOME, Date.parse(time));
+}
+
+async function openTowards(
+  { azimuthDeg, elevationDeg, rollDeg = 0 },
+  { route = "/sky", now = TEST_NOW } = {},
+) {
+  const page = await open(route, { now });
+  await page.getByRole("img", { name: "Camera view of the sky" }).waitFor();
+  const pose = {
+    azimuthDeg: azimuthDeg - magneticDeclinationDeg(HOME, Date.parse(now)),
+    elevationDeg,
+    rollDeg,
+  };
+  await page.evaluate((aim) => window.services.motion.aim(aim), pose);
+  return page;
+}
+
+/** The light of the brightest pixel within a point of each place. */
+async function measureLight(page, places) {
+  const pixels = await readPixels(page);
+  return places.map((place) => {
+    const patch = pixels.filter(({ x, y }) => Math.hypot(x - place.x, y - place.y) <= 1);
+    return sum(maxBy(patch, ({ rgb }) => sum(rgb)).rgb);
+  });
+}
+
+async function locateMarks(page) {
+  const boxes = await page
+    .getByTestId(/^mark-\d+$/)
+    .evaluateAll((marks) => marks.map((mark) => mark.getBoundingClientRect().toJSON()));
+  return boxes.map(({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 }));
+}
+
+test("each label's mark has a dot drawn under it, with the phone leaning", async () => {
+  const page = await openTowards({ azimuthDeg: 90, elevationDeg: 22, rollDeg: 25 });
+  await page.getByRole("button", { name: /^KUIPER-101/ }).waitFor();
+
+  await expect
+    .poll(async () => {
+      const lights = await measureLight(page, await locateMarks(page));
+      return {
+        enough: lights.length >= 4,
+        unlit: lights.filter((light) => light < LEAST_DOT_LIGHT),
+      };
+    })
+    .toEqual({ enough: true, unlit: [] });
+  expect(await measureLight(page, [MIDDLE])).toEqual([0]);
+});
+
+test.each([
+  ["on a label", { x: MIDDLE.x + 40, y: MIDDLE.y - 20 }],
+  ["just under a dot", { x: MIDDLE.x, y: MIDDLE.y + 15 }],
+])("a tap %s opens its object's sheet", async (_, { x, y }) => {
+  const page = await openTowards(locate(ISS, ISS_IN_SHADOW), { now: ISS_IN_SHADOW });
+  await page.getByRole("button", { name: "ISS (ZARYA), 40 degrees up" }).hover();
+
+  await page.mouse.click(x, y);
+
+  await expect.poll(() => page.getByRole("heading", { name: "ISS (ZARYA)" }).count()).toBe(1);
+});
+
+test("the ISS is dimmed in the Earth's shadow", async () => {
+  const page = await openTowards(locate(ISS, ISS_IN_SHADOW), { now: ISS_IN_SHADOW });
+
+  // In sunlight it would be the whole of the payloads' blue, 499.
+  await expect.poll(() => measureLight(page, [MIDDLE])).toEqual([expect.closeTo(0.45 * 499, -1)]);
+});
+
+test("the selected object's path runs through where it will be in twenty seconds", async () => {
+  const page = await openTowards(locate(ISS, "2027-01-02T00:02:06Z"), {
+    route: `/sky?find=${ISS}`,
+    now: ISS_IN_SHADOW,
+  });
+
+  await expect.poll(async () => (await measureLight(page, [MIDDLE]))[0]).toBeGreaterThan(350);
+});
+
+test("the star chart draws Sirius, which the camera view leaves to the camera", async () => {
+  const page = await openTowards(SIRIUS);
+  const horizon = { x: MIDDLE.x, y: 569 };
+  const findLit = async () =>
+    (await measureLight(page, [horizon, MIDDLE])).map((light) => light > 200);
+  await expect.poll(findLit).toEqual([true, false]);
+
+  await page.getByRole("button", { name: "Sky options" }).click();
+  await page.getByRole("switch", { name: "Camera" }).click();
+
+  await expect.poll(findLit).toEqual([true, true]);
+});
+
+test("dragging the preview's sky down raises the camera", async () => {
+  const page = await openTowards({ azimuthDeg: 180, elevationDeg: 20 });
+
+  await page.mouse.move(MIDDLE.x, MIDDLE.y);
+  await page.mouse.down();
+  await page.mouse.move(MIDDLE.x, MIDDLE.y + 109, { steps: 5 });
+  await page.mouse.up();
+
+  await expect.poll(() => page.getByText("S 30° up").count()).toBe(1);
+});

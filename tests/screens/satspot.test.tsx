@@ -1,0 +1,161 @@
+import { screen, within } from "@testing-library/react-native";
+
+import { setManualPlace } from "@/lib/place";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+
+import { pressButton } from "../support/app/globe";
+import { serverForFile } from "../support/app/server";
+import {
+  chooseTarget,
+  fetchPoints,
+  giveExactFix,
+  holdOn,
+  locate,
+  lookTowards,
+  openSatSpot,
+  openSky,
+  spot,
+} from "../support/app/sky";
+import { GEOSTATIONARY, HOME, ISS, SO_50 } from "../support/check-ins";
+
+const server = serverForFile({ jobs: ["catalog"] });
+
+const SO_50_IN_SUNLIGHT = "2027-01-02T18:02:00Z";
+
+const readTargets = () => within(screen.getByLabelText("Targets")).getAllByRole("button");
+
+test("a guest is asked to sign in", async () => {
+  const app = await openSky(server);
+
+  await pressButton(app, "SatSpot");
+  await pressButton(app, "Sign in");
+
+  expect(await screen.findByLabelText("Email address")).toBeOnTheScreen();
+});
+
+test("with a location entered by hand, check-ins are off and the screen says why", async () => {
+  await openSky(server, {
+    route: "/sky?spot=1",
+    player: await server.createPlayer(),
+    prepare: (services) =>
+      setManualPlace(services, { observer: { ...HOME, heightM: 0 }, label: "Utrecht" }),
+  });
+
+  expect(
+    await screen.findByText(/^Check-ins are off because you entered your location by hand/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Targets")).toBeNull();
+});
+
+test("with nothing visible, the highest target comes first and none is under 10°", async () => {
+  await openSatSpot(server);
+
+  expect(readTargets()[0]).toHaveTextContent(/^GALILEO 10269° up, north-east/);
+  expect(screen.queryByText(/^\d° up,/)).toBeNull();
+});
+
+test("tapping a label makes its object the target", async () => {
+  const { app } = await openSatSpot(server);
+  await lookTowards(app, locate(app, GEOSTATIONARY));
+
+  await pressButton(app, "ES'HAIL 2, 27 degrees up");
+
+  expect(await screen.findByRole("heading", { name: "ES'HAIL 2" })).toBeOnTheScreen();
+  expect(screen.getByText("Off target")).toBeOnTheScreen();
+});
+
+test("an aim out of scoring range shows its error and never checks in", async () => {
+  const { app, player } = await openSatSpot(server);
+
+  await spot(app, GEOSTATIONARY, { errorDeg: 9.5, durationMs: 4000 });
+
+  expect(screen.getByLabelText("Off target: 9.5°")).toBeOnTheScreen();
+  expect(await fetchPoints(player)).toBe(0);
+});
+
+test("a hold that is broken starts again", async () => {
+  const { app } = await openSatSpot(server);
+  await spot(app, GEOSTATIONARY, { durationMs: 1500 });
+
+  await holdOn(app, GEOSTATIONARY, { errorDeg: 20, durationMs: 250 });
+  await holdOn(app, GEOSTATIONARY, { durationMs: 1500 });
+
+  expect(screen.getByText("Hold it there for two seconds.")).toBeOnTheScreen();
+});
+
+test("a sensor that stalls does not fill the ring", async () => {
+  const { app, player } = await openSatSpot(server);
+  await spot(app, GEOSTATIONARY, { durationMs: 1000 });
+
+  app.phone.motion.stalled = true;
+  await app.advance(3000, { stepMs: 250 });
+
+  expect(screen.getByText("The motion sensors have stopped answering.")).toBeOnTheScreen();
+  expect(await fetchPoints(player)).toBe(0);
+});
+
+test("the result shows the bonus for a visible pass and the check-ins left today", async () => {
+  const { app } = await openSatSpot(server, { now: SO_50_IN_SUNLIGHT });
+
+  await spot(app, SO_50);
+
+  expect(await screen.findByText("Includes 20 for a visible pass")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Left today: 29")).toBeOnTheScreen();
+});
+
+test("SatSpot works over the star chart", async () => {
+  const { app } = await openSatSpot(server, { permissions: { camera: "blocked" } });
+
+  await spot(app, GEOSTATIONARY, { errorDeg: 3 });
+
+  expect(await screen.findByText("70 points")).toBeOnTheScreen();
+});
+
+test("a check-in leaves the phone with its position rounded", async () => {
+  const claims = [];
+  async function send(request, init) {
+    if (request.method === "POST" && request.url.endsWith("/checkins"))
+      claims.push(await request.clone().json());
+    return nodeFetch(request, init);
+  }
+  const { app } = await openSatSpot(server, { send, prepare: giveExactFix });
+
+  await spot(app, GEOSTATIONARY);
+
+  await screen.findByText("100 points");
+  expect(claims).toMatchObject([{ lat: 52, lon: 5, queuedMs: 0 }]);
+});
+
+test("a geostationary target is still marked done hours later", async () => {
+  const { app } = await openSatSpot(server);
+  await spot(app, GEOSTATIONARY);
+  await screen.findByText("Checked in");
+
+  await app.advance(3 * HOUR_MS);
+  await pressButton(app, "Next target");
+
+  expect(await screen.findByText("Checked in this pass")).toBeOnTheScreen();
+});
+
+test("an object can be won again on its next pass", async () => {
+  const { app } = await openSatSpot(server, { now: "2027-01-02T00:02:00Z" });
+  await spot(app, ISS);
+  await screen.findByText("Checked in");
+
+  await app.advance(97 * MINUTE_MS);
+  await pressButton(app, "Next target");
+  await screen.findByLabelText("Targets");
+  expect(screen.queryByText("Checked in this pass")).toBeNull();
+  await spot(app, ISS);
+
+  expect(await screen.findByLabelText("Left today: 28")).toBeOnTheScreen();
+});
+
+test("closing an aim goes back to the targets", async () => {
+  const { app } = await openSatSpot(server);
+  await chooseTarget(GEOSTATIONARY);
+
+  await pressButton(app, "Close");
+
+  expect(await screen.findByLabelText("Targets")).toBeOnTheScreen();
+});

@@ -1,0 +1,132 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { HOUR_MS } from "@skyglint/astro/time";
+
+import { pressButton } from "../support/app/globe";
+import { serverForFile } from "../support/app/server";
+import {
+  expectUnderCrosshair,
+  flipOption,
+  giveExactFix,
+  openSky,
+  pointAt,
+  scriptFlights,
+} from "../support/app/sky";
+
+const server = serverForFile({ jobs: ["catalog"] });
+
+const EASTBOUND = {
+  icao24: "4ca7b5",
+  callsign: "RYR12",
+  lat: 52.45,
+  lon: 5,
+  altM: 10_000,
+  headingDeg: 90,
+  groundSpeedMS: 250,
+};
+
+// The server remembers the feed's last answer for a while, so each test has an hour of its own.
+let hours = 0;
+beforeEach(async () => {
+  await server.setClock(server.nowMs + ++hours * HOUR_MS);
+  await server.resetFeeds();
+});
+
+async function openFacingNorth(options) {
+  const app = await openSky(server, options);
+  await pointAt(app, { azimuthDeg: 0, elevationDeg: 11.1 });
+  return app;
+}
+
+async function watchPlane(flight, options) {
+  await scriptFlights(server, [flight]);
+  const app = await openFacingNorth(options);
+  await flipOption(app, "Aircraft");
+  await screen.findByText("RYR12");
+  return app;
+}
+
+/** Lets the first request for aircraft through, and leaves the rest unanswered. */
+function answerOnce() {
+  const queries = [];
+  function send(request, init) {
+    const { pathname, search } = new URL(request.url);
+    if (pathname === "/aircraft" && queries.push(search) > 1) return new Promise(() => {});
+    return nodeFetch(request, init);
+  }
+  return { send, queries };
+}
+
+test("a plane flies on between reports", async () => {
+  const app = await watchPlane(EASTBOUND, answerOnce());
+
+  await app.advance(40_000);
+  await pointAt(app, { azimuthDeg: 11.3, elevationDeg: 10.85 });
+
+  await expectUnderCrosshair("aircraft 4ca7b5");
+});
+
+test("a plane goes a minute after it was last seen, though no reply arrives", async () => {
+  const app = await watchPlane(EASTBOUND, answerOnce());
+
+  await app.advance(59_000);
+  expect(screen.getByText("RYR12")).toBeOnTheScreen();
+
+  await app.advance(2000);
+  expect(screen.queryByText("RYR12")).toBeNull();
+});
+
+test("a plane goes when it flies beyond 100 km", async () => {
+  const app = await watchPlane({ ...EASTBOUND, lat: 52.89, headingDeg: 0 });
+
+  await app.advance(10_000);
+
+  expect(screen.queryByText("RYR12")).toBeNull();
+});
+
+test("a throttled feed empties the layer, which says why", async () => {
+  const app = await watchPlane(EASTBOUND);
+  await server.resetFeeds();
+  await server.scriptFeed({ path: "/aircraft", status: 429 });
+
+  await app.advance(20_000);
+
+  expect(await screen.findByText("The aircraft feed is unavailable right now.")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText("RYR12")).toBeNull());
+});
+
+test("turning the layer off takes the planes away", async () => {
+  const app = await watchPlane(EASTBOUND);
+
+  await flipOption(app, "Aircraft");
+
+  expect(screen.queryByText("RYR12")).toBeNull();
+});
+
+test("the server is asked about a rounded position, and only while Sky is in front", async () => {
+  const { send, queries } = answerOnce();
+  const app = await watchPlane(EASTBOUND, { send, prepare: giveExactFix });
+
+  await app.setActive(false);
+  await app.advance(60_000);
+
+  expect(queries).toEqual(["?lat=52&lon=5"]);
+});
+
+test("a light can be named as a plane while the layer is off", async () => {
+  await scriptFlights(server, [EASTBOUND]);
+  const app = await openFacingNorth();
+
+  await pressButton(app, "What's that light?");
+
+  expect(await screen.findByText("An aircraft, 51 km away")).toBeOnTheScreen();
+});
+
+test("offline, the answer about a light says that aircraft were not checked", async () => {
+  const app = await openFacingNorth();
+  await app.setOnline(false);
+
+  await pressButton(app, "What's that light?");
+
+  expect(await screen.findByText(/^Aircraft could not be checked/)).toBeOnTheScreen();
+});

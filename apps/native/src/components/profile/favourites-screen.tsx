@@ -11,7 +11,7 @@ import { useCatalogObject } from "@/hooks/use-catalog";
 import { useFavourites } from "@/hooks/use-favourites";
 import { useScrollProps } from "@/hooks/use-scroll-props";
 import { useServices } from "@/hooks/use-services";
-import { unwrap } from "@/lib/api-error";
+import { objectQuery } from "@/lib/object-query";
 
 import { SyncNotices } from "./sync-notices";
 import { useSyncOnOpen } from "./use-sync-on-open";
@@ -20,12 +20,7 @@ function FavouriteRow({ noradId }: { noradId: number }): ReactNode {
   const { api } = useServices();
   const inOrbit = useCatalogObject(noradId);
   // The phone's catalog holds only what is in orbit, so the server must name the rest.
-  const { data } = useQuery({
-    queryKey: ["objects", noradId],
-    queryFn: ({ signal }) =>
-      unwrap(api.GET("/objects/{id}", { params: { path: { id: noradId } }, signal })),
-    enabled: !inOrbit,
-  });
+  const { data } = useQuery({ ...objectQuery(api, noradId), enabled: !inOrbit });
   return (
     <ObjectRow
       object={inOrbit ?? data ?? { noradId, name: `Object ${noradId}`, type: "unknown" }}

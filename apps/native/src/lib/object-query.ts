@@ -1,0 +1,14 @@
+import type { UseQueryOptions } from "@tanstack/react-query";
+
+import type { Api } from "@/services/api";
+import type { SpaceObject } from "@skyglint/api/objects";
+
+import { unwrap } from "./api-error";
+
+/** What the server knows of an object, in orbit or not. */
+export function objectQuery(api: Api, id: number): UseQueryOptions<SpaceObject> {
+  return {
+    queryKey: ["objects", id],
+    queryFn: ({ signal }) => unwrap(api.GET("/objects/{id}", { params: { path: { id } }, signal })),
+  };
+}

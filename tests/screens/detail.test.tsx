@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Image } from "expo-image";
 
 import { favouritesStore } from "@/lib/favourites";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -48,9 +47,8 @@ test("a picture is credited, and is asked for in our name", async () => {
 
   await screen.findByText("Picture: Skyglint sample drawing, CC0");
 
-  expect(screen.UNSAFE_getByType(Image).props.source.headers["User-Agent"]).toMatch(
-    /^Skyglint\/.+ \(http.+\)$/,
-  );
+  const [source] = screen.getByLabelText("A picture of ISS (ZARYA)").props.source;
+  expect(source.headers["User-Agent"]).toMatch(/^Skyglint\/.+ \(http.+\)$/);
 });
 
 test("a picture that does not load goes away with its credit", async () => {

@@ -19,7 +19,7 @@ export function listTargets(server) {
 /** An honest claim. Unless told otherwise, it is perfect and made now from right below the object. */
 export function claimFor(
   server,
-  { noradId = ISS, errorDeg = 0, at = server.clock.now(), place } = {},
+  { noradId = ISS, errorDeg = 0, at = server.clock.now(), place = null } = {},
 ) {
   const atMs = new Date(at).getTime();
   const elements = {

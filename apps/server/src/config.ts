@@ -63,7 +63,8 @@ export class ConfigError extends Error {}
 /** Throws a `ConfigError` that names every bad setting. A blank value counts as unset. */
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
   const trimmed = Object.entries(environment).map(([name, value]) => [
-    name,
+    // Node 20 reads a line of spaces in `.env`, or an indented comment, as part of the next name.
+    name.replace(/^.*\s/s, ""),
     value?.trim() || undefined,
   ]);
   const result = Environment.safeParse(Object.fromEntries(trimmed));

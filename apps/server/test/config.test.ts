@@ -1,3 +1,5 @@
+import { parseEnv } from "node:util";
+
 import { expect, test } from "vitest";
 
 import { readConfig } from "../src/config";
@@ -43,3 +45,11 @@ test("the aircraft header's value may hold a colon", () => {
   const config = readConfig({ ...REQUIRED, AIRCRAFT_HEADER: "X-Key: abc:def" });
   expect(config.AIRCRAFT_HEADER).toEqual({ "X-Key": "abc:def" });
 });
+
+test.each(["  ", "  # Behind Caddy"])(
+  "the line %j in .env does not hide the next setting",
+  (line) => {
+    const file = parseEnv(`PORT=3100\n${line}\nTRUSTED_PROXIES=1\n`);
+    expect(readConfig({ ...REQUIRED, ...file }).TRUSTED_PROXIES).toBe(1);
+  },
+);

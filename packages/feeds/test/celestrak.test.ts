@@ -96,11 +96,15 @@ test.each([
   expect([rows.map((row) => row.noradId), skipped]).toEqual([[2], 1]);
 });
 
+test("a file whose format has changed is refused, and the column is named", async () => {
+  await expect(parseElements(toCsv(ELEMENTS, { EPOCH: "01/01/2027" }))).rejects.toThrow(
+    "CelesTrak sent no row that could be read. In the first, EPOCH: Invalid ISO datetime",
+  );
+});
+
 test("a row that is cut inside a number is skipped", async () => {
-  expect(await parseElements(toCsv(ELEMENTS, {}).replace("E-5,0\r\n", ""))).toEqual({
-    rows: [],
-    skipped: 1,
-  });
+  const cut = toCsv(ELEMENTS, { NORAD_CAT_ID: 2 }, {}).replace(/E-5,0\r\n$/, "");
+  expect(await parseElements(cut)).toMatchObject({ rows: [{ noradId: 2 }], skipped: 1 });
 });
 
 test("other work gets turns while a long file is read", async () => {

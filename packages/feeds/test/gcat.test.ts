@@ -103,3 +103,13 @@ test("a site has its usual name, or else the table's", async () => {
     "Fjord Spaceport",
   ]);
 });
+
+test("a line with a stray tab is skipped, not read askew", async () => {
+  const log = await parseLaunchLog(formatLog({ Name: "Lark\tTwo" }, { Name: "Wren" }));
+  expect(log).toMatchObject({ rows: [{ name: "Wren", vehicle: "Falcon 9" }], skipped: 1 });
+});
+
+test("a table that has lost a column is refused, and the column is named", async () => {
+  const renamed = formatLog({}).replace("LV_Type", "Vehicle");
+  await expect(parseLaunchLog(renamed)).rejects.toThrow("In the first, LV_Type: ");
+});

@@ -4,7 +4,7 @@ import { parse } from "csv-parse/sync";
 import { chunk } from "es-toolkit";
 import { z } from "zod";
 
-import { type Parsed, parseRows } from "../rows";
+import { noReadableRow, type Parsed, parseRows } from "../rows";
 
 const LINES_PER_PIECE = 500;
 
@@ -33,14 +33,17 @@ function hasPairedQuotes(line: string): boolean {
 export async function parseCsv<Row>(schema: z.ZodType<Row>, text: string): Promise<Parsed<Row>> {
   const [header, ...lines] = text.trim().split(/[\r\n]+/);
   const rows: Row[] = [];
+  let firstRecord: unknown;
   for (const piece of chunk(lines, LINES_PER_PIECE)) {
     const records = parse([header, ...piece.filter(hasPairedQuotes)].join("\n"), {
       columns: true,
       relax_quotes: true,
       skip_records_with_error: true,
     });
+    firstRecord ??= records[0];
     rows.push(...parseRows(schema, records).rows);
     await setImmediate();
   }
+  if (rows.length === 0) throw noReadableRow("CelesTrak", schema, firstRecord);
   return { rows, skipped: lines.length - rows.length };
 }

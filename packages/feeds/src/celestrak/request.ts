@@ -28,9 +28,6 @@ export async function readCelestrakReply<Row>(
   if ([200, 404].includes(status) && text.startsWith("No GP data found")) {
     return { rows: [], skipped: 0 };
   }
-  if ([200, 206].includes(status)) {
-    const parsed = await request.parse(text);
-    if (parsed.rows.length > 0) return parsed;
-  }
+  if ([200, 206].includes(status) && !text.startsWith("Invalid query")) return request.parse(text);
   throw new UnexpectedReply(`CelesTrak's ${request.path}`, reply);
 }

@@ -17,20 +17,23 @@ const TYPE_BY_CODE = {
 /** Operational, partly so, on standby, a spare, and on an extended mission. */
 const ACTIVE_CODES = new Set(["+", "P", "B", "S", "X"]);
 
+/** Every phone downloads these cells. */
+const Cell = FeedText.max(100);
+
 const SatcatRow = z
   .object({
-    OBJECT_NAME: FeedText.min(1),
-    OBJECT_ID: FeedText,
+    OBJECT_NAME: Cell.min(1),
+    OBJECT_ID: Cell,
     NORAD_CAT_ID: numberParam(NoradId),
     OBJECT_TYPE: z.enum(["PAY", "R/B", "DEB", "UNK"]),
-    OPS_STATUS_CODE: FeedText,
-    OWNER: FeedText,
+    OPS_STATUS_CODE: Cell,
+    OWNER: Cell,
     LAUNCH_DATE: orEmpty(DayCell),
-    LAUNCH_SITE: orEmpty(FeedText),
+    LAUNCH_SITE: orEmpty(Cell),
     DECAY_DATE: orEmpty(DayCell),
     RCS: orEmpty(numberParam(z.number().min(0))),
     /** A body such as `EA` for Earth, or the catalog number of what the object is docked to. */
-    ORBIT_CENTER: FeedText,
+    ORBIT_CENTER: Cell,
   })
   .transform((row) => {
     const docked = !row.DECAY_DATE && /^\d{1,9}$/.test(row.ORBIT_CENTER);

@@ -144,3 +144,10 @@ test("a catalog that cannot be stored to its end is not stored at all", async ()
   await expect(storing).rejects.toThrow("Failed query");
   expect((await server.read("/health")).objects).toBe(1);
 });
+
+test("the counts in health follow each import", async () => {
+  const server = await startWithObjects([ISS]);
+  expect(await server.read("/health")).toMatchObject({ objects: 1, elementSets: 1 });
+  await server.reimport([ISS, { ...HUBBLE, elements: null }]);
+  expect(await server.read("/health")).toMatchObject({ objects: 2, elementSets: 1 });
+});

@@ -1,9 +1,26 @@
+import { LRUCache } from "lru-cache";
+
 import type { Health } from "@skyglint/api/health";
-import { countCatalog } from "@skyglint/db/queries/catalog";
+import type { Database } from "@skyglint/db/client";
+import { type CatalogCounts, countCatalog } from "@skyglint/db/queries/catalog";
+import { selectLatestRevision } from "@skyglint/db/queries/catalog-revisions";
 import { selectJobHealth } from "@skyglint/db/queries/jobs";
 
 import type { Context } from "./context";
 
-export async function getHealth({ db }: Context): Promise<Health> {
-  return { ...(await countCatalog(db)), jobs: await selectJobHealth(db) };
+export type CountCache = LRUCache<number, CatalogCounts, Database>;
+
+/** Counting reads the whole catalog, so it is done once for each revision and not for each probe. */
+export function createCountCache(): CountCache {
+  return new LRUCache({
+    max: 1,
+    ignoreFetchAbort: true,
+    fetchMethod: (_revision, _stale, { context: db }) => countCatalog(db),
+  });
+}
+
+export async function getHealth({ db }: Context, cache: CountCache): Promise<Health> {
+  const revision = await selectLatestRevision(db);
+  const counts = await cache.forceFetch(revision?.id ?? 0, { context: db });
+  return { ...counts, jobs: await selectJobHealth(db) };
 }

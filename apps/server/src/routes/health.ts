@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 
 import { Health } from "@skyglint/api/health";
-import { getHealth } from "@skyglint/core/health";
+import { createCountCache, getHealth } from "@skyglint/core/health";
 
 import { createRouter, jsonReply, type Router } from "../http/router";
 
@@ -14,6 +14,7 @@ const readHealth = createRoute({
 
 export function healthRoutes(): Router {
   const router = createRouter();
-  router.openapi(readHealth, async (c) => c.json(await getHealth(c.var.context), 200));
+  const cache = createCountCache();
+  router.openapi(readHealth, async (c) => c.json(await getHealth(c.var.context, cache), 200));
   return router;
 }

@@ -72,7 +72,7 @@ async function buildCatalogReply(
   };
 }
 
-export async function buildElementsReply({ db }: Context): Promise<ElementsReply> {
+async function buildElementsReply({ db }: Context): Promise<ElementsReply> {
   return { elements: await selectElementColumns(db) };
 }
 

@@ -22,14 +22,15 @@ export function reviseObjects(
   });
 }
 
+/** Of either subject, unless one is named. */
 export async function selectLatestRevision(
   db: Executor,
-  subject: Revision["subject"],
+  subject?: Revision["subject"],
 ): Promise<Revision | undefined> {
   const [revision] = await db
     .select()
     .from(catalogRevisions)
-    .where(eq(catalogRevisions.subject, subject))
+    .where(subject && eq(catalogRevisions.subject, subject))
     .orderBy(desc(catalogRevisions.id))
     .limit(1);
   return revision;

@@ -3,9 +3,9 @@ import { useEffect, useMemo } from "react";
 
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useServices } from "@/hooks/use-services";
-import { unwrap } from "@/lib/api-error";
 import { syncCatalog } from "@/lib/catalog/sync";
 import { combineKnowledge, type KnownObject } from "@/lib/detail/known-object";
+import { objectQuery } from "@/lib/object-query";
 import type { SpaceObject } from "@skyglint/api/objects";
 import { SECOND_MS } from "@skyglint/astro/time";
 
@@ -19,9 +19,7 @@ export function useKnownObject(noradId: number): {
   const services = useServices();
   const cached = useCatalogObject(noradId);
   const query = useQuery({
-    queryKey: ["objects", noradId],
-    queryFn: ({ signal }) =>
-      unwrap(services.api.GET("/objects/{id}", { params: { path: { id: noradId } }, signal })),
+    ...objectQuery(services.api, noradId),
     refetchInterval: ({ state }) =>
       state.data?.descriptionPending && !state.error ? DESCRIPTION_WAIT_MS : false,
   });

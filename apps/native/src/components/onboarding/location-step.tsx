@@ -36,7 +36,7 @@ export function LocationStep({ onDone }: { onDone(): void }): ReactNode {
     <PermissionStep
       picture={<DomePicture />}
       title="Find your sky"
-      text="Which satellites pass over depends on where you stand. Your exact location is never sent to us."
+      text="What passes over, and when, depends on where you are. Your exact location is never sent to our server."
     >
       {place && !busy ? (
         <>

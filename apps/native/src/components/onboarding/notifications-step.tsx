@@ -14,7 +14,7 @@ export function NotificationsStep({ onDone }: { onDone(): void }): ReactNode {
     <PermissionStep
       picture={<ReminderPicture />}
       title="Never miss a pass"
-      text="Get a reminder before the passes that you pick. Sign in later to hear of launches and re-entries too."
+      text="Get a reminder before any pass that you pick. Sign in, and you can hear of launches and falling satellites too."
     >
       <Button label="Allow notifications" busy={isPending} onPress={() => mutate()} />
       <Button variant="plain" label="Not now" onPress={onDone} />

@@ -20,11 +20,10 @@ const SavedRadio = z.object({
 });
 type SavedRadio = z.infer<typeof SavedRadio>;
 
-// The query cache forgets after a day, and a field trip can be longer than that.
+// The query cache expires, and is dropped by an update. A field trip must not depend on it.
 const radioStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "radio",
-    version: 1,
     schema: z.object({ latestFirst: z.array(SavedRadio) }),
     initial: { latestFirst: [] },
   }),

@@ -26,7 +26,6 @@ export type Reminder = z.infer<typeof Reminder>;
 export const remindersStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "reminders",
-    version: 1,
     schema: z.object({
       /** Soonest first. */
       reminders: z.array(Reminder),

@@ -95,7 +95,8 @@ export function listMarkers(
   }
 
   function addSatellite(row: number, kind: MarkerKind, magnitude?: number): void {
-    if (hasDot(sky, row)) add(markSatellite(sky, row, kind, magnitude));
+    const isNew = !markers.has(sky.catalog.noradId[row]!);
+    if (isNew && hasDot(sky, row)) add(markSatellite(sky, row, kind, magnitude));
   }
 
   for (const row of favouriteRows) addSatellite(row, "favourite");

@@ -24,6 +24,7 @@ const EASILY_SEEN_MAGNITUDE = 5.5;
 const PHASE_GAIN_MAGNITUDE = 1;
 
 const AIMED_DEG = 2;
+/** That, and the furthest that a dot lies from its patch's centre. */
 const AIMED_PATCHES_DEG = 10;
 const SCREEN_RADIUS_DEG = 42;
 const ENOUGH_ROWS = 70;

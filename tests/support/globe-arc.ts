@@ -6,7 +6,10 @@ import { length, subtract } from "@skyglint/astro/vectors";
 /** How far an arc strays from SGP4 where it is worst: at its ends and its middle. */
 export function measureGlobeArcErrorKm(orbit, originMs, startMs) {
   const arcs = new Float32Array(ARC_FLOATS);
-  writeGlobeArc(arcs, 0, orbit, originMs, startMs, GLOBE_ARC_MS);
+  writeGlobeArc({ arcs, slot: 0, originMs }, orbit, {
+    fromMs: startMs,
+    toMs: startMs + GLOBE_ARC_MS,
+  });
   const errorsKm = [0, 0.5, 1].map((share) => {
     const timeMs = startMs + share * GLOBE_ARC_MS;
     const drawnKm = [0, 0, 0];

@@ -1,8 +1,9 @@
+import { ARC_FLOATS, GLOBE_ARC_MS, writeGlobeArc } from "@skyglint/astro/arcs";
 import { lookAt } from "@skyglint/astro/look";
 import { createOrbit } from "@skyglint/astro/orbit";
 import { findInSky } from "@skyglint/astro/sky-queries";
 import { advanceSky, createSkyTracker } from "@skyglint/astro/sky-tracker";
-import { SECOND_MS } from "@skyglint/astro/time";
+import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
 
 const TOLERANCE_DEG = 0.03;
@@ -11,11 +12,21 @@ export function catchUpSky(sky, nowMs) {
   while (advanceSky(sky, nowMs));
 }
 
-export function trackSky(elementSets, observer, nowMs) {
-  const sky = createSkyTracker(
-    { count: elementSets.length, elementsAt: (index) => elementSets[index], observer },
-    nowMs,
-  );
+/** A `globeArcAt` for a Globe that has run for a while, so that its arcs are of every age. */
+export function createGlobeArcs(elementSets, nowMs) {
+  const arcs = new Float32Array(elementSets.length * ARC_FLOATS);
+  const placeOf = (slot) => ({ arcs, slot, originMs: nowMs - HOUR_MS });
+  elementSets.forEach((elements, slot) => {
+    const fromMs = nowMs - ((slot * 101 * SECOND_MS) % GLOBE_ARC_MS);
+    writeGlobeArc(placeOf(slot), createOrbit(elements), { fromMs, toMs: fromMs + GLOBE_ARC_MS });
+  });
+  return placeOf;
+}
+
+export function trackSky(elementSets, observer, nowMs, globeArcAt) {
+  const elementsAt = (index) => elementSets[index];
+  const source = { count: elementSets.length, elementsAt, globeArcAt, observer };
+  const sky = createSkyTracker(source, nowMs);
   catchUpSky(sky, nowMs);
   return sky;
 }

@@ -2,11 +2,14 @@
 // curve in a slot of a Float32Array, where a vertex shader can follow it with no help from us.
 import type { State } from "./frames";
 import { stateAt, type Orbit } from "./orbit";
+import type { Span } from "./spans";
 import { SECOND_MS } from "./time";
 import type { Vector } from "./vectors";
 
-/** Samples 600 s apart, and the overhang at both ends. That keeps every orbit within 15 km. */
+/** Samples 600 s apart, and the overhang at both ends. */
 export const GLOBE_ARC_MS = 840 * SECOND_MS;
+/** The most that so long an arc strays, which is at the perigee of a transfer orbit. */
+export const GLOBE_ARC_ERROR_KM = 15;
 export const ARC_FLOATS = 14;
 const START = 12;
 const SPAN = 13;
@@ -38,15 +41,29 @@ export const ARC_GLSL = `
   }
 `;
 
-/** Times count from an origin of the caller's. Keep it within a day: 32 bits hold that to 8 ms. */
-export function writeArc(
-  arcs: Float32Array,
-  slot: number,
-  start: State,
-  end: State,
-  startS: number,
-  spanS: number,
-): void {
+/** Where an arc is kept. */
+export interface ArcPlace {
+  arcs: Float32Array;
+  slot: number;
+  /** Arcs count their seconds from here. Keep it within a day: 32 bits hold that to 8 ms. */
+  originMs: number;
+}
+
+export interface ArcSamples {
+  start: State;
+  end: State;
+  startMs: number;
+  endMs: number;
+}
+
+/** Until when an arc through these samples holds. */
+export function arcExpiryMs({ startMs, endMs }: ArcSamples): number {
+  return endMs + OVERHANG * (endMs - startMs);
+}
+
+export function writeArc({ arcs, slot, originMs }: ArcPlace, samples: ArcSamples): void {
+  const { start, end, startMs, endMs } = samples;
+  const spanS = (endMs - startMs) / SECOND_MS;
   const at = slot * ARC_FLOATS;
   for (let axis = 0; axis < 3; axis++) {
     const from = start.positionKm[axis]!;
@@ -58,8 +75,25 @@ export function writeArc(
     arcs[at + axis + 6] = 3 * chord - 2 * leaving - arriving;
     arcs[at + axis + 9] = leaving + arriving - 2 * chord;
   }
-  arcs[at + START] = startS;
+  arcs[at + START] = (startMs - originMs) / SECOND_MS;
   arcs[at + SPAN] = spanS;
+}
+
+/** The samples that `writeArc` was given. */
+export function readArcSamples({ arcs, slot, originMs }: ArcPlace): ArcSamples {
+  const at = slot * ARC_FLOATS;
+  const spanS = arcs[at + SPAN]!;
+  const start: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
+  const end: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
+  for (let axis = 0; axis < 3; axis++) {
+    const i = at + axis;
+    start.positionKm[axis] = arcs[i]!;
+    start.velocityKmS[axis] = arcs[i + 3]! / spanS;
+    end.positionKm[axis] = arcs[i]! + arcs[i + 3]! + arcs[i + 6]! + arcs[i + 9]!;
+    end.velocityKmS[axis] = (arcs[i + 3]! + 2 * arcs[i + 6]! + 3 * arcs[i + 9]!) / spanS;
+  }
+  const startMs = originMs + arcs[at + START]! * SECOND_MS;
+  return { start, end, startMs, endMs: startMs + spanS * SECOND_MS };
 }
 
 export function clearArc(arcs: Float32Array, slot: number): void {
@@ -87,27 +121,26 @@ export function readArc(
 }
 
 /**
- * Writes an arc in TEME that lasts at most `GLOBE_ARC_MS`, and returns where it starts.
+ * Writes an arc in TEME for a span of at most `GLOBE_ARC_MS`, and returns where it starts.
  * If the object has no position or decays first, it empties the slot and returns null.
  */
 export function writeGlobeArc(
-  arcs: Float32Array,
-  slot: number,
+  place: ArcPlace,
   orbit: Orbit,
-  originMs: number,
-  startMs: number,
-  spanMs: number,
-): { positionKm: Vector } | null {
-  const apartMs = spanMs / (1 + 2 * OVERHANG);
-  const firstMs = startMs + OVERHANG * apartMs;
-  const first = stateAt(orbit, firstMs);
-  const second = stateAt(orbit, firstMs + apartMs);
-  if (!first || !second) {
+  { fromMs, toMs }: Span,
+): Vector | null {
+  const { arcs, slot, originMs } = place;
+  const overhangMs = ((toMs - fromMs) * OVERHANG) / (1 + 2 * OVERHANG);
+  const startMs = fromMs + overhangMs;
+  const endMs = toMs - overhangMs;
+  const start = stateAt(orbit, startMs);
+  const end = stateAt(orbit, endMs);
+  if (!start || !end) {
     clearArc(arcs, slot);
     return null;
   }
-  writeArc(arcs, slot, first, second, (firstMs - originMs) / SECOND_MS, apartMs / SECOND_MS);
+  writeArc(place, { start, end, startMs, endMs });
   const positionKm: Vector = [0, 0, 0];
-  readArc(arcs, slot, (startMs - originMs) / SECOND_MS, positionKm);
-  return { positionKm };
+  readArc(arcs, slot, (fromMs - originMs) / SECOND_MS, positionKm);
+  return positionKm;
 }

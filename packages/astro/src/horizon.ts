@@ -6,6 +6,12 @@ import { orbitShape, type OrbitElements } from "./orbit";
 import { SECOND_MS } from "./time";
 
 const MARGIN = 1.1;
+const ESCAPE_KM_S = Math.sqrt((2 * EARTH_GM_KM3_S2) / EARTH_RADIUS_KM);
+
+/** The fastest that anything in orbit this far from the Earth's centre nears the turning horizon. */
+export function speedCeilingKmS(radiusKm: number): number {
+  return MARGIN * (ESCAPE_KM_S + EARTH_SPIN_RAD_S * radiusKm);
+}
 
 /** Gravity at perigee, plus the Coriolis and centrifugal terms of the turning horizon. */
 export function accelerationCeilingKmS2(elements: OrbitElements, site: Site): number {

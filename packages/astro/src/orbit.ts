@@ -6,6 +6,7 @@ import type { State } from "./frames";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time";
 
 const STALE_AFTER_MS = 14 * DAY_MS;
+const DEEP_SPACE_MEAN_MOTION = 6.4;
 
 /** SGP4 mean elements as they are published: revolutions a day, and angles in degrees. */
 export interface OrbitElements {
@@ -55,6 +56,11 @@ export function toOmm(elements: OrbitElements): OMMJsonObject {
 
 export function createOrbit(elements: OrbitElements): Orbit {
   return { elements, satrec: json2satrec(toOmm(elements)) };
+}
+
+/** The work of making and sampling an orbit, as 1 for a low one. High ones add the Sun and the Moon. */
+export function estimateOrbitWork({ meanMotion }: OrbitElements): number {
+  return meanMotion > DEEP_SPACE_MEAN_MOTION ? 1 : 2.5;
 }
 
 /** SGP4 squares its drag factor, so days after a decay the orbit would grow again with no error. */

@@ -1,22 +1,36 @@
 // Keeps an arc for everything above one observer's horizon, and lets every other object sleep for as
 // long as it cannot rise.
-import { writeArc } from "./arcs";
+import {
+  arcExpiryMs,
+  type ArcPlace,
+  type ArcSamples,
+  GLOBE_ARC_ERROR_KM,
+  readArc,
+  readArcSamples,
+  writeArc,
+} from "./arcs";
 import { createDueQueue, type DueQueue } from "./due-queue";
 import { altitudeKmOf } from "./earth";
-import { createSite, toLocalState, type Observer, type Site, type State } from "./frames";
-import { accelerationCeilingKmS2, timeToHorizonMs } from "./horizon";
-import { localStateAt } from "./look";
-import { createOrbit, stateAt, type OrbitElements } from "./orbit";
+import {
+  createSite,
+  toLocalDirection,
+  toLocalState,
+  type Observer,
+  type Site,
+  type State,
+} from "./frames";
+import { accelerationCeilingKmS2, speedCeilingKmS, timeToHorizonMs } from "./horizon";
+import { createOrbit, estimateOrbitWork, stateAt, type OrbitElements } from "./orbit";
 import { timeOutOfSightMs } from "./out-of-sight";
 import { createRoughOrbit } from "./rough-orbit";
 import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time";
-import { length } from "./vectors";
+import { length, type Vector } from "./vectors";
 
 /** The sky reaches just under the horizon plane, as the Earth's turn is known only to a second. */
 export const SKY_FLOOR_KM = -3;
 
-/** An arc covers this share of the object's distance from the Earth's centre, which holds 0.03°. */
+/** Samples this share of the object's distance from the Earth's centre apart hold 0.03°. */
 const ARC_SHARE_OF_RADIUS = 0.2;
 const MIN_ARC_MS = MINUTE_MS;
 const MAX_ARC_MS = 30 * MINUTE_MS;
@@ -27,14 +41,18 @@ const LEAD_MS = 2 * SECOND_MS;
 /** After a longer pause, starting afresh is less work than catching up. */
 const MAX_PAUSE_MS = 30 * MINUTE_MS;
 
-/** Work is counted in rough checks. A step is well under a twentieth of propagating the catalog. */
-const STEP_WORK = 1500;
-const SGP4_WORK = 20;
+/** As `estimateOrbitWork` counts it. A step is under a twentieth of propagating the catalog. */
+const STEP_WORK = 140;
+const BORROW_WORK = 0.25;
+const ROUGH_WORK = 0.08;
+const GLANCE_WORK = 0.04;
 
 export interface SkySource {
   count: number;
   /** Null for an object that has no orbit, or is never to be shown. */
   elementsAt(index: number): OrbitElements | null;
+  /** The object's arc on the Globe, if it has one. That spares a new sky most of its work. */
+  globeArcAt?(index: number): ArcPlace | null;
   observer: Observer;
   /** Told of each new or renewed arc, so that the caller can keep data of its own by slot. */
   onArc?(slot: number, index: number, altitudeKm: number): void;
@@ -72,40 +90,70 @@ function arcSpanMs({ positionKm, velocityKmS }: State): number {
   return Math.max(MIN_ARC_MS, Math.min(spanS * SECOND_MS, MAX_ARC_MS));
 }
 
+function keepArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
+  const { site, slots, originMs } = sky;
+  const { startMs, endMs } = teme;
+  const start = toLocalState(site, teme.start, startMs);
+  const end = toLocalState(site, teme.end, endMs);
+  const slot = takeSlot(slots, index);
+  writeArc({ arcs: slots.arcs, slot, originMs }, { start, end, startMs, endMs });
+  sky.queue.add(index, arcExpiryMs(teme) - LEAD_MS);
+  sky.source.onArc?.(slot, index, altitudeKmOf(teme.start.positionKm));
+}
+
 /** Gives an object its next arc, unless SGP4 shows that it can sleep after all. */
 function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: number): void {
   const orbit = createOrbit(elements);
-  const teme = stateAt(orbit, nowMs);
-  if (!teme) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
+  const start = stateAt(orbit, nowMs);
+  if (!start) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
 
-  const start = toLocalState(sky.site, teme, nowMs);
-  const upKm = start.positionKm[2] - SKY_FLOOR_KM;
+  const local = toLocalState(sky.site, start, nowMs);
+  const upKm = local.positionKm[2] - SKY_FLOOR_KM;
   if (upKm < 0) {
     const ceilingKmS2 = accelerationCeilingKmS2(elements, sky.site);
-    const downMs = timeToHorizonMs(upKm, start.velocityKmS[2], ceilingKmS2);
+    const downMs = timeToHorizonMs(upKm, local.velocityKmS[2], ceilingKmS2);
     if (downMs > MIN_SLEEP_MS) return sleep(sky, index, nowMs + downMs);
   }
 
-  const spanMs = arcSpanMs(teme);
-  const end = localStateAt(orbit, sky.site, nowMs + spanMs);
+  const endMs = nowMs + arcSpanMs(start);
+  const end = stateAt(orbit, endMs);
   if (!end) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
-  const slot = takeSlot(sky.slots, index);
-  writeArc(sky.slots.arcs, slot, start, end, skyTimeS(sky, nowMs), spanMs / SECOND_MS);
-  sky.queue.add(index, nowMs + spanMs - LEAD_MS);
-  sky.source.onArc?.(slot, index, altitudeKmOf(teme.positionKm));
+  keepArc(sky, index, { start, end, startMs: nowMs, endMs });
 }
 
-/** Returns the work that it took. */
+/** Gives an object a sleep or an arc from its elements, and returns the work that it took. */
 function visit(sky: SkyTracker, index: number, nowMs: number): number {
   const elements = sky.source.elementsAt(index);
-  if (!elements) return 1;
+  if (!elements) return GLANCE_WORK;
   const downMs = timeOutOfSightMs(createRoughOrbit(elements), sky.site, nowMs);
   if (downMs > 0) {
     sleep(sky, index, nowMs + downMs);
-    return 1;
+    return ROUGH_WORK;
   }
   follow(sky, index, elements, nowMs);
-  return SGP4_WORK;
+  return estimateOrbitWork(elements);
+}
+
+/** The same from its arc on the Globe, if it is well below the horizon or far away. Otherwise null. */
+function visitOnGlobe(sky: SkyTracker, index: number, nowMs: number): number | null {
+  const place = sky.source.globeArcAt?.(index);
+  if (!place) return null;
+  const temeKm: Vector = [0, 0, 0];
+  if (!readArc(place.arcs, place.slot, (nowMs - place.originMs) / SECOND_MS, temeKm)) return null;
+
+  const upKm = toLocalDirection(sky.site, temeKm, nowMs)[2] + sky.site.earthCentreKm[2];
+  const depthKm = SKY_FLOOR_KM - GLOBE_ARC_ERROR_KM - upKm;
+  const downMs = (depthKm / speedCeilingKmS(length(temeKm))) * SECOND_MS;
+  if (downMs > MIN_SLEEP_MS) {
+    sleep(sky, index, nowMs + downMs);
+    return GLANCE_WORK;
+  }
+
+  const samples = readArcSamples(place);
+  const isTooCoarse = samples.endMs - samples.startMs > arcSpanMs(samples.start);
+  if (isTooCoarse || arcExpiryMs(samples) < nowMs + MIN_SLEEP_MS) return null;
+  keepArc(sky, index, samples);
+  return BORROW_WORK;
 }
 
 function needsRestart({ originMs, latestMs }: SkyTracker, nowMs: number): boolean {
@@ -129,7 +177,7 @@ export function advanceSky(sky: SkyTracker, nowMs: number): boolean {
   for (let work = 0; work < STEP_WORK;) {
     const index = sky.queue.take(nowMs);
     if (index === undefined) return false;
-    work += visit(sky, index, nowMs);
+    work += visitOnGlobe(sky, index, nowMs) ?? visit(sky, index, nowMs);
   }
   return true;
 }

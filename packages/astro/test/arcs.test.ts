@@ -2,17 +2,18 @@ import { expect, test } from "vitest";
 
 import { measureGlobeArcErrorKm } from "@skyglint/tests/support/globe-arc";
 
-import { ARC_FLOATS, GLOBE_ARC_MS, readArc, writeGlobeArc } from "../src/arcs";
+import { ARC_FLOATS, GLOBE_ARC_MS, readArc, readArcSamples, writeGlobeArc } from "../src/arcs";
+import { stateAt } from "../src/orbit";
 import { spreadTimes } from "../src/spans";
 import { DAY_MS } from "../src/time";
 import { at, FALLING, ISS, MADE_UP_DAY, madeUpOrbit } from "./known-orbits";
 
 const SLOT = 1;
 
-function arcOf(orbit, originMs, startMs) {
-  const arcs = new Float32Array(2 * ARC_FLOATS);
-  writeGlobeArc(arcs, SLOT, orbit, originMs, startMs, GLOBE_ARC_MS);
-  return arcs;
+function writeArcOf(orbit, fromMs, arcs = new Float32Array(2 * ARC_FLOATS)) {
+  const place = { arcs, slot: SLOT, originMs: fromMs };
+  writeGlobeArc(place, orbit, { fromMs, toMs: fromMs + GLOBE_ARC_MS });
+  return place;
 }
 
 test.each(["station", "retrograde", "geostationary", "molniya", "transfer"])(
@@ -27,7 +28,7 @@ test.each(["station", "retrograde", "geostationary", "molniya", "transfer"])(
 );
 
 test("an arc gives a position for its own time and a moment more", () => {
-  const arcs = arcOf(ISS, at("12:00"), at("12:00"));
+  const { arcs } = writeArcOf(ISS, at("12:00"));
   expect([-60, -1, 841, 900].map((timeS) => readArc(arcs, SLOT, timeS, [0, 0, 0]))).toEqual([
     false,
     true,
@@ -36,9 +37,19 @@ test("an arc gives a position for its own time and a moment more", () => {
   ]);
 });
 
+test("an arc gives back the samples that it was made from", () => {
+  const { end, endMs } = readArcSamples(writeArcOf(ISS, at("12:00")));
+  const { positionKm, velocityKmS } = stateAt(ISS, at("12:12"));
+  expect({ endMs, ...end }).toEqual({
+    endMs: at("12:12"),
+    positionKm: positionKm.map((km) => expect.closeTo(km, 2)),
+    velocityKmS: velocityKmS.map((kmS) => expect.closeTo(kmS, 5)),
+  });
+});
+
 test("an object with no position empties its slot", () => {
   const timeMs = at("00:00") + 30 * DAY_MS;
-  const arcs = arcOf(ISS, timeMs, timeMs);
-  expect(writeGlobeArc(arcs, SLOT, FALLING, timeMs, timeMs, GLOBE_ARC_MS)).toBeNull();
+  const { arcs } = writeArcOf(ISS, timeMs);
+  writeArcOf(FALLING, timeMs, arcs);
   expect(readArc(arcs, SLOT, 0, [0, 0, 0])).toBe(false);
 });

@@ -2,6 +2,7 @@ import { expect, test, vi } from "vitest";
 
 import {
   catchUpSky,
+  createGlobeArcs,
   findSkyFaults,
   runSkyUntil,
   trackSky,
@@ -27,8 +28,12 @@ function listInSky(sky, timeMs) {
   return indexes;
 }
 
-test("the sky is right at every minute of an hour of running", () => {
-  const sky = trackSky(FLEET, UTRECHT, START_MS);
+test.each([
+  ["on its own", undefined],
+  ["from the Globe's arcs", createGlobeArcs(FLEET, START_MS)],
+  ["from arcs of which half have run out", createGlobeArcs(FLEET, START_MS - 7 * MINUTE_MS)],
+])("a sky started %s is right at every minute of an hour", (_, globeArcAt) => {
+  const sky = trackSky(FLEET, UTRECHT, START_MS, globeArcAt);
   for (let nowMs = START_MS; nowMs <= START_MS + HOUR_MS; nowMs += MINUTE_MS) {
     runSkyUntil(sky, nowMs);
     expect(findSkyFaults(sky, nowMs + 900)).toEqual([]);
@@ -47,13 +52,21 @@ test.each([
   expect(findSkyFaults(sky, START_MS + jumpMs)).toEqual([]);
 });
 
-test("a step of the first fill sets up at most 75 orbits", () => {
+test("a step of the first fill sets up at most 140 low orbits", () => {
   const sky = createSkyTracker(
     { count: 1000, elementsAt: () => SO_50.elements, observer: UTRECHT },
     at("18:03"),
   );
   expect(advanceSky(sky, at("18:03"))).toBe(true);
-  expect(listInSky(sky, at("18:03"))).toHaveLength(75);
+  expect(listInSky(sky, at("18:03"))).toHaveLength(140);
+});
+
+test("the Globe's arcs spare a new sky the elements of nine objects in ten", () => {
+  const elementsAt = vi.fn((index) => FLEET[index]);
+  const globeArcAt = createGlobeArcs(FLEET, START_MS);
+  const source = { count: FLEET.length, elementsAt, globeArcAt, observer: UTRECHT };
+  catchUpSky(createSkyTracker(source, START_MS), START_MS);
+  expect(elementsAt.mock.calls.length).toBeLessThan(FLEET.length / 10);
 });
 
 test("once filled, the sky looks at under one object in a hundred each second", () => {

@@ -1,7 +1,14 @@
 // The Globe's dots. Each follows an arc in the vertex shader, and the arcs are renewed in turn, so
 // that JavaScript touches a few dozen of them a second.
-import { ARC_FLOATS, GLOBE_ARC_MS, readArc, writeGlobeArc } from "@skyglint/astro/arcs";
+import {
+  ARC_FLOATS,
+  type ArcPlace,
+  GLOBE_ARC_MS,
+  readArc,
+  writeGlobeArc,
+} from "@skyglint/astro/arcs";
 import { altitudeKmOf } from "@skyglint/astro/earth";
+import { estimateOrbitWork } from "@skyglint/astro/orbit";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 import type { Vector } from "@skyglint/astro/vectors";
 
@@ -10,7 +17,9 @@ import { type DotStyler, HIDDEN } from "./dot-styles";
 
 /** A block is one draw call, and is uploaded whole when any of its arcs changes. */
 const BLOCK_SIZE = 4096;
-const ARCS_PER_SLICE = 140;
+/** As `estimateOrbitWork` counts it. */
+const SLICE_WORK = 190;
+const NO_DOT = -1;
 /** An arc outlasts its turn for renewal by this much, so that a busy moment makes no dot blink. */
 const SPARE_MS = 30 * SECOND_MS;
 const ROUND_MS = GLOBE_ARC_MS - SPARE_MS;
@@ -31,6 +40,8 @@ export interface Swarm {
   catalog: Catalog;
   blocks: Block[];
   size: number;
+  /** By row: the dot's place among all the blocks' slots, or `NO_DOT` until it has had an arc. */
+  dotOf: Int32Array;
   /** Replace it to change which dots show. */
   styler: DotStyler;
   shownCount: number;
@@ -73,6 +84,7 @@ export function createSwarm(
     catalog,
     blocks,
     size: ordered.length,
+    dotOf: new Int32Array(catalog.size).fill(NO_DOT),
     styler,
     shownCount: 0,
     revision: 0,
@@ -84,6 +96,12 @@ export function createSwarm(
 
 export function swarmTimeS(swarm: Swarm, nowMs: number): number {
   return (nowMs - swarm.originMs) / SECOND_MS;
+}
+
+export function findSwarmArc({ blocks, dotOf, originMs }: Swarm, row: number): ArcPlace | null {
+  const dot = dotOf[row]!;
+  if (dot === NO_DOT) return null;
+  return { arcs: blocks[Math.floor(dot / BLOCK_SIZE)]!.arcs, slot: dot % BLOCK_SIZE, originMs };
 }
 
 function setStyle(swarm: Swarm, block: Block, slot: number, style: number): void {
@@ -115,17 +133,20 @@ function isArcDue(swarm: Swarm, nowMs: number): boolean {
   return swarm.written < swarm.size || nextArcEndMs(swarm) - nowMs <= GLOBE_ARC_MS;
 }
 
-function writeNextArc(swarm: Swarm, nowMs: number): void {
+/** Returns the work that it took. */
+function writeNextArc(swarm: Swarm, nowMs: number): number {
   const dot = swarm.written % swarm.size;
   const block = swarm.blocks[Math.floor(dot / BLOCK_SIZE)]!;
   const slot = dot % BLOCK_SIZE;
   const row = block.rows[slot]!;
   const orbit = orbitAt(swarm.catalog, row)!;
-  const spanMs = nextArcEndMs(swarm) - nowMs;
-  const state = writeGlobeArc(block.arcs, slot, orbit, swarm.originMs, nowMs, spanMs);
-  setStyle(swarm, block, slot, state ? swarm.styler(row, altitudeKmOf(state.positionKm)) : HIDDEN);
+  const place = { arcs: block.arcs, slot, originMs: swarm.originMs };
+  const positionKm = writeGlobeArc(place, orbit, { fromMs: nowMs, toMs: nextArcEndMs(swarm) });
+  setStyle(swarm, block, slot, positionKm ? swarm.styler(row, altitudeKmOf(positionKm)) : HIDDEN);
   block.version++;
+  swarm.dotOf[row] = dot;
   swarm.written++;
+  return estimateOrbitWork(orbit.elements);
 }
 
 /** After the clock has gone back, every arc has run out, or the origin has grown too old. */
@@ -156,9 +177,8 @@ export function advanceSwarm(swarm: Swarm, nowMs: number): boolean {
     return true;
   }
 
-  for (let count = 0; count < ARCS_PER_SLICE && isArcDue(swarm, nowMs); count++) {
-    writeNextArc(swarm, nowMs);
-  }
+  let work = 0;
+  while (work < SLICE_WORK && isArcDue(swarm, nowMs)) work += writeNextArc(swarm, nowMs);
   return isArcDue(swarm, nowMs);
 }
 

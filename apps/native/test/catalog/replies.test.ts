@@ -30,6 +30,24 @@ test.each([
   ).toThrow(message);
 });
 
+test("elements keep every digit, sign and exponent", () => {
+  const exact = { ...elements, bstar: [-1.2345e-7, 1e21] };
+
+  expect(parse(parseElementsReply, { elements: exact })).toEqual(exact);
+});
+
+test("elements may have columns that only a newer app knows", () => {
+  const newer = { source: ["a]", "b"], covariance: [[1], [2]], ...elements };
+
+  expect(parse(parseElementsReply, { elements: newer })).toEqual(elements);
+});
+
+test("elements cut short are refused", () => {
+  const cut = JSON.stringify({ elements }).slice(0, -4);
+
+  expect(() => runToEnd(parseElementsReply(cut))).toThrow("Bad column: bstar");
+});
+
 test.each([
   ["a null", { bstar: [0, null] }, "Bad column: bstar"],
   ["an epoch that is no date", { epochMs: [0, 1e20] }, "Bad column: epochMs"],

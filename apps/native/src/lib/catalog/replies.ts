@@ -43,9 +43,10 @@ const ELEMENT_CHECKS: Checks<ElementColumns> = {
   bstar: isNumber,
 };
 
-const Unchecked = z.record(z.string(), z.unknown());
-const CatalogOutline = CatalogReply.extend({ objects: Unchecked });
-const ElementsOutline = z.object({ elements: Unchecked });
+const CatalogOutline = CatalogReply.extend({ objects: z.record(z.string(), z.unknown()) });
+
+/** Such as `"raan":[38.9,236]`. */
+const NUMBER_COLUMN = /"(\w+)":(\[[-+.,\deE]*\])/g;
 
 function* checkTable<Table extends { noradId: number[] }>(
   unchecked: Record<string, unknown>,
@@ -74,10 +75,17 @@ export function* parseCatalogReply(json: string): SlicedWork<CatalogReply> {
   return { ...outline, objects };
 }
 
-/** Throws unless `json` is a whole reply of `GET /elements`. */
+/**
+ * Throws unless `json` holds every column of `GET /elements`. It arrives whole at most syncs, while
+ * the Globe is in use, and parsing it at once would take four slices' time.
+ */
 export function* parseElementsReply(json: string): SlicedWork<ElementColumns> {
-  const outline = ElementsOutline.parse(JSON.parse(json));
-  const elements = yield* checkTable<ElementColumns>(outline.elements, ELEMENT_CHECKS);
+  const columns: Record<string, unknown> = {};
+  for (const [, field, values] of json.matchAll(NUMBER_COLUMN)) {
+    yield;
+    columns[field!] = JSON.parse(values!);
+  }
+  const elements = yield* checkTable<ElementColumns>(columns, ELEMENT_CHECKS);
   if (elements.noradId.length === 0) throw new Error("There are no element sets");
   return elements;
 }

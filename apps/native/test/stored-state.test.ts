@@ -6,13 +6,16 @@ import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 
 const COUNTER = {
   key: "counter",
-  version: 2,
   schema: z.object({ count: z.int() }),
   initial: { count: 0 },
 };
 
-function createServices() {
-  return { storage: createMemoryStorage(), crashReporter: { report: vi.fn() } };
+const UNREADABLE = '{"count":"seven"}';
+
+function createServices(stored) {
+  const storage = createMemoryStorage();
+  if (stored) storage.set("counter", stored);
+  return { storage, crashReporter: { report: vi.fn() } };
 }
 
 test("a change is there after a restart", () => {
@@ -24,15 +27,29 @@ test("a change is there after a restart", () => {
 });
 
 test.each([
-  ["cut short", '{"version":2,"state":{"cou'],
-  ["of the wrong shape", '{"version":2,"state":{"count":"seven"}}'],
-  ["from an earlier version", '{"version":1,"state":{"count":7}}'],
+  ["cut short", '{"cou'],
+  ["of the wrong shape", UNREADABLE],
   ["null", "null"],
 ])("a stored value that is %s gives way to the initial one", (_, text) => {
-  const services = createServices();
-  services.storage.set("counter", text);
+  expect(createStoredState(createServices(text), COUNTER).getState()).toEqual({ count: 0 });
+});
 
-  expect(createStoredState(services, COUNTER).getState()).toEqual({ count: 0 });
+test("a value that cannot be read outlasts the next change", () => {
+  const services = createServices(UNREADABLE);
+
+  createStoredState(services, COUNTER).setState({ count: 1 });
+
+  expect(services.storage.getString("counter.unreadable")).toBe(UNREADABLE);
+});
+
+test("a value that cannot be read is reported by its key alone", () => {
+  const services = createServices(UNREADABLE);
+
+  createStoredState(services, COUNTER);
+
+  expect(services.crashReporter.report).toHaveBeenCalledExactlyOnceWith(
+    new Error('The stored "counter" could not be read'),
+  );
 });
 
 test("a change that cannot be written is reported and kept in memory", () => {

@@ -12,7 +12,6 @@ import { createStoredState } from "./stored-state";
 export const favouritesStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "favourites",
-    version: 1,
     schema: z.object({ noradIds: z.array(NoradId) }),
     initial: { noradIds: [] },
   }),

@@ -32,7 +32,6 @@ type Places = z.infer<typeof Places>;
 export const placeStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "place",
-    version: 1,
     schema: Places,
     initial: { followsDevice: true, device: null, manual: null },
   }),

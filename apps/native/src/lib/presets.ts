@@ -10,7 +10,6 @@ import { createStoredState } from "./stored-state";
 export const presetsStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "presets",
-    version: 1,
     schema: z.object({ presets: z.array(FilterPreset) }),
     initial: { presets: [] },
   }),

@@ -17,7 +17,6 @@ export type Settings = z.infer<typeof Settings>;
 export const settingsStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "settings",
-    version: 1,
     schema: Settings,
     initial: Settings.parse({}),
   }),

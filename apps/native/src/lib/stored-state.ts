@@ -5,38 +5,43 @@ import type { Services } from "@/services/services";
 
 interface StoredStateOptions<State> {
   key: string;
-  /** Raise it to discard what earlier releases stored. A new field needs only a default. */
-  version: number;
+  version?: 1;
+  /**
+   * It must go on accepting what every earlier release stored. Give a new field a default, and
+   * convert an old shape with a union and a transform.
+   */
   schema: z.ZodType<State>;
   initial: NoInfer<State>;
-}
-
-function parseStored<State>(text: string, options: StoredStateOptions<State>): State {
-  try {
-    const { version, state } = JSON.parse(text);
-    return version === options.version ? options.schema.parse(state) : options.initial;
-  } catch {
-    // A damaged value must not stop the app from opening.
-    return options.initial;
-  }
 }
 
 /** A store that is read from the phone's storage at once, and written back on every change. */
 export function createStoredState<State>(
   { storage, crashReporter }: Pick<Services, "storage" | "crashReporter">,
-  options: StoredStateOptions<State>,
+  { key, schema, initial }: StoredStateOptions<State>,
 ): StoreApi<State> {
-  const { key, version, initial } = options;
-  const stored = storage.getString(key);
-  const store = createStore<State>(() => (stored ? parseStored(stored, options) : initial));
-
-  store.subscribe((state) => {
+  function write(name: string, text: string): void {
     try {
-      storage.set(key, JSON.stringify({ version, state }));
+      storage.set(name, text);
     } catch (error) {
       // The state lives on in memory, and the next change writes all of it again.
       crashReporter.report(error);
     }
-  });
+  }
+
+  function read(): State {
+    const text = storage.getString(key);
+    if (!text) return initial;
+    try {
+      return schema.parse(JSON.parse(text));
+    } catch {
+      // The app must still open. The copy outlasts the next change, for a later release to recover.
+      write(`${key}.unreadable`, text);
+      crashReporter.report(new Error(`The stored "${key}" could not be read`));
+      return initial;
+    }
+  }
+
+  const store = createStore(read);
+  store.subscribe((state) => write(key, JSON.stringify(state)));
   return store;
 }

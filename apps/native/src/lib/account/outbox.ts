@@ -28,7 +28,7 @@ const EMPTY: Outbox = { changes: [], notices: [] };
 
 /** Changes to favourites and presets that the account has yet to receive. */
 export const outboxStore = oncePerApp((services) =>
-  createStoredState(services, { key: "outbox", version: 1, schema: Outbox, initial: EMPTY }),
+  createStoredState(services, { key: "outbox", schema: Outbox, initial: EMPTY }),
 );
 
 /** It replaces any earlier change to the same item. A guest has no account to send it to. */

@@ -162,6 +162,19 @@ test("signing out ends the session on the server", async () => {
   await waitFor(async () => expect((await player.api.get("/me")).status).toBe(401));
 });
 
+test("a sign-out made offline ends the session when the server is back, after a restart too", async () => {
+  const player = await server.createPlayer();
+  const app = await openProfile({ player, offline: true });
+  await pressAndConfirm(app, "Sign out");
+  await waitFor(() => expect(app.readToasts()).toContain("Signed out"));
+  await app.restart();
+  await screen.findByText("Catalog not yet downloaded");
+
+  await app.setOnline(true);
+
+  await waitFor(async () => expect((await player.api.get("/me")).status).toBe(401));
+});
+
 test("a player who is warned of an unsent check-in can still sign out offline", async () => {
   const app = await openWithPendingCheckIn();
 

@@ -3,7 +3,7 @@ import { router, usePathname } from "expo-router";
 import { Platform } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { signIn, signOut } from "@/lib/session";
+import { signIn } from "@/lib/session";
 
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";
@@ -23,10 +23,9 @@ async function openWatchedApp(options) {
     ...options,
     prepare: ({ notifications }) => notifications.changePushToken("first"),
     async send(request, init) {
-      const path = request.url.replace(server.url, "");
-      const body = path.startsWith("/push-token") && (await request.clone().json());
+      const body = request.url.endsWith("/push-token") && (await request.clone().json());
       const response = await nodeFetch(request, init);
-      if (body && response.ok) accepted.push({ path, ...body });
+      if (body && response.ok) accepted.push(body);
       return response;
     },
   });
@@ -35,7 +34,7 @@ async function openWatchedApp(options) {
 }
 
 function upload(token) {
-  return { path: "/push-token", platform: Platform.OS, token };
+  return { platform: Platform.OS, token };
 }
 
 test.each(["/decay/27607", "/pass/25544-1798912345"])("a tap opens %s", async (url) => {
@@ -106,15 +105,4 @@ test("a token that the system replaces is uploaded", async () => {
   app.phone.notifications.changePushToken("second");
 
   await app.expectLast(upload("second"));
-});
-
-test("a sign-out made offline withdraws the token when the server is back", async () => {
-  const app = await openWatchedApp({ player: await server.createPlayer() });
-  await app.expectLast(upload("first"));
-  await app.setOnline(false);
-  await act(() => signOut(app.services));
-
-  await app.setOnline(true);
-
-  await app.expectLast({ path: "/push-token/forget", token: "first" });
 });

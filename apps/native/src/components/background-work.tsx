@@ -4,17 +4,21 @@ import { useOnForeground } from "@/hooks/use-on-foreground";
 import { useNotificationTaps } from "@/hooks/use-open-notification";
 import { usePushTokenSync } from "@/hooks/use-push-token-sync";
 import { useQueryRefresh } from "@/hooks/use-query-refresh";
+import { useOnServerBack } from "@/hooks/use-reachable";
 import { useReminderUpkeep } from "@/hooks/use-reminders";
 import { useSavedItemsSync } from "@/hooks/use-saved-items-sync";
 import { useServerProbe } from "@/hooks/use-server-probe";
 import { useServices } from "@/hooks/use-services";
 import { useFavouritesRadioDownload } from "@/hooks/use-transmitters";
 import { refreshPlace } from "@/lib/place";
+import { finishSignOut } from "@/lib/session";
 
 /** Everything that runs for as long as the app does, whichever screen is open. */
 export function BackgroundWork(): null {
   const services = useServices();
   useOnForeground(() => void refreshPlace(services));
+  useOnForeground(() => void finishSignOut(services));
+  useOnServerBack(() => void finishSignOut(services));
   useServerProbe();
   useQueryRefresh();
   useCatalogSync();

@@ -1,4 +1,4 @@
-import { syncPushToken } from "@/lib/notifications/push-token";
+import { uploadPushToken } from "@/lib/notifications/push-token";
 
 import { usePermission, type WatchedPermission } from "./use-permission";
 import { useServices } from "./use-services";
@@ -7,5 +7,5 @@ import { useServices } from "./use-services";
 export function usePushPermission(): WatchedPermission {
   const services = useServices();
   const { state, request } = usePermission(services.notifications.permission);
-  return { state, request: () => request().finally(() => syncPushToken(services)) };
+  return { state, request: () => request().finally(() => void uploadPushToken(services)) };
 }

@@ -1,3 +1,4 @@
+import type { CrashReporter } from "@/services/crash-reporter";
 import { type ErrorCode, RefusalBody } from "@skyglint/api/errors";
 
 const UNREACHABLE = "Skyglint cannot reach its server. Check your connection and try again.";
@@ -46,4 +47,9 @@ export function isRefusal(error: unknown, code: ErrorCode): boolean {
 /** A sentence for the user, whatever was thrown. */
 export function describeError(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED;
+}
+
+/** For work in the background, where a failed request is ordinary and anything else is a fault. */
+export function reportUnexpected(crashReporter: CrashReporter, error: unknown): void {
+  if (!(error instanceof ApiError)) crashReporter.report(error);
 }

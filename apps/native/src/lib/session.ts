@@ -5,10 +5,13 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Secrets } from "@/services/secrets";
 import type { Services } from "@/services/services";
 
+import { reportUnexpected } from "./api-error";
 import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
 const TOKEN_KEY = "session-token";
+/** The token of a session that has ended on this phone, but not yet on the server. */
+const LEFT_TOKEN_KEY = "left-session-token";
 
 const SessionUser = z.object({ id: z.string(), handle: z.string() });
 export type SessionUser = z.infer<typeof SessionUser>;
@@ -36,6 +39,7 @@ function createBearerMiddleware(store: StoreApi<Session>, secrets: Secrets): Mid
 
   return {
     async onRequest({ request }) {
+      if (request.headers.has("Authorization")) return;
       const header = isSignedIn() && (await readHeader());
       if (header) request.headers.set("Authorization", header);
     },
@@ -48,20 +52,16 @@ function createBearerMiddleware(store: StoreApi<Session>, secrets: Secrets): Mid
   };
 }
 
-function forgetToken({ secrets, crashReporter }: Services): Promise<void> {
-  return secrets.remove(TOKEN_KEY).catch(crashReporter.report);
-}
-
 export const sessionStore = oncePerApp((services) => {
+  const { api, secrets, crashReporter } = services;
   const store = createStoredState(services, {
     key: "session",
-    version: 1,
     schema: Session,
     initial: GUEST,
   });
   // The iOS keychain outlives the app, so a fresh install can find an old token there.
-  if (store.getState().status === "guest") void forgetToken(services);
-  services.api.use(createBearerMiddleware(store, services.secrets));
+  if (store.getState().status === "guest") secrets.remove(TOKEN_KEY).catch(crashReporter.report);
+  api.use(createBearerMiddleware(store, secrets));
   return store;
 });
 
@@ -74,9 +74,27 @@ export async function signIn(
   store.setState({ status: "signed-in", user: { id: user.id, handle: user.handle } });
 }
 
+/** Ends the left session on the server, which until then goes on pushing to this phone. */
+export async function finishSignOut({ api, secrets, crashReporter }: Services): Promise<void> {
+  try {
+    const token = await secrets.get(LEFT_TOKEN_KEY);
+    if (!token) return;
+    const headers = { Authorization: `Bearer ${token}` };
+    const { response } = await api.POST("/auth/sign-out", { headers });
+    if (response.ok || response.status === 401) await secrets.remove(LEFT_TOKEN_KEY);
+  } catch (error) {
+    reportUnexpected(crashReporter, error);
+  }
+}
+
+/** Takes effect at once, offline too. */
 export async function signOut(services: Services): Promise<void> {
+  const { secrets } = services;
   sessionStore(services).setState(GUEST);
-  await forgetToken(services);
+  const token = await secrets.get(TOKEN_KEY);
+  if (token) await secrets.set(LEFT_TOKEN_KEY, token);
+  await secrets.remove(TOKEN_KEY);
+  void finishSignOut(services);
 }
 
 export function rememberHandle(services: Services, handle: string): void {

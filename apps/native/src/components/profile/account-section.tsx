@@ -13,29 +13,27 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useMe } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
-import { confirmDeletion, confirmSignOut, deleteAccount, endSession } from "@/lib/account/leave";
+import { confirmDeletion, confirmSignOut, deleteAccount } from "@/lib/account/leave";
 import { describeError, isRefusal } from "@/lib/api-error";
+import { signOut } from "@/lib/session";
 import { toast } from "@/lib/toast";
 
 export function AccountSection(): ReactNode {
   const services = useServices();
   const me = useMe().data;
-  const signOut = useMutation({
-    mutationFn: () => endSession(services),
-    onSuccess: () => toast.info("Signed out"),
-  });
   const deletion = useMutation({
     mutationFn: () => deleteAccount(services),
     onSuccess: () => toast.success("Account deleted"),
   });
-  const busy = signOut.isPending || deletion.isPending;
 
   async function askToSignOut(): Promise<void> {
-    if (!busy && (await confirmSignOut(services))) signOut.mutate();
+    if (deletion.isPending || !(await confirmSignOut(services))) return;
+    await signOut(services);
+    toast.info("Signed out");
   }
 
   async function askToDelete(): Promise<void> {
-    if (!busy && (await confirmDeletion(services))) deletion.mutate();
+    if (!deletion.isPending && (await confirmDeletion(services))) deletion.mutate();
   }
 
   function signInAgain(): void {
@@ -52,12 +50,7 @@ export function AccountSection(): ReactNode {
           label="Change handle"
           onPress={() => router.push("/profile/handle")}
         />
-        <SettingsRow
-          destructive
-          icon={IconLogout}
-          label={signOut.isPending ? "Signing out…" : "Sign out"}
-          onPress={askToSignOut}
-        />
+        <SettingsRow destructive icon={IconLogout} label="Sign out" onPress={askToSignOut} />
         <SettingsRow
           destructive
           icon={IconTrash}

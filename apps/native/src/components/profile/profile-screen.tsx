@@ -51,7 +51,7 @@ export function ProfileScreen(): ReactNode {
       <SavedSection />
       <PreferencesSection />
       <PassSettings />
-      {user && <AccountSection />}
+      {user && <AccountSection key={user.id} />}
       <SettingsSection>
         <SettingsRow
           icon={IconInfoCircle}

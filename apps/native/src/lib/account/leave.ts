@@ -30,12 +30,6 @@ export function confirmSignOut(services: Services): Promise<boolean> {
   });
 }
 
-export async function endSession(services: Services): Promise<void> {
-  // Signing out works offline too. The server's session then lapses, with nobody holding its token.
-  await services.api.POST("/auth/sign-out").catch(() => {});
-  await signOut(services);
-}
-
 export function confirmDeletion({ dialogs }: Services): Promise<boolean> {
   return dialogs.confirm({
     title: "Delete your account?",

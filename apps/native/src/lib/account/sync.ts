@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 
-import { ApiError, unwrap } from "@/lib/api-error";
+import { reportUnexpected, unwrap } from "@/lib/api-error";
 import { favouritesStore, replaceFavourites } from "@/lib/favourites";
 import { isFinalRefusal } from "@/lib/final-refusal";
 import { formatNumber } from "@/lib/format/numbers";
@@ -90,9 +90,7 @@ async function exchange(services: Services): Promise<void> {
 export function syncSavedItems(services: Services): Promise<void> {
   const run = runOf(services);
   run.current ??= exchange(services)
-    .catch((error) => {
-      if (!(error instanceof ApiError)) services.crashReporter.report(error);
-    })
+    .catch((error) => reportUnexpected(services.crashReporter, error))
     .finally(() => (run.current = null));
   return run.current;
 }

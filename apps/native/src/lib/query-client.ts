@@ -5,13 +5,17 @@ import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-cl
 import type { Services } from "@/services/services";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { ApiError } from "./api-error";
+import { ApiError, reportUnexpected } from "./api-error";
 import { oncePerApp } from "./once-per-app";
 import { onAccountLeft, sessionStore } from "./session";
 
 const MOST_RETRIES = 2;
+const STORAGE_KEY = "queries";
 /** Long enough for a trip to a dark site with no signal. */
 const STORED_FOR_MS = 7 * DAY_MS;
+
+/** When an account last left this phone. The library dates its data by the real time, so this does. */
+const departureOf = oncePerApp(() => ({ atMs: 0 }));
 
 // A 4xx would only be repeated, and a server out of reach is asked again when it is back.
 function shouldRetry(failures: number, error: Error): boolean {
@@ -20,21 +24,24 @@ function shouldRetry(failures: number, error: Error): boolean {
 }
 
 export const queryClientOf = oncePerApp((services) => {
-  function onError(error: Error): void {
-    if (!(error instanceof ApiError)) services.crashReporter.report(error);
-  }
-
+  const onError = (error: Error): void => reportUnexpected(services.crashReporter, error);
   const client = new QueryClient({
     queryCache: new QueryCache({ onError }),
     mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // The phone's own idea of being online is often wrong, so every request is tried.
       queries: { networkMode: "always", staleTime: MINUTE_MS, gcTime: DAY_MS, retry: shouldRetry },
-      mutations: { networkMode: "always", gcTime: 0 },
+      mutations: { networkMode: "always" },
     },
   });
 
-  onAccountLeft(services, () => void client.resetQueries());
+  onAccountLeft(services, () => {
+    // The stored copy lags by a second, and the app may be closed within it.
+    departureOf(services).atMs = Date.now();
+    services.storage.remove(STORAGE_KEY);
+    client.getMutationCache().clear();
+    void client.resetQueries();
+  });
   sessionStore(services).subscribe(({ status }, previous) => {
     if (status === "signed-in" && previous.status !== status) void client.invalidateQueries();
   });
@@ -43,14 +50,15 @@ export const queryClientOf = oncePerApp((services) => {
 
 /** Keeps what was fetched for use offline. A new release starts afresh: its types may differ. */
 export function createPersistOptions(
-  { storage }: Services,
+  services: Services,
   release: string,
 ): Omit<PersistQueryClientOptions, "queryClient"> {
+  const { storage } = services;
   return {
     buster: release,
     maxAge: STORED_FOR_MS,
     persister: createAsyncStoragePersister({
-      key: "queries",
+      key: STORAGE_KEY,
       storage: {
         getItem: (key) => storage.getString(key),
         setItem: (key, value) => storage.set(key, value),
@@ -59,9 +67,11 @@ export function createPersistOptions(
     }),
     dehydrateOptions: {
       // The default drops good data as soon as a refresh of it fails, which is when it is needed.
-      // The library dates its data by the real time, not by our clock.
       shouldDehydrateQuery: ({ state, meta }) =>
-        Date.now() - state.dataUpdatedAt < STORED_FOR_MS && meta?.stored !== false,
+        state.dataUpdatedAt > Math.max(Date.now() - STORED_FOR_MS, departureOf(services).atMs) &&
+        meta?.stored !== false,
+      // One that was waiting its turn would come back with no way to run, and block all after it.
+      shouldDehydrateMutation: () => false,
     },
   };
 }

@@ -11,7 +11,7 @@ import { serverForFile } from "../support/app/server";
 
 const server = serverForFile({ jobs: ["catalog"] });
 
-const SETTINGS = "/profile/notifications";
+const SETTINGS = "/notification-settings";
 const TOGGLE = {
   route: "/toggle",
   extraRoutes: { "(details)/toggle": () => <SubscribeToggle noradId={25544} /> },

@@ -1,2 +1,7 @@
-// Profile's page again, inside the modal, so that going back from it returns to the inbox.
-export { NotificationSettingsScreen as default } from "@/components/notifications/notification-settings-screen";
+import type { ReactNode } from "react";
+
+import { NotificationSettingsScreen } from "@/components/notifications/notification-settings-screen";
+
+export default function NotificationSettingsRoute(): ReactNode {
+  return <NotificationSettingsScreen />;
+}

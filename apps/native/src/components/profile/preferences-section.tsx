@@ -27,7 +27,7 @@ export function PreferencesSection(): ReactNode {
       <SettingsRow
         icon={IconBell}
         label="Notifications"
-        onPress={() => router.push("/profile/notifications")}
+        onPress={() => router.push("/notification-settings")}
       />
       <SwitchRow
         icon={IconMoon}

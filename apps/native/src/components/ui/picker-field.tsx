@@ -7,6 +7,9 @@ import { useColours } from "@/hooks/use-colours";
 import { Field, FIELD_BOX } from "./field";
 import { PickerFace, type PickerFieldProps } from "./picker-face";
 
+/** TalkBack skips a view whose opacity is 0. */
+const ALL_BUT_UNSEEN = 0.01;
+
 /** Android's picker opens its own list. It lies unseen over a face that matches our other fields. */
 export function PickerField<Value>({
   options,
@@ -25,7 +28,7 @@ export function PickerField<Value>({
           mode="dropdown"
           selectedValue={chosen}
           onValueChange={(_, index) => onChange(options[index]!.value)}
-          style={[StyleSheet.absoluteFill, { opacity: 0, backgroundColor: raised }]}
+          style={[StyleSheet.absoluteFill, { opacity: ALL_BUT_UNSEEN, backgroundColor: raised }]}
         >
           {options.map(({ label }, index) => (
             <Picker.Item

@@ -19,11 +19,13 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
 }
 
-export function Text({ variant = "body", className, ...props }: TextProps): ReactNode {
+export function Text({ variant = "body", className, style, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={twMerge("text-ink font-sans text-sm", VARIANTS[variant], className)}
+      // Shrinking leaves a set line height as it is, so iOS may go on until the text is a speck.
+      style={props.adjustsFontSizeToFit ? [{ lineHeight: undefined }, style] : style}
       {...props}
     />
   );

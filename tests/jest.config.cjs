@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // A time with no zone is read as local, a mistake that a machine on UTC would hide.
 process.env.TZ = "America/New_York";
 // The app follows the system's locale, which must not decide whether a test passes.
@@ -56,6 +58,10 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
+  // A worker often waits for its server, so Jest's spare core would go unused.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Each file leaves about 250 MB behind, which would soon exhaust a worker that lived on.
+  workerIdleMemoryLimit: "1GB",
   testTimeout: 120_000,
   slowTestThreshold: 60,
 };

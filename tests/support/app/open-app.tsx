@@ -17,6 +17,10 @@ import { createTestPhone } from "./phone";
 const ROUTES_FOLDER = join(__dirname, "../../../apps/native/src/app");
 const ALL_GRANTED = { camera: "granted", location: "granted", notifications: "granted" };
 
+// Loaded now, when no time limit runs: with a cold cache, compiling one screen can outlast any wait.
+const appRoutes = getMockContext(ROUTES_FOLDER);
+for (const file of appRoutes.keys()) appRoutes(file);
+
 let closeRunningApp = null;
 
 afterEach(() => {

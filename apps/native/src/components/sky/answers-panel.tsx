@@ -5,7 +5,6 @@ import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import { Fragment, type ReactNode } from "react";
 
-import { Badge } from "@/components/ui/badge";
 import { Hairline } from "@/components/ui/hairline";
 import { type Glyph, Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -38,11 +37,10 @@ function AnswerRow({ answer, isBest }: { answer: Answer; isBest: boolean }): Rea
   const { id, kind, name, description } = answer;
   return (
     <ListRow
-      title={name}
+      title={isBest ? name : `or ${name}`}
       facts={description}
       accessibilityLabel={`${isBest ? "Likeliest" : "Or"}: ${name}. ${description}`}
       leading={<Icon icon={ICONS[kind]} colour={isBest ? "glint" : "muted"} />}
-      trailing={isBest && <Badge label="Likeliest" tone="glint" />}
       onPress={typeof id === "number" ? () => pickObject(services, id) : undefined}
     />
   );
@@ -56,7 +54,7 @@ export function AnswersPanel({ sky, question }: { sky: Sky; question: Question }
 
   return (
     <SkyPanel
-      title={hasNoMatch ? "No good match" : "That light could be"}
+      title={hasNoMatch ? "No good match" : "That light is probably"}
       aside={!isFetchedAfterMount && <Spinner />}
       onClose={() => leaveMode(services)}
     >

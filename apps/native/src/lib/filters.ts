@@ -9,7 +9,7 @@ import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
 export const filtersStore = oncePerApp((services) =>
-  createStoredState(services, { key: "filters", version: 1, schema: Filters, initial: NO_FILTERS }),
+  createStoredState(services, { key: "filters", schema: Filters, initial: NO_FILTERS }),
 );
 
 /** A preset will do as the change: its id and name are left out. */

@@ -34,7 +34,6 @@ function findUserId(services: Services): string | null {
 export const checkInQueue = oncePerApp((services) => {
   const store = createStoredState(services, {
     key: "check-in-queue",
-    version: 1,
     schema: Queue,
     initial: EMPTY,
   });

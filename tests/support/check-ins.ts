@@ -26,7 +26,7 @@ export function claimFor(
     noradId,
     ...server.catalog.find((object) => object.noradId === noradId).elements,
   };
-  const below = groundPositionAt(createOrbit(elements), atMs);
+  const below = groundPositionAt(createOrbit(elements), atMs)!;
   return aimAt(elements, { id: randomUUID(), place: place ?? below, atMs, errorDeg });
 }
 

@@ -1,4 +1,4 @@
-import { get, set } from "es-toolkit/compat";
+import { set } from "es-toolkit/compat";
 import fc from "fast-check";
 
 const ODD_NUMBERS = [
@@ -37,6 +37,8 @@ const ODD_TEXTS = [
   ["__proto__", "constructor", "9".repeat(400), "x".repeat(5000)],
 ].flat();
 
+const otherType = fc.constantFrom(null, true, 7, "7", [], [null], {});
+
 const oddNumber = fc.oneof({ arbitrary: fc.constantFrom(...ODD_NUMBERS), weight: 4 }, fc.double());
 
 const oddText = fc.oneof(
@@ -57,27 +59,14 @@ export function oddTextFor(text) {
 }
 
 /** Mostly of the value's own type, since another would seldom get past validation. */
-function oddValueFor(value) {
+export function oddValueFor(value) {
   const sameType = typeof value === "string" ? oddTextFor(value) : oddNumber;
-  return fc.oneof({ arbitrary: sameType, weight: 9 }, fc.jsonValue({ maxDepth: 1 }));
+  return fc.oneof({ arbitrary: sameType, weight: 9 }, otherType);
 }
 
-/** The path of keys to everything that a JSON value holds. */
-export function listPlaces(value) {
-  if (typeof value !== "object" || value === null) return [];
-  return Object.keys(value).flatMap((key) => [
-    [key],
-    ...listPlaces(value[key]).map((place) => [key, ...place]),
-  ]);
-}
-
-/** One of these places in a JSON value, and something odd to put there. */
-export function oddChange(value, places: string[][]) {
-  return fc
-    .constantFrom(...places)
-    .chain((place) =>
-      fc.record({ place: fc.constant(place), odd: oddValueFor(get(value, place)) }),
-    );
+/** What breaks PostgreSQL most often. Every field is sent these, whatever the seed draws. */
+export function listUsualSuspects(value) {
+  return typeof value === "string" ? [`${value}\0`, `${value}\ud800`] : [2 ** 31, Infinity];
 }
 
 export function withChanges(value, changes) {

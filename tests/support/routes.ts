@@ -107,11 +107,7 @@ const EXAMPLES = {
 export async function listRoutes(server) {
   const { paths } = (await server.api.get("/openapi.json")).body;
   return Object.keys(paths).flatMap((path) =>
-    Object.keys(paths[path]).map((method) => {
-      const { parameters = [], requestBody } = paths[path][method];
-      const takesInput = parameters.some((part) => part.in !== "header") || Boolean(requestBody);
-      return { route: `${method.toUpperCase()} ${path}`, parameters, takesInput };
-    }),
+    Object.keys(paths[path]).map((method) => `${method.toUpperCase()} ${path}`),
   );
 }
 

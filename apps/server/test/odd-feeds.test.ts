@@ -1,15 +1,22 @@
+import { uniqBy } from "es-toolkit";
+import { get } from "es-toolkit/compat";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { AircraftList } from "@skyglint/api/aircraft";
 import { fetchAircraft } from "@skyglint/feeds/aircraft";
-import { listPlaces, oddChange, toOddJson, withChanges } from "@skyglint/tests/support/odd-values";
+import {
+  listUsualSuspects,
+  oddValueFor,
+  toOddJson,
+  withChanges,
+} from "@skyglint/tests/support/odd-values";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 
 const SEED = 1957;
-const RUNS = 12;
+const RUNS = 10;
 
-/** How a reply is taken apart and put together again, and which of its places lie inside a row. */
+/** How a reply is taken apart and put together again, and the column of each place in a row. */
 function table(separator) {
   return {
     parse: (text) =>
@@ -18,25 +25,55 @@ function table(separator) {
         .split(/\r?\n/)
         .map((line) => line.split(separator)),
     format: (lines) => lines.map((cells) => cells.join(separator)).join("\n"),
-    isInRow: ([line, column]) => line > 0 && column,
+    columnOf: ([line, column]) => line > 0 && column,
   };
 }
 
 function json(rowDepth) {
-  return { parse: JSON.parse, format: toOddJson, isInRow: (place) => place.length > rowDepth };
+  return {
+    parse: JSON.parse,
+    format: toOddJson,
+    columnOf: (place) => place.slice(rowDepth).join(),
+  };
 }
 
+const RSS_TEXT = /(?<=<title>|<link>|<pubDate>|CDATA\[|<p>|href=")([^<"\]]+)/;
+
+/** In each item, markup and text take turns. */
 const rss = {
-  parse: (text) => text.split(/(?<=<title>|<link>|<pubDate>|CDATA\[|<p>|href=")([^<"\]]+)/),
-  format: (parts) =>
-    parts.map((part, index) => (index % 2 ? String(part).replaceAll("<", "&lt;") : part)).join(""),
-  isInRow: ([index]) => index % 2 === 1,
+  parse: (text) => text.split(/(?=<item>)/).map((item) => item.split(RSS_TEXT)),
+  format: (items) =>
+    items
+      .flatMap((parts) =>
+        parts.map((part, index) => (index % 2 ? String(part).replaceAll("<", "&lt;") : part)),
+      )
+      .join(""),
+  columnOf: ([item, part]) => item > 0 && part % 2 === 1 && part,
 };
 
+/** The path of keys to everything that a JSON value holds. */
+function listPlaces(value) {
+  if (typeof value !== "object" || value === null) return [];
+  return Object.keys(value).flatMap((key) => [
+    [key],
+    ...listPlaces(value[key]).map((place) => [key, ...place]),
+  ]);
+}
+
+/** One of these places in a JSON value, and something odd to put there. */
+function oddChange(value, places) {
+  return fc
+    .constantFrom(...places)
+    .chain((place) =>
+      fc.record({ place: fc.constant(place), odd: oddValueFor(get(value, place)) }),
+    );
+}
+
 /** Has the feed at `path` answer with `count` odd values in its usual reply, and calls `check`. */
-async function checkOddReplies(server, { path, form, count, numRuns }, check) {
+async function checkOddReplies(server, { path, form, count }, check) {
   const reply = form.parse(await (await fetch(server.feeds.url + path)).text());
-  const change = oddChange(reply, listPlaces(reply).filter(form.isInRow));
+  const places = listPlaces(reply).filter(form.columnOf);
+  const change = oddChange(reply, places);
   const property = fc.asyncProperty(
     fc.array(change, { minLength: count, maxLength: count }),
     async (changes) => {
@@ -47,7 +84,15 @@ async function checkOddReplies(server, { path, form, count, numRuns }, check) {
       await check();
     },
   );
-  await fc.assert(property, { seed: SEED, numRuns, endOnFailure: true });
+  const examples = uniqBy(places.toReversed(), form.columnOf).map((place) => [
+    [{ place, odd: listUsualSuspects(get(reply, place))[0] }],
+  ]);
+  await fc.assert(property, {
+    seed: SEED,
+    examples,
+    numRuns: examples.length + RUNS,
+    endOnFailure: true,
+  });
 }
 
 // Each count is as high as it can be while most of that feed's rows stay whole.
@@ -73,7 +118,7 @@ test.each([
   const server = await startOwnServer({ jobs: ["catalog"] });
   server.context.feeds.celestrak.elementQueries = [];
 
-  await checkOddReplies(server, { path, form, count, numRuns: RUNS }, async () => {
+  await checkOddReplies(server, { path, form, count }, async () => {
     expect(await server.runJob(job), server.logLines.at(-2)).toBe("succeeded");
     expect(await server.runJob("events"), server.logLines.at(-2)).toBe("succeeded");
     expect((await server.api.get(route)).status).toBe(200);
@@ -86,7 +131,7 @@ test.each([
 ])("an object still opens when %s sends odd values", async (path) => {
   const server = await startOwnServer({ jobs: ["catalog", "descriptions"] });
 
-  await checkOddReplies(server, { path, form: json(0), count: 1, numRuns: 3 * RUNS }, async () => {
+  await checkOddReplies(server, { path, form: json(0), count: 1 }, async () => {
     await server.context.db.$client.query(
       "update descriptions set refresh_at = null; delete from rate_limits",
     );
@@ -101,7 +146,7 @@ test("aircraft with odd values are listed by the contract or skipped", async () 
 
   await checkOddReplies(
     server,
-    { path: "/aircraft/52/5/97", form: json(2), count: 20, numRuns: RUNS },
+    { path: "/aircraft/52/5/97", form: json(2), count: 20 },
     async () => {
       const { rows } = await fetchAircraft(server.context.feeds, {
         latDeg: 52,

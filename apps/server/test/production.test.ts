@@ -1,10 +1,13 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { readMailedCode } from "@skyglint/tests/support/players";
 
 import { HUBBLE, ISS, SO_50, withElements } from "./catalog-support";
 import { PATIENTLY, settingsFor, startEntry, startProductionServer } from "./production-support";
+
+// A test here waits on up to two processes, each of which compiles the server as it starts.
+vi.setConfig({ testTimeout: 180_000 });
 
 /** A test server that lends its database and stand-ins. Production reads the real clock. */
 function startHost() {

@@ -1,3 +1,5 @@
+import { memoize } from "es-toolkit";
+
 /** Stands for a figure that is not known. */
 export const UNKNOWN = "—";
 
@@ -5,9 +7,8 @@ export type Decimals = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7;
 type Figure = number | null | undefined;
 
 // Hermes takes far longer to make a formatter than to use one.
-const FORMATS = Array.from(
-  { length: 8 },
-  (_, digits) =>
+const formatOf = memoize(
+  (digits: Decimals) =>
     new Intl.NumberFormat(undefined, {
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
@@ -23,7 +24,9 @@ export function formatNumber(value: Figure, decimals: Decimals = 0): string {
   if (!isKnown(value)) return UNKNOWN;
   // What rounds to nothing would otherwise keep its minus sign.
   const isZero = Math.abs(value) < 0.5 / 10 ** decimals;
-  return FORMATS[decimals]!.format(isZero ? 0 : value).replace("-", "−");
+  return formatOf(decimals)
+    .format(isZero ? 0 : value)
+    .replace("-", "−");
 }
 
 /** "1 object", "2 objects". */

@@ -19,9 +19,7 @@ async function restore({ storage, secrets }) {
 
 test("everything that release 0.1.0 stored opens whole", async () => {
   const send = jest.fn(() => Promise.reject(new Error("fetch failed: offline")));
-  const app = await openApp(server, { send });
-  app.close();
-  await restore(app.phone);
+  const app = await openApp(server, { send, prepare: restore });
 
   await app.restart("/profile");
 

@@ -5,7 +5,6 @@ import type { Services } from "@/services/services";
 
 interface StoredStateOptions<State> {
   key: string;
-  version?: 1;
   /**
    * It must go on accepting what every earlier release stored. Give a new field a default, and
    * convert an old shape with a union and a transform.

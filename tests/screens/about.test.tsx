@@ -6,7 +6,7 @@ import { openApp } from "../support/app/open-app";
 import { pressButtons } from "../support/app/press";
 import { serverForFile } from "../support/app/server";
 
-const server = serverForFile({ jobs: [] });
+const server = serverForFile();
 const openAbout = () => openApp(server, { route: "/about", offline: true });
 
 test("About shows the app's version", async () => {

@@ -174,7 +174,7 @@ test("a handle with a space in it is refused with the rule that it breaks", asyn
 test("a newcomer who keeps the made-up handle is asked again on Profile", async () => {
   const app = await openHandleStep();
 
-  await pressButton(app, /^Stay spotter_\d+ for now$/);
+  await pressButton(app, /^Keep spotter_\d+ for now$/);
 
   expect(await screen.findByText(/We made up your handle/)).toBeOnTheScreen();
 });

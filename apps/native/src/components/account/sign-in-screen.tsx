@@ -43,7 +43,7 @@ export function SignInScreen(): ReactNode {
       )}
       {step === "handle" && (
         <HandleForm onSaved={finish}>
-          <TextButton label={`Stay ${user?.handle} for now`} onPress={finish} />
+          <TextButton label={`Keep ${user?.handle} for now`} onPress={finish} />
         </HandleForm>
       )}
       {step === "not-needed" && (

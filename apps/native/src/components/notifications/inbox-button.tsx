@@ -1,5 +1,5 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -8,7 +8,6 @@ import { useUnreadCount } from "@/hooks/use-inbox";
 import { formatNumber } from "@/lib/format/numbers";
 
 export function InboxButton(): ReactNode {
-  const router = useRouter();
   const unread = useUnreadCount();
   return (
     <View>

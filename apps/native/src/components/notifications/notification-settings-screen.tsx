@@ -53,8 +53,8 @@ function Settings(): ReactNode {
   return (
     <ScrollScreen onRefresh={query.refetch}>
       <Text variant="muted">
-        Every alert goes to your inbox in Events. At most {MAX_PUSHES_PER_DAY} a day also appear on
-        your phone, favourites first.
+        Every alert goes to your inbox. At most {MAX_PUSHES_PER_DAY} a day also appear on your
+        phone, favourites first.
       </Text>
       <PermissionBanner permission={permission} />
       {failure ? (

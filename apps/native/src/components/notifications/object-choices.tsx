@@ -1,7 +1,7 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconBellOff from "@tabler/icons-react-native/IconBellOff";
 import IconX from "@tabler/icons-react-native/IconX";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Icon } from "@/components/ui/icon";
@@ -20,7 +20,6 @@ interface ObjectChoiceProps {
 }
 
 function ObjectChoice({ noradId, enabled, onRemove }: ObjectChoiceProps): ReactNode {
-  const router = useRouter();
   const name = useCatalogObject(noradId)?.name ?? `Object ${noradId}`;
   return (
     <ListRow

@@ -1,8 +1,8 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SIGN_IN } from "@/components/account/players-only";
 import { Banner } from "@/components/ui/banner";
 import { RowGroup } from "@/components/ui/row-group";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -19,7 +19,6 @@ import { PermissionBanner } from "./permission-banner";
 /** Turns one object's conjunction and decay alerts on or off, whether or not it is a favourite. */
 export function SubscribeToggle({ noradId }: { noradId: number }): ReactNode {
   const { dialogs } = useServices();
-  const router = useRouter();
   const signedIn = useSession().status === "signed-in";
   const isFavourite = useIsFavourite(noradId);
   const permission = usePushPermission();
@@ -32,9 +31,9 @@ export function SubscribeToggle({ noradId }: { noradId: number }): ReactNode {
       title: "Sign in for alerts",
       message:
         "With a free account, Skyglint tells you when this object has a close approach or is coming down.",
-      action: "Sign in",
+      action: SIGN_IN.label,
     });
-    if (agreed) router.push("/sign-in");
+    if (agreed) SIGN_IN.onPress();
   }
 
   function follow(enabled: boolean): void {

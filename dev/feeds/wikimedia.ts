@@ -24,7 +24,8 @@ function formatSummary({ title, summary }: EncyclopediaEntry): object {
   return {
     type: "standard",
     title,
-    extract: summary,
+    // The app credits Wikipedia for whatever this feed sends, and does so in a replay too.
+    extract: `${summary} (This is Skyglint’s sample text, not Wikipedia’s.)`,
     content_urls: { desktop: { page: toArticleUrl(title) } },
   };
 }

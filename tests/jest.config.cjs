@@ -21,7 +21,23 @@ const PACKAGES_TO_COMPILE = [
   "uniwind",
 ];
 
-function createProject(platform) {
+// The acceptance checks run on both platforms. Of the rest, Android repeats the files that meet
+// what differs there: the back button, pickers, keyboards, motion sensors and notifications.
+const SCREENS_ON_ANDROID = [
+  "device-adapters",
+  "filters",
+  "globe",
+  "location",
+  "onboarding",
+  "pushes",
+  "reminders",
+  "shared-pieces",
+  "shell",
+  "sign-in",
+  "sky",
+];
+
+function createProject(platform, screens) {
   const { haste, moduleFileExtensions, moduleNameMapper, setupFiles, transform } = require(
     `jest-expo/${platform}/jest-preset`,
   );
@@ -31,7 +47,10 @@ function createProject(platform) {
     displayName: platform,
     rootDir: `${__dirname}/..`,
     roots: ["<rootDir>/tests"],
-    testMatch: ["<rootDir>/tests/{acceptance,screens}/**/*.test.tsx"],
+    testMatch: [
+      "<rootDir>/tests/acceptance/*.test.tsx",
+      ...screens.map((name) => `<rootDir>/tests/screens/${name}.test.tsx`),
+    ],
     testEnvironment: "<rootDir>/tests/support/app/environment.cjs",
     resolver: "<rootDir>/tests/support/app/resolver.cjs",
     setupFiles: [...setupFiles, "<rootDir>/tests/support/app/native-edges.ts"],
@@ -57,7 +76,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject("ios"), createProject("android")],
+  projects: [createProject("ios", ["*"]), createProject("android", SCREENS_ON_ANDROID)],
   // A worker often waits for its server, so Jest's spare core would go unused.
   maxWorkers: Math.min(availableParallelism(), 4),
   // Each file leaves about 250 MB behind, which would soon exhaust a worker that lived on.

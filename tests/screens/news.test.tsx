@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
+import { Image } from "expo-image";
 
 import { RelatedNews } from "@/components/news/related-news";
 import { DAY_MS } from "@skyglint/astro/time";
@@ -13,13 +14,16 @@ import { serverForFile } from "../support/app/server";
 
 const server = serverForFile({ jobs: ["catalog", "launch-schedule", "news"] });
 const REBOOST = "Station Raises Its Orbit Ahead of a Busy Week";
+const PICTURED = "![The station at dawn](https://example.org/dawn.jpg)\n\n_Credit: NASA_";
+const DIARY = "The Hubble Space Telescope had a quiet day.";
 
 beforeAll(async () => {
   const archive = range(1, 16).map((day) => ({
     title: `Hubble Diary, Day ${day}`,
     url: `https://example.org/diary/${day}/`,
     publishedAt: new Date(Date.UTC(2026, 10, day, 12)),
-    html: "<p>The Hubble Space Telescope had a quiet day.</p>",
+    summary: DIARY,
+    html: `<p>${DIARY}</p><img src="https://example.org/diary/${day}.jpg">`,
   }));
   await server.scriptFeed({ path: "/nasa", body: formatNasaFeed(archive) });
   await server.runJob("news");
@@ -30,6 +34,11 @@ async function openArticle(title, options) {
   await pressButton(app, title);
   await screen.findByRole("heading", { name: title });
   return app;
+}
+
+function openHubbleNews() {
+  const extraRoutes = { related: () => <RelatedNews noradId={20580} /> };
+  return openApp(server, { route: "/related", extraRoutes });
 }
 
 /** Changes an article on its way to the phone, to what the server itself would never send. */
@@ -52,6 +61,16 @@ test("the list runs on past the first page, to articles old enough to show a dat
   expect(await scrollDownTo("NASA · Nov 1, 2026")).toBeOnTheScreen();
 });
 
+test("a row whose picture does not load shows its summary in place of an empty frame", async () => {
+  await openHubbleNews();
+  const row = await findRow("Hubble Diary, Day 15");
+
+  fireEvent(row.UNSAFE_getByType(Image), "error");
+
+  expect(row.getByText(DIARY)).toBeOnTheScreen();
+  expect(row.UNSAFE_queryByType(Image)).toBeNull();
+});
+
 test("a body is drawn from its Markdown", async () => {
   await openArticle(REBOOST);
   expect(screen.getByRole("heading", { name: "Why the station needs a push" })).toBeOnTheScreen();
@@ -66,10 +85,18 @@ test("a body turns red in night mode", async () => {
 });
 
 test("a picture in a body has its description and a smaller caption", async () => {
-  const bodyMd = "![The station at dawn](https://example.org/dawn.jpg)\n\n_Credit: NASA_";
-  await openArticle(REBOOST, { send: rewriteArticle({ bodyMd }) });
+  await openArticle(REBOOST, { send: rewriteArticle({ bodyMd: PICTURED }) });
   expect(await screen.findByLabelText("The station at dawn")).toBeOnTheScreen();
   expect(screen.getByText("Credit: NASA")).toHaveStyle({ fontSize: 14 });
+});
+
+test("a picture in a body that does not load can be tried again", async () => {
+  const app = await openArticle(REBOOST, { send: rewriteArticle({ bodyMd: PICTURED }) });
+  fireEvent(await screen.findByLabelText("The station at dawn"), "error", { nativeEvent: {} });
+
+  await pressButton(app, "Try again");
+
+  expect(screen.getByLabelText("The station at dawn")).toBeOnTheScreen();
 });
 
 test("a web link in a body opens in the browser", async () => {
@@ -97,7 +124,7 @@ test("a source that is not on the web does not open", async () => {
 
 test("a summary says whose it is, and leads on to the publisher", async () => {
   const app = await openArticle("High Winds Put Tidewatch 3 on Hold");
-  expect(screen.getByText(/^This is a summary by Southern Orbit/)).toBeOnTheScreen();
+  expect(screen.getByText(/^A summary by Southern Orbit/)).toBeOnTheScreen();
 
   await pressButton(app, "Read at Southern Orbit");
 
@@ -115,8 +142,7 @@ test.each([
 });
 
 test("related news shows an object's three latest articles, and more when asked", async () => {
-  const extraRoutes = { related: () => <RelatedNews noradId={20580} /> };
-  const app = await openApp(server, { route: "/related", extraRoutes });
+  const app = await openHubbleNews();
   expect(await screen.findAllByText(/^Hubble /)).toHaveLength(3);
 
   await pressButton(app, "More news");

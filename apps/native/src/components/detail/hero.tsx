@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { StaleBadge } from "@/components/objects/stale-badge";
@@ -8,6 +8,7 @@ import { Badge } from "@/components/ui/badge";
 import { Picture } from "@/components/ui/picture";
 import { Text } from "@/components/ui/text";
 import { useColour } from "@/hooks/use-colours";
+import { usePictureUrl } from "@/hooks/use-picture-url";
 import type { KnownObject } from "@/lib/detail/known-object";
 import { TYPE_LABELS } from "@/lib/object-types";
 import { nameOwner } from "@skyglint/api/owners";
@@ -48,21 +49,20 @@ function QuietFacts({ object }: { object: KnownObject }): ReactNode {
 /** A credited picture, or else a drawn orbit, over the object's name. */
 export function Hero({ object }: { object: KnownObject }): ReactNode {
   const { name, elements, imageCredit, imageLicence, imagePageUrl } = object;
-  const [hasFailed, setHasFailed] = useState(false);
-  const imageUrl = hasFailed ? null : (object.imageUrl ?? null);
+  const { url, onError } = usePictureUrl(object.imageUrl ?? null);
   const credit = [imageCredit ?? "Wikimedia Commons", imageLicence].filter(Boolean).join(", ");
 
   return (
     <View>
       <View style={{ height: HERO_HEIGHT }}>
-        {imageUrl === null ? (
+        {url === null ? (
           <OrbitDrawing orbit={elements} />
         ) : (
           <>
             <Picture
-              url={imageUrl}
+              url={url}
               label={`A picture of ${name}`}
-              onError={() => setHasFailed(true)}
+              onError={onError}
               className="flex-1"
             />
             <Fade />
@@ -74,9 +74,7 @@ export function Hero({ object }: { object: KnownObject }): ReactNode {
           {name}
         </Text>
         <QuietFacts object={object} />
-        {imageUrl !== null && (
-          <CreditLink credit={`Picture: ${credit}`} url={imagePageUrl ?? imageUrl} />
-        )}
+        {url !== null && <CreditLink credit={`Picture: ${credit}`} url={imagePageUrl ?? url} />}
       </View>
     </View>
   );

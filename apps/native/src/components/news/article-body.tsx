@@ -49,6 +49,7 @@ const RULES: RenderRules = {
       key={key}
       role={parent?.type.startsWith("heading") ? "heading" : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className="max-w-full"
     >
       {children}
     </Text>

@@ -1,16 +1,17 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { Picture } from "@/components/ui/picture";
 import { Text } from "@/components/ui/text";
+import { usePictureUrl } from "@/hooks/use-picture-url";
 import type { NewsArticle } from "@skyglint/api/news";
 
 import { Byline } from "./byline";
 
 export function ArticleRow({ article }: { article: NewsArticle }): ReactNode {
-  const router = useRouter();
   const { id, title, summary, imageUrl } = article;
+  const { url, onError } = usePictureUrl(imageUrl);
   return (
     <Pressable
       role="button"
@@ -22,14 +23,18 @@ export function ArticleRow({ article }: { article: NewsArticle }): ReactNode {
         <Text variant="row" numberOfLines={3} className="font-medium">
           {title}
         </Text>
-        {!imageUrl && summary !== "" && (
+        {url === null && summary !== "" && (
           <Text variant="muted" numberOfLines={2}>
             {summary}
           </Text>
         )}
       </View>
-      {imageUrl !== null && (
-        <Picture url={imageUrl} className="border-continuous bg-raised size-20 rounded-xl" />
+      {url !== null && (
+        <Picture
+          url={url}
+          onError={onError}
+          className="border-continuous bg-raised size-20 rounded-xl"
+        />
       )}
     </Pressable>
   );

@@ -1,6 +1,6 @@
 import IconExternalLink from "@tabler/icons-react-native/IconExternalLink";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -15,11 +15,9 @@ import { useOpenLink } from "@/hooks/use-open-link";
 import type { NewsArticle, NewsArticleDetail } from "@skyglint/api/news";
 
 import { ArticleBody } from "./article-body";
-import { ArticlePicture } from "./article-picture";
 import { Byline } from "./byline";
 
 function Tags({ article: { objects, launches } }: { article: NewsArticleDetail }): ReactNode {
-  const router = useRouter();
   if (objects.length + launches.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-x-2">
@@ -56,7 +54,7 @@ function Credit({ article: { source, url, fullText } }: { article: NewsArticle }
       <Text variant="caption" className="text-center">
         {fullText
           ? `Written and published by ${source}.`
-          : `This is a summary by ${source}, found through the Spaceflight News API.`}
+          : `A summary by ${source}, from the Spaceflight News API.`}
       </Text>
     </View>
   );
@@ -75,9 +73,6 @@ export function ArticleScreen({ id }: { id: string }): ReactNode {
             </Text>
             <Tags article={article} />
           </View>
-          {!article.fullText && article.imageUrl !== null && (
-            <ArticlePicture url={article.imageUrl} />
-          )}
           <ArticleBody markdown={article.bodyMd} />
           <Credit article={article} />
         </ScrollScreen>

@@ -1,27 +1,23 @@
-import { useRouter } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Horizon } from "@/components/ui/horizon";
 import { Picture } from "@/components/ui/picture";
 import { Text } from "@/components/ui/text";
+import { usePictureUrl } from "@/hooks/use-picture-url";
 import type { NewsArticle } from "@skyglint/api/news";
 
 import { Byline } from "./byline";
 
 export function LeadStory({ article }: { article: NewsArticle }): ReactNode {
-  const router = useRouter();
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const { id, title, summary, imageUrl } = article;
+  const { url, onError } = usePictureUrl(imageUrl);
   return (
     <Card onPress={() => router.push(`/article/${id}`)} className="mx-4 mt-2 mb-4 p-0">
-      {imageUrl && imageUrl !== failedUrl ? (
-        <Picture
-          url={imageUrl}
-          onError={() => setFailedUrl(imageUrl)}
-          className="bg-raised aspect-video"
-        />
+      {url ? (
+        <Picture url={url} onError={onError} className="bg-raised aspect-video" />
       ) : (
         <Horizon trail="orbit" />
       )}

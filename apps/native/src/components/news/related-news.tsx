@@ -25,7 +25,7 @@ export function RelatedNews(subject: { noradId: number } | { launchId: string })
       </RowGroup>
       {news.hasNextPage && (
         <Button
-          label={news.isFetchNextPageError ? "No more loaded. Try again" : "More news"}
+          label={news.isFetchNextPageError ? "That did not load. Try again" : "More news"}
           variant="secondary"
           busy={news.isFetchingNextPage}
           onPress={() => void news.fetchNextPage()}

@@ -134,6 +134,18 @@ test("sliding and nudging move both links, over what was typed", async () => {
   expect(screen.getByLabelText("Uplink (MHz)")).toHaveDisplayValue("145.9849");
 });
 
+test("a pass of the ISS starts tuned to its repeater, not to the crew's own channel", async () => {
+  await openAt(server, "21:00:00", routeOfPass({ noradId: ISS, peakMs: at("21:38:00") }));
+
+  expect(await screen.findByText(/^Voice repeater, tone 67\.0 Hz/)).toBeOnTheScreen();
+});
+
+test("the locator to give in a contact is beside the dials", async () => {
+  await openTransponder();
+
+  expect(screen.getByText("From JO22ma")).toBeOnTheScreen();
+});
+
 test("the chosen transmitter is still chosen the next time", async () => {
   const app = await openTransponder();
 

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { formatMegahertz, formatMode, parseMegahertz } from "@/lib/format/radio";
-import { tuneTo, tuneToMiddle } from "@/lib/radio/tuning";
+import { orderForContacts, tuneTo, tuneToMiddle } from "@/lib/radio/tuning";
 
 const TRANSPONDER = {
   uplinkHz: 145_850_000,
@@ -35,6 +35,17 @@ test("a single uplink stays put while a downlink band is tuned", () => {
     uplink: 145_850_000,
     downlink: 29_420_000,
   });
+});
+
+test("a repeater is listed before a simplex channel and a beacon, unless it is out of use", () => {
+  const repeater = { status: "active", downlinkHz: 437.8e6, uplinkHz: 145.99e6 };
+  const simplex = { status: "active", downlinkHz: 145.825e6, uplinkHz: 145.825e6 };
+  const beacon = { status: "active", downlinkHz: 121.1e6, uplinkHz: null };
+  const retired = { ...repeater, status: "inactive" };
+
+  const ordered = orderForContacts([retired, beacon, simplex, repeater]);
+
+  expect(ordered).toEqual([repeater, simplex, beacon, retired]);
 });
 
 test.each([

@@ -7,6 +7,7 @@ import {
   downloadTransmitters,
   findSavedRadio,
 } from "@/lib/radio/transmitters";
+import { orderForContacts } from "@/lib/radio/tuning";
 import type { Transmitter } from "@skyglint/api/transmitters";
 
 import { useOnForeground } from "./use-on-foreground";
@@ -21,6 +22,7 @@ export function useTransmitters(noradId: number): UseQueryResult<Transmitter[]> 
     queryFn: () => downloadTransmitters(services, noradId),
     initialData: () => findSavedRadio(services, noradId)?.transmitters,
     initialDataUpdatedAt: 0,
+    select: orderForContacts,
     meta: { stored: false },
   });
 }

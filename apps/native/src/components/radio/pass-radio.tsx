@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { PickerField } from "@/components/ui/picker-field";
@@ -6,9 +7,10 @@ import { useServices } from "@/hooks/use-services";
 import { useTransmitters } from "@/hooks/use-transmitters";
 import { formatChoice, formatMode } from "@/lib/format/radio";
 import type { Forecast } from "@/lib/passes/forecast";
-import { findSavedRadio, pickTransmitter, rememberChoice } from "@/lib/radio/transmitters";
+import { findSavedRadio, rememberChoice } from "@/lib/radio/transmitters";
 import { isTunable, tuneTo, tuneToMiddle, type Tuning } from "@/lib/radio/tuning";
 import type { Transmitter } from "@skyglint/api/transmitters";
+import { toLocator } from "@skyglint/astro/locator";
 
 import { BandTuner } from "./band-tuner";
 import { DopplerDials } from "./doppler-dials";
@@ -23,7 +25,7 @@ export function PassRadio({ forecast }: { forecast: Forecast }): ReactNode {
 
   if (!data) return isError && <TransmittersMissing onRetry={refetch} />;
   const transmitters = data.filter(isTunable);
-  const transmitter = pickTransmitter(transmitters, chosenId);
+  const transmitter = transmitters.find(({ id }) => id === chosenId) ?? transmitters[0];
   if (!transmitter) return null;
   const tuning = ownTuning ?? tuneToMiddle(transmitter);
 
@@ -33,8 +35,14 @@ export function PassRadio({ forecast }: { forecast: Forecast }): ReactNode {
     setOwnTuning(null);
   }
 
+  // Stations swap locators in every contact, and someone out on a hill may not know theirs.
+  const locator = {
+    label: `From ${toLocator(forecast.observer)}`,
+    onPress: () => router.push("/location"),
+  };
+
   return (
-    <Section title="Radio">
+    <Section title="Radio" action={locator}>
       <DopplerDials forecast={forecast} tuning={tuning} />
       <PickerField
         label="Transmitter"

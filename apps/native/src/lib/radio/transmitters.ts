@@ -70,16 +70,3 @@ export function rememberChoice(services: Services, { noradId, id }: Transmitter)
   const saved = findSavedRadio(services, noradId);
   if (saved) saveRadio(services, { ...saved, chosenId: id });
 }
-
-function isForContacts({ status, uplinkHz, downlinkHz }: Transmitter): boolean {
-  return status === "active" && uplinkHz !== null && downlinkHz !== null;
-}
-
-/** The chosen one, or else one that a contact can be made through, or else the first. */
-export function pickTransmitter(
-  transmitters: Transmitter[],
-  chosenId: string | undefined,
-): Transmitter | undefined {
-  const chosen = transmitters.find(({ id }) => id === chosenId);
-  return chosen ?? transmitters.find(isForContacts) ?? transmitters[0];
-}

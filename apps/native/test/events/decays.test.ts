@@ -12,6 +12,7 @@ const DECAY = {
 test.each([
   ["2027-01-05T00:00Z", "In about 6 days"],
   ["2027-01-09T06:00Z", "In about 30 hours"],
+  ["2027-01-09T13:00Z", "Any time now"],
   ["2027-01-11T11:00Z", "Any time now"],
   ["2027-01-11T13:00Z", "Probably down"],
 ])("at %s, a re-entry due at noon on the 10th reads %s", (now, expected) => {

@@ -73,6 +73,7 @@ export function ConjunctionScreen({ id }: { id: string }): ReactNode {
             <ObjectRow object={conjunction.primary} />
             <ObjectRow object={conjunction.secondary} />
           </RowGroup>
+          {conjunction.status !== "withdrawn" && <MeetingPlace conjunction={conjunction} />}
           <Section
             title={conjunction.status === "withdrawn" ? "The last prediction" : "The prediction"}
           >
@@ -82,8 +83,7 @@ export function ConjunctionScreen({ id }: { id: string }): ReactNode {
               smaller. Thousands of approaches like this pass without incident every week.
             </Text>
           </Section>
-          {conjunction.status !== "withdrawn" && <MeetingPlace conjunction={conjunction} />}
-          <Text variant="caption">Predicted by CelesTrak's SOCRATES from public orbits.</Text>
+          <Text variant="caption">Predicted by CelesTrak’s SOCRATES from public orbits.</Text>
         </ScrollScreen>
       )}
     </QueryView>

@@ -57,7 +57,7 @@ function Estimate({ decay }: { decay: DecayPrediction }): ReactNode {
       )}
       <Text variant="caption">
         Estimated by Skyglint on {format.dateAndTime(Date.parse(decay.updatedAt))}, when the
-        perigee, the orbit's lowest point, was {formatDistance(decay.perigeeKm)} up.
+        perigee, the orbit’s lowest point, was {formatDistance(decay.perigeeKm)} up.
       </Text>
     </>
   );

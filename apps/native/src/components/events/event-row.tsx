@@ -1,5 +1,5 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
-import { type Href, useRouter } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
@@ -16,7 +16,6 @@ interface EventRowProps {
 }
 
 export function EventRow({ href, when, badge, children, facts }: EventRowProps): ReactNode {
-  const router = useRouter();
   return (
     <Pressable
       role="button"

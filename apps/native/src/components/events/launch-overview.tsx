@@ -49,11 +49,7 @@ function Facts({ launch }: { launch: LaunchDetail }): ReactNode {
       {provider !== null && <Fact label="Launch provider" value={provider} className="w-full" />}
       <Fact label="Site" value={pad ? `${site} (${pad})` : site} className="w-full" />
       {isTimeLocal && (
-        <Fact
-          label="In universal time"
-          value={formatLaunchDate(launch, UTC_FORMAT)}
-          className="w-full"
-        />
+        <Fact label="Time in UTC" value={formatLaunchDate(launch, UTC_FORMAT)} className="w-full" />
       )}
     </FactGrid>
   );

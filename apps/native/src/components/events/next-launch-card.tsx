@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,7 +12,6 @@ import type { Launch } from "@skyglint/api/launches";
 import { Countdown } from "./countdown";
 
 export function NextLaunchCard({ launch }: { launch: Launch }): ReactNode {
-  const router = useRouter();
   const format = useTimeFormat();
   return (
     <Card onPress={() => router.push(`/launch/${launch.id}`)} className="mx-4 mt-1 mb-4 p-0">

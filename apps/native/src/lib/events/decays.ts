@@ -17,7 +17,6 @@ export function judgeDecay(decay: DecayPrediction, nowMs: number): DecayPredicti
 }
 
 function formatTimeLeft(leftMs: number): string {
-  if (leftMs < HOUR_MS) return "Any time now";
   return leftMs < 2 * DAY_MS
     ? `In about ${formatCount(Math.round(leftMs / HOUR_MS), "hour")}`
     : `In about ${formatCount(Math.round(leftMs / DAY_MS), "day")}`;
@@ -28,6 +27,7 @@ export function formatOutlook(decay: DecayPrediction, nowMs: number): string {
   if (decay.decayedAt) return `Came down on ${UTC_FORMAT.date(Date.parse(decay.decayedAt))}`;
   if (decay.status === "withdrawn") return "No longer predicted";
   if (judgeDecay(decay, nowMs) === "unconfirmed") return "Probably down";
+  if (spanOfWindow(decay).fromMs <= nowMs) return "Any time now";
   return formatTimeLeft(Date.parse(decay.predictedAt) - nowMs);
 }
 

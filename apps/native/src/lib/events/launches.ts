@@ -3,7 +3,7 @@ import { isGoodToTheHour, type LaunchSummary, PLANNED_STATUSES } from "@skyglint
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];
 
-export function isPlanned({ status }: Pick<LaunchSummary, "status">): boolean {
+function isPlanned({ status }: Pick<LaunchSummary, "status">): boolean {
   return PLANNED_STATUSES.some((planned) => planned === status);
 }
 

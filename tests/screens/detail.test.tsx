@@ -106,15 +106,15 @@ test("the star makes the object a favourite", async () => {
   expect(favouritesStore(app.services).getState().noradIds).toEqual([ISS]);
 });
 
-test("showing it on the globe closes Detail and opens its sheet", async () => {
+test("showing it on the Globe closes Detail and opens its sheet", async () => {
   const { user } = await openDetail(ISS);
   await findPassRows();
 
-  await user.press(screen.getByText("Show on globe"));
+  await user.press(screen.getByText("Show on the Globe"));
 
   expect(await screen.findByText("Details")).toBeOnTheScreen();
   expect(screen.getByText("ISS (ZARYA)")).toBeOnTheScreen();
-  expect(screen.queryByText("Show on globe")).toBeNull();
+  expect(screen.queryByText("Show on the Globe")).toBeNull();
 });
 
 test("a launch-mate opens its own Detail", async () => {
@@ -137,14 +137,14 @@ test("a decayed object keeps its launch, but has nothing to track or to be alert
 
   expect(await screen.findByText("It came down on Dec 31, 1985.")).toBeOnTheScreen();
   expect(await screen.findByText("SL-4 R/B")).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Next pass|Show on globe|Orbit|Alerts)$/)).toBeNull();
+  expect(screen.queryByText(/^(Next pass|Show on the Globe|Orbit|Alerts)$/)).toBeNull();
 });
 
 test("an object with no published orbit says that it cannot be tracked", async () => {
   await openDetail(WITHOUT_ORBIT);
 
   expect(await screen.findByText(/^No orbit is published/)).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Next pass|Show on globe|Orbit)$/)).toBeNull();
+  expect(screen.queryByText(/^(Next pass|Show on the Globe|Orbit)$/)).toBeNull();
 });
 
 test("a docked craft leads to its station", async () => {

@@ -125,6 +125,15 @@ test("the day headings follow the UTC switch", async () => {
   expect(readTop()).toEqual(["Tomorrow", "00:45 UTC"]);
 });
 
+test("tomorrow's passes become today's at midnight", async () => {
+  const app = await openAt(server, "23:59:00", `/object/${ISS}`);
+  await findPassRows();
+
+  await app.advance(2 * MINUTE_MS);
+
+  expect(readTop()).toEqual(["Today", "00:45 UTC"]);
+});
+
 test("what is always up has a direction to aim in, and no passes", async () => {
   await openAt(server, "12:00:00", `/object/${QO_100}`);
 
@@ -148,6 +157,16 @@ test("the countdown runs to the rise, then to the set, and then says that the pa
 
   await app.advance(3 * MINUTE_MS);
   expect(screen.getByText("Ended 2 minutes ago")).toBeOnTheScreen();
+});
+
+test("a pass that has just set leads on to the next", async () => {
+  const app = await openAt(server, "18:10:15", SO_50_PASS);
+  await screen.findByText(/^Sets in/);
+  await app.advance(10 * SECOND_MS, { stepMs: SECOND_MS });
+
+  await app.user.press(screen.getByText("Next pass: Today, 19:37 UTC"));
+
+  expect(await screen.findByLabelText(/^Rises: 19:37/)).toBeOnTheScreen();
 });
 
 test("the plot's live position appears at the rim and moves in towards overhead", async () => {
@@ -185,7 +204,7 @@ test("a pass at midnight says why it is not visible", async () => {
   await user.press((await findPassRows())[0]);
 
   expect(await screen.findByText("Not visible")).toBeOnTheScreen();
-  expect(screen.getByText("It is in the Earth's shadow.")).toBeOnTheScreen();
+  expect(screen.getByText("It is in the Earth’s shadow.")).toBeOnTheScreen();
 });
 
 test("a pass is shared as a calendar event from its rise to its set", async () => {

@@ -11,10 +11,6 @@ import { useAppStore } from "./use-app-store";
 import { useOnForeground } from "./use-on-foreground";
 import { useServices } from "./use-services";
 
-export function useReminders(): Reminder[] {
-  return useAppStore(remindersStore, ({ reminders }) => reminders);
-}
-
 export function useReminder(forecast: Forecast): Reminder | undefined {
   return useAppStore(remindersStore, ({ reminders }) => findReminder(reminders, forecast));
 }

@@ -114,3 +114,22 @@ test("a reminder cancelled while the phone is still taking it leaves no notifica
   expect(listScheduled(phone)).toEqual([]);
   expect(remindersStore(phone).getState().reminders).toEqual([]);
 });
+
+test("a reminder whose pass is over is cleared, though notifications have been turned off", async () => {
+  const phone = createPhone([RISE_MS]);
+  await remind(phone, 1, RISE_MS);
+  phone.notifications.permission.state = "blocked";
+  phone.clock.nowMs = () => RISE_MS + HOUR_MS;
+
+  await refreshReminders(phone);
+
+  expect(remindersStore(phone).getState().reminders).toEqual([]);
+});
+
+test("a reminder says when its pass can be seen", async () => {
+  const phone = createPhone([RISE_MS]);
+
+  await remind(phone, 1, RISE_MS);
+
+  expect(listScheduled(phone)[0].body).toMatch(/ Visible from 12:56\sPM to 1:0\d\sPM\.$/);
+});

@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/section";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
-import { usePassWindow } from "@/hooks/use-pass-window";
+import { usePassQuery, usePassTime } from "@/hooks/use-pass-clock";
 import { usePlace } from "@/hooks/use-place";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatDegrees } from "@/lib/format/numbers";
@@ -45,8 +45,9 @@ function PassDays({ forecasts, nowMs }: { forecasts: Forecast[]; nowMs: number }
 }
 
 function SubjectPasses({ subject }: { subject: Subject }): ReactNode {
-  const { query, nowMs } = usePassWindow(PASS_WINDOW_MS);
+  const query = usePassQuery(PASS_WINDOW_MS);
   const found = useMemo(() => forecastPasses(subject, query), [query, subject]);
+  const nowMs = usePassTime(found);
   const forecasts = dropEnded(found, nowMs);
   if (forecasts.length > 0) return <PassDays forecasts={forecasts} nowMs={nowMs} />;
 

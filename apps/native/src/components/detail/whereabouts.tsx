@@ -24,11 +24,11 @@ function Tracking({ elements }: { elements: ElementSet }): ReactNode {
     <>
       <LiveFigures orbit={orbit} />
       <Card className="mt-1">
-        <NextPass orbit={orbit} />
+        <NextPass noradId={elements.noradId} orbit={orbit} />
       </Card>
       <View className="flex-row flex-wrap gap-3">
         <Button
-          label="Show on globe"
+          label="Show on the Globe"
           variant="secondary"
           onPress={() => openTab(`/?focus=${elements.noradId}`)}
           className="grow px-2"

@@ -41,8 +41,8 @@ export const PassRow = memo(function PassRow({ forecast, isUp, named }: PassRowP
     >
       <PassThumbnail forecast={forecast} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="row" className="font-medium tabular-nums">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Text variant="row" className="font-medium">
             {times.time(spanOfPass(forecast).fromMs)}
           </Text>
           {isUp && <Badge label="Up now" tone="good" />}

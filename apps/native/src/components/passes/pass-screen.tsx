@@ -15,23 +15,25 @@ import { FormScreen } from "@/components/ui/form-screen";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useForecast } from "@/hooks/use-forecast";
 import { useInFront } from "@/hooks/use-in-front";
+import { usePassTime } from "@/hooks/use-pass-clock";
 import { usePlace } from "@/hooks/use-place";
 import { useServices } from "@/hooks/use-services";
 import type { Forecast } from "@/lib/passes/forecast";
 import type { PassKey } from "@/lib/passes/identity";
+import { stageOfPass } from "@/lib/passes/stage";
 import { isStale } from "@skyglint/astro/orbit";
 
 import { LivePointing } from "./live-pointing";
+import { NextPassButton } from "./next-pass-button";
 import { PassCountdown } from "./pass-countdown";
 import { PassLinks } from "./pass-links";
 import { PassTimetable } from "./pass-timetable";
 import { PlaceNeeded } from "./place-needed";
 import { PolarPlot } from "./polar-plot";
-import { usePassStage } from "./use-pass-stage";
 
 function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
   const { clock, system } = useServices();
-  const stage = usePassStage(forecast);
+  const stage = stageOfPass(forecast, usePassTime([forecast]));
   const isUp = stage === "up";
   const isWatched = useInFront() && isUp;
   // Someone who holds a radio and an antenna has no hand free to wake the screen.
@@ -39,6 +41,7 @@ function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
 
   return (
     <FormScreen>
+      {/* On iOS, a swipe back from anywhere on the screen would take the drags that tune the radio. */}
       <Stack.Screen options={{ title: forecast.name, fullScreenGestureEnabled: false }} />
       <View className="gap-3">
         {isStale(forecast.orbit.elements.epochMs, clock.nowMs()) && (
@@ -51,6 +54,7 @@ function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
         <PassCountdown pass={forecast} />
         <PolarPlot forecast={forecast} isUp={isUp} />
         {stage === "coming" && <RemindButton forecast={forecast} />}
+        {stage === "over" && <NextPassButton subject={forecast} />}
         {isUp ? (
           <Card className="py-3">
             <LivePointing subject={forecast} />

@@ -31,7 +31,7 @@ function Moment({ label, forecast, timeMs }: MomentProps): ReactNode {
       className="flex-1 items-center gap-0.5"
     >
       <Text variant="caption">{label}</Text>
-      <Text className="text-center font-medium tabular-nums">{time}</Text>
+      <Text className="text-center font-medium">{time}</Text>
       <Text variant="muted" className="text-center">
         {bearing}
       </Text>

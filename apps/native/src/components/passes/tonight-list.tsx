@@ -1,28 +1,29 @@
 import { FlashList } from "@shopify/flash-list";
-import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
-import IconStar from "@tabler/icons-react-native/IconStar";
-import { router } from "expo-router";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
 import { SectionHeader } from "@/components/ui/section-header";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useFavourites } from "@/hooks/use-favourites";
-import { usePassWindow } from "@/hooks/use-pass-window";
+import { useAppStore } from "@/hooks/use-app-store";
+import { usePassQuery, usePassTime } from "@/hooks/use-pass-clock";
 import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useServices } from "@/hooks/use-services";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { groupByDay } from "@/lib/passes/days";
-import { type Forecast, isBright } from "@/lib/passes/forecast";
+import { findBrightest, type Forecast, isBright } from "@/lib/passes/forecast";
 import { formatPassId } from "@/lib/passes/identity";
 import { dropEnded, stageOfPass } from "@/lib/passes/stage";
 import type { TonightKind } from "@/lib/passes/tonight";
+import { tonightViewStore } from "@/lib/passes/tonight-view";
+import { spanOfPass } from "@skyglint/astro/pass-list";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { PassRow } from "./pass-row";
+import { TonightEmpty } from "./tonight-empty";
 import { type TonightSetting, useTonight } from "./use-tonight";
 
 const INTRODUCTIONS: Record<TonightKind, string> = {
@@ -33,36 +34,47 @@ const INTRODUCTIONS: Record<TonightKind, string> = {
 /** A day's heading, or a pass. */
 type Line = string | Forecast;
 
-function NoPasses({ kind }: { kind: TonightKind }): ReactNode {
-  const hasFavourites = useFavourites().length > 0;
-  if (kind === "favourites" && !hasFavourites) {
-    return (
-      <EmptyState
-        icon={IconStar}
-        title="No favourites yet"
-        message="Star the satellites that you follow, and their passes gather here."
-        action={{ label: "Find a satellite", onPress: () => router.push("/search") }}
-      />
-    );
-  }
+function Introduction(): ReactNode {
+  const view = tonightViewStore(useServices());
+  const { kind, brightOnly } = useAppStore(tonightViewStore, (state) => state);
   return (
-    <EmptyState
-      icon={IconMoonStars}
-      title={kind === "visible" ? "Nothing to see tonight" : "No passes in the next day"}
-      message="There may be some below your least peak elevation."
-      action={{ label: "Change the least peak", onPress: () => router.push("/pass-settings") }}
-    />
+    <View className="flex-row items-center gap-3">
+      <Text variant="muted" className="flex-1">
+        {INTRODUCTIONS[kind]}
+      </Text>
+      {kind === "visible" && (
+        <Chip
+          label="Bright only"
+          selected={brightOnly}
+          onPress={() => view.setState({ brightOnly: !brightOnly })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Most passes are faint, and the one worth going out for can be a hundred rows down. */
+function Brightest({ among, nowMs }: { among: Forecast[]; nowMs: number }): ReactNode {
+  const times = useTimeFormat();
+  const forecast = findBrightest(dropEnded(among, nowMs));
+  if (!forecast) return null;
+  return (
+    <SettingsSection title={`The brightest · ${times.day(spanOfPass(forecast).fromMs, nowMs)}`}>
+      <PassRow forecast={forecast} isUp={stageOfPass(forecast, nowMs) === "up"} named />
+    </SettingsSection>
   );
 }
 
 export function TonightList(setting: TonightSetting): ReactNode {
   const scrollProps = useScrollProps();
   const times = useTimeFormat();
-  const { query, nowMs } = usePassWindow(DAY_MS);
-  const found = useTonight(setting, query);
-  const [brightOnly, setBrightOnly] = useState(false);
-  const listed = useMemo(() => (brightOnly ? found?.filter(isBright) : found), [brightOnly, found]);
-  const days = groupByDay(dropEnded(listed ?? [], nowMs), times, nowMs);
+  const found = useTonight(setting, usePassQuery(DAY_MS));
+  const nowMs = usePassTime(found ?? []);
+  const bright = useMemo(() => found?.filter(isBright) ?? [], [found]);
+  const brightOnly = useAppStore(tonightViewStore, (state) => state.brightOnly);
+  const isForWatching = setting.kind === "visible";
+  const listed = isForWatching && brightOnly ? bright : (found ?? []);
+  const days = groupByDay(dropEnded(listed, nowMs), times, nowMs);
 
   function renderLine({ item }: { item: Line }): ReactElement {
     if (typeof item === "string") return <SectionHeader title={item} className="px-4 pt-4 pb-2" />;
@@ -74,19 +86,6 @@ export function TonightList(setting: TonightSetting): ReactNode {
     );
   }
 
-  function renderEmpty(): ReactElement {
-    if (!found) return <SkeletonRows />;
-    if (!brightOnly) return <NoPasses kind={setting.kind} />;
-    return (
-      <EmptyState
-        icon={IconMoonStars}
-        title="No bright passes tonight"
-        message="There may be fainter ones, for a darker sky."
-        action={{ label: "Show all", onPress: () => setBrightOnly(false) }}
-      />
-    );
-  }
-
   return (
     <FlashList<Line>
       {...scrollProps}
@@ -95,20 +94,12 @@ export function TonightList(setting: TonightSetting): ReactNode {
       getItemType={(line) => typeof line}
       renderItem={renderLine}
       ListHeaderComponent={
-        <View className="flex-row items-center gap-3 px-4 pt-1">
-          <Text variant="muted" className="flex-1">
-            {INTRODUCTIONS[setting.kind]}
-          </Text>
-          {setting.kind === "visible" && (
-            <Chip
-              label="Bright only"
-              selected={brightOnly}
-              onPress={() => setBrightOnly(!brightOnly)}
-            />
-          )}
+        <View className="gap-3 px-4 pt-1">
+          <Introduction />
+          {isForWatching && !brightOnly && <Brightest among={bright} nowMs={nowMs} />}
         </View>
       }
-      ListEmptyComponent={renderEmpty()}
+      ListEmptyComponent={found ? <TonightEmpty /> : <SkeletonRows />}
       // Otherwise, passes that a filter lets back in would be put above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -1,13 +1,15 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { IconButton } from "@/components/ui/icon-button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useAppStore } from "@/hooks/use-app-store";
 import { useCatalog } from "@/hooks/use-catalog";
 import { usePlace } from "@/hooks/use-place";
-import type { TonightKind } from "@/lib/passes/tonight";
+import { useServices } from "@/hooks/use-services";
+import { tonightViewStore } from "@/lib/passes/tonight-view";
 
 import { PlaceNeeded } from "./place-needed";
 import { TonightList } from "./tonight-list";
@@ -30,13 +32,19 @@ function renderSettingsButton(): ReactNode {
 function TonightBody(): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
-  const [kind, setKind] = useState<TonightKind>("visible");
+  const view = tonightViewStore(useServices());
+  const kind = useAppStore(tonightViewStore, (state) => state.kind);
 
   if (!catalog) return <CatalogMissing />;
   if (!place) return <PlaceNeeded />;
   return (
     <>
-      <SegmentedControl options={KINDS} value={kind} onChange={setKind} className="mx-4 my-2" />
+      <SegmentedControl
+        options={KINDS}
+        value={kind}
+        onChange={(chosen) => view.setState({ kind: chosen })}
+        className="mx-4 my-2"
+      />
       <TonightList key={kind} catalog={catalog} observer={place.observer} kind={kind} />
     </>
   );

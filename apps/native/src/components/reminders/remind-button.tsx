@@ -3,15 +3,17 @@ import IconBellOff from "@tabler/icons-react-native/IconBellOff";
 import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/button";
+import { useAppStore } from "@/hooks/use-app-store";
 import { usePushPermission } from "@/hooks/use-push-permission";
 import { useReminder } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import type { Forecast } from "@/lib/passes/forecast";
 import { cancelReminder, setReminder } from "@/lib/reminders/actions";
-import { MAX_REMINDERS } from "@/lib/reminders/store";
+import { MAX_REMINDERS, remindersStore } from "@/lib/reminders/store";
 import { toast } from "@/lib/toast";
 
+import { LateAlarmBanner } from "./late-alarm-banner";
 import { SilencedBanner } from "./silenced-banner";
 
 export function RemindButton({ forecast }: { forecast: Forecast }): ReactNode {
@@ -19,6 +21,7 @@ export function RemindButton({ forecast }: { forecast: Forecast }): ReactNode {
   const times = useTimeFormat();
   const permission = usePushPermission();
   const reminder = useReminder(forecast);
+  const mayBeLate = useAppStore(remindersStore, (state) => !state.hasOpenedAlarmSettings);
   const [wasRefused, setWasRefused] = useState(false);
 
   async function remind(): Promise<void> {
@@ -47,6 +50,7 @@ export function RemindButton({ forecast }: { forecast: Forecast }): ReactNode {
         <Button label="Remind me" icon={IconBell} onPress={remind} />
       )}
       {(reminder || wasRefused) && <SilencedBanner permission={permission} />}
+      {reminder && mayBeLate && <LateAlarmBanner />}
     </>
   );
 }

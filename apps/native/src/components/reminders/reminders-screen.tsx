@@ -2,10 +2,8 @@ import IconAlarm from "@tabler/icons-react-native/IconAlarm";
 import IconBellOff from "@tabler/icons-react-native/IconBellOff";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { Platform } from "react-native";
 
 import { PassThumbnail } from "@/components/passes/pass-thumbnail";
-import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
@@ -17,7 +15,6 @@ import { useForecast } from "@/hooks/use-forecast";
 import { useNow } from "@/hooks/use-now";
 import { usePlace } from "@/hooks/use-place";
 import { usePushPermission } from "@/hooks/use-push-permission";
-import { useReminders } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatCount } from "@/lib/format/numbers";
@@ -27,6 +24,7 @@ import { type Reminder, remindersStore } from "@/lib/reminders/store";
 import { spanOfPass } from "@skyglint/astro/pass-list";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
+import { LateAlarmBanner } from "./late-alarm-banner";
 import { SilencedBanner } from "./silenced-banner";
 
 const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
@@ -60,7 +58,7 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
 
 export function RemindersScreen(): ReactNode {
   const services = useServices();
-  const reminders = useReminders();
+  const reminders = useAppStore(remindersStore, (state) => state.reminders);
   const leadMs = useAppStore(remindersStore, (state) => state.leadMs);
   const permission = usePushPermission();
 
@@ -95,13 +93,7 @@ export function RemindersScreen(): ReactNode {
         value={leadMs}
         onChange={(chosenMs) => changeReminderLead(services, chosenMs)}
       />
-      {Platform.OS === "android" && (
-        <Banner
-          icon={IconAlarm}
-          message="Android can deliver reminders late unless you allow “Alarms & reminders” for Skyglint."
-          action={{ label: "Allow", onPress: services.system.openSettings }}
-        />
-      )}
+      <LateAlarmBanner />
     </ScrollScreen>
   );
 }

@@ -23,7 +23,7 @@ const RATINGS = [
   { faintest: 4.5, word: "Visible", ease: "Like a modest star" },
   { faintest: NAKED_EYE_MAGNITUDE, word: "Faint", ease: "It needs a dark sky" },
 ];
-const TOO_FAINT = { word: "Faint", ease: "It needs binoculars or more" };
+const TOO_FAINT = { word: "Very faint", ease: "It needs binoculars or more" };
 
 /** "248° WSW". */
 export function formatBearing(azimuthDeg: number | undefined): string {
@@ -70,10 +70,10 @@ function explainUnseen({ orbit, observer, peakMs }: Forecast): string {
   if (!isDark(observer, peakMs)) return "The sky is too bright.";
   const state = stateAt(orbit, peakMs);
   const isLit = state !== null && isSunlit(state.positionKm, peakMs);
-  return isLit ? "It is too far away." : "It is in the Earth's shadow.";
+  return isLit ? "It is too far away." : "It is in the Earth’s shadow.";
 }
 
-export interface LightWords {
+interface LightWords {
   headline: string;
   detail: string;
 }
@@ -86,6 +86,12 @@ export function describeLight(forecast: Forecast, times: TimeFormat): LightWords
     headline: `Visible from ${times.time(sighting.fromMs)} to ${times.time(sighting.toMs)}`,
     detail: rating.sentence,
   };
+}
+
+/** For a reminder or a calendar, where there is no screen beside it to say when to look. */
+export function summarisePass(forecast: Forecast, times: TimeFormat): string {
+  const path = describePass(forecast, times);
+  return forecast.sighting ? `${path} ${describeLight(forecast, times).headline}.` : path;
 }
 
 /** Each time that the object crosses the edge of the Earth's shadow, in order. */

@@ -3,7 +3,7 @@ import { generateIcsCalendar } from "ts-ics";
 import type { SharedFile } from "@/services/system";
 import { spanOfPass } from "@skyglint/astro/pass-list";
 
-import { describeLight, describePass } from "../format/passes";
+import { summarisePass } from "../format/passes";
 import type { TimeFormat } from "../format/times";
 import type { Forecast } from "./forecast";
 import { formatPassId } from "./identity";
@@ -22,7 +22,7 @@ export function createCalendarFile(
     start: { date: new Date(fromMs) },
     end: { date: new Date(toMs) },
     summary,
-    description: `${describePass(forecast, times)} ${describeLight(forecast, times).headline}.`,
+    description: summarisePass(forecast, times),
   };
   return {
     name: `${summary}.ics`,

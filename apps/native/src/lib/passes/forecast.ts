@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp, minBy } from "es-toolkit";
 
 import { estimateSatelliteMagnitude } from "@skyglint/astro/brightness";
 import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/frames";
@@ -92,4 +92,8 @@ export function estimateMagnitude(forecast: Forecast): number | null {
 
 export function isBright(forecast: Forecast): boolean {
   return (estimateMagnitude(forecast) ?? Infinity) <= BRIGHT_MAGNITUDE;
+}
+
+export function findBrightest(forecasts: Forecast[]): Forecast | undefined {
+  return minBy(forecasts, (forecast) => estimateMagnitude(forecast) ?? Infinity);
 }

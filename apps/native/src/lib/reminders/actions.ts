@@ -7,7 +7,7 @@ import { formatPassId } from "../passes/identity";
 import { scheduleReminders } from "./schedule";
 import { findReminder, MAX_REMINDERS, type Reminder, remindersStore } from "./store";
 
-export type ReminderOutcome = "set" | "too-many" | "failed";
+type ReminderOutcome = "set" | "too-many" | "failed";
 
 export function refreshReminders(services: Services): Promise<void> {
   return scheduleReminders(services).catch(services.crashReporter.report);

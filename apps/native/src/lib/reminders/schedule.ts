@@ -4,7 +4,7 @@ import type { Services } from "@/services/services";
 import { spanOfPass } from "@skyglint/astro/pass-list";
 
 import { catalogStore } from "../catalog/store";
-import { describePass } from "../format/passes";
+import { summarisePass } from "../format/passes";
 import { createTimeFormat, type TimeFormat } from "../format/times";
 import { oncePerApp } from "../once-per-app";
 import { findForecast, type Forecast } from "../passes/forecast";
@@ -35,8 +35,6 @@ async function renew(
   times: TimeFormat,
 ): Promise<void> {
   const { clock, notifications } = services;
-  const endMs = forecast ? spanOfPass(forecast).toMs : reminder.peakMs;
-  if (endMs <= clock.nowMs()) return replaceReminder(services, reminder, null);
   const hasGoneOff = reminder.dueMs !== null && reminder.dueMs <= clock.nowMs();
   if (hasGoneOff) return;
 
@@ -45,7 +43,7 @@ async function renew(
     await notifications.schedule({
       id: formatPassId(reminder),
       title: `${forecast.name} passes over`,
-      body: describePass(forecast, times),
+      body: summarisePass(forecast, times),
       url: routeOfPass(reminder),
       atMs: dueMs,
     });
@@ -58,11 +56,14 @@ async function renewAll(services: Services): Promise<void> {
   const place = selectPlace(placeStore(services).getState());
   // With nothing to forecast from, what is already scheduled is the best that is known.
   if (!catalog || !place) return;
-  if ((await services.notifications.permission.check()) !== "granted") return;
 
+  const isAllowed = (await services.notifications.permission.check()) === "granted";
   const times = createTimeFormat(settingsStore(services).getState().utcTimes ? "utc" : "local");
   for (const reminder of remindersStore(services).getState().reminders) {
-    await renew(services, reminder, findForecast(catalog, reminder, place.observer), times);
+    const forecast = findForecast(catalog, reminder, place.observer);
+    const endMs = forecast ? spanOfPass(forecast).toMs : reminder.peakMs;
+    if (endMs <= services.clock.nowMs()) replaceReminder(services, reminder, null);
+    else if (isAllowed) await renew(services, reminder, forecast, times);
   }
 }
 

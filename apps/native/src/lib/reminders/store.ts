@@ -31,8 +31,10 @@ export const remindersStore = oncePerApp((services) =>
       reminders: z.array(Reminder),
       /** How long before the rise a reminder goes off. */
       leadMs: z.number().min(0),
+      /** Android does not tell us whether exact alarms were then allowed. */
+      hasOpenedAlarmSettings: z.boolean(),
     }),
-    initial: { reminders: [], leadMs: 5 * MINUTE_MS },
+    initial: { reminders: [], leadMs: 5 * MINUTE_MS, hasOpenedAlarmSettings: false },
   }),
 );
 

@@ -24,16 +24,16 @@ import { createOrbit, estimateOrbitWork, stateAt, type OrbitElements } from "./o
 import { timeOutOfSightMs } from "./out-of-sight";
 import { createRoughOrbit } from "./rough-orbit";
 import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "./time";
 import { length, type Vector } from "./vectors";
 
 /** The sky reaches just under the horizon plane, as the Earth's turn is known only to a second. */
 export const SKY_FLOOR_KM = -3;
 
-/** Samples this share of the object's distance from the Earth's centre apart hold 0.03°. */
-const ARC_SHARE_OF_RADIUS = 0.2;
+/** Between samples an object covers this share of its distance from the Earth's centre. That holds 0.03°. */
+const ARC_SHARE_OF_RADIUS = 0.3;
 const MIN_ARC_MS = MINUTE_MS;
-const MAX_ARC_MS = 30 * MINUTE_MS;
+const MAX_ARC_MS = HOUR_MS;
 const MIN_SLEEP_MS = 20 * SECOND_MS;
 const NO_POSITION_SLEEP_MS = MINUTE_MS;
 /** Objects fall due this much early, because the caller comes only about once a second. */
@@ -42,7 +42,7 @@ const LEAD_MS = 2 * SECOND_MS;
 const MAX_PAUSE_MS = 30 * MINUTE_MS;
 
 /** As `estimateOrbitWork` counts it. A step is under a twentieth of propagating the catalog. */
-const STEP_WORK = 140;
+const STEP_WORK = 120;
 const BORROW_WORK = 0.25;
 const ROUGH_WORK = 0.08;
 const GLANCE_WORK = 0.04;

@@ -26,8 +26,8 @@ export function filterSky(sky, change, nowMs) {
   runSkyTo(sky, nowMs);
 }
 
-export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters } = {}) {
-  const sky = createSky(catalog, observer, nowMs);
+export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters, swarm } = {}) {
+  const sky = createSky(catalog, observer, () => swarm, nowMs);
   filterSky(sky, filters, nowMs);
   return sky;
 }

@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { orbitAt } from "@/lib/catalog/catalog";
+import { createSwarm } from "@/lib/globe/swarm";
 import { listReferences } from "@/lib/sky/align";
 import { hasDot, listRowsNear } from "@/lib/sky/sky";
 import { runToEnd } from "@/lib/slices";
@@ -9,12 +10,25 @@ import { listTargets } from "@/lib/spot/targets";
 import { groundPositionAt } from "@skyglint/astro/ground-position";
 
 import { makeCatalog } from "../catalog/builders";
+import { catchUp, makeStyler } from "../globe/builders";
 import { DUSK_MS, filterSky, makeFullCatalog, makeSky } from "./builders";
 
 const catalog = makeFullCatalog();
 const ISS_OVERHEAD_MS = Date.parse("2027-01-02T00:02:45Z");
 
 const listUp = (sky, nowMs) => listRowsNear(sky, [0, 0, 1], 90, nowMs);
+
+/** Geostationary, so that its arc on the Globe is good enough for the sky. */
+function overEurope(object) {
+  const elements = { epochMs: DUSK_MS, meanMotion: 1.0027, inclination: 0, meanAnomaly: 130 };
+  return { ...object, elements };
+}
+
+function fillSwarm(ofCatalog) {
+  const swarm = createSwarm(ofCatalog, [], makeStyler(ofCatalog), DUSK_MS);
+  catchUp(swarm, DUSK_MS);
+  return swarm;
+}
 
 test("a change of the altitude filter is judged by where each object is now", () => {
   const sky = makeSky(catalog);
@@ -41,6 +55,24 @@ test("a craft docked to a station is not in the sky on its own", () => {
   const station = makeCatalog([{ noradId: 25544 }, { noradId: 100057, hostId: 25544 }]);
 
   expect(listUp(makeSky(station, { nowMs: ISS_OVERHEAD_MS }), ISS_OVERHEAD_MS)).toEqual([0]);
+});
+
+test("a docked craft stays out of a sky that starts from the Globe", () => {
+  const station = makeCatalog(
+    [{ noradId: 25544 }, { noradId: 100057, hostId: 25544 }].map(overEurope),
+  );
+
+  const sky = makeSky(station, { swarm: fillSwarm(station) });
+
+  expect(listUp(sky, DUSK_MS)).toEqual([0]);
+});
+
+test("a sky takes no arcs from the Globe of an older catalog", () => {
+  const older = makeCatalog([overEurope({ noradId: 1 })]);
+
+  const sky = makeSky(makeCatalog([{ noradId: 1, elements: null }]), { swarm: fillSwarm(older) });
+
+  expect(listUp(sky, DUSK_MS)).toEqual([]);
 });
 
 test.each([

@@ -50,8 +50,9 @@ export function wordsAt({ text, textEnd }: Catalog, row: number): Words {
   };
 }
 
-export function nameAt(catalog: Catalog, row: number): string {
-  return wordsAt(catalog, row).name;
+export function nameAt({ text, textEnd }: Catalog, row: number): string {
+  const start = row === 0 ? 0 : textEnd[row - 1];
+  return text.slice(start, text.indexOf(SEPARATOR, start));
 }
 
 export function findRow(catalog: Catalog, noradId: number): number | undefined {

@@ -15,7 +15,6 @@ type SkyOptions = z.infer<typeof SkyOptions>;
 export const skyOptionsStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "sky-options",
-    version: 1,
     schema: SkyOptions,
     initial: SkyOptions.parse({}),
   }),

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { RAD_PER_DEG } from "@skyglint/astro/angles";
-import { ARC_FLOATS, readArc } from "@skyglint/astro/arcs";
+import { ARC_FLOATS, type ArcPlace, readArc } from "@skyglint/astro/arcs";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/brightness";
 import { altitudeKmOf } from "@skyglint/astro/earth";
 import { type Observer, toTemeKm } from "@skyglint/astro/frames";
@@ -18,6 +18,7 @@ import { dot, length, type Vector } from "@skyglint/astro/vectors";
 
 import { type Catalog, elementsAt, findRow } from "../catalog/catalog";
 import { type DotStyler, HIDDEN } from "../globe/dot-styles";
+import { findSwarmArc, type Swarm } from "../globe/swarm";
 import { estimateStandardMagnitude } from "./standard-magnitude";
 
 /** A dot's style, as a `DotStyler` gives it, and then its standard magnitude. */
@@ -73,13 +74,27 @@ function paintDot(sky: Sky, slot: number, row: number, altitudeKm: number): void
   sky.revision++;
 }
 
-/** It is empty until `catchUpSky` has filled it, and its dots are hidden until it has a styler. */
-export function createSky(catalog: Catalog, observer: Observer, nowMs: number): Sky {
+/**
+ * It is empty until `catchUpSky` has filled it, which is quicker if the Globe has just been in use.
+ * Its dots are hidden until it has a styler.
+ */
+export function createSky(
+  catalog: Catalog,
+  observer: Observer,
+  readSwarm: () => Swarm | null,
+  nowMs: number,
+): Sky {
+  function globeArcAt(row: number): ArcPlace | null {
+    const swarm = readSwarm();
+    return swarm?.catalog === catalog && !catalog.hostId[row] ? findSwarmArc(swarm, row) : null;
+  }
+
   const tracker = createSkyTracker(
     {
       count: catalog.size,
       observer,
       elementsAt: (row) => (catalog.hostId[row] ? null : elementsAt(catalog, row)),
+      globeArcAt,
       onArc: (slot, row, altitudeKm) => paintDot(sky, slot, row, altitudeKm),
     },
     nowMs,

@@ -2,6 +2,7 @@ import type { Observer } from "@skyglint/astro/frames";
 import { lookAt } from "@skyglint/astro/look";
 import type { Orbit } from "@skyglint/astro/orbit";
 import { findNextPass, type NextPass } from "@skyglint/astro/pass-list";
+import { findPasses } from "@skyglint/astro/passes";
 import { HOUR_MS } from "@skyglint/astro/time";
 import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/tracks";
 import { toDirection, type Vector } from "@skyglint/astro/vectors";
@@ -18,7 +19,7 @@ export interface Course {
   next: NextPass;
   /** From rise to set. Empty if there is no pass. */
   track: TrackPoint[];
-  /** When the object rises or sets, and the course must be plotted again. */
+  /** When it must be plotted again: as the object rises or sets, or in an hour. */
   untilMs: number;
 }
 
@@ -28,11 +29,6 @@ export interface CourseRequest {
   leastPeakDeg: number;
 }
 
-function findEndMs(next: NextPass): number | null {
-  if (next.kind === "upcoming") return next.pass.riseMs;
-  return next.kind === "up-now" ? next.pass.setMs : null;
-}
-
 /** Null for an object that has no orbit. */
 export function plotCourse(catalog: Catalog, request: CourseRequest, nowMs: number): Course | null {
   const { noradId, observer, leastPeakDeg } = request;
@@ -40,17 +36,17 @@ export function plotCourse(catalog: Catalog, request: CourseRequest, nowMs: numb
   const orbit = row === undefined ? null : orbitAt(catalog, row);
   if (row === undefined || !orbit) return null;
 
+  const [soonest] = findPasses(orbit, observer, nowMs, nowMs + HOUR_MS);
+  const isUp = soonest?.riseMs === null;
   // A pass too low to wait for is still followed while it is under way.
-  const soonest = findNextPass(orbit, observer, nowMs, 0);
-  const next =
-    soonest.kind === "upcoming" ? findNextPass(orbit, observer, nowMs, leastPeakDeg) : soonest;
+  const next = findNextPass(orbit, observer, nowMs, isUp ? 0 : leastPeakDeg);
   return {
     object: factsAt(catalog, row),
     orbit,
     observer,
     next,
     track: "pass" in next ? traceSkyTrack(orbit, observer, next.pass) : [],
-    untilMs: findEndMs(soonest) ?? nowMs + HOUR_MS,
+    untilMs: soonest?.riseMs ?? soonest?.setMs ?? nowMs + HOUR_MS,
   };
 }
 

@@ -1,10 +1,10 @@
 /**
  * Long work, written as a generator that yields whenever it has done a slice. A slice is at most a
- * twentieth of propagating the whole catalog once: about 400 new orbits or 1,500 propagations.
+ * twentieth of propagating the whole catalog once: about 170 new arcs or 1,500 propagations.
  */
 export type SlicedWork<Result = void> = Generator<void, Result, void>;
 
-/** Runs a slice at a time, with touches and frames in between. Gives a function that cancels it. */
+/** Runs a slice a frame, as that is how often a phone fires timers. Gives a function that cancels it. */
 export function runInSlices<Result>(
   work: SlicedWork<Result>,
   onDone?: (result: Result) => void,

@@ -5,7 +5,7 @@ import type { SlicedWork } from "../slices";
 import { type Catalog, factsAt, type ObjectFacts, packText } from "./catalog";
 import { type Columns, createColumns, ELEMENT_FIELDS } from "./columns";
 
-const ROWS_PER_SLICE = 1000;
+const ROWS_PER_SLICE = 3000;
 
 /** A newer server may know types that this app does not. */
 const UNKNOWN_TYPE = OBJECT_TYPES.indexOf("unknown");

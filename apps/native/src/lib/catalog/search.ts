@@ -3,7 +3,7 @@ import { type Catalog, findRow, wordsAt } from "./catalog";
 import { addHits, buildKeyIndex, type KeyIndex, type RowsByKey } from "./key-index";
 
 export const SEARCH_LIMIT = 50;
-const ROWS_PER_SLICE = 600;
+const ROWS_PER_SLICE = 800;
 const FIRST_LAUNCH_YEAR = 1957;
 
 export interface SearchIndex {

@@ -12,6 +12,8 @@ import { focalLengthOf, lensAt } from "./viewpoint";
 const REACH = 22;
 /** In a crowd, a finger this near to a favourite means the favourite. */
 const FAVOURITE_PULL = 8;
+/** Longer slices than background work has, as each costs the user a frame of waiting. */
+const BLOCKS_PER_SLICE = 4;
 
 function isBehindEarth(positionKm: Vector, eyeKm: Vector): boolean {
   const sightKm = subtract(positionKm, eyeKm);
@@ -52,7 +54,8 @@ export function* pickDot(
   let nearestRow: number | null = null;
   let nearestOff = Infinity;
 
-  for (const { rows, arcs, styles } of swarm.blocks) {
+  for (const [index, { rows, arcs, styles }] of swarm.blocks.entries()) {
+    if (index > 0 && index % BLOCKS_PER_SLICE === 0) yield;
     styles.forEach((style, slot) => {
       if (style === HIDDEN || !readArc(arcs, slot, timeS, positionKm)) return;
       const off = measure(positionKm) - (style < 0 ? FAVOURITE_PULL : 0);
@@ -62,7 +65,6 @@ export function* pickDot(
         nearestRow = rows[slot]!;
       }
     });
-    yield;
   }
   return nearestRow;
 }

@@ -18,7 +18,7 @@ import { type DotStyler, HIDDEN } from "./dot-styles";
 /** A block is one draw call, and is uploaded whole when any of its arcs changes. */
 const BLOCK_SIZE = 4096;
 /** As `estimateOrbitWork` counts it. */
-const SLICE_WORK = 190;
+const SLICE_WORK = 170;
 const NO_DOT = -1;
 /** An arc outlasts its turn for renewal by this much, so that a busy moment makes no dot blink. */
 const SPARE_MS = 30 * SECOND_MS;

@@ -26,13 +26,13 @@ test.each([
   [{ favouritesOnly: true }, [4]],
   [{ types: ["debris"], owners: ["US"] }, [3]],
 ])("%j lets through %j", (change, noradIds) => {
-  const { passesFacts } = filterBy(change);
+  const passes = filterBy(change);
 
-  expect([...catalog.noradId].filter((_, row) => passesFacts(row))).toEqual(noradIds);
+  expect([...catalog.noradId].filter((_, row) => passes(row, 500))).toEqual(noradIds);
 });
 
 test("an altitude band includes both of its ends", () => {
-  const { passesAltitude } = filterBy({ altMinKm: 400, altMaxKm: 500 });
+  const passes = filterBy({ altMinKm: 400, altMaxKm: 500 });
 
-  expect([399, 400, 500, 501].filter(passesAltitude)).toEqual([400, 500]);
+  expect([399, 400, 500, 501].filter((altitudeKm) => passes(0, altitudeKm))).toEqual([400, 500]);
 });

@@ -4,11 +4,7 @@ import { DAY_MS } from "@skyglint/astro/time";
 
 import { type Catalog, findRows } from "./catalog";
 
-/** In two parts, because an altitude costs far more to find than the facts. */
-export interface RowFilter {
-  passesFacts(row: number): boolean;
-  passesAltitude(altitudeKm: number): boolean;
-}
+export type RowFilter = (row: number, altitudeKm: number) => boolean;
 
 /** For each of `values`, whether it was chosen. Choosing none allows all. */
 function markAllowed<Value>(values: readonly Value[], chosen: Value[]): boolean[] {
@@ -30,13 +26,12 @@ export function createRowFilter(
   const lowestKm = filters.altMinKm ?? -Infinity;
   const highestKm = filters.altMaxKm ?? Infinity;
 
-  return {
-    passesFacts: (row) =>
-      allowedTypes[type[row]!]! &&
-      allowedOwners[owner[row]!]! &&
-      (!activeOnly || active[row] === 1) &&
-      (addedSinceMs === null || addedAtMs[row]! >= addedSinceMs) &&
-      (!favouritesOnly || favouriteRows.has(row)),
-    passesAltitude: (altitudeKm) => altitudeKm >= lowestKm && altitudeKm <= highestKm,
-  };
+  return (row, altitudeKm) =>
+    altitudeKm >= lowestKm &&
+    altitudeKm <= highestKm &&
+    allowedTypes[type[row]!]! &&
+    allowedOwners[owner[row]!]! &&
+    (!activeOnly || active[row] === 1) &&
+    (addedSinceMs === null || addedAtMs[row]! >= addedSinceMs) &&
+    (!favouritesOnly || favouriteRows.has(row));
 }

@@ -18,18 +18,18 @@ export interface DotChoice {
 
 function createLaunchFilter(catalog: Catalog, launch: ShownLaunch): RowFilter {
   const rows = new Set(findRows(catalog, launch.noradIds));
-  return { passesFacts: (row) => rows.has(row), passesAltitude: () => true };
+  return (row) => rows.has(row);
 }
 
 export function createDotStyler(catalog: Catalog, choice: DotChoice, nowMs: number): DotStyler {
   const { filters, favouriteIds, launch } = choice;
-  const { passesFacts, passesAltitude } = launch
+  const passes = launch
     ? createLaunchFilter(catalog, launch)
     : createRowFilter(catalog, filters, favouriteIds, nowMs);
   const favouriteRows = new Set(findRows(catalog, favouriteIds));
 
   return (row, altitudeKm) => {
-    if (!passesAltitude(altitudeKm) || !passesFacts(row)) return HIDDEN;
+    if (!passes(row, altitudeKm)) return HIDDEN;
     const style = catalog.type[row]! + 1;
     return favouriteRows.has(row) ? -style : style;
   };

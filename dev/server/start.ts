@@ -1,3 +1,4 @@
+import { except } from "hono/combine";
 import { cors } from "hono/cors";
 import type { Logger } from "pino";
 
@@ -19,6 +20,15 @@ export const DEV_SETTINGS = {
   MAIL_FROM: "Skyglint <hello@skyglint.test>",
   OPERATOR_EMAIL: "operator@skyglint.test",
 };
+
+/** The browser preview is served from another port. Phones need no CORS, which copies each reply. */
+const allowBrowsers = except(
+  (c) => !c.req.header("Origin"),
+  cors({
+    allowHeaders: ["Authorization", "Content-Type", "If-None-Match"],
+    exposeHeaders: ["ETag"],
+  }),
+);
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -64,11 +74,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       // Tests and benchmarks send everything from one address.
       clientRequestsPerMinute: 10_000_000,
       chooseCode: chooseTestCode,
-      // The browser preview is served from another port. Phones need no CORS.
-      middleware: cors({
-        allowHeaders: ["Authorization", "Content-Type", "If-None-Match"],
-        exposeHeaders: ["ETag"],
-      }),
+      middleware: allowBrowsers,
     },
   );
 

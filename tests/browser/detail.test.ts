@@ -1,7 +1,6 @@
-import sharp from "sharp";
 import { expect, test } from "vitest";
 
-import { readPixels } from "./pixels";
+import { listLitChannels, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 
 const { open } = await startPreview({ jobs: ["catalog", "transmitters", "descriptions"] });
@@ -61,12 +60,5 @@ test("in night mode the picture is red", async () => {
   const page = await open("/object/25544", { night: "" });
   const picture = page.getByAltText("A picture of ISS (ZARYA)");
 
-  await expect
-    .poll(async () => {
-      const { channels } = await sharp(await picture.screenshot())
-        .removeAlpha()
-        .stats();
-      return channels.slice(0, 3).map(({ max }) => max > 60);
-    })
-    .toEqual([true, false, false]);
+  await expect.poll(() => listLitChannels(picture)).toEqual(["red"]);
 });

@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { createOrbit } from "@skyglint/astro/orbit";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { pickColoured, readPixels } from "./pixels";
+import { MIDDLE, pickColoured, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 
 const { server, open } = await startPreview({ jobs: ["catalog", "transmitters"] });
@@ -13,7 +13,6 @@ const { server, open } = await startPreview({ jobs: ["catalog", "transmitters"] 
 // For a user at 0° N, 0° E, the camera is 4.8 Earth radii out along the x axis and sees 30° across.
 const FIX = "0,0";
 const EYE_KM = 4.8 * 6378.137;
-const MIDDLE = { x: 195, y: 422 };
 const FOCAL_LENGTH = MIDDLE.x / Math.tan(degreesToRadians(15));
 const LIMB_RADIUS = FOCAL_LENGTH / Math.sqrt(4.8 ** 2 - 1);
 

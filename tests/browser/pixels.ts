@@ -3,6 +3,8 @@ import sharp from "sharp";
 
 import { readColour } from "@skyglint/native/build-settings";
 
+export const MIDDLE = { x: 195, y: 422 };
+
 const CANVAS_ONLY =
   "body * { visibility: hidden !important } canvas { visibility: visible !important }";
 
@@ -15,6 +17,12 @@ export async function readPixels(page) {
     y: Math.floor(index / info.width) + 0.5,
     rgb: [data[3 * index], data[3 * index + 1], data[3 * index + 2]],
   }));
+}
+
+/** Which of red, green and blue are lit anywhere in a screenshot of a page or an element. */
+export async function listLitChannels(target, screenshotOptions) {
+  const { channels } = await sharp(await target.screenshot(screenshotOptions)).stats();
+  return ["red", "green", "blue"].filter((_, index) => channels[index].max > 40);
 }
 
 /** Those that are close to one of the theme's colours. */

@@ -14,10 +14,14 @@ export async function startPreview(serverOptions) {
   const server = await startTestServer(serverOptions);
   afterAll(() => Promise.all([browser.close(), server.stop()]));
 
-  async function open(route, options) {
+  async function open(route, options, firstScript) {
     const page = await openPhonePage(browser);
     const errors = [];
     page.setDefaultTimeout(60_000);
+    await page.route(
+      ({ hostname }) => hostname !== "127.0.0.1",
+      (request) => request.abort(),
+    );
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
     onTestFinished(async () => {
@@ -30,6 +34,7 @@ export async function startPreview(serverOptions) {
     for (const [name, value] of Object.entries(settings)) {
       if (value !== null) url.searchParams.set(name, value);
     }
+    if (firstScript) await page.addInitScript(firstScript);
     await page.goto(url.href);
     return page;
   }

@@ -1,21 +1,20 @@
 import { maxBy, sum } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { magneticDeclinationDeg } from "@skyglint/astro/declination";
 import { lookAt } from "@skyglint/astro/look";
 import { createOrbit } from "@skyglint/astro/orbit";
 
-import { TEST_NOW } from "../support/now";
-import { readPixels } from "./pixels";
+import { listLitChannels, MIDDLE, readPixels } from "./pixels";
 import { startPreview } from "./preview";
+import { flipOption, HOME, pointAt } from "./sky";
 
 const { server, open } = await startPreview({ jobs: ["catalog"] });
 
-const HOME = { latDeg: 52, lonDeg: 5, heightM: 0 };
-const MIDDLE = { x: 195, y: 422 };
 const SIRIUS = { azimuthDeg: 141.44, elevationDeg: 13.24 };
 const ISS = 25_544;
 const ISS_IN_SHADOW = "2027-01-02T00:01:46Z";
+/** Where the stand-in camera shows the dusk, when it is aimed just over the horizon. */
+const AFTERGLOW = { x: 20, y: 420, width: 10, height: 10 };
 /** The sum of the three channels. */
 const LEAST_DOT_LIGHT = 90;
 
@@ -24,18 +23,9 @@ function locate(noradId, time) {
   return lookAt(createOrbit(elements), HOME, Date.parse(time));
 }
 
-async function openTowards(
-  { azimuthDeg, elevationDeg, rollDeg = 0 },
-  { route = "/sky", now = TEST_NOW } = {},
-) {
-  const page = await open(route, { now });
-  await page.getByRole("img", { name: "Camera view of the sky" }).waitFor();
-  const pose = {
-    azimuthDeg: azimuthDeg - magneticDeclinationDeg(HOME, Date.parse(now)),
-    elevationDeg,
-    rollDeg,
-  };
-  await page.evaluate((aim) => window.services.motion.aim(aim), pose);
+async function openTowards(pose, { route = "/sky", ...options } = {}) {
+  const page = await open(route, options);
+  await pointAt(page, pose);
   return page;
 }
 
@@ -106,10 +96,15 @@ test("the star chart draws Sirius, which the camera view leaves to the camera", 
     (await measureLight(page, [horizon, MIDDLE])).map((light) => light > 200);
   await expect.poll(findLit).toEqual([true, false]);
 
-  await page.getByRole("button", { name: "Sky options" }).click();
-  await page.getByRole("switch", { name: "Camera" }).click();
+  await flipOption(page, "Camera");
 
   await expect.poll(findLit).toEqual([true, true]);
+});
+
+test("in night mode the camera's picture keeps its red, and loses its green and blue", async () => {
+  const page = await openTowards({ azimuthDeg: 180, elevationDeg: 3 }, { night: "" });
+
+  await expect.poll(() => listLitChannels(page, { clip: AFTERGLOW })).toEqual(["red"]);
 });
 
 test("dragging the preview's sky down raises the camera", async () => {

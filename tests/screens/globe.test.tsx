@@ -16,6 +16,10 @@ async function search(app, query) {
   await app.user.paste(screen.getByLabelText("Name, number or designator"), query);
 }
 
+function listFrameloops() {
+  return screen.UNSAFE_queryAllByType(Canvas).map(({ props }) => props.frameloop);
+}
+
 test("a search result leads back to the Globe with that object's sheet open", async () => {
   const app = await openApp(server);
   await search(app, "so 50");
@@ -87,6 +91,14 @@ test("the sheet's next pass skips those that stay under 10°", async () => {
   expect(screen.getByText("Rises in 6 hours and peaks at 59°.")).toBeOnTheScreen();
 });
 
+test("the sheet's next pass leads straight to its reminder", async () => {
+  const app = await openApp(server, { route: "/?focus=25544" });
+
+  await app.user.press(await screen.findByText("Next pass"));
+
+  expect(await screen.findByRole("button", { name: "Remind me" })).toBeOnTheScreen();
+});
+
 test.each([
   ["IO-117", 53_109, "Up now"],
   ["QO-100", 43_700, "Always up"],
@@ -148,16 +160,39 @@ test("the Globe draws no frames while the app is inactive", async () => {
 
   await app.setActive(false);
 
-  expect(screen.UNSAFE_getByType(Canvas).props.frameloop).toBe("never");
+  expect(listFrameloops()).toEqual(["never"]);
 });
 
-test("the Globe gives up its GL view while another screen is in front", async () => {
+test("the Globe gives up its GL view while another tab is in front", async () => {
+  const app = await openApp(server);
+  await screen.findByText("Tonight");
+
+  await app.go("/news");
+
+  expect(listFrameloops()).toEqual([]);
+});
+
+test("beneath a modal, the Globe keeps a still GL view on iOS and none on Android", async () => {
   const app = await openApp(server);
 
   await pressButton(app, "Filters");
 
-  expect(screen.UNSAFE_queryAllByType(Canvas)).toHaveLength(0);
+  expect(listFrameloops()).toEqual(Platform.select({ ios: ["never"], android: [] }));
 });
+
+if (Platform.OS === "ios") {
+  test("the Globe carries on with the same GL view after a search", async () => {
+    const app = await openApp(server);
+    await screen.findByText("Tonight");
+    const canvas = screen.UNSAFE_getByType(Canvas);
+
+    await pressButton(app, "Search the catalog");
+    await app.user.press(await screen.findByText("HST"));
+
+    await screen.findByRole("heading", { name: "HST" });
+    expect(screen.UNSAFE_getByType(Canvas) === canvas).toBe(true);
+  });
+}
 
 test("a link to an object that is not in orbit says so", async () => {
   const app = await openApp(server, { route: "/?focus=nonsense" });

@@ -2,7 +2,7 @@ import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustment
 import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconStar from "@tabler/icons-react-native/IconStar";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 
@@ -19,7 +19,6 @@ import { OwnerChips, TypeChips } from "./filter-chips";
 
 function QuickFilters(): ReactNode {
   const services = useServices();
-  const router = useRouter();
   const filters = useFilters();
   const { activeOnly, favouritesOnly } = filters;
   const count = countFilters(filters);

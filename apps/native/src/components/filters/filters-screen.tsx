@@ -1,6 +1,6 @@
 import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconStar from "@tabler/icons-react-native/IconStar";
-import { Stack, useRouter } from "expo-router";
+import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -48,7 +48,6 @@ function Switches(): ReactNode {
 /** Filters apply as they are changed, so the count here is live. */
 function Footer(): ReactNode {
   const services = useServices();
-  const router = useRouter();
   const marginBottom = useBottomInset();
   const isFiltered = countFilters(useFilters()) > 0;
   const count = formatCount(useShownCount(), "object");

@@ -1,6 +1,7 @@
 import {
   BufferAttribute,
   BufferGeometry,
+  DynamicDrawUsage,
   InterleavedBuffer,
   InterleavedBufferAttribute,
   type TypedArray,
@@ -20,14 +21,15 @@ export function createArcGeometry(
   styles: TypedArray,
   styleSize: number,
 ): ArcGeometry {
-  const arcBuffer = new InterleavedBuffer(arcs, ARC_FLOATS);
-  const styleBuffer = new BufferAttribute(styles, styleSize);
+  const arcBuffer = new InterleavedBuffer(arcs, ARC_FLOATS).setUsage(DynamicDrawUsage);
+  const styleBuffer = new BufferAttribute(styles, styleSize).setUsage(DynamicDrawUsage);
   const geometry = new BufferGeometry().setAttribute("style", styleBuffer);
   for (const { name, size, offset } of ARC_ATTRIBUTES) {
     geometry.setAttribute(name, new InterleavedBufferAttribute(arcBuffer, size, offset));
   }
 
-  geometry.setDrawRange(0, arcBuffer.count);
+  // A browser refuses to draw past the end of a buffer, but a phone's driver may crash.
+  geometry.setDrawRange(0, Math.min(arcBuffer.count, styleBuffer.count));
 
   let uploadedVersion: number | undefined;
   return {

@@ -1,29 +1,37 @@
 import { Canvas, type CanvasProps } from "@react-three/fiber/native";
-import { useIsFocused } from "expo-router";
-import { type ReactNode, Suspense } from "react";
+import { useIsFocused, useNavigation, useSegments } from "expo-router";
+import { type ReactNode, Suspense, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
-import { useAppActive } from "@/hooks/use-app-active";
+import { useInFront } from "@/hooks/use-in-front";
 import { useServices } from "@/hooks/use-services";
 
 interface SceneCanvasProps extends Pick<CanvasProps, "camera" | "children"> {
-  frameloop?: "demand" | "always";
   /** Shown if the phone cannot draw the scene. */
   fallback?: ReactNode;
 }
 
+/**
+ * Android drops a covered view's context without a word, so only the focused screen has one. On iOS
+ * the open tab shows beneath a modal that slides in or is dragged away, so it keeps its last frame.
+ */
+function useHoldsContext(): boolean {
+  const navigation = useNavigation();
+  const segments = useSegments();
+  const [isOpenTab, setIsOpenTab] = useState(false);
+  useEffect(() => {
+    // oxlint-disable-next-line react/set-state-in-effect -- In a render, the segments lag behind the focus.
+    if (segments[0] === "(tabs)") setIsOpenTab(navigation.isFocused());
+  }, [navigation, segments]);
+  return useIsFocused() || (isOpenTab && Platform.OS === "ios");
+}
+
 /** A GL scene that fills its parent and takes no touches. Keep lasting state outside it. */
-export function SceneCanvas({
-  camera,
-  frameloop = "demand",
-  fallback = null,
-  children,
-}: SceneCanvasProps): ReactNode {
+export function SceneCanvas({ camera, fallback = null, children }: SceneCanvasProps): ReactNode {
   const { crashReporter } = useServices();
-  const active = useAppActive();
-  // Android drops a hidden view's context without a word, so a hidden screen keeps none.
-  if (!useIsFocused()) return null;
+  const inFront = useInFront();
+  if (!useHoldsContext()) return null;
 
   return (
     // iOS loses the context for good if a wrapper is flattened away and the view changes parent.
@@ -34,7 +42,7 @@ export function SceneCanvas({
           pointerEvents="none"
           camera={camera}
           // iOS runs no GL commands while the app is inactive, and frames would pile up.
-          frameloop={active ? frameloop : "never"}
+          frameloop={inFront ? "demand" : "never"}
         >
           <Suspense>{children}</Suspense>
         </Canvas>

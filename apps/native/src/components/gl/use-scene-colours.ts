@@ -9,6 +9,7 @@ export interface SceneColours {
   sky: Color;
   glint: Color;
   ink: Color;
+  aircraft: Color;
 }
 
 /** Our shaders write their colours straight to the screen, so three must not convert these. */
@@ -18,14 +19,15 @@ function toShaderColour(hex: string): Color {
 
 /** The theme, as uniforms for shaders of our own. */
 export function useSceneColours(): SceneColours {
-  const { payload, "rocket-body": rocketBody, debris, unknown, glint, ink } = useColours();
+  const { payload, "rocket-body": rocketBody, debris, unknown, glint, ink, good } = useColours();
   return useMemo(
     () => ({
       types: [payload, rocketBody, debris, unknown].map(toShaderColour),
       sky: toShaderColour(payload),
       glint: toShaderColour(glint),
       ink: toShaderColour(ink),
+      aircraft: toShaderColour(good),
     }),
-    [payload, rocketBody, debris, unknown, glint, ink],
+    [payload, rocketBody, debris, unknown, glint, ink, good],
   );
 }

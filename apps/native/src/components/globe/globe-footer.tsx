@@ -3,10 +3,11 @@ import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation"
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconMinus from "@tabler/icons-react-native/IconMinus";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { OVER_SCENE } from "@/components/gl/over-scene";
 import { TypeDot } from "@/components/objects/type-dot";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
@@ -14,6 +15,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { usePlace } from "@/hooks/use-place";
 import { useShownCount } from "@/hooks/use-swarm";
+import { twMerge } from "@/lib/classes";
 import { formatCount } from "@/lib/format/numbers";
 import { zoom } from "@/lib/globe/camera";
 import { TYPE_LABELS } from "@/lib/object-types";
@@ -24,14 +26,16 @@ import type { CameraControls } from "./use-globe-camera";
 const ZOOM_STEP = 2;
 
 function ObjectCount(): ReactNode {
-  const router = useRouter();
   const count = formatCount(useShownCount(), "object");
   return (
     <Pressable
       role="button"
       accessibilityHint="Opens them as a list."
       onPress={() => router.push("/objects")}
-      className="min-h-11 flex-row items-center gap-1 self-start active:opacity-70"
+      className={twMerge(
+        "min-h-11 flex-row items-center gap-1 self-start active:opacity-70",
+        OVER_SCENE,
+      )}
     >
       <Text variant="title">{count}</Text>
       <Icon icon={IconChevronRight} colour="muted" />
@@ -53,14 +57,13 @@ function Legend(): ReactNode {
 }
 
 export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
-  const router = useRouter();
   const place = usePlace();
   return (
     <View pointerEvents="box-none" className="px-4 pb-3">
       <ObjectCount />
       <Legend />
-      <View pointerEvents="box-none" className="mt-2.5 flex-row items-center gap-1">
-        <View pointerEvents="box-none" className="flex-1 items-start">
+      <View className={twMerge("mt-2.5 flex-row items-center gap-1", OVER_SCENE)}>
+        <View className="flex-1 items-start">
           <Chip
             icon={IconMapPin}
             label={place?.label ?? "Set location"}

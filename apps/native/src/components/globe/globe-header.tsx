@@ -1,12 +1,13 @@
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { SyncBanner } from "@/components/catalog/sync-banner";
 import { FilterBar } from "@/components/filters/filter-bar";
+import { OVER_SCENE } from "@/components/gl/over-scene";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -28,9 +29,8 @@ function NothingShownBanner(): ReactNode {
 }
 
 export function GlobeHeader(): ReactNode {
-  const router = useRouter();
   return (
-    <View pointerEvents="box-none" className="gap-1.5 pt-2">
+    <View className={twMerge("gap-1.5 pt-2", OVER_SCENE)}>
       <View className="flex-row gap-2 px-4">
         <Pressable
           role="button"

@@ -1,39 +1,60 @@
-import { useRouter } from "expo-router";
+import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { useNow } from "@/hooks/use-now";
 import { usePlace } from "@/hooks/use-place";
 import { useSetting } from "@/hooks/use-setting";
 import { useTimeFormat } from "@/hooks/use-time-format";
+import { twMerge } from "@/lib/classes";
 import { formatNextPass } from "@/lib/format/next-pass";
+import { routeOfPass } from "@/lib/passes/identity";
 import type { Observer } from "@skyglint/astro/frames";
 import type { Orbit } from "@skyglint/astro/orbit";
 import { findNextPass } from "@skyglint/astro/pass-list";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-function NextPassFrom({ orbit, observer }: { orbit: Orbit; observer: Observer }): ReactNode {
+interface NextPassProps {
+  noradId: number;
+  orbit: Orbit;
+}
+
+function NextPassFrom({
+  noradId,
+  orbit,
+  observer,
+}: NextPassProps & { observer: Observer }): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
   const next = findNextPass(orbit, observer, nowMs, useSetting("leastPeakElevationDeg"));
   const { headline, detail } = formatNextPass(next, useTimeFormat(), nowMs);
+  const open =
+    "pass" in next && (() => router.push(routeOfPass({ noradId, peakMs: next.pass.peakMs })));
+
   return (
-    <View accessible className="gap-0.5">
-      <Text variant="caption">Next pass</Text>
-      <Text variant="row" className="font-medium">
-        {headline}
-      </Text>
-      <Text variant="muted">{detail}</Text>
-    </View>
+    <Pressable
+      {...(open && { role: "button", accessibilityHint: "Opens this pass.", onPress: open })}
+      className={twMerge("flex-row items-center gap-3", open && "active:opacity-70")}
+    >
+      <View className="flex-1 gap-0.5">
+        <Text variant="caption">Next pass</Text>
+        <Text variant="row" className="font-medium">
+          {headline}
+        </Text>
+        <Text variant="muted">{detail}</Text>
+      </View>
+      {open && <Icon icon={IconChevronRight} colour="muted" />}
+    </Pressable>
   );
 }
 
-/** When an object next crosses the user's sky, in words. */
-export function NextPass({ orbit }: { orbit: Orbit }): ReactNode {
-  const router = useRouter();
+/** When an object next crosses the user's sky, in words. A tap opens that pass. */
+export function NextPass(props: NextPassProps): ReactNode {
   const place = usePlace();
-  if (place) return <NextPassFrom orbit={orbit} observer={place.observer} />;
+  if (place) return <NextPassFrom {...props} observer={place.observer} />;
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="muted" className="flex-1">

@@ -1,5 +1,5 @@
 import IconX from "@tabler/icons-react-native/IconX";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
@@ -48,7 +48,6 @@ function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
 
 /** What the object sheet holds. */
 export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
-  const router = useRouter();
   const { noradId, elements } = object;
   const orbit = useMemo(() => elements && createOrbit(elements), [elements]);
 
@@ -58,7 +57,7 @@ export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactN
       {orbit ? (
         <>
           <LiveFigures orbit={orbit} />
-          <NextPass orbit={orbit} />
+          <NextPass noradId={noradId} orbit={orbit} />
         </>
       ) : (
         <Text variant="muted">No orbit is published for this object, so it cannot be tracked.</Text>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
@@ -17,7 +17,6 @@ interface ObjectRowProps {
 }
 
 export function ObjectRow({ object, facts, onPress }: ObjectRowProps): ReactNode {
-  const router = useRouter();
   const { noradId, name, type } = object;
   return (
     <ListRow

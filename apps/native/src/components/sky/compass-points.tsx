@@ -11,7 +11,7 @@ import { useServices } from "@/hooks/use-services";
 import { formatCompassPoint } from "@/lib/format/directions";
 import type { SkyFrame } from "@/lib/sky/label-placement";
 import { type Pointing, pointingStore } from "@/lib/sky/pointing";
-import { project, type ScreenPoint } from "@skyglint/astro/projection";
+import { isInside, project, type ScreenPoint } from "@skyglint/astro/projection";
 import { toDirection } from "@skyglint/astro/vectors";
 
 import { moveTo } from "./move-to";
@@ -22,6 +22,8 @@ const AZIMUTHS_DEG = range(16).map((index) => index * 22.5);
 const DIRECTIONS = AZIMUTHS_DEG.map((azimuthDeg) =>
   toDirection({ azimuthDeg, elevationDeg: -2.8 }),
 );
+/** Lets a name slide wholly off the screen before it is parked. */
+const MARGIN = 24;
 
 interface CompassPointProps {
   index: number;
@@ -48,11 +50,19 @@ export function CompassPoints({ frame }: { frame: SkyFrame }): ReactNode {
   const points = useSharedValue<(ScreenPoint | null)[]>([]);
 
   useEffect(() => {
+    const box = {
+      left: -MARGIN,
+      top: -MARGIN,
+      right: frame.clear.right + MARGIN,
+      bottom: frame.clear.bottom,
+    };
+
     function place({ axes }: Pointing): void {
       if (!axes) return;
       const projected = DIRECTIONS.map((direction) => project(direction, axes, frame.viewport));
-      points.set(projected.map((point) => (point && point.y < frame.clear.bottom ? point : null)));
+      points.set(projected.map((point) => (point && isInside(point, box) ? point : null)));
     }
+
     return pointing.subscribe(place);
   }, [frame, pointing, points]);
 

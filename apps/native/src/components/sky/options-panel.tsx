@@ -3,7 +3,7 @@ import IconCompass from "@tabler/icons-react-native/IconCompass";
 import IconFilter from "@tabler/icons-react-native/IconFilter";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconPlane from "@tabler/icons-react-native/IconPlane";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Hairline } from "@/components/ui/hairline";
@@ -25,7 +25,6 @@ import type { Backdrop } from "./use-backdrop";
 
 export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }): ReactNode {
   const services = useServices();
-  const router = useRouter();
   const place = usePlace();
   const showsAircraft = useAppStore(skyOptionsStore, ({ aircraft }) => aircraft);
   const offsetDeg = useAppStore(alignmentStore, (alignment) => alignment.offsetDeg);

@@ -1,7 +1,7 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconFilter from "@tabler/icons-react-native/IconFilter";
 import IconMoon from "@tabler/icons-react-native/IconMoon";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
@@ -52,7 +52,6 @@ function Heading(): ReactNode {
 
 export function SkyHeader(): ReactNode {
   const services = useServices();
-  const router = useRouter();
   const nightMode = useSetting("nightMode");
   const isFiltered = countFilters(useFilters()) > 0;
 

@@ -1,9 +1,9 @@
 import IconNavigationFilled from "@tabler/icons-react-native/IconNavigationFilled";
-import IconPlane from "@tabler/icons-react-native/IconPlane";
 import { memo, type ReactNode } from "react";
 import { Pressable, View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { OVER_SCENE } from "@/components/gl/over-scene";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
@@ -35,7 +35,7 @@ const TAG_BOX: ViewStyle = { position: "absolute", left: -TAG_SLACK, top: -TAG_S
 
 const LOOKS: Record<
   MarkerKind,
-  { tag?: string; name?: string; elevation?: string; mark: ReactNode }
+  { tag?: string; name?: string; elevation?: string; mark?: ReactNode }
 > = {
   target: {
     tag: "bg-glint",
@@ -51,12 +51,12 @@ const LOOKS: Record<
     name: "font-medium text-glint",
     mark: <View className="border-glint size-4 rounded-full border" />,
   },
-  aircraft: { name: "text-good", mark: <Icon icon={IconPlane} size={16} colour="good" /> },
+  aircraft: { name: "text-good" },
   bright: {
     name: "font-medium text-ink",
     mark: <View className="border-ink size-4 rounded-full border" />,
   },
-  light: { tag: "bg-transparent", name: "font-display text-sm text-ink", mark: null },
+  light: { tag: "bg-transparent", name: "font-display text-sm text-ink" },
   nearby: { mark: <View className="border-muted/60 size-3 rounded-full border" /> },
 };
 
@@ -69,6 +69,7 @@ interface SkyLabelProps extends Pick<Marker, "id" | "kind" | "name"> {
 function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelProps): ReactNode {
   const services = useServices();
   const looks = LOOKS[kind];
+  const isSatellite = typeof id === "number";
   const { width, height } = measureTag({ name }, fontScale);
   const position = useAnimatedStyle(() => {
     const placement = placements.get()[id];
@@ -81,11 +82,11 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
   }
 
   return (
-    <Animated.View style={[TAG_BOX, position]}>
+    <Animated.View style={[TAG_BOX, { pointerEvents: isSatellite ? "auto" : "none" }, position]}>
       <Pressable
-        {...(typeof id === "number" && { role: "button", onPress: pick })}
+        {...(isSatellite && { role: "button", onPress: pick })}
         aria-label={`${name}, ${formatCount(elevationDeg, "degree")} up`}
-        className="items-center pt-1.5 pb-4.5 active:opacity-70"
+        className={twMerge("items-center pt-1.5 pb-4.5 active:opacity-70", OVER_SCENE)}
         style={{ width: width + 2 * TAG_SLACK }}
       >
         <View

@@ -3,10 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector, type TapGesture } from "react-native-gesture-handler";
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
-import { useInFront } from "@/hooks/use-in-front";
 import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
-import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
 import { isAiming, leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
 import { pointingStore } from "@/lib/sky/pointing";
@@ -15,6 +12,7 @@ import type { Services } from "@/services/services";
 import { DEG_PER_RAD } from "@skyglint/astro/angles";
 import { type ScreenPoint, unproject, type Viewport } from "@skyglint/astro/projection";
 
+import { CameraPicture } from "./camera-picture";
 import { SkyScene, type SkySceneProps } from "./scene/sky-scene";
 import type { Backdrop } from "./use-backdrop";
 
@@ -49,26 +47,13 @@ function createTap(services: Services, sky: Sky, viewport: Viewport): TapGesture
     .onStart((point) => tapSky(services, sky, viewport, point));
 }
 
-function CameraPicture({ onFailure }: { onFailure(): void }): ReactNode {
-  const { camera } = useServices();
-  const isNight = useSetting("nightMode");
-  if (!useInFront()) return null;
-  // The veil lets dots show against a daytime sky. At night it takes the glare out of lamps.
-  return (
-    <>
-      <camera.View onFailure={onFailure} />
-      <View className={twMerge("absolute inset-0", isNight ? "bg-surface/85" : "bg-ground/35")} />
-    </>
-  );
-}
-
 interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
   backdrop: Backdrop;
   viewport: Viewport;
 }
 
 /** The camera or the star chart, with a dot for every object. */
-export function SkyPicture({ sky, track, backdrop, viewport }: SkyPictureProps): ReactNode {
+export function SkyPicture({ sky, backdrop, viewport, ...scene }: SkyPictureProps): ReactNode {
   const services = useServices();
   const showsStars = backdrop.picture === "star-chart";
   const tap = useMemo(() => createTap(services, sky, viewport), [services, sky, viewport]);
@@ -84,7 +69,7 @@ export function SkyPicture({ sky, track, backdrop, viewport }: SkyPictureProps):
       >
         {backdrop.picture === "camera" && <CameraPicture onFailure={backdrop.reportFailure} />}
         <SceneCanvas>
-          <SkyScene sky={sky} track={track} showsStars={showsStars} />
+          <SkyScene {...scene} sky={sky} showsStars={showsStars} />
         </SceneCanvas>
       </View>
     </GestureDetector>

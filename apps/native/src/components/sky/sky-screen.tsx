@@ -1,5 +1,5 @@
 import IconMapPinOff from "@tabler/icons-react-native/IconMapPinOff";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,7 +13,6 @@ import { usePlace } from "@/hooks/use-place";
 import { SkyView } from "./sky-view";
 
 export function SkyScreen(): ReactNode {
-  const router = useRouter();
   const catalog = useCatalog();
   const place = usePlace();
   const paddingTop = useSafeAreaInsets().top;

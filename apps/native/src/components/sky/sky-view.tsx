@@ -71,6 +71,7 @@ export function SkyView({
     <View collapsable={false} onLayout={onViewLayout} className="bg-ground flex-1 overflow-hidden">
       <SkyPicture
         sky={sky}
+        aircraft={aircraft}
         track={reference ? undefined : course?.track}
         backdrop={backdrop}
         viewport={frame.viewport}

@@ -6,6 +6,7 @@ import { useInFront } from "@/hooks/use-in-front";
 import { useServices } from "@/hooks/use-services";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { createDotStyler } from "@/lib/globe/dot-styles";
+import { swarmStore } from "@/lib/globe/swarm-store";
 import { followMotion } from "@/lib/sky/pointing";
 import { createSky, findSkyRow, restyleSky, type Sky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
@@ -41,9 +42,10 @@ export function useSky(catalog: Catalog, observer: Observer): Sky {
   const inFront = useInFront();
   const filters = useFilters();
   const favouriteRows = useFavouriteRows(catalog);
+  const globe = swarmStore(services);
   const sky = useMemo(
-    () => createSky(catalog, observer, clock.nowMs()),
-    [catalog, clock, observer],
+    () => createSky(catalog, observer, () => globe.getState().swarm, clock.nowMs()),
+    [catalog, clock, globe, observer],
   );
 
   useEffect(() => {

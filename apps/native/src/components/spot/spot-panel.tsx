@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { type Href, useRouter } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
@@ -105,7 +105,7 @@ function Round({ course, checkIns, holdProgress }: RoundProps): ReactNode {
 function Game({ sky, course, holdProgress }: SpotPanelProps): ReactNode {
   const services = useServices();
   const checkIns = usePastCheckIns();
-  if (course)
+  if (course) {
     return (
       <Round
         key={course.object.noradId}
@@ -114,11 +114,12 @@ function Game({ sky, course, holdProgress }: SpotPanelProps): ReactNode {
         holdProgress={holdProgress}
       />
     );
+  }
 
   return (
     <SkyPanel title="SatSpot" onClose={() => leaveMode(services)} className="max-h-96">
       <Text variant="muted" className="px-4 pb-3">
-        Choose a target, or tap any dot. Close aim wins most, and visible ones add a bonus.
+        Choose a target, or tap any dot. Truer aim wins more, and visible targets add a bonus.
       </Text>
       <PendingCheckIns className="px-4 pb-3" />
       <TargetList sky={sky} checkIns={checkIns} />
@@ -128,7 +129,6 @@ function Game({ sky, course, holdProgress }: SpotPanelProps): ReactNode {
 
 export function SpotPanel(props: SpotPanelProps): ReactNode {
   const services = useServices();
-  const router = useRouter();
   const { status } = useSession();
   const isLocated = usePlace()?.source === "device";
   if (status === "signed-in" && isLocated) return <Game {...props} />;

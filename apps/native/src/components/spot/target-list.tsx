@@ -14,6 +14,7 @@ import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
 import { formatCompassName } from "@/lib/format/directions";
 import { formatDegrees } from "@/lib/format/numbers";
+import { TYPE_LABELS } from "@/lib/object-types";
 import { pickObject } from "@/lib/sky/mode";
 import { findSkyRow, type Sky } from "@/lib/sky/sky";
 import { runInSlices } from "@/lib/slices";
@@ -64,7 +65,7 @@ function TargetRow({
   return (
     <ListRow
       title={object.name}
-      facts={done ? "Checked in this pass" : where}
+      facts={done ? "Checked in this pass" : `${where} · ${TYPE_LABELS[object.type]}`}
       leading={<TypeDot type={object.type} />}
       trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}
       onPress={() => pickObject(services, object.noradId)}

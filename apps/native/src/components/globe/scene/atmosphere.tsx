@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { PAINTED } from "@/components/gl/materials";
+import { Paint } from "@/components/gl/paint";
 
 import type { SunlitProps } from "./earth";
 import { LAYERS, SIGHT_GLSL } from "./layers";
@@ -38,11 +38,10 @@ export function Atmosphere({ sunDirection, colours }: SunlitProps): ReactNode {
   return (
     <mesh renderOrder={LAYERS.atmosphere}>
       <sphereGeometry args={[GLOW_RADIUS, 32, 16]} />
-      <shaderMaterial
-        {...PAINTED}
+      <Paint
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
-        uniforms={{ sunDirection: { value: sunDirection }, airColour: { value: colours.sky } }}
+        uniforms={{ sunDirection, airColour: colours.sky }}
       />
     </mesh>
   );

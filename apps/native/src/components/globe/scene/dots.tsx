@@ -1,11 +1,12 @@
 import { useFrame } from "@react-three/fiber/native";
 import { clamp } from "es-toolkit";
 import { type ReactNode, useMemo } from "react";
-import { ShaderMaterial } from "three";
+import { PixelRatio } from "react-native";
 
 import { createArcGeometry } from "@/components/gl/arc-geometry";
-import { SOFT_DOT_GLSL } from "@/components/gl/glsl";
-import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
+import { Paint } from "@/components/gl/paint";
+import { useDisposal } from "@/components/gl/use-disposal";
 import { useServices } from "@/hooks/use-services";
 import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
 import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
@@ -30,7 +31,7 @@ const VERTEX_SHADER = `
     bool isPlaced = readArc(timeS, positionKm);
     vec3 place = positionKm / ${EARTH_RADIUS_KM};
     if (!isPlaced || style == 0.0 || isBehindEarth(place)) {
-      gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
+      gl_Position = ${OFF_SCREEN};
       gl_PointSize = 1.0;
       paint = vec4(0.0);
       return;
@@ -54,60 +55,53 @@ const VERTEX_SHADER = `
   }
 `;
 
-const FRAGMENT_SHADER = `
-  varying vec4 paint;
-  ${SOFT_DOT_GLSL}
-
-  void main() {
-    gl_FragColor = paint * softDot();
-  }
-`;
-
-function BlockOfDots({ block, material }: { block: Block; material: ShaderMaterial }): ReactNode {
-  const { geometry, upload } = useMemo(
-    () => createArcGeometry(block.arcs, block.styles, 1),
-    [block],
-  );
-  useDisposal(geometry);
-  useFrame(() => upload(block.version));
-  return <points args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.dots} />;
-}
-
 /** From 0 for a handful of dots on the screen, to 1 for the whole catalog. */
 function measureCrowding(shownCount: number, distance: number): number {
   const spread = (distance - 1) / (HOME_DISTANCE - 1);
   return clamp(Math.log10((shownCount * spread ** 2) / 10) / 3.5, 0, 1);
 }
 
-export function Dots({ swarm, sunDirection, colours }: SunlitProps & { swarm: Swarm }): ReactNode {
+interface DotsProps extends SunlitProps {
+  swarm: Swarm;
+}
+
+function BlockOfDots({
+  block,
+  swarm,
+  sunDirection,
+  colours,
+}: DotsProps & { block: Block }): ReactNode {
   const { clock } = useServices();
-  const material = useMemo(
-    () =>
-      new ShaderMaterial({
-        ...PAINTED,
-        vertexShader: VERTEX_SHADER,
-        fragmentShader: FRAGMENT_SHADER,
-        uniforms: {
-          timeS: { value: 0 },
-          pixelRatio: { value: 1 },
-          crowding: { value: 0 },
-          sunDirection: { value: sunDirection },
-          typeColours: { value: colours.types },
-        },
-      }),
-    [colours, sunDirection],
+  const { geometry, upload } = useMemo(
+    () => createArcGeometry(block.arcs, block.styles, 1),
+    [block],
   );
-  useDisposal(material);
+  useDisposal(geometry);
+  useFrame(() => upload(block.version));
 
-  useFrame(({ camera, viewport }) => {
-    setUniforms(material, {
-      timeS: swarmTimeS(swarm, clock.nowMs()),
-      pixelRatio: viewport.dpr,
-      crowding: measureCrowding(swarm.shownCount, camera.position.length()),
-    });
-  });
+  return (
+    <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.dots}>
+      <Paint
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={DOT_FRAGMENT_SHADER}
+        uniforms={{
+          sunDirection,
+          typeColours: colours.types,
+          pixelRatio: PixelRatio.get(),
+          timeS: 0,
+          crowding: 0,
+        }}
+        eachFrame={({ camera }) => ({
+          timeS: swarmTimeS(swarm, clock.nowMs()),
+          crowding: measureCrowding(swarm.shownCount, camera.position.length()),
+        })}
+      />
+    </points>
+  );
+}
 
-  return swarm.blocks.map((block) => (
-    <BlockOfDots key={block.rows[0]} block={block} material={material} />
+export function Dots(props: DotsProps): ReactNode {
+  return props.swarm.blocks.map((block) => (
+    <BlockOfDots key={block.rows[0]} block={block} {...props} />
   ));
 }

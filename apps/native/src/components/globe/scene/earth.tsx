@@ -2,7 +2,8 @@ import { useFrame, useLoader } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import { type Mesh, TextureLoader, type Vector3 } from "three";
 
-import { PAINTED, useDisposal } from "@/components/gl/materials";
+import { Paint } from "@/components/gl/paint";
+import { useDisposal } from "@/components/gl/use-disposal";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
@@ -77,17 +78,16 @@ export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
   return (
     <mesh ref={mesh} renderOrder={LAYERS.earth}>
       <sphereGeometry args={[1, 96, 48]} />
-      <shaderMaterial
-        {...PAINTED}
+      <Paint
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
         uniforms={{
-          dayMap: { value: dayMap },
-          lightsMap: { value: lightsMap },
-          sunDirection: { value: sunDirection },
-          airColour: { value: colours.sky },
-          lightColour: { value: colours.glint },
-          nightMode: { value: nightMode },
+          dayMap,
+          lightsMap,
+          sunDirection,
+          airColour: colours.sky,
+          lightColour: colours.glint,
+          nightMode,
         }}
       />
     </mesh>

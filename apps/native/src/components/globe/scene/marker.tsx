@@ -1,15 +1,15 @@
-import { useFrame, useThree } from "@react-three/fiber/native";
+import { useFrame } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
+import { PixelRatio } from "react-native";
 import type { Color, Points } from "three";
 
-import { PAINTED } from "@/components/gl/materials";
+import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
+import { Paint } from "@/components/gl/paint";
 import { useServices } from "@/hooks/use-services";
 import type { Vector } from "@skyglint/astro/vectors";
 
 import { LAYERS, SIGHT_GLSL } from "./layers";
 
-/** In points. On the densest screens this is still under the 64 pixels that every driver allows. */
-const SIZE = 18;
 const ONE_POINT = new Float32Array(3);
 
 const VERTEX_SHADER = `
@@ -18,7 +18,7 @@ const VERTEX_SHADER = `
 
   void main() {
     vec4 place = modelMatrix * vec4(position, 1.0);
-    gl_Position = isBehindEarth(place.xyz) ? vec4(2.0, 2.0, 2.0, 1.0) : projectionMatrix * viewMatrix * place;
+    gl_Position = isBehindEarth(place.xyz) ? ${OFF_SCREEN} : projectionMatrix * viewMatrix * place;
     gl_PointSize = sizePx;
   }
 `;
@@ -46,7 +46,6 @@ interface MarkerProps {
 /** A dot in a ring, the same size at any distance. */
 export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactNode {
   const { clock } = useServices();
-  const pixelRatio = useThree(({ viewport }) => viewport.dpr);
   const points = useRef<Points>(null);
 
   useFrame(() => {
@@ -61,15 +60,10 @@ export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactN
       <bufferGeometry>
         <bufferAttribute attach="attributes-position" args={[ONE_POINT, 3]} />
       </bufferGeometry>
-      <shaderMaterial
-        {...PAINTED}
+      <Paint
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
-        uniforms={{
-          sizePx: { value: SIZE * pixelRatio },
-          colour: { value: colour },
-          ringOpacity: { value: ringOpacity },
-        }}
+        uniforms={{ colour, ringOpacity, sizePx: LARGEST_POINT_SIZE * PixelRatio.get() }}
       />
     </points>
   );

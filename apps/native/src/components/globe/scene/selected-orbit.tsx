@@ -2,8 +2,9 @@ import { useFrame, useThree } from "@react-three/fiber/native";
 import { type ReactNode, useMemo, useState } from "react";
 import { type Color, DoubleSide } from "three";
 
-import { PAINTED, useDisposal } from "@/components/gl/materials";
+import { Paint } from "@/components/gl/paint";
 import { createRibbons } from "@/components/gl/ribbon";
+import { useDisposal } from "@/components/gl/use-disposal";
 import { useServices } from "@/hooks/use-services";
 import { focalLengthOf } from "@/lib/globe/viewpoint";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
@@ -71,15 +72,11 @@ export function SelectedOrbit({ orbit, colour }: { orbit: Orbit; colour: Color }
   return (
     <>
       <mesh geometry={ribbon} frustumCulled={false} renderOrder={LAYERS.orbit}>
-        <shaderMaterial
-          {...PAINTED}
-          side={DoubleSide}
+        <Paint
           vertexShader={VERTEX_SHADER}
           fragmentShader={FRAGMENT_SHADER}
-          uniforms={{
-            halfWidthRad: { value: HALF_WIDTH / focalLength },
-            colour: { value: colour },
-          }}
+          uniforms={{ colour, halfWidthRad: HALF_WIDTH / focalLength }}
+          side={DoubleSide}
         />
       </mesh>
       <Marker colour={colour} ringOpacity={1} positionAt={positionAt} />

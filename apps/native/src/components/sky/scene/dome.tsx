@@ -1,7 +1,7 @@
-import { type ReactNode, useMemo } from "react";
-import { BackSide, type Color, ShaderMaterial } from "three";
+import type { ReactNode } from "react";
+import { BackSide, type Color } from "three";
 
-import { PAINTED, useDisposal } from "@/components/gl/materials";
+import { Paint } from "@/components/gl/paint";
 
 import { LAYERS } from "./layers";
 
@@ -26,22 +26,15 @@ const FRAGMENT_SHADER = `
 
 /** The star chart's ground, under a sky that pales towards the horizon. */
 export function Dome({ colour }: { colour: Color }): ReactNode {
-  const material = useMemo(
-    () =>
-      new ShaderMaterial({
-        ...PAINTED,
-        side: BackSide,
-        vertexShader: VERTEX_SHADER,
-        fragmentShader: FRAGMENT_SHADER,
-        uniforms: { colour: { value: colour } },
-      }),
-    [colour],
-  );
-  useDisposal(material);
-
   return (
-    <mesh material={material} renderOrder={LAYERS.dome}>
+    <mesh renderOrder={LAYERS.dome}>
       <sphereGeometry />
+      <Paint
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={FRAGMENT_SHADER}
+        uniforms={{ colour }}
+        side={BackSide}
+      />
     </mesh>
   );
 }

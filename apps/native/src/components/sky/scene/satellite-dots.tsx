@@ -1,9 +1,12 @@
 import { useFrame } from "@react-three/fiber/native";
 import { type ReactNode, useMemo, useState } from "react";
-import { type Color, ShaderMaterial } from "three";
+import { PixelRatio } from "react-native";
+import type { Color } from "three";
 
 import { createArcGeometry } from "@/components/gl/arc-geometry";
-import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
+import { Paint } from "@/components/gl/paint";
+import { useDisposal } from "@/components/gl/use-disposal";
 import { useServices } from "@/hooks/use-services";
 import { DOT_FLOATS, type Sky } from "@/lib/sky/sky";
 import { ARC_GLSL } from "@skyglint/astro/arcs";
@@ -11,7 +14,7 @@ import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
 import { localSunDirection, SUNLIT_GLSL } from "@skyglint/astro/sky-queries";
 import { skyTimeS } from "@skyglint/astro/sky-tracker";
 
-import { LAYERS, POINT_SHADER } from "./layers";
+import { LAYERS } from "./layers";
 
 const VERTEX_SHADER = `
   uniform float timeS, pixelRatio;
@@ -34,7 +37,7 @@ const VERTEX_SHADER = `
 
     paint = opacity * vec4(typeColours[int(abs(style.x) - 0.5)], 1.0);
     gl_PointSize = pixelRatio * mix(4.0, 10.0, prominence);
-    gl_Position = isShown ? projectionMatrix * viewMatrix * vec4(normalize(positionKm), 1.0) : vec4(2.0, 2.0, 2.0, 1.0);
+    gl_Position = isShown ? projectionMatrix * viewMatrix * vec4(normalize(positionKm), 1.0) : ${OFF_SCREEN};
   }
 `;
 
@@ -46,38 +49,32 @@ export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Col
     () => createArcGeometry(drawn.arcs, drawn.dots, DOT_FLOATS),
     [drawn],
   );
-  const material = useMemo(
-    () =>
-      new ShaderMaterial({
-        ...PAINTED,
-        vertexShader: VERTEX_SHADER,
-        fragmentShader: POINT_SHADER,
-        uniforms: {
-          typeColours: { value: typeColours },
-          earthCentreKm: { value: tracker.site.earthCentreKm },
-          sunDirection: { value: [0, 0, 1] },
-          pixelRatio: { value: 1 },
-          timeS: { value: 0 },
-        },
-      }),
-    [tracker, typeColours],
-  );
   useDisposal(geometry);
-  useDisposal(material);
 
-  useFrame(({ viewport }) => {
+  useFrame(() => {
+    // The sky swaps its arrays for larger ones as it fills.
     if (drawn.dots !== sky.dots) return setDrawn({ arcs: tracker.slots.arcs, dots: sky.dots });
-    const nowMs = clock.nowMs();
     upload(sky.revision);
     geometry.setDrawRange(0, tracker.slots.objectIndexes.length);
-    setUniforms(material, {
-      sunDirection: localSunDirection(tracker, nowMs),
-      pixelRatio: viewport.dpr,
-      timeS: skyTimeS(tracker, nowMs),
-    });
   });
 
   return (
-    <points args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.satellites} />
+    <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.satellites}>
+      <Paint
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={DOT_FRAGMENT_SHADER}
+        uniforms={{
+          typeColours,
+          earthCentreKm: tracker.site.earthCentreKm,
+          pixelRatio: PixelRatio.get(),
+          sunDirection: [0, 0, 1],
+          timeS: 0,
+        }}
+        eachFrame={() => ({
+          sunDirection: localSunDirection(tracker, clock.nowMs()),
+          timeS: skyTimeS(tracker, clock.nowMs()),
+        })}
+      />
+    </points>
   );
 }

@@ -1,9 +1,9 @@
-import { useFrame } from "@react-three/fiber/native";
 import { type ReactNode, useMemo } from "react";
-import { type Color, DoubleSide, ShaderMaterial } from "three";
+import { type Color, DoubleSide } from "three";
 
-import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import { Paint } from "@/components/gl/paint";
 import { createRibbons } from "@/components/gl/ribbon";
+import { useDisposal } from "@/components/gl/use-disposal";
 import type { Vector } from "@skyglint/astro/vectors";
 
 import { LAYERS } from "./layers";
@@ -50,20 +50,17 @@ interface SkyLinesProps {
 
 export function SkyLines({ paths, colour, opacity, readSpent }: SkyLinesProps): ReactNode {
   const geometry = useMemo(() => createRibbons(paths), [paths]);
-  const material = useMemo(
-    () =>
-      new ShaderMaterial({
-        ...PAINTED,
-        side: DoubleSide,
-        vertexShader: VERTEX_SHADER,
-        fragmentShader: FRAGMENT_SHADER,
-        uniforms: { colour: { value: colour }, opacity: { value: opacity }, spent: { value: 0 } },
-      }),
-    [colour, opacity],
-  );
   useDisposal(geometry);
-  useDisposal(material);
-  useFrame(() => readSpent && setUniforms(material, { spent: readSpent() }));
 
-  return <mesh args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.lines} />;
+  return (
+    <mesh geometry={geometry} frustumCulled={false} renderOrder={LAYERS.lines}>
+      <Paint
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={FRAGMENT_SHADER}
+        uniforms={{ colour, opacity, spent: 0 }}
+        eachFrame={readSpent && (() => ({ spent: readSpent() }))}
+        side={DoubleSide}
+      />
+    </mesh>
+  );
 }

@@ -7,10 +7,12 @@ import { useSceneColours } from "@/components/gl/use-scene-colours";
 import { useServices } from "@/hooks/use-services";
 import { pointingStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
+import type { Aircraft } from "@skyglint/api/aircraft";
 import { createViewport, verticalFieldDeg } from "@skyglint/astro/projection";
 import type { TrackPoint } from "@skyglint/astro/tracks";
 import { toDirection } from "@skyglint/astro/vectors";
 
+import { AircraftSymbols } from "./aircraft-symbols";
 import { orient } from "./orient";
 import { SatelliteDots } from "./satellite-dots";
 import { SkyLines } from "./sky-lines";
@@ -53,12 +55,13 @@ function PassPath({ track, colour }: { track: TrackPoint[]; colour: Color }): Re
 
 export interface SkySceneProps {
   sky: Sky;
+  aircraft: Aircraft[];
   showsStars: boolean;
   /** The selected object's. */
   track: TrackPoint[] | undefined;
 }
 
-export function SkyScene({ sky, showsStars, track }: SkySceneProps): ReactNode {
+export function SkyScene({ sky, aircraft, showsStars, track }: SkySceneProps): ReactNode {
   const colours = useSceneColours();
   usePhoneCamera();
 
@@ -68,6 +71,9 @@ export function SkyScene({ sky, showsStars, track }: SkySceneProps): ReactNode {
       <SkyLines paths={HORIZON} colour={colours.ink} opacity={0.45} />
       {track && track.length > 1 && <PassPath track={track} colour={colours.glint} />}
       <SatelliteDots sky={sky} typeColours={colours.types} />
+      {aircraft.length > 0 && (
+        <AircraftSymbols aircraft={aircraft} observer={sky.observer} colour={colours.aircraft} />
+      )}
     </>
   );
 }

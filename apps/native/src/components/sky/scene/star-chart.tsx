@@ -1,16 +1,13 @@
 import { useFrame } from "@react-three/fiber/native";
 import { windowed } from "es-toolkit";
 import { type ReactNode, useMemo, useRef, useState } from "react";
-import {
-  BufferGeometry,
-  type Color,
-  Float32BufferAttribute,
-  type Group,
-  ShaderMaterial,
-} from "three";
+import { PixelRatio } from "react-native";
+import { BufferGeometry, type Color, Float32BufferAttribute, type Group } from "three";
 import { useStore } from "zustand";
 
-import { PAINTED, setUniforms, useDisposal } from "@/components/gl/materials";
+import { DOT_FRAGMENT_SHADER, LARGEST_POINT_SIZE } from "@/components/gl/glsl";
+import { Paint } from "@/components/gl/paint";
+import { useDisposal } from "@/components/gl/use-disposal";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useServices } from "@/hooks/use-services";
 import type { Sky } from "@/lib/sky/sky";
@@ -19,7 +16,7 @@ import { listConstellationLines, listStars, type Star } from "@skyglint/astro/st
 import type { Vector } from "@skyglint/astro/vectors";
 
 import { Dome } from "./dome";
-import { LAYERS, POINT_SHADER } from "./layers";
+import { LAYERS } from "./layers";
 import { orient } from "./orient";
 import { SkyLines } from "./sky-lines";
 
@@ -32,8 +29,7 @@ const VERTEX_SHADER = `
   void main() {
     vec4 place = modelMatrix * vec4(position, 1.0);
     paint = vec4(colour, 1.0) * step(0.0, place.z) * min(1.5 - 0.2 * magnitude, 1.0);
-    // The Moon stops at 18 points, which is under the 64 pixels that every driver allows.
-    gl_PointSize = pixelRatio * min(9.0 - 1.4 * magnitude, 18.0);
+    gl_PointSize = pixelRatio * min(9.0 - 1.4 * magnitude, float(${LARGEST_POINT_SIZE}));
     gl_Position = projectionMatrix * viewMatrix * place;
   }
 `;
@@ -46,21 +42,17 @@ function StarPoints({ stars, colour }: { stars: Star[]; colour: Color }): ReactN
       .setAttribute("position", new Float32BufferAttribute(positions, 3))
       .setAttribute("magnitude", new Float32BufferAttribute(magnitudes, 1));
   }, [stars]);
-  const material = useMemo(
-    () =>
-      new ShaderMaterial({
-        ...PAINTED,
-        vertexShader: VERTEX_SHADER,
-        fragmentShader: POINT_SHADER,
-        uniforms: { colour: { value: colour }, pixelRatio: { value: 1 } },
-      }),
-    [colour],
-  );
   useDisposal(geometry);
-  useDisposal(material);
-  useFrame(({ viewport }) => setUniforms(material, { pixelRatio: viewport.dpr }));
 
-  return <points args={[geometry, material]} frustumCulled={false} renderOrder={LAYERS.stars} />;
+  return (
+    <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.stars}>
+      <Paint
+        vertexShader={VERTEX_SHADER}
+        fragmentShader={DOT_FRAGMENT_SHADER}
+        uniforms={{ colour, pixelRatio: PixelRatio.get() }}
+      />
+    </points>
+  );
 }
 
 export function StarChart({ sky, colours }: { sky: Sky; colours: SceneColours }): ReactNode {

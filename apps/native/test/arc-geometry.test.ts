@@ -1,0 +1,14 @@
+import { expect, test } from "vitest";
+
+import { createArcGeometry } from "@/components/gl/arc-geometry";
+import { ARC_FLOATS } from "@skyglint/astro/arcs";
+
+test("no more points are drawn than have a style", () => {
+  const { geometry } = createArcGeometry(
+    new Float32Array(100 * ARC_FLOATS),
+    new Float32Array(6),
+    2,
+  );
+
+  expect(geometry.drawRange).toEqual({ start: 0, count: 3 });
+});

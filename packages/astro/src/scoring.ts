@@ -6,7 +6,7 @@ import { angleBetweenDeg, toDirection, type SkyPoint } from "./vectors";
 import { isVisibleAt } from "./visibility";
 
 export const OVERHEAD_DEG = 10;
-export const VISIBLE_BONUS = 1.2;
+const VISIBLE_BONUS = 1.2;
 const FULL_POINTS = 100;
 const MIN_POINTS = 10;
 const NO_POINTS_ERROR_DEG = 10;

@@ -28,12 +28,17 @@ export function localSunDirection(sky: SkyTracker, timeMs: number): Vector {
   return toLocalDirection(sky.site, sunDirectionTeme(timeMs), timeMs);
 }
 
-/** One object, where its dot is drawn. Null unless it is above the horizon. */
-export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyObject | null {
+/** Where an object's dot is drawn, in kilometres from the observer. Null unless it is up. */
+export function locateInSky(sky: SkyTracker, index: number, timeMs: number): Vector | null {
   const slot = sky.slots.slotOf[index] ?? NONE;
   const localKm: Vector = [0, 0, 0];
-  if (slot === NONE || !readArc(sky.slots.arcs, slot, skyTimeS(sky, timeMs), localKm)) return null;
-  if (localKm[2] <= SKY_FLOOR_KM) return null;
+  const hasArc = slot !== NONE && readArc(sky.slots.arcs, slot, skyTimeS(sky, timeMs), localKm);
+  return hasArc && localKm[2] > SKY_FLOOR_KM ? localKm : null;
+}
+
+export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyObject | null {
+  const localKm = locateInSky(sky, index, timeMs);
+  if (!localKm) return null;
   const temeKm = toTemeKm(sky.site, localKm, timeMs);
   return {
     direction: normalise(localKm),

@@ -1,12 +1,13 @@
 import type { Aircraft } from "@skyglint/api/aircraft";
 import { toLocalDirection } from "@skyglint/astro/frames";
 import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import { locateInSky } from "@skyglint/astro/sky-queries";
 import type { Vector } from "@skyglint/astro/vectors";
 
 import { nameAt } from "../catalog/catalog";
 import { findAircraft, nameAircraft } from "./aircraft";
 import type { SkyView } from "./label-placement";
-import { hasDot, locateRow, type Sky } from "./sky";
+import { hasDot, type Sky } from "./sky";
 import { listBrightestInView, listRowsToLabel } from "./survey";
 
 const FAINTEST_NAMED_MAGNITUDE = 1.5;
@@ -51,7 +52,7 @@ function markSatellite(sky: Sky, row: number, kind: MarkerKind, magnitude?: numb
     kind,
     name: nameAt(sky.catalog, row),
     magnitude,
-    locate: (timeMs) => locateRow(sky, row, timeMs),
+    locate: (timeMs) => locateInSky(sky.tracker, row, timeMs),
   };
 }
 

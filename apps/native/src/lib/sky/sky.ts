@@ -12,7 +12,6 @@ import {
   localSunDirection,
   type SkyObject,
 } from "@skyglint/astro/sky-queries";
-import { NONE } from "@skyglint/astro/sky-slots";
 import { createSkyTracker, skyTimeS, type SkyTracker } from "@skyglint/astro/sky-tracker";
 import { dot, length, type Vector } from "@skyglint/astro/vectors";
 
@@ -131,15 +130,6 @@ export function restyleSky(sky: Sky, styler: DotStyler, nowMs: number): void {
 
 export function hasDot(sky: Sky, row: number): boolean {
   return (sky.dots[sky.tracker.slots.slotOf[row]! * DOT_FLOATS] ?? HIDDEN) !== HIDDEN;
-}
-
-/** Where the row's dot is, in kilometres from the observer. Null unless it is above the horizon. */
-export function locateRow({ tracker }: Sky, row: number, timeMs: number): Vector | null {
-  const { arcs, slotOf } = tracker.slots;
-  const localKm: Vector = [0, 0, 0];
-  const slot = slotOf[row]!;
-  const found = slot !== NONE && readArc(arcs, slot, skyTimeS(tracker, timeMs), localKm);
-  return found && localKm[2] > 0 ? localKm : null;
 }
 
 export function sightRow({ tracker, catalog }: Sky, row: number, timeMs: number): Sighting | null {

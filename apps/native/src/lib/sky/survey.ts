@@ -2,7 +2,7 @@ import { RAD_PER_DEG } from "@skyglint/astro/angles";
 import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
 import { listNaturalLights } from "@skyglint/astro/natural-lights";
 import { isInside, project } from "@skyglint/astro/projection";
-import { forEachInSky } from "@skyglint/astro/sky-queries";
+import { forEachInSky, locateInSky } from "@skyglint/astro/sky-queries";
 import { advanceSky } from "@skyglint/astro/sky-tracker";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { dot, length, normalise, type Vector } from "@skyglint/astro/vectors";
@@ -11,7 +11,7 @@ import { isDark } from "@skyglint/astro/visibility";
 import { HIDDEN } from "../globe/dot-styles";
 import type { SlicedWork } from "../slices";
 import type { SkyView } from "./label-placement";
-import { DOT_FLOATS, locateRow, type Patch, type Sighting, sightRow, type Sky } from "./sky";
+import { DOT_FLOATS, type Patch, type Sighting, sightRow, type Sky } from "./sky";
 
 /** The fastest objects move a degree a second, so none strays more than a patch between surveys. */
 const SURVEY_INTERVAL_MS = 10 * SECOND_MS;
@@ -123,7 +123,7 @@ export function listRowsToLabel(sky: Sky, view: SkyView): number[] {
   const aimed = keepWithin(patches, aim, AIMED_PATCHES_DEG)
     .flatMap(({ rows }) => rows)
     .filter((row) => {
-      const localKm = locateRow(sky, row, view.nowMs);
+      const localKm = locateInSky(sky.tracker, row, view.nowMs);
       return localKm !== null && dot(localKm, aim) >= leastCosine * length(localKm);
     });
   return aimed.concat(patches.flatMap(({ rows }) => rows.slice(0, perPatch)));

@@ -11,20 +11,25 @@ import { lookAtSubject, type Subject } from "@/lib/passes/forecast";
 export function LivePointing({ subject }: { subject: Subject }): ReactNode {
   const look = lookAtSubject(subject, useNow());
   return (
-    <View className="flex-row">
+    <View className="flex-row flex-wrap gap-y-2">
       <Fact
         label="Direction"
         value={formatBearing(look?.azimuthDeg)}
         mono
-        className="w-[37%] pr-1"
+        className="w-auto grow"
       />
       <Fact
         label="Elevation"
         value={formatDegrees(look?.elevationDeg, 1)}
         mono
-        className="w-[27%] pr-1"
+        className="w-auto grow"
       />
-      <Fact label="Distance" value={formatDistance(look?.rangeKm)} mono className="w-[36%] pr-0" />
+      <Fact
+        label="Distance"
+        value={formatDistance(look?.rangeKm)}
+        mono
+        className="w-auto grow pr-0"
+      />
     </View>
   );
 }

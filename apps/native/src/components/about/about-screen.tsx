@@ -4,8 +4,8 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Horizon } from "@/components/drawing/horizon";
 import { Card } from "@/components/ui/card";
-import { Horizon } from "@/components/ui/horizon";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";

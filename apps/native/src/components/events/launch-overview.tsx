@@ -2,11 +2,11 @@ import IconWorld from "@tabler/icons-react-native/IconWorld";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Horizon } from "@/components/drawing/horizon";
 import { RelatedNews } from "@/components/news/related-news";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Fact, FactGrid } from "@/components/ui/facts";
-import { Horizon } from "@/components/ui/horizon";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useOpenTab } from "@/hooks/use-open-tab";

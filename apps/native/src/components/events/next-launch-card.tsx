@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Horizon } from "@/components/drawing/horizon";
 import { Card } from "@/components/ui/card";
-import { Horizon } from "@/components/ui/horizon";
 import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatLaunchDate } from "@/lib/events/launches";

@@ -25,7 +25,7 @@ test("filtering to debris leaves only debris dots, and the count matches the lis
   // Jest cannot draw, so these are the dots as the shader is given them. A browser test sees them drawn.
   const { blocks, catalog } = swarmStore(app.services).getState().swarm;
   const dotRows = blocks.flatMap(({ rows, styles }) =>
-    rows.filter((_, slot) => styles[slot] !== HIDDEN),
+    [...rows].filter((_, slot) => styles[slot] !== HIDDEN),
   );
   expect(new Set(dotRows.map((row) => catalog.noradId[row]))).toEqual(debrisIds);
   expect(screen.UNSAFE_getByType(FlashList.type).props.data).toEqual(dotRows);

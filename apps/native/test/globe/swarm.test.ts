@@ -28,7 +28,7 @@ function listShownIds(swarm) {
 /** Infinite if any dot is missing. */
 function measureWorstErrorKm(swarm, nowMs) {
   const errorsKm = swarm.blocks.flatMap(({ rows, arcs }) =>
-    rows.map((row, slot) => {
+    Array.from(rows, (row, slot) => {
       const drawnKm = [0, 0, 0];
       if (!readArc(arcs, slot, Math.fround(swarmTimeS(swarm, nowMs)), drawnKm)) return Infinity;
       return length(subtract(drawnKm, stateAt(orbitAt(swarm.catalog, row), nowMs).positionKm));

@@ -65,6 +65,12 @@ export function findRows(catalog: Catalog, noradIds: number[]): number[] {
   return noradIds.flatMap((noradId) => findRow(catalog, noradId) ?? []);
 }
 
+export function findBrightRows({ bright }: Catalog): number[] {
+  const rows: number[] = [];
+  for (let row = bright.indexOf(1); row >= 0; row = bright.indexOf(1, row + 1)) rows.push(row);
+  return rows;
+}
+
 /** The rows whose designators start with a launch's, such as `2021-006`. */
 export function findLaunchRows(catalog: Catalog, designatorPrefix: string): number[] {
   const needle = SEPARATOR + designatorPrefix;

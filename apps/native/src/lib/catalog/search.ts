@@ -48,9 +48,13 @@ export function* buildSearchIndex(catalog: Catalog): SlicedWork<SearchIndex> {
   }
 
   const designators = new Map<string, KeyIndex>();
+  let rowsInSlice = 0;
   for (const [year, group] of Object.entries(designatorsByYear)) {
     designators.set(year, yield* buildKeyIndex([group]));
-    if (group.size > ROWS_PER_SLICE) yield;
+    rowsInSlice += group.size;
+    if (rowsInSlice < 2 * ROWS_PER_SLICE) continue;
+    rowsInSlice = 0;
+    yield;
   }
   return { catalog, designators, names: yield* buildKeyIndex(namesByRank.filter(Boolean)) };
 }

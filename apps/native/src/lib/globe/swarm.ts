@@ -12,7 +12,7 @@ import { estimateOrbitWork } from "@skyglint/astro/orbit";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 import type { Vector } from "@skyglint/astro/vectors";
 
-import { type Catalog, findRows, hasOrbit, orbitAt } from "../catalog/catalog";
+import { type Catalog, findBrightRows, findRows, hasOrbit, orbitAt } from "../catalog/catalog";
 import { type DotStyler, HIDDEN } from "./dot-styles";
 
 /** A block is one draw call, and is uploaded whole when any of its arcs changes. */
@@ -27,7 +27,7 @@ const ROUND_MS = GLOBE_ARC_MS - SPARE_MS;
 const CLOCK_SLIP_MS = 2 * SECOND_MS;
 
 export interface Block {
-  rows: number[];
+  rows: Uint32Array;
   arcs: Float32Array;
   styles: Float32Array;
   /** The styler that `styles` came from. */
@@ -55,16 +55,21 @@ export interface Swarm {
 }
 
 /** Those that people look for come first, so that they are the first to appear. */
-function orderRows(catalog: Catalog, favouriteIds: number[]): number[] {
-  const stationIds = [...new Set(catalog.hostId.filter(Boolean))];
-  const leading = new Set(findRows(catalog, favouriteIds.concat(stationIds)));
-  const bright: number[] = [];
-  const rest: number[] = [];
-  for (let row = 0; row < catalog.size; row++) {
-    if (hasOrbit(catalog, row) && !leading.has(row))
-      (catalog.bright[row] ? bright : rest).push(row);
+function orderRows(catalog: Catalog, favouriteIds: number[]): Uint32Array {
+  const { size, hostId } = catalog;
+  const ordered = new Uint32Array(size);
+  const isTaken = new Uint8Array(size);
+  let count = 0;
+
+  function take(row: number): void {
+    if (!isTaken[row] && hasOrbit(catalog, row)) ordered[count++] = row;
+    isTaken[row] = 1;
   }
-  return [...leading].filter((row) => hasOrbit(catalog, row)).concat(bright, rest);
+
+  findRows(catalog, [...favouriteIds, ...hostId.filter(Boolean)]).forEach(take);
+  findBrightRows(catalog).forEach(take);
+  for (let row = 0; row < size; row++) take(row);
+  return ordered.subarray(0, count);
 }
 
 export function createSwarm(
@@ -76,7 +81,7 @@ export function createSwarm(
   const ordered = orderRows(catalog, favouriteIds);
   const blocks: Block[] = [];
   for (let start = 0; start < ordered.length; start += BLOCK_SIZE) {
-    const rows = ordered.slice(start, start + BLOCK_SIZE);
+    const rows = ordered.subarray(start, start + BLOCK_SIZE);
     const arcs = new Float32Array(rows.length * ARC_FLOATS);
     blocks.push({ rows, arcs, styles: new Float32Array(rows.length), styler, version: 0 });
   }
@@ -183,7 +188,11 @@ export function advanceSwarm(swarm: Swarm, nowMs: number): boolean {
 }
 
 export function listShownRows(swarm: Swarm): number[] {
-  return swarm.blocks.flatMap(({ rows, styles }) =>
-    rows.filter((_, slot) => styles[slot] !== HIDDEN),
-  );
+  const shown: number[] = [];
+  for (const { rows, styles } of swarm.blocks) {
+    rows.forEach((row, slot) => {
+      if (styles[slot] !== HIDDEN) shown.push(row);
+    });
+  }
+  return shown;
 }

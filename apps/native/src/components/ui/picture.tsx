@@ -1,13 +1,22 @@
 import Constants from "expo-constants";
 import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
 import { twMerge } from "@/lib/classes";
 
 const FADE_MS = 300;
+const ANDROID_10_API_LEVEL = 29;
+
+function NightVeil(): ReactNode {
+  // Before Android 10 nothing is blended, so the red would cover the picture. It is dimmed instead.
+  if (Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL) {
+    return <View className="bg-raised/80 absolute inset-0" />;
+  }
+  return <View className="bg-muted absolute inset-0" style={{ mixBlendMode: "multiply" }} />;
+}
 
 interface PictureProps
   extends
@@ -39,9 +48,7 @@ export function Picture({ url, label, className, style, ...props }: PictureProps
         style={StyleSheet.absoluteFill}
         {...props}
       />
-      {nightMode && (
-        <View className="bg-muted absolute inset-0" style={{ mixBlendMode: "multiply" }} />
-      )}
+      {nightMode && <NightVeil />}
     </View>
   );
 }

@@ -60,7 +60,7 @@ const config: ExpoConfig = {
       "expo-camera",
       {
         cameraPermission:
-          "Skyglint labels satellites over the camera's view of the sky. Nothing is recorded.",
+          "Skyglint labels satellites over the camera’s view of the sky. Nothing is recorded.",
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,

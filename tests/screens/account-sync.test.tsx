@@ -95,7 +95,7 @@ test("a merge says how many items found no room", async () => {
 
   await enterMailedCode(app, server, player.email);
 
-  expect(await screen.findByText(/^1 of this phone's favourites and presets/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 of this phone’s favourites and presets/)).toBeOnTheScreen();
 });
 
 test("a favourite from another phone arrives when the app comes back to the front", async () => {

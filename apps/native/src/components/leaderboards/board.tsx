@@ -17,8 +17,8 @@ import { EntryRow } from "./entry-row";
 import { OwnRank } from "./own-rank";
 
 const CAPTIONS: Record<LeaderboardScope, string> = {
-  global: "Every player's points, of all time.",
-  orbit: "Your points and your friends', of all time.",
+  global: "Every player’s points, of all time.",
+  orbit: "Your points and your friends’, of all time.",
   weekly: "Everyone starts again on Monday at 00:00 UTC.",
 };
 

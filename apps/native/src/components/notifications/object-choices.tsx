@@ -50,7 +50,7 @@ export function ObjectChoices({ subscriptions, onRemove }: ObjectChoicesProps): 
         <SettingsRow
           icon={IconBell}
           label="None yet"
-          description="Open any object's details to turn its alerts on or off."
+          description="Open any object’s details to turn its alerts on or off."
         />
       )}
       {noradIds.map((noradId) => (

@@ -50,7 +50,7 @@ export function FriendFeed(): ReactNode {
         <EmptyState
           icon={IconConfetti}
           title="Nothing to cheer yet"
-          message="Your friends' check-ins of the past week will show here."
+          message="Your friends’ check-ins of the past week will show here."
         />
       }
     />

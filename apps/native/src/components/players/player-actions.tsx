@@ -18,7 +18,7 @@ interface Offer {
 
 const OFFERS: Record<Standing, Offer> = {
   none: {
-    summary: "Friends share a leaderboard, and see each other's check-ins.",
+    summary: "Friends share a leaderboard, and see each other’s check-ins.",
     choices: [{ action: "request", label: "Add to Orbit", variant: "primary" }],
   },
   outgoing: {

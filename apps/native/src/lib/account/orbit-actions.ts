@@ -37,7 +37,7 @@ function send(api: Api, action: OrbitAction, playerId: string): Promise<unknown>
 const WARNINGS: Partial<Record<OrbitAction, Pick<Question, "action" | "message">>> = {
   remove: {
     action: "Remove",
-    message: "You will leave each other's Orbit. They will not be told.",
+    message: "You will leave each other’s Orbit. They will not be told.",
   },
   block: {
     action: "Block",

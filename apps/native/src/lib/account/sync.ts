@@ -57,7 +57,7 @@ async function upload(api: Api, change: Change): Promise<string | undefined> {
   try {
     const leftOut = (await request(api, change))?.leftOut;
     if (!leftOut) return undefined;
-    return `${formatNumber(leftOut)} of this phone's favourites and presets could not join your account. Either it is full, or the object has left the catalog.`;
+    return `${formatNumber(leftOut)} of this phone’s favourites and presets could not join your account. Either it is full, or the object has left the catalog.`;
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
     return `A change was not saved. ${error.message}`;

@@ -4,11 +4,11 @@ import { StyleSheet, Text } from "react-native";
 import { DATA_SOURCE } from "./launch";
 
 const LABELS: Record<string, string> = { sample: "Sample data", recordings: "Recorded data" };
+export const DATA_LABEL = LABELS[DATA_SOURCE];
 
 /** Warns that this is not today's sky. It is a sliver, to fit above every control. */
 export function DataMark({ top }: { top: number }): ReactNode {
-  const label = LABELS[DATA_SOURCE];
-  return label ? <Text style={[styles.mark, { top }]}>{label}</Text> : null;
+  return DATA_LABEL ? <Text style={[styles.mark, { top }]}>{DATA_LABEL}</Text> : null;
 }
 
 const styles = StyleSheet.create({

@@ -16,6 +16,25 @@ div:has(+ input[role="switch"]:checked) {
   background-color: var(--color-glint) !important;
 }
 
+.phone {
+  width: 390px;
+  height: min(844px, 100% - 32px);
+  margin: auto;
+  border-radius: 20px;
+  outline: 6px solid #252528;
+}
+
+/* This and the handle lie in the screen's gutters, clear of every control. */
+.data-mark {
+  position: fixed;
+  top: 45%;
+  right: 2px;
+  color: goldenrod;
+  font: 9px/11px system-ui;
+  writing-mode: vertical-rl;
+  pointer-events: none;
+}
+
 .panel-handle {
   position: fixed;
   top: 45%;

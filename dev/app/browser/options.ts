@@ -6,7 +6,7 @@ export interface PreviewOptions {
   now: string | null;
   /** `hold` keeps the clock still. */
   hold: boolean;
-  /** `bare` hides what the dev entry draws over the app. */
+  /** `bare` hides what the dev entry draws over and around the app. */
   bare: boolean;
   /** `ready` skips onboarding and grants every permission. */
   ready: boolean;

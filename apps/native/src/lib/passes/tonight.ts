@@ -3,7 +3,7 @@ import { chunk, uniq } from "es-toolkit";
 import type { Observer } from "@skyglint/astro/frames";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/pass-list";
 
-import { type Catalog, findRows } from "../catalog/catalog";
+import { type Catalog, findBrightRows, findRows } from "../catalog/catalog";
 import type { SlicedWork } from "../slices";
 import { findSubject, type Forecast, forecastPasses, forecastVisiblePasses } from "./forecast";
 
@@ -16,12 +16,6 @@ export interface TonightRequest extends PassQuery {
   kind: TonightKind;
   favouriteIds: number[];
   observer: Observer;
-}
-
-function findBrightRows({ bright }: Catalog): number[] {
-  const rows: number[] = [];
-  for (let row = bright.indexOf(1); row >= 0; row = bright.indexOf(1, row + 1)) rows.push(row);
-  return rows;
 }
 
 /** A docked craft counts as its station. */

@@ -1,7 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { filtersStore } from "@/lib/filters";
+import { tonightViewStore } from "@/lib/passes/tonight-view";
 import { findSavedRadio } from "@/lib/radio/transmitters";
+import { remindersStore } from "@/lib/reminders/store";
+import { settingsStore } from "@/lib/settings";
 import { skyOptionsStore } from "@/lib/sky/options";
 
 import { openApp } from "../support/app/open-app";
@@ -38,9 +41,16 @@ test("everything that release 0.1.0 stored opens whole", async () => {
   expect(screen.getByRole("switch", { name: "Show times in UTC" })).toBeChecked();
   await app.go("/reminders");
   expect(await screen.findByText("SAUDISAT 1C (SO-50)")).toBeOnTheScreen();
-  expect(filtersStore(app.services).getState()).toMatchObject(stored.storage.filters);
+  for (const [key, store] of [
+    ["filters", filtersStore],
+    ["reminders", remindersStore],
+    ["settings", settingsStore],
+    ["sky-options", skyOptionsStore],
+    ["tonight-view", tonightViewStore],
+  ]) {
+    expect(store(app.services).getState()).toMatchObject(stored.storage[key]);
+  }
   expect(findSavedRadio(app.services, 27607).chosenId).toBe("so50-fm");
-  expect(skyOptionsStore(app.services).getState()).toMatchObject({ camera: false, aircraft: true });
   expect(send.mock.lastCall[0].headers.get("Authorization")).toBe("Bearer adas-token");
   expect(app.phone.crashReporter.report).not.toHaveBeenCalled();
 });

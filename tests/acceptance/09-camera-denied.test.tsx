@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../support/app/globe";
 import { serverForFile } from "../support/app/server";
-import { expectUnderCrosshair, lookTowards, openSky } from "../support/app/sky";
+import { expectNamedAtCrosshair, lookTowards, openSky } from "../support/app/sky";
 
 const server = serverForFile({ jobs: ["catalog"] });
 
@@ -13,7 +13,7 @@ test("with the camera denied, Sky is a star chart that follows the compass and l
   expect(screen.queryByTestId("camera")).toBeNull();
 
   await lookTowards(app, { azimuthDeg: 141.44, elevationDeg: 13.24 });
-  await expectUnderCrosshair("Sirius");
+  await expectNamedAtCrosshair("Sirius");
 
   await pressButton(app, "Settings");
   expect(app.phone.system.openSettings).toHaveBeenCalledTimes(1);

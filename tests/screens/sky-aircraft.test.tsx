@@ -5,7 +5,7 @@ import { HOUR_MS } from "@skyglint/astro/time";
 import { pressButton } from "../support/app/globe";
 import { serverForFile } from "../support/app/server";
 import {
-  expectUnderCrosshair,
+  expectNamedAtCrosshair,
   flipOption,
   giveExactFix,
   openSky,
@@ -63,7 +63,7 @@ test("a plane flies on between reports", async () => {
   await app.advance(40_000);
   await pointAt(app, { azimuthDeg: 11.3, elevationDeg: 10.85 });
 
-  await expectUnderCrosshair("aircraft 4ca7b5");
+  await expectNamedAtCrosshair("RYR12");
 });
 
 test("a plane goes a minute after it was last seen, though no reply arrives", async () => {
@@ -93,6 +93,15 @@ test("a throttled feed empties the layer, which says why", async () => {
 
   expect(await screen.findByText("The aircraft feed is unavailable right now.")).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText("RYR12")).toBeNull());
+});
+
+test("offline, the layer says that it needs a connection", async () => {
+  const app = await openFacingNorth();
+  await app.setOnline(false);
+
+  await flipOption(app, "Aircraft");
+
+  expect(await screen.findByText("Aircraft need a connection.")).toBeOnTheScreen();
 });
 
 test("turning the layer off takes the planes away", async () => {

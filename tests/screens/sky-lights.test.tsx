@@ -5,7 +5,7 @@ import { changeFilters } from "@/lib/filters";
 import { pressButton } from "../support/app/globe";
 import { serverForFile } from "../support/app/server";
 import {
-  expectUnderCrosshair,
+  expectNamedAtCrosshair,
   locate,
   lookTowards,
   openSky,
@@ -85,7 +85,7 @@ test("aligning on a planet cancels the compass's error", async () => {
   await pressButton(app, "Align");
   await app.advance(500);
 
-  await expectUnderCrosshair("Jupiter");
+  await expectNamedAtCrosshair("Jupiter");
   expect(app.readToasts()).toEqual(["Compass aligned"]);
 });
 

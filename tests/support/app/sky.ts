@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 import { Dimensions } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
+import { MAX_FONT_SCALE } from "@/lib/fonts";
+import { measureTag } from "@/lib/sky/label-placement";
 import { magneticDeclinationDeg } from "@skyglint/astro/declination";
 import { lookAt } from "@skyglint/astro/look";
 import { createOrbit } from "@skyglint/astro/orbit";
@@ -52,7 +54,7 @@ export async function lookTowards(app, pose) {
   await app.advance(500);
 }
 
-/** Where a label's mark or arrow is drawn. */
+/** Where a label's tag, mark or arrow is drawn. */
 export function readPlace(testId) {
   const { transform } = getAnimatedStyle(screen.getByTestId(testId));
   const { translateX, translateY, rotate } = Object.assign({}, ...transform);
@@ -65,6 +67,20 @@ export function expectUnderCrosshair(id) {
     expect(readPlace(`mark-${id}`)).toMatchObject({
       x: expect.closeTo(x, -0.5),
       y: expect.closeTo(y, -0.5),
+    }),
+  );
+}
+
+/** For a label that has no mark: its tag's foot is centred just above the crosshair. */
+export function expectNamedAtCrosshair(name) {
+  const { width, height } = measureTag(
+    { name },
+    Math.min(Dimensions.get("window").fontScale, MAX_FONT_SCALE),
+  );
+  return waitFor(() =>
+    expect(readPlace(`tag-${name}`)).toMatchObject({
+      x: expect.closeTo(CROSSHAIR.x - width / 2, -0.5),
+      y: expect.closeTo(CROSSHAIR.y - height - 9, -0.5),
     }),
   );
 }

@@ -21,7 +21,7 @@ import { alignmentStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
 
 import { SkyPanel } from "./sky-panel";
-import type { Backdrop } from "./use-backdrop";
+import { type Backdrop, CAMERA_TROUBLES } from "./use-backdrop";
 
 export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }): ReactNode {
   const services = useServices();
@@ -35,7 +35,11 @@ export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }
       <SwitchRow
         icon={IconCamera}
         label="Camera"
-        description="Turn it off for a star chart."
+        description={
+          backdrop.trouble
+            ? CAMERA_TROUBLES[backdrop.trouble].message
+            : "Turn it off for a star chart."
+        }
         value={backdrop.wantsCamera}
         onChange={(wanted) => void backdrop.chooseCamera(wanted)}
       />

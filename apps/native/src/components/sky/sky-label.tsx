@@ -33,14 +33,19 @@ const TAG_SLACK = 6;
 /** The part that takes a touch: 44 points high, from just above the tag to below its dot. */
 const TAG_BOX: ViewStyle = { position: "absolute", left: -TAG_SLACK, top: -TAG_SLACK };
 
-const LOOKS: Record<
-  MarkerKind,
-  { tag?: string; name?: string; elevation?: string; mark?: ReactNode }
-> = {
+interface Looks {
+  tag?: string;
+  name?: string;
+  elevation?: string;
+  /** Aircraft and stars need none: the scene draws them large enough. */
+  mark?: ReactNode;
+}
+
+const LOOKS: Record<MarkerKind, Looks> = {
   target: {
     tag: "bg-glint",
     name: "font-medium text-on-glint",
-    elevation: "text-on-glint",
+    elevation: "border-on-glint/40 text-on-glint",
     mark: (
       <View className="border-glint size-5 items-center justify-center rounded-full border-2">
         <View className="bg-glint size-1.5 rounded-full" />
@@ -82,7 +87,10 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
   }
 
   return (
-    <Animated.View style={[TAG_BOX, { pointerEvents: isSatellite ? "auto" : "none" }, position]}>
+    <Animated.View
+      testID={`tag-${name}`}
+      style={[TAG_BOX, { pointerEvents: isSatellite ? "auto" : "none" }, position]}
+    >
       <Pressable
         {...(isSatellite && { role: "button", onPress: pick })}
         aria-label={`${name}, ${formatCount(elevationDeg, "degree")} up`}
@@ -99,7 +107,10 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
           <Text variant="caption" numberOfLines={1} className={twMerge("shrink", looks.name)}>
             {name}
           </Text>
-          <Text variant="caption" className={twMerge("font-mono", looks.elevation)}>
+          <Text
+            variant="caption"
+            className={twMerge("border-muted/40 border-l pl-1 font-mono", looks.elevation)}
+          >
             {formatDegrees(elevationDeg)}
           </Text>
         </View>
@@ -135,7 +146,7 @@ function Arrow({ id, kind, placements }: SkyLabelProps): ReactNode {
 export const SkyLabel = memo(function SkyLabel(props: SkyLabelProps): ReactNode {
   return (
     <>
-      <Mark {...props} />
+      {LOOKS[props.kind].mark && <Mark {...props} />}
       {hasArrow(props) && <Arrow {...props} />}
       <Tag {...props} />
     </>

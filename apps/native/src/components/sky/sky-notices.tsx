@@ -10,19 +10,13 @@ import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { useServices } from "@/hooks/use-services";
 
-import type { Backdrop, CameraTrouble } from "./use-backdrop";
-
-const CAMERA_WORDS: Record<CameraTrouble, { message: string; label: string }> = {
-  "not-asked": { message: "See the real sky with your camera.", label: "Allow" },
-  denied: { message: "Star chart: camera access is off.", label: "Settings" },
-  failed: { message: "The camera could not start.", label: "Retry" },
-};
+import { type Backdrop, CAMERA_TROUBLES } from "./use-backdrop";
 
 function CameraNotice({ backdrop: { trouble, chooseCamera } }: { backdrop: Backdrop }): ReactNode {
   const { system } = useServices();
   if (!trouble) return null;
 
-  const { message, label } = CAMERA_WORDS[trouble];
+  const { message, label } = CAMERA_TROUBLES[trouble];
   const onPress = (): void =>
     void (trouble === "denied" ? system.openSettings() : chooseCamera(true));
   return (

@@ -77,14 +77,12 @@ export function SkyView({
         viewport={frame.viewport}
       />
       <CompassPoints frame={frame} />
-      <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
       <SkyLabels sky={sky} interests={interests} frame={frame} />
+      <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
 
       <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
         <SkyHeader />
-        {(mode.name === "look" || mode.name === "options") && (
-          <SkyNotices backdrop={backdrop} aircraftFailure={failure} />
-        )}
+        {mode.name === "look" && <SkyNotices backdrop={backdrop} aircraftFailure={failure} />}
         <View onLayout={onGapLayout} pointerEvents="none" className="min-h-20 grow" />
         {mode.name === "look" && <LookControls sky={sky} course={course} />}
         {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useAppStore } from "@/hooks/use-app-store";
 import { useInFront } from "@/hooks/use-in-front";
 import { useServices } from "@/hooks/use-services";
-import { describeError, unwrap } from "@/lib/api-error";
+import { describeError, isUnreachable, unwrap } from "@/lib/api-error";
 import { skyOptionsStore } from "@/lib/sky/options";
 import type { Aircraft } from "@skyglint/api/aircraft";
 import type { Observer } from "@skyglint/astro/frames";
@@ -21,6 +21,10 @@ export interface AircraftReport {
 
 const NO_AIRCRAFT: AircraftReport = { aircraft: [], failure: null };
 
+function describeFailure(error: unknown): string {
+  return isUnreachable(error) ? "Aircraft need a connection." : describeError(error);
+}
+
 /** A failure is a report like any other: it empties the layer, and stands until the next one. */
 export function useAircraftQuery(
   observer: Observer,
@@ -33,7 +37,7 @@ export function useAircraftQuery(
     queryFn: ({ signal }) =>
       unwrap(api.GET("/aircraft", { params: { query }, signal })).then(
         ({ aircraft }): AircraftReport => ({ aircraft, failure: null }),
-        (error): AircraftReport => ({ aircraft: [], failure: describeError(error) }),
+        (error): AircraftReport => ({ aircraft: [], failure: describeFailure(error) }),
       ),
     enabled,
     staleTime: 0,

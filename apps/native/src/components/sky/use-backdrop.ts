@@ -5,7 +5,14 @@ import { usePermission } from "@/hooks/use-permission";
 import { useServices } from "@/hooks/use-services";
 import { changeSkyOptions, skyOptionsStore } from "@/lib/sky/options";
 
-export type CameraTrouble = "not-asked" | "denied" | "failed";
+type CameraTrouble = "not-asked" | "denied" | "failed";
+
+/** What to say about each, and the label of the way out. */
+export const CAMERA_TROUBLES: Record<CameraTrouble, { message: string; label: string }> = {
+  "not-asked": { message: "See the real sky with your camera.", label: "Allow" },
+  denied: { message: "Star chart: camera access is off.", label: "Settings" },
+  failed: { message: "The camera could not start.", label: "Retry" },
+};
 
 export interface Backdrop {
   /** Null until the system has said whether the camera is allowed. */

@@ -15,6 +15,8 @@ async function measureWings(page) {
 
 async function openModel() {
   const page = await open("/object/25544");
+  // Sections that arrive later would move the model between two measurements.
+  await page.waitForLoadState("networkidle");
   await page.getByText(/^Show all \d+ in three days/).waitFor();
   await page.getByRole("img", { name: "A simplified 3D model of ISS (ZARYA)" }).hover();
   await expect.poll(async () => (await measureWings(page)).area).toBeGreaterThan(5000);

@@ -38,28 +38,22 @@ function count(calls, name) {
   return calls.filter((call) => call.startsWith(`${name} `)).length;
 }
 
-const SCENES = [
-  { name: "the Globe", route: "/?focus=25544", programs: 5 },
-  {
-    name: "Sky",
-    route: "/sky?find=25544",
-    programs: 5,
-    async prepare(page) {
-      await flipOption(page, "Camera");
-      await flipOption(page, "Aircraft");
-    },
-  },
-  {
-    name: "the 3D model",
-    route: "/object/25544",
-    programs: 1,
-    stir: (page) => page.getByRole("button", { name: "Turn the model" }).click(),
-  },
-];
+async function showEveryLayer(page) {
+  await flipOption(page, "Camera");
+  await flipOption(page, "Aircraft");
+}
 
-test.each(SCENES)(
-  "$name makes no call that expo-gl lacks, nor one that waits once it is running",
-  async ({ route, programs, prepare, stir }) => {
+function turnModel(page) {
+  return page.getByRole("button", { name: "Turn the model" }).click();
+}
+
+test.each([
+  ["the Globe", { route: "/?focus=25544", programs: 5 }],
+  ["Sky", { route: "/sky?find=25544", programs: 5, prepare: showEveryLayer }],
+  ["the 3D model", { route: "/object/25544", programs: 1, stir: turnModel }],
+])(
+  "%s makes no call that expo-gl lacks, nor one that waits once it is running",
+  async (_, { route, programs, prepare, stir }) => {
     const page = await open(route, { hold: null }, recordCalls);
     await prepare?.(page);
     await expect.poll(async () => count(await readCalls(page), "linkProgram")).toBe(programs);

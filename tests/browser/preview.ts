@@ -7,7 +7,8 @@ import { startTestServer } from "../support/server";
 /**
  * A test server and a browser for the tests of one file. `open(route, options)` gives a page that
  * is past onboarding, with its clock held; the options are those of dev/app/browser/options.ts, and
- * null turns one off. An error in the page, such as a shader that does not compile, fails the test.
+ * null turns one off. A `firstScript` runs in the page before the app. An error in the page, such as
+ * a shader that does not compile or a request that would leave the machine, fails the test.
  */
 export async function startPreview(serverOptions) {
   const browser = await launchChromium();

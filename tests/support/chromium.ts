@@ -5,6 +5,8 @@ import { chromium } from "playwright-core";
 
 const PROGRAM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 const SOFTWARE_GL = ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"];
+/** The rest of the page costs a tenth as much when it is not drawn through software GL as well. */
+const GL_FOR_CANVAS_ONLY = ["--disable-gpu-compositing", "--disable-gpu-rasterization"];
 const NO_BACKGROUND_TRAFFIC = [
   "--disable-background-networking",
   "--disable-component-update",
@@ -25,7 +27,7 @@ function findChromium() {
 export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [...SOFTWARE_GL, ...NO_BACKGROUND_TRAFFIC],
+    args: [...SOFTWARE_GL, ...GL_FOR_CANVAS_ONLY, ...NO_BACKGROUND_TRAFFIC],
   });
 }
 

@@ -6,6 +6,7 @@ import {
 } from "@skyglint/db/queries/transmitters";
 import { fetchSatelliteNames, fetchTransmitters } from "@skyglint/feeds/satnogs";
 
+import { requireObject } from "./catalog/objects";
 import { replaceOtherNames } from "./catalog/other-names";
 import type { Context } from "./context";
 import { Refusal } from "./refusal";
@@ -28,11 +29,11 @@ export async function importTransmitters(context: Context): Promise<void> {
   await importRadioNames(context);
 }
 
-export async function listTransmitters({ db }: Context, noradId: number): Promise<Transmitter[]> {
-  const transmitters = await selectTransmitters(db, noradId);
-  if (!transmitters) throw new Refusal("not_found", `The catalog has no object ${noradId}.`);
+export async function listTransmitters(context: Context, noradId: number): Promise<Transmitter[]> {
+  await requireObject(context, noradId);
+  const transmitters = await selectTransmitters(context.db, noradId);
   // Phones keep an empty list as "this one has none", which we cannot know before the first import.
-  if (transmitters.length === 0 && !(await hasTransmitters(db))) {
+  if (transmitters.length === 0 && !(await hasTransmitters(context.db))) {
     throw new Refusal("unavailable", "Transmitter data has not arrived yet. Try again later.");
   }
   return transmitters;

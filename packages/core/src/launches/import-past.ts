@@ -42,13 +42,13 @@ export async function importPastLaunches({ db, feeds, log }: Context): Promise<v
   const sites = await fetchSites(feeds);
   const { rows: launches, skipped } = await fetchLaunchLog(feeds);
 
-  await db.transaction(async (transaction) => {
-    await lockLaunches(transaction);
-    await upsertLaunches(transaction, toRows(launches, sites.rows));
-    await upsertLaunchPayloads(transaction, listPayloads(launches));
+  await db.transaction(async (tx) => {
+    await lockLaunches(tx);
+    await upsertLaunches(tx, toRows(launches, sites.rows));
+    await upsertLaunchPayloads(tx, listPayloads(launches));
     // A launch that GCAT has tagged anew would be listed twice. An unread line could be any launch.
     if (skipped === 0) {
-      await withdrawUnlistedLaunches(transaction, {
+      await withdrawUnlistedLaunches(tx, {
         source: "gcat",
         statuses: FLOWN_STATUSES,
         ids: launches.map((launch) => launch.id),
@@ -56,7 +56,7 @@ export async function importPastLaunches({ db, feeds, log }: Context): Promise<v
         before: launches.at(-1)?.date,
       });
     }
-    await mergeLaunches(transaction);
+    await mergeLaunches(tx);
   });
   log.info(
     { launches: launches.length, skipped: skipped + sites.skipped },

@@ -42,10 +42,10 @@ export async function saveLibraryLaunches(
   launches: LibraryLaunch[],
 ): Promise<void> {
   const rows = uniqBy(launches, (launch) => launch.id).map(toRow);
-  await db.transaction(async (transaction) => {
-    await lockLaunches(transaction);
-    await upsertLaunches(transaction, rows);
-    await mergeLaunches(transaction);
+  await db.transaction(async (tx) => {
+    await lockLaunches(tx);
+    await upsertLaunches(tx, rows);
+    await mergeLaunches(tx);
   });
 }
 
@@ -67,9 +67,9 @@ export async function importLibraryPage(
  */
 export async function withdrawMissingPlans({ db }: Context, pages: LibraryPage[]): Promise<void> {
   const lastPage = pages.at(-1);
-  await db.transaction(async (transaction) => {
-    await lockLaunches(transaction);
-    await withdrawUnlistedLaunches(transaction, {
+  await db.transaction(async (tx) => {
+    await lockLaunches(tx);
+    await withdrawUnlistedLaunches(tx, {
       source: "launch_library",
       statuses: PLANNED_STATUSES,
       ids: pages.flatMap((page) => page.listedIds),

@@ -1,5 +1,5 @@
 import { utc } from "@date-fns/utc";
-import { addMilliseconds, addMinutes, startOfDay } from "date-fns";
+import { addMilliseconds, addMinutes, differenceInMilliseconds, startOfDay } from "date-fns";
 
 import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -14,9 +14,10 @@ const LONGEST_PAUSE_MS = 30 * MINUTE_MS;
 const SENDING_MINUTES = 2;
 
 async function sendPush({ db, clock, push }: Context, taken: TakenPush): Promise<void> {
-  const { userId, title, body, url, waitedMs } = taken;
+  const { userId, title, body, url, createdAt } = taken;
   const sent = await push.send(userId, { title, body, url }).catch(async (error) => {
     // Pausing for as long as it has waited doubles the gap between tries.
+    const waitedMs = differenceInMilliseconds(clock.now(), createdAt);
     await returnPush(db, taken, addMilliseconds(clock.now(), Math.min(waitedMs, LONGEST_PAUSE_MS)));
     throw error;
   });

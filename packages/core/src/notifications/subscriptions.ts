@@ -8,7 +8,7 @@ import {
   type SubscriptionChange,
 } from "@skyglint/api/subscriptions";
 import type { Executor } from "@skyglint/db/client";
-import { selectCataloguedIds } from "@skyglint/db/queries/favourites";
+import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
 import { replaceSubscriptions, selectSubscriptions } from "@skyglint/db/queries/subscriptions";
 
 import { withPlayersLocked } from "../accounts/lock";

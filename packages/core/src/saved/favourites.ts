@@ -1,10 +1,10 @@
 import { difference, intersection, uniq } from "es-toolkit";
 
 import { MAX_FAVOURITES } from "@skyglint/api/saved";
+import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
 import {
   deleteFavourite,
   insertFavourites,
-  selectCataloguedIds,
   selectFavourites,
 } from "@skyglint/db/queries/favourites";
 

@@ -1,6 +1,7 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 
 import type { Executor } from "../client";
+import { takeTurn } from "../locks";
 import { catalogRevisions } from "../schema/catalog";
 
 export type Revision = typeof catalogRevisions.$inferSelect;
@@ -17,7 +18,7 @@ export function reviseObjects(
 ): Promise<void> {
   return db.transaction(async (tx) => {
     // A revision that committed after a later one would be missed by every delta.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('skyglint objects'))`);
+    await takeTurn(tx, "objects");
     await change(tx, await insertRevision(tx, "objects"));
   });
 }

@@ -1,12 +1,11 @@
-import { and, count, eq, gte, isNotNull, ne, sql } from "drizzle-orm";
+import { and, count, desc, eq, gte, inArray, isNotNull, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { uniqBy } from "es-toolkit";
 
 import type { ObjectSummary } from "@skyglint/api/objects";
 
-import { inBatches, offeredValues } from "../bulk";
+import { asRecordset, inBatches, isAmong, offeredValues } from "../bulk";
 import type { Executor } from "../client";
-import { asRecordset } from "../recordset";
 import { elementSets, objects } from "../schema/catalog";
 import { reviseObjects } from "./catalog-revisions";
 
@@ -86,7 +85,7 @@ export async function upsertObjects(
 
 /** Marks these objects as bright, and no others. */
 export async function replaceBrightObjects(db: Executor, noradIds: number[]): Promise<void> {
-  const bright = sql`(${objects.noradId} = any(${sql.param(noradIds)}))`;
+  const bright = isAmong(objects.noradId, noradIds);
   await reviseObjects(db, async (tx, revision) => {
     await tx.update(objects).set({ bright, revision }).where(ne(objects.bright, bright));
   });
@@ -95,6 +94,14 @@ export async function replaceBrightObjects(db: Executor, noradIds: number[]): Pr
 export async function selectObject(db: Executor, noradId: number): Promise<ObjectRow | undefined> {
   const [object] = await db.select().from(objects).where(eq(objects.noradId, noradId));
   return object;
+}
+
+export async function selectCataloguedIds(db: Executor, noradIds: number[]): Promise<number[]> {
+  const rows = await db
+    .select({ noradId: objects.noradId })
+    .from(objects)
+    .where(inArray(objects.noradId, noradIds));
+  return rows.map((row) => row.noradId);
 }
 
 /** Maps each of these objects that is in orbit to its host, or to itself if it is not docked. */
@@ -107,7 +114,7 @@ export async function selectHostIds(
     .select({ noradId: objects.noradId, hostId: hosts.noradId })
     .from(objects)
     .leftJoin(hosts, eq(hosts.noradId, objects.hostId))
-    .where(and(eq(objects.inOrbit, true), sql`${objects.noradId} = any(${sql.param(noradIds)})`));
+    .where(and(eq(objects.inOrbit, true), isAmong(objects.noradId, noradIds)));
   return new Map(rows.map(({ noradId, hostId }) => [noradId, hostId ?? noradId]));
 }
 
@@ -118,7 +125,7 @@ export async function selectDesignatorYears(db: Executor): Promise<string[]> {
     .selectDistinct({ year })
     .from(objects)
     .where(and(eq(objects.inOrbit, true), isNotNull(year)))
-    .orderBy(sql`1 desc`);
+    .orderBy(desc(year));
   return rows.map((row) => row.year);
 }
 

@@ -1,6 +1,7 @@
 import { eq, gt, lte, sql } from "drizzle-orm";
 
 import type { Executor } from "../client";
+import { takeTurn } from "../locks";
 import { celestrakRequests as requests } from "../schema/celestrak-requests";
 
 // The limits go by the database's clock, the one clock that all instances share.
@@ -19,7 +20,7 @@ export async function lockCelestrakUsage(
   path: string,
   latelyMs: number,
 ): Promise<CelestrakUsage> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('skyglint celestrak'))`);
+  await takeTurn(tx, "CelesTrak");
   const lately = sql`${requests.sentAt} > clock_timestamp()::timestamptz(3) - ${latelyMs} * interval '1 millisecond'`;
   const [usage] = await tx
     .select({

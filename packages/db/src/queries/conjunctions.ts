@@ -4,9 +4,8 @@ import { alias } from "drizzle-orm/pg-core";
 import type { PageQuery } from "@skyglint/api/fields";
 import type { ObjectSummary } from "@skyglint/api/objects";
 
-import { inBatches, offeredValues } from "../bulk";
+import { asRecordset, inBatches, isAmong, offeredValues } from "../bulk";
 import type { Executor } from "../client";
-import { asRecordset } from "../recordset";
 import { objects } from "../schema/catalog";
 import { conjunctions } from "../schema/conjunctions";
 
@@ -37,10 +36,9 @@ export async function replaceComingConjunctions(
       .set({ withdrawnAt: now })
       .where(and(isNull(conjunctions.withdrawnAt), gt(conjunctions.tca, now)));
     for (const batch of inBatches(predicted)) {
-      const rows = batch.map((conjunction) => ({ ...conjunction, withdrawnAt: null }));
       await tx
         .insert(conjunctions)
-        .select(asRecordset(conjunctions, rows))
+        .select(asRecordset(conjunctions, batch))
         .onConflictDoUpdate({
           target: conjunctions.id,
           set: offeredValues(["tca", "missKm", "relativeSpeedKmS", "probability", "withdrawnAt"]),
@@ -55,11 +53,9 @@ function selectConjunctions(
   favouriteIds: number[],
   { limit, offset }: PageQuery,
 ): Promise<ConjunctionRow[]> {
-  const ids = sql.param(favouriteIds);
-  const favourite =
-    sql<boolean>`${conjunctions.primaryId} = any(${ids}) or ${conjunctions.secondaryId} = any(${ids})`.as(
-      "favourite",
-    );
+  const { primaryId, secondaryId } = conjunctions;
+  const hasFavourite = sql<boolean>`${isAmong(primaryId, favouriteIds)} or ${isAmong(secondaryId, favouriteIds)}`;
+  const favourite = hasFavourite.as("favourite");
   // The page is cut before the join, so that only its rows look up their objects.
   const page = db
     .select({ ...getTableColumns(conjunctions), favourite })

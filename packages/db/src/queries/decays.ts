@@ -2,9 +2,8 @@ import { and, eq, getTableColumns, gt, gte, isNull, notInArray, type SQL, sql } 
 
 import type { PageQuery } from "@skyglint/api/fields";
 
-import { offeredValues } from "../bulk";
+import { asRecordset, offeredValues } from "../bulk";
 import type { Executor } from "../client";
-import { asRecordset } from "../recordset";
 import { elementSets, objects } from "../schema/catalog";
 import { decayPredictions as predictions } from "../schema/decays";
 import type { ObjectRow } from "./catalog";

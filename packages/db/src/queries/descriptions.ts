@@ -1,7 +1,7 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { differenceBy } from "es-toolkit";
 
-import { inBatches } from "../bulk";
+import { asRecordset, inBatches, isAmong } from "../bulk";
 import type { Executor } from "../client";
 import { descriptions } from "../schema/descriptions";
 
@@ -22,11 +22,9 @@ export async function replaceDescriptionSources(
   await db.transaction(async (tx) => {
     const stored = await tx.select({ noradId, articleTitle, imageFile }).from(descriptions);
     const outdatedIds = differenceBy(stored, sources, identifySource).map((row) => row.noradId);
-    for (const batch of inBatches(outdatedIds)) {
-      await tx.delete(descriptions).where(inArray(noradId, batch));
-    }
+    await tx.delete(descriptions).where(isAmong(noradId, outdatedIds));
     for (const batch of inBatches(differenceBy(sources, stored, identifySource))) {
-      await tx.insert(descriptions).values(batch);
+      await tx.insert(descriptions).select(asRecordset(descriptions, batch));
     }
   });
 }

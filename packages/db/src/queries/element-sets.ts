@@ -3,9 +3,8 @@ import { pick } from "es-toolkit";
 
 import { type ElementSet, ORBIT_FIELDS } from "@skyglint/api/objects";
 
-import { inBatches, offeredValues } from "../bulk";
+import { asRecordset, inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";
-import { asRecordset } from "../recordset";
 import { elementSets, supersededElementSets } from "../schema/catalog";
 
 export type ElementSetRow = typeof elementSets.$inferSelect;
@@ -63,7 +62,7 @@ export async function selectElementSet(
     .where(
       and(
         eq(supersededElementSets.noradId, noradId),
-        sql`extract(epoch from ${supersededElementSets.epoch}) * 1000 = ${epochMs}`,
+        eq(supersededElementSets.epoch, new Date(epochMs)),
       ),
     );
   return row ? toElementSet(row) : selectNewestElementSet(db, noradId);

@@ -1,8 +1,6 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
-import { inBatches } from "../bulk";
 import type { Executor } from "../client";
-import { objects } from "../schema/catalog";
 import { favourites } from "../schema/favourites";
 
 export async function selectFavourites(db: Executor, userId: string): Promise<number[]> {
@@ -14,19 +12,11 @@ export async function selectFavourites(db: Executor, userId: string): Promise<nu
   return rows.map((row) => row.noradId);
 }
 
-export async function selectCataloguedIds(db: Executor, noradIds: number[]): Promise<number[]> {
-  const rows = await db
-    .select({ noradId: objects.noradId })
-    .from(objects)
-    .where(inArray(objects.noradId, noradIds));
-  return rows.map((row) => row.noradId);
-}
-
 export async function insertFavourites(
   db: Executor,
   rows: (typeof favourites.$inferInsert)[],
 ): Promise<void> {
-  for (const batch of inBatches(rows)) await db.insert(favourites).values(batch);
+  if (rows.length > 0) await db.insert(favourites).values(rows);
 }
 
 export async function deleteFavourite(

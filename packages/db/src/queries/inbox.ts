@@ -25,7 +25,7 @@ function isUnreadBy(userId: string): SQL | undefined {
   return and(eq(notifications.userId, userId), not(notifications.read));
 }
 
-export async function countUnread(db: Executor, userId: string): Promise<number> {
+export function countUnread(db: Executor, userId: string): Promise<number> {
   return db.$count(notifications, isUnreadBy(userId));
 }
 
@@ -38,7 +38,7 @@ export async function updateAsRead(db: Executor, userId: string, { url }: ReadMa
       and(
         isUnreadBy(userId),
         eq(notices.id, notifications.noticeId),
-        eq(notices.url, url ?? notices.url),
+        url ? eq(notices.url, url) : undefined,
       ),
     );
 }

@@ -1,10 +1,10 @@
-import { and, eq, gt, gte, inArray, isNotNull, lt, or, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
+import { and, eq, gt, gte, inArray, isNotNull, lt, ne, not, or } from "drizzle-orm";
 
 import { FLOWN_STATUSES, type LaunchStatus } from "@skyglint/api/launches";
 
-import { inBatches, offeredValues } from "../bulk";
+import { asRecordset, inBatches, isAmong, offeredValues } from "../bulk";
 import type { Executor } from "../client";
+import { takeTurn } from "../locks";
 import { launches, launchPayloads } from "../schema/launches";
 
 type StoredLaunch = typeof launches.$inferSelect;
@@ -19,8 +19,8 @@ export type MergeCandidate = Pick<
 >;
 
 /** Makes the launch jobs take turns until the transaction ends: they write the same rows. */
-export async function lockLaunches(transaction: Executor): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('skyglint launches'))`);
+export function lockLaunches(tx: Executor): Promise<void> {
+  return takeTurn(tx, "launches");
 }
 
 export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<void> {
@@ -39,19 +39,21 @@ export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<v
     "vehicleTerms",
     "siteTerms",
   ]);
-  // Building the statement for a usual batch of such wide rows would keep requests waiting.
-  for (const batch of chunk(rows, 200)) {
-    await db.insert(launches).values(batch).onConflictDoUpdate({ target: launches.id, set });
+  for (const batch of inBatches(rows)) {
+    await db
+      .insert(launches)
+      .select(asRecordset(launches, batch))
+      .onConflictDoUpdate({ target: launches.id, set });
   }
 }
 
 export async function upsertLaunchPayloads(db: Executor, rows: NewPayload[]): Promise<void> {
   const set = offeredValues(["designatorPrefix"]);
-  const setWhere = sql`${launchPayloads.designatorPrefix} <> ${set.designatorPrefix}`;
+  const setWhere = ne(launchPayloads.designatorPrefix, set.designatorPrefix);
   for (const batch of inBatches(rows)) {
     await db
       .insert(launchPayloads)
-      .values(batch)
+      .select(asRecordset(launchPayloads, batch))
       .onConflictDoUpdate({ target: launchPayloads.noradId, set, setWhere });
   }
 }
@@ -75,7 +77,7 @@ export async function withdrawUnlistedLaunches(db: Executor, listing: Listing): 
         inArray(launches.status, listing.statuses),
         listing.after && gt(launches.date, listing.after),
         listing.before && lt(launches.date, listing.before),
-        sql`${launches.id} <> all(${sql.param(listing.ids)})`,
+        not(isAmong(launches.id, listing.ids)),
       ),
     );
 }

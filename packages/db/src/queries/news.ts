@@ -3,7 +3,7 @@ import { and, arrayContains, arrayOverlaps, desc, eq, gt, inArray } from "drizzl
 import type { PageQuery } from "@skyglint/api/fields";
 import type { ObjectSummary } from "@skyglint/api/objects";
 
-import { inBatches, offeredValues } from "../bulk";
+import { asRecordset, inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";
 import { objects } from "../schema/catalog";
 import { launches } from "../schema/launches";
@@ -54,7 +54,10 @@ export async function upsertArticles(db: Executor, rows: ArticleRow[]): Promise<
     "launchIds",
   ]);
   for (const batch of inBatches(rows)) {
-    await db.insert(articles).values(batch).onConflictDoUpdate({ target: articles.id, set });
+    await db
+      .insert(articles)
+      .select(asRecordset(articles, batch))
+      .onConflictDoUpdate({ target: articles.id, set });
   }
 }
 

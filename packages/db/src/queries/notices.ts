@@ -2,7 +2,7 @@ import { and, eq, inArray, lt, not, type SQL, sql } from "drizzle-orm";
 
 import type { AlertKind } from "@skyglint/api/subscriptions";
 
-import { inBatches } from "../bulk";
+import { asRecordset, inBatches, isAmong } from "../bulk";
 import type { Executor } from "../client";
 import { takeTurn } from "../locks";
 import { notices } from "../schema/notifications";
@@ -34,11 +34,13 @@ export async function saveNotices(
   current: Notice[],
   now: Date,
 ): Promise<void> {
-  for (const batch of inBatches(current)) {
+  const rows = current.map((notice) => ({ ...notice, kind, standing: false, createdAt: now }));
+  for (const batch of inBatches(rows)) {
+    // Drizzle cannot leave the generated id out of an insert from a query.
     await db.execute(sql`
-      insert into notices (kind, standing, created_at, event, stage, title, body, url, norad_ids, useful_until)
-      select ${kind}, false, ${now}, * from json_to_recordset(${JSON.stringify(batch)})
-        as (event text, stage text, title text, body text, url text, "noradIds" int[], "usefulUntil" timestamptz)
+      insert into notices (kind, event, stage, title, body, url, norad_ids, useful_until, standing, created_at)
+      select kind, event, stage, title, body, url, "noradIds", "usefulUntil", standing, "createdAt"
+      from (${asRecordset(notices, batch)}) as offered
       on conflict (kind, event, stage) do update
       set (title, body, url, useful_until) = (excluded.title, excluded.body, excluded.url, excluded.useful_until)
       where (notices.title, notices.body, notices.url, notices.useful_until)
@@ -54,7 +56,7 @@ export async function replaceStandingNotices(
   now: Date,
 ): Promise<void> {
   const keys = current.map(({ event, stage }) => `${event} ${stage}`);
-  const isCurrent = sql`(${notices.event} || ' ' || ${notices.stage} = any(${sql.param(keys)}))`;
+  const isCurrent = isAmong(sql`${notices.event} || ' ' || ${notices.stage}`, keys);
 
   await db.transaction(async (tx) => {
     await takeTurn(tx, `${kind} notices`);

@@ -1,7 +1,7 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, ne, not, sql } from "drizzle-orm";
 
+import { asRecordset, isAmong } from "../bulk";
 import type { Executor } from "../client";
-import { asRecordset } from "../recordset";
 import { objects, sourcedNames } from "../schema/catalog";
 
 export type NameSource = (typeof sourcedNames.$inferSelect)["source"];
@@ -38,7 +38,6 @@ export async function updateOtherNames(
   revision: number,
 ): Promise<void> {
   const listed = JSON.stringify([...namesById].map(([id, names]) => ({ id, names })));
-  const listedIds = sql.param([...namesById.keys()]);
   await db
     .update(objects)
     .set({ otherNames: sql`listed.names`, revision })
@@ -47,5 +46,5 @@ export async function updateOtherNames(
   await db
     .update(objects)
     .set({ otherNames: [], revision })
-    .where(sql`${objects.otherNames} <> '{}' and ${objects.noradId} <> all(${listedIds})`);
+    .where(and(ne(objects.otherNames, []), not(isAmong(objects.noradId, [...namesById.keys()]))));
 }

@@ -1,8 +1,8 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, lte, sql } from "drizzle-orm";
 
 import type { Executor } from "../client";
 import { takeTurn } from "../locks";
-import { notifications } from "../schema/notifications";
+import { notices, notifications } from "../schema/notifications";
 
 /** Held while pushes are queued or taken, so that two instances cannot pass the cap between them. */
 const QUEUE_LOCK = "pushes";
@@ -42,35 +42,48 @@ export async function queuePushes(
   });
 }
 
-export type TakenPush = {
+export interface TakenPush {
   noticeId: number;
   userId: string;
   title: string;
   body: string;
   url: string;
-  /** Since it reached the inbox. */
-  waitedMs: number;
-};
+  /** When it reached the inbox. */
+  createdAt: Date;
+}
 
 /** Marks some queued pushes as sent before they are, so that a crash cannot make one go out twice. */
 export function takePushes(db: Executor, count: number, now: Date): Promise<TakenPush[]> {
+  const { noticeId, userId, followed, push, pushAt } = notifications;
+  const { title, body, url } = notices;
+  const due = db
+    .select({ noticeId, userId })
+    .from(notifications)
+    .where(and(eq(push, "queued"), lte(pushAt, now)))
+    .orderBy(desc(followed), desc(noticeId))
+    .limit(count);
+  const markAsSent = db
+    .update(notifications)
+    .set({ push: "sent", pushAt: now })
+    .where(inArray(sql`(${noticeId}, ${userId})`, due))
+    .returning();
+  const taken = db.$with("taken").as(markAsSent);
+
   return db.transaction(async (tx) => {
     await takeTurn(tx, QUEUE_LOCK);
-    const { rows } = await tx.execute<TakenPush>(sql`
-      with taken as (
-        update notifications set push = 'sent', push_at = ${now}
-        where (notice_id, user_id) in (
-          select notice_id, user_id from notifications
-          where push = 'queued' and push_at <= ${now}
-          order by followed desc, notice_id desc
-          limit ${count})
-        returning *
-      )
-      select notice_id::float as "noticeId", user_id as "userId", title, body, url,
-        1000 * extract(epoch from push_at - taken.created_at)::float as "waitedMs"
-      from taken join notices on notices.id = notice_id
-      order by followed desc, useful_until, notice_id`);
-    return rows;
+    return tx
+      .with(taken)
+      .select({
+        noticeId: taken.noticeId,
+        userId: taken.userId,
+        createdAt: taken.createdAt,
+        title,
+        body,
+        url,
+      })
+      .from(taken)
+      .innerJoin(notices, eq(notices.id, taken.noticeId))
+      .orderBy(desc(taken.followed), notices.usefulUntil, notices.id);
   });
 }
 

@@ -1,7 +1,7 @@
 import { and, between, eq, gt, or, sql, sum } from "drizzle-orm";
 import { groupBy, sortBy, sumBy } from "es-toolkit";
 
-import { inBatches } from "../bulk";
+import { asRecordset, inBatches } from "../bulk";
 import type { Executor } from "../client";
 import { scoreTallies } from "../schema/scores";
 
@@ -43,7 +43,7 @@ export async function tallyScoreMoves(tx: Executor, moves: ScoreMove[]): Promise
   for (const batch of inBatches(changes)) {
     await tx
       .insert(scoreTallies)
-      .values(batch)
+      .select(asRecordset(scoreTallies, batch))
       .onConflictDoUpdate({
         target: [scoreTallies.board, scoreTallies.width, scoreTallies.fromPoints],
         set: { players: sql`${scoreTallies.players} + excluded.players` },

@@ -16,7 +16,7 @@ import { ALERT_KINDS } from "@skyglint/api/subscriptions";
 
 import { instant } from "../columns";
 import { objects } from "./catalog";
-import { sessions, users } from "./users";
+import { sessions, userReference } from "./users";
 
 /** What players have chosen. A topic with no row stands at its default. */
 export const subscriptions = pgTable(
@@ -24,9 +24,7 @@ export const subscriptions = pgTable(
   {
     /** Keeps a player's objects in the order in which they were chosen. */
     id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     kind: text({ enum: ALERT_KINDS }).notNull(),
     noradId: integer().references(() => objects.noradId),
     favouritesOnly: boolean().notNull(),
@@ -77,9 +75,7 @@ export const notices = pgTable(
 export const notifications = pgTable(
   "notifications",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    userId: userReference(),
     noticeId: bigint({ mode: "number" })
       .notNull()
       .references(() => notices.id, { onDelete: "cascade" }),

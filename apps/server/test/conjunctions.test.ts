@@ -109,6 +109,7 @@ test.each([
   ["an empty reply", {}],
   ["a file with no rows", { body: formatApproaches([]) }],
   ["a web page", { body: "<html>\n<p>Back soon</p>\n</html>" }],
+  ["a mostly unreadable file", { body: `${formatApproaches([LATER])}1;2\r\n3;4\r\n` }],
   ["a stale file", { body: formatApproaches([{ ...LATER, tca: "2026-12-01T00:00:00Z" }]) }],
 ])("%s withdraws nothing", async (_, reply) => {
   const server = await startScreening();

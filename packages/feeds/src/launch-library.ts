@@ -5,6 +5,7 @@ import type { LaunchFacts } from "./launch-facts";
 import { PRECISION_BY_ID, STATUS_BY_ID } from "./launch-library-ids";
 import { FeedText, type Parsed, parseRows } from "./rows";
 import type { Feeds } from "./settings";
+import { parseWholeList } from "./whole-list";
 
 export const LAUNCHES_PER_PAGE = 100;
 
@@ -73,9 +74,7 @@ const Reply = z.object({ next: z.string().nullable(), results: z.array(z.unknown
 
 export function parseLibraryPage(text: string): LibraryPage {
   const { next, results } = Reply.parse(JSON.parse(text));
-  const launches = parseRows(LaunchResult, results);
-  if (launches.rows.length === 0)
-    throw new Error("Launch Library sent no launch that could be read");
+  const launches = parseWholeList(LaunchResult, results);
   const listedIds = parseRows(Identified, results).rows.map(({ id }) => id);
   return { ...launches, listedIds, hasMore: next !== null };
 }

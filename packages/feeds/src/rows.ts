@@ -22,13 +22,3 @@ export function parseRows<Row>(schema: z.ZodType<Row>, records: unknown[]): Pars
   });
   return { rows, skipped: records.length - rows.length };
 }
-
-/** Tells the operator why no row of a table could be read, as when its format has changed. */
-export function noReadableRow(provider: string, schema: z.ZodType, firstRecord: unknown): Error {
-  const issue = schema.safeParse(firstRecord).error?.issues[0];
-  const reason =
-    firstRecord && issue
-      ? `In the first, ${[...issue.path, issue.message].join(": ")}`
-      : "No line has the columns of the header";
-  return new Error(`${provider} sent no row that could be read. ${reason}`);
-}

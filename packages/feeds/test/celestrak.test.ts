@@ -98,7 +98,7 @@ test.each([
 
 test("a file whose format has changed is refused, and the column is named", async () => {
   await expect(parseElements(toCsv(ELEMENTS, { EPOCH: "01/01/2027" }))).rejects.toThrow(
-    "CelesTrak sent no row that could be read. In the first, EPOCH: Invalid ISO datetime",
+    "The reply has 0 usable rows and 1 unreadable ones. In the first, EPOCH: Invalid ISO datetime",
   );
 });
 

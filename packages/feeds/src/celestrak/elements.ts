@@ -1,26 +1,26 @@
 import { z } from "zod";
 
-import { NoradId, numberParam } from "@skyglint/api/fields";
+import { NoradId } from "@skyglint/api/fields";
 
 import { MEGABYTE } from "../download";
 import type { Parsed } from "../rows";
-import { parseCsv, TimeCell } from "./csv";
+import { numberCell, parseCsv, TimeCell } from "./csv";
 import type { CelestrakRequest } from "./request";
 
-const Angle = numberParam(z.number().min(0).max(360));
+const Angle = numberCell(z.number().min(0).max(360));
 
 const ElementRow = z
   .object({
-    NORAD_CAT_ID: numberParam(NoradId),
+    NORAD_CAT_ID: numberCell(NoradId),
     EPOCH: TimeCell,
-    MEAN_MOTION: numberParam(z.number().positive().max(20)),
-    ECCENTRICITY: numberParam(z.number().min(0).lt(1)),
-    INCLINATION: numberParam(z.number().min(0).max(180)),
+    MEAN_MOTION: numberCell(z.number().positive().max(20)),
+    ECCENTRICITY: numberCell(z.number().min(0).lt(1)),
+    INCLINATION: numberCell(z.number().min(0).max(180)),
     RA_OF_ASC_NODE: Angle,
     ARG_OF_PERICENTER: Angle,
     MEAN_ANOMALY: Angle,
-    BSTAR: numberParam(z.number()),
-    MEAN_MOTION_DOT: numberParam(z.number()),
+    BSTAR: numberCell(z.number()),
+    MEAN_MOTION_DOT: numberCell(z.number()),
   })
   .transform((row) => ({
     noradId: row.NORAD_CAT_ID,

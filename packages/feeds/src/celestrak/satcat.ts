@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { NoradId, numberParam } from "@skyglint/api/fields";
+import { NoradId } from "@skyglint/api/fields";
 
 import { MEGABYTE } from "../download";
 import { FeedText, type Parsed } from "../rows";
-import { DayCell, orEmpty, parseCsv } from "./csv";
+import { DayCell, numberCell, orEmpty, parseCsv } from "./csv";
 import type { CelestrakRequest } from "./request";
 
 const TYPE_BY_CODE = {
@@ -24,14 +24,14 @@ const SatcatRow = z
   .object({
     OBJECT_NAME: Cell.min(1),
     OBJECT_ID: Cell,
-    NORAD_CAT_ID: numberParam(NoradId),
+    NORAD_CAT_ID: numberCell(NoradId),
     OBJECT_TYPE: z.enum(["PAY", "R/B", "DEB", "UNK"]),
     OPS_STATUS_CODE: Cell,
     OWNER: Cell,
     LAUNCH_DATE: orEmpty(DayCell),
     LAUNCH_SITE: orEmpty(Cell),
     DECAY_DATE: orEmpty(DayCell),
-    RCS: orEmpty(numberParam(z.number().min(0))),
+    RCS: orEmpty(numberCell(z.number().min(0))),
     /** A body such as `EA` for Earth, or the catalog number of what the object is docked to. */
     ORBIT_CENTER: Cell,
   })

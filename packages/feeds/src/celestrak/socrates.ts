@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { NoradId, numberParam } from "@skyglint/api/fields";
+import { NoradId } from "@skyglint/api/fields";
 
 import { MEGABYTE } from "../download";
 import type { Parsed } from "../rows";
-import { orEmpty, parseCsv, TimeCell } from "./csv";
+import { numberCell, orEmpty, parseCsv, TimeCell } from "./csv";
 import type { CelestrakRequest } from "./request";
 
 /** The file is 22 MB, closest first, and every approach under 1 km is well within this much. */
@@ -12,12 +12,12 @@ const WANTED_BYTES = 2 * MEGABYTE;
 
 const Approach = z
   .object({
-    NORAD_CAT_ID_1: numberParam(NoradId),
-    NORAD_CAT_ID_2: numberParam(NoradId),
+    NORAD_CAT_ID_1: numberCell(NoradId),
+    NORAD_CAT_ID_2: numberCell(NoradId),
     TCA: TimeCell,
-    TCA_RANGE: numberParam(z.number().min(0)),
-    TCA_RELATIVE_SPEED: numberParam(z.number().min(0)),
-    MAX_PROB: orEmpty(numberParam(z.number().min(0).max(1))),
+    TCA_RANGE: numberCell(z.number().min(0)),
+    TCA_RELATIVE_SPEED: numberCell(z.number().min(0)),
+    MAX_PROB: orEmpty(numberCell(z.number().min(0).max(1))),
   })
   .transform((row) => ({
     primaryId: row.NORAD_CAT_ID_1,

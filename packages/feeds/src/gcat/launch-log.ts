@@ -100,7 +100,7 @@ function toLaunch(payloads: PayloadRow[]): LoggedLaunch {
 
 /** The log has a line for each payload, earliest first. `skipped` counts lines. */
 export async function parseLaunchLog(text: string): Promise<Parsed<LoggedLaunch>> {
-  const { rows, skipped } = await parseTable(text, PayloadRow);
+  const { rows, skipped } = await parseTable(PayloadRow, text);
   return { rows: Object.values(groupBy(rows, (row) => row.id)).map(toLaunch), skipped };
 }
 

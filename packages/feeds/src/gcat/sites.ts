@@ -59,7 +59,7 @@ const SiteRow = z
   }));
 
 export function parseSites(text: string): Promise<Parsed<LaunchSite>> {
-  return parseTable(text, SiteRow);
+  return parseTable(SiteRow, text);
 }
 
 export async function fetchSites(feeds: Feeds): Promise<Parsed<LaunchSite>> {

@@ -6,8 +6,9 @@ import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
 import { toPlainText } from "../plain-text";
-import { FeedText, type Parsed, parseRows } from "../rows";
+import { FeedText, type Parsed } from "../rows";
 import type { Feeds } from "../settings";
+import { parseWholeList } from "../whole-list";
 import { type FeedArticle, Line, PublicationDate, tidySummary, WebUrl } from "./article";
 import { escapeMarkdown, findFirstImageUrl, toMarkdown } from "./markdown";
 
@@ -73,9 +74,7 @@ function toArticle(item: Item): FeedArticle {
 
 /** Converts one article at a time, so that requests are answered meanwhile. */
 export async function parseNasaNews(text: string): Promise<Parsed<FeedArticle>> {
-  const { rows: items, skipped } = parseRows(Item, parseRssFeed(text).items ?? []);
-  if (items.length === 0) throw new Error("NASA sent no article that could be read");
-
+  const { rows: items, skipped } = parseWholeList(Item, parseRssFeed(text).items ?? []);
   const rows: FeedArticle[] = [];
   for (const item of items.filter(isFreeToUse)) {
     await setImmediate();

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { downloadText, MEGABYTE } from "../download";
 import { type Parsed, parseRows } from "../rows";
 import type { Feeds } from "../settings";
+import { parseWholeList } from "../whole-list";
 import { type FeedArticle, Line, PublicationDate, tidySummary, WebUrl } from "./article";
 import { escapeMarkdown } from "./markdown";
 
@@ -33,11 +34,7 @@ const Result = z
 const Reply = z.object({ results: z.array(z.unknown()) });
 
 export function parseSpaceflightNews(text: string): Parsed<FeedArticle> {
-  const articles = parseRows(Result, Reply.parse(JSON.parse(text)).results);
-  if (articles.rows.length === 0) {
-    throw new Error("Spaceflight News sent no article that could be read");
-  }
-  return articles;
+  return parseWholeList(Result, Reply.parse(JSON.parse(text)).results);
 }
 
 /** The latest hundred, read again each time: an article's launches are often added later. */

@@ -24,8 +24,6 @@ const CODE_TYPES = { "sign-in": "sign-in", deletion: "email-verification" } as c
 type Settings = { plugins: [ReturnType<typeof emailOTP>, ReturnType<typeof bearer>] };
 type BetterAuthApi = ReturnType<typeof betterAuth<Settings>>["api"];
 
-export type Auth = Authenticator;
-
 export interface AuthOptions {
   /** Chooses an address's code. Where it gives none, the code is random. */
   chooseCode?: (email: string) => string | undefined;
@@ -105,7 +103,7 @@ async function verifyAddress(api: BetterAuthApi, { email, code }: CodeAnswer): P
 }
 
 /** Better Auth, behind our own routes. Its handler is not mounted. */
-export function createAuth({ db, secret }: Context, { chooseCode }: AuthOptions): Auth {
+export function createAuth({ db, secret }: Context, { chooseCode }: AuthOptions): Authenticator {
   const connect = (executor: Executor, nextCode?: string): BetterAuthApi =>
     betterAuth<Settings>({
       ...baseSettings(executor, secret),

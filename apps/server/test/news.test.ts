@@ -8,9 +8,16 @@ import { TEST_NOW } from "@skyglint/tests/support/now";
 import { startTestServer } from "@skyglint/tests/support/server";
 
 const sample = createSampleCatalog(new Date(TEST_NOW), "small");
-const namesakes = ["HOPE", "DRAGON", "SWOT", "GHOST-1", "TWIN 1", "TWIN 1", "STARLINK-2026"].map(
-  (name, index) => ({ ...sample[0], noradId: 80001 + index, name }),
-);
+const namesakes = [
+  "HOPE",
+  "DRAGON",
+  "SWOT",
+  "GHOST-1",
+  "TWIN 1",
+  "TWIN 1",
+  "STARLINK-2026",
+  "TURKSAT 6A",
+].map((name, index) => ({ ...sample[0], noradId: 80001 + index, name }));
 const server = await startTestServer({
   catalog: [...sample, ...namesakes],
   jobs: ["catalog", "past-launches", "launch-schedule", "news"],
@@ -88,6 +95,7 @@ test.each([
     'Data from <a href="/s">Sentinel-2A</a> and <b>NOAA-20</b>.',
     ["SENTINEL-2A", "NOAA 20 (JPSS-1)"],
   ],
+  ["Türksat 6A is in its slot.", ["TURKSAT 6A"]],
   ["NASA’s Terra satellite saw it.", ["TERRA"]],
   ["It was seen by the SWOT mission.", ["SWOT"]],
   ["Hope remains, and we hope for the best. HOPE IS HIGH.", []],

@@ -11,3 +11,15 @@ export class Refusal extends Error {
     this.retryAfterMs = retryAfterMs;
   }
 }
+
+export function signedOut(): Refusal {
+  return new Refusal("signed_out", "You have been signed out. Sign in again.");
+}
+
+export function noSuchPlayer(): Refusal {
+  return new Refusal("not_found", "That player could not be found.");
+}
+
+export function noSuchObject(noradId: number): Refusal {
+  return new Refusal("not_found", `The catalog has no object ${noradId}.`);
+}

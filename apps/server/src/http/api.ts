@@ -14,6 +14,7 @@ import { newsRoutes } from "../routes/news";
 import { notificationsRoutes } from "../routes/notifications";
 import { objectsRoutes } from "../routes/objects";
 import { orbitRoutes } from "../routes/orbit";
+import { orbitFeedRoutes } from "../routes/orbit-feed";
 import { presetsRoutes } from "../routes/presets";
 import { signInRoutes } from "../routes/sign-in";
 import { transmittersRoutes } from "../routes/transmitters";
@@ -35,6 +36,7 @@ const SUBJECTS = [
   notificationsRoutes,
   objectsRoutes,
   orbitRoutes,
+  orbitFeedRoutes,
   presetsRoutes,
   signInRoutes,
   transmittersRoutes,

@@ -2,10 +2,10 @@ import { Hono, type MiddlewareHandler } from "hono";
 import { routePath } from "hono/route";
 import { secureHeaders } from "hono/secure-headers";
 
+import type { Authenticator } from "@skyglint/core/accounts/authenticator";
 import type { Context } from "@skyglint/core/context";
 import { Refusal } from "@skyglint/core/refusal";
 
-import type { Auth } from "../auth";
 import { createApi } from "./api";
 import { readClientAddress } from "./client-address";
 import { replyToError } from "./errors";
@@ -35,7 +35,11 @@ const forbidCaching: MiddlewareHandler<AppEnv> = (c, next) => {
   return next();
 };
 
-export function createApp(context: Context, auth: Auth, options: HttpOptions): Hono<AppEnv> {
+export function createApp(
+  context: Context,
+  auth: Authenticator,
+  options: HttpOptions,
+): Hono<AppEnv> {
   const app = new Hono<AppEnv>();
   app.use((c, next) => {
     c.set("context", context);

@@ -2,13 +2,12 @@ import { OpenAPIHono } from "@hono/zod-openapi";
 import type { z } from "zod";
 
 import { RefusalBody } from "@skyglint/api/errors";
+import type { Authenticator } from "@skyglint/core/accounts/authenticator";
 import type { Context } from "@skyglint/core/context";
 import { Refusal } from "@skyglint/core/refusal";
 
-import type { Auth } from "../auth";
-
 export interface AppEnv {
-  Variables: { context: Context; auth: Auth; clientAddress: string };
+  Variables: { context: Context; auth: Authenticator; clientAddress: string };
 }
 
 export type Router = OpenAPIHono<AppEnv>;

@@ -1,16 +1,17 @@
 import type { RouteConfig } from "@hono/zod-openapi";
 import { createMiddleware } from "hono/factory";
 
-import type { Session } from "@skyglint/core/accounts/authenticator";
-import { signedOut } from "@skyglint/core/accounts/refusals";
-import { Refusal } from "@skyglint/core/refusal";
+import type { Authenticator, Session } from "@skyglint/core/accounts/authenticator";
+import { Refusal, signedOut } from "@skyglint/core/refusal";
 
-import type { Auth } from "../auth";
 import type { AppEnv } from "./router";
 
 type EnvWith<Variables> = { Variables: AppEnv["Variables"] & Variables };
 
-async function demandSession(auth: Auth, authorization: string | undefined): Promise<Session> {
+async function demandSession(
+  auth: Authenticator,
+  authorization: string | undefined,
+): Promise<Session> {
   if (!authorization) throw new Refusal("signed_out", "Sign in to do this.");
   const session = await auth.findSession(authorization);
   if (!session) throw signedOut();

@@ -51,8 +51,8 @@ export function catalogRoutes(): Router {
     const { since } = c.req.valid("query");
     return sendSnapshot(c, await getCatalogSnapshot(c.var.context, cache, since));
   });
-  router.openapi(readElements, async (c) => {
-    return sendSnapshot(c, await getElementsSnapshot(c.var.context, cache));
-  });
+  router.openapi(readElements, async (c) =>
+    sendSnapshot(c, await getElementsSnapshot(c.var.context, cache)),
+  );
   return router;
 }

@@ -38,14 +38,14 @@ const readDecay = createRoute({
 
 export function eventsRoutes(): Router {
   const router = createRouter();
-  router.openapi(readEvents, async (c) => {
-    return c.json(await listEvents(c.var.context, c.var.userId, c.req.valid("query")), 200);
-  });
-  router.openapi(readConjunction, async (c) => {
-    return c.json(await getConjunction(c.var.context, c.req.valid("param").id), 200);
-  });
-  router.openapi(readDecay, async (c) => {
-    return c.json(await getDecay(c.var.context, c.req.valid("param").id), 200);
-  });
+  router.openapi(readEvents, async (c) =>
+    c.json(await listEvents(c.var.context, c.var.userId, c.req.valid("query")), 200),
+  );
+  router.openapi(readConjunction, async (c) =>
+    c.json(await getConjunction(c.var.context, c.req.valid("param").id), 200),
+  );
+  router.openapi(readDecay, async (c) =>
+    c.json(await getDecay(c.var.context, c.req.valid("param").id), 200),
+  );
   return router;
 }

@@ -3,6 +3,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { ObjectParams } from "@skyglint/api/fields";
 import { SpaceObject } from "@skyglint/api/objects";
 import { getObject } from "@skyglint/core/catalog/objects";
+import type { Refreshes } from "@skyglint/core/descriptions/refresh";
 
 import { createRouter, jsonReply, type Router } from "../http/router";
 
@@ -16,8 +17,9 @@ const readObject = createRoute({
 
 export function objectsRoutes(): Router {
   const router = createRouter();
-  router.openapi(readObject, async (c) => {
-    return c.json(await getObject(c.var.context, c.req.valid("param").id), 200);
-  });
+  const refreshes: Refreshes = new Map();
+  router.openapi(readObject, async (c) =>
+    c.json(await getObject(c.var.context, refreshes, c.req.valid("param").id), 200),
+  );
   return router;
 }

@@ -20,7 +20,6 @@ import { blockPlayer, reportPlayer, unblockPlayer } from "@skyglint/core/orbit/s
 
 import { createRouter, EMPTY_REPLY, jsonBody, jsonReply, type Router } from "../http/router";
 import { SIGNED_IN } from "../http/session";
-import { orbitFeedRoutes } from "./orbit-feed";
 
 const readOrbit = createRoute({
   ...SIGNED_IN,
@@ -122,6 +121,5 @@ export function orbitRoutes(): Router {
       return c.body(null, 204);
     });
   }
-  router.route("/", orbitFeedRoutes());
   return router;
 }

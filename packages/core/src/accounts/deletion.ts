@@ -4,8 +4,8 @@ import { selectScores } from "@skyglint/db/queries/scores";
 import { deleteUser, lockUsers, selectUser, selectUserByEmail } from "@skyglint/db/queries/users";
 
 import type { Context } from "../context";
+import { noSuchPlayer } from "../refusal";
 import { countGuess, type Visit, wrongCode } from "./codes";
-import { noSuchPlayer } from "./refusals";
 
 export async function deleteAccount({ db }: Pick<Context, "db">, userId: string): Promise<void> {
   await db.transaction(async (tx) => {

@@ -1,7 +1,7 @@
 import type { Database, Executor } from "@skyglint/db/client";
 import { lockUsers } from "@skyglint/db/queries/users";
 
-import { noSuchPlayer, signedOut } from "./refusals";
+import { noSuchPlayer, signedOut } from "../refusal";
 
 /**
  * Runs `work` in a transaction that holds the signed-in user and any other player whom it concerns.

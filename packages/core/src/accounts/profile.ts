@@ -5,8 +5,8 @@ import { GLOBAL_BOARD } from "@skyglint/db/schema/scores";
 
 import { countCheckInsLeft } from "../check-ins/daily-limit";
 import type { Context } from "../context";
+import { signedOut } from "../refusal";
 import { findStanding, weeklyBoard } from "../scores";
-import { signedOut } from "./refusals";
 
 export async function getProfile({ db, clock }: Context, userId: string): Promise<Me> {
   const now = clock.now();

@@ -7,21 +7,26 @@ import { selectLaunchIdOfObject } from "@skyglint/db/queries/launch-objects";
 
 import type { Context } from "../context";
 import { describeObject } from "../descriptions/describe";
-import { Refusal } from "../refusal";
+import type { Refreshes } from "../descriptions/refresh";
+import { noSuchObject } from "../refusal";
 
 export async function requireObject({ db }: Context, noradId: number): Promise<ObjectRow> {
   const object = await selectObject(db, noradId);
-  if (!object) throw new Refusal("not_found", `The catalog has no object ${noradId}.`);
+  if (!object) throw noSuchObject(noradId);
   return object;
 }
 
-export async function getObject(context: Context, noradId: number): Promise<SpaceObject> {
+export async function getObject(
+  context: Context,
+  refreshes: Refreshes,
+  noradId: number,
+): Promise<SpaceObject> {
   const { db } = context;
   const object = await requireObject(context, noradId);
   const [elements, launchId, description] = await Promise.all([
     object.inOrbit ? selectNewestElementSet(db, noradId) : null,
     selectLaunchIdOfObject(db, noradId),
-    describeObject(context, object),
+    describeObject(context, refreshes, object),
   ]);
   return {
     ...omit(object, ["revision", "newInRevision"]),

@@ -11,12 +11,9 @@ import {
 } from "@skyglint/db/queries/other-names";
 
 import type { Context } from "../context";
+import { toBareName } from "../names";
 
-function toBareName(name: string): string {
-  return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
-}
-
-/** Leaves out a name that differs from an earlier one only in case or punctuation. */
+/** Leaves out a name that differs from an earlier one only in case, accents or punctuation. */
 function mergeNames(rows: SourcedNames[]): NamesById {
   const merged = new Map<number, string[]>();
   for (const { noradId, catalogName, names } of rows) {

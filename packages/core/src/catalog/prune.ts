@@ -1,3 +1,5 @@
+import { subMilliseconds } from "date-fns";
+
 import { DAY_MS } from "@skyglint/astro/time";
 import { deleteOldCelestrakRequests } from "@skyglint/db/queries/celestrak-requests";
 import { deleteElementSetsSupersededBefore } from "@skyglint/db/queries/element-sets";
@@ -8,6 +10,6 @@ import type { Context } from "../context";
 const SUPERSEDED_LIFE_MS = 15 * DAY_MS;
 
 export async function pruneCatalog({ db, clock }: Context): Promise<void> {
-  await deleteElementSetsSupersededBefore(db, new Date(clock.now().getTime() - SUPERSEDED_LIFE_MS));
+  await deleteElementSetsSupersededBefore(db, subMilliseconds(clock.now(), SUPERSEDED_LIFE_MS));
   await deleteOldCelestrakRequests(db);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { subMilliseconds } from "date-fns";
 import { groupBy, sortBy, uniq, uniqBy } from "es-toolkit";
 
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
@@ -68,13 +69,10 @@ export async function importConjunctions(context: Context): Promise<void> {
   if (approaches.length === 0)
     throw new Error("SOCRATES lists no coming approach of known objects");
 
-  const stored = await selectConjunctionKeysAfter(
-    context.db,
-    new Date(now.getTime() - SAME_EVENT_MS),
-  );
+  const stored = await selectConjunctionKeysAfter(context.db, subMilliseconds(now, SAME_EVENT_MS));
   await replaceComingConjunctions(context.db, identify(approaches, stored), now);
 }
 
 export async function pruneConjunctions({ db, clock }: Context): Promise<void> {
-  await deleteConjunctionsBefore(db, new Date(clock.now().getTime() - KEPT_MS));
+  await deleteConjunctionsBefore(db, subMilliseconds(clock.now(), KEPT_MS));
 }

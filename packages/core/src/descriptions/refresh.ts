@@ -1,8 +1,6 @@
 import { addMilliseconds } from "date-fns";
-import { memoize } from "es-toolkit";
 
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
-import type { Database } from "@skyglint/db/client";
 import { type DescriptionRow, updateDescription } from "@skyglint/db/queries/descriptions";
 import { fetchImage } from "@skyglint/feeds/wikimedia/commons";
 import { fetchSummary } from "@skyglint/feeds/wikimedia/wikipedia";
@@ -19,8 +17,8 @@ const RETRY_MS = 5 * MINUTE_MS;
 const NO_ARTICLE = { description: null, articleUrl: null };
 const NO_IMAGE = { imageUrl: null, imageCredit: null, imageLicence: null, imagePageUrl: null };
 
-/** Each server's refreshes that are under way, by catalog number. */
-const getRefreshes = memoize((_db: Database) => new Map<number, Promise<void>>());
+/** The refreshes that are under way on this instance, by catalog number. */
+export type Refreshes = Map<number, Promise<void>>;
 
 /** Says whether it worked. A part that fails keeps what it had. */
 async function refreshPart(
@@ -62,8 +60,11 @@ async function refreshParts(context: Context, row: DescriptionRow): Promise<void
  * Fetches a row's text and image, or joins the fetch that is under way. While Wikimedia has as many
  * of our requests as it allows, it does nothing, and the row stays due. It never rejects.
  */
-export async function refreshDescription(context: Context, row: DescriptionRow): Promise<void> {
-  const refreshes = getRefreshes(context.db);
+export async function refreshDescription(
+  context: Context,
+  refreshes: Refreshes,
+  row: DescriptionRow,
+): Promise<void> {
   if (!refreshes.has(row.noradId) && refreshes.size < MAX_AT_ONCE) {
     const refresh = refreshParts(context, row)
       .catch((err) => context.log.warn({ err }, "A description was not saved"))

@@ -1,3 +1,4 @@
+import { subMilliseconds } from "date-fns";
 import { minBy, sortBy } from "es-toolkit";
 
 import { FLOWN_STATUSES } from "@skyglint/api/launches";
@@ -28,7 +29,7 @@ function findTwin(launch: MergeCandidate, logged: MergeCandidate[]): MergeCandid
 export async function mergeLaunches(db: Executor): Promise<void> {
   const launches = await selectMergeCandidates(db, "launch_library");
   if (!launches[0]) return;
-  const since = new Date(launches[0].date.getTime() - DAY_MS);
+  const since = subMilliseconds(launches[0].date, DAY_MS);
   const unclaimed = await selectMergeCandidates(db, "gcat", since);
 
   for (const launch of sortBy(launches, [(row) => row.designatorPrefix === null])) {

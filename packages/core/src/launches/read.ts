@@ -1,3 +1,4 @@
+import { subMilliseconds } from "date-fns";
 import { compact, pick } from "es-toolkit";
 
 import type { PageQuery } from "@skyglint/api/fields";
@@ -18,7 +19,7 @@ import { Refusal } from "../refusal";
 
 /** A placeholder is dated at the start of its last day, so a plan stands for a day past its date. */
 export function getOldestPlanDate({ clock }: Context): Date {
-  return new Date(clock.now().getTime() - DAY_MS);
+  return subMilliseconds(clock.now(), DAY_MS);
 }
 
 export function toLaunchSummary(row: Omit<LaunchRow, "formerId">): LaunchSummary {

@@ -1,4 +1,6 @@
-import { deburr, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
+
+import { splitName } from "../names";
 
 /** Other ways in which people write part of a vehicle's or a site's name. */
 const OTHER_SPELLINGS: [RegExp, string][] = [
@@ -30,10 +32,6 @@ const OTHER_SPELLINGS: [RegExp, string][] = [
 const KIND_OF_SITE =
   /^(?:the|air|space|force|base|station|[as]f[bs]|cent(?:er|re)|cosmodrome|spaceport|satellite|launch|site)$/;
 
-function splitWords(text: string): string[] {
-  return deburr(text.toLowerCase()).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
 /**
  * Runs a name together from each of its words on: " longmarch3b march3b 3b". So "march 3-B"
  * starts a term however it is spaced, and "H3" does not.
@@ -44,18 +42,13 @@ export function toStoredTerms(names: string[]): string {
     ...OTHER_SPELLINGS.map(([pattern, other]) => name.replace(pattern, other)),
   ]);
   const terms = uniq(spellings)
-    .map(splitWords)
+    .map(splitName)
     .flatMap((words) => words.map((_, start) => ` ${words.slice(start).join("")}`));
   return uniq(terms).join("");
 }
 
-/** A vehicle's words count in their order: Long March 2 is not Long March 5/YZ-2. */
-export function toVehicleTerm(typed: string): string {
-  return splitWords(typed).join("");
-}
-
 export function toSiteTerms(typed: string): string[] {
-  const words = splitWords(typed);
+  const words = splitName(typed);
   const telling = words.filter((word) => !KIND_OF_SITE.test(word));
   return telling.length > 0 ? telling : words;
 }

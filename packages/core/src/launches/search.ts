@@ -8,8 +8,9 @@ import {
 } from "@skyglint/db/queries/launches";
 
 import type { Context } from "../context";
+import { toBareName } from "../names";
 import { getOldestPlanDate, readLaunchPage } from "./read";
-import { toSiteTerms, toVehicleTerm } from "./search-terms";
+import { toSiteTerms } from "./search-terms";
 
 /** A full designator names an object, which may have gone up on another launch than it says. */
 async function findDesignatorStart({ db }: Context, typed: string): Promise<string | undefined> {
@@ -26,7 +27,8 @@ export async function searchLaunches(
   const filter: LaunchFilter = {
     from: from ? new Date(`${from}T00:00:00.000Z`) : undefined,
     to: to ? new Date(`${to}T23:59:59.999Z`) : undefined,
-    vehicleTerm: toVehicleTerm(vehicle),
+    // A vehicle's words count in their order: Long March 2 is not Long March 5/YZ-2.
+    vehicleTerm: toBareName(vehicle),
     siteTerms: toSiteTerms(site),
     designatorStart: await findDesignatorStart(context, designator),
     plannedSince: getOldestPlanDate(context),

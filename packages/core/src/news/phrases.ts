@@ -1,3 +1,5 @@
+import { splitName } from "../names";
+
 const MAX_WORDS = 5;
 
 /** A run of whole words that starts with a capital, and so could be a name. */
@@ -8,9 +10,9 @@ export interface Phrase {
   wordAfter: string;
 }
 
-/** The same for "SENTINEL-6A" and "Sentinel 6a". */
+/** A number is a word of its own, so "SENTINEL-6A" and "Sentinel6a" both give "sentinel 6 a". */
 export function toNameKey(name: string): string {
-  return (name.toLowerCase().match(/\p{L}+|\d+/gu) ?? []).join(" ");
+  return splitName(name.replace(/\d+/g, " $& ")).join(" ");
 }
 
 /** Punctuation and a possessive `’s` are words of their own, which no phrase runs through. */

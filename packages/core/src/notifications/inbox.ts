@@ -1,3 +1,5 @@
+import { subMilliseconds } from "date-fns";
+
 import type { PageQuery } from "@skyglint/api/fields";
 import type { Inbox, ReadMark } from "@skyglint/api/notifications";
 import { DAY_MS } from "@skyglint/astro/time";
@@ -24,5 +26,5 @@ export function markAsRead({ db }: Context, userId: string, mark: ReadMark): Pro
 }
 
 export function pruneInboxes({ db, clock }: Context): Promise<void> {
-  return deleteNoticesBefore(db, new Date(clock.now().getTime() - KEPT_MS));
+  return deleteNoticesBefore(db, subMilliseconds(clock.now(), KEPT_MS));
 }

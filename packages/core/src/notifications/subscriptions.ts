@@ -13,7 +13,7 @@ import { replaceSubscriptions, selectSubscriptions } from "@skyglint/db/queries/
 
 import { withPlayersLocked } from "../accounts/lock";
 import type { Context } from "../context";
-import { Refusal } from "../refusal";
+import { noSuchObject, Refusal } from "../refusal";
 
 function addDefaults(choices: Subscription[]): Subscription[] {
   return applyChanges(Object.values(DEFAULT_SUBSCRIPTIONS), choices);
@@ -32,7 +32,7 @@ async function checkObjects(tx: Executor, choices: Subscription[]): Promise<void
     );
   }
   const [unknownId] = difference(noradIds, await selectCataloguedIds(tx, noradIds));
-  if (unknownId) throw new Refusal("not_found", `The catalog has no object ${unknownId}.`);
+  if (unknownId) throw noSuchObject(unknownId);
 }
 
 /** Makes all of the changes or none, and gives the whole list. */

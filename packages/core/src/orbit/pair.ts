@@ -1,3 +1,5 @@
+import { subMilliseconds } from "date-fns";
+
 import { DAY_MS } from "@skyglint/astro/time";
 import type { Executor } from "@skyglint/db/client";
 import {
@@ -22,7 +24,7 @@ export interface Pair {
 
 /** Requests made up to this time have lapsed. */
 export function lapseTime(clock: Clock): Date {
-  return new Date(clock.now().getTime() - REQUEST_LIFE_MS);
+  return subMilliseconds(clock.now(), REQUEST_LIFE_MS);
 }
 
 export function refuseSelf(userId: string, otherId: string): void {

@@ -10,10 +10,9 @@ import {
   upsertFriendship,
 } from "@skyglint/db/queries/friendships";
 
-import { noSuchPlayer } from "../accounts/refusals";
 import type { Context } from "../context";
 import { enforceRateLimit, type RateLimit } from "../rate-limits";
-import { Refusal } from "../refusal";
+import { noSuchPlayer, Refusal } from "../refusal";
 import { changePair, dissolve, lapseTime, type Pair } from "./pair";
 
 const FRIEND_REQUESTS: RateLimit = { name: "friend requests", uses: 250, windowMs: DAY_MS };

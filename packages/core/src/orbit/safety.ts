@@ -5,11 +5,10 @@ import { DAY_MS } from "@skyglint/astro/time";
 import { countBlocks, deleteBlock, insertBlock } from "@skyglint/db/queries/blocks";
 import { selectPlayer } from "@skyglint/db/queries/players";
 
-import { noSuchPlayer } from "../accounts/refusals";
 import type { Context } from "../context";
 import { sendOrRefuse } from "../mail";
 import { attemptWithinLimits, type RateLimit } from "../rate-limits";
-import { Refusal } from "../refusal";
+import { noSuchPlayer, Refusal } from "../refusal";
 import { changePair, dissolve, refuseSelf } from "./pair";
 
 const MAX_BLOCKS = 1000;

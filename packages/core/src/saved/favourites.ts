@@ -10,7 +10,7 @@ import {
 
 import { withPlayersLocked } from "../accounts/lock";
 import type { Context } from "../context";
-import { Refusal } from "../refusal";
+import { noSuchObject, Refusal } from "../refusal";
 
 export function listFavourites({ db }: Context, userId: string): Promise<number[]> {
   return selectFavourites(db, userId);
@@ -41,7 +41,7 @@ export async function addFavourite(
   noradId: number,
 ): Promise<void> {
   const { unknown, overLimit } = await addFavourites(context, userId, [noradId]);
-  if (unknown > 0) throw new Refusal("not_found", `The catalog has no object ${noradId}.`);
+  if (unknown > 0) throw noSuchObject(noradId);
   if (overLimit > 0) {
     throw new Refusal(
       "limit_reached",

@@ -99,7 +99,6 @@ const EXAMPLES = {
     body: { subscriptions: [{ kind: "decay", noradId: ISS, enabled: true }] },
   },
   "PUT /push-token": { body: { platform: "ios", token: "0a1b2c3d" } },
-  "POST /push-token/forget": { body: { token: "0a1b2c3d" } },
   "POST /inbox/read": { body: { url: `/object/${ISS}` } },
 };
 

@@ -60,6 +60,12 @@ test("aircraft are cut to 100 km from the user, nearest first", async () => {
   expect(await listCallsigns(server, 52.4, 5)).toEqual(["KM11", "KM99"]);
 });
 
+test("a position may have decimal commas and a true minus sign", async () => {
+  const server = await startOwnServer();
+  scriptFlights(server, [{ lon: -4.3 }]);
+  expect(await listCallsigns(server, "52,37", "−4,9")).toEqual(["RYR12"]);
+});
+
 test("a parked aircraft is left out and the rest are shown", async () => {
   const server = await startOwnServer();
   scriptFlights(server, [{ callsign: "PARKED", altM: "ground" }, { callsign: "FLYING" }]);

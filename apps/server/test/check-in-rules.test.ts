@@ -129,6 +129,11 @@ test("a claim sent again after a lost reply gets the same answer and counts once
   expect(await readPoints()).toBe(90);
 });
 
+test("any text will do as a claim's id", async () => {
+  const id = "2027-01-02T21:00:00.000Z/43700 #1";
+  expect((await send({}, { id })).body).toMatchObject({ id, points: 100 });
+});
+
 test("a docked craft is checked in as its host", async () => {
   const { body } = await player.api.post("/checkins", { ...claimFor(server), noradId: 100882 });
   expect(body.object).toEqual({ noradId: ISS, name: "ISS (ZARYA)", type: "payload" });

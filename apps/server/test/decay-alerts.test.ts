@@ -5,7 +5,7 @@ import { replacePredictions } from "@skyglint/db/queries/decays";
 import { ISS, SO_50 } from "./catalog-support";
 import { hoursOn, startWithPlayer } from "./notification-support";
 
-const ALL_DECAYS = { kind: "decay", enabled: true };
+const ALL_DECAYS = { kind: "decay", favouritesOnly: false, enabled: true };
 const SO_50_ALERTS = { ...ALL_DECAYS, noradId: SO_50.noradId };
 const COMING_DOWN = { title: "Coming down: SAUDISAT 1C (SO-50)" };
 const CHANGED = { title: "New re-entry estimate: SAUDISAT 1C (SO-50)" };
@@ -63,6 +63,11 @@ test.each([
     "turned all decays off and has the favourite",
     1,
     { favourites: [SO_50], subscriptions: [{ ...ALL_DECAYS, enabled: false }] },
+  ],
+  [
+    "turned decays off without saying which",
+    0,
+    { favourites: [SO_50], subscriptions: [ALL_DECAYS, { kind: "decay", enabled: false }] },
   ],
   [
     "turned favourites' decays off",

@@ -21,6 +21,27 @@ test("a body past the limit is refused", async () => {
   expect(reply).toMatchObject({ status: 413, body: { code: "too_large" } });
 });
 
+test.each([
+  "/events?kind=&when=&favourites=",
+  "/leaderboards?scope=&limit=&offset=%20",
+  "/news?noradId=&launchId=",
+])("the blank values of %s count as not given", async (path) => {
+  const { body } = await server.api.get(path.split("?")[0]);
+  expect(await server.api.get(path)).toMatchObject({ status: 200, body });
+});
+
+test.each(["25.000", "25,544", "0x10"])("%s is not taken for a catalog number", async (id) => {
+  expect((await server.api.get(`/objects/${id}`)).body.message).toBe(
+    "id: Write a whole number, in digits only.",
+  );
+});
+
+test("a body that is sent as a form is refused with the cause", async () => {
+  const body = new URLSearchParams({ email: "vera@example.test" });
+  const reply = await fetch(`${server.url}/auth/code`, { method: "POST", body });
+  expect((await reply.json()).message).toContain("application/json");
+});
+
 test("a reply may not be cached unless its route says so", async () => {
   const { headers } = await server.api.get("/health");
   expect(headers.get("Cache-Control")).toBe("no-store");

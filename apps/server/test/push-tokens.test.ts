@@ -32,7 +32,6 @@ test("uploads that cross are all accepted", async () => {
 test.each([
   ["the player signs out", ({ player }) => player.api.post("/auth/sign-out")],
   ["the account is deleted", ({ player }) => player.api.delete("/me")],
-  ["the phone asks for it, with no session", ({ api }) => api.post("/push-token/forget", IPHONE)],
   [
     "the session expires",
     ({ context }) => context.db.$client.query("update sessions set expires_at = 'yesterday'"),

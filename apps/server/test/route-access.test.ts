@@ -28,7 +28,6 @@ const PUBLIC_ROUTES = [
   "GET /objects/:id",
   "GET /objects/:id/transmitters",
   "GET /openapi.json",
-  "POST /push-token/forget",
 ];
 
 const routes = uniq(createApi().routes.map(({ method, path }) => `${method} ${path}`));

@@ -38,6 +38,14 @@ test("a change leaves the other subscriptions as they were", async () => {
   ]);
 });
 
+test.each([
+  ["one subscription", LAUNCHES],
+  ["a bare list", [LAUNCHES]],
+])("a body that is %s is understood", async (_, body) => {
+  const { api } = await createPlayer(server);
+  expect((await api.put("/subscriptions", body)).body.subscriptions[2]).toMatchObject(LAUNCHES);
+});
+
 test("one player's choice is not another's", async () => {
   await (await createSubscriber()).put(LAUNCHES);
   expect(await (await createSubscriber()).read()).toEqual(DEFAULTS);

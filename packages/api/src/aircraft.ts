@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { Instant, numberParam } from "./fields";
+import { Instant } from "./fields";
 
 /** Aircraft further than this over the ground are left out. */
 export const AIRCRAFT_RANGE_KM = 100;
@@ -8,10 +8,16 @@ export const AIRCRAFT_RANGE_KM = 100;
 /** An aircraft that has not been heard for longer is left out. */
 export const AIRCRAFT_MAX_AGE_MS = 60_000;
 
-export const AircraftQuery = z.object({
-  lat: numberParam(z.number().min(-90).max(90)),
-  lon: numberParam(z.number().min(-180).max(180)),
-});
+/** Some locales write a number with a decimal comma, or with a true minus sign. */
+function degreesParam(limitDeg: number): z.ZodType<number, unknown> {
+  const advice = `Write degrees from -${limitDeg} to ${limitDeg}, such as 52.37.`;
+  return z.preprocess(
+    (text) => text && Number(String(text).replace(",", ".").replace("−", "-")),
+    z.number(advice).min(-limitDeg, advice).max(limitDeg, advice),
+  );
+}
+
+export const AircraftQuery = z.object({ lat: degreesParam(90), lon: degreesParam(180) });
 
 export const Aircraft = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { Instant, NextOffset, NoradId } from "./fields";
+import { Instant, NextOffset, NoradId, typedText } from "./fields";
 import { ObjectSummary } from "./objects";
 
 export const MAX_CHECK_INS_PER_DAY = 30;
@@ -8,9 +8,8 @@ export const MAX_QUEUED_HOURS = 24;
 
 export const CheckInClaim = z
   .object({
-    id: z
-      .string()
-      .regex(/^[\w-]{1,64}$/, "Use up to 64 letters, digits, hyphens and underscores.")
+    id: typedText(200)
+      .min(1, "Give the check-in an id.")
       .describe("Made by the phone, and the same on every try, so that none counts twice."),
     noradId: NoradId,
     at: Instant,

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { ListedConjunction } from "./conjunctions";
 import { DecayPrediction } from "./decays";
-import { NextOffset, NoradId, numberParam, PageQuery } from "./fields";
+import { integerParam, NextOffset, NoradId, PageQuery } from "./fields";
 import { Launch } from "./launches";
 import { MAX_FAVOURITES } from "./saved";
 
@@ -16,7 +16,7 @@ export const EventsQuery = z.object({
   favourites: z
     .string()
     .transform((list): unknown => list.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(numberParam(NoradId)).max(MAX_FAVOURITES))
+    .pipe(z.array(integerParam(NoradId)).max(MAX_FAVOURITES))
     .optional()
     .describe("A guest's favourites, as catalog numbers with commas. A player's are known."),
 });

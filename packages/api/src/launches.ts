@@ -96,10 +96,13 @@ export type LaunchResults = z.infer<typeof LaunchResults>;
 
 const Day = z.iso.date();
 
-const TypedDay = typedText(10).refine(
-  (day) => day === "" || (Day.safeParse(day).success && day >= "1900"),
-  "Write a real day, such as 2021-01-24.",
-);
+const TypedDay = z
+  .string()
+  .trim()
+  .refine(
+    (day) => day === "" || (Day.safeParse(day).success && day >= "1900"),
+    "Write a real day, such as 2021-01-24.",
+  );
 
 export const TypedDesignator = typedText(20).refine(
   (text) => text === "" || parseDesignator(text) !== null,

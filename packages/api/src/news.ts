@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { Instant, NextOffset, NoradId, numberParam, PageQuery } from "./fields";
+import { Instant, integerParam, NextOffset, NoradId, PageQuery } from "./fields";
 import { LaunchId, LaunchSummary } from "./launches";
 import { ObjectSummary } from "./objects";
 
@@ -36,7 +36,7 @@ export const NewsPage = z
 export type NewsPage = z.infer<typeof NewsPage>;
 
 export const NewsQuery = z.object({
-  noradId: numberParam(NoradId).optional(),
+  noradId: integerParam(NoradId).optional(),
   launchId: LaunchId.optional(),
   ...PageQuery.shape,
 });

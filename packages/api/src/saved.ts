@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { NoradId, numberParam } from "./fields";
+import { integerParam, NoradId } from "./fields";
 import { FilterPreset, MAX_PRESETS, PresetId } from "./filters";
 
 export const MAX_FAVOURITES = 1000;
 
-export const FavouriteParams = z.object({ noradId: numberParam(NoradId) });
+export const FavouriteParams = z.object({ noradId: integerParam(NoradId) });
 export const PresetParams = z.object({ id: PresetId });
 
 export const FavouriteList = z

@@ -61,27 +61,35 @@ const SubscriptionChange = Topic.partial({ noradId: true, favouritesOnly: true }
   );
 export type SubscriptionChange = z.infer<typeof SubscriptionChange>;
 
-export const SubscriptionChanges = z.object({
-  subscriptions: z.array(SubscriptionChange).max(500),
-});
+/** A bare list of changes, or a single change, means the same. */
+function wrapChanges(body: unknown): unknown {
+  if (Array.isArray(body)) return { subscriptions: body };
+  return body instanceof Object && "kind" in body ? { subscriptions: [body] } : body;
+}
 
-/** Thousands of close approaches happen each week, so nobody is offered all of them. */
-function toTopic({ kind, noradId = null, favouritesOnly = false }: SubscriptionChange): Topic {
-  return {
-    kind,
-    noradId,
-    favouritesOnly: noradId === null && (favouritesOnly || kind === "conjunction"),
-  };
+export const SubscriptionChanges = z.preprocess(
+  wrapChanges,
+  z.object({ subscriptions: z.array(SubscriptionChange).max(500) }),
+);
+
+function listTopics({ kind, noradId = null, favouritesOnly }: SubscriptionChange): Topic[] {
+  const everything = { kind, noradId, favouritesOnly: false };
+  const favourites = { kind, noradId, favouritesOnly: true };
+  if (noradId !== null) return [everything];
+  // Thousands of close approaches happen each week, so nobody is offered all of them.
+  if (kind === "conjunction" || favouritesOnly) return [favourites];
+  return kind === "decay" && favouritesOnly === undefined ? [favourites, everything] : [everything];
 }
 
 /** A player's whole list after these changes. Of two changes to one topic, the later counts. */
 export function applyChanges(held: Subscription[], changes: SubscriptionChange[]): Subscription[] {
   const choices = new Map<string, Subscription>();
   for (const change of [...held, ...changes]) {
-    const topic = toTopic(change);
-    const key = Object.values(topic).join();
-    if (change.enabled === null) choices.delete(key);
-    else choices.set(key, { ...topic, enabled: change.enabled });
+    for (const topic of listTopics(change)) {
+      const key = Object.values(topic).join();
+      if (change.enabled === null) choices.delete(key);
+      else choices.set(key, { ...topic, enabled: change.enabled });
+    }
   }
   return [...choices.values()];
 }

@@ -13,7 +13,7 @@ function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
   if (error instanceof Refusal) return error;
   // Hono throws these for a body that is not JSON.
   if (error instanceof HTTPException && error.status < 500) {
-    return new Refusal("invalid_request", error.message || "The request could not be read.");
+    return new Refusal("invalid_request", "Send the body as valid JSON, typed application/json.");
   }
   c.var.context.log.error({ err: error, route: routePath(c, -1) }, "A request failed");
   if (isDatabaseOutage(error)) {
@@ -25,6 +25,7 @@ function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
 
 export function replyToError(error: Error, c: RequestContext<AppEnv>): Response {
   const { code, message, retryAfterMs } = toRefusal(error, c);
-  if (retryAfterMs !== undefined) c.header("Retry-After", String(Math.ceil(retryAfterMs / 1000)));
+  if (retryAfterMs !== undefined)
+    c.header("Retry-After", String(Math.ceil(retryAfterMs / SECOND_MS)));
   return c.json({ code, message }, STATUS_BY_ERROR_CODE[code]);
 }

@@ -1,5 +1,5 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { RefusalBody } from "@skyglint/api/errors";
 import type { Authenticator } from "@skyglint/core/accounts/authenticator";
@@ -13,7 +13,8 @@ export interface AppEnv {
 export type Router = OpenAPIHono<AppEnv>;
 
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
-  return path.length > 0 ? `${path.join(".")}: ${message}` : message;
+  const sentence = message.endsWith(".") ? message : `${message}.`;
+  return path.length > 0 ? `${path.join(".")}: ${sentence}` : sentence;
 }
 
 export function createRouter(): Router {
@@ -21,9 +22,20 @@ export function createRouter(): Router {
     defaultHook(result) {
       if (result.success) return;
       const firstIssues = result.error.issues.slice(0, 3);
-      throw new Refusal("invalid_request", firstIssues.map(describeIssue).join("; "));
+      throw new Refusal("invalid_request", firstIssues.map(describeIssue).join(" "));
     },
   });
+}
+
+function dropBlanks(query: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim()));
+}
+
+/** A route's query. A value that is left blank counts as not given. */
+export function queryParams<Schema extends z.ZodObject>(
+  schema: Schema,
+): z.ZodPipe<z.core.$ZodTransform, Schema> {
+  return z.preprocess(dropBlanks, schema);
 }
 
 interface JsonContent<Schema> {

@@ -3,13 +3,13 @@ import { createRoute } from "@hono/zod-openapi";
 import { AircraftList, AircraftQuery } from "@skyglint/api/aircraft";
 import { createTrafficCache, findAircraft } from "@skyglint/core/aircraft";
 
-import { createRouter, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 
 const listAircraft = createRoute({
   method: "get",
   path: "/aircraft",
   summary: "Airborne aircraft within 100 km that were heard in the last minute.",
-  request: { query: AircraftQuery },
+  request: { query: queryParams(AircraftQuery) },
   responses: jsonReply(AircraftList),
 });
 

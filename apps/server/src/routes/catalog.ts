@@ -10,13 +10,13 @@ import {
   type Snapshot,
 } from "@skyglint/core/catalog/snapshots";
 
-import { createRouter, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 
 const readCatalog = createRoute({
   method: "get",
   path: "/catalog",
   summary: "Every object in Earth orbit, or what changed since an earlier reply.",
-  request: { query: CatalogQuery },
+  request: { query: queryParams(CatalogQuery) },
   responses: { ...jsonReply(CatalogReply), 304: { description: "Unchanged" } },
 });
 

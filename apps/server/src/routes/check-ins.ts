@@ -4,7 +4,7 @@ import { CheckInClaim, CheckInHistory, CheckInResult } from "@skyglint/api/check
 import { PageQuery } from "@skyglint/api/fields";
 import { listCheckIns, recordCheckIn } from "@skyglint/core/check-ins/record";
 
-import { createRouter, jsonBody, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonBody, jsonReply, queryParams, type Router } from "../http/router";
 import { SIGNED_IN } from "../http/session";
 
 const postCheckIn = createRoute({
@@ -21,7 +21,7 @@ const readHistory = createRoute({
   method: "get",
   path: "/me/checkins",
   summary: "Your check-ins, the latest first.",
-  request: { query: PageQuery },
+  request: { query: queryParams(PageQuery) },
   responses: jsonReply(CheckInHistory),
 });
 

@@ -8,7 +8,7 @@ import { getConjunction } from "@skyglint/core/conjunctions/read";
 import { getDecay } from "@skyglint/core/decays";
 import { listEvents } from "@skyglint/core/events";
 
-import { createRouter, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 import { MAYBE_SIGNED_IN } from "../http/session";
 
 const readEvents = createRoute({
@@ -16,7 +16,7 @@ const readEvents = createRoute({
   method: "get",
   path: "/events",
   summary: "Launches, expected re-entries and close approaches.",
-  request: { query: EventsQuery },
+  request: { query: queryParams(EventsQuery) },
   responses: jsonReply(Events),
 });
 

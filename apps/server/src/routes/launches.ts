@@ -5,13 +5,13 @@ import { LaunchDetail, LaunchParams, LaunchResults, LaunchSearch } from "@skygli
 import { getLaunch } from "@skyglint/core/launches/read";
 import { searchLaunches } from "@skyglint/core/launches/search";
 
-import { createRouter, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 
 const findLaunches = createRoute({
   method: "get",
   path: "/launches",
   summary: "Launches that match every field: flown ones latest first, then planned ones.",
-  request: { query: LaunchSearch },
+  request: { query: queryParams(LaunchSearch) },
   responses: jsonReply(LaunchResults),
 });
 
@@ -19,7 +19,7 @@ const readLaunch = createRoute({
   method: "get",
   path: "/launches/{id}",
   summary: "A launch and a page of its objects. An id that the launch once had still opens it.",
-  request: { params: LaunchParams, query: PageQuery },
+  request: { params: LaunchParams, query: queryParams(PageQuery) },
   responses: jsonReply(LaunchDetail),
 });
 

@@ -3,7 +3,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { Leaderboard, LeaderboardQuery } from "@skyglint/api/leaderboards";
 import { getLeaderboard } from "@skyglint/core/leaderboards";
 
-import { createRouter, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 import { MAYBE_SIGNED_IN } from "../http/session";
 
 const readLeaderboard = createRoute({
@@ -11,7 +11,7 @@ const readLeaderboard = createRoute({
   method: "get",
   path: "/leaderboards",
   summary: "A page of a leaderboard, and your own rank on it. Only the Orbit's needs a token.",
-  request: { query: LeaderboardQuery },
+  request: { query: queryParams(LeaderboardQuery) },
   responses: jsonReply(Leaderboard),
 });
 

@@ -3,13 +3,13 @@ import { createRoute } from "@hono/zod-openapi";
 import { ArticleParams, NewsArticleDetail, NewsPage, NewsQuery } from "@skyglint/api/news";
 import { getArticle, listNews } from "@skyglint/core/news/read";
 
-import { createRouter, jsonReply, type Router } from "../http/router";
+import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 
 const readNews = createRoute({
   method: "get",
   path: "/news",
   summary: "Articles, latest first: all of them, or those about an object or a launch.",
-  request: { query: NewsQuery },
+  request: { query: queryParams(NewsQuery) },
   responses: jsonReply(NewsPage),
 });
 

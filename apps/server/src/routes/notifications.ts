@@ -3,14 +3,20 @@ import { createRoute } from "@hono/zod-openapi";
 import { PageQuery } from "@skyglint/api/fields";
 import { DeviceToken, Inbox, ReadMark } from "@skyglint/api/notifications";
 import { SubscriptionChanges, SubscriptionList } from "@skyglint/api/subscriptions";
-import { markAsRead, readInbox } from "@skyglint/core/notifications/inbox";
+import { markAsRead, listInbox } from "@skyglint/core/notifications/inbox";
 import { changeSubscriptions, listSubscriptions } from "@skyglint/core/notifications/subscriptions";
-import { forgetPushToken } from "@skyglint/core/notifications/tokens";
 
-import { createRouter, EMPTY_REPLY, jsonBody, jsonReply, type Router } from "../http/router";
+import {
+  createRouter,
+  EMPTY_REPLY,
+  jsonBody,
+  jsonReply,
+  queryParams,
+  type Router,
+} from "../http/router";
 import { SIGNED_IN } from "../http/session";
 
-const getSubscriptions = createRoute({
+const readSubscriptions = createRoute({
   ...SIGNED_IN,
   method: "get",
   path: "/subscriptions",
@@ -19,7 +25,7 @@ const getSubscriptions = createRoute({
 });
 
 const putSubscriptions = createRoute({
-  ...getSubscriptions,
+  ...readSubscriptions,
   method: "put",
   summary: "Sets the subscriptions that it names, and leaves the others as they are.",
   request: { body: jsonBody(SubscriptionChanges) },
@@ -34,24 +40,16 @@ const putToken = createRoute({
   responses: EMPTY_REPLY,
 });
 
-const forgetToken = createRoute({
-  method: "post",
-  path: "/push-token/forget",
-  summary: "Stops pushes to a phone that signed out while it was offline.",
-  request: { body: jsonBody(DeviceToken.pick({ token: true })) },
-  responses: EMPTY_REPLY,
-});
-
-const getInbox = createRoute({
+const readInbox = createRoute({
   ...SIGNED_IN,
   method: "get",
   path: "/inbox",
   summary: "Your notifications, whether or not they were pushed.",
-  request: { query: PageQuery },
+  request: { query: queryParams(PageQuery) },
   responses: jsonReply(Inbox),
 });
 
-const markRead = createRoute({
+const postReadMark = createRoute({
   ...SIGNED_IN,
   method: "post",
   path: "/inbox/read",
@@ -62,7 +60,7 @@ const markRead = createRoute({
 
 export function notificationsRoutes(): Router {
   const router = createRouter();
-  router.openapi(getSubscriptions, async (c) =>
+  router.openapi(readSubscriptions, async (c) =>
     c.json({ subscriptions: await listSubscriptions(c.var.context, c.var.userId) }, 200),
   );
   router.openapi(putSubscriptions, async (c) => {
@@ -74,14 +72,10 @@ export function notificationsRoutes(): Router {
     await c.var.context.push.register({ ...c.req.valid("json"), sessionId: c.var.sessionId });
     return c.body(null, 204);
   });
-  router.openapi(forgetToken, async (c) => {
-    await forgetPushToken(c.var.context, c.req.valid("json").token);
-    return c.body(null, 204);
-  });
-  router.openapi(getInbox, async (c) =>
-    c.json(await readInbox(c.var.context, c.var.userId, c.req.valid("query")), 200),
+  router.openapi(readInbox, async (c) =>
+    c.json(await listInbox(c.var.context, c.var.userId, c.req.valid("query")), 200),
   );
-  router.openapi(markRead, async (c) => {
+  router.openapi(postReadMark, async (c) => {
     await markAsRead(c.var.context, c.var.userId, c.req.valid("json"));
     return c.body(null, 204);
   });

@@ -4,7 +4,7 @@ import { PageQuery } from "@skyglint/api/fields";
 import { CheerParams, FriendFeed } from "@skyglint/api/orbit";
 import { addCheer, getFriendFeed, removeCheer } from "@skyglint/core/orbit/feed";
 
-import { createRouter, EMPTY_REPLY, jsonReply, type Router } from "../http/router";
+import { createRouter, EMPTY_REPLY, jsonReply, queryParams, type Router } from "../http/router";
 import { SIGNED_IN } from "../http/session";
 
 const readFeed = createRoute({
@@ -12,7 +12,7 @@ const readFeed = createRoute({
   method: "get",
   path: "/orbit/feed",
   summary: "Your friends' recent check-ins: the latest day first, and each day's best first.",
-  request: { query: PageQuery },
+  request: { query: queryParams(PageQuery) },
   responses: jsonReply(FriendFeed),
 });
 

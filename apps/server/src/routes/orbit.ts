@@ -18,7 +18,14 @@ import {
 } from "@skyglint/core/orbit/requests";
 import { blockPlayer, reportPlayer, unblockPlayer } from "@skyglint/core/orbit/safety";
 
-import { createRouter, EMPTY_REPLY, jsonBody, jsonReply, type Router } from "../http/router";
+import {
+  createRouter,
+  EMPTY_REPLY,
+  jsonBody,
+  jsonReply,
+  queryParams,
+  type Router,
+} from "../http/router";
 import { SIGNED_IN } from "../http/session";
 
 const readOrbit = createRoute({
@@ -34,7 +41,7 @@ const readMatches = createRoute({
   method: "get",
   path: "/orbit/search",
   summary: "Finds other players by the start of their handle.",
-  request: { query: PlayerSearchQuery },
+  request: { query: queryParams(PlayerSearchQuery) },
   responses: jsonReply(PlayerMatches),
 });
 

@@ -12,7 +12,7 @@ import { readPage } from "../paging";
 /** How long after its event a notification stays. */
 const KEPT_MS = 30 * DAY_MS;
 
-export async function readInbox({ db }: Context, userId: string, page: PageQuery): Promise<Inbox> {
+export async function listInbox({ db }: Context, userId: string, page: PageQuery): Promise<Inbox> {
   const { rows, nextOffset } = await readPage(page, (range) => selectInbox(db, userId, range));
   return {
     notifications: rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),

@@ -1,6 +1,8 @@
 import { userInfo } from "node:os";
 
-import pg from "pg";
+import type pg from "pg";
+
+import { withConnection } from "@skyglint/db/client";
 
 /** No one address works on every machine. */
 function usualAddresses(user: string): string[] {
@@ -10,19 +12,6 @@ function usualAddresses(user: string): string[] {
     `postgres://${name}@127.0.0.1/postgres`, // Homebrew, Postgres.app
     "postgres://postgres:postgres@127.0.0.1/postgres", // Docker
   ];
-}
-
-export async function withConnection<Result>(
-  url: string,
-  work: (client: pg.Client) => Promise<Result>,
-): Promise<Result> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  await client.connect();
-  try {
-    return await work(client);
-  } finally {
-    await client.end();
-  }
 }
 
 /** The address of the PostgreSQL on this machine. */

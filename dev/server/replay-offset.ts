@@ -1,5 +1,6 @@
+import { withConnection } from "@skyglint/db/client";
+
 import { readRecording } from "../feeds/source";
-import { withConnection } from "../postgres";
 
 /**
  * How far the replay's clock is from real time. It is fixed on the first run and kept in the

@@ -2,14 +2,9 @@ import { createHash, randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { closeDatabase, openDatabase } from "@skyglint/db/client";
+import { closeDatabase, openDatabase, withConnection } from "@skyglint/db/client";
 import { migrateDatabase, MIGRATIONS_FOLDER } from "@skyglint/db/migrate";
-import {
-  addressOfDatabase,
-  databaseExists,
-  findPostgres,
-  withConnection,
-} from "@skyglint/dev/postgres";
+import { addressOfDatabase, databaseExists, findPostgres } from "@skyglint/dev/postgres";
 
 /** Named for the migrations that it holds, so that a change to them gets a new template. */
 function templateName() {

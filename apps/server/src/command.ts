@@ -1,4 +1,5 @@
 import { Refusal } from "@skyglint/core/refusal";
+import { ConnectionError } from "@skyglint/db/errors";
 
 import { type Config, ConfigError, readConfig } from "./config";
 
@@ -7,7 +8,9 @@ export async function runCommand(command: (config: Config) => Promise<void>): Pr
   try {
     await command(readConfig(process.env));
   } catch (error) {
-    if (!(error instanceof ConfigError || error instanceof Refusal)) throw error;
+    const isTheirs =
+      error instanceof ConfigError || error instanceof ConnectionError || error instanceof Refusal;
+    if (!isTheirs) throw error;
     process.stderr.write(`${error.message}\n`);
     process.exitCode = 1;
   }

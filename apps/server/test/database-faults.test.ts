@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 
-import { withConnection } from "@skyglint/dev/postgres";
+import { withConnection } from "@skyglint/db/client";
 import { claimFor, GEOSTATIONARY } from "@skyglint/tests/support/check-ins";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { clientWithToken, createPlayer, newAddress } from "@skyglint/tests/support/players";

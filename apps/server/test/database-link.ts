@@ -3,7 +3,7 @@ import { connect, createServer } from "node:net";
 
 import { onTestFinished } from "vitest";
 
-import { withConnection } from "@skyglint/dev/postgres";
+import { withConnection } from "@skyglint/db/client";
 
 async function findSocket(databaseUrl) {
   const { host, port } = await withConnection(databaseUrl, async (client) => client);

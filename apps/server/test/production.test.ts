@@ -1,5 +1,6 @@
 import { expect, test, vi } from "vitest";
 
+import { addressOfDatabase } from "@skyglint/dev/postgres";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { readMailedCode } from "@skyglint/tests/support/players";
 
@@ -56,6 +57,15 @@ test.each([
   expect(await startEntry("main.ts", settings).ended).toEqual({
     exitCode: 1,
     output: expect.stringMatching(/^Skyglint cannot start.*openssl rand.*AUTH_SECRET\n$/s),
+  });
+});
+
+test("the production server names a database that it cannot open, with no stack trace", async () => {
+  const settings = settingsFor(await startHost());
+  settings.DATABASE_URL = addressOfDatabase(settings.DATABASE_URL, "skyglint_absent");
+  expect(await startEntry("main.ts", settings).ended).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^Could not connect to PostgreSQL: .*skyglint_absent.*\n$/),
   });
 });
 

@@ -2,7 +2,7 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 
-import { isDatabaseOutage } from "./errors";
+import { ConnectionError, isDatabaseOutage } from "./errors";
 
 const CONNECT_TIMEOUT_MS = 15_000;
 /** A host that vanishes closes no connection, and TCP takes a quarter of an hour to give up. */
@@ -31,6 +31,26 @@ function transactOn(pool: pg.Pool): Database["transaction"] {
       throw error;
     }
   };
+}
+
+/** Runs `work` on a connection of its own, whose queries have no time limit. */
+export async function withConnection<Result>(
+  url: string | undefined,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    // When a host has several addresses and all refuse, the error has no message.
+    throw new ConnectionError(`Could not connect to PostgreSQL: ${cause.message || cause.code}`);
+  });
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
 }
 
 export function openDatabase(url: string, onConnectionLost: (error: Error) => void): Database {

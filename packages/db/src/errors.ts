@@ -7,6 +7,9 @@ const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOENT|ENOTFOUND|EAI_|08
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Client .* not queryable|timeout (exceeded|expired)|Query read timeout)/;
 
+/** PostgreSQL is not at its address, or would not let us in. */
+export class ConnectionError extends Error {}
+
 /** Drizzle's wrapper has the query's parameters in its message. The driver's error does not. */
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;

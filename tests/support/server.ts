@@ -71,6 +71,7 @@ export async function startTestServer({
     catalog,
     feeds,
     logLines,
+    passTime: (durationMs) => clock.holdAt(new Date(clock.now().getTime() + durationMs)),
     stop,
   };
 }

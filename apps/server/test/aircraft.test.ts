@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { measureGroundDistanceKm, moveOverGround } from "@skyglint/astro/ground";
+import { SECOND_MS } from "@skyglint/astro/time";
 import { createTrafficCache, findAircraft } from "@skyglint/core/aircraft";
 import { formatAircraftReply } from "@skyglint/dev/feeds/aircraft-reply";
 import { FEED_FAULTS, withShortTimeout } from "@skyglint/tests/support/feed-faults";
@@ -25,10 +26,6 @@ function ask(server, lat = 52, lon = 5) {
 async function listCallsigns(server, lat, lon) {
   const { body } = await ask(server, lat, lon);
   return body.aircraft.map(({ callsign }) => callsign);
-}
-
-function passSeconds(server, seconds) {
-  server.clock.holdAt(new Date(server.clock.now().getTime() + seconds * 1000));
 }
 
 function allowRequests(requestsPerDay) {
@@ -76,7 +73,7 @@ test("a cached aircraft is dropped a minute after it was heard", async () => {
   const server = await startOwnServer();
   scriptFlights(server, [{ ageS: 55 }]);
   expect(await listCallsigns(server)).toEqual(["RYR12"]);
-  passSeconds(server, 6);
+  server.passTime(6 * SECOND_MS);
   expect(await listCallsigns(server)).toEqual([]);
 });
 
@@ -107,7 +104,7 @@ test("a cell is asked for again after 15 seconds", async () => {
   const server = await startOwnServer();
   const requestCounts = [];
   for (const seconds of [0, 14, 1]) {
-    passSeconds(server, seconds);
+    server.passTime(seconds * SECOND_MS);
     await ask(server);
     requestCounts.push(server.feeds.requests.length);
   }
@@ -143,9 +140,9 @@ test("every instance waits out a Retry-After, and no longer", async () => {
   first.feeds.script({ path: "/aircraft", status: 429, headers: { "Retry-After": "600" } });
   await ask(first);
 
-  passSeconds(second, 599);
+  second.passTime(599 * SECOND_MS);
   expect(await ask(second, 40, -74)).toMatchObject(UNAVAILABLE);
-  passSeconds(second, 1);
+  second.passTime(SECOND_MS);
   await ask(second);
   expect(second.feeds.requests).toEqual(["/aircraft/52/5/97"]);
 });
@@ -202,7 +199,7 @@ test.each([
 ])("a sample aircraft near %d, %d flies the course that it reports", async (lat, lon) => {
   const server = await startOwnServer();
   const [before] = (await ask(server, lat, lon)).body.aircraft;
-  passSeconds(server, 20);
+  server.passTime(20 * SECOND_MS);
   const { aircraft } = (await ask(server, lat, lon)).body;
   const after = aircraft.find(({ icao24 }) => icao24 === before.icao24);
 

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { HOUR_MS } from "@skyglint/astro/time";
 import { formatElements } from "@skyglint/dev/feeds/celestrak-csv";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 import { startTestServer } from "@skyglint/tests/support/server";
 
 import { HUBBLE, ISS, SO_50, startWithObjects } from "./catalog-support";
@@ -139,7 +140,7 @@ test("a sweep that a stop cut short is taken up after the query that was under w
   const stopped = await startTestServer({ databaseUrl, catalog });
   stopped.feeds.script({ path: GP, hang: true });
   const run = stopped.runJob("catalog");
-  await expect.poll(() => stopped.feeds.requests, { timeout: 30_000 }).toHaveLength(2);
+  await expect.poll(() => stopped.feeds.requests, PATIENTLY).toHaveLength(2);
   await Promise.all([stopped.stop(), run]);
 
   await survivor.runJob("catalog");

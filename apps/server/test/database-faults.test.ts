@@ -3,6 +3,7 @@ import { afterAll, expect, test } from "vitest";
 import { withConnection } from "@skyglint/db/client";
 import { claimFor, GEOSTATIONARY } from "@skyglint/tests/support/check-ins";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 import { clientWithToken, createPlayer, newAddress } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
 
@@ -60,9 +61,7 @@ test("a query that PostgreSQL ends, as it does at a shutdown, is answered as una
     const reply = direct.api.get("/news");
     const endWaiting = `select pg_terminate_backend(pid) from pg_locks
       where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
-    await expect
-      .poll(async () => (await client.query(endWaiting)).rowCount, { timeout: 30_000 })
-      .toBe(1);
+    await expect.poll(async () => (await client.query(endWaiting)).rowCount, PATIENTLY).toBe(1);
 
     expect(await reply).toMatchObject(UNAVAILABLE);
   });

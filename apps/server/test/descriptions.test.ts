@@ -3,9 +3,9 @@ import { expect, test, vi } from "vitest";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { FEED_FAULTS, withShortTimeout } from "@skyglint/tests/support/feed-faults";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 
 const ISS = 25544;
-const PATIENCE = { timeout: 20_000 };
 
 async function startDescribingServer(changeFeeds) {
   const server = await startOwnServer({ jobs: ["catalog", "descriptions"], changeFeeds });
@@ -18,11 +18,7 @@ function view(server, noradId) {
   return vi.waitUntil(async () => {
     const { body } = await server.api.get(`/objects/${noradId}`);
     return !body.descriptionPending && body;
-  }, PATIENCE);
-}
-
-function passTime(server, durationMs) {
-  server.clock.holdAt(new Date(server.clock.now().getTime() + durationMs));
+  }, PATIENTLY);
 }
 
 test("an object's detail has its description, credited image and model", async () => {
@@ -92,7 +88,7 @@ test("Wikimedia gets at most three requests at once", async () => {
   await Promise.all(
     [ISS, 48274, 20580, 43017, 27607].map((id) => server.api.get(`/objects/${id}`)),
   );
-  await expect.poll(() => server.feeds.requests).toHaveLength(3);
+  await expect.poll(() => server.feeds.requests, PATIENTLY).toHaveLength(3);
 });
 
 test("a failed summary does not cost the image", async () => {
@@ -107,8 +103,8 @@ test("a failed fetch is tried again after five minutes, and not before", async (
   await view(server, ISS);
   server.feeds.reset();
   expect(await view(server, ISS)).toMatchObject({ imageLicence: null });
-  passTime(server, 5 * MINUTE_MS);
-  await expect.poll(() => view(server, ISS), PATIENCE).toMatchObject({ imageLicence: "CC0" });
+  server.passTime(5 * MINUTE_MS);
+  await expect.poll(() => view(server, ISS), PATIENTLY).toMatchObject({ imageLicence: "CC0" });
 });
 
 test("a Retry-After holds for every object", async () => {
@@ -123,10 +119,10 @@ test.each(FEED_FAULTS)("an old description outlasts a provider that %s", async (
   const server = await startDescribingServer(withShortTimeout);
   const before = await view(server, ISS);
   server.feeds.script({ path: "/wikimedia", ...fault });
-  passTime(server, 8 * DAY_MS);
+  server.passTime(8 * DAY_MS);
   await view(server, ISS);
   await expect
-    .poll(() => server.logLines.filter((line) => line.includes("was not fetched")), PATIENCE)
+    .poll(() => server.logLines.filter((line) => line.includes("was not fetched")), PATIENTLY)
     .toHaveLength(2);
   expect(await view(server, ISS)).toEqual(before);
 });

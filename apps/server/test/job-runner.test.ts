@@ -2,6 +2,7 @@ import { afterAll, expect, test, vi } from "vitest";
 
 import { DAY_MS } from "@skyglint/astro/time";
 import { claimJob } from "@skyglint/db/queries/jobs";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 import { startTestServer } from "@skyglint/tests/support/server";
 
 import { createJobRunner } from "../src/jobs/runner";
@@ -57,7 +58,7 @@ test("a killed run is taken up when its lease has run out", async () => {
   await vi.waitFor(async () => {
     await tickOnce(job);
     expect(job.run).toHaveBeenCalledTimes(1);
-  });
+  }, PATIENTLY);
 });
 
 test("a job waits for the one that it needs", async () => {

@@ -27,10 +27,6 @@ async function readOrbit(player) {
   return mapValues((await player.api.get("/orbit")).body, (list) => list.map(({ id }) => id));
 }
 
-function waitDays(days) {
-  server.clock.holdAt(new Date(server.clock.now().getTime() + days * DAY_MS));
-}
-
 function giveFriends(player, count) {
   return server.context.db.$client.query(
     `with friends as (
@@ -103,7 +99,7 @@ test.each([
 ])("asking again %i days after being declined delivers %i requests", async (days, delivered) => {
   await ask(ann, bob);
   await decline(bob, ann);
-  waitDays(days);
+  server.passTime(days * DAY_MS);
   await ask(ann, bob);
   expect((await readOrbit(bob)).incoming).toHaveLength(delivered);
 });
@@ -129,7 +125,7 @@ test("a player who declined can change their mind by asking", async () => {
 
 test("a friendship does not lapse as a request does", async () => {
   await makeFriends(ann, bob);
-  waitDays(400);
+  server.passTime(400 * DAY_MS);
   await deleteLapsedRequests(server.context);
   expect((await readOrbit(ann)).friends).toEqual([bob.id]);
 });

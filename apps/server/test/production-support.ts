@@ -6,11 +6,9 @@ import { expect, onTestFinished } from "vitest";
 
 import { DEV_SETTINGS } from "@skyglint/dev/server/start";
 import { createHttpClient } from "@skyglint/tests/support/http";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 
 import { readConfig, toFeedSettings } from "../src/config";
-
-/** For polls that wait on another process. */
-export const PATIENTLY = { timeout: 50_000 };
 
 /** The production settings that lead to a test server's database, mail catcher and stand-in feeds. */
 export function settingsFor({ databaseUrl, mailCatcher, feeds }) {

@@ -2,10 +2,11 @@ import { expect, test, vi } from "vitest";
 
 import { addressOfDatabase } from "@skyglint/dev/postgres";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 import { readMailedCode } from "@skyglint/tests/support/players";
 
 import { HUBBLE, ISS, SO_50, withElements } from "./catalog-support";
-import { PATIENTLY, settingsFor, startEntry, startProductionServer } from "./production-support";
+import { settingsFor, startEntry, startProductionServer } from "./production-support";
 
 // A test here waits on up to two processes, each of which compiles the server as it starts.
 vi.setConfig({ testTimeout: 180_000 });

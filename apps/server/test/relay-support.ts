@@ -9,7 +9,7 @@ import { hoursOn, startWithPlayer } from "./notification-support";
 
 export const IPHONE = { platform: "ios", token: "0a1b".repeat(16) };
 export const ANDROID = { platform: "android", token: "dQw4:APA91b-firebase_token" };
-export const PAYLOAD = { title: "T", body: "Text", url: "/conjunction/c1" };
+const PAYLOAD = { title: "T", body: "Text", url: "/conjunction/c1" };
 
 /** Answers as gorush does with `core.sync` on. `errors` holds the tokens that it fails, and why. */
 async function startMockRelay() {

@@ -24,6 +24,10 @@ const SO_50_IN_SUNLIGHT = "2027-01-02T18:02:00Z";
 
 const readTargets = () => within(screen.getByLabelText("Targets")).getAllByRole("button");
 
+function setClockOff(minutes) {
+  return ({ clock }) => clock.moveTo(clock.nowMs() + minutes * MINUTE_MS);
+}
+
 test("a guest is asked to sign in", async () => {
   const app = await openSky(server);
 
@@ -124,6 +128,38 @@ test("a check-in leaves the phone with its position rounded", async () => {
 
   await screen.findByText("100 points");
   expect(claims).toMatchObject([{ lat: 52, lon: 5, queuedMs: 0 }]);
+});
+
+test.each([
+  ["fast", 10],
+  ["slow", -10],
+])(
+  "a clock ten minutes %s wins nothing, even on a target that never moves",
+  async (way, minutes) => {
+    const { app, player } = await openSatSpot(server, { prepare: setClockOff(minutes) });
+
+    await spot(app, GEOSTATIONARY);
+
+    expect(await screen.findByText(new RegExp(`clock is 10 minutes ${way}`))).toBeOnTheScreen();
+    expect(await fetchPoints(player)).toBe(0);
+  },
+);
+
+test("a refusal that arrives after the player has moved on is still shown", async () => {
+  let letThrough;
+  const gate = new Promise((resolve) => (letThrough = resolve));
+  async function send(request, init) {
+    if (request.method === "POST" && request.url.endsWith("/checkins")) await gate;
+    return nodeFetch(request, init);
+  }
+  const { app } = await openSatSpot(server, { send, prepare: setClockOff(10) });
+  await spot(app, GEOSTATIONARY);
+  await screen.findByText("Checking in");
+  await pressButton(app, "Close");
+
+  letThrough();
+
+  expect(await screen.findByText(/did not count\. Your phone's clock/)).toBeOnTheScreen();
 });
 
 test("a geostationary target is still marked done hours later", async () => {

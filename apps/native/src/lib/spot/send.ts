@@ -6,6 +6,7 @@ import { isFinalRefusal } from "../final-refusal";
 import { oncePerApp } from "../once-per-app";
 import { queryClientOf } from "../query-client";
 import { sessionStore } from "../session";
+import { skyModeStore } from "../sky/mode";
 import {
   checkInQueue,
   dequeue,
@@ -46,6 +47,12 @@ async function send(
   }
 }
 
+/** False once the player has closed the card that would show the outcome. */
+function isAwaited(services: Services, { claim }: PendingCheckIn): boolean {
+  const { mode } = skyModeStore(services).getState();
+  return mode.name === "spot" && mode.noradId === claim.noradId;
+}
+
 export async function submitCheckIn(
   services: Services,
   checkIn: PendingCheckIn,
@@ -53,7 +60,11 @@ export async function submitCheckIn(
   // Queued first, so that it is not lost if the app is closed before the server answers.
   enqueue(services, checkIn);
   const outcome = await send(services, checkIn, 0);
-  if (outcome.kind !== "queued") dequeue(services, checkIn);
+  if (outcome.kind === "refused" && !isAwaited(services, checkIn)) {
+    dropWithNotice(services, checkIn, outcome.message);
+  } else if (outcome.kind !== "queued") {
+    dequeue(services, checkIn);
+  }
   return outcome;
 }
 

@@ -77,8 +77,8 @@ export function SkyView({
         viewport={frame.viewport}
       />
       <CompassPoints frame={frame} />
-      <SkyLabels sky={sky} interests={interests} frame={frame} />
       <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
+      <SkyLabels sky={sky} interests={interests} frame={frame} />
 
       <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
         <SkyHeader />

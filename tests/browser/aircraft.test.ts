@@ -4,21 +4,12 @@ import { expect, test } from "vitest";
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 import { formatAircraftReply } from "@skyglint/dev/feeds/aircraft-reply";
 
+import { EASTBOUND, LEAVING } from "../support/flights";
 import { MIDDLE, pickColoured, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 import { flipOption, pointAt } from "./sky";
 
 const { server, open } = await startPreview({ jobs: ["catalog"] });
-
-const EASTBOUND = {
-  icao24: "4ca7b5",
-  callsign: "RYR12",
-  lat: 52.45,
-  lon: 5,
-  altM: 10_000,
-  headingDeg: 90,
-  groundSpeedMS: 250,
-};
 
 async function watch(flights) {
   // The server remembers the feed's last answer for a while, so each test has an hour of its own.
@@ -80,7 +71,7 @@ test("an aircraft is drawn where it has flown to since its report", async () => 
 
 test.each([
   ["a minute after it was last seen", EASTBOUND, 61],
-  ["once it has flown beyond 100 km", { ...EASTBOUND, lat: 52.89, headingDeg: 0 }, 10],
+  ["once it has flown beyond 100 km", LEAVING, 10],
 ])("an aircraft is no longer drawn %s", async (_, flight, seconds) => {
   const page = await watch([flight]);
 

@@ -12,18 +12,9 @@ import {
   pointAt,
   scriptFlights,
 } from "../support/app/sky";
+import { EASTBOUND, LEAVING } from "../support/flights";
 
 const server = serverForFile({ jobs: ["catalog"] });
-
-const EASTBOUND = {
-  icao24: "4ca7b5",
-  callsign: "RYR12",
-  lat: 52.45,
-  lon: 5,
-  altM: 10_000,
-  headingDeg: 90,
-  groundSpeedMS: 250,
-};
 
 // The server remembers the feed's last answer for a while, so each test has an hour of its own.
 let hours = 0;
@@ -77,7 +68,7 @@ test("a plane goes a minute after it was last seen, though no reply arrives", as
 });
 
 test("a plane goes when it flies beyond 100 km", async () => {
-  const app = await watchPlane({ ...EASTBOUND, lat: 52.89, headingDeg: 0 });
+  const app = await watchPlane(LEAVING);
 
   await app.advance(10_000);
 

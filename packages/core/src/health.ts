@@ -3,7 +3,7 @@ import { LRUCache } from "lru-cache";
 import type { Health } from "@skyglint/api/health";
 import type { Database } from "@skyglint/db/client";
 import { type CatalogCounts, countCatalog } from "@skyglint/db/queries/catalog";
-import { selectLatestRevision } from "@skyglint/db/queries/catalog-revisions";
+import { selectLatestRevisionId } from "@skyglint/db/queries/catalog-revisions";
 import { selectJobHealth } from "@skyglint/db/queries/jobs";
 
 import type { Context } from "./context";
@@ -20,7 +20,6 @@ export function createCountCache(): CountCache {
 }
 
 export async function getHealth({ db }: Context, cache: CountCache): Promise<Health> {
-  const revision = await selectLatestRevision(db);
-  const counts = await cache.forceFetch(revision?.id ?? 0, { context: db });
+  const counts = await cache.forceFetch(await selectLatestRevisionId(db), { context: db });
   return { ...counts, jobs: await selectJobHealth(db) };
 }

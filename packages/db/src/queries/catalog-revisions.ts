@@ -1,6 +1,7 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, max, sql } from "drizzle-orm";
+import { memoize } from "es-toolkit";
 
-import type { Executor } from "../client";
+import type { Database, Executor } from "../client";
 import { takeTurn } from "../locks";
 import { catalogRevisions } from "../schema/catalog";
 
@@ -23,18 +24,29 @@ export function reviseObjects(
   });
 }
 
-/** Of either subject, unless one is named. */
-export async function selectLatestRevision(
-  db: Executor,
-  subject?: Revision["subject"],
-): Promise<Revision | undefined> {
-  const [revision] = await db
+/** Every request for the catalog starts with this query, so it is built and planned only once. */
+const prepareLatestRevision = memoize((db: Database) =>
+  db
     .select()
     .from(catalogRevisions)
-    .where(subject && eq(catalogRevisions.subject, subject))
+    .where(eq(catalogRevisions.subject, sql.placeholder("subject")))
     .orderBy(desc(catalogRevisions.id))
-    .limit(1);
+    .limit(1)
+    .prepare("latest_revision"),
+);
+
+export async function selectLatestRevision(
+  db: Database,
+  subject: Revision["subject"],
+): Promise<Revision | undefined> {
+  const [revision] = await prepareLatestRevision(db).execute({ subject });
   return revision;
+}
+
+/** Of either subject, and 0 before the first import. */
+export async function selectLatestRevisionId(db: Executor): Promise<number> {
+  const [latest] = await db.select({ id: max(catalogRevisions.id) }).from(catalogRevisions);
+  return latest?.id ?? 0;
 }
 
 export async function selectRevision(db: Executor, cursor: string): Promise<Revision | undefined> {

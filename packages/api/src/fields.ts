@@ -5,7 +5,7 @@ export const NoradId = z.int().min(1).max(999_999_999);
 
 export const Instant = z.iso.datetime({
   offset: true,
-  error: "Write a time with its zone, such as 2027-01-02T21:00:00Z.",
+  error: "Write a real time with its zone, such as 2027-01-02T21:00:00Z.",
 });
 
 /** A whole number in a path or query. `z.coerce.number()` would read "25.000" as 25, and "" as 0. */
@@ -20,7 +20,7 @@ export function integerParam(schema: z.ZodNumber): z.ZodType<number, unknown> {
 /** One line that a person typed. Control characters are refused: PostgreSQL cannot store NUL. */
 export function typedText(maxLength: number): z.ZodString {
   return z
-    .string()
+    .string("Give some text.")
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), "Leave out control characters.");

@@ -13,7 +13,10 @@ function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
   if (error instanceof Refusal) return error;
   // Hono throws these for a body that is not JSON.
   if (error instanceof HTTPException && error.status < 500) {
-    return new Refusal("invalid_request", "Send the body as valid JSON, typed application/json.");
+    return new Refusal(
+      "invalid_request",
+      "Send valid JSON, with the Content-Type application/json.",
+    );
   }
   c.var.context.log.error({ err: error, route: routePath(c, -1) }, "A request failed");
   if (isDatabaseOutage(error)) {

@@ -31,7 +31,7 @@ export function startCrashReporter(): CrashReporter {
     void recorder.then((record) => record(error));
   }
 
-  // Crashlytics' own hook watches a Promise library that Hermes does not use.
+  // Hermes has promises of its own, whose unhandled rejections Crashlytics would never hear of.
   void recorder.then(() =>
     HermesInternal.enablePromiseRejectionTracker({
       allRejections: true,

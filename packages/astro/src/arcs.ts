@@ -1,4 +1,4 @@
-// Two samples of position and velocity fix a cubic Hermite curve between them. An arc holds that
+// A stretch of orbit is close to the cubic that matches SGP4 at both its ends. An arc holds that
 // curve in a slot of a Float32Array, where a vertex shader can follow it with no help from us.
 import type { State } from "./frames";
 import { stateAt, type Orbit } from "./orbit";

@@ -27,7 +27,7 @@ export interface DecayEstimate {
 
 /**
  * When an object will re-enter, or null if that is not soon. As King-Hele proposed, the life comes
- * from the present rate of decay: running SGP4 until it fails is late by more than the time left.
+ * from the present rate of decay. SGP4 is no use here, as it keeps an object up far too long.
  */
 export function estimateDecay(elements: DecayElements): DecayEstimate | null {
   const { epochMs, meanMotion, eccentricity, meanMotionDot } = elements;

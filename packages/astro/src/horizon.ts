@@ -13,7 +13,7 @@ export function speedCeilingKmS(radiusKm: number): number {
   return MARGIN * (ESCAPE_KM_S + EARTH_SPIN_RAD_S * radiusKm);
 }
 
-/** Gravity at perigee, plus the Coriolis and centrifugal terms of the turning horizon. */
+/** The most that an object can accelerate towards a horizon that turns with the Earth. */
 export function accelerationCeilingKmS2(elements: OrbitElements, site: Site): number {
   const { perigeeKm, apogeeKm } = orbitShape(elements);
   const nearestKm = EARTH_RADIUS_KM + Math.max(0, perigeeKm);

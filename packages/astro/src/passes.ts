@@ -14,7 +14,7 @@ import { findRootMs } from "./spans";
 import { SECOND_MS } from "./time";
 import { dot, elevationDegOf } from "./vectors";
 
-/** A span above 0°. `riseMs` or `setMs` is null where the search's window cuts it. */
+/** From horizon to horizon. A rise or set outside the time that was searched is null. */
 export interface Pass {
   riseMs: number | null;
   peakMs: number;

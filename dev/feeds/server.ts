@@ -51,7 +51,7 @@ function settingsFor(url: string): FeedSettings {
   };
 }
 
-/** One small server that speaks each provider's own format, so that the real clients run on it. */
+/** Answers as every provider would, which lets the shipped feed clients work unchanged. */
 export async function startStandInFeeds(source: FeedSource): Promise<StandInFeeds> {
   const requests: string[] = [];
   const scripts: ScriptedReply[] = [];

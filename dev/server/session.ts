@@ -45,7 +45,7 @@ function liveFeedSettings(databaseUrl: string): FeedSettings {
 
 /** Everything that `npm run dev` runs, but for Expo. */
 export async function startDevSession(source: DataSource, port: number): Promise<DevSession> {
-  // One database for each source, so that sample and real data never mix.
+  // The sample, the recordings and the live feeds each fill a database of their own.
   const databaseUrl =
     process.env.DATABASE_URL || (await ensureLocalDatabase(`skyglint_${source.kind}`));
   const clockOffsetMs =

@@ -20,7 +20,7 @@ export const Conjunction = z
     probability: z
       .number()
       .nullable()
-      .describe("A worst-case bound, not the chance of a collision."),
+      .describe("The highest that the odds of a collision could be. The real odds are lower."),
     status: z
       .enum(["upcoming", "past", "withdrawn"])
       .describe("It is withdrawn when a later screening no longer predicts it."),

@@ -13,7 +13,7 @@ import {
 
 import type { Context } from "../context";
 
-/** Fifty replies of 301, 403 or 404 in two hours put our address in CelesTrak's firewall. */
+/** CelesTrak blocks an address that it has refused (301, 403, 404) 50 times within two hours. */
 const MAX_REFUSALS = 20;
 
 /** Records the request and gives its id, or null if the same was asked too lately to ask again. */

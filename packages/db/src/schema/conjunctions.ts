@@ -18,7 +18,7 @@ export const conjunctions = pgTable(
     tca: instant().notNull(),
     missKm: doublePrecision().notNull(),
     relativeSpeedKmS: doublePrecision().notNull(),
-    /** A worst-case bound, not the chance of a collision. */
+    /** The highest that the odds of a collision could be. The real odds are lower. */
     probability: doublePrecision(),
     /** When a later screening stopped predicting it. */
     withdrawnAt: instant(),

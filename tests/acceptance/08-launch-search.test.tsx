@@ -23,5 +23,8 @@ test("searching a known launch date leads to every object from that launch", asy
   await pressButton(app, /Falcon 9 · 8 objects/);
 
   await screen.findByRole("heading", { name: "8 objects" });
-  for (const { name } of objects) expect(await screen.findByText(name)).toBeOnTheScreen();
+  // Those in orbit show at once from the phone's catalog. The decayed one comes with the reply.
+  await screen.findByText(/· Decayed$/);
+  const listed = screen.getAllByText(/^RIDER \d$/).map(({ props }) => props.children);
+  expect(new Set(listed)).toEqual(new Set(objects.map(({ name }) => name)));
 });

@@ -1,7 +1,7 @@
 import "@expo/metro-runtime";
 import "./browser.css";
 import { Toaster } from "burnt/web";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 
 import { Root } from "@/root";
 import { routes } from "@/routes";
@@ -29,6 +29,7 @@ export function BrowserApp(): ReactNode {
     // oxlint-disable-next-line react/iframe-missing-sandbox -- It holds this same page.
     return <iframe className="phone" title="Skyglint" src={address} />;
   }
+  use(services.catalogStorage.loaded);
   return (
     <>
       <Root services={services} routes={routes} location={route} />

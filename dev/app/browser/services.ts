@@ -9,11 +9,13 @@ import { openStorage } from "@/services/storage";
 import { API_PORT, CLOCK_OFFSET_MS, createShiftedClock, DATA_SOURCE } from "../launch";
 import { createStandInNetwork, type StandInNetwork } from "../stand-ins/network";
 import { createStandInPhone, type StandInPhone } from "../stand-ins/phone";
-import { createMemoryStorage, createStandInSecrets } from "../stand-ins/storage";
+import { createStandInSecrets } from "../stand-ins/storage";
+import { type LargeStorage, openLargeStorage } from "./large-storage";
 import type { PreviewOptions } from "./options";
 import { createBrowserSystem } from "./system";
 
-export type BrowserServices = Services & StandInPhone & { network: StandInNetwork };
+export type BrowserServices = Services &
+  StandInPhone & { catalogStorage: LargeStorage; network: StandInNetwork };
 
 function createClock({ now, hold }: PreviewOptions): Clock {
   const startMs = now ? Date.parse(now) : Date.now() + CLOCK_OFFSET_MS;
@@ -46,8 +48,7 @@ export function createBrowserServices(
       options.apiUrl ?? `http://${window.location.hostname}:${API_PORT}`,
       network.send,
     ),
-    // The catalog does not fit in localStorage, so each page load downloads it.
-    catalogStorage: createMemoryStorage(),
+    catalogStorage: openLargeStorage(`${DATA_SOURCE}-catalog`),
     clock: createClock(options),
     crashReporter: { report: console.error },
     network,

@@ -7,7 +7,6 @@ const { withUniwindConfig } = require("uniwind/metro");
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   const source = relative(projectRoot, join(__dirname, "src"));
-  config.resolver.assetExts.push("glb");
 
   return withUniwindConfig(config, {
     cssEntryFile: join(source, "global.css"),

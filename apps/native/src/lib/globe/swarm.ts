@@ -66,8 +66,10 @@ function orderRows(catalog: Catalog, favouriteIds: number[]): Uint32Array {
     isTaken[row] = 1;
   }
 
-  findRows(catalog, [...favouriteIds, ...hostId.filter(Boolean)]).forEach(take);
-  findBrightRows(catalog).forEach(take);
+  const hostIds = new Set(hostId.filter(Boolean));
+  const brightRows = findBrightRows(catalog);
+  const stationRows = brightRows.filter((row) => hostIds.has(catalog.noradId[row]!));
+  [...findRows(catalog, favouriteIds), ...stationRows, ...brightRows].forEach(take);
   for (let row = 0; row < size; row++) take(row);
   return ordered.subarray(0, count);
 }

@@ -54,7 +54,10 @@ export interface Swarm {
   advancedAtMs: number;
 }
 
-/** Those that people look for come first, so that they are the first to appear. */
+/**
+ * Those that people look for come first, so that they are the first to appear. Every host comes
+ * early too, so that a tap picks it and not the craft docked to it.
+ */
 function orderRows(catalog: Catalog, favouriteIds: number[]): Uint32Array {
   const { size, hostId } = catalog;
   const ordered = new Uint32Array(size);
@@ -66,10 +69,8 @@ function orderRows(catalog: Catalog, favouriteIds: number[]): Uint32Array {
     isTaken[row] = 1;
   }
 
-  const hostIds = new Set(hostId.filter(Boolean));
-  const brightRows = findBrightRows(catalog);
-  const stationRows = brightRows.filter((row) => hostIds.has(catalog.noradId[row]!));
-  [...findRows(catalog, favouriteIds), ...stationRows, ...brightRows].forEach(take);
+  findRows(catalog, [...favouriteIds, ...hostId.filter(Boolean)]).forEach(take);
+  findBrightRows(catalog).forEach(take);
   for (let row = 0; row < size; row++) take(row);
   return ordered.subarray(0, count);
 }

@@ -1,4 +1,5 @@
-import { addNetworkStateListener } from "expo-network";
+import { isEqual } from "es-toolkit";
+import { addNetworkStateListener, type NetworkState } from "expo-network";
 
 export interface Network {
   /** A cue to try again, and no proof that the server can be reached: see `api.connection`. */
@@ -7,8 +8,11 @@ export interface Network {
 
 export const deviceNetwork: Network = {
   onConnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
+    let previous: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android sends the same state again at every change of signal strength or bandwidth.
+      if (state.isConnected && !isEqual(state, previous)) listener();
+      previous = state;
     });
     return () => subscription.remove();
   },

@@ -9,12 +9,11 @@ import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ScopedTheme } from "uniwind";
-import { useStore } from "zustand";
 
 import { ServicesContext } from "@/hooks/use-services";
+import { useSetting } from "@/hooks/use-setting";
 import { FONT_FILES } from "@/lib/fonts";
 import { createPersistOptions, queryClientOf } from "@/lib/query-client";
-import { settingsStore } from "@/lib/settings";
 import type { Services } from "@/services/services";
 
 void preventAutoHideAsync();
@@ -26,8 +25,12 @@ interface RootProps {
   location?: string;
 }
 
+function Theme({ children }: { children: ReactNode }): ReactNode {
+  return <ScopedTheme theme={useSetting("nightMode") ? "night" : "dark"}>{children}</ScopedTheme>;
+}
+
+/** Keep changing state out of it: each render of `ExpoRoot` rebuilds the routes and remounts every screen. */
 export function Root({ services, routes, location }: RootProps): ReactNode {
-  const nightMode = useStore(settingsStore(services), (settings) => settings.nightMode);
   const persistOptions = useMemo(
     () => createPersistOptions(services, Constants.expoConfig?.version ?? ""),
     [services],
@@ -44,13 +47,13 @@ export function Root({ services, routes, location }: RootProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <PersistQueryClientProvider client={queryClientOf(services)} persistOptions={persistOptions}>
-        <ScopedTheme theme={nightMode ? "night" : "dark"}>
+        <Theme>
           <GestureHandlerRootView>
             <KeyboardProvider>
               <ExpoRoot context={routes} location={location} />
             </KeyboardProvider>
           </GestureHandlerRootView>
-        </ScopedTheme>
+        </Theme>
       </PersistQueryClientProvider>
     </ServicesContext>
   );

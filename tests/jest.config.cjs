@@ -10,7 +10,6 @@ const PACKAGES_TO_COMPILE = [
   "@gorhom",
   "@react-native",
   "@shopify/flash-list",
-  "burnt",
   "d3-",
   "expo",
   "internmap",

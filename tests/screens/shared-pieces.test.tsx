@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { PickerField } from "@/components/ui/picker-field";
@@ -9,6 +10,7 @@ import { useOpenLink } from "@/hooks/use-open-link";
 import { usePlace } from "@/hooks/use-place";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { changeSettings } from "@/lib/settings";
+import { toast } from "@/lib/toast";
 import { readColour } from "@skyglint/native/build-settings";
 
 import { openApp } from "../support/app/open-app";
@@ -95,4 +97,41 @@ test.each([
   await user.press(screen.getByText("Open"));
 
   expect(phone.system.openUrl).toHaveBeenCalledTimes(count);
+});
+
+describe("a toast", () => {
+  test("goes after three seconds", async () => {
+    const app = await openPiece(Time);
+    act(() => toast.info("Signed out"));
+    expect(screen.getByText("Signed out")).toBeOnTheScreen();
+
+    await app.advance(3000);
+
+    expect(screen.queryByText("Signed out")).toBeNull();
+  });
+
+  test("is spoken each time that it is shown", async () => {
+    await openPiece(Time);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    act(() => toast.error("No good"));
+    act(() => toast.error("No good"));
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ["No good"],
+      ["No good"],
+    ]);
+  });
+
+  test("waits longer for its action, which closes it", async () => {
+    const app = await openPiece(Time);
+    const onPress = jest.fn();
+    act(() => toast.info("Removed", { label: "Undo", onPress }));
+    await app.advance(7000);
+
+    await app.user.press(screen.getByRole("button", { name: "Undo" }));
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText("Removed")).toBeNull();
+  });
 });

@@ -1,6 +1,5 @@
 import "@expo/metro-runtime";
 import "./browser.css";
-import { Toaster } from "burnt/web";
 import { type ReactNode, use } from "react";
 
 import { Root } from "@/root";
@@ -33,7 +32,6 @@ export function BrowserApp(): ReactNode {
   return (
     <>
       <Root services={services} routes={routes} location={route} />
-      <Toaster theme="dark" position="top-center" />
       <services.dialogs.Host />
       {!options.bare && (
         <>

@@ -4,8 +4,6 @@ import "react-native-gesture-handler/jestSetup";
 // As on a phone, where the app must supply it for three.
 process.emitWarning = undefined;
 
-jest.mock("burnt", () => ({ toast: jest.fn() }));
-
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

@@ -1,13 +1,13 @@
 import { join } from "node:path";
 
 import { act, render, userEvent, waitFor } from "@testing-library/react-native";
-import { toast } from "burnt";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 
 import { queryClientOf } from "@/lib/query-client";
 import { signIn } from "@/lib/session";
 import { changeSettings } from "@/lib/settings";
+import { toast, toastStore } from "@/lib/toast";
 import { Root } from "@/root";
 import { createApi } from "@/services/api";
 import { changePermission } from "@skyglint/dev-app/stand-ins/phone";
@@ -22,10 +22,15 @@ const appRoutes = getMockContext(ROUTES_FOLDER);
 for (const file of appRoutes.keys()) appRoutes(file);
 
 let closeRunningApp = null;
+let toastMessages = [];
+
+toastStore.subscribe(({ current }) => {
+  if (current) toastMessages.push(current.message);
+});
 
 afterEach(() => {
   closeRunningApp?.();
-  toast.mockClear();
+  toastMessages = [];
 });
 
 /** One run of the app. Like a killed process, a closed one sends nothing more and hears no reply. */
@@ -47,6 +52,7 @@ async function launch({ phone, apiUrl, routes }, route, prepare) {
     closeRunningApp = null;
     running = false;
     view.unmount();
+    toast.dismiss();
     queryClientOf(services).clear();
   };
   await waitFor(() => expect(view.toJSON()).not.toBeNull());
@@ -107,7 +113,7 @@ export async function openApp(
     setActive: (active) => act(async () => phone.lifecycle.setActive(active)),
     setPermission: (name, state) => act(async () => changePermission(phone, name, state)),
     tapNotification: (url) => act(async () => phone.notifications.tap(url)),
-    readToasts: () => toast.mock.calls.map(([{ title }]) => title),
+    readToasts: () => toastMessages,
     /** What was fetched is written to storage at most once a second. */
     waitUntilStored: (text) =>
       waitFor(() => expect(phone.storage.getString("queries")).toContain(text)),

@@ -1,9 +1,11 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 
 import { BackgroundWork } from "@/components/background-work";
 import { useNavigationTheme } from "@/components/navigation/use-navigation-theme";
+import { ToastHost } from "@/components/ui/toast-host";
 import { useSetting } from "@/hooks/use-setting";
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
@@ -17,8 +19,9 @@ export default function RootLayout(): ReactNode {
   const nightMode = useSetting("nightMode");
   return (
     <ThemeProvider value={theme}>
-      {/* The system's clock and icons cannot turn red. */}
+      {/* The system's bars cannot turn red. */}
       <StatusBar style="light" hidden={nightMode} />
+      <NavigationBar style="light" hidden={nightMode} />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
         <Stack.Screen name="(details)" options={{ presentation: "modal" }} />
@@ -26,6 +29,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="onboarding" options={{ animation: "fade" }} />
         </Stack.Protected>
       </Stack>
+      <ToastHost />
       <BackgroundWork />
     </ThemeProvider>
   );

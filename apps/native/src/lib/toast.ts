@@ -1,20 +1,37 @@
-import { toast as showNativeToast } from "burnt";
+import { createStore } from "zustand/vanilla";
 
 import { haptics } from "./haptics";
 
-const DURATION_S = 3;
+export interface Toast {
+  /** Tells a repeated message from the one before it. */
+  id: number;
+  kind: "success" | "error" | "info";
+  message: string;
+  action?: { label: string; onPress(): void };
+}
 
-/** iOS shows a single line, so keep to a few words. A longer message belongs in a `Banner`. */
+export const toastStore = createStore<{ current: Toast | null }>(() => ({ current: null }));
+
+let nextId = 0;
+
+function show(kind: Toast["kind"], message: string, action: Toast["action"]): void {
+  toastStore.setState({ current: { id: nextId++, kind, message, action } });
+}
+
+/** One shows at a time, for a few seconds. A message that must be read belongs in a `Banner`. */
 export const toast = {
-  success(title: string): void {
+  success(message: string, action?: Toast["action"]): void {
     haptics.success();
-    showNativeToast({ title, preset: "done", duration: DURATION_S });
+    show("success", message, action);
   },
-  error(title: string): void {
+  error(message: string, action?: Toast["action"]): void {
     haptics.error();
-    showNativeToast({ title, preset: "error", duration: DURATION_S });
+    show("error", message, action);
   },
-  info(title: string): void {
-    showNativeToast({ title, preset: "none", duration: DURATION_S });
+  info(message: string, action?: Toast["action"]): void {
+    show("info", message, action);
+  },
+  dismiss(): void {
+    toastStore.setState({ current: null });
   },
 };

@@ -8,6 +8,11 @@ import manifest from "../package.json" with { type: "json" };
 
 const WebAddress = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ""));
 
+const CelestrakQuery = z
+  .string()
+  .regex(/^\w+=[\w/.()%+-]+$/, "Write each query like GROUP=active or NAME=R/B.")
+  .overwrite((query) => query.replace(/^\w+/, (key) => key.toUpperCase()));
+
 const SECRET_ADVICE = "Set it to 32 or more random characters: openssl rand -base64 32";
 
 const Environment = z.object({
@@ -35,14 +40,14 @@ const Environment = z.object({
   CELESTRAK_QUERIES: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(z.string().regex(/^\w+=[\w-]+$/, "Write each query like GROUP=active.")).min(1))
+    .pipe(z.array(CelestrakQuery).min(1))
     .optional(),
   SATNOGS_URL: WebAddress.default("https://db.satnogs.org/api"),
   GCAT_URL: WebAddress.default("https://planet4589.org/space/gcat/tsv"),
   LAUNCH_LIBRARY_URL: WebAddress.default("https://ll.thespacedevs.com/2.3.0"),
   NASA_URL: WebAddress.default("https://www.nasa.gov"),
   SPACEFLIGHT_NEWS_URL: WebAddress.default("https://api.spaceflightnewsapi.net/v4"),
-  WIKIDATA_URL: WebAddress.default("https://query.wikidata.org/sparql"),
+  WIKIDATA_URL: WebAddress.default("https://query-next.wikidata.org/sparql"),
   WIKIPEDIA_URL: WebAddress.default("https://en.wikipedia.org/api/rest_v1"),
   COMMONS_URL: WebAddress.default("https://commons.wikimedia.org/w/api.php"),
   AIRCRAFT_URL: z

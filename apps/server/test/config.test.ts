@@ -41,6 +41,14 @@ test("element queries may be parted by commas or spaces", () => {
   expect(config.CELESTRAK_QUERIES).toEqual(["GROUP=active", "GROUP=iridium-33-debris"]);
 });
 
+test.each(["NAME=R/B", "name=R/B"])("%s asks for the rocket bodies", (CELESTRAK_QUERIES) => {
+  expect(readConfig({ ...REQUIRED, CELESTRAK_QUERIES }).CELESTRAK_QUERIES).toEqual(["NAME=R/B"]);
+});
+
+test.each(["active", "GROUP=active&FORMAT=tle"])("the query %s is refused", (CELESTRAK_QUERIES) => {
+  expect(() => readConfig({ ...REQUIRED, CELESTRAK_QUERIES })).toThrow("Write each query like");
+});
+
 test("the aircraft header's value may hold a colon", () => {
   const config = readConfig({ ...REQUIRED, AIRCRAFT_HEADER: "X-Key: abc:def" });
   expect(config.AIRCRAFT_HEADER).toEqual({ "X-Key": "abc:def" });

@@ -41,6 +41,12 @@ test("QO-100's 10 GHz frequencies arrive as they were recorded", async () => {
   expect(served.sort()).toEqual(recorded.sort());
 });
 
+test("AO-7's beacons are where they have been measured", async () => {
+  expect((await listTransmitters(7530)).map(({ downlinkHz }) => downlinkHz)).toEqual(
+    expect.arrayContaining([435_106_000, 145_973_000]),
+  );
+});
+
 test.each([
   ["satnogs/transmitters.json", parseTransmitters, 4875, 0],
   ["satnogs/satellites.json", parseSatelliteNames, 2509, 0],

@@ -97,6 +97,11 @@ export const MISSIONS = {
     orbit: LOW,
     description: "Nine satellites for a broadband constellation.",
   },
+  "Kea Watch 5": {
+    ...MAHIA,
+    orbit: POLAR,
+    description: "A radar satellite that maps sea ice.",
+  },
   "Transporter 22": {
     ...VANDENBERG,
     orbit: POLAR,

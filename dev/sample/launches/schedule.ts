@@ -41,6 +41,7 @@ export function createSchedule(start: Date, pastLaunches: PastLaunch[]): Schedul
     ["Progress MS-41", after(2750, MINUTE_MS), "minute", "go"],
     ["Crew-16", after(115, HOUR_MS), "hour", "to_be_confirmed"],
     ["SatNet LEO Group 44", after(11, DAY_MS), "day", "to_be_confirmed"],
+    ["Kea Watch 5", after(19, DAY_MS), "week", "to_be_determined"],
     ["Transporter 22", endOfNext(1), "month", "to_be_determined"],
     ["Amagumo 2", endOfNext(3), "quarter", "to_be_determined"],
     ["Galileo L18", endOfNext(6), "half_year", "to_be_determined"],

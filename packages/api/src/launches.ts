@@ -9,6 +9,7 @@ export const DATE_PRECISIONS = [
   "minute",
   "hour",
   "day",
+  "week",
   "month",
   "quarter",
   "half_year",

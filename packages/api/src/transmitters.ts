@@ -2,7 +2,10 @@ import { z } from "zod";
 
 export const TRANSMITTER_STATUSES = ["active", "inactive", "invalid"] as const;
 
-const Frequency = z.int().nullable().describe("The frequency, or the lower edge of a band.");
+const Frequency = z
+  .int()
+  .nullable()
+  .describe("The frequency with any measured drift, or the lower edge of a band.");
 const UpperEdge = z.int().nullable().describe("The upper edge, if the link is a band.");
 
 export const Transmitter = z

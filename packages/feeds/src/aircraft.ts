@@ -1,4 +1,4 @@
-import { round } from "es-toolkit";
+import { isNil, round } from "es-toolkit";
 import { z } from "zod";
 
 import type { Aircraft } from "@skyglint/api/aircraft";
@@ -21,14 +21,14 @@ const Heading = z.number().min(0).max(360);
 
 const Report = z.object({
   hex: z.string().regex(/^~?[0-9a-f]{6}$/i),
-  flight: FeedText.max(16).optional(),
+  flight: FeedText.max(16).nullish(),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  alt_baro: z.union([Feet, z.literal("ground")]).optional(),
-  alt_geom: Feet.optional(),
-  gs: z.number().min(0).max(5000).optional(),
-  track: Heading.optional(),
-  true_heading: Heading.optional(),
+  alt_baro: z.union([Feet, z.literal("ground")]).nullish(),
+  alt_geom: Feet.nullish(),
+  gs: z.number().min(0).max(5000).nullish(),
+  track: Heading.nullish(),
+  true_heading: Heading.nullish(),
   seen_pos: z.number().min(0).max(86_400),
 });
 
@@ -36,11 +36,11 @@ function toAircraft(report: z.infer<typeof Report>, nowMs: number): Aircraft | n
   // A parked aircraft may still report a geometric altitude.
   if (report.alt_baro === "ground") return null;
   const altitudeFt = report.alt_geom ?? report.alt_baro;
-  if (altitudeFt === undefined) return null;
+  if (isNil(altitudeFt)) return null;
 
   const headingDeg = report.track ?? report.true_heading;
   // With no heading, a speed would only carry the aircraft the wrong way between reports.
-  const speedKnots = headingDeg === undefined ? 0 : (report.gs ?? 0);
+  const speedKnots = isNil(headingDeg) ? 0 : (report.gs ?? 0);
   return {
     icao24: report.hex.toLowerCase(),
     callsign: report.flight || null,

@@ -16,7 +16,10 @@ export const PRECISION_BY_ID: Record<number, DatePrecision> = {
   0: "second",
   1: "minute",
   2: "hour",
+  3: "day", // Morning
+  4: "day", // Afternoon
   5: "day",
+  6: "week",
   7: "month",
   8: "quarter",
   9: "quarter",

@@ -26,20 +26,20 @@ export interface LibraryPage extends Parsed<LibraryLaunch> {
 export type LibraryList = "upcoming" | "previous";
 
 const Identified = z.object({ id: z.guid() });
-const Name = FeedText.min(1).max(500);
-const Named = z.object({ name: Name });
+const Name = FeedText.max(500);
+const Named = z.object({ name: Name.nullish() }).nullish();
 
 const Result = z.object({
   ...Identified.shape,
-  name: Name,
+  name: Name.min(1),
   launch_designator: z.string().nullish(),
   net: z.iso.datetime({ offset: true }).regex(/^(?:19|20)/),
   net_precision: z.object({ id: z.int() }).nullish(),
   status: z.object({ id: z.int().refine((id) => id in STATUS_BY_ID) }),
-  launch_service_provider: Named.nullish(),
-  rocket: z.object({ configuration: Named }),
-  mission: z.object({ description: FeedText.nullish(), orbit: Named.nullish() }).nullish(),
-  pad: z.object({ name: Name, location: Named }).nullish(),
+  launch_service_provider: Named,
+  rocket: z.object({ configuration: Named }).nullish(),
+  mission: z.object({ description: FeedText.nullish(), orbit: Named }).nullish(),
+  pad: z.object({ name: Name.nullish(), location: Named }).nullish(),
 });
 type Result = z.infer<typeof Result>;
 
@@ -62,8 +62,8 @@ const LaunchResult = Result.transform((result): LibraryLaunch => ({
   // A date of unknown precision is taken for a placeholder, as most dates are.
   precision: PRECISION_BY_ID[result.net_precision?.id ?? -1] ?? "month",
   status: STATUS_BY_ID[result.status.id]!,
-  vehicle: result.rocket.configuration.name,
-  site: result.pad?.location.name ?? "Unknown site",
+  vehicle: result.rocket?.configuration?.name || "Unknown vehicle",
+  site: result.pad?.location?.name || "Unknown site",
   provider: readKnown(result.launch_service_provider?.name),
   pad: readKnown(result.pad?.name),
   orbit: readKnown(result.mission?.orbit?.name),

@@ -33,11 +33,13 @@ const Mode = FeedText.nullish().transform((mode) => mode || null);
 
 const TransmitterRecord = Numbered.extend({
   uuid: FeedText.min(1).max(100),
-  description: FeedText,
+  description: FeedText.nullish(),
   downlink_low: Hertz,
   downlink_high: Hertz,
+  downlink_drifted: Hertz,
   uplink_low: Hertz,
   uplink_high: Hertz,
+  uplink_drifted: Hertz,
   mode: Mode,
   uplink_mode: Mode,
   invert: z.boolean().nullish(),
@@ -45,7 +47,7 @@ const TransmitterRecord = Numbered.extend({
   status: z.enum(TRANSMITTER_STATUSES),
 });
 
-const SatelliteRecord = Numbered.extend({ name: FeedText, names: FeedText.nullish() });
+const SatelliteRecord = Numbered.extend({ name: FeedText.nullish(), names: FeedText.nullish() });
 
 /** A satellite has a placeholder from 90000 to 99999 until someone works out which object it is. */
 function findNoradId(record: z.infer<typeof Numbered>): number | undefined {
@@ -54,22 +56,32 @@ function findNoradId(record: z.infer<typeof Numbered>): number | undefined {
     .find((id) => id < 90_000 || id > 99_999);
 }
 
-/** Many single frequencies are entered as both edges. */
-function findUpperEdgeHz(lowHz: number | null, highHz: number | null): number | null {
-  return lowHz && highHz && highHz > lowHz ? highHz : null;
+/** A band's two edges, or a single frequency and null. */
+function readLinkHz(
+  record: z.infer<typeof TransmitterRecord>,
+  link: "downlink" | "uplink",
+): [number | null, number | null] {
+  const lowHz = record[`${link}_low`];
+  const highHz = record[`${link}_high`];
+  // The measured figure of a band can be its centre, so it cannot stand for an edge.
+  if (lowHz && highHz && highHz > lowHz) return [lowHz, highHz];
+  // A single frequency is entered as either edge, or as both.
+  return [record[`${link}_drifted`] ?? lowHz ?? highHz, null];
 }
 
 function toTransmitter(record: z.infer<typeof TransmitterRecord>): Transmitter | null {
   const noradId = findNoradId(record);
   if (!noradId) return null;
+  const [downlinkHz, downlinkHighHz] = readLinkHz(record, "downlink");
+  const [uplinkHz, uplinkHighHz] = readLinkHz(record, "uplink");
   return {
     id: record.uuid,
     noradId,
-    description: record.description,
-    downlinkHz: record.downlink_low,
-    downlinkHighHz: findUpperEdgeHz(record.downlink_low, record.downlink_high),
-    uplinkHz: record.uplink_low,
-    uplinkHighHz: findUpperEdgeHz(record.uplink_low, record.uplink_high),
+    description: record.description || record.mode || "Transmitter",
+    downlinkHz,
+    downlinkHighHz,
+    uplinkHz,
+    uplinkHighHz,
     mode: record.mode,
     uplinkMode: record.uplink_mode,
     invert: record.invert ?? false,
@@ -81,7 +93,8 @@ function toTransmitter(record: z.infer<typeof TransmitterRecord>): Transmitter |
 function toNamedSatellite(record: z.infer<typeof SatelliteRecord>): NamedSatellite | null {
   const noradId = findNoradId(record);
   if (!noradId) return null;
-  const names = `${record.name},${record.names ?? ""}`
+  const names = [record.name, record.names]
+    .join(",")
     .split(/[,;\p{Cc}]/u)
     .map((name) => name.trim())
     .filter((name) => name && name.length <= MAX_NAME_LENGTH && !NOT_A_NAME.test(name));

@@ -40,11 +40,20 @@ test.each([
   ["no track uses the true heading", { track: undefined }, { headingDeg: 265 }],
   ["a track due north keeps it", { track: 0 }, { headingDeg: 0, groundSpeedMS: 231.5 }],
   ["no heading stands still", { track: undefined, true_heading: undefined }, { groundSpeedMS: 0 }],
+  ["null headings stands still", { track: null, true_heading: null }, { groundSpeedMS: 0 }],
   ["a blank callsign has none", { flight: "        " }, { callsign: null }],
   ["a made-up address keeps its mark", { hex: "~2B01AF" }, { icao24: "~2b01af" }],
 ])("a report with %s", (_, change, expected) => {
   expect(parseReports(change).rows).toMatchObject([expected]);
 });
+
+test.each(["flight", "alt_baro", "alt_geom", "gs", "track", "true_heading"])(
+  "a null %s is read as if it were left out",
+  (field) => {
+    const { rows } = parseReports({ [field]: null }, { [field]: undefined });
+    expect(rows[0]).toEqual(rows[1]);
+  },
+);
 
 test("a parked aircraft is left out even if it has a geometric altitude", () => {
   expect(parseReports({ alt_baro: "ground", alt_geom: 150 })).toEqual({ rows: [], skipped: 0 });

@@ -69,6 +69,10 @@ test("numbers may drop their leading zero", async () => {
   });
 });
 
+test("a set with no rate of decay is kept, since SGP4 needs none", async () => {
+  expect(await readElements({ MEAN_MOTION_DOT: "" })).toMatchObject({ meanMotionDot: 0 });
+});
+
 test.each([101_840, 799_500_001])("the catalog number %i is read", async (noradId) => {
   expect(await readElements({ NORAD_CAT_ID: noradId })).toMatchObject({ noradId });
 });
@@ -124,6 +128,10 @@ test("a quoted name keeps its comma", async () => {
 
 test("the type comes from its column and not from the name", async () => {
   expect((await readEntry({ OBJECT_NAME: "RS-44 & BREEZE-KM R/B" })).type).toBe("payload");
+});
+
+test("an object with no type is kept as unknown", async () => {
+  expect((await readEntry({ OBJECT_TYPE: "" })).type).toBe("unknown");
 });
 
 test.each([

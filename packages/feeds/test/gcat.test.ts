@@ -104,6 +104,15 @@ test("a site has its usual name, or else the table's", async () => {
   ]);
 });
 
+test("a site with no name goes by its code", async () => {
+  const table = "#Site\tUCode\tShortName\tName\tLocation\tEName\nFJ\tFJ\t-\t-\t-\t-";
+  expect((await parseSites(table)).rows).toMatchObject([{ name: "FJ" }]);
+});
+
+test("a launch with no vehicle is kept", async () => {
+  expect(await readLaunch({ LV_Type: "-" })).toMatchObject({ vehicle: "Unknown vehicle" });
+});
+
 test("a line with a stray tab is skipped, not read askew", async () => {
   const log = await parseLaunchLog(formatLog({ Name: "Lark\tTwo" }, { Name: "Wren" }));
   expect(log).toMatchObject({ rows: [{ name: "Wren", vehicle: "Falcon 9" }], skipped: 1 });

@@ -43,7 +43,10 @@ test("a result becomes a launch", () => {
 test.each([
   [{ id: 0 }, "second"],
   [{ id: 2 }, "hour"],
+  [{ id: 3 }, "day"],
+  [{ id: 4 }, "day"],
   [{ id: 5 }, "day"],
+  [{ id: 6 }, "week"],
   [{ id: 7 }, "month"],
   [{ id: 10 }, "quarter"],
   [{ id: 13 }, "half_year"],
@@ -78,8 +81,14 @@ test.each([
   expect(readLaunch({ launch_designator: given }).designatorPrefix).toBe(designatorPrefix);
 });
 
-test("a launch needs no mission", () => {
-  expect(readLaunch({ mission: null })).toMatchObject({ name: "Lark 2", description: null });
+test.each([
+  [{ mission: null }, { name: "Lark 2", description: null }],
+  [{ mission: { orbit: { name: null } } }, { orbit: null }],
+  [{ launch_service_provider: { name: "" } }, { provider: null }],
+  [{ pad: { name: null, location: null } }, { pad: null, site: "Unknown site" }],
+  [{ rocket: null }, { vehicle: "Unknown vehicle" }],
+])("a launch with %j is kept", (change, expected) => {
+  expect(readLaunch(change)).toMatchObject(expected);
 });
 
 test("an unreadable launch is skipped, but still counts as listed", () => {

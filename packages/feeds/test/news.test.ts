@@ -130,3 +130,12 @@ test.each([{ published_at: "soon" }, { url: "javascript:go()" }, { title: "\0" }
     expect(parseSpaceflightNews(text)).toMatchObject({ rows: [{}], skipped: 1 });
   },
 );
+
+test.each([
+  [{ summary: null }, { summary: "" }],
+  [{ launches: null }, { launchIds: [] }],
+  [{ news_site: null }, { source: "example.org" }],
+])("a result with %j is kept", (change, expected) => {
+  const text = JSON.stringify({ results: [{ ...RESULT, ...change }] });
+  expect(parseSpaceflightNews(text).rows).toMatchObject([expected]);
+});

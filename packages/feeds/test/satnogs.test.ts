@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { parseSatelliteNames, parseTransmitters } from "../src/satnogs";
 
@@ -29,15 +29,32 @@ function parseNames(name, names) {
 test.each([
   ["equal edges is no band", { downlink_high: 435_610_000 }, { downlinkHighHz: null }],
   ["reversed edges is no band", { uplink_high: 145_000_000 }, { uplinkHighHz: null }],
-  [
-    "no downlink has no upper edge",
-    { downlink_low: null },
-    { downlinkHz: null, downlinkHighHz: null },
-  ],
+  ["no description is called after its mode", { description: null }, { description: "USB" }],
+  ["neither of those is kept", { description: " ", mode: null }, { description: "Transmitter" }],
   ["no mode is kept", { mode: null }, { mode: null }],
   ["a NUL in its text loses it", { description: "Bea\0con" }, { description: "Beacon" }],
 ])("a transmitter with %s", (_, change, expected) => {
   expect(parseRecords(change).rows).toMatchObject([expected]);
+});
+
+describe.each(["downlink", "uplink"])("the %s", (link) => {
+  function readLink(low, high, drifted) {
+    const change = { [`${link}_low`]: low, [`${link}_high`]: high, [`${link}_drifted`]: drifted };
+    const [row] = parseRecords(change).rows;
+    return [row[`${link}Hz`], row[`${link}HighHz`]];
+  }
+
+  test.each([null, 435_100_000])("is where it was measured, if its upper edge is %s", (high) => {
+    expect(readLink(435_100_000, high, 435_106_000)).toEqual([435_106_000, null]);
+  });
+
+  test("keeps its edges if it is a band, whatever was measured", () => {
+    expect(readLink(435_610_000, 435_670_000, 435_640_000)).toEqual([435_610_000, 435_670_000]);
+  });
+
+  test("is a single frequency if it has only an upper edge", () => {
+    expect(readLink(null, 437_500_000, null)).toEqual([437_500_000, null]);
+  });
 });
 
 test.each([
@@ -79,4 +96,8 @@ test("names are split at commas, semicolons and line ends", () => {
 
 test("stop-gaps and designators are not names", () => {
   expect(parseNames("Unknown Satellite", "OBJECT B, 2017-073E, AO-91")).toEqual(["AO-91"]);
+});
+
+test("a satellite with no main name keeps its others", () => {
+  expect(parseNames(null, "AO-91")).toEqual(["AO-91"]);
 });

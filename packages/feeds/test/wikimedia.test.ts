@@ -64,12 +64,21 @@ test.each([UNKNOWN, `${FILES}100%`])("the image %s counts as none", (image) => {
   expect(parseItems({ scn: "5", image }).rows[0].imageFile).toBeNull();
 });
 
+test("an item whose other terms are null is kept", () => {
+  const bindings = [{ scn: { value: "5" }, sitelinks: null, image: null, article: null }];
+  expect(parseWikidataItems(JSON.stringify({ results: { bindings } })).rows).toHaveLength(1);
+});
+
 test("a summary gives its text and its article's address", () => {
   expect(parsePage({})).toEqual({ description: "A satellite.", articleUrl: `${WIKI}Terra` });
 });
 
 test("a list of meanings is no description", () => {
   expect(parsePage({ type: "disambiguation" })).toBeNull();
+});
+
+test("a page that can have no summary is no description", () => {
+  expect(parsePage({ type: "no-extract", extract: null })).toBeNull();
 });
 
 test("a summary whose link is not a web address is refused", () => {
@@ -81,6 +90,7 @@ test.each([
   ['Unknown author<span style="display: none;">Unknown author</span>', "Unknown author"],
   ["<p>Ada\n Byron</p>", "Ada Byron"],
   ["", "Wikimedia Commons"],
+  [null, "Wikimedia Commons"],
 ])("the artist %j is credited as %j", (Artist, imageCredit) => {
   expect(parseFile({ Artist, LicenseShortName: "CC BY 4.0" })).toMatchObject({
     imageCredit,

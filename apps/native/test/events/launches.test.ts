@@ -7,6 +7,7 @@ test.each([
   ["minute", "2027-03-01T00:30Z", "Feb 28, 2027, 7:30 PM"],
   ["hour", "2027-03-01T00:00Z", "Feb 28, 2027, around 7:00 PM"],
   ["day", "2027-03-01T00:00Z", "Mar 1, 2027"],
+  ["week", "2027-03-01T00:00Z", "Week of Mar 1, 2027"],
   ["month", "2027-03-01T00:00Z", "March 2027"],
   ["month", "2027-03-31T00:00Z", "March 2027"],
   ["quarter", "2027-04-01T00:00Z", "Second quarter of 2027"],

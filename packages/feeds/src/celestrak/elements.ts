@@ -4,7 +4,7 @@ import { NoradId } from "@skyglint/api/fields";
 
 import { MEGABYTE } from "../download";
 import type { Parsed } from "../rows";
-import { numberCell, parseCsv, TimeCell } from "./csv";
+import { numberCell, orEmpty, parseCsv, TimeCell } from "./csv";
 import type { CelestrakRequest } from "./request";
 
 const Angle = numberCell(z.number().min(0).max(360));
@@ -20,7 +20,7 @@ const ElementRow = z
     ARG_OF_PERICENTER: Angle,
     MEAN_ANOMALY: Angle,
     BSTAR: numberCell(z.number()),
-    MEAN_MOTION_DOT: numberCell(z.number()),
+    MEAN_MOTION_DOT: orEmpty(numberCell(z.number())),
   })
   .transform((row) => ({
     noradId: row.NORAD_CAT_ID,
@@ -32,7 +32,7 @@ const ElementRow = z
     argPerigee: row.ARG_OF_PERICENTER,
     meanAnomaly: row.MEAN_ANOMALY,
     bstar: row.BSTAR,
-    meanMotionDot: row.MEAN_MOTION_DOT,
+    meanMotionDot: row.MEAN_MOTION_DOT ?? 0,
   }));
 export type ElementRow = z.infer<typeof ElementRow>;
 

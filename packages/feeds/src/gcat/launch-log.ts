@@ -55,7 +55,7 @@ const PayloadRow = z
     Launch_Date: Cell,
     Name: Cell,
     JCAT: Cell,
-    LV_Type: LikelyCell.min(1),
+    LV_Type: LikelyCell.overwrite((name) => name || "Unknown vehicle"),
     Launch_Site: LikelyCell,
     Launch_Code: Cell.min(2),
   })

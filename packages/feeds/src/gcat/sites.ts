@@ -48,13 +48,13 @@ const SiteRow = z
     Site: Cell.min(1),
     UCode: Cell,
     ShortName: Cell,
-    Name: Cell.min(1),
+    Name: Cell,
     Location: Cell,
     EName: Cell,
   })
   .transform((row): LaunchSite => ({
     code: row.Site,
-    name: USUAL_NAMES.get(row.UCode) ?? (row.EName || row.Name),
+    name: USUAL_NAMES.get(row.UCode) ?? (row.EName || row.Name || row.Site),
     otherNames: compact([row.Site, row.ShortName, row.Name, row.Location]),
   }));
 

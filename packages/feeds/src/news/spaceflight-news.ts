@@ -13,22 +13,22 @@ const Result = z
   .object({
     title: Line.min(1),
     url: WebUrl,
-    news_site: Line.min(1),
-    summary: Line.overwrite(tidySummary),
+    news_site: Line.nullish(),
+    summary: Line.nullish().transform((summary) => tidySummary(summary ?? "")),
     published_at: PublicationDate,
-    launches: z.array(z.unknown()).default([]),
+    launches: z.array(z.unknown()).nullish(),
   })
   .transform((result): FeedArticle => ({
     title: result.title,
     summary: result.summary,
     bodyMd: escapeMarkdown(result.summary),
     fullText: false,
-    source: result.news_site,
+    source: result.news_site || new URL(result.url).hostname,
     url: result.url,
     // Its thumbnail is the publisher's, and comes with no licence.
     imageUrl: null,
     publishedAt: result.published_at,
-    launchIds: parseRows(LaunchLink, result.launches).rows,
+    launchIds: parseRows(LaunchLink, result.launches ?? []).rows,
   }));
 
 const Reply = z.object({ results: z.array(z.unknown()) });

@@ -17,7 +17,7 @@ export interface CreditedImage {
   imagePageUrl: string;
 }
 
-const Field = z.object({ value: FeedText }).optional();
+const Field = z.object({ value: FeedText.nullish() }).nullish();
 
 const ImageInfo = z.object({
   thumburl: FeedText.pipe(z.url()),
@@ -31,7 +31,7 @@ const Envelope = z.object({
   }),
 });
 
-function toCredit(artistHtml = ""): string {
+function toCredit(artistHtml: string): string {
   const artist = toPlainText(artistHtml);
   return truncate(artist, { length: MAX_CREDIT_LENGTH, omission: "…" }) || "Wikimedia Commons";
 }
@@ -45,7 +45,7 @@ export function parseImage(text: string): CreditedImage | null {
   if (!licence) return null;
   return {
     imageUrl: info.thumburl,
-    imageCredit: toCredit(info.extmetadata.Artist?.value),
+    imageCredit: toCredit(info.extmetadata.Artist?.value ?? ""),
     imageLicence: licence,
     imagePageUrl: info.descriptionurl,
   };

@@ -11,7 +11,7 @@ export interface ArticleSummary {
 
 const Summary = z.object({
   type: z.string(),
-  extract: FeedText,
+  extract: FeedText.nullish(),
   content_urls: z.object({ desktop: z.object({ page: FeedText.pipe(z.httpUrl()) }) }),
 });
 

@@ -31,6 +31,8 @@ export function formatLaunchDate(
       return `${format.date(timeMs)}, around ${format.time(timeMs)}`;
     case "day":
       return UTC_FORMAT.date(timeMs);
+    case "week":
+      return `Week of ${UTC_FORMAT.date(timeMs)}`;
     case "month":
       return UTC_FORMAT.month(timeMs);
     case "quarter":

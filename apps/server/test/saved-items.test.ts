@@ -22,7 +22,8 @@ beforeEach(async () => {
 });
 
 function buildPreset(changes) {
-  return { ...NO_FILTERS, id: randomUUID(), name: "Mine", ...changes };
+  const id = randomUUID();
+  return { ...NO_FILTERS, id, name: id, ...changes };
 }
 
 function putPreset(preset) {
@@ -117,6 +118,33 @@ test("a merge adds the guest's items and changes none of the account's", async (
   });
 
   expect(merged).toEqual({ favourites: [25544, 48274, 5], presets: [own, guests], leftOut: 0 });
+});
+
+test("a merge numbers a preset whose name the account already has, and only once", async () => {
+  await putPreset(buildPreset({ name: "Low" }));
+  const guests = buildPreset({ name: "low", altMaxKm: 500 });
+
+  await merge({ presets: [guests] });
+  const { presets } = await merge({ presets: [guests] });
+
+  expect(presets).toMatchObject([{ name: "Low" }, { ...guests, name: "low (2)" }]);
+});
+
+test("a merge does not copy a preset that has the same name and filters", async () => {
+  const own = buildPreset({ name: "Low" });
+  await putPreset(own);
+  expect(await merge({ presets: [buildPreset({ name: "Low" })] })).toMatchObject({
+    presets: [own],
+    leftOut: 0,
+  });
+});
+
+test("presets that phones save under one name are numbered, within the longest name", async () => {
+  const start = "x".repeat(35);
+  await Promise.all(range(3).map(() => putPreset(buildPreset({ name: `${start}🛰` }))));
+
+  const names = (await read("presets")).map(({ name }) => name);
+  expect(names).toEqual([`${start}🛰`, `${start} (2)`, `${start} (3)`]);
 });
 
 test("a merge takes what it can, and counts the rest", async () => {

@@ -44,6 +44,11 @@ export const PresetId = z
 
 export const PresetName = typedText(MAX_PRESET_NAME_LENGTH).min(1, "Give the preset a name.");
 
+/** Names that differ only in case are the same name. */
+export function isPresetNameTaken(presets: FilterPreset[], name: string): boolean {
+  return presets.some((preset) => preset.name.toLowerCase() === name.toLowerCase());
+}
+
 export const FilterPreset = z
   .object({ id: PresetId, name: PresetName, ...FILTER_FIELDS })
   .check(bandIsInOrder)

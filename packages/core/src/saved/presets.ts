@@ -1,4 +1,11 @@
-import { type FilterPreset, MAX_PRESETS } from "@skyglint/api/filters";
+import { isEqual } from "es-toolkit";
+
+import {
+  type FilterPreset,
+  isPresetNameTaken,
+  MAX_PRESET_NAME_LENGTH,
+  MAX_PRESETS,
+} from "@skyglint/api/filters";
 import { deletePreset, selectPresets, upsertPreset } from "@skyglint/db/queries/presets";
 
 import { withPlayersLocked } from "../accounts/lock";
@@ -9,15 +16,40 @@ export function listPresets({ db }: Context, userId: string): Promise<FilterPres
   return selectPresets(db, userId);
 }
 
+/** Two phones can each give a preset the same name. The later one is numbered, so neither is lost. */
+function withUniqueName(preset: FilterPreset, others: FilterPreset[]): FilterPreset {
+  let { name } = preset;
+  for (let number = 2; isPresetNameTaken(others, name); number++) {
+    const suffix = ` (${number})`;
+    const start = preset.name.slice(0, MAX_PRESET_NAME_LENGTH - suffix.length);
+    // The cut may have left half an emoji.
+    name = start.replace(/\p{Cs}$/u, "").trimEnd() + suffix;
+  }
+  return { ...preset, name };
+}
+
+/** Whether they include this preset: by its id, or by both its name and its filters. */
+function includesPreset(presets: FilterPreset[], preset: FilterPreset): boolean {
+  const alike = presets.filter((other) =>
+    isEqual(other, { ...preset, id: other.id, name: other.name }),
+  );
+  return (
+    presets.some(({ id }) => id.toLowerCase() === preset.id.toLowerCase()) ||
+    isPresetNameTaken(alike, preset.name)
+  );
+}
+
 export function savePreset({ db }: Context, userId: string, preset: FilterPreset): Promise<void> {
   return withPlayersLocked(db, [userId], async (tx) => {
-    await upsertPreset(tx, userId, preset);
-    if ((await selectPresets(tx, userId)).length > MAX_PRESETS) {
+    const held = await selectPresets(tx, userId);
+    const others = held.filter(({ id }) => id !== preset.id.toLowerCase());
+    if (others.length >= MAX_PRESETS) {
       throw new Refusal(
         "limit_reached",
         `You can keep up to ${MAX_PRESETS} presets. Delete one first.`,
       );
     }
+    await upsertPreset(tx, userId, withUniqueName(preset, others));
   });
 }
 
@@ -28,10 +60,14 @@ export function addPresets(
   presets: FilterPreset[],
 ): Promise<{ overLimit: number }> {
   return withPlayersLocked(db, [userId], async (tx) => {
-    const heldIds = (await selectPresets(tx, userId)).map(({ id }) => id);
-    const wanted = presets.filter(({ id }) => !heldIds.includes(id.toLowerCase()));
-    const added = wanted.slice(0, MAX_PRESETS - heldIds.length);
-    for (const preset of added) await upsertPreset(tx, userId, preset);
+    const held = await selectPresets(tx, userId);
+    const wanted = presets.filter((preset) => !includesPreset(held, preset));
+    const added = wanted.slice(0, MAX_PRESETS - held.length);
+    for (const preset of added) {
+      const named = withUniqueName(preset, held);
+      await upsertPreset(tx, userId, named);
+      held.push(named);
+    }
     return { overLimit: wanted.length - added.length };
   });
 }

@@ -1,8 +1,7 @@
-import type { NewSession } from "@skyglint/core/accounts/authenticator";
 import { inventHandle } from "@skyglint/core/accounts/handles";
 import type { Context } from "@skyglint/core/context";
 import { acceptRequest, sendRequest } from "@skyglint/core/orbit/requests";
-import { claimHandle, selectUserByEmail } from "@skyglint/db/queries/users";
+import { claimHandle, selectUserByEmail, upsertUser } from "@skyglint/db/queries/users";
 import { createAuth } from "@skyglint/server/auth";
 
 import { type Habits, seedCheckIns } from "./sample/check-ins";
@@ -66,13 +65,9 @@ export async function openSession(
   context: Context,
   email: string,
   handleIfNew: string,
-): Promise<NewSession> {
-  const auth = createAuth(context, {});
-  const answer = { email, code: auth.drawCode(email) };
-  await auth.activateCode(answer, "sign-in");
-  const session = await auth.redeemSignInCode(answer, handleIfNew);
-  if (!session) throw new Error(`A fresh code for ${email} was refused.`);
-  return session;
+): Promise<{ userId: string; token: string }> {
+  const userId = await upsertUser(context.db, email, handleIfNew);
+  return { userId, token: await createAuth(context, {}).startSession(userId) };
 }
 
 async function ensureAccount(context: Context, { email, handle }: TestLogin): Promise<Account> {

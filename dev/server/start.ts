@@ -34,6 +34,7 @@ export interface DevServerOptions {
   databaseUrl: string;
   port: number;
   host?: string;
+  trustedProxies?: number;
   clock: MovableClock;
   feeds: FeedSettings;
   log: Logger;
@@ -70,7 +71,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     {
       port: options.port,
       host: options.host,
-      trustedProxies: 0,
+      trustedProxies: options.trustedProxies ?? 0,
       // Tests and benchmarks send everything from one address.
       clientRequestsPerMinute: 10_000_000,
       chooseCode: chooseTestCode,

@@ -19,6 +19,8 @@ interface TestServerOptions {
   recordings?: string;
   /** Another test server's database, which makes this a second instance. */
   databaseUrl?: string;
+  /** With 1, a request says in `X-Forwarded-For` which network it is from. */
+  trustedProxies?: number;
   changeFeeds?: (settings: FeedSettings) => FeedSettings;
 }
 
@@ -29,6 +31,7 @@ export async function startTestServer({
   catalog = createSampleCatalog(new Date(now), "small"),
   recordings,
   databaseUrl,
+  trustedProxies,
   changeFeeds = (settings) => settings,
 }: TestServerOptions = {}) {
   const clock = createMovableClock();
@@ -44,6 +47,7 @@ export async function startTestServer({
     databaseUrl: database.url,
     port: 0,
     host: "127.0.0.1",
+    trustedProxies,
     clock,
     feeds: changeFeeds(feeds.settings),
     log: openLog("debug", { write: (line) => logLines.push(line) }),

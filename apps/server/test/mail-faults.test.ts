@@ -1,4 +1,9 @@
-import { expect, test } from "vitest";
+import { once } from "node:events";
+import { text } from "node:stream/consumers";
+
+import { range } from "es-toolkit";
+import { SMTPServer } from "smtp-server";
+import { expect, onTestFinished, test } from "vitest";
 
 import { startMailCatcher } from "@skyglint/dev/server/mail-catcher";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
@@ -23,6 +28,57 @@ async function duringOutage(server, act) {
   server.context.mailer = mailer;
   return unsent;
 }
+
+/** A server whose mail server reads each whole message, and leaves the reply to `acknowledge`. */
+async function startWithMailServer({ acknowledge = (done) => done(), ...handlers }) {
+  const codes = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    async onData(stream, _session, done) {
+      codes.push((await text(stream)).match(/Subject: (\d{6})/)[1]);
+      acknowledge(done);
+    },
+    ...handlers,
+  });
+  const socket = smtp.listen(0, "127.0.0.1");
+  await once(socket, "listening");
+  onTestFinished(() => smtp.close());
+
+  const server = await startOwnServer();
+  const url = `smtp://127.0.0.1:${socket.address().port}`;
+  server.context.mailer = createSmtpMailer(url, "hello@skyglint.test");
+  return { api: server.api, codes };
+}
+
+const AFTER_NINE_SECONDS = { acknowledge: (done) => setTimeout(done, 9000).unref() };
+
+test("a code works although the mail server is slow to acknowledge it", async () => {
+  const { api, codes } = await startWithMailServer(AFTER_NINE_SECONDS);
+  const email = newAddress();
+
+  expect((await api.post("/auth/code", { email })).status).toBe(204);
+  expect((await api.post("/auth/verify", { email, code: codes[0] })).status).toBe(200);
+});
+
+test("codes that the mail server is slow to acknowledge count against the address", async () => {
+  const { api } = await startWithMailServer(AFTER_NINE_SECONDS);
+  const email = newAddress();
+
+  await Promise.all(range(5).map(() => api.post("/auth/code", { email })));
+
+  expect((await api.post("/auth/code", { email })).status).toBe(429);
+});
+
+test.each([
+  ["rejects the message that it has read", { acknowledge: (done) => done(new Error("Spam")) }],
+  ["falls silent before it has the message", { onRcptTo() {} }],
+])("the user is told when the mail server %s", async (_, behaviour) => {
+  const { api } = await startWithMailServer(behaviour);
+  expect((await api.post("/auth/code", { email: newAddress() })).status).toBe(503);
+});
 
 test("the user is told when the mail server is down", async () => {
   const server = await startOwnServer();

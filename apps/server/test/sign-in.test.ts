@@ -65,6 +65,12 @@ test.each([
   "",
   "vera",
   "vera@example",
+  "vera@example.t",
+  "vera@example.test”",
+  "vera@127.0.0.1",
+  "vera..b@example.test",
+  "vera.@example.test",
+  "vera@example.test@other.test",
   "a@example.test,b@example.test",
   "a@example.test\nBcc: b@example.test",
 ])("%j is refused as an address", async (email) => {
@@ -72,6 +78,24 @@ test.each([
     status: 400,
     body: { message: expect.stringContaining("Enter an email address") },
   });
+});
+
+test.each(["a&b@example.test", "o'neill=x@example.test", "vera@xn--e1afmkfd.xn--80akhbyknj4f"])(
+  "%s can sign in",
+  async (email) => {
+    await server.api.post("/auth/code", { email });
+    const { body } = await verify(email, readMailedCode(server, email));
+    expect(body.user.email).toBe(email);
+  },
+);
+
+test("a domain reaches the same account in its own script as in punycode", async () => {
+  const player = await signIn(server, { email: "vera@xn--bcher-kva.test" });
+  await server.api.post("/auth/code", { email: "vera@Bücher.test" });
+
+  const { body } = await verify("vera@Bücher.test", readMailedCode(server, player.email));
+
+  expect(body.user.id).toBe(player.id);
 });
 
 test("codes differ from one address to the next", async () => {
@@ -146,6 +170,20 @@ test("an address gets five codes in a quarter of an hour, even when they are ask
   expect(replies.find((reply) => reply.status === 429).body.message).toBe(
     "Too many codes for this address. Try again in 15 minutes.",
   );
+});
+
+test.each([
+  ["ada@example.test", "ada+sky+1@example.test"],
+  ["ada@gmail.com", "a.d.a+sky@googlemail.com"],
+])("%s shares its limit of codes with %s, which is the same inbox", async (email, alias) => {
+  await Promise.all(range(5).map(() => requestCode(server, email)));
+  expect((await server.api.post("/auth/code", { email: alias })).status).toBe(429);
+});
+
+test("a plus-address is an account of its own", async () => {
+  const plain = await signIn(server, { email: "bea@example.test" });
+  const tagged = await signIn(server, { email: "bea+sky@example.test" });
+  expect(tagged.id).not.toBe(plain.id);
 });
 
 test("a class of forty can sign in together from one network", async () => {

@@ -1,3 +1,4 @@
+import punycode from "punycode.js";
 import { z } from "zod";
 
 import { Instant } from "./fields";
@@ -9,12 +10,22 @@ export const MAX_HANDLE_LENGTH = 20;
 
 const EMAIL_ADVICE = "Enter an email address, like name@example.com.";
 
+const MAX_EMAIL_LENGTH = 254;
+
+/** What a browser's email field takes, if it has a top-level domain and no stray dots. */
 export const Email = z
   .string(EMAIL_ADVICE)
   .trim()
+  .normalize("NFKC")
   .toLowerCase()
-  .max(254, { error: EMAIL_ADVICE, abort: true })
-  .check(z.email(EMAIL_ADVICE));
+  .max(MAX_EMAIL_LENGTH, { error: EMAIL_ADVICE, abort: true })
+  .overwrite((email) => email.replace(/(?<=@)[\p{L}\p{M}\d.-]+$/u, punycode.toASCII))
+  .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_ADVICE, abort: true }))
+  .refine(
+    (email) =>
+      email.length <= MAX_EMAIL_LENGTH && /\.[a-z][\w-]+$/.test(email) && !/^\.|\.[.@]/.test(email),
+    EMAIL_ADVICE,
+  );
 
 const CODE_ADVICE = "Enter the six digits from the email.";
 

@@ -5,7 +5,7 @@ import { deleteUser, lockUsers, selectUser, selectUserByEmail } from "@skyglint/
 
 import type { Context } from "../context";
 import { noSuchPlayer } from "../refusal";
-import { countGuess, type Visit, wrongCode } from "./codes";
+import { redeemCode, type Visit } from "./codes";
 
 export async function deleteAccount({ db }: Pick<Context, "db">, userId: string): Promise<void> {
   await db.transaction(async (tx) => {
@@ -18,9 +18,8 @@ export async function deleteAccount({ db }: Pick<Context, "db">, userId: string)
 
 /** Ends in the same way whether or not the address has an account. */
 export async function deleteAccountByCode(visit: Visit, answer: CodeAnswer): Promise<void> {
-  const { context, auth } = visit;
-  await countGuess(visit);
-  if (!(await auth.redeemDeletionCode(answer))) throw wrongCode();
+  const { context } = visit;
+  await redeemCode(visit, answer, "deletion");
   const user = await selectUserByEmail(context.db, answer.email);
   if (user) await deleteAccount(context, user.id);
 }

@@ -25,6 +25,20 @@ export async function selectUserByEmail(db: Executor, email: string): Promise<Us
   return user;
 }
 
+/** Gives the id of the address's account, opening one if there is none. */
+export async function upsertUser(
+  db: Executor,
+  email: string,
+  handleIfNew: string,
+): Promise<string> {
+  const [user] = await db
+    .insert(users)
+    .values({ email, handle: handleIfNew, emailVerified: true })
+    .onConflictDoUpdate({ target: users.email, set: { emailVerified: true } })
+    .returning({ id: users.id });
+  return user!.id;
+}
+
 export async function isHandleTaken(db: Executor, handle: string): Promise<boolean> {
   return (await db.$count(users, eq(foldHandle(users.handle), handle.toLowerCase()))) > 0;
 }

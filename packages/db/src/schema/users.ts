@@ -57,16 +57,20 @@ export const sessions = pgTable(
   (table) => [index("sessions_user").on(table.userId)],
 );
 
-/** Codes that were mailed and not yet used. The address and the code are both keyed hashes. */
+/** Codes that were mailed and not yet used. Addresses, codes and networks are all keyed hashes. */
 export const emailCodes = pgTable(
   "email_codes",
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** The address, and what the code is for. */
     identifier: text().notNull(),
     value: text().notNull(),
+    /** The network that asked for the code. */
+    network: text().notNull(),
+    /** The network that made each wrong guess. */
+    wrongGuesses: text().array().notNull(),
     expiresAt: instant().notNull(),
     createdAt: instant().notNull(),
-    updatedAt: instant().notNull(),
   },
-  (table) => [index("email_codes_identifier").on(table.identifier)],
+  (table) => [uniqueIndex("email_codes_identifier_network").on(table.identifier, table.network)],
 );

@@ -90,9 +90,11 @@ export function MeetingPlace({ conjunction }: { conjunction: Conjunction }): Rea
           accessible
           role="img"
           aria-label="The two paths over the Earth"
-          className="aspect-square w-full max-w-80"
+          className="w-full max-w-80"
         >
-          <Earth drawing={drawing} />
+          <View className="aspect-square w-full">
+            <Earth drawing={drawing} />
+          </View>
         </View>
         <Legend names={[primary.name, secondary.name]} />
         <View className="gap-1">

@@ -21,6 +21,8 @@ function useLargeTitleOptions(): NativeStackNavigationOptions {
     // The blur is grey, which would glow at night.
     headerBlurEffect: nightMode ? "none" : "systemChromeMaterialDark",
     headerStyle: { backgroundColor: nightMode ? ground : "transparent" },
+    // iOS 26 would lay a blur of its own over the header's.
+    scrollEdgeEffects: { top: "hidden", bottom: "hidden", left: "hidden", right: "hidden" },
   };
 }
 

@@ -122,13 +122,15 @@ export function PolarPlot({ forecast, isUp }: { forecast: Forecast; isUp: boolea
       accessible
       role="img"
       aria-label={`The path across the sky. ${describePass(forecast, times)}`}
-      className="aspect-square w-full max-w-76 self-center"
+      className="w-full max-w-76 self-center"
     >
-      <Svg {...LAYER}>
-        <Grid />
-        <Track forecast={forecast} />
-      </Svg>
-      {isUp && <LivePosition forecast={forecast} />}
+      <View className="aspect-square w-full">
+        <Svg {...LAYER}>
+          <Grid />
+          <Track forecast={forecast} />
+        </Svg>
+        {isUp && <LivePosition forecast={forecast} />}
+      </View>
     </View>
   );
 }

@@ -23,7 +23,6 @@ const PACKAGES_TO_COMPILE = [
 // The acceptance checks run on both platforms. Of the rest, Android repeats the files that meet
 // what differs there: the back button, pickers, keyboards, motion sensors and notifications.
 const SCREENS_ON_ANDROID = [
-  "device-adapters",
   "filters",
   "globe",
   "location",
@@ -36,12 +35,16 @@ const SCREENS_ON_ANDROID = [
   "sky",
 ];
 
+function createBabel(platform, options) {
+  const caller = { name: "metro", bundler: "jest", platform };
+  return ["babel-jest", { presets: ["babel-preset-expo"], caller, ...options }];
+}
+
 function createProject(platform, screens) {
   const { haste, moduleFileExtensions, moduleNameMapper, setupFiles, transform } = require(
     `jest-expo/${platform}/jest-preset`,
   );
-  const caller = { name: "metro", bundler: "jest", platform };
-  const babel = ["babel-jest", { presets: ["babel-preset-expo"], caller }];
+  const babel = createBabel(platform);
   return {
     displayName: platform,
     rootDir: `${__dirname}/..`,
@@ -74,8 +77,28 @@ function createProject(platform, screens) {
   };
 }
 
+/** These load one adapter and its library, and none of the app. */
+function createAdapterProject(platform) {
+  const project = createProject(platform, []);
+  return {
+    ...project,
+    testMatch: ["<rootDir>/tests/adapters/*.test.ts?(x)"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/native-modules.ts"],
+    // Jest cannot run the `import()` that loads Crashlytics.
+    transform: {
+      ...project.transform,
+      "\\.[jt]sx?$": createBabel(platform, { plugins: ["@babel/plugin-transform-dynamic-import"] }),
+    },
+  };
+}
+
 module.exports = {
-  projects: [createProject("ios", ["*"]), createProject("android", SCREENS_ON_ANDROID)],
+  projects: [
+    createProject("ios", ["*"]),
+    createProject("android", SCREENS_ON_ANDROID),
+    createAdapterProject("ios"),
+    createAdapterProject("android"),
+  ],
   // A worker often waits for its server, so Jest's spare core would go unused.
   maxWorkers: Math.min(availableParallelism(), 4),
   // Each file leaves about 250 MB behind, which would soon exhaust a worker that lived on.

@@ -25,6 +25,7 @@ export interface StandInMotion extends Motion {
   /** Turns the phone, which gives a reading at once. */
   aim(pose: Partial<Pose>): void;
   available: boolean;
+  screenRotationDeg: number;
   /** A stalled sensor gives no readings. */
   stalled: boolean;
   subscriberCount: number;
@@ -58,13 +59,18 @@ export function createStandInMotion(platform: SensorPlatform, clock: Clock): Sta
     pose,
     aim: (change) => pose.setState(change),
     available: true,
+    screenRotationDeg: 0,
     stalled: false,
     subscriberCount: 0,
     isAvailable: async () => motion.available,
     subscribe(onReading) {
       function read(): void {
-        const timestampS = clock.nowMs() / SECOND_MS;
-        if (!motion.stalled) onReading({ ...toAttitude(pose.getState(), platform), timestampS });
+        if (motion.stalled) return;
+        onReading({
+          ...toAttitude(pose.getState(), platform),
+          screenRotationDeg: motion.screenRotationDeg,
+          timestampS: clock.nowMs() / SECOND_MS,
+        });
       }
 
       const stops = [clock.every(READING_INTERVAL_MS, read), pose.subscribe(read)];

@@ -45,6 +45,15 @@ export function toCameraAxes(
   return { right, up, forward: cross(up, right) };
 }
 
+/** The sensor's axes are the device's. These are those of a screen that has turned to stay upright. */
+export function applyScreenRotation(
+  { right, up, forward }: CameraAxes,
+  screenRotationDeg: number,
+): CameraAxes {
+  const screenUp = turnTowards(up, right, screenRotationDeg * RAD_PER_DEG);
+  return { right: cross(forward, screenUp), up: screenUp, forward };
+}
+
 /** Takes the tremble out of a hand, by the same amount whatever the sensor's rate. */
 export function smoothAxes(previous: CameraAxes, next: CameraAxes, elapsedS: number): CameraAxes {
   const agreement = Math.min(dot(previous.forward, next.forward), dot(previous.up, next.up));

@@ -6,7 +6,7 @@ import { add, dot, normalise, scale, type Vector } from "./vectors";
 const CAMERA_FIELD_DEG = 68;
 const CAMERA_ASPECT = 4 / 3;
 
-/** In points. The camera's upright picture fills it, and is cropped to do so. */
+/** In points. The camera's picture lies the same way up, and is cropped to fill it. */
 export interface Viewport {
   width: number;
   height: number;
@@ -32,8 +32,8 @@ export interface EdgeArrow extends ScreenPoint {
 }
 
 export function createViewport(width: number, height: number): Viewport {
-  const pictureHeight = Math.max(height, width * CAMERA_ASPECT);
-  const focalLength = pictureHeight / 2 / Math.tan((CAMERA_FIELD_DEG / 2) * RAD_PER_DEG);
+  const pictureLength = Math.max(width, height, Math.min(width, height) * CAMERA_ASPECT);
+  const focalLength = pictureLength / 2 / Math.tan((CAMERA_FIELD_DEG / 2) * RAD_PER_DEG);
   return { width, height, focalLength };
 }
 

@@ -28,6 +28,12 @@ test("a squat screen crops the top and bottom of the camera's picture", () => {
   expect(verticalFieldDeg(createViewport(600, 600))).toBeCloseTo(53.7, 1);
 });
 
+test("a tablet on its side shows the 68° from left to right", () => {
+  const tablet = createViewport(1280, 800);
+
+  expect(project(towards(34, 0), FACING_NORTH, tablet).x).toBeCloseTo(1280, 6);
+});
+
 test("what is behind the camera has no place on the screen", () => {
   expect(project(towards(170, 5), FACING_NORTH, PHONE)).toBeNull();
 });

@@ -5,7 +5,7 @@ import { startCrashReporter } from "./crash-reporter";
 import { deviceDialogs } from "./dialogs";
 import { deviceLifecycle } from "./lifecycle";
 import { deviceLocation } from "./location";
-import { deviceMotion } from "./motion";
+import { startMotion } from "./motion";
 import { deviceNetwork } from "./network";
 import { startNotifications } from "./notifications";
 import { deviceSecrets } from "./secrets";
@@ -14,20 +14,22 @@ import { openStorage } from "./storage";
 import { deviceSystem } from "./system";
 
 export function createDeviceServices(apiUrl: string): Services {
+  const crashReporter = startCrashReporter();
+  const storage = openStorage("app");
   return {
-    crashReporter: startCrashReporter(),
     api: createApi(apiUrl, fetch),
     camera: deviceCamera,
     catalogStorage: openStorage("catalog"),
     clock: deviceClock,
+    crashReporter,
     dialogs: deviceDialogs,
     lifecycle: deviceLifecycle,
     location: deviceLocation,
-    motion: deviceMotion,
+    motion: startMotion(deviceLifecycle),
     network: deviceNetwork,
-    notifications: startNotifications(),
+    notifications: startNotifications(storage, crashReporter),
     secrets: deviceSecrets,
-    storage: openStorage("app"),
+    storage,
     system: deviceSystem,
   };
 }

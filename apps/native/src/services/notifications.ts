@@ -1,13 +1,19 @@
 import * as Expo from "expo-notifications";
+import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
+import { createStoredState } from "@/lib/stored-state";
 import { SECOND_MS } from "@skyglint/astro/time";
 
+import type { CrashReporter } from "./crash-reporter";
 import { adaptPermission, type Permission } from "./permission";
+import type { Storage } from "./storage";
 
 /** The server names this channel in its pushes. */
 const EVENTS_CHANNEL = "events";
 const REMINDERS_CHANNEL = "reminders";
 const TOKEN_TIMEOUT_MS = 15 * SECOND_MS;
+const MAX_REMEMBERED_TAPS = 100;
 
 export interface PushToken {
   platform: "ios" | "android";
@@ -66,18 +72,21 @@ async function schedule({ id, title, body, url, atMs }: LocalNotification): Prom
   });
 }
 
-function onTap(listener: (url: string) => void): () => void {
-  let lastTap: string | undefined;
-
+/**
+ * The tap that opened the app can arrive both ways. Android also reports it again whenever it
+ * restores the app from Recents, so the taps already handled are kept in storage.
+ */
+function onTap(handled: StoreApi<{ taps: string[] }>, listener: (url: string) => void): () => void {
   function report(response: Expo.NotificationResponse | null): void {
     if (!response) return;
     const { request, date } = response.notification;
     Expo.clearLastNotificationResponse();
-    // The tap that opened the app can arrive both ways.
     const tap = `${request.identifier} ${date}`;
+    const { taps } = handled.getState();
+    if (taps.includes(tap)) return;
+    handled.setState({ taps: [...taps, tap].slice(-MAX_REMEMBERED_TAPS) });
     const url = request.content.data?.url;
-    if (tap !== lastTap && typeof url === "string") listener(url);
-    lastTap = tap;
+    if (typeof url === "string") listener(url);
   }
 
   const subscription = Expo.addNotificationResponseReceivedListener(report);
@@ -85,7 +94,7 @@ function onTap(listener: (url: string) => void): () => void {
   return () => subscription.remove();
 }
 
-export function startNotifications(): Notifications {
+export function startNotifications(storage: Storage, crashReporter: CrashReporter): Notifications {
   Expo.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -97,6 +106,14 @@ export function startNotifications(): Notifications {
   });
   // Android neither prompts nor issues a token until a channel exists.
   const channels = createChannels();
+  const handledTaps = createStoredState(
+    { storage, crashReporter },
+    {
+      key: "notification-taps",
+      schema: z.object({ taps: z.array(z.string()) }),
+      initial: { taps: [] },
+    },
+  );
 
   return {
     permission: adaptPermission(Expo.getPermissionsAsync, () =>
@@ -113,6 +130,6 @@ export function startNotifications(): Notifications {
       const requests = await Expo.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);
     },
-    onTap,
+    onTap: (listener) => onTap(handledTaps, listener),
   };
 }

@@ -3,7 +3,12 @@ import { createStore } from "zustand/vanilla";
 import type { Services } from "@/services/services";
 import { magneticDeclinationDeg } from "@skyglint/astro/declination";
 import type { Observer } from "@skyglint/astro/frames";
-import { type CameraAxes, smoothAxes, toCameraAxes } from "@skyglint/astro/pointing";
+import {
+  applyScreenRotation,
+  type CameraAxes,
+  smoothAxes,
+  toCameraAxes,
+} from "@skyglint/astro/pointing";
 
 import { oncePerApp } from "../once-per-app";
 
@@ -31,7 +36,8 @@ export function followMotion(services: Services, observer: Observer): () => void
 
   const unsubscribe = motion.subscribe((reading) => {
     const offsetDeg = declinationDeg + alignment.getState().offsetDeg;
-    const raw = toCameraAxes(reading, motion.platform, offsetDeg);
+    const device = toCameraAxes(reading, motion.platform, offsetDeg);
+    const raw = applyScreenRotation(device, reading.screenRotationDeg);
     const { axes, timestampS } = pointing.getState();
     pointing.setState({
       axes: axes ? smoothAxes(axes, raw, reading.timestampS - timestampS) : raw,

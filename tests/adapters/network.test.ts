@@ -1,15 +1,18 @@
-import { addNetworkStateListener } from "expo-network";
-import { expect, test, vi } from "vitest";
+import { requireNativeModule } from "expo";
 
 import { deviceNetwork } from "@/services/network";
 
-vi.mock("expo-network", () => ({ addNetworkStateListener: vi.fn(() => ({ remove: vi.fn() })) }));
+const EVENT = "onNetworkStateChanged";
 
 // As NetworkModule.kt sends them.
 const NONE = { type: "NONE", isConnected: false, isInternetReachable: false };
 const CELLULAR = { type: "CELLULAR", isConnected: true, isInternetReachable: true };
 const WIFI = { ...CELLULAR, type: "WIFI" };
 const CAPTIVE_WIFI = { ...WIFI, isInternetReachable: false };
+
+const native = requireNativeModule("ExpoNetwork");
+
+afterEach(() => native.removeAllListeners(EVENT));
 
 test.each([
   ["a change of signal strength", 0, CELLULAR, [CELLULAR, CELLULAR]],
@@ -18,19 +21,20 @@ test.each([
   ["a handover", 1, CELLULAR, [WIFI, WIFI]],
   ["signing in to a hotel's Wi-Fi", 1, CAPTIVE_WIFI, [WIFI]],
 ])("%s counts as %d new connections", (_, count, before, states) => {
-  const onConnect = vi.fn();
+  const onConnect = jest.fn();
   deviceNetwork.onConnect(onConnect);
-  const [send] = addNetworkStateListener.mock.lastCall;
-  send(before);
+  native.emit(EVENT, before);
   onConnect.mockClear();
 
-  for (const state of states) send({ ...state });
+  for (const state of states) native.emit(EVENT, { ...state });
 
   expect(onConnect).toHaveBeenCalledTimes(count);
 });
 
 test("stopping removes the native listener", () => {
-  deviceNetwork.onConnect(vi.fn())();
+  const stop = deviceNetwork.onConnect(jest.fn());
 
-  expect(addNetworkStateListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
+  stop();
+
+  expect(native.listenerCount(EVENT)).toBe(0);
 });

@@ -16,6 +16,15 @@ div:has(+ input[role="switch"]:checked) {
   background-color: var(--color-glint) !important;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. The web's stack takes it away, and a list whose
+ * rows measure nothing draws every one of them.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .phone {
   width: 390px;
   height: min(844px, 100% - 32px);

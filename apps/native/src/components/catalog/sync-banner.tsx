@@ -5,6 +5,7 @@ import { Banner } from "@/components/ui/banner";
 import { useAppStore } from "@/hooks/use-app-store";
 import { useNow } from "@/hooks/use-now";
 import { useReachable } from "@/hooks/use-reachable";
+import { useRetryAction } from "@/hooks/use-retry-action";
 import { useServices } from "@/hooks/use-services";
 import { type CatalogState, catalogStore } from "@/lib/catalog/store";
 import { syncCatalog } from "@/lib/catalog/sync";
@@ -22,6 +23,8 @@ export function SyncBanner({ className }: { className?: string }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   const syncedAtMs = useAppStore(catalogStore, ({ marks }) => marks?.syncedAtMs);
   const syncTrouble = useAppStore(catalogStore, describeTrouble);
+  const isSlow = useAppStore(catalogStore, (state) => state.isSlow);
+  const retry = useRetryAction(() => syncCatalog(services));
   const trouble = useReachable() ? syncTrouble : "Offline.";
   if (!trouble || syncedAtMs === undefined) return null;
 
@@ -29,7 +32,7 @@ export function SyncBanner({ className }: { className?: string }): ReactNode {
     <Banner
       icon={IconCloudOff}
       message={`${trouble} Last synced ${formatRelative(Math.min(syncedAtMs, nowMs), nowMs)}.`}
-      action={{ label: "Retry", onPress: () => void syncCatalog(services) }}
+      action={{ ...retry, busy: retry.busy || isSlow }}
       className={className}
     />
   );

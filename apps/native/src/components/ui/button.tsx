@@ -18,6 +18,8 @@ const VARIANTS = {
 export interface Action {
   label: string;
   onPress(): void;
+  /** Shows a spinner, and takes no presses. */
+  busy?: boolean;
 }
 
 interface ButtonProps extends Omit<PressableProps, "children"> {

@@ -11,7 +11,7 @@ interface EmptyStateProps {
   icon: Glyph;
   title: string;
   message?: string;
-  action?: Action & { busy?: boolean };
+  action?: Action;
   className?: string;
 }
 

@@ -4,6 +4,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { useReachable } from "@/hooks/use-reachable";
+import { useRetryAction } from "@/hooks/use-retry-action";
 import { describeError, isRefusal, isUnreachable } from "@/lib/api-error";
 
 import { Banner } from "./banner";
@@ -33,13 +34,14 @@ export function QueryFailure({ query: { error, refetch }, className }: FailurePr
 /** Over content that was fetched earlier, while it cannot be brought up to date. */
 export function SavedCopyBanner({ query: { error, refetch }, className }: FailureProps): ReactNode {
   const reachable = useReachable();
+  const retry = useRetryAction(refetch);
   if (reachable && !error) return null;
   return (
     <Banner
       icon={IconCloudOff}
       tone="warning"
       message={`${reachable ? "Could not refresh" : "Offline"}. Showing a saved copy.`}
-      action={{ label: "Retry", onPress: refetch }}
+      action={retry}
       className={className}
     />
   );

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 
@@ -49,7 +49,7 @@ test("the app waits out the server's first import by itself", async () => {
   await screen.findByText("Catalog not yet downloaded");
 
   await newServer.runJob("catalog");
-  await app.advance(3 * SECOND_MS);
+  await app.advance(15 * SECOND_MS);
 
   expect(await findEveryObject(newServer)).toBeOnTheScreen();
 });
@@ -74,6 +74,38 @@ test("the banner goes when the network returns", async () => {
   await app.setOnline(true);
 
   await waitFor(() => expect(screen.queryAllByText(/Last synced/).length).toBe(0));
+});
+
+test("Retry on the banner shows progress, even when it fails at once", async () => {
+  const app = await openSyncedApp();
+  await app.setOnline(false);
+  await app.restart();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+
+  expect(screen.getByRole("button", { name: "Retry" })).toBeBusy();
+  expect(await screen.findByRole("button", { name: "Retry", busy: false })).toBeEnabled();
+});
+
+test("a 500 does not read as being offline", async () => {
+  const line = createLine();
+  const app = await openSyncedApp(line.send);
+  line.tamper = () => new Response("Internal Server Error", { status: 500 });
+
+  await app.restart();
+
+  expect(await screen.findByText("Could not update. Last synced just now.")).toBeOnTheScreen();
+});
+
+test("a change of network starts no sync while the catalog is up to date", async () => {
+  const send = jest.fn(nodeFetch);
+  const app = await openSyncedApp(send);
+  send.mockClear();
+
+  await app.setOnline(true);
+  await app.advance(SECOND_MS);
+
+  expect(send.mock.calls.filter(([{ url }]) => url.includes("/catalog"))).toEqual([]);
 });
 
 test("a slow server brings up the banner over the cached catalog", async () => {
@@ -101,9 +133,13 @@ test("a cut download on coming back to the app keeps the old catalog", async () 
   expect(await findEveryObject()).toBeOnTheScreen();
 });
 
-test("a damaged cache is explained, and replaced once there is a connection", async () => {
+test.each([
+  ["numbers.a", () => new ArrayBuffer(64)],
+  ["text.a", (text) => text.replace("ISS", "IRS")],
+])("damage to the cache's %s is explained, and mended once online", async (key, damage) => {
   const app = await openSyncedApp();
-  app.phone.catalogStorage.set("numbers.a", new ArrayBuffer(64));
+  const { catalogStorage } = app.phone;
+  catalogStorage.set(key, damage(catalogStorage.getString(key)));
   await app.setOnline(false);
 
   await app.restart();

@@ -40,7 +40,10 @@ function openList(pagesByOffset, options) {
     const page = pagesByOffset[offset];
     return page
       ? Response.json(page)
-      : Response.json({ code: "rate_limited", message: "Slow down." }, { status: 429 });
+      : Response.json(
+          { code: "rate_limited", message: "Slow down." },
+          { status: 429, headers: { "Retry-After": "600" } },
+        );
   }
   return openApp(server, {
     route: "/moons",

@@ -1,6 +1,10 @@
+import { readFile } from "node:fs/promises";
+
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { unwrap } from "@/lib/api-error";
+import { loadModel } from "@/lib/detail/model";
+import { isFinalRefusal } from "@/lib/final-refusal";
 import { createApi } from "@/services/api";
 
 const UNREACHABLE = { name: "ApiError", refusal: null };
@@ -24,19 +28,51 @@ test("a refusal carries its status, its code and the server's words", async () =
 });
 
 test.each([
-  ["a network failure", () => Promise.reject(new Error("fetch failed: offline"))],
-  ["a proxy's error page", async () => new Response("<h1>Bad gateway</h1>", { status: 502 })],
-])("%s puts the server out of reach", async (_, send) => {
-  const api = apiAnswering(send);
+  [403, true],
+  [422, true],
+  [401, false],
+  [408, false],
+  [429, false],
+  [507, false],
+])("a %d with an unknown code keeps its message, and is final: %s", async (status, isFinal) => {
+  const body = { code: "from_a_newer_server", message: "Not this time.", details: [] };
+  const api = apiAnswering(async () => Response.json(body, { status }));
+
+  const error = await unwrap(api.GET("/health")).catch((thrown) => thrown);
+
+  expect([error.message, isFinalRefusal(error)]).toEqual([body.message, isFinal]);
+});
+
+test("a network failure puts the server out of reach", async () => {
+  const api = apiAnswering(() => Promise.reject(new Error("fetch failed: offline")));
 
   await expect(unwrap(api.GET("/health"))).rejects.toMatchObject(UNREACHABLE);
   expect(api.connection.getState().reachable).toBe(false);
 });
 
-test("a reply that is cut short fails like a lost connection", async () => {
-  const api = apiAnswering(async () => new Response('{"objects": 35'));
+test.each([404, 500, 502])("a proxy's %d page is an outage, which is not final", async (status) => {
+  const api = apiAnswering(async () => new Response("<h1>Error</h1>", { status }));
 
-  await expect(unwrap(api.GET("/health"))).rejects.toMatchObject(UNREACHABLE);
+  const error = await unwrap(api.GET("/health")).catch((thrown) => thrown);
+
+  expect(error.message).toMatch(/unavailable just now/);
+  expect(isFinalRefusal(error)).toBe(false);
+});
+
+test.each(['{"objects": 35', ""])(
+  "a reply cut to %j fails like a lost connection",
+  async (body) => {
+    const api = apiAnswering(async () => new Response(body));
+
+    await expect(unwrap(api.GET("/health"))).rejects.toMatchObject(UNREACHABLE);
+  },
+);
+
+test.each([0, 7, 500])("a model cut to %d bytes fails like a lost connection", async (length) => {
+  const model = await readFile(new URL("../../server/assets/models/iss.glb", import.meta.url));
+  const api = apiAnswering(async () => new Response(model.subarray(0, length)));
+
+  await expect(loadModel(api, "/models/iss.glb")).rejects.toMatchObject(UNREACHABLE);
 });
 
 test("a server that says nothing for 15 seconds is given up on", async () => {

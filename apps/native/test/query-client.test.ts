@@ -2,9 +2,11 @@ import { MutationObserver } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { createPersistOptions, queryClientOf } from "@/lib/query-client";
+import { ApiError } from "@/lib/api-error";
+import { createPersistOptions, queryClientOf, refetchDelayMs } from "@/lib/query-client";
 import { signIn, signOut } from "@/lib/session";
 import { createApi } from "@/services/api";
+import { DAY_MS } from "@skyglint/astro/time";
 import { createMemoryStorage, createStandInSecrets } from "@skyglint/dev-app/stand-ins/storage";
 
 const ADA = { token: "ada-token", user: { id: "1", handle: "ada" } };
@@ -63,4 +65,25 @@ test("a change that is waiting its turn is not stored, since no later launch cou
   await vi.advanceTimersByTimeAsync(5000);
 
   expect(JSON.parse(services.storage.getString("queries")).clientState.mutations).toEqual([]);
+});
+
+test("what was fetched is kept for a week in an app that is never closed", async () => {
+  const { services, queryClient } = await launchWithAdasData();
+
+  await vi.advanceTimersByTimeAsync(6.9 * DAY_MS);
+
+  expect(queryClient.getQueryData(["news"])).toBe("Launch day");
+  expect(services.storage.getString("queries")).toContain("Launch day");
+});
+
+test("a refused query is not fetched again before Retry-After", () => {
+  const error = new ApiError({ status: 503, message: "Down.", retryAfterMs: 60_000 });
+
+  expect(refetchDelayMs({ error, errorUpdateCount: 1 })).toBeGreaterThanOrEqual(60_000);
+});
+
+test("a query that was refused for good is not fetched again", () => {
+  const error = new ApiError({ status: 404, message: "Gone.", retryAfterMs: 0 });
+
+  expect(refetchDelayMs({ error, errorUpdateCount: 1 })).toBe(false);
 });

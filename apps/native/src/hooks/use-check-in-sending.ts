@@ -1,26 +1,29 @@
-import { useCallback, useEffect } from "react";
+import { useEffect } from "react";
 
+import type { Route } from "@/lib/backoff";
 import { formatCount } from "@/lib/format/numbers";
 import { sessionStore } from "@/lib/session";
 import { checkInQueue } from "@/lib/spot/queue";
 import { sendQueued } from "@/lib/spot/send";
 import { toast } from "@/lib/toast";
+import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { useOnForeground } from "./use-on-foreground";
-import { useOnServerBack } from "./use-reachable";
+import { useBackgroundSync } from "./use-polling";
 import { useServices } from "./use-services";
 
-const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+const ROUTES: Route[] = ["/checkins"];
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+async function sendAndAnnounce(services: Services): Promise<void> {
+  const points = await sendQueued(services);
+  if (points > 0) toast.success(`${formatCount(points, "point")} confirmed`);
+}
 
 /** Sends queued check-ins whenever there is a new chance that they will get through. */
 export function useCheckInSending(): void {
   const services = useServices();
-
-  const send = useCallback(async () => {
-    const points = await sendQueued(services);
-    if (points > 0) toast.success(`${formatCount(points, "point")} confirmed`);
-  }, [services]);
+  const send = useBackgroundSync(sendAndAnnounce, { routes: ROUTES, intervalMs: POLL_INTERVAL_MS });
 
   useEffect(
     () =>
@@ -30,8 +33,5 @@ export function useCheckInSending(): void {
     [services],
   );
 
-  useOnForeground(send);
-  useOnServerBack(send);
-  useEffect(() => services.clock.every(RETRY_INTERVAL_MS, send), [send, services]);
   useEffect(() => sessionStore(services).subscribe(send), [send, services]);
 }

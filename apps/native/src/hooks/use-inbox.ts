@@ -7,16 +7,19 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
-import { useEffect } from "react";
 
 import { unwrap } from "@/lib/api-error";
+import type { Route } from "@/lib/backoff";
 import { BY_OFFSET } from "@/lib/paging";
 import type { Inbox, ReadMark } from "@skyglint/api/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useInFront } from "./use-in-front";
+import { usePolling } from "./use-polling";
 import { useServices } from "./use-services";
 import { useSession } from "./use-session";
+
+const ROUTES: Route[] = ["/inbox"];
 
 export function useInbox(): UseInfiniteQueryResult<InfiniteData<Inbox>> {
   const { api } = useServices();
@@ -31,7 +34,7 @@ export function useInbox(): UseInfiniteQueryResult<InfiniteData<Inbox>> {
 
 /** Kept up to date for as long as the screen is in front. */
 export function useUnreadCount(): number {
-  const { api, clock } = useServices();
+  const { api } = useServices();
   const signedIn = useSession().status === "signed-in";
   const watching = useInFront() && signedIn;
   const { data, refetch } = useQuery({
@@ -39,12 +42,10 @@ export function useUnreadCount(): number {
     queryFn: ({ signal }) => unwrap(api.GET("/inbox", { params: { query: { limit: 1 } }, signal })),
     staleTime: 0,
     enabled: watching,
+    refetchInterval: false,
   });
 
-  useEffect(
-    () => (watching ? clock.every(MINUTE_MS, () => void refetch()) : undefined),
-    [clock, refetch, watching],
-  );
+  usePolling(refetch, { routes: ROUTES, intervalMs: MINUTE_MS, enabled: watching });
   return signedIn && data ? data.unread : 0;
 }
 

@@ -1,30 +1,28 @@
 import { useEffect } from "react";
 
+import type { Route } from "@/lib/backoff";
+import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { useReachable } from "./use-reachable";
+import { useBackgroundSync } from "./use-polling";
 import { useServices } from "./use-services";
 
+const ROUTES: Route[] = ["/health"];
 const PROBE_INTERVAL_MS = 20 * SECOND_MS;
 
-/** While the server is out of reach, keeps asking for it, so that the app notices its return. */
+function probeIfUnreachable({ api, lifecycle }: Services): void {
+  // The client records the outcome in `api.connection`.
+  if (lifecycle.isActive() && !api.connection.getState().reachable) {
+    api.GET("/health").catch(() => {});
+  }
+}
+
+/** While the server is unreachable, keeps asking for it, so that the app notices its return. */
 export function useServerProbe(): void {
-  const { api, clock, lifecycle, network } = useServices();
-  const reachable = useReachable();
-
-  useEffect(() => {
-    if (reachable) return undefined;
-
-    function probe(): void {
-      // The client records the outcome in `api.connection`.
-      if (lifecycle.isActive()) api.GET("/health").catch(() => {});
-    }
-
-    const stops = [
-      clock.every(PROBE_INTERVAL_MS, probe),
-      network.onConnect(probe),
-      lifecycle.onChange(probe),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [api, clock, lifecycle, network, reachable]);
+  const { network } = useServices();
+  const probe = useBackgroundSync(probeIfUnreachable, {
+    routes: ROUTES,
+    intervalMs: PROBE_INTERVAL_MS,
+  });
+  useEffect(() => network.onConnect(probe), [network, probe]);
 }

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useCallback, useEffect } from "react";
+import { useEffect } from "react";
 
+import type { Route } from "@/lib/backoff";
 import { favouritesStore } from "@/lib/favourites";
 import {
   downloadForFavourites,
@@ -10,9 +11,10 @@ import {
 import { orderForContacts } from "@/lib/radio/tuning";
 import type { Transmitter } from "@skyglint/api/transmitters";
 
-import { useOnForeground } from "./use-on-foreground";
-import { useOnServerBack } from "./use-reachable";
+import { useBackgroundSync } from "./use-polling";
 import { useServices } from "./use-services";
+
+const ROUTES: Route[] = ["/objects/{id}/transmitters"];
 
 /** The saved list at once, however old, and then the server's. */
 export function useTransmitters(noradId: number): UseQueryResult<Transmitter[]> {
@@ -29,8 +31,6 @@ export function useTransmitters(noradId: number): UseQueryResult<Transmitter[]> 
 
 export function useFavouritesRadioDownload(): void {
   const services = useServices();
-  const download = useCallback(() => void downloadForFavourites(services), [services]);
-  useOnForeground(download);
-  useOnServerBack(download);
+  const download = useBackgroundSync(downloadForFavourites, { routes: ROUTES });
   useEffect(() => favouritesStore(services).subscribe(download), [download, services]);
 }

@@ -1,11 +1,27 @@
+import { z } from "zod";
+
 import type { CrashReporter } from "@/services/crash-reporter";
 import { type ErrorCode, RefusalBody } from "@skyglint/api/errors";
+
+import { readRetryAfterMs } from "./backoff";
 
 const UNREACHABLE = "Skyglint cannot reach its server. Check your connection and try again.";
 const UNEXPECTED = "Something went wrong. Try again in a moment.";
 
-export interface Refusal extends RefusalBody {
+/** A newer server may have codes that this build lacks. */
+const AnyRefusalBody = RefusalBody.extend({ code: z.string() });
+
+/** Stands for a failure that our server did not write, such as a proxy's page. Even a 404 may pass. */
+const BAD_GATEWAY = {
+  status: 502,
+  code: "unavailable",
+  message: "Skyglint is unavailable just now. Try again shortly.",
+};
+
+export interface Refusal extends z.infer<typeof AnyRefusalBody> {
   status: number;
+  /** Zero if the server named no wait. */
+  retryAfterMs: number;
 }
 
 /** A request that failed. Its message is fit to show. */
@@ -30,10 +46,14 @@ interface Reply<Data> {
 export async function unwrap<Data>(request: Promise<Reply<Data>>): Promise<Data> {
   const reply = await request.catch(() => null);
   if (!reply) throw new ApiError(null);
-  if (reply.response.ok) return reply.data as Data;
+  const { data, error, response } = reply;
+  // Android ends a broken download without an error, and the body is whatever had arrived.
+  if (response.status === 200 && data === undefined) throw new ApiError(null);
+  if (response.ok) return data as Data;
 
-  const body = RefusalBody.safeParse(reply.error);
-  throw new ApiError(body.success ? { ...body.data, status: reply.response.status } : null);
+  const body = AnyRefusalBody.safeParse(error);
+  const refusal = body.success ? { ...body.data, status: response.status } : BAD_GATEWAY;
+  throw new ApiError({ ...refusal, retryAfterMs: readRetryAfterMs(response) });
 }
 
 export function isUnreachable(error: unknown): boolean {

@@ -1,15 +1,15 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, type QueryState } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 
 import type { Services } from "@/services/services";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { ApiError, reportUnexpected } from "./api-error";
+import { isTransientStatus, retryDelayMs } from "./backoff";
 import { oncePerApp } from "./once-per-app";
 import { onAccountLeft, sessionStore } from "./session";
 
-const MOST_RETRIES = 2;
 const STORAGE_KEY = "queries";
 /** Long enough for a trip to a dark site with no signal. */
 const STORED_FOR_MS = 7 * DAY_MS;
@@ -17,10 +17,14 @@ const STORED_FOR_MS = 7 * DAY_MS;
 /** When an account last left this phone. The library dates its data by the real time, so this does. */
 const departureOf = oncePerApp(() => ({ atMs: 0 }));
 
-// A 4xx would only be repeated, and a server out of reach is asked again when it is back.
-function shouldRetry(failures: number, error: Error): boolean {
-  const status = error instanceof ApiError ? error.refusal?.status : undefined;
-  return status !== undefined && status >= 500 && failures < MOST_RETRIES;
+/**
+ * A query shows its failure at once, and is retried behind it if the failure may pass. One that got
+ * no answer is left until the server is back.
+ */
+export function refetchDelayMs({ error, errorUpdateCount }: QueryState): number | false {
+  const refusal = error instanceof ApiError ? error.refusal : null;
+  if (!refusal || !isTransientStatus(refusal.status)) return false;
+  return retryDelayMs(errorUpdateCount, refusal.retryAfterMs);
 }
 
 export const queryClientOf = oncePerApp((services) => {
@@ -30,7 +34,14 @@ export const queryClientOf = oncePerApp((services) => {
     mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // The phone's own idea of being online is often wrong, so every request is tried.
-      queries: { networkMode: "always", staleTime: MINUTE_MS, gcTime: DAY_MS, retry: shouldRetry },
+      queries: {
+        networkMode: "always",
+        staleTime: MINUTE_MS,
+        // What leaves the memory leaves the stored copy too.
+        gcTime: STORED_FOR_MS,
+        retry: false,
+        refetchInterval: ({ state }) => refetchDelayMs(state),
+      },
       mutations: { networkMode: "always" },
     },
   });

@@ -28,20 +28,14 @@ async function sendWithTimeouts(send: SendRequest, request: Request): Promise<Re
   }
 }
 
-/** Our server fails in JSON. Any other failure is a proxy's, which could not reach it. */
-function isFromOurServer(response: Response): boolean {
-  return response.status < 500 || Boolean(response.headers.get("Content-Type")?.includes("json"));
-}
-
 export function createApi(baseUrl: string, send: SendRequest): Api {
   const connection = createStore(() => ({ reachable: true }));
 
   async function sendAndObserve(request: Request): Promise<Response> {
     const response = await sendWithTimeouts(send, request).catch(() => null);
-    const reachable = response !== null && isFromOurServer(response);
     // A request that the app itself cancelled says nothing about the server.
-    if (!request.signal.aborted) connection.setState({ reachable });
-    if (!reachable) throw new ApiError(null);
+    if (!request.signal.aborted) connection.setState({ reachable: response !== null });
+    if (!response) throw new ApiError(null);
     return response;
   }
 

@@ -10,7 +10,8 @@ import { createTestClock } from "@skyglint/tests/support/app/clock";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { startTestServer } from "@skyglint/tests/support/server";
 
-import { NOW_MS } from "./builders";
+import { ISS_ELEMENTS, NOW_MS } from "./builders";
+import RELEASED_CACHE from "./cached-by-0.1.0.json";
 
 const server = await startTestServer({ jobs: ["catalog"] });
 afterAll(() => server.stop());
@@ -112,4 +113,55 @@ test("a phone too full for the cache still gets the catalog", async () => {
   const { catalog } = await sync(phone);
 
   expect(findObject(catalog, 25_544).name).toBe("ISS (ZARYA)");
+});
+
+test.each([
+  ["/catalog", 0],
+  ["/catalog", 5000],
+  ["/elements", 0],
+  ["/elements", 5000],
+])("%s cut to %d characters, as Android gives it, is a lost connection", async (path, length) => {
+  const phone = createPhone(server, async (request) => {
+    const body = await (await fetch(request)).text();
+    return new Response(request.url.endsWith(path) ? body.slice(0, length) : body);
+  });
+
+  const { failure } = await sync(phone);
+
+  expect(failure).toMatch(/Check your connection/);
+  expect(phone.crashReporter.report).not.toHaveBeenCalled();
+});
+
+test("a whole reply of the wrong shape is reported as a bug", async () => {
+  const phone = createPhone(server, async () => Response.json({ objects: 3 }));
+
+  await sync(phone);
+
+  expect(phone.crashReporter.report).toHaveBeenCalledOnce();
+});
+
+test("a name that was damaged in the cache is downloaded again", async () => {
+  const phone = createPhone(server);
+  await sync(phone);
+  const { catalogStorage } = phone;
+  catalogStorage.set("text.a", catalogStorage.getString("text.a").replace("ZARYA", "ZAYRA"));
+
+  const { catalog } = await sync({ ...createPhone(server), catalogStorage });
+
+  expect(findObject(catalog, 25_544).name).toBe("ISS (ZARYA)");
+});
+
+test("a catalog that version 0.1.0 cached opens offline", async () => {
+  const phone = createPhone(server, () => Promise.reject(new Error("fetch failed: offline")));
+  const { header, numbers, text } = RELEASED_CACHE;
+  phone.catalogStorage.set("header", JSON.stringify(header));
+  phone.catalogStorage.set("numbers.a", Uint8Array.from(Buffer.from(numbers, "base64")).buffer);
+  phone.catalogStorage.set("text.a", text);
+
+  const { catalog } = await sync(phone);
+
+  expect(findObject(catalog, 25_544)).toMatchObject({
+    name: "ISS (ZARYA)",
+    elements: ISS_ELEMENTS,
+  });
 });

@@ -54,7 +54,7 @@ export function CatalogMissing(): ReactNode {
       <EmptyState
         icon={IconCloudOff}
         title="Catalog not yet downloaded"
-        message={wasCacheDamaged ? `${DAMAGED} ${failure.message}` : failure.message}
+        message={wasCacheDamaged ? `${DAMAGED} ${failure}` : failure}
         action={{ label: "Retry", busy: step !== null, onPress: () => void syncCatalog(services) }}
       />
     );

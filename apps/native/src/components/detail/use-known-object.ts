@@ -6,6 +6,7 @@ import { useServices } from "@/hooks/use-services";
 import { syncCatalog } from "@/lib/catalog/sync";
 import { combineKnowledge, type KnownObject } from "@/lib/detail/known-object";
 import { objectQuery } from "@/lib/object-query";
+import { refetchDelayMs } from "@/lib/query-client";
 import type { SpaceObject } from "@skyglint/api/objects";
 import { SECOND_MS } from "@skyglint/astro/time";
 
@@ -21,7 +22,7 @@ export function useKnownObject(noradId: number): {
   const query = useQuery({
     ...objectQuery(services.api, noradId),
     refetchInterval: ({ state }) =>
-      state.data?.descriptionPending && !state.error ? DESCRIPTION_WAIT_MS : false,
+      state.data?.descriptionPending && !state.error ? DESCRIPTION_WAIT_MS : refetchDelayMs(state),
   });
 
   // An object can be announced before the phone has its orbit, and passes come from the catalog.

@@ -6,19 +6,22 @@ import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { useAppStore } from "@/hooks/use-app-store";
-import { useReachable } from "@/hooks/use-reachable";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { dismissOutboxNotice, outboxStore } from "@/lib/account/outbox";
+import { SAVED_ITEMS_ROUTES } from "@/lib/account/sync";
+import { backoffStore } from "@/lib/backoff";
 import { twMerge } from "@/lib/classes";
 
 /** Word of changes to favourites and presets that are held up or were refused. */
 export function SyncNotices({ className }: { className?: string }): ReactNode {
   const services = useServices();
   const { changes, notices } = useAppStore(outboxStore, (outbox) => outbox);
-  const reachable = useReachable();
+  const hasFailed = useAppStore(backoffStore, (backoffs) =>
+    SAVED_ITEMS_ROUTES.some((route) => backoffs[route]),
+  );
   const expired = useSession().status === "expired";
-  const isHeldUp = changes.length > 0 && (expired || !reachable);
+  const isHeldUp = changes.length > 0 && (expired || hasFailed);
   if (!isHeldUp && notices.length === 0) return null;
 
   const when = expired ? "you sign in again" : "the server is back";

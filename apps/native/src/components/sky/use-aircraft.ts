@@ -1,16 +1,18 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect } from "react";
 
 import { useAppStore } from "@/hooks/use-app-store";
 import { useInFront } from "@/hooks/use-in-front";
+import { usePolling } from "@/hooks/use-polling";
 import { useServices } from "@/hooks/use-services";
 import { describeError, isUnreachable, unwrap } from "@/lib/api-error";
+import type { Route } from "@/lib/backoff";
 import { skyOptionsStore } from "@/lib/sky/options";
 import type { Aircraft } from "@skyglint/api/aircraft";
 import type { Observer } from "@skyglint/astro/frames";
 import { roundCoordinate } from "@skyglint/astro/scoring";
 import { SECOND_MS } from "@skyglint/astro/time";
 
+const ROUTES: Route[] = ["/aircraft"];
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export interface AircraftReport {
@@ -46,15 +48,15 @@ export function useAircraftQuery(
 }
 
 export function useAircraftLayer(observer: Observer): AircraftReport {
-  const { clock } = useServices();
   const isOn = useAppStore(skyOptionsStore, ({ aircraft }) => aircraft);
   const isLive = useInFront() && isOn;
   const { data = NO_AIRCRAFT, refetch } = useAircraftQuery(observer, isLive);
 
-  useEffect(() => {
-    if (!isLive) return undefined;
-    return clock.every(POLL_INTERVAL_MS, () => void refetch({ cancelRefetch: false }));
-  }, [clock, isLive, refetch]);
+  usePolling(() => refetch({ cancelRefetch: false }), {
+    routes: ROUTES,
+    intervalMs: POLL_INTERVAL_MS,
+    enabled: isLive,
+  });
 
   return isOn ? data : NO_AIRCRAFT;
 }

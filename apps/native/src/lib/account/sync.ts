@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 
 import { reportUnexpected, unwrap } from "@/lib/api-error";
+import type { Route } from "@/lib/backoff";
 import { favouritesStore, replaceFavourites } from "@/lib/favourites";
 import { isFinalRefusal } from "@/lib/final-refusal";
 import { formatNumber } from "@/lib/format/numbers";
@@ -9,9 +10,18 @@ import { presetsStore, replacePresets } from "@/lib/presets";
 import { onAccountLeft, sessionStore } from "@/lib/session";
 import type { Api } from "@/services/api";
 import type { Services } from "@/services/services";
+import { FilterPreset } from "@skyglint/api/filters";
 import type { SavedItems } from "@skyglint/api/saved";
 
 import { type Change, clearOutbox, outboxStore, queueChange, settleChange } from "./outbox";
+
+export const SAVED_ITEMS_ROUTES: Route[] = [
+  "/me/favourites",
+  "/me/favourites/{noradId}",
+  "/me/presets",
+  "/me/presets/{id}",
+  "/me/merge",
+];
 
 const NOTHING: SavedItems = { favourites: [], presets: [] };
 
@@ -74,7 +84,9 @@ async function download(services: Services): Promise<boolean> {
   const isCurrent =
     sessionStore(services).getState() === session &&
     outboxStore(services).getState().changes.length === 0;
-  if (isCurrent) writeItems(services, { favourites, presets });
+  // A newer app may save presets that this build cannot apply. They stay in the account.
+  const readable = presets.filter((preset) => FilterPreset.safeParse(preset).success);
+  if (isCurrent) writeItems(services, { favourites, presets: readable });
   return isCurrent;
 }
 

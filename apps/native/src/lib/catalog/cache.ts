@@ -12,6 +12,7 @@ import { viewColumns } from "./columns";
 const VERSION = 1;
 const HEADER_KEY = "header";
 const WORDS_PER_SLICE = 200_000;
+const CHARACTERS_PER_SLICE = 100_000;
 
 const SyncMarks = z.object({
   cursor: z.string(),
@@ -27,6 +28,8 @@ const Header = z.object({
   byteLength: z.int(),
   checksum: z.int(),
   textLength: z.int(),
+  /** Version 0.1.0 wrote none. */
+  textChecksum: z.int().optional(),
   owners: z.array(z.string()),
   marks: SyncMarks,
 });
@@ -55,6 +58,23 @@ function* computeChecksum(buffer: ArrayBuffer): SlicedWork<number> {
   return sum;
 }
 
+function hashText(seed: number, text: string): number {
+  let hash = seed;
+  for (let index = 0, count = text.length; index < count; index++) {
+    hash = (hash * 31 + text.charCodeAt(index)) | 0;
+  }
+  return hash;
+}
+
+function* computeTextChecksum(text: string): SlicedWork<number> {
+  let hash = 0;
+  for (let start = 0; start < text.length; start += CHARACTERS_PER_SLICE) {
+    hash = hashText(hash, text.slice(start, start + CHARACTERS_PER_SLICE));
+    yield;
+  }
+  return hash;
+}
+
 function readHeader(storage: Storage): Header | "empty" | "damaged" {
   const json = storage.getString(HEADER_KEY);
   if (json === undefined) return "empty";
@@ -66,7 +86,7 @@ function readHeader(storage: Storage): Header | "empty" | "damaged" {
   }
 }
 
-/** A cache that another version of the app wrote counts as empty. */
+/** A cache of another layout counts as empty. The text is left for `isCachedTextIntact` to check. */
 export function readCache(storage: Storage): SyncedCatalog | "empty" | "damaged" {
   const header = readHeader(storage);
   if (typeof header === "string") return header;
@@ -79,6 +99,12 @@ export function readCache(storage: Storage): SyncedCatalog | "empty" | "damaged"
   return { catalog: { ...viewColumns(buffer), text, owners: header.owners }, marks: header.marks };
 }
 
+export function* isCachedTextIntact(storage: Storage, { text }: Catalog): SlicedWork<boolean> {
+  const header = readHeader(storage);
+  const expected = typeof header === "string" ? undefined : header.textChecksum;
+  return expected === undefined || (yield* computeTextChecksum(text)) === expected;
+}
+
 export function* writeCache(storage: Storage, { catalog, marks }: SyncedCatalog): SlicedWork {
   const old = readHeader(storage);
   const oldSlot = typeof old === "string" ? "b" : old.slot;
@@ -88,6 +114,7 @@ export function* writeCache(storage: Storage, { catalog, marks }: SyncedCatalog)
     byteLength: catalog.buffer.byteLength,
     checksum: yield* computeChecksum(catalog.buffer),
     textLength: catalog.text.length,
+    textChecksum: yield* computeTextChecksum(catalog.text),
     owners: catalog.owners,
     marks,
   };

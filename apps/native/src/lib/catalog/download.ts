@@ -2,7 +2,7 @@ import type { Api } from "@/services/api";
 import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog";
 
 import { ApiError, unwrap } from "../api-error";
-import { awaitSlices } from "../slices";
+import { awaitSlices, type SlicedWork } from "../slices";
 import { parseCatalogReply, parseElementsReply } from "./replies";
 
 export interface TaggedElements {
@@ -10,9 +10,18 @@ export interface TaggedElements {
   tag: string | null;
 }
 
+/** Android gives a broken download as half a body, which is a lost connection and no bug. */
+async function parseBody<Body>(parsing: SlicedWork<Body>): Promise<Body> {
+  try {
+    return await awaitSlices(parsing);
+  } catch (error) {
+    throw error instanceof SyntaxError ? new ApiError(null) : error;
+  }
+}
+
 export async function downloadObjects(api: Api, since: string | undefined): Promise<CatalogReply> {
   const json = await unwrap(api.GET("/catalog", { params: { query: { since } }, parseAs: "text" }));
-  return awaitSlices(parseCatalogReply(json));
+  return parseBody(parseCatalogReply(json));
 }
 
 /** Gives null if the server still has the elements that `knownTag` names. */
@@ -26,5 +35,5 @@ export async function downloadElements(
   // On iOS, the system's cache can turn a 304 into a 200 with the body that it kept.
   const isUnchanged = response.status === 304 || (response.ok && tag === knownTag);
   if (knownTag !== null && isUnchanged) return null;
-  return { columns: await awaitSlices(parseElementsReply(await unwrap(request))), tag };
+  return { columns: await parseBody(parseElementsReply(await unwrap(request))), tag };
 }

@@ -80,6 +80,7 @@ export function* parseCatalogReply(json: string): SlicedWork<CatalogReply> {
  * the Globe is in use, and parsing it at once would take four slices' time.
  */
 export function* parseElementsReply(json: string): SlicedWork<ElementColumns> {
+  if (!json.trimEnd().endsWith("}")) throw new SyntaxError("The JSON is cut short");
   const columns: Record<string, unknown> = {};
   for (const [, field, values] of json.matchAll(NUMBER_COLUMN)) {
     yield;

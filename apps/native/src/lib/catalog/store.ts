@@ -7,21 +7,14 @@ import type { Catalog } from "./catalog";
 export const SYNC_STEPS = ["objects", "elements", "preparing"] as const;
 export type SyncStep = (typeof SYNC_STEPS)[number];
 
-export interface SyncFailure {
-  /** Fit to show. */
-  message: string;
-  /** The server is still making its first import, so it is worth asking again soon. */
-  isServerStarting: boolean;
-}
-
 export interface CatalogState {
   catalog: Catalog | null;
   marks: SyncMarks | null;
   /** What the running sync is doing, if one is running. */
   step: SyncStep | null;
   isSlow: boolean;
-  /** Why the latest sync failed, if it did. */
-  failure: SyncFailure | null;
+  /** Why the latest sync failed, if it did. Fit to show. */
+  failure: string | null;
   wasCacheDamaged: boolean;
 }
 

@@ -2,12 +2,13 @@ import type { Services } from "@/services/services";
 import type { CatalogReply } from "@skyglint/api/catalog";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { ApiError, isRefusal } from "../api-error";
+import { ApiError, reportUnexpected } from "../api-error";
+import { oncePerApp } from "../once-per-app";
 import { awaitSlices } from "../slices";
 import { buildCatalog } from "./build";
-import { type SyncedCatalog, writeCache } from "./cache";
+import { discardCache, isCachedTextIntact, type SyncedCatalog, writeCache } from "./cache";
 import { downloadElements, downloadObjects } from "./download";
-import { catalogStore, type SyncFailure } from "./store";
+import { catalogStore } from "./store";
 
 const SLOW_AFTER_MS = 8 * SECOND_MS;
 const MALFORMED = "The download arrived damaged. Try again in a moment.";
@@ -16,11 +17,20 @@ function hasChanges({ objects, removedIds }: CatalogReply): boolean {
   return objects.noradId.length > 0 || removedIds.length > 0;
 }
 
+/** Too slow to hold up the launch, so it runs in slices before the first sync builds on the text. */
+const verifyCachedText = oncePerApp(async (services) => {
+  const store = catalogStore(services);
+  const { catalog } = store.getState();
+  if (!catalog || (await awaitSlices(isCachedTextIntact(services.catalogStorage, catalog)))) return;
+  discardCache(services.catalogStorage);
+  store.setState({ catalog: null, marks: null, wasCacheDamaged: true });
+});
+
 async function downloadCatalog(services: Services): Promise<SyncedCatalog> {
   const store = catalogStore(services);
-  const { catalog: previous, marks } = store.getState();
-
   store.setState({ step: "objects" });
+  await verifyCachedText(services);
+  const { catalog: previous, marks } = store.getState();
   const reply = await downloadObjects(services.api, marks?.cursor);
 
   // An import between the last sync's two requests gave elements for objects that only arrive
@@ -42,13 +52,6 @@ async function downloadCatalog(services: Services): Promise<SyncedCatalog> {
   };
 }
 
-function describeFailure(error: unknown): SyncFailure {
-  return {
-    message: error instanceof ApiError ? error.message : MALFORMED,
-    isServerStarting: isRefusal(error, "unavailable"),
-  };
-}
-
 /** Brings the catalog up to date, unless that is under way. A failure leaves the old one in use. */
 export async function syncCatalog(services: Services): Promise<void> {
   const { catalogStorage, clock, crashReporter } = services;
@@ -62,8 +65,8 @@ export async function syncCatalog(services: Services): Promise<void> {
     await awaitSlices(writeCache(catalogStorage, synced)).catch(crashReporter.report);
     store.setState({ ...synced, failure: null });
   } catch (error) {
-    if (!(error instanceof ApiError)) crashReporter.report(error);
-    store.setState({ failure: describeFailure(error) });
+    reportUnexpected(crashReporter, error);
+    store.setState({ failure: error instanceof ApiError ? error.message : MALFORMED });
   } finally {
     stopTiming();
     store.setState({ step: null, isSlow: false });

@@ -4,7 +4,12 @@ import { GLTFLoader } from "three/addons/loaders/GLTFLoader.js";
 import type { Api } from "@/services/api";
 import type { ModelFile } from "@skyglint/api/models";
 
-import { unwrap } from "../api-error";
+import { ApiError, unwrap } from "../api-error";
+
+/** Android gives a broken download as half a body. A GLB file's header ends with its length. */
+function isWhole(bytes: ArrayBuffer): boolean {
+  return bytes.byteLength >= 12 && new DataView(bytes).getUint32(8, true) === bytes.byteLength;
+}
 
 /** Centred and scaled to a radius of 1: the models span from 30 cm to over 100 m. */
 export async function loadModel(
@@ -17,6 +22,7 @@ export async function loadModel(
   const bytes = await unwrap(
     api.GET("/models/{file}", { params: { path: { file } }, parseAs: "arrayBuffer", signal }),
   );
+  if (!isWhole(bytes)) throw new ApiError(null);
   const { scene } = await new GLTFLoader().parseAsync(bytes, "");
   const { center, radius } = new Box3().setFromObject(scene).getBoundingSphere(new Sphere());
   scene.scale.setScalar(1 / radius);

@@ -156,3 +156,18 @@ test("in night mode the scene is all red", async () => {
 
   expect(otherHues).toHaveLength(0);
 });
+
+/** Runs in the page. Like a phone, it then has no `reportError` to pass caught errors on to. */
+function breakDrawing() {
+  window.reportError = undefined;
+  console.error = () => {};
+  WebGL2RenderingContext.prototype.drawElements = () => {
+    throw new Error("Broken on purpose");
+  };
+}
+
+test("an error in a frame is caught, and the Globe says that it cannot be drawn", async () => {
+  const page = await open("/", {}, breakDrawing);
+
+  await expect.poll(() => page.getByText("The globe cannot be drawn").isVisible()).toBe(true);
+});

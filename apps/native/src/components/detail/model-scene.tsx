@@ -1,7 +1,8 @@
-import { useFrame, useThree } from "@react-three/fiber/native";
+import { useThree } from "@react-three/fiber/native";
 import { type ReactNode, useEffect, useRef } from "react";
 import type { DirectionalLight, Object3D } from "three";
 
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useColour } from "@/hooks/use-colours";
 import type { Viewpoint } from "@/lib/detail/viewpoint";
 
@@ -18,7 +19,7 @@ export function ModelScene({
   const invalidate = useThree((scene) => scene.invalidate);
   useEffect(() => viewpoint.subscribe(() => invalidate()), [invalidate, viewpoint]);
 
-  useFrame(({ camera }) => {
+  useSceneFrame(({ camera }) => {
     const { distanceRadii, fromPoleRad, aroundRad } = viewpoint.getState();
     camera.position.setFromSphericalCoords(distanceRadii, fromPoleRad, aroundRad);
     camera.lookAt(0, 0, 0);

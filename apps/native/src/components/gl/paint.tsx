@@ -1,7 +1,9 @@
-import { type RootState, useFrame } from "@react-three/fiber/native";
+import type { RootState } from "@react-three/fiber/native";
 import { mapValues } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
 import { FrontSide, type ShaderMaterial, type Side } from "three";
+
+import { useSceneFrame } from "./use-scene-frame";
 
 interface PaintProps<Uniforms> {
   vertexShader: string;
@@ -24,7 +26,7 @@ export function Paint<Uniforms extends object>({
 }: PaintProps<Uniforms>): ReactNode {
   const material = useRef<ShaderMaterial>(null);
 
-  useFrame((scene) => {
+  useSceneFrame((scene) => {
     if (!eachFrame || !material.current) return;
     for (const [name, value] of Object.entries(eachFrame(scene))) {
       material.current.uniforms[name]!.value = value;

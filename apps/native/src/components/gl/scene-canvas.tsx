@@ -7,6 +7,8 @@ import { Platform, View } from "react-native";
 import { useInFront } from "@/hooks/use-in-front";
 import { useServices } from "@/hooks/use-services";
 
+import { useSceneFrame } from "./use-scene-frame";
+
 interface SceneCanvasProps extends Pick<CanvasProps, "camera" | "children"> {
   /** Shown if the phone cannot draw the scene. */
   fallback?: ReactNode;
@@ -27,6 +29,12 @@ function useHoldsContext(): boolean {
   return useIsFocused() || (isOpenTab && Platform.OS === "ios");
 }
 
+/** Given a callback with a priority, Fiber leaves the drawing to it, and so its errors are caught. */
+function DrawScene(): null {
+  useSceneFrame(({ gl, scene, camera }) => gl.render(scene, camera), 1);
+  return null;
+}
+
 /** A GL scene that fills its parent and takes no touches. Keep lasting state outside it. */
 export function SceneCanvas({ camera, fallback = null, children }: SceneCanvasProps): ReactNode {
   const { crashReporter } = useServices();
@@ -45,6 +53,7 @@ export function SceneCanvas({ camera, fallback = null, children }: SceneCanvasPr
           frameloop={inFront ? "demand" : "never"}
         >
           <Suspense>{children}</Suspense>
+          <DrawScene />
         </Canvas>
       </ErrorBoundary>
     </View>

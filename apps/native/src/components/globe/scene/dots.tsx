@@ -1,4 +1,3 @@
-import { useFrame } from "@react-three/fiber/native";
 import { clamp } from "es-toolkit";
 import { type ReactNode, useMemo } from "react";
 import { PixelRatio } from "react-native";
@@ -7,6 +6,7 @@ import { createArcGeometry } from "@/components/gl/arc-geometry";
 import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
 import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
@@ -77,7 +77,7 @@ function BlockOfDots({
     [block],
   );
   useDisposal(geometry);
-  useFrame(() => upload(block.version));
+  useSceneFrame(() => upload(block.version));
 
   return (
     <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.dots}>

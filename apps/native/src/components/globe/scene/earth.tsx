@@ -1,10 +1,11 @@
-import { useFrame, useLoader } from "@react-three/fiber/native";
+import { useLoader } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import { type Mesh, TextureLoader, type Vector3 } from "three";
 
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
 import { siderealRad } from "@skyglint/astro/frames";
@@ -73,7 +74,9 @@ export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
   useDisposal(lightsMap!);
 
   // three's sphere has its poles on y, so it is stood upright and then turned with the Earth.
-  useFrame(() => mesh.current?.rotation.set(Math.PI / 2, 0, siderealRad(clock.nowMs()), "ZYX"));
+  useSceneFrame(() =>
+    mesh.current?.rotation.set(Math.PI / 2, 0, siderealRad(clock.nowMs()), "ZYX"),
+  );
 
   return (
     <mesh ref={mesh} renderOrder={LAYERS.earth}>

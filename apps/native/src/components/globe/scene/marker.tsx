@@ -1,10 +1,10 @@
-import { useFrame } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import { PixelRatio } from "react-native";
 import type { Color, Points } from "three";
 
 import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import type { Vector } from "@skyglint/astro/vectors";
 
@@ -48,7 +48,7 @@ export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactN
   const { clock } = useServices();
   const points = useRef<Points>(null);
 
-  useFrame(() => {
+  useSceneFrame(() => {
     if (!points.current) return;
     const position = positionAt(clock.nowMs());
     points.current.visible = position !== null;

@@ -1,10 +1,11 @@
-import { useFrame, useThree } from "@react-three/fiber/native";
+import { useThree } from "@react-three/fiber/native";
 import { type ReactNode, useMemo, useState } from "react";
 import { type Color, DoubleSide } from "three";
 
 import { Paint } from "@/components/gl/paint";
 import { createRibbons } from "@/components/gl/ribbon";
 import { useDisposal } from "@/components/gl/use-disposal";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { focalLengthOf } from "@/lib/globe/viewpoint";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
@@ -60,7 +61,7 @@ export function SelectedOrbit({ orbit, colour }: { orbit: Orbit; colour: Color }
     [orbit, tracedAtMs],
   );
   useDisposal(ribbon);
-  useFrame(() => {
+  useSceneFrame(() => {
     if (Math.abs(clock.nowMs() - tracedAtMs) > MINUTE_MS) setTracedAtMs(clock.nowMs());
   });
 

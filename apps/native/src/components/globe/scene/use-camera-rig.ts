@@ -1,8 +1,9 @@
-import { useFrame, useThree } from "@react-three/fiber/native";
+import { useThree } from "@react-three/fiber/native";
 import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import type { PerspectiveCamera } from "three";
 
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import {
   type GlobeCamera,
@@ -33,7 +34,7 @@ export function useCameraRig(camera: GlobeCamera): void {
   const invalidate = useThree((scene) => scene.invalidate);
 
   useEffect(() => watchCamera(camera, invalidate), [camera, invalidate]);
-  useFrame((scene, elapsedS) => {
+  useSceneFrame((scene, elapsedS) => {
     if (reducedMotion) settleCamera(camera);
     else if (stepCamera(camera, Math.min(elapsedS, LONGEST_STEP_S))) invalidate();
     aim(scene.camera as PerspectiveCamera, camera.pose, scene.size, clock.nowMs());

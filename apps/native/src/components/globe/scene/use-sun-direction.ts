@@ -1,7 +1,7 @@
-import { useFrame } from "@react-three/fiber/native";
 import { useState } from "react";
 import { Vector3 } from "three";
 
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { sunDirectionTeme } from "@skyglint/astro/sun";
 
@@ -9,6 +9,6 @@ import { sunDirectionTeme } from "@skyglint/astro/sun";
 export function useSunDirection(): Vector3 {
   const { clock } = useServices();
   const [direction] = useState(() => new Vector3());
-  useFrame(() => direction.fromArray(sunDirectionTeme(clock.nowMs())));
+  useSceneFrame(() => direction.fromArray(sunDirectionTeme(clock.nowMs())));
   return direction;
 }

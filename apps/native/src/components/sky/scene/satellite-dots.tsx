@@ -1,4 +1,3 @@
-import { useFrame } from "@react-three/fiber/native";
 import { type ReactNode, useMemo, useState } from "react";
 import { PixelRatio } from "react-native";
 import type { Color } from "three";
@@ -7,6 +6,7 @@ import { createArcGeometry } from "@/components/gl/arc-geometry";
 import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { DOT_FLOATS, type Sky } from "@/lib/sky/sky";
 import { ARC_GLSL } from "@skyglint/astro/arcs";
@@ -51,7 +51,7 @@ export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Col
   );
   useDisposal(geometry);
 
-  useFrame(() => {
+  useSceneFrame(() => {
     // The sky swaps its arrays for larger ones as it fills.
     if (drawn.dots !== sky.dots) return setDrawn({ arcs: tracker.slots.arcs, dots: sky.dots });
     upload(sky.revision);

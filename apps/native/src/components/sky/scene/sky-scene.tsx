@@ -1,9 +1,10 @@
-import { useFrame, useThree } from "@react-three/fiber/native";
+import { useThree } from "@react-three/fiber/native";
 import { range } from "es-toolkit";
 import { type ReactNode, useEffect, useMemo } from "react";
 import type { Color, PerspectiveCamera } from "three";
 
 import { useSceneColours } from "@/components/gl/use-scene-colours";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { pointingStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
@@ -33,7 +34,7 @@ function usePhoneCamera(): void {
   const invalidate = useThree((state) => state.invalidate);
   useEffect(() => pointing.subscribe(() => invalidate()), [invalidate, pointing]);
 
-  useFrame(({ camera, scene, size }) => {
+  useSceneFrame(({ camera, scene, size }) => {
     const { axes } = pointing.getState();
     const lens = camera as PerspectiveCamera;
     lens.position.set(0, 0, 0);

@@ -1,4 +1,3 @@
-import { useFrame } from "@react-three/fiber/native";
 import { windowed } from "es-toolkit";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import { PixelRatio } from "react-native";
@@ -9,6 +8,7 @@ import { DOT_FRAGMENT_SHADER, LARGEST_POINT_SIZE } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
+import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import type { Sky } from "@/lib/sky/sky";
 import { toLocalDirection } from "@skyglint/astro/frames";
@@ -66,7 +66,7 @@ export function StarChart({ sky, colours }: { sky: Sky; colours: SceneColours })
   const lights = useStore(sky.survey, (survey) => survey.lights);
   const bodies = useMemo(() => lights.filter(({ kind }) => kind !== "star"), [lights]);
 
-  useFrame(() => {
+  useSceneFrame(() => {
     const toLocal = (teme: Vector): Vector =>
       toLocalDirection(sky.tracker.site, teme, clock.nowMs());
     if (heavens.current) orient(heavens.current, toLocal([0, 1, 0]), toLocal([0, 0, 1]));

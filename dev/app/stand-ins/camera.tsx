@@ -40,7 +40,8 @@ function outlineHills(pose: Pose, viewport: Viewport): string {
 export function createStandInCameraView(motion: StandInMotion): Camera["View"] {
   return function DuskView(): ReactNode {
     const { width, height } = useWindowDimensions();
-    const pose = useStore(motion.pose);
+    const held = useStore(motion.pose);
+    const pose = { ...held, rollDeg: held.rollDeg + motion.screenRotationDeg };
     const viewport = createViewport(width, height);
     const heightOf = (elevationDeg: number): number =>
       height / 2 + viewport.focalLength * (pose.elevationDeg - elevationDeg) * RAD_PER_DEG;

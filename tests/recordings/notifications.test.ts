@@ -27,3 +27,14 @@ test("a favourite of 40275 gets exactly one push, for its 0.500 km approach to 4
     pair: [40275, 48213],
   });
 });
+
+test("a favourite of Hubble gets one push, for its 125 m approach", async () => {
+  const player = await createPlayer(server);
+  await player.api.put("/me/favourites/20580");
+
+  await server.runJob("events");
+
+  expect(server.push.sent.filter(({ userId }) => userId === player.id)).toMatchObject([
+    { payload: { body: expect.stringContaining("125 m") } },
+  ]);
+});

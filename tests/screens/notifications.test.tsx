@@ -206,3 +206,17 @@ test("the inbox stays readable when the server is out of reach", async () => {
   expect(await screen.findByText("Offline. Showing a saved copy.")).toBeOnTheScreen();
   expect(screen.getAllByText("Close approach ahead")).toHaveLength(2);
 });
+
+test("the inbox says which approaches were withdrawn or revised", async () => {
+  const player = await server.createPlayer();
+  await player.api.put("/me/favourites/27607");
+  for (const hours of [[50, 60], [60.1]]) {
+    await predictApproaches(server, ...hours);
+    await server.runJob("events");
+  }
+
+  await openApp(server, { route: "/inbox", player });
+
+  expect(await findButton(/Close approach withdrawn.*no longer predicted/)).toBeOnTheScreen();
+  expect(await findButton(/Close approach revised/)).toBeOnTheScreen();
+});

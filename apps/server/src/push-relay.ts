@@ -1,13 +1,23 @@
+import DataLoader from "dataloader";
+import { differenceInSeconds, getUnixTime } from "date-fns";
+import { uniq } from "es-toolkit";
 import type { Logger } from "pino";
 import { z } from "zod";
 
 import type { DeviceToken } from "@skyglint/api/notifications";
 import { SECOND_MS } from "@skyglint/astro/time";
-import type { PushGateway, PushPayload } from "@skyglint/core/push-gateway";
+import type { PushGateway, PushOptions, PushPayload } from "@skyglint/core/push-gateway";
 import type { Database } from "@skyglint/db/client";
-import { deletePushToken, savePushToken, selectPushTokens } from "@skyglint/db/queries/push-tokens";
+import {
+  deletePushTokens,
+  savePushToken,
+  selectPushTokens,
+} from "@skyglint/db/queries/push-tokens";
 
-const TIMEOUT_MS = 15 * SECOND_MS;
+const TIMEOUT_MS = 30 * SECOND_MS;
+
+/** gorush refuses a longer list. */
+const MAX_ENTRIES_PER_REQUEST = 100;
 
 /** The app creates this channel. */
 const ANDROID_CHANNEL = "events";
@@ -28,10 +38,15 @@ export interface RelaySettings {
   iosBundleId: string;
 }
 
+/** One push to one phone. */
+type Message = DeviceToken & PushPayload & PushOptions;
+
+/** Why a message did not go through, or null if it did. */
+type Failure = string | null;
+
 /** expo-notifications finds the app's data only under `body`: an object on iOS, JSON on Android. */
 function toEntry(
-  { platform, token }: DeviceToken,
-  { title, body, url }: PushPayload,
+  { platform, token, title, body, url, expiresAt, now }: Message,
   iosBundleId: string,
 ): object {
   const message = { tokens: [token], title, message: body };
@@ -43,6 +58,7 @@ function toEntry(
       push_type: "alert",
       priority: "high",
       sound: "default",
+      expiration: getUnixTime(expiresAt),
       data: { body: { url } },
     };
   }
@@ -50,27 +66,43 @@ function toEntry(
   return {
     ...message,
     platform: 2,
-    android: { priority: "high", notification: { channel_id: ANDROID_CHANNEL } },
+    android: {
+      priority: "high",
+      ttl: `${differenceInSeconds(expiresAt, now)}s`,
+      notification: { channel_id: ANDROID_CHANNEL },
+    },
     data: { body: JSON.stringify({ url }) },
   };
 }
 
-async function post(relayUrl: string, notifications: object[]): Promise<RelayReply> {
-  const response = await fetch(`${relayUrl}/api/push`, {
-    method: "POST",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify({ notifications }),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-  });
-  const text = await response.text();
-  if (!response.ok) throw new Error(`The push relay answered with status ${response.status}`);
-  return RelayReply.parse(JSON.parse(text));
+async function post(
+  relayUrl: string,
+  notifications: object[],
+  signals: AbortSignal[],
+): Promise<RelayReply> {
+  // Node 20 can collect an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
+  const timeout = new AbortController();
+  const timer = setTimeout(
+    () => timeout.abort(new Error("The push relay did not answer in time")),
+    TIMEOUT_MS,
+  );
+  try {
+    const response = await fetch(`${relayUrl}/api/push`, {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify({ notifications }),
+      signal: AbortSignal.any([timeout.signal, ...signals]),
+    });
+    const text = await response.text();
+    if (!response.ok) throw new Error(`The push relay answered with status ${response.status}`);
+    return RelayReply.parse(JSON.parse(text));
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
-/** Fit for the log. A network error quotes Apple's address, which ends in the token. */
-function explain(errors: string[], phones: DeviceToken[]): string {
-  if (errors.length === 0) return "the phone's platform is not enabled in its configuration";
-  return phones.reduce((text, { token }) => text.replaceAll(token, "…"), errors.join("; "));
+function isDeadToken(failure: Failure): boolean {
+  return failure !== null && DEAD_TOKEN.test(failure);
 }
 
 /** Pushes through a relay that speaks gorush's format. */
@@ -79,30 +111,63 @@ export function createRelayGateway(
   log: Logger,
   { url, iosBundleId }: RelaySettings,
 ): PushGateway {
-  async function send(userId: string, payload: PushPayload): Promise<boolean> {
-    if (!url) return false;
-    const phones = await selectPushTokens(db, userId);
-    if (phones.length === 0) return false;
+  const register: PushGateway["register"] = (token) => savePushToken(db, token);
+  if (!url) return { register, send: async () => false };
 
-    // The reply masks tokens, so each has an entry of its own and is known by its place.
-    const entries = phones.map((phone, place) => ({
-      notif_id: `n${place}`,
-      ...toEntry(phone, payload, iosBundleId),
+  const relay = async (messages: readonly Message[]): Promise<Failure[]> => {
+    // The reply masks tokens, so each has an entry of its own and is known by its index.
+    const entries = messages.map((message, index) => ({
+      notif_id: `n${index}`,
+      ...toEntry(message, iosBundleId),
     }));
-    const { counts, logs } = await post(url, entries);
-    const errors = new Map(logs.map((failure) => [failure.notif_id, failure.error]));
+    const { counts, logs } = await post(url, entries, uniq(messages.map(({ signal }) => signal)));
+    if (counts === 0) return messages.map(() => "the phone's platform is not enabled");
 
-    const dead = phones.filter((_, place) => DEAD_TOKEN.test(errors.get(`n${place}`) ?? ""));
-    for (const { platform, token } of dead) {
-      await deletePushToken(db, token);
-      log.debug({ platform }, "Dropped a dead push token");
+    const errors = new Map(logs.map((entry) => [entry.notif_id, entry.error]));
+    const failures = entries.map((entry) => errors.get(entry.notif_id) ?? null);
+    const deadTokens = messages.flatMap(({ token }, index) =>
+      isDeadToken(failures[index]!) ? token : [],
+    );
+    if (deadTokens.length > 0) {
+      // Failing here would send the whole request again. The relay will report them next time too.
+      await deletePushTokens(db, deadTokens).catch((err) =>
+        log.warn({ err }, "Dead push tokens not dropped"),
+      );
     }
+    return failures;
+  };
 
+  const phonesByUser = new DataLoader((ids: readonly string[]) => selectPushTokens(db, ids), {
+    cache: false,
+  });
+  // Only its count shows that gorush dropped a disabled platform, so no request mixes the two.
+  const batching = { cache: false, maxBatchSize: MAX_ENTRIES_PER_REQUEST };
+  const senders = {
+    ios: new DataLoader(relay, batching),
+    android: new DataLoader(relay, batching),
+  };
+
+  async function send(
+    userId: string,
+    payload: PushPayload,
+    options: PushOptions,
+  ): Promise<boolean> {
+    const phones = await phonesByUser.load(userId);
+    const results = await Promise.allSettled(
+      phones.map(async (phone) => {
+        const failure = await senders[phone.platform].load({ ...phone, ...payload, ...options });
+        if (failure === null) return true;
+        if (isDeadToken(failure)) return false;
+        // A network error quotes Apple's address, which ends in the token.
+        throw new Error(`The push relay reported: ${failure.replaceAll(phone.token, "…")}`);
+      }),
+    );
     // Once one phone has it, another try would show it there twice.
-    if (counts > errors.size) return true;
-    if (dead.length === phones.length) return false;
-    throw new Error(`The push relay delivered nothing: ${explain([...errors.values()], phones)}`);
+    if (results.some((result) => result.status === "fulfilled" && result.value)) return true;
+    const failed = results.find((result) => result.status === "rejected");
+    if (failed) throw failed.reason;
+    return false;
   }
 
-  return { register: (token) => savePushToken(db, token), send };
+  return { register, send };
 }

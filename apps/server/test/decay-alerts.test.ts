@@ -119,7 +119,27 @@ test("a second change waits until a day after the first", async () => {
   expect(await server.announce(32)).toMatchObject([CHANGED]);
 });
 
-test("an estimate whose time has passed is not announced", async () => {
-  const server = await startWithEstimate(-1);
-  expect((await server.readInbox()).notifications).toEqual([]);
+test.each([
+  [39, 1],
+  [41, 0],
+])(
+  "a new favourite %i hours past its estimate, with a window of 40, gets %i",
+  async (late, count) => {
+    const server = await startWithPlayer();
+    await estimate(server, { at: 0, due: 10, windowHours: 40 });
+
+    await server.player.api.put(`/me/favourites/${SO_50.noradId}`);
+
+    expect(await server.announce(10 + late)).toHaveLength(count);
+  },
+);
+
+test("a first estimate that is already past is announced while its window is open", async () => {
+  const server = await startWithPlayer({ favourites: [SO_50] });
+  expect(await estimate(server, { at: 0, due: -1 })).toMatchObject([COMING_DOWN]);
+});
+
+test("a narrower window is no change of estimate", async () => {
+  const server = await startWithEstimate(100);
+  expect(await estimate(server, { at: 50, due: 100, windowHours: 20 })).toEqual([]);
 });

@@ -2,21 +2,47 @@ import { countBy, range, uniqBy } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { announceEvents } from "@skyglint/core/notifications/announce";
+import { replacePredictions } from "@skyglint/db/queries/decays";
+import { deleteUser } from "@skyglint/db/queries/users";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { createPlayers } from "@skyglint/tests/support/players";
 
-import { SO_50 } from "./catalog-support";
-import { approachIn, startWithPlayer } from "./notification-support";
+import { HUBBLE, SO_50 } from "./catalog-support";
+import {
+  addCrowd,
+  approachIn,
+  FLEET,
+  fleetApproaches,
+  hoursOn,
+  startWithPlayer,
+} from "./notification-support";
+import { startWithRelay } from "./relay-support";
 
 /** The tests start at 21:00 UTC. */
 const MIDNIGHT_HOUR = 3;
 
+const LAUNCHES = { kind: "launch", enabled: true };
+const LAUNCH = { name: "Tidewatch 4", date: hoursOn(2) };
+const WARNING = "Launch within the hour: Tidewatch 4";
+const APPROACH = "Close approach ahead";
+
+function listTitles(pushes) {
+  return pushes.map(({ title }) => title);
+}
+
+async function countBlockedQueries({ context }) {
+  const { rowCount } = await context.db.$client.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
 function approaches(count) {
-  return range(count).map((index) => approachIn(30 + index));
+  return fleetApproaches(range(30, 30 + count));
 }
 
 async function startWithApproaches(count, subscriptions) {
-  const server = await startWithPlayer({ favourites: [SO_50], subscriptions });
+  const server = await startWithPlayer({ favourites: FLEET, subscriptions });
   await server.predict(approaches(count));
   return server;
 }
@@ -51,19 +77,90 @@ test("what the cap held back is not pushed the next day", async () => {
 
 test("favourites come before a more pressing alert about something else", async () => {
   const server = await startWithApproaches(5, [{ kind: "new_object", enabled: true }]);
-  await server.reimport([SO_50, { ...SO_50, noradId: 102_001 }]);
+  await server.reimport([...FLEET, { ...SO_50, noradId: 102_001 }]);
 
   const pushes = await server.announce();
 
-  expect(countBy(pushes, ({ title }) => title)).toEqual({ "Close approach ahead": 5 });
+  expect(listTitles(pushes)).toEqual(Array(5).fill(APPROACH));
   expect((await server.readInbox()).unread).toBe(6);
+});
+
+test("favourites leave room for the warning and liftoff of a launch later that day", async () => {
+  const server = await startWithApproaches(7, [LAUNCHES]);
+  await server.schedule(LAUNCH);
+  const pushes = [...(await server.announce()), ...(await server.announce(1))];
+
+  await server.schedule({ ...LAUNCH, status: "in_flight" });
+  pushes.push(...(await server.announce(2)));
+
+  expect(listTitles(pushes)).toEqual([
+    APPROACH,
+    APPROACH,
+    APPROACH,
+    WARNING,
+    "Liftoff: Tidewatch 4",
+  ]);
+});
+
+/** 1,100 pushes about an approach, which is more than a batch. The first batch takes an hour. */
+async function startWithBacklog(approachHour) {
+  const server = await startWithRelay(null);
+  await server.player.api.delete(`/me/favourites/${SO_50.noradId}`);
+  await addCrowd(server, 1100, "launch");
+  await server.predict([approachIn(approachHour)]);
+  server.relay.onRequest = async () => server.clock.holdAt(hoursOn(1));
+  return server;
+}
+
+test("a launch that falls due during a backlog overtakes pushes with a later deadline", async () => {
+  const server = await startWithBacklog(30);
+  await server.schedule(LAUNCH);
+
+  const titles = listTitles(await server.announce());
+
+  expect(titles.slice(1000)).toEqual([...Array(1100).fill(WARNING), ...Array(100).fill(APPROACH)]);
+});
+
+test("a push whose moment passes in the queue is not sent", async () => {
+  const server = await startWithBacklog(0.5);
+  expect(await server.announce()).toHaveLength(1000);
+});
+
+test("a re-entry reaches more subscribers than one insert holds", async () => {
+  const server = await startWithPlayer();
+  await addCrowd(server, 2100, "decay");
+  const prediction = {
+    noradId: HUBBLE.noradId,
+    predictedAt: hoursOn(100),
+    windowHours: 40,
+    perigeeKm: 200,
+  };
+  await replacePredictions(server.context.db, [prediction], hoursOn(0));
+
+  expect(await server.announce()).toHaveLength(2100);
+});
+
+test("an account that is deleted while inboxes fill keeps nobody else from being told", async () => {
+  const server = await startWithPlayer({ favourites: [SO_50] });
+  await addCrowd(server, 3, "launch");
+  await server.predict([approachIn(30)]);
+
+  let pushes;
+  await server.context.db.transaction(async (tx) => {
+    await deleteUser(tx, server.player.id);
+    pushes = server.announce();
+    await expect.poll(() => countBlockedQueries(server), { timeout: 20_000 }).toBe(1);
+  });
+
+  expect(await pushes).toHaveLength(3);
 });
 
 test("two instances in the job at once send each push once, and keep to each player's cap", async () => {
   const first = await startWithApproaches(7);
   const second = await startOwnServer({ databaseUrl: first.databaseUrl });
+  const favourites = FLEET.map(({ noradId }) => noradId);
   for (const { api } of await createPlayers(first, 29))
-    await api.put(`/me/favourites/${SO_50.noradId}`);
+    await api.post("/me/merge", { favourites, presets: [] });
 
   // The job's lease would keep one of them out, unless it had lapsed.
   await Promise.all([announceEvents(first.context), announceEvents(second.context)]);

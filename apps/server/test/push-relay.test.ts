@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { announceEvents } from "@skyglint/core/notifications/announce";
@@ -6,7 +6,7 @@ import { createPlayer } from "@skyglint/tests/support/players";
 
 import { createRelayGateway } from "../src/push-relay";
 import { ISS } from "./catalog-support";
-import { approachIn } from "./notification-support";
+import { addCrowd, approachIn, fleetApproaches, hoursOn } from "./notification-support";
 import { ANDROID, IPHONE, startWithRelay } from "./relay-support";
 
 /** These approaches were announced while the relay was down, and now it is up. */
@@ -16,6 +16,13 @@ async function startAfterOutage(approaches) {
   server.relay.status = 502;
   await server.announce();
   server.relay.status = 200;
+  return server;
+}
+
+async function startWithTwoPhones() {
+  const server = await startWithRelay(IPHONE);
+  const onTablet = await createPlayer(server, { email: server.player.email });
+  await onTablet.api.put("/push-token", ANDROID);
   return server;
 }
 
@@ -33,6 +40,7 @@ test("a push to an iPhone names the app, and carries its route as an object", as
       title: "T",
       message: "Text",
       sound: "default",
+      expiration: hoursOn(1).getTime() / 1000,
       data: { body: { url: "/conjunction/c1" } },
     },
   ]);
@@ -48,10 +56,62 @@ test("a push to Android has no topic, and carries its route as JSON", async () =
       tokens: [ANDROID.token],
       title: "T",
       message: "Text",
-      android: { priority: "high", notification: { channel_id: "events" } },
+      android: { priority: "high", ttl: "3600s", notification: { channel_id: "events" } },
       data: { body: '{"url":"/conjunction/c1"}' },
     },
   ]);
+});
+
+test.each([
+  ["with its event", 2, 2],
+  ["after a day, if its event is later", 100, 24],
+])("a push to a phone that is off expires %s", async (_, eventHour, expiryHour) => {
+  const server = await startWithTwoPhones();
+  await server.predict([approachIn(eventHour)]);
+  expect(sortBy(await server.announce(), ["platform"])).toMatchObject([
+    { expiration: hoursOn(expiryHour).getTime() / 1000 },
+    { android: { ttl: `${expiryHour * 3600}s` } },
+  ]);
+});
+
+test("pushes to 250 players share three requests", async () => {
+  const server = await startWithRelay();
+  await addCrowd(server, 249, "launch");
+  await server.predict([approachIn(30)]);
+
+  expect(await server.announce()).toHaveLength(250);
+  expect(server.relay.requests).toBe(3);
+});
+
+test("of a batch, only the push that failed is tried again", async () => {
+  const server = await startWithRelay();
+  await addCrowd(server, 3, "launch");
+  await server.predict([approachIn(30)]);
+  server.relay.errors = { [IPHONE.token]: "ServiceUnavailable" };
+  await server.announce();
+
+  server.relay.errors = {};
+
+  expect(await server.announce(0.1)).toMatchObject([{ tokens: [IPHONE.token] }]);
+});
+
+test.each([
+  ["is stuck", new Promise(() => {})],
+  ["is about to answer", Promise.resolve()],
+])("a push arrives once if the server stops while the relay %s", async (_, answered) => {
+  const server = await startWithRelay();
+  await server.predict([approachIn(30)]);
+  const stopping = new AbortController();
+  server.relay.onRequest = () => {
+    stopping.abort(new Error("Stopping"));
+    return answered;
+  };
+  await expect(server.announce(0, stopping.signal)).rejects.toThrow("Stopping");
+
+  server.relay.onRequest = async () => {};
+
+  expect(await server.announce(0.1)).toHaveLength(1);
+  expect(server.logLines.join("")).not.toContain("did not answer in time");
 });
 
 test("a push that failed goes out once when the relay is back", async () => {
@@ -78,8 +138,8 @@ test("a push that failed is given up once the player has read it in the inbox", 
 });
 
 test("pushes that failed do not use up the cap", async () => {
-  const server = await startAfterOutage([0.2, 0.4, 0.6, 0.8, 1].map((hour) => approachIn(hour)));
-  await server.predict(range(30, 36).map((hour) => approachIn(hour)));
+  const server = await startAfterOutage(fleetApproaches([0.2, 0.4, 0.6, 0.8, 1]));
+  await server.predict(fleetApproaches(range(30, 36)));
   expect(await server.announce(2)).toHaveLength(5);
 });
 
@@ -90,7 +150,7 @@ test("a relay that stays down is tried less and less often", async () => {
 
   for (const minute of range(16)) await server.announce(minute / 60);
 
-  expect(server.relay.requests).toBe([0, 1, 2, 4, 8].length);
+  expect(server.relay.requests).toBe([0, 1, 3, 7, 15].length);
 });
 
 test("a push that the relay silently drops is tried again", async () => {
@@ -105,9 +165,7 @@ test("a push that the relay silently drops is tried again", async () => {
 });
 
 test("a push that reached one of two phones is not repeated", async () => {
-  const server = await startWithRelay(IPHONE);
-  const onTablet = await createPlayer(server, { email: server.player.email });
-  await onTablet.api.put("/push-token", ANDROID);
+  const server = await startWithTwoPhones();
   server.relay.errors[ANDROID.token] = "Internal error encountered.";
   await server.predict([approachIn(30)]);
 
@@ -128,11 +186,11 @@ test("a failure is logged with its reason and without the token", async () => {
 
 test("a player who had no phone gets no backlog and a whole day's allowance", async () => {
   const server = await startWithRelay(null);
-  await server.predict(range(30, 35).map((hour) => approachIn(hour)));
+  await server.predict(fleetApproaches(range(30, 35)));
   await server.announce();
 
   await server.player.api.put("/push-token", IPHONE);
-  await server.predict(range(30, 36).map((hour) => approachIn(hour)));
+  await server.predict(fleetApproaches(range(30, 36)));
 
   expect(await server.announce(1)).toMatchObject([{ message: expect.stringContaining("08:00") }]);
 });

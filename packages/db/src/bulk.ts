@@ -3,6 +3,10 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { chunk } from "es-toolkit";
 
+import type { Executor } from "./client";
+
+const MAX_ROWS_PER_DELETE = 10_000;
+
 /** Splits rows so that building no one statement keeps requests waiting. */
 export function inBatches<Row>(rows: readonly Row[]): Row[][] {
   return chunk(rows, 1000);
@@ -34,4 +38,11 @@ export function offeredValues<Field extends string>(fields: readonly Field[]): R
     sql`excluded.${sql.identifier(toSnakeCase(field))}`,
   ]);
   return Object.fromEntries(entries);
+}
+
+/** Deletes in statements short enough for the statement timeout, however many rows match. */
+export async function deleteInBatches(db: Executor, table: PgTable, where: SQL): Promise<void> {
+  const batch = sql`select ctid from ${table} where ${where} limit ${MAX_ROWS_PER_DELETE}`;
+  const { rowCount } = await db.delete(table).where(sql`ctid = any(array(${batch}))`);
+  if (rowCount) await deleteInBatches(db, table, where);
 }

@@ -1,41 +1,119 @@
-import { ALERT_KINDS, type AlertKind, OBJECT_ALERT_KINDS } from "@skyglint/api/subscriptions";
-import { notifyFollowers, notifySubscribers } from "@skyglint/db/queries/audiences";
-import { type Notice, replaceStandingNotices } from "@skyglint/db/queries/notices";
+import { addHours, addSeconds } from "date-fns";
+import { chunk } from "es-toolkit";
+
+import type { AlertKind } from "@skyglint/api/subscriptions";
+import { inBatches } from "@skyglint/db/bulk";
+import {
+  deleteBackfills,
+  type Recipient,
+  selectBackfills,
+  selectRecipientsAmong,
+  selectRecipientsOfNotice,
+} from "@skyglint/db/queries/audiences";
+import { insertNotifications } from "@skyglint/db/queries/inbox";
+import { markAsDelivered, selectUndeliveredIds } from "@skyglint/db/queries/notices";
 
 import type { Context } from "../context";
 import { sendPushes } from "./pushes";
-import { listConjunctionNotices } from "./rules/conjunctions";
-import { listDecayNotices } from "./rules/decays";
-import { listLaunchNotices } from "./rules/launches";
-import { listNewObjectNotices } from "./rules/new-objects";
+import { updateConjunctionNotices } from "./rules/conjunctions";
+import { updateDecayNotices } from "./rules/decays";
+import { updateLaunchNotices } from "./rules/launches";
+import { updateNewObjectNotices } from "./rules/new-objects";
 
-/** A rule lists all that is worth telling at this moment, whoever has been told already. */
-const RULES: Record<AlertKind, (context: Context) => Promise<Notice[]>> = {
-  conjunction: listConjunctionNotices,
-  decay: listDecayNotices,
-  launch: listLaunchNotices,
-  new_object: listNewObjectNotices,
+const MAX_BACKFILLS_PER_QUERY = 100;
+
+/** A rule brings the notices of its kind up to date, whoever has been told already. */
+const RULES: Record<AlertKind, (context: Context) => Promise<void>> = {
+  conjunction: updateConjunctionNotices,
+  decay: updateDecayNotices,
+  launch: updateLaunchNotices,
+  new_object: updateNewObjectNotices,
 };
 
-async function applyRule(context: Context, kind: AlertKind): Promise<void> {
-  const { db, clock } = context;
-  const notices = await RULES[kind](context);
-  const now = clock.now();
-  const useful = notices.filter((notice) => notice.usefulUntil >= now);
-  await replaceStandingNotices(db, kind, useful, now);
-  if (OBJECT_ALERT_KINDS.includes(kind)) await notifyFollowers(db, kind, now);
-  await notifySubscribers(db, kind, now);
+async function fillInboxes({ db, clock, feeds }: Context, recipients: Recipient[]): Promise<void> {
+  for (const batch of inBatches(recipients)) {
+    feeds.stopSignal.throwIfAborted();
+    await insertNotifications(db, batch, clock.now());
+  }
 }
 
-/** Fills the inboxes by each rule, and then pushes. A rule that fails holds up nothing else. */
-export async function announceEvents(context: Context): Promise<void> {
-  const failed: AlertKind[] = [];
-  for (const kind of ALERT_KINDS) {
-    await applyRule(context, kind).catch((err) => {
-      context.log.error({ err, kind }, "A notification rule failed");
-      failed.push(kind);
-    });
+/** Gives new notices to everyone who wants them. */
+async function* applyRule(context: Context, kind: AlertKind): AsyncGenerator<void> {
+  const { db, clock } = context;
+  await RULES[kind](context);
+  for (const noticeId of await selectUndeliveredIds(db, kind, clock.now())) {
+    await fillInboxes(context, await selectRecipientsOfNotice(db, kind, noticeId));
+    await markAsDelivered(db, noticeId);
+    yield;
   }
-  await sendPushes(context);
-  if (failed.length > 0) throw new Error(`Nobody was told of these: ${failed.join(", ")}`);
+}
+
+/** Gives earlier notices to the players who have only just chosen them. */
+async function* backfillInboxes(context: Context): AsyncGenerator<void> {
+  const { db, clock } = context;
+  for (const backfills of chunk(await selectBackfills(db), MAX_BACKFILLS_PER_QUERY)) {
+    const ids = backfills.map((backfill) => backfill.id);
+    const userIds = backfills.map((backfill) => backfill.userId);
+    await fillInboxes(context, await selectRecipientsAmong(db, userIds, clock.now()));
+    await deleteBackfills(db, ids);
+    yield;
+  }
+}
+
+function sendUrgentPushes(context: Context): AsyncGenerator<void> {
+  return sendPushes(context, addHours(context.clock.now(), 1));
+}
+
+interface Step {
+  name: string;
+  timeSliceS: number;
+  /** Yields wherever its progress is saved, so that a fresh start carries on from there. */
+  run(context: Context): AsyncGenerator<void>;
+}
+
+const STEPS: Step[] = [
+  { name: "launches", timeSliceS: 5, run: (context) => applyRule(context, "launch") },
+  { name: "urgent pushes", timeSliceS: 60, run: sendUrgentPushes },
+  { name: "conjunctions", timeSliceS: 5, run: (context) => applyRule(context, "conjunction") },
+  { name: "decays", timeSliceS: 5, run: (context) => applyRule(context, "decay") },
+  { name: "new objects", timeSliceS: 5, run: (context) => applyRule(context, "new_object") },
+  { name: "backfills", timeSliceS: 5, run: backfillInboxes },
+];
+
+/** Waits until the inboxes are full, so that the daily cap chooses among all of a player's alerts. */
+const LAST_STEP: Step = { name: "other pushes", timeSliceS: 10, run: sendPushes };
+
+/** Gives false if the step was interrupted, and may have work left. */
+async function runTimeSlice(context: Context, step: Step): Promise<boolean> {
+  const { clock, feeds } = context;
+  const end = addSeconds(clock.now(), step.timeSliceS);
+  const work = step.run(context);
+  while (clock.now() < end) {
+    feeds.stopSignal.throwIfAborted();
+    if ((await work.next()).done) return true;
+  }
+  return false;
+}
+
+/**
+ * Runs the steps round-robin until all are done, so that no backlog keeps a launch waiting. A step
+ * that fails holds up no other.
+ */
+export async function announceEvents(context: Context): Promise<void> {
+  const failed = new Set<string>();
+  const attempt = (step: Step): Promise<boolean> =>
+    runTimeSlice(context, step).catch((err) => {
+      context.feeds.stopSignal.throwIfAborted();
+      context.log.error({ err, step: step.name }, "A notification step failed");
+      failed.add(step.name);
+      return true;
+    });
+
+  let isDone = false;
+  while (!isDone) {
+    const ended: boolean[] = [];
+    for (const step of STEPS) ended.push(await attempt(step));
+    isDone = ended.every(Boolean) && (await attempt(LAST_STEP));
+  }
+  if (failed.size > 0) throw new Error(`These steps failed: ${[...failed].join(", ")}`);
 }

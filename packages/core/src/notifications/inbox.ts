@@ -5,6 +5,7 @@ import type { Inbox, ReadMark } from "@skyglint/api/notifications";
 import { DAY_MS } from "@skyglint/astro/time";
 import { countUnread, selectInbox, updateAsRead } from "@skyglint/db/queries/inbox";
 import { deleteNoticesBefore } from "@skyglint/db/queries/notices";
+import { deletePushesSentBefore } from "@skyglint/db/queries/pushes";
 
 import type { Context } from "../context";
 import { readPage } from "../paging";
@@ -25,6 +26,7 @@ export function markAsRead({ db }: Context, userId: string, mark: ReadMark): Pro
   return updateAsRead(db, userId, mark);
 }
 
-export function pruneInboxes({ db, clock }: Context): Promise<void> {
-  return deleteNoticesBefore(db, subMilliseconds(clock.now(), KEPT_MS));
+export async function pruneInboxes({ db, clock }: Context): Promise<void> {
+  await deletePushesSentBefore(db, subMilliseconds(clock.now(), DAY_MS));
+  await deleteNoticesBefore(db, subMilliseconds(clock.now(), KEPT_MS));
 }

@@ -8,6 +8,7 @@ import {
   type SubscriptionChange,
 } from "@skyglint/api/subscriptions";
 import type { Executor } from "@skyglint/db/client";
+import { queueBackfill } from "@skyglint/db/queries/audiences";
 import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
 import { replaceSubscriptions, selectSubscriptions } from "@skyglint/db/queries/subscriptions";
 
@@ -45,6 +46,7 @@ export function changeSubscriptions(
     const choices = applyChanges(await selectSubscriptions(tx, userId), changes);
     await checkObjects(tx, choices);
     await replaceSubscriptions(tx, userId, choices);
+    await queueBackfill(tx, userId);
     return addDefaults(choices);
   });
 }

@@ -1,6 +1,7 @@
 import { difference, intersection, uniq } from "es-toolkit";
 
 import { MAX_FAVOURITES } from "@skyglint/api/saved";
+import { queueBackfill } from "@skyglint/db/queries/audiences";
 import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
 import {
   deleteFavourite,
@@ -31,6 +32,7 @@ export function addFavourites(
       tx,
       added.map((noradId) => ({ userId, noradId, createdAt: clock.now() })),
     );
+    if (added.length > 0) await queueBackfill(tx, userId);
     return { unknown: wanted.length - known.length, overLimit: known.length - added.length };
   });
 }

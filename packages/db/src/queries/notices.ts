@@ -1,17 +1,18 @@
-import { and, eq, inArray, lt, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, lt, not, type SQL, sql } from "drizzle-orm";
 
 import type { AlertKind } from "@skyglint/api/subscriptions";
 
-import { asRecordset, inBatches, isAmong } from "../bulk";
+import { asRecordset, deleteInBatches, inBatches, isAmong } from "../bulk";
 import type { Executor } from "../client";
 import { takeTurn } from "../locks";
-import { notices } from "../schema/notifications";
+import { notices, notifications } from "../schema/notifications";
 
 export type StoredNotice = typeof notices.$inferSelect;
-export type Notice = Omit<StoredNotice, "id" | "kind" | "standing" | "createdAt">;
+export type Notice = Omit<typeof notices.$inferInsert, "kind" | "delivered" | "createdAt">;
 
-export function isStanding(kind: AlertKind): SQL | undefined {
-  return and(eq(notices.kind, kind), notices.standing);
+/** Matches the notices that are still worth telling. */
+export function isCurrent(now: Date): SQL<boolean> {
+  return sql`(${notices.standing} and ${gte(notices.usefulUntil, now)})`;
 }
 
 /** Everything that was ever said of these events, oldest first. */
@@ -27,28 +28,33 @@ export function selectNotices(
     .orderBy(notices.id);
 }
 
-/** Stores those that are new, as not yet standing, and brings the others up to date. */
+/**
+ * Stores those that are new, and brings the others up to date. One that had been called off is
+ * delivered again, to whoever has chosen it since.
+ */
 export async function saveNotices(
   db: Executor,
   kind: AlertKind,
-  current: Notice[],
+  changed: Notice[],
   now: Date,
 ): Promise<void> {
-  const rows = current.map((notice) => ({ ...notice, kind, standing: false, createdAt: now }));
+  const rows = changed.map((notice) => ({ ...notice, kind, createdAt: now }));
+  const columns = ["title", "body", "url", "event_at", "miss_km", "useful_until", "standing"];
+  const stored = sql.raw(columns.map((column) => `notices.${column}`).join());
+  const offered = sql.raw(columns.map((column) => `excluded.${column}`).join());
   for (const batch of inBatches(rows)) {
     // Drizzle cannot leave the generated id out of an insert from a query.
     await db.execute(sql`
-      insert into notices (kind, event, stage, title, body, url, norad_ids, useful_until, standing, created_at)
-      select kind, event, stage, title, body, url, "noradIds", "usefulUntil", standing, "createdAt"
+      insert into notices (kind, event, stage, title, body, url, norad_ids, event_at, miss_km, useful_until, standing, created_at)
+      select kind, event, stage, title, body, url, "noradIds", "eventAt", "missKm", "usefulUntil", standing, "createdAt"
       from (${asRecordset(notices, batch)}) as offered
       on conflict (kind, event, stage) do update
-      set (title, body, url, useful_until) = (excluded.title, excluded.body, excluded.url, excluded.useful_until)
-      where (notices.title, notices.body, notices.url, notices.useful_until)
-        <> (excluded.title, excluded.body, excluded.url, excluded.useful_until)`);
+      set (${sql.raw(columns.join())}) = (${offered}), delivered = notices.delivered and notices.standing
+      where (${stored}) is distinct from (${offered})`);
   }
 }
 
-/** Makes these the only notices of their kind that stand. */
+/** Saves these, and calls off every other notice of their kind. */
 export async function replaceStandingNotices(
   db: Executor,
   kind: AlertKind,
@@ -56,7 +62,7 @@ export async function replaceStandingNotices(
   now: Date,
 ): Promise<void> {
   const keys = current.map(({ event, stage }) => `${event} ${stage}`);
-  const isCurrent = isAmong(sql`${notices.event} || ' ' || ${notices.stage}`, keys);
+  const isListed = isAmong(sql`${notices.event} || ' ' || ${notices.stage}`, keys);
 
   await db.transaction(async (tx) => {
     await takeTurn(tx, `${kind} notices`);
@@ -64,15 +70,32 @@ export async function replaceStandingNotices(
     await tx
       .update(notices)
       .set({ standing: false })
-      .where(and(isStanding(kind), not(isCurrent)));
-    await tx
-      .update(notices)
-      .set({ standing: true })
-      .where(and(eq(notices.kind, kind), not(notices.standing), isCurrent));
+      .where(and(eq(notices.kind, kind), notices.standing, not(isListed)));
   });
+}
+
+/** Nearest deadline first. */
+export async function selectUndeliveredIds(
+  db: Executor,
+  kind: AlertKind,
+  now: Date,
+): Promise<number[]> {
+  const rows = await db
+    .select({ id: notices.id })
+    .from(notices)
+    .where(and(eq(notices.kind, kind), isCurrent(now), not(notices.delivered)))
+    .orderBy(notices.usefulUntil, notices.id);
+  return rows.map((row) => row.id);
+}
+
+export async function markAsDelivered(db: Executor, id: number): Promise<void> {
+  await db.update(notices).set({ delivered: true }).where(eq(notices.id, id));
 }
 
 /** They leave every inbox too. */
 export async function deleteNoticesBefore(db: Executor, time: Date): Promise<void> {
-  await db.delete(notices).where(lt(notices.usefulUntil, time));
+  const isOld = lt(notices.usefulUntil, time);
+  const oldIds = db.select({ id: notices.id }).from(notices).where(isOld);
+  await deleteInBatches(db, notifications, inArray(notifications.noticeId, oldIds));
+  await deleteInBatches(db, notices, isOld);
 }

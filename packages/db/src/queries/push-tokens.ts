@@ -1,7 +1,9 @@
 import { and, desc, eq, gt, sql } from "drizzle-orm";
+import { groupBy } from "es-toolkit";
 
 import type { DeviceToken } from "@skyglint/api/notifications";
 
+import { isAmong } from "../bulk";
 import type { Executor } from "../client";
 import { pushTokens } from "../schema/notifications";
 import { sessions } from "../schema/users";
@@ -28,17 +30,24 @@ export async function savePushToken(
   });
 }
 
-/** Those of the latest sessions. Sessions run on real time, so the database's clock ends them. */
-export function selectPushTokens(db: Executor, userId: string): Promise<DeviceToken[]> {
-  return db
-    .select({ platform: pushTokens.platform, token: pushTokens.token })
+/**
+ * For each user, those of their latest sessions. Sessions run on real time, so the database's clock
+ * ends them.
+ */
+export async function selectPushTokens(
+  db: Executor,
+  userIds: readonly string[],
+): Promise<DeviceToken[][]> {
+  const rows = await db
+    .select({ userId: sessions.userId, platform: pushTokens.platform, token: pushTokens.token })
     .from(pushTokens)
     .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
-    .where(and(eq(sessions.userId, userId), gt(sessions.expiresAt, sql`now()`)))
-    .orderBy(desc(sessions.updatedAt))
-    .limit(MAX_PHONES);
+    .where(and(isAmong(sessions.userId, userIds), gt(sessions.expiresAt, sql`now()`)))
+    .orderBy(desc(sessions.updatedAt));
+  const byUser = groupBy(rows, (row) => row.userId);
+  return userIds.map((userId) => byUser[userId]?.slice(0, MAX_PHONES) ?? []);
 }
 
-export async function deletePushToken(db: Executor, token: string): Promise<void> {
-  await db.delete(pushTokens).where(eq(pushTokens.token, token));
+export async function deletePushTokens(db: Executor, tokens: string[]): Promise<void> {
+  await db.delete(pushTokens).where(isAmong(pushTokens.token, tokens));
 }

@@ -1,100 +1,88 @@
-import { and, desc, eq, inArray, lte, sql } from "drizzle-orm";
+import { and, eq, gte, isNull, lt, lte, or, sql } from "drizzle-orm";
+import { keyBy, uniq } from "es-toolkit";
 
+import { deleteInBatches, isAmong } from "../bulk";
 import type { Executor } from "../client";
 import { takeTurn } from "../locks";
-import { notices, notifications } from "../schema/notifications";
+import { notices, notifications, pushes } from "../schema/notifications";
+import { isCurrent, type StoredNotice } from "./notices";
 
-/** Held while pushes are queued or taken, so that two instances cannot pass the cap between them. */
-const QUEUE_LOCK = "pushes";
+type PushRow = typeof pushes.$inferSelect;
 
-export interface PushAllowance {
-  now: Date;
-  dayStart: Date;
-  perDay: number;
+export interface Push extends Pick<PushRow, "id" | "userId" | "followedIds" | "failures"> {
+  notice: StoredNotice;
+  sent: boolean;
+  /** Its event is over or called off, or the player has read it in the inbox. */
+  obsolete: boolean;
 }
 
-/**
- * Queues as many of each player's unsent pushes as the day's allowance has room for: those about
- * what they follow first, then the most pressing. The rest, and any that are read or no longer
- * useful, stay in the inbox only.
- */
-export async function queuePushes(
+/** So that two instances cannot pass a player's limits between them. */
+export function lockPushQueue(tx: Executor): Promise<void> {
+  return takeTurn(tx, "pushes");
+}
+
+/** The head of the queue: nearest deadline first. */
+export function selectDuePushes(
   db: Executor,
-  { now, dayStart, perDay }: PushAllowance,
-): Promise<void> {
-  await db.transaction(async (tx) => {
-    await takeTurn(tx, QUEUE_LOCK);
-    await tx.execute(sql`
-      with unsent as (
-        select notice_id, user_id, followed, useful_until, standing and useful_until >= ${now} and not read as useful
-        from notifications join notices on notices.id = notice_id
-        where push in ('waiting', 'queued')
-      ), judged as (
-        select notice_id, user_id, useful and ${perDay} >=
-          row_number() over (partition by user_id order by useful desc, followed desc, useful_until, notice_id)
-          + (select count(*) from notifications where user_id = unsent.user_id and push = 'sent' and push_at >= ${dayStart})
-          as fits
-        from unsent
-      )
-      update notifications set push = case when fits then 'queued' else 'skipped' end
-      from judged
-      where (notifications.notice_id, notifications.user_id) = (judged.notice_id, judged.user_id)`);
-  });
-}
-
-export interface TakenPush {
-  noticeId: number;
-  userId: string;
-  title: string;
-  body: string;
-  url: string;
-  /** When it reached the inbox. */
-  createdAt: Date;
-}
-
-/** Marks some queued pushes as sent before they are, so that a crash cannot make one go out twice. */
-export function takePushes(db: Executor, count: number, now: Date): Promise<TakenPush[]> {
-  const { noticeId, userId, followed, push, pushAt } = notifications;
-  const { title, body, url } = notices;
-  const due = db
-    .select({ noticeId, userId })
-    .from(notifications)
-    .where(and(eq(push, "queued"), lte(pushAt, now)))
-    .orderBy(desc(followed), desc(noticeId))
+  count: number,
+  now: Date,
+  maxDeadline?: Date,
+): Promise<Pick<Push, "id" | "userId">[]> {
+  return db
+    .select({ id: pushes.id, userId: pushes.userId })
+    .from(pushes)
+    .where(
+      and(
+        isNull(pushes.sentAt),
+        lte(pushes.dueAt, now),
+        maxDeadline && lte(pushes.deadline, maxDeadline),
+      ),
+    )
+    .orderBy(pushes.deadline, pushes.id)
     .limit(count);
-  const markAsSent = db
-    .update(notifications)
-    .set({ push: "sent", pushAt: now })
-    .where(inArray(sql`(${noticeId}, ${userId})`, due))
-    .returning();
-  const taken = db.$with("taken").as(markAsSent);
-
-  return db.transaction(async (tx) => {
-    await takeTurn(tx, QUEUE_LOCK);
-    return tx
-      .with(taken)
-      .select({
-        noticeId: taken.noticeId,
-        userId: taken.userId,
-        createdAt: taken.createdAt,
-        title,
-        body,
-        url,
-      })
-      .from(taken)
-      .innerJoin(notices, eq(notices.id, taken.noticeId))
-      .orderBy(desc(taken.followed), notices.usefulUntil, notices.id);
-  });
 }
 
-/** For a push that did not go out after all. Without a time to retry, it is given up. */
-export async function returnPush(
-  db: Executor,
-  { noticeId, userId }: TakenPush,
-  retryAt?: Date,
-): Promise<void> {
-  await db
-    .update(notifications)
-    .set(retryAt ? { push: "waiting", pushAt: retryAt } : { push: "skipped" })
+/** Locks what these players have queued or were sent since `dayStart`, unless it is being deleted. */
+export async function lockPushesOf(
+  tx: Executor,
+  userIds: string[],
+  { now, dayStart }: { now: Date; dayStart: Date },
+): Promise<Push[]> {
+  const { id, userId, noticeId, followedIds, failures, sentAt } = pushes;
+  const isRead = tx
+    .select({ read: notifications.read })
+    .from(notifications)
     .where(and(eq(notifications.noticeId, noticeId), eq(notifications.userId, userId)));
+  const obsolete = sql<boolean>`not ${isCurrent(now)} or ${isRead}`;
+  const sent = sql<boolean>`${sentAt} is not null`;
+  const rows = await tx
+    .select({ id, userId, noticeId, followedIds, failures, sent, obsolete })
+    .from(pushes)
+    .innerJoin(notices, eq(notices.id, noticeId))
+    .where(and(isAmong(userId, userIds), or(isNull(sentAt), gte(sentAt, dayStart))))
+    .for("update", { of: pushes, skipLocked: true });
+
+  // Thousands of pushes share a few notices, so each is read once.
+  const noticeIds = uniq(rows.map((row) => row.noticeId));
+  const shared = await tx.select().from(notices).where(isAmong(notices.id, noticeIds));
+  const noticesById = keyBy(shared, (notice) => notice.id);
+  return rows.map((row) => ({ ...row, notice: noticesById[row.noticeId]! }));
+}
+
+export async function updatePushes(
+  db: Executor,
+  chosen: Push[],
+  change: Partial<Pick<PushRow, "dueAt" | "failures" | "sentAt">>,
+): Promise<void> {
+  const ids = chosen.map((push) => push.id);
+  if (ids.length > 0) await db.update(pushes).set(change).where(isAmong(pushes.id, ids));
+}
+
+export async function deletePushes(db: Executor, chosen: Push[]): Promise<void> {
+  const ids = chosen.map((push) => push.id);
+  if (ids.length > 0) await db.delete(pushes).where(isAmong(pushes.id, ids));
+}
+
+export function deletePushesSentBefore(db: Executor, time: Date): Promise<void> {
+  return deleteInBatches(db, pushes, lt(pushes.sentAt, time));
 }

@@ -2,6 +2,7 @@ import { and, eq, isNull, not, type SQL } from "drizzle-orm";
 
 import type { AlertKind, Subscription } from "@skyglint/api/subscriptions";
 
+import { isAmong } from "../bulk";
 import type { Executor } from "../client";
 import { subscriptions } from "../schema/notifications";
 
@@ -25,7 +26,7 @@ export async function replaceSubscriptions(
 }
 
 /** Matches the subscriptions to every event of a kind. */
-export function wantsEvery(kind: AlertKind): SQL | undefined {
+function wantsEvery(kind: AlertKind): SQL | undefined {
   return and(
     eq(subscriptions.kind, kind),
     isNull(subscriptions.noradId),
@@ -35,5 +36,18 @@ export function wantsEvery(kind: AlertKind): SQL | undefined {
 }
 
 export async function hasSubscribers(db: Executor, kind: AlertKind): Promise<boolean> {
-  return (await db.$count(subscriptions, wantsEvery(kind))) > 0;
+  return (await db.select().from(subscriptions).where(wantsEvery(kind)).limit(1)).length > 0;
+}
+
+/** Those of these users who want every event of a kind. */
+export async function selectSubscriberIds(
+  db: Executor,
+  kind: AlertKind,
+  userIds: string[],
+): Promise<string[]> {
+  const rows = await db
+    .select({ userId: subscriptions.userId })
+    .from(subscriptions)
+    .where(and(isAmong(subscriptions.userId, userIds), wantsEvery(kind)));
+  return rows.map((row) => row.userId);
 }

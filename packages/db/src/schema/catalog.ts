@@ -56,6 +56,7 @@ export const objects = pgTable(
     index().on(table.revision),
     index().on(table.addedAt),
     index("objects_designator_prefix").on(sql`left(${table.intlDesignator}, 8)`),
+    index("objects_host_or_self").on(sql`coalesce(${table.hostId}, ${table.noradId})`),
   ],
 );
 

@@ -2,6 +2,8 @@ import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
+  doublePrecision,
+  foreignKey,
   index,
   integer,
   pgTable,
@@ -32,7 +34,12 @@ export const subscriptions = pgTable(
   },
   (table) => [
     index("subscriptions_user").on(table.userId),
-    index("subscriptions_topic").on(table.noradId, table.kind),
+    index("subscriptions_topic")
+      .on(table.noradId, table.kind)
+      .where(sql`${table.enabled} and not ${table.favouritesOnly}`),
+    index("subscriptions_muted")
+      .on(table.userId)
+      .where(sql`not ${table.enabled}`),
   ],
 );
 
@@ -60,14 +67,22 @@ export const notices = pgTable(
     url: text().notNull(),
     /** The objects whose followers are told. */
     noradIds: integer().array().notNull(),
+    /** The event's time, from which a change is measured. */
+    eventAt: instant().notNull(),
+    /** Only for a close approach that is still predicted. */
+    missKm: doublePrecision(),
     usefulUntil: instant().notNull(),
-    /** False once the event is over or called off, or a later stage has replaced this one. */
+    /** False once the event is called off, or a later stage has replaced this one. */
     standing: boolean().notNull(),
+    /** Whether it has reached the inbox of everyone who wanted it at the time. */
+    delivered: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex("notices_stage").on(table.kind, table.event, table.stage),
-    index("notices_standing").on(table.kind, table.standing),
+    index("notices_standing")
+      .on(table.kind, table.usefulUntil)
+      .where(sql`${table.standing}`),
   ],
 );
 
@@ -83,21 +98,44 @@ export const notifications = pgTable(
     followed: boolean().notNull(),
     createdAt: instant().notNull(),
     read: boolean().notNull().default(false),
-    /** A push waits until the daily cap has either queued or skipped it. A failed one waits again. */
-    push: text({ enum: ["waiting", "queued", "sent", "skipped"] })
-      .notNull()
-      .default("waiting"),
-    /** When the push was sent, or else the earliest time for its next try. */
-    pushAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.noticeId, table.userId] }),
     index("notifications_inbox").on(table.userId, table.createdAt),
-    index("notifications_sent")
-      .on(table.userId, table.pushAt)
-      .where(sql`${table.push} = 'sent'`),
-    index("notifications_unsent")
-      .on(table.push, table.followed, table.noticeId)
-      .where(sql`${table.push} in ('waiting', 'queued')`),
+  ],
+);
+
+/** A queue of players whose choices have changed, and who may lack notices already delivered. */
+export const inboxBackfills = pgTable("inbox_backfills", {
+  id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
+  userId: userReference(),
+});
+
+/** The push queue. A sent push stays for a day, to count towards the limits. */
+export const pushes = pgTable(
+  "pushes",
+  {
+    id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
+    userId: uuid().notNull(),
+    noticeId: bigint({ mode: "number" }).notNull(),
+    /** Those of the notice's objects that the player follows. */
+    followedIds: integer().array().notNull(),
+    /** The queue's order: the notice's `usefulUntil`, copied for the index. */
+    deadline: instant().notNull(),
+    /** The earliest time for its next try. */
+    dueAt: instant().notNull(),
+    failures: integer().notNull().default(0),
+    sentAt: instant(),
+  },
+  (table) => [
+    foreignKey({
+      name: "pushes_notification",
+      columns: [table.noticeId, table.userId],
+      foreignColumns: [notifications.noticeId, notifications.userId],
+    }).onDelete("cascade"),
+    index("pushes_user").on(table.userId, table.noticeId),
+    index("pushes_queue")
+      .on(table.deadline, table.id)
+      .where(sql`${table.sentAt} is null`),
   ],
 );

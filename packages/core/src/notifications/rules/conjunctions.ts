@@ -1,26 +1,51 @@
+import { subHours } from "date-fns";
+
 import {
   type FollowedConjunction,
-  selectFollowedConjunctions,
+  selectChangedConjunctions,
 } from "@skyglint/db/queries/audiences";
-import type { Notice } from "@skyglint/db/queries/notices";
+import { type Notice, saveNotices } from "@skyglint/db/queries/notices";
 
 import type { Context } from "../../context";
 import { formatMoment } from "./wording";
 
 const CLOSE_KM = 1;
 
-function toNotice({ id, tca, missKm, primary, secondary }: FollowedConjunction): Notice {
+/** An approach may be withdrawn just before its time, and the inbox must still come to say so. */
+const LOOK_BACK_HOURS = 24;
+
+function describeApproach(conjunction: FollowedConjunction): Pick<Notice, "title" | "body"> {
+  const { tca, missKm, withdrawnAt, primary, secondary, notice } = conjunction;
+  const pair = `${primary.name} and ${secondary.name}`;
+  if (withdrawnAt) {
+    return {
+      title: "Close approach withdrawn",
+      body: `${pair} are no longer predicted to pass closely on ${formatMoment(tca)}.`,
+    };
+  }
+  const body = `${pair} are predicted to pass ${Math.round(missKm * 1000)} m apart on ${formatMoment(tca)}.`;
+  if (!notice) return { title: "Close approach ahead", body };
+  return body === notice.body ? notice : { title: "Close approach revised", body };
+}
+
+function toNotice(conjunction: FollowedConjunction): Notice {
+  const { id, tca, missKm, withdrawnAt, primary, secondary } = conjunction;
   return {
+    ...describeApproach(conjunction),
     event: id,
     stage: "predicted",
-    title: "Close approach ahead",
-    body: `${primary.name} and ${secondary.name} are predicted to pass ${Math.round(missKm * 1000)} m apart on ${formatMoment(tca)}.`,
     url: `/conjunction/${id}`,
     noradIds: [primary.noradId, secondary.noradId],
+    eventAt: tca,
+    missKm: withdrawnAt ? null : missKm,
     usefulUntil: tca,
+    standing: !withdrawnAt && missKm < CLOSE_KM,
   };
 }
 
-export async function listConjunctionNotices({ db, clock }: Context): Promise<Notice[]> {
-  return (await selectFollowedConjunctions(db, CLOSE_KM, clock.now())).map(toNotice);
+/** Reads only what has changed, since thousands of approaches stand at once. */
+export async function updateConjunctionNotices({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  const changed = await selectChangedConjunctions(db, CLOSE_KM, subHours(now, LOOK_BACK_HOURS));
+  await saveNotices(db, "conjunction", changed.map(toNotice), now);
 }

@@ -1,11 +1,11 @@
-import { formatDistanceStrict } from "date-fns";
-import { groupBy, partition } from "es-toolkit";
+import { addHours, formatDistanceStrict } from "date-fns";
+import { groupBy } from "es-toolkit";
 
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 import { type DecayRow, selectComingDecays } from "@skyglint/db/queries/decays";
 import {
   type Notice,
-  saveNotices,
+  replaceStandingNotices,
   selectNotices,
   type StoredNotice,
 } from "@skyglint/db/queries/notices";
@@ -31,6 +31,10 @@ function describeEstimate({ predictedAt, windowHours }: DecayRow): string {
   return `It is estimated to re-enter the atmosphere on ${when}, give or take ${window}.`;
 }
 
+function getWindowEnd({ predictedAt, windowHours }: DecayRow): Date {
+  return addHours(predictedAt, windowHours);
+}
+
 function toNotice(decay: DecayRow, stage: string, headline: string): Notice {
   return {
     event: String(decay.noradId),
@@ -39,7 +43,9 @@ function toNotice(decay: DecayRow, stage: string, headline: string): Notice {
     body: describeEstimate(decay),
     url: `/decay/${decay.noradId}`,
     noradIds: [decay.noradId],
-    usefulUntil: decay.predictedAt,
+    eventAt: decay.predictedAt,
+    usefulUntil: getWindowEnd(decay),
+    standing: stage !== FIRST_SEEN,
   };
 }
 
@@ -51,25 +57,22 @@ function chooseNotice(decay: DecayRow, earlier: StoredNotice[], nowMs: number): 
   const last = earlier.at(-1);
   if (!last) return toNotice(decay, FIRST_SEEN, "Re-entry estimate");
 
-  const hasMoved = Math.abs(predictedMs - last.usefulUntil.getTime()) > CHANGE_MS;
+  const hasMoved = Math.abs(predictedMs - last.eventAt.getTime()) > CHANGE_MS;
   const changes = earlier.filter(({ stage }) => stage.startsWith(CHANGED));
   const changedLately = changes.some(({ createdAt }) => nowMs - createdAt.getTime() < DAY_MS);
-  if (!hasMoved || changedLately) return last;
+  if (!hasMoved || changedLately)
+    return { ...last, usefulUntil: getWindowEnd(decay), standing: last.stage !== FIRST_SEEN };
   return toNotice(decay, `${CHANGED} since ${last.id}`, "New re-entry estimate");
 }
 
-export async function listDecayNotices({ db, clock }: Context): Promise<Notice[]> {
+export async function updateDecayNotices({ db, clock }: Context): Promise<void> {
   const now = clock.now();
-  const decays = (await selectComingDecays(db, now, ALL_DECAYS)).filter(
-    ({ predictedAt }) => predictedAt > now,
-  );
+  const decays = await selectComingDecays(db, now, ALL_DECAYS);
   const events = decays.map(({ noradId }) => String(noradId));
   const earlier = groupBy(await selectNotices(db, "decay", events), ({ event }) => event);
 
   const notices = decays.map((decay) =>
     chooseNotice(decay, earlier[decay.noradId] ?? [], now.getTime()),
   );
-  const [silent, announced] = partition(notices, ({ stage }) => stage === FIRST_SEEN);
-  await saveNotices(db, "decay", silent, now);
-  return announced;
+  await replaceStandingNotices(db, "decay", notices, now);
 }

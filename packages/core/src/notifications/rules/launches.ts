@@ -2,64 +2,85 @@ import { addHours, addMinutes, subMinutes } from "date-fns";
 import { compact } from "es-toolkit";
 
 import { isGoodToTheHour, type LaunchStatus, type LaunchSummary } from "@skyglint/api/launches";
-import { type Notice, selectNotices } from "@skyglint/db/queries/notices";
+import { HOUR_MS } from "@skyglint/astro/time";
+import {
+  type Notice,
+  replaceStandingNotices,
+  selectNotices,
+  type StoredNotice,
+} from "@skyglint/db/queries/notices";
 import { hasSubscribers } from "@skyglint/db/queries/subscriptions";
 
 import type { Context } from "../../context";
 import { listScheduleBetween } from "../../launches/read";
-import { refreshLaunch } from "../../launches/refresh";
+import { refreshIfOverdue } from "../../launches/refresh";
 import { formatMoment } from "./wording";
 
-const LIFTOFF = "liftoff";
 const LIFTOFF_NEWS_MINUTES = 30;
-const UNDER_WAY: LaunchStatus[] = ["in_flight", "success", "deployed"];
 
-function chooseNotice(launch: LaunchSummary, now: Date): Notice | null {
+/** A launch that moves further than this is a new attempt. */
+const MAX_SLIP_MS = HOUR_MS;
+
+/** Not a failure, which may never have left the pad. */
+const LIFTED_OFF: LaunchStatus[] = ["in_flight", "success", "deployed", "partial_failure"];
+
+/** Each attempt has stages of its own, so it is announced afresh and rewrites no earlier one. */
+function identifyStage(
+  name: string,
+  date: Date,
+  earlier: StoredNotice[],
+): Pick<Notice, "stage" | "eventAt"> {
+  const same = earlier.findLast(
+    ({ stage, eventAt }) =>
+      stage.startsWith(name) && Math.abs(date.getTime() - eventAt.getTime()) <= MAX_SLIP_MS,
+  );
+  return { stage: same?.stage ?? `${name} ${date.toISOString()}`, eventAt: same?.eventAt ?? date };
+}
+
+function chooseNotice(launch: LaunchSummary, earlier: StoredNotice[], now: Date): Notice | null {
   const { id, name, status, vehicle, site } = launch;
   const date = new Date(launch.date);
-  if (!isGoodToTheHour(launch.precision) || date > addHours(now, 1)) return null;
+  if (!isGoodToTheHour(launch.precision)) return null;
 
-  const about = { event: id, url: `/launch/${id}`, noradIds: [] };
+  const about = { event: id, url: `/launch/${id}`, noradIds: [], standing: true };
   const whereAndWhen = `from ${site} on ${formatMoment(date)}`;
-  if (date > now) {
-    if (status !== "go") return null;
+  if (status === "go" && date > now && date <= addHours(now, 1)) {
     return {
       ...about,
-      stage: "an hour before",
+      ...identifyStage("an hour before", date, earlier),
       title: `Launch within the hour: ${name}`,
       body: `${vehicle} is set to lift off ${whereAndWhen}.`,
       usefulUntil: date,
     };
   }
-  if (status !== "go" && !UNDER_WAY.includes(status)) return null;
+  if (!LIFTED_OFF.includes(status) || date > now) return null;
   return {
     ...about,
-    stage: LIFTOFF,
+    ...identifyStage("liftoff", date, earlier),
     title: `Liftoff: ${name}`,
-    body: `${vehicle} ${status === "go" ? "was go for liftoff" : "lifted off"} ${whereAndWhen}.`,
+    body: `${vehicle} lifted off ${whereAndWhen}.`,
     usefulUntil: addMinutes(date, LIFTOFF_NEWS_MINUTES),
   };
 }
 
-/** Our schedule can be a quarter of an hour old, and launches are scrubbed in their last seconds. */
-async function confirmLiftoff(context: Context, notice: Notice): Promise<Notice | null> {
-  const earlier = await selectNotices(context.db, "launch", [notice.event]);
-  if (earlier.some(({ stage, standing }) => stage === LIFTOFF && standing)) return notice;
-  const launch = await refreshLaunch(context, notice.event);
-  return launch && chooseNotice(launch, context.clock.now());
+/** The launches whose time would bring an alert between now and `until`. */
+function listLaunchesUntil(context: Context, until: Date): Promise<LaunchSummary[]> {
+  const from = subMinutes(context.clock.now(), LIFTOFF_NEWS_MINUTES);
+  return listScheduleBetween(context, from, addHours(until, 1));
 }
 
-export async function listLaunchNotices(context: Context): Promise<Notice[]> {
-  if (!(await hasSubscribers(context.db, "launch"))) return [];
-  const now = context.clock.now();
-  const launches = await listScheduleBetween(
-    context,
-    subMinutes(now, LIFTOFF_NEWS_MINUTES),
-    addHours(now, 1),
-  );
-  const notices = launches.map(async (launch) => {
-    const notice = chooseNotice(launch, now);
-    return notice?.stage === LIFTOFF ? confirmLiftoff(context, notice) : notice;
+export async function expectsLaunchAlert(context: Context, until: Date): Promise<boolean> {
+  const launches = await listLaunchesUntil(context, until);
+  return launches.some(({ status, precision }) => status === "go" && isGoodToTheHour(precision));
+}
+
+export async function updateLaunchNotices(context: Context): Promise<void> {
+  const { db, clock } = context;
+  const isWanted = await hasSubscribers(db, "launch");
+  const launches = isWanted ? await listLaunchesUntil(context, clock.now()) : [];
+  const notices = launches.map(async (scheduled) => {
+    const launch = await refreshIfOverdue(context, scheduled);
+    return chooseNotice(launch, await selectNotices(db, "launch", [launch.id]), clock.now());
   });
-  return compact(await Promise.all(notices));
+  await replaceStandingNotices(db, "launch", compact(await Promise.all(notices)), clock.now());
 }

@@ -3,7 +3,7 @@ import { groupBy } from "es-toolkit";
 
 import { type NewObject, selectNewObjects } from "@skyglint/db/queries/catalog";
 import { selectLaunchIdOfObject } from "@skyglint/db/queries/launch-objects";
-import type { Notice } from "@skyglint/db/queries/notices";
+import { type Notice, replaceStandingNotices } from "@skyglint/db/queries/notices";
 
 import type { Context } from "../../context";
 
@@ -33,14 +33,17 @@ async function toNotice({ db }: Context, objects: NewObject[]): Promise<Notice> 
     body: `${listNames(objects)}, from launch ${nameLaunch(first)}.`,
     url: launchId ? `/launch/${launchId}` : `/object/${first.noradId}`,
     noradIds: [],
+    eventAt: first.addedAt,
     usefulUntil: addHours(first.addedAt, NEWS_HOURS),
+    standing: true,
   };
 }
 
-export async function listNewObjectNotices(context: Context): Promise<Notice[]> {
-  const objects = await selectNewObjects(context.db, subHours(context.clock.now(), NEWS_HOURS));
+export async function updateNewObjectNotices(context: Context): Promise<void> {
+  const now = context.clock.now();
+  const objects = await selectNewObjects(context.db, subHours(now, NEWS_HOURS));
   const groups = groupBy(objects, (object) => `${object.importId} ${nameLaunch(object)}`);
   const notices: Notice[] = [];
   for (const group of Object.values(groups)) notices.push(await toNotice(context, group));
-  return notices;
+  await replaceStandingNotices(context.db, "new_object", notices, now);
 }

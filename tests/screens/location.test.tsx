@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+
 import { openApp } from "../support/app/open-app";
 import { pressButtons } from "../support/app/press";
 import { serverForFile } from "../support/app/server";
 
-const server = serverForFile({ jobs: [] });
+const server = serverForFile({ jobs: ["catalog"] });
 const USE_DEVICE = "Use my phone’s location";
 
 function openLocation(options) {
@@ -15,6 +17,15 @@ function openLocation(options) {
 async function openForm(name) {
   const app = await openLocation({ offline: true });
   await pressButtons(app, name);
+  return app;
+}
+
+/** Three hours after the last fix. */
+async function openWithStalePlace(options) {
+  const app = await openApp(server, options);
+  await screen.findByRole("button", { name: "Your location" });
+  app.phone.location.fix = null;
+  await app.advance(3 * HOUR_MS);
   return app;
 }
 
@@ -68,6 +79,50 @@ test("a phone with no fix says so, and the chosen city stays", async () => {
 
   expect(await screen.findByText(/^Your phone could not find where it is/)).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Tokyo" })).toBeOnTheScreen();
+});
+
+test("the place follows a phone that travels with the app open", async () => {
+  const app = await openApp(server, { route: "/location" });
+  await screen.findByLabelText("Locator: JO22ma");
+
+  app.phone.location.fix.latDeg = 52.1;
+  await app.advance(5 * MINUTE_MS);
+
+  expect(await screen.findByLabelText("Coordinates: 52.10° N, 5.00° E")).toBeOnTheScreen();
+});
+
+test.each([
+  ["/", "Located 3 hours ago"],
+  ["/sky", "Shown for where you were 3 hours ago."],
+  ["/tonight", "Shown for where you were 3 hours ago."],
+  ["/profile", "Last found 3 hours ago"],
+  ["/location", /^Your phone was here 3 hours ago/],
+])("%s gives the age of a stale place", async (route, text) => {
+  const app = await openWithStalePlace();
+
+  await app.go(route);
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test("there are no check-ins from a stale place", async () => {
+  const app = await openWithStalePlace({ player: await server.createPlayer() });
+
+  await app.go("/sky?spot=1");
+
+  expect(await screen.findByText(/^Check-ins are off until your phone finds/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Targets")).toBeNull();
+});
+
+test("a lapsed “Allow once” can be given again", async () => {
+  const app = await openApp(server, { route: "/location" });
+  await screen.findByRole("heading", { name: "Your location" });
+  await app.setPermission("location", "askable");
+  await screen.findByRole("heading", { name: "Last known location" });
+
+  await pressButtons(app, USE_DEVICE);
+
+  expect(await screen.findByRole("heading", { name: "Your location" })).toBeOnTheScreen();
 });
 
 test("an approximate location is explained", async () => {

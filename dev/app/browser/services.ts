@@ -56,7 +56,7 @@ export function createBrowserServices(
     storage: openStorage(DATA_SOURCE),
     system: createBrowserSystem(openPanel),
   };
-  // Stand-ins forget their permissions on a reload, which would lose the place each time.
+  // Stand-ins forget their permissions on a reload, which would leave the place stale each time.
   if (placeStore(services).getState().device) services.location.permission.state = "granted";
   applyOptions(services, options);
   return services;

@@ -1,8 +1,46 @@
-import { type Place, placeStore, selectPlace } from "@/lib/place";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
 
+import { formatStaleAge, type Place, placeStore, refreshPlace, selectPlace } from "@/lib/place";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+
+import { useAppActive } from "./use-app-active";
 import { useAppStore } from "./use-app-store";
+import { useOnForeground } from "./use-on-foreground";
+import { useServices } from "./use-services";
+
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Where the user watches from. It stays the same object until they move. */
 export function usePlace(): Place | null {
   return useAppStore(placeStore, selectPlace);
+}
+
+/** "3 hours ago" if the place is a stale fix, and otherwise null. */
+export function useStalePlaceAge(): string | null {
+  const services = useServices();
+  const { clock } = services;
+  const places = useStore(placeStore(services));
+  const subscribe = useCallback((check: () => void) => clock.every(SECOND_MS, check), [clock]);
+  return useSyncExternalStore(subscribe, () => formatStaleAge(places, clock.nowMs()));
+}
+
+/** The place's name, or its age if it is a stale fix. */
+export function usePlaceLabel(): string | undefined {
+  const place = usePlace();
+  const age = useStalePlaceAge();
+  return age ? `Located ${age}` : place?.label;
+}
+
+/** Follows the device for as long as the app is in front. */
+export function usePlaceRefresh(): void {
+  const services = useServices();
+  const active = useAppActive();
+  const refresh = useCallback(() => void refreshPlace(services), [services]);
+
+  useOnForeground(refresh);
+  useEffect(
+    () => (active ? services.clock.every(REFRESH_INTERVAL_MS, refresh) : undefined),
+    [active, refresh, services],
+  );
 }

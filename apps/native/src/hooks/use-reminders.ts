@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { catalogStore } from "@/lib/catalog/store";
 import type { Forecast } from "@/lib/passes/forecast";
-import { placeStore } from "@/lib/place";
+import { placeStore, selectPlace } from "@/lib/place";
 import { refreshReminders } from "@/lib/reminders/actions";
 import { findReminder, type Reminder, remindersStore } from "@/lib/reminders/store";
 import { settingsStore } from "@/lib/settings";
@@ -23,7 +23,9 @@ export function useReminderUpkeep(): void {
   useEffect(() => {
     const refresh = (): void => void refreshReminders(services);
     const stops = [
-      placeStore(services).subscribe(refresh),
+      placeStore(services).subscribe((places, previous) => {
+        if (selectPlace(places) !== selectPlace(previous)) refresh();
+      }),
       catalogStore(services).subscribe(({ catalog }, previous) => {
         if (catalog !== previous.catalog) refresh();
       }),

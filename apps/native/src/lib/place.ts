@@ -2,12 +2,16 @@ import { z } from "zod";
 
 import type { Fix } from "@/services/location";
 import type { Services } from "@/services/services";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
+import { formatRelative } from "./format/durations";
 import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
 /** About 200 m. A smaller move changes no pass by a second, so nothing need be worked out again. */
 const LEAST_MOVE_DEG = 0.002;
+/** In this time a car covers 25 km, which moves a low satellite by 3°. */
+const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
 
 const Place = z.object({
   observer: z.object({
@@ -24,7 +28,11 @@ export type Place = z.infer<typeof Place>;
 
 const Places = z.object({
   followsDevice: z.boolean(),
+  /** The last fix. It outlasts an "Allow once", which lapses within minutes. */
   device: Place.nullable(),
+  /** When the device was last found there. Release 0.1.0 did not store it. */
+  locatedAtMs: z.number().nullable().default(null),
+  hasPermission: z.boolean().default(false),
   manual: Place.nullable(),
 });
 type Places = z.infer<typeof Places>;
@@ -33,12 +41,22 @@ export const placeStore = oncePerApp((services) =>
   createStoredState(services, {
     key: "place",
     schema: Places,
-    initial: { followsDevice: true, device: null, manual: null },
+    initial: Places.parse({ followsDevice: true, device: null, manual: null }),
   }),
 );
 
 export function selectPlace({ device, manual }: Places): Place | null {
   return device ?? manual;
+}
+
+/** The age of a fix that is stale, because it is old or may not be renewed. Otherwise null. */
+export function formatStaleAge(places: Places, nowMs: number): string | null {
+  const { device, locatedAtMs, hasPermission } = places;
+  if (!device) return null;
+  if (locatedAtMs === null) return "a while ago";
+  // A fix lies in the future once the phone's clock has been set back.
+  if (hasPermission && Math.abs(nowMs - locatedAtMs) <= MAX_FIX_AGE_MS) return null;
+  return locatedAtMs > nowMs ? "a while ago" : formatRelative(locatedAtMs, nowMs);
 }
 
 export function setManualPlace(services: Services, place: Pick<Place, "observer" | "label">): void {
@@ -58,9 +76,14 @@ async function takeFix(services: Services): Promise<boolean> {
 
   const store = placeStore(services);
   const { followsDevice, device } = store.getState();
-  if (followsDevice && !(device && isSameSpot(device, fix))) {
+  if (followsDevice) {
     const { approximate, ...observer } = fix;
-    store.setState({ device: { observer, source: "device", label: "Your location", approximate } });
+    const found: Place = { observer, source: "device", label: "Your location", approximate };
+    store.setState({
+      device: device && isSameSpot(device, fix) ? device : found,
+      locatedAtMs: services.clock.nowMs(),
+      hasPermission: true,
+    });
   }
   return true;
 }
@@ -79,6 +102,9 @@ export async function followDevice(services: Services): Promise<FollowOutcome> {
 export async function refreshPlace(services: Services): Promise<void> {
   const store = placeStore(services);
   if (!store.getState().followsDevice) return;
-  if ((await services.location.permission.check()) === "granted") await takeFix(services);
-  else store.setState({ device: null });
+  const permission = await services.location.permission.check();
+  if (permission === "granted") await takeFix(services);
+  else if (permission === "askable") store.setState({ hasPermission: false });
+  // Refusing location forgets the fix. A place chosen before it must not come back unasked.
+  else if (store.getState().device) store.setState({ device: null, manual: null });
 }

@@ -13,7 +13,7 @@ import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { usePlace } from "@/hooks/use-place";
+import { usePlaceLabel } from "@/hooks/use-place";
 import { useShownCount } from "@/hooks/use-swarm";
 import { twMerge } from "@/lib/classes";
 import { formatCount } from "@/lib/format/numbers";
@@ -57,7 +57,7 @@ function Legend(): ReactNode {
 }
 
 export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
-  const place = usePlace();
+  const placeLabel = usePlaceLabel();
   return (
     <View pointerEvents="box-none" className="px-4 pb-3">
       <ObjectCount />
@@ -66,7 +66,7 @@ export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
         <View className="flex-1 items-start">
           <Chip
             icon={IconMapPin}
-            label={place?.label ?? "Set location"}
+            label={placeLabel ?? "Set location"}
             onPress={() => router.push("/location")}
           />
         </View>

@@ -7,17 +7,23 @@ import { Pin } from "@/components/drawing/pin";
 import { Stars } from "@/components/drawing/stars";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
+import { useStalePlaceAge } from "@/hooks/use-place";
 import { formatCoordinates } from "@/lib/format/directions";
 import type { Place } from "@/lib/place";
 import { toLocator } from "@skyglint/astro/locator";
 
 const VIEW_WITH_NO_PLACE = { latDeg: 20, lonDeg: 0 };
-const SOURCES = {
-  device: "From your phone, each time you open Skyglint.",
-  manual: "Check-ins need your phone’s own location.",
-};
+
+function describeSource(place: Place | null, staleAge: string | null): string {
+  if (!place) return "The sky and its passes depend on where you stand.";
+  if (place.source === "manual") return "Check-ins need your phone’s own location.";
+  return staleAge
+    ? `Your phone was here ${staleAge}. Check-ins need its present location.`
+    : "From your phone, while Skyglint is open.";
+}
 
 export function CurrentPlace({ place }: { place: Place | null }): ReactNode {
+  const staleAge = useStalePlaceAge();
   return (
     <View className="gap-3">
       <View aria-hidden className="-mt-4 -mb-2 aspect-[2/1] w-full">
@@ -29,10 +35,10 @@ export function CurrentPlace({ place }: { place: Place | null }): ReactNode {
       </View>
       <View className="gap-1">
         <Text variant="figure" role="heading" className="text-center">
-          {place?.label ?? "No location yet"}
+          {staleAge ? "Last known location" : (place?.label ?? "No location yet")}
         </Text>
         <Text variant="muted" className="text-center">
-          {place ? SOURCES[place.source] : "The sky and its passes depend on where you stand."}
+          {describeSource(place, staleAge)}
         </Text>
       </View>
       {place && (

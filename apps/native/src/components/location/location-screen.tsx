@@ -11,7 +11,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { TextButton } from "@/components/ui/text-button";
-import { usePlace } from "@/hooks/use-place";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-place";
 import { haptics } from "@/lib/haptics";
 import type { Place } from "@/lib/place";
 
@@ -25,13 +25,14 @@ function renderDoneButton(): ReactNode {
 
 function DeviceLocation({ place }: { place: Place | null }): ReactNode {
   const { locate, busy, problem } = useLocateDevice(haptics.success);
-  if (place?.source === "device")
+  const isStale = useStalePlaceAge() !== null;
+  if (place?.source === "device" && !isStale)
     return place.approximate && <LocationProblem problem="approximate" />;
   return (
     <>
       {problem && <LocationProblem problem={problem} />}
       <Button
-        variant={place ? "secondary" : "primary"}
+        variant={place?.source === "manual" ? "secondary" : "primary"}
         icon={IconCurrentLocation}
         label="Use my phone’s location"
         busy={busy}

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { FindInSkyButton } from "@/components/detail/find-in-sky-button";
+import { StalePlaceBanner } from "@/components/location/stale-place-banner";
 import { PassRadio } from "@/components/radio/pass-radio";
 import { RemindButton } from "@/components/reminders/remind-button";
 import { Banner } from "@/components/ui/banner";
@@ -51,6 +52,7 @@ function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
             message="This orbit is stale, so the times may be minutes out."
           />
         )}
+        <StalePlaceBanner />
         <PassCountdown pass={forecast} />
         <PolarPlot forecast={forecast} isUp={isUp} />
         {stage === "coming" && <RemindButton forecast={forecast} />}

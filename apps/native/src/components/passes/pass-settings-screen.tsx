@@ -6,12 +6,12 @@ import { RemindersRow } from "@/components/reminders/reminders-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { usePlace } from "@/hooks/use-place";
+import { usePlaceLabel } from "@/hooks/use-place";
 
 import { PassSettings } from "./pass-settings";
 
 export function PassSettingsScreen(): ReactNode {
-  const place = usePlace();
+  const placeLabel = usePlaceLabel();
   return (
     <ScrollScreen>
       <Stack.Screen options={{ title: "Pass settings" }} />
@@ -20,7 +20,7 @@ export function PassSettingsScreen(): ReactNode {
         <SettingsRow
           icon={IconMapPin}
           label="Location"
-          value={place?.label ?? "Not set"}
+          value={placeLabel ?? "Not set"}
           onPress={() => router.push("/location")}
         />
         <RemindersRow />

@@ -3,6 +3,7 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
+import { StalePlaceBanner } from "@/components/location/stale-place-banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useAppStore } from "@/hooks/use-app-store";
@@ -45,6 +46,7 @@ function TonightBody(): ReactNode {
         onChange={(chosen) => view.setState({ kind: chosen })}
         className="mx-4 my-2"
       />
+      <StalePlaceBanner className="mx-4 mb-2" />
       <TonightList key={kind} catalog={catalog} observer={place.observer} kind={kind} />
     </>
   );

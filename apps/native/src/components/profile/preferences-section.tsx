@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { usePlace } from "@/hooks/use-place";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-place";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
 import { changeSettings } from "@/lib/settings";
@@ -15,12 +15,14 @@ import { changeSettings } from "@/lib/settings";
 export function PreferencesSection(): ReactNode {
   const services = useServices();
   const place = usePlace();
+  const staleAge = useStalePlaceAge();
   const isNight = useSetting("nightMode");
   return (
     <SettingsSection title="Settings">
       <SettingsRow
         icon={IconMapPin}
         label="Location"
+        description={staleAge ? `Last found ${staleAge}` : undefined}
         value={place?.source === "device" ? "Automatic" : (place?.label ?? "Not set")}
         onPress={() => router.push("/location")}
       />

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { SyncBanner } from "@/components/catalog/sync-banner";
+import { StalePlaceBanner } from "@/components/location/stale-place-banner";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { useServices } from "@/hooks/use-services";
@@ -48,6 +49,7 @@ export function SkyNotices({ backdrop, aircraftFailure }: SkyNoticesProps): Reac
     <>
       <CameraNotice backdrop={backdrop} />
       <SyncBanner />
+      <StalePlaceBanner />
       {aircraftFailure !== null && (
         <Banner icon={IconPlaneOff} tone="warning" message={aircraftFailure} />
       )}

@@ -7,7 +7,7 @@ import { PanelBody, SkyPanel } from "@/components/sky/sky-panel";
 import { Button } from "@/components/ui/button";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
-import { usePlace } from "@/hooks/use-place";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-place";
 import { useReachable } from "@/hooks/use-reachable";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
@@ -40,6 +40,12 @@ const OBSTACLES = {
     message:
       "Check-ins are off because you entered your location by hand. They count only from where your phone really is.",
     label: "Change location",
+    href: "/location",
+  },
+  stale: {
+    message:
+      "Check-ins are off until your phone finds its location again. They count only from where it really is.",
+    label: "Update location",
     href: "/location",
   },
 } satisfies Record<string, { message: string; label: string; href: Href }>;
@@ -130,10 +136,12 @@ function Game({ sky, course, holdProgress }: SpotPanelProps): ReactNode {
 export function SpotPanel(props: SpotPanelProps): ReactNode {
   const services = useServices();
   const { status } = useSession();
-  const isLocated = usePlace()?.source === "device";
+  const isStale = useStalePlaceAge() !== null;
+  const isLocated = usePlace()?.source === "device" && !isStale;
   if (status === "signed-in" && isLocated) return <Game {...props} />;
 
-  const { message, label, href } = OBSTACLES[status === "signed-in" ? "manual" : status];
+  const placeObstacle = isStale ? "stale" : "manual";
+  const { message, label, href } = OBSTACLES[status === "signed-in" ? placeObstacle : status];
   return (
     <SkyPanel title="SatSpot" onClose={() => leaveMode(services)}>
       <PanelBody>

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { TypedLocator } from "@/lib/location/typed-locator";
 
-test.each(["IO91wm", "io91WM", " IO 91 wm\n", "IO91-wm", "ＩＯ９１ｗｍ"])(
+test.each(["IO91wm", "io91WM", " IO 91 wm\n", "IO91-wm", "\u202aIO91wm\u202c", "ＩＯ９１ｗｍ"])(
   "%j is IO91wm",
   (text) => {
     expect(TypedLocator.parse(text)).toBe("IO91wm");

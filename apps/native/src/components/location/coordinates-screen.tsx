@@ -26,7 +26,8 @@ const ANGLE_FIELD = {
   autoCapitalize: "characters",
   autoComplete: "off",
   autoCorrect: false,
-  maxLength: 80,
+  // A map's link must fit whole.
+  maxLength: 2000,
   submitBehavior: "submit",
   inputClassName: "font-mono",
 } as const;
@@ -57,7 +58,7 @@ export function CoordinatesScreen(): ReactNode {
   return (
     <FormScreen>
       <Stack.Screen options={{ title: "Coordinates" }} />
-      <Text variant="muted">Type them, or paste a pair from a map into either field.</Text>
+      <Text variant="muted">Type them, or paste a pair or a map’s link into either field.</Text>
       <View className="gap-4">
         <TextField
           {...ANGLE_FIELD}

@@ -1,10 +1,10 @@
 import { sum } from "es-toolkit";
 import { z } from "zod";
 
-import { listReadings, type WrittenAngle } from "./written-angle";
+import { isLink, listReadings, type WrittenAngle } from "./written-angle";
 
-const LATITUDE = { name: "latitude", limitDeg: 90, positive: "N", negative: "S" };
-const LONGITUDE = { name: "longitude", limitDeg: 180, positive: "E", negative: "W" };
+const LATITUDE = { name: "latitude", label: "LAT", limitDeg: 90, positive: "N", negative: "S" };
+const LONGITUDE = { name: "longitude", label: "LON", limitDeg: 180, positive: "E", negative: "W" };
 type Axis = typeof LATITUDE;
 
 const EXAMPLES = "as in 52.37 or 52°22′";
@@ -13,13 +13,15 @@ function measureDeg({ parts }: WrittenAngle): number {
   return sum(parts.map((part, index) => part / 60 ** index));
 }
 
-function isMarkedAs({ hemisphere }: WrittenAngle, axis: Axis): boolean {
+function isMarkedAs({ hemisphere, label }: WrittenAngle, axis: Axis): boolean {
+  if (!hemisphere) return label === axis.label;
   return hemisphere === axis.positive || hemisphere === axis.negative;
 }
 
 function findAngleFault(angle: WrittenAngle, axis: Axis): string | null {
   const { name, limitDeg, positive, negative } = axis;
-  const { hemisphere, isNegative, parts } = angle;
+  const { hemisphere, isNegative, label, parts } = angle;
+  if (label && label !== axis.label) return `This is not labelled as a ${name}.`;
   if (hemisphere && !isMarkedAs(angle, axis)) {
     return `A ${name} is ${positive} or ${negative}, not ${hemisphere}.`;
   }
@@ -32,6 +34,7 @@ function findAngleFault(angle: WrittenAngle, axis: Axis): string | null {
 function findFault(text: string, axis: Axis): string | null {
   if (text.trim() === "") return `Enter a ${axis.name}.`;
   const [angles, ...otherReadings] = listReadings(text);
+  if (!angles && isLink(text)) return "This link holds no coordinates. Copy them from the map.";
   if (!angles) return `This is not a number of degrees, ${EXAMPLES}.`;
   if (otherReadings.length > 0) {
     return `It is unclear where one number ends and the next begins. Write it ${EXAMPLES}.`;

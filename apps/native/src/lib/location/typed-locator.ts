@@ -2,10 +2,12 @@ import { z } from "zod";
 
 import { LOCATOR_ALPHABETS } from "@skyglint/astro/locator";
 
+import { stripInvisible } from "./written-angle";
+
 const LENGTHS = [4, 6, 8, 10];
 
 function tidy(text: string): string {
-  const symbols = text.normalize("NFKC").replace(/[\s-]/g, "");
+  const symbols = stripInvisible(text).normalize("NFKC").replace(/[\s-]/g, "");
   return symbols.slice(0, 2).toUpperCase() + symbols.slice(2).toLowerCase();
 }
 

@@ -3,7 +3,12 @@ import { afterEach, expect, test, vi } from "vitest";
 import { catalogStore } from "@/lib/catalog/store";
 import { findForecast } from "@/lib/passes/forecast";
 import { setManualPlace } from "@/lib/place";
-import { cancelReminder, refreshReminders, setReminder } from "@/lib/reminders/actions";
+import {
+  cancelReminder,
+  changeReminderLead,
+  refreshReminders,
+  setReminder,
+} from "@/lib/reminders/actions";
 import { remindersStore } from "@/lib/reminders/store";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { createStandInNotifications } from "@skyglint/dev-app/stand-ins/notifications";
@@ -78,6 +83,33 @@ test("elements that delay a pass delay its reminder as much", async () => {
   expect(listScheduled(phone).map(({ atMs }) => (atMs - RISE_MS) / MINUTE_MS)).toEqual([
     expect.closeTo(7, 1),
   ]);
+});
+
+test.each([
+  [10, 10],
+  [30, 5],
+])(
+  "20 minutes before the rise, a lead changed from 5 to %i minutes gives %i minutes' notice",
+  async (leadMinutes, noticeMinutes) => {
+    const phone = createPhone([RISE_MS]);
+    await remind(phone, 1, RISE_MS);
+    phone.clock.nowMs = () => RISE_MS - 20 * MINUTE_MS;
+
+    await changeReminderLead(phone, leadMinutes * MINUTE_MS);
+
+    expect((RISE_MS - listScheduled(phone)[0].atMs) / MINUTE_MS).toBeCloseTo(noticeMinutes, 1);
+  },
+);
+
+test("a pass that new elements bring ahead of its reminder is announced as it rises", async () => {
+  const phone = createPhone([RISE_MS]);
+  await remind(phone, 1, RISE_MS);
+  phone.clock.nowMs = () => RISE_MS - 10 * MINUTE_MS;
+
+  loadRises(phone, [RISE_MS - 8 * MINUTE_MS]);
+  await refreshReminders(phone);
+
+  expect((RISE_MS - listScheduled(phone)[0].atMs) / MINUTE_MS).toBeCloseTo(8, 1);
 });
 
 test("a pass that new elements have moved gets no second reminder", async () => {

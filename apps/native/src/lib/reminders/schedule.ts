@@ -21,11 +21,12 @@ function replaceReminder(services: Services, old: Reminder, replacement: Reminde
   }));
 }
 
-/** When it is too late to give notice, the reminder goes off at the rise itself. */
-function chooseDueMs(services: Services, forecast: Forecast): number | null {
-  const { fromMs } = spanOfPass(forecast);
+/** When it is too late for the whole lead, a reminder keeps its time, or goes off at the rise. */
+function chooseDueMs(services: Services, { dueMs }: Reminder, { riseMs }: Forecast): number | null {
+  if (riseMs === null) return null;
   const { leadMs } = remindersStore(services).getState();
-  return [fromMs - leadMs, fromMs].find((timeMs) => timeMs > services.clock.nowMs()) ?? null;
+  const choicesMs = [riseMs - leadMs, Math.min(dueMs ?? riseMs, riseMs)];
+  return choicesMs.find((timeMs) => timeMs > services.clock.nowMs()) ?? null;
 }
 
 async function renew(
@@ -38,7 +39,7 @@ async function renew(
   const hasGoneOff = reminder.dueMs !== null && reminder.dueMs <= clock.nowMs();
   if (hasGoneOff) return;
 
-  const dueMs = forecast && chooseDueMs(services, forecast);
+  const dueMs = forecast && chooseDueMs(services, reminder, forecast);
   if (forecast && dueMs !== null) {
     await notifications.schedule({
       id: formatPassId(reminder),

@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from "vitest";
 
 import { withConnection } from "@skyglint/db/client";
+import { reviseObjects } from "@skyglint/db/queries/catalog-revisions";
 import { claimFor, GEOSTATIONARY } from "@skyglint/tests/support/check-ins";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { PATIENTLY } from "@skyglint/tests/support/patience";
@@ -79,6 +80,42 @@ test.each([
 
   expect(reply).toMatchObject(UNAVAILABLE);
   expect(reply.headers.get("Retry-After")).toBe("5");
+});
+
+test("health does not wait for a database that has stopped answering", async () => {
+  const { link, server } = await startBehindLink();
+  await server.api.get("/health");
+  link.silence();
+
+  const probe = fetch(`${server.url}/health`, { signal: AbortSignal.timeout(12_000) });
+
+  expect((await probe.finally(link.unplug)).status).toBe(503);
+});
+
+test("a request that waits too long for a lock is told to try again", async () => {
+  await withConnection(direct.databaseUrl, async (client) => {
+    await client.query("begin; lock table articles");
+    expect(await direct.api.get("/news")).toMatchObject(UNAVAILABLE);
+  });
+});
+
+test("an import waits for another's lock for longer than a request would", async () => {
+  const { db } = direct.context;
+  let waiting;
+  await reviseObjects(db, async (tx) => {
+    waiting = reviseObjects(db, async () => {});
+    await tx.execute("select pg_sleep_for(current_setting('lock_timeout')::interval * 1.2)");
+  });
+  await expect(waiting).resolves.toBeUndefined();
+});
+
+test("PostgreSQL cancels a slow statement before the driver abandons it", async () => {
+  const pool = direct.context.db.$client;
+  const { rows } = await pool.query(
+    "select setting::int from pg_settings where name = 'statement_timeout'",
+  );
+  expect(rows[0].setting).toBeGreaterThan(0);
+  expect(rows[0].setting).toBeLessThan(pool.options.query_timeout);
 });
 
 test("the server recovers by itself when the database is back", async () => {

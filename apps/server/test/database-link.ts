@@ -15,6 +15,8 @@ export async function openDatabaseLink(databaseUrl) {
   const target = await findSocket(databaseUrl);
   const sockets = new Set();
   let trap;
+  let silenceFrom;
+  let isSilent = false;
 
   const link = createServer((near) => {
     const far = connect(target);
@@ -22,6 +24,8 @@ export async function openDatabaseLink(databaseUrl) {
     near.on("error", () => {}).on("close", () => far.end());
     far.on("error", () => {}).pipe(near);
     near.on("data", (bytes) => {
+      isSilent ||= silenceFrom !== undefined && bytes.includes(silenceFrom);
+      if (isSilent) return;
       if (!trap || !bytes.includes(trap.statement)) return far.write(bytes);
       if (trap.arrives) far.write(bytes);
       trap = undefined;
@@ -43,6 +47,9 @@ export async function openDatabaseLink(databaseUrl) {
     dropBefore: (statement) => (trap = { statement, arrives: false }),
     /** The same, but only PostgreSQL's answer is lost. */
     dropAfter: (statement) => (trap = { statement, arrives: true }),
+    /** From now, or from this text on, passes nothing to PostgreSQL and closes nothing. */
+    silence: (statement = "") => (silenceFrom = statement),
+    isSilent: () => isSilent,
     unplug,
     plugIn: () => once(link.listen(port, "127.0.0.1"), "listening"),
   };

@@ -58,5 +58,6 @@ export async function startProductionServer(settings) {
   const { kill, readOutput } = startEntry("main.ts", settings);
   const listening = /"port":(\d+),"msg":"Listening"/;
   await expect.poll(readOutput, PATIENTLY).toMatch(listening);
-  return { kill, api: createHttpClient(`http://127.0.0.1:${listening.exec(readOutput())[1]}`) };
+  const url = `http://127.0.0.1:${listening.exec(readOutput())[1]}`;
+  return { kill, readOutput, url, api: createHttpClient(url) };
 }

@@ -1,12 +1,18 @@
+import { TimeoutError, withTimeout } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 
 import type { Health } from "@skyglint/api/health";
+import { SECOND_MS } from "@skyglint/astro/time";
 import type { Database } from "@skyglint/db/client";
 import { type CatalogCounts, countCatalog } from "@skyglint/db/queries/catalog";
 import { selectLatestRevisionId } from "@skyglint/db/queries/catalog-revisions";
 import { selectJobHealth } from "@skyglint/db/queries/jobs";
 
 import type { Context } from "./context";
+import { databaseUnavailable } from "./refusal";
+
+/** Load balancers commonly give a probe five seconds. */
+const DEADLINE_MS = 3 * SECOND_MS;
 
 export type CountCache = LRUCache<number, CatalogCounts, Database>;
 
@@ -19,7 +25,13 @@ export function createCountCache(): CountCache {
   });
 }
 
-export async function getHealth({ db }: Context, cache: CountCache): Promise<Health> {
+async function readHealth(db: Database, cache: CountCache): Promise<Health> {
   const counts = await cache.forceFetch(await selectLatestRevisionId(db), { context: db });
   return { ...counts, jobs: await selectJobHealth(db) };
+}
+
+export function getHealth({ db }: Context, cache: CountCache): Promise<Health> {
+  return withTimeout(() => readHealth(db, cache), DEADLINE_MS).catch((error) => {
+    throw error instanceof TimeoutError ? databaseUnavailable() : error;
+  });
 }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@skyglint/api/errors";
+import { SECOND_MS } from "@skyglint/astro/time";
 
 /** A request that the rules turn down. The user sees the message. */
 export class Refusal extends Error {
@@ -10,6 +11,11 @@ export class Refusal extends Error {
     this.code = code;
     this.retryAfterMs = retryAfterMs;
   }
+}
+
+export function databaseUnavailable(): Refusal {
+  const message = "Skyglint is unavailable just now. Try again shortly.";
+  return new Refusal("unavailable", message, 5 * SECOND_MS);
 }
 
 export function signedOut(): Refusal {

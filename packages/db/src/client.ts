@@ -7,6 +7,14 @@ import { ConnectionError, isDatabaseOutage } from "./errors";
 const CONNECT_TIMEOUT_MS = 15_000;
 /** A host that vanishes closes no connection, and TCP takes a quarter of an hour to give up. */
 const QUERY_TIMEOUT_MS = 60_000;
+/**
+ * PostgreSQL enforces these, so they hold while an instance is frozen. The lock timeout is the
+ * shorter of the first two, or that instance's queued transactions would each get the lock in turn.
+ */
+const SET_TIMEOUTS = `
+  set lock_timeout = '5s';
+  set idle_in_transaction_session_timeout = '10s';
+  set statement_timeout = '55s'`;
 const CASING = "snake_case";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -42,6 +50,8 @@ export async function withConnection<Result>(
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
+  // A lost connection fails the query too, which is where `work` hears of it.
+  client.on("error", () => {});
   await client.connect().catch((cause: NodeJS.ErrnoException) => {
     // When a host has several addresses and all refuse, the error has no message.
     throw new ConnectionError(`Could not connect to PostgreSQL: ${cause.message || cause.code}`);
@@ -58,6 +68,8 @@ export function openDatabase(url: string, onConnectionLost: (error: Error) => vo
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // The driver's own options for these are start-up parameters, which PgBouncer refuses.
+    onConnect: (client) => client.query(SET_TIMEOUTS),
   });
   // An error event that nobody hears ends the process. A client emits one when its connection
   // drops, and the pool repeats it if that client was idle.

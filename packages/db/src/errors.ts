@@ -1,8 +1,12 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
-/** The network's codes, then PostgreSQL's for a lost connection, a lack of resources and a shutdown. */
-const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOENT|ENOTFOUND|EAI_|08|53|57)/;
+/**
+ * The network's codes, then PostgreSQL's for a lost connection, a lack of resources, a shutdown or
+ * a statement's timeout, a lock's timeout and an idle transaction's.
+ */
+const OUTAGE_CODE =
+  /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOENT|ENOTFOUND|EAI_|08|53|57|55P03|25P03)/;
 /** The driver's own errors have no code. */
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Client .* not queryable|timeout (exceeded|expired)|Query read timeout)/;
@@ -20,7 +24,7 @@ export function isUniqueViolation(error: unknown): boolean {
   return cause instanceof pg.DatabaseError && cause.code === "23505";
 }
 
-/** Whether the database was out of reach, so that the same query may work on another try. */
+/** Whether the database was unreachable or busy, so that the same query may work on another try. */
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   // Drizzle and Better Auth each wrap the driver's error.

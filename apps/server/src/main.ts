@@ -1,5 +1,3 @@
-import { once } from "node:events";
-
 import { openDatabase } from "@skyglint/db/client";
 
 import { runCommand } from "./command";
@@ -8,6 +6,15 @@ import { openLog } from "./logger";
 import { createSmtpMailer } from "./mailer";
 import { createRelayGateway } from "./push-relay";
 import { startServer } from "./server";
+
+const STOP_GRACE_MS = 8000;
+/** Docker kills a container ten seconds after it has asked it to stop. */
+const STOP_DEADLINE_MS = 9000;
+
+/** It goes on listening: npm repeats a signal that we got too, and an unheard one kills at once. */
+function waitForSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+}
 
 async function serveUntilSignalled(config: Config): Promise<void> {
   const log = openLog(config.LOG_LEVEL);
@@ -35,13 +42,18 @@ async function serveUntilSignalled(config: Config): Promise<void> {
       clientRequestsPerMinute: config.CLIENT_REQUESTS_PER_MINUTE,
     },
   );
-  const signalled = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+  const signalled = waitForSignal();
   server.jobs.start();
   if (!config.PUSH_RELAY_URL) log.warn("Pushes are off, since PUSH_RELAY_URL is not set");
   log.info({ port: server.port }, "Listening");
 
   await signalled;
-  await server.stop();
+  log.info("Stopping");
+  setTimeout(() => {
+    log.warn("Stopped with work unfinished");
+    process.exit();
+  }, STOP_DEADLINE_MS).unref();
+  await server.stop(STOP_GRACE_MS);
   log.info("Stopped");
 }
 

@@ -9,8 +9,6 @@ import { listen } from "./http/listen";
 import { JOBS } from "./jobs/list";
 import { createJobRunner, type JobRunner } from "./jobs/runner";
 
-const STOP_GRACE_MS = 8000;
-
 export type ServerParts = Omit<Context, "feeds"> & { feeds: FeedSettings };
 
 export interface ServerOptions extends HttpOptions, AuthOptions {
@@ -24,8 +22,8 @@ export interface Server {
   context: Context;
   /** Not yet started. */
   jobs: JobRunner;
-  /** Waits for requests and jobs, then closes the database. */
-  stop(): Promise<void>;
+  /** Gives requests `graceMs` to finish, then ends the jobs and closes the database. */
+  stop(graceMs?: number): Promise<void>;
 }
 
 export async function startServer(parts: ServerParts, options: ServerOptions): Promise<Server> {
@@ -41,9 +39,11 @@ export async function startServer(parts: ServerParts, options: ServerOptions): P
     port: listener.port,
     context,
     jobs,
-    async stop() {
+    async stop(graceMs = 0) {
+      // Requests come first, since the abort would also fail any that is waiting on a feed.
+      await listener.close(graceMs);
       stopping.abort(new Error("The server is stopping"));
-      await Promise.all([listener.close(STOP_GRACE_MS), jobs.stop()]);
+      await jobs.stop();
       await closeDatabase(context.db);
     },
   };

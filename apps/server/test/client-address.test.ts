@@ -26,6 +26,10 @@ test("behind one proxy, only the address that it appended is believed", async ()
 test.each([
   ["an IPv6 address counts as its /64", "2001:DB8:0:7:aaaa:bbbb:cccc:dddd", "2001:db8:0:7::"],
   ["an IPv4 address in IPv6's form counts as itself", "::ffff:127.0.0.9", "127.0.0.9"],
+  ["an IPv4 address counts without its port", "127.0.0.9:51234", "127.0.0.9"],
+  ["an IPv6 address counts without its port", "[2001:db8:0:7::1]:51234", "2001:db8:0:7::"],
+  ["an IPv6 address counts without its brackets", "[2001:db8:0:7::1]", "2001:db8:0:7::"],
+  ["the end of an IPv6 address is not taken for a port", "2001:db8:0:7::443", "2001:db8:0:7::"],
   ["an entry that is no address counts as the proxy", "unknown", "127.0.0.1"],
 ])("%s", async (_, forwarded, counted) => {
   const proxy = createHttpClient(url, { "X-Forwarded-For": forwarded });

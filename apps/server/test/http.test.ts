@@ -1,5 +1,10 @@
+import { once } from "node:events";
+import { request } from "node:http";
+
 import { afterAll, expect, test } from "vitest";
 
+import { createHttpClient } from "@skyglint/tests/support/http";
+import { PATIENTLY } from "@skyglint/tests/support/patience";
 import { startTestServer } from "@skyglint/tests/support/server";
 
 const server = await startTestServer();
@@ -56,4 +61,38 @@ test("a request's query stays out of the log", async () => {
   await server.api.get("/health?lat=52.1234");
   expect(server.logLines.at(-1)).toContain('"route":"/health"');
   expect(server.logLines.at(-1)).not.toContain("52.1234");
+});
+
+test.each([
+  ["of a stated length", { "Content-Length": "100" }],
+  ["in chunks", { "Transfer-Encoding": "chunked" }],
+])("an upload %s that the caller drops is not logged as an error", async (_, framing) => {
+  const headers = { ...framing, "Content-Type": "application/json", Expect: "100-continue" };
+  const upload = request(`${server.url}/auth/code`, { method: "POST", headers });
+  upload.on("error", () => {});
+  await once(upload, "continue");
+  server.logLines.length = 0;
+
+  upload.write('{"email":', () => upload.destroy());
+
+  await expect.poll(() => server.logLines.join(), PATIENTLY).toContain("Answered");
+  expect(server.logLines.map((line) => JSON.parse(line))).toMatchObject([{ status: 400 }]);
+});
+
+test("an idle connection is kept for longer than a load balancer's ten minutes", async () => {
+  const { headers } = await server.api.get("/health");
+  expect(headers.get("Keep-Alive")).toBe("timeout=620");
+});
+
+test.each([
+  ["large JSON is compressed", "/openapi.json", "gzip, br", "gzip"],
+  ["a model is compressed", "/models/iss.glb", "gzip, br", "gzip"],
+  ["a page is compressed", "/delete-account", "gzip, br", "gzip"],
+  ["a small reply is not compressed", "/health", "gzip, br", null],
+  ["nothing is compressed for a client that cannot read it", "/openapi.json", "identity", null],
+])("%s", async (_, path, accepted, encoding) => {
+  const getAs = (value) => createHttpClient(server.url, { "Accept-Encoding": value }).get(path);
+  const { headers, body } = await getAs(accepted);
+  expect(headers.get("Content-Encoding")).toBe(encoding);
+  expect(body).toEqual((await getAs("identity")).body);
 });

@@ -1,4 +1,5 @@
 import { Hono, type MiddlewareHandler } from "hono";
+import { compress } from "hono/compress";
 import { routePath } from "hono/route";
 import { secureHeaders } from "hono/secure-headers";
 
@@ -35,6 +36,15 @@ const forbidCaching: MiddlewareHandler<AppEnv> = (c, next) => {
   return next();
 };
 
+/** `compress` skips a small reply only if it has a length, which Hono's own replies lack. */
+const setContentLength: MiddlewareHandler<AppEnv> = async (c, next) => {
+  await next();
+  if (c.res.headers.has("Content-Encoding") || !c.res.body) return;
+  const body = Buffer.from(await c.res.arrayBuffer());
+  c.res = new Response(body, c.res);
+  c.res.headers.set("Content-Length", String(body.length));
+};
+
 export function createApp(
   context: Context,
   auth: Authenticator,
@@ -49,6 +59,7 @@ export function createApp(
   });
   if (options.middleware) app.use(options.middleware);
   app.use(logRequest, secureHeaders(), forbidCaching);
+  app.use(compress({ encoding: "gzip" }), setContentLength);
   app.use(limitRequests(options.clientRequestsPerMinute), limitBody);
   app.route("/", createApi());
   app.notFound((c) =>

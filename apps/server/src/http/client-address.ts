@@ -9,6 +9,11 @@ function toSubscriber(text: string): string {
   return ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString();
 }
 
+/** Some proxies, such as Azure's, write `192.0.2.1:443` or `[2001:db8::1]:443`. */
+function dropPort(entry: string): string {
+  return entry.replace(/^([\d.]+):\d+$/, "$1").replace(/^\[(.+)\](:\d+)?$/, "$1");
+}
+
 /**
  * The address that the caller's limits are counted under. Each proxy appends the address that it
  * heard from to `X-Forwarded-For`, so only the entries of our own proxies, counted from the end,
@@ -18,6 +23,6 @@ export function readClientAddress(c: RequestContext, trustedProxies: number): st
   const peer = getConnInfo(c).remote.address ?? "";
   const forwarded = c.req.header("X-Forwarded-For")?.split(",") ?? [];
   const believed = [...forwarded, peer].at(-1 - trustedProxies)?.trim() ?? "";
-  const address = [believed, peer].find((candidate) => ipaddr.isValid(candidate));
+  const address = [dropPort(believed), peer].find((candidate) => ipaddr.isValid(candidate));
   return address ? toSubscriber(address) : "unknown";
 }

@@ -4,13 +4,16 @@ import { routePath } from "hono/route";
 
 import { STATUS_BY_ERROR_CODE } from "@skyglint/api/errors";
 import { SECOND_MS } from "@skyglint/astro/time";
-import { Refusal } from "@skyglint/core/refusal";
+import { databaseUnavailable, Refusal } from "@skyglint/core/refusal";
 import { isDatabaseOutage } from "@skyglint/db/errors";
 
 import type { AppEnv } from "./router";
 
 function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
   if (error instanceof Refusal) return error;
+  // A dropped upload throws ECONNRESET, just as a dropped connection to the database does.
+  if (c.env.incoming.destroyed && !c.env.incoming.complete)
+    return new Refusal("invalid_request", "The request was cut short.");
   // Hono throws these for a body that is not JSON.
   if (error instanceof HTTPException && error.status < 500) {
     return new Refusal(
@@ -19,10 +22,7 @@ function toRefusal(error: Error, c: RequestContext<AppEnv>): Refusal {
     );
   }
   c.var.context.log.error({ err: error, route: routePath(c, -1) }, "A request failed");
-  if (isDatabaseOutage(error)) {
-    const message = "Skyglint is unavailable just now. Try again shortly.";
-    return new Refusal("unavailable", message, 5 * SECOND_MS);
-  }
+  if (isDatabaseOutage(error)) return databaseUnavailable();
   return new Refusal("internal", "Something went wrong on our side. Try again in a moment.");
 }
 

@@ -1,3 +1,4 @@
+import type { HttpBindings } from "@hono/node-server";
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { z } from "zod";
 
@@ -7,6 +8,7 @@ import type { Context } from "@skyglint/core/context";
 import { Refusal } from "@skyglint/core/refusal";
 
 export interface AppEnv {
+  Bindings: HttpBindings;
   Variables: { context: Context; auth: Authenticator; clientAddress: string };
 }
 

@@ -14,11 +14,14 @@ import {
 import {
   type Revision,
   selectLatestRevision,
-  selectRevision,
+  selectRecentRevision,
 } from "@skyglint/db/queries/catalog-revisions";
 
 import type { Context } from "../context";
 import { Refusal } from "../refusal";
+
+/** About three days of revisions. Each delta costs a build and a place in the cache. */
+const MAX_DELTAS = 24;
 
 /** A reply that is ready to send. */
 export interface Snapshot {
@@ -40,10 +43,11 @@ async function takeSnapshot(buildReply: BuildReply): Promise<Snapshot> {
   return { json, gzipped: await compress(json), hash };
 }
 
-/** Requests that arrive together share one build. Most entries are small deltas. */
+/** Requests that arrive together share one build. */
 export function createSnapshotCache(): SnapshotCache {
   return new LRUCache({
-    max: 20,
+    // Room for every reply that can be asked for: the deltas, the whole catalog and the elements.
+    max: MAX_DELTAS + 2,
     ignoreFetchAbort: true,
     fetchMethod: (_key, _stale, { context: buildReply }) => takeSnapshot(buildReply),
   });
@@ -76,14 +80,14 @@ async function buildElementsReply({ db }: Context): Promise<ElementsReply> {
   return { elements: await selectElementColumns(db) };
 }
 
-/** What changed since the cursor, or the whole catalog if this database did not issue it. */
+/** What changed since the cursor, or the whole catalog if the cursor is old or unknown. */
 export async function getCatalogSnapshot(
   context: Context,
   cache: SnapshotCache,
   cursor: string | undefined,
 ): Promise<Snapshot> {
   const latest = await requireLatestRevision(context, "objects");
-  const since = cursor ? await selectRevision(context.db, cursor) : undefined;
+  const since = cursor ? await selectRecentRevision(context.db, cursor, MAX_DELTAS) : undefined;
   return cache.forceFetch(`catalog ${since?.id} to ${latest.cursor}`, {
     context: () => buildCatalogReply(context, latest, since),
   });

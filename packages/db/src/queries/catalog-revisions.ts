@@ -49,10 +49,19 @@ export async function selectLatestRevisionId(db: Executor): Promise<number> {
   return latest?.id ?? 0;
 }
 
-export async function selectRevision(db: Executor, cursor: string): Promise<Revision | undefined> {
-  const [revision] = await db
+/** The revision with this cursor, if it is among the objects' latest `count`. */
+export async function selectRecentRevision(
+  db: Executor,
+  cursor: string,
+  count: number,
+): Promise<Revision | undefined> {
+  const recent = db
     .select()
     .from(catalogRevisions)
-    .where(eq(catalogRevisions.cursor, cursor));
+    .where(eq(catalogRevisions.subject, "objects"))
+    .orderBy(desc(catalogRevisions.id))
+    .limit(count)
+    .as("recent");
+  const [revision] = await db.select().from(recent).where(eq(recent.cursor, cursor));
   return revision;
 }

@@ -3,12 +3,12 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
-const APP_FOLDER = fileURLToPath(new URL("../apps/native", import.meta.url));
+export const APP_FOLDER = fileURLToPath(new URL("../apps/native", import.meta.url));
 
 /** Runs an Expo command on the production app, with no internet, and gives what it printed. */
-export function runExpo(args: string[]): string {
+export function runExpo(args: string[], folder = APP_FOLDER): string {
   return execFileSync(process.execPath, [EXPO_CLI, ...args], {
-    cwd: APP_FOLDER,
+    cwd: folder,
     encoding: "utf8",
     env: {
       ...process.env,

@@ -1,16 +1,20 @@
 import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withEntitlementsPlist } from "expo/config-plugins";
 
-import { firebaseFiles, readColour } from "./build-settings";
+import { findFirebaseFiles, readColour } from "./build-settings";
 import { version } from "./package.json";
 
 const APP_ID = "app.skyglint";
 const ground = readColour("ground");
+const firebaseFiles = findFirebaseFiles();
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
-const FIREBASE_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
-  "@react-native-firebase/app",
-  "@react-native-firebase/crashlytics",
-  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
-];
+/** A free Apple account cannot sign a build that has it, and expo-notifications always adds it. */
+const withoutPushEntitlement: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (mod) => {
+    delete mod.modResults["aps-environment"];
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: "Skyglint",
@@ -84,9 +88,18 @@ const config: ExpoConfig = {
       { defaultChannel: "events", icon: "./assets/images/notification-icon.png" },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
-    ...(firebaseFiles ? FIREBASE_PLUGINS : []),
+    // A right-to-left phone would mirror the labels, but not the sky under them.
+    ["expo-localization", { supportsRTL: false }],
+    // Built with Xcode 27, an app without scenes dies at launch. Later plugins edit the app delegate
+    // first, and Firebase's must come after this one, which removes the line that it looks for.
+    [
+      "expo-build-properties",
+      { ios: { enableSceneSupport: true, useFrameworks: firebaseFiles ? "dynamic" : undefined } },
+    ],
+    ...(firebaseFiles ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL, hasFirebase: firebaseFiles !== null },
+  extra: { apiUrl, hasFirebase: firebaseFiles !== null },
 };
 
-export default config;
+// A build that names no server is for `npm run dev`, which sends nothing through Apple.
+export default apiUrl ? config : withoutPushEntitlement(config);

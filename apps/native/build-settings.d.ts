@@ -1,2 +1,2 @@
-export const firebaseFiles: { android: string; ios: string } | null;
+export function findFirebaseFiles(): { android: string; ios: string } | null;
 export function readColour(name: string, theme?: "dark" | "night"): string;

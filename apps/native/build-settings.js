@@ -1,7 +1,11 @@
 // What the build tools share. They load it as CommonJS, with no TypeScript.
 const { readFileSync } = require("node:fs");
 
+const { loadProjectEnv } = require("@expo/env");
+
 function findFirebaseFiles() {
+  // Expo's commands load `.env`, but the autolinker that Gradle and CocoaPods run does not.
+  loadProjectEnv(__dirname, { silent: true });
   const { GOOGLE_SERVICES_JSON: android, GOOGLE_SERVICES_PLIST: ios } = process.env;
   if (android && ios) return { android, ios };
   if (android || ios) throw new Error("Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST.");
@@ -14,6 +18,4 @@ function readColour(name, theme = "dark") {
   return css.match(new RegExp(`@variant ${theme} {[^}]*--color-${name}: (#\\w+)`))[1];
 }
 
-const firebaseFiles = findFirebaseFiles();
-
-module.exports = { firebaseFiles, readColour };
+module.exports = { findFirebaseFiles, readColour };

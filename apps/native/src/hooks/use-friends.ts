@@ -7,8 +7,9 @@ import {
 } from "@tanstack/react-query";
 
 import { type OrbitAction, takeOrbitAction } from "@/lib/account/orbit-actions";
-import { unwrap } from "@/lib/api-error";
+import { describeError, isRefusal, unwrap } from "@/lib/api-error";
 import { haptics } from "@/lib/haptics";
+import { toast } from "@/lib/toast";
 import type { OrbitLists, Player } from "@skyglint/api/orbit";
 
 import { useInFront } from "./use-in-front";
@@ -27,12 +28,19 @@ export function useOrbitLists(): UseQueryResult<OrbitLists> {
   });
 }
 
+/** These refusals mean that the lists are out of date, and refreshing them may remove the row. */
+function toastIfOutdated(error: unknown): void {
+  if (!isRefusal(error, "not_found") && !isRefusal(error, "already_exists")) throw error;
+  toast.error(describeError(error));
+}
+
 /** It stays pending until the lists show its outcome. */
 export function useOrbitAction(player: Player): UseMutationResult<void, Error, OrbitAction> {
   const services = useServices();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (action: OrbitAction) => takeOrbitAction(services, action, player),
+    mutationFn: (action: OrbitAction) =>
+      takeOrbitAction(services, action, player).catch(toastIfOutdated),
     onError: () => haptics.error(),
     onSuccess() {
       void client.invalidateQueries({ queryKey: ["leaderboards", "orbit"] });

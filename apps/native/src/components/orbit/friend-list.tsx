@@ -7,8 +7,10 @@ import { Hairline } from "@/components/ui/hairline";
 import { SavedCopyBanner } from "@/components/ui/query-failure";
 import { QueryView } from "@/components/ui/query-view";
 import { SectionHeader } from "@/components/ui/section-header";
+import { Text } from "@/components/ui/text";
 import { useOrbitLists } from "@/hooks/use-friends";
 import { useScrollProps } from "@/hooks/use-scroll-props";
+import { WHAT_FRIENDS_SEE } from "@/lib/about/privacy";
 import type { Standing } from "@/lib/account/orbit-actions";
 import type { OrbitLists, Player } from "@skyglint/api/orbit";
 
@@ -47,6 +49,11 @@ export function FriendList({ onOpen, onFindFriends }: FriendListProps): ReactNod
     return (
       <>
         {heading ? <SectionHeader title={heading} className="px-4 pt-4 pb-1" /> : <Hairline />}
+        {heading && row.standing === "incoming" && (
+          <Text variant="muted" className="px-4 pb-1">
+            {WHAT_FRIENDS_SEE}
+          </Text>
+        )}
         <PlayerRow key={row.player.id} {...row} onOpen={onOpen} />
       </>
     );

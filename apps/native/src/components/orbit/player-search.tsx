@@ -6,7 +6,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
 import { QueryView } from "@/components/ui/query-view";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
+import { WHAT_FRIENDS_SEE } from "@/lib/about/privacy";
 import { unwrap } from "@/lib/api-error";
 import type { Player, PlayerMatches, Relation } from "@skyglint/api/orbit";
 
@@ -44,12 +46,19 @@ export function PlayerSearch({ handle, onOpen }: PlayerSearchProps): ReactNode {
         />
       );
     }
-    return players.map(({ relation, ...player }, index) => (
-      <Fragment key={player.id}>
-        {index > 0 && <Hairline />}
-        <PlayerRow player={player} standing={relation} note={NOTES[relation]} onOpen={onOpen} />
-      </Fragment>
-    ));
+    return (
+      <>
+        <Text variant="muted" className="px-4 py-1">
+          {WHAT_FRIENDS_SEE}
+        </Text>
+        {players.map(({ relation, ...player }, index) => (
+          <Fragment key={player.id}>
+            {index > 0 && <Hairline />}
+            <PlayerRow player={player} standing={relation} note={NOTES[relation]} onOpen={onOpen} />
+          </Fragment>
+        ))}
+      </>
+    );
   }
 
   return (

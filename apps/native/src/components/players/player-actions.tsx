@@ -7,6 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useOrbitAction } from "@/hooks/use-friends";
+import { WHAT_FRIENDS_SEE } from "@/lib/about/privacy";
 import type { OrbitAction, Standing } from "@/lib/account/orbit-actions";
 import { describeError } from "@/lib/api-error";
 import type { Player } from "@skyglint/api/orbit";
@@ -18,7 +19,7 @@ interface Offer {
 
 const OFFERS: Record<Standing, Offer> = {
   none: {
-    summary: "Friends share a leaderboard, and see each other’s check-ins.",
+    summary: `Add this player to share a leaderboard. ${WHAT_FRIENDS_SEE}`,
     choices: [{ action: "request", label: "Add to Orbit", variant: "primary" }],
   },
   outgoing: {
@@ -26,7 +27,7 @@ const OFFERS: Record<Standing, Offer> = {
     choices: [{ action: "cancel", label: "Cancel request", variant: "secondary" }],
   },
   incoming: {
-    summary: "This player would like to join your Orbit.",
+    summary: `This player would like to join your Orbit. ${WHAT_FRIENDS_SEE}`,
     choices: [
       { action: "accept", label: "Accept request", variant: "primary" },
       { action: "decline", label: "Decline request", variant: "secondary" },

@@ -1,3 +1,7 @@
+/** Shown wherever a friend request is sent or accepted. */
+export const WHAT_FRIENDS_SEE =
+  "Friends see your check-ins, and could work out your region from them.";
+
 /** Whoever changes what the app sends or the server keeps must change this too. */
 export const PRIVACY_STATEMENT = [
   {
@@ -18,7 +22,8 @@ export const PRIVACY_STATEMENT = [
     title: "With an account",
     paragraphs: [
       "We keep your email address, which we use only to send you codes, and your handle, points, favourites, presets, friends, blocks, cheers, alert choices and inbox. Each check-in holds its object, time, place and accuracy. If you allow notifications, we keep your phone’s push token.",
-      "Anyone can see your handle, points and rank. Friends also see each recent check-in’s object, points and day, but never its place or exact time. If you report a player, their handle, the reason and both accounts’ ids are emailed to us.",
+      "Anyone can see your handle, points and rank, and so can tell when you score. If you report a player, their handle, the reason and both accounts’ ids are emailed to us.",
+      "Friends also see each recent check-in’s object, points and day. They are not shown its place. But the object was over you, and a friend who keeps watching can tell when. From about ten check-ins they could work out where you are to roughly 150 km, so add only people whom you trust with that.",
     ],
   },
   {

@@ -50,6 +50,14 @@ test("a returning player goes from the code straight back to where they were", a
   expect(await screen.findByLabelText("Search by handle")).toBeOnTheScreen();
 });
 
+test("an address with an ampersand and an international domain gets its code", async () => {
+  const app = await openSignIn();
+
+  await askForCode(app, "a&b@пример.испытание");
+
+  expect((await server.readMail()).at(-1).to).toBe("a&b@xn--e1afmkfd.xn--80akhbyknj4f");
+});
+
 test("an address in capitals, with spaces around it, gets its code", async () => {
   const app = await openSignIn();
 

@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 import type { Services } from "@/services/services";
-import { FilterPreset, type Filters, MAX_PRESETS, PresetName } from "@skyglint/api/filters";
+import {
+  FilterPreset,
+  type Filters,
+  isPresetNameTaken,
+  MAX_PRESETS,
+  PresetName,
+} from "@skyglint/api/filters";
 
 import { queueChange } from "./account/outbox";
 import { oncePerApp } from "./once-per-app";
@@ -46,9 +52,7 @@ export function createPreset(
 
   const name = parsed.data;
   const { presets } = presetsStore(services).getState();
-  if (presets.some((preset) => preset.name.toLowerCase() === name.toLowerCase())) {
-    return "You already have a preset with this name.";
-  }
+  if (isPresetNameTaken(presets, name)) return "You already have a preset with this name.";
   if (presets.length >= MAX_PRESETS)
     return `You can keep ${MAX_PRESETS} presets. Delete one first.`;
 

@@ -36,8 +36,8 @@ export function AddressStep({ initialEmail, onDone }: AddressStepProps): ReactNo
     <>
       {user ? (
         <StepHeading title="Welcome back">
-          Your session as {user.handle} has ended. Sign in with the same address, and nothing is
-          lost.
+          Your session as {user.handle} has ended. Unless the account was deleted, the same address
+          takes you back to it.
         </StepHeading>
       ) : (
         <StepHeading title="What is your email?">

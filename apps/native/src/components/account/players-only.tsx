@@ -11,7 +11,7 @@ export const SIGN_IN: Action = { label: "Sign in", onPress: () => router.push("/
 
 const EXPIRED = {
   title: "Your session has ended",
-  message: "Sign in again to carry on. Everything on this phone is kept.",
+  message: "Sign in again to carry on.",
 };
 
 interface PlayersOnlyProps {

@@ -20,7 +20,7 @@ export function SessionNotice(): ReactNode {
       <Banner
         icon={IconLock}
         tone="warning"
-        message="Your session has ended. Everything on this phone is kept."
+        message="Your session has ended. Sign in again to carry on."
         action={SIGN_IN}
       />
     );

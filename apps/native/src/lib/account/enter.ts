@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import { unwrap } from "@/lib/api-error";
 import { queryClientOf } from "@/lib/query-client";
 import { rememberHandle, sessionStore, signIn } from "@/lib/session";
@@ -10,14 +12,24 @@ export async function requestCode({ api }: Services, email: string): Promise<voi
   await unwrap(api.POST("/auth/code", { body: { email } }));
 }
 
-/** An expired session may still hold work that only its own account can take. */
+/**
+ * What an expired session holds goes to no other account. It may be the last copy: once an account
+ * is deleted elsewhere, even its own address opens another.
+ */
 async function mayReplaceSession(services: Services, newcomer: Me): Promise<boolean> {
   const { user } = sessionStore(services).getState();
-  const unsent = describeUnsent(services);
-  if (!user || user.id === newcomer.id || !unsent) return true;
+  if (!user || user.id === newcomer.id) return true;
+  const wasDeleted = queryClientOf(services).getQueryData<Me>(["me"])?.email === newcomer.email;
+  const sentences = [
+    wasDeleted
+      ? `The account ${user.handle} was deleted, so this is a new one.`
+      : `You were signed in as ${user.handle}, and this is another account.`,
+    "The old account’s favourites and presets will leave this phone.",
+    describeUnsent(services),
+  ];
   return services.dialogs.confirm({
     title: "Switch accounts?",
-    message: `You were signed in as ${user.handle}, and this is another account. ${unsent}`,
+    message: compact(sentences).join(" "),
     action: "Switch anyway",
     destructive: true,
   });

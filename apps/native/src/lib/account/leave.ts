@@ -1,6 +1,6 @@
 import { unwrap } from "@/lib/api-error";
 import { formatCount } from "@/lib/format/numbers";
-import { signOut } from "@/lib/session";
+import { sessionStore, signOut } from "@/lib/session";
 import { checkInQueue } from "@/lib/spot/queue";
 import type { Services } from "@/services/services";
 
@@ -21,10 +21,14 @@ export function describeUnsent(services: Services): string | null {
 
 export function confirmSignOut(services: Services): Promise<boolean> {
   const unsent = describeUnsent(services);
+  // An expired session may be that of an account which was deleted on another phone.
+  const caveat =
+    sessionStore(services).getState().status === "expired" ? ", unless it was deleted" : "";
   return services.dialogs.confirm({
     title: "Sign out?",
     message:
-      unsent ?? "Your favourites and presets will leave this phone. They stay in your account.",
+      unsent ??
+      `Your favourites and presets will leave this phone. They stay in your account${caveat}.`,
     action: unsent ? "Sign out anyway" : "Sign out",
     destructive: true,
   });

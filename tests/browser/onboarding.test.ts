@@ -22,6 +22,8 @@ test("a fresh install goes through onboarding to the Globe", async () => {
   ]) {
     await expect.poll(() => measureOffCentre(page, title)).toBeLessThan(1);
     await page.getByRole("button", { name: button }).click();
+    // The next button is in the same place, where a click any sooner would be a double tap.
+    await page.waitForTimeout(500);
   }
 
   await page.getByText(/^[1-9]\d+ objects$/).waitFor();

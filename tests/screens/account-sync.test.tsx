@@ -222,6 +222,35 @@ test("another account gets nothing of an expired one's, after a warning", async 
   await waitFor(() => expect(readFavourites(app)).toEqual([SO_50]));
 });
 
+test("a phone whose account was deleted on another says so before it clears anything", async () => {
+  const player = await createFan(ISS);
+  const app = await openProfile({ player });
+  await screen.findByText(player.email);
+  await syncSavedItems(app.services);
+  await (await server.createPlayer(player)).api.delete("/me");
+  await syncSavedItems(app.services);
+  await waitForSession(app, "expired");
+
+  await enterMailedCode(app, server, player.email);
+
+  await screen.findByText(/was deleted, so this is a new one.*favourites and presets will leave/);
+  await pressButton(app, "Cancel");
+  expect(await screen.findByText(/Unless the account was deleted/)).toBeOnTheScreen();
+  expect(readFavourites(app)).toEqual([ISS]);
+});
+
+test("undoing the removal of a favourite puts it back in the account", async () => {
+  const player = await createFan(ISS);
+  const app = await openApp(server, { route: "/profile/favourites", player });
+  await pressButton(app, /^Remove ISS.* from favourites$/);
+  await expectInAccount(player, "favourites", []);
+
+  await pressButton(app, "Undo");
+
+  await expectInAccount(player, "favourites", [ISS]);
+  expect(readFavourites(app)).toEqual([ISS]);
+});
+
 test("signing out clears favourites and presets from the phone, but not from the account", async () => {
   const player = await createFan(ISS);
   const otherPhone = await server.createPlayer(player);

@@ -13,6 +13,7 @@ import { serverForFile } from "../support/app/server";
 
 const server = serverForFile({ jobs: ["catalog"] });
 
+const WHAT_FRIENDS_SEE = /Friends see your check-ins, and could work out your region/;
 const NOBODY = { friends: [], incoming: [], outgoing: [], blocked: [] };
 
 const readLists = async (player) => (await player.api.get("/orbit")).body;
@@ -93,7 +94,7 @@ test("a declined request leaves the list, and makes no friend", async () => {
   expect(await readLists(me)).toEqual(NOBODY);
 });
 
-test("accepting a request that was just cancelled says so", async () => {
+test("accepting a request that was just cancelled says so, and the request goes", async () => {
   const { app, me, other } = await openOrbit(beAsked);
   await screen.findByText(other.handle);
   await other.api.delete(`/orbit/requests/${me.id}`);
@@ -101,6 +102,42 @@ test("accepting a request that was just cancelled says so", async () => {
   await pressButton(app, `Accept ${other.handle}`);
 
   expect(await screen.findByText("That request is no longer open.")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(other.handle)).not.toBeOnTheScreen());
+});
+
+test("a request from an account that was just deleted goes when it is declined", async () => {
+  const { app, other } = await openOrbit(beAsked);
+  await screen.findByText(other.handle);
+  await other.api.delete("/me");
+
+  await pressButton(app, `Decline ${other.handle}`);
+
+  expect(await screen.findByText("Add friends to build your Orbit")).toBeOnTheScreen();
+});
+
+test("a check-in of someone who has just left the Orbit goes when it is cheered", async () => {
+  const { app, me, other } = await openFeed();
+  await other.api.delete(`/orbit/friends/${me.id}`);
+
+  await pressButton(app, /^Cheer/);
+
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Cheer/).length).toBe(0));
+});
+
+test("a request says what friends will see, in the list and in its sheet", async () => {
+  await openSheet(beAsked);
+  await screen.findByText("Accept request");
+
+  expect(screen.getAllByText(WHAT_FRIENDS_SEE, { includeHiddenElements: true })).toHaveLength(2);
+});
+
+test("a search says what friends will see, in the list and in a match's sheet", async () => {
+  const { app, other } = await openOrbit();
+  await fillIn(app, "Search by handle", other.handle);
+  await app.user.press(await screen.findByText(other.handle));
+  await screen.findByText("Add to Orbit");
+
+  expect(screen.getAllByText(WHAT_FRIENDS_SEE, { includeHiddenElements: true })).toHaveLength(2);
 });
 
 test("an answer that cannot reach the server says so, and the request stays", async () => {

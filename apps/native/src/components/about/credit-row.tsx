@@ -1,8 +1,9 @@
 import IconExternalLink from "@tabler/icons-react-native/IconExternalLink";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { SETTINGS_ROW } from "@/components/ui/settings-label";
 import { Text } from "@/components/ui/text";
 import { useOpenLink } from "@/hooks/use-open-link";

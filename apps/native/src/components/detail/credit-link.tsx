@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useOpenLink } from "@/hooks/use-open-link";
 

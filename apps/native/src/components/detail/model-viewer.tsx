@@ -62,18 +62,21 @@ export function ModelViewer({ model, name }: { model: Object3D; name: string }):
           Drag sideways to turn
         </Text>
         <IconButton
+          repeatable
           icon={IconRotate360}
           label="Turn the model"
           colour="muted"
           onPress={() => turn(viewpoint, TURN_STEP_POINTS, 0)}
         />
         <IconButton
+          repeatable
           icon={IconMinus}
           label="Zoom out of the model"
           colour="muted"
           onPress={() => zoom(viewpoint, 1 / ZOOM_STEP)}
         />
         <IconButton
+          repeatable
           icon={IconPlus}
           label="Zoom in on the model"
           colour="muted"

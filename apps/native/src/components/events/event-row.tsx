@@ -1,9 +1,10 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 
 interface EventRowProps {

@@ -3,13 +3,14 @@ import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { SyncBanner } from "@/components/catalog/sync-banner";
 import { FilterBar } from "@/components/filters/filter-bar";
 import { OVER_SCENE } from "@/components/gl/over-scene";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useAppStore } from "@/hooks/use-app-store";
 import { twMerge } from "@/lib/classes";

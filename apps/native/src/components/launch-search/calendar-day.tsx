@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
 
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { twMerge } from "@/lib/classes";
 import { type DayRange, formatDay } from "@/lib/events/day-range";
@@ -22,6 +23,8 @@ export function CalendarDay({ date, onPress }: CalendarDayProps): ReactNode {
   const isEnd = day === range?.from || day === range?.to;
   return (
     <Pressable
+      // One day can be both ends of the range.
+      repeatable
       role="button"
       aria-label={formatDay(day)}
       aria-selected={isChosen}

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { Field, FIELD_BOX } from "@/components/ui/field";
 import { PickerFace } from "@/components/ui/picker-face";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { twMerge } from "@/lib/classes";

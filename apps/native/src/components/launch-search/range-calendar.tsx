@@ -53,6 +53,7 @@ function MonthPicker({ shown, lastYear, onChange }: MonthPickerProps): ReactNode
   return (
     <View className="flex-row items-end px-1">
       <IconButton
+        repeatable
         icon={IconChevronLeft}
         label="Previous month"
         disabled={year === SPUTNIK_YEAR && month === 0}
@@ -74,6 +75,7 @@ function MonthPicker({ shown, lastYear, onChange }: MonthPickerProps): ReactNode
         className="flex-1"
       />
       <IconButton
+        repeatable
         icon={IconChevronRight}
         label="Next month"
         disabled={year === lastYear && month === 11}

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Avatar } from "@/components/players/avatar";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatNumber } from "@/lib/format/numbers";

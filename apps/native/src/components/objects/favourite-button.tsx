@@ -14,9 +14,14 @@ export function FavouriteButton({ noradId, name }: { noradId: number; name: stri
   const services = useServices();
   const isFavourite = useIsFavourite(noradId);
 
-  function toggle(): void {
-    if (isFavourite || hasRoomForFavourite(services)) setFavourite(services, noradId, !isFavourite);
+  function add(): void {
+    if (hasRoomForFavourite(services)) setFavourite(services, noradId, true);
     else toast.error(`At most ${formatNumber(MAX_FAVOURITES)} favourites`);
+  }
+
+  function remove(): void {
+    setFavourite(services, noradId, false);
+    toast.info("Favourite removed", { label: "Undo", onPress: add });
   }
 
   return (
@@ -24,7 +29,7 @@ export function FavouriteButton({ noradId, name }: { noradId: number; name: stri
       icon={isFavourite ? IconStarFilled : IconStar}
       label={isFavourite ? `Remove ${name} from favourites` : `Add ${name} to favourites`}
       colour={isFavourite ? "glint" : "muted"}
-      onPress={toggle}
+      onPress={isFavourite ? remove : add}
     />
   );
 }

@@ -1,12 +1,13 @@
 import IconConfetti from "@tabler/icons-react-native/IconConfetti";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
-import { unwrap } from "@/lib/api-error";
+import { isRefusal, unwrap } from "@/lib/api-error";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatNumber } from "@/lib/format/numbers";
 import { haptics } from "@/lib/haptics";
@@ -16,6 +17,8 @@ import type { FriendCheckIn } from "@skyglint/api/orbit";
 export function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
   const { api } = useServices();
   const client = useQueryClient();
+  const refreshFeed = (): Promise<void> =>
+    client.invalidateQueries({ queryKey: ["orbit", "feed"] });
   const { mutate, isPending, variables } = useMutation({
     // Quick taps reach the server in their order.
     scope: { id: `cheer ${checkIn.id}` },
@@ -24,8 +27,11 @@ export function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode 
       const params = { path: { checkInId: checkIn.id } };
       return unwrap(isCheering ? api.PUT(path, { params }) : api.DELETE(path, { params }));
     },
-    onSuccess: () => client.invalidateQueries({ queryKey: ["orbit", "feed"] }),
-    onError: () => toast.error("That did not go through"),
+    onSuccess: refreshFeed,
+    onError(error) {
+      toast.error("That did not go through");
+      if (isRefusal(error, "not_found")) void refreshFeed();
+    },
   });
 
   // It answers the tap at once, without waiting for the server.

@@ -2,10 +2,11 @@ import IconBellFilled from "@tabler/icons-react-native/IconBellFilled";
 import IconEye from "@tabler/icons-react-native/IconEye";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useReminder } from "@/hooks/use-reminders";
 import { useTimeFormat } from "@/hooks/use-time-format";

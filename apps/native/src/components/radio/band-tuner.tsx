@@ -48,6 +48,7 @@ export function BandTuner({ transmitter, tuning, onTune }: BandTunerProps): Reac
       </View>
       <View className="flex-row items-center gap-2">
         <IconButton
+          repeatable
           icon={IconMinus}
           label={`Tune down ${NUDGE_HZ} Hz`}
           variant="floating"
@@ -65,6 +66,7 @@ export function BandTuner({ transmitter, tuning, onTune }: BandTunerProps): Reac
           style={{ flex: 1, height: 44 }}
         />
         <IconButton
+          repeatable
           icon={IconPlus}
           label={`Tune up ${NUDGE_HZ} Hz`}
           variant="floating"

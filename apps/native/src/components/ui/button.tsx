@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 
 import { type Glyph, Icon } from "./icon";
+import { Pressable, type PressableProps } from "./pressable";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
 

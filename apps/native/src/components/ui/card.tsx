@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { twMerge } from "@/lib/classes";
+
+import { Pressable } from "./pressable";
 
 const CARD = "border-continuous overflow-hidden rounded-xl border border-edge bg-surface p-4";
 

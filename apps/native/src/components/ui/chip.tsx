@@ -1,11 +1,12 @@
 import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
 
 import { type Glyph, Icon } from "./icon";
+import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 interface ChipProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 
 import type { ColourName } from "@/hooks/use-colours";
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
 
 import { type Glyph, Icon } from "./icon";
+import { Pressable } from "./pressable";
 
 interface IconButtonProps {
   icon: Glyph;
@@ -17,6 +17,7 @@ interface IconButtonProps {
   colour?: ColourName;
   selected?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
   className?: string;
 }
 
@@ -28,6 +29,7 @@ export function IconButton({
   colour = "ink",
   selected,
   disabled,
+  repeatable,
   className,
 }: IconButtonProps): ReactNode {
   return (
@@ -36,6 +38,7 @@ export function IconButton({
       aria-label={label}
       aria-selected={selected}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => {
         haptics.tap();
         onPress();

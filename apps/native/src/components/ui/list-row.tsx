@@ -1,10 +1,11 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 
 import { Icon } from "./icon";
+import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 const ROW = "min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2.5";

@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { type ReactNode, useState } from "react";
-import { Modal, Pressable, View } from "react-native";
+import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColour } from "@/hooks/use-colours";
@@ -10,6 +10,7 @@ import { FONTS } from "@/lib/fonts";
 import { Button } from "./button";
 import { Field, FIELD_BOX } from "./field";
 import { PickerFace, type PickerFieldProps } from "./picker-face";
+import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 interface WheelProps {

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
 
+import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 interface SegmentedControlProps<Value> {

@@ -1,10 +1,11 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 
 import { Icon } from "./icon";
+import { Pressable } from "./pressable";
 import { SETTINGS_ROW, SettingsLabel, type SettingsLabelProps } from "./settings-label";
 import { Text } from "./text";
 

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +11,8 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useColours } from "@/hooks/use-colours";
+
+import { Pressable } from "./pressable";
 
 interface SheetProps {
   /** What a screen reader says as it opens. */
@@ -20,14 +23,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** The library's own backdrop would close at the second half of the double tap that opened it. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel="Close"
+      accessible={false}
+      pressBehavior="none"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-    />
+    >
+      <Pressable role="button" aria-label="Close" onPress={() => close()} className="flex-1" />
+    </BottomSheetBackdrop>
   );
 }
 

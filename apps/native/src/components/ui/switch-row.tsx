@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, Switch, View } from "react-native";
+import { Switch, View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
 
+import { Pressable } from "./pressable";
 import { SETTINGS_ROW, SettingsLabel, type SettingsLabelProps } from "./settings-label";
 
 interface SwitchRowProps extends Omit<SettingsLabelProps, "destructive"> {

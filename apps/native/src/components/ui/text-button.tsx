@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 
 import type { Action } from "./button";
+import { Pressable } from "./pressable";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
 

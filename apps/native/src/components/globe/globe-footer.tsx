@@ -5,13 +5,14 @@ import IconMinus from "@tabler/icons-react-native/IconMinus";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { OVER_SCENE } from "@/components/gl/over-scene";
 import { TypeDot } from "@/components/objects/type-dot";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { usePlaceLabel } from "@/hooks/use-place";
 import { useShownCount } from "@/hooks/use-swarm";
@@ -74,12 +75,14 @@ export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
           variant="floating"
           icon={IconMinus}
           label="Zoom out"
+          repeatable
           onPress={() => zoom(camera, 1 / ZOOM_STEP)}
         />
         <IconButton
           variant="floating"
           icon={IconPlus}
           label="Zoom in"
+          repeatable
           onPress={() => zoom(camera, ZOOM_STEP)}
         />
         <IconButton

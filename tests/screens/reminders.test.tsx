@@ -236,3 +236,14 @@ test("on a clock set back to replay recordings, the reminder is due in real time
 
   expect(new Date(listScheduled(app)[0].atMs).toISOString()).toMatch(/^2027-01-07T17:51:4/);
 });
+
+test("a waiting reminder is reworded for the phone's new zone and clock", async () => {
+  const app = await openWithReminder({ settings: { utcTimes: false } });
+  expect(listScheduled(app)[0].body).toMatch(/^Rises at 12:56\sPM/);
+
+  await app.setActive(false);
+  app.phone.localization.timeSettings = { timeZone: "Europe/Amsterdam", uses24HourClock: true };
+  await app.setActive(true);
+
+  await waitFor(() => expect(listScheduled(app)[0].body).toMatch(/^Rises at 18:56 in/));
+});

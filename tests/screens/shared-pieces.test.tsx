@@ -19,11 +19,11 @@ import { serverForFile } from "../support/app/server";
 
 const server = serverForFile();
 
-function openPiece(Piece) {
+function openPiece(Piece, settings = { utcTimes: true }) {
   return openApp(server, {
     route: "/piece",
     extraRoutes: { "(details)/piece": Piece },
-    settings: { utcTimes: true },
+    settings,
   });
 }
 
@@ -53,6 +53,26 @@ test("a time rests in the background and catches up on return", async () => {
   await app.setActive(true);
 
   expect(screen.getByText("21:01:00 UTC")).toBeOnTheScreen();
+});
+
+test("a time follows the phone's 24-hour switch on return from Settings", async () => {
+  const app = await openPiece(Time, { utcTimes: false });
+  expect(screen.getByText("4:00:00 PM")).toBeOnTheScreen();
+
+  await app.setActive(false);
+  app.phone.localization.timeSettings.uses24HourClock = true;
+  await app.setActive(true);
+
+  expect(screen.getByText("16:00:00")).toBeOnTheScreen();
+});
+
+test("a time follows a change of zone while the app is open", async () => {
+  const app = await openPiece(Time, { utcTimes: false });
+
+  app.phone.localization.timeSettings.timeZone = "Asia/Tokyo";
+  await app.advance(60_000);
+
+  expect(screen.getByText("6:01:00 AM")).toBeOnTheScreen();
 });
 
 test("night mode recolours a screen that is open", async () => {

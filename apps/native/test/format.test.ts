@@ -5,7 +5,7 @@ import { formatCountdown, formatDuration, formatRelative } from "@/lib/format/du
 import { formatCount, formatDegrees, formatDistance, formatSpeed } from "@/lib/format/numbers";
 import { createTimeFormat, UTC_FORMAT } from "@/lib/format/times";
 
-const newYork = createTimeFormat("local");
+const newYork = createTimeFormat({ timeZone: "America/New_York", uses24HourClock: false });
 
 test.each([
   [0.5, "500 m"],
@@ -94,4 +94,27 @@ test("the 25-hour day on which summer time ends is one day", () => {
   const startMs = Date.parse("2027-11-07T00:10:00-04:00");
 
   expect(newYork.day(Date.parse("2027-11-07T23:50:00-05:00"), startMs)).toBe("Today");
+});
+
+test.each([
+  [true, /^00:04$/],
+  [false, /^12:04\sAM$/],
+])("with the 24-hour switch %s, just after midnight is %s", (uses24HourClock, text) => {
+  const london = createTimeFormat({ timeZone: "Europe/London", uses24HourClock });
+
+  expect(london.time(Date.parse("2027-01-03T00:04:00Z"))).toMatch(text);
+});
+
+test("days begin at midnight in the phone's zone, whichever zone Date has kept", () => {
+  const india = createTimeFormat({ timeZone: "Asia/Kolkata", uses24HourClock: true });
+  const nowMs = Date.parse("2027-01-02T23:50:00+05:30");
+
+  expect(india.dayAndTime(Date.parse("2027-01-03T00:10:00+05:30"), nowMs)).toBe("Tomorrow, 00:10");
+});
+
+test("a zone that Intl does not know gives way to its default", () => {
+  const unknown = createTimeFormat({ timeZone: "Mars/Jezero", uses24HourClock: true });
+  const nowMs = Date.parse("2027-01-02T16:00:00-05:00");
+
+  expect(unknown.dayAndTime(Date.parse("2027-01-02T23:00:00-05:00"), nowMs)).toBe("Today, 23:00");
 });

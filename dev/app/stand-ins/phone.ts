@@ -6,6 +6,7 @@ import type { PermissionState } from "@/services/permission";
 import { createStandInCameraView } from "./camera";
 import { createStandInDialogs, type StandInDialogs } from "./dialogs";
 import { createStandInLifecycle, type StandInLifecycle } from "./lifecycle";
+import { createStandInLocalization, type StandInLocalization } from "./localization";
 import { createStandInLocation, type StandInLocation } from "./location";
 import { createStandInMotion, type StandInMotion } from "./motion";
 import { createStandInNotifications, type StandInNotifications } from "./notifications";
@@ -15,6 +16,7 @@ export interface StandInPhone {
   camera: Camera & { permission: StandInPermission };
   dialogs: StandInDialogs;
   lifecycle: StandInLifecycle;
+  localization: StandInLocalization;
   location: StandInLocation;
   motion: StandInMotion;
   notifications: StandInNotifications;
@@ -30,6 +32,7 @@ export function createStandInPhone(platform: Motion["platform"], clock: Clock): 
     },
     dialogs: createStandInDialogs(),
     lifecycle: createStandInLifecycle(),
+    localization: createStandInLocalization(),
     location: createStandInLocation(),
     motion,
     notifications: createStandInNotifications(platform),

@@ -10,6 +10,7 @@ import { useReminderUpkeep } from "@/hooks/use-reminders";
 import { useSavedItemsSync } from "@/hooks/use-saved-items-sync";
 import { useServerProbe } from "@/hooks/use-server-probe";
 import { useServices } from "@/hooks/use-services";
+import { useLocalTimeRefresh } from "@/hooks/use-time-format";
 import { useFavouritesRadioDownload } from "@/hooks/use-transmitters";
 import { finishSignOut } from "@/lib/session";
 
@@ -19,6 +20,7 @@ export function BackgroundWork(): null {
   usePlaceRefresh();
   useOnForeground(() => void finishSignOut(services));
   useOnServerBack(() => void finishSignOut(services));
+  useLocalTimeRefresh();
   useServerProbe();
   useQueryRefresh();
   useCatalogSync();

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { catalogStore } from "@/lib/catalog/store";
+import { localTimeStore } from "@/lib/local-time";
 import type { Forecast } from "@/lib/passes/forecast";
 import { placeStore, selectPlace } from "@/lib/place";
 import { refreshReminders } from "@/lib/reminders/actions";
@@ -23,6 +24,7 @@ export function useReminderUpkeep(): void {
   useEffect(() => {
     const refresh = (): void => void refreshReminders(services);
     const stops = [
+      localTimeStore(services).subscribe(refresh),
       placeStore(services).subscribe((places, previous) => {
         if (selectPlace(places) !== selectPlace(previous)) refresh();
       }),

@@ -1,23 +1,23 @@
-import { createTimeFormat, type TimeFormat, UTC_FORMAT } from "@/lib/format/times";
-import { oncePerApp } from "@/lib/once-per-app";
-import type { Services } from "@/services/services";
+import { useEffect } from "react";
 
+import { type TimeFormat, UTC_FORMAT } from "@/lib/format/times";
+import { localTimeStore, refreshLocalTime } from "@/lib/local-time";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+import { useAppStore } from "./use-app-store";
+import { useOnForeground } from "./use-on-foreground";
 import { useServices } from "./use-services";
 import { useSetting } from "./use-setting";
 
-const formatsByOffset = oncePerApp(() => new Map<number, TimeFormat>());
-
-// A formatter keeps the zone that it was made in, and phones travel.
-function getLocalFormat(services: Services): TimeFormat {
-  const formats = formatsByOffset(services);
-  const offset = new Date(services.clock.nowMs()).getTimezoneOffset();
-  const format = formats.get(offset) ?? createTimeFormat("local");
-  formats.set(offset, format);
-  return format;
+/** Writes times as the phone does, or in UTC if the user has chosen that. */
+export function useTimeFormat(): TimeFormat {
+  const localFormat = useAppStore(localTimeStore, ({ format }) => format);
+  return useSetting("utcTimes") ? UTC_FORMAT : localFormat;
 }
 
-/** Writes times in the phone's zone, or in UTC if the user has chosen that. */
-export function useTimeFormat(): TimeFormat {
+/** The zone can also change with the app open, as the phone finds a network after a flight. */
+export function useLocalTimeRefresh(): void {
   const services = useServices();
-  return useSetting("utcTimes") ? UTC_FORMAT : getLocalFormat(services);
+  useOnForeground(() => refreshLocalTime(services));
+  useEffect(() => services.clock.every(MINUTE_MS, () => refreshLocalTime(services)), [services]);
 }

@@ -4,6 +4,7 @@ import { deviceClock } from "./clock";
 import { startCrashReporter } from "./crash-reporter";
 import { deviceDialogs } from "./dialogs";
 import { deviceLifecycle } from "./lifecycle";
+import { deviceLocalization } from "./localization";
 import { deviceLocation } from "./location";
 import { startMotion } from "./motion";
 import { deviceNetwork } from "./network";
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     crashReporter,
     dialogs: deviceDialogs,
     lifecycle: deviceLifecycle,
+    localization: deviceLocalization,
     location: deviceLocation,
     motion: startMotion(deviceLifecycle),
     network: deviceNetwork,

@@ -4,6 +4,7 @@ import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporter";
 import type { Dialogs } from "./dialogs";
 import type { Lifecycle } from "./lifecycle";
+import type { Localization } from "./localization";
 import type { Location } from "./location";
 import type { Motion } from "./motion";
 import type { Network } from "./network";
@@ -22,6 +23,7 @@ export interface Services {
   crashReporter: CrashReporter;
   dialogs: Dialogs;
   lifecycle: Lifecycle;
+  localization: Localization;
   location: Location;
   motion: Motion;
   network: Network;

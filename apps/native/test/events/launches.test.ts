@@ -16,7 +16,10 @@ test.each([
   ["fiscal_year", "2027-09-30T00:00Z", "Fiscal year 2027"],
   ["decade", "2039-12-31T00:00Z", "During the 2030s"],
 ])("in New York, a date good to the %s at %s reads %s", (precision, date, expected) => {
-  const text = formatLaunchDate({ date, precision }, createTimeFormat("local"));
+  const text = formatLaunchDate(
+    { date, precision },
+    createTimeFormat({ timeZone: "America/New_York", uses24HourClock: false }),
+  );
   expect(text.replace(/\s/g, " ")).toBe(expected);
 });
 

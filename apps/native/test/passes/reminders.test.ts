@@ -1,4 +1,4 @@
-import { afterEach, expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 
 import { catalogStore } from "@/lib/catalog/store";
 import { findForecast } from "@/lib/passes/forecast";
@@ -11,13 +11,12 @@ import {
 } from "@/lib/reminders/actions";
 import { remindersStore } from "@/lib/reminders/store";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { createStandInLocalization } from "@skyglint/dev-app/stand-ins/localization";
 import { createStandInNotifications } from "@skyglint/dev-app/stand-ins/notifications";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 
 import { makeCatalog } from "../catalog/builders";
 import { RISE_MS, riseAt, UTRECHT } from "./builders";
-
-afterEach(() => vi.unstubAllEnvs());
 
 /** Object 1 rises at the first time, object 2 at the second. */
 function loadRises(phone, risesMs) {
@@ -33,6 +32,7 @@ function createPhone(risesMs) {
     clock: { nowMs: () => Math.min(...risesMs) - HOUR_MS },
     storage: createMemoryStorage(),
     catalogStorage: createMemoryStorage(),
+    localization: createStandInLocalization(),
     notifications: createStandInNotifications("ios"),
     crashReporter: { report: expect.unreachable },
   };
@@ -54,9 +54,9 @@ function listScheduled({ notifications }) {
 }
 
 test("as summer time ends in Berlin, two passes both read 2:30, in order, with reminders an hour apart", async () => {
-  vi.stubEnv("TZ", "Europe/Berlin");
   const risesMs = ["2027-10-31T01:30:20Z", "2027-10-31T00:30:20Z"].map(Date.parse);
   const phone = createPhone(risesMs);
+  phone.localization.timeSettings.timeZone = "Europe/Berlin";
 
   await remind(phone, 1, risesMs[0]);
   await remind(phone, 2, risesMs[1]);

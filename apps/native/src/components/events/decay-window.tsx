@@ -1,4 +1,3 @@
-import { roundToNearestHours } from "date-fns/roundToNearestHours";
 import type { ReactNode } from "react";
 import { type DimensionValue, View } from "react-native";
 
@@ -51,8 +50,10 @@ export function DecayWindow({ decay }: { decay: DecayPrediction }): ReactNode {
   const format = useTimeFormat();
   const span = spanOfWindow(decay);
   // Minutes would claim more than the estimate knows.
-  const formatHour = (timeMs: number): string =>
-    format.dayAndTime(roundToNearestHours(timeMs).getTime(), nowMs);
+  function formatHour(timeMs: number): string {
+    const offsetMs = format.utcOffsetMs(timeMs);
+    return format.dayAndTime(Math.round((timeMs + offsetMs) / HOUR_MS) * HOUR_MS - offsetMs, nowMs);
+  }
   return (
     <FactGrid>
       <Timeline {...span} nowMs={nowMs} />

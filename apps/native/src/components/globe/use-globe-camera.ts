@@ -5,6 +5,7 @@ import { usePlace } from "@/hooks/use-place";
 import { useServices } from "@/hooks/use-services";
 import { createCamera, glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { viewOfHome } from "@/lib/globe/viewpoint";
+import { localTimeStore } from "@/lib/local-time";
 import { selectionStore } from "@/lib/selection";
 
 /** Centres the Earth in what the object sheet leaves of the screen. */
@@ -17,15 +18,13 @@ export interface CameraControls {
 
 export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
   const services = useServices();
-  const { clock } = services;
   const observer = usePlace()?.observer;
-  const [camera] = useState(() =>
-    createCamera(viewOfHome(observer, clock.nowMs()), Dimensions.get("window")),
-  );
-  const recentre = useCallback(
-    () => glideTo(camera, viewOfHome(observer, clock.nowMs())),
-    [camera, clock, observer],
-  );
+  const findHome = useCallback(() => {
+    const { format } = localTimeStore(services).getState();
+    return viewOfHome(observer, format.utcOffsetMs(services.clock.nowMs()));
+  }, [observer, services]);
+  const [camera] = useState(() => createCamera(findHome(), Dimensions.get("window")));
+  const recentre = useCallback(() => glideTo(camera, findHome()), [camera, findHome]);
 
   useEffect(
     () => glideTo(camera, { lift: isSheetOpen ? LIFT_OVER_SHEET : 0 }),

@@ -1,10 +1,14 @@
+import { tzOffset } from "@date-fns/tz";
+import { attempt } from "es-toolkit";
+
+import type { TimeSettings } from "@/services/localization";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
-const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
-/** "09:04" on a 24-hour clock, but "9:04 AM". */
-const LOCAL_HOUR = hour12 === false ? "2-digit" : "numeric";
+// "09:04", but "9:04 AM".
+const HOURS_24 = { hour: "2-digit", hourCycle: "h23" } as const;
+const HOURS_12 = { hour: "numeric", hourCycle: "h12" } as const;
 
 /** Wording and order follow the phone's locale. A time in UTC says so. */
 export interface TimeFormat {
@@ -24,31 +28,43 @@ export interface TimeFormat {
   dayAndTime(timeMs: number, nowMs: number): string;
   /** The same for all times that are shown on one day, and one more for the next. */
   dayNumber(timeMs: number): number;
+  /** How far ahead of UTC the zone is at that time. */
+  utcOffsetMs(timeMs: number): number;
 }
 
-export function createTimeFormat(zone: "local" | "utc"): TimeFormat {
-  const isUtc = zone === "utc";
+/** Intl can lack a name that the system has. Its default zone is then the best that is left. */
+function toIntlZone(timeZone: string | null): string | undefined {
+  if (!timeZone) return undefined;
+  const [error] = attempt(() => new Intl.DateTimeFormat(undefined, { timeZone }));
+  return error ? undefined : timeZone;
+}
+
+/** On a phone `Date` keeps the zone that the app started in, and Intl ignores the 24-hour switch. */
+export function createTimeFormat(settings: TimeSettings, clockSuffix = ""): TimeFormat {
+  const timeZone = toIntlZone(settings.timeZone);
 
   function prepare(options: Intl.DateTimeFormatOptions, suffix = ""): (timeMs: number) => string {
     let format: Intl.DateTimeFormat | undefined;
     return (timeMs) => {
-      format ??= new Intl.DateTimeFormat(
-        undefined,
-        isUtc ? { ...options, timeZone: "UTC" } : options,
-      );
+      format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone });
       return format.format(timeMs) + suffix;
     };
   }
 
   function prepareClock(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
-    return isUtc
-      ? prepare({ ...options, hour: "2-digit", hourCycle: "h23" }, " UTC")
-      : prepare({ ...options, hour: LOCAL_HOUR });
+    return prepare(
+      { ...options, ...(settings.uses24HourClock ? HOURS_24 : HOURS_12) },
+      clockSuffix,
+    );
+  }
+
+  function utcOffsetMs(timeMs: number): number {
+    const moment = new Date(timeMs);
+    return (timeZone ? tzOffset(timeZone, moment) : -moment.getTimezoneOffset()) * MINUTE_MS;
   }
 
   function dayNumber(timeMs: number): number {
-    const offsetMs = isUtc ? 0 : new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
-    return Math.floor((timeMs - offsetMs) / DAY_MS);
+    return Math.floor((timeMs + utcOffsetMs(timeMs)) / DAY_MS);
   }
 
   const time = prepareClock({ minute: "2-digit" });
@@ -68,8 +84,9 @@ export function createTimeFormat(zone: "local" | "utc"): TimeFormat {
     day,
     dayAndTime: (timeMs, nowMs) => `${day(timeMs, nowMs)}, ${time(timeMs)}`,
     dayNumber,
+    utcOffsetMs,
   };
 }
 
 /** For what is dated in UTC wherever the user is, such as the day of a launch. */
-export const UTC_FORMAT = createTimeFormat("utc");
+export const UTC_FORMAT = createTimeFormat({ timeZone: "UTC", uses24HourClock: true }, " UTC");

@@ -3,6 +3,7 @@ import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/angles";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
 import { siderealRad } from "@skyglint/astro/frames";
 import type { GroundPoint } from "@skyglint/astro/ground";
+import { DAY_MS } from "@skyglint/astro/time";
 import { cross, normalise, scale, type Vector } from "@skyglint/astro/vectors";
 
 export const HOME_DISTANCE = 4.8;
@@ -36,8 +37,8 @@ export interface Lens {
 }
 
 /** Above the user, or failing that above the middle of their time zone. */
-export function viewOfHome(place: GroundPoint | undefined, nowMs: number): Viewpoint {
-  const zoneLonDeg = -new Date(nowMs).getTimezoneOffset() / 4;
+export function viewOfHome(place: GroundPoint | undefined, utcOffsetMs: number): Viewpoint {
+  const zoneLonDeg = (360 * utcOffsetMs) / DAY_MS;
   return {
     // Nearer the equator than the user, where the Earth looks as people know it.
     latDeg: 0.7 * (place?.latDeg ?? 30),

@@ -5,12 +5,12 @@ import { spanOfPass } from "@skyglint/astro/pass-list";
 
 import { catalogStore } from "../catalog/store";
 import { summarisePass } from "../format/passes";
-import { createTimeFormat, type TimeFormat } from "../format/times";
+import type { TimeFormat } from "../format/times";
+import { getTimeFormat } from "../local-time";
 import { oncePerApp } from "../once-per-app";
 import { findForecast, type Forecast } from "../passes/forecast";
 import { formatPassId, routeOfPass } from "../passes/identity";
 import { placeStore, selectPlace } from "../place";
-import { settingsStore } from "../settings";
 import { type Reminder, remindersStore } from "./store";
 
 const turnOf = oncePerApp(() => new Mutex());
@@ -59,7 +59,7 @@ async function renewAll(services: Services): Promise<void> {
   if (!catalog || !place) return;
 
   const isAllowed = (await services.notifications.permission.check()) === "granted";
-  const times = createTimeFormat(settingsStore(services).getState().utcTimes ? "utc" : "local");
+  const times = getTimeFormat(services);
   for (const reminder of remindersStore(services).getState().reminders) {
     const forecast = findForecast(catalog, reminder, place.observer);
     const endMs = forecast ? spanOfPass(forecast).toMs : reminder.peakMs;

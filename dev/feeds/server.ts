@@ -32,7 +32,13 @@ function settingsFor(url: string): FeedSettings {
   return {
     userAgent: "Skyglint/dev",
     timeoutMs: 60_000,
-    celestrak: { url: `${url}/celestrak`, requestGapMs: 0, pauseMs: 0, bytesPerDay: Infinity },
+    celestrak: {
+      url: `${url}/celestrak`,
+      requestGapMs: 0,
+      pauseMs: 0,
+      pathBackoffMs: 0,
+      bytesPerDay: Infinity,
+    },
     satnogs: { url: `${url}/satnogs` },
     gcat: { url: `${url}/gcat` },
     launchLibrary: { url: `${url}/launch-library`, requestsPerHour: 1_000_000 },

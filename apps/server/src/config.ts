@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MINUTE_MS } from "@skyglint/astro/time";
+import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { MEGABYTE } from "@skyglint/feeds/download";
 import type { FeedSettings } from "@skyglint/feeds/settings";
 
@@ -89,6 +89,7 @@ export function toFeedSettings(config: Config): FeedSettings {
       requestGapMs: 300,
       // CelesTrak updates every two hours, and blocks those who ask again sooner.
       pauseMs: 125 * MINUTE_MS,
+      pathBackoffMs: DAY_MS,
       // It allows 100 MB, and the reply that crosses our line can be 22.
       bytesPerDay: 75 * MEGABYTE,
     },

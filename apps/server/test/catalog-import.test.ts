@@ -118,8 +118,8 @@ test("the list of the brightest objects replaces the last one", async () => {
 });
 
 test("a sweep that fails half way serves what it got", async () => {
-  const server = await startWithObjects([HUBBLE, ISS], { jobs: [] });
-  server.feeds.script({ path: "/celestrak/NORAD/elements/gp.php?INTDES=1990", status: 500 });
+  const server = await startWithObjects([ISS, SO_50], { jobs: [] });
+  server.feeds.script({ path: "/celestrak/NORAD/elements/gp.php?INTDES=2002", status: 500 });
   expect(await server.runJob("catalog")).toBe("failed");
   expect((await server.read("/elements")).elements.noradId).toEqual([25544]);
 });

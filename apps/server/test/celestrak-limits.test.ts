@@ -50,27 +50,27 @@ async function readEverything(server) {
   return [(await server.read("/catalog")).objects, await server.read("/elements")];
 }
 
-test("an import asks for the catalog, each year with objects in orbit, and the brightest", async () => {
+test("an import asks for the catalog, the brightest, and each year with objects in orbit", async () => {
   const server = await startWithObjects([HUBBLE, ISS, { ...SO_50, decayDate: "2020-01-01" }]);
   expect(server.feeds.requests).toEqual([
     SATCAT,
+    `${GP}?GROUP=visual&FORMAT=csv`,
     `${GP}?INTDES=1998&FORMAT=csv`,
     `${GP}?INTDES=1990&FORMAT=csv`,
-    `${GP}?GROUP=visual&FORMAT=csv`,
   ]);
 });
 
 test("an operator's own queries take the place of the years", async () => {
   const server = await startWithObjects([ISS], {
     jobs: [],
-    ...withSettings({ elementQueries: ["GROUP=active"] }),
+    ...withSettings({ elementQueries: ["NAME=R/B"] }),
   });
   server.feeds.script({ path: GP, body: formatElements([ISS]) });
   await server.runJob("catalog");
   expect(server.feeds.requests).toEqual([
     SATCAT,
-    `${GP}?GROUP=active&FORMAT=csv`,
     `${GP}?GROUP=visual&FORMAT=csv`,
+    `${GP}?NAME=R/B&FORMAT=csv`,
   ]);
 });
 
@@ -145,7 +145,7 @@ test("a sweep that a stop cut short is taken up after the query that was under w
 
   await survivor.runJob("catalog");
   expect(survivor.feeds.requests).toEqual([
+    `${GP}?INTDES=1998&FORMAT=csv`,
     `${GP}?INTDES=1990&FORMAT=csv`,
-    `${GP}?GROUP=visual&FORMAT=csv`,
   ]);
 });

@@ -61,10 +61,10 @@ test("a killed run is taken up when its lease has run out", async () => {
   }, PATIENTLY);
 });
 
-test("a job waits for the one that it needs", async () => {
-  const job = makeJob("follower", { needs: "leader" });
+test("a job waits until it is ready", async () => {
+  const job = makeJob("follower", { isReady: vi.fn(async () => false) });
   expect(await server.jobs.runNow(job)).toBe("skipped");
-  await server.jobs.runNow(makeJob("leader"));
+  job.isReady.mockResolvedValue(true);
   expect(await server.jobs.runNow(job)).toBe("succeeded");
 });
 

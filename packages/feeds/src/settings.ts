@@ -10,6 +10,8 @@ export interface FeedSettings {
     requestGapMs: number;
     /** How long a query, or the whole provider after an unexpected reply, is left alone. */
     pauseMs: number;
+    /** How long a failing path is left alone, since each retry would pause all the others. */
+    pathBackoffMs: number;
     /** No request is sent once this much has come in a day. */
     bytesPerDay: number;
   };

@@ -1,8 +1,9 @@
 import { Cron } from "croner";
 
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { BackoffError } from "@skyglint/core/catalog/celestrak-limits";
 import type { Context } from "@skyglint/core/context";
-import { claimJob, extendJobLease, hasJobSucceeded, releaseJob } from "@skyglint/db/queries/jobs";
+import { claimJob, extendJobLease, releaseJob } from "@skyglint/db/queries/jobs";
 
 const LEASE_MS = MINUTE_MS;
 const RETRY_MS = HOUR_MS;
@@ -11,8 +12,8 @@ const EVERY_FIVE_SECONDS = "*/5 * * * * *";
 export interface Job {
   name: string;
   everyMs: number;
-  /** A job that must have succeeded once before this one can do its work. */
-  needs?: string;
+  /** The job stays due, and is not run, while this is false. */
+  isReady?(context: Context): Promise<boolean>;
   run(context: Context): Promise<void>;
 }
 
@@ -28,6 +29,12 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
+function findRetryMs({ feeds }: Context, error: unknown): number {
+  // A run that our own stop cut short is due again as soon as an instance is up.
+  if (feeds.stopSignal.aborted) return 0;
+  return error instanceof BackoffError ? error.retryInMs : RETRY_MS;
+}
+
 async function runUnderLease(context: Context, job: Job): Promise<JobOutcome> {
   const { db } = context;
   const log = context.log.child({ job: job.name });
@@ -37,22 +44,18 @@ async function runUnderLease(context: Context, job: Job): Promise<JobOutcome> {
 
   const startMs = performance.now();
   let succeeded = false;
+  let nextInMs = job.everyMs;
   try {
     await job.run({ ...context, log });
     succeeded = true;
   } catch (err) {
     log.error({ err }, "Job failed");
+    nextInMs = Math.min(job.everyMs, findRetryMs(context, err));
   }
   clearInterval(heartbeat);
 
   const durationMs = Math.round(performance.now() - startMs);
-  // A run that our own stop cut short is due again as soon as an instance is up.
-  const retryMs = context.feeds.stopSignal.aborted ? 0 : Math.min(job.everyMs, RETRY_MS);
-  await releaseJob(db, job.name, {
-    succeeded,
-    durationMs,
-    nextInMs: succeeded ? job.everyMs : retryMs,
-  });
+  await releaseJob(db, job.name, { succeeded, durationMs, nextInMs });
   log.debug({ durationMs, succeeded }, "Job ended");
   return succeeded ? "succeeded" : "failed";
 }
@@ -60,7 +63,7 @@ async function runUnderLease(context: Context, job: Job): Promise<JobOutcome> {
 async function attempt(context: Context, job: Job, evenIfNotDue: boolean): Promise<JobOutcome> {
   const { db, log } = context;
   try {
-    if (job.needs && !(await hasJobSucceeded(db, job.needs))) return "skipped";
+    if (job.isReady && !(await job.isReady(context))) return "skipped";
     if (!(await claimJob(db, { name: job.name, leaseMs: LEASE_MS, evenIfNotDue })))
       return "skipped";
     return await runUnderLease(context, job);

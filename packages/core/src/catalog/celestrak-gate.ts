@@ -1,8 +1,10 @@
 import { setTimeout } from "node:timers/promises";
 
+import { hasObjects } from "@skyglint/db/queries/catalog";
 import {
   insertCelestrakRequest,
-  lockCelestrakUsage,
+  lockCelestrakRequests,
+  selectCelestrakRequests,
   updateCelestrakRequest,
 } from "@skyglint/db/queries/celestrak-requests";
 import {
@@ -12,45 +14,65 @@ import {
 } from "@skyglint/feeds/celestrak/request";
 
 import type { Context } from "../context";
+import { BackoffError, checkPathLimits, checkSharedLimits, wasAnswered } from "./celestrak-limits";
 
-/** CelesTrak blocks an address that it has refused (301, 403, 404) 50 times within two hours. */
-const MAX_REFUSALS = 20;
-
-/** Records the request and gives its id, or null if the same was asked too lately to ask again. */
-function claimRequest({ db, feeds }: Context, path: string): Promise<number | null> {
-  const { pauseMs, bytesPerDay } = feeds.celestrak;
+/** Records the request and gives its id, or null if its last answer is still current. */
+function claimRequest(
+  { db, feeds: { celestrak } }: Context,
+  request: CelestrakRequest<unknown>,
+): Promise<number | null> {
   return db.transaction(async (tx) => {
-    const usage = await lockCelestrakUsage(tx, path, pauseMs);
-    if (usage.failedLately) throw new Error("CelesTrak is left alone after an unexpected reply");
-    if (usage.refusalsLately >= MAX_REFUSALS) throw new Error("CelesTrak refused too many queries");
-    if (usage.bytesInADay >= bytesPerDay) throw new Error("CelesTrak's daily allowance is spent");
-    return usage.pathAskedLately ? null : insertCelestrakRequest(tx, path);
+    await lockCelestrakRequests(tx);
+    const sent = await selectCelestrakRequests(tx);
+    checkSharedLimits(sent, celestrak);
+    const last = sent.find(({ path }) => path === request.path);
+    if (last && wasAnswered(last) && last.ageMs < celestrak.pauseMs) return null;
+    // Until the first catalog arrives, retrying it holds nothing else up.
+    const pathBackoffMs = (await hasObjects(tx)) ? celestrak.pathBackoffMs : 0;
+    checkPathLimits(sent, { ...celestrak, pathBackoffMs }, request);
+    return insertCelestrakRequest(tx, request.path);
   });
 }
 
-/**
- * The one way to CelesTrak, which keeps every job on every instance within its limits.
- * Gives null when there is nothing newer than our last download.
- */
-export async function askCelestrak<Row>(
-  context: Context,
+async function sendRequest<Row>(
+  { db, feeds, log }: Context,
   request: CelestrakRequest<Row>,
-): Promise<Row[] | null> {
-  const { db, feeds, log } = context;
+  id: number,
+): Promise<{ status: number; rows: Row[] | undefined }> {
   const { path } = request;
-  await setTimeout(feeds.celestrak.requestGapMs, null, { signal: feeds.stopSignal });
-  const id = await claimRequest(context, path);
-  if (id === null) return null;
-
+  let status: number | undefined;
   try {
     const reply = await sendToCelestrak(feeds, request);
-    await updateCelestrakRequest(db, id, { status: reply.status, bytes: reply.text.length });
+    status = reply.status;
+    await updateCelestrakRequest(db, id, { bytes: reply.text.length });
     const parsed = await readCelestrakReply(request, reply);
     if (parsed?.skipped) log.warn({ path, skipped: parsed.skipped }, "Skipped unreadable rows");
-    return parsed && parsed.rows;
-  } catch (error) {
+    return { status, rows: parsed?.rows };
+  } catch (cause) {
+    if (feeds.stopSignal.aborted && !status) throw cause;
     // Silence counts too: it is how CelesTrak answers an address that it has blocked.
-    if (!feeds.stopSignal.aborted) await updateCelestrakRequest(db, id, { failed: true });
-    throw error;
+    await updateCelestrakRequest(db, id, { status, failed: true });
+    throw new BackoffError(`CelesTrak's ${path} failed`, feeds.celestrak.pauseMs, { cause });
   }
+}
+
+/**
+ * The one way to CelesTrak, which keeps every job on every instance within its limits. It calls
+ * `store` unless there is nothing newer than our last download.
+ */
+export async function importFromCelestrak<Row>(
+  context: Context,
+  request: CelestrakRequest<Row>,
+  store: (context: Context, rows: Row[]) => Promise<void>,
+): Promise<void> {
+  const { db, feeds } = context;
+  await setTimeout(feeds.celestrak.requestGapMs, null, { signal: feeds.stopSignal });
+  const id = await claimRequest(context, request);
+  if (id === null) return;
+
+  const { status, rows } = await sendRequest(context, request, id);
+  if (rows?.length === 0) context.log.warn({ path: request.path }, "CelesTrak found no match");
+  if (rows?.length) await store(context, rows);
+  // Last, so that a reply that a kill kept out of the database does not count as answered.
+  await updateCelestrakRequest(db, id, { status });
 }

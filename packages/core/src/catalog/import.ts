@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from "es-toolkit";
+import { minBy, orderBy, uniq, uniqBy } from "es-toolkit";
 
 import { DAY_MS } from "@skyglint/astro/time";
 import {
@@ -9,27 +9,29 @@ import {
   upsertObjects,
 } from "@skyglint/db/queries/catalog";
 import { insertRevision } from "@skyglint/db/queries/catalog-revisions";
+import { selectCelestrakRequests, type SentRequest } from "@skyglint/db/queries/celestrak-requests";
 import { mergeElementSets } from "@skyglint/db/queries/element-sets";
 import { type ElementRow, elementsRequest } from "@skyglint/feeds/celestrak/elements";
-import { SATCAT_REQUEST } from "@skyglint/feeds/celestrak/satcat";
+import { SATCAT_REQUEST, type SatcatRow } from "@skyglint/feeds/celestrak/satcat";
 
 import type { Context } from "../context";
-import { askCelestrak } from "./celestrak-gate";
+import { importFromCelestrak } from "./celestrak-gate";
+import { PathBackoffError, wasAnswered } from "./celestrak-limits";
+import { mergeOtherNames } from "./other-names";
 
 const BRIGHTEST_QUERY = "GROUP=visual";
 
 /** Real epochs can lie days ahead. One with a mistyped year would shut out every set after it. */
 const MAX_EPOCH_LEAD_MS = 300 * DAY_MS;
 
-async function importObjects(context: Context): Promise<void> {
-  const rows = await askCelestrak(context, SATCAT_REQUEST);
-  if (!rows?.length) return;
+async function storeObjects(context: Context, rows: SatcatRow[]): Promise<void> {
   const now = context.clock.now();
   const isFirstImport = !(await hasObjects(context.db));
   await upsertObjects(context.db, rows, {
     areNews: !isFirstImport,
     addedAt: ({ launchDate }) => (isFirstImport && launchDate ? new Date(launchDate) : now),
   });
+  await mergeOtherNames(context);
 }
 
 async function storeElements({ db, clock }: Context, rows: ElementRow[]): Promise<void> {
@@ -43,24 +45,63 @@ async function storeElements({ db, clock }: Context, rows: ElementRow[]): Promis
   );
 }
 
-async function listElementQueries({ db, feeds }: Context): Promise<string[]> {
-  const years = await selectDesignatorYears(db);
-  return feeds.celestrak.elementQueries ?? years.map((year) => `INTDES=${year}`);
+async function storeBrightest(context: Context, rows: ElementRow[]): Promise<void> {
+  await storeElements(context, rows);
+  await replaceBrightObjects(
+    context.db,
+    rows.map((row) => row.noradId),
+  );
 }
 
-async function importElements(context: Context): Promise<void> {
-  for (const query of new Set([...(await listElementQueries(context)), BRIGHTEST_QUERY])) {
-    const rows = await askCelestrak(context, elementsRequest(query));
-    if (rows?.length === 0) context.log.warn({ query }, "CelesTrak has no elements for a query");
-    if (!rows?.length) continue;
-    await storeElements(context, rows);
-    if (query === BRIGHTEST_QUERY) {
-      await replaceBrightObjects(
-        context.db,
-        rows.map((row) => row.noradId),
-      );
-    }
+/**
+ * The brightest objects first, then the queries least recently answered, so that sweeps that are cut
+ * short still reach them all. One that failed goes last, where failing again holds nothing up.
+ */
+async function listElementQueries({ db, feeds }: Context, sent: SentRequest[]): Promise<string[]> {
+  const years = await selectDesignatorYears(db);
+  const others = feeds.celestrak.elementQueries ?? years.map((year) => `INTDES=${year}`);
+  const queries = uniq([BRIGHTEST_QUERY, ...others]).map((query) => {
+    const { path } = elementsRequest(query);
+    const attempts = sent.filter((request) => request.path === path);
+    return {
+      query,
+      failed: attempts[0]?.failed ?? false,
+      isBrightest: query === BRIGHTEST_QUERY,
+      answerAgeMs: attempts.find(wasAnswered)?.ageMs ?? Infinity,
+    };
+  });
+  const sorted = orderBy(
+    queries,
+    ["failed", "isBrightest", "answerAgeMs"],
+    ["asc", "desc", "desc"],
+  );
+  return sorted.map(({ query }) => query);
+}
+
+/** Goes on past each path that has to wait, and at the end throws for the one that is due first. */
+async function sweep(context: Context): Promise<void> {
+  const backoffs: PathBackoffError[] = [];
+  function noteBackoff(error: unknown): void {
+    if (!(error instanceof PathBackoffError)) throw error;
+    backoffs.push(error);
   }
+  const importObjects = (): Promise<void> =>
+    importFromCelestrak(context, SATCAT_REQUEST, storeObjects).catch(noteBackoff);
+
+  const sent = await selectCelestrakRequests(context.db);
+  const hasFailedPath = uniqBy(sent, ({ path }) => path).some(({ failed }) => failed);
+  // The objects tell which years to ask for, but the elements go stale sooner.
+  const elementsFirst = hasFailedPath && (await hasObjects(context.db));
+
+  if (!elementsFirst) await importObjects();
+  for (const query of await listElementQueries(context, sent)) {
+    const store = query === BRIGHTEST_QUERY ? storeBrightest : storeElements;
+    await importFromCelestrak(context, elementsRequest(query), store).catch(noteBackoff);
+  }
+  if (elementsFirst) await importObjects();
+
+  const soonest = minBy(backoffs, ({ retryInMs }) => retryInMs);
+  if (soonest) throw soonest;
 }
 
 async function hasElements({ db }: Context): Promise<boolean> {
@@ -69,8 +110,7 @@ async function hasElements({ db }: Context): Promise<boolean> {
 
 export async function importCatalog(context: Context): Promise<void> {
   try {
-    await importObjects(context);
-    await importElements(context);
+    await sweep(context);
     if (!(await hasElements(context))) throw new Error("No object has elements yet");
   } finally {
     // What a sweep got before it failed is served too.

@@ -1,5 +1,6 @@
 import { uniqBy } from "es-toolkit";
 
+import { hasObjects } from "@skyglint/db/queries/catalog";
 import { reviseObjects } from "@skyglint/db/queries/catalog-revisions";
 import {
   type NamesById,
@@ -23,14 +24,21 @@ function mergeNames(rows: SourcedNames[]): NamesById {
   return merged;
 }
 
-/** Takes all that one source calls the objects. Phones get the changes in their next delta. */
+/** Gives each object what the sources call it. Phones get the changes in their next delta. */
+export async function mergeOtherNames({ db }: Context): Promise<void> {
+  // A revision with no objects would be served as an empty catalog.
+  if (!(await hasObjects(db))) return;
+  await reviseObjects(db, async (tx, revision) => {
+    await updateOtherNames(tx, mergeNames(await selectSourcedNames(tx)), revision);
+  });
+}
+
+/** Takes all that one source calls the objects, whether or not they are catalogued yet. */
 export async function replaceOtherNames(
-  { db }: Context,
+  context: Context,
   source: NameSource,
   namesById: NamesById,
 ): Promise<void> {
-  await reviseObjects(db, async (tx, revision) => {
-    await replaceSourcedNames(tx, source, namesById);
-    await updateOtherNames(tx, mergeNames(await selectSourcedNames(tx)), revision);
-  });
+  await context.db.transaction((tx) => replaceSourcedNames(tx, source, namesById));
+  await mergeOtherNames(context);
 }

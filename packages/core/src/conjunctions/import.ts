@@ -13,7 +13,8 @@ import {
 } from "@skyglint/db/queries/conjunctions";
 import { type Approach, APPROACHES_REQUEST } from "@skyglint/feeds/celestrak/socrates";
 
-import { askCelestrak } from "../catalog/celestrak-gate";
+import { importFromCelestrak } from "../catalog/celestrak-gate";
+import { BackoffError } from "../catalog/celestrak-limits";
 import type { Context } from "../context";
 
 /** Slower pairs are docked, or flying in formation. */
@@ -56,21 +57,24 @@ function identify(approaches: Approach[], stored: ConjunctionKey[]): (Approach &
   return uniqBy(events, (event) => event.id);
 }
 
-export async function importConjunctions(context: Context): Promise<void> {
-  const rows = await askCelestrak(context, APPROACHES_REQUEST);
-  if (!rows) return;
-
+async function storeApproaches(context: Context, rows: Approach[]): Promise<void> {
   const now = context.clock.now();
   const coming = rows.filter(
     (row) => row.tca > now && row.relativeSpeedKmS >= MIN_RELATIVE_SPEED_KM_S,
   );
   const approaches = await resolveHosts(context, coming);
   // Any real week has thousands, so this is a stale or broken file and no reason to withdraw them.
-  if (approaches.length === 0)
-    throw new Error("SOCRATES lists no coming approach of known objects");
+  if (approaches.length === 0) {
+    const message = "SOCRATES lists no coming approach of known objects";
+    throw new BackoffError(message, context.feeds.celestrak.pathBackoffMs);
+  }
 
   const stored = await selectConjunctionKeysAfter(context.db, subMilliseconds(now, SAME_EVENT_MS));
   await replaceComingConjunctions(context.db, identify(approaches, stored), now);
+}
+
+export function importConjunctions(context: Context): Promise<void> {
+  return importFromCelestrak(context, APPROACHES_REQUEST, storeApproaches);
 }
 
 export async function pruneConjunctions({ db, clock }: Context): Promise<void> {

@@ -42,7 +42,8 @@ export async function countCatalog(db: Executor): Promise<CatalogCounts> {
 }
 
 export async function hasObjects(db: Executor): Promise<boolean> {
-  return (await db.$count(objects)) > 0;
+  const rows = await db.select({ noradId: objects.noradId }).from(objects).limit(1);
+  return rows.length > 0;
 }
 
 /** What to record about the objects that were not known before. */

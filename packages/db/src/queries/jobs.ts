@@ -62,8 +62,13 @@ export async function releaseJob(db: Executor, name: string, result: JobResult):
     .where(eq(jobs.name, name));
 }
 
-export async function hasJobSucceeded(db: Executor, name: string): Promise<boolean> {
-  return (await db.$count(jobs, and(eq(jobs.name, name), isNotNull(jobs.succeededAt)))) > 0;
+/** A job stays due while it runs. */
+export async function isJobDue(db: Executor, name: string): Promise<boolean> {
+  return (await db.$count(jobs, and(eq(jobs.name, name), lte(jobs.dueAt, NOW)))) > 0;
+}
+
+export async function isJobFailing(db: Executor, name: string): Promise<boolean> {
+  return (await db.$count(jobs, and(eq(jobs.name, name), eq(jobs.failing, true)))) > 0;
 }
 
 export function selectJobHealth(db: Executor): Promise<Health["jobs"]> {

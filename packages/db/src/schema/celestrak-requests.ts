@@ -7,6 +7,7 @@ export const celestrakRequests = pgTable("celestrak_requests", {
   id: integer().primaryKey().generatedAlwaysAsIdentity(),
   path: text().notNull(),
   sentAt: instant().notNull().defaultNow(),
+  /** Set once the reply is stored or rejected. With no status and no failure, we were interrupted. */
   status: integer(),
   bytes: integer().notNull().default(0),
   /** It got an unexpected reply, or none. */

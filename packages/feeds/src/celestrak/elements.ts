@@ -44,6 +44,7 @@ export function parseElements(text: string): Promise<Parsed<ElementRow>> {
 export function elementsRequest(query: string): CelestrakRequest<ElementRow> {
   return {
     path: `/NORAD/elements/gp.php?${query}&FORMAT=csv`,
+    isFile: false,
     maxBytes: 25 * MEGABYTE,
     parse: parseElements,
   };

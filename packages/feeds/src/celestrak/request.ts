@@ -4,6 +4,8 @@ import type { Feeds } from "../settings";
 
 export interface CelestrakRequest<Row> extends Pick<DownloadOptions, "maxBytes" | "headers"> {
   path: string;
+  /** A static file, and not a query. */
+  isFile: boolean;
   parse(text: string): Promise<Parsed<Row>>;
 }
 

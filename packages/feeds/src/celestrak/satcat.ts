@@ -60,6 +60,7 @@ export function parseSatcat(text: string): Promise<Parsed<SatcatRow>> {
 
 export const SATCAT_REQUEST: CelestrakRequest<SatcatRow> = {
   path: "/pub/satcat.csv",
+  isFile: true,
   maxBytes: 100 * MEGABYTE,
   parse: parseSatcat,
 };

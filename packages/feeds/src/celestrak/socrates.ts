@@ -37,6 +37,7 @@ export function parseApproaches(text: string): Promise<Parsed<Approach>> {
 
 export const APPROACHES_REQUEST: CelestrakRequest<Approach> = {
   path: "/SOCRATES/sort-minRange.csv",
+  isFile: true,
   headers: { Range: `bytes=0-${WANTED_BYTES - 1}` },
   maxBytes: 50 * MEGABYTE,
   parse: parseApproaches,

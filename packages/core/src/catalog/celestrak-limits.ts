@@ -1,0 +1,70 @@
+import { sumBy } from "es-toolkit";
+
+import { DAY_MS } from "@skyglint/astro/time";
+import type { SentRequest } from "@skyglint/db/queries/celestrak-requests";
+import type { CelestrakRequest } from "@skyglint/feeds/celestrak/request";
+import type { FeedSettings } from "@skyglint/feeds/settings";
+
+/** CelesTrak blocks an address that it has refused (301, 403, 404) 50 times within two hours. */
+const MAX_REFUSALS = 20;
+
+/** So that a server that crashes on a file does not download it for ever. */
+const MAX_FILE_ATTEMPTS = 3;
+
+type Limits = FeedSettings["celestrak"];
+
+/** A failure that says when to retry. */
+export class BackoffError extends Error {
+  readonly retryInMs: number;
+
+  constructor(message: string, retryInMs: number, options?: ErrorOptions) {
+    super(message, options);
+    this.retryInMs = retryInMs;
+  }
+}
+
+/** Only one path has to wait. The others may be asked for. */
+export class PathBackoffError extends BackoffError {}
+
+export function wasAnswered({ status, failed }: SentRequest): boolean {
+  return status !== null && !failed;
+}
+
+/** Throws if nothing at all may be sent. */
+export function checkSharedLimits(sent: SentRequest[], { pauseMs, bytesPerDay }: Limits): void {
+  const recent = sent.filter(({ ageMs }) => ageMs < pauseMs);
+  const failure = recent.find(({ failed }) => failed);
+  if (failure) {
+    const message = `CelesTrak is paused, since ${failure.path} failed`;
+    throw new BackoffError(message, pauseMs - failure.ageMs);
+  }
+  if (recent.filter(({ status }) => status && status >= 300).length >= MAX_REFUSALS) {
+    throw new BackoffError("CelesTrak refused too many queries", pauseMs);
+  }
+  if (sumBy(sent, ({ ageMs, bytes }) => (ageMs < DAY_MS ? bytes : 0)) >= bytesPerDay) {
+    throw new BackoffError("CelesTrak's daily allowance is spent", pauseMs);
+  }
+}
+
+/** Throws if this path may not be asked for. `sent` is newest first. */
+export function checkPathLimits(
+  sent: SentRequest[],
+  { pauseMs, pathBackoffMs }: Limits,
+  { path, isFile }: CelestrakRequest<unknown>,
+): void {
+  const attempts = sent.filter((request) => request.path === path);
+  const [last, previous] = attempts;
+  if (!last) return;
+
+  // One server error or timeout says nothing about the path itself.
+  const isFailing = last.failed && (previous?.failed || (last.status && last.status < 500));
+  if (isFailing && last.ageMs < pathBackoffMs) {
+    throw new PathBackoffError(`CelesTrak's ${path} is failing`, pathBackoffMs - last.ageMs);
+  }
+
+  // CelesTrak counts a query even if our restart cut it short. A file can be downloaded again.
+  const maxAttempts = isFile ? MAX_FILE_ATTEMPTS : 1;
+  if (attempts.filter(({ ageMs }) => ageMs < pauseMs).length >= maxAttempts) {
+    throw new PathBackoffError(`CelesTrak's ${path} was interrupted`, pauseMs - last.ageMs);
+  }
+}

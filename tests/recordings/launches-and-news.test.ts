@@ -51,7 +51,7 @@ test("2021-01-24 gives the Falcon 9 launch 2021-006 with its 148 objects", async
   expect(launches[0].objectIds).toHaveLength(148);
 });
 
-test("all but one of the 71,849 objects are on exactly one launch", async () => {
+test("all but three of the 71,849 objects are on exactly one launch", async () => {
   const noradIds = [];
   let offset = 0;
   while (offset !== null) {
@@ -59,7 +59,19 @@ test("all but one of the 71,849 objects are on exactly one launch", async () => 
     noradIds.push(...page.launches.flatMap(({ objectIds }) => objectIds));
     offset = page.nextOffset;
   }
-  expect([noradIds.length, new Set(noradIds).size]).toEqual([71_848, 71_848]);
+  expect([noradIds.length, new Set(noradIds).size]).toEqual([71_846, 71_846]);
+});
+
+test.each([
+  [69798, { launchId: "2026-079", launchDate: "2026-04-11", launchSite: "AFETR" }],
+  [63523, { launchId: "2024-211", launchDate: "2024-11-15", launchSite: "WSC" }],
+])("%i, released from a station, has its own launch's date and site", async (noradId, launch) => {
+  expect((await server.api.get(`/objects/${noradId}`)).body).toMatchObject(launch);
+});
+
+test("the ISS went up with its rocket stage and no other satellite", async () => {
+  const { objects } = (await server.api.get("/launches/1998-067?limit=3")).body;
+  expect(objects.map(({ type }) => type)).toEqual(["payload", "rocket_body", "debris"]);
 });
 
 test("no launch that both providers know is listed twice", async () => {

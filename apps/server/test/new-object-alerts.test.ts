@@ -56,6 +56,12 @@ test("a group opens its launch when that is known", async () => {
   expect(await server.announce()).toMatchObject([{ url: `/launch/${toLaunchId("Tern 1")}` }]);
 });
 
+test("a satellite released from the ISS is not said to be from its launch", async () => {
+  const server = await startWithPlayer({ subscriptions });
+  await server.reimport([ISS, arrival(102_020, "LARK", "1998-067ZA")]);
+  expect(await server.announce()).toMatchObject([{ body: "LARK, released in orbit." }]);
+});
+
 test("a later import announces only what it adds", async () => {
   const server = await startWithPlayer({ subscriptions });
   await server.reimport([ISS, ...TRAIN.slice(0, 4)]);

@@ -6,12 +6,12 @@ import { findCachedMates } from "@/lib/detail/launch-mates";
 import { makeCatalog } from "../catalog/builders";
 
 const catalog = makeCatalog([
-  { noradId: 1, intlDesignator: "2021-006A" },
-  { noradId: 2, intlDesignator: "2021-006B", type: "debris" },
-  { noradId: 3, intlDesignator: "2021-006C" },
-  { noradId: 4, intlDesignator: "1998-067A" },
-  { noradId: 5, intlDesignator: "1998-067XK" },
-  { noradId: 6, intlDesignator: "" },
+  { noradId: 1, intlDesignator: "2021-006A", launchDate: "2021-01-24" },
+  { noradId: 2, intlDesignator: "2021-006B", launchDate: "2021-01-24", type: "debris" },
+  { noradId: 3, intlDesignator: "2021-006C", launchDate: "2021-01-24" },
+  { noradId: 4, intlDesignator: "2021-035A", launchDate: "2021-04-29" },
+  { noradId: 5, intlDesignator: "2021-035E", launchDate: "2024-11-15" },
+  { noradId: 6, intlDesignator: "", launchDate: "2021-01-24" },
 ]);
 
 function listMateIds(noradId) {
@@ -22,8 +22,8 @@ test("launch-mates are the others with the same designator, payloads first", () 
   expect(listMateIds(1)).toEqual([3, 2]);
 });
 
-test("a satellite released from the ISS is not said to have gone up with it", () => {
-  expect(listMateIds(5)).toEqual([]);
+test("a satellite released from a station is not said to have gone up with it", () => {
+  expect([listMateIds(4), listMateIds(5)]).toEqual([[], []]);
 });
 
 test("an object with no designator has no launch-mates", () => {

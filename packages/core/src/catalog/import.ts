@@ -1,16 +1,18 @@
-import { minBy, orderBy, uniq, uniqBy } from "es-toolkit";
+import { keyBy, minBy, orderBy, uniq, uniqBy } from "es-toolkit";
 
 import { DAY_MS } from "@skyglint/astro/time";
 import {
   countCatalog,
   hasObjects,
   replaceBrightObjects,
+  reviseStoredObjects,
   selectDesignatorYears,
   upsertObjects,
 } from "@skyglint/db/queries/catalog";
 import { insertRevision } from "@skyglint/db/queries/catalog-revisions";
 import { selectCelestrakRequests, type SentRequest } from "@skyglint/db/queries/celestrak-requests";
 import { mergeElementSets } from "@skyglint/db/queries/element-sets";
+import { selectReleasedObjects, updateReleasedObjects } from "@skyglint/db/queries/launch-objects";
 import { type ElementRow, elementsRequest } from "@skyglint/feeds/celestrak/elements";
 import { SATCAT_REQUEST, type SatcatRow } from "@skyglint/feeds/celestrak/satcat";
 
@@ -27,10 +29,14 @@ const MAX_EPOCH_LEAD_MS = 300 * DAY_MS;
 async function storeObjects(context: Context, rows: SatcatRow[]): Promise<void> {
   const now = context.clock.now();
   const isFirstImport = !(await hasObjects(context.db));
-  await upsertObjects(context.db, rows, {
+  // Or the catalog's date and site would undo their correction at every import.
+  const released = keyBy(await selectReleasedObjects(context.db), (object) => object.noradId);
+  const entries = rows.map((row) => ({ ...row, ...released[row.noradId] }));
+  await upsertObjects(context.db, entries, {
     areNews: !isFirstImport,
     addedAt: ({ launchDate }) => (isFirstImport && launchDate ? new Date(launchDate) : now),
   });
+  await reviseStoredObjects(context.db, updateReleasedObjects);
   await mergeOtherNames(context);
 }
 

@@ -1,7 +1,6 @@
 import { uniqBy } from "es-toolkit";
 
-import { hasObjects } from "@skyglint/db/queries/catalog";
-import { reviseObjects } from "@skyglint/db/queries/catalog-revisions";
+import { reviseStoredObjects } from "@skyglint/db/queries/catalog";
 import {
   type NamesById,
   type NameSource,
@@ -26,9 +25,7 @@ function mergeNames(rows: SourcedNames[]): NamesById {
 
 /** Gives each object what the sources call it. Phones get the changes in their next delta. */
 export async function mergeOtherNames({ db }: Context): Promise<void> {
-  // A revision with no objects would be served as an empty catalog.
-  if (!(await hasObjects(db))) return;
-  await reviseObjects(db, async (tx, revision) => {
+  await reviseStoredObjects(db, async (tx, revision) => {
     await updateOtherNames(tx, mergeNames(await selectSourcedNames(tx)), revision);
   });
 }

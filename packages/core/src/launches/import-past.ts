@@ -1,6 +1,7 @@
 import { memoize, uniqBy } from "es-toolkit";
 
 import { FLOWN_STATUSES } from "@skyglint/api/launches";
+import { reviseStoredObjects } from "@skyglint/db/queries/catalog";
 import {
   lockLaunches,
   type NewLaunch,
@@ -9,6 +10,7 @@ import {
   upsertLaunchPayloads,
   withdrawUnlistedLaunches,
 } from "@skyglint/db/queries/launch-imports";
+import { updateReleasedObjects } from "@skyglint/db/queries/launch-objects";
 import { fetchLaunchLog, type LoggedLaunch } from "@skyglint/feeds/gcat/launch-log";
 import { fetchSites, type LaunchSite } from "@skyglint/feeds/gcat/sites";
 
@@ -58,6 +60,7 @@ export async function importPastLaunches({ db, feeds, log }: Context): Promise<v
     }
     await mergeLaunches(tx);
   });
+  await reviseStoredObjects(db, updateReleasedObjects);
   log.info(
     { launches: launches.length, skipped: skipped + sites.skipped },
     "Imported past launches",

@@ -46,6 +46,14 @@ export async function hasObjects(db: Executor): Promise<boolean> {
   return rows.length > 0;
 }
 
+/** Does nothing before the first import, when a revision would be served as an empty catalog. */
+export async function reviseStoredObjects(
+  db: Executor,
+  change: Parameters<typeof reviseObjects>[1],
+): Promise<void> {
+  if (await hasObjects(db)) await reviseObjects(db, change);
+}
+
 /** What to record about the objects that were not known before. */
 export interface Arrivals {
   areNews: boolean;
@@ -87,7 +95,7 @@ export async function upsertObjects(
 /** Marks these objects as bright, and no others. */
 export async function replaceBrightObjects(db: Executor, noradIds: number[]): Promise<void> {
   const bright = isAmong(objects.noradId, noradIds);
-  await reviseObjects(db, async (tx, revision) => {
+  await reviseStoredObjects(db, async (tx, revision) => {
     await tx.update(objects).set({ bright, revision }).where(ne(objects.bright, bright));
   });
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, not, sql } from "drizzle-orm";
 import { QueryBuilder } from "drizzle-orm/pg-core";
 
 import type { Designator } from "@skyglint/api/designators";
@@ -9,9 +9,20 @@ import type { Executor } from "../client";
 import { objects } from "../schema/catalog";
 import { launches, launchPayloads } from "../schema/launches";
 
+/** The ISS and Tiangong. */
+const STATION_PREFIXES = ["1998-067", "2021-035"];
+
 const query = new QueryBuilder();
 const isSameObject = eq(launchPayloads.noradId, objects.noradId);
 const ownPrefix = sql<string>`left(${objects.intlDesignator}, 8)`;
+
+/** A satellite released from a station carries the station's designator, and its date and site. */
+const isFromStation = sql`(${inArray(ownPrefix, STATION_PREFIXES)}
+  and ${inArray(objects.type, ["payload", "unknown"])}
+  and ${objects.intlDesignator} <> ${ownPrefix} || 'A')`;
+
+/** GCAT also knows what cargo ships and earlier stations released. */
+const isReleased = sql`coalesce(${launchPayloads.designatorPrefix} <> ${ownPrefix}, ${isFromStation})`;
 
 const byPayload = query
   .select({
@@ -28,13 +39,75 @@ const byDesignator = query
   })
   .from(objects)
   .leftJoin(launchPayloads, isSameObject)
-  .where(isNull(launchPayloads.noradId));
+  .where(and(isNull(launchPayloads.noradId), not(isFromStation)));
 
 /**
- * Each object with the designator of its true launch. GCAT's word comes first, since a satellite
- * released from a station carries the station's designator. As a union, both halves use an index.
+ * Each object with the designator of its true launch. GCAT's word comes first, and a satellite
+ * released from a station has no launch without it. As a union, both halves use an index.
  */
 const origins = byPayload.unionAll(byDesignator).as("origins");
+
+/** The catalog's date and site of each launch, from the first object that really went up on it. */
+const cataloguedLaunches = query
+  .selectDistinctOn([ownPrefix], {
+    prefix: ownPrefix.as("prefix"),
+    launchDate: objects.launchDate,
+    launchSite: objects.launchSite,
+  })
+  .from(objects)
+  .leftJoin(launchPayloads, isSameObject)
+  .where(not(isReleased))
+  .orderBy(ownPrefix, objects.noradId)
+  .as("catalogued_launches");
+
+/** Each released object with the date and site of its true launch, or null while that is unknown. */
+const released = query
+  .select({
+    noradId: objects.noradId,
+    launchDate: cataloguedLaunches.launchDate,
+    launchSite: cataloguedLaunches.launchSite,
+  })
+  .from(objects)
+  .leftJoin(launchPayloads, isSameObject)
+  .leftJoin(cataloguedLaunches, eq(cataloguedLaunches.prefix, launchPayloads.designatorPrefix))
+  .where(isReleased)
+  .as("released");
+
+type ReleasedObject = Pick<typeof objects.$inferSelect, "noradId" | "launchDate" | "launchSite">;
+
+export function selectReleasedObjects(db: Executor): Promise<ReleasedObject[]> {
+  return db.select().from(released);
+}
+
+export async function wasReleasedInOrbit(db: Executor, noradId: number): Promise<boolean> {
+  const rows = await db
+    .select({ noradId: objects.noradId })
+    .from(objects)
+    .leftJoin(launchPayloads, isSameObject)
+    .where(and(eq(objects.noradId, noradId), isReleased));
+  return rows.length > 0;
+}
+
+export async function updateReleasedObjects(db: Executor, revision: number): Promise<void> {
+  const { launchDate, launchSite } = released;
+  const launchedAt = sql`${launchDate}::timestamp at time zone 'UTC'`;
+  await db
+    .update(objects)
+    .set({
+      launchDate: sql`${launchDate}`,
+      launchSite: sql`${launchSite}`,
+      // An object of the first import counts as added at its launch.
+      addedAt: sql`coalesce(case when ${isNull(objects.newInRevision)} then ${launchedAt} end, ${objects.addedAt})`,
+      revision,
+    })
+    .from(released)
+    .where(
+      and(
+        eq(objects.noradId, released.noradId),
+        sql`${[objects.launchDate, objects.launchSite]} is distinct from ${[launchDate, launchSite]}`,
+      ),
+    );
+}
 
 export async function selectObjectIdsByPrefix(
   db: Executor,

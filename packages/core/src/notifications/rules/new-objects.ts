@@ -2,7 +2,7 @@ import { addHours, subHours } from "date-fns";
 import { groupBy } from "es-toolkit";
 
 import { type NewObject, selectNewObjects } from "@skyglint/db/queries/catalog";
-import { selectLaunchIdOfObject } from "@skyglint/db/queries/launch-objects";
+import { selectLaunchIdOfObject, wasReleasedInOrbit } from "@skyglint/db/queries/launch-objects";
 import { type Notice, replaceStandingNotices } from "@skyglint/db/queries/notices";
 
 import type { Context } from "../../context";
@@ -24,13 +24,15 @@ function listNames(objects: NewObject[]): string {
 async function toNotice({ db }: Context, objects: NewObject[]): Promise<Notice> {
   const first = objects[0]!;
   const isGroup = objects.length > 1;
-  const launchId = isGroup ? await selectLaunchIdOfObject(db, first.noradId) : null;
+  const isReleased = await wasReleasedInOrbit(db, first.noradId);
+  const origin = isReleased ? "released in orbit" : `from launch ${nameLaunch(first)}`;
+  const launchId = isGroup && !isReleased ? await selectLaunchIdOfObject(db, first.noradId) : null;
   return {
     // Not the designator, which the catalog may yet correct.
     event: String(first.noradId),
     stage: "catalogued",
     title: isGroup ? `${objects.length} new objects in the catalog` : "A new object in the catalog",
-    body: `${listNames(objects)}, from launch ${nameLaunch(first)}.`,
+    body: `${listNames(objects)}, ${origin}.`,
     url: launchId ? `/launch/${launchId}` : `/object/${first.noradId}`,
     noradIds: [],
     eventAt: first.addedAt,

@@ -69,6 +69,17 @@ test.each([
   expect(await server.announce(hour)).toHaveLength(count);
 });
 
+test("housekeeping leaves the day's pushes counted", async () => {
+  const server = await startWithApproaches(5);
+  await server.announce();
+  await server.predict(approaches(7));
+  server.clock.holdAt(hoursOn(1));
+
+  await server.runJob("housekeeping");
+
+  expect(await server.announce(1)).toEqual([]);
+});
+
 test("what the cap held back is not pushed the next day", async () => {
   const server = await startWithApproaches(7);
   await server.announce();
@@ -138,6 +149,17 @@ test("a re-entry reaches more subscribers than one insert holds", async () => {
   await replacePredictions(server.context.db, [prediction], hoursOn(0));
 
   expect(await server.announce()).toHaveLength(2100);
+});
+
+test("a run with nothing new touches no player and no inbox", async () => {
+  const server = await startWithApproaches(1, [LAUNCHES]);
+  await server.schedule(LAUNCH);
+  await server.announce(1);
+
+  await server.context.db.transaction(async (tx) => {
+    await tx.execute("lock table users, notifications");
+    expect(await server.runJob("events")).toBe("succeeded");
+  });
 });
 
 test("an account that is deleted while inboxes fill keeps nobody else from being told", async () => {

@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { AlertKind } from "@skyglint/api/subscriptions";
@@ -20,11 +20,6 @@ export interface FollowedConjunction {
   primary: { noradId: number; name: string };
   secondary: { noradId: number; name: string };
   notice: Pick<StoredNotice, "title" | "body"> | null;
-}
-
-/** Matches this object, and any craft docked to it. */
-function fliesAs(noradId: SQLWrapper): SQL {
-  return sql`objects.in_orbit and coalesce(objects.host_id, objects.norad_id) = ${noradId}`;
 }
 
 /** A `select distinct norad_id` that skips along the index, and so reads one row for each object. */
@@ -91,12 +86,15 @@ export function selectChangedConjunctions(
  * the object, or by one to the whole kind. `scope` narrows this by `notices` or `choice.user_id`.
  */
 async function selectRecipients(db: Executor, scope: SQL | undefined): Promise<Recipient[]> {
+  // A docked craft shares its station's notices.
   const noticeObjects = sql`
-    notices cross join unnest(norad_ids) as followed_id join objects on ${fliesAs(sql`followed_id`)}`;
+    notices cross join unnest(norad_ids) as followed_id
+    join objects on in_orbit and coalesce(host_id, objects.norad_id) = followed_id`;
   const mutes = sql`
     select from subscriptions as mute
     where mute.user_id = choice.user_id and mute.kind = notices.kind and not mute.enabled`;
 
+  // The driver would give a bare bigint as a string.
   const { rows } = await db.execute<Recipient>(sql`
     with wanted as (
       select notices.id as notice_id, user_id, followed_id

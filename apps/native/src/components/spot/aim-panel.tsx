@@ -13,13 +13,11 @@ import { OVERHEAD_DEG } from "@skyglint/astro/scoring";
 
 import { type Aim, useAim } from "./use-aim";
 
-function advise({ sample, isStalled }: Aim): string {
+function advise({ sample, isHolding, isStalled }: Aim): string {
   if (isStalled) return "The motion sensors have stopped answering.";
   if (sample && !sample.overhead)
     return `It is under ${formatDegrees(OVERHEAD_DEG)}, too low for a check-in.`;
-  return sample && !sample.miss
-    ? "Hold it there for two seconds."
-    : "Put the crosshair on the marker.";
+  return isHolding ? "Hold it there for two seconds." : "Put the crosshair on the marker.";
 }
 
 interface AimPanelProps {

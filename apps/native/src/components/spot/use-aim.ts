@@ -17,11 +17,12 @@ const TICKS_PER_HOLD = 4;
 export interface Aim {
   /** Null until the first reading, and if the object has no position. */
   sample: AimSample | null;
+  isHolding: boolean;
   isStalled: boolean;
 }
 
-function countTicks(hold: Hold): number {
-  return Math.ceil(measureHold(hold) * TICKS_PER_HOLD);
+function countTicks(progress: number): number {
+  return Math.ceil(progress * TICKS_PER_HOLD);
 }
 
 /** Scores every reading and fills the ring, but renders only five times a second. */
@@ -32,34 +33,36 @@ export function useAim(
 ): Aim {
   const services = useServices();
   const inFront = useInFront();
-  const [aim, setAim] = useState<Aim>({ sample: null, isStalled: false });
+  const [aim, setAim] = useState<Aim>({ sample: null, isHolding: false, isStalled: false });
   const finish = useEffectEvent(onHeld);
 
   useEffect(() => {
     if (!inFront) return undefined;
     const { clock } = services;
     let hold: Hold = [];
+    let filled = 0;
     let sample: AimSample | null = null;
     let readAtMs = clock.nowMs();
 
     const stopReading = pointingStore(services).subscribe(({ axes, timestampS }) => {
-      if (!axes || measureHold(hold) === 1) return;
+      if (!axes || filled === 1) return;
       readAtMs = clock.nowMs();
       const point = toSkyPoint(axes.forward);
       const score = scoreAim(course.orbit, course.observer, readAtMs, point);
       sample = score && { ...score, aim: point, atMs: readAtMs, timestampS };
 
-      const ticksBefore = countTicks(hold);
+      const ticksBefore = countTicks(filled);
       hold = sample ? extendHold(hold, sample) : [];
-      progress.set(measureHold(hold));
-      if (countTicks(hold) > ticksBefore) haptics.tick();
-      if (measureHold(hold) === 1) finish(hold);
+      filled = measureHold(hold);
+      progress.set(filled);
+      if (countTicks(filled) > ticksBefore) haptics.tick();
+      if (filled === 1) finish(hold);
     });
 
     const stopReadout = clock.every(READOUT_INTERVAL_MS, () => {
       const isStalled = clock.nowMs() - readAtMs > STALL_S * SECOND_MS;
       if (isStalled) progress.set(0);
-      setAim({ sample, isStalled });
+      setAim({ sample, isHolding: hold.length > 0, isStalled });
     });
 
     return () => {

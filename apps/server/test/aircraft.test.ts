@@ -44,6 +44,7 @@ test("an aircraft comes with its position, course and time", async () => {
     aircraft: [
       { ...PLANE, headingDeg: 270, groundSpeedMS: 230, seenAt: "2027-01-02T20:59:57.000Z" },
     ],
+    serverTime: "2027-01-02T21:00:00.000Z",
   });
 });
 

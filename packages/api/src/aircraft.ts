@@ -36,5 +36,8 @@ export const Aircraft = z
 export type Aircraft = z.infer<typeof Aircraft>;
 
 export const AircraftList = z
-  .object({ aircraft: z.array(Aircraft).describe("Nearest first.") })
+  .object({
+    aircraft: z.array(Aircraft).describe("Nearest first."),
+    serverTime: Instant.describe("Count each age from this, since a phone's clock may be wrong."),
+  })
   .meta({ id: "AircraftList" });

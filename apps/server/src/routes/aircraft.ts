@@ -22,7 +22,7 @@ export function aircraftRoutes(): Router {
       observer: { latDeg: lat, lonDeg: lon },
       clientAddress: c.var.clientAddress,
     });
-    return c.json({ aircraft }, 200);
+    return c.json({ aircraft, serverTime: c.var.context.clock.now().toISOString() }, 200);
   });
   return router;
 }

@@ -19,6 +19,14 @@ test("a bright light several degrees away beats a faint one under the crosshair"
   expect(rank({ faint: [180, 30, 5], bright: [188, 30, -2] })).toEqual(["bright", "faint"]);
 });
 
+test("a light exactly under the crosshair beats a brighter one 5° away", () => {
+  expect(rank({ aimedAt: [180, 30, 3], star: [185.8, 30, 0] })).toEqual(["aimedAt", "star"]);
+});
+
+test("a light 2° from the crosshair loses to a brighter one 5° away", () => {
+  expect(rank({ near: [178, 30, 3], star: [185.8, 30, 0] })).toEqual(["star", "near"]);
+});
+
 test("of equally bright lights, the three nearest are given in order", () => {
   const lights = {
     fourth: [188, 30, 2],

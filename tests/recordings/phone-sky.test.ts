@@ -1,14 +1,16 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { range } from "es-toolkit";
 import { afterAll, expect, test } from "vitest";
 
 import { buildCatalog } from "@/lib/catalog/build";
 import { findRow } from "@/lib/catalog/catalog";
+import { answerQuestion, askAbout } from "@/lib/sky/identify";
 import { hasDot, sightRow } from "@/lib/sky/sky";
 import { runToEnd } from "@/lib/slices";
 import { toCameraAxes } from "@skyglint/astro/pointing";
-import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
 
 import { makeSky, runSkyTo } from "../../apps/native/test/sky/builders";
@@ -48,6 +50,35 @@ test.each([
     expect(wrong).toEqual([]);
   },
 );
+
+function askAboutRow(sky, row, nowMs) {
+  return answerQuestion(sky, askAbout(sky, sightRow(sky, row, nowMs).direction, nowMs), []);
+}
+
+test("the sunlit ISS is named over Singapore, in a dawn too bright for it to count as visible", () => {
+  const nowMs = Date.parse("2027-01-05T22:51:00Z");
+  const sky = makeSky(catalog, { observer: { latDeg: 1.29, lonDeg: 103.85, heightM: 0 }, nowMs });
+  const row = findRow(catalog, 25544);
+
+  expect(sightRow(sky, row, nowMs)).toMatchObject({ sunlit: true, visible: false });
+  expect(askAboutRow(sky, row, nowMs)[0].id).toBe(25544);
+});
+
+test("through a dusk, an exact aim at a satellite of magnitude 4 or brighter names it first", () => {
+  const fromMs = Date.parse("2027-01-02T16:45:00Z");
+  const sky = makeSky(catalog, { nowMs: fromMs });
+
+  const places = range(fromMs, fromMs + 2 * HOUR_MS, 2 * MINUTE_MS).flatMap((nowMs) => {
+    runSkyTo(sky, nowMs);
+    const bright = sky.survey.getState().brightest.filter(({ magnitude }) => magnitude <= 4);
+    return bright.map(({ row }) =>
+      askAboutRow(sky, row, nowMs).findIndex(({ id }) => id === catalog.noradId[row]),
+    );
+  });
+
+  expect(places).not.toContain(-1);
+  expect(places.filter((place) => place === 0).length / places.length).toBeGreaterThan(0.98);
+});
 
 test.each(recordedIos.rows)(
   "a real iPhone's angles agree with the gravity that it felt, row %#",

@@ -57,15 +57,24 @@ test("a plane flies on between reports", async () => {
   await expectNamedAtCrosshair("RYR12");
 });
 
-test("a plane goes a minute after it was last seen, though no reply arrives", async () => {
-  const app = await watchPlane(EASTBOUND, answerOnce());
+test.each([
+  ["right", 0],
+  ["70 s fast", 70_000],
+  ["70 s slow", -70_000],
+])(
+  "with the phone's clock %s, a plane shows for a minute after it was last seen",
+  async (_, offsetMs) => {
+    const prepare = ({ clock }) => clock.moveTo(clock.nowMs() + offsetMs);
+    const app = await watchPlane(EASTBOUND, { ...answerOnce(), prepare });
+    await expectNamedAtCrosshair("RYR12");
 
-  await app.advance(59_000);
-  expect(screen.getByText("RYR12")).toBeOnTheScreen();
+    await app.advance(59_000);
+    expect(screen.getByText("RYR12")).toBeOnTheScreen();
 
-  await app.advance(2000);
-  expect(screen.queryByText("RYR12")).toBeNull();
-});
+    await app.advance(2000);
+    expect(screen.queryByText("RYR12")).toBeNull();
+  },
+);
 
 test("a plane goes when it flies beyond 100 km", async () => {
   const app = await watchPlane(LEAVING);
@@ -73,6 +82,25 @@ test("a plane goes when it flies beyond 100 km", async () => {
   await app.advance(10_000);
 
   expect(screen.queryByText("RYR12")).toBeNull();
+});
+
+test("tapping a plane's label gives facts about it", async () => {
+  const app = await watchPlane(EASTBOUND);
+
+  await pressButton(app, "RYR12, 11 degrees up");
+
+  expect(screen.getByText("An aircraft, 51 km away, flying east.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Altitude: 10,000 m")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Speed: 900 km/h")).toBeOnTheScreen();
+});
+
+test("a plane's facts go when it does", async () => {
+  const app = await watchPlane(LEAVING);
+  await pressButton(app, /^RYR12/);
+
+  await app.advance(10_000);
+
+  expect(screen.getByText(/^It has flown out of range/)).toBeOnTheScreen();
 });
 
 test("a throttled feed empties the layer, which says why", async () => {

@@ -54,7 +54,7 @@ test.each([
   ["android", { alpha: 0.5014, beta: 1.0926, gamma: -Math.PI }],
 ])("a raw reading on %s puts the right object under the crosshair", async (platform, angles) => {
   function subscribe(onReading) {
-    onReading({ ...angles, timestampS: 1 });
+    onReading({ ...angles, screenRotationDeg: 0, timestampS: 1 });
     return () => {};
   }
 
@@ -96,6 +96,18 @@ test("tapping a label opens the object's sheet", async () => {
   await pressButton(app, ISS_LABEL);
 
   expect(await screen.findByRole("heading", { name: "ISS (ZARYA)" })).toBeOnTheScreen();
+});
+
+test("a sheet opened in the Sky and closed on the Globe gives the Sky its buttons back", async () => {
+  const app = await openOnIss();
+  await pressButton(app, ISS_LABEL);
+  await app.go("/");
+
+  await pressButton(app, "Close");
+  await app.go("/sky");
+
+  expect(await screen.findByRole("button", { name: "SatSpot" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "What's that light?" })).toBeOnTheScreen();
 });
 
 test("an object that the Globe's filters leave out loses its label", async () => {

@@ -11,6 +11,8 @@ const MAGNITUDES_PER_AIR_MASS = 0.2;
 const AIRCRAFT_MAGNITUDE_AT_1_KM = -5.7;
 const DAYLIGHT_LIMIT_MAGNITUDE = -3.8;
 const LIMIT_PER_SUN_DEG = 0.9;
+/** A satellite is often this much brighter than its estimate. */
+const ESTIMATE_MARGIN_MAGNITUDE = 1;
 
 /** A standard magnitude is how bright something is when half lit and 1,000 km away. */
 export function standardMagnitudeOf(crossSectionM2: number): number {
@@ -44,4 +46,12 @@ export function estimateAircraftMagnitude(rangeKm: number): number {
 export function limitingMagnitude(sunElevationDeg: number): number {
   const gained = Math.max(0, -sunElevationDeg) * LIMIT_PER_SUN_DEG;
   return Math.min(DAYLIGHT_LIMIT_MAGNITUDE + gained, NAKED_EYE_MAGNITUDE);
+}
+
+/** The faintest estimate with which a sunlit satellite may yet show against the sky. */
+export function satelliteLimitingMagnitude(sunElevationDeg: number): number {
+  return Math.min(
+    limitingMagnitude(sunElevationDeg) + ESTIMATE_MARGIN_MAGNITUDE,
+    NAKED_EYE_MAGNITUDE,
+  );
 }

@@ -1,4 +1,10 @@
-import { Body, Equator, Illumination, Observer as EngineObserver } from "astronomy-engine";
+import {
+  Body,
+  Equator,
+  Illumination,
+  KM_PER_AU,
+  Observer as EngineObserver,
+} from "astronomy-engine";
 
 import type { Observer } from "./frames";
 import { listNamedStars, type NamedStar, type Star } from "./stars";
@@ -13,17 +19,28 @@ const NAKED_EYE_BODIES = [
   Body.Saturn,
 ];
 
-export type NaturalLight =
-  | (Star & { kind: "moon" | "planet"; name: string })
-  | (NamedStar & { kind: "star" });
+interface SolarSystemBody extends Star {
+  kind: "moon" | "planet";
+  name: string;
+  distanceKm: number;
+}
+
+export type NaturalLight = SolarSystemBody | (NamedStar & { kind: "star" });
 
 function locateBody(body: Body, { latDeg, lonDeg, heightM }: Observer, date: Date): NaturalLight {
-  const { vec } = Equator(body, date, new EngineObserver(latDeg, lonDeg, heightM), true, true);
+  const { vec, dist } = Equator(
+    body,
+    date,
+    new EngineObserver(latDeg, lonDeg, heightM),
+    true,
+    true,
+  );
   return {
     kind: body === Body.Moon ? "moon" : "planet",
     name: body,
     teme: normalise([vec.x, vec.y, vec.z]),
     magnitude: Illumination(body, date).mag,
+    distanceKm: dist * KM_PER_AU,
   };
 }
 

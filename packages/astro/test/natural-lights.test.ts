@@ -47,6 +47,12 @@ test("Jupiter and Saturn are a tenth of a degree apart on 21 December 2020", () 
   expect(angleBetweenDeg(jupiter.teme, saturn.teme)).toBeCloseTo(0.1, 2);
 });
 
+test("Mars is 55.76 million km away at its closest, on 27 August 2003", () => {
+  const mars = findLight("Mars", HOME, Date.parse("2003-08-27T09:51:00Z"));
+
+  expect(mars.distanceKm / 1e6).toBeCloseTo(55.76, 1);
+});
+
 test("the lights come brightest first", () => {
   const brightest = listNaturalLights(HOME, NOW_MS).slice(0, 4);
 

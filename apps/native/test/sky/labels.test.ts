@@ -2,19 +2,31 @@ import { meanBy, range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { findObject } from "@/lib/catalog/catalog";
+import { aircraftId, findAircraft } from "@/lib/sky/aircraft";
 import { chooseLabels, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
 import { outlineLabel, placeLabel } from "@/lib/sky/label-placement";
+import { findTappedId } from "@/lib/sky/markers";
 import { listRowsNear } from "@/lib/sky/sky";
 import { createViewport } from "@skyglint/astro/projection";
 import { toDirection, toSkyPoint } from "@skyglint/astro/vectors";
 import { axesOfPose } from "@skyglint/dev-app/stand-ins/motion";
 
-import { DUSK_MS, makeFullCatalog, makeSky, runSkyTo } from "./builders";
+import { DUSK_MS, HOME, makeFullCatalog, makeSky, runSkyTo } from "./builders";
 
 const catalog = makeFullCatalog();
 const duskSky = makeSky(catalog);
 const SOUTH = { azimuthDeg: 180, elevationDeg: 30 };
 const NO_INTERESTS = { target: null, favouriteRows: [], aircraft: [], namesLights: false };
+const PLANE = {
+  icao24: "4ca7b5",
+  callsign: "RYR12",
+  lat: 51.55,
+  lon: 5,
+  altM: 9000,
+  headingDeg: 0,
+  groundSpeedMS: 0,
+  seenAt: new Date(DUSK_MS).toISOString(),
+};
 
 function viewOf(pose, { nowMs = DUSK_MS, fontScale = 1 } = {}) {
   const clear = { left: 0, top: 110, right: 390, bottom: 690 };
@@ -140,20 +152,16 @@ test("only objects that pass the filters are labelled", () => {
 });
 
 test("an aircraft's label is not one of the fifteen", () => {
-  const seenAt = new Date(DUSK_MS).toISOString();
-  const plane = {
-    icao24: "4ca7b5",
-    callsign: "RYR12",
-    lat: 51.55,
-    lon: 5,
-    altM: 9000,
-    headingDeg: 0,
-    groundSpeedMS: 0,
-    seenAt,
-  };
-  const interests = { ...NO_INTERESTS, aircraft: [plane] };
+  const interests = { ...NO_INTERESTS, aircraft: [PLANE] };
 
   const labels = chooseLabels(duskSky, interests, [], viewOf(SOUTH, { fontScale: 0.5 }));
 
   expect(labels).toHaveLength(16);
+});
+
+test("a tap on an aircraft picks it, though satellites lie behind it", () => {
+  const tap = { direction: findAircraft(PLANE, HOME, DUSK_MS).direction, radiusDeg: 3 };
+
+  expect(findTappedId(duskSky, { aircraft: [] }, tap, DUSK_MS)).toBeTypeOf("number");
+  expect(findTappedId(duskSky, { aircraft: [PLANE] }, tap, DUSK_MS)).toBe(aircraftId(PLANE));
 });

@@ -52,7 +52,7 @@ function AlignSteps({
     <PanelBody>
       <Text variant="muted" className={twMerge(refusal !== null && "text-warning")}>
         {refusal ??
-          `Put the crosshair on ${nameInSentence(chosen)} in the real sky, not on its marker. Never aim at the Sun.`}
+          `Aim at ${nameInSentence(chosen)} in the real sky, not at its marker. Never aim at the Sun.`}
       </Text>
       <View className="flex-row items-center gap-3">
         <ScrollView

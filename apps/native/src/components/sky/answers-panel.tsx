@@ -3,25 +3,34 @@ import IconPlane from "@tabler/icons-react-native/IconPlane";
 import IconPlanet from "@tabler/icons-react-native/IconPlanet";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
-import { Fragment, type ReactNode } from "react";
+import IconSun from "@tabler/icons-react-native/IconSun";
+import { partition } from "es-toolkit";
+import { Fragment, type ReactNode, useEffect } from "react";
 
 import { Hairline } from "@/components/ui/hairline";
 import { type Glyph, Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/use-now";
 import { useServices } from "@/hooks/use-services";
 import { type Answer, answerQuestion, type Question } from "@/lib/sky/identify";
 import { leaveMode, pickObject } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { isDark } from "@skyglint/astro/visibility";
 
 import { PanelBody, SkyPanel } from "./sky-panel";
 import { useAircraftQuery } from "./use-aircraft";
 
+/** By then a satellite or an aircraft is in another part of the sky. */
+const MAX_ANSWER_AGE_MS = MINUTE_MS;
+const AGE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
+
 const ICONS: Record<Answer["kind"], Glyph> = {
   satellite: IconSatellite,
   aircraft: IconPlane,
+  sun: IconSun,
   moon: IconMoon,
   planet: IconPlanet,
   star: IconSparkles,
@@ -30,19 +39,72 @@ const ICONS: Record<Answer["kind"], Glyph> = {
 const NO_MATCH_BY_NIGHT =
   "Nothing that Skyglint knows is bright enough to see there. Put the crosshair right on the light and ask again, or align the compass.";
 const NO_MATCH_BY_DAY =
-  "The sky is too bright for satellites to show, and nothing else that Skyglint knows is there.";
+  "The sky is too bright for most satellites to show, and nothing else that Skyglint knows is there.";
 
-function AnswerRow({ answer, isBest }: { answer: Answer; isBest: boolean }): ReactNode {
+function isMoving({ kind }: Answer): boolean {
+  return kind === "satellite" || kind === "aircraft";
+}
+
+interface AnswerRowProps {
+  answer: Answer;
+  title: string;
+  /** What a screen reader says before the name. */
+  lead: string;
+  isBest: boolean;
+}
+
+function AnswerRow({ answer, title, lead, isBest }: AnswerRowProps): ReactNode {
   const services = useServices();
   const { id, kind, name, description } = answer;
   return (
     <ListRow
-      title={isBest ? name : `or ${name}`}
+      title={title}
       facts={description}
-      accessibilityLabel={`${isBest ? "Likeliest" : "Or"}: ${name}. ${description}`}
+      accessibilityLabel={`${lead}: ${name}. ${description}`}
       leading={<Icon icon={ICONS[kind]} colour={isBest ? "glint" : "muted"} />}
       onPress={typeof id === "number" ? () => pickObject(services, id) : undefined}
     />
+  );
+}
+
+function AnswerRows({ answers, condition }: { answers: Answer[]; condition?: string }): ReactNode {
+  const [first, ...others] = answers;
+  if (!first) return null;
+  return (
+    <>
+      {condition !== undefined && (
+        <Text aria-hidden className="border-line border-t px-4 pt-2.5 font-medium">
+          {condition}
+        </Text>
+      )}
+      <AnswerRow
+        answer={first}
+        title={first.name}
+        lead={condition ?? "Likeliest"}
+        isBest={!condition}
+      />
+      {others.map((answer) => (
+        <Fragment key={answer.id}>
+          <Hairline />
+          <AnswerRow answer={answer} title={`or ${answer.name}`} lead="Or" isBest={false} />
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+/** The user can see what no aim tells: whether the light moves. */
+function Answers({ answers }: { answers: Answer[] }): ReactNode {
+  const isBestMoving = answers[0] !== undefined && isMoving(answers[0]);
+  const [alike, unlike] = partition(answers, (answer) => isMoving(answer) === isBestMoving);
+  return (
+    <>
+      <AnswerRows answers={alike} />
+      <AnswerRows
+        answers={unlike}
+        condition={isBestMoving ? "If it stays still, it is" : "If it moves, it is"}
+      />
+    </>
   );
 }
 
@@ -51,19 +113,20 @@ export function AnswersPanel({ sky, question }: { sky: Sky; question: Question }
   const { data: report, isFetchedAfterMount } = useAircraftQuery(sky.observer, true);
   const answers = answerQuestion(sky, question, report?.aircraft ?? []);
   const hasNoMatch = answers.length === 0 && isFetchedAfterMount;
+  const hasExpired = useNow(AGE_CHECK_INTERVAL_MS) - question.atMs >= MAX_ANSWER_AGE_MS;
+
+  useEffect(() => {
+    if (hasExpired) leaveMode(services);
+  }, [hasExpired, services]);
 
   return (
     <SkyPanel
       title={hasNoMatch ? "No good match" : "That light is probably"}
+      mayCoverCrosshair
       aside={!isFetchedAfterMount && <Spinner />}
       onClose={() => leaveMode(services)}
     >
-      {answers.map((answer, index) => (
-        <Fragment key={answer.id}>
-          {index > 0 && <Hairline />}
-          <AnswerRow answer={answer} isBest={index === 0} />
-        </Fragment>
-      ))}
+      <Answers answers={answers} />
       {hasNoMatch && (
         <PanelBody>
           <Text variant="muted">

@@ -5,6 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { useColours } from "@/hooks/use-colours";
 
+export const CROSSHAIR_SIZE = 64;
 const RING_RADIUS = 28;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -36,7 +37,7 @@ export function Crosshair({
   const { ink } = useColours();
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0 items-center justify-center">
-      <Svg width={64} height={64} viewBox="-32 -32 64 64" fill="none">
+      <Svg width={CROSSHAIR_SIZE} height={CROSSHAIR_SIZE} viewBox="-32 -32 64 64" fill="none">
         <Path
           d="M-20 0h8M12 0h8M0 -20v8M0 12v8"
           stroke={ink}

@@ -31,7 +31,7 @@ export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }
   const filterCount = countFilters(useFilters());
 
   return (
-    <SkyPanel title="Sky options" onClose={() => leaveMode(services)}>
+    <SkyPanel title="Sky options" mayCoverCrosshair onClose={() => leaveMode(services)}>
       <SwitchRow
         icon={IconCamera}
         label="Camera"

@@ -74,7 +74,6 @@ interface SkyLabelProps extends Pick<Marker, "id" | "kind" | "name"> {
 function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelProps): ReactNode {
   const services = useServices();
   const looks = LOOKS[kind];
-  const isSatellite = typeof id === "number";
   const { width, height } = measureTag({ name }, fontScale);
   const position = useAnimatedStyle(() => {
     const placement = placements.get()[id];
@@ -83,16 +82,14 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
 
   function pick(): void {
     haptics.tap();
-    pickObject(services, Number(id));
+    pickObject(services, id);
   }
 
   return (
-    <Animated.View
-      testID={`tag-${name}`}
-      style={[TAG_BOX, { pointerEvents: isSatellite ? "auto" : "none" }, position]}
-    >
+    <Animated.View testID={`tag-${name}`} style={[TAG_BOX, position]}>
       <Pressable
-        {...(isSatellite && { role: "button", onPress: pick })}
+        role="button"
+        onPress={pick}
         aria-label={`${name}, ${formatCount(elevationDeg, "degree")} up`}
         className={twMerge("items-center pt-1.5 pb-4.5 active:opacity-70", OVER_SCENE)}
         style={{ width: width + 2 * TAG_SLACK }}

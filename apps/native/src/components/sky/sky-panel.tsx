@@ -1,5 +1,5 @@
 import IconX from "@tabler/icons-react-native/IconX";
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -7,24 +7,35 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBackButton } from "@/hooks/use-back-button";
-import { twMerge } from "@/lib/classes";
+
+/** The height that there is for a panel below the crosshair. */
+export const PanelHeightContext = createContext<number | undefined>(undefined);
 
 interface SkyPanelProps {
   title: string;
   /** Beside the title. */
   aside?: ReactNode;
   onClose(): void;
+  /** For a panel that is read with the phone lowered. */
+  mayCoverCrosshair?: boolean;
   className?: string;
   children: ReactNode;
 }
 
 /** A card at the foot of the sky. It scrolls if it has too little room. */
-export function SkyPanel({ title, aside, onClose, className, children }: SkyPanelProps): ReactNode {
+export function SkyPanel({
+  title,
+  aside,
+  onClose,
+  mayCoverCrosshair,
+  children,
+}: SkyPanelProps): ReactNode {
+  const maxHeight = use(PanelHeightContext);
   useAnnouncement(title);
   useBackButton(onClose);
 
   return (
-    <Card className={twMerge("border-line shrink p-0", className)}>
+    <Card className="border-line shrink p-0" style={mayCoverCrosshair ? undefined : { maxHeight }}>
       <View className="flex-row items-center gap-2 pt-1 pr-1 pl-4">
         <Text variant="section" role="heading" numberOfLines={1} className="flex-1">
           {title}

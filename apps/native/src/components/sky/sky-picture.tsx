@@ -5,9 +5,10 @@ import { Gesture, GestureDetector, type TapGesture } from "react-native-gesture-
 import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { useServices } from "@/hooks/use-services";
 import { haptics } from "@/lib/haptics";
+import { findTappedId, type Layers } from "@/lib/sky/markers";
 import { isAiming, leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
 import { pointingStore } from "@/lib/sky/pointing";
-import { hasDot, listRowsNear, type Sky } from "@/lib/sky/sky";
+import type { Sky } from "@/lib/sky/sky";
 import type { Services } from "@/services/services";
 import { DEG_PER_RAD } from "@skyglint/astro/angles";
 import { type ScreenPoint, unproject, type Viewport } from "@skyglint/astro/projection";
@@ -18,33 +19,34 @@ import type { Backdrop } from "./use-backdrop";
 
 const FINGER_RADIUS = 22;
 
-/** Picks the nearest dot. A tap that finds none closes the sheet, but never ends an aim. */
-function tapSky(services: Services, sky: Sky, viewport: Viewport, point: ScreenPoint): void {
+interface Picture {
+  sky: Sky;
+  layers: Layers;
+  viewport: Viewport;
+}
+
+/** Picks what is under the finger. A tap that finds nothing closes the sheet, but never ends an aim. */
+function tapSky(services: Services, { sky, layers, viewport }: Picture, point: ScreenPoint): void {
   const { axes } = pointingStore(services).getState();
   const { mode } = skyModeStore(services).getState();
   if (!axes || isAiming(mode)) return;
 
-  const reachDeg = (FINGER_RADIUS / viewport.focalLength) * DEG_PER_RAD;
-  const near = listRowsNear(
-    sky,
-    unproject(point, axes, viewport),
-    reachDeg,
-    services.clock.nowMs(),
-  );
-  const row = near.find((candidate) => hasDot(sky, candidate));
-  if (row !== undefined) {
+  const direction = unproject(point, axes, viewport);
+  const radiusDeg = (FINGER_RADIUS / viewport.focalLength) * DEG_PER_RAD;
+  const id = findTappedId(sky, layers, { direction, radiusDeg }, services.clock.nowMs());
+  if (id !== undefined) {
     haptics.tap();
-    pickObject(services, sky.catalog.noradId[row]!);
+    pickObject(services, id);
   } else if (mode.name !== "spot") {
     leaveMode(services);
   }
 }
 
-function createTap(services: Services, sky: Sky, viewport: Viewport): TapGesture {
+function createTap(services: Services, picture: Picture): TapGesture {
   return Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
-    .onStart((point) => tapSky(services, sky, viewport, point));
+    .onStart((point) => tapSky(services, picture, point));
 }
 
 interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
@@ -56,7 +58,11 @@ interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
 export function SkyPicture({ sky, backdrop, viewport, ...scene }: SkyPictureProps): ReactNode {
   const services = useServices();
   const showsStars = backdrop.picture === "star-chart";
-  const tap = useMemo(() => createTap(services, sky, viewport), [services, sky, viewport]);
+  const { aircraft } = scene;
+  const tap = useMemo(
+    () => createTap(services, { sky, layers: { aircraft, namesLights: showsStars }, viewport }),
+    [aircraft, services, showsStars, sky, viewport],
+  );
 
   return (
     <GestureDetector gesture={tap}>

@@ -18,13 +18,16 @@ import { scoringObserver } from "@skyglint/astro/scoring";
 import { AlignPanel } from "./align-panel";
 import { AnswersPanel } from "./answers-panel";
 import { CompassPoints } from "./compass-points";
-import { Crosshair } from "./crosshair";
+import { Crosshair, CROSSHAIR_SIZE } from "./crosshair";
+import { FactsPanel } from "./facts-panel";
 import { LookControls } from "./look-controls";
 import { OptionsPanel } from "./options-panel";
 import { SkyHeader } from "./sky-header";
 import { SkyLabels } from "./sky-labels";
 import { SkyNotices } from "./sky-notices";
+import { PanelHeightContext } from "./sky-panel";
 import { SkyPicture } from "./sky-picture";
+import { SunWarning } from "./sun-warning";
 import { useAircraftLayer } from "./use-aircraft";
 import { useBackdrop } from "./use-backdrop";
 import { useCourse } from "./use-course";
@@ -42,6 +45,7 @@ export function SkyView({
   const services = useServices();
   const margins = { paddingTop: useSafeAreaInsets().top + 8, paddingBottom: useBottomInset() + 12 };
   const { frame, onViewLayout, onGapLayout } = useSkyFrame();
+  const panelHeight = (frame.viewport.height - CROSSHAIR_SIZE) / 2 - margins.paddingBottom;
   const sky = useSky(catalog, observer);
   const mode = useSkyMode(catalog);
   const backdrop = useBackdrop();
@@ -82,17 +86,28 @@ export function SkyView({
 
       <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
         <SkyHeader />
+        <SunWarning sky={sky} />
         {mode.name === "look" && <SkyNotices backdrop={backdrop} aircraftFailure={failure} />}
         <View onLayout={onGapLayout} pointerEvents="none" className="min-h-20 grow" />
         {mode.name === "look" && <LookControls sky={sky} course={course} />}
-        {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}
-        {mode.name === "identify" && <AnswersPanel sky={sky} question={mode.question} />}
-        {mode.name === "align" && (
-          <AlignPanel sky={sky} references={mode.references} chosen={mode.chosen} />
-        )}
-        {mode.name === "spot" && (
-          <SpotPanel sky={sky} course={course} holdProgress={holdProgress} />
-        )}
+        <PanelHeightContext value={panelHeight}>
+          {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}
+          {mode.name === "identify" && <AnswersPanel sky={sky} question={mode.question} />}
+          {mode.name === "facts" && (
+            <FactsPanel sky={sky} aircraft={aircraft} markerId={mode.markerId} />
+          )}
+          {mode.name === "align" && (
+            <AlignPanel sky={sky} references={mode.references} chosen={mode.chosen} />
+          )}
+          {mode.name === "spot" && (
+            <SpotPanel
+              sky={sky}
+              course={course}
+
+              holdProgress={holdProgress}
+            />
+          )}
+        </PanelHeightContext>
       </View>
       <ObjectSheet noradId={mode.name === "sheet" ? selectedId : null} onClose={closeSheet} />
     </View>

@@ -6,6 +6,7 @@ import { usePolling } from "@/hooks/use-polling";
 import { useServices } from "@/hooks/use-services";
 import { describeError, isUnreachable, unwrap } from "@/lib/api-error";
 import type { Route } from "@/lib/backoff";
+import { toPhoneTime } from "@/lib/sky/aircraft";
 import { skyOptionsStore } from "@/lib/sky/options";
 import type { Aircraft } from "@skyglint/api/aircraft";
 import type { Observer } from "@skyglint/astro/frames";
@@ -32,13 +33,16 @@ export function useAircraftQuery(
   observer: Observer,
   enabled: boolean,
 ): UseQueryResult<AircraftReport> {
-  const { api } = useServices();
+  const { api, clock } = useServices();
   const query = { lat: roundCoordinate(observer.latDeg), lon: roundCoordinate(observer.lonDeg) };
   return useQuery({
     queryKey: ["aircraft", query],
     queryFn: ({ signal }) =>
       unwrap(api.GET("/aircraft", { params: { query }, signal })).then(
-        ({ aircraft }): AircraftReport => ({ aircraft, failure: null }),
+        ({ aircraft, serverTime }): AircraftReport => ({
+          aircraft: toPhoneTime(aircraft, serverTime, clock.nowMs()),
+          failure: null,
+        }),
         (error): AircraftReport => ({ aircraft: [], failure: describeFailure(error) }),
       ),
     enabled,

@@ -2,6 +2,8 @@ import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect } from "react";
 
 import { useAppStore } from "@/hooks/use-app-store";
+import { useCatalogObject } from "@/hooks/use-catalog";
+import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
 import { type Catalog, hasOrbit } from "@/lib/catalog/catalog";
 import { selectObject } from "@/lib/selection";
@@ -16,17 +18,24 @@ export function useSkyMode(catalog: Catalog): SkyMode {
   const services = useServices();
   const navigation = useNavigation<{ setParams(params: SkyParams): void }>();
   const { find, spot } = useLocalSearchParams<SkyParams>();
+  const mode = useAppStore(skyModeStore, (state) => state.mode);
+  const selected = useCatalogObject(useSelectedId());
+
+  // The Globe shares the selection, and may clear it.
+  useEffect(() => {
+    if (mode.name === "sheet" && !selected) leaveMode(services);
+  }, [mode, selected, services]);
 
   useEffect(() => {
     if (find) {
       const row = findSkyRow(catalog, Number(find));
       if (row !== undefined && hasOrbit(catalog, row)) selectObject(services, Number(find));
       else toast.info("That object cannot be tracked");
-      leaveMode(services);
+      enterMode(services, { name: "look" });
     }
     if (spot) enterMode(services, { name: "spot", noradId: null });
     if (find || spot) navigation.setParams({ find: undefined, spot: undefined });
   }, [catalog, find, navigation, services, spot]);
 
-  return useAppStore(skyModeStore, ({ mode }) => mode);
+  return mode;
 }

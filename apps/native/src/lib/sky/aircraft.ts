@@ -2,6 +2,15 @@ import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint
 import { type AircraftSighting, sightAircraft } from "@skyglint/astro/aircraft";
 import type { Observer } from "@skyglint/astro/frames";
 
+/** Moves each `seenAt` to the phone's clock, so that its age is the one that the server sees. */
+export function toPhoneTime(aircraft: Aircraft[], serverTime: string, nowMs: number): Aircraft[] {
+  const clockOffsetMs = nowMs - Date.parse(serverTime);
+  return aircraft.map((plane) => ({
+    ...plane,
+    seenAt: new Date(Date.parse(plane.seenAt) + clockOffsetMs).toISOString(),
+  }));
+}
+
 /** Null once it is out of range, below the horizon or has not been heard for too long. */
 export function findAircraft(
   aircraft: Aircraft,
@@ -17,4 +26,9 @@ export function findAircraft(
 
 export function nameAircraft({ callsign }: Aircraft): string {
   return callsign ?? "Aircraft";
+}
+
+/** For a marker or an answer. */
+export function aircraftId({ icao24 }: Aircraft): string {
+  return `aircraft ${icao24}`;
 }

@@ -3,29 +3,24 @@ import { wrap180 } from "@skyglint/astro/angles";
 import { toLocalDirection } from "@skyglint/astro/frames";
 import type { NaturalLight } from "@skyglint/astro/natural-lights";
 import { measureMisalignment } from "@skyglint/astro/pointing";
-import { localSunDirection } from "@skyglint/astro/sky-queries";
-import { angleBetweenDeg, elevationDegOf } from "@skyglint/astro/vectors";
+import { elevationDegOf } from "@skyglint/astro/vectors";
 
 import { formatDegrees } from "../format/numbers";
 import { alignmentStore, pointingStore } from "./pointing";
 import type { Sky } from "./sky";
-import { listVisibleLights, nameInSentence, type VisibleLight } from "./visible-lights";
+import { isNearSun, listVisibleLights, nameInSentence, type VisibleLight } from "./visible-lights";
 
 const MOST_REFERENCES = 6;
 /** Nearer the zenith, a slip of the hand is a large turn of the compass. */
 const HIGHEST_REFERENCE_DEG = 70;
 const LEAST_FROM_SUN_DEG = 30;
-/** Refraction shows the Sun until it is this far below the horizon. */
-const SUNSET_DEG = -1;
 const MOST_TILT_ERROR_DEG = 5;
 
 /** What there is to align on, brightest first. Nothing that would have the user look towards the Sun. */
 export function listReferences(sky: Sky, nowMs: number): VisibleLight[] {
-  const sun = localSunDirection(sky.tracker, nowMs);
-  const sunHasSet = elevationDegOf(sun) < SUNSET_DEG;
   return listVisibleLights(sky, nowMs)
     .filter(({ direction }) => elevationDegOf(direction) <= HIGHEST_REFERENCE_DEG)
-    .filter(({ direction }) => sunHasSet || angleBetweenDeg(direction, sun) >= LEAST_FROM_SUN_DEG)
+    .filter(({ direction }) => !isNearSun(sky, direction, LEAST_FROM_SUN_DEG, nowMs))
     .slice(0, MOST_REFERENCES);
 }
 

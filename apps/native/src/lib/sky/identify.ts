@@ -1,20 +1,21 @@
 import type { Aircraft } from "@skyglint/api/aircraft";
-import { estimateAircraftMagnitude, NAKED_EYE_MAGNITUDE } from "@skyglint/astro/brightness";
+import { estimateAircraftMagnitude, satelliteLimitingMagnitude } from "@skyglint/astro/brightness";
 import { FURTHEST_MATCH_DEG, type Light, rankLights } from "@skyglint/astro/identify";
 import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import { sunElevationDeg } from "@skyglint/astro/sun";
 import type { Vector } from "@skyglint/astro/vectors";
 
 import { factsAt } from "../catalog/catalog";
 import { describeObject } from "../describe-object";
 import { formatDistance } from "../format/numbers";
-import { findAircraft, nameAircraft } from "./aircraft";
+import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
 import { listRowsNear, sightRow, type Sky } from "./sky";
-import { listVisibleLights } from "./visible-lights";
+import { describeLight, findSun, listVisibleLights } from "./visible-lights";
 
 export interface Answer extends Light {
   /** For a satellite, its catalog number. */
   id: number | string;
-  kind: "satellite" | "aircraft" | NaturalLight["kind"];
+  kind: "satellite" | "aircraft" | "sun" | NaturalLight["kind"];
   name: string;
   description: string;
 }
@@ -26,17 +27,24 @@ export interface Question {
   suspects: Answer[];
 }
 
-function describeLight(light: NaturalLight): string {
-  if (light.kind === "star") return `A star in ${light.constellation}`;
-  return light.kind === "moon"
-    ? "The Earth's own natural satellite"
-    : "A planet, which shines without twinkling";
+const SUN: Omit<Answer, "direction"> = {
+  id: "Sun",
+  kind: "sun",
+  name: "Sun",
+  description: "Never look at it: it can blind you",
+  magnitude: -26.7,
+};
+
+function listSun(sky: Sky, atMs: number): Answer[] {
+  const direction = findSun(sky, atMs);
+  return direction ? [{ ...SUN, direction }] : [];
 }
 
 function listSatellites(sky: Sky, aim: Vector, atMs: number): Answer[] {
+  const faintest = satelliteLimitingMagnitude(sunElevationDeg(sky.observer, atMs));
   return listRowsNear(sky, aim, FURTHEST_MATCH_DEG, atMs)
     .flatMap((row) => sightRow(sky, row, atMs) ?? [])
-    .filter(({ visible, magnitude }) => visible && magnitude <= NAKED_EYE_MAGNITUDE)
+    .filter(({ sunlit, magnitude }) => sunlit && magnitude <= faintest)
     .map(({ row, direction, magnitude }) => {
       const object = factsAt(sky.catalog, row);
       const description = describeObject(object);
@@ -57,7 +65,11 @@ export function askAbout(sky: Sky, aim: Vector, atMs: number): Question {
     id: light.name,
     description: describeLight(light),
   }));
-  return { aim, atMs, suspects: [...listSatellites(sky, aim, atMs), ...lights] };
+  return {
+    aim,
+    atMs,
+    suspects: [...listSatellites(sky, aim, atMs), ...lights, ...listSun(sky, atMs)],
+  };
 }
 
 /** The three likeliest, best first, or fewer if no more are plausible. */
@@ -68,7 +80,7 @@ export function answerQuestion(sky: Sky, question: Question, aircraft: Aircraft[
     const { direction, rangeKm } = sighting;
     return [
       {
-        id: `aircraft ${plane.icao24}`,
+        id: aircraftId(plane),
         kind: "aircraft",
         name: nameAircraft(plane),
         description: `An aircraft, ${formatDistance(rangeKm)} away`,

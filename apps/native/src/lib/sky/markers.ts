@@ -1,13 +1,15 @@
+import { minBy } from "es-toolkit";
+
 import type { Aircraft } from "@skyglint/api/aircraft";
 import { toLocalDirection } from "@skyglint/astro/frames";
 import type { NaturalLight } from "@skyglint/astro/natural-lights";
 import { locateInSky } from "@skyglint/astro/sky-queries";
-import type { Vector } from "@skyglint/astro/vectors";
+import { angleBetweenDeg, type Vector } from "@skyglint/astro/vectors";
 
 import { nameAt } from "../catalog/catalog";
-import { findAircraft, nameAircraft } from "./aircraft";
+import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
 import type { SkyView } from "./label-placement";
-import { hasDot, type Sky } from "./sky";
+import { hasDot, listRowsNear, type Sky } from "./sky";
 import { listBrightestInView, listRowsToLabel } from "./survey";
 
 const FAINTEST_NAMED_MAGNITUDE = 1.5;
@@ -35,15 +37,19 @@ export interface Marker {
   locate(timeMs: number): Vector | null;
 }
 
+/** What is shown besides satellites. */
+export interface Layers {
+  aircraft: Aircraft[];
+  /** Whether the Moon, the planets and the brightest stars are named. */
+  namesLights: boolean;
+}
+
 /** What the user has asked to see. */
-export interface Interests {
+export interface Interests extends Layers {
   target: Marker | null;
   /** While the user aims at the target, no other label distracts. */
   targetOnly: boolean;
   favouriteRows: number[];
-  aircraft: Aircraft[];
-  /** Whether the Moon, the planets and the brightest stars are named. */
-  namesLights: boolean;
 }
 
 function markSatellite(sky: Sky, row: number, kind: MarkerKind, magnitude?: number): Marker {
@@ -58,7 +64,7 @@ function markSatellite(sky: Sky, row: number, kind: MarkerKind, magnitude?: numb
 
 function markAircraft({ observer }: Sky, aircraft: Aircraft): Marker {
   return {
-    id: `aircraft ${aircraft.icao24}`,
+    id: aircraftId(aircraft),
     kind: "aircraft",
     name: nameAircraft(aircraft),
     locate: (timeMs) => findAircraft(aircraft, observer, timeMs)?.direction ?? null,
@@ -80,15 +86,42 @@ function isWorthNaming({ kind, name, magnitude }: NaturalLight): boolean {
   return magnitude <= FAINTEST_NAMED_MAGNITUDE || kind !== "star" || name === "Polaris";
 }
 
+function markLayers(sky: Sky, { aircraft, namesLights }: Layers): Marker[] {
+  const lights = namesLights ? sky.survey.getState().lights.filter(isWorthNaming) : [];
+  return [
+    ...aircraft.map((plane) => markAircraft(sky, plane)),
+    ...lights.map((light) => markLight(sky, light, "light")),
+  ];
+}
+
+/** What a tap means. An aircraft or a named light is drawn larger than any dot, and so comes first. */
+export function findTappedId(
+  sky: Sky,
+  layers: Layers,
+  tap: { direction: Vector; radiusDeg: number },
+  timeMs: number,
+): Marker["id"] | undefined {
+  const touched = markLayers(sky, layers).flatMap((marker) => {
+    const local = marker.locate(timeMs);
+    const offDeg = local ? angleBetweenDeg(local, tap.direction) : Infinity;
+    return offDeg <= tap.radiusDeg ? [{ id: marker.id, offDeg }] : [];
+  });
+  const nearest = minBy(touched, ({ offDeg }) => offDeg);
+  if (nearest) return nearest.id;
+
+  const rows = listRowsNear(sky, tap.direction, tap.radiusDeg, timeMs);
+  const row = rows.find((candidate) => hasDot(sky, candidate));
+  return row === undefined ? undefined : sky.catalog.noradId[row];
+}
+
 /** The candidates for a label. `labelledRows` are always among them, so that a label can stay. */
 export function listMarkers(
   sky: Sky,
-  { target, targetOnly, favouriteRows, aircraft, namesLights }: Interests,
+  { target, targetOnly, favouriteRows, ...layers }: Interests,
   labelledRows: number[],
   view: SkyView,
 ): Marker[] {
   if (targetOnly) return target ? [target] : [];
-  const { lights } = sky.survey.getState();
   const markers = new Map(target ? [[target.id, target]] : []);
 
   function add(marker: Marker): void {
@@ -105,8 +138,6 @@ export function listMarkers(
     addSatellite(row, "bright", magnitude);
   for (const row of labelledRows) addSatellite(row, "nearby");
   for (const row of listRowsToLabel(sky, view)) addSatellite(row, "nearby");
-  for (const plane of aircraft) add(markAircraft(sky, plane));
-  if (namesLights)
-    for (const light of lights.filter(isWorthNaming)) add(markLight(sky, light, "light"));
+  for (const marker of markLayers(sky, layers)) add(marker);
   return [...markers.values()];
 }

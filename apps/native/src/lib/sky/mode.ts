@@ -5,9 +5,11 @@ import type { NaturalLight } from "@skyglint/astro/natural-lights";
 
 import { oncePerApp } from "../once-per-app";
 import { selectObject } from "../selection";
+import { onAccountLeft } from "../session";
 import { awaitSlices } from "../slices";
 import { listReferences } from "./align";
 import { askAbout, type Question } from "./identify";
+import type { Marker } from "./markers";
 import { pointingStore } from "./pointing";
 import type { Sky } from "./sky";
 import { catchUpSky } from "./survey";
@@ -16,31 +18,47 @@ import { catchUpSky } from "./survey";
 export type SkyMode =
   | { name: "look" | "sheet" | "options" }
   | { name: "identify"; question: Question }
+  | { name: "facts"; markerId: string; isOverSpot: boolean }
   | { name: "align"; references: NaturalLight[]; chosen: NaturalLight | undefined }
   | { name: "spot"; noradId: number | null };
 
-export const skyModeStore = oncePerApp(() =>
-  createStore<{ mode: SkyMode }>(() => ({ mode: { name: "look" } })),
-);
+export const skyModeStore = oncePerApp((services) => {
+  const store = createStore<{ mode: SkyMode }>(() => ({ mode: { name: "look" } }));
+  onAccountLeft(services, () => store.setState(store.getInitialState()));
+  return store;
+});
 
 export function enterMode(services: Services, mode: SkyMode): void {
   skyModeStore(services).setState({ mode });
 }
 
+function isOverSpot(mode: SkyMode): boolean {
+  return mode.name === "facts" && mode.isOverSpot;
+}
+
 export function leaveMode(services: Services): void {
-  enterMode(services, { name: "look" });
+  const { mode } = skyModeStore(services).getState();
+  enterMode(services, isOverSpot(mode) ? { name: "spot", noradId: null } : { name: "look" });
 }
 
 export function isAiming(mode: SkyMode): boolean {
   return mode.name === "align" || (mode.name === "spot" && mode.noradId !== null);
 }
 
-/** In SatSpot the object becomes the target. Anywhere else its sheet opens. */
-export function pickObject(services: Services, noradId: number): void {
-  if (skyModeStore(services).getState().mode.name === "spot") {
-    enterMode(services, { name: "spot", noradId });
+/**
+ * A satellite becomes SatSpot's target, and anywhere else its sheet opens. Anything else shows its
+ * facts. It never ends an aim.
+ */
+export function pickObject(services: Services, id: Marker["id"]): void {
+  const { mode } = skyModeStore(services).getState();
+  if (isAiming(mode)) return;
+  const isInSpot = mode.name === "spot" || isOverSpot(mode);
+  if (typeof id === "string") {
+    enterMode(services, { name: "facts", markerId: id, isOverSpot: isInSpot });
+  } else if (isInSpot) {
+    enterMode(services, { name: "spot", noradId: id });
   } else {
-    selectObject(services, noradId);
+    selectObject(services, id);
     enterMode(services, { name: "sheet" });
   }
 }

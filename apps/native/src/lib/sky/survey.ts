@@ -72,14 +72,16 @@ function surveyDots(sky: Sky, nowMs: number): void {
 
 /** Does whatever is due. Run it every second. */
 export function* catchUpSky(sky: Sky, readClock: () => number): SlicedWork {
+  // The lights come first, so that Align has them while the satellites are still being found.
+  const startMs = readClock();
+  if (Math.abs(startMs - sky.survey.getState().lightsAtMs) >= LIGHTS_INTERVAL_MS) {
+    sky.survey.setState({ lights: listNaturalLights(sky.observer, startMs), lightsAtMs: startMs });
+    yield;
+  }
   while (advanceSky(sky.tracker, readClock())) yield;
 
-  const { atMs, lightsAtMs } = sky.survey.getState();
+  const { atMs } = sky.survey.getState();
   const nowMs = readClock();
-  if (Math.abs(nowMs - lightsAtMs) >= LIGHTS_INTERVAL_MS) {
-    yield;
-    sky.survey.setState({ lights: listNaturalLights(sky.observer, nowMs), lightsAtMs: nowMs });
-  }
   if (Math.abs(nowMs - atMs) >= SURVEY_INTERVAL_MS) {
     yield;
     surveyDots(sky, nowMs);

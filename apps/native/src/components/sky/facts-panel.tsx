@@ -1,0 +1,108 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Fact } from "@/components/ui/facts";
+import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/use-now";
+import { useServices } from "@/hooks/use-services";
+import { formatCompassName } from "@/lib/format/directions";
+import { formatDegrees, formatDistance, formatNumber } from "@/lib/format/numbers";
+import { aircraftId, findAircraft, nameAircraft } from "@/lib/sky/aircraft";
+import { leaveMode } from "@/lib/sky/mode";
+import type { Sky } from "@/lib/sky/sky";
+import { describeLight } from "@/lib/sky/visible-lights";
+import type { Aircraft } from "@skyglint/api/aircraft";
+import { toLocalDirection } from "@skyglint/astro/frames";
+import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import { toSkyPoint } from "@skyglint/astro/vectors";
+
+import { PanelBody, SkyPanel } from "./sky-panel";
+
+const KM_H_PER_M_S = 3.6;
+
+interface Summary {
+  title: string;
+  sentence: string;
+  facts: { label: string; value: string }[];
+}
+
+const LOST_AIRCRAFT: Summary = {
+  title: "Aircraft",
+  sentence: "It has flown out of range, or has not been heard for a minute.",
+  facts: [],
+};
+
+function summariseAircraft(sky: Sky, aircraft: Aircraft | undefined, nowMs: number): Summary {
+  const sighting = aircraft && findAircraft(aircraft, sky.observer, nowMs);
+  if (!sighting) return LOST_AIRCRAFT;
+  const { altM, headingDeg, groundSpeedMS } = aircraft;
+  const hasVelocity = groundSpeedMS > 0;
+  const heading = hasVelocity ? `, flying ${formatCompassName(headingDeg)}` : "";
+  const facts = [{ label: "Altitude", value: `${formatNumber(altM)} m` }];
+  if (hasVelocity) {
+    facts.push({ label: "Speed", value: `${formatNumber(groundSpeedMS * KM_H_PER_M_S)} km/h` });
+  }
+  return {
+    title: nameAircraft(aircraft),
+    sentence: `An aircraft, ${formatDistance(sighting.rangeKm)} away${heading}.`,
+    facts,
+  };
+}
+
+function describeBrightness(magnitude: number): string {
+  if (magnitude < -1.5) return "Outshines any star";
+  return magnitude < 1.5 ? "Bright" : "Fairly bright";
+}
+
+function summariseLight(sky: Sky, light: NaturalLight, nowMs: number): Summary {
+  const direction = toLocalDirection(sky.tracker.site, light.teme, nowMs);
+  const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
+  const where =
+    elevationDeg < 0
+      ? "It has set."
+      : `It is ${formatDegrees(elevationDeg)} up in the ${formatCompassName(azimuthDeg)}.`;
+  const facts = [
+    {
+      label: `Magnitude ${formatNumber(light.magnitude, 1)}`,
+      value: describeBrightness(light.magnitude),
+    },
+  ];
+  if (light.kind !== "star") {
+    const millionsKm = `${formatNumber(light.distanceKm / 1e6)} million km`;
+    const value = light.kind === "moon" ? formatDistance(light.distanceKm) : millionsKm;
+    facts.push({ label: "Distance", value });
+  }
+  return { title: light.name, sentence: `${describeLight(light)}. ${where}`, facts };
+}
+
+interface FactsPanelProps {
+  sky: Sky;
+  aircraft: Aircraft[];
+  markerId: string;
+}
+
+/** About what is not in the catalog: an aircraft, the Moon, a planet or a star. */
+export function FactsPanel({ sky, aircraft, markerId }: FactsPanelProps): ReactNode {
+  const services = useServices();
+  const nowMs = useNow();
+  const light = sky.survey.getState().lights.find(({ name }) => name === markerId);
+  const plane = aircraft.find((candidate) => aircraftId(candidate) === markerId);
+  const { title, sentence, facts } = light
+    ? summariseLight(sky, light, nowMs)
+    : summariseAircraft(sky, plane, nowMs);
+
+  return (
+    <SkyPanel title={title} onClose={() => leaveMode(services)}>
+      <PanelBody>
+        <Text variant="muted">{sentence}</Text>
+        {facts.length > 0 && (
+          <View className="flex-row">
+            {facts.map((fact) => (
+              <Fact key={fact.label} {...fact} />
+            ))}
+          </View>
+        )}
+      </PanelBody>
+    </SkyPanel>
+  );
+}

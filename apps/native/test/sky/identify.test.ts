@@ -1,0 +1,37 @@
+import { expect, test } from "vitest";
+
+import { orbitAt } from "@/lib/catalog/catalog";
+import { askAbout } from "@/lib/sky/identify";
+import { sightRow } from "@/lib/sky/sky";
+import { groundPositionAt } from "@skyglint/astro/ground-position";
+import { sunElevationDeg } from "@skyglint/astro/sun";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+import { makeCatalog } from "../catalog/builders";
+import { DUSK_MS, makeSky } from "./builders";
+
+const ISS = 25544;
+const SMALL_SATELLITE = 44714;
+
+/** The sky from right below the catalog's one object, when the Sun there is at this height. */
+function standBelow(catalog, sunDeg) {
+  for (let nowMs = DUSK_MS; ; nowMs += SECOND_MS) {
+    const observer = { ...groundPositionAt(orbitAt(catalog, 0), nowMs), heightM: 0 };
+    if (Math.abs(sunElevationDeg(observer, nowMs) - sunDeg) < 0.1) {
+      return { sky: makeSky(catalog, { observer, nowMs }), nowMs };
+    }
+  }
+}
+
+test.each([
+  ["the ISS is named in twilight", ISS, -3, true],
+  ["a small satellite is not named in twilight", SMALL_SATELLITE, -3, false],
+  ["a small satellite is named after dark", SMALL_SATELLITE, -14, true],
+])("overhead and sunlit, %s", (_, noradId, sunDeg, isNamed) => {
+  const { sky, nowMs } = standBelow(makeCatalog([{ noradId }]), sunDeg);
+
+  const { suspects } = askAbout(sky, [0, 0, 1], nowMs);
+
+  expect(sightRow(sky, 0, nowMs).sunlit).toBe(true);
+  expect(suspects.some(({ id }) => id === noradId)).toBe(isNamed);
+});

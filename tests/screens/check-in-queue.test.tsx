@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { without } from "es-toolkit";
 
 import { signIn, signOut } from "@/lib/session";
 import { checkInQueue } from "@/lib/spot/queue";
@@ -8,7 +9,7 @@ import { enterMailedCode, SAMPLE_CATALOG, waitForSession } from "../support/app/
 import { pressButton } from "../support/app/globe";
 import { serverForFile } from "../support/app/server";
 import { fetchPoints, openSatSpot, spot } from "../support/app/sky";
-import { checkIn, GEOSTATIONARY, HOME } from "../support/check-ins";
+import { checkIn, GEOSTATIONARY, HOME, listTargets } from "../support/check-ins";
 
 const server = serverForFile({ jobs: ["catalog"] });
 
@@ -161,4 +162,67 @@ test("a repeat made offline is refused, and adds no pending points", async () =>
 
   expect(await screen.findByText("Already checked in this pass")).toBeOnTheScreen();
   expect(checkInQueue(app.services).getState().pending).toHaveLength(1);
+});
+
+test("a card that is still open shows the points once they are confirmed", async () => {
+  const { app } = await checkInOffline();
+
+  await app.setOnline(true);
+
+  expect(await screen.findByLabelText("Total points: 80")).toBeOnTheScreen();
+});
+
+test("a card that is still open shows that its check-in was dropped", async () => {
+  const { app } = await checkInOffline();
+
+  await app.advance(24 * HOUR_MS + MINUTE_MS);
+
+  expect(await screen.findByText("It could not be sent within 24 hours.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["before the first check-in", 0, 1],
+  ["as soon as it has accepted the first check-in", 1, 0],
+])(
+  "a repeat is refused when the server starts to fail %s",
+  async (_, acceptedCount, pendingCount) => {
+    let checkInCount = 0;
+    async function send(request, init) {
+      const isCheckIn = new URL(request.url).pathname === "/checkins";
+      if (isCheckIn) checkInCount++;
+      const isUp = isCheckIn ? checkInCount <= acceptedCount : checkInCount === 0;
+      if (isUp) return nodeFetch(request, init);
+      return new Response(JSON.stringify({ code: "internal", message: "Not now." }), {
+        status: 500,
+      });
+    }
+    const { app } = await openSatSpot(server, { send });
+    await spot(app, GEOSTATIONARY);
+    await pressButton(app, "Next target");
+
+    await spot(app, GEOSTATIONARY);
+
+    expect(await screen.findByText("Already checked in this pass")).toBeOnTheScreen();
+    expect(checkInQueue(app.services).getState().pending).toHaveLength(pendingCount);
+  },
+);
+
+test("a pending check-in that is the day's last stops play until 00:00 UTC", async () => {
+  const player = await server.createPlayer();
+  const catalog = { catalog: SAMPLE_CATALOG };
+  for (const noradId of without(listTargets(catalog), GEOSTATIONARY).slice(0, 29)) {
+    await checkIn(catalog, player, { noradId, at: server.nowMs });
+  }
+  const { app } = await openSatSpot(server, { player });
+  await app.waitUntilStored("check-ins");
+  await app.setOnline(false);
+  await spot(app, GEOSTATIONARY);
+
+  await pressButton(app, "Next target");
+  expect(
+    screen.getByText(/^You have made today's 30 check-ins\. A new day starts in 3 h/),
+  ).toBeOnTheScreen();
+
+  await app.advance(3 * HOUR_MS);
+  expect(await screen.findByLabelText("Targets")).toBeOnTheScreen();
 });

@@ -18,7 +18,6 @@ interface SkyPanelProps {
   onClose(): void;
   /** For a panel that is read with the phone lowered. */
   mayCoverCrosshair?: boolean;
-  className?: string;
   children: ReactNode;
 }
 

@@ -103,7 +103,7 @@ export function SkyView({
             <SpotPanel
               sky={sky}
               course={course}
-
+              submission={mode.submission}
               holdProgress={holdProgress}
             />
           )}

@@ -7,9 +7,11 @@ import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Figure } from "@/components/ui/facts";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { formatCount, formatDegrees, formatNumber } from "@/lib/format/numbers";
-import type { CheckInOutcome } from "@/lib/spot/send";
+import type { Submission } from "@/lib/sky/mode";
+import type { CheckInOutcome } from "@/lib/spot/queue";
 import { type CheckInResult, MAX_QUEUED_HOURS } from "@skyglint/api/check-ins";
 
 const TITLES: Record<CheckInOutcome["kind"], string> = {
@@ -51,22 +53,30 @@ function Accepted({ result }: { result: CheckInResult }): ReactNode {
   );
 }
 
-interface OutcomePanelProps {
-  name: string;
-  outcome: CheckInOutcome;
+interface OutcomePanelProps extends Submission {
   onNext(): void;
   onClose(): void;
 }
 
-export function OutcomePanel({ name, outcome, onNext, onClose }: OutcomePanelProps): ReactNode {
+export function OutcomePanel({ checkIn, outcome, onNext, onClose }: OutcomePanelProps): ReactNode {
+  if (!outcome) {
+    return (
+      <SkyPanel title="Checking in" aside={<Spinner />} onClose={onNext}>
+        <PanelBody>
+          <Text variant="muted">You can lower the phone.</Text>
+        </PanelBody>
+      </SkyPanel>
+    );
+  }
+  const { name, points } = checkIn;
   return (
-    <SkyPanel title={TITLES[outcome.kind]} onClose={onClose}>
+    <SkyPanel title={TITLES[outcome.kind]} mayCoverCrosshair onClose={onClose}>
       <PanelBody>
         {outcome.kind === "accepted" && <Accepted result={outcome.result} />}
         {outcome.kind === "refused" && <Banner tone="danger" message={outcome.message} />}
         {outcome.kind === "queued" && (
           <>
-            <Winnings points={`${formatCount(outcome.points, "point")} pending`} name={name} />
+            <Winnings points={`${formatCount(points, "point")} pending`} name={name} />
             <Text>{`The server has not confirmed it yet. Skyglint will keep trying for ${MAX_QUEUED_HOURS} hours, whenever it is open.`}</Text>
           </>
         )}

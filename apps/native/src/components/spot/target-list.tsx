@@ -1,5 +1,5 @@
 import IconCheck from "@tabler/icons-react-native/IconCheck";
-import { Fragment, type ReactNode, useEffect, useState } from "react";
+import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { TypeDot } from "@/components/objects/type-dot";
@@ -14,11 +14,11 @@ import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
 import { formatCompassName } from "@/lib/format/directions";
 import { formatDegrees } from "@/lib/format/numbers";
-import { TYPE_LABELS } from "@/lib/object-types";
 import { pickObject } from "@/lib/sky/mode";
 import { findSkyRow, type Sky } from "@/lib/sky/sky";
 import { runInSlices } from "@/lib/slices";
-import { listTargets, type PastCheckIn, type SpotTarget } from "@/lib/spot/targets";
+import type { PastCheckIn } from "@/lib/spot/queue";
+import { listTargets, type SpotTarget } from "@/lib/spot/targets";
 import { OVERHEAD_DEG } from "@skyglint/astro/scoring";
 import { toSkyPoint } from "@skyglint/astro/vectors";
 
@@ -27,18 +27,25 @@ interface TargetListProps {
   checkIns: PastCheckIn[];
 }
 
-/** Null at first. It is made again after each survey of the sky. */
+/** Null at first. It is brought up to date after each survey of the sky. */
 function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
   const { clock } = useServices();
   const favouriteRows = useFavouriteRows(sky.catalog);
   const selectedId = useSelectedId();
   const [targets, setTargets] = useState<SpotTarget[] | null>(null);
+  const showing = useRef<SpotTarget[]>([]);
 
   useEffect(() => {
     const selectedRow = selectedId === null ? undefined : findSkyRow(sky.catalog, selectedId);
     const wantedRows = favouriteRows.concat(selectedRow ?? []);
     const list = (): (() => void) =>
-      runInSlices(listTargets(sky, wantedRows, checkIns, clock.nowMs), setTargets);
+      runInSlices(
+        listTargets(sky, wantedRows, checkIns, clock.nowMs, showing.current),
+        (listed) => {
+          showing.current = listed;
+          setTargets(listed);
+        },
+      );
     let cancel = list();
     const unsubscribe = sky.survey.subscribe(() => {
       cancel();
@@ -54,19 +61,22 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
 }
 
 function TargetRow({
-  target: { object, direction, visible, done },
+  target: { object, direction, visible, done, gone },
 }: {
   target: SpotTarget;
 }): ReactNode {
   const services = useServices();
+  const dot = <TypeDot type={object.type} />;
+  if (gone && !done) return <ListRow title={object.name} facts="Out of reach" leading={dot} />;
+
   const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
   const where = `${formatDegrees(elevationDeg)} up, ${formatCompassName(azimuthDeg)}`;
   const bonus = visible && <Badge label="Visible" tone="glint" />;
   return (
     <ListRow
       title={object.name}
-      facts={done ? "Checked in this pass" : `${where} · ${TYPE_LABELS[object.type]}`}
-      leading={<TypeDot type={object.type} />}
+      facts={done ? "Checked in this pass" : where}
+      leading={dot}
       trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}
       onPress={() => pickObject(services, object.noradId)}
     />

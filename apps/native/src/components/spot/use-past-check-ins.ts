@@ -1,22 +1,23 @@
+import { uniqBy } from "es-toolkit";
 import { useMemo } from "react";
 
+import { useAppStore } from "@/hooks/use-app-store";
 import { useOwnCheckIns } from "@/hooks/use-me";
 import { usePendingCheckIns } from "@/hooks/use-pending-check-ins";
-import type { PastCheckIn } from "@/lib/spot/targets";
+import { checkInQueue, type PastCheckIn, toPastCheckIn } from "@/lib/spot/queue";
 
-/** Every check-in that could belong to a pass still under way, confirmed or not. */
+/** Every check-in that could belong to today or to a pass still under way, confirmed or not. */
 export function usePastCheckIns(): PastCheckIn[] {
   const pending = usePendingCheckIns();
-  const confirmed = useOwnCheckIns().data?.pages[0]?.checkIns;
+  const accepted = useAppStore(checkInQueue, (queue) => queue.accepted);
+  const history = useOwnCheckIns().data?.pages[0]?.checkIns;
 
-  return useMemo(
-    () => [
-      ...(confirmed ?? []).map(({ object, at }) => ({
-        noradId: object.noradId,
-        atMs: Date.parse(at),
-      })),
-      ...pending.map(({ claim }) => ({ noradId: claim.noradId, atMs: Date.parse(claim.at) })),
-    ],
-    [confirmed, pending],
-  );
+  return useMemo(() => {
+    const fetched = (history ?? []).map(({ id, object, at }) => ({
+      id,
+      noradId: object.noradId,
+      atMs: Date.parse(at),
+    }));
+    return uniqBy([...fetched, ...accepted, ...pending.map(toPastCheckIn)], ({ id }) => id);
+  }, [accepted, history, pending]);
 }

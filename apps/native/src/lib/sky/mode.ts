@@ -7,6 +7,7 @@ import { oncePerApp } from "../once-per-app";
 import { selectObject } from "../selection";
 import { onAccountLeft } from "../session";
 import { awaitSlices } from "../slices";
+import type { CheckInOutcome, PendingCheckIn } from "../spot/queue";
 import { listReferences } from "./align";
 import { askAbout, type Question } from "./identify";
 import type { Marker } from "./markers";
@@ -14,13 +15,20 @@ import { pointingStore } from "./pointing";
 import type { Sky } from "./sky";
 import { catchUpSky } from "./survey";
 
+/** The check-in that ended an aim. It is kept here so that no remount starts the aim again. */
+export interface Submission {
+  checkIn: PendingCheckIn;
+  /** Null during the first try. */
+  outcome: CheckInOutcome | null;
+}
+
 /** What the user is doing in Sky, which decides what lies at the foot of the screen. */
 export type SkyMode =
   | { name: "look" | "sheet" | "options" }
   | { name: "identify"; question: Question }
   | { name: "facts"; markerId: string; isOverSpot: boolean }
   | { name: "align"; references: NaturalLight[]; chosen: NaturalLight | undefined }
-  | { name: "spot"; noradId: number | null };
+  | { name: "spot"; noradId: number | null; submission?: Submission };
 
 export const skyModeStore = oncePerApp((services) => {
   const store = createStore<{ mode: SkyMode }>(() => ({ mode: { name: "look" } }));

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import type { Services } from "@/services/services";
-import { CheckInClaim, MAX_QUEUED_HOURS } from "@skyglint/api/check-ins";
-import { HOUR_MS } from "@skyglint/astro/time";
+import { CheckInClaim, type CheckInResult } from "@skyglint/api/check-ins";
+import { DAY_MS } from "@skyglint/astro/time";
 
 import { oncePerApp } from "../once-per-app";
 import { onAccountLeft, sessionStore } from "../session";
@@ -16,16 +16,26 @@ const PendingCheckIn = z.object({
 });
 export type PendingCheckIn = z.infer<typeof PendingCheckIn>;
 
+const PastCheckIn = z.object({ id: z.string(), noradId: z.number(), atMs: z.number() });
+export type PastCheckIn = z.infer<typeof PastCheckIn>;
+
+export type CheckInOutcome =
+  | { kind: "accepted"; result: CheckInResult }
+  | { kind: "queued" }
+  | { kind: "refused"; message: string };
+
 const Queue = z.object({
   userId: z.string().nullable(),
   /** Oldest first. */
   pending: z.array(PendingCheckIn),
+  /** The last day's, which the history lacks if the server fails before it is fetched again. */
+  accepted: z.array(PastCheckIn).default([]),
   /** Why queued check-ins did not count. They stay until the player has read them. */
   notices: z.array(z.object({ id: z.string(), message: z.string() })),
 });
 export type Queue = z.infer<typeof Queue>;
 
-const EMPTY: Queue = { userId: null, pending: [], notices: [] };
+const EMPTY: Queue = { userId: null, pending: [], accepted: [], notices: [] };
 
 function findUserId(services: Services): string | null {
   return sessionStore(services).getState().user?.id ?? null;
@@ -54,22 +64,22 @@ export function dequeue(services: Services, checkIn: PendingCheckIn): void {
   }));
 }
 
-export function dropWithNotice(services: Services, checkIn: PendingCheckIn, reason: string): void {
-  const store = checkInQueue(services);
-  const { pending, notices } = store.getState();
-  // Its account may have left while it was being sent.
-  if (!pending.includes(checkIn)) return;
-  const message = `Your check-in with ${checkIn.name} did not count. ${reason}`;
-  store.setState({ notices: [...notices, { id: checkIn.claim.id, message }] });
-  dequeue(services, checkIn);
+export function toPastCheckIn({ claim }: PendingCheckIn): PastCheckIn {
+  return { id: claim.id, noradId: claim.noradId, atMs: Date.parse(claim.at) };
 }
 
-export function dropExpired(services: Services): void {
-  const oldestMs = services.clock.nowMs() - MAX_QUEUED_HOURS * HOUR_MS;
-  for (const checkIn of checkInQueue(services).getState().pending) {
-    if (Date.parse(checkIn.claim.at) >= oldestMs) continue;
-    dropWithNotice(services, checkIn, `It could not be sent within ${MAX_QUEUED_HOURS} hours.`);
-  }
+export function recordAccepted(services: Services, checkIn: PendingCheckIn): void {
+  const oldestMs = services.clock.nowMs() - DAY_MS;
+  checkInQueue(services).setState(({ accepted }) => ({
+    accepted: [...accepted.filter(({ atMs }) => atMs >= oldestMs), toPastCheckIn(checkIn)],
+  }));
+}
+
+export function addNotice(services: Services, checkIn: PendingCheckIn, reason: string): void {
+  const message = `Your check-in with ${checkIn.name} did not count. ${reason}`;
+  checkInQueue(services).setState(({ notices }) => ({
+    notices: [...notices, { id: checkIn.claim.id, message }],
+  }));
 }
 
 export function dismissNotice(services: Services, id: string): void {

@@ -1,28 +1,31 @@
 import type { Services } from "@/services/services";
-import type { CheckInResult } from "@skyglint/api/check-ins";
+import { MAX_QUEUED_HOURS } from "@skyglint/api/check-ins";
+import { HOUR_MS } from "@skyglint/astro/time";
 
 import { unwrap } from "../api-error";
 import { isFinalRefusal } from "../final-refusal";
 import { oncePerApp } from "../once-per-app";
 import { queryClientOf } from "../query-client";
 import { sessionStore } from "../session";
-import { skyModeStore } from "../sky/mode";
+import { enterMode, skyModeStore, type Submission } from "../sky/mode";
 import {
+  addNotice,
+  type CheckInOutcome,
   checkInQueue,
   dequeue,
-  dropExpired,
-  dropWithNotice,
   enqueue,
   type PendingCheckIn,
+  recordAccepted,
 } from "./queue";
 
 /** The first parts of the keys of the queries that show points. */
 const QUERIES_WITH_POINTS = ["me", "leaderboards"];
 
-export type CheckInOutcome =
-  | { kind: "accepted"; result: CheckInResult }
-  | { kind: "queued"; points: number }
-  | { kind: "refused"; message: string };
+const REPEATED: CheckInOutcome = { kind: "refused", message: "Already checked in this pass" };
+const EXPIRED: CheckInOutcome = {
+  kind: "refused",
+  message: `It could not be sent within ${MAX_QUEUED_HOURS} hours.`,
+};
 
 const inFlightOf = oncePerApp(() => new Set<PendingCheckIn>());
 
@@ -35,36 +38,62 @@ async function send(
   try {
     const body = { ...checkIn.claim, queuedMs };
     const result = await unwrap(services.api.POST("/checkins", { body }));
-    for (const key of QUERIES_WITH_POINTS) {
-      void queryClientOf(services).invalidateQueries({ queryKey: [key] });
-    }
     return { kind: "accepted", result };
   } catch (error) {
     if (isFinalRefusal(error)) return { kind: "refused", message: error.message };
-    return { kind: "queued", points: checkIn.points };
+    return { kind: "queued" };
   } finally {
     inFlightOf(services).delete(checkIn);
   }
 }
 
-/** False once the player has closed the card that would show the outcome. */
-function isAwaited(services: Services, { claim }: PendingCheckIn): boolean {
+/** None once the player has closed its card. */
+function findShownCheckIn(services: Services): PendingCheckIn | undefined {
   const { mode } = skyModeStore(services).getState();
-  return mode.name === "spot" && mode.noradId === claim.noradId;
+  return mode.name === "spot" ? mode.submission?.checkIn : undefined;
 }
 
+function show(services: Services, submission: Submission): void {
+  enterMode(services, { name: "spot", noradId: submission.checkIn.claim.noradId, submission });
+}
+
+function recordOutcome(
+  services: Services,
+  checkIn: PendingCheckIn,
+  outcome: CheckInOutcome,
+  { isFirstTry }: { isFirstTry: boolean },
+): void {
+  // Its account may have left while it was being sent.
+  if (!checkInQueue(services).getState().pending.includes(checkIn)) return;
+  const isShown = findShownCheckIn(services) === checkIn;
+  if (isShown) show(services, { checkIn, outcome });
+  if (outcome.kind === "queued") return;
+
+  if (outcome.kind === "accepted") recordAccepted(services, checkIn);
+  // After a wait, the card may be open with nobody looking.
+  else if (!(isShown && isFirstTry)) addNotice(services, checkIn, outcome.message);
+  dequeue(services, checkIn);
+  // A refusal, too, may mean that another phone has checked in.
+  for (const key of QUERIES_WITH_POINTS) {
+    void queryClientOf(services).invalidateQueries({ queryKey: [key] });
+  }
+}
+
+/** Shows the check-in's card, and sends it unless the phone can tell that it would be refused. */
 export async function submitCheckIn(
   services: Services,
   checkIn: PendingCheckIn,
+  { isRepeat }: { isRepeat: boolean },
 ): Promise<CheckInOutcome> {
+  if (isRepeat) {
+    show(services, { checkIn, outcome: REPEATED });
+    return REPEATED;
+  }
+  show(services, { checkIn, outcome: null });
   // Queued first, so that it is not lost if the app is closed before the server answers.
   enqueue(services, checkIn);
   const outcome = await send(services, checkIn, 0);
-  if (outcome.kind === "refused" && !isAwaited(services, checkIn)) {
-    dropWithNotice(services, checkIn, outcome.message);
-  } else if (outcome.kind !== "queued") {
-    dequeue(services, checkIn);
-  }
+  recordOutcome(services, checkIn, outcome, { isFirstTry: true });
   return outcome;
 }
 
@@ -72,19 +101,15 @@ export async function submitCheckIn(
 export async function sendQueued(services: Services): Promise<number> {
   let points = 0;
   for (;;) {
-    dropExpired(services);
     const checkIn = checkInQueue(services).getState().pending[0];
-    const signedIn = sessionStore(services).getState().status === "signed-in";
-    if (!checkIn || !signedIn || inFlightOf(services).has(checkIn)) return points;
-
+    if (!checkIn || inFlightOf(services).has(checkIn)) return points;
     const queuedMs = services.clock.nowMs() - Date.parse(checkIn.claim.at);
-    const outcome = await send(services, checkIn, queuedMs);
+    const hasExpired = queuedMs > MAX_QUEUED_HOURS * HOUR_MS;
+    if (!hasExpired && sessionStore(services).getState().status !== "signed-in") return points;
+
+    const outcome = hasExpired ? EXPIRED : await send(services, checkIn, queuedMs);
+    recordOutcome(services, checkIn, outcome, { isFirstTry: false });
     if (outcome.kind === "queued") return points;
-    if (outcome.kind === "refused") {
-      dropWithNotice(services, checkIn, outcome.message);
-    } else {
-      dequeue(services, checkIn);
-      points += outcome.result.points;
-    }
+    if (outcome.kind === "accepted") points += outcome.result.points;
   }
 }

@@ -90,8 +90,8 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     // A right-to-left phone would mirror the labels, but not the sky under them.
     ["expo-localization", { supportsRTL: false }],
-    // Built with Xcode 27, an app without scenes dies at launch. Later plugins edit the app delegate
-    // first, and Firebase's must come after this one, which removes the line that it looks for.
+    // Built with Xcode 27, an app without scenes dies at launch. Keep this above Firebase's plugins:
+    // edits run from the last plugin up, and this one removes the line that Firebase looks for.
     [
       "expo-build-properties",
       { ios: { enableSceneSupport: true, useFrameworks: firebaseFiles ? "dynamic" : undefined } },

@@ -7,9 +7,10 @@ import { createSmtpMailer } from "./mailer";
 import { createRelayGateway } from "./push-relay";
 import { startServer } from "./server";
 
-const STOP_GRACE_MS = 8000;
 /** Docker kills a container ten seconds after it has asked it to stop. */
-const STOP_DEADLINE_MS = 9000;
+const STOP_DEADLINE_MS = 9500;
+/** The requests' share of that time. The jobs have the rest. */
+const STOP_GRACE_MS = 7000;
 
 /** It goes on listening: npm repeats a signal that we got too, and an unheard one kills at once. */
 function waitForSignal(): Promise<NodeJS.Signals> {

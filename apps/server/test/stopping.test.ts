@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { Agent, get } from "node:http";
+import { Agent, get, request } from "node:http";
 import { buffer } from "node:stream/consumers";
 import { setTimeout } from "node:timers/promises";
 
@@ -103,7 +103,7 @@ test("a download that a slow client is still reading is finished", async () => {
   await closed;
 });
 
-test("a relay that never answers does not hold up a stop", async () => {
+test("with a relay and a request both stuck, a stop still has time to hand its jobs back", async () => {
   const host = await startHost();
   const player = await createPlayer(host);
   await player.api.put(`/me/favourites/${SO_50}`);
@@ -116,8 +116,17 @@ test("a relay that never answers does not hold up a stop", async () => {
   const relay = await serve(neverAnswer);
   const server = await startProductionServer({ ...settingsFor(host), PUSH_RELAY_URL: relay.url });
   await expect.poll(() => neverAnswer, PATIENTLY).toHaveBeenCalled();
+  const upload = request(`${server.url}/auth/code`, {
+    method: "POST",
+    headers: { Expect: "100-continue" },
+  });
+  upload.on("error", () => {});
+  await once(upload, "continue");
 
-  expect(await stopOrKill(server)).toMatchObject({ exitCode: 0 });
+  expect(await stopOrKill(server)).toEqual({
+    exitCode: 0,
+    output: expect.stringMatching(/"msg":"Stopped"}\n$/),
+  });
 });
 
 test("a database that has stopped answering does not hold up a stop", async () => {

@@ -1,10 +1,11 @@
 import IconNavigationFilled from "@tabler/icons-react-native/IconNavigationFilled";
 import { memo, type ReactNode } from "react";
-import { Pressable, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { OVER_SCENE } from "@/components/gl/over-scene";
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
 import { twMerge } from "@/lib/classes";

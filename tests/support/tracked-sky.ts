@@ -1,6 +1,6 @@
 import { ARC_FLOATS, GLOBE_ARC_MS, writeGlobeArc } from "@skyglint/astro/arcs";
+import { createOrbitUntilDecay } from "@skyglint/astro/decay";
 import { lookAt } from "@skyglint/astro/look";
-import { createOrbit } from "@skyglint/astro/orbit";
 import { findInSky } from "@skyglint/astro/sky-queries";
 import { advanceSky, createSkyTracker } from "@skyglint/astro/sky-tracker";
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -18,7 +18,10 @@ export function createGlobeArcs(elementSets, nowMs) {
   const placeOf = (slot) => ({ arcs, slot, originMs: nowMs - HOUR_MS });
   elementSets.forEach((elements, slot) => {
     const fromMs = nowMs - ((slot * 101 * SECOND_MS) % GLOBE_ARC_MS);
-    writeGlobeArc(placeOf(slot), createOrbit(elements), { fromMs, toMs: fromMs + GLOBE_ARC_MS });
+    writeGlobeArc(placeOf(slot), createOrbitUntilDecay(elements), {
+      fromMs,
+      toMs: fromMs + GLOBE_ARC_MS,
+    });
   });
   return placeOf;
 }
@@ -40,7 +43,7 @@ export function findSkyFaults(sky, timeMs) {
   const { count, elementsAt, observer } = sky.source;
   return Array.from({ length: count }, (_, index) => index).filter((index) => {
     const tracked = findInSky(sky, index, timeMs);
-    const look = lookAt(createOrbit(elementsAt(index)), observer, timeMs);
+    const look = lookAt(createOrbitUntilDecay(elementsAt(index)), observer, timeMs);
     if (!look) return tracked !== null;
     const errorDeg = tracked
       ? angleBetweenDeg(tracked.direction, toDirection(look))

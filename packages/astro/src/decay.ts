@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM } from "./earth";
-import { type OrbitElements, orbitShape } from "./orbit";
-import { DAY_MS } from "./time";
+import { createOrbit, type Orbit, type OrbitElements, orbitShape, stateAt } from "./orbit";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./time";
 
 // Past these limits, a satellite that is lowering its own orbit looks like one that is falling.
 const MAX_PERIGEE_KM = 300;
@@ -9,6 +9,8 @@ const MAX_DAYS = 30;
 
 /** The air's scale height as a share of the height itself, fitted to real re-entries of 2026. */
 const SCALE_HEIGHT_SHARE = 0.13;
+/** Objects break up at about this height. */
+const REENTRY_HEIGHT_KM = 80;
 
 export interface DecayElements extends Pick<
   OrbitElements,
@@ -46,4 +48,24 @@ export function estimateDecay(elements: DecayElements): DecayEstimate | null {
     windowHours: Math.ceil(12 + 7.2 * days),
     perigeeKm,
   };
+}
+
+/** An orbit that ends as the window of its re-entry closes, or as it sinks into the dense air. */
+export function createOrbitUntilDecay(elements: OrbitElements): Orbit {
+  const { satrec } = createOrbit(elements);
+  const { epochMs, meanMotion, eccentricity } = elements;
+  // The phone's elements lack the published rate, which follows from SGP4's leading drag term.
+  const meanMotionDot = 1.5 * satrec.cc1 * (DAY_MS / MINUTE_MS) * meanMotion;
+  const decay = estimateDecay({ epochMs, meanMotion, eccentricity, meanMotionDot });
+  const endMs = decay ? decay.predictedAtMs + decay.windowHours * HOUR_MS : Infinity;
+  return { elements, satrec, endMs, minPerigeeKm: REENTRY_HEIGHT_KM };
+}
+
+export type OrbitStatus = "in-orbit" | "probably-down" | "no-position";
+
+export function judgeOrbit(orbit: Orbit, nowMs: number): OrbitStatus {
+  if (stateAt(orbit, nowMs)) return "in-orbit";
+  const { elements } = orbit;
+  const wasFalling = elements.bstar > 0 && orbitShape(elements).perigeeKm < MAX_PERIGEE_KM;
+  return wasFalling && nowMs > elements.epochMs ? "probably-down" : "no-position";
 }

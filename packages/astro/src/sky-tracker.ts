@@ -9,6 +9,7 @@ import {
   readArcSamples,
   writeArc,
 } from "./arcs";
+import { createOrbitUntilDecay } from "./decay";
 import { createDueQueue, type DueQueue } from "./due-queue";
 import { altitudeKmOf } from "./earth";
 import {
@@ -20,7 +21,7 @@ import {
   type State,
 } from "./frames";
 import { accelerationCeilingKmS2, speedCeilingKmS, timeToHorizonMs } from "./horizon";
-import { createOrbit, estimateOrbitWork, stateAt, type OrbitElements } from "./orbit";
+import { estimateOrbitWork, stateAt, type OrbitElements } from "./orbit";
 import { timeOutOfSightMs } from "./out-of-sight";
 import { createRoughOrbit } from "./rough-orbit";
 import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
@@ -103,7 +104,7 @@ function keepArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
 
 /** Gives an object its next arc, unless SGP4 shows that it can sleep after all. */
 function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: number): void {
-  const orbit = createOrbit(elements);
+  const orbit = createOrbitUntilDecay(elements);
   const start = stateAt(orbit, nowMs);
   if (!start) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
 

@@ -1,7 +1,10 @@
 import { expect, test } from "vitest";
 
-import { estimateDecay } from "../src/decay";
+import { createOrbitUntilDecay, estimateDecay, judgeOrbit } from "../src/decay";
+import { groundPositionAt } from "../src/ground-position";
+import { spreadTimes } from "../src/spans";
 import { DAY_MS } from "../src/time";
+import { ISS } from "./known-orbits";
 
 const FALLING = {
   epochMs: 0,
@@ -26,4 +29,24 @@ test.each([
   ["has over 30 days left", { meanMotionDot: 0.0019 }],
 ])("there is no estimate for an object that %s", (_, change) => {
   expect(estimateDecay({ ...FALLING, ...change })).toBeNull();
+});
+
+const orbitWith = (change) => createOrbitUntilDecay({ ...ISS.elements, epochMs: 0, ...change });
+
+test.each([
+  ["220 km up, with its window open", { meanMotion: 16.2, bstar: 0.001 }, 3, "in-orbit"],
+  ["220 km up, with its window closed", { meanMotion: 16.2, bstar: 0.001 }, 5, "probably-down"],
+  ["that was raising its orbit", { meanMotion: 16, bstar: -0.005 }, 30, "no-position"],
+  ["that was lowering a high orbit", { bstar: 0.05 }, 30, "no-position"],
+  ["with little drag", {}, 365, "in-orbit"],
+])("an object %s is judged by its elements", (_, change, days, status) => {
+  expect(judgeOrbit(orbitWith(change), days * DAY_MS)).toBe(status);
+});
+
+test("an orbit with no predicted re-entry ends about 80 km up, not on the ground", () => {
+  const orbit = orbitWith({ bstar: 0.05 });
+  const altitudesKm = spreadTimes({ fromMs: 0, toMs: 30 * DAY_MS }, 3000).flatMap(
+    (timeMs) => groundPositionAt(orbit, timeMs)?.altitudeKm ?? [],
+  );
+  expect(Math.min(...altitudesKm)).toBeGreaterThan(60);
 });

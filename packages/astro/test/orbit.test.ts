@@ -25,6 +25,21 @@ test("a decayed object stays gone when SGP4 starts to give positions again", () 
   expect(stateAt(FALLING, FALLING.elements.epochMs + 30 * DAY_MS)).toBeNull();
 });
 
+test.each([
+  ["a negative drag term", -0.001, DAY_MS],
+  ["going back in time", 0.001, -DAY_MS],
+])("an orbit of 150 km has no position once %s has lifted it far", (_, bstar, laterMs) => {
+  const orbit = createOrbit({ ...ISS.elements, meanMotion: 16.45, bstar });
+  expect(sgp4(orbit.satrec, laterMs / MINUTE_MS)).not.toBeNull();
+  expect(stateAt(orbit, ISS.elements.epochMs + laterMs)).toBeNull();
+});
+
+test("a satellite that raises its orbit by 10 km a day is followed for a week", () => {
+  const orbit = createOrbit({ ...ISS.elements, bstar: -0.035 });
+  const { altitudeKm } = groundPositionAt(orbit, ISS.elements.epochMs + 7 * DAY_MS);
+  expect(altitudeKm).toEqual(near(475, 25));
+});
+
 test.each([{ meanMotion: 0 }, { meanMotion: 19 }, { eccentricity: 1.2 }, { inclination: NaN }])(
   "impossible elements give no position: %o",
   (change) => {

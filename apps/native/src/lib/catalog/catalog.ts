@@ -1,5 +1,6 @@
 import { type ElementSet, OBJECT_TYPES, type ObjectSummary } from "@skyglint/api/objects";
-import { createOrbit, type Orbit } from "@skyglint/astro/orbit";
+import { createOrbitUntilDecay } from "@skyglint/astro/decay";
+import type { Orbit } from "@skyglint/astro/orbit";
 
 import { findFirstAtLeast } from "../sorted";
 import type { Columns } from "./columns";
@@ -125,7 +126,7 @@ export function elementsAt(catalog: Catalog, row: number): ElementSet | null {
 /** An orbit weighs 4 KB and takes 25 µs to make, so make one when needed and let it go. */
 export function orbitAt(catalog: Catalog, row: number): Orbit | null {
   const elements = elementsAt(catalog, row);
-  return elements && createOrbit(elements);
+  return elements && createOrbitUntilDecay(elements);
 }
 
 export function objectAt(catalog: Catalog, row: number): CatalogObject {

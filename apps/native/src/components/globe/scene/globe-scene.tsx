@@ -11,7 +11,7 @@ import { useServices } from "@/hooks/use-services";
 import type { GlobeCamera } from "@/lib/globe/camera";
 import { swarmStore } from "@/lib/globe/swarm-store";
 import { toScenePosition } from "@/lib/globe/viewpoint";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { createOrbitUntilDecay } from "@skyglint/astro/decay";
 
 import { Atmosphere } from "./atmosphere";
 import { Dots } from "./dots";
@@ -33,7 +33,7 @@ export function GlobeScene({ camera }: { camera: GlobeCamera }): ReactNode {
   const place = usePlace();
   const swarm = useAppStore(swarmStore, (state) => state.swarm);
   const elements = useCatalogObject(useSelectedId())?.elements;
-  const orbit = useMemo(() => elements && createOrbit(elements), [elements]);
+  const orbit = useMemo(() => elements && createOrbitUntilDecay(elements), [elements]);
 
   useCameraRig(camera);
   useEffect(

@@ -32,6 +32,11 @@ test.each([
   expect(await listTransmitters(noradId)).toHaveLength(count);
 });
 
+test("UPSat, which came down in 2018, has no active transmitter", async () => {
+  const statuses = (await listTransmitters(42716)).map(({ status }) => status);
+  expect(new Set(statuses)).toEqual(new Set(["inactive"]));
+});
+
 test("QO-100's 10 GHz frequencies arrive as they were recorded", async () => {
   const recorded = JSON.parse(await read("satnogs/transmitters.json"))
     .filter((record) => record.norad_cat_id === 43700)

@@ -85,6 +85,14 @@ test("a transmitter that SatNOGS gives to another object moves there", async () 
   expect(await listTransmitters(20580, own)).toMatchObject([{ id: "sample27607x0" }]);
 });
 
+test("the transmitter of an object that has come down is inactive", async () => {
+  const own = await startOwnServer({ jobs: JOBS });
+  const listed = { uuid: "fallen", norad_cat_id: 12529, description: "Beacon", status: "active" };
+  own.feeds.script({ path: "/satnogs/transmitters", body: JSON.stringify([listed]) });
+  await own.runJob("transmitters");
+  expect(await listTransmitters(12529, own)).toMatchObject([{ status: "inactive" }]);
+});
+
 test.each(FAULTS)("transmitters outlast a feed that %s", async (_, fault) => {
   server.feeds.script({ path: "/satnogs/transmitters", ...fault });
   expect(await server.runJob("transmitters")).toBe("failed");

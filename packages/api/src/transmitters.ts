@@ -29,3 +29,8 @@ export type Transmitter = z.infer<typeof Transmitter>;
 export const TransmitterList = z
   .object({ transmitters: z.array(Transmitter).describe("Active ones first, then by frequency.") })
   .meta({ id: "TransmitterList" });
+
+/** For a satellite that has come down, whose transmitters SatNOGS can list as active for years. */
+export function markInactive(transmitter: Transmitter): Transmitter {
+  return transmitter.status === "active" ? { ...transmitter, status: "inactive" } : transmitter;
+}

@@ -1,4 +1,4 @@
-import type { Transmitter } from "@skyglint/api/transmitters";
+import { markInactive, type Transmitter } from "@skyglint/api/transmitters";
 import {
   hasTransmitters,
   replaceTransmitters,
@@ -30,11 +30,11 @@ export async function importTransmitters(context: Context): Promise<void> {
 }
 
 export async function listTransmitters(context: Context, noradId: number): Promise<Transmitter[]> {
-  await requireObject(context, noradId);
+  const { decayedAt } = await requireObject(context, noradId);
   const transmitters = await selectTransmitters(context.db, noradId);
   // Phones keep an empty list as "this one has none", which we cannot know before the first import.
   if (transmitters.length === 0 && !(await hasTransmitters(context.db))) {
     throw new Refusal("unavailable", "Transmitter data has not arrived yet. Try again later.");
   }
-  return transmitters;
+  return decayedAt ? transmitters.map(markInactive) : transmitters;
 }

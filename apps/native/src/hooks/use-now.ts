@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 
 import { SECOND_MS } from "@skyglint/astro/time";
 
@@ -19,4 +19,11 @@ export function useNow(intervalMs: number = SECOND_MS): number {
   }, [clock, inFront, intervalMs]);
 
   return nowMs;
+}
+
+/** Looks at the clock each second, but renders again only when `read` gives a new value. */
+export function useClockValue<Value>(read: (nowMs: number) => Value): Value {
+  const { clock } = useServices();
+  const subscribe = useCallback((check: () => void) => clock.every(SECOND_MS, check), [clock]);
+  return useSyncExternalStore(subscribe, () => read(clock.nowMs()));
 }

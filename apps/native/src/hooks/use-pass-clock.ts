@@ -1,26 +1,19 @@
-import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 
 import { type PassQuery, spanOfPass } from "@skyglint/astro/pass-list";
 import type { Pass } from "@skyglint/astro/passes";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { useServices } from "./use-services";
+import { useClockValue } from "./use-now";
 import { useSetting } from "./use-setting";
 
 /** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
-/** Looks at the clock each second, but renders again only when `round` gives a new time. */
-function useRoundedNow(round: (nowMs: number) => number): number {
-  const { clock } = useServices();
-  const subscribe = useCallback((check: () => void) => clock.every(SECOND_MS, check), [clock]);
-  return useSyncExternalStore(subscribe, () => round(clock.nowMs()));
-}
-
 /** What a list should search. It changes only on the hour, so it also finds passes that are over. */
 export function usePassQuery(lengthMs: number): PassQuery {
   const minPeakDeg = useSetting("leastPeakElevationDeg");
-  const fromMs = useRoundedNow((nowMs) => nowMs - (nowMs % HOUR_MS));
+  const fromMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
   return useMemo(
     () => ({ fromMs, toMs: fromMs + HOUR_MS + lengthMs, minPeakDeg }),
     [fromMs, lengthMs, minPeakDeg],
@@ -30,7 +23,7 @@ export function usePassQuery(lengthMs: number): PassQuery {
 /** The time, moving on only as one of these passes rises or sets, and each quarter hour. */
 export function usePassTime(passes: Pass[]): number {
   const endsMs = passes.map(spanOfPass).flatMap(({ fromMs, toMs }) => [fromMs, toMs]);
-  return useRoundedNow((nowMs) =>
+  return useClockValue((nowMs) =>
     Math.max(nowMs - (nowMs % QUARTER_HOUR_MS), ...endsMs.filter((endMs) => endMs <= nowMs)),
   );
 }

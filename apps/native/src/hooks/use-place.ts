@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useSyncExternalStore } from "react";
-import { useStore } from "zustand";
+import { useCallback, useEffect } from "react";
 
 import { formatStaleAge, type Place, placeStore, refreshPlace, selectPlace } from "@/lib/place";
-import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useAppActive } from "./use-app-active";
 import { useAppStore } from "./use-app-store";
+import { useClockValue } from "./use-now";
 import { useOnForeground } from "./use-on-foreground";
 import { useServices } from "./use-services";
 
@@ -18,11 +18,8 @@ export function usePlace(): Place | null {
 
 /** "3 hours ago" if the place is a stale fix, and otherwise null. */
 export function useStalePlaceAge(): string | null {
-  const services = useServices();
-  const { clock } = services;
-  const places = useStore(placeStore(services));
-  const subscribe = useCallback((check: () => void) => clock.every(SECOND_MS, check), [clock]);
-  return useSyncExternalStore(subscribe, () => formatStaleAge(places, clock.nowMs()));
+  const places = useAppStore(placeStore, (state) => state);
+  return useClockValue((nowMs) => formatStaleAge(places, nowMs));
 }
 
 /** The place's name, or its age if it is a stale fix. */

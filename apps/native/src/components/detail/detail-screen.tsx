@@ -5,11 +5,12 @@ import { ScrollView, View } from "react-native";
 import { RelatedNews } from "@/components/news/related-news";
 import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
 import { FavouriteButton } from "@/components/objects/favourite-button";
+import { useOrbit } from "@/components/objects/use-orbit";
 import { RadioSection } from "@/components/radio/radio-section";
 import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-failure";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { useScrollProps } from "@/hooks/use-scroll-props";
-import type { KnownObject } from "@/lib/detail/known-object";
+import { applyOrbitStatus, isDown, type KnownObject } from "@/lib/detail/known-object";
 
 import { CatalogSection } from "./catalog-section";
 import { Description } from "./description";
@@ -65,23 +66,25 @@ function TitledScroll({
 }
 
 export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
-  const { object, query } = useKnownObject(noradId);
-  if (!object) return query.isError ? <QueryFailure query={query} /> : SKELETON;
+  const { object: known, query } = useKnownObject(noradId);
+  const { orbit, status } = useOrbit(known?.elements ?? null);
+  if (!known) return query.isError ? <QueryFailure query={query} /> : SKELETON;
 
+  const object = applyOrbitStatus(known, status);
   const { name, elements, modelUrl, inOrbit } = object;
   return (
     <TitledScroll object={object}>
       <Hero object={object} />
       <View className="gap-6 px-4 pt-5">
         <SavedCopyBanner query={query} />
-        <Whereabouts object={object} />
+        <Whereabouts object={object} orbit={orbit} />
         <Description object={object} />
         {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
-        <RadioSection noradId={noradId} />
+        <RadioSection noradId={noradId} isDown={isDown(object)} />
         {modelUrl ? <ModelSection modelUrl={modelUrl} name={name} /> : null}
         {elements && <OrbitSection elements={elements} />}
-        {elements && <ElementsSection elements={elements} />}
+        {known.elements && <ElementsSection elements={known.elements} />}
         <CatalogSection object={object} />
         <LaunchSection object={object} hasFailed={query.isError} />
         <RelatedNews noradId={noradId} />

@@ -32,7 +32,7 @@ function Fade(): ReactNode {
 }
 
 function QuietFacts({ object }: { object: KnownObject }): ReactNode {
-  const { type, owner, active, decayedAt, elements } = object;
+  const { type, owner, active, decayedAt, orbitStatus, elements } = object;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <TypeDot type={type} />
@@ -41,6 +41,7 @@ function QuietFacts({ object }: { object: KnownObject }): ReactNode {
         {nameOwner(owner)}
       </Text>
       {decayedAt ? <Badge label="Decayed" /> : active && <Badge label="In service" tone="good" />}
+      {orbitStatus === "probably-down" && <Badge label="Probably down" />}
       {elements && <StaleBadge epochMs={elements.epochMs} />}
     </View>
   );

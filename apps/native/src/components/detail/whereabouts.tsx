@@ -1,6 +1,6 @@
 import IconLink from "@tabler/icons-react-native/IconLink";
 import { router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { LiveFigures } from "@/components/objects/live-figures";
@@ -12,35 +12,38 @@ import { useCatalogObject } from "@/hooks/use-catalog";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import type { KnownObject } from "@/lib/detail/known-object";
 import { explainNoOrbit } from "@/lib/detail/summary";
-import type { ElementSet } from "@skyglint/api/objects";
-import { createOrbit } from "@skyglint/astro/orbit";
+import type { Orbit } from "@skyglint/astro/orbit";
 
 import { FindInSkyButton } from "./find-in-sky-button";
 
-function Tracking({ elements }: { elements: ElementSet }): ReactNode {
+function Tracking({ noradId, orbit }: { noradId: number; orbit: Orbit }): ReactNode {
   const openTab = useOpenTab();
-  const orbit = useMemo(() => createOrbit(elements), [elements]);
   return (
     <>
       <LiveFigures orbit={orbit} />
       <Card className="mt-1">
-        <NextPass noradId={elements.noradId} orbit={orbit} />
+        <NextPass noradId={noradId} orbit={orbit} />
       </Card>
       <View className="flex-row flex-wrap gap-3">
         <Button
           label="Show on the Globe"
           variant="secondary"
-          onPress={() => openTab(`/?focus=${elements.noradId}`)}
+          onPress={() => openTab(`/?focus=${noradId}`)}
           className="grow px-2"
         />
-        <FindInSkyButton noradId={elements.noradId} variant="secondary" className="grow px-2" />
+        <FindInSkyButton noradId={noradId} variant="secondary" className="grow px-2" />
       </View>
     </>
   );
 }
 
+interface WhereaboutsProps {
+  object: KnownObject;
+  orbit: Orbit | null;
+}
+
 /** Where the object is now, or why that is not known. */
-export function Whereabouts({ object }: { object: KnownObject }): ReactNode {
+export function Whereabouts({ object, orbit }: WhereaboutsProps): ReactNode {
   const host = useCatalogObject(object.hostId);
   return (
     <View className="gap-3">
@@ -51,8 +54,8 @@ export function Whereabouts({ object }: { object: KnownObject }): ReactNode {
           action={{ label: "Open", onPress: () => router.push(`/object/${host.noradId}`) }}
         />
       )}
-      {object.elements ? (
-        <Tracking elements={object.elements} />
+      {orbit ? (
+        <Tracking noradId={object.noradId} orbit={orbit} />
       ) : (
         !host && <Banner message={explainNoOrbit(object)} />
       )}

@@ -1,6 +1,6 @@
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { FindInSkyButton } from "@/components/detail/find-in-sky-button";
@@ -8,15 +8,16 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import type { CatalogObject } from "@/lib/catalog/catalog";
+import { explainNoOrbit } from "@/lib/detail/summary";
 import { TYPE_LABELS } from "@/lib/object-types";
 import { nameOwner } from "@skyglint/api/owners";
-import { createOrbit } from "@skyglint/astro/orbit";
 
 import { FavouriteButton } from "./favourite-button";
 import { LiveFigures } from "./live-figures";
 import { NextPass } from "./next-pass";
 import { StaleBadge } from "./stale-badge";
 import { TypeDot } from "./type-dot";
+import { useOrbit } from "./use-orbit";
 
 interface ObjectOverviewProps {
   object: CatalogObject;
@@ -49,7 +50,7 @@ function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
 /** What the object sheet holds. */
 export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
   const { noradId, elements } = object;
-  const orbit = useMemo(() => elements && createOrbit(elements), [elements]);
+  const { orbit, status } = useOrbit(elements);
 
   return (
     <View className="gap-4 px-4 pb-4">
@@ -60,7 +61,7 @@ export function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactN
           <NextPass noradId={noradId} orbit={orbit} />
         </>
       ) : (
-        <Text variant="muted">No orbit is published for this object, so it cannot be tracked.</Text>
+        <Text variant="muted">{explainNoOrbit({ ...object, orbitStatus: status })}</Text>
       )}
       <View className="flex-row gap-3">
         {orbit && <FindInSkyButton noradId={noradId} variant="secondary" className="flex-1 px-2" />}

@@ -8,13 +8,20 @@ import { SettingsSection } from "@/components/ui/settings-section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TextButton } from "@/components/ui/text-button";
 import { useTransmitters } from "@/hooks/use-transmitters";
+import { markInactive } from "@skyglint/api/transmitters";
 
 import { TransmitterRow } from "./transmitter-row";
 import { TransmittersMissing } from "./transmitters-missing";
 
 const SHOWN_AT_FIRST = 5;
 
-function Transmitters({ noradId }: { noradId: number }): ReactNode {
+interface RadioSectionProps {
+  noradId: number;
+  /** It has come down, or probably has. */
+  isDown: boolean;
+}
+
+function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
   const { data: transmitters, isError, refetch } = useTransmitters(noradId);
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
 
@@ -32,10 +39,16 @@ function Transmitters({ noradId }: { noradId: number }): ReactNode {
       </RowGroup>
     );
   }
+  const note = isDown
+    ? "It carried these while in orbit."
+    : "Each pass shows these corrected for Doppler.";
   return (
-    <SettingsSection footnote="From SatNOGS DB, CC BY-SA 4.0. Each pass shows these corrected for Doppler.">
+    <SettingsSection footnote={`From SatNOGS DB, CC BY-SA 4.0. ${note}`}>
       {transmitters.slice(0, shownCount).map((transmitter) => (
-        <TransmitterRow key={transmitter.id} transmitter={transmitter} />
+        <TransmitterRow
+          key={transmitter.id}
+          transmitter={isDown ? markInactive(transmitter) : transmitter}
+        />
       ))}
       {transmitters.length > shownCount && (
         <TextButton
@@ -47,10 +60,10 @@ function Transmitters({ noradId }: { noradId: number }): ReactNode {
   );
 }
 
-export function RadioSection({ noradId }: { noradId: number }): ReactNode {
+export function RadioSection(props: RadioSectionProps): ReactNode {
   return (
     <Section title="Radio">
-      <Transmitters noradId={noradId} />
+      <Transmitters {...props} />
     </Section>
   );
 }

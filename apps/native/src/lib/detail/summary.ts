@@ -1,5 +1,5 @@
 import type { ElementSet } from "@skyglint/api/objects";
-import { orbitShape } from "@skyglint/astro/orbit";
+import { isGeosynchronous, orbitShape } from "@skyglint/astro/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { describeObject } from "../describe-object";
@@ -7,16 +7,11 @@ import { formatDistance, formatNumber } from "../format/numbers";
 import { UTC_FORMAT } from "../format/times";
 import type { KnownObject } from "./known-object";
 
-const TURNS_OF_THE_EARTH_A_DAY = 1.0027;
 /** An orbit whose highest point is within this factor of its lowest has one height. */
 const ROUND_ENOUGH = 1.1;
 
-function isGeostationary({ meanMotion, inclination, eccentricity }: ElementSet): boolean {
-  return (
-    Math.abs(meanMotion - TURNS_OF_THE_EARTH_A_DAY) < 0.001 &&
-    inclination < 1 &&
-    eccentricity < 0.01
-  );
+function isGeostationary(elements: ElementSet): boolean {
+  return isGeosynchronous(elements) && elements.inclination < 1 && elements.eccentricity < 0.01;
 }
 
 function describeOrbit(elements: ElementSet): string {
@@ -34,10 +29,16 @@ function describeOrbit(elements: ElementSet): string {
   return `It circles the Earth every ${period}, ${height}.`;
 }
 
-/** Why an object with no elements cannot be tracked. */
-export function explainNoOrbit({ decayedAt, inOrbit }: KnownObject): string {
+/** Why an object with no position cannot be tracked. */
+export function explainNoOrbit({ decayedAt, inOrbit, orbitStatus }: KnownObject): string {
   if (decayedAt) return `It came down on ${UTC_FORMAT.date(Date.parse(decayedAt))}.`;
   if (inOrbit === false) return "It is not in orbit around the Earth.";
+  if (orbitStatus === "probably-down") {
+    return "It has probably come down, though its re-entry is not confirmed yet.";
+  }
+  if (orbitStatus === "no-position") {
+    return "Its last known orbit was changing too fast to tell where it is now.";
+  }
   return "No orbit is published for it, so it cannot be tracked.";
 }
 

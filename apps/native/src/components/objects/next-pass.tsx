@@ -1,6 +1,6 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -8,15 +8,15 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { useNow } from "@/hooks/use-now";
+import { usePassQuery } from "@/hooks/use-pass-clock";
 import { usePlace } from "@/hooks/use-place";
-import { useSetting } from "@/hooks/use-setting";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { twMerge } from "@/lib/classes";
 import { formatNextPass } from "@/lib/format/next-pass";
 import { routeOfPass } from "@/lib/passes/identity";
 import type { Observer } from "@skyglint/astro/frames";
 import type { Orbit } from "@skyglint/astro/orbit";
-import { findNextPass } from "@skyglint/astro/pass-list";
+import { chooseNextPass, listPasses, PASS_WINDOW_MS } from "@skyglint/astro/pass-list";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 interface NextPassProps {
@@ -30,7 +30,12 @@ function NextPassFrom({
   observer,
 }: NextPassProps & { observer: Observer }): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
-  const next = findNextPass(orbit, observer, nowMs, useSetting("leastPeakElevationDeg"));
+  const query = usePassQuery(PASS_WINDOW_MS);
+  const passes = useMemo(
+    () => listPasses(orbit, observer, { ...query, minPeakDeg: 0 }),
+    [observer, orbit, query],
+  );
+  const next = chooseNextPass(passes, nowMs, query.minPeakDeg);
   const { headline, detail } = formatNextPass(next, useTimeFormat(), nowMs);
   const open =
     "pass" in next && (() => router.push(routeOfPass({ noradId, peakMs: next.pass.peakMs })));

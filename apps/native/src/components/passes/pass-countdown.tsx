@@ -7,32 +7,36 @@ import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatCountdown, formatRelative } from "@/lib/format/durations";
 import { formatPassLength } from "@/lib/format/passes";
 import { stageOfPass } from "@/lib/passes/stage";
-import { spanOfPass } from "@skyglint/astro/pass-list";
 import type { Pass } from "@skyglint/astro/passes";
+
+function Headline({ pass, nowMs }: { pass: Pass; nowMs: number }): ReactNode {
+  const stage = stageOfPass(pass, nowMs);
+  const endMs = stage === "coming" ? pass.riseMs : pass.setMs;
+  if (endMs === null) return "Stays up for days";
+  if (stage === "over") return `Ended ${formatRelative(endMs, nowMs)}`;
+  return (
+    <>
+      {stage === "up" ? "Sets in " : "Rises in "}
+      <Text variant="figure" className="font-mono">
+        {formatCountdown(endMs - nowMs)}
+      </Text>
+    </>
+  );
+}
 
 export function PassCountdown({ pass }: { pass: Pass }): ReactNode {
   const nowMs = useNow();
   const times = useTimeFormat();
-  const { fromMs, toMs } = spanOfPass(pass);
-  const stage = stageOfPass(pass, nowMs);
+  const isUp = stageOfPass(pass, nowMs) === "up";
+  const when = isUp ? "Up now" : times.dayAndTime(pass.riseMs ?? pass.peakMs, nowMs);
 
   return (
     <View accessible role="timer" className="items-center gap-1">
-      {stage === "over" ? (
-        <Text variant="figure" className="text-center">
-          Ended {formatRelative(toMs, nowMs)}
-        </Text>
-      ) : (
-        <Text variant="figure" className="text-center">
-          {stage === "up" ? "Sets in " : "Rises in "}
-          <Text variant="figure" className="font-mono">
-            {formatCountdown((stage === "up" ? toMs : fromMs) - nowMs)}
-          </Text>
-        </Text>
-      )}
+      <Text variant="figure" className="text-center">
+        <Headline pass={pass} nowMs={nowMs} />
+      </Text>
       <Text variant="muted" className="text-center">
-        {stage === "up" ? "Up now" : times.dayAndTime(fromMs, nowMs)} · {formatPassLength(pass)} in
-        all
+        {when} · {formatPassLength(pass)} in all
       </Text>
     </View>
   );

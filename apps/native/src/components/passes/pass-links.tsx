@@ -23,7 +23,9 @@ export function PassLinks({ forecast }: { forecast: Forecast }): ReactNode {
 
   return (
     <RowGroup>
-      <SettingsRow icon={IconCalendarPlus} label="Share to a calendar" onPress={share} />
+      {forecast.riseMs !== null && forecast.setMs !== null && (
+        <SettingsRow icon={IconCalendarPlus} label="Share to a calendar" onPress={share} />
+      )}
       <SettingsRow
         icon={IconSatellite}
         label={`About ${forecast.name}`}

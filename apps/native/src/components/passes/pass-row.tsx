@@ -11,11 +11,10 @@ import { Text } from "@/components/ui/text";
 import { useReminder } from "@/hooks/use-reminders";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatCompassPoint } from "@/lib/format/directions";
-import { formatDegrees } from "@/lib/format/numbers";
+import { formatDegrees, UNKNOWN } from "@/lib/format/numbers";
 import { describePass, formatEnds, formatPassLength, rateSighting } from "@/lib/format/passes";
 import type { Forecast } from "@/lib/passes/forecast";
 import { routeOfPass } from "@/lib/passes/identity";
-import { spanOfPass } from "@skyglint/astro/pass-list";
 
 import { PassThumbnail } from "./pass-thumbnail";
 
@@ -44,7 +43,7 @@ export const PassRow = memo(function PassRow({ forecast, isUp, named }: PassRowP
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="row" className="font-medium">
-            {times.time(spanOfPass(forecast).fromMs)}
+            {forecast.riseMs === null ? UNKNOWN : times.time(forecast.riseMs)}
           </Text>
           {isUp && <Badge label="Up now" tone="good" />}
           {rating && (

@@ -9,7 +9,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatDegrees, UNKNOWN } from "@/lib/format/numbers";
-import { describeLight, describeShadow, formatBearing } from "@/lib/format/passes";
+import { describeLight, describeShadow, formatBearing, needsDates } from "@/lib/format/passes";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
 
 interface MomentProps {
@@ -22,15 +22,17 @@ interface MomentProps {
 function Moment({ label, forecast, timeMs }: MomentProps): ReactNode {
   const times = useTimeFormat();
   const time = timeMs === null ? UNKNOWN : times.exactTime(timeMs);
+  const date = timeMs !== null && needsDates(forecast) ? times.date(timeMs) : null;
   const look = timeMs === null ? null : lookAtSubject(forecast, timeMs);
   const bearing = formatBearing(look?.azimuthDeg);
   return (
     <View
       accessible
-      aria-label={`${label}: ${time}, ${bearing}`}
+      aria-label={`${label}: ${[date, time, bearing].filter(Boolean).join(", ")}`}
       className="flex-1 items-center gap-0.5"
     >
       <Text variant="caption">{label}</Text>
+      {date !== null && <Text className="text-center font-medium">{date}</Text>}
       <Text className="text-center font-medium">{time}</Text>
       <Text variant="muted" className="text-center">
         {bearing}

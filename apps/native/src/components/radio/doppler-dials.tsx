@@ -8,7 +8,6 @@ import { formatDial, formatShift } from "@/lib/format/radio";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
 import type { Tuning } from "@/lib/radio/tuning";
 import { listenHz, sendHz } from "@skyglint/astro/doppler";
-import { spanOfPass } from "@skyglint/astro/pass-list";
 
 interface DialProps {
   label: string;
@@ -40,7 +39,7 @@ export function DopplerDials({
   tuning: Tuning;
 }): ReactNode {
   const nowMs = useNow();
-  const { fromMs } = spanOfPass(forecast);
+  const fromMs = forecast.riseMs ?? nowMs;
   const look = lookAtSubject(forecast, Math.max(nowMs, fromMs));
   if (!look) return null;
 

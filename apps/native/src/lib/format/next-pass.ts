@@ -27,17 +27,20 @@ export function formatNextPass(next: NextPass, times: TimeFormat, nowMs: number)
     }
     case "always-up":
       return { headline: "Always up", detail: "It never sets where you are." };
-    case "stays-low":
+    case "stays-low": {
+      // 44.7° must not be rounded up to a limit of 45°.
+      const peak = formatDegrees(Math.min(next.highestPeakDeg, next.minPeakDeg - 1));
       return {
-        headline: "Stays low",
-        detail: "It only skims your horizon for the next three days.",
+        headline: "None high enough",
+        detail: `Its highest pass in the next three days peaks at ${peak}, under your ${formatDegrees(next.minPeakDeg)} limit.`,
       };
+    }
     case "does-not-rise":
       return { headline: "Does not rise here", detail: "It stays below your horizon." };
     case "no-position":
       return {
         headline: "No position",
-        detail: "Its last known orbit has run into the atmosphere.",
+        detail: "It has come down, or has left its last known orbit.",
       };
   }
 }

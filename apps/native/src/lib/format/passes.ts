@@ -1,10 +1,9 @@
 import { NAKED_EYE_MAGNITUDE } from "@skyglint/astro/brightness";
 import { stateAt } from "@skyglint/astro/orbit";
 import { findShadowTimes } from "@skyglint/astro/pass-light";
-import { spanOfPass } from "@skyglint/astro/pass-list";
 import type { Pass } from "@skyglint/astro/passes";
 import { isSunlit } from "@skyglint/astro/sun";
-import { MINUTE_MS } from "@skyglint/astro/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { isDark } from "@skyglint/astro/visibility";
 
 import {
@@ -24,6 +23,22 @@ const RATINGS = [
   { faintest: NAKED_EYE_MAGNITUDE, word: "Faint", ease: "It needs a dark sky" },
 ];
 const TOO_FAINT = { word: "Very faint", ease: "It needs binoculars or more" };
+/** In a longer pass, a time of day alone could be on either of two days. */
+const MAX_UNDATED_PASS_MS = 6 * HOUR_MS;
+
+/** Infinite if an end is not known. */
+function lengthMsOf({ riseMs, setMs }: Pass): number {
+  return (setMs ?? Infinity) - (riseMs ?? -Infinity);
+}
+
+export function needsDates(pass: Pass): boolean {
+  return lengthMsOf(pass) > MAX_UNDATED_PASS_MS;
+}
+
+/** "at 21:04", or in a long pass "on 2 Jan 2027 at 21:04". */
+function formatWhen(pass: Pass, timeMs: number, times: TimeFormat, clock = times.time): string {
+  return `${needsDates(pass) ? `on ${times.date(timeMs)} ` : ""}at ${clock(timeMs)}`;
+}
 
 /** "248° WSW". */
 export function formatBearing(azimuthDeg: number | undefined): string {
@@ -36,26 +51,32 @@ export function formatEnds(
   forecast: Forecast,
   format: (azimuthDeg: number) => string,
 ): { rise: string; set: string } {
-  function formatAt(timeMs: number): string {
-    const look = lookAtSubject(forecast, timeMs);
+  function formatAt(timeMs: number | null): string {
+    const look = timeMs === null ? null : lookAtSubject(forecast, timeMs);
     return look ? format(look.azimuthDeg) : UNKNOWN;
   }
-  const { fromMs, toMs } = spanOfPass(forecast);
-  return { rise: formatAt(fromMs), set: formatAt(toMs) };
+  return { rise: formatAt(forecast.riseMs), set: formatAt(forecast.setMs) };
 }
 
 /** "Rises at 21:04 in the west, peaks at 59° and sets at 21:14 in the south-east." */
 export function describePass(forecast: Forecast, times: TimeFormat): string {
-  const { fromMs, toMs } = spanOfPass(forecast);
+  const { riseMs, setMs } = forecast;
   const { rise, set } = formatEnds(forecast, formatCompassName);
-  const peak = formatDegrees(forecast.peakElevationDeg);
-  return `Rises at ${times.time(fromMs)} in the ${rise}, peaks at ${peak} and sets at ${times.time(toMs)} in the ${set}.`;
+  const start =
+    riseMs === null
+      ? "Has been up for days"
+      : `Rises ${formatWhen(forecast, riseMs, times)} in the ${rise}`;
+  const end =
+    setMs === null
+      ? "stays up for days"
+      : `sets ${formatWhen(forecast, setMs, times)} in the ${set}`;
+  return `${start}, peaks at ${formatDegrees(forecast.peakElevationDeg)} and ${end}.`;
 }
 
 /** In whole minutes, and at least one. */
 export function formatPassLength(pass: Pass): string {
-  const { fromMs, toMs } = spanOfPass(pass);
-  return formatDuration(Math.max(1, Math.round((toMs - fromMs) / MINUTE_MS)) * MINUTE_MS);
+  const minutes = Math.max(1, Math.round(lengthMsOf(pass) / MINUTE_MS));
+  return minutes === Infinity ? "over 3 days" : formatDuration(minutes * MINUTE_MS);
 }
 
 /** How easy a pass is to see, in a word and in a sentence. Null if it is not visible. */
@@ -66,7 +87,9 @@ export function rateSighting(forecast: Forecast): { word: string; sentence: stri
   return { word, sentence: `${ease}: about magnitude ${formatNumber(magnitude)}.` };
 }
 
-function explainUnseen({ orbit, observer, peakMs }: Forecast): string {
+function explainUnseen(forecast: Forecast): string {
+  const { orbit, observer, peakMs } = forecast;
+  if (lengthMsOf(forecast) > DAY_MS) return "It is too far away.";
   if (!isDark(observer, peakMs)) return "The sky is too bright.";
   const state = stateAt(orbit, peakMs);
   const isLit = state !== null && isSunlit(state.positionKm, peakMs);
@@ -82,8 +105,9 @@ export function describeLight(forecast: Forecast, times: TimeFormat): LightWords
   const { sighting } = forecast;
   const rating = rateSighting(forecast);
   if (!sighting || !rating) return { headline: "Not visible", detail: explainUnseen(forecast) };
+  const format = needsDates(forecast) ? times.dateAndTime : times.time;
   return {
-    headline: `Visible from ${times.time(sighting.fromMs)} to ${times.time(sighting.toMs)}`,
+    headline: `Visible from ${format(sighting.fromMs)} to ${format(sighting.toMs)}`,
     detail: rating.sentence,
   };
 }
@@ -96,6 +120,8 @@ export function summarisePass(forecast: Forecast, times: TimeFormat): string {
 
 /** Each time that the object crosses the edge of the Earth's shadow, in order. */
 export function describeShadow(forecast: Forecast, times: TimeFormat): LightWords[] {
+  // In a pass of days it can do so daily, and is too far away to be seen doing it.
+  if (lengthMsOf(forecast) > DAY_MS) return [];
   const { entersShadowMs, leavesShadowMs } = findShadowTimes(forecast.orbit, forecast);
   const crossingsMs = [entersShadowMs, leavesShadowMs].filter((timeMs) => timeMs !== null);
   return crossingsMs
@@ -104,7 +130,7 @@ export function describeShadow(forecast: Forecast, times: TimeFormat): LightWord
       const look = lookAtSubject(forecast, timeMs);
       if (!look) return [];
       return {
-        headline: `${timeMs === entersShadowMs ? "Enters" : "Leaves"} shadow at ${times.exactTime(timeMs)}`,
+        headline: `${timeMs === entersShadowMs ? "Enters" : "Leaves"} shadow ${formatWhen(forecast, timeMs, times, times.exactTime)}`,
         detail: `${formatDegrees(look.elevationDeg)} high in the ${formatCompassName(look.azimuthDeg)}.`,
       };
     });

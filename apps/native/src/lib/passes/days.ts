@@ -1,7 +1,5 @@
 import { groupBy } from "es-toolkit";
 
-import { spanOfPass } from "@skyglint/astro/pass-list";
-
 import type { TimeFormat } from "../format/times";
 import type { Forecast } from "./forecast";
 
@@ -10,11 +8,11 @@ export interface PassDay {
   forecasts: Forecast[];
 }
 
-/** Each pass goes under the day of its rise, in the zone of its times. */
+/** Each pass goes under the day of its rise, in the zone of its times. Today, if that is not known. */
 export function groupByDay(forecasts: Forecast[], times: TimeFormat, nowMs: number): PassDay[] {
-  const days = groupBy(forecasts, (pass) => times.dayNumber(spanOfPass(pass).fromMs));
+  const days = groupBy(forecasts, (pass) => times.dayNumber(pass.riseMs ?? nowMs));
   return Object.values(days).map((ofDay) => ({
-    heading: times.day(spanOfPass(ofDay[0]!).fromMs, nowMs),
+    heading: times.day(ofDay[0]!.riseMs ?? nowMs, nowMs),
     forecasts: ofDay,
   }));
 }

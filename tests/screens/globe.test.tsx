@@ -1,8 +1,9 @@
 import "@/polyfills";
 import { Canvas } from "@react-three/fiber/native";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
+import { swarmStore } from "@/lib/globe/swarm-store";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { fetchOrbitingObjects, findCount, pressButton } from "../support/app/globe";
@@ -209,4 +210,24 @@ test("a launch's objects are shown alone until its chip is removed", async () =>
   await pressButton(app, "Remove Launch 2017-073");
 
   expect(await findCount((await fetchOrbitingObjects(server)).length)).toBeOnTheScreen();
+});
+
+test("an error in the Globe's sliced work is reported, and leaves the other tabs", async () => {
+  const error = new Error("Broken on purpose");
+  const reactLog = jest.spyOn(console, "error").mockImplementation(() => {});
+  const app = await openApp(server);
+  const globe = swarmStore(app.services);
+  await waitFor(() => expect(globe.getState().settled).not.toBeNull());
+  Object.defineProperty(globe.getState().swarm, "choice", {
+    get() {
+      throw error;
+    },
+  });
+
+  await app.advance(1000);
+
+  expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
+  expect(app.phone.crashReporter.report).toHaveBeenCalledWith(error);
+  expect(screen.getByText("Events")).toBeOnTheScreen();
+  reactLog.mockRestore();
 });

@@ -17,7 +17,7 @@ function* doTwoSlices(log) {
 test("other work gets a turn between slices", () => {
   const log = [];
 
-  runInSlices(doTwoSlices(log), (result) => log.push(result));
+  runInSlices(doTwoSlices(log), { onDone: (result) => log.push(result) });
   setTimeout(() => log.push("touch"), 0);
   vi.runAllTimers();
 
@@ -26,12 +26,21 @@ test("other work gets a turn between slices", () => {
 
 test("cancelled work goes no further", () => {
   const log = [];
-  const cancel = runInSlices(doTwoSlices(log), (result) => log.push(result));
+  const cancel = runInSlices(doTwoSlices(log), { onDone: (result) => log.push(result) });
 
   setTimeout(cancel, 0);
   vi.runAllTimers();
 
   expect(log).toEqual(["first"]);
+});
+
+test("an error in a slice is handed over, and does not escape its timer", () => {
+  const onError = vi.fn();
+
+  runInSlices(doTwoSlices(null), { onError });
+  vi.runAllTimers();
+
+  expect(onError.mock.calls).toEqual([[expect.any(TypeError)]]);
 });
 
 test("awaited work rejects if a slice throws", async () => {

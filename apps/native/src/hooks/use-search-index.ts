@@ -8,6 +8,7 @@ import { runInSlices } from "@/lib/slices";
 
 import { useAppStore } from "./use-app-store";
 import { useServices } from "./use-services";
+import { useThrowToBoundary } from "./use-throw-to-boundary";
 
 const indexStore = oncePerApp(() =>
   createStore<{ index: SearchIndex | null }>(() => ({ index: null })),
@@ -16,12 +17,16 @@ const indexStore = oncePerApp(() =>
 /** Built when first needed. After a sync, the older catalog's index serves until the new is ready. */
 export function useSearchIndex(catalog: Catalog): SearchIndex | null {
   const services = useServices();
+  const onError = useThrowToBoundary();
 
   useEffect(() => {
     const store = indexStore(services);
     if (store.getState().index?.catalog === catalog) return undefined;
-    return runInSlices(buildSearchIndex(catalog), (index) => store.setState({ index }));
-  }, [catalog, services]);
+    return runInSlices(buildSearchIndex(catalog), {
+      onDone: (index) => store.setState({ index }),
+      onError,
+    });
+  }, [catalog, onError, services]);
 
   return useAppStore(indexStore, ({ index }) => index);
 }

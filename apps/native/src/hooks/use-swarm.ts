@@ -7,12 +7,17 @@ import { runSwarm, swarmStore } from "@/lib/globe/swarm-store";
 import { useAppStore } from "./use-app-store";
 import { useInFront } from "./use-in-front";
 import { useServices } from "./use-services";
+import { useThrowToBoundary } from "./use-throw-to-boundary";
 
 /** Keeps the filtered set of objects current while this screen is in front. */
 export function useRunningSwarm(): void {
   const services = useServices();
   const inFront = useInFront();
-  useEffect(() => (inFront ? runSwarm(services) : undefined), [inFront, services]);
+  const onError = useThrowToBoundary();
+  useEffect(
+    () => (inFront ? runSwarm(services, onError) : undefined),
+    [inFront, onError, services],
+  );
 }
 
 /** How many objects pass the filters and have a position. It climbs as the dots first appear. */

@@ -4,19 +4,29 @@
  */
 export type SlicedWork<Result = void> = Generator<void, Result, void>;
 
+interface SliceHandlers<Result> {
+  onDone?(result: Result): void;
+  /** Takes what a slice throws, which would otherwise end a release build. */
+  onError(error: unknown): void;
+}
+
 /** Runs a slice a frame, as that is how often a phone fires timers. Gives a function that cancels it. */
 export function runInSlices<Result>(
   work: SlicedWork<Result>,
-  onDone?: (result: Result) => void,
+  { onDone, onError }: SliceHandlers<Result>,
 ): () => void {
   let timer = setTimeout(runSlice, 0);
   let cancelled = false;
 
   function runSlice(): void {
-    const step = work.next();
-    if (cancelled) return;
-    if (step.done) onDone?.(step.value);
-    else timer = setTimeout(runSlice, 0);
+    try {
+      const step = work.next();
+      if (cancelled) return;
+      if (step.done) onDone?.(step.value);
+      else timer = setTimeout(runSlice, 0);
+    } catch (error) {
+      onError(error);
+    }
   }
 
   return () => {

@@ -27,7 +27,7 @@ function startGlobe() {
     catalogStorage: createMemoryStorage(),
     clock: createTestClock(NOW_MS),
   };
-  const stop = runSwarm(phone);
+  const stop = runSwarm(phone, expect.unreachable);
   receiveCatalog(phone, 1000);
   const counts = [];
   swarmStore(phone).subscribe(({ shownCount }) => counts.push(shownCount));

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useFavourites } from "@/hooks/use-favourites";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import type { Catalog } from "@/lib/catalog/catalog";
 import type { Forecast } from "@/lib/passes/forecast";
 import { searchTonight, type TonightKind } from "@/lib/passes/tonight";
@@ -21,9 +22,14 @@ export function useTonight(
 ): Forecast[] | null {
   const favouriteIds = useFavourites();
   const [found, setFound] = useState<Forecast[] | null>(null);
+  const onError = useThrowToBoundary();
   useEffect(
-    () => runInSlices(searchTonight(catalog, { ...query, kind, favouriteIds, observer }), setFound),
-    [catalog, favouriteIds, kind, observer, query],
+    () =>
+      runInSlices(searchTonight(catalog, { ...query, kind, favouriteIds, observer }), {
+        onDone: setFound,
+        onError,
+      }),
+    [catalog, favouriteIds, kind, observer, onError, query],
   );
   return found;
 }

@@ -4,6 +4,7 @@ import { useFavourites } from "@/hooks/use-favourites";
 import { useFilters } from "@/hooks/use-filters";
 import { useInFront } from "@/hooks/use-in-front";
 import { useServices } from "@/hooks/use-services";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { createDotStyler } from "@/lib/globe/dot-styles";
 import { swarmStore } from "@/lib/globe/swarm-store";
@@ -15,11 +16,11 @@ import type { Clock } from "@/services/clock";
 import type { Observer } from "@skyglint/astro/frames";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-function keepUp(sky: Sky, clock: Clock): () => void {
-  let cancelWork = runInSlices(catchUpSky(sky, clock.nowMs));
+function keepUp(sky: Sky, clock: Clock, onError: (error: unknown) => void): () => void {
+  let cancelWork = runInSlices(catchUpSky(sky, clock.nowMs), { onError });
   const stopTicks = clock.every(SECOND_MS, () => {
     cancelWork();
-    cancelWork = runInSlices(catchUpSky(sky, clock.nowMs));
+    cancelWork = runInSlices(catchUpSky(sky, clock.nowMs), { onError });
   });
   return () => {
     stopTicks();
@@ -40,6 +41,7 @@ export function useSky(catalog: Catalog, observer: Observer): Sky {
   const services = useServices();
   const { clock, system } = services;
   const inFront = useInFront();
+  const onError = useThrowToBoundary();
   const filters = useFilters();
   const favouriteRows = useFavouriteRows(catalog);
   const globe = swarmStore(services);
@@ -57,8 +59,8 @@ export function useSky(catalog: Catalog, observer: Observer): Sky {
       createDotStyler(sky.catalog, { filters, favouriteIds, launch: null }, nowMs),
       nowMs,
     );
-    return keepUp(sky, clock);
-  }, [clock, favouriteRows, filters, inFront, sky]);
+    return keepUp(sky, clock, onError);
+  }, [clock, favouriteRows, filters, inFront, onError, sky]);
 
   useEffect(
     () => (inFront ? followMotion(services, observer) : undefined),

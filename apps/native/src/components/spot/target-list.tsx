@@ -12,6 +12,7 @@ import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import { formatCompassName } from "@/lib/format/directions";
 import { formatDegrees } from "@/lib/format/numbers";
 import { pickObject } from "@/lib/sky/mode";
@@ -34,18 +35,19 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
   const selectedId = useSelectedId();
   const [targets, setTargets] = useState<SpotTarget[] | null>(null);
   const showing = useRef<SpotTarget[]>([]);
+  const onError = useThrowToBoundary();
 
   useEffect(() => {
     const selectedRow = selectedId === null ? undefined : findSkyRow(sky.catalog, selectedId);
     const wantedRows = favouriteRows.concat(selectedRow ?? []);
     const list = (): (() => void) =>
-      runInSlices(
-        listTargets(sky, wantedRows, checkIns, clock.nowMs, showing.current),
-        (listed) => {
+      runInSlices(listTargets(sky, wantedRows, checkIns, clock.nowMs, showing.current), {
+        onDone(listed) {
           showing.current = listed;
           setTargets(listed);
         },
-      );
+        onError,
+      });
     let cancel = list();
     const unsubscribe = sky.survey.subscribe(() => {
       cancel();
@@ -55,7 +57,7 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
       unsubscribe();
       cancel();
     };
-  }, [checkIns, clock, favouriteRows, selectedId, sky]);
+  }, [checkIns, clock, favouriteRows, onError, selectedId, sky]);
 
   return targets;
 }

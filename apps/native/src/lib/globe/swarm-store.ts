@@ -96,13 +96,13 @@ function* catchUp(services: Services, catalog: Catalog): SlicedWork {
 }
 
 /** Keeps the swarm in step with the clock, the catalog and the filters, until it is stopped. */
-export function runSwarm(services: Services): () => void {
+export function runSwarm(services: Services, onError: (error: unknown) => void): () => void {
   let cancelWork: (() => void) | undefined;
 
   function wake(): void {
     const { catalog } = catalogStore(services).getState();
     cancelWork?.();
-    if (catalog) cancelWork = runInSlices(catchUp(services, catalog));
+    if (catalog) cancelWork = runInSlices(catchUp(services, catalog), { onError });
   }
 
   const stops = [

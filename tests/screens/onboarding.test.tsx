@@ -125,3 +125,11 @@ if (Platform.OS === "android") {
     expect(await screen.findByText("Find your sky")).toBeOnTheScreen();
   });
 }
+
+test("a phone with no motion sensors is promised neither the Sky nor the game", async () => {
+  await install({ prepare: ({ motion }) => (motion.available = false) });
+
+  await screen.findByRole("button", { name: "Get started" });
+
+  expect(screen.queryAllByText(/Hold your phone|crosshair/)).toHaveLength(0);
+});

@@ -74,7 +74,7 @@ test("SatSpot is not offered on a phone with no motion sensors", async () => {
   });
   await screen.findByLabelText("Points: 0");
 
-  expect(screen.queryByText(/SatSpot/)).toBeNull();
+  expect(screen.queryAllByText(/SatSpot|game|check-in/)).toHaveLength(0);
 });
 
 test("a friend request shows on coming back to Profile", async () => {

@@ -26,6 +26,7 @@ export function OwnRank({ pages }: { pages: Leaderboard[] }): ReactNode {
   const play = usePlayAction();
   const me = pages[0]?.me;
 
+  if (!me && !play) return null;
   if (status !== "signed-in") {
     return (
       <Banner icon={IconTrophy} tone="glint" message="Take your place here." action={SIGN_IN} />

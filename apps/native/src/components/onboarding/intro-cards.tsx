@@ -5,6 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/components/ui/button";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useHasMotion } from "@/hooks/use-has-motion";
 import { twMerge } from "@/lib/classes";
 
 import { BackButtonHandler } from "./back-button-handler";
@@ -62,7 +63,9 @@ export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
   const [current, setCurrent] = useState(0);
   const [height, setHeight] = useState<number>();
   const isAnimated = !useReducedMotion();
-  const isLast = current === CARDS.length - 1;
+  // Every card but the first is about pointing the phone.
+  const pages = useHasMotion() ? PAGES : PAGES.slice(0, 1);
+  const isLast = current >= pages.length - 1;
   useAnnouncement(CARDS[current]!.title);
 
   function turnTo(index: number): void {
@@ -80,7 +83,7 @@ export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
       <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         <Swiper
           ref={swiper}
-          pages={PAGES}
+          pages={pages}
           showPagination={false}
           controlStatusBar={false}
           // Left to itself, the swiper makes each page as high as the whole window.
@@ -89,7 +92,7 @@ export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
           flatlistProps={{ onViewableItemsChanged: followSwipe, initialNumToRender: CARDS.length }}
         />
       </View>
-      <PageDots current={current} />
+      {pages.length > 1 ? <PageDots current={current} /> : <View className="h-8" />}
       <View className="gap-1 px-4">
         <Button
           label={isLast ? "Get started" : "Next"}

@@ -7,14 +7,19 @@ import type { ReactNode } from "react";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useOrbitLists } from "@/hooks/use-friends";
+import { useHasMotion } from "@/hooks/use-has-motion";
+import { useMe } from "@/hooks/use-me";
 import { formatCount } from "@/lib/format/numbers";
 
 export function GameSection(): ReactNode {
   const lists = useOrbitLists().data;
   const friends = lists?.friends.length;
   const requests = lists?.incoming.length;
+  const canPlay = useHasMotion();
+  // On another phone, if not on this one.
+  const hasPlayed = Boolean(useMe().data?.points);
   return (
-    <SettingsSection title="The game">
+    <SettingsSection title={canPlay ? "The game" : "Community"}>
       <SettingsRow
         icon={IconTrophy}
         label="Leaderboards"
@@ -27,11 +32,13 @@ export function GameSection(): ReactNode {
         value={requests ? formatCount(requests, "request") : undefined}
         onPress={() => router.push("/profile/orbit")}
       />
-      <SettingsRow
-        icon={IconHistory}
-        label="Your check-ins"
-        onPress={() => router.push("/profile/check-ins")}
-      />
+      {(canPlay || hasPlayed) && (
+        <SettingsRow
+          icon={IconHistory}
+          label="Your check-ins"
+          onPress={() => router.push("/profile/check-ins")}
+        />
+      )}
     </SettingsSection>
   );
 }

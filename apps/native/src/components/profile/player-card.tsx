@@ -26,7 +26,7 @@ export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
           <Text variant="figure" role="heading" numberOfLines={1} adjustsFontSizeToFit>
             {player.handle}
           </Text>
-          {me && (
+          {play && me && (
             <Text variant="muted">{formatCount(me.checkInsLeftToday, "check-in")} left today</Text>
           )}
         </View>

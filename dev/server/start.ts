@@ -26,7 +26,7 @@ const allowBrowsers = except(
   (c) => !c.req.header("Origin"),
   cors({
     allowHeaders: ["Authorization", "Content-Type", "If-None-Match"],
-    exposeHeaders: ["ETag"],
+    exposeHeaders: ["ETag", "Retry-After"],
   }),
 );
 

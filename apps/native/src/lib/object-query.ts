@@ -4,11 +4,15 @@ import type { Api } from "@/services/api";
 import type { SpaceObject } from "@skyglint/api/objects";
 
 import { unwrap } from "./api-error";
+import { toKnownType } from "./object-types";
 
 /** What the server knows of an object, in orbit or not. */
 export function objectQuery(api: Api, id: number): UseQueryOptions<SpaceObject> {
   return {
     queryKey: ["objects", id],
-    queryFn: ({ signal }) => unwrap(api.GET("/objects/{id}", { params: { path: { id } }, signal })),
+    queryFn: async ({ signal }) => {
+      const object = await unwrap(api.GET("/objects/{id}", { params: { path: { id } }, signal }));
+      return { ...object, type: toKnownType(object.type) };
+    },
   };
 }

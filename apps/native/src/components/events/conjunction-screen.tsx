@@ -15,7 +15,7 @@ import { describeConjunction, formatWorstCase, judgeConjunction } from "@/lib/ev
 import { formatDistance, formatSpeed } from "@/lib/format/numbers";
 import type { Conjunction } from "@skyglint/api/conjunctions";
 
-import { EventHeading, type StatusLook } from "./event-heading";
+import { EventHeading, findStatusLook, type StatusLook } from "./event-heading";
 import { MeetingPlace } from "./meeting-place";
 
 const STATUSES: Record<Conjunction["status"], StatusLook> = {
@@ -29,7 +29,7 @@ function Heading({ conjunction }: { conjunction: Conjunction }): ReactNode {
   const status = judgeConjunction(conjunction, nowMs);
   return (
     <EventHeading
-      status={STATUSES[status]}
+      status={findStatusLook(STATUSES, status)}
       title={
         status === "withdrawn"
           ? "No longer predicted"

@@ -5,7 +5,7 @@ import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatOutlook } from "@/lib/events/decays";
 import { formatDuration } from "@/lib/format/durations";
-import { TYPE_LABELS } from "@/lib/object-types";
+import { toKnownType, TYPE_LABELS } from "@/lib/object-types";
 import type { DecayPrediction } from "@skyglint/api/decays";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
@@ -16,13 +16,14 @@ export function DecayRow({ decay }: { decay: DecayPrediction }): ReactNode {
   const format = useTimeFormat();
   const day = format.day(Date.parse(decay.predictedAt), nowMs);
   const leeway = formatDuration(decay.windowHours * HOUR_MS);
+  const type = toKnownType(decay.type);
   return (
     <EventRow
       href={`/decay/${decay.noradId}`}
       when={formatOutlook(decay, nowMs)}
-      facts={`${TYPE_LABELS[decay.type]} · ${day}, give or take ${leeway}`}
+      facts={`${TYPE_LABELS[type]} · ${day}, give or take ${leeway}`}
     >
-      <EventName name={decay.name} leading={<TypeDot type={decay.type} />} />
+      <EventName name={decay.name} leading={<TypeDot type={type} />} />
     </EventRow>
   );
 }

@@ -18,7 +18,7 @@ import type { DecayPrediction } from "@skyglint/api/decays";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { DecayWindow } from "./decay-window";
-import { EventHeading, type StatusLook } from "./event-heading";
+import { EventHeading, findStatusLook, type StatusLook } from "./event-heading";
 
 const STATUSES: Record<DecayPrediction["status"], StatusLook> = {
   predicted: { label: "Estimate", tone: "glint" },
@@ -31,7 +31,7 @@ function Heading({ decay }: { decay: DecayPrediction }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   return (
     <EventHeading
-      status={STATUSES[judgeDecay(decay, nowMs)]}
+      status={findStatusLook(STATUSES, judgeDecay(decay, nowMs))}
       title={formatOutlook(decay, nowMs)}
       summary={describeDecay(decay, nowMs)}
     />

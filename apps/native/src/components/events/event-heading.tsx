@@ -1,3 +1,4 @@
+import { capitalize, lowerCase } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +8,11 @@ import { Text } from "@/components/ui/text";
 export interface StatusLook {
   label: string;
   tone: Tone;
+}
+
+/** A status that only a newer server has is shown by its own name. */
+export function findStatusLook(looks: Record<string, StatusLook>, status: string): StatusLook {
+  return looks[status] ?? { label: capitalize(lowerCase(status)), tone: "muted" };
 }
 
 interface EventHeadingProps {

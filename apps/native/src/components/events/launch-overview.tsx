@@ -18,7 +18,7 @@ import { UTC_FORMAT } from "@/lib/format/times";
 import { isGoodToTheHour, type LaunchDetail } from "@skyglint/api/launches";
 
 import { Countdown } from "./countdown";
-import { EventHeading } from "./event-heading";
+import { EventHeading, findStatusLook } from "./event-heading";
 import { LAUNCH_STATUS_LOOKS } from "./launch-status";
 
 function GlobeButton({ launch }: { launch: LaunchDetail }): ReactNode {
@@ -60,7 +60,7 @@ export function LaunchOverview({ launch }: { launch: LaunchDetail }): ReactNode 
   return (
     <>
       <EventHeading
-        status={LAUNCH_STATUS_LOOKS[launch.status]}
+        status={findStatusLook(LAUNCH_STATUS_LOOKS, launch.status)}
         title={launch.name}
         summary={formatLaunchDate(launch, format)}
       />

@@ -9,6 +9,7 @@ import type { TimeFormat } from "@/lib/format/times";
 import type { Launch } from "@skyglint/api/launches";
 
 import { Countdown } from "./countdown";
+import { findStatusLook } from "./event-heading";
 import { EventName, EventRow } from "./event-row";
 import { LAUNCH_STATUS_LOOKS } from "./launch-status";
 
@@ -23,7 +24,7 @@ export function LaunchRow({ launch, format }: LaunchRowProps): ReactNode {
   const { id, name, status, vehicle, site, objectIds } = launch;
   const objects = objectIds.length > 0 && formatCount(objectIds.length, "object");
   // Nearly every launch succeeds, so a row marks only those that did something else.
-  const badge = status !== "success" && <Badge {...LAUNCH_STATUS_LOOKS[status]} />;
+  const badge = status !== "success" && <Badge {...findStatusLook(LAUNCH_STATUS_LOOKS, status)} />;
   return (
     <EventRow
       href={`/launch/${id}`}

@@ -1,3 +1,4 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -21,6 +22,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const nowMs = useNow(MINUTE_MS);
   // The phone's clock may run behind the server's.
   const age = formatRelative(Math.min(Date.parse(createdAt), nowMs), nowMs);
+  // A newer server may have more kinds.
+  const icon = KIND_ICONS[kind] ?? IconBell;
   return (
     <Pressable
       role="button"
@@ -29,7 +32,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       className="active:bg-raised flex-row gap-3 px-4 py-3"
     >
       <View className="bg-raised size-10 items-center justify-center rounded-full">
-        <Icon icon={KIND_ICONS[kind]} colour={read ? "muted" : "ink"} />
+        <Icon icon={icon} colour={read ? "muted" : "ink"} />
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant="row" className={read ? "text-muted" : "font-medium"}>

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
-import { TYPE_LABELS } from "@/lib/object-types";
+import { toKnownType, TYPE_LABELS } from "@/lib/object-types";
 import type { ObjectSummary } from "@skyglint/api/objects";
 
 import { FavouriteButton } from "./favourite-button";
@@ -17,7 +17,8 @@ interface ObjectRowProps {
 }
 
 export function ObjectRow({ object, facts, onPress }: ObjectRowProps): ReactNode {
-  const { noradId, name, type } = object;
+  const { noradId, name } = object;
+  const type = toKnownType(object.type);
   return (
     <ListRow
       title={name}

@@ -45,6 +45,9 @@ export function formatLaunchDate(
       return `Fiscal year ${year}`;
     case "decade":
       return `During the ${Math.floor(year / 10) * 10}s`;
+    // A newer server may have more.
+    default:
+      return `Around ${UTC_FORMAT.month(timeMs)}`;
   }
 }
 

@@ -48,7 +48,9 @@ export async function downloadTransmitters(
   const { transmitters } = await unwrap(
     services.api.GET("/objects/{id}/transmitters", { params: { path: { id: noradId } } }),
   );
-  saveRadio(services, { ...findSavedRadio(services, noradId), noradId, transmitters });
+  // One with a status from a newer server would make the whole store unreadable at the next launch.
+  const readable = transmitters.filter((transmitter) => Transmitter.safeParse(transmitter).success);
+  saveRadio(services, { ...findSavedRadio(services, noradId), noradId, transmitters: readable });
   return transmitters;
 }
 

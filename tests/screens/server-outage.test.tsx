@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { backoffStore } from "@/lib/backoff";
 import { setFavourite } from "@/lib/favourites";
+import { signOut } from "@/lib/session";
 import { skyOptionsStore } from "@/lib/sky/options";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
@@ -54,6 +55,12 @@ function watchAircraft(send) {
   });
 }
 
+async function leave(send) {
+  const app = await openProfile(send);
+  await signOut(app.services);
+  return app;
+}
+
 test.each([
   ["/catalog", openProfile],
   ["/inbox", openProfile],
@@ -62,6 +69,7 @@ test.each([
   ["/objects/{id}/transmitters", addFavourite],
   ["/checkins", checkIn],
   ["/aircraft", watchAircraft],
+  ["/auth/sign-out", leave],
 ])("%s is retried only once Retry-After has passed", async (route, start) => {
   const outage = createOutage(route, 200);
   const app = await start(outage.send);

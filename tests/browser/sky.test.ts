@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { lookAt } from "@skyglint/astro/look";
 import { createOrbit } from "@skyglint/astro/orbit";
 
+import { createPlayer } from "../support/players";
 import { listLitChannels, MIDDLE, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 import { flipOption, HOME, pointAt } from "./sky";
@@ -117,3 +118,24 @@ test("dragging the preview's sky down raises the camera", async () => {
 
   await expect.poll(() => page.getByText("S 30° up").count()).toBe(1);
 });
+
+test.each([
+  ["SatSpot", ["SatSpot"], /^GALILEO 102 69° up/],
+  ["Align the compass", ["Sky options", "Align the compass"], /^Align$/],
+])(
+  "at 320×568, %s has its title and its action between the crosshair and the tabs",
+  async (title, buttons, action) => {
+    const { token, id, email, handle } = await createPlayer(server);
+    const page = await openTowards(SIRIUS, {
+      session: JSON.stringify({ token, user: { id, email, handle } }),
+    });
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    for (const name of buttons) await page.getByRole("button", { name }).click();
+
+    const button = await page.getByRole("button", { name: action }).boundingBox();
+    const heading = await page.getByRole("heading", { name: title }).boundingBox();
+    expect(heading.y).toBeGreaterThan(568 / 2 + 40);
+    expect(button.y + button.height).toBeLessThan(500);
+  },
+);

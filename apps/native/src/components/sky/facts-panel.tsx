@@ -50,7 +50,7 @@ function summariseAircraft(sky: Sky, aircraft: Aircraft | undefined, nowMs: numb
 }
 
 function describeBrightness(magnitude: number): string {
-  if (magnitude < -1.5) return "Outshines any star";
+  if (magnitude < -1.5) return "Very bright";
   return magnitude < 1.5 ? "Bright" : "Fairly bright";
 }
 

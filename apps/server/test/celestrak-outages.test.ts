@@ -103,6 +103,22 @@ describe.each([SOCRATES, SATCAT, BRIGHTEST, year(2002)])("while %s fails for day
   });
 });
 
+test("if no query by year works, the rest of CelesTrak's data still comes", async () => {
+  const server = await startSimulation();
+  server.catalog.push(
+    ...range(1, 20).map((noradId) => ({
+      ...SO_50,
+      noradId,
+      intlDesignator: `${1960 + noradId}-001A`,
+    })),
+  );
+  server.feeds.script({ path: `${GP}?INTDES`, body: "Invalid query" });
+  await server.runHours(72);
+  for (const path of [BRIGHTEST, SATCAT, SOCRATES]) {
+    expect(findLongestGap([0, ...server.hoursAsked(path)], 72), path).toBeLessThanOrEqual(12);
+  }
+});
+
 test("a job is failing while one of its paths is, and recovers with it", async () => {
   const server = await startSimulation();
   await server.runHours(1);

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sumBy, takeWhile } from "es-toolkit";
 
 import { DAY_MS } from "@skyglint/astro/time";
 import type { SentRequest } from "@skyglint/db/queries/celestrak-requests";
@@ -10,6 +10,9 @@ const MAX_REFUSALS = 20;
 
 /** So that a server that crashes on a file does not download it for ever. */
 const MAX_FILE_ATTEMPTS = 3;
+
+/** After this many in a row, such as three years, that whole form of query counts as failing. */
+const MAX_REJECTED_QUERIES = 3;
 
 type Limits = FeedSettings["celestrak"];
 
@@ -46,25 +49,34 @@ export function checkSharedLimits(sent: SentRequest[], { pauseMs, bytesPerDay }:
   }
 }
 
+/** A server error or a timeout says nothing about the path itself. */
+function wasRejected({ status, failed }: SentRequest): boolean {
+  return failed && status !== null && status < 500;
+}
+
+/** The latest request that shows this path to be failing, if it is. */
+function findFailure(sent: SentRequest[], path: string): SentRequest | undefined {
+  const sameForm = sent.filter((request) => request.path.split("=")[0] === path.split("=")[0]);
+  if (takeWhile(sameForm, wasRejected).length >= MAX_REJECTED_QUERIES) return sameForm[0];
+
+  const [last, previous] = sameForm.filter((request) => request.path === path);
+  return last?.failed && (wasRejected(last) || previous?.failed) ? last : undefined;
+}
+
 /** Throws if this path may not be asked for. `sent` is newest first. */
 export function checkPathLimits(
   sent: SentRequest[],
   { pauseMs, pathBackoffMs }: Limits,
   { path, isFile }: CelestrakRequest<unknown>,
 ): void {
-  const attempts = sent.filter((request) => request.path === path);
-  const [last, previous] = attempts;
-  if (!last) return;
-
-  // One server error or timeout says nothing about the path itself.
-  const isFailing = last.failed && (previous?.failed || (last.status && last.status < 500));
-  if (isFailing && last.ageMs < pathBackoffMs) {
-    throw new PathBackoffError(`CelesTrak's ${path} is failing`, pathBackoffMs - last.ageMs);
+  const failure = findFailure(sent, path);
+  if (failure && failure.ageMs < pathBackoffMs) {
+    throw new PathBackoffError(`CelesTrak's ${path} is failing`, pathBackoffMs - failure.ageMs);
   }
 
   // CelesTrak counts a query even if our restart cut it short. A file can be downloaded again.
-  const maxAttempts = isFile ? MAX_FILE_ATTEMPTS : 1;
-  if (attempts.filter(({ ageMs }) => ageMs < pauseMs).length >= maxAttempts) {
-    throw new PathBackoffError(`CelesTrak's ${path} was interrupted`, pauseMs - last.ageMs);
+  const attempts = sent.filter((request) => request.path === path && request.ageMs < pauseMs);
+  if (attempts.length >= (isFile ? MAX_FILE_ATTEMPTS : 1)) {
+    throw new PathBackoffError(`CelesTrak's ${path} was interrupted`, pauseMs - attempts[0]!.ageMs);
   }
 }

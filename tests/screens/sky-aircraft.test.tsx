@@ -108,7 +108,7 @@ test("a throttled feed empties the layer, which says why", async () => {
   await server.resetFeeds();
   await server.scriptFeed({ path: "/aircraft", status: 429 });
 
-  await app.advance(20_000);
+  await app.advance(35_000);
 
   expect(await screen.findByText("The aircraft feed is unavailable right now.")).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText("RYR12")).toBeNull());

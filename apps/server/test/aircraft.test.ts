@@ -101,10 +101,10 @@ test("neighbours share one request, which names only their cell", async () => {
   expect(server.feeds.requests).toEqual(["/aircraft/52/5/97"]);
 });
 
-test("a cell is asked for again after 15 seconds", async () => {
+test("a cell is asked for again after 30 seconds", async () => {
   const server = await startOwnServer();
   const requestCounts = [];
-  for (const seconds of [0, 14, 1]) {
+  for (const seconds of [0, 29, 1]) {
     server.passTime(seconds * SECOND_MS);
     await ask(server);
     requestCounts.push(server.feeds.requests.length);
@@ -166,6 +166,16 @@ test("one client can use up only a fifth of the daily allowance", async () => {
   expect(await askAs("ada", server)).toMatchObject([PLANE]);
 });
 
+test("a network's share of 50 requests a day lasts a phone five minutes", async () => {
+  const server = await startOwnServer({ changeFeeds: allowRequests(50) });
+  let watchedS = 0;
+  while ((await ask(server)).status === 200) {
+    server.passTime(15 * SECOND_MS);
+    watchedS += 15;
+  }
+  expect(watchedS).toBe(300);
+});
+
 test("an answer from the cache is not taken from the client's share", async () => {
   const server = await startOwnServer({ changeFeeds: allowRequests(5) });
   await ask(server);
@@ -200,12 +210,12 @@ test.each([
 ])("a sample aircraft near %d, %d flies the course that it reports", async (lat, lon) => {
   const server = await startOwnServer();
   const [before] = (await ask(server, lat, lon)).body.aircraft;
-  server.passTime(20 * SECOND_MS);
+  server.passTime(30 * SECOND_MS);
   const { aircraft } = (await ask(server, lat, lon)).body;
   const after = aircraft.find(({ icao24 }) => icao24 === before.icao24);
 
   const start = { latDeg: before.lat, lonDeg: before.lon };
-  const reckoned = moveOverGround(start, before.headingDeg, (before.groundSpeedMS * 20) / 1000);
+  const reckoned = moveOverGround(start, before.headingDeg, (before.groundSpeedMS * 30) / 1000);
   expect(measureGroundDistanceKm(reckoned, { latDeg: after.lat, lonDeg: after.lon })).toBeLessThan(
     0.01,
   );

@@ -13,7 +13,11 @@ import { Refusal } from "./refusal";
 const CLIENT_LIMIT: RateLimit = { name: "requests for aircraft", uses: 60, windowMs: MINUTE_MS };
 /** How much of the provider's daily allowance one client may use up. */
 const CLIENT_SHARE = 1 / 5;
-const CACHE_MS = 15 * SECOND_MS;
+/**
+ * Phones ask every 15 s and move each aircraft along its course. Much longer, and a report would be
+ * too old to show before the next one came.
+ */
+const CACHE_MS = 30 * SECOND_MS;
 /** From the centre of a one-degree cell to its corner, at the equator, where cells are widest. */
 const CELL_REACH_KM = 79;
 

@@ -32,10 +32,12 @@ test("a decay's detail shows the window, and calls it an estimate", async () => 
 test("a decay whose window closes while it is open becomes unconfirmed", async () => {
   const app = await openApp(server, { route: "/decay/44782" });
   await screen.findByRole("heading", { name: "In about 3 days" });
+  await screen.findByText(/^It laps the Earth/);
 
   await app.advance(5 * DAY_MS);
 
   expect(screen.getByRole("heading", { name: "Probably down" })).toBeOnTheScreen();
+  expect(screen.queryByText(/^It laps the Earth/)).toBeNull();
 });
 
 test("offline after a restart, a decay that was only listed still opens", async () => {

@@ -10,7 +10,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useDecay } from "@/hooks/use-events";
-import { useNow } from "@/hooks/use-now";
+import { useClockValue, useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { describeDecay, describeReach, formatOutlook, judgeDecay } from "@/lib/events/decays";
 import { formatDistance } from "@/lib/format/numbers";
@@ -41,13 +41,14 @@ function Heading({ decay }: { decay: DecayPrediction }): ReactNode {
 function Estimate({ decay }: { decay: DecayPrediction }): ReactNode {
   const format = useTimeFormat();
   const elements = useCatalogObject(decay.noradId)?.elements;
+  const isAwaited = useClockValue((nowMs) => judgeDecay(decay, nowMs) === "predicted");
   return (
     <>
       <Section title="When">
         <DecayWindow decay={decay} />
         <Banner message="This is an estimate. The upper air changes with the Sun, so the window moves, and narrows as the day nears." />
       </Section>
-      {elements && (
+      {isAwaited && elements && (
         <Section title="Where">
           <Text variant="muted">
             {describeReach(elements.inclination)} Most objects burn up completely, and most of what

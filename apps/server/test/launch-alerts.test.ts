@@ -55,6 +55,13 @@ test.each([
   expect(pushes.map(({ title }) => title)).toEqual(Array(count).fill("Liftoff: Tidewatch 4"));
 });
 
+test("a hold that the check for liftoff finds shows on the launch's page", async () => {
+  const server = await startWithLaunch();
+  answerRefresh(server, { status: "hold" });
+  await server.announce(LIFTOFF_HOUR);
+  expect((await server.api.get(`/launches/${toLaunchId("Tidewatch 4")}`)).body.status).toBe("hold");
+});
+
 test("a launch scrubbed to the next day gets no liftoff", async () => {
   const server = await startWithLaunch();
   answerRefresh(server, { date: hoursOn(26) });

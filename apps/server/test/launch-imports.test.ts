@@ -2,9 +2,8 @@ import { expect, test } from "vitest";
 
 import { DATE_PRECISIONS, isGoodToTheHour } from "@skyglint/api/launches";
 import { listRecentLaunches, listUpcomingLaunches } from "@skyglint/core/launches/read";
-import { refreshLaunch } from "@skyglint/core/launches/refresh";
 import { formatLaunchLog } from "@skyglint/dev/feeds/gcat";
-import { formatLibraryLaunch, formatLibraryPage } from "@skyglint/dev/feeds/launch-library";
+import { formatLibraryPage } from "@skyglint/dev/feeds/launch-library";
 import { toLaunchId } from "@skyglint/dev/sample/launches/schedule";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 
@@ -137,16 +136,6 @@ test("a log that is cut short withdraws nothing", async () => {
   expect(await listRecentIds(server)).toEqual(["2026-002", "2026-001"]);
 });
 
-test("refreshing a launch learns of a scrub", async () => {
-  const server = await startOwnServer();
-  const id = toLaunchId("Lark");
-  await importSchedule(server, [LARK]);
-  const body = formatLibraryLaunch({ ...LARK, status: "hold" });
-  server.feeds.script({ path: `/launch-library/launches/${id}/`, body });
-  expect(await refreshLaunch(server.context, id)).toMatchObject({ id, status: "hold" });
-  expect((await server.api.get(`/launches/${id}`)).body.status).toBe("hold");
-});
-
 const allowTwoRequests = (feeds) => ({
   ...feeds,
   launchLibrary: { ...feeds.launchLibrary, requestsPerHour: 2 },
@@ -158,7 +147,7 @@ test("two instances share the hour's requests to Launch Library", async () => {
     changeFeeds: allowTwoRequests,
     databaseUrl: first.databaseUrl,
   });
-  expect(await refreshLaunch(second.context, toLaunchId("Crew-16"))).toBeNull();
+  await second.runJob("upcoming-launches");
   expect(second.feeds.requests).toEqual([]);
 });
 

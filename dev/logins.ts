@@ -1,6 +1,6 @@
-import { inventHandle } from "@skyglint/core/accounts/handles";
+import { inventHandle } from "@skyglint/core/account/handles";
 import type { Context } from "@skyglint/core/context";
-import { acceptRequest, sendRequest } from "@skyglint/core/orbit/requests";
+import { acceptRequest, sendRequest } from "@skyglint/core/friends/requests";
 import { claimHandle, selectUserByEmail, upsertUser } from "@skyglint/db/queries/users";
 import { createAuth } from "@skyglint/server/auth";
 

@@ -3,9 +3,9 @@ import { writeFileSync } from "node:fs";
 
 import source, { type CityData } from "city-timezones";
 
-import { type City, toSearchWords } from "../apps/native/src/lib/location/city-search";
+import { type City, toSearchWords } from "../apps/native/src/lib/places/city-search";
 
-const OUTPUT = new URL("../apps/native/src/lib/location/cities.generated.json", import.meta.url);
+const OUTPUT = new URL("../apps/native/src/lib/places/cities.generated.json", import.meta.url);
 
 function nameRegion({ city, province, country }: CityData): string {
   // In a few provinces the source has a question mark in place of a letter.

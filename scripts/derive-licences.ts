@@ -1,7 +1,10 @@
 // Gathers the notices that must travel with the bundled assets: npx tsx scripts/derive-licences.ts
 import { readFileSync, writeFileSync } from "node:fs";
 
-const OUTPUT = new URL("../apps/native/src/lib/about/licences.generated.json", import.meta.url);
+const OUTPUT = new URL(
+  "../apps/native/src/components/about/licences.generated.json",
+  import.meta.url,
+);
 
 const FILES = {
   "d3-celestial": "d3-celestial/LICENSE",

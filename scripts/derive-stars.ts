@@ -5,7 +5,7 @@ import { createRequire } from "node:module";
 /** About what the eye sees from a suburb. */
 const FAINTEST_MAGNITUDE = 4.5;
 const FAINTEST_NAMED_MAGNITUDE = 3;
-const OUTPUT = new URL("../packages/astro/src/stars.generated.json", import.meta.url);
+const OUTPUT = new URL("../packages/astro/src/light/stars.generated.json", import.meta.url);
 
 type Position = [raDeg: number, decDeg: number];
 

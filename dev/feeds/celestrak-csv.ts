@@ -1,6 +1,6 @@
 import { stringify } from "csv-stringify/sync";
 
-import type { ObjectType } from "@skyglint/api/objects";
+import type { ObjectType } from "@skyglint/api/catalog/objects";
 
 import type { SampleObject } from "../sample/catalog";
 

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 import { Hono } from "hono";
 
-import { nameLaunchSite } from "@skyglint/api/launch-sites";
+import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
 
 import { listPastLaunches, type PastLaunch } from "../sample/launches/past";
 import { type FeedSource, readRecording } from "./source";

@@ -1,7 +1,7 @@
 import { Hono } from "hono";
 
-import { createOrbit, stateAt } from "@skyglint/astro/orbit";
-import { length, subtract } from "@skyglint/astro/vectors";
+import { length, subtract } from "@skyglint/astro/geometry/vectors";
+import { createOrbit, stateAt } from "@skyglint/astro/orbit/orbit";
 
 import type { SampleObject } from "../sample/catalog";
 import { formatApproaches, type SampleApproach } from "./celestrak-csv";

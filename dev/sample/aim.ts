@@ -1,9 +1,9 @@
-import type { CheckInClaim } from "@skyglint/api/check-ins";
-import type { ElementSet } from "@skyglint/api/objects";
-import type { GroundPoint } from "@skyglint/astro/ground";
-import { lookAt } from "@skyglint/astro/look";
-import { createOrbit } from "@skyglint/astro/orbit";
-import { scoringObserver } from "@skyglint/astro/scoring";
+import type { ElementSet } from "@skyglint/api/catalog/objects";
+import type { CheckInClaim } from "@skyglint/api/game/check-ins";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { scoringObserver } from "@skyglint/astro/pointing/scoring";
 
 export interface Attempt {
   id: string;

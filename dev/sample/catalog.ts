@@ -1,7 +1,7 @@
 import { range, sortBy } from "es-toolkit";
 
-import type { ObjectType } from "@skyglint/api/objects";
-import type { OrbitElements } from "@skyglint/astro/orbit";
+import type { ObjectType } from "@skyglint/api/catalog/objects";
+import type { OrbitElements } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { arrangeEncounters } from "./objects/encounters";

@@ -1,11 +1,11 @@
 import { range } from "es-toolkit";
 
-import type { CheckInClaim } from "@skyglint/api/check-ins";
-import type { ElementSet } from "@skyglint/api/objects";
-import type { GroundPoint } from "@skyglint/astro/ground";
-import { createOrbit } from "@skyglint/astro/orbit";
-import { findPasses } from "@skyglint/astro/passes";
-import { isOverhead, scoringObserver } from "@skyglint/astro/scoring";
+import type { ElementSet } from "@skyglint/api/catalog/objects";
+import type { CheckInClaim } from "@skyglint/api/game/check-ins";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { findPasses } from "@skyglint/astro/passes/passes";
+import { isOverhead, scoringObserver } from "@skyglint/astro/pointing/scoring";
 import { DAY_MS } from "@skyglint/astro/time";
 import { recordCheckIn } from "@skyglint/core/check-ins/record";
 import type { Context } from "@skyglint/core/context";

@@ -1,4 +1,4 @@
-import { type GroundPoint, moveOverGround } from "@skyglint/astro/ground";
+import { type GroundPoint, moveOverGround } from "@skyglint/astro/geometry/ground";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import type { Flight } from "../feeds/aircraft-reply";

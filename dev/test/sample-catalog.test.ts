@@ -1,11 +1,11 @@
 import { countBy, keyBy, pick, uniqBy } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { estimateDecay } from "@skyglint/astro/decay";
-import { groundPositionAt } from "@skyglint/astro/ground-position";
-import { createOrbit, isStale, stateAt } from "@skyglint/astro/orbit";
+import { length, subtract } from "@skyglint/astro/geometry/vectors";
+import { estimateDecay } from "@skyglint/astro/orbit/decay";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { createOrbit, isStale, stateAt } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
-import { length, subtract } from "@skyglint/astro/vectors";
 
 import { createSampleCatalog } from "../sample/catalog";
 

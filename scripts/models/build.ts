@@ -12,7 +12,7 @@ import {
 import { type BufferGeometry, Color } from "three";
 import { mergeGeometries, mergeVertices } from "three/addons/utils/BufferGeometryUtils.js";
 
-import type { ModelFile } from "@skyglint/api/models";
+import type { ModelFile } from "@skyglint/api/catalog/models";
 
 import { buildCubeSat } from "./cubesat";
 import { type Finish, FINISHES } from "./finishes";

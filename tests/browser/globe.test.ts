@@ -2,7 +2,7 @@ import { meanBy } from "es-toolkit";
 import { degreesToRadians, eciToEcf, geodeticToEcf, gstime, propagate } from "satellite.js";
 import { expect, test } from "vitest";
 
-import { createOrbit } from "@skyglint/astro/orbit";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { MIDDLE, pickColoured, readPixels } from "./pixels";

@@ -1,8 +1,8 @@
 import { maxBy, sum } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { lookAt } from "@skyglint/astro/look";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 
 import { createPlayer } from "../support/players";
 import { listLitChannels, MIDDLE, readPixels } from "./pixels";

@@ -5,7 +5,7 @@ import { parse } from "csv-parse/sync";
 import { median, partition } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { estimateDecay } from "@skyglint/astro/decay";
+import { estimateDecay } from "@skyglint/astro/orbit/decay";
 
 import { REFERENCE } from "./folders";
 

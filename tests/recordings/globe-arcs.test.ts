@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
-import { GLOBE_ARC_MS } from "@skyglint/astro/arcs";
-import { createOrbit, orbitShape } from "@skyglint/astro/orbit";
+import { GLOBE_ARC_MS } from "@skyglint/astro/orbit/arcs";
+import { createOrbit, orbitShape } from "@skyglint/astro/orbit/orbit";
 
 import { measureGlobeArcErrorKm } from "../support/globe-arc";
 import { ELEMENT_SETS } from "./recorded-orbits";

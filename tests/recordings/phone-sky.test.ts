@@ -9,9 +9,9 @@ import { findRow } from "@/lib/catalog/catalog";
 import { answerQuestion, askAbout } from "@/lib/sky/identify";
 import { hasDot, sightRow } from "@/lib/sky/sky";
 import { runToEnd } from "@/lib/slices";
-import { toCameraAxes } from "@skyglint/astro/pointing";
+import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
+import { toCameraAxes } from "@skyglint/astro/pointing/pointing";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
-import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
 
 import { makeSky, runSkyTo } from "../../apps/native/test/sky/builders";
 import { near } from "../support/near";

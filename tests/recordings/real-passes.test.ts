@@ -1,9 +1,9 @@
 import { expect, test } from "vitest";
 
-import { lookAt } from "@skyglint/astro/look";
-import { createOrbit } from "@skyglint/astro/orbit";
-import { findPasses } from "@skyglint/astro/passes";
-import { spreadTimes } from "@skyglint/astro/spans";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { findPasses } from "@skyglint/astro/passes/passes";
+import { spreadTimes } from "@skyglint/astro/passes/spans";
 
 import { nearPasses } from "../support/near";
 import { ELEMENT_SETS, orbitOf, readSkyfield } from "./recorded-orbits";

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 
-import { lookAt } from "@skyglint/astro/look";
-import { stateAt } from "@skyglint/astro/orbit";
-import { findInSky } from "@skyglint/astro/sky-queries";
-import { isSunlit } from "@skyglint/astro/sun";
+import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
+import { isSunlit } from "@skyglint/astro/light/sun";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { stateAt } from "@skyglint/astro/orbit/orbit";
+import { findInSky } from "@skyglint/astro/sky/sky-queries";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
-import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
 
 import {
   catchUpSky,

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { createOrbit } from "@skyglint/astro/orbit";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 import { parseElements } from "@skyglint/feeds/celestrak/elements";
 
 import { RECORDINGS, REFERENCE } from "./folders";

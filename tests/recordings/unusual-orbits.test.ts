@@ -1,12 +1,12 @@
 import { expect, test } from "vitest";
 
 import { findPassNear } from "@/lib/passes/identity";
-import { createOrbitUntilDecay, judgeOrbit } from "@skyglint/astro/decay";
-import { groundPositionAt } from "@skyglint/astro/ground-position";
-import { centreOfLocator } from "@skyglint/astro/locator";
-import { orbitShape, stateAt } from "@skyglint/astro/orbit";
-import { listPasses } from "@skyglint/astro/pass-list";
-import { findPasses } from "@skyglint/astro/passes";
+import { centreOfLocator } from "@skyglint/astro/geometry/locator";
+import { createOrbitUntilDecay, judgeOrbit } from "@skyglint/astro/orbit/decay";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
+import { listPasses } from "@skyglint/astro/passes/pass-list";
+import { findPasses } from "@skyglint/astro/passes/passes";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { ELEMENT_SETS, indexOf, orbitOf } from "./recorded-orbits";

@@ -4,7 +4,7 @@ import { join } from "node:path";
 
 import { expect, test } from "vitest";
 
-import { createOrbit, stateAt } from "@skyglint/astro/orbit";
+import { createOrbit, stateAt } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { near } from "../support/near";

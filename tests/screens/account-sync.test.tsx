@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { syncSavedItems } from "@/lib/account/sync";
-import { favouritesStore, setFavourite } from "@/lib/favourites";
-import { presetsStore, savePreset } from "@/lib/presets";
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { syncSavedItems } from "@/lib/account/saved-items";
+import { favouritesStore, setFavourite } from "@/lib/catalog/favourites";
+import { presetsStore, savePreset } from "@/lib/catalog/presets";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import {
   enterMailedCode,

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { without } from "es-toolkit";
 
-import { signIn, signOut } from "@/lib/session";
-import { checkInQueue } from "@/lib/spot/queue";
+import { signIn, signOut } from "@/lib/account/session";
+import { checkInQueue } from "@/lib/game/check-ins";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { enterMailedCode, SAMPLE_CATALOG, waitForSession } from "../support/app/account";

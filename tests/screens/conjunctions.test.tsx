@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { setFavourite } from "@/lib/favourites";
+import { setFavourite } from "@/lib/catalog/favourites";
 import { HOUR_MS } from "@skyglint/astro/time";
 
 import { predictApproaches } from "../support/app/approaches";

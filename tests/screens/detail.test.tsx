@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { favouritesStore } from "@/lib/favourites";
+import { favouritesStore } from "@/lib/catalog/favourites";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { openApp } from "../support/app/open-app";

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { favouritesStore, replaceFavourites } from "@/lib/favourites";
+import { favouritesStore, replaceFavourites } from "@/lib/catalog/favourites";
 
 import { fillIn } from "../support/app/account";
 import { openApp } from "../support/app/open-app";

@@ -4,12 +4,12 @@ import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { isPlainObject } from "es-toolkit";
 
-import { syncSavedItems } from "@/lib/account/sync";
-import { setFavourite } from "@/lib/favourites";
-import { presetsStore } from "@/lib/presets";
+import { syncSavedItems } from "@/lib/account/saved-items";
+import { setFavourite } from "@/lib/catalog/favourites";
+import { presetsStore } from "@/lib/catalog/presets";
+import { checkInQueue } from "@/lib/game/check-ins";
 import { downloadTransmitters, findSavedRadio } from "@/lib/radio/transmitters";
-import { checkInQueue } from "@/lib/spot/queue";
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { predictApproaches } from "../support/app/approaches";
 import { openApp } from "../support/app/open-app";

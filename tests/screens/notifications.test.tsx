@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
-import { setFavourite } from "@/lib/favourites";
+import { setFavourite } from "@/lib/catalog/favourites";
 
 import { predictApproaches } from "../support/app/approaches";
 import { openApp } from "../support/app/open-app";

@@ -5,7 +5,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
 import { unwrap } from "@/lib/api-error";
-import { BY_OFFSET } from "@/lib/paging";
+import { BY_OFFSET } from "@/lib/query-client";
 
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";

@@ -1,7 +1,7 @@
 // Expected times are Skyfield 1.54's, and are allowed 3 s either way.
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { setManualPlace } from "@/lib/place";
+import { setManualPlace } from "@/lib/places/place";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import {

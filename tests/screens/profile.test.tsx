@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { setFavourite } from "@/lib/favourites";
+import { setFavourite } from "@/lib/catalog/favourites";
+import { enqueue } from "@/lib/game/check-ins";
 import { settingsStore } from "@/lib/settings";
-import { enqueue } from "@/lib/spot/queue";
 
 import {
   askToBeFriends,

@@ -3,7 +3,7 @@ import { router, usePathname } from "expo-router";
 import { Platform } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { signIn } from "@/lib/session";
+import { signIn } from "@/lib/account/session";
 
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";

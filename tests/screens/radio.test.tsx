@@ -1,7 +1,7 @@
 // Expected frequencies are Skyfield 1.54's. Four decimals of a megahertz allow 50 Hz either way.
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { setFavourite } from "@/lib/favourites";
+import { setFavourite } from "@/lib/catalog/favourites";
 import { routeOfPass } from "@/lib/passes/identity";
 import { findSavedRadio } from "@/lib/radio/transmitters";
 

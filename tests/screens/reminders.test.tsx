@@ -3,7 +3,7 @@ import { range } from "es-toolkit";
 import { Platform } from "react-native";
 
 import { catalogStore } from "@/lib/catalog/store";
-import { MAX_REMINDERS, remindersStore } from "@/lib/reminders/store";
+import { MAX_REMINDERS, remindersStore } from "@/lib/passes/reminders";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { keepOnRealTime } from "@skyglint/dev-app/real-time-notifications";
 

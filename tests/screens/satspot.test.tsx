@@ -3,7 +3,7 @@ import { screen, within } from "@testing-library/react-native";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
 import { useSetting } from "@/hooks/use-setting";
-import { setManualPlace } from "@/lib/place";
+import { setManualPlace } from "@/lib/places/place";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { pressButton } from "../support/app/globe";

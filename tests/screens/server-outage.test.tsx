@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { signOut } from "@/lib/account/session";
 import { backoffStore } from "@/lib/backoff";
-import { setFavourite } from "@/lib/favourites";
-import { signOut } from "@/lib/session";
+import { setFavourite } from "@/lib/catalog/favourites";
 import { skyOptionsStore } from "@/lib/sky/options";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { changeFilters } from "@/lib/filters";
+import { changeFilters } from "@/lib/catalog/filters";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { pressButton } from "../support/app/globe";

@@ -4,8 +4,8 @@ import { Profiler } from "react";
 import { Platform } from "react-native";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
-import { setFavourite } from "@/lib/favourites";
-import { changeFilters } from "@/lib/filters";
+import { setFavourite } from "@/lib/catalog/favourites";
+import { changeFilters } from "@/lib/catalog/filters";
 import { settingsStore } from "@/lib/settings";
 import { MINUTE_MS } from "@skyglint/astro/time";
 

@@ -1,16 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
-import { filtersStore } from "@/lib/filters";
-import { tonightViewStore } from "@/lib/passes/tonight-view";
+import { filtersStore } from "@/lib/catalog/filters";
+import { remindersStore } from "@/lib/passes/reminders";
+import { tonightViewStore } from "@/lib/passes/tonight";
 import { findSavedRadio } from "@/lib/radio/transmitters";
-import { remindersStore } from "@/lib/reminders/store";
 import { settingsStore } from "@/lib/settings";
 import { skyOptionsStore } from "@/lib/sky/options";
 
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";
-// Phones hold exactly this, so it must never be edited. A release with a new format adds a file.
 import stored from "./stored-by-0.1.0.json";
+
+// Phones hold exactly this, so it must never be edited. A release with a new format adds a file.
 
 const server = serverForFile();
 

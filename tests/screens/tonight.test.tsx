@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { replaceFavourites } from "@/lib/favourites";
+import { replaceFavourites } from "@/lib/catalog/favourites";
 
 import { findPassRows, ISS, openAt, readLabel, SO_50 } from "../support/app/passes";
 import { serverForFile } from "../support/app/server";

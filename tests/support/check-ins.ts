@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { groundPositionAt } from "@skyglint/astro/ground-position";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 import { aimAt } from "@skyglint/dev/sample/aim";
 
 export const ISS = 25544;

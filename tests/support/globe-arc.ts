@@ -1,7 +1,7 @@
-import { ARC_FLOATS, GLOBE_ARC_MS, readArc, writeGlobeArc } from "@skyglint/astro/arcs";
-import { stateAt } from "@skyglint/astro/orbit";
+import { length, subtract } from "@skyglint/astro/geometry/vectors";
+import { ARC_FLOATS, GLOBE_ARC_MS, readArc, writeGlobeArc } from "@skyglint/astro/orbit/arcs";
+import { stateAt } from "@skyglint/astro/orbit/orbit";
 import { SECOND_MS } from "@skyglint/astro/time";
-import { length, subtract } from "@skyglint/astro/vectors";
 
 /** How far an arc strays from SGP4 where it is worst: at its ends and its middle. */
 export function measureGlobeArcErrorKm(orbit, originMs, startMs) {

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { checkIn, claimFor, GEOSTATIONARY, ISS } from "./check-ins";
 import { toOddJson } from "./odd-values";

@@ -1,10 +1,10 @@
-import { ARC_FLOATS, GLOBE_ARC_MS, writeGlobeArc } from "@skyglint/astro/arcs";
-import { createOrbitUntilDecay } from "@skyglint/astro/decay";
-import { lookAt } from "@skyglint/astro/look";
-import { findInSky } from "@skyglint/astro/sky-queries";
-import { advanceSky, createSkyTracker } from "@skyglint/astro/sky-tracker";
+import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
+import { ARC_FLOATS, GLOBE_ARC_MS, writeGlobeArc } from "@skyglint/astro/orbit/arcs";
+import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { findInSky } from "@skyglint/astro/sky/sky-queries";
+import { advanceSky, createSkyTracker } from "@skyglint/astro/sky/sky-tracker";
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
-import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
 
 const TOLERANCE_DEG = 0.03;
 

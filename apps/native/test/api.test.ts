@@ -2,9 +2,8 @@ import { readFile } from "node:fs/promises";
 
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { unwrap } from "@/lib/api-error";
-import { loadModel } from "@/lib/detail/model";
-import { isFinalRefusal } from "@/lib/final-refusal";
+import { isFinalRefusal, unwrap } from "@/lib/api-error";
+import { loadModel } from "@/lib/catalog/model";
 import { createApi } from "@/services/api";
 
 const UNREACHABLE = { name: "ApiError", refusal: null };

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createArcGeometry } from "@/components/gl/arc-geometry";
-import { ARC_FLOATS } from "@skyglint/astro/arcs";
+import { ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 
 test("no more points are drawn than have a style", () => {
   const { geometry } = createArcGeometry(

@@ -1,9 +1,18 @@
 import { expect, test } from "vitest";
 
-import { formatCompassName, formatCompassPoint, formatCoordinates } from "@/lib/format/directions";
-import { formatCountdown, formatDuration, formatRelative } from "@/lib/format/durations";
-import { formatCount, formatDegrees, formatDistance, formatSpeed } from "@/lib/format/numbers";
-import { createTimeFormat, UTC_FORMAT } from "@/lib/format/times";
+import {
+  formatCompassName,
+  formatCompassPoint,
+  formatCoordinates,
+  formatCount,
+  formatCountdown,
+  formatDegrees,
+  formatDistance,
+  formatDuration,
+  formatRelative,
+  formatSpeed,
+} from "@/lib/format";
+import { createTimeFormat, UTC_FORMAT } from "@/lib/time-format";
 
 const newYork = createTimeFormat({ timeZone: "America/New_York", uses24HourClock: false });
 

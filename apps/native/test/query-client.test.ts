@@ -2,9 +2,9 @@ import { MutationObserver } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { expect, onTestFinished, test, vi } from "vitest";
 
+import { signIn, signOut } from "@/lib/account/session";
 import { ApiError } from "@/lib/api-error";
 import { createPersistOptions, queryClientOf, refetchDelayMs } from "@/lib/query-client";
-import { signIn, signOut } from "@/lib/session";
 import { createApi } from "@/services/api";
 import { DAY_MS } from "@skyglint/astro/time";
 import { createMemoryStorage, createStandInSecrets } from "@skyglint/dev-app/stand-ins/storage";

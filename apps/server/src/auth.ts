@@ -7,9 +7,9 @@ import { betterAuth } from "better-auth/minimal";
 import { bearer } from "better-auth/plugins/bearer";
 import { z } from "zod";
 
-import { CODE_LENGTH } from "@skyglint/api/accounts";
+import { CODE_LENGTH } from "@skyglint/api/account/account";
 import { DAY_MS } from "@skyglint/astro/time";
-import type { Authenticator } from "@skyglint/core/accounts/authenticator";
+import type { Authenticator } from "@skyglint/core/account/authenticator";
 import type { Context } from "@skyglint/core/context";
 import { signedOut } from "@skyglint/core/refusal";
 import { sessions, users } from "@skyglint/db/schema/users";

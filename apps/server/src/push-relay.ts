@@ -4,7 +4,7 @@ import { uniq } from "es-toolkit";
 import type { Logger } from "pino";
 import { z } from "zod";
 
-import type { DeviceToken } from "@skyglint/api/notifications";
+import type { DeviceToken } from "@skyglint/api/notifications/notifications";
 import { SECOND_MS } from "@skyglint/astro/time";
 import type { PushGateway, PushOptions, PushPayload } from "@skyglint/core/push-gateway";
 import type { Database } from "@skyglint/db/client";

@@ -1,6 +1,6 @@
 // npm run remove-player -- ID
-import { PlayerChoice } from "@skyglint/api/orbit";
-import { removePlayer } from "@skyglint/core/accounts/deletion";
+import { PlayerChoice } from "@skyglint/api/friends";
+import { removePlayer } from "@skyglint/core/account/deletion";
 import { Refusal } from "@skyglint/core/refusal";
 import { closeDatabase, openDatabase } from "@skyglint/db/client";
 

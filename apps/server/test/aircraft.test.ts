@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { measureGroundDistanceKm, moveOverGround } from "@skyglint/astro/ground";
+import { measureGroundDistanceKm, moveOverGround } from "@skyglint/astro/geometry/ground";
 import { SECOND_MS } from "@skyglint/astro/time";
 import { createTrafficCache, findAircraft } from "@skyglint/core/aircraft";
 import { formatAircraftReply } from "@skyglint/dev/feeds/aircraft-reply";

@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, expect, test } from "vitest";
 
-import { CatalogReply, ElementsReply } from "@skyglint/api/catalog";
-import { SpaceObject } from "@skyglint/api/objects";
+import { CatalogReply, ElementsReply } from "@skyglint/api/catalog/catalog";
+import { SpaceObject } from "@skyglint/api/catalog/objects";
 import { replaceOtherNames } from "@skyglint/core/catalog/other-names";
 import { createSnapshotCache, getElementsSnapshot } from "@skyglint/core/catalog/snapshots";
 import { createHttpClient } from "@skyglint/tests/support/http";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, expect, test } from "vitest";
 
-import { Events } from "@skyglint/api/events";
+import { Events } from "@skyglint/api/events/events";
 import { TEST_NOW } from "@skyglint/tests/support/now";
 import { startTestServer } from "@skyglint/tests/support/server";
 

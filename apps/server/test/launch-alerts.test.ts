@@ -59,7 +59,7 @@ test("a hold that the check for liftoff finds shows on the launch's page", async
   const server = await startWithLaunch();
   answerRefresh(server, { status: "hold" });
   await server.announce(LIFTOFF_HOUR);
-  expect((await server.api.get(`/launches/${toLaunchId("Tidewatch 4")}`)).body.status).toBe("hold");
+  expect((await server.api.get(`/launches/${ID}`)).body.status).toBe("hold");
 });
 
 test("a launch scrubbed to the next day gets no liftoff", async () => {

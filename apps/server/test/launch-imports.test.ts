@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { DATE_PRECISIONS, isGoodToTheHour } from "@skyglint/api/launches";
+import { DATE_PRECISIONS, isGoodToTheHour } from "@skyglint/api/events/launches";
 import { listRecentLaunches, listUpcomingLaunches } from "@skyglint/core/launches/read";
 import { formatLaunchLog } from "@skyglint/dev/feeds/gcat";
 import { formatLibraryPage } from "@skyglint/dev/feeds/launch-library";

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 
-import { ModelFile } from "@skyglint/api/models";
+import { ModelFile } from "@skyglint/api/catalog/models";
 import { startTestServer } from "@skyglint/tests/support/server";
 
 const server = await startTestServer();

@@ -3,7 +3,7 @@ import { get } from "es-toolkit/compat";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { AircraftList } from "@skyglint/api/aircraft";
+import { AircraftList } from "@skyglint/api/sky";
 import { fetchAircraft } from "@skyglint/feeds/aircraft";
 import {
   listUsualSuspects,

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, expect, test } from "vitest";
 
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { checkIn, claimFor } from "@skyglint/tests/support/check-ins";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import {

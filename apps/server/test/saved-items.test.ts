@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { countBy, range } from "es-toolkit";
 import { afterAll, beforeEach, expect, test } from "vitest";
 
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
 import { TEST_NOW } from "@skyglint/tests/support/now";
 import { createPlayer } from "@skyglint/tests/support/players";

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 
-import { MAX_SUBSCRIBED_OBJECTS } from "@skyglint/api/subscriptions";
+import { MAX_SUBSCRIBED_OBJECTS } from "@skyglint/api/notifications/subscriptions";
 import { createPlayer } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
 

@@ -1,5 +1,5 @@
-import { placeStore } from "@/lib/place";
-import { signIn } from "@/lib/session";
+import { signIn } from "@/lib/account/session";
+import { placeStore } from "@/lib/places/place";
 import { changeSettings } from "@/lib/settings";
 import { createApi } from "@/services/api";
 import { type Clock, deviceClock } from "@/services/clock";

@@ -5,9 +5,9 @@ import Svg, { Defs, LinearGradient, Polygon, Rect, Stop } from "react-native-svg
 import { useStore } from "zustand";
 
 import type { Camera } from "@/services/camera";
-import { RAD_PER_DEG } from "@skyglint/astro/angles";
-import { createViewport, project, type Viewport } from "@skyglint/astro/projection";
-import { toDirection } from "@skyglint/astro/vectors";
+import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { toDirection } from "@skyglint/astro/geometry/vectors";
+import { createViewport, project, type Viewport } from "@skyglint/astro/pointing/projection";
 
 import { axesOfPose, type Pose, type StandInMotion } from "./motion";
 

@@ -2,15 +2,15 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Clock } from "@/services/clock";
 import type { Motion } from "@/services/motion";
-import { RAD_PER_DEG } from "@skyglint/astro/angles";
+import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { cross, type SkyPoint, toDirection } from "@skyglint/astro/geometry/vectors";
 import {
   type Attitude,
   type CameraAxes,
   type SensorPlatform,
   turnTowards,
-} from "@skyglint/astro/pointing";
+} from "@skyglint/astro/pointing/pointing";
 import { SECOND_MS } from "@skyglint/astro/time";
-import { cross, type SkyPoint, toDirection } from "@skyglint/astro/vectors";
 
 const READING_INTERVAL_MS = 20;
 

@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 
-import { DEG_PER_RAD, wrap360 } from "@skyglint/astro/angles";
-import { createViewport } from "@skyglint/astro/projection";
+import { DEG_PER_RAD, wrap360 } from "@skyglint/astro/geometry/angles";
+import { createViewport } from "@skyglint/astro/pointing/projection";
 
 import type { StandInMotion } from "./motion";
 

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 
-import { nameLaunchSite } from "@skyglint/api/launch-sites";
-import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/events/launches";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import type { LibraryLaunch } from "@skyglint/feeds/launch-library";
 

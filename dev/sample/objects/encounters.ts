@@ -1,10 +1,17 @@
 import { round } from "es-toolkit";
 
-import { DEG_PER_RAD } from "@skyglint/astro/angles";
-import type { State } from "@skyglint/astro/frames";
-import { createOrbit, stateAt } from "@skyglint/astro/orbit";
+import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
+import type { State } from "@skyglint/astro/geometry/frames";
+import {
+  cross,
+  dot,
+  length,
+  normalise,
+  scale,
+  type Vector,
+} from "@skyglint/astro/geometry/vectors";
+import { createOrbit, stateAt } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
-import { cross, dot, length, normalise, scale, type Vector } from "@skyglint/astro/vectors";
 
 import type { SampleElements, SampleObject } from "../catalog";
 import { DRAWN_AT_MS, toPublishedAngle } from "./orbits";

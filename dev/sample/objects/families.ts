@@ -1,4 +1,4 @@
-import type { ObjectType } from "@skyglint/api/objects";
+import type { ObjectType } from "@skyglint/api/catalog/objects";
 
 import type { OrbitShape } from "./orbits";
 

@@ -1,8 +1,8 @@
 import { round } from "es-toolkit";
 
-import { DEG_PER_RAD, TURN_RAD, wrap360 } from "@skyglint/astro/angles";
-import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "@skyglint/astro/earth";
-import { siderealRad } from "@skyglint/astro/frames";
+import { DEG_PER_RAD, TURN_RAD, wrap360 } from "@skyglint/astro/geometry/angles";
+import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
+import { siderealRad } from "@skyglint/astro/geometry/frames";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import type { SampleElements } from "../catalog";

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { ObjectSummary } from "./catalog/objects";
+import { LaunchId, LaunchSummary } from "./events/launches";
 import { Instant, integerParam, NextOffset, NoradId, PageQuery } from "./fields";
-import { LaunchId, LaunchSummary } from "./launches";
-import { ObjectSummary } from "./objects";
 
 export const NewsArticle = z
   .object({

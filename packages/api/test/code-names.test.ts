@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
-import { nameLaunchSite } from "../src/launch-sites";
-import { nameOwner } from "../src/owners";
+import { nameLaunchSite } from "../src/catalog/launch-sites";
+import { nameOwner } from "../src/catalog/owners";
 
 test("owner and site codes are spelled out", () => {
   expect([nameOwner("PRC"), nameLaunchSite("TYMSC")]).toEqual(["China", "Baikonur, Kazakhstan"]);

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { parseDesignator } from "../src/designators";
+import { parseDesignator } from "../src/catalog/designators";
 
 test.each([
   ["1998-067A", "1998-067", "A"],

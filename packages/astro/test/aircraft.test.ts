@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
-import { sightAircraft } from "@skyglint/astro/aircraft";
-import { angleBetweenDeg, toSkyPoint } from "@skyglint/astro/vectors";
+import { angleBetweenDeg, toSkyPoint } from "../src/geometry/vectors";
+import { sightAircraft } from "../src/sky/aircraft";
 
 const HOME = { latDeg: 52, lonDeg: 5, heightM: 0 };
 const FIFTY_KM_NORTH = { lat: 52.45, lon: 5, altM: 10_000, headingDeg: 90, groundSpeedMS: 250 };

@@ -2,9 +2,15 @@ import { expect, test } from "vitest";
 
 import { measureGlobeArcErrorKm } from "@skyglint/tests/support/globe-arc";
 
-import { ARC_FLOATS, GLOBE_ARC_MS, readArc, readArcSamples, writeGlobeArc } from "../src/arcs";
-import { stateAt } from "../src/orbit";
-import { spreadTimes } from "../src/spans";
+import {
+  ARC_FLOATS,
+  GLOBE_ARC_MS,
+  readArc,
+  readArcSamples,
+  writeGlobeArc,
+} from "../src/orbit/arcs";
+import { stateAt } from "../src/orbit/orbit";
+import { spreadTimes } from "../src/passes/spans";
 import { DAY_MS } from "../src/time";
 import { at, FALLING, ISS, MADE_UP_DAY, madeUpOrbit } from "./known-orbits";
 

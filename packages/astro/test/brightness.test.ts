@@ -1,12 +1,12 @@
 import { expect, test } from "vitest";
 
+import { toDirection } from "../src/geometry/vectors";
 import {
   estimateSatelliteMagnitude,
   extinctionMagnitude,
   limitingMagnitude,
   standardMagnitudeOf,
-} from "@skyglint/astro/brightness";
-import { toDirection } from "@skyglint/astro/vectors";
+} from "../src/light/brightness";
 
 const SUN_IN_THE_WEST = [-1, 0, 0];
 

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { createOrbitUntilDecay, estimateDecay, judgeOrbit } from "../src/decay";
-import { groundPositionAt } from "../src/ground-position";
-import { spreadTimes } from "../src/spans";
+import { createOrbitUntilDecay, estimateDecay, judgeOrbit } from "../src/orbit/decay";
+import { groundPositionAt } from "../src/orbit/ground-position";
+import { spreadTimes } from "../src/passes/spans";
 import { DAY_MS } from "../src/time";
 import { ISS } from "./known-orbits";
 

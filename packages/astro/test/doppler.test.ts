@@ -2,8 +2,8 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { listenHz, pairDownlinkHz, pairUplinkHz, sendHz } from "../src/doppler";
-import { lookAt } from "../src/look";
+import { listenHz, pairDownlinkHz, pairUplinkHz, sendHz } from "../src/orbit/doppler";
+import { lookAt } from "../src/orbit/look";
 import { at, RS_44, SO_50, UTRECHT } from "./known-orbits";
 
 const BANDS = {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { measureGroundDistanceKm, moveOverGround } from "../src/ground";
+import { measureGroundDistanceKm, moveOverGround } from "../src/geometry/ground";
 
 const DEGREE_KM = 111.195;
 

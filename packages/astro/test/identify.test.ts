@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
-import { rankLights } from "@skyglint/astro/identify";
-import { toDirection } from "@skyglint/astro/vectors";
+import { toDirection } from "../src/geometry/vectors";
+import { rankLights } from "../src/light/identify";
 
 /** Each light is `[azimuthDeg, elevationDeg, magnitude]`, and the aim is 30° up in the south. */
 function rank(lightsByName, aim = { azimuthDeg: 180, elevationDeg: 30 }) {

@@ -1,4 +1,4 @@
-import { createOrbit } from "../src/orbit";
+import { createOrbit } from "../src/orbit/orbit";
 import madeUp from "./fixtures/made-up-orbits.json";
 
 function toOrbit(

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { wrap180 } from "../src/angles";
-import { centreOfLocator, toLocator } from "../src/locator";
+import { wrap180 } from "../src/geometry/angles";
+import { centreOfLocator, toLocator } from "../src/geometry/locator";
 
 const within = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
 

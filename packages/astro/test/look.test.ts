@@ -2,11 +2,11 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { createSite, localOffsetKm, toLocalState, toTemeKm } from "../src/frames";
-import { lookAt } from "../src/look";
-import { stateAt } from "../src/orbit";
+import { createSite, localOffsetKm, toLocalState, toTemeKm } from "../src/geometry/frames";
+import { angleBetweenDeg, toDirection, toSkyPoint } from "../src/geometry/vectors";
+import { lookAt } from "../src/orbit/look";
+import { stateAt } from "../src/orbit/orbit";
 import { DAY_MS } from "../src/time";
-import { angleBetweenDeg, toDirection, toSkyPoint } from "../src/vectors";
 import { at, FALLING, ISS, MADE_UP, MADE_UP_DAY, UTRECHT } from "./known-orbits";
 
 test.each(MADE_UP)(

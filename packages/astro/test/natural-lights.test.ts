@@ -1,11 +1,11 @@
 import { Body, DefineStar, Equator, Horizon, Observer } from "astronomy-engine";
 import { expect, test } from "vitest";
 
-import { createSite, toLocalDirection } from "@skyglint/astro/frames";
-import { listNaturalLights } from "@skyglint/astro/natural-lights";
-import { listConstellationLines, listStars } from "@skyglint/astro/stars";
-import { sunDirectionTeme } from "@skyglint/astro/sun";
-import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
+import { createSite, toLocalDirection } from "../src/geometry/frames";
+import { angleBetweenDeg, toDirection } from "../src/geometry/vectors";
+import { listNaturalLights } from "../src/light/natural-lights";
+import { listConstellationLines, listStars } from "../src/light/stars";
+import { sunDirectionTeme } from "../src/light/sun";
 
 const HOME = { latDeg: 52, lonDeg: 5, heightM: 0 };
 const NOW_MS = Date.parse("2027-01-02T21:00:00Z");

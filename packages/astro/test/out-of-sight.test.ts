@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { createSite } from "../src/frames";
-import { lookAt } from "../src/look";
-import { createOrbit, semiMajorAxisKm } from "../src/orbit";
-import { timeOutOfSightMs } from "../src/out-of-sight";
-import { createRoughOrbit } from "../src/rough-orbit";
-import { spreadTimes } from "../src/spans";
+import { createSite } from "../src/geometry/frames";
+import { lookAt } from "../src/orbit/look";
+import { createOrbit, semiMajorAxisKm } from "../src/orbit/orbit";
+import { createRoughOrbit } from "../src/orbit/rough-orbit";
+import { timeOutOfSightMs } from "../src/passes/out-of-sight";
+import { spreadTimes } from "../src/passes/spans";
 import { DAY_MS, HOUR_MS } from "../src/time";
 import { at, ISS, UTRECHT } from "./known-orbits";
 

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { findNextPass, listPasses } from "../src/pass-list";
+import { findNextPass, listPasses } from "../src/passes/pass-list";
 import { DAY_MS } from "../src/time";
 import { at, FALLING, IO_117, ISS, madeUpOrbit, PASTO, SO_50, UTRECHT } from "./known-orbits";
 

@@ -2,9 +2,9 @@ import { expect, test } from "vitest";
 
 import { near, nearPasses } from "@skyglint/tests/support/near";
 
-import { lookAt } from "../src/look";
-import { createOrbit, stateAt } from "../src/orbit";
-import { findPasses, staysUp } from "../src/passes";
+import { lookAt } from "../src/orbit/look";
+import { createOrbit, stateAt } from "../src/orbit/orbit";
+import { findPasses, staysUp } from "../src/passes/passes";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../src/time";
 import {
   at,

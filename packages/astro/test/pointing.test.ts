@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 
-import { magneticDeclinationDeg } from "@skyglint/astro/declination";
-import { measureMisalignment, smoothAxes, toCameraAxes } from "@skyglint/astro/pointing";
-import { createViewport, project } from "@skyglint/astro/projection";
-import { angleBetweenDeg, dot, length, toDirection, toSkyPoint } from "@skyglint/astro/vectors";
 import { axesOfPose, toAttitude } from "@skyglint/dev-app/stand-ins/motion";
 
+import { angleBetweenDeg, dot, length, toDirection, toSkyPoint } from "../src/geometry/vectors";
+import { magneticDeclinationDeg } from "../src/pointing/declination";
+import { measureMisalignment, smoothAxes, toCameraAxes } from "../src/pointing/pointing";
+import { createViewport, project } from "../src/pointing/projection";
 // Sensor readings for known poses, modelled from expo-sensors' source.
 import {
   declinationCases,

@@ -1,13 +1,13 @@
 import { expect, test } from "vitest";
 
+import { angleBetweenDeg, toDirection } from "../src/geometry/vectors";
 import {
   createViewport,
   placeEdgeArrow,
   project,
   unproject,
   verticalFieldDeg,
-} from "@skyglint/astro/projection";
-import { angleBetweenDeg, toDirection } from "@skyglint/astro/vectors";
+} from "../src/pointing/projection";
 
 const PHONE = createViewport(390, 844);
 const FACING_NORTH = { right: [1, 0, 0], up: [0, 0, 1], forward: [0, 1, 0] };

@@ -2,8 +2,14 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { lookAt } from "../src/look";
-import { isOverhead, pickMedianSample, pointsFor, scoreAim, scoringObserver } from "../src/scoring";
+import { lookAt } from "../src/orbit/look";
+import {
+  isOverhead,
+  pickMedianSample,
+  pointsFor,
+  scoreAim,
+  scoringObserver,
+} from "../src/pointing/scoring";
 import { at, SO_50, UTRECHT } from "./known-orbits";
 
 function aimAbove(time, offDeg) {

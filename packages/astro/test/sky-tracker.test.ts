@@ -8,10 +8,10 @@ import {
   trackSky,
 } from "@skyglint/tests/support/tracked-sky";
 
-import { groundPositionAt } from "../src/ground-position";
-import { findInSky, forEachInSky } from "../src/sky-queries";
-import { NONE } from "../src/sky-slots";
-import { advanceSky, createSkyTracker } from "../src/sky-tracker";
+import { groundPositionAt } from "../src/orbit/ground-position";
+import { findInSky, forEachInSky } from "../src/sky/sky-queries";
+import { NONE } from "../src/sky/sky-slots";
+import { advanceSky, createSkyTracker } from "../src/sky/sky-tracker";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../src/time";
 import { at, MADE_UP, MADE_UP_DAY, SO_50, UTRECHT } from "./known-orbits";
 

@@ -2,11 +2,11 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { stateAt } from "../src/orbit";
-import { findPasses } from "../src/passes";
+import { angleBetweenDeg } from "../src/geometry/vectors";
+import { stateAt } from "../src/orbit/orbit";
+import { traceGroundTrack, traceOrbitRing, traceSkyTrack } from "../src/orbit/tracks";
+import { findPasses } from "../src/passes/passes";
 import { DAY_MS } from "../src/time";
-import { traceGroundTrack, traceOrbitRing, traceSkyTrack } from "../src/tracks";
-import { angleBetweenDeg } from "../src/vectors";
 import { at, FALLING, ISS, madeUpOrbit, SO_50, UTRECHT } from "./known-orbits";
 
 const sidesDeg = (ring) => ring.slice(1).map((point, i) => angleBetweenDeg(point, ring[i]));

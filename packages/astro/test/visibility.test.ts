@@ -2,14 +2,14 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { lookAt } from "../src/look";
-import { createOrbit, stateAt } from "../src/orbit";
-import { findShadowTimes, findSighting, listVisiblePasses } from "../src/pass-light";
-import { listPasses, spanOfPass } from "../src/pass-list";
-import { spreadTimes } from "../src/spans";
-import { isSunlit, shadowClearanceKm, sunElevationDeg } from "../src/sun";
+import { isSunlit, shadowClearanceKm, sunElevationDeg } from "../src/light/sun";
+import { findDarkSpans, findVisibleSpans, isVisibleAt } from "../src/light/visibility";
+import { lookAt } from "../src/orbit/look";
+import { createOrbit, stateAt } from "../src/orbit/orbit";
+import { findShadowTimes, findSighting, listVisiblePasses } from "../src/passes/pass-light";
+import { listPasses, spanOfPass } from "../src/passes/pass-list";
+import { spreadTimes } from "../src/passes/spans";
 import { DAY_MS, SECOND_MS } from "../src/time";
-import { findDarkSpans, findVisibleSpans, isVisibleAt } from "../src/visibility";
 import { at, ISS, MADE_UP, MADE_UP_DAY, madeUpOrbit, SO_50, UTRECHT } from "./known-orbits";
 
 const { fromMs } = MADE_UP_DAY;

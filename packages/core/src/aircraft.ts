@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 
-import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/aircraft";
-import { type GroundPoint, measureGroundDistanceKm } from "@skyglint/astro/ground";
+import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/sky";
+import { type GroundPoint, measureGroundDistanceKm } from "@skyglint/astro/geometry/ground";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { fetchAircraft } from "@skyglint/feeds/aircraft";
 

@@ -1,9 +1,9 @@
 import { addHours } from "date-fns";
 import { pick } from "es-toolkit";
 
-import type { DecayPrediction } from "@skyglint/api/decays";
+import type { DecayPrediction } from "@skyglint/api/events/decays";
 import type { PageQuery } from "@skyglint/api/fields";
-import { estimateDecay } from "@skyglint/astro/decay";
+import { estimateDecay } from "@skyglint/astro/orbit/decay";
 import {
   type DecayRow,
   type NewPrediction,

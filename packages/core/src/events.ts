@@ -1,4 +1,4 @@
-import type { EventKind, Events, EventsQuery } from "@skyglint/api/events";
+import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
 import { selectFavourites } from "@skyglint/db/queries/favourites";
 
 import { listConjunctions } from "./conjunctions/read";

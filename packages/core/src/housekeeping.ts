@@ -4,8 +4,8 @@ import { deleteExpiredSessionsAndCodes } from "@skyglint/db/queries/users";
 import { pruneCatalog } from "./catalog/prune";
 import { pruneConjunctions } from "./conjunctions/import";
 import type { Context } from "./context";
+import { deleteLapsedRequests } from "./friends/requests";
 import { pruneInboxes } from "./notifications/inbox";
-import { deleteLapsedRequests } from "./orbit/requests";
 
 export async function deleteExpiredRows(context: Context): Promise<void> {
   await deleteExpiredSessionsAndCodes(context.db);

@@ -1,8 +1,12 @@
 import { compact } from "es-toolkit";
 
 import type { PageQuery } from "@skyglint/api/fields";
-import type { Leaderboard, LeaderboardEntry, LeaderboardQuery } from "@skyglint/api/leaderboards";
-import type { Player } from "@skyglint/api/orbit";
+import type { Player } from "@skyglint/api/friends";
+import type {
+  Leaderboard,
+  LeaderboardEntry,
+  LeaderboardQuery,
+} from "@skyglint/api/game/leaderboards";
 import type { Database } from "@skyglint/db/client";
 import { selectFriends, selectPlayer } from "@skyglint/db/queries/players";
 import { selectRank } from "@skyglint/db/queries/score-tallies";

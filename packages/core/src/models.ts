@@ -1,5 +1,5 @@
-import type { ModelFile } from "@skyglint/api/models";
-import type { ObjectSummary } from "@skyglint/api/objects";
+import type { ModelFile } from "@skyglint/api/catalog/models";
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 
 /** By the catalog's own names. Each module of a station shows the whole station. */
 const MODELS_BY_NAME: [RegExp, ModelFile][] = [

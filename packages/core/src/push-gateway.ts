@@ -1,4 +1,4 @@
-import type { DeviceToken } from "@skyglint/api/notifications";
+import type { DeviceToken } from "@skyglint/api/notifications/notifications";
 
 export interface PushToken extends DeviceToken {
   /** The session on the phone, through which the token belongs to a user. */

@@ -1,7 +1,7 @@
 import { utc } from "@date-fns/utc";
 import { formatISO, startOfISOWeek } from "date-fns";
 
-import type { LeaderboardEntry } from "@skyglint/api/leaderboards";
+import type { LeaderboardEntry } from "@skyglint/api/game/leaderboards";
 import type { Executor } from "@skyglint/db/client";
 import { selectRank, tallyScoreMoves } from "@skyglint/db/queries/score-tallies";
 import { increaseScores, selectBoardPlayer } from "@skyglint/db/queries/scores";

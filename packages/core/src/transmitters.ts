@@ -1,4 +1,4 @@
-import { markInactive, type Transmitter } from "@skyglint/api/transmitters";
+import { markInactive, type Transmitter } from "@skyglint/api/radio";
 import {
   hasTransmitters,
   replaceTransmitters,

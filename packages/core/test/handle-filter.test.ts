@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { isHandleAllowed } from "../src/accounts/handle-filter";
+import { isHandleAllowed } from "../src/account/handle-filter";
 
 test.each([
   "FuckYou",

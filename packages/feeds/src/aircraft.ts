@@ -1,7 +1,7 @@
 import { isNil, round } from "es-toolkit";
 import { z } from "zod";
 
-import type { Aircraft } from "@skyglint/api/aircraft";
+import type { Aircraft } from "@skyglint/api/sky";
 
 import { downloadText, MEGABYTE } from "./download";
 import { FeedText, type Parsed, parseRows } from "./rows";

@@ -1,4 +1,4 @@
-import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/events/launches";
 
 /** What both GCAT and Launch Library say of a launch. */
 export interface LaunchFacts {

@@ -1,4 +1,4 @@
-import type { DatePrecision, LaunchStatus } from "@skyglint/api/launches";
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/events/launches";
 
 export const STATUS_BY_ID: Record<number, LaunchStatus> = {
   1: "go",

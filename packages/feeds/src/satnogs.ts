@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { NoradId } from "@skyglint/api/fields";
-import { type Transmitter, TRANSMITTER_STATUSES } from "@skyglint/api/transmitters";
+import { type Transmitter, TRANSMITTER_STATUSES } from "@skyglint/api/radio";
 
 import { downloadText, MEGABYTE } from "./download";
 import { FeedText, type Parsed } from "./rows";

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { sessionStore } from "@/lib/session";
+import { sessionStore } from "@/lib/account/session";
 import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
 
 import { earn } from "../check-ins";

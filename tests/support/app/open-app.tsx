@@ -4,8 +4,8 @@ import { act, render, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 
+import { signIn } from "@/lib/account/session";
 import { queryClientOf } from "@/lib/query-client";
-import { signIn } from "@/lib/session";
 import { changeSettings } from "@/lib/settings";
 import { toast, toastStore } from "@/lib/toast";
 import { Root } from "@/root";

@@ -4,9 +4,9 @@ import { getAnimatedStyle } from "react-native-reanimated";
 
 import { MAX_FONT_SCALE } from "@/lib/fonts";
 import { measureTag } from "@/lib/sky/label-placement";
-import { magneticDeclinationDeg } from "@skyglint/astro/declination";
-import { lookAt } from "@skyglint/astro/look";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { magneticDeclinationDeg } from "@skyglint/astro/pointing/declination";
 import { formatAircraftReply } from "@skyglint/dev/feeds/aircraft-reply";
 
 import { HOME } from "../check-ins";

@@ -10,8 +10,8 @@ import { useSavedItemsSync } from "@/hooks/use-saved-items-sync";
 import { useServerProbe } from "@/hooks/use-server-probe";
 import { useLocalTimeRefresh } from "@/hooks/use-time-format";
 import { useFavouritesRadioDownload } from "@/hooks/use-transmitters";
+import { finishSignOut } from "@/lib/account/session";
 import type { Route } from "@/lib/backoff";
-import { finishSignOut } from "@/lib/session";
 
 const SIGN_OUT_ROUTES: Route[] = ["/auth/sign-out"];
 

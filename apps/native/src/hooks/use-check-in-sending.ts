@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 
+import { sessionStore } from "@/lib/account/session";
 import type { Route } from "@/lib/backoff";
-import { formatCount } from "@/lib/format/numbers";
-import { sessionStore } from "@/lib/session";
-import { checkInQueue } from "@/lib/spot/queue";
-import { sendQueued } from "@/lib/spot/send";
+import { formatCount } from "@/lib/format";
+import { checkInQueue } from "@/lib/game/check-ins";
+import { sendQueued } from "@/lib/game/send";
 import { toast } from "@/lib/toast";
 import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";

@@ -9,12 +9,17 @@ import {
 import { useEffect } from "react";
 
 import { unwrap } from "@/lib/api-error";
-import { favouritesStore } from "@/lib/favourites";
-import { EVENTS_KEY, findListedConjunction, findListedDecay, startFromRow } from "@/lib/listed";
-import { BY_OFFSET } from "@/lib/paging";
-import type { Conjunction } from "@skyglint/api/conjunctions";
-import type { DecayPrediction } from "@skyglint/api/decays";
-import type { EventKind, Events, EventsQuery } from "@skyglint/api/events";
+import { favouritesStore } from "@/lib/catalog/favourites";
+import {
+  EVENTS_KEY,
+  findListedConjunction,
+  findListedDecay,
+  startFromRow,
+} from "@/lib/events/queries";
+import { BY_OFFSET } from "@/lib/query-client";
+import type { Conjunction } from "@skyglint/api/events/conjunctions";
+import type { DecayPrediction } from "@skyglint/api/events/decays";
+import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
 
 import { useServices } from "./use-services";
 

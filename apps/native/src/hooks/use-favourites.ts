@@ -1,4 +1,4 @@
-import { favouritesStore } from "@/lib/favourites";
+import { favouritesStore } from "@/lib/catalog/favourites";
 
 import { useAppStore } from "./use-app-store";
 

@@ -1,5 +1,5 @@
-import { filtersStore } from "@/lib/filters";
-import type { Filters } from "@skyglint/api/filters";
+import { filtersStore } from "@/lib/catalog/filters";
+import type { Filters } from "@skyglint/api/catalog/filters";
 
 import { useAppStore } from "./use-app-store";
 

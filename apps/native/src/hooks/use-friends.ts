@@ -6,11 +6,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { type OrbitAction, takeOrbitAction } from "@/lib/account/orbit-actions";
 import { describeError, isRefusal, unwrap } from "@/lib/api-error";
+import { type OrbitAction, takeOrbitAction } from "@/lib/friends/actions";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
-import type { OrbitLists, Player } from "@skyglint/api/orbit";
+import type { OrbitLists, Player } from "@skyglint/api/friends";
 
 import { useInFront } from "./use-in-front";
 import { useServices } from "./use-services";

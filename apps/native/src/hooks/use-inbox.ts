@@ -10,8 +10,8 @@ import {
 
 import { unwrap } from "@/lib/api-error";
 import type { Route } from "@/lib/backoff";
-import { BY_OFFSET } from "@/lib/paging";
-import type { Inbox, ReadMark } from "@skyglint/api/notifications";
+import { BY_OFFSET } from "@/lib/query-client";
+import type { Inbox, ReadMark } from "@skyglint/api/notifications/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useInFront } from "./use-in-front";

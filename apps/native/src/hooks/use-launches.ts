@@ -7,9 +7,9 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrap } from "@/lib/api-error";
-import { findListedLaunch, LAUNCH_SEARCH_KEY, startFromRow } from "@/lib/listed";
-import { BY_OFFSET } from "@/lib/paging";
-import type { LaunchDetail, LaunchResults, LaunchSearch } from "@skyglint/api/launches";
+import { findListedLaunch, LAUNCH_SEARCH_KEY, startFromRow } from "@/lib/events/queries";
+import { BY_OFFSET } from "@/lib/query-client";
+import type { LaunchDetail, LaunchResults, LaunchSearch } from "@skyglint/api/events/launches";
 
 import { useCatalog } from "./use-catalog";
 import { useServices } from "./use-services";

@@ -7,9 +7,9 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrap } from "@/lib/api-error";
-import { BY_OFFSET } from "@/lib/paging";
-import type { Me } from "@skyglint/api/accounts";
-import { type CheckInHistory, MAX_CHECK_INS_PER_DAY } from "@skyglint/api/check-ins";
+import { BY_OFFSET } from "@/lib/query-client";
+import type { Me } from "@skyglint/api/account/account";
+import { type CheckInHistory, MAX_CHECK_INS_PER_DAY } from "@skyglint/api/game/check-ins";
 
 import { useServices } from "./use-services";
 import { useSession } from "./use-session";

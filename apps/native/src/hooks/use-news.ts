@@ -8,8 +8,8 @@ import {
 } from "@tanstack/react-query";
 
 import { unwrap } from "@/lib/api-error";
-import { findListedArticle, NEWS_KEY, startFromRow } from "@/lib/listed";
-import { BY_OFFSET } from "@/lib/paging";
+import { findListedArticle, NEWS_KEY, startFromRow } from "@/lib/events/queries";
+import { BY_OFFSET } from "@/lib/query-client";
 import type { NewsArticleDetail, NewsPage, NewsQuery } from "@skyglint/api/news";
 
 import { useCatalog } from "./use-catalog";

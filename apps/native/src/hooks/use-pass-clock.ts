@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
-import { type PassQuery, spanOfPass } from "@skyglint/astro/pass-list";
-import type { Pass } from "@skyglint/astro/passes";
+import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
+import type { Pass } from "@skyglint/astro/passes/passes";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { useClockValue } from "./use-now";

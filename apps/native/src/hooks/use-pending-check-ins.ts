@@ -1,4 +1,4 @@
-import { checkInQueue, type PendingCheckIn } from "@/lib/spot/queue";
+import { checkInQueue, type PendingCheckIn } from "@/lib/game/check-ins";
 
 import { useAppStore } from "./use-app-store";
 

@@ -1,6 +1,12 @@
 import { useCallback, useEffect } from "react";
 
-import { formatStaleAge, type Place, placeStore, refreshPlace, selectPlace } from "@/lib/place";
+import {
+  formatStaleAge,
+  type Place,
+  placeStore,
+  refreshPlace,
+  selectPlace,
+} from "@/lib/places/place";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useAppActive } from "./use-app-active";

@@ -1,5 +1,5 @@
-import { presetsStore } from "@/lib/presets";
-import type { FilterPreset } from "@skyglint/api/filters";
+import { presetsStore } from "@/lib/catalog/presets";
+import type { FilterPreset } from "@skyglint/api/catalog/filters";
 
 import { useAppStore } from "./use-app-store";
 

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
+import { sessionStore } from "@/lib/account/session";
 import type { Route } from "@/lib/backoff";
 import { uploadPushToken } from "@/lib/notifications/push-token";
-import { sessionStore } from "@/lib/session";
 
 import { useBackgroundSync } from "./use-polling";
 import { useServices } from "./use-services";

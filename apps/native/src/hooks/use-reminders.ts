@@ -1,12 +1,16 @@
 import { useEffect } from "react";
 
 import { catalogStore } from "@/lib/catalog/store";
-import { localTimeStore } from "@/lib/local-time";
 import type { Forecast } from "@/lib/passes/forecast";
-import { placeStore, selectPlace } from "@/lib/place";
-import { refreshReminders } from "@/lib/reminders/actions";
-import { findReminder, type Reminder, remindersStore } from "@/lib/reminders/store";
+import {
+  findReminder,
+  refreshReminders,
+  type Reminder,
+  remindersStore,
+} from "@/lib/passes/reminders";
+import { placeStore, selectPlace } from "@/lib/places/place";
 import { settingsStore } from "@/lib/settings";
+import { localTimeStore } from "@/lib/time-format";
 
 import { useAppStore } from "./use-app-store";
 import { useOnForeground } from "./use-on-foreground";

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { outboxStore } from "@/lib/account/outbox";
-import { followSession, SAVED_ITEMS_ROUTES, syncSavedItems } from "@/lib/account/sync";
+import { followSession, SAVED_ITEMS_ROUTES, syncSavedItems } from "@/lib/account/saved-items";
 import { toast } from "@/lib/toast";
 import { SECOND_MS } from "@skyglint/astro/time";
 

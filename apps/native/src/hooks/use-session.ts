@@ -1,4 +1,4 @@
-import { type Session, sessionStore } from "@/lib/session";
+import { type Session, sessionStore } from "@/lib/account/session";
 
 import { useAppStore } from "./use-app-store";
 

@@ -11,7 +11,7 @@ import {
   applyChanges,
   type Subscription,
   type SubscriptionChange,
-} from "@skyglint/api/subscriptions";
+} from "@skyglint/api/notifications/subscriptions";
 
 import { useServices } from "./use-services";
 import { useSession } from "./use-session";

@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 
-import { type TimeFormat, UTC_FORMAT } from "@/lib/format/times";
-import { localTimeStore, refreshLocalTime } from "@/lib/local-time";
+import { localTimeStore, refreshLocalTime, type TimeFormat, UTC_FORMAT } from "@/lib/time-format";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useAppStore } from "./use-app-store";

@@ -2,14 +2,14 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import type { Route } from "@/lib/backoff";
-import { favouritesStore } from "@/lib/favourites";
+import { favouritesStore } from "@/lib/catalog/favourites";
 import {
   downloadForFavourites,
   downloadTransmitters,
   findSavedRadio,
 } from "@/lib/radio/transmitters";
 import { orderForContacts } from "@/lib/radio/tuning";
-import type { Transmitter } from "@skyglint/api/transmitters";
+import type { Transmitter } from "@skyglint/api/radio";
 
 import { useBackgroundSync } from "./use-polling";
 import { useServices } from "./use-services";

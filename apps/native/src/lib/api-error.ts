@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { CrashReporter } from "@/services/crash-reporter";
 import { type ErrorCode, RefusalBody } from "@skyglint/api/errors";
 
-import { readRetryAfterMs } from "./backoff";
+import { isTransientStatus, readRetryAfterMs } from "./backoff";
 
 const UNREACHABLE = "Skyglint cannot reach its server. Check your connection and try again.";
 const UNEXPECTED = "Something went wrong. Try again in a moment.";
@@ -72,4 +72,10 @@ export function describeError(error: unknown): string {
 /** For work in the background, where a failed request is ordinary and anything else is a fault. */
 export function reportUnexpected(crashReporter: CrashReporter, error: unknown): void {
   if (!(error instanceof ApiError)) crashReporter.report(error);
+}
+
+/** Whether sending the request again, later or after signing in, would be no use. */
+export function isFinalRefusal(error: unknown): error is ApiError {
+  const status = error instanceof ApiError ? error.refusal?.status : undefined;
+  return status !== undefined && status !== 401 && !isTransientStatus(status);
 }

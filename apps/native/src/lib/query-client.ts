@@ -5,10 +5,10 @@ import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-cl
 import type { Services } from "@/services/services";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
+import { onAccountLeft, sessionStore } from "./account/session";
 import { ApiError, reportUnexpected } from "./api-error";
 import { isTransientStatus, retryDelayMs } from "./backoff";
 import { oncePerApp } from "./once-per-app";
-import { onAccountLeft, sessionStore } from "./session";
 
 const STORAGE_KEY = "queries";
 /** Long enough for a trip to a dark site with no signal. */
@@ -86,3 +86,10 @@ export function createPersistOptions(
     },
   };
 }
+
+/** Spread into `useInfiniteQuery` for any of the API's lists; `pageParam` is then the offset. */
+export const BY_OFFSET = {
+  initialPageParam: 0,
+  getNextPageParam: <Page extends { nextOffset: number | null }>(page: Page): number | null =>
+    page.nextOffset,
+};

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createRowFilter } from "@/lib/catalog/row-filter";
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { makeCatalog, NOW_MS } from "./builders";

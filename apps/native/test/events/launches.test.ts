@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { formatLaunchDate, isFirm } from "@/lib/events/launches";
-import { createTimeFormat } from "@/lib/format/times";
+import { createTimeFormat } from "@/lib/time-format";
 
 test.each([
   ["minute", "2027-03-01T00:30Z", "Feb 28, 2027, 7:30 PM"],

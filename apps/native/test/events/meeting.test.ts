@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { drawMeeting } from "@/lib/events/meeting";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 
 const EQUINOX_NOON_MS = Date.parse("2027-03-20T12:00Z");
 

@@ -1,6 +1,6 @@
 import { createDotStyler } from "@/lib/globe/dot-styles";
 import { advanceSwarm, createSwarm } from "@/lib/globe/swarm";
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";
 

@@ -3,8 +3,8 @@ import { expect, test } from "vitest";
 import { createCamera } from "@/lib/globe/camera";
 import { pickDot } from "@/lib/globe/pick";
 import { runToEnd } from "@/lib/slices";
-import { groundPositionAt } from "@skyglint/astro/ground-position";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 
 import { ISS_ELEMENTS, NOW_MS } from "../catalog/builders";
 import { makeSwarm } from "./builders";

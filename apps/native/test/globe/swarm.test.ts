@@ -3,10 +3,10 @@ import { expect, test } from "vitest";
 
 import { orbitAt } from "@/lib/catalog/catalog";
 import { advanceSwarm, listShownRows, swarmTimeS } from "@/lib/globe/swarm";
-import { readArc } from "@skyglint/astro/arcs";
-import { stateAt } from "@skyglint/astro/orbit";
+import { length, subtract } from "@skyglint/astro/geometry/vectors";
+import { readArc } from "@skyglint/astro/orbit/arcs";
+import { stateAt } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
-import { length, subtract } from "@skyglint/astro/vectors";
 
 import { NOW_MS } from "../catalog/builders";
 import { catchUp, makeEmptySwarm, makeStyler, makeSwarm } from "./builders";

@@ -1,4 +1,4 @@
-import { wrap360 } from "@skyglint/astro/angles";
+import { wrap360 } from "@skyglint/astro/geometry/angles";
 import { DAY_MS } from "@skyglint/astro/time";
 
 export const UTRECHT = { latDeg: 52, lonDeg: 5, heightM: 0 };

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { UTC_FORMAT } from "@/lib/format/times";
 import { createCalendarFile } from "@/lib/passes/calendar";
 import { findForecast } from "@/lib/passes/forecast";
+import { UTC_FORMAT } from "@/lib/time-format";
 
 import { makeCatalog } from "../catalog/builders";
 import { RISE_MS, SO_50_ELEMENTS, UTRECHT } from "./builders";

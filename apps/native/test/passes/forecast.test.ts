@@ -1,11 +1,10 @@
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { formatNextPass } from "@/lib/format/next-pass";
-import { describePass, formatPassLength } from "@/lib/format/passes";
-import { UTC_FORMAT } from "@/lib/format/times";
 import { findForecast, findSubject, forecastPasses } from "@/lib/passes/forecast";
+import { describePass, formatNextPass, formatPassLength } from "@/lib/passes/format";
 import { stageOfPass } from "@/lib/passes/stage";
+import { UTC_FORMAT } from "@/lib/time-format";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";

@@ -2,14 +2,14 @@ import { expect, test } from "vitest";
 
 import { catalogStore } from "@/lib/catalog/store";
 import { findForecast } from "@/lib/passes/forecast";
-import { setManualPlace } from "@/lib/place";
 import {
   cancelReminder,
   changeReminderLead,
   refreshReminders,
+  remindersStore,
   setReminder,
-} from "@/lib/reminders/actions";
-import { remindersStore } from "@/lib/reminders/store";
+} from "@/lib/passes/reminders";
+import { setManualPlace } from "@/lib/places/place";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { createStandInLocalization } from "@skyglint/dev-app/stand-ins/localization";
 import { createStandInNotifications } from "@skyglint/dev-app/stand-ins/notifications";

@@ -2,7 +2,7 @@ import { createDotStyler } from "@/lib/globe/dot-styles";
 import { createSky, restyleSky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
 import { runToEnd } from "@/lib/slices";
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
 
 import { makeCatalog } from "../catalog/builders";

@@ -3,8 +3,8 @@ import { expect, test } from "vitest";
 import { orbitAt } from "@/lib/catalog/catalog";
 import { askAbout } from "@/lib/sky/identify";
 import { sightRow } from "@/lib/sky/sky";
-import { groundPositionAt } from "@skyglint/astro/ground-position";
-import { sunElevationDeg } from "@skyglint/astro/sun";
+import { sunElevationDeg } from "@skyglint/astro/light/sun";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import { makeCatalog } from "../catalog/builders";

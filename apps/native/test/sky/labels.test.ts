@@ -7,8 +7,8 @@ import { chooseLabels, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
 import { outlineLabel, placeLabel } from "@/lib/sky/label-placement";
 import { findTappedId } from "@/lib/sky/markers";
 import { listRowsNear } from "@/lib/sky/sky";
-import { createViewport } from "@skyglint/astro/projection";
-import { toDirection, toSkyPoint } from "@skyglint/astro/vectors";
+import { toDirection, toSkyPoint } from "@skyglint/astro/geometry/vectors";
+import { createViewport } from "@skyglint/astro/pointing/projection";
 import { axesOfPose } from "@skyglint/dev-app/stand-ins/motion";
 
 import { DUSK_MS, HOME, makeFullCatalog, makeSky, runSkyTo } from "./builders";

@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { followMotion, pointingStore } from "@/lib/sky/pointing";
 import { deviceClock } from "@/services/clock";
-import { angleBetweenDeg } from "@skyglint/astro/vectors";
+import { angleBetweenDeg } from "@skyglint/astro/geometry/vectors";
 import { createStandInMotion } from "@skyglint/dev-app/stand-ins/motion";
 
 function readAxes(rollDeg, screenRotationDeg) {

@@ -6,7 +6,7 @@ import { createSwarm } from "@/lib/globe/swarm";
 import { listReferences } from "@/lib/sky/align";
 import { createSky, hasDot, listRowsNear } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
-import { groundPositionAt } from "@skyglint/astro/ground-position";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
 
 import { makeCatalog } from "../catalog/builders";
 import { catchUp, makeStyler } from "../globe/builders";

@@ -3,7 +3,7 @@ import { compress } from "hono/compress";
 import { routePath } from "hono/route";
 import { secureHeaders } from "hono/secure-headers";
 
-import type { Authenticator } from "@skyglint/core/accounts/authenticator";
+import type { Authenticator } from "@skyglint/core/account/authenticator";
 import type { Context } from "@skyglint/core/context";
 import { Refusal } from "@skyglint/core/refusal";
 

@@ -3,7 +3,7 @@ import { OpenAPIHono } from "@hono/zod-openapi";
 import { z } from "zod";
 
 import { RefusalBody } from "@skyglint/api/errors";
-import type { Authenticator } from "@skyglint/core/accounts/authenticator";
+import type { Authenticator } from "@skyglint/core/account/authenticator";
 import type { Context } from "@skyglint/core/context";
 import { Refusal } from "@skyglint/core/refusal";
 

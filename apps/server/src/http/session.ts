@@ -1,7 +1,7 @@
 import type { RouteConfig } from "@hono/zod-openapi";
 import { createMiddleware } from "hono/factory";
 
-import type { Authenticator, Session } from "@skyglint/core/accounts/authenticator";
+import type { Authenticator, Session } from "@skyglint/core/account/authenticator";
 import { Refusal, signedOut } from "@skyglint/core/refusal";
 
 import type { AppEnv } from "./router";

@@ -1,6 +1,6 @@
 import { html } from "hono/html";
 
-import { CODE_LIFE_MINUTES } from "@skyglint/api/accounts";
+import { CODE_LIFE_MINUTES } from "@skyglint/api/account/account";
 
 import { type Html, renderPage } from "./layout";
 

@@ -1,6 +1,6 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { AircraftList, AircraftQuery } from "@skyglint/api/aircraft";
+import { AircraftList, AircraftQuery } from "@skyglint/api/sky";
 import { createTrafficCache, findAircraft } from "@skyglint/core/aircraft";
 
 import { createRouter, jsonReply, queryParams, type Router } from "../http/router";

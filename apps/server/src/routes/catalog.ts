@@ -2,7 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 import type { Context as RequestContext } from "hono";
 import { accepts } from "hono/accepts";
 
-import { CatalogQuery, CatalogReply, ElementsReply } from "@skyglint/api/catalog";
+import { CatalogQuery, CatalogReply, ElementsReply } from "@skyglint/api/catalog/catalog";
 import {
   createSnapshotCache,
   getCatalogSnapshot,

@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { CheckInClaim, CheckInHistory, CheckInResult } from "@skyglint/api/check-ins";
 import { PageQuery } from "@skyglint/api/fields";
+import { CheckInClaim, CheckInHistory, CheckInResult } from "@skyglint/api/game/check-ins";
 import { listCheckIns, recordCheckIn } from "@skyglint/core/check-ins/record";
 
 import { createRouter, jsonBody, jsonReply, queryParams, type Router } from "../http/router";

@@ -1,10 +1,10 @@
 import type { Context as RequestContext } from "hono";
 import type { z } from "zod";
 
-import { CodeAnswer, Email } from "@skyglint/api/accounts";
+import { CodeAnswer, Email } from "@skyglint/api/account/account";
 import { STATUS_BY_ERROR_CODE } from "@skyglint/api/errors";
-import { mailCode } from "@skyglint/core/accounts/codes";
-import { deleteAccountByCode } from "@skyglint/core/accounts/deletion";
+import { mailCode } from "@skyglint/core/account/codes";
+import { deleteAccountByCode } from "@skyglint/core/account/deletion";
 import { Refusal } from "@skyglint/core/refusal";
 
 import { createRouter, type Router } from "../http/router";

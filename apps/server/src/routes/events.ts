@@ -1,8 +1,8 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { Conjunction, ConjunctionParams } from "@skyglint/api/conjunctions";
-import { DecayPrediction } from "@skyglint/api/decays";
-import { Events, EventsQuery } from "@skyglint/api/events";
+import { Conjunction, ConjunctionParams } from "@skyglint/api/events/conjunctions";
+import { DecayPrediction } from "@skyglint/api/events/decays";
+import { Events, EventsQuery } from "@skyglint/api/events/events";
 import { ObjectParams } from "@skyglint/api/fields";
 import { getConjunction } from "@skyglint/core/conjunctions/read";
 import { getDecay } from "@skyglint/core/decays";

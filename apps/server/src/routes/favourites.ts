@@ -1,6 +1,6 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { FavouriteList, FavouriteParams } from "@skyglint/api/saved";
+import { FavouriteList, FavouriteParams } from "@skyglint/api/account/saved-items";
 import { addFavourite, listFavourites, removeFavourite } from "@skyglint/core/saved/favourites";
 
 import { createRouter, EMPTY_REPLY, jsonReply, type Router } from "../http/router";

@@ -1,7 +1,12 @@
 import { createRoute } from "@hono/zod-openapi";
 
+import {
+  LaunchDetail,
+  LaunchParams,
+  LaunchResults,
+  LaunchSearch,
+} from "@skyglint/api/events/launches";
 import { PageQuery } from "@skyglint/api/fields";
-import { LaunchDetail, LaunchParams, LaunchResults, LaunchSearch } from "@skyglint/api/launches";
 import { getLaunch } from "@skyglint/core/launches/read";
 import { searchLaunches } from "@skyglint/core/launches/search";
 

@@ -1,6 +1,6 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { Leaderboard, LeaderboardQuery } from "@skyglint/api/leaderboards";
+import { Leaderboard, LeaderboardQuery } from "@skyglint/api/game/leaderboards";
 import { getLeaderboard } from "@skyglint/core/leaderboards";
 
 import { createRouter, jsonReply, queryParams, type Router } from "../http/router";

@@ -1,10 +1,10 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { HandleChange, Me } from "@skyglint/api/accounts";
-import { MergedItems, SavedItems } from "@skyglint/api/saved";
-import { deleteAccount } from "@skyglint/core/accounts/deletion";
-import { chooseHandle } from "@skyglint/core/accounts/handles";
-import { getProfile } from "@skyglint/core/accounts/profile";
+import { HandleChange, Me } from "@skyglint/api/account/account";
+import { MergedItems, SavedItems } from "@skyglint/api/account/saved-items";
+import { deleteAccount } from "@skyglint/core/account/deletion";
+import { chooseHandle } from "@skyglint/core/account/handles";
+import { getProfile } from "@skyglint/core/account/profile";
 import { mergeSavedItems } from "@skyglint/core/saved/merge";
 
 import { createRouter, EMPTY_REPLY, jsonBody, jsonReply, type Router } from "../http/router";

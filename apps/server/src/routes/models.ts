@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { createRoute } from "@hono/zod-openapi";
 import { etag } from "hono/etag";
 
-import { ModelParams } from "@skyglint/api/models";
+import { ModelParams } from "@skyglint/api/catalog/models";
 
 import { createRouter, REFUSED, type Router } from "../http/router";
 

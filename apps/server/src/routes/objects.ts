@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 
+import { SpaceObject } from "@skyglint/api/catalog/objects";
 import { ObjectParams } from "@skyglint/api/fields";
-import { SpaceObject } from "@skyglint/api/objects";
 import { getObject } from "@skyglint/core/catalog/objects";
 import type { Refreshes } from "@skyglint/core/descriptions/refresh";
 

@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { FilterPreset } from "@skyglint/api/filters";
-import { PresetList, PresetParams } from "@skyglint/api/saved";
+import { PresetList, PresetParams } from "@skyglint/api/account/saved-items";
+import { FilterPreset } from "@skyglint/api/catalog/filters";
 import { Refusal } from "@skyglint/core/refusal";
 import { listPresets, removePreset, savePreset } from "@skyglint/core/saved/presets";
 

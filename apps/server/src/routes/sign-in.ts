@@ -1,8 +1,8 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { CodeAnswer, CodeRequest, SignedIn } from "@skyglint/api/accounts";
-import { mailCode } from "@skyglint/core/accounts/codes";
-import { signIn, signOut } from "@skyglint/core/accounts/sign-in";
+import { CodeAnswer, CodeRequest, SignedIn } from "@skyglint/api/account/account";
+import { mailCode } from "@skyglint/core/account/codes";
+import { signIn, signOut } from "@skyglint/core/account/sign-in";
 
 import { createRouter, EMPTY_REPLY, jsonBody, jsonReply, type Router } from "../http/router";
 import { SIGNED_IN } from "../http/session";

@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 
 import { ObjectParams } from "@skyglint/api/fields";
-import { TransmitterList } from "@skyglint/api/transmitters";
+import { TransmitterList } from "@skyglint/api/radio";
 import { listTransmitters } from "@skyglint/core/transmitters";
 
 import { createRouter, jsonReply, type Router } from "../http/router";

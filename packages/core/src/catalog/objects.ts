@@ -1,6 +1,6 @@
 import { omit } from "es-toolkit";
 
-import type { SpaceObject } from "@skyglint/api/objects";
+import type { SpaceObject } from "@skyglint/api/catalog/objects";
 import { type ObjectRow, selectObject } from "@skyglint/db/queries/catalog";
 import { selectNewestElementSet } from "@skyglint/db/queries/element-sets";
 import { selectLaunchIdOfObject } from "@skyglint/db/queries/launch-objects";

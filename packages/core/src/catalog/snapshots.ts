@@ -4,7 +4,7 @@ import { gzip } from "node:zlib";
 
 import { LRUCache } from "lru-cache";
 
-import type { CatalogReply, ElementsReply } from "@skyglint/api/catalog";
+import type { CatalogReply, ElementsReply } from "@skyglint/api/catalog/catalog";
 import { SECOND_MS } from "@skyglint/astro/time";
 import {
   selectCatalogColumns,

@@ -1,7 +1,7 @@
 import { utc } from "@date-fns/utc";
 import { addDays, startOfDay } from "date-fns";
 
-import { MAX_CHECK_INS_PER_DAY } from "@skyglint/api/check-ins";
+import { MAX_CHECK_INS_PER_DAY } from "@skyglint/api/game/check-ins";
 import type { Executor } from "@skyglint/db/client";
 import { countCheckIns } from "@skyglint/db/queries/check-ins";
 

@@ -4,11 +4,16 @@ import {
   type CheckInClaim,
   MAX_CHECK_INS_PER_DAY,
   MAX_QUEUED_HOURS,
-} from "@skyglint/api/check-ins";
-import type { Observer } from "@skyglint/astro/frames";
-import { createOrbit, type Orbit } from "@skyglint/astro/orbit";
-import { staysUp } from "@skyglint/astro/passes";
-import { OVERHEAD_DEG, type Score, scoreAim, scoringObserver } from "@skyglint/astro/scoring";
+} from "@skyglint/api/game/check-ins";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { createOrbit, type Orbit } from "@skyglint/astro/orbit/orbit";
+import { staysUp } from "@skyglint/astro/passes/passes";
+import {
+  OVERHEAD_DEG,
+  type Score,
+  scoreAim,
+  scoringObserver,
+} from "@skyglint/astro/pointing/scoring";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import type { Executor } from "@skyglint/db/client";
 import { selectObject } from "@skyglint/db/queries/catalog";

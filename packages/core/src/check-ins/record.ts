@@ -1,10 +1,15 @@
-import type { CheckIn, CheckInClaim, CheckInHistory, CheckInResult } from "@skyglint/api/check-ins";
 import type { PageQuery } from "@skyglint/api/fields";
+import type {
+  CheckIn,
+  CheckInClaim,
+  CheckInHistory,
+  CheckInResult,
+} from "@skyglint/api/game/check-ins";
 import { MINUTE_MS } from "@skyglint/astro/time";
 import { insertCheckIn, selectCheckIn, selectCheckInHistory } from "@skyglint/db/queries/check-ins";
 
-import { withPlayersLocked } from "../accounts/lock";
-import { getProfile } from "../accounts/profile";
+import { withPlayersLocked } from "../account/lock";
+import { getProfile } from "../account/profile";
 import type { Context } from "../context";
 import { readPage } from "../paging";
 import { enforceRateLimit, type RateLimit } from "../rate-limits";

@@ -1,6 +1,6 @@
 import { omit } from "es-toolkit";
 
-import type { Conjunction, ListedConjunction } from "@skyglint/api/conjunctions";
+import type { Conjunction, ListedConjunction } from "@skyglint/api/events/conjunctions";
 import type { PageQuery } from "@skyglint/api/fields";
 import { selectHostIds } from "@skyglint/db/queries/catalog";
 import {

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-import type { ObjectDescription } from "@skyglint/api/descriptions";
-import type { ObjectSummary } from "@skyglint/api/objects";
+import type { ObjectDescription } from "@skyglint/api/catalog/descriptions";
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 import { type DescriptionRow, selectDescription } from "@skyglint/db/queries/descriptions";
 
 import type { Context } from "../context";

@@ -1,6 +1,6 @@
 import { memoize, uniqBy } from "es-toolkit";
 
-import { FLOWN_STATUSES } from "@skyglint/api/launches";
+import { FLOWN_STATUSES } from "@skyglint/api/events/launches";
 import { reviseStoredObjects } from "@skyglint/db/queries/catalog";
 import {
   lockLaunches,

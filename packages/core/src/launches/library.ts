@@ -1,6 +1,6 @@
 import { uniqBy } from "es-toolkit";
 
-import { PLANNED_STATUSES } from "@skyglint/api/launches";
+import { PLANNED_STATUSES } from "@skyglint/api/events/launches";
 import { HOUR_MS } from "@skyglint/astro/time";
 import {
   lockLaunches,

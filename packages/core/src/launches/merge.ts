@@ -1,7 +1,7 @@
 import { subMilliseconds } from "date-fns";
 import { minBy, sortBy } from "es-toolkit";
 
-import { FLOWN_STATUSES } from "@skyglint/api/launches";
+import { FLOWN_STATUSES } from "@skyglint/api/events/launches";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 import type { Executor } from "@skyglint/db/client";
 import {

@@ -1,8 +1,8 @@
 import { subMilliseconds } from "date-fns";
 import { compact, pick } from "es-toolkit";
 
+import type { Launch, LaunchDetail, LaunchSummary } from "@skyglint/api/events/launches";
 import type { PageQuery } from "@skyglint/api/fields";
-import type { Launch, LaunchDetail, LaunchSummary } from "@skyglint/api/launches";
 import { DAY_MS } from "@skyglint/astro/time";
 import { selectLaunchObjects, selectObjectIdsByPrefix } from "@skyglint/db/queries/launch-objects";
 import {

@@ -1,6 +1,6 @@
 import { differenceInMinutes } from "date-fns";
 
-import { isGoodToTheHour, type LaunchSummary } from "@skyglint/api/launches";
+import { isGoodToTheHour, type LaunchSummary } from "@skyglint/api/events/launches";
 import { HOUR_MS } from "@skyglint/astro/time";
 import { countUse } from "@skyglint/db/queries/rate-limits";
 import { fetchLibraryLaunch } from "@skyglint/feeds/launch-library";

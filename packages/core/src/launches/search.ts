@@ -1,5 +1,5 @@
-import { parseDesignator } from "@skyglint/api/designators";
-import type { LaunchResults, LaunchSearch } from "@skyglint/api/launches";
+import { parseDesignator } from "@skyglint/api/catalog/designators";
+import type { LaunchResults, LaunchSearch } from "@skyglint/api/events/launches";
 import { selectTruePrefix } from "@skyglint/db/queries/launch-objects";
 import {
   countMatchingLaunches,

@@ -1,7 +1,7 @@
 import { addHours, addSeconds } from "date-fns";
 import { chunk } from "es-toolkit";
 
-import type { AlertKind } from "@skyglint/api/subscriptions";
+import type { AlertKind } from "@skyglint/api/notifications/subscriptions";
 import { inBatches } from "@skyglint/db/bulk";
 import {
   deleteBackfills,

@@ -1,7 +1,7 @@
 import { subMilliseconds } from "date-fns";
 
 import type { PageQuery } from "@skyglint/api/fields";
-import type { Inbox, ReadMark } from "@skyglint/api/notifications";
+import type { Inbox, ReadMark } from "@skyglint/api/notifications/notifications";
 import { DAY_MS } from "@skyglint/astro/time";
 import { countUnread, selectInbox, updateAsRead } from "@skyglint/db/queries/inbox";
 import { deleteNoticesBefore } from "@skyglint/db/queries/notices";

@@ -1,6 +1,6 @@
 import { partition, sortBy } from "es-toolkit";
 
-import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications";
+import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications/notifications";
 import type { Push } from "@skyglint/db/queries/pushes";
 
 /** A warning and a liftoff. */

@@ -6,13 +6,13 @@ import {
   MAX_SUBSCRIBED_OBJECTS,
   type Subscription,
   type SubscriptionChange,
-} from "@skyglint/api/subscriptions";
+} from "@skyglint/api/notifications/subscriptions";
 import type { Executor } from "@skyglint/db/client";
 import { queueBackfill } from "@skyglint/db/queries/audiences";
 import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
 import { replaceSubscriptions, selectSubscriptions } from "@skyglint/db/queries/subscriptions";
 
-import { withPlayersLocked } from "../accounts/lock";
+import { withPlayersLocked } from "../account/lock";
 import type { Context } from "../context";
 import { noSuchObject, Refusal } from "../refusal";
 

@@ -1,6 +1,6 @@
 import { difference, intersection, uniq } from "es-toolkit";
 
-import { MAX_FAVOURITES } from "@skyglint/api/saved";
+import { MAX_FAVOURITES } from "@skyglint/api/account/saved-items";
 import { queueBackfill } from "@skyglint/db/queries/audiences";
 import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
 import {
@@ -9,7 +9,7 @@ import {
   selectFavourites,
 } from "@skyglint/db/queries/favourites";
 
-import { withPlayersLocked } from "../accounts/lock";
+import { withPlayersLocked } from "../account/lock";
 import type { Context } from "../context";
 import { noSuchObject, Refusal } from "../refusal";
 

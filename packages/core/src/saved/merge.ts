@@ -1,4 +1,4 @@
-import type { MergedItems, SavedItems } from "@skyglint/api/saved";
+import type { MergedItems, SavedItems } from "@skyglint/api/account/saved-items";
 
 import type { Context } from "../context";
 import { addFavourites, listFavourites } from "./favourites";

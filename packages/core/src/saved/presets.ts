@@ -5,10 +5,10 @@ import {
   isPresetNameTaken,
   MAX_PRESET_NAME_LENGTH,
   MAX_PRESETS,
-} from "@skyglint/api/filters";
+} from "@skyglint/api/catalog/filters";
 import { deletePreset, selectPresets, upsertPreset } from "@skyglint/db/queries/presets";
 
-import { withPlayersLocked } from "../accounts/lock";
+import { withPlayersLocked } from "../account/lock";
 import type { Context } from "../context";
 import { Refusal } from "../refusal";
 

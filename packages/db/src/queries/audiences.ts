@@ -1,7 +1,7 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
-import type { AlertKind } from "@skyglint/api/subscriptions";
+import type { AlertKind } from "@skyglint/api/notifications/subscriptions";
 
 import { isAmong } from "../bulk";
 import type { Executor } from "../client";

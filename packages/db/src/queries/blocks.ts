@@ -1,7 +1,7 @@
 import { and, eq, or, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Executor } from "../client";
-import { blocks } from "../schema/orbit";
+import { blocks } from "../schema/friends";
 
 /** Matches a block by either of the two against the other. */
 export function blockBetween(oneId: string, otherId: string | SQLWrapper): SQL | undefined {

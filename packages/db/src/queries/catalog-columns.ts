@@ -1,6 +1,6 @@
 import { and, type Column, eq, type GetColumnData, gt, type SQL, sql } from "drizzle-orm";
 
-import type { CatalogColumns, ElementColumns } from "@skyglint/api/catalog";
+import type { CatalogColumns, ElementColumns } from "@skyglint/api/catalog/catalog";
 
 import type { Executor } from "../client";
 import { elementSets, objects } from "../schema/catalog";

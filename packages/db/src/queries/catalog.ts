@@ -2,7 +2,7 @@ import { and, count, desc, eq, gte, inArray, isNotNull, ne, sql } from "drizzle-
 import { alias } from "drizzle-orm/pg-core";
 import { uniqBy } from "es-toolkit";
 
-import type { ObjectSummary } from "@skyglint/api/objects";
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 
 import { asRecordset, inBatches, isAmong, offeredValues } from "../bulk";
 import type { Executor } from "../client";

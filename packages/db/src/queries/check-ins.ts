@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, gte, lt, type SQL } from "drizzle-orm";
 
-import type { CheckIn } from "@skyglint/api/check-ins";
 import type { PageQuery } from "@skyglint/api/fields";
+import type { CheckIn } from "@skyglint/api/game/check-ins";
 
 import type { Executor } from "../client";
 import { objects } from "../schema/catalog";

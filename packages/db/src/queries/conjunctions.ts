@@ -1,8 +1,8 @@
 import { and, desc, eq, getTableColumns, gt, isNull, lt, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
-import type { ObjectSummary } from "@skyglint/api/objects";
 
 import { asRecordset, inBatches, isAmong, offeredValues } from "../bulk";
 import type { Executor } from "../client";

@@ -1,7 +1,7 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
-import { type ElementSet, ORBIT_FIELDS } from "@skyglint/api/objects";
+import { type ElementSet, ORBIT_FIELDS } from "@skyglint/api/catalog/objects";
 
 import { asRecordset, inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";

@@ -1,7 +1,7 @@
 import { and, desc, eq, exists, gte, inArray, sql } from "drizzle-orm";
 
 import type { PageQuery } from "@skyglint/api/fields";
-import type { FriendCheckIn } from "@skyglint/api/orbit";
+import type { FriendCheckIn } from "@skyglint/api/friends";
 
 import type { Executor } from "../client";
 import { objects } from "../schema/catalog";

@@ -1,7 +1,7 @@
 import { and, eq, gt, lte, ne, or, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Executor } from "../client";
-import { friendships } from "../schema/orbit";
+import { friendships } from "../schema/friends";
 
 export type Friendship = typeof friendships.$inferSelect;
 export type Direction = Pick<Friendship, "fromId" | "toId">;

@@ -1,7 +1,7 @@
 import { and, desc, eq, not, type SQL, sql } from "drizzle-orm";
 
 import type { PageQuery } from "@skyglint/api/fields";
-import type { Notification, ReadMark } from "@skyglint/api/notifications";
+import type { Notification, ReadMark } from "@skyglint/api/notifications/notifications";
 
 import type { Executor } from "../client";
 import { takeTurn } from "../locks";

@@ -1,6 +1,6 @@
 import { and, eq, gt, gte, inArray, isNotNull, lt, ne, not, or } from "drizzle-orm";
 
-import { FLOWN_STATUSES, type LaunchStatus } from "@skyglint/api/launches";
+import { FLOWN_STATUSES, type LaunchStatus } from "@skyglint/api/events/launches";
 
 import { asRecordset, inBatches, isAmong, offeredValues } from "../bulk";
 import type { Executor } from "../client";

@@ -1,9 +1,9 @@
 import { and, desc, eq, inArray, isNull, not, sql } from "drizzle-orm";
 import { QueryBuilder } from "drizzle-orm/pg-core";
 
-import type { Designator } from "@skyglint/api/designators";
+import type { Designator } from "@skyglint/api/catalog/designators";
+import type { LaunchObject } from "@skyglint/api/events/launches";
 import type { PageQuery } from "@skyglint/api/fields";
-import type { LaunchObject } from "@skyglint/api/launches";
 
 import type { Executor } from "../client";
 import { objects } from "../schema/catalog";

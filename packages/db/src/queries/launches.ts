@@ -15,8 +15,8 @@ import {
 } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { FLOWN_STATUSES, PLANNED_STATUSES } from "@skyglint/api/events/launches";
 import type { PageQuery } from "@skyglint/api/fields";
-import { FLOWN_STATUSES, PLANNED_STATUSES } from "@skyglint/api/launches";
 
 import type { Executor } from "../client";
 import { launches } from "../schema/launches";

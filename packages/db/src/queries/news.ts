@@ -1,7 +1,7 @@
 import { and, arrayContains, arrayOverlaps, desc, eq, gt, inArray } from "drizzle-orm";
 
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
-import type { ObjectSummary } from "@skyglint/api/objects";
 
 import { asRecordset, inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";

@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, lt, not, type SQL, sql } from "drizzle-orm";
 
-import type { AlertKind } from "@skyglint/api/subscriptions";
+import type { AlertKind } from "@skyglint/api/notifications/subscriptions";
 
 import { asRecordset, deleteInBatches, inBatches, isAmong } from "../bulk";
 import type { Executor } from "../client";

@@ -1,9 +1,9 @@
 import { and, eq, gt, inArray, ne, notExists, type SQL, sql } from "drizzle-orm";
 
-import type { Player } from "@skyglint/api/orbit";
+import type { Player } from "@skyglint/api/friends";
 
 import type { Executor } from "../client";
-import { blocks, friendships } from "../schema/orbit";
+import { blocks, friendships } from "../schema/friends";
 import { GLOBAL_BOARD, scores } from "../schema/scores";
 import { foldHandle, users } from "../schema/users";
 import { blockBetween } from "./blocks";

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns } from "drizzle-orm";
 import { omit } from "es-toolkit";
 
-import type { FilterPreset } from "@skyglint/api/filters";
+import type { FilterPreset } from "@skyglint/api/catalog/filters";
 
 import type { Executor } from "../client";
 import { presets } from "../schema/presets";

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, sql } from "drizzle-orm";
 import { groupBy } from "es-toolkit";
 
-import type { DeviceToken } from "@skyglint/api/notifications";
+import type { DeviceToken } from "@skyglint/api/notifications/notifications";
 
 import { isAmong } from "../bulk";
 import type { Executor } from "../client";

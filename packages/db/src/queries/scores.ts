@@ -1,7 +1,7 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 
 import type { PageQuery } from "@skyglint/api/fields";
-import type { Player } from "@skyglint/api/orbit";
+import type { Player } from "@skyglint/api/friends";
 
 import type { Executor } from "../client";
 import { scores } from "../schema/scores";

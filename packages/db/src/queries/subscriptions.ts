@@ -1,6 +1,6 @@
 import { and, eq, isNull, not, type SQL } from "drizzle-orm";
 
-import type { AlertKind, Subscription } from "@skyglint/api/subscriptions";
+import type { AlertKind, Subscription } from "@skyglint/api/notifications/subscriptions";
 
 import { isAmong } from "../bulk";
 import type { Executor } from "../client";

@@ -1,6 +1,6 @@
 import { desc, eq } from "drizzle-orm";
 
-import type { Transmitter } from "@skyglint/api/transmitters";
+import type { Transmitter } from "@skyglint/api/radio";
 
 import { asRecordset, inBatches } from "../bulk";
 import type { Executor } from "../client";

@@ -10,7 +10,7 @@ import {
   text,
 } from "drizzle-orm/pg-core";
 
-import { OBJECT_TYPES } from "@skyglint/api/objects";
+import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
 import { instant } from "../columns";
 

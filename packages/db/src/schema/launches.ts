@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text } from "drizzle-orm/pg-core";
 
-import { DATE_PRECISIONS, LAUNCH_STATUSES } from "@skyglint/api/launches";
+import { DATE_PRECISIONS, LAUNCH_STATUSES } from "@skyglint/api/events/launches";
 
 import { instant } from "../columns";
 

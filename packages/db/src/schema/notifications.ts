@@ -13,8 +13,8 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { PUSH_PLATFORMS } from "@skyglint/api/notifications";
-import { ALERT_KINDS } from "@skyglint/api/subscriptions";
+import { PUSH_PLATFORMS } from "@skyglint/api/notifications/notifications";
+import { ALERT_KINDS } from "@skyglint/api/notifications/subscriptions";
 
 import { instant } from "../columns";
 import { objects } from "./catalog";

@@ -1,6 +1,6 @@
 import { bigint, boolean, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
-import { OBJECT_TYPES } from "@skyglint/api/objects";
+import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
 import { userReference } from "./users";
 

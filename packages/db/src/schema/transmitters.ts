@@ -8,7 +8,7 @@ import {
   text,
 } from "drizzle-orm/pg-core";
 
-import { TRANSMITTER_STATUSES } from "@skyglint/api/transmitters";
+import { TRANSMITTER_STATUSES } from "@skyglint/api/radio";
 
 /** A transmitter can be known before its satellite is in the catalog. */
 export const transmitters = pgTable(

@@ -1,7 +1,7 @@
 import { groupBy } from "es-toolkit";
 import { z } from "zod";
 
-import type { LaunchStatus } from "@skyglint/api/launches";
+import type { LaunchStatus } from "@skyglint/api/events/launches";
 
 import { downloadText, MEGABYTE } from "../download";
 import type { LaunchFacts } from "../launch-facts";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { FiltersScreen } from "@/components/filters/filters-screen";
+import { FiltersScreen } from "@/components/catalog/filters-screen";
 
 export default function FiltersRoute(): ReactNode {
   return <FiltersScreen />;

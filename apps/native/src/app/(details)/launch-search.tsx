@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { LaunchSearchScreen } from "@/components/launch-search/launch-search-screen";
+import { LaunchSearchScreen } from "@/components/events/launch-search-screen";
 
 export default function LaunchSearchRoute(): ReactNode {
   return <LaunchSearchScreen />;

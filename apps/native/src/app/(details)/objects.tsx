@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ObjectsScreen } from "@/components/catalog/objects-screen";
+import { ObjectsScreen } from "@/components/globe/objects-screen";
 
 export default function ObjectsRoute(): ReactNode {
   return <ObjectsScreen />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { RemindersScreen } from "@/components/reminders/reminders-screen";
+import { RemindersScreen } from "@/components/passes/reminders-screen";
 
 export default function RemindersRoute(): ReactNode {
   return <RemindersScreen />;

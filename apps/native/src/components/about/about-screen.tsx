@@ -10,10 +10,10 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { Text } from "@/components/ui/text";
-import { BUNDLED_CREDITS, DATA_CREDITS } from "@/lib/about/credits";
 
 import { version } from "../../../package.json";
 import { CreditRow } from "./credit-row";
+import { BUNDLED_CREDITS, DATA_CREDITS } from "./credits";
 
 export function AboutScreen(): ReactNode {
   return (

@@ -7,8 +7,9 @@ import { Pressable } from "@/components/ui/pressable";
 import { SETTINGS_ROW } from "@/components/ui/settings-label";
 import { Text } from "@/components/ui/text";
 import { useOpenLink } from "@/hooks/use-open-link";
-import type { Credit } from "@/lib/about/credits";
 import { twMerge } from "@/lib/classes";
+
+import type { Credit } from "./credits";
 
 export function CreditRow({ name, contribution, terms, url }: Credit): ReactNode {
   const openLink = useOpenLink();

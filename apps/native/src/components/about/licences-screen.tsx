@@ -4,7 +4,8 @@ import type { ReactNode } from "react";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import licences from "@/lib/about/licences.generated.json";
+
+import licences from "./licences.generated.json";
 
 export function LicencesScreen(): ReactNode {
   return (

@@ -9,7 +9,8 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useServices } from "@/hooks/use-services";
-import { PRIVACY_STATEMENT } from "@/lib/about/privacy";
+
+import { PRIVACY_STATEMENT } from "./privacy";
 
 export function PrivacyScreen(): ReactNode {
   const { api } = useServices();

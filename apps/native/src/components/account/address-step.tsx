@@ -6,8 +6,8 @@ import { TextButton } from "@/components/ui/text-button";
 import { TextField } from "@/components/ui/text-field";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
-import { requestCode } from "@/lib/account/enter";
-import { Email } from "@skyglint/api/accounts";
+import { requestCode } from "@/lib/account/actions";
+import { Email } from "@skyglint/api/account/account";
 
 import { StepHeading } from "./step-heading";
 import { useFieldForm } from "./use-field-form";

@@ -7,8 +7,8 @@ import { TextButton } from "@/components/ui/text-button";
 import { TextField } from "@/components/ui/text-field";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useServices } from "@/hooks/use-services";
-import { redeemCode } from "@/lib/account/enter";
-import { CODE_LENGTH, CODE_LIFE_MINUTES, EmailCode, type Me } from "@skyglint/api/accounts";
+import { redeemCode } from "@/lib/account/actions";
+import { CODE_LENGTH, CODE_LIFE_MINUTES, EmailCode, type Me } from "@skyglint/api/account/account";
 
 import { ResendButton } from "./resend-button";
 import { StepHeading } from "./step-heading";

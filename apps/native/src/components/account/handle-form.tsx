@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { useServices } from "@/hooks/use-services";
-import { changeHandle } from "@/lib/account/enter";
-import { Handle, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from "@skyglint/api/accounts";
+import { changeHandle } from "@/lib/account/actions";
+import { Handle, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from "@skyglint/api/account/account";
 
 import { StepHeading } from "./step-heading";
 import { useFieldForm } from "./use-field-form";

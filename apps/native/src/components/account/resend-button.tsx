@@ -7,9 +7,9 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { useServices } from "@/hooks/use-services";
-import { requestCode } from "@/lib/account/enter";
+import { requestCode } from "@/lib/account/actions";
 import { describeError } from "@/lib/api-error";
-import { formatCountdown } from "@/lib/format/durations";
+import { formatCountdown } from "@/lib/format";
 import { toast } from "@/lib/toast";
 import { SECOND_MS } from "@skyglint/astro/time";
 

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 
-import { ObjectRow } from "@/components/objects/object-row";
 import { Hairline } from "@/components/ui/hairline";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useScrollProps } from "@/hooks/use-scroll-props";
 import { type Catalog, factsAt, hasOrbit } from "@/lib/catalog/catalog";
+
+import { ObjectRow } from "./object-row";
 
 interface CatalogListProps {
   catalog: Catalog;

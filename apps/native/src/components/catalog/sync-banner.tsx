@@ -9,7 +9,7 @@ import { useRetryAction } from "@/hooks/use-retry-action";
 import { useServices } from "@/hooks/use-services";
 import { type CatalogState, catalogStore } from "@/lib/catalog/store";
 import { syncCatalog } from "@/lib/catalog/sync";
-import { formatRelative } from "@/lib/format/durations";
+import { formatRelative } from "@/lib/format";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 function describeTrouble({ failure, isSlow }: CatalogState): string | null {

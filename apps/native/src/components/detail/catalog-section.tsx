@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { Section } from "@/components/ui/section";
-import type { KnownObject } from "@/lib/detail/known-object";
-import { formatNumber, UNKNOWN } from "@/lib/format/numbers";
-import { UTC_FORMAT } from "@/lib/format/times";
-import { nameLaunchSite } from "@skyglint/api/launch-sites";
+import type { KnownObject } from "@/lib/catalog/object-detail";
+import { formatNumber, UNKNOWN } from "@/lib/format";
+import { UTC_FORMAT } from "@/lib/time-format";
+import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
 
 function formatArea(areaM2: number | null): string {
   return areaM2 === null ? UNKNOWN : `${formatNumber(areaM2, areaM2 < 1 ? 4 : 1)} m²`;

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
-import type { KnownObject } from "@/lib/detail/known-object";
-import { summariseObject } from "@/lib/detail/summary";
+import { summariseObject } from "@/lib/catalog/describe-object";
+import type { KnownObject } from "@/lib/catalog/object-detail";
 
 import { CreditLink } from "./credit-link";
 

@@ -2,15 +2,16 @@ import { Stack } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 import { ScrollView, View } from "react-native";
 
+import { FavouriteButton } from "@/components/catalog/favourite-button";
+import { useOrbit } from "@/components/catalog/use-orbit";
 import { RelatedNews } from "@/components/news/related-news";
 import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
-import { FavouriteButton } from "@/components/objects/favourite-button";
-import { useOrbit } from "@/components/objects/use-orbit";
+import { PassesSection } from "@/components/passes/passes-section";
 import { RadioSection } from "@/components/radio/radio-section";
 import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-failure";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { useScrollProps } from "@/hooks/use-scroll-props";
-import { applyOrbitStatus, isDown, type KnownObject } from "@/lib/detail/known-object";
+import { applyOrbitStatus, isDown, type KnownObject } from "@/lib/catalog/object-detail";
 
 import { CatalogSection } from "./catalog-section";
 import { Description } from "./description";
@@ -18,7 +19,6 @@ import { Hero, HERO_HEIGHT } from "./hero";
 import { LaunchSection } from "./launch-section";
 import { ModelSection } from "./model-section";
 import { ElementsSection, OrbitSection } from "./orbit-section";
-import { PassesSection } from "./passes-section";
 import { useKnownObject } from "./use-known-object";
 import { Whereabouts } from "./whereabouts";
 

@@ -2,16 +2,16 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StaleBadge } from "@/components/objects/stale-badge";
-import { TypeDot } from "@/components/objects/type-dot";
+import { StaleBadge } from "@/components/catalog/stale-badge";
+import { TypeDot } from "@/components/catalog/type-dot";
 import { Badge } from "@/components/ui/badge";
 import { Picture } from "@/components/ui/picture";
 import { Text } from "@/components/ui/text";
 import { useColour } from "@/hooks/use-colours";
 import { usePictureUrl } from "@/hooks/use-picture-url";
-import type { KnownObject } from "@/lib/detail/known-object";
-import { TYPE_LABELS } from "@/lib/object-types";
-import { nameOwner } from "@skyglint/api/owners";
+import { TYPE_LABELS } from "@/lib/catalog/describe-object";
+import type { KnownObject } from "@/lib/catalog/object-detail";
+import { nameOwner } from "@skyglint/api/catalog/owners";
 
 import { CreditLink } from "./credit-link";
 import { OrbitDrawing } from "./orbit-drawing";

@@ -2,18 +2,17 @@ import IconRocket from "@tabler/icons-react-native/IconRocket";
 import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 
-import { ObjectRow } from "@/components/objects/object-row";
+import { ObjectRow } from "@/components/catalog/object-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Section } from "@/components/ui/section";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useLaunch } from "@/hooks/use-launches";
-import type { KnownObject } from "@/lib/detail/known-object";
-import { findCachedMates } from "@/lib/detail/launch-mates";
-import { formatCount } from "@/lib/format/numbers";
-import { UTC_FORMAT } from "@/lib/format/times";
-import type { LaunchObject } from "@skyglint/api/launches";
+import { findCachedMates, type KnownObject } from "@/lib/catalog/object-detail";
+import { formatCount } from "@/lib/format";
+import { UTC_FORMAT } from "@/lib/time-format";
+import type { LaunchObject } from "@skyglint/api/events/launches";
 
 const TITLE = "On the same launch";
 const MOST_MATES = 5;

@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
-import { loadModel } from "@/lib/detail/model";
+import { loadModel } from "@/lib/catalog/model";
 
 import { ModelViewer } from "./model-viewer";
 

@@ -10,9 +10,8 @@ import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { createViewpoint, turn, type Viewpoint, zoom } from "@/lib/detail/viewpoint";
 
-import { ModelScene } from "./model-scene";
+import { createViewpoint, ModelScene, turn, type Viewpoint, zoom } from "./model-scene";
 
 const CAMERA = { fov: 35, near: 0.2, far: 7 };
 const SLOP_POINTS = 8;

@@ -6,9 +6,9 @@ import { Earth } from "@/components/drawing/earth";
 import { Sparkle } from "@/components/drawing/sparkle";
 import { Stars } from "@/components/drawing/stars";
 import { useColours } from "@/hooks/use-colours";
-import { type SketchedOrbit, sketchOrbit } from "@/lib/detail/orbit-sketch";
-import { formatPoints } from "@/lib/format/drawing";
-import type { ScreenPoint } from "@skyglint/astro/projection";
+import { type SketchedOrbit, sketchOrbit } from "@/lib/catalog/orbit-sketch";
+import { formatPoints } from "@/lib/format";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 const BOX = { width: 290, height: 196 };
 const UNKNOWN_ORBIT: SketchedOrbit = { meanMotion: 12, eccentricity: 0, inclination: 0 };

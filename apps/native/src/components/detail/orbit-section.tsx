@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { StaleBadge } from "@/components/objects/stale-badge";
+import { StaleBadge } from "@/components/catalog/stale-badge";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
-import { formatRelative } from "@/lib/format/durations";
-import { formatDegrees, formatDistance, formatNumber } from "@/lib/format/numbers";
-import { UTC_FORMAT } from "@/lib/format/times";
-import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit";
+import { formatDegrees, formatDistance, formatNumber, formatRelative } from "@/lib/format";
+import { UTC_FORMAT } from "@/lib/time-format";
+import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 function Term({ name, meaning, value }: Record<"name" | "meaning" | "value", string>): ReactNode {

@@ -3,11 +3,11 @@ import { useEffect, useMemo } from "react";
 
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useServices } from "@/hooks/use-services";
+import { combineKnowledge, type KnownObject } from "@/lib/catalog/object-detail";
+import { objectQuery } from "@/lib/catalog/queries";
 import { syncCatalog } from "@/lib/catalog/sync";
-import { combineKnowledge, type KnownObject } from "@/lib/detail/known-object";
-import { objectQuery } from "@/lib/object-query";
 import { refetchDelayMs } from "@/lib/query-client";
-import type { SpaceObject } from "@skyglint/api/objects";
+import type { SpaceObject } from "@skyglint/api/catalog/objects";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 const DESCRIPTION_WAIT_MS = 3 * SECOND_MS;

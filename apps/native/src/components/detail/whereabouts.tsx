@@ -3,18 +3,17 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { LiveFigures } from "@/components/objects/live-figures";
-import { NextPass } from "@/components/objects/next-pass";
+import { LiveFigures } from "@/components/catalog/live-figures";
+import { NextPass } from "@/components/passes/next-pass";
+import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useOpenTab } from "@/hooks/use-open-tab";
-import type { KnownObject } from "@/lib/detail/known-object";
-import { explainNoOrbit } from "@/lib/detail/summary";
-import type { Orbit } from "@skyglint/astro/orbit";
-
-import { FindInSkyButton } from "./find-in-sky-button";
+import { explainNoOrbit } from "@/lib/catalog/describe-object";
+import type { KnownObject } from "@/lib/catalog/object-detail";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
 
 function Tracking({ noradId, orbit }: { noradId: number; orbit: Orbit }): ReactNode {
   const openTab = useOpenTab();

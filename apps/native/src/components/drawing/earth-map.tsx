@@ -2,8 +2,8 @@ import { type ReactNode, useId, useMemo } from "react";
 import { Defs, Path, RadialGradient, Stop } from "react-native-svg";
 
 import { useColours } from "@/hooks/use-colours";
-import { viewEarthAbove } from "@/lib/earth-view";
-import type { GroundPoint } from "@skyglint/astro/ground";
+import { viewEarthAbove } from "@/lib/globe/earth-view";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 
 import { Sphere } from "./sphere";
 

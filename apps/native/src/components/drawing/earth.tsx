@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Ellipse, G, Path } from "react-native-svg";
 
 import { useColour } from "@/hooks/use-colours";
-import { AXIS_TILT_DEG, type OrbitSketch } from "@/lib/detail/orbit-sketch";
-import { RAD_PER_DEG } from "@skyglint/astro/angles";
+import { AXIS_TILT_DEG, type OrbitSketch } from "@/lib/catalog/orbit-sketch";
+import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 
 import { Sphere } from "./sphere";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
 import { useColour } from "@/hooks/use-colours";
-import type { ScreenPoint } from "@skyglint/astro/projection";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 export function Sparkle({ x, y, scale = 1 }: ScreenPoint & { scale?: number }): ReactNode {
   const glint = useColour("glint");

@@ -1,13 +1,13 @@
 import IconStar from "@tabler/icons-react-native/IconStar";
 import type { ReactNode } from "react";
 
-import { TypeDot } from "@/components/objects/type-dot";
+import { TypeDot } from "@/components/catalog/type-dot";
 import { Badge } from "@/components/ui/badge";
 import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { judgeConjunction } from "@/lib/events/conjunctions";
-import { formatDistance, formatSpeed } from "@/lib/format/numbers";
-import type { ListedConjunction } from "@skyglint/api/conjunctions";
+import { formatDistance, formatSpeed } from "@/lib/format";
+import type { ListedConjunction } from "@skyglint/api/events/conjunctions";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { EventName, EventRow } from "./event-row";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ObjectRow } from "@/components/objects/object-row";
+import { ObjectRow } from "@/components/catalog/object-row";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { SavedCopyBanner } from "@/components/ui/query-failure";
 import { QueryView } from "@/components/ui/query-view";
@@ -12,8 +12,8 @@ import { useConjunction } from "@/hooks/use-events";
 import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { describeConjunction, formatWorstCase, judgeConjunction } from "@/lib/events/conjunctions";
-import { formatDistance, formatSpeed } from "@/lib/format/numbers";
-import type { Conjunction } from "@skyglint/api/conjunctions";
+import { formatDistance, formatSpeed } from "@/lib/format";
+import type { Conjunction } from "@skyglint/api/events/conjunctions";
 
 import { EventHeading, findStatusLook, type StatusLook } from "./event-heading";
 import { MeetingPlace } from "./meeting-place";

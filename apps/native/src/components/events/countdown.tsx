@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
-import { formatCountdown, formatRelative } from "@/lib/format/durations";
+import { formatCountdown, formatRelative } from "@/lib/format";
 
 interface CountdownProps {
   date: string;

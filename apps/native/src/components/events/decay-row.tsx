@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { TypeDot } from "@/components/objects/type-dot";
+import { TypeDot } from "@/components/catalog/type-dot";
 import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
+import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { formatOutlook } from "@/lib/events/decays";
-import { formatDuration } from "@/lib/format/durations";
-import { toKnownType, TYPE_LABELS } from "@/lib/object-types";
-import type { DecayPrediction } from "@skyglint/api/decays";
+import { formatDuration } from "@/lib/format";
+import type { DecayPrediction } from "@skyglint/api/events/decays";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { EventName, EventRow } from "./event-row";

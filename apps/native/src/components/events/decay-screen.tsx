@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ObjectRow } from "@/components/objects/object-row";
+import { ObjectRow } from "@/components/catalog/object-row";
 import { Banner } from "@/components/ui/banner";
 import { SavedCopyBanner } from "@/components/ui/query-failure";
 import { QueryView } from "@/components/ui/query-view";
@@ -13,8 +13,8 @@ import { useDecay } from "@/hooks/use-events";
 import { useClockValue, useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { describeDecay, describeReach, formatOutlook, judgeDecay } from "@/lib/events/decays";
-import { formatDistance } from "@/lib/format/numbers";
-import type { DecayPrediction } from "@skyglint/api/decays";
+import { formatDistance } from "@/lib/format";
+import type { DecayPrediction } from "@skyglint/api/events/decays";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { DecayWindow } from "./decay-window";

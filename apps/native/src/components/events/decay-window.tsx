@@ -6,9 +6,9 @@ import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { spanOfWindow } from "@/lib/events/decays";
-import { formatDuration } from "@/lib/format/durations";
-import type { DecayPrediction } from "@skyglint/api/decays";
-import type { Span } from "@skyglint/astro/spans";
+import { formatDuration } from "@/lib/format";
+import type { DecayPrediction } from "@skyglint/api/events/decays";
+import type { Span } from "@skyglint/astro/passes/spans";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 /** The window as a band on a line of time, brightest around the best estimate at its middle. */

@@ -16,7 +16,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useEvents } from "@/hooks/use-events";
 import { isFirm } from "@/lib/events/launches";
-import type { EventKind, Events, EventsQuery } from "@skyglint/api/events";
+import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
 
 import { ConjunctionRow } from "./conjunction-row";
 import { DecayRow } from "./decay-row";

@@ -14,8 +14,8 @@ import { useSetting } from "@/hooks/use-setting";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { formatLaunchDate, isFirm } from "@/lib/events/launches";
-import { UTC_FORMAT } from "@/lib/format/times";
-import { isGoodToTheHour, type LaunchDetail } from "@skyglint/api/launches";
+import { UTC_FORMAT } from "@/lib/time-format";
+import { isGoodToTheHour, type LaunchDetail } from "@skyglint/api/events/launches";
 
 import { Countdown } from "./countdown";
 import { EventHeading, findStatusLook } from "./event-heading";

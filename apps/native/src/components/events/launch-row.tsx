@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatLaunchDate, isFirm } from "@/lib/events/launches";
-import { formatCount } from "@/lib/format/numbers";
-import type { TimeFormat } from "@/lib/format/times";
-import type { Launch } from "@skyglint/api/launches";
+import { formatCount } from "@/lib/format";
+import type { TimeFormat } from "@/lib/time-format";
+import type { Launch } from "@skyglint/api/events/launches";
 
 import { Countdown } from "./countdown";
 import { findStatusLook } from "./event-heading";

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { ObjectRow } from "@/components/objects/object-row";
+import { ObjectRow } from "@/components/catalog/object-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useLaunch } from "@/hooks/use-launches";
 import { explainNoObjects } from "@/lib/events/launches";
-import { formatCount } from "@/lib/format/numbers";
-import type { LaunchDetail, LaunchObject } from "@skyglint/api/launches";
+import { formatCount } from "@/lib/format";
+import type { LaunchDetail, LaunchObject } from "@skyglint/api/events/launches";
 
 import { LaunchOverview } from "./launch-overview";
 

@@ -1,4 +1,4 @@
-import type { LaunchStatus } from "@skyglint/api/launches";
+import type { LaunchStatus } from "@skyglint/api/events/launches";
 
 import type { StatusLook } from "./event-heading";
 

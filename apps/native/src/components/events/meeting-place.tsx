@@ -13,11 +13,9 @@ import {
   type MeetingDrawing,
   TRACK_REACH_MS,
 } from "@/lib/events/meeting";
-import { formatCoordinates } from "@/lib/format/directions";
-import { formatDuration } from "@/lib/format/durations";
-import { formatDistance } from "@/lib/format/numbers";
-import type { Conjunction } from "@skyglint/api/conjunctions";
-import { createOrbit } from "@skyglint/astro/orbit";
+import { formatCoordinates, formatDistance, formatDuration } from "@/lib/format";
+import type { Conjunction } from "@skyglint/api/events/conjunctions";
+import { createOrbit } from "@skyglint/astro/orbit/orbit";
 
 const HALO_RADIUS = DISC_RADIUS + 4;
 const VIEW_BOX = `${-HALO_RADIUS} ${-HALO_RADIUS} ${2 * HALO_RADIUS} ${2 * HALO_RADIUS}`;

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { formatLaunchDate } from "@/lib/events/launches";
-import type { Launch } from "@skyglint/api/launches";
+import type { Launch } from "@skyglint/api/events/launches";
 
 import { Countdown } from "./countdown";
 

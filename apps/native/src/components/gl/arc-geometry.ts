@@ -7,7 +7,7 @@ import {
   type TypedArray,
 } from "three";
 
-import { ARC_ATTRIBUTES, ARC_FLOATS } from "@skyglint/astro/arcs";
+import { ARC_ATTRIBUTES, ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 
 export interface ArcGeometry {
   geometry: BufferGeometry;

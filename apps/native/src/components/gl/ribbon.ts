@@ -1,6 +1,6 @@
 import { BufferGeometry, Float32BufferAttribute } from "three";
 
-import { subtract, type Vector } from "@skyglint/astro/vectors";
+import { subtract, type Vector } from "@skyglint/astro/geometry/vectors";
 
 /**
  * GL's own lines are one pixel wide on a phone, so a line is a ribbon that a shader spreads out.

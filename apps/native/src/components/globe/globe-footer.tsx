@@ -7,8 +7,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { TypeDot } from "@/components/catalog/type-dot";
 import { OVER_SCENE } from "@/components/gl/over-scene";
-import { TypeDot } from "@/components/objects/type-dot";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -16,11 +16,11 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { usePlaceLabel } from "@/hooks/use-place";
 import { useShownCount } from "@/hooks/use-swarm";
+import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { twMerge } from "@/lib/classes";
-import { formatCount } from "@/lib/format/numbers";
+import { formatCount } from "@/lib/format";
 import { zoom } from "@/lib/globe/camera";
-import { TYPE_LABELS } from "@/lib/object-types";
-import { OBJECT_TYPES } from "@skyglint/api/objects";
+import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
 import type { CameraControls } from "./use-globe-camera";
 

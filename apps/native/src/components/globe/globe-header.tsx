@@ -5,8 +5,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-banner";
-import { FilterBar } from "@/components/filters/filter-bar";
 import { OVER_SCENE } from "@/components/gl/over-scene";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";

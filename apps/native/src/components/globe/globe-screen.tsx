@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
-import { ObjectSheet } from "@/components/objects/object-sheet";
+import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useCatalog, useCatalogObject } from "@/hooks/use-catalog";
 import { useSelectedId } from "@/hooks/use-selection";

@@ -5,8 +5,8 @@ import { usePlace } from "@/hooks/use-place";
 import { useServices } from "@/hooks/use-services";
 import { createCamera, glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { viewOfHome } from "@/lib/globe/viewpoint";
-import { localTimeStore } from "@/lib/local-time";
 import { selectionStore } from "@/lib/selection";
+import { localTimeStore } from "@/lib/time-format";
 
 /** Centres the Earth in what the object sheet leaves of the screen. */
 const LIFT_OVER_SHEET = 0.14;

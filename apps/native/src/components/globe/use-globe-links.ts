@@ -8,7 +8,7 @@ import { showLaunch } from "@/lib/globe/shown-launch";
 import { viewOfObject } from "@/lib/globe/viewpoint";
 import { selectObject } from "@/lib/selection";
 import { toast } from "@/lib/toast";
-import { groundPositionAt } from "@skyglint/astro/ground-position";
+import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
 
 type GlobeParams = { focus?: string; launch?: string; objects?: string };
 

@@ -3,9 +3,9 @@ import { useAppStore } from "@/hooks/use-app-store";
 import { useFavourites } from "@/hooks/use-favourites";
 import { useFilters } from "@/hooks/use-filters";
 import { useServices } from "@/hooks/use-services";
-import { changeFilters } from "@/lib/filters";
+import { changeFilters } from "@/lib/catalog/filters";
 import { showLaunch, shownLaunchStore } from "@/lib/globe/shown-launch";
-import { NO_FILTERS } from "@skyglint/api/filters";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 interface Explanation {
   title: string;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { useUnreadCount } from "@/hooks/use-inbox";
-import { formatNumber } from "@/lib/format/numbers";
+import { formatNumber } from "@/lib/format";
 
 export function InboxButton(): ReactNode {
   const unread = useUnreadCount();

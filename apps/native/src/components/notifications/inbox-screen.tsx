@@ -15,7 +15,7 @@ import { useOpenNotification } from "@/hooks/use-open-notification";
 import { usePushPermission } from "@/hooks/use-push-permission";
 import { useSession } from "@/hooks/use-session";
 import { describeError } from "@/lib/api-error";
-import { formatNumber } from "@/lib/format/numbers";
+import { formatNumber } from "@/lib/format";
 
 import { AlertsSignIn } from "./alerts-sign-in";
 import { NotificationRow } from "./notification-row";

@@ -4,7 +4,7 @@ import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 
 import type { Glyph } from "@/components/ui/icon";
-import type { AlertKind } from "@skyglint/api/subscriptions";
+import type { AlertKind } from "@skyglint/api/notifications/subscriptions";
 
 export const KIND_ICONS: Record<AlertKind, Glyph> = {
   conjunction: IconArrowsCross,

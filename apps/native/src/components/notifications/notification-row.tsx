@@ -6,8 +6,8 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
-import { formatRelative } from "@/lib/format/durations";
-import type { Notification } from "@skyglint/api/notifications";
+import { formatRelative } from "@/lib/format";
+import type { Notification } from "@skyglint/api/notifications/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { KIND_ICONS } from "./kind-icons";

@@ -11,8 +11,8 @@ import { Text } from "@/components/ui/text";
 import { usePushPermission } from "@/hooks/use-push-permission";
 import { useSubscriptions } from "@/hooks/use-subscriptions";
 import { findChoice, toObjectChanges } from "@/lib/notifications/subscriptions";
-import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications";
-import { DEFAULT_SUBSCRIPTIONS as TOPICS } from "@skyglint/api/subscriptions";
+import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications/notifications";
+import { DEFAULT_SUBSCRIPTIONS as TOPICS } from "@skyglint/api/notifications/subscriptions";
 
 import { AlertsSignIn } from "./alerts-sign-in";
 import { KIND_ICONS } from "./kind-icons";

@@ -11,7 +11,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { isFollowed, listChosenObjects } from "@/lib/notifications/subscriptions";
-import type { Subscription } from "@skyglint/api/subscriptions";
+import type { Subscription } from "@skyglint/api/notifications/subscriptions";
 
 interface ObjectChoiceProps {
   noradId: number;

@@ -12,7 +12,7 @@ import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { useSubscriptions } from "@/hooks/use-subscriptions";
 import { isFollowed, toObjectChanges } from "@/lib/notifications/subscriptions";
-import { DEFAULT_SUBSCRIPTIONS } from "@skyglint/api/subscriptions";
+import { DEFAULT_SUBSCRIPTIONS } from "@skyglint/api/notifications/subscriptions";
 
 import { PermissionBanner } from "./permission-banner";
 

@@ -2,13 +2,13 @@ import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { LocationProblem } from "@/components/location/location-problem";
-import { useLocateDevice } from "@/components/location/use-locate-device";
+import { LocationProblem } from "@/components/places/location-problem";
+import { useLocateDevice } from "@/components/places/use-locate-device";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { usePlace } from "@/hooks/use-place";
-import { formatCoordinates } from "@/lib/format/directions";
-import type { Place } from "@/lib/place";
+import { formatCoordinates } from "@/lib/format";
+import type { Place } from "@/lib/places/place";
 
 import { PermissionStep } from "./permission-step";
 import { DomePicture } from "./pictures/dome-picture";

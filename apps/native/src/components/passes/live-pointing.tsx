@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { Fact } from "@/components/ui/facts";
 import { useNow } from "@/hooks/use-now";
-import { formatDegrees, formatDistance } from "@/lib/format/numbers";
-import { formatBearing } from "@/lib/format/passes";
+import { formatDegrees, formatDistance } from "@/lib/format";
 import { lookAtSubject, type Subject } from "@/lib/passes/forecast";
+import { formatBearing } from "@/lib/passes/format";
 
 /** Where to aim an antenna, or an eye, at this second. */
 export function LivePointing({ subject }: { subject: Subject }): ReactNode {

@@ -7,7 +7,7 @@ import { useSetting } from "@/hooks/use-setting";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import type { Subject } from "@/lib/passes/forecast";
 import { routeOfPass } from "@/lib/passes/identity";
-import { findNextPass, spanOfPass } from "@skyglint/astro/pass-list";
+import { findNextPass, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 /** The way on from a pass that is over. Shows nothing if there is no other in three days. */

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { formatCountdown, formatRelative } from "@/lib/format/durations";
-import { formatPassLength } from "@/lib/format/passes";
+import { formatCountdown, formatRelative } from "@/lib/format";
+import { formatPassLength } from "@/lib/passes/format";
 import { stageOfPass } from "@/lib/passes/stage";
-import type { Pass } from "@skyglint/astro/passes";
+import type { Pass } from "@skyglint/astro/passes/passes";
 
 function Headline({ pass, nowMs }: { pass: Pass; nowMs: number }): ReactNode {
   const stage = stageOfPass(pass, nowMs);

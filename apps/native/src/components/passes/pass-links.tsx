@@ -3,7 +3,6 @@ import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { RemindersRow } from "@/components/reminders/reminders-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { useServices } from "@/hooks/use-services";
@@ -11,6 +10,8 @@ import { useTimeFormat } from "@/hooks/use-time-format";
 import { createCalendarFile } from "@/lib/passes/calendar";
 import type { Forecast } from "@/lib/passes/forecast";
 import { toast } from "@/lib/toast";
+
+import { RemindersRow } from "./reminders-row";
 
 export function PassLinks({ forecast }: { forecast: Forecast }): ReactNode {
   const { clock, system } = useServices();

@@ -10,10 +10,9 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useReminder } from "@/hooks/use-reminders";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { formatCompassPoint } from "@/lib/format/directions";
-import { formatDegrees, UNKNOWN } from "@/lib/format/numbers";
-import { describePass, formatEnds, formatPassLength, rateSighting } from "@/lib/format/passes";
+import { formatCompassPoint, formatDegrees, UNKNOWN } from "@/lib/format";
 import type { Forecast } from "@/lib/passes/forecast";
+import { describePass, formatEnds, formatPassLength, rateSighting } from "@/lib/passes/format";
 import { routeOfPass } from "@/lib/passes/identity";
 
 import { PassThumbnail } from "./pass-thumbnail";

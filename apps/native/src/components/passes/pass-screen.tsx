@@ -5,10 +5,9 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
-import { FindInSkyButton } from "@/components/detail/find-in-sky-button";
-import { StalePlaceBanner } from "@/components/location/stale-place-banner";
+import { StalePlaceBanner } from "@/components/places/stale-place-banner";
 import { PassRadio } from "@/components/radio/pass-radio";
-import { RemindButton } from "@/components/reminders/remind-button";
+import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -22,7 +21,7 @@ import { useServices } from "@/hooks/use-services";
 import type { Forecast } from "@/lib/passes/forecast";
 import type { PassKey } from "@/lib/passes/identity";
 import { stageOfPass } from "@/lib/passes/stage";
-import { isStale } from "@skyglint/astro/orbit";
+import { isStale } from "@skyglint/astro/orbit/orbit";
 
 import { LivePointing } from "./live-pointing";
 import { NextPassButton } from "./next-pass-button";
@@ -31,6 +30,7 @@ import { PassLinks } from "./pass-links";
 import { PassTimetable } from "./pass-timetable";
 import { PlaceNeeded } from "./place-needed";
 import { PolarPlot } from "./polar-plot";
+import { RemindButton } from "./remind-button";
 
 function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
   const { clock, system } = useServices();

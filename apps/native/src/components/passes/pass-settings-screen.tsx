@@ -2,13 +2,13 @@ import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { RemindersRow } from "@/components/reminders/reminders-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { usePlaceLabel } from "@/hooks/use-place";
 
 import { PassSettings } from "./pass-settings";
+import { RemindersRow } from "./reminders-row";
 
 export function PassSettingsScreen(): ReactNode {
   const placeLabel = usePlaceLabel();

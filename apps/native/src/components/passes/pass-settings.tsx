@@ -7,7 +7,7 @@ import { SettingsSection } from "@/components/ui/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
-import { formatDegrees } from "@/lib/format/numbers";
+import { formatDegrees } from "@/lib/format";
 import { changeSettings } from "@/lib/settings";
 
 const PEAK_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((value) => ({

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { Circle, Polyline, Svg } from "react-native-svg";
 
 import { useColours } from "@/hooks/use-colours";
-import { formatPoints } from "@/lib/format/drawing";
+import { formatPoints } from "@/lib/format";
 import type { Forecast } from "@/lib/passes/forecast";
 import { tracePolar } from "@/lib/passes/polar";
-import { spanOfPass } from "@skyglint/astro/pass-list";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 
 const PLOT = { horizonRadius: 18, pointCount: 13 };
 

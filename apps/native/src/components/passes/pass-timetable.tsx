@@ -8,9 +8,9 @@ import { RowGroup } from "@/components/ui/row-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { formatDegrees, UNKNOWN } from "@/lib/format/numbers";
-import { describeLight, describeShadow, formatBearing, needsDates } from "@/lib/format/passes";
+import { formatDegrees, UNKNOWN } from "@/lib/format";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
+import { describeLight, describeShadow, formatBearing, needsDates } from "@/lib/passes/format";
 
 interface MomentProps {
   label: string;

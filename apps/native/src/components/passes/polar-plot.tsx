@@ -7,15 +7,13 @@ import { useColours } from "@/hooks/use-colours";
 import { useNow } from "@/hooks/use-now";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { FONTS } from "@/lib/fonts";
-import { formatCompassPoint } from "@/lib/format/directions";
-import { formatPoints } from "@/lib/format/drawing";
-import { formatDegrees } from "@/lib/format/numbers";
-import { describePass } from "@/lib/format/passes";
+import { formatCompassPoint, formatDegrees, formatPoints } from "@/lib/format";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
+import { describePass } from "@/lib/passes/format";
 import { toPolar, tracePolar } from "@/lib/passes/polar";
-import { DEG_PER_RAD } from "@skyglint/astro/angles";
-import { spanOfPass } from "@skyglint/astro/pass-list";
-import type { ScreenPoint } from "@skyglint/astro/projection";
+import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 const LAYER = {
   viewBox: "-144 -144 288 288",

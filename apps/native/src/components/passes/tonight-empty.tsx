@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { useAppStore } from "@/hooks/use-app-store";
 import { useFavourites } from "@/hooks/use-favourites";
 import { useServices } from "@/hooks/use-services";
-import { tonightViewStore } from "@/lib/passes/tonight-view";
+import { tonightViewStore } from "@/lib/passes/tonight";
 
 export function TonightEmpty(): ReactNode {
   const view = tonightViewStore(useServices());

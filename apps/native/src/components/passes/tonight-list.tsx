@@ -17,9 +17,8 @@ import { groupByDay } from "@/lib/passes/days";
 import { findBrightest, type Forecast, isBright } from "@/lib/passes/forecast";
 import { formatPassId } from "@/lib/passes/identity";
 import { dropEnded, stageOfPass } from "@/lib/passes/stage";
-import type { TonightKind } from "@/lib/passes/tonight";
-import { tonightViewStore } from "@/lib/passes/tonight-view";
-import { spanOfPass } from "@skyglint/astro/pass-list";
+import { type TonightKind, tonightViewStore } from "@/lib/passes/tonight";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { PassRow } from "./pass-row";

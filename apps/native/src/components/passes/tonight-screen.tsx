@@ -3,14 +3,14 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
-import { StalePlaceBanner } from "@/components/location/stale-place-banner";
+import { StalePlaceBanner } from "@/components/places/stale-place-banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useAppStore } from "@/hooks/use-app-store";
 import { useCatalog } from "@/hooks/use-catalog";
 import { usePlace } from "@/hooks/use-place";
 import { useServices } from "@/hooks/use-services";
-import { tonightViewStore } from "@/lib/passes/tonight-view";
+import { tonightViewStore } from "@/lib/passes/tonight";
 
 import { PlaceNeeded } from "./place-needed";
 import { TonightList } from "./tonight-list";

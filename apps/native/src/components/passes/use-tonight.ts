@@ -6,8 +6,8 @@ import type { Catalog } from "@/lib/catalog/catalog";
 import type { Forecast } from "@/lib/passes/forecast";
 import { searchTonight, type TonightKind } from "@/lib/passes/tonight";
 import { runInSlices } from "@/lib/slices";
-import type { Observer } from "@skyglint/astro/frames";
-import type { PassQuery } from "@skyglint/astro/pass-list";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import type { PassQuery } from "@skyglint/astro/passes/pass-list";
 
 export interface TonightSetting {
   catalog: Catalog;

@@ -13,9 +13,9 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useMe } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
-import { confirmDeletion, confirmSignOut, deleteAccount } from "@/lib/account/leave";
+import { confirmDeletion, confirmSignOut, deleteAccount } from "@/lib/account/actions";
+import { signOut } from "@/lib/account/session";
 import { describeError, isRefusal } from "@/lib/api-error";
-import { signOut } from "@/lib/session";
 import { toast } from "@/lib/toast";
 
 export function AccountSection(): ReactNode {

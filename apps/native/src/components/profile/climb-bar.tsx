@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { measureClimb } from "@/lib/account/milestones";
-import { formatNumber } from "@/lib/format/numbers";
+import { formatNumber } from "@/lib/format";
+import { measureClimb } from "@/lib/game/milestones";
 
 export function ClimbBar({ points }: { points: number }): ReactNode {
   const climb = measureClimb(points);

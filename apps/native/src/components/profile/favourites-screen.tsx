@@ -4,14 +4,14 @@ import { useQuery } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ObjectRow } from "@/components/objects/object-row";
+import { ObjectRow } from "@/components/catalog/object-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useFavourites } from "@/hooks/use-favourites";
 import { useScrollProps } from "@/hooks/use-scroll-props";
 import { useServices } from "@/hooks/use-services";
-import { objectQuery } from "@/lib/object-query";
+import { objectQuery } from "@/lib/catalog/queries";
 
 import { SyncNotices } from "./sync-notices";
 import { useSyncOnOpen } from "./use-sync-on-open";

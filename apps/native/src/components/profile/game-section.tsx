@@ -9,7 +9,7 @@ import { SettingsSection } from "@/components/ui/settings-section";
 import { useOrbitLists } from "@/hooks/use-friends";
 import { useHasMotion } from "@/hooks/use-has-motion";
 import { useMe } from "@/hooks/use-me";
-import { formatCount } from "@/lib/format/numbers";
+import { formatCount } from "@/lib/format";
 
 export function GameSection(): ReactNode {
   const lists = useOrbitLists().data;

@@ -2,15 +2,15 @@ import IconFocus2 from "@tabler/icons-react-native/IconFocus2";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Avatar } from "@/components/players/avatar";
+import { Avatar } from "@/components/friends/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Figure } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/hooks/use-me";
 import { usePlayAction } from "@/hooks/use-play-action";
-import { formatCount, formatNumber, UNKNOWN } from "@/lib/format/numbers";
-import type { SessionUser } from "@/lib/session";
+import type { SessionUser } from "@/lib/account/session";
+import { formatCount, formatNumber, UNKNOWN } from "@/lib/format";
 
 import { ClimbBar } from "./climb-bar";
 

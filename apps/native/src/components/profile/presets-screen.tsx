@@ -2,7 +2,7 @@ import IconFilter from "@tabler/icons-react-native/IconFilter";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { PresetList } from "@/components/filters/preset-list";
+import { PresetList } from "@/components/catalog/preset-list";
 import { type Action, Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/scroll-screen";

@@ -4,15 +4,15 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PendingCheckIns } from "@/components/game/pending-check-ins";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { PassSettings } from "@/components/passes/pass-settings";
-import { PendingCheckIns } from "@/components/spot/pending-check-ins";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
-import { syncSavedItems } from "@/lib/account/sync";
+import { syncSavedItems } from "@/lib/account/saved-items";
 
 import { AccountSection } from "./account-section";
 import { GameSection } from "./game-section";

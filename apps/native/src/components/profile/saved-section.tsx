@@ -3,12 +3,12 @@ import IconStar from "@tabler/icons-react-native/IconStar";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { RemindersRow } from "@/components/reminders/reminders-row";
+import { RemindersRow } from "@/components/passes/reminders-row";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useFavourites } from "@/hooks/use-favourites";
 import { usePresets } from "@/hooks/use-presets";
-import { formatNumber } from "@/lib/format/numbers";
+import { formatNumber } from "@/lib/format";
 
 function summarise(items: unknown[], whenEmpty: string): { value?: string; description?: string } {
   return items.length > 0 ? { value: formatNumber(items.length) } : { description: whenEmpty };

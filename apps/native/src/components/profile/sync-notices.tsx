@@ -9,7 +9,7 @@ import { useAppStore } from "@/hooks/use-app-store";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { dismissOutboxNotice, outboxStore } from "@/lib/account/outbox";
-import { SAVED_ITEMS_ROUTES } from "@/lib/account/sync";
+import { SAVED_ITEMS_ROUTES } from "@/lib/account/saved-items";
 import { backoffStore } from "@/lib/backoff";
 import { twMerge } from "@/lib/classes";
 

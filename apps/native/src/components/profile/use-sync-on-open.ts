@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
-import { syncSavedItems } from "@/lib/account/sync";
+import { syncSavedItems } from "@/lib/account/saved-items";
 
 /** Looks for changes from other phones as a screen opens, and gives a player's pull to refresh. */
 export function useSyncOnOpen(): (() => Promise<void>) | undefined {

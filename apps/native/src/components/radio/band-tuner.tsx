@@ -9,7 +9,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useColours } from "@/hooks/use-colours";
 import { type Link, listBands, type Tuning } from "@/lib/radio/tuning";
-import type { Transmitter } from "@skyglint/api/transmitters";
+import type { Transmitter } from "@skyglint/api/radio";
 
 import { FrequencyField } from "./frequency-field";
 

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
-import { formatDial, formatShift } from "@/lib/format/radio";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
+import { formatDial, formatShift } from "@/lib/radio/format";
 import type { Tuning } from "@/lib/radio/tuning";
-import { listenHz, sendHz } from "@skyglint/astro/doppler";
+import { listenHz, sendHz } from "@skyglint/astro/orbit/doppler";
 
 interface DialProps {
   label: string;

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { TextField } from "@/components/ui/text-field";
-import { formatBand, formatMegahertz, parseMegahertz } from "@/lib/format/radio";
+import { formatBand, formatMegahertz, parseMegahertz } from "@/lib/radio/format";
 import { type Band, isInBand } from "@/lib/radio/tuning";
 
 interface FrequencyFieldProps {

@@ -5,12 +5,12 @@ import { PickerField } from "@/components/ui/picker-field";
 import { Section } from "@/components/ui/section";
 import { useServices } from "@/hooks/use-services";
 import { useTransmitters } from "@/hooks/use-transmitters";
-import { formatChoice, formatMode } from "@/lib/format/radio";
 import type { Forecast } from "@/lib/passes/forecast";
+import { formatChoice, formatMode } from "@/lib/radio/format";
 import { findSavedRadio, rememberChoice } from "@/lib/radio/transmitters";
 import { isTunable, tuneTo, tuneToMiddle, type Tuning } from "@/lib/radio/tuning";
-import type { Transmitter } from "@skyglint/api/transmitters";
-import { toLocator } from "@skyglint/astro/locator";
+import type { Transmitter } from "@skyglint/api/radio";
+import { toLocator } from "@skyglint/astro/geometry/locator";
 
 import { BandTuner } from "./band-tuner";
 import { DopplerDials } from "./doppler-dials";

@@ -8,7 +8,7 @@ import { SettingsSection } from "@/components/ui/settings-section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TextButton } from "@/components/ui/text-button";
 import { useTransmitters } from "@/hooks/use-transmitters";
-import { markInactive } from "@skyglint/api/transmitters";
+import { markInactive } from "@skyglint/api/radio";
 
 import { TransmitterRow } from "./transmitter-row";
 import { TransmittersMissing } from "./transmitters-missing";

@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
-import { formatLink, formatMode } from "@/lib/format/radio";
-import type { Transmitter } from "@skyglint/api/transmitters";
+import { formatLink, formatMode } from "@/lib/radio/format";
+import type { Transmitter } from "@skyglint/api/radio";
 
 function Line({ label, value }: { label: string; value: string | null }): ReactNode {
   if (value === null) return null;

@@ -16,7 +16,7 @@ import { alignmentStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
 import { nameInSentence } from "@/lib/sky/visible-lights";
 import { toast } from "@/lib/toast";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 
 import { PanelBody, SkyPanel } from "./sky-panel";
 

@@ -17,8 +17,8 @@ import { useServices } from "@/hooks/use-services";
 import { type Answer, answerQuestion, type Question } from "@/lib/sky/identify";
 import { leaveMode, pickObject } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
+import { isDark } from "@skyglint/astro/light/visibility";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
-import { isDark } from "@skyglint/astro/visibility";
 
 import { PanelBody, SkyPanel } from "./sky-panel";
 import { useAircraftQuery } from "./use-aircraft";

@@ -8,11 +8,11 @@ import Animated, {
 
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
-import { formatCompassPoint } from "@/lib/format/directions";
+import { formatCompassPoint } from "@/lib/format";
 import type { SkyFrame } from "@/lib/sky/label-placement";
 import { type Pointing, pointingStore } from "@/lib/sky/pointing";
-import { isInside, project, type ScreenPoint } from "@skyglint/astro/projection";
-import { toDirection } from "@skyglint/astro/vectors";
+import { toDirection } from "@skyglint/astro/geometry/vectors";
+import { isInside, project, type ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 import { moveTo } from "./move-to";
 

@@ -5,16 +5,15 @@ import { Fact } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { useServices } from "@/hooks/use-services";
-import { formatCompassName } from "@/lib/format/directions";
-import { formatDegrees, formatDistance, formatNumber } from "@/lib/format/numbers";
+import { formatCompassName, formatDegrees, formatDistance, formatNumber } from "@/lib/format";
 import { aircraftId, findAircraft, nameAircraft } from "@/lib/sky/aircraft";
 import { leaveMode } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
 import { describeLight } from "@/lib/sky/visible-lights";
-import type { Aircraft } from "@skyglint/api/aircraft";
-import { toLocalDirection } from "@skyglint/astro/frames";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
-import { toSkyPoint } from "@skyglint/astro/vectors";
+import type { Aircraft } from "@skyglint/api/sky";
+import { toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 
 import { PanelBody, SkyPanel } from "./sky-panel";
 

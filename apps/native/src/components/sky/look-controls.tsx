@@ -3,7 +3,7 @@ import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TypeDot } from "@/components/objects/type-dot";
+import { TypeDot } from "@/components/catalog/type-dot";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";

@@ -1,6 +1,6 @@
 import type { ViewStyle } from "react-native";
 
-import type { ScreenPoint } from "@skyglint/astro/projection";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 /** Always the same array, which Reanimated then does not send to the view again. */
 const PARKED = [{ translateX: -1000 }, { translateY: -1000 }];

@@ -11,14 +11,13 @@ import { useAppStore } from "@/hooks/use-app-store";
 import { useFilters } from "@/hooks/use-filters";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
-import { countFilters } from "@/lib/filters";
-import { formatCompassPoint } from "@/lib/format/directions";
-import { formatDegrees, UNKNOWN } from "@/lib/format/numbers";
+import { countFilters } from "@/lib/catalog/filters";
+import { formatCompassPoint, formatDegrees, UNKNOWN } from "@/lib/format";
 import { changeSettings } from "@/lib/settings";
 import { enterMode } from "@/lib/sky/mode";
 import { pointingStore } from "@/lib/sky/pointing";
-import type { CameraAxes } from "@skyglint/astro/pointing";
-import { toSkyPoint } from "@skyglint/astro/vectors";
+import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
+import type { CameraAxes } from "@skyglint/astro/pointing/pointing";
 
 const HEADING_INTERVAL_MS = 250;
 

@@ -9,7 +9,7 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
 import { twMerge } from "@/lib/classes";
-import { formatCount, formatDegrees } from "@/lib/format/numbers";
+import { formatCount, formatDegrees } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
 import { hasArrow, measureTag } from "@/lib/sky/label-placement";
 import type { Marker, MarkerKind } from "@/lib/sky/markers";

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { SyncBanner } from "@/components/catalog/sync-banner";
-import { StalePlaceBanner } from "@/components/location/stale-place-banner";
+import { StalePlaceBanner } from "@/components/places/stale-place-banner";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { useServices } from "@/hooks/use-services";

@@ -10,8 +10,8 @@ import { isAiming, leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
 import { pointingStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
 import type { Services } from "@/services/services";
-import { DEG_PER_RAD } from "@skyglint/astro/angles";
-import { type ScreenPoint, unproject, type Viewport } from "@skyglint/astro/projection";
+import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
+import { type ScreenPoint, unproject, type Viewport } from "@skyglint/astro/pointing/projection";
 
 import { CameraPicture } from "./camera-picture";
 import { SkyScene, type SkySceneProps } from "./scene/sky-scene";

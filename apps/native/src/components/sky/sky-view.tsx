@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ObjectSheet } from "@/components/objects/object-sheet";
-import { SpotPanel } from "@/components/spot/spot-panel";
+import { ObjectSheet } from "@/components/catalog/object-sheet";
+import { SpotPanel } from "@/components/game/spot-panel";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useSelectedId } from "@/hooks/use-selection";
 import { useServices } from "@/hooks/use-services";
@@ -12,8 +12,8 @@ import type { Catalog } from "@/lib/catalog/catalog";
 import { markCourse } from "@/lib/sky/course";
 import { type Interests, markLight } from "@/lib/sky/markers";
 import { isAiming, leaveMode } from "@/lib/sky/mode";
-import type { Observer } from "@skyglint/astro/frames";
-import { scoringObserver } from "@skyglint/astro/scoring";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { scoringObserver } from "@skyglint/astro/pointing/scoring";
 
 import { AlignPanel } from "./align-panel";
 import { AnswersPanel } from "./answers-panel";

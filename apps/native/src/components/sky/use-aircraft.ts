@@ -8,9 +8,9 @@ import { describeError, isUnreachable, unwrap } from "@/lib/api-error";
 import type { Route } from "@/lib/backoff";
 import { toPhoneTime } from "@/lib/sky/aircraft";
 import { skyOptionsStore } from "@/lib/sky/options";
-import type { Aircraft } from "@skyglint/api/aircraft";
-import type { Observer } from "@skyglint/astro/frames";
-import { roundCoordinate } from "@skyglint/astro/scoring";
+import type { Aircraft } from "@skyglint/api/sky";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { roundCoordinate } from "@skyglint/astro/pointing/scoring";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 const ROUTES: Route[] = ["/aircraft"];

@@ -5,7 +5,7 @@ import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { type Course, plotCourse } from "@/lib/sky/course";
-import type { Observer } from "@skyglint/astro/frames";
+import type { Observer } from "@skyglint/astro/geometry/frames";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 /** An object's course, plotted again each time that it rises or sets. */

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, type LayoutRectangle, useWindowDimensions } fro
 
 import { MAX_FONT_SCALE } from "@/lib/fonts";
 import type { SkyFrame } from "@/lib/sky/label-placement";
-import { createViewport } from "@skyglint/astro/projection";
+import { createViewport } from "@skyglint/astro/pointing/projection";
 
 interface MeasuredFrame {
   frame: SkyFrame;

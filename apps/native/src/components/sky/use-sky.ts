@@ -13,7 +13,7 @@ import { createSky, findSkyRow, restyleSky, type Sky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
 import { runInSlices } from "@/lib/slices";
 import type { Clock } from "@/services/clock";
-import type { Observer } from "@skyglint/astro/frames";
+import type { Observer } from "@skyglint/astro/geometry/frames";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 function keepUp(sky: Sky, clock: Clock, onError: (error: unknown) => void): () => void {

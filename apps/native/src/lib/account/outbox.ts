@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { oncePerApp } from "@/lib/once-per-app";
-import { sessionStore } from "@/lib/session";
 import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
+import { SavedItems } from "@skyglint/api/account/saved-items";
+import { FilterPreset, PresetId } from "@skyglint/api/catalog/filters";
 import { NoradId } from "@skyglint/api/fields";
-import { FilterPreset, PresetId } from "@skyglint/api/filters";
-import { SavedItems } from "@skyglint/api/saved";
+
+import { sessionStore } from "./session";
 
 const Change = z.discriminatedUnion("kind", [
   z.object({ kind: z.enum(["add-favourite", "remove-favourite"]), id: NoradId }),

@@ -1,7 +1,7 @@
-import type { CatalogColumns, CatalogReply, ElementColumns } from "@skyglint/api/catalog";
-import { OBJECT_TYPES } from "@skyglint/api/objects";
+import type { SlicedWork } from "@/lib/slices";
+import type { CatalogColumns, CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
+import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
-import type { SlicedWork } from "../slices";
 import { type Catalog, factsAt, type ObjectFacts, packText } from "./catalog";
 import { type Columns, createColumns, ELEMENT_FIELDS } from "./columns";
 

@@ -1,9 +1,8 @@
-import { type ElementSet, OBJECT_TYPES, type ObjectSummary } from "@skyglint/api/objects";
-import { createOrbitUntilDecay } from "@skyglint/astro/decay";
-import type { Orbit } from "@skyglint/astro/orbit";
+import { type ElementSet, OBJECT_TYPES, type ObjectSummary } from "@skyglint/api/catalog/objects";
+import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
 
-import { findFirstAtLeast } from "../sorted";
-import type { Columns } from "./columns";
+import { type Columns, findFirstAtLeast } from "./columns";
 
 /**
  * Every object in Earth orbit, one to a row, in order of catalog number. It never changes: a sync

@@ -1,4 +1,4 @@
-import { ORBIT_FIELDS } from "@skyglint/api/objects";
+import { ORBIT_FIELDS } from "@skyglint/api/catalog/objects";
 
 export const ELEMENT_FIELDS = ["epochMs", ...ORBIT_FIELDS] as const;
 type ElementField = (typeof ELEMENT_FIELDS)[number];
@@ -63,4 +63,16 @@ export function createColumns(size: number): Columns {
   const columns = viewColumns(new ArrayBuffer(size * BYTES_PER_ROW));
   for (const field of ELEMENT_FIELDS) columns.elements[field].fill(NaN);
   return columns;
+}
+
+/** The first index of ascending `values` that holds `target` or more; the length if none does. */
+export function findFirstAtLeast(values: ArrayLike<number>, target: number): number {
+  let low = 0;
+  let high = values.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (values[middle]! < target) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

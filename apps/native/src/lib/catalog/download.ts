@@ -1,8 +1,8 @@
+import { ApiError, unwrap } from "@/lib/api-error";
+import { awaitSlices, type SlicedWork } from "@/lib/slices";
 import type { Api } from "@/services/api";
-import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog";
+import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
 
-import { ApiError, unwrap } from "../api-error";
-import { awaitSlices, type SlicedWork } from "../slices";
 import { parseCatalogReply, parseElementsReply } from "./replies";
 
 export interface TaggedElements {

@@ -1,5 +1,6 @@
-import type { SlicedWork } from "../slices";
-import { findFirstAtLeast } from "../sorted";
+import type { SlicedWork } from "@/lib/slices";
+
+import { findFirstAtLeast } from "./columns";
 
 const KEYS_PER_SLICE = 4000;
 

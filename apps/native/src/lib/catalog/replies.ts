@@ -2,9 +2,12 @@
 // so it checks their outline, and plain tests check the values.
 import { z } from "zod";
 
-import { type CatalogColumns, CatalogReply, type ElementColumns } from "@skyglint/api/catalog";
-
-import type { SlicedWork } from "../slices";
+import type { SlicedWork } from "@/lib/slices";
+import {
+  type CatalogColumns,
+  CatalogReply,
+  type ElementColumns,
+} from "@skyglint/api/catalog/catalog";
 
 const LAST_DATE_MS = 8.64e15;
 

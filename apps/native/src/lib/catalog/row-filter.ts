@@ -1,5 +1,5 @@
-import type { Filters } from "@skyglint/api/filters";
-import { OBJECT_TYPES } from "@skyglint/api/objects";
+import type { Filters } from "@skyglint/api/catalog/filters";
+import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { type Catalog, findRows } from "./catalog";

@@ -1,10 +1,10 @@
+import { ApiError, reportUnexpected } from "@/lib/api-error";
+import { oncePerApp } from "@/lib/once-per-app";
+import { awaitSlices } from "@/lib/slices";
 import type { Services } from "@/services/services";
-import type { CatalogReply } from "@skyglint/api/catalog";
+import type { CatalogReply } from "@skyglint/api/catalog/catalog";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { ApiError, reportUnexpected } from "../api-error";
-import { oncePerApp } from "../once-per-app";
-import { awaitSlices } from "../slices";
 import { buildCatalog } from "./build";
 import { discardCache, isCachedTextIntact, type SyncedCatalog, writeCache } from "./cache";
 import { downloadElements, downloadObjects } from "./download";

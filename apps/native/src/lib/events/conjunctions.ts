@@ -1,6 +1,5 @@
-import { formatRelative } from "@/lib/format/durations";
-import { formatNumber, UNKNOWN } from "@/lib/format/numbers";
-import type { Conjunction } from "@skyglint/api/conjunctions";
+import { formatNumber, formatRelative, UNKNOWN } from "@/lib/format";
+import type { Conjunction } from "@skyglint/api/events/conjunctions";
 
 const LONGEST_ODDS = 1e9;
 

@@ -1,4 +1,4 @@
-import { UTC_FORMAT } from "@/lib/format/times";
+import { UTC_FORMAT } from "@/lib/time-format";
 
 /** UTC days as `YYYY-MM-DD`, both included. */
 export interface DayRange {

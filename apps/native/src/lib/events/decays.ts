@@ -1,7 +1,7 @@
-import { formatCount, formatDegrees } from "@/lib/format/numbers";
-import { UTC_FORMAT } from "@/lib/format/times";
-import type { DecayPrediction } from "@skyglint/api/decays";
-import type { Span } from "@skyglint/astro/spans";
+import { formatCount, formatDegrees } from "@/lib/format";
+import { UTC_FORMAT } from "@/lib/time-format";
+import type { DecayPrediction } from "@skyglint/api/events/decays";
+import type { Span } from "@skyglint/astro/passes/spans";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 
 export function spanOfWindow({ predictedAt, windowHours }: DecayPrediction): Span {

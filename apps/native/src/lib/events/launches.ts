@@ -1,5 +1,9 @@
-import { type TimeFormat, UTC_FORMAT } from "@/lib/format/times";
-import { isGoodToTheHour, type LaunchSummary, PLANNED_STATUSES } from "@skyglint/api/launches";
+import { type TimeFormat, UTC_FORMAT } from "@/lib/time-format";
+import {
+  isGoodToTheHour,
+  type LaunchSummary,
+  PLANNED_STATUSES,
+} from "@skyglint/api/events/launches";
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];
 

@@ -1,14 +1,14 @@
 import { geoCircle } from "d3-geo";
 
-import { viewEarthAbove } from "@/lib/earth-view";
-import { DEG_PER_RAD } from "@skyglint/astro/angles";
-import { siderealRad } from "@skyglint/astro/frames";
-import type { GroundPoint } from "@skyglint/astro/ground";
-import { type GroundPosition, groundPositionAt } from "@skyglint/astro/ground-position";
-import type { Orbit } from "@skyglint/astro/orbit";
-import { sunDirectionTeme } from "@skyglint/astro/sun";
+import { viewEarthAbove } from "@/lib/globe/earth-view";
+import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
+import { siderealRad } from "@skyglint/astro/geometry/frames";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
+import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { type GroundPosition, groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { traceGroundTrack } from "@skyglint/astro/orbit/tracks";
 import { MINUTE_MS } from "@skyglint/astro/time";
-import { traceGroundTrack } from "@skyglint/astro/tracks";
 
 /** The Earth's radius in the drawing, whose origin is the place of the meeting. */
 export const DISC_RADIUS = 140;

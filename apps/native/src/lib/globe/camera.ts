@@ -1,6 +1,6 @@
 import { clamp } from "es-toolkit";
 
-import { DEG_PER_RAD, RAD_PER_DEG, wrap180 } from "@skyglint/astro/angles";
+import { DEG_PER_RAD, RAD_PER_DEG, wrap180 } from "@skyglint/astro/geometry/angles";
 
 import {
   FARTHEST_DISTANCE,

@@ -1,7 +1,7 @@
-import type { Filters } from "@skyglint/api/filters";
+import { type Catalog, findRows } from "@/lib/catalog/catalog";
+import { createRowFilter, type RowFilter } from "@/lib/catalog/row-filter";
+import type { Filters } from "@skyglint/api/catalog/filters";
 
-import { type Catalog, findRows } from "../catalog/catalog";
-import { createRowFilter, type RowFilter } from "../catalog/row-filter";
 import type { ShownLaunch } from "./shown-launch";
 
 export const HIDDEN = 0;

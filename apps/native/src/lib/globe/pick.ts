@@ -1,8 +1,8 @@
-import { readArc } from "@skyglint/astro/arcs";
-import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
-import { dot, scale, subtract, type Vector } from "@skyglint/astro/vectors";
+import type { SlicedWork } from "@/lib/slices";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
+import { dot, scale, subtract, type Vector } from "@skyglint/astro/geometry/vectors";
+import { readArc } from "@skyglint/astro/orbit/arcs";
 
-import type { SlicedWork } from "../slices";
 import type { GlobeCamera, Point } from "./camera";
 import { HIDDEN } from "./dot-styles";
 import { type Swarm, swarmTimeS } from "./swarm";

@@ -1,15 +1,15 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import type { Catalog } from "@/lib/catalog/catalog";
+import { favouritesStore } from "@/lib/catalog/favourites";
+import { filtersStore } from "@/lib/catalog/filters";
+import { catalogStore } from "@/lib/catalog/store";
+import { oncePerApp } from "@/lib/once-per-app";
+import { runInSlices, type SlicedWork } from "@/lib/slices";
 import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import type { Catalog } from "../catalog/catalog";
-import { catalogStore } from "../catalog/store";
-import { favouritesStore } from "../favourites";
-import { filtersStore } from "../filters";
-import { oncePerApp } from "../once-per-app";
-import { runInSlices, type SlicedWork } from "../slices";
 import { createDotStyler, type DotChoice } from "./dot-styles";
 import { shownLaunchStore } from "./shown-launch";
 import { advanceSwarm, createSwarm, type Swarm } from "./swarm";

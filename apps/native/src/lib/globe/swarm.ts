@@ -1,3 +1,6 @@
+import { type Catalog, findBrightRows, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
+import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
+import type { Vector } from "@skyglint/astro/geometry/vectors";
 // The Globe's dots. Each follows an arc in the vertex shader, and the arcs are renewed in turn, so
 // that JavaScript touches a few dozen of them a second.
 import {
@@ -6,13 +9,10 @@ import {
   GLOBE_ARC_MS,
   readArc,
   writeGlobeArc,
-} from "@skyglint/astro/arcs";
-import { altitudeKmOf } from "@skyglint/astro/earth";
-import { estimateOrbitWork } from "@skyglint/astro/orbit";
+} from "@skyglint/astro/orbit/arcs";
+import { estimateOrbitWork } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
-import type { Vector } from "@skyglint/astro/vectors";
 
-import { type Catalog, findBrightRows, findRows, hasOrbit, orbitAt } from "../catalog/catalog";
 import { type DotStyler, HIDDEN } from "./dot-styles";
 
 /** A block is one draw call, and is uploaded whole when any of its arcs changes. */

@@ -1,10 +1,10 @@
 // The Globe's scene is in TEME, measured in Earth radii, with z to the north.
-import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/angles";
-import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
-import { siderealRad } from "@skyglint/astro/frames";
-import type { GroundPoint } from "@skyglint/astro/ground";
+import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
+import { siderealRad } from "@skyglint/astro/geometry/frames";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
+import { cross, normalise, scale, type Vector } from "@skyglint/astro/geometry/vectors";
 import { DAY_MS } from "@skyglint/astro/time";
-import { cross, normalise, scale, type Vector } from "@skyglint/astro/vectors";
 
 export const HOME_DISTANCE = 4.8;
 export const NEAREST_DISTANCE = 1.7;

@@ -1,5 +1,5 @@
+import { sessionStore } from "@/lib/account/session";
 import { reportUnexpected } from "@/lib/api-error";
-import { sessionStore } from "@/lib/session";
 import type { PushToken } from "@/services/notifications";
 import type { Services } from "@/services/services";
 

@@ -4,7 +4,7 @@ import {
   type Subscription,
   type SubscriptionChange,
   type Topic,
-} from "@skyglint/api/subscriptions";
+} from "@skyglint/api/notifications/subscriptions";
 
 /** Undefined for an object that the player has made no choice for. */
 export function findChoice(subscriptions: Subscription[], topic: Topic): boolean | undefined {

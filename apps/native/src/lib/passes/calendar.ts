@@ -1,11 +1,11 @@
 import { generateIcsCalendar } from "ts-ics";
 
+import type { TimeFormat } from "@/lib/time-format";
 import type { SharedFile } from "@/services/system";
-import { spanOfPass } from "@skyglint/astro/pass-list";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 
-import { summarisePass } from "../format/passes";
-import type { TimeFormat } from "../format/times";
 import type { Forecast } from "./forecast";
+import { summarisePass } from "./format";
 import { formatPassId } from "./identity";
 
 /** The event names no place, since the file may be sent on to others. */

@@ -1,6 +1,7 @@
 import { groupBy } from "es-toolkit";
 
-import type { TimeFormat } from "../format/times";
+import type { TimeFormat } from "@/lib/time-format";
+
 import type { Forecast } from "./forecast";
 
 export interface PassDay {

@@ -1,17 +1,17 @@
 import { clamp, minBy } from "es-toolkit";
 
-import { estimateSatelliteMagnitude } from "@skyglint/astro/brightness";
-import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/frames";
-import { type Look, lookAt } from "@skyglint/astro/look";
-import type { Orbit } from "@skyglint/astro/orbit";
-import { findSighting, listVisiblePasses, type Sighting } from "@skyglint/astro/pass-light";
-import { listPasses, type PassQuery } from "@skyglint/astro/pass-list";
-import type { Pass } from "@skyglint/astro/passes";
-import { sunDirectionTeme } from "@skyglint/astro/sun";
-import { toDirection } from "@skyglint/astro/vectors";
+import { type Catalog, findRow, nameAt, orbitAt } from "@/lib/catalog/catalog";
+import { estimateStandardMagnitude } from "@/lib/sky/standard-magnitude";
+import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { toDirection } from "@skyglint/astro/geometry/vectors";
+import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
+import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { type Look, lookAt } from "@skyglint/astro/orbit/look";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { findSighting, listVisiblePasses, type Sighting } from "@skyglint/astro/passes/pass-light";
+import { listPasses, type PassQuery } from "@skyglint/astro/passes/pass-list";
+import type { Pass } from "@skyglint/astro/passes/passes";
 
-import { type Catalog, findRow, nameAt, orbitAt } from "../catalog/catalog";
-import { estimateStandardMagnitude } from "../sky/standard-magnitude";
 import { findPassNear, type PassKey } from "./identity";
 
 /** About as bright as the stars of the Plough, which show from a town. */

@@ -3,10 +3,10 @@
 import { minBy } from "es-toolkit";
 import { z } from "zod";
 
-import type { Observer } from "@skyglint/astro/frames";
-import type { Orbit } from "@skyglint/astro/orbit";
-import { listPasses, spanOfPass } from "@skyglint/astro/pass-list";
-import type { Pass } from "@skyglint/astro/passes";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { listPasses, spanOfPass } from "@skyglint/astro/passes/pass-list";
+import type { Pass } from "@skyglint/astro/passes/passes";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 /** Two passes in low orbit are over an hour apart. */

@@ -1,7 +1,7 @@
-import { RAD_PER_DEG } from "@skyglint/astro/angles";
-import type { ScreenPoint } from "@skyglint/astro/projection";
-import { type Span, spreadTimes } from "@skyglint/astro/spans";
-import type { SkyPoint } from "@skyglint/astro/vectors";
+import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
+import { type Span, spreadTimes } from "@skyglint/astro/passes/spans";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 import { lookAtSubject, type Subject } from "./forecast";
 

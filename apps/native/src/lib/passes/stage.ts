@@ -1,4 +1,4 @@
-import type { Pass } from "@skyglint/astro/passes";
+import type { Pass } from "@skyglint/astro/passes/passes";
 
 export type PassStage = "coming" | "up" | "over";
 

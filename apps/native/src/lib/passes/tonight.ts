@@ -1,10 +1,13 @@
 import { chunk, uniq } from "es-toolkit";
+import { z } from "zod";
 
-import type { Observer } from "@skyglint/astro/frames";
-import { type PassQuery, spanOfPass } from "@skyglint/astro/pass-list";
+import { type Catalog, findBrightRows, findRows } from "@/lib/catalog/catalog";
+import { oncePerApp } from "@/lib/once-per-app";
+import type { SlicedWork } from "@/lib/slices";
+import { createStoredState } from "@/lib/stored-state";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 
-import { type Catalog, findBrightRows, findRows } from "../catalog/catalog";
-import type { SlicedWork } from "../slices";
 import { findSubject, type Forecast, forecastPasses, forecastVisiblePasses } from "./forecast";
 
 const OBJECTS_PER_SLICE = 4;
@@ -39,3 +42,12 @@ export function* searchTonight(catalog: Catalog, request: TonightRequest): Slice
   yield;
   return found.sort((a, b) => spanOfPass(a).fromMs - spanOfPass(b).fromMs);
 }
+
+/** A radio amateur opens Tonight for one list and a sky watcher for the other, every time. */
+export const tonightViewStore = oncePerApp((services) =>
+  createStoredState(services, {
+    key: "tonight-view",
+    schema: z.object({ kind: z.enum(["visible", "favourites"]), brightOnly: z.boolean() }),
+    initial: { kind: "visible", brightOnly: false },
+  }),
+);

@@ -1,13 +1,12 @@
 import { z } from "zod";
 
+import { isRefusal, unwrap } from "@/lib/api-error";
+import { favouritesStore } from "@/lib/catalog/favourites";
+import { oncePerApp } from "@/lib/once-per-app";
+import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
 import { NoradId } from "@skyglint/api/fields";
-import { Transmitter } from "@skyglint/api/transmitters";
-
-import { isRefusal, unwrap } from "../api-error";
-import { favouritesStore } from "../favourites";
-import { oncePerApp } from "../once-per-app";
-import { createStoredState } from "../stored-state";
+import { Transmitter } from "@skyglint/api/radio";
 
 const MOST_SAVED = 200;
 const MOST_FAVOURITES_AHEAD = 50;

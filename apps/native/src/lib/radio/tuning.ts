@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 
-import type { Transmitter } from "@skyglint/api/transmitters";
-import { pairDownlinkHz, pairUplinkHz } from "@skyglint/astro/doppler";
+import type { Transmitter } from "@skyglint/api/radio";
+import { pairDownlinkHz, pairUplinkHz } from "@skyglint/astro/orbit/doppler";
 
 /** Two links this far apart are on different amateur bands. */
 const CROSS_BAND_HZ = 50e6;

@@ -1,6 +1,6 @@
-import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/aircraft";
-import { type AircraftSighting, sightAircraft } from "@skyglint/astro/aircraft";
-import type { Observer } from "@skyglint/astro/frames";
+import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/sky";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { type AircraftSighting, sightAircraft } from "@skyglint/astro/sky/aircraft";
 
 /** Moves each `seenAt` to the phone's clock, so that its age is the one that the server sees. */
 export function toPhoneTime(aircraft: Aircraft[], serverTime: string, nowMs: number): Aircraft[] {

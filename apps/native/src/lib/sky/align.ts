@@ -1,11 +1,11 @@
+import { formatDegrees } from "@/lib/format";
 import type { Services } from "@/services/services";
-import { wrap180 } from "@skyglint/astro/angles";
-import { toLocalDirection } from "@skyglint/astro/frames";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
-import { measureMisalignment } from "@skyglint/astro/pointing";
-import { elevationDegOf } from "@skyglint/astro/vectors";
+import { wrap180 } from "@skyglint/astro/geometry/angles";
+import { toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { elevationDegOf } from "@skyglint/astro/geometry/vectors";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { measureMisalignment } from "@skyglint/astro/pointing/pointing";
 
-import { formatDegrees } from "../format/numbers";
 import { alignmentStore, pointingStore } from "./pointing";
 import type { Sky } from "./sky";
 import { isNearSun, listVisibleLights, nameInSentence, type VisibleLight } from "./visible-lights";

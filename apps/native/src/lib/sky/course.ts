@@ -1,13 +1,13 @@
-import type { Observer } from "@skyglint/astro/frames";
-import { lookAt } from "@skyglint/astro/look";
-import type { Orbit } from "@skyglint/astro/orbit";
-import { findNextPass, type NextPass } from "@skyglint/astro/pass-list";
-import { findPasses } from "@skyglint/astro/passes";
+import { type Catalog, factsAt, type ObjectFacts, orbitAt } from "@/lib/catalog/catalog";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { toDirection, type Vector } from "@skyglint/astro/geometry/vectors";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/orbit/tracks";
+import { findNextPass, type NextPass } from "@skyglint/astro/passes/pass-list";
+import { findPasses } from "@skyglint/astro/passes/passes";
 import { HOUR_MS } from "@skyglint/astro/time";
-import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/tracks";
-import { toDirection, type Vector } from "@skyglint/astro/vectors";
 
-import { type Catalog, factsAt, type ObjectFacts, orbitAt } from "../catalog/catalog";
 import type { Marker } from "./markers";
 import { findSkyRow } from "./sky";
 

@@ -1,11 +1,9 @@
-import { lookAt } from "@skyglint/astro/look";
-import { isVisibleAt } from "@skyglint/astro/visibility";
+import { formatCompassName, formatDegrees, formatRelative } from "@/lib/format";
+import { formatNextPass } from "@/lib/passes/format";
+import type { TimeFormat } from "@/lib/time-format";
+import { isVisibleAt } from "@skyglint/astro/light/visibility";
+import { lookAt } from "@skyglint/astro/orbit/look";
 
-import { formatCompassName } from "../format/directions";
-import { formatRelative } from "../format/durations";
-import { formatNextPass } from "../format/next-pass";
-import { formatDegrees } from "../format/numbers";
-import type { TimeFormat } from "../format/times";
 import type { Course } from "./course";
 
 /** Where to look for the object, or when and where it will rise. */

@@ -1,13 +1,16 @@
-import type { Aircraft } from "@skyglint/api/aircraft";
-import { estimateAircraftMagnitude, satelliteLimitingMagnitude } from "@skyglint/astro/brightness";
-import { FURTHEST_MATCH_DEG, type Light, rankLights } from "@skyglint/astro/identify";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
-import { sunElevationDeg } from "@skyglint/astro/sun";
-import type { Vector } from "@skyglint/astro/vectors";
+import { factsAt } from "@/lib/catalog/catalog";
+import { describeObject } from "@/lib/catalog/describe-object";
+import { formatDistance } from "@/lib/format";
+import type { Aircraft } from "@skyglint/api/sky";
+import type { Vector } from "@skyglint/astro/geometry/vectors";
+import {
+  estimateAircraftMagnitude,
+  satelliteLimitingMagnitude,
+} from "@skyglint/astro/light/brightness";
+import { FURTHEST_MATCH_DEG, type Light, rankLights } from "@skyglint/astro/light/identify";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { sunElevationDeg } from "@skyglint/astro/light/sun";
 
-import { factsAt } from "../catalog/catalog";
-import { describeObject } from "../describe-object";
-import { formatDistance } from "../format/numbers";
 import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
 import { listRowsNear, sightRow, type Sky } from "./sky";
 import { describeLight, findSun, listVisibleLights } from "./visible-lights";

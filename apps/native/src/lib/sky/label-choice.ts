@@ -1,8 +1,8 @@
-import { isInside, type ScreenBox } from "@skyglint/astro/projection";
+import { findRows } from "@/lib/catalog/catalog";
+import { elevationDegOf, type Vector } from "@skyglint/astro/geometry/vectors";
+import { isInside, type ScreenBox } from "@skyglint/astro/pointing/projection";
 import { SECOND_MS } from "@skyglint/astro/time";
-import { elevationDegOf, type Vector } from "@skyglint/astro/vectors";
 
-import { findRows } from "../catalog/catalog";
 import {
   hasArrow,
   outlineLabel,

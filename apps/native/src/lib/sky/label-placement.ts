@@ -1,4 +1,5 @@
-import type { CameraAxes } from "@skyglint/astro/pointing";
+import type { Vector } from "@skyglint/astro/geometry/vectors";
+import type { CameraAxes } from "@skyglint/astro/pointing/pointing";
 import {
   isInside,
   placeEdgeArrow,
@@ -6,8 +7,7 @@ import {
   type ScreenBox,
   type ScreenPoint,
   type Viewport,
-} from "@skyglint/astro/projection";
-import type { Vector } from "@skyglint/astro/vectors";
+} from "@skyglint/astro/pointing/projection";
 
 import type { Marker } from "./markers";
 

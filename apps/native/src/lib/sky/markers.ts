@@ -1,12 +1,12 @@
 import { minBy } from "es-toolkit";
 
-import type { Aircraft } from "@skyglint/api/aircraft";
-import { toLocalDirection } from "@skyglint/astro/frames";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
-import { locateInSky } from "@skyglint/astro/sky-queries";
-import { angleBetweenDeg, type Vector } from "@skyglint/astro/vectors";
+import { nameAt } from "@/lib/catalog/catalog";
+import type { Aircraft } from "@skyglint/api/sky";
+import { toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { angleBetweenDeg, type Vector } from "@skyglint/astro/geometry/vectors";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { locateInSky } from "@skyglint/astro/sky/sky-queries";
 
-import { nameAt } from "../catalog/catalog";
 import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
 import type { SkyView } from "./label-placement";
 import { hasDot, listRowsNear, type Sky } from "./sky";

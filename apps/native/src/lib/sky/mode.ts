@@ -1,13 +1,13 @@
 import { createStore } from "zustand/vanilla";
 
+import { onAccountLeft } from "@/lib/account/session";
+import type { CheckInOutcome, PendingCheckIn } from "@/lib/game/check-ins";
+import { oncePerApp } from "@/lib/once-per-app";
+import { selectObject } from "@/lib/selection";
+import { awaitSlices } from "@/lib/slices";
 import type { Services } from "@/services/services";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 
-import { oncePerApp } from "../once-per-app";
-import { selectObject } from "../selection";
-import { onAccountLeft } from "../session";
-import { awaitSlices } from "../slices";
-import type { CheckInOutcome, PendingCheckIn } from "../spot/queue";
 import { listReferences } from "./align";
 import { askAbout, type Question } from "./identify";
 import type { Marker } from "./markers";

@@ -1,16 +1,15 @@
 import { createStore } from "zustand/vanilla";
 
+import { oncePerApp } from "@/lib/once-per-app";
 import type { Services } from "@/services/services";
-import { magneticDeclinationDeg } from "@skyglint/astro/declination";
-import type { Observer } from "@skyglint/astro/frames";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { magneticDeclinationDeg } from "@skyglint/astro/pointing/declination";
 import {
   applyScreenRotation,
   type CameraAxes,
   smoothAxes,
   toCameraAxes,
-} from "@skyglint/astro/pointing";
-
-import { oncePerApp } from "../once-per-app";
+} from "@skyglint/astro/pointing/pointing";
 
 export interface Pointing {
   /** From true north. Null while the sensors are off, and until their first reading. */

@@ -1,23 +1,23 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { RAD_PER_DEG } from "@skyglint/astro/angles";
-import { ARC_FLOATS, type ArcPlace, readArc } from "@skyglint/astro/arcs";
-import { estimateSatelliteMagnitude } from "@skyglint/astro/brightness";
-import { altitudeKmOf } from "@skyglint/astro/earth";
-import { type Observer, toTemeKm } from "@skyglint/astro/frames";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
+import { type Catalog, elementsAt, findRow } from "@/lib/catalog/catalog";
+import { type DotStyler, HIDDEN } from "@/lib/globe/dot-styles";
+import { findSwarmArc, type Swarm } from "@/lib/globe/swarm";
+import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
+import { type Observer, toTemeKm } from "@skyglint/astro/geometry/frames";
+import { dot, length, type Vector } from "@skyglint/astro/geometry/vectors";
+import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { ARC_FLOATS, type ArcPlace, readArc } from "@skyglint/astro/orbit/arcs";
 import {
   findInSky,
   forEachInSky,
   localSunDirection,
   type SkyObject,
-} from "@skyglint/astro/sky-queries";
-import { createSkyTracker, skyTimeS, type SkyTracker } from "@skyglint/astro/sky-tracker";
-import { dot, length, type Vector } from "@skyglint/astro/vectors";
+} from "@skyglint/astro/sky/sky-queries";
+import { createSkyTracker, skyTimeS, type SkyTracker } from "@skyglint/astro/sky/sky-tracker";
 
-import { type Catalog, elementsAt, findRow } from "../catalog/catalog";
-import { type DotStyler, HIDDEN } from "../globe/dot-styles";
-import { findSwarmArc, type Swarm } from "../globe/swarm";
 import { estimateStandardMagnitude } from "./standard-magnitude";
 
 /** A dot's style, as a `DotStyler` gives it, and then its standard magnitude. */

@@ -1,8 +1,7 @@
-import { OBJECT_TYPES, type ObjectType } from "@skyglint/api/objects";
-import { standardMagnitudeOf } from "@skyglint/astro/brightness";
-
-import type { Catalog } from "../catalog/catalog";
-import { ISS_ID, TIANGONG_ID } from "../describe-object";
+import type { Catalog } from "@/lib/catalog/catalog";
+import { ISS_ID, TIANGONG_ID } from "@/lib/catalog/describe-object";
+import { OBJECT_TYPES, type ObjectType } from "@skyglint/api/catalog/objects";
+import { standardMagnitudeOf } from "@skyglint/astro/light/brightness";
 
 const OF_STATIONS: Record<number, number> = { [ISS_ID]: -1.3, [TIANGONG_ID]: 0.5 };
 const OF_THE_BRIGHT_LIST = 4;

@@ -1,15 +1,15 @@
-import { RAD_PER_DEG } from "@skyglint/astro/angles";
-import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
-import { listNaturalLights } from "@skyglint/astro/natural-lights";
-import { isInside, project } from "@skyglint/astro/projection";
-import { forEachInSky, locateInSky } from "@skyglint/astro/sky-queries";
-import { advanceSky } from "@skyglint/astro/sky-tracker";
+import { HIDDEN } from "@/lib/globe/dot-styles";
+import type { SlicedWork } from "@/lib/slices";
+import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { dot, length, normalise, type Vector } from "@skyglint/astro/geometry/vectors";
+import { STANDARD_RANGE_KM } from "@skyglint/astro/light/brightness";
+import { listNaturalLights } from "@skyglint/astro/light/natural-lights";
+import { isDark } from "@skyglint/astro/light/visibility";
+import { isInside, project } from "@skyglint/astro/pointing/projection";
+import { forEachInSky, locateInSky } from "@skyglint/astro/sky/sky-queries";
+import { advanceSky } from "@skyglint/astro/sky/sky-tracker";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
-import { dot, length, normalise, type Vector } from "@skyglint/astro/vectors";
-import { isDark } from "@skyglint/astro/visibility";
 
-import { HIDDEN } from "../globe/dot-styles";
-import type { SlicedWork } from "../slices";
 import type { SkyView } from "./label-placement";
 import { DOT_FLOATS, type Patch, type Sighting, sightRow, type Sky } from "./sky";
 

@@ -1,9 +1,9 @@
-import { extinctionMagnitude, limitingMagnitude } from "@skyglint/astro/brightness";
-import { toLocalDirection } from "@skyglint/astro/frames";
-import type { NaturalLight } from "@skyglint/astro/natural-lights";
-import { localSunDirection } from "@skyglint/astro/sky-queries";
-import { sunElevationDeg } from "@skyglint/astro/sun";
-import { angleBetweenDeg, elevationDegOf, type Vector } from "@skyglint/astro/vectors";
+import { toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { angleBetweenDeg, elevationDegOf, type Vector } from "@skyglint/astro/geometry/vectors";
+import { extinctionMagnitude, limitingMagnitude } from "@skyglint/astro/light/brightness";
+import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { sunElevationDeg } from "@skyglint/astro/light/sun";
+import { localSunDirection } from "@skyglint/astro/sky/sky-queries";
 
 import type { Sky } from "./sky";
 

@@ -1,7 +1,11 @@
 import { addHours, addMinutes, subMinutes } from "date-fns";
 import { compact } from "es-toolkit";
 
-import { isGoodToTheHour, type LaunchStatus, type LaunchSummary } from "@skyglint/api/launches";
+import {
+  isGoodToTheHour,
+  type LaunchStatus,
+  type LaunchSummary,
+} from "@skyglint/api/events/launches";
 import { HOUR_MS } from "@skyglint/astro/time";
 import {
   type Notice,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { CityScreen } from "@/components/location/city-screen";
+import { CityScreen } from "@/components/places/city-screen";
 
 export default function CityRoute(): ReactNode {
   return <CityScreen />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { CoordinatesScreen } from "@/components/location/coordinates-screen";
+import { CoordinatesScreen } from "@/components/places/coordinates-screen";
 
 export default function CoordinatesRoute(): ReactNode {
   return <CoordinatesScreen />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { LocationScreen } from "@/components/location/location-screen";
+import { LocationScreen } from "@/components/places/location-screen";
 
 export default function LocationRoute(): ReactNode {
   return <LocationScreen />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { LocatorScreen } from "@/components/location/locator-screen";
+import { LocatorScreen } from "@/components/places/locator-screen";
 
 export default function LocatorRoute(): ReactNode {
   return <LocatorScreen />;

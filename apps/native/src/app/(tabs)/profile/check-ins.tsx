@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { CheckInsScreen } from "@/components/profile/check-ins-screen";
+import { CheckInsScreen } from "@/components/game/check-ins-screen";
 
 export default function CheckInsRoute(): ReactNode {
   return <CheckInsScreen />;

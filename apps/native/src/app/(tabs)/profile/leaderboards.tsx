@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { LeaderboardsScreen } from "@/components/leaderboards/leaderboards-screen";
+import { LeaderboardsScreen } from "@/components/game/leaderboards-screen";
 
 export default function LeaderboardsRoute(): ReactNode {
   return <LeaderboardsScreen />;

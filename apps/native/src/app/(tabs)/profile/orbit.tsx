@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { OrbitScreen } from "@/components/orbit/orbit-screen";
+import { OrbitScreen } from "@/components/friends/friends-screen";
 
 export default function OrbitRoute(): ReactNode {
   return <OrbitScreen />;

@@ -10,9 +10,9 @@ import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
 import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
-import { ARC_GLSL } from "@skyglint/astro/arcs";
-import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
-import { SUNLIT_GLSL } from "@skyglint/astro/sky-queries";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
+import { ARC_GLSL } from "@skyglint/astro/orbit/arcs";
+import { SUNLIT_GLSL } from "@skyglint/astro/sky/sky-queries";
 
 import type { SunlitProps } from "./earth";
 import { LAYERS, SIGHT_GLSL } from "./layers";

@@ -8,7 +8,7 @@ import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { useSetting } from "@/hooks/use-setting";
-import { siderealRad } from "@skyglint/astro/frames";
+import { siderealRad } from "@skyglint/astro/geometry/frames";
 
 import dayPicture from "../../../../assets/earth/day.jpg";
 import lightsPicture from "../../../../assets/earth/lights.jpg";

@@ -11,7 +11,7 @@ import { useServices } from "@/hooks/use-services";
 import type { GlobeCamera } from "@/lib/globe/camera";
 import { swarmStore } from "@/lib/globe/swarm-store";
 import { toScenePosition } from "@/lib/globe/viewpoint";
-import { createOrbitUntilDecay } from "@skyglint/astro/decay";
+import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 
 import { Atmosphere } from "./atmosphere";
 import { Dots } from "./dots";

@@ -6,7 +6,7 @@ import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
-import type { Vector } from "@skyglint/astro/vectors";
+import type { Vector } from "@skyglint/astro/geometry/vectors";
 
 import { LAYERS, SIGHT_GLSL } from "./layers";
 

@@ -8,11 +8,11 @@ import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { focalLengthOf } from "@/lib/globe/viewpoint";
-import { EARTH_RADIUS_KM } from "@skyglint/astro/earth";
-import { type Orbit, stateAt } from "@skyglint/astro/orbit";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
+import { scale, type Vector } from "@skyglint/astro/geometry/vectors";
+import { type Orbit, stateAt } from "@skyglint/astro/orbit/orbit";
+import { traceOrbitRing } from "@skyglint/astro/orbit/tracks";
 import { MINUTE_MS } from "@skyglint/astro/time";
-import { traceOrbitRing } from "@skyglint/astro/tracks";
-import { scale, type Vector } from "@skyglint/astro/vectors";
 
 import { LAYERS, SIGHT_GLSL } from "./layers";
 import { Marker } from "./marker";

@@ -3,7 +3,7 @@ import { Vector3 } from "three";
 
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
-import { sunDirectionTeme } from "@skyglint/astro/sun";
+import { sunDirectionTeme } from "@skyglint/astro/light/sun";
 
 /** A uniform's value that follows the Sun from frame to frame. */
 export function useSunDirection(): Vector3 {

@@ -12,7 +12,7 @@ import { Path } from "react-native-svg";
 
 import { EarthMap } from "@/components/drawing/earth-map";
 import { type ColourName, useColour } from "@/hooks/use-colours";
-import { TURN_RAD } from "@skyglint/astro/angles";
+import { TURN_RAD } from "@skyglint/astro/geometry/angles";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { Frame } from "./frame";

@@ -3,7 +3,7 @@ import { G, Rect, Text } from "react-native-svg";
 
 import { useColours } from "@/hooks/use-colours";
 import { FONTS } from "@/lib/fonts";
-import type { ScreenPoint } from "@skyglint/astro/projection";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 interface TagProps extends ScreenPoint {
   width: number;

@@ -6,10 +6,10 @@ import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import { useServices } from "@/hooks/use-services";
-import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/aircraft";
-import { sightAircraft } from "@skyglint/astro/aircraft";
-import type { Observer } from "@skyglint/astro/frames";
-import { scale } from "@skyglint/astro/vectors";
+import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/sky";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { scale } from "@skyglint/astro/geometry/vectors";
+import { sightAircraft } from "@skyglint/astro/sky/aircraft";
 
 import { LAYERS } from "./layers";
 

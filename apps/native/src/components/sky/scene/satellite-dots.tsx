@@ -9,10 +9,10 @@ import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { DOT_FLOATS, type Sky } from "@/lib/sky/sky";
-import { ARC_GLSL } from "@skyglint/astro/arcs";
-import { STANDARD_RANGE_KM } from "@skyglint/astro/brightness";
-import { localSunDirection, SUNLIT_GLSL } from "@skyglint/astro/sky-queries";
-import { skyTimeS } from "@skyglint/astro/sky-tracker";
+import { STANDARD_RANGE_KM } from "@skyglint/astro/light/brightness";
+import { ARC_GLSL } from "@skyglint/astro/orbit/arcs";
+import { localSunDirection, SUNLIT_GLSL } from "@skyglint/astro/sky/sky-queries";
+import { skyTimeS } from "@skyglint/astro/sky/sky-tracker";
 
 import { LAYERS } from "./layers";
 

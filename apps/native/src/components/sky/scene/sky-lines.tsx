@@ -4,7 +4,7 @@ import { type Color, DoubleSide } from "three";
 import { Paint } from "@/components/gl/paint";
 import { createRibbons } from "@/components/gl/ribbon";
 import { useDisposal } from "@/components/gl/use-disposal";
-import type { Vector } from "@skyglint/astro/vectors";
+import type { Vector } from "@skyglint/astro/geometry/vectors";
 
 import { LAYERS } from "./layers";
 

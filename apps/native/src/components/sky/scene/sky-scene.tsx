@@ -8,10 +8,10 @@ import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import { pointingStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
-import type { Aircraft } from "@skyglint/api/aircraft";
-import { createViewport, verticalFieldDeg } from "@skyglint/astro/projection";
-import type { TrackPoint } from "@skyglint/astro/tracks";
-import { toDirection } from "@skyglint/astro/vectors";
+import type { Aircraft } from "@skyglint/api/sky";
+import { toDirection } from "@skyglint/astro/geometry/vectors";
+import type { TrackPoint } from "@skyglint/astro/orbit/tracks";
+import { createViewport, verticalFieldDeg } from "@skyglint/astro/pointing/projection";
 
 import { AircraftSymbols } from "./aircraft-symbols";
 import { orient } from "./orient";

@@ -11,9 +11,9 @@ import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useServices } from "@/hooks/use-services";
 import type { Sky } from "@/lib/sky/sky";
-import { toLocalDirection } from "@skyglint/astro/frames";
-import { listConstellationLines, listStars, type Star } from "@skyglint/astro/stars";
-import type { Vector } from "@skyglint/astro/vectors";
+import { toLocalDirection } from "@skyglint/astro/geometry/frames";
+import type { Vector } from "@skyglint/astro/geometry/vectors";
+import { listConstellationLines, listStars, type Star } from "@skyglint/astro/light/stars";
 
 import { Dome } from "./dome";
 import { LAYERS } from "./layers";

@@ -1,0 +1,98 @@
+import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
+import IconBolt from "@tabler/icons-react-native/IconBolt";
+import IconRocket from "@tabler/icons-react-native/IconRocket";
+import IconStar from "@tabler/icons-react-native/IconStar";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { useAppStore } from "@/hooks/use-app-store";
+import { useFilters } from "@/hooks/use-filters";
+import { useServices } from "@/hooks/use-services";
+import {
+  changeFilters,
+  countFilters,
+  formatAddedWithin,
+  formatAltitudeBand,
+} from "@/lib/catalog/filters";
+import { showLaunch, shownLaunchStore } from "@/lib/globe/shown-launch";
+import type { Filters } from "@skyglint/api/catalog/filters";
+
+import { OwnerChips, TypeChips } from "./filter-chips";
+
+function QuickFilters(): ReactNode {
+  const services = useServices();
+  const filters = useFilters();
+  const { activeOnly, favouritesOnly } = filters;
+  const count = countFilters(filters);
+  const addedWithin = formatAddedWithin(filters);
+  const band = formatAltitudeBand(filters);
+  const changeTo = (change: Partial<Filters>) => () => changeFilters(services, change);
+
+  return (
+    <>
+      <Chip
+        icon={IconAdjustmentsHorizontal}
+        label={count > 0 ? `Filters · ${count}` : "Filters"}
+        selected={count > 0}
+        onPress={() => router.push("/filters")}
+      />
+      {addedWithin && (
+        <Chip
+          selected
+          removable
+          label={addedWithin}
+          onPress={changeTo({ addedWithinDays: null })}
+        />
+      )}
+      {band && (
+        <Chip
+          selected
+          removable
+          label={band}
+          onPress={changeTo({ altMinKm: null, altMaxKm: null })}
+        />
+      )}
+      <OwnerChips />
+      <TypeChips />
+      <Chip
+        icon={IconBolt}
+        label="Active"
+        selected={activeOnly}
+        onPress={changeTo({ activeOnly: !activeOnly })}
+      />
+      <Chip
+        icon={IconStar}
+        label="Favourites"
+        selected={favouritesOnly}
+        onPress={changeTo({ favouritesOnly: !favouritesOnly })}
+      />
+    </>
+  );
+}
+
+/** A launch's objects are shown whatever the filters, so its chip then stands alone. */
+export function FilterBar(): ReactNode {
+  const services = useServices();
+  const launch = useAppStore(shownLaunchStore, (state) => state.launch);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-2 px-4"
+    >
+      {launch ? (
+        <Chip
+          selected
+          removable
+          icon={IconRocket}
+          label={`Launch ${launch.name}`}
+          onPress={() => showLaunch(services, null)}
+        />
+      ) : (
+        <QuickFilters />
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,91 @@
+import IconBolt from "@tabler/icons-react-native/IconBolt";
+import IconStar from "@tabler/icons-react-native/IconStar";
+import { router, Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Field } from "@/components/ui/field";
+import { FormScreen } from "@/components/ui/form-screen";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useBottomInset } from "@/hooks/use-bottom-inset";
+import { useFilters } from "@/hooks/use-filters";
+import { useServices } from "@/hooks/use-services";
+import { useRunningSwarm, useShownCount } from "@/hooks/use-swarm";
+import { changeFilters, countFilters } from "@/lib/catalog/filters";
+import { formatCount } from "@/lib/format";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
+
+import { TypeChips } from "./filter-chips";
+import { AddedWithinPicker, AltitudePickers, OwnerPicker } from "./filter-pickers";
+import { PresetForm } from "./preset-form";
+import { PresetList } from "./preset-list";
+
+function Switches(): ReactNode {
+  const services = useServices();
+  const filters = useFilters();
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={IconBolt}
+        label="Active only"
+        description="Satellites that still work"
+        value={filters.activeOnly}
+        onChange={(activeOnly) => changeFilters(services, { activeOnly })}
+      />
+      <SwitchRow
+        icon={IconStar}
+        label="Favourites only"
+        value={filters.favouritesOnly}
+        onChange={(favouritesOnly) => changeFilters(services, { favouritesOnly })}
+      />
+    </RowGroup>
+  );
+}
+
+/** Filters apply as they are changed, so the count here is live. */
+function Footer(): ReactNode {
+  const services = useServices();
+  const marginBottom = useBottomInset();
+  const isFiltered = countFilters(useFilters()) > 0;
+  const count = formatCount(useShownCount(), "object");
+  useRunningSwarm();
+
+  return (
+    <View className="border-line flex-row gap-3 border-t px-4 py-3" style={{ marginBottom }}>
+      <Button
+        label="Reset"
+        variant="secondary"
+        disabled={!isFiltered}
+        onPress={() => changeFilters(services, NO_FILTERS)}
+      />
+      <Button label={`Show ${count}`} onPress={() => router.back()} className="flex-1 px-2" />
+    </View>
+  );
+}
+
+export function FiltersScreen(): ReactNode {
+  return (
+    <>
+      <Stack.Screen options={{ title: "Filters" }} />
+      <FormScreen>
+        <PresetList />
+        <Field label="Type of object">
+          <View className="flex-row flex-wrap gap-x-2">
+            <TypeChips />
+          </View>
+        </Field>
+        <Switches />
+        <AltitudePickers />
+        <OwnerPicker />
+        <AddedWithinPicker />
+        <Section title="Keep as a preset">
+          <PresetForm />
+        </Section>
+      </FormScreen>
+      <Footer />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ListRow } from "@/components/ui/list-row";
+import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
+
+import { FavouriteButton } from "./favourite-button";
+import { TypeDot } from "./type-dot";
+
+interface ObjectRowProps {
+  object: ObjectSummary;
+  /** Shown after the type and the catalog number. */
+  facts?: string;
+  /** In place of opening the object's details. */
+  onPress?(): void;
+}
+
+export function ObjectRow({ object, facts, onPress }: ObjectRowProps): ReactNode {
+  const { noradId, name } = object;
+  const type = toKnownType(object.type);
+  return (
+    <ListRow
+      title={name}
+      facts={[TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ")}
+      leading={<TypeDot type={type} />}
+      actions={<FavouriteButton noradId={noradId} name={name} />}
+      onPress={onPress ?? (() => router.push(`/object/${noradId}`))}
+    />
+  );
+}

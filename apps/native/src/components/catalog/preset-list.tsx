@@ -1,0 +1,59 @@
+import IconCheck from "@tabler/icons-react-native/IconCheck";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import type { ReactNode } from "react";
+
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { useFilters } from "@/hooks/use-filters";
+import { usePresets } from "@/hooks/use-presets";
+import { useServices } from "@/hooks/use-services";
+import { areSameFilters, changeFilters, formatFilters } from "@/lib/catalog/filters";
+import { deletePreset } from "@/lib/catalog/presets";
+import type { FilterPreset } from "@skyglint/api/catalog/filters";
+
+/** The saved presets, each of which a tap applies. It shows nothing if there are none. */
+export function PresetList({ onApplied }: { onApplied?(): void }): ReactNode {
+  const services = useServices();
+  const filters = useFilters();
+  const presets = usePresets();
+  if (presets.length === 0) return null;
+
+  function apply(preset: FilterPreset): void {
+    changeFilters(services, preset);
+    onApplied?.();
+  }
+
+  async function confirmDeletion({ id, name }: FilterPreset): Promise<void> {
+    const confirmed = await services.dialogs.confirm({
+      title: `Delete ${name}?`,
+      message: "The filters that are on now will stay on.",
+      action: "Delete",
+      destructive: true,
+    });
+    if (confirmed) deletePreset(services, id);
+  }
+
+  return (
+    <RowGroup>
+      {presets.map((preset) => (
+        <ListRow
+          key={preset.id}
+          title={preset.name}
+          facts={formatFilters(preset)}
+          trailing={areSameFilters(preset, filters) && <Icon icon={IconCheck} colour="glint" />}
+          onPress={() => apply(preset)}
+          actions={
+            <IconButton
+              icon={IconTrash}
+              label={`Delete ${preset.name}`}
+              colour="muted"
+              onPress={() => void confirmDeletion(preset)}
+            />
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,69 @@
+import IconUsers from "@tabler/icons-react-native/IconUsers";
+import { Stack } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
+import { type TextInput, View } from "react-native";
+
+import { PlayersOnly } from "@/components/account/players-only";
+import { SearchField } from "@/components/ui/search-field";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useDebounced } from "@/hooks/use-debounced";
+import { MAX_HANDLE_LENGTH, tidyHandle } from "@skyglint/api/account/account";
+import type { Player } from "@skyglint/api/friends";
+
+import { FriendFeed } from "./friend-feed";
+import { FriendList } from "./friend-list";
+import { PlayerSearch } from "./player-search";
+import { PlayerSheetHost } from "./player-sheet-host";
+
+const SEGMENTS = [
+  { label: "Friends", value: "friends" },
+  { label: "Recent check-ins", value: "feed" },
+] as const;
+
+/** With room for an @ and stray spaces. */
+const MAX_SEARCH_LENGTH = 2 * MAX_HANDLE_LENGTH;
+
+function OrbitView({ onOpen }: { onOpen(player: Player): void }): ReactNode {
+  const searchField = useRef<TextInput>(null);
+  const [segment, setSegment] = useState<"friends" | "feed">("friends");
+  const [typed, setTyped] = useState("");
+  const handle = useDebounced(tidyHandle(typed));
+  const shown = typed && handle ? "matches" : segment;
+
+  return (
+    <>
+      <View className="gap-3 px-4 py-2">
+        <SearchField
+          ref={searchField}
+          label="Search by handle"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        {shown !== "matches" && (
+          <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
+        )}
+      </View>
+      {shown === "matches" && <PlayerSearch handle={handle} onOpen={onOpen} />}
+      {shown === "friends" && (
+        <FriendList onOpen={onOpen} onFindFriends={() => searchField.current?.focus()} />
+      )}
+      {shown === "feed" && <FriendFeed />}
+    </>
+  );
+}
+
+export function OrbitScreen(): ReactNode {
+  return (
+    <>
+      <Stack.Screen options={{ title: "Orbit" }} />
+      <PlayersOnly
+        icon={IconUsers}
+        title="Add friends to build your Orbit"
+        message="Sign in to find them by handle and see what they have spotted."
+      >
+        <PlayerSheetHost>{(open) => <OrbitView onOpen={open} />}</PlayerSheetHost>
+      </PlayersOnly>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
+import IconCloudUpload from "@tabler/icons-react-native/IconCloudUpload";
+import { sumBy } from "es-toolkit";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { useAppStore } from "@/hooks/use-app-store";
+import { usePendingCheckIns } from "@/hooks/use-pending-check-ins";
+import { useServices } from "@/hooks/use-services";
+import { useSession } from "@/hooks/use-session";
+import { twMerge } from "@/lib/classes";
+import { formatCount } from "@/lib/format";
+import { checkInQueue, dismissNotice } from "@/lib/game/check-ins";
+
+/** The points that wait in the queue, and word of any that were lost. Nothing if there are neither. */
+export function PendingCheckIns({ className }: { className?: string }): ReactNode {
+  const services = useServices();
+  const pending = usePendingCheckIns();
+  const notices = useAppStore(checkInQueue, (queue) => queue.notices);
+  const when = useSession().status === "expired" ? "you sign in again" : "the server is back";
+  if (pending.length === 0 && notices.length === 0) return null;
+
+  const points = sumBy(pending, (checkIn) => checkIn.points);
+  const checkIns = formatCount(pending.length, "check-in");
+  return (
+    <View className={twMerge("gap-2", className)}>
+      {pending.length > 0 && (
+        <Banner
+          icon={IconCloudUpload}
+          tone="glint"
+          message={`${formatCount(points, "point")} pending. ${checkIns} will be sent when ${when}.`}
+        />
+      )}
+      {notices.map(({ id, message }) => (
+        <Banner
+          key={id}
+          icon={IconAlertTriangle}
+          tone="warning"
+          message={message}
+          action={{ label: "Dismiss", onPress: () => dismissNotice(services, id) }}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import IconCheck from "@tabler/icons-react-native/IconCheck";
+import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
+import { View } from "react-native";
+
+import { TypeDot } from "@/components/catalog/type-dot";
+import { PanelBody } from "@/components/sky/sky-panel";
+import { useFavouriteRows } from "@/components/sky/use-sky";
+import { Badge } from "@/components/ui/badge";
+import { Hairline } from "@/components/ui/hairline";
+import { ListRow } from "@/components/ui/list-row";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useSelectedId } from "@/hooks/use-selection";
+import { useServices } from "@/hooks/use-services";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
+import { formatCompassName, formatDegrees } from "@/lib/format";
+import type { PastCheckIn } from "@/lib/game/check-ins";
+import { listTargets, type SpotTarget } from "@/lib/game/targets";
+import { pickObject } from "@/lib/sky/mode";
+import { findSkyRow, type Sky } from "@/lib/sky/sky";
+import { runInSlices } from "@/lib/slices";
+import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
+import { OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
+
+interface TargetListProps {
+  sky: Sky;
+  checkIns: PastCheckIn[];
+}
+
+/** Null at first. It is brought up to date after each survey of the sky. */
+function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
+  const { clock } = useServices();
+  const favouriteRows = useFavouriteRows(sky.catalog);
+  const selectedId = useSelectedId();
+  const [targets, setTargets] = useState<SpotTarget[] | null>(null);
+  const showing = useRef<SpotTarget[]>([]);
+  const onError = useThrowToBoundary();
+
+  useEffect(() => {
+    const selectedRow = selectedId === null ? undefined : findSkyRow(sky.catalog, selectedId);
+    const wantedRows = favouriteRows.concat(selectedRow ?? []);
+    const list = (): (() => void) =>
+      runInSlices(listTargets(sky, wantedRows, checkIns, clock.nowMs, showing.current), {
+        onDone(listed) {
+          showing.current = listed;
+          setTargets(listed);
+        },
+        onError,
+      });
+    let cancel = list();
+    const unsubscribe = sky.survey.subscribe(() => {
+      cancel();
+      cancel = list();
+    });
+    return () => {
+      unsubscribe();
+      cancel();
+    };
+  }, [checkIns, clock, favouriteRows, onError, selectedId, sky]);
+
+  return targets;
+}
+
+function TargetRow({
+  target: { object, direction, visible, done, gone },
+}: {
+  target: SpotTarget;
+}): ReactNode {
+  const services = useServices();
+  const dot = <TypeDot type={object.type} />;
+  if (gone && !done) return <ListRow title={object.name} facts="Out of reach" leading={dot} />;
+
+  const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
+  const where = `${formatDegrees(elevationDeg)} up, ${formatCompassName(azimuthDeg)}`;
+  const bonus = visible && <Badge label="Visible" tone="glint" />;
+  return (
+    <ListRow
+      title={object.name}
+      facts={done ? "Checked in this pass" : where}
+      leading={dot}
+      trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}
+      onPress={() => pickObject(services, object.noradId)}
+    />
+  );
+}
+
+export function TargetList(props: TargetListProps): ReactNode {
+  const targets = useTargets(props);
+  if (!targets) return <SkeletonRows />;
+  if (targets.length === 0) {
+    return (
+      <PanelBody>
+        <Text>{`Nothing is over ${formatDegrees(OVERHEAD_DEG)} up just now. Targets appear here as they rise.`}</Text>
+      </PanelBody>
+    );
+  }
+  return (
+    <View aria-label="Targets">
+      {targets.map((target) => (
+        <Fragment key={target.object.noradId}>
+          <Hairline />
+          <TargetRow target={target} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}

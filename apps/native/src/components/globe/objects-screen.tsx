@@ -1,0 +1,47 @@
+import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { CatalogList } from "@/components/catalog/catalog-list";
+import { CatalogMissing } from "@/components/catalog/catalog-missing";
+import { FilterBar } from "@/components/catalog/filter-bar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useCatalog } from "@/hooks/use-catalog";
+import { useFilters } from "@/hooks/use-filters";
+import { useRunningSwarm, useShownRows } from "@/hooks/use-swarm";
+import { formatFilters } from "@/lib/catalog/filters";
+import { formatCount } from "@/lib/format";
+
+import { useNothingShown } from "./use-nothing-shown";
+
+/** The objects that the Globe shows, as a list. */
+export function ObjectsScreen(): ReactNode {
+  const hasCatalog = useCatalog() !== null;
+  const shown = useShownRows();
+  const filters = useFilters();
+  const nothingShown = useNothingShown();
+  useRunningSwarm();
+
+  if (!hasCatalog) return <CatalogMissing />;
+  return (
+    <>
+      <Stack.Screen
+        options={{ title: shown ? formatCount(shown.rows.length, "object") : "Objects" }}
+      />
+      <View className="py-1">
+        <FilterBar />
+      </View>
+      {shown ? (
+        <CatalogList
+          {...shown}
+          subject={formatFilters(filters)}
+          empty={<EmptyState icon={IconFilterOff} {...nothingShown} />}
+        />
+      ) : (
+        <SkeletonRows />
+      )}
+    </>
+  );
+}

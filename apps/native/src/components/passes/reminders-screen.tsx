@@ -1,0 +1,104 @@
+import IconAlarm from "@tabler/icons-react-native/IconAlarm";
+import IconBellOff from "@tabler/icons-react-native/IconBellOff";
+import { router, Stack } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { PickerField } from "@/components/ui/picker-field";
+import { RowGroup } from "@/components/ui/row-group";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useAppStore } from "@/hooks/use-app-store";
+import { useForecast } from "@/hooks/use-forecast";
+import { useNow } from "@/hooks/use-now";
+import { usePlace } from "@/hooks/use-place";
+import { usePushPermission } from "@/hooks/use-push-permission";
+import { useServices } from "@/hooks/use-services";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import { formatCount } from "@/lib/format";
+import { formatPassId, routeOfPass } from "@/lib/passes/identity";
+import {
+  cancelReminder,
+  changeReminderLead,
+  refreshReminders,
+  type Reminder,
+  remindersStore,
+} from "@/lib/passes/reminders";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+import { LateAlarmBanner } from "./late-alarm-banner";
+import { PassThumbnail } from "./pass-thumbnail";
+import { SilencedBanner } from "./silenced-banner";
+
+const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
+  label: `${formatCount(minutes, "minute")} before the rise`,
+  value: minutes * MINUTE_MS,
+}));
+
+function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+  const services = useServices();
+  const forecast = useForecast(reminder);
+  const hasPlace = usePlace() !== null;
+  const timeMs = forecast ? spanOfPass(forecast).fromMs : reminder.peakMs;
+  const when = useTimeFormat().dayAndTime(timeMs, useNow(MINUTE_MS));
+  return (
+    <ListRow
+      title={reminder.name}
+      facts={hasPlace && !forecast ? `${when} · Paused: it does not rise here then` : when}
+      leading={forecast && <PassThumbnail forecast={forecast} />}
+      onPress={() => router.push(routeOfPass(reminder))}
+      actions={
+        <IconButton
+          icon={IconBellOff}
+          label={`Cancel the reminder for ${reminder.name}, ${when}`}
+          colour="muted"
+          onPress={() => cancelReminder(services, reminder)}
+        />
+      }
+    />
+  );
+}
+
+export function RemindersScreen(): ReactNode {
+  const services = useServices();
+  const reminders = useAppStore(remindersStore, (state) => state.reminders);
+  const leadMs = useAppStore(remindersStore, (state) => state.leadMs);
+  const permission = usePushPermission();
+
+  // Clears away what is over, and schedules the rest if notifications have just been allowed.
+  useEffect(() => {
+    if (permission.state) void refreshReminders(services);
+  }, [permission.state, services]);
+
+  return (
+    <ScrollScreen>
+      <Stack.Screen options={{ title: "Pass reminders" }} />
+      {reminders.length === 0 ? (
+        <EmptyState
+          icon={IconAlarm}
+          title="No reminders"
+          message="Open a pass and choose “Remind me”."
+          action={{ label: "See tonight's passes", onPress: () => router.push("/tonight") }}
+        />
+      ) : (
+        <>
+          <SilencedBanner permission={permission} />
+          <RowGroup>
+            {reminders.map((reminder) => (
+              <ReminderRow key={formatPassId(reminder)} reminder={reminder} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <PickerField
+        label="When to remind"
+        options={LEAD_OPTIONS}
+        value={leadMs}
+        onChange={(chosenMs) => changeReminderLead(services, chosenMs)}
+      />
+      <LateAlarmBanner />
+    </ScrollScreen>
+  );
+}

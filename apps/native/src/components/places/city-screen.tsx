@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import IconMapSearch from "@tabler/icons-react-native/IconMapSearch";
+import { router, Stack } from "expo-router";
+import { type ReactNode, useMemo, useRef, useState } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { Hairline } from "@/components/ui/hairline";
+import { ListRow } from "@/components/ui/list-row";
+import { SearchField } from "@/components/ui/search-field";
+import { useScrollProps } from "@/hooks/use-scroll-props";
+import { loadCities } from "@/lib/places/cities";
+import { type City, searchCities } from "@/lib/places/city-search";
+
+import { useChoosePlace } from "./use-choose-place";
+
+const NOTHING_FOUND = (
+  <EmptyState
+    icon={IconMapSearch}
+    title="No city found"
+    message="Try its English name, or the nearest large town."
+    action={{ label: "Enter coordinates", onPress: () => router.replace("/location/coordinates") }}
+  />
+);
+
+export function CityScreen(): ReactNode {
+  const choosePlace = useChoosePlace();
+  const scrollProps = useScrollProps();
+  const list = useRef<FlashListRef<City>>(null);
+  const [query, setQuery] = useState("");
+  const cities = useMemo(() => searchCities(loadCities(), query), [query]);
+
+  function search(text: string): void {
+    setQuery(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: "Find a city" }} />
+      <SearchField
+        autoFocus
+        label="City, region or country"
+        maxLength={60}
+        value={query}
+        onChangeText={search}
+        className="mx-4 my-2"
+      />
+      <FlashList
+        {...scrollProps}
+        ref={list}
+        data={cities}
+        renderItem={({ item: city }) => (
+          <ListRow
+            title={city.name}
+            facts={city.region}
+            onPress={() => choosePlace(city, city.name)}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Hairline}
+        ListEmptyComponent={NOTHING_FOUND}
+      />
+    </>
+  );
+}

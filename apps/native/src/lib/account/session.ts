@@ -1,0 +1,110 @@
+import type { Middleware } from "openapi-fetch";
+import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
+
+import { reportUnexpected } from "@/lib/api-error";
+import { oncePerApp } from "@/lib/once-per-app";
+import { createStoredState } from "@/lib/stored-state";
+import type { Secrets } from "@/services/secrets";
+import type { Services } from "@/services/services";
+
+const TOKEN_KEY = "session-token";
+/** The token of a session that has ended on this phone, but not yet on the server. */
+const LEFT_TOKEN_KEY = "left-session-token";
+
+const SessionUser = z.object({ id: z.string(), handle: z.string() });
+export type SessionUser = z.infer<typeof SessionUser>;
+
+/** An expired session keeps its user, whose data stays on the phone until they sign in again. */
+const Session = z.union([
+  z.object({ status: z.literal("guest"), user: z.null() }),
+  z.object({ status: z.enum(["signed-in", "expired"]), user: SessionUser }),
+]);
+export type Session = z.infer<typeof Session>;
+
+const GUEST: Session = { status: "guest", user: null };
+
+/** Sends the token with every request, and expires the session when the server refuses it. */
+function createBearerMiddleware(store: StoreApi<Session>, secrets: Secrets): Middleware {
+  const isSignedIn = (): boolean => store.getState().status === "signed-in";
+
+  /** Null when there is no token; undefined when the phone is locked, which is no sign-out. */
+  function readHeader(): Promise<string | null | undefined> {
+    return secrets.get(TOKEN_KEY).then(
+      (token) => token && `Bearer ${token}`,
+      () => undefined,
+    );
+  }
+
+  return {
+    async onRequest({ request }) {
+      if (request.headers.has("Authorization")) return;
+      const header = isSignedIn() && (await readHeader());
+      if (header) request.headers.set("Authorization", header);
+    },
+    async onResponse({ request, response }) {
+      if (response.status !== 401) return;
+      // A late refusal of an earlier token says nothing about the present one.
+      const wasCurrent = request.headers.get("Authorization") === (await readHeader());
+      if (wasCurrent && isSignedIn()) store.setState({ status: "expired" });
+    },
+  };
+}
+
+export const sessionStore = oncePerApp((services) => {
+  const { api, secrets, crashReporter } = services;
+  const store = createStoredState(services, {
+    key: "session",
+    schema: Session,
+    initial: GUEST,
+  });
+  // The iOS keychain outlives the app, so a fresh install can find an old token there.
+  if (store.getState().status === "guest") secrets.remove(TOKEN_KEY).catch(crashReporter.report);
+  api.use(createBearerMiddleware(store, secrets));
+  return store;
+});
+
+export async function signIn(
+  services: Services,
+  { token, user }: { token: string; user: SessionUser },
+): Promise<void> {
+  const store = sessionStore(services);
+  await services.secrets.set(TOKEN_KEY, token);
+  store.setState({ status: "signed-in", user: { id: user.id, handle: user.handle } });
+}
+
+/** Ends the left session on the server, which until then goes on pushing to this phone. */
+export async function finishSignOut({ api, secrets, crashReporter }: Services): Promise<void> {
+  try {
+    const token = await secrets.get(LEFT_TOKEN_KEY);
+    if (!token) return;
+    const headers = { Authorization: `Bearer ${token}` };
+    const { response } = await api.POST("/auth/sign-out", { headers });
+    if (response.ok || response.status === 401) await secrets.remove(LEFT_TOKEN_KEY);
+  } catch (error) {
+    reportUnexpected(crashReporter, error);
+  }
+}
+
+/** Takes effect at once, offline too. */
+export async function signOut(services: Services): Promise<void> {
+  const { secrets } = services;
+  sessionStore(services).setState(GUEST);
+  const token = await secrets.get(TOKEN_KEY);
+  if (token) await secrets.set(LEFT_TOKEN_KEY, token);
+  await secrets.remove(TOKEN_KEY);
+  void finishSignOut(services);
+}
+
+export function rememberHandle(services: Services, handle: string): void {
+  const store = sessionStore(services);
+  const { user } = store.getState();
+  if (user) store.setState({ user: { ...user, handle } });
+}
+
+/** Calls `clear` when an account's data must leave the phone: it signed out, or another signed in. */
+export function onAccountLeft(services: Services, clear: () => void): () => void {
+  return sessionStore(services).subscribe(({ user }, previous) => {
+    if (previous.user && previous.user.id !== user?.id) clear();
+  });
+}

@@ -1,0 +1,74 @@
+import { isEqual, xor } from "es-toolkit";
+
+import { formatCount, formatNumber } from "@/lib/format";
+import { showLaunch } from "@/lib/globe/shown-launch";
+import { oncePerApp } from "@/lib/once-per-app";
+import { createStoredState } from "@/lib/stored-state";
+import type { Services } from "@/services/services";
+import { Filters, NO_FILTERS } from "@skyglint/api/catalog/filters";
+import type { ObjectType } from "@skyglint/api/catalog/objects";
+import { nameOwner } from "@skyglint/api/catalog/owners";
+
+import { TYPE_LABELS } from "./describe-object";
+
+export const filtersStore = oncePerApp((services) =>
+  createStoredState(services, { key: "filters", schema: Filters, initial: NO_FILTERS }),
+);
+
+/** A preset will do as the change: its id and name are left out. */
+export function changeFilters(services: Services, change: Partial<Filters>): void {
+  filtersStore(services).setState((filters) => Filters.parse({ ...filters, ...change }));
+  // A launch on the Globe would hide the effect.
+  showLaunch(services, null);
+}
+
+export function toggleType(services: Services, type: ObjectType): void {
+  changeFilters(services, { types: xor(filtersStore(services).getState().types, [type]) });
+}
+
+/** How many of the six filters are in use. */
+export function countFilters(filters: Filters): number {
+  return [
+    filters.types.length > 0,
+    filters.activeOnly,
+    filters.addedWithinDays !== null,
+    filters.altMinKm !== null || filters.altMaxKm !== null,
+    filters.owners.length > 0,
+    filters.favouritesOnly,
+  ].filter(Boolean).length;
+}
+
+function withoutOrder(filters: Filters): object {
+  return {
+    ...Filters.parse(filters),
+    types: new Set(filters.types),
+    owners: new Set(filters.owners),
+  };
+}
+
+export function areSameFilters(a: Filters, b: Filters): boolean {
+  return isEqual(withoutOrder(a), withoutOrder(b));
+}
+
+export function formatAddedWithin({ addedWithinDays }: Filters): string | null {
+  return addedWithinDays === null ? null : `Added within ${formatCount(addedWithinDays, "day")}`;
+}
+
+export function formatAltitudeBand({ altMinKm, altMaxKm }: Filters): string | null {
+  if (altMaxKm === null) return altMinKm === null ? null : `Above ${formatNumber(altMinKm)} km`;
+  if (altMinKm === null) return `Below ${formatNumber(altMaxKm)} km`;
+  return `${formatNumber(altMinKm)}–${formatNumber(altMaxKm)} km`;
+}
+
+/** "Debris · Below 600 km · China". */
+export function formatFilters(filters: Filters): string {
+  const parts = [
+    ...filters.types.map((type) => TYPE_LABELS[type]),
+    filters.activeOnly && "Active",
+    filters.favouritesOnly && "Favourites",
+    formatAddedWithin(filters),
+    formatAltitudeBand(filters),
+    ...filters.owners.map(nameOwner),
+  ];
+  return parts.filter(Boolean).join(" · ") || "Everything";
+}

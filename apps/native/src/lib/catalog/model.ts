@@ -1,0 +1,30 @@
+import { Box3, type Object3D, Sphere } from "three";
+import { GLTFLoader } from "three/addons/loaders/GLTFLoader.js";
+
+import { ApiError, unwrap } from "@/lib/api-error";
+import type { Api } from "@/services/api";
+import type { ModelFile } from "@skyglint/api/catalog/models";
+
+/** Android gives a broken download as half a body. A GLB file's header ends with its length. */
+function isWhole(bytes: ArrayBuffer): boolean {
+  return bytes.byteLength >= 12 && new DataView(bytes).getUint32(8, true) === bytes.byteLength;
+}
+
+/** Centred and scaled to a radius of 1: the models span from 30 cm to over 100 m. */
+export async function loadModel(
+  api: Api,
+  modelUrl: string,
+  signal: AbortSignal,
+): Promise<Object3D> {
+  // A newer server may name a file that this release has not heard of.
+  const file = modelUrl.slice(modelUrl.lastIndexOf("/") + 1) as ModelFile;
+  const bytes = await unwrap(
+    api.GET("/models/{file}", { params: { path: { file } }, parseAs: "arrayBuffer", signal }),
+  );
+  if (!isWhole(bytes)) throw new ApiError(null);
+  const { scene } = await new GLTFLoader().parseAsync(bytes, "");
+  const { center, radius } = new Box3().setFromObject(scene).getBoundingSphere(new Sphere());
+  scene.scale.setScalar(1 / radius);
+  scene.position.copy(center).multiplyScalar(-1 / radius);
+  return scene;
+}

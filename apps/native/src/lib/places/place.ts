@@ -1,0 +1,109 @@
+import { z } from "zod";
+
+import { formatRelative } from "@/lib/format";
+import { oncePerApp } from "@/lib/once-per-app";
+import { createStoredState } from "@/lib/stored-state";
+import type { Fix } from "@/services/location";
+import type { Services } from "@/services/services";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+/** About 200 m. A smaller move changes no pass by a second, so nothing need be worked out again. */
+const LEAST_MOVE_DEG = 0.002;
+/** In this time a car covers 25 km, which moves a low satellite by 3°. */
+const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
+
+const Place = z.object({
+  observer: z.object({
+    latDeg: z.number().min(-90).max(90),
+    lonDeg: z.number().min(-180).max(180),
+    heightM: z.number(),
+  }),
+  source: z.enum(["device", "manual"]),
+  label: z.string(),
+  /** The device gives only a rough position. */
+  approximate: z.boolean(),
+});
+export type Place = z.infer<typeof Place>;
+
+const Places = z.object({
+  followsDevice: z.boolean(),
+  /** The last fix. It outlasts an "Allow once", which lapses within minutes. */
+  device: Place.nullable(),
+  /** When the device was last found there. Release 0.1.0 did not store it. */
+  locatedAtMs: z.number().nullable().default(null),
+  hasPermission: z.boolean().default(false),
+  manual: Place.nullable(),
+});
+type Places = z.infer<typeof Places>;
+
+export const placeStore = oncePerApp((services) =>
+  createStoredState(services, {
+    key: "place",
+    schema: Places,
+    initial: Places.parse({ followsDevice: true, device: null, manual: null }),
+  }),
+);
+
+export function selectPlace({ device, manual }: Places): Place | null {
+  return device ?? manual;
+}
+
+/** The age of a fix that is stale, because it is old or may not be renewed. Otherwise null. */
+export function formatStaleAge(places: Places, nowMs: number): string | null {
+  const { device, locatedAtMs, hasPermission } = places;
+  if (!device) return null;
+  if (locatedAtMs === null) return "a while ago";
+  // A fix lies in the future once the phone's clock has been set back.
+  if (hasPermission && Math.abs(nowMs - locatedAtMs) <= MAX_FIX_AGE_MS) return null;
+  return locatedAtMs > nowMs ? "a while ago" : formatRelative(locatedAtMs, nowMs);
+}
+
+export function setManualPlace(services: Services, place: Pick<Place, "observer" | "label">): void {
+  const manual: Place = { ...place, source: "manual", approximate: false };
+  placeStore(services).setState({ followsDevice: false, device: null, manual });
+}
+
+function isSameSpot({ observer, approximate }: Place, fix: Fix): boolean {
+  const movedDeg = Math.hypot(observer.latDeg - fix.latDeg, observer.lonDeg - fix.lonDeg);
+  return movedDeg < LEAST_MOVE_DEG && approximate === fix.approximate;
+}
+
+/** Gives whether there was a fix. Without one, the last place stays. */
+async function takeFix(services: Services): Promise<boolean> {
+  const fix = await services.location.locate();
+  if (!fix) return false;
+
+  const store = placeStore(services);
+  const { followsDevice, device } = store.getState();
+  if (followsDevice) {
+    const { approximate, ...observer } = fix;
+    const found: Place = { observer, source: "device", label: "Your location", approximate };
+    store.setState({
+      device: device && isSameSpot(device, fix) ? device : found,
+      locatedAtMs: services.clock.nowMs(),
+      hasPermission: true,
+    });
+  }
+  return true;
+}
+
+export type FollowOutcome = "located" | "declined" | "blocked" | "no-fix";
+
+/** Asks for permission if need be. If it is granted later, in Settings, the wish still holds. */
+export async function followDevice(services: Services): Promise<FollowOutcome> {
+  placeStore(services).setState({ followsDevice: true });
+  const permission = await services.location.permission.request();
+  if (permission !== "granted") return permission === "blocked" ? "blocked" : "declined";
+  return (await takeFix(services)) ? "located" : "no-fix";
+}
+
+/** Catches up with a move, or with a permission changed in Settings. It never prompts. */
+export async function refreshPlace(services: Services): Promise<void> {
+  const store = placeStore(services);
+  if (!store.getState().followsDevice) return;
+  const permission = await services.location.permission.check();
+  if (permission === "granted") await takeFix(services);
+  else if (permission === "askable") store.setState({ hasPermission: false });
+  // Refusing location forgets the fix. A place chosen before it must not come back unasked.
+  else if (store.getState().device) store.setState({ device: null, manual: null });
+}

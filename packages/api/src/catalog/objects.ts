@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+import { Instant } from "../fields";
+import { ObjectDescription } from "./descriptions";
+
+export const OBJECT_TYPES = ["payload", "rocket_body", "debris", "unknown"] as const;
+
+export const ObjectType = z.enum(OBJECT_TYPES).meta({ id: "ObjectType" });
+export type ObjectType = z.infer<typeof ObjectType>;
+
+/** Enough of an object to show it in a row and open it. */
+export const ObjectSummary = z
+  .object({ noradId: z.int(), name: z.string(), type: ObjectType })
+  .meta({ id: "ObjectSummary" });
+export type ObjectSummary = z.infer<typeof ObjectSummary>;
+
+/** Angles are in degrees, and mean motion in revolutions a day. */
+export const ElementSet = z
+  .object({
+    noradId: z.int(),
+    epochMs: z.number(),
+    meanMotion: z.number(),
+    eccentricity: z.number(),
+    inclination: z.number(),
+    raan: z.number(),
+    argPerigee: z.number(),
+    meanAnomaly: z.number(),
+    bstar: z.number(),
+  })
+  .meta({ id: "ElementSet" });
+export type ElementSet = z.infer<typeof ElementSet>;
+
+export const ORBIT_FIELDS = ElementSet.keyof().exclude(["noradId", "epochMs"]).options;
+
+export const SpaceObject = z
+  .object({
+    ...ObjectSummary.shape,
+    otherNames: z.array(z.string()),
+    intlDesignator: z.string(),
+    owner: z.string().describe("CelesTrak's code for a country or an operator."),
+    active: z.boolean(),
+    inOrbit: z.boolean().describe("False once it has decayed, and for what has left Earth orbit."),
+    hostId: z.int().nullable().describe("The station that it is docked to."),
+    bright: z.boolean(),
+    rcsM2: z.number().nullable().describe("Radar cross-section."),
+    launchId: z.string().nullable(),
+    launchDate: z.iso.date().nullable(),
+    launchSite: z.string().nullable().describe("CelesTrak's code for the site."),
+    addedAt: Instant,
+    decayedAt: Instant.nullable().describe("The start of the UTC day on which it came down."),
+    ...ObjectDescription.shape,
+    elements: z.union([ElementSet, z.null()]).describe("None unless it has a published orbit."),
+  })
+  .meta({ id: "SpaceObject" });
+export type SpaceObject = z.infer<typeof SpaceObject>;

@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+import { ObjectSummary } from "../catalog/objects";
+import { Instant } from "../fields";
+
+export const ConjunctionParams = z.object({
+  id: z.guid("This is not the id of a close approach."),
+});
+
+export const Conjunction = z
+  .object({
+    id: z.string(),
+    primaryId: z.int(),
+    secondaryId: z.int(),
+    primary: ObjectSummary,
+    secondary: ObjectSummary,
+    tca: Instant.describe("The time of closest approach."),
+    missKm: z.number(),
+    relativeSpeedKmS: z.number(),
+    probability: z
+      .number()
+      .nullable()
+      .describe("The highest that the odds of a collision could be. The real odds are lower."),
+    status: z
+      .enum(["upcoming", "past", "withdrawn"])
+      .describe("It is withdrawn when a later screening no longer predicts it."),
+  })
+  .meta({ id: "Conjunction" });
+export type Conjunction = z.infer<typeof Conjunction>;
+
+export const ListedConjunction = z
+  .object({
+    ...Conjunction.shape,
+    favourite: z.boolean().describe("Either object is a favourite."),
+  })
+  .meta({ id: "ListedConjunction" });
+export type ListedConjunction = z.infer<typeof ListedConjunction>;

@@ -1,0 +1,146 @@
+// A stretch of orbit is close to the cubic that matches SGP4 at both its ends. An arc holds that
+// curve in a slot of a Float32Array, where a vertex shader can follow it with no help from us.
+import type { State } from "../geometry/frames";
+import type { Vector } from "../geometry/vectors";
+import type { Span } from "../passes/spans";
+import { SECOND_MS } from "../time";
+import { stateAt, type Orbit } from "./orbit";
+
+/** Samples 600 s apart, and the overhang at both ends. */
+export const GLOBE_ARC_MS = 840 * SECOND_MS;
+/** The most that so long an arc strays, which is at the perigee of a transfer orbit. */
+export const GLOBE_ARC_ERROR_KM = 15;
+export const ARC_FLOATS = 14;
+const START = 12;
+const SPAN = 13;
+/** Out to this share of the span beyond a sample, the curve is no worse than midway between the two. */
+const OVERHANG = 0.2;
+/** An arc is followed this much further still, so that a late renewal does not make a dot blink. */
+const GRACE_S = 5;
+
+/** A slot's floats as interleaved attributes: the cubic's four terms, then its start and span. */
+export const ARC_ATTRIBUTES = [
+  { name: "arc0", size: 3, offset: 0 },
+  { name: "arc1", size: 3, offset: 3 },
+  { name: "arc2", size: 3, offset: 6 },
+  { name: "arc3", size: 3, offset: 9 },
+  { name: "arcTime", size: 2, offset: START },
+] as const;
+
+/** `readArc` for a vertex shader. */
+export const ARC_GLSL = `
+  attribute vec3 arc0, arc1, arc2, arc3;
+  attribute vec2 arcTime;
+
+  bool readArc(float timeS, out vec3 positionKm) {
+    float sinceS = timeS - arcTime.x;
+    float u = sinceS / max(arcTime.y, 0.001);
+    positionKm = arc0 + u * (arc1 + u * (arc2 + u * arc3));
+    float beyondS = ${OVERHANG} * arcTime.y + ${GRACE_S}.0;
+    return arcTime.y > 0.0 && sinceS >= -beyondS && sinceS <= arcTime.y + beyondS;
+  }
+`;
+
+/** Where an arc is kept. */
+export interface ArcPlace {
+  arcs: Float32Array;
+  slot: number;
+  /** Arcs count their seconds from here. Keep it within a day: 32 bits hold that to 8 ms. */
+  originMs: number;
+}
+
+export interface ArcSamples {
+  start: State;
+  end: State;
+  startMs: number;
+  endMs: number;
+}
+
+/** Until when an arc through these samples holds. */
+export function arcExpiryMs({ startMs, endMs }: ArcSamples): number {
+  return endMs + OVERHANG * (endMs - startMs);
+}
+
+export function writeArc({ arcs, slot, originMs }: ArcPlace, samples: ArcSamples): void {
+  const { start, end, startMs, endMs } = samples;
+  const spanS = (endMs - startMs) / SECOND_MS;
+  const at = slot * ARC_FLOATS;
+  for (let axis = 0; axis < 3; axis++) {
+    const from = start.positionKm[axis]!;
+    const chord = end.positionKm[axis]! - from;
+    const leaving = start.velocityKmS[axis]! * spanS;
+    const arriving = end.velocityKmS[axis]! * spanS;
+    arcs[at + axis] = from;
+    arcs[at + axis + 3] = leaving;
+    arcs[at + axis + 6] = 3 * chord - 2 * leaving - arriving;
+    arcs[at + axis + 9] = leaving + arriving - 2 * chord;
+  }
+  arcs[at + START] = (startMs - originMs) / SECOND_MS;
+  arcs[at + SPAN] = spanS;
+}
+
+/** The samples that `writeArc` was given. */
+export function readArcSamples({ arcs, slot, originMs }: ArcPlace): ArcSamples {
+  const at = slot * ARC_FLOATS;
+  const spanS = arcs[at + SPAN]!;
+  const start: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
+  const end: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
+  for (let axis = 0; axis < 3; axis++) {
+    const i = at + axis;
+    start.positionKm[axis] = arcs[i]!;
+    start.velocityKmS[axis] = arcs[i + 3]! / spanS;
+    end.positionKm[axis] = arcs[i]! + arcs[i + 3]! + arcs[i + 6]! + arcs[i + 9]!;
+    end.velocityKmS[axis] = (arcs[i + 3]! + 2 * arcs[i + 6]! + 3 * arcs[i + 9]!) / spanS;
+  }
+  const startMs = originMs + arcs[at + START]! * SECOND_MS;
+  return { start, end, startMs, endMs: startMs + spanS * SECOND_MS };
+}
+
+export function clearArc(arcs: Float32Array, slot: number): void {
+  arcs[slot * ARC_FLOATS + SPAN] = 0;
+}
+
+/** Puts the position into `positionKm`. False if the slot is empty or its arc is for another time. */
+export function readArc(
+  arcs: Float32Array,
+  slot: number,
+  timeS: number,
+  positionKm: Vector,
+): boolean {
+  const at = slot * ARC_FLOATS;
+  const spanS = arcs[at + SPAN]!;
+  const sinceS = timeS - arcs[at + START]!;
+  const beyondS = OVERHANG * spanS + GRACE_S;
+  if (!(spanS > 0 && sinceS >= -beyondS && sinceS <= spanS + beyondS)) return false;
+  const u = sinceS / spanS;
+  for (let axis = 0; axis < 3; axis++) {
+    const i = at + axis;
+    positionKm[axis] = arcs[i]! + u * (arcs[i + 3]! + u * (arcs[i + 6]! + u * arcs[i + 9]!));
+  }
+  return true;
+}
+
+/**
+ * Writes an arc in TEME for a span of at most `GLOBE_ARC_MS`, and returns where it starts.
+ * If the object has no position or decays first, it empties the slot and returns null.
+ */
+export function writeGlobeArc(
+  place: ArcPlace,
+  orbit: Orbit,
+  { fromMs, toMs }: Span,
+): Vector | null {
+  const { arcs, slot, originMs } = place;
+  const overhangMs = ((toMs - fromMs) * OVERHANG) / (1 + 2 * OVERHANG);
+  const startMs = fromMs + overhangMs;
+  const endMs = toMs - overhangMs;
+  const start = stateAt(orbit, startMs);
+  const end = stateAt(orbit, endMs);
+  if (!start || !end) {
+    clearArc(arcs, slot);
+    return null;
+  }
+  writeArc(place, { start, end, startMs, endMs });
+  const positionKm: Vector = [0, 0, 0];
+  readArc(arcs, slot, (fromMs - originMs) / SECOND_MS, positionKm);
+  return positionKm;
+}

@@ -1,0 +1,93 @@
+import { EARTH_RADIUS_KM } from "../geometry/earth";
+import type { Observer } from "../geometry/frames";
+import { dot, elevationDegOf } from "../geometry/vectors";
+import type { Orbit } from "../orbit/orbit";
+import { SECOND_MS } from "../time";
+import {
+  createWalk,
+  sampleAt,
+  stepToward,
+  walkUntilDownMs,
+  walkUntilUp,
+  type Sample,
+  type Walk,
+} from "./horizon-walk";
+import { findRootMs } from "./spans";
+
+/** From horizon to horizon. A rise or set outside the time that was searched is null. */
+export interface Pass {
+  riseMs: number | null;
+  peakMs: number;
+  setMs: number | null;
+  peakElevationDeg: number;
+}
+
+/** When the horizon was crossed, given the sample that follows within a second. */
+function crossingMs({ timeMs, local }: Sample): number {
+  const sinceS = Math.abs(local.positionKm[2] / local.velocityKmS[2]);
+  return Math.round(timeMs - Math.min(sinceS, 1) * SECOND_MS);
+}
+
+/** The elevation's rate, scaled to fall almost evenly through a pass, so that its root is found fast. */
+function climb({ local: { positionKm, velocityKmS } }: Sample): number {
+  const upKm = positionKm[2];
+  const rangeSquared = dot(positionKm, positionKm);
+  const rate = velocityKmS[2] * rangeSquared - upKm * dot(positionKm, velocityKmS);
+  return rate / (rangeSquared + EARTH_RADIUS_KM * upKm);
+}
+
+function findPeakBetween(walk: Walk, before: Sample, after: Sample): Sample | null {
+  const climbBefore = climb(before);
+  const climbAfter = climb(after);
+  if (climbBefore <= 0 || climbAfter > 0) return null;
+
+  function climbAt(timeMs: number): number {
+    const sample = sampleAt(walk, timeMs);
+    return sample ? climb(sample) : 0;
+  }
+  const step = { fromMs: before.timeMs, toMs: after.timeMs };
+  return sampleAt(walk, findRootMs(climbAt, step, climbBefore, climbAfter));
+}
+
+/** Follows a pass from its first sample. A high orbit can peak several times before it sets. */
+function followPass(walk: Walk, first: Sample, toMs: number): { peak: Sample; last: Sample } {
+  const candidates = [first];
+  let last = first;
+  while (last.isUp && last.timeMs < toMs) {
+    const next = sampleAt(walk, stepToward(walk, last, toMs));
+    if (!next) break;
+    const peak = findPeakBetween(walk, last, next);
+    if (peak) candidates.push(peak);
+    last = next;
+  }
+  return { peak: candidates.reduce(higher, last), last };
+}
+
+function higher(a: Sample, b: Sample): Sample {
+  return elevationDegOf(a.local.positionKm) > elevationDegOf(b.local.positionKm) ? a : b;
+}
+
+/** Every span above 0° that lasts a second or more. A decay ends the pass, and the search. */
+export function findPasses(orbit: Orbit, observer: Observer, fromMs: number, toMs: number): Pass[] {
+  const walk = createWalk(orbit, observer);
+  const passes: Pass[] = [];
+  let first = walkUntilUp(walk, fromMs, toMs);
+  while (first) {
+    const { peak, last } = followPass(walk, first, toMs);
+    const isCut = last.isUp && last.timeMs === toMs;
+    const endMs = last.isUp ? last.timeMs : crossingMs(last);
+    passes.push({
+      riseMs: first.timeMs === fromMs ? null : crossingMs(first),
+      peakMs: peak.timeMs,
+      setMs: isCut ? null : endMs,
+      peakElevationDeg: elevationDegOf(peak.local.positionKm),
+    });
+    first = last.isUp ? null : walkUntilUp(walk, stepToward(walk, last, toMs), toMs);
+  }
+  return passes;
+}
+
+/** Whether the object was above the horizon at two times, in either order, and never set between. */
+export function staysUp(orbit: Orbit, observer: Observer, aMs: number, bMs: number): boolean {
+  return walkUntilDownMs(createWalk(orbit, observer), aMs, bMs) === null;
+}

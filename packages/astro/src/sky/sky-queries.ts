@@ -1,0 +1,65 @@
+import { EARTH_RADIUS_KM } from "../geometry/earth";
+import { toLocalDirection, toTemeKm } from "../geometry/frames";
+import { elevationDegOf, length, normalise, type Vector } from "../geometry/vectors";
+import { isSunlit, sunDirectionTeme } from "../light/sun";
+import { isVisible } from "../light/visibility";
+import { readArc } from "../orbit/arcs";
+import { NONE } from "./sky-slots";
+import { SKY_FLOOR_KM, skyTimeS, type SkyTracker } from "./sky-tracker";
+
+/** `isSunlit` for a vertex shader. All three vectors are in the local frame. */
+export const SUNLIT_GLSL = `
+  bool isSunlit(vec3 positionKm, vec3 earthCentreKm, vec3 sunDirection) {
+    vec3 fromCentreKm = positionKm - earthCentreKm;
+    float behindKm = min(0.0, dot(fromCentreKm, sunDirection));
+    return length(fromCentreKm - behindKm * sunDirection) > ${EARTH_RADIUS_KM};
+  }
+`;
+
+export interface SkyObject {
+  direction: Vector;
+  elevationDeg: number;
+  rangeKm: number;
+  sunlit: boolean;
+  visible: boolean;
+}
+
+export function localSunDirection(sky: SkyTracker, timeMs: number): Vector {
+  return toLocalDirection(sky.site, sunDirectionTeme(timeMs), timeMs);
+}
+
+/** Where an object's dot is drawn, in kilometres from the observer. Null unless it is up. */
+export function locateInSky(sky: SkyTracker, index: number, timeMs: number): Vector | null {
+  const slot = sky.slots.slotOf[index] ?? NONE;
+  const localKm: Vector = [0, 0, 0];
+  const hasArc = slot !== NONE && readArc(sky.slots.arcs, slot, skyTimeS(sky, timeMs), localKm);
+  return hasArc && localKm[2] > SKY_FLOOR_KM ? localKm : null;
+}
+
+export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyObject | null {
+  const localKm = locateInSky(sky, index, timeMs);
+  if (!localKm) return null;
+  const temeKm = toTemeKm(sky.site, localKm, timeMs);
+  return {
+    direction: normalise(localKm),
+    elevationDeg: Math.max(0, elevationDegOf(localKm)),
+    rangeKm: length(localKm),
+    sunlit: isSunlit(temeKm, timeMs),
+    visible: isVisible(temeKm, sky.source.observer, timeMs),
+  };
+}
+
+/** Visits every object above the horizon. The one vector is reused, so copy it to keep it. */
+export function forEachInSky(
+  sky: SkyTracker,
+  timeMs: number,
+  visit: (index: number, localKm: Vector) => void,
+): void {
+  const { arcs, objectIndexes } = sky.slots;
+  const timeS = skyTimeS(sky, timeMs);
+  const localKm: Vector = [0, 0, 0];
+  for (let slot = 0; slot < objectIndexes.length; slot++) {
+    if (readArc(arcs, slot, timeS, localKm) && localKm[2] > SKY_FLOOR_KM)
+      visit(objectIndexes[slot]!, localKm);
+  }
+}

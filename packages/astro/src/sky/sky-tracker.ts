@@ -1,0 +1,189 @@
+import { altitudeKmOf } from "../geometry/earth";
+import {
+  createSite,
+  toLocalDirection,
+  toLocalState,
+  type Observer,
+  type Site,
+  type State,
+} from "../geometry/frames";
+import { length, type Vector } from "../geometry/vectors";
+// Keeps an arc for everything above one observer's horizon, and lets every other object sleep for as
+// long as it cannot rise.
+import {
+  arcExpiryMs,
+  type ArcPlace,
+  type ArcSamples,
+  GLOBE_ARC_ERROR_KM,
+  readArc,
+  readArcSamples,
+  writeArc,
+} from "../orbit/arcs";
+import { createOrbitUntilDecay } from "../orbit/decay";
+import { estimateOrbitWork, stateAt, type OrbitElements } from "../orbit/orbit";
+import { createRoughOrbit } from "../orbit/rough-orbit";
+import { accelerationCeilingKmS2, speedCeilingKmS, timeToHorizonMs } from "../passes/horizon";
+import { timeOutOfSightMs } from "../passes/out-of-sight";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
+import { createDueQueue, type DueQueue } from "./due-queue";
+import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
+
+/** The sky reaches just under the horizon plane, as the Earth's turn is known only to a second. */
+export const SKY_FLOOR_KM = -3;
+
+/** Between samples an object covers this share of its distance from the Earth's centre. That holds 0.03°. */
+const ARC_SHARE_OF_RADIUS = 0.3;
+const MIN_ARC_MS = MINUTE_MS;
+const MAX_ARC_MS = HOUR_MS;
+const MIN_SLEEP_MS = 20 * SECOND_MS;
+const NO_POSITION_SLEEP_MS = MINUTE_MS;
+/** Objects fall due this much early, because the caller comes only about once a second. */
+const LEAD_MS = 2 * SECOND_MS;
+/** After a longer pause, starting afresh is less work than catching up. */
+const MAX_PAUSE_MS = 30 * MINUTE_MS;
+
+/** As `estimateOrbitWork` counts it. A step is under a twentieth of propagating the catalog. */
+const STEP_WORK = 120;
+const BORROW_WORK = 0.25;
+const ROUGH_WORK = 0.08;
+const GLANCE_WORK = 0.04;
+
+export interface SkySource {
+  count: number;
+  /** Null for an object that has no orbit, or is never to be shown. */
+  elementsAt(index: number): OrbitElements | null;
+  /** The object's arc on the Globe, if it has one. That spares a new sky most of its work. */
+  globeArcAt?(index: number): ArcPlace | null;
+  observer: Observer;
+  /** Told of each new or renewed arc, so that the caller can keep data of its own by slot. */
+  onArc?(slot: number, index: number, altitudeKm: number): void;
+}
+
+export interface SkyTracker {
+  source: SkySource;
+  site: Site;
+  slots: SkySlots;
+  /** The time from which the arcs count their seconds. It moves when the clock jumps. */
+  originMs: number;
+  latestMs: number;
+  queue: DueQueue;
+}
+
+/** The sky is empty until `advanceSky` has filled it. */
+export function createSkyTracker(source: SkySource, nowMs: number): SkyTracker {
+  return {
+    source,
+    site: createSite(source.observer),
+    slots: createSkySlots(source.count),
+    originMs: nowMs,
+    latestMs: nowMs,
+    queue: createDueQueue(source.count, nowMs),
+  };
+}
+
+function sleep(sky: SkyTracker, index: number, untilMs: number): void {
+  releaseSlot(sky.slots, index);
+  sky.queue.add(index, untilMs - LEAD_MS);
+}
+
+function arcSpanMs({ positionKm, velocityKmS }: State): number {
+  const spanS = (ARC_SHARE_OF_RADIUS * length(positionKm)) / length(velocityKmS);
+  return Math.max(MIN_ARC_MS, Math.min(spanS * SECOND_MS, MAX_ARC_MS));
+}
+
+function keepArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
+  const { site, slots, originMs } = sky;
+  const { startMs, endMs } = teme;
+  const start = toLocalState(site, teme.start, startMs);
+  const end = toLocalState(site, teme.end, endMs);
+  const slot = takeSlot(slots, index);
+  writeArc({ arcs: slots.arcs, slot, originMs }, { start, end, startMs, endMs });
+  sky.queue.add(index, arcExpiryMs(teme) - LEAD_MS);
+  sky.source.onArc?.(slot, index, altitudeKmOf(teme.start.positionKm));
+}
+
+/** Gives an object its next arc, unless SGP4 shows that it can sleep after all. */
+function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: number): void {
+  const orbit = createOrbitUntilDecay(elements);
+  const start = stateAt(orbit, nowMs);
+  if (!start) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
+
+  const local = toLocalState(sky.site, start, nowMs);
+  const upKm = local.positionKm[2] - SKY_FLOOR_KM;
+  if (upKm < 0) {
+    const ceilingKmS2 = accelerationCeilingKmS2(elements, sky.site);
+    const downMs = timeToHorizonMs(upKm, local.velocityKmS[2], ceilingKmS2);
+    if (downMs > MIN_SLEEP_MS) return sleep(sky, index, nowMs + downMs);
+  }
+
+  const endMs = nowMs + arcSpanMs(start);
+  const end = stateAt(orbit, endMs);
+  if (!end) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
+  keepArc(sky, index, { start, end, startMs: nowMs, endMs });
+}
+
+/** Gives an object a sleep or an arc from its elements, and returns the work that it took. */
+function visit(sky: SkyTracker, index: number, nowMs: number): number {
+  const elements = sky.source.elementsAt(index);
+  if (!elements) return GLANCE_WORK;
+  const downMs = timeOutOfSightMs(createRoughOrbit(elements), sky.site, nowMs);
+  if (downMs > 0) {
+    sleep(sky, index, nowMs + downMs);
+    return ROUGH_WORK;
+  }
+  follow(sky, index, elements, nowMs);
+  return estimateOrbitWork(elements);
+}
+
+/** The same from its arc on the Globe, if it is well below the horizon or far away. Otherwise null. */
+function visitOnGlobe(sky: SkyTracker, index: number, nowMs: number): number | null {
+  const place = sky.source.globeArcAt?.(index);
+  if (!place) return null;
+  const temeKm: Vector = [0, 0, 0];
+  if (!readArc(place.arcs, place.slot, (nowMs - place.originMs) / SECOND_MS, temeKm)) return null;
+
+  const upKm = toLocalDirection(sky.site, temeKm, nowMs)[2] + sky.site.earthCentreKm[2];
+  const depthKm = SKY_FLOOR_KM - GLOBE_ARC_ERROR_KM - upKm;
+  const downMs = (depthKm / speedCeilingKmS(length(temeKm))) * SECOND_MS;
+  if (downMs > MIN_SLEEP_MS) {
+    sleep(sky, index, nowMs + downMs);
+    return GLANCE_WORK;
+  }
+
+  const samples = readArcSamples(place);
+  const isTooCoarse = samples.endMs - samples.startMs > arcSpanMs(samples.start);
+  if (isTooCoarse || arcExpiryMs(samples) < nowMs + MIN_SLEEP_MS) return null;
+  keepArc(sky, index, samples);
+  return BORROW_WORK;
+}
+
+function needsRestart({ originMs, latestMs }: SkyTracker, nowMs: number): boolean {
+  return nowMs < latestMs - LEAD_MS || nowMs > latestMs + MAX_PAUSE_MS || nowMs > originMs + DAY_MS;
+}
+
+function restart(sky: SkyTracker, nowMs: number): void {
+  for (const index of sky.slots.objectIndexes) if (index !== NONE) releaseSlot(sky.slots, index);
+  sky.queue = createDueQueue(sky.source.count, nowMs);
+  sky.originMs = nowMs;
+  sky.latestMs = nowMs;
+}
+
+/**
+ * Does one bounded step of the work that is due, and says whether more is left. Call it every second,
+ * and again on the next frame for as long as it returns true.
+ */
+export function advanceSky(sky: SkyTracker, nowMs: number): boolean {
+  if (needsRestart(sky, nowMs)) restart(sky, nowMs);
+  sky.latestMs = Math.max(sky.latestMs, nowMs);
+  for (let work = 0; work < STEP_WORK;) {
+    const index = sky.queue.take(nowMs);
+    if (index === undefined) return false;
+    work += visitOnGlobe(sky, index, nowMs) ?? visit(sky, index, nowMs);
+  }
+  return true;
+}
+
+/** A time as the arcs count it. */
+export function skyTimeS(sky: SkyTracker, timeMs: number): number {
+  return (timeMs - sky.originMs) / SECOND_MS;
+}

@@ -1,0 +1,41 @@
+import { utc } from "@date-fns/utc";
+import { startOfDay, subDays } from "date-fns";
+
+import type { PageQuery } from "@skyglint/api/fields";
+import type { FriendFeed } from "@skyglint/api/friends";
+import {
+  deleteCheer,
+  insertCheer,
+  selectFriendBehind,
+  selectFriendCheckIns,
+} from "@skyglint/db/queries/friend-feed";
+
+import { withPlayersLocked } from "../account/lock";
+import type { Context } from "../context";
+import { readPage } from "../paging";
+import { Refusal } from "../refusal";
+
+const FEED_DAYS = 7;
+
+export async function getFriendFeed(
+  { db, clock }: Context,
+  userId: string,
+  page: PageQuery,
+): Promise<FriendFeed> {
+  // Whole days leave the feed together. With a sliding edge, each check-in would leave at its time.
+  const since = subDays(startOfDay(clock.now(), { in: utc }), FEED_DAYS);
+  const { rows, nextOffset } = await readPage(page, (range) =>
+    selectFriendCheckIns(db, userId, since, range),
+  );
+  return { checkIns: rows, nextOffset };
+}
+
+export async function addCheer({ db }: Context, userId: string, checkInId: string): Promise<void> {
+  const friendId = await selectFriendBehind(db, userId, checkInId);
+  if (!friendId) throw new Refusal("not_found", "You can only cheer a friend's check-in.");
+  await withPlayersLocked(db, [userId, friendId], (tx) => insertCheer(tx, userId, checkInId));
+}
+
+export function removeCheer({ db }: Context, userId: string, checkInId: string): Promise<void> {
+  return deleteCheer(db, userId, checkInId);
+}

@@ -1,0 +1,49 @@
+import type { OrbitLists, PlayerMatches, Relation } from "@skyglint/api/friends";
+import { MINUTE_MS } from "@skyglint/astro/time";
+import {
+  selectBlocked,
+  selectFriends,
+  selectIncoming,
+  selectOutgoing,
+  selectPlayersByPrefix,
+} from "@skyglint/db/queries/players";
+
+import type { Context } from "../context";
+import { enforceRateLimit, type RateLimit } from "../rate-limits";
+import { lapseTime } from "./pair";
+
+const MAX_MATCHES = 20;
+const SEARCHES: RateLimit = { name: "searches", uses: 120, windowMs: MINUTE_MS };
+
+export async function listOrbit({ db, clock }: Context, userId: string): Promise<OrbitLists> {
+  const since = lapseTime(clock);
+  const [friends, incoming, outgoing, blocked] = await Promise.all([
+    selectFriends(db, userId),
+    selectIncoming(db, userId, since),
+    selectOutgoing(db, userId, since),
+    selectBlocked(db, userId),
+  ]);
+  return { friends, incoming, outgoing, blocked };
+}
+
+function findRelation(orbit: OrbitLists, playerId: string): Relation {
+  if (orbit.friends.some(({ id }) => id === playerId)) return "friend";
+  if (orbit.incoming.some(({ id }) => id === playerId)) return "incoming";
+  if (orbit.outgoing.some(({ id }) => id === playerId)) return "outgoing";
+  return "none";
+}
+
+export async function searchPlayers(
+  context: Context,
+  userId: string,
+  prefix: string,
+): Promise<PlayerMatches> {
+  await enforceRateLimit(context, SEARCHES, userId);
+  const [matches, orbit] = await Promise.all([
+    selectPlayersByPrefix(context.db, userId, prefix, MAX_MATCHES),
+    listOrbit(context, userId),
+  ]);
+  return {
+    players: matches.map((player) => ({ ...player, relation: findRelation(orbit, player.id) })),
+  };
+}

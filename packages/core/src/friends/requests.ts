@@ -1,0 +1,107 @@
+import { MAX_FRIENDS, type RequestOutcome } from "@skyglint/api/friends";
+import { DAY_MS } from "@skyglint/astro/time";
+import type { Executor } from "@skyglint/db/client";
+import { isEitherBlocked } from "@skyglint/db/queries/blocks";
+import {
+  countFriends,
+  deleteFriendship,
+  deleteRequestsUpTo,
+  type Friendship,
+  upsertFriendship,
+} from "@skyglint/db/queries/friendships";
+
+import type { Context } from "../context";
+import { enforceRateLimit, type RateLimit } from "../rate-limits";
+import { noSuchPlayer, Refusal } from "../refusal";
+import { changePair, dissolve, lapseTime, type Pair } from "./pair";
+
+const FRIEND_REQUESTS: RateLimit = { name: "friend requests", uses: 250, windowMs: DAY_MS };
+
+function findAccepted({ sent, received }: Pair): Friendship | undefined {
+  return [sent, received].find((friendship) => friendship?.state === "accepted");
+}
+
+async function demandRoomInOwnOrbit(tx: Executor, userId: string): Promise<void> {
+  if ((await countFriends(tx, userId)) < MAX_FRIENDS) return;
+  throw new Refusal(
+    "limit_reached",
+    `Your Orbit is full, at ${MAX_FRIENDS} friends. Remove one first.`,
+  );
+}
+
+async function befriend(tx: Executor, received: Friendship): Promise<void> {
+  const { fromId, toId } = received;
+  await demandRoomInOwnOrbit(tx, toId);
+  if ((await countFriends(tx, fromId)) >= MAX_FRIENDS) {
+    throw new Refusal("limit_reached", `That player's Orbit is full, at ${MAX_FRIENDS} friends.`);
+  }
+  await upsertFriendship(tx, { ...received, state: "accepted" });
+  // An older request may run the other way.
+  await deleteFriendship(tx, { fromId: toId, toId: fromId });
+}
+
+export async function sendRequest(
+  context: Context,
+  userId: string,
+  otherId: string,
+): Promise<RequestOutcome> {
+  await enforceRateLimit(context, FRIEND_REQUESTS, userId);
+  return changePair(context, userId, otherId, async (tx, { sent, received }) => {
+    if (await isEitherBlocked(tx, userId, otherId)) throw noSuchPlayer();
+    if (findAccepted({ sent, received })) {
+      throw new Refusal("already_exists", "That player is already in your Orbit.");
+    }
+    if (received && !received.cancelled) {
+      await befriend(tx, received);
+      return { relation: "friend" };
+    }
+    if (sent && !sent.cancelled) {
+      throw new Refusal("already_exists", "You have already sent that player a request.");
+    }
+
+    await demandRoomInOwnOrbit(tx, userId);
+    // A request that was declined and then cancelled comes back as it was: declined.
+    const request = sent ?? {
+      fromId: userId,
+      toId: otherId,
+      state: "pending",
+      requestedAt: context.clock.now(),
+    };
+    await upsertFriendship(tx, { ...request, cancelled: false });
+    return { relation: "outgoing" };
+  });
+}
+
+export function cancelRequest(context: Context, userId: string, otherId: string): Promise<void> {
+  return changePair(context, userId, otherId, async (tx, { sent }) => {
+    if (sent && sent.state !== "accepted") await dissolve(tx, sent);
+  });
+}
+
+export function acceptRequest(context: Context, userId: string, otherId: string): Promise<void> {
+  return changePair(context, userId, otherId, async (tx, pair) => {
+    if (findAccepted(pair)) return;
+    if (pair.received?.state !== "pending") {
+      throw new Refusal("not_found", "That request is no longer open.");
+    }
+    await befriend(tx, pair.received);
+  });
+}
+
+export function declineRequest(context: Context, userId: string, otherId: string): Promise<void> {
+  return changePair(context, userId, otherId, async (tx, { received }) => {
+    if (received?.state === "pending")
+      await upsertFriendship(tx, { ...received, state: "declined" });
+  });
+}
+
+export function removeFriend(context: Context, userId: string, otherId: string): Promise<void> {
+  return changePair(context, userId, otherId, async (tx, pair) => {
+    const friendship = findAccepted(pair);
+    if (friendship) await dissolve(tx, friendship);
+  });
+}
+
+export function deleteLapsedRequests({ db, clock }: Context): Promise<void> {
+  return deleteRequestsUpTo(db, lapseTime(clock));
+}

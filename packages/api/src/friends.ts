@@ -81,3 +81,11 @@ export const FriendFeed = z
 export type FriendFeed = z.infer<typeof FriendFeed>;
 
 export const CheerParams = z.object({ checkInId: Uuid });
+
+/** A player's relation to the owner of these lists. */
+export function findRelation(lists: OrbitLists, playerId: string): Relation {
+  if (lists.friends.some(({ id }) => id === playerId)) return "friend";
+  if (lists.incoming.some(({ id }) => id === playerId)) return "incoming";
+  if (lists.outgoing.some(({ id }) => id === playerId)) return "outgoing";
+  return "none";
+}

@@ -53,3 +53,8 @@ export const SpaceObject = z
   })
   .meta({ id: "SpaceObject" });
 export type SpaceObject = z.infer<typeof SpaceObject>;
+
+/** A docked craft counts as its host. */
+export function hostOrOwnId({ noradId, hostId }: Pick<SpaceObject, "noradId" | "hostId">): number {
+  return hostId ?? noradId;
+}

@@ -1,4 +1,4 @@
-import type { OrbitLists, PlayerMatches, Relation } from "@skyglint/api/friends";
+import { findRelation, type OrbitLists, type PlayerMatches } from "@skyglint/api/friends";
 import { MINUTE_MS } from "@skyglint/astro/time";
 import {
   selectBlocked,
@@ -24,13 +24,6 @@ export async function listOrbit({ db, clock }: Context, userId: string): Promise
     selectBlocked(db, userId),
   ]);
   return { friends, incoming, outgoing, blocked };
-}
-
-function findRelation(orbit: OrbitLists, playerId: string): Relation {
-  if (orbit.friends.some(({ id }) => id === playerId)) return "friend";
-  if (orbit.incoming.some(({ id }) => id === playerId)) return "incoming";
-  if (orbit.outgoing.some(({ id }) => id === playerId)) return "outgoing";
-  return "none";
 }
 
 export async function searchPlayers(

@@ -49,7 +49,7 @@ test("the next pass skips those that peak under 10°", () => {
   });
 });
 
-test("a lower least peak lets the three low passes in", () => {
+test("a lower minimum peak lets the three low passes in", () => {
   const passes = listPasses(ISS, AUSTRALIA, { ...dayFrom("01:00"), minPeakDeg: 0 });
   expect(passes[3].riseMs).toEqual(about("07:10:04"));
 });

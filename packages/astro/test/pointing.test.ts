@@ -141,7 +141,7 @@ test("smoothing goes straight over the zenith", () => {
   expect(toSkyPoint(right).azimuthDeg).toBeCloseTo(180, 6);
 });
 
-test("smoothing leaves the axes square to each other and of unit length", () => {
+test("smoothing leaves the axes perpendicular and of unit length", () => {
   const { right, up, forward } = smoothAxes(facing(10, 20, 5), facing(40, 35, -15), 0.03);
 
   for (const product of [dot(right, up), dot(up, forward), dot(forward, right)])

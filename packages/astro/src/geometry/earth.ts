@@ -4,7 +4,7 @@ import { dot, type Vector } from "./vectors";
 export const EARTH_RADIUS_KM = 6378.137;
 export const EARTH_FLATTENING = 1 / 298.257223563;
 export const EARTH_GM_KM3_S2 = 398_600.4418;
-export const EARTH_SPIN_RAD_S = 7.2921158553e-5;
+export const EARTH_ROTATION_RAD_S = 7.2921158553e-5;
 
 /** Height above the ellipsoid, to about 50 m, of a TEME or Earth-fixed position. */
 export function altitudeKmOf(positionKm: Vector): number {

@@ -1,14 +1,15 @@
-import { SECOND_MS } from "../time";
 // TEME is SGP4's frame: from the Earth's centre, with z to the north pole, not turning.
 // The Earth-fixed frame is TEME turned about z by the sidereal angle, so that x meets longitude 0.
 // The local frame is [east, north, up] from an observer.
+
+import { SECOND_MS } from "../time";
 import { RAD_PER_DEG, TURN_RAD } from "./angles";
-import { EARTH_FLATTENING, EARTH_RADIUS_KM, EARTH_SPIN_RAD_S } from "./earth";
+import { EARTH_FLATTENING, EARTH_RADIUS_KM, EARTH_ROTATION_RAD_S } from "./earth";
 import { add, subtract, type Vector } from "./vectors";
 
 export const J2000_MS = Date.UTC(2000, 0, 1, 12);
 const SIDEREAL_AT_J2000_RAD = 280.46061837 * RAD_PER_DEG;
-const POLAR_SQUASH = (1 - EARTH_FLATTENING) ** 2;
+const AXIS_RATIO_SQUARED = (1 - EARTH_FLATTENING) ** 2;
 
 export interface Observer {
   latDeg: number;
@@ -33,9 +34,10 @@ export interface Site {
 export function createSite({ latDeg, lonDeg, heightM }: Observer): Site {
   const sinLat = Math.sin(latDeg * RAD_PER_DEG);
   const cosLat = Math.cos(latDeg * RAD_PER_DEG);
-  const normalKm = EARTH_RADIUS_KM / Math.sqrt(cosLat * cosLat + POLAR_SQUASH * sinLat * sinLat);
+  const normalKm =
+    EARTH_RADIUS_KM / Math.sqrt(cosLat * cosLat + AXIS_RATIO_SQUARED * sinLat * sinLat);
   const fromAxisKm = (normalKm + heightM / 1000) * cosLat;
-  const fromEquatorKm = (normalKm * POLAR_SQUASH + heightM / 1000) * sinLat;
+  const fromEquatorKm = (normalKm * AXIS_RATIO_SQUARED + heightM / 1000) * sinLat;
   return {
     lonRad: lonDeg * RAD_PER_DEG,
     sinLat,
@@ -50,52 +52,54 @@ export function createSite({ latDeg, lonDeg, heightM }: Observer): Site {
 
 /** Greenwich mean sidereal time (IAU 1982), without terms that stay under 0.0004° this century. */
 export function siderealRad(timeMs: number): number {
-  return (SIDEREAL_AT_J2000_RAD + (EARTH_SPIN_RAD_S * (timeMs - J2000_MS)) / SECOND_MS) % TURN_RAD;
+  return (
+    (SIDEREAL_AT_J2000_RAD + (EARTH_ROTATION_RAD_S * (timeMs - J2000_MS)) / SECOND_MS) % TURN_RAD
+  );
 }
 
-function turnToLocal(site: Site, teme: Vector, sinTurn: number, cosTurn: number): Vector {
+function rotateToLocal(site: Site, teme: Vector, sinSidereal: number, cosSidereal: number): Vector {
   const x = teme[0];
   const y = teme[1];
   const z = teme[2];
-  const fromAxis = x * cosTurn + y * sinTurn;
+  const fromAxis = x * cosSidereal + y * sinSidereal;
   const { sinLat, cosLat } = site;
   return [
-    y * cosTurn - x * sinTurn,
+    y * cosSidereal - x * sinSidereal,
     z * cosLat - fromAxis * sinLat,
     z * sinLat + fromAxis * cosLat,
   ];
 }
 
 export function toLocalDirection(site: Site, teme: Vector, timeMs: number): Vector {
-  const turnRad = siderealRad(timeMs) + site.lonRad;
-  return turnToLocal(site, teme, Math.sin(turnRad), Math.cos(turnRad));
+  const localSiderealRad = siderealRad(timeMs) + site.lonRad;
+  return rotateToLocal(site, teme, Math.sin(localSiderealRad), Math.cos(localSiderealRad));
 }
 
 export function toLocalState(site: Site, teme: State, timeMs: number): State {
-  const turnRad = siderealRad(timeMs) + site.lonRad;
-  const sinTurn = Math.sin(turnRad);
-  const cosTurn = Math.cos(turnRad);
+  const localSiderealRad = siderealRad(timeMs) + site.lonRad;
+  const sinSidereal = Math.sin(localSiderealRad);
+  const cosSidereal = Math.cos(localSiderealRad);
   const { positionKm, velocityKmS } = teme;
   const overGroundKmS: Vector = [
-    velocityKmS[0] + EARTH_SPIN_RAD_S * positionKm[1],
-    velocityKmS[1] - EARTH_SPIN_RAD_S * positionKm[0],
+    velocityKmS[0] + EARTH_ROTATION_RAD_S * positionKm[1],
+    velocityKmS[1] - EARTH_ROTATION_RAD_S * positionKm[0],
     velocityKmS[2],
   ];
   return {
-    positionKm: add(turnToLocal(site, positionKm, sinTurn, cosTurn), site.earthCentreKm),
-    velocityKmS: turnToLocal(site, overGroundKmS, sinTurn, cosTurn),
+    positionKm: add(rotateToLocal(site, positionKm, sinSidereal, cosSidereal), site.earthCentreKm),
+    velocityKmS: rotateToLocal(site, overGroundKmS, sinSidereal, cosSidereal),
   };
 }
 
 export function toTemeKm(site: Site, localKm: Vector, timeMs: number): Vector {
-  const turnRad = siderealRad(timeMs) + site.lonRad;
-  const sinTurn = Math.sin(turnRad);
-  const cosTurn = Math.cos(turnRad);
+  const localSiderealRad = siderealRad(timeMs) + site.lonRad;
+  const sinSidereal = Math.sin(localSiderealRad);
+  const cosSidereal = Math.cos(localSiderealRad);
   const fromCentreKm = subtract(localKm, site.earthCentreKm);
   const fromAxisKm = fromCentreKm[2] * site.cosLat - fromCentreKm[1] * site.sinLat;
   return [
-    fromAxisKm * cosTurn - fromCentreKm[0] * sinTurn,
-    fromAxisKm * sinTurn + fromCentreKm[0] * cosTurn,
+    fromAxisKm * cosSidereal - fromCentreKm[0] * sinSidereal,
+    fromAxisKm * sinSidereal + fromCentreKm[0] * cosSidereal,
     fromCentreKm[2] * site.sinLat + fromCentreKm[1] * site.cosLat,
   ];
 }

@@ -11,7 +11,7 @@ const SUBSQUARES = "abcdefghijklmnopqrstuvwx";
  */
 export const LOCATOR_ALPHABETS = [FIELDS, DIGITS, SUBSQUARES, DIGITS, SUBSQUARES];
 
-function spell(offsetDeg: number, spanDeg: number): string[] {
+function encode(offsetDeg: number, spanDeg: number): string[] {
   let cells = 1;
   return [FIELDS, DIGITS, SUBSQUARES].map((alphabet) => {
     cells *= alphabet.length;
@@ -23,8 +23,8 @@ function spell(offsetDeg: number, spanDeg: number): string[] {
 
 /** Six characters, such as "IO91wm". */
 export function toLocator({ latDeg, lonDeg }: GroundPoint): string {
-  const north = spell(latDeg + 90, 180);
-  return spell(wrap360(lonDeg + 180), 360)
+  const north = encode(latDeg + 90, 180);
+  return encode(wrap360(lonDeg + 180), 360)
     .map((east, pair) => east + north[pair])
     .join("");
 }

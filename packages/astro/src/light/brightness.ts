@@ -32,10 +32,10 @@ export function estimateSatelliteMagnitude(
   { direction, rangeKm }: { direction: Vector; rangeKm: number },
   sunDirection: Vector,
 ): number {
-  const fromSunRad = Math.acos(Math.max(-1, Math.min(dot(direction, sunDirection), 1)));
-  const timesHalfLit = Math.sin(fromSunRad) - fromSunRad * Math.cos(fromSunRad);
-  const timesStandard = timesHalfLit * (STANDARD_RANGE_KM / rangeKm) ** 2;
-  return standardMagnitude - 2.5 * Math.log10(timesStandard) + extinctionMagnitude(direction);
+  const elongationRad = Math.acos(Math.max(-1, Math.min(dot(direction, sunDirection), 1)));
+  const phaseFactor = Math.sin(elongationRad) - elongationRad * Math.cos(elongationRad);
+  const fluxRatio = phaseFactor * (STANDARD_RANGE_KM / rangeKm) ** 2;
+  return standardMagnitude - 2.5 * Math.log10(fluxRatio) + extinctionMagnitude(direction);
 }
 
 export function estimateAircraftMagnitude(rangeKm: number): number {

@@ -37,23 +37,23 @@ function aimLikelihood(aim: Vector, { direction }: Light): number {
   const deviations = Math.hypot(upDeg / HAND_ERROR_DEG, sidewaysDeg / sidewaysErrorDeg);
   if (deviations > MAX_DEVIATIONS) return 0;
 
-  const rough = normalDensity(deviations, HAND_ERROR_DEG, sidewaysErrorDeg);
+  const ordinary = normalDensity(deviations, HAND_ERROR_DEG, sidewaysErrorDeg);
   const exact = normalDensity(
     errorDeg / EXACT_AIM_ERROR_DEG,
     EXACT_AIM_ERROR_DEG,
     EXACT_AIM_ERROR_DEG,
   );
-  return (1 - EXACT_AIM_SHARE) * rough + EXACT_AIM_SHARE * exact;
+  return (1 - EXACT_AIM_SHARE) * ordinary + EXACT_AIM_SHARE * exact;
 }
 
-function oddsOfNotice({ magnitude }: Light): number {
+function priorOdds({ magnitude }: Light): number {
   return Math.exp(-LOG_ODDS_PER_MAGNITUDE * Math.max(magnitude, UNMISSABLE_MAGNITUDE));
 }
 
 /** The lights that someone aiming this way most likely means, best first. It may find none. */
 export function rankLights<Candidate extends Light>(lights: Candidate[], aim: Vector): Candidate[] {
   return lights
-    .map((light) => ({ light, odds: aimLikelihood(aim, light) * oddsOfNotice(light) }))
+    .map((light) => ({ light, odds: aimLikelihood(aim, light) * priorOdds(light) }))
     .filter(({ odds }) => odds > 0)
     .sort((a, b) => b.odds - a.odds)
     .slice(0, MAX_ANSWERS)

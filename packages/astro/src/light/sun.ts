@@ -13,12 +13,12 @@ export function sunDirectionTeme(timeMs: number): Vector {
   const anomalyRad = (357.528 + 0.9856003 * days) * RAD_PER_DEG;
   const centreDeg = 1.915 * Math.sin(anomalyRad) + 0.02 * Math.sin(2 * anomalyRad);
   const longitudeRad = (280.46 + 0.9856474 * days + centreDeg) * RAD_PER_DEG;
-  const tiltRad = (23.439 - 0.0000004 * days) * RAD_PER_DEG;
+  const obliquityRad = (23.439 - 0.0000004 * days) * RAD_PER_DEG;
   const sinLongitude = Math.sin(longitudeRad);
   return [
     Math.cos(longitudeRad),
-    sinLongitude * Math.cos(tiltRad),
-    sinLongitude * Math.sin(tiltRad),
+    sinLongitude * Math.cos(obliquityRad),
+    sinLongitude * Math.sin(obliquityRad),
   ];
 }
 

@@ -19,7 +19,7 @@ function darknessDeg(observer: Observer, timeMs: number): number {
   return MAX_SUN_ELEVATION_DEG - sunElevationDeg(observer, timeMs);
 }
 
-function headroomKm(temeKm: Vector): number {
+function altitudeMarginKm(temeKm: Vector): number {
   return MAX_ALTITUDE_KM - altitudeKmOf(temeKm);
 }
 
@@ -29,7 +29,7 @@ export function isDark(observer: Observer, timeMs: number): boolean {
 
 /** Whether the object is above the horizon is a separate question. */
 export function isVisible(temeKm: Vector, observer: Observer, timeMs: number): boolean {
-  return headroomKm(temeKm) > 0 && isSunlit(temeKm, timeMs) && isDark(observer, timeMs);
+  return altitudeMarginKm(temeKm) > 0 && isSunlit(temeKm, timeMs) && isDark(observer, timeMs);
 }
 
 export function isVisibleAt(orbit: Orbit, observer: Observer, timeMs: number): boolean {
@@ -64,5 +64,7 @@ export function findVisibleSpans(orbit: Orbit, observer: Observer, span: Span): 
   if (perigeeKm > 5 * MAX_ALTITUDE_KM) return [];
   const spans = findDarkSpans(observer, span).flatMap((dark) => findSunlitSpans(orbit, dark));
   const staysLow = apogeeKm + APOGEE_MARGIN_KM < MAX_ALTITUDE_KM;
-  return staysLow ? spans : spans.flatMap((sunlit) => findOrbitSpans(orbit, headroomKm, sunlit));
+  return staysLow
+    ? spans
+    : spans.flatMap((sunlit) => findOrbitSpans(orbit, altitudeMarginKm, sunlit));
 }

@@ -1,20 +1,20 @@
-// A stretch of orbit is close to the cubic that matches SGP4 at both its ends. An arc holds that
-// curve in a slot of a Float32Array, where a vertex shader can follow it with no help from us.
+// An arc is the cubic Hermite curve through two SGP4 samples of position and velocity. It is kept in
+// a slot of a Float32Array, where a vertex shader can evaluate it.
 import type { State } from "../geometry/frames";
 import type { Vector } from "../geometry/vectors";
 import type { Span } from "../passes/spans";
 import { SECOND_MS } from "../time";
 import { stateAt, type Orbit } from "./orbit";
 
-/** Samples 600 s apart, and the overhang at both ends. */
+/** Samples 600 s apart, and the extrapolation at both ends. */
 export const GLOBE_ARC_MS = 840 * SECOND_MS;
-/** The most that so long an arc strays, which is at the perigee of a transfer orbit. */
+/** The most that so long an arc errs, which is at the perigee of a transfer orbit. */
 export const GLOBE_ARC_ERROR_KM = 15;
 export const ARC_FLOATS = 14;
 const START = 12;
 const SPAN = 13;
-/** Out to this share of the span beyond a sample, the curve is no worse than midway between the two. */
-const OVERHANG = 0.2;
+/** As a share of the span. The error goes as u²(1 − u)², which is less at u = 1.2 than at u = 0.5. */
+const EXTRAPOLATION = 0.2;
 /** An arc is followed this much further still, so that a late renewal does not make a dot blink. */
 const GRACE_S = 5;
 
@@ -36,7 +36,7 @@ export const ARC_GLSL = `
     float sinceS = timeS - arcTime.x;
     float u = sinceS / max(arcTime.y, 0.001);
     positionKm = arc0 + u * (arc1 + u * (arc2 + u * arc3));
-    float beyondS = ${OVERHANG} * arcTime.y + ${GRACE_S}.0;
+    float beyondS = ${EXTRAPOLATION} * arcTime.y + ${GRACE_S}.0;
     return arcTime.y > 0.0 && sinceS >= -beyondS && sinceS <= arcTime.y + beyondS;
   }
 `;
@@ -58,7 +58,7 @@ export interface ArcSamples {
 
 /** Until when an arc through these samples holds. */
 export function arcExpiryMs({ startMs, endMs }: ArcSamples): number {
-  return endMs + OVERHANG * (endMs - startMs);
+  return endMs + EXTRAPOLATION * (endMs - startMs);
 }
 
 export function writeArc({ arcs, slot, originMs }: ArcPlace, samples: ArcSamples): void {
@@ -68,12 +68,12 @@ export function writeArc({ arcs, slot, originMs }: ArcPlace, samples: ArcSamples
   for (let axis = 0; axis < 3; axis++) {
     const from = start.positionKm[axis]!;
     const chord = end.positionKm[axis]! - from;
-    const leaving = start.velocityKmS[axis]! * spanS;
-    const arriving = end.velocityKmS[axis]! * spanS;
+    const startTangent = start.velocityKmS[axis]! * spanS;
+    const endTangent = end.velocityKmS[axis]! * spanS;
     arcs[at + axis] = from;
-    arcs[at + axis + 3] = leaving;
-    arcs[at + axis + 6] = 3 * chord - 2 * leaving - arriving;
-    arcs[at + axis + 9] = leaving + arriving - 2 * chord;
+    arcs[at + axis + 3] = startTangent;
+    arcs[at + axis + 6] = 3 * chord - 2 * startTangent - endTangent;
+    arcs[at + axis + 9] = startTangent + endTangent - 2 * chord;
   }
   arcs[at + START] = (startMs - originMs) / SECOND_MS;
   arcs[at + SPAN] = spanS;
@@ -110,7 +110,7 @@ export function readArc(
   const at = slot * ARC_FLOATS;
   const spanS = arcs[at + SPAN]!;
   const sinceS = timeS - arcs[at + START]!;
-  const beyondS = OVERHANG * spanS + GRACE_S;
+  const beyondS = EXTRAPOLATION * spanS + GRACE_S;
   if (!(spanS > 0 && sinceS >= -beyondS && sinceS <= spanS + beyondS)) return false;
   const u = sinceS / spanS;
   for (let axis = 0; axis < 3; axis++) {
@@ -130,9 +130,9 @@ export function writeGlobeArc(
   { fromMs, toMs }: Span,
 ): Vector | null {
   const { arcs, slot, originMs } = place;
-  const overhangMs = ((toMs - fromMs) * OVERHANG) / (1 + 2 * OVERHANG);
-  const startMs = fromMs + overhangMs;
-  const endMs = toMs - overhangMs;
+  const extrapolationMs = ((toMs - fromMs) * EXTRAPOLATION) / (1 + 2 * EXTRAPOLATION);
+  const startMs = fromMs + extrapolationMs;
+  const endMs = toMs - extrapolationMs;
   const start = stateAt(orbit, startMs);
   const end = stateAt(orbit, endMs);
   if (!start || !end) {

@@ -1,7 +1,7 @@
 import type { Observer } from "../geometry/frames";
 import { isGeosynchronous, stateAt, type Orbit } from "../orbit/orbit";
 import { DAY_MS, SECOND_MS } from "../time";
-import { createWalk, walkUntilDownMs } from "./horizon-walk";
+import { createHorizonSearch, findFirstDownMs } from "./horizon-search";
 import { findPasses, type Pass } from "./passes";
 import type { Span } from "./spans";
 
@@ -24,13 +24,13 @@ export type NextPass =
   | { kind: "no-position" };
 
 /** A pass with one end is searched from that end, so that its peak does not depend on the window. */
-function searchFromEnd(orbit: Orbit, observer: Observer, pass: Pass, reachMs: number): Pass {
+function searchFromEnd(orbit: Orbit, observer: Observer, pass: Pass, maxPassMs: number): Pass {
   const { riseMs, setMs } = pass;
   if (riseMs !== null && setMs === null) {
-    return findPasses(orbit, observer, riseMs - SECOND_MS, riseMs + reachMs).at(-1) ?? pass;
+    return findPasses(orbit, observer, riseMs - SECOND_MS, riseMs + maxPassMs).at(-1) ?? pass;
   }
   if (riseMs === null && setMs !== null) {
-    return findPasses(orbit, observer, setMs - reachMs, setMs + SECOND_MS)[0] ?? pass;
+    return findPasses(orbit, observer, setMs - maxPassMs, setMs + SECOND_MS)[0] ?? pass;
   }
   return pass;
 }
@@ -40,12 +40,12 @@ function searchFromEnd(orbit: Orbit, observer: Observer, pass: Pass, reachMs: nu
  * is null only if it lies over 30 days outside the window, or three for a geosynchronous object.
  */
 export function listPasses(orbit: Orbit, observer: Observer, query: PassQuery): Pass[] {
-  const walk = createWalk(orbit, observer);
-  const reachMs = isGeosynchronous(orbit.elements) ? PASS_WINDOW_MS : MAX_PASS_MS;
-  const fromMs = walkUntilDownMs(walk, query.fromMs, query.fromMs - reachMs) ?? query.fromMs;
-  const toMs = walkUntilDownMs(walk, query.toMs, query.toMs + reachMs) ?? query.toMs;
+  const search = createHorizonSearch(orbit, observer);
+  const maxPassMs = isGeosynchronous(orbit.elements) ? PASS_WINDOW_MS : MAX_PASS_MS;
+  const fromMs = findFirstDownMs(search, query.fromMs, query.fromMs - maxPassMs) ?? query.fromMs;
+  const toMs = findFirstDownMs(search, query.toMs, query.toMs + maxPassMs) ?? query.toMs;
   return findPasses(orbit, observer, fromMs, toMs)
-    .map((pass) => searchFromEnd(orbit, observer, pass, reachMs))
+    .map((pass) => searchFromEnd(orbit, observer, pass, maxPassMs))
     .filter((pass) => pass.peakElevationDeg >= query.minPeakDeg);
 }
 

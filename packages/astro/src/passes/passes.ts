@@ -4,14 +4,14 @@ import { dot, elevationDegOf } from "../geometry/vectors";
 import type { Orbit } from "../orbit/orbit";
 import { SECOND_MS } from "../time";
 import {
-  createWalk,
+  createHorizonSearch,
   sampleAt,
   stepToward,
-  walkUntilDownMs,
-  walkUntilUp,
+  findFirstDownMs,
+  findFirstUp,
   type Sample,
-  type Walk,
-} from "./horizon-walk";
+  type HorizonSearch,
+} from "./horizon-search";
 import { findRootMs } from "./spans";
 
 /** From horizon to horizon. A rise or set outside the time that was searched is null. */
@@ -29,34 +29,38 @@ function crossingMs({ timeMs, local }: Sample): number {
 }
 
 /** The elevation's rate, scaled to fall almost evenly through a pass, so that its root is found fast. */
-function climb({ local: { positionKm, velocityKmS } }: Sample): number {
+function elevationRate({ local: { positionKm, velocityKmS } }: Sample): number {
   const upKm = positionKm[2];
   const rangeSquared = dot(positionKm, positionKm);
   const rate = velocityKmS[2] * rangeSquared - upKm * dot(positionKm, velocityKmS);
   return rate / (rangeSquared + EARTH_RADIUS_KM * upKm);
 }
 
-function findPeakBetween(walk: Walk, before: Sample, after: Sample): Sample | null {
-  const climbBefore = climb(before);
-  const climbAfter = climb(after);
-  if (climbBefore <= 0 || climbAfter > 0) return null;
+function findPeakBetween(search: HorizonSearch, before: Sample, after: Sample): Sample | null {
+  const rateBefore = elevationRate(before);
+  const rateAfter = elevationRate(after);
+  if (rateBefore <= 0 || rateAfter > 0) return null;
 
-  function climbAt(timeMs: number): number {
-    const sample = sampleAt(walk, timeMs);
-    return sample ? climb(sample) : 0;
+  function rateAt(timeMs: number): number {
+    const sample = sampleAt(search, timeMs);
+    return sample ? elevationRate(sample) : 0;
   }
   const step = { fromMs: before.timeMs, toMs: after.timeMs };
-  return sampleAt(walk, findRootMs(climbAt, step, climbBefore, climbAfter));
+  return sampleAt(search, findRootMs(rateAt, step, rateBefore, rateAfter));
 }
 
 /** Follows a pass from its first sample. A high orbit can peak several times before it sets. */
-function followPass(walk: Walk, first: Sample, toMs: number): { peak: Sample; last: Sample } {
+function followPass(
+  search: HorizonSearch,
+  first: Sample,
+  toMs: number,
+): { peak: Sample; last: Sample } {
   const candidates = [first];
   let last = first;
   while (last.isUp && last.timeMs < toMs) {
-    const next = sampleAt(walk, stepToward(walk, last, toMs));
+    const next = sampleAt(search, stepToward(search, last, toMs));
     if (!next) break;
-    const peak = findPeakBetween(walk, last, next);
+    const peak = findPeakBetween(search, last, next);
     if (peak) candidates.push(peak);
     last = next;
   }
@@ -69,11 +73,11 @@ function higher(a: Sample, b: Sample): Sample {
 
 /** Every span above 0° that lasts a second or more. A decay ends the pass, and the search. */
 export function findPasses(orbit: Orbit, observer: Observer, fromMs: number, toMs: number): Pass[] {
-  const walk = createWalk(orbit, observer);
+  const search = createHorizonSearch(orbit, observer);
   const passes: Pass[] = [];
-  let first = walkUntilUp(walk, fromMs, toMs);
+  let first = findFirstUp(search, fromMs, toMs);
   while (first) {
-    const { peak, last } = followPass(walk, first, toMs);
+    const { peak, last } = followPass(search, first, toMs);
     const isCut = last.isUp && last.timeMs === toMs;
     const endMs = last.isUp ? last.timeMs : crossingMs(last);
     passes.push({
@@ -82,12 +86,12 @@ export function findPasses(orbit: Orbit, observer: Observer, fromMs: number, toM
       setMs: isCut ? null : endMs,
       peakElevationDeg: elevationDegOf(peak.local.positionKm),
     });
-    first = last.isUp ? null : walkUntilUp(walk, stepToward(walk, last, toMs), toMs);
+    first = last.isUp ? null : findFirstUp(search, stepToward(search, last, toMs), toMs);
   }
   return passes;
 }
 
 /** Whether the object was above the horizon at two times, in either order, and never set between. */
 export function staysUp(orbit: Orbit, observer: Observer, aMs: number, bMs: number): boolean {
-  return walkUntilDownMs(createWalk(orbit, observer), aMs, bMs) === null;
+  return findFirstDownMs(createHorizonSearch(orbit, observer), aMs, bMs) === null;
 }

@@ -5,7 +5,7 @@ import { add, cross, dot, normalise, scale, toSkyPoint, type Vector } from "../g
 
 const SMOOTHING_S = 0.06;
 /** Axes further apart than 60° are not one movement, and a blend of opposites has no direction. */
-const LEAST_BLENDED_COSINE = 0.5;
+const MIN_BLENDED_COSINE = 0.5;
 
 /** With all angles zero, Android lies face up with its top edge north, and iOS its right edge. */
 const YAW_ORIGIN_RAD = { android: 0, ios: Math.PI / 2 };
@@ -25,7 +25,7 @@ export interface CameraAxes {
   forward: Vector;
 }
 
-/** Turns a unit vector towards another that is square to it. */
+/** Turns a unit vector towards another that is perpendicular to it. */
 export function turnTowards(from: Vector, towards: Vector, angleRad: number): Vector {
   return add(scale(from, Math.cos(angleRad)), scale(towards, Math.sin(angleRad)));
 }
@@ -36,12 +36,12 @@ export function toCameraAxes(
   platform: SensorPlatform,
   headingOffsetDeg: number,
 ): CameraAxes {
-  // The phone starts face up, and is swivelled on the table, tipped up and then rolled.
+  // The phone starts face up, and is yawed, pitched and then rolled.
   const yawRad = alpha + YAW_ORIGIN_RAD[platform] - headingOffsetDeg * RAD_PER_DEG;
-  const swivelledRight: Vector = [Math.cos(yawRad), Math.sin(yawRad), 0];
-  const swivelledTop: Vector = [-Math.sin(yawRad), Math.cos(yawRad), 0];
-  const up = turnTowards(swivelledTop, [0, 0, 1], beta);
-  const right = turnTowards(swivelledRight, cross(up, swivelledRight), gamma);
+  const yawedRight: Vector = [Math.cos(yawRad), Math.sin(yawRad), 0];
+  const yawedTop: Vector = [-Math.sin(yawRad), Math.cos(yawRad), 0];
+  const up = turnTowards(yawedTop, [0, 0, 1], beta);
+  const right = turnTowards(yawedRight, cross(up, yawedRight), gamma);
   return { right, up, forward: cross(up, right) };
 }
 
@@ -54,10 +54,10 @@ export function applyScreenRotation(
   return { right: cross(forward, screenUp), up: screenUp, forward };
 }
 
-/** Takes the tremble out of a hand, by the same amount whatever the sensor's rate. */
+/** A low-pass filter for hand tremor, with the same lag whatever the sensor's rate. */
 export function smoothAxes(previous: CameraAxes, next: CameraAxes, elapsedS: number): CameraAxes {
   const agreement = Math.min(dot(previous.forward, next.forward), dot(previous.up, next.up));
-  if (agreement < LEAST_BLENDED_COSINE || elapsedS <= 0) return next;
+  if (agreement < MIN_BLENDED_COSINE || elapsedS <= 0) return next;
 
   const kept = Math.exp(-elapsedS / SMOOTHING_S);
   const blend = (from: Vector, to: Vector): Vector => add(scale(from, kept), scale(to, 1 - kept));

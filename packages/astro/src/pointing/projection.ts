@@ -62,7 +62,7 @@ export function isInside({ x, y }: ScreenPoint, box: ScreenBox): boolean {
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 }
 
-function countStepsToEdge(from: number, step: number, low: number, high: number): number {
+function distanceToEdge(from: number, step: number, low: number, high: number): number {
   return step === 0 ? Infinity : ((step > 0 ? high : low) - from) / step;
 }
 
@@ -78,9 +78,9 @@ export function placeEdgeArrow(
   const down = -Math.cos(turnRad);
   const x = Math.max(box.left, Math.min(viewport.width / 2, box.right));
   const y = Math.max(box.top, Math.min(viewport.height / 2, box.bottom));
-  const reach = Math.min(
-    countStepsToEdge(x, across, box.left, box.right),
-    countStepsToEdge(y, down, box.top, box.bottom),
+  const distance = Math.min(
+    distanceToEdge(x, across, box.left, box.right),
+    distanceToEdge(y, down, box.top, box.bottom),
   );
-  return { x: x + reach * across, y: y + reach * down, turnRad };
+  return { x: x + distance * across, y: y + distance * down, turnRad };
 }

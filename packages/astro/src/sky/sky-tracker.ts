@@ -1,3 +1,6 @@
+// Keeps an arc for everything above one observer's horizon, and lets every other object sleep for as
+// long as it cannot rise.
+
 import { altitudeKmOf } from "../geometry/earth";
 import {
   createSite,
@@ -8,8 +11,6 @@ import {
   type State,
 } from "../geometry/frames";
 import { length, type Vector } from "../geometry/vectors";
-// Keeps an arc for everything above one observer's horizon, and lets every other object sleep for as
-// long as it cannot rise.
 import {
   arcExpiryMs,
   type ArcPlace,
@@ -20,10 +21,10 @@ import {
   writeArc,
 } from "../orbit/arcs";
 import { createOrbitUntilDecay } from "../orbit/decay";
+import { createMeanOrbit } from "../orbit/mean-orbit";
 import { estimateOrbitWork, stateAt, type OrbitElements } from "../orbit/orbit";
-import { createRoughOrbit } from "../orbit/rough-orbit";
-import { accelerationCeilingKmS2, speedCeilingKmS, timeToHorizonMs } from "../passes/horizon";
-import { timeOutOfSightMs } from "../passes/out-of-sight";
+import { maxAccelerationKmS2, maxSpeedKmS, minTimeToHorizonMs } from "../passes/horizon-bound";
+import { minTimeToRiseMs } from "../passes/rise-bound";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
 import { createDueQueue, type DueQueue } from "./due-queue";
 import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
@@ -111,8 +112,8 @@ function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: 
   const local = toLocalState(sky.site, start, nowMs);
   const upKm = local.positionKm[2] - SKY_FLOOR_KM;
   if (upKm < 0) {
-    const ceilingKmS2 = accelerationCeilingKmS2(elements, sky.site);
-    const downMs = timeToHorizonMs(upKm, local.velocityKmS[2], ceilingKmS2);
+    const maxKmS2 = maxAccelerationKmS2(elements, sky.site);
+    const downMs = minTimeToHorizonMs(upKm, local.velocityKmS[2], maxKmS2);
     if (downMs > MIN_SLEEP_MS) return sleep(sky, index, nowMs + downMs);
   }
 
@@ -126,7 +127,7 @@ function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: 
 function visit(sky: SkyTracker, index: number, nowMs: number): number {
   const elements = sky.source.elementsAt(index);
   if (!elements) return GLANCE_WORK;
-  const downMs = timeOutOfSightMs(createRoughOrbit(elements), sky.site, nowMs);
+  const downMs = minTimeToRiseMs(createMeanOrbit(elements), sky.site, nowMs);
   if (downMs > 0) {
     sleep(sky, index, nowMs + downMs);
     return ROUGH_WORK;
@@ -144,7 +145,7 @@ function visitOnGlobe(sky: SkyTracker, index: number, nowMs: number): number | n
 
   const upKm = toLocalDirection(sky.site, temeKm, nowMs)[2] + sky.site.earthCentreKm[2];
   const depthKm = SKY_FLOOR_KM - GLOBE_ARC_ERROR_KM - upKm;
-  const downMs = (depthKm / speedCeilingKmS(length(temeKm))) * SECOND_MS;
+  const downMs = (depthKm / maxSpeedKmS(length(temeKm))) * SECOND_MS;
   if (downMs > MIN_SLEEP_MS) {
     sleep(sky, index, nowMs + downMs);
     return GLANCE_WORK;

@@ -1,18 +1,18 @@
 // Steps along an orbit as far as the horizon bound allows. Every step lands on a whole second, so a
-// rise or set is always met at the same instant, wherever the walk began.
+// rise or set is always met at the same instant, wherever the search began.
 import { createSite, type Observer, type Site, type State } from "../geometry/frames";
 import { localStateAt } from "../orbit/look";
+import { createMeanOrbit, type MeanOrbit } from "../orbit/mean-orbit";
 import type { Orbit } from "../orbit/orbit";
-import { createRoughOrbit, type RoughOrbit } from "../orbit/rough-orbit";
 import { MINUTE_MS, SECOND_MS } from "../time";
-import { accelerationCeilingKmS2, timeToHorizonMs } from "./horizon";
-import { timeOutOfSightMs } from "./out-of-sight";
+import { maxAccelerationKmS2, minTimeToHorizonMs } from "./horizon-bound";
+import { minTimeToRiseMs } from "./rise-bound";
 
-export interface Walk {
+export interface HorizonSearch {
   orbit: Orbit;
   site: Site;
-  rough: RoughOrbit | null;
-  ceilingKmS2: number;
+  meanOrbit: MeanOrbit | null;
+  maxKmS2: number;
 }
 
 export interface Sample {
@@ -21,13 +21,13 @@ export interface Sample {
   isUp: boolean;
 }
 
-export function createWalk(orbit: Orbit, observer: Observer): Walk {
+export function createHorizonSearch(orbit: Orbit, observer: Observer): HorizonSearch {
   const site = createSite(observer);
-  const rough = createRoughOrbit(orbit.elements);
-  return { orbit, site, rough, ceilingKmS2: accelerationCeilingKmS2(orbit.elements, site) };
+  const meanOrbit = createMeanOrbit(orbit.elements);
+  return { orbit, site, meanOrbit, maxKmS2: maxAccelerationKmS2(orbit.elements, site) };
 }
 
-export function sampleAt({ orbit, site }: Walk, timeMs: number): Sample | null {
+export function sampleAt({ orbit, site }: HorizonSearch, timeMs: number): Sample | null {
   const local = localStateAt(orbit, site, timeMs);
   return local && { timeMs, local, isUp: local.positionKm[2] > 0 };
 }
@@ -37,41 +37,49 @@ function nextSecondMs(timeMs: number): number {
 }
 
 /** The first whole second toward `limitMs`, earlier or later, by which the horizon may be crossed. */
-export function stepToward(walk: Walk, { timeMs, local }: Sample, limitMs: number): number {
+export function stepToward(
+  search: HorizonSearch,
+  { timeMs, local }: Sample,
+  limitMs: number,
+): number {
   const sign = limitMs > timeMs ? 1 : -1;
-  const safeMs = timeToHorizonMs(
+  const safeMs = minTimeToHorizonMs(
     local.positionKm[2],
     sign * local.velocityKmS[2],
-    walk.ceilingKmS2,
+    search.maxKmS2,
   );
   return sign * Math.min(nextSecondMs(sign * timeMs + safeMs), sign * limitMs);
 }
 
 /** Null if the object stays down until `toMs`, or decays first. */
-export function walkUntilUp(walk: Walk, fromMs: number, toMs: number): Sample | null {
+export function findFirstUp(search: HorizonSearch, fromMs: number, toMs: number): Sample | null {
   let timeMs = fromMs;
   while (timeMs <= toMs) {
-    const waitMs = timeOutOfSightMs(walk.rough, walk.site, timeMs);
+    const waitMs = minTimeToRiseMs(search.meanOrbit, search.site, timeMs);
     if (waitMs > MINUTE_MS) {
       timeMs = nextSecondMs(timeMs + waitMs);
       continue;
     }
-    const sample = sampleAt(walk, timeMs);
+    const sample = sampleAt(search, timeMs);
     if (!sample || sample.isUp) return sample;
     if (timeMs === toMs) break;
-    timeMs = stepToward(walk, sample, toMs);
+    timeMs = stepToward(search, sample, toMs);
   }
   return null;
 }
 
 /** The first time toward `limitMs`, earlier or later, at which the object is not up. Null if none. */
-export function walkUntilDownMs(walk: Walk, fromMs: number, limitMs: number): number | null {
+export function findFirstDownMs(
+  search: HorizonSearch,
+  fromMs: number,
+  limitMs: number,
+): number | null {
   let timeMs = fromMs;
-  let sample = sampleAt(walk, timeMs);
+  let sample = sampleAt(search, timeMs);
   while (sample?.isUp) {
     if (timeMs === limitMs) return null;
-    timeMs = stepToward(walk, sample, limitMs);
-    sample = sampleAt(walk, timeMs);
+    timeMs = stepToward(search, sample, limitMs);
+    sample = sampleAt(search, timeMs);
   }
   return timeMs;
 }

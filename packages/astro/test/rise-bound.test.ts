@@ -3,15 +3,15 @@ import { expect, test } from "vitest";
 
 import { createSite } from "../src/geometry/frames";
 import { lookAt } from "../src/orbit/look";
+import { createMeanOrbit } from "../src/orbit/mean-orbit";
 import { createOrbit, semiMajorAxisKm } from "../src/orbit/orbit";
-import { createRoughOrbit } from "../src/orbit/rough-orbit";
-import { timeOutOfSightMs } from "../src/passes/out-of-sight";
+import { minTimeToRiseMs } from "../src/passes/rise-bound";
 import { spreadTimes } from "../src/passes/spans";
 import { DAY_MS, HOUR_MS } from "../src/time";
 import { at, ISS, UTRECHT } from "./known-orbits";
 
 const between = (min, max) => fc.nat(10_000).map((step) => min + ((max - min) * step) / 10_000);
-const LOWEST_PERIGEE_KM = 6500;
+const MIN_PERIGEE_KM = 6500;
 
 const anyObserver = fc.record({
   latDeg: between(-90, 90),
@@ -22,7 +22,7 @@ const anyElements = between(0.9, 16.3).chain((meanMotion) =>
   fc.record({
     epochMs: fc.constant(at("00:00")),
     meanMotion: fc.constant(meanMotion),
-    eccentricity: between(0, 1 - LOWEST_PERIGEE_KM / semiMajorAxisKm(meanMotion)),
+    eccentricity: between(0, 1 - MIN_PERIGEE_KM / semiMajorAxisKm(meanMotion)),
     inclination: between(0, 150),
     raan: between(0, 360),
     argPerigee: between(0, 360),
@@ -32,10 +32,10 @@ const anyElements = between(0.9, 16.3).chain((meanMotion) =>
 );
 
 function waitMs(elements, observer, timeMs) {
-  return timeOutOfSightMs(createRoughOrbit(elements), createSite(observer), timeMs);
+  return minTimeToRiseMs(createMeanOrbit(elements), createSite(observer), timeMs);
 }
 
-test("no object is up while its rough orbit says that it is out of sight", () => {
+test("no object rises sooner than its bound", () => {
   const staysDown = fc.property(
     anyElements,
     anyObserver,
@@ -53,6 +53,6 @@ test("no object is up while its rough orbit says that it is out of sight", () =>
   fc.assert(staysDown, { seed: 1, numRuns: 10_000 });
 });
 
-test("an orbit whose plane is far from the observer is out of sight for hours", () => {
+test("an orbit whose plane is far from the observer cannot rise for hours", () => {
   expect(waitMs(ISS.elements, UTRECHT, at("12:00"))).toBeGreaterThan(3 * HOUR_MS);
 });

@@ -1,5 +1,6 @@
-// An orbit as a plain ellipse in a slowly turning plane, with allowances for all that this leaves
-// out. It costs a twentieth of setting up SGP4, and is enough to rule most objects out of the sky.
+// The mean elements as a Kepler ellipse whose node and perigee precess at the secular rates of J2
+// (Vallado, Fundamentals of Astrodynamics and Applications). It costs a twentieth of setting up
+// SGP4, and is enough to show that most objects are below the horizon.
 import { RAD_PER_DEG, TURN_RAD, wrapTurn } from "../geometry/angles";
 import { EARTH_RADIUS_KM } from "../geometry/earth";
 import { semiMajorAxisKm, type OrbitElements } from "./orbit";
@@ -11,7 +12,7 @@ const MIN_MEAN_MOTION = 0.95;
 const MIN_PERIGEE_KM = 160;
 const KEPLER_TOLERANCE_RAD = 1e-5;
 
-export interface RoughOrbit {
+export interface MeanOrbit {
   elements: OrbitElements;
   semiMajorKm: number;
   sinInclination: number;
@@ -19,12 +20,12 @@ export interface RoughOrbit {
   motionRadDay: number;
   nodeRadDay: number;
   perigeeRadDay: number;
-  /** A ceiling on the lead or lag that drag causes, which grows with the square of the time. */
+  /** A bound on the along-track error from drag, which grows with the square of the time. */
   dragRadDay2: number;
 }
 
-/** Null for the few orbits that so simple a model cannot vouch for. */
-export function createRoughOrbit(elements: OrbitElements): RoughOrbit | null {
+/** Null for the few orbits whose error under this model has no useful bound. */
+export function createMeanOrbit(elements: OrbitElements): MeanOrbit | null {
   const { meanMotion, eccentricity } = elements;
   const semiMajorKm = semiMajorAxisKm(meanMotion);
   const perigeeKm = semiMajorKm * (1 - eccentricity) - EARTH_RADIUS_KM;
@@ -35,7 +36,7 @@ export function createRoughOrbit(elements: OrbitElements): RoughOrbit | null {
   const motionRadDay = meanMotion * TURN_RAD;
   const semiMajorRadii = semiMajorKm / EARTH_RADIUS_KM;
   const semiLatusRadii = semiMajorRadii * (1 - eccentricity * eccentricity);
-  const bulgeRadDay = (0.75 * J2 * motionRadDay) / (semiLatusRadii * semiLatusRadii);
+  const j2RadDay = (0.75 * J2 * motionRadDay) / (semiLatusRadii * semiLatusRadii);
   // SGP4's air density and its drag term C1 (Spacetrack Report 3), as if always at perigee.
   const density = (42 / (perigeeKm - 78)) ** 4;
   const c1PerDay = Math.abs(elements.bstar) * density * semiMajorRadii * motionRadDay;
@@ -45,15 +46,15 @@ export function createRoughOrbit(elements: OrbitElements): RoughOrbit | null {
     sinInclination: Math.sin(inclinationRad),
     cosInclination,
     motionRadDay,
-    nodeRadDay: -2 * bulgeRadDay * cosInclination,
-    perigeeRadDay: bulgeRadDay * (5 * cosInclination * cosInclination - 1),
+    nodeRadDay: -2 * j2RadDay * cosInclination,
+    perigeeRadDay: j2RadDay * (5 * cosInclination * cosInclination - 1),
     // Twice SGP4's leading term, to cover the later ones.
     dragRadDay2: 3 * c1PerDay * motionRadDay,
   };
 }
 
 /** Solves Kepler's equation by Newton's method, which always converges from apogee. */
-export function eccentricAnomalyRad({ elements, motionRadDay }: RoughOrbit, days: number): number {
+export function eccentricAnomalyRad({ elements, motionRadDay }: MeanOrbit, days: number): number {
   const { eccentricity } = elements;
   const meanRad = wrapTurn(elements.meanAnomaly * RAD_PER_DEG + motionRadDay * days);
   let anomalyRad = Math.PI;

@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
 
+import { createApp } from "@/create-app";
 import { Root } from "@/root";
 import { routes } from "@/routes";
 import { createDeviceServices } from "@/services/device-services";
@@ -10,10 +11,10 @@ import { createDeviceServices } from "@/services/device-services";
 const apiUrl: string | undefined = Constants.expoConfig?.extra?.apiUrl;
 if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL: see apps/native/.env.example.");
 
-const services = createDeviceServices(apiUrl);
+const app = createApp(createDeviceServices(apiUrl));
 
 function App(): ReactNode {
-  return <Root services={services} routes={routes} />;
+  return <Root app={app} routes={routes} />;
 }
 
 registerRootComponent(App);

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
+import { createApp } from "@/create-app";
 import { Root } from "@/root";
 import { routes } from "@/routes";
 import { createDeviceServices } from "@/services/device-services";
@@ -14,16 +15,16 @@ import { keepOnRealTime } from "./real-time-notifications";
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
 
 const device = createDeviceServices(`http://${hostname}:${API_PORT}`);
-const services = {
+const app = createApp({
   ...device,
   notifications: keepOnRealTime(device.notifications, CLOCK_OFFSET_MS),
   clock: createShiftedClock(CLOCK_OFFSET_MS),
-};
+});
 
 export function PhoneApp(): ReactNode {
   return (
     <>
-      <Root services={services} routes={routes} />
+      <Root app={app} routes={routes} />
       <DataMark top={(initialWindowMetrics?.insets.top ?? 0) - 6} />
     </>
   );

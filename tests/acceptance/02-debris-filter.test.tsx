@@ -2,7 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { screen } from "@testing-library/react-native";
 
 import { HIDDEN } from "@/lib/globe/dot-styles";
-import { swarmStore } from "@/lib/globe/swarm-store";
 
 import { fetchOrbitingObjects, findCount, pressButton } from "../support/app/globe";
 import { openApp } from "../support/app/open-app";
@@ -23,7 +22,7 @@ test("filtering to debris leaves only debris dots, and the count matches the lis
   await screen.findAllByText(/^Debris · /);
 
   // Jest cannot draw, so these are the dots as the shader is given them. A browser test sees them drawn.
-  const { blocks, catalog } = swarmStore(app.services).getState().swarm;
+  const { blocks, catalog } = app.services.globe.getState().swarm;
   const dotRows = blocks.flatMap(({ rows, styles }) =>
     [...rows].filter((_, slot) => styles[slot] !== HIDDEN),
   );

@@ -2,13 +2,10 @@ import { afterAll, expect, test } from "vitest";
 
 import { hasOrbit, nameAt } from "@/lib/catalog/catalog";
 import { buildSearchIndex, searchCatalog } from "@/lib/catalog/search";
-import { catalogStore } from "@/lib/catalog/store";
-import { syncCatalog } from "@/lib/catalog/sync";
 import { runToEnd } from "@/lib/slices";
-import { createApi } from "@/services/api";
-import { deviceClock } from "@/services/clock";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 
+import { createHeadlessApp } from "../support/headless-app";
 import { startTestServer } from "../support/server";
 import { RECORDINGS } from "./folders";
 
@@ -19,14 +16,9 @@ const server = await startTestServer({
 afterAll(() => server.stop());
 
 const catalogStorage = createMemoryStorage();
-await syncCatalog({
-  api: createApi(server.url, fetch),
-  catalogStorage,
-  clock: deviceClock,
-  crashReporter: { report: console.error },
-});
+await createHeadlessApp({ apiUrl: server.url, network: { fetch }, catalogStorage }).catalog.sync();
 // As on the next launch, from the cache.
-const { catalog } = catalogStore({ catalogStorage }).getState();
+const { catalog } = createHeadlessApp({ catalogStorage }).catalog.getState();
 const rows = [...catalog.noradId.keys()];
 const index = runToEnd(buildSearchIndex(catalog));
 

@@ -2,9 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { syncSavedItems } from "@/lib/account/saved-items";
-import { favouritesStore, setFavourite } from "@/lib/catalog/favourites";
-import { presetsStore, savePreset } from "@/lib/catalog/presets";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import {
@@ -21,8 +18,8 @@ import { ISS, SO_50 } from "../support/check-ins";
 const server = serverForFile({ jobs: ["catalog"] });
 
 const newPreset = (name) => ({ ...NO_FILTERS, id: randomUUID(), name, activeOnly: true });
-const readFavourites = (app) => favouritesStore(app.services).getState().noradIds;
-const readPresets = (app) => presetsStore(app.services).getState().presets;
+const readFavourites = (app) => app.services.favourites.getState().noradIds;
+const readPresets = (app) => app.services.presets.getState().presets;
 const openProfile = (options) => openApp(server, { route: "/profile", ...options });
 
 function expectInAccount(player, list, items) {
@@ -64,8 +61,8 @@ test("a guest's favourites and presets join the account's at sign-in", async () 
   const player = await createFan(ISS);
   const preset = newPreset("Working");
   const app = await openProfile();
-  setFavourite(app.services, SO_50, true);
-  savePreset(app.services, preset);
+  app.services.favourites.add(SO_50);
+  app.services.presets.save(preset);
 
   await enterMailedCode(app, server, player.email);
 
@@ -77,10 +74,10 @@ test("a guest's favourites and presets join the account's at sign-in", async () 
 test("the merge happens once, so what another phone removes stays removed", async () => {
   const player = await server.createPlayer();
   const app = await openProfile();
-  setFavourite(app.services, ISS, true);
+  app.services.favourites.add(ISS);
   await enterMailedCode(app, server, player.email);
   await waitForSession(app, "signed-in");
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
 
   await player.api.delete(`/me/favourites/${ISS}`);
   await app.restart("/profile");
@@ -91,7 +88,7 @@ test("the merge happens once, so what another phone removes stays removed", asyn
 test("a merge says how many items found no room", async () => {
   const player = await createPlayerWithNoRoomForPresets();
   const app = await openProfile();
-  savePreset(app.services, newPreset("One too many"));
+  app.services.presets.save(newPreset("One too many"));
 
   await enterMailedCode(app, server, player.email);
 
@@ -101,7 +98,7 @@ test("a merge says how many items found no room", async () => {
 test("a favourite from another phone arrives when the app comes back to the front", async () => {
   const player = await server.createPlayer();
   const app = await openApp(server, { route: "/profile/favourites", player });
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
   await app.setActive(false);
 
   await player.api.put(`/me/favourites/${ISS}`);
@@ -129,7 +126,7 @@ test("changes made offline outlast a restart, and are sent when the server is ba
 
   await pressButton(app, "Remove ISS (ZARYA) from favourites");
   await screen.findByText("No favourites yet");
-  setFavourite(app.services, SO_50, true);
+  app.services.favourites.add(SO_50);
   await app.restart("/profile");
   expect(await screen.findByText(/will sync when the server is back/)).toBeOnTheScreen();
   await app.setOnline(true);
@@ -145,8 +142,8 @@ test("a change that meets a server error is tried again", async () => {
       ? Response.json({ code: "internal", message: "Broken." }, { status: 500 })
       : nodeFetch(request, init);
   const app = await openProfile({ player, send });
-  setFavourite(app.services, ISS, true);
-  await syncSavedItems(app.services);
+  app.services.favourites.add(ISS);
+  await app.services.accountSync.run();
 
   broken = false;
   await app.advance(30_000);
@@ -159,9 +156,9 @@ test("a list that was already on its way does not undo a newer change", async ()
   const app = await openProfile({ player: await createFan(ISS), send: hold.send });
   await hold.waitForOne();
 
-  setFavourite(app.services, SO_50, true);
+  app.services.favourites.add(SO_50);
   hold.release();
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
 
   expect(readFavourites(app)).toEqual([ISS, SO_50]);
 });
@@ -170,10 +167,10 @@ test("a favourite that is removed while it is being sent ends up removed", async
   const player = await server.createPlayer();
   const hold = holdReplies("PUT", "/me/favourites");
   const app = await openProfile({ player, send: hold.send });
-  setFavourite(app.services, ISS, true);
+  app.services.favourites.add(ISS);
   await hold.waitForOne();
 
-  setFavourite(app.services, ISS, false);
+  app.services.favourites.remove(ISS);
   hold.release();
 
   await expectInAccount(player, "favourites", []);
@@ -185,7 +182,7 @@ test("a change that the account has no room for is undone, with the server's rea
     offline: true,
   });
   const preset = newPreset("One too many");
-  savePreset(app.services, preset);
+  app.services.presets.save(preset);
 
   await app.setOnline(true);
 
@@ -198,12 +195,12 @@ test("an expired session keeps its favourites, and sends its changes after the n
   const player = await createFan(ISS);
   const otherPhone = await server.createPlayer(player);
   const app = await openProfile({ player });
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
 
   await expireSession(app, player);
   expect(readFavourites(app)).toEqual([ISS]);
-  setFavourite(app.services, ISS, false);
-  setFavourite(app.services, SO_50, true);
+  app.services.favourites.remove(ISS);
+  app.services.favourites.add(SO_50);
   await enterMailedCode(app, server, player.email);
 
   await expectInAccount(otherPhone, "favourites", [SO_50]);
@@ -214,7 +211,7 @@ test("another account gets nothing of an expired one's, after a warning", async 
   const newcomer = await createFan(SO_50);
   const app = await openProfile({ player });
   await expireSession(app, player);
-  setFavourite(app.services, ISS, true);
+  app.services.favourites.add(ISS);
 
   await enterMailedCode(app, server, newcomer.email);
   await pressButton(app, "Switch anyway");
@@ -226,9 +223,9 @@ test("a phone whose account was deleted on another says so before it clears anyt
   const player = await createFan(ISS);
   const app = await openProfile({ player });
   await screen.findByText(player.email);
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
   await (await server.createPlayer(player)).api.delete("/me");
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
   await waitForSession(app, "expired");
 
   await enterMailedCode(app, server, player.email);
@@ -255,8 +252,8 @@ test("signing out clears favourites and presets from the phone, but not from the
   const player = await createFan(ISS);
   const otherPhone = await server.createPlayer(player);
   const app = await openProfile({ player });
-  savePreset(app.services, newPreset("Working"));
-  await syncSavedItems(app.services);
+  app.services.presets.save(newPreset("Working"));
+  await app.services.accountSync.run();
 
   await pressAndConfirm(app, "Sign out");
   await waitForSession(app, "guest");
@@ -274,7 +271,7 @@ test("a list that arrives after signing out is not kept", async () => {
   await pressAndConfirm(app, "Sign out");
   await waitForSession(app, "guest");
   hold.release();
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
 
   expect(readFavourites(app)).toEqual([]);
 });
@@ -282,7 +279,7 @@ test("a list that arrives after signing out is not kept", async () => {
 test("signing out warns of unsent changes, and cancelling keeps them", async () => {
   const player = await server.createPlayer();
   const app = await openProfile({ player, offline: true });
-  setFavourite(app.services, ISS, true);
+  app.services.favourites.add(ISS);
 
   await pressButton(app, "Sign out");
   expect(screen.getByText(/You will lose changes to favourites or presets/)).toBeOnTheScreen();

@@ -1,8 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { without } from "es-toolkit";
 
-import { signIn, signOut } from "@/lib/account/session";
-import { checkInQueue } from "@/lib/game/check-ins";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { enterMailedCode, SAMPLE_CATALOG, waitForSession } from "../support/app/account";
@@ -38,7 +36,7 @@ async function checkInThrough(meddle) {
 async function expectConfirmed(app, player) {
   await waitFor(() => expect(app.readToasts()).toContain("80 points confirmed"));
   expect(await fetchPoints(player)).toBe(80);
-  expect(checkInQueue(app.services).getState()).toMatchObject({ pending: [], notices: [] });
+  expect(app.services.checkIns.getState()).toMatchObject({ pending: [], notices: [] });
 }
 
 test("a check-in made offline counts when the server is back, hours later", async () => {
@@ -107,10 +105,10 @@ test("the queue waits out an expired session", async () => {
 });
 
 test.each([
-  ["signing out", (services) => signOut(services)],
+  ["signing out", (services) => services.session.signOut()],
   [
     "another player signing in",
-    (services, other) => signIn(services, { token: other.token, user: other }),
+    (services, other) => services.session.signIn({ token: other.token, user: other }),
   ],
 ])("%s clears the queue", async (_, leave) => {
   const { app, player } = await checkInOffline();
@@ -120,7 +118,7 @@ test.each([
   await app.setOnline(true);
   await app.restart();
 
-  expect(checkInQueue(app.services).getState().pending).toEqual([]);
+  expect(app.services.checkIns.getState().pending).toEqual([]);
   expect(await fetchPoints(await server.createPlayer(player))).toBe(0);
   expect(await fetchPoints(other)).toBe(0);
 });
@@ -161,7 +159,7 @@ test("a repeat made offline is refused, and adds no pending points", async () =>
   await spot(app, GEOSTATIONARY);
 
   expect(await screen.findByText("Already checked in this pass")).toBeOnTheScreen();
-  expect(checkInQueue(app.services).getState().pending).toHaveLength(1);
+  expect(app.services.checkIns.getState().pending).toHaveLength(1);
 });
 
 test("a card that is still open shows the points once they are confirmed", async () => {
@@ -203,7 +201,7 @@ test.each([
     await spot(app, GEOSTATIONARY);
 
     expect(await screen.findByText("Already checked in this pass")).toBeOnTheScreen();
-    expect(checkInQueue(app.services).getState().pending).toHaveLength(pendingCount);
+    expect(app.services.checkIns.getState().pending).toHaveLength(pendingCount);
   },
 );
 

@@ -2,7 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { setFavourite } from "@/lib/catalog/favourites";
 import { HOUR_MS } from "@skyglint/astro/time";
 
 import { predictApproaches } from "../support/app/approaches";
@@ -49,7 +48,7 @@ test("a conjunction's detail pictures where it happens", async () => {
 });
 
 test("a guest's favourite comes first, though it is the last to happen", async () => {
-  await openConjunctions({ prepare: (services) => setFavourite(services, LANDSAT_9, true) });
+  await openConjunctions({ prepare: (services) => services.favourites.add(LANDSAT_9) });
   const [firstRow] = screen.getAllByRole("button", { name: / apart, at / });
   expect(firstRow).toHaveTextContent(/Favourite.*LANDSAT 9/);
 });
@@ -97,7 +96,7 @@ test("offline after a restart, a conjunction that was only listed still opens", 
   const app = await openConjunctions();
   await app.waitUntilStored("LANDSAT 9");
   await app.setOnline(false);
-  setFavourite(app.services, LANDSAT_9, true);
+  app.services.favourites.add(LANDSAT_9);
   await app.restart("/events");
 
   await app.user.press(await screen.findByText("Conjunctions"));

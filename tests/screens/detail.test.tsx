@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { favouritesStore } from "@/lib/catalog/favourites";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { openApp } from "../support/app/open-app";
@@ -103,7 +102,7 @@ test("the star makes the object a favourite", async () => {
 
   await app.user.press(await screen.findByLabelText("Add ISS (ZARYA) to favourites"));
 
-  expect(favouritesStore(app.services).getState().noradIds).toEqual([ISS]);
+  expect(app.services.favourites.getState().noradIds).toEqual([ISS]);
 });
 
 test("showing it on the Globe closes Detail and opens its sheet", async () => {

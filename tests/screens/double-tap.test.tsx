@@ -1,7 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { favouritesStore, replaceFavourites } from "@/lib/catalog/favourites";
-
 import { fillIn } from "../support/app/account";
 import { openApp } from "../support/app/open-app";
 import { ISS, openAt, SO_50, SO_50_PASS } from "../support/app/passes";
@@ -37,13 +35,13 @@ test.each([
 ])("a tap %s on the next favourite's star %s", async (_when, _outcome, secondTap, left) => {
   const { services } = await openApp(server, {
     route: "/profile/favourites",
-    prepare: (prepared) => replaceFavourites(prepared, [ISS, SO_50]),
+    prepare: ({ favourites }) => favourites.setState({ noradIds: [ISS, SO_50] }),
   });
 
   await tap(STAR);
   await tap(STAR, secondTap);
 
-  expect(favouritesStore(services).getState().noradIds).toEqual(left);
+  expect(services.favourites.getState().noradIds).toEqual(left);
 });
 
 test("a double tap on Skip stops at the question of location", async () => {

@@ -3,7 +3,6 @@ import { Canvas } from "@react-three/fiber/native";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
-import { swarmStore } from "@/lib/globe/swarm-store";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { fetchOrbitingObjects, findCount, pressButton } from "../support/app/globe";
@@ -216,7 +215,7 @@ test("an error in the Globe's sliced work is reported, and leaves the other tabs
   const error = new Error("Broken on purpose");
   const reactLog = jest.spyOn(console, "error").mockImplementation(() => {});
   const app = await openApp(server);
-  const globe = swarmStore(app.services);
+  const globe = app.services.globe;
   await waitFor(() => expect(globe.getState().settled).not.toBeNull());
   Object.defineProperty(globe.getState().swarm, "choice", {
     get() {

@@ -1,14 +1,8 @@
-// This build, against a server that has since gained fields, values and error codes.
 import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 import { isPlainObject } from "es-toolkit";
 
-import { syncSavedItems } from "@/lib/account/saved-items";
-import { setFavourite } from "@/lib/catalog/favourites";
-import { presetsStore } from "@/lib/catalog/presets";
-import { checkInQueue } from "@/lib/game/check-ins";
-import { downloadTransmitters, findSavedRadio } from "@/lib/radio/transmitters";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { predictApproaches } from "../support/app/approaches";
@@ -16,6 +10,8 @@ import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";
 import { openSatSpot, spot } from "../support/app/sky";
 import { GEOSTATIONARY, ISS, SO_50 } from "../support/check-ins";
+
+// This build, against a server that has since gained fields, values and error codes.
 
 const server = serverForFile({
   jobs: ["catalog", "conjunctions", "transmitters", "launch-schedule"],
@@ -52,9 +48,9 @@ test("a change that is refused with a new code shows why, and holds up no other"
   const send = refuseWithNewCode("PUT", `/me/favourites/${ISS}`);
   const app = await openApp(server, { route: "/profile", player, send });
 
-  setFavourite(app.services, ISS, true);
-  setFavourite(app.services, SO_50, true);
-  await syncSavedItems(app.services);
+  app.services.favourites.add(ISS);
+  app.services.favourites.add(SO_50);
+  await app.services.accountSync.run();
 
   expect(await screen.findByText(/That one is off limits/)).toBeOnTheScreen();
   expect((await player.api.get("/me/favourites")).body.favourites).toEqual([SO_50]);
@@ -66,7 +62,7 @@ test("a check-in that is refused with a new code shows why, and leaves the queue
   await spot(app, GEOSTATIONARY, { errorDeg: 2 });
 
   expect(await screen.findByText(/That one is off limits/)).toBeOnTheScreen();
-  await waitFor(() => expect(checkInQueue(app.services).getState().pending).toEqual([]));
+  await waitFor(() => expect(app.services.checkIns.getState().pending).toEqual([]));
 });
 
 test.each([
@@ -120,12 +116,12 @@ test("a preset with a new type costs none of the others", async () => {
   ];
   await player.api.post("/me/merge", { favourites: [], presets });
   const app = await openApp(server, { route: "/news", player, send: sendToNewerServer });
-  await syncSavedItems(app.services);
+  await app.services.accountSync.run();
 
   await app.setOnline(false);
   await app.restart("/news");
 
-  expect(presetsStore(app.services).getState().presets).toEqual([presets[0]]);
+  expect(app.services.presets.getState().presets).toEqual([presets[0]]);
 });
 
 test("a transmitter with a new status costs none of those that are saved", async () => {
@@ -134,10 +130,10 @@ test("a transmitter with a new status costs none of those that are saved", async
     send: (request, init) =>
       (request.url.includes(`/${ISS}/`) ? sendToNewerServer : nodeFetch)(request, init),
   });
-  const saved = await downloadTransmitters(app.services, SO_50);
-  await downloadTransmitters(app.services, ISS);
+  const saved = await app.services.radio.download(SO_50);
+  await app.services.radio.download(ISS);
 
   await app.restart("/news");
 
-  expect(findSavedRadio(app.services, SO_50).transmitters).toEqual(saved);
+  expect(app.services.radio.find(SO_50).transmitters).toEqual(saved);
 });

@@ -1,7 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { changeSettings } from "@/lib/settings";
-
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";
 
@@ -11,7 +9,7 @@ test("switching night mode keeps what a screen holds", async () => {
   const app = await openApp(server, { route: "/sign-in" });
   await app.user.paste(await screen.findByLabelText("Email address"), "ada@example.com");
 
-  await act(async () => changeSettings(app.services, { nightMode: true }));
+  await act(async () => app.services.settings.setState({ nightMode: true }));
 
   expect(screen.getByLabelText("Email address")).toHaveDisplayValue("ada@example.com");
 });

@@ -3,7 +3,6 @@ import { router } from "expo-router";
 
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
-import { setFavourite } from "@/lib/catalog/favourites";
 
 import { predictApproaches } from "../support/app/approaches";
 import { openApp } from "../support/app/open-app";
@@ -72,7 +71,7 @@ test("a favourite's toggle starts on, and mutes it", async () => {
   const { user } = await openApp(server, {
     ...TOGGLE,
     player,
-    prepare: (services) => setFavourite(services, 25544, true),
+    prepare: (services) => services.favourites.add(25544),
   });
 
   await user.press(await findSwitch("Alerts", true));

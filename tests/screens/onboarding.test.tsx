@@ -1,8 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
-import { catalogStore } from "@/lib/catalog/store";
-
 import { openApp } from "../support/app/open-app";
 import { pressButtons } from "../support/app/press";
 import { serverForFile } from "../support/app/server";
@@ -99,9 +97,7 @@ test("onboarding works with no connection", async () => {
 test("the catalog downloads behind the first card", async () => {
   const app = await install();
 
-  await waitFor(() =>
-    expect(catalogStore(app.services).getState().catalog?.size).toBeGreaterThan(10),
-  );
+  await waitFor(() => expect(app.services.catalog.getState().catalog?.size).toBeGreaterThan(10));
 
   expect(screen.getByLabelText("Page 1 of 3")).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { unwrap } from "@/lib/api-error";
 import { BY_OFFSET } from "@/lib/query-client";
 
@@ -16,7 +16,7 @@ const FIRST_PAGE = { moons: ["Io", "Europa"], nextOffset: 2 };
 const LAST_PAGE = { moons: ["Europa", "Callisto"], nextOffset: null };
 
 function Moons() {
-  const { api } = useServices();
+  const { api } = useApp();
   const query = useInfiniteQuery({
     queryKey: ["moons"],
     queryFn: ({ pageParam }) => unwrap(api.GET(`/moons/${pageParam}`)),

@@ -1,7 +1,5 @@
-// Expected times are Skyfield 1.54's, and are allowed 3 s either way.
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { setManualPlace } from "@/lib/places/place";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import {
@@ -18,6 +16,8 @@ import {
 import { pickOption } from "../support/app/picker";
 import { serverForFile } from "../support/app/server";
 
+// Expected times are Skyfield 1.54's, and are allowed 3 s either way.
+
 const QO_100 = 43_700;
 const GOES_18 = 51_850;
 const IO_117 = 53_109;
@@ -26,7 +26,7 @@ const server = serverForFile({ jobs: ["catalog", "transmitters"] });
 
 const FROM_AUSTRALIA = {
   prepare: (services) =>
-    setManualPlace(services, {
+    services.places.setManual({
       label: "Walcha",
       observer: { latDeg: -31, lonDeg: 152, heightM: 0 },
     }),

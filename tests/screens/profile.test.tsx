@@ -1,16 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { setFavourite } from "@/lib/catalog/favourites";
-import { enqueue } from "@/lib/game/check-ins";
-import { settingsStore } from "@/lib/settings";
-
 import {
   askToBeFriends,
   befriend,
   createScorer,
   fillIn,
-  SAMPLE_CATALOG,
   pressAndConfirm,
+  SAMPLE_CATALOG,
   waitForSession,
 } from "../support/app/account";
 import { pressButton } from "../support/app/globe";
@@ -24,10 +20,12 @@ const openProfile = (options) => openApp(server, { route: "/profile", ...options
 
 async function openWithPendingCheckIn() {
   const claim = claimFor({ catalog: SAMPLE_CATALOG }, { at: server.nowMs });
+  const player = await server.createPlayer();
+  const pending = [{ claim, name: "ISS (ZARYA)", points: 100 }];
   return openProfile({
-    player: await server.createPlayer(),
+    player,
     offline: true,
-    prepare: (services) => enqueue(services, { claim, name: "ISS (ZARYA)", points: 100 }),
+    prepare: ({ checkIns }) => checkIns.setState({ userId: player.id, pending }),
   });
 }
 
@@ -128,7 +126,7 @@ test("a favourite that has re-entered keeps its name in the list", async () => {
 
   await openApp(server, {
     route: "/profile/favourites",
-    prepare: (services) => setFavourite(services, noradId, true),
+    prepare: (services) => services.favourites.add(noradId),
   });
 
   expect(await screen.findByText(name)).toBeOnTheScreen();
@@ -140,7 +138,7 @@ test("a guest can turn night mode on", async () => {
 
   await app.user.press(screen.getByRole("switch", { name: "Night mode" }));
 
-  expect(settingsStore(app.services).getState().nightMode).toBe(true);
+  expect(app.services.settings.getState().nightMode).toBe(true);
 });
 
 test("a changed handle shows on Profile", async () => {

@@ -3,7 +3,6 @@ import { router, usePathname } from "expo-router";
 import { Platform } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { signIn } from "@/lib/account/session";
 
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";
@@ -78,7 +77,7 @@ test("the token is uploaded at sign-in", async () => {
   const player = await server.createPlayer();
   const app = await openWatchedApp();
 
-  await act(() => signIn(app.services, { token: player.token, user: player }));
+  await act(() => app.services.session.signIn({ token: player.token, user: player }));
 
   await app.expectLast(upload("first"));
 });

@@ -1,14 +1,13 @@
-// Expected frequencies are Skyfield 1.54's. Four decimals of a megahertz allow 50 Hz either way.
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { setFavourite } from "@/lib/catalog/favourites";
 import { routeOfPass } from "@/lib/passes/identity";
-import { findSavedRadio } from "@/lib/radio/transmitters";
 
 import { openApp } from "../support/app/open-app";
 import { at, findPassRows, ISS, openAt, readLabel, SO_50, SO_50_PASS } from "../support/app/passes";
 import { pickOption } from "../support/app/picker";
 import { serverForFile } from "../support/app/server";
+
+// Expected frequencies are Skyfield 1.54's. Four decimals of a megahertz allow 50 Hz either way.
 
 const HUBBLE = 20_580;
 const QO_100 = 43_700;
@@ -74,9 +73,9 @@ test("that an object has no transmitters is remembered offline", async () => {
 
 test("a favourite can be tuned to offline without ever having been opened", async () => {
   const app = await openAt(server, "17:56:44", "/tonight", {
-    prepare: (services) => setFavourite(services, SO_50, true),
+    prepare: (services) => services.favourites.add(SO_50),
   });
-  await waitFor(() => expect(findSavedRadio(app.services, SO_50)).toBeDefined());
+  await waitFor(() => expect(app.services.radio.find(SO_50)).toBeDefined());
 
   await restartOffline(app, SO_50_PASS);
 

@@ -2,8 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { Platform } from "react-native";
 
-import { catalogStore } from "@/lib/catalog/store";
-import { MAX_REMINDERS, remindersStore } from "@/lib/passes/reminders";
+import { MAX_REMINDERS } from "@/lib/passes/reminders";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { keepOnRealTime } from "@skyglint/dev-app/real-time-notifications";
 
@@ -113,7 +112,7 @@ test("a reminder follows the pass when the user moves", async () => {
 test("a reminder follows the pass when a sync brings new elements", async () => {
   const app = await openWithReminder();
 
-  catalogStore(app.services).setState(({ catalog }) => {
+  app.services.catalog.setState(({ catalog }) => {
     const epochMs = catalog.elements.epochMs.map((timeMs) => timeMs + MINUTE_MS);
     return { catalog: { ...catalog, elements: { ...catalog.elements, epochMs } } };
   });
@@ -222,7 +221,7 @@ test("no more reminders are taken than a phone will keep", async () => {
   }));
 
   const app = await pressRemindMe({
-    prepare: (services) => remindersStore(services).setState({ reminders }),
+    prepare: (services) => services.reminders.setState({ reminders }),
   });
 
   await waitFor(() => expect(app.readToasts()).toEqual(["At most 50 reminders"]));

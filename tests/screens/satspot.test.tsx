@@ -2,8 +2,7 @@ import "@/polyfills";
 import { screen, within } from "@testing-library/react-native";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
-import { useSetting } from "@/hooks/use-setting";
-import { setManualPlace } from "@/lib/places/place";
+import { useSetting } from "@/hooks/use-app";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { pressButton } from "../support/app/globe";
@@ -46,7 +45,7 @@ test("with a location entered by hand, check-ins are off and the screen says why
     route: "/sky?spot=1",
     player: await server.createPlayer(),
     prepare: (services) =>
-      setManualPlace(services, { observer: { ...HOME, heightM: 0 }, label: "Utrecht" }),
+      services.places.setManual({ observer: { ...HOME, heightM: 0 }, label: "Utrecht" }),
   });
 
   expect(

@@ -1,9 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { signOut } from "@/lib/account/session";
-import { backoffStore } from "@/lib/backoff";
-import { setFavourite } from "@/lib/catalog/favourites";
-import { skyOptionsStore } from "@/lib/sky/options";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { openApp } from "../support/app/open-app";
@@ -26,7 +22,7 @@ function createOutage(route, retryAfterS) {
       return Response.json(REFUSAL, { status: 503, headers: { "Retry-After": `${retryAfterS}` } });
     },
     waitForRefusal: ({ services }) =>
-      waitFor(() => expect(backoffStore(services).getState()[route]?.isWaiting).toBe(true)),
+      waitFor(() => expect(services.api.backoffs.getState()[route]?.isWaiting).toBe(true)),
   };
   return outage;
 }
@@ -37,7 +33,7 @@ async function openProfile(send) {
 
 async function addFavourite(send) {
   const app = await openProfile(send);
-  setFavourite(app.services, ISS, true);
+  app.services.favourites.add(ISS);
   return app;
 }
 
@@ -50,14 +46,14 @@ async function checkIn(send) {
 function watchAircraft(send) {
   return openApp(server, {
     route: "/sky",
-    prepare: (services) => skyOptionsStore(services).setState({ aircraft: true }),
+    prepare: (services) => services.skyOptions.setState({ aircraft: true }),
     send,
   });
 }
 
 async function leave(send) {
   const app = await openProfile(send);
-  await signOut(app.services);
+  await app.services.session.signOut();
   return app;
 }
 

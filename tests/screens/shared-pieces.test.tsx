@@ -4,12 +4,10 @@ import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/ui/button";
 import { PickerField } from "@/components/ui/picker-field";
 import { Text } from "@/components/ui/text";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColour } from "@/hooks/use-colours";
-import { useNow } from "@/hooks/use-now";
-import { useOpenLink } from "@/hooks/use-open-link";
-import { usePlace } from "@/hooks/use-place";
-import { useTimeFormat } from "@/hooks/use-time-format";
-import { changeSettings } from "@/lib/settings";
+import { useOpenLink } from "@/hooks/use-navigation";
+import { usePlace } from "@/hooks/use-places";
 import { toast } from "@/lib/toast";
 import { readColour } from "@skyglint/native/build-settings";
 
@@ -78,7 +76,7 @@ test("a time follows a change of zone while the app is open", async () => {
 test("night mode recolours a screen that is open", async () => {
   const app = await openPiece(Ink);
 
-  changeSettings(app.services, { nightMode: true });
+  app.services.settings.setState({ nightMode: true });
 
   expect(await screen.findByText(readColour("ink", "night"))).toBeOnTheScreen();
 });

@@ -3,8 +3,7 @@ import { router, useGlobalSearchParams, usePathname } from "expo-router";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { changeSettings } from "@/lib/settings";
+import { useOpenTab } from "@/hooks/use-navigation";
 
 import { openApp } from "../support/app/open-app";
 import { serverForFile } from "../support/app/server";
@@ -48,7 +47,7 @@ test("the tabs stay away until onboarding is done", async () => {
   const app = await openApp(server, { settings: { onboarded: false } });
   expect(readTabs()).toEqual([]);
 
-  changeSettings(app.services, { onboarded: true });
+  app.services.settings.setState({ onboarded: true });
 
   await waitFor(() => expect(readTabs()).toContain("Globe"));
 });

@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { changeFilters } from "@/lib/catalog/filters";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { pressButton } from "../support/app/globe";
@@ -54,7 +53,7 @@ test("a planet is named through eight degrees of compass error", async () => {
 test("a visible satellite is described in plain words, whatever the filters", async () => {
   const app = await openSky(server, {
     now: ENVISAT_IN_SUNLIGHT,
-    prepare: (services) => changeFilters(services, { types: ["debris"] }),
+    prepare: (services) => services.filters.change({ types: ["debris"] }),
   });
 
   await askAbout(app, locate(app, ENVISAT));

@@ -4,9 +4,6 @@ import { Profiler } from "react";
 import { Platform } from "react-native";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
-import { setFavourite } from "@/lib/catalog/favourites";
-import { changeFilters } from "@/lib/catalog/filters";
-import { settingsStore } from "@/lib/settings";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { pressButton } from "../support/app/globe";
@@ -113,7 +110,7 @@ test("a sheet opened in the Sky and closed on the Globe gives the Sky its button
 test("an object that the Globe's filters leave out loses its label", async () => {
   const app = await openOnIss();
 
-  await act(async () => changeFilters(app.services, { types: ["debris"] }));
+  await act(async () => app.services.filters.change({ types: ["debris"] }));
 
   await waitFor(() => expect(screen.queryByText("ISS (ZARYA)")).toBeNull());
   expect(screen.getByRole("button", { name: "Filters are on" })).toBeOnTheScreen();
@@ -122,7 +119,7 @@ test("an object that the Globe's filters leave out loses its label", async () =>
 test("an arrow leads up to a favourite that is above the screen", async () => {
   const app = await openSky(server, {
     now: ISS_PASS,
-    prepare: (services) => setFavourite(services, ISS, true),
+    prepare: (services) => services.favourites.add(ISS),
   });
 
   await pointAt(app, { azimuthDeg: locate(app, ISS).azimuthDeg, elevationDeg: -20 });
@@ -255,7 +252,7 @@ test("night mode is one tap away", async () => {
 
   await pressButton(app, "Night mode");
 
-  expect(settingsStore(app.services).getState().nightMode).toBe(true);
+  expect(app.services.settings.getState().nightMode).toBe(true);
 });
 
 test("night mode blends red into the camera, except on Android, where that would hide it", async () => {

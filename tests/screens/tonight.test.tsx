@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { replaceFavourites } from "@/lib/catalog/favourites";
-
 import { findPassRows, ISS, openAt, readLabel, SO_50 } from "../support/app/passes";
 import { serverForFile } from "../support/app/server";
 
 const server = serverForFile({ jobs: ["catalog", "transmitters"] });
 
-const WITH_FAVOURITES = { prepare: (services) => replaceFavourites(services, [ISS, SO_50]) };
+const WITH_FAVOURITES = {
+  prepare: (services) => services.favourites.setState({ noradIds: [ISS, SO_50] }),
+};
 const FROM_NEW_ZEALAND = {
   prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -45, lonDeg: 170 }),
 };

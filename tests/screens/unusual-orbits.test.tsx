@@ -1,7 +1,5 @@
 import { screen } from "@testing-library/react-native";
 
-import { catalogStore } from "@/lib/catalog/store";
-import { downloadTransmitters } from "@/lib/radio/transmitters";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { makeCatalog, NOW_MS } from "../../apps/native/test/catalog/builders";
@@ -30,10 +28,10 @@ const DRIFTER = {
 /** Gives SO-50 these elements, and goes offline so that they stay. */
 function openWith(elements, route) {
   async function prepare(services) {
-    await downloadTransmitters(services, SO_50);
+    await services.radio.download(SO_50);
     services.network.setOnline(false);
     const catalog = makeCatalog([{ noradId: SO_50, active: true, elements }]);
-    catalogStore(services).setState({ catalog });
+    services.catalog.setState({ catalog });
   }
   return openAt(server, "21:00:00", route, { prepare });
 }

@@ -5,21 +5,20 @@ import Constants from "expo-constants";
 import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
-import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react";
+import { type ComponentProps, type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ScopedTheme } from "uniwind";
 
-import { ServicesContext } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { AppContext, useSetting } from "@/hooks/use-app";
 import { FONT_FILES } from "@/lib/fonts";
-import { createPersistOptions, queryClientOf } from "@/lib/query-client";
-import type { Services } from "@/services/services";
+
+import type { App } from "./create-app";
 
 void preventAutoHideAsync();
 
 interface RootProps {
-  services: Services;
+  app: App;
   routes: ComponentProps<typeof ExpoRoot>["context"];
   /** The route to start on, in place of the link that opened the app. */
   location?: string;
@@ -30,11 +29,9 @@ function Theme({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Keep changing state out of it: each render of `ExpoRoot` rebuilds the routes and remounts every screen. */
-export function Root({ services, routes, location }: RootProps): ReactNode {
-  const persistOptions = useMemo(
-    () => createPersistOptions(services, Constants.expoConfig?.version ?? ""),
-    [services],
-  );
+export function Root({ app, routes, location }: RootProps): ReactNode {
+  // A new release starts afresh, since the types of its replies may differ.
+  const persistOptions = { ...app.queryPersistence.options, buster: Constants.expoConfig?.version };
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // The system's fonts will do if ours fail.
   const ready = fontsLoaded || fontError !== null;
@@ -45,8 +42,8 @@ export function Root({ services, routes, location }: RootProps): ReactNode {
 
   if (!ready) return null;
   return (
-    <ServicesContext value={services}>
-      <PersistQueryClientProvider client={queryClientOf(services)} persistOptions={persistOptions}>
+    <AppContext value={app}>
+      <PersistQueryClientProvider client={app.queryClient} persistOptions={persistOptions}>
         <Theme>
           <GestureHandlerRootView>
             <KeyboardProvider>
@@ -55,6 +52,6 @@ export function Root({ services, routes, location }: RootProps): ReactNode {
           </GestureHandlerRootView>
         </Theme>
       </PersistQueryClientProvider>
-    </ServicesContext>
+    </AppContext>
   );
 }

@@ -4,15 +4,16 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import { isFinalRefusal, unwrap } from "@/lib/api-error";
 import { loadModel } from "@/lib/catalog/model";
-import { createApi } from "@/services/api";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 const UNREACHABLE = { name: "ApiError", refusal: null };
 
 function apiAnswering(send) {
-  return createApi("http://api.test", send);
+  return createHeadlessApp({ network: { fetch: send } }).api;
 }
 
-function neverAnswer(_, { signal }) {
+async function neverAnswer(_, { signal }) {
+  signal.throwIfAborted();
   return new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
 }
 

@@ -1,20 +1,18 @@
 import { expect, test } from "vitest";
 
-import { backoffStore } from "@/lib/backoff";
-import { createApi } from "@/services/api";
-import { createTestClock } from "@skyglint/tests/support/app/clock";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 /** Gives a function that has a request answered, and gives the wait that follows in seconds. */
 function createWaitMeter() {
   let reply;
-  const clock = createTestClock(0);
-  const api = createApi("http://api.test", async () => Response.json({}, reply));
-  const store = backoffStore({ api, clock });
+  const { api, clock } = createHeadlessApp({
+    network: { fetch: async () => Response.json({}, reply) },
+  });
   return async (status, headers) => {
     reply = { status, headers };
     await api.GET("/health");
     const startMs = clock.nowMs();
-    while (store.getState()["/health"]?.isWaiting) clock.moveTo(clock.nowMs() + 500);
+    while (api.backoffs.getState()["/health"]?.isWaiting) clock.moveTo(clock.nowMs() + 500);
     return (clock.nowMs() - startMs) / 1000;
   };
 }

@@ -2,33 +2,26 @@ import { MutationObserver } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { signIn, signOut } from "@/lib/account/session";
 import { ApiError } from "@/lib/api-error";
-import { createPersistOptions, queryClientOf, refetchDelayMs } from "@/lib/query-client";
-import { createApi } from "@/services/api";
+import { refetchDelayMs } from "@/lib/query-client";
 import { DAY_MS } from "@skyglint/astro/time";
-import { createMemoryStorage, createStandInSecrets } from "@skyglint/dev-app/stand-ins/storage";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 const ADA = { token: "ada-token", user: { id: "1", handle: "ada" } };
 const BOB = { token: "bob-token", user: { id: "2", handle: "bob" } };
 
 const WAYS_TO_LEAVE = [
-  ["signs out", signOut],
-  ["gives way to another", (services) => signIn(services, BOB)],
+  ["signs out", (services) => services.session.signOut()],
+  ["gives way to another", (services) => services.session.signIn(BOB)],
 ];
 
 async function launchWithAdasData() {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
-  const services = {
-    api: createApi("http://api.test", async () => new Response(null, { status: 204 })),
-    storage: createMemoryStorage(),
-    secrets: createStandInSecrets(createMemoryStorage()),
-    crashReporter: { report: vi.fn() },
-  };
-  await signIn(services, ADA);
-  const queryClient = queryClientOf(services);
-  await persistQueryClient({ queryClient, ...createPersistOptions(services, "1.0.0") })[1];
+  const services = createHeadlessApp();
+  await services.session.signIn(ADA);
+  const { queryClient, queryPersistence } = services;
+  await persistQueryClient({ queryClient, ...queryPersistence.options })[1];
   queryClient.setQueryData(["news"], "Launch day");
   queryClient.setQueryData(["me"], "ada@example.test");
   await vi.advanceTimersByTimeAsync(5000);

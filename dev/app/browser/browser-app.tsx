@@ -9,13 +9,14 @@ import { DATA_LABEL } from "../data-mark";
 import { steerByDragging } from "../stand-ins/steering";
 import { takePreviewOptions } from "./options";
 import { openPanel, Panel } from "./panel";
-import { createBrowserServices } from "./services";
+import { createBrowserServices, startBrowserApp } from "./services";
 
 const WIDEST_PHONE = 600;
 
 const address = location.href;
 const options = takePreviewOptions();
 const services = createBrowserServices(options, openPanel);
+const starting = startBrowserApp(services, options);
 const route = location.pathname + location.search;
 
 steerByDragging(services.motion);
@@ -28,10 +29,10 @@ export function BrowserApp(): ReactNode {
     // oxlint-disable-next-line react/iframe-missing-sandbox -- It holds this same page.
     return <iframe className="phone" title="Skyglint" src={address} />;
   }
-  use(services.catalogStorage.loaded);
+  const app = use(starting);
   return (
     <>
-      <Root services={services} routes={routes} location={route} />
+      <Root app={app} routes={routes} location={route} />
       <services.dialogs.Host />
       {!options.bare && (
         <>

@@ -1,7 +1,4 @@
-import { signIn } from "@/lib/account/session";
-import { placeStore } from "@/lib/places/place";
-import { changeSettings } from "@/lib/settings";
-import { createApi } from "@/services/api";
+import { type App, createApp } from "@/create-app";
 import { type Clock, deviceClock } from "@/services/clock";
 import type { Services } from "@/services/services";
 import { openStorage } from "@/services/storage";
@@ -22,42 +19,43 @@ function createClock({ now, hold }: PreviewOptions): Clock {
   return hold ? { ...deviceClock, nowMs: () => startMs } : createShiftedClock(startMs - Date.now());
 }
 
-function applyOptions(services: BrowserServices, options: PreviewOptions): void {
+/** Waits for the catalog's storage, which a browser cannot read at once. */
+export async function startBrowserApp(
+  services: BrowserServices,
+  options: PreviewOptions,
+): Promise<App> {
+  await services.catalogStorage.loaded;
+  const app = createApp(services);
   const { camera, location, notifications } = services;
+  // Stand-ins forget their permissions on a reload, which would leave the place stale each time.
+  if (app.places.getState().device) location.permission.state = "granted";
   if (options.ready) {
-    changeSettings(services, { onboarded: true });
+    app.settings.setState({ onboarded: true });
     for (const { permission } of [camera, location, notifications]) permission.state = "granted";
   }
-  if (options.night) changeSettings(services, { nightMode: true });
+  if (options.night) app.settings.setState({ nightMode: true });
   if (options.fix === "none") location.permission.state = "blocked";
   else if (options.fix) {
     const [latDeg = 0, lonDeg = 0] = options.fix.split(",").map(Number);
     location.fix = { latDeg, lonDeg, heightM: 0, approximate: false };
   }
-  if (options.session) void signIn(services, JSON.parse(options.session));
+  if (options.session) await app.session.signIn(JSON.parse(options.session));
+  return app;
 }
 
 export function createBrowserServices(
   options: PreviewOptions,
   openPanel: () => void,
 ): BrowserServices {
-  const network = createStandInNetwork(fetch);
-  const services = {
+  return {
     ...createStandInPhone("android", deviceClock),
-    api: createApi(
-      options.apiUrl ?? `http://${window.location.hostname}:${API_PORT}`,
-      network.send,
-    ),
+    apiUrl: options.apiUrl ?? `http://${window.location.hostname}:${API_PORT}`,
     catalogStorage: openLargeStorage(`${DATA_SOURCE}-catalog`),
     clock: createClock(options),
     crashReporter: { report: console.error },
-    network,
+    network: createStandInNetwork(fetch),
     secrets: createStandInSecrets(openStorage(`${DATA_SOURCE}-secrets`)),
     storage: openStorage(DATA_SOURCE),
     system: createBrowserSystem(openPanel),
   };
-  // Stand-ins forget their permissions on a reload, which would leave the place stale each time.
-  if (placeStore(services).getState().device) services.location.permission.state = "granted";
-  applyOptions(services, options);
-  return services;
 }

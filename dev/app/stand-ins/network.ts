@@ -1,19 +1,16 @@
-import type { SendRequest } from "@/services/api";
 import type { Network } from "@/services/network";
 
 import { createSignal } from "./signal";
 
 export interface StandInNetwork extends Network {
-  /** Hand this to the API client: it fails while the phone is offline. */
-  send: SendRequest;
   setOnline(online: boolean): void;
 }
 
-export function createStandInNetwork(send: SendRequest): StandInNetwork {
+export function createStandInNetwork(send: Network["fetch"]): StandInNetwork {
   const connections = createSignal();
   let isOnline = true;
   return {
-    send: (request, init) =>
+    fetch: (request, init) =>
       isOnline ? send(request, init) : Promise.reject(new Error("fetch failed: offline")),
     onConnect: connections.listen,
     setOnline(online) {

@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { sessionStore } from "@/lib/account/session";
 import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
 
 import { earn } from "../check-ins";
@@ -51,7 +50,7 @@ export async function pressAndConfirm(app, name) {
 }
 
 export function waitForSession(app, status) {
-  return waitFor(() => expect(sessionStore(app.services).getState().status).toBe(status));
+  return waitFor(() => expect(app.services.session.getState().status).toBe(status));
 }
 
 /** Ends the session on the server, and lets the app find out. */

@@ -4,12 +4,9 @@ import { act, render, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 
-import { signIn } from "@/lib/account/session";
-import { queryClientOf } from "@/lib/query-client";
-import { changeSettings } from "@/lib/settings";
+import { createApp } from "@/create-app";
 import { toast, toastStore } from "@/lib/toast";
 import { Root } from "@/root";
-import { createApi } from "@/services/api";
 import { changePermission } from "@skyglint/dev-app/stand-ins/phone";
 
 import { createTestPhone } from "./phone";
@@ -37,14 +34,14 @@ afterEach(() => {
 async function launch({ phone, apiUrl, routes }, route, prepare) {
   let running = true;
   const whileRunning = () => (running ? undefined : new Promise(() => {}));
-  const send = (request, init) =>
-    whileRunning() ?? phone.network.send(request, init).finally(whileRunning);
-  const services = { ...phone, api: createApi(apiUrl, send) };
+  const fetch = (request, init) =>
+    whileRunning() ?? phone.network.fetch(request, init).finally(whileRunning);
+  const services = createApp({ ...phone, apiUrl, network: { ...phone.network, fetch } });
   await prepare?.(services);
 
   const view = render(
     <>
-      <Root services={services} routes={routes} location={route} />
+      <Root app={services} routes={routes} location={route} />
       <phone.dialogs.Host />
     </>,
   );
@@ -53,7 +50,7 @@ async function launch({ phone, apiUrl, routes }, route, prepare) {
     running = false;
     view.unmount();
     toast.dismiss();
-    queryClientOf(services).clear();
+    services.queryClient.clear();
   };
   await waitFor(() => expect(view.toJSON()).not.toBeNull());
   return services;
@@ -96,8 +93,8 @@ export async function openApp(
     phone,
     user: userEvent.setup(),
     services: await launch(install, route, async (services) => {
-      changeSettings(services, { onboarded: true, ...settings });
-      if (player) await signIn(services, { token: player.token, user: player });
+      services.settings.setState({ onboarded: true, ...settings });
+      if (player) await services.session.signIn({ token: player.token, user: player });
       await prepare?.(services);
     }),
     /** Moves the clocks of the server and the phone: in one jump, or in steps that each tick. */

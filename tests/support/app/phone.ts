@@ -23,7 +23,7 @@ function createTestSystem() {
   return system;
 }
 
-/** Every service but the API client: what stays when the app is closed and opened again. */
+/** What stays when the app is closed and opened again. */
 export function createTestPhone(nowMs, send = nodeFetch) {
   const clock = createTestClock(nowMs);
   return {

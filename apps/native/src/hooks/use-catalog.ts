@@ -1,13 +1,14 @@
 import { useMemo } from "react";
+import { useStore } from "zustand";
 
 import { type Catalog, type CatalogObject, findObject } from "@/lib/catalog/catalog";
-import { catalogStore } from "@/lib/catalog/store";
+import type { Filters } from "@skyglint/api/catalog/filters";
 
-import { useAppStore } from "./use-app-store";
+import { useApp } from "./use-app";
 
 /** Null until the first download. */
 export function useCatalog(): Catalog | null {
-  return useAppStore(catalogStore, ({ catalog }) => catalog);
+  return useStore(useApp().catalog, ({ catalog }) => catalog);
 }
 
 /** Undefined for an object that is not in orbit, and until the first download. */
@@ -17,4 +18,12 @@ export function useCatalogObject(noradId: number | null): CatalogObject | undefi
     () => (catalog && noradId !== null ? findObject(catalog, noradId) : undefined),
     [catalog, noradId],
   );
+}
+
+export function useFilters(): Filters {
+  return useStore(useApp().filters);
+}
+
+export function useSelectedId(): number | null {
+  return useStore(useApp().selection, ({ noradId }) => noradId);
 }

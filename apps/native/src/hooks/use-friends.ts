@@ -2,29 +2,28 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { describeError, isRefusal, unwrap } from "@/lib/api-error";
+import { describeError, isRefusal } from "@/lib/api-error";
 import { type OrbitAction, takeOrbitAction } from "@/lib/friends/actions";
+import { friendListsQuery, invalidateFriends } from "@/lib/friends/queries";
+import { invalidateLeaderboards } from "@/lib/game/queries";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
 import type { OrbitLists, Player } from "@skyglint/api/friends";
 
-import { useInFront } from "./use-in-front";
-import { useServices } from "./use-services";
-import { useSession } from "./use-session";
+import { useSession } from "./use-account";
+import { useApp } from "./use-app";
+import { useInFront } from "./use-focus";
 
 /** Other players change these lists, so they are fetched each time that a screen comes into view. */
 export function useOrbitLists(): UseQueryResult<OrbitLists> {
-  const { api } = useServices();
+  const { api } = useApp();
   const inFront = useInFront();
   return useQuery({
-    queryKey: ["orbit", "lists"],
-    queryFn: ({ signal }) => unwrap(api.GET("/orbit", { signal })),
+    ...friendListsQuery(api),
     enabled: useSession().status === "signed-in" && inFront,
-    staleTime: 0,
   });
 }
 
@@ -36,15 +35,15 @@ function toastIfOutdated(error: unknown): void {
 
 /** It stays pending until the lists show its outcome. */
 export function useOrbitAction(player: Player): UseMutationResult<void, Error, OrbitAction> {
-  const services = useServices();
-  const client = useQueryClient();
+  const app = useApp();
+
   return useMutation({
     mutationFn: (action: OrbitAction) =>
-      takeOrbitAction(services, action, player).catch(toastIfOutdated),
+      takeOrbitAction(app, action, player).catch(toastIfOutdated),
     onError: () => haptics.error(),
     onSuccess() {
-      void client.invalidateQueries({ queryKey: ["leaderboards", "orbit"] });
-      return client.invalidateQueries({ queryKey: ["orbit"] });
+      void invalidateLeaderboards(app.queryClient);
+      return invalidateFriends(app.queryClient);
     },
   });
 }

@@ -1,8 +1,21 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 
 import type { Permission, PermissionState } from "@/services/permission";
 
-import { useOnForeground } from "./use-on-foreground";
+import { useApp } from "./use-app";
+
+/** Calls `run` on mounting, and each time that the app comes back to the front. */
+export function useOnForeground(run: () => void): void {
+  const { lifecycle } = useApp();
+  const runLatest = useEffectEvent(run);
+
+  useEffect(() => {
+    runLatest();
+    return lifecycle.onChange((active) => {
+      if (active) runLatest();
+    });
+  }, [lifecycle]);
+}
 
 export interface WatchedPermission {
   /** Null until the system has answered. */

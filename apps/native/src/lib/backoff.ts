@@ -1,10 +1,10 @@
 import { clamp, random } from "es-toolkit";
-import { createStore } from "zustand/vanilla";
+import type { Middleware } from "openapi-fetch";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { Clock } from "@/services/clock";
 import type { paths } from "@skyglint/api/openapi.generated";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
-
-import { oncePerApp } from "./once-per-app";
 
 const MIN_BACKOFF_MS = 3 * SECOND_MS;
 const MAX_BACKOFF_MS = 2 * MINUTE_MS;
@@ -39,7 +39,11 @@ export function retryDelayMs(failures: number, retryAfterMs: number): number {
  * The routes whose latest request failed. Each backs off by itself, so that a spent allowance of
  * aircraft holds up no check-in.
  */
-export const backoffStore = oncePerApp(({ api, clock }) => {
+export interface BackoffStore extends StoreApi<Record<string, Backoff | undefined>> {
+  middleware: Middleware;
+}
+
+export function createBackoffStore(clock: Clock): BackoffStore {
   const store = createStore<Record<string, Backoff | undefined>>(() => ({}));
   const timers = new Map<string, () => void>();
 
@@ -58,7 +62,7 @@ export const backoffStore = oncePerApp(({ api, clock }) => {
     timers.set(route, clock.every(delayMs, endWait));
   }
 
-  api.use({
+  const middleware: Middleware = {
     onResponse({ schemaPath, response }) {
       if (isTransientStatus(response.status)) backOff(schemaPath, response);
       else set(schemaPath, undefined);
@@ -66,6 +70,6 @@ export const backoffStore = oncePerApp(({ api, clock }) => {
     onError({ schemaPath, request }) {
       if (!request.signal.aborted) backOff(schemaPath);
     },
-  });
-  return store;
-});
+  };
+  return { ...store, middleware };
+}

@@ -1,21 +1,39 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { MutationCache, QueryCache, QueryClient, type QueryState } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+  type QueryState,
+  type UseInfiniteQueryOptions,
+} from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 
 import type { Services } from "@/services/services";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { onAccountLeft, sessionStore } from "./account/session";
 import { ApiError, reportUnexpected } from "./api-error";
 import { isTransientStatus, retryDelayMs } from "./backoff";
-import { oncePerApp } from "./once-per-app";
 
 const STORAGE_KEY = "queries";
 /** Long enough for a trip to a dark site with no signal. */
 const STORED_FOR_MS = 7 * DAY_MS;
 
-/** When an account last left this phone. The library dates its data by the real time, so this does. */
-const departureOf = oncePerApp(() => ({ atMs: 0 }));
+export type PagedQueryOptions<Page> = UseInfiniteQueryOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  number
+>;
+
+/** Spread into the query of any of the API's lists. `pageParam` is then the offset. */
+export const BY_OFFSET = {
+  initialPageParam: 0,
+  getNextPageParam: <Page extends { nextOffset: number | null }>(page: Page): number | null =>
+    page.nextOffset,
+};
 
 /**
  * A query shows its failure at once, and is retried behind it if the failure may pass. One that got
@@ -27,9 +45,9 @@ export function refetchDelayMs({ error, errorUpdateCount }: QueryState): number 
   return retryDelayMs(errorUpdateCount, refusal.retryAfterMs);
 }
 
-export const queryClientOf = oncePerApp((services) => {
-  const onError = (error: Error): void => reportUnexpected(services.crashReporter, error);
-  const client = new QueryClient({
+export function createQueryClient({ crashReporter }: Services): QueryClient {
+  const onError = (error: Error): void => reportUnexpected(crashReporter, error);
+  return new QueryClient({
     queryCache: new QueryCache({ onError }),
     mutationCache: new MutationCache({ onError }),
     defaultOptions: {
@@ -45,28 +63,31 @@ export const queryClientOf = oncePerApp((services) => {
       mutations: { networkMode: "always" },
     },
   });
+}
 
-  onAccountLeft(services, () => {
+export interface QueryPersistence {
+  options: Omit<PersistQueryClientOptions, "queryClient">;
+  /** Forgets every reply, in memory and in storage. */
+  clear(): void;
+}
+
+/** Keeps what was fetched for use offline. */
+export function createQueryPersistence(
+  { storage }: Services,
+  client: QueryClient,
+): QueryPersistence {
+  // The library dates its data by the real time, so this does.
+  let clearedAtMs = 0;
+
+  function clear(): void {
     // The stored copy lags by a second, and the app may be closed within it.
-    departureOf(services).atMs = Date.now();
-    services.storage.remove(STORAGE_KEY);
+    clearedAtMs = Date.now();
+    storage.remove(STORAGE_KEY);
     client.getMutationCache().clear();
     void client.resetQueries();
-  });
-  sessionStore(services).subscribe(({ status }, previous) => {
-    if (status === "signed-in" && previous.status !== status) void client.invalidateQueries();
-  });
-  return client;
-});
+  }
 
-/** Keeps what was fetched for use offline. A new release starts afresh: its types may differ. */
-export function createPersistOptions(
-  services: Services,
-  release: string,
-): Omit<PersistQueryClientOptions, "queryClient"> {
-  const { storage } = services;
-  return {
-    buster: release,
+  const options: QueryPersistence["options"] = {
     maxAge: STORED_FOR_MS,
     persister: createAsyncStoragePersister({
       key: STORAGE_KEY,
@@ -79,17 +100,17 @@ export function createPersistOptions(
     dehydrateOptions: {
       // The default drops good data as soon as a refresh of it fails, which is when it is needed.
       shouldDehydrateQuery: ({ state, meta }) =>
-        state.dataUpdatedAt > Math.max(Date.now() - STORED_FOR_MS, departureOf(services).atMs) &&
+        state.dataUpdatedAt > Math.max(Date.now() - STORED_FOR_MS, clearedAtMs) &&
         meta?.stored !== false,
       // One that was waiting its turn would come back with no way to run, and block all after it.
       shouldDehydrateMutation: () => false,
     },
   };
+  return { options, clear };
 }
-
-/** Spread into `useInfiniteQuery` for any of the API's lists; `pageParam` is then the offset. */
-export const BY_OFFSET = {
-  initialPageParam: 0,
-  getNextPageParam: <Page extends { nextOffset: number | null }>(page: Page): number | null =>
-    page.nextOffset,
-};
+/** The pages of every list whose key starts with `key`. */
+export function readCachedPages<Page>(client: QueryClient, key: string): Page[] {
+  return client
+    .getQueriesData<InfiniteData<Page>>({ queryKey: [key] })
+    .flatMap(([, list]) => list?.pages ?? []);
+}

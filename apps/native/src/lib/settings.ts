@@ -1,8 +1,8 @@
 import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
 import type { Services } from "@/services/services";
 
-import { oncePerApp } from "./once-per-app";
 import { createStoredState } from "./stored-state";
 
 const Settings = z.object({
@@ -14,14 +14,10 @@ const Settings = z.object({
 });
 export type Settings = z.infer<typeof Settings>;
 
-export const settingsStore = oncePerApp((services) =>
-  createStoredState(services, {
+export function createSettingsStore(services: Services): StoreApi<Settings> {
+  return createStoredState(services, {
     key: "settings",
     schema: Settings,
     initial: Settings.parse({}),
-  }),
-);
-
-export function changeSettings(services: Services, change: Partial<Settings>): void {
-  settingsStore(services).setState(change);
+  });
 }

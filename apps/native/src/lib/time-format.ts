@@ -1,14 +1,13 @@
 import { tzOffset } from "@date-fns/tz";
-import { attempt } from "es-toolkit";
-import { createStore } from "zustand/vanilla";
+import { attempt, memoize } from "es-toolkit";
+import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
 import type { TimeSettings } from "@/services/localization";
 import type { Services } from "@/services/services";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { oncePerApp } from "./once-per-app";
-import { settingsStore } from "./settings";
+import type { Settings } from "./settings";
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -97,28 +96,37 @@ export function createTimeFormat(settings: TimeSettings, clockSuffix = ""): Time
 /** For what is dated in UTC wherever the user is, such as the day of a launch. */
 export const UTC_FORMAT = createTimeFormat({ timeZone: "UTC", uses24HourClock: true }, " UTC");
 
-interface LocalTime {
-  settings: TimeSettings;
-  format: TimeFormat;
+interface TimeFormats {
+  /** In the phone's zone, and by its 24-hour switch. */
+  local: TimeFormat;
+  /** The same, or UTC if the user has chosen that. */
+  chosen: TimeFormat;
 }
 
-function toLocalTime(settings: TimeSettings): LocalTime {
-  return { settings, format: createTimeFormat(settings) };
+export interface TimeFormatStore extends StoreApi<TimeFormats> {
+  /** Reads the phone's settings and the user's choice again. */
+  refresh(): void;
 }
 
-/** The phone's zone and 24-hour switch, and the format that follows them. */
-export const localTimeStore = oncePerApp(({ localization }) =>
-  createStore(() => toLocalTime(localization.readTimeSettings())),
-);
+export function createTimeFormatStore(
+  { localization }: Services,
+  settings: StoreApi<Settings>,
+): TimeFormatStore {
+  const getFormat = memoize(createTimeFormat, {
+    getCacheKey: (timeSettings) => JSON.stringify(timeSettings),
+  });
 
-export function refreshLocalTime(services: Services): void {
-  const store = localTimeStore(services);
-  const settings = services.localization.readTimeSettings();
-  if (!shallow(settings, store.getState().settings)) store.setState(toLocalTime(settings));
-}
+  function read(): TimeFormats {
+    const local = getFormat(localization.readTimeSettings());
+    return { local, chosen: settings.getState().utcTimes ? UTC_FORMAT : local };
+  }
 
-/** `useTimeFormat`, for text that is written outside a screen. */
-export function getTimeFormat(services: Services): TimeFormat {
-  const { utcTimes } = settingsStore(services).getState();
-  return utcTimes ? UTC_FORMAT : localTimeStore(services).getState().format;
+  const store = createStore(read);
+  return {
+    ...store,
+    refresh() {
+      const formats = read();
+      if (!shallow(formats, store.getState())) store.setState(formats);
+    },
+  };
 }

@@ -1,7 +1,5 @@
 import { createStore } from "zustand/vanilla";
 
-import { haptics } from "./haptics";
-
 export interface Toast {
   /** Tells a repeated message from the one before it. */
   id: number;
@@ -14,24 +12,14 @@ export const toastStore = createStore<{ current: Toast | null }>(() => ({ curren
 
 let nextId = 0;
 
-function show(kind: Toast["kind"], message: string, action: Toast["action"]): void {
+function show(kind: Toast["kind"], message: string, action?: Toast["action"]): void {
   toastStore.setState({ current: { id: nextId++, kind, message, action } });
 }
 
 /** One shows at a time, for a few seconds. A message that must be read belongs in a `Banner`. */
 export const toast = {
-  success(message: string, action?: Toast["action"]): void {
-    haptics.success();
-    show("success", message, action);
-  },
-  error(message: string, action?: Toast["action"]): void {
-    haptics.error();
-    show("error", message, action);
-  },
-  info(message: string, action?: Toast["action"]): void {
-    show("info", message, action);
-  },
-  dismiss(): void {
-    toastStore.setState({ current: null });
-  },
+  success: (message: string): void => show("success", message),
+  error: (message: string): void => show("error", message),
+  info: (message: string, action?: Toast["action"]): void => show("info", message, action),
+  dismiss: (): void => toastStore.setState({ current: null }),
 };

@@ -1,4 +1,3 @@
-import { createApi } from "./api";
 import { deviceCamera } from "./camera";
 import { deviceClock } from "./clock";
 import { startCrashReporter } from "./crash-reporter";
@@ -18,7 +17,7 @@ export function createDeviceServices(apiUrl: string): Services {
   const crashReporter = startCrashReporter();
   const storage = openStorage("app");
   return {
-    api: createApi(apiUrl, fetch),
+    apiUrl,
     camera: deviceCamera,
     catalogStorage: openStorage("catalog"),
     clock: deviceClock,

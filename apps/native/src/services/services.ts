@@ -1,4 +1,3 @@
-import type { Api } from "./api";
 import type { Camera } from "./camera";
 import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporter";
@@ -13,9 +12,9 @@ import type { Secrets } from "./secrets";
 import type { Storage } from "./storage";
 import type { System } from "./system";
 
-/** Everything outside the app that it depends on. The entry point hands these to `Root`. */
+/** Everything outside the app that it depends on. The entry point hands these to `createApp`. */
 export interface Services {
-  api: Api;
+  apiUrl: string;
   camera: Camera;
   /** Megabytes that are replaced daily, kept apart so that they do not inflate `storage`. */
   catalogStorage: Storage;

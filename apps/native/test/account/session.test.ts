@@ -1,9 +1,7 @@
+import { pick } from "es-toolkit";
 import { expect, test, vi } from "vitest";
 
-import { finishSignOut, sessionStore, signIn, signOut } from "@/lib/account/session";
-import { queryClientOf } from "@/lib/query-client";
-import { createApi } from "@/services/api";
-import { createMemoryStorage, createStandInSecrets } from "@skyglint/dev-app/stand-ins/storage";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 const ADA = { token: "ada-token", user: { id: "1", handle: "ada" } };
 const BOB = { token: "bob-token", user: { id: "2", handle: "bob" } };
@@ -12,24 +10,15 @@ const echoBearer = async (request) => Response.json(request.headers.get("Authori
 const refuse = async () =>
   Response.json({ code: "signed_out", message: "Sign in." }, { status: 401 });
 
-function launch(
-  send,
-  { storage = createMemoryStorage(), secrets = createStandInSecrets(createMemoryStorage()) } = {},
-) {
-  const services = {
-    api: createApi("http://api.test", send),
-    storage,
-    secrets,
-    crashReporter: { report: vi.fn() },
-  };
-  sessionStore(services);
-  return services;
+/** `previous` is an earlier run, whose storage and keychain are kept. */
+function launch(fetch, previous = {}) {
+  return createHeadlessApp({ network: { fetch }, ...pick(previous, ["storage", "secrets"]) });
 }
 
 async function launchAsAda(send) {
   const services = launch(send);
-  await signIn(services, ADA);
-  queryClientOf(services).setQueryData(["me"], { points: 120 });
+  await services.session.signIn(ADA);
+  services.queryClient.setQueryData(["me"], { points: 120 });
   return services;
 }
 
@@ -45,8 +34,8 @@ test.each([
 ])("no token stays in the keychain once the server %s the session", async (_, send) => {
   const services = await launchAsAda(send);
 
-  await signOut(services);
-  await finishSignOut(services);
+  await services.session.signOut();
+  await services.session.finishSignOut();
 
   expect(await services.secrets.get("session-token")).toBeNull();
   expect(await services.secrets.get("left-session-token")).toBeNull();
@@ -54,12 +43,12 @@ test.each([
 
 test("a sign-out that is finished late ends its own session, not the next player's", async () => {
   const offline = await launchAsAda(() => Promise.reject(new Error("fetch failed")));
-  await signOut(offline);
+  await offline.session.signOut();
   const send = vi.fn(echoBearer);
   const services = launch(send, offline);
-  await signIn(services, BOB);
+  await services.session.signIn(BOB);
 
-  await finishSignOut(services);
+  await services.session.finishSignOut();
 
   expect(send.mock.lastCall[0].headers.get("Authorization")).toBe("Bearer ada-token");
 });
@@ -78,8 +67,8 @@ test("a refused token expires the session but keeps its user and data", async ()
 
   await services.api.GET("/me");
 
-  expect(sessionStore(services).getState()).toEqual({ status: "expired", user: ADA.user });
-  expect(queryClientOf(services).getQueryData(["me"])).toEqual({ points: 120 });
+  expect(services.session.getState()).toEqual({ status: "expired", user: ADA.user });
+  expect(services.queryClient.getQueryData(["me"])).toEqual({ points: 120 });
 });
 
 test("a locked keychain is no sign-out", async () => {
@@ -88,16 +77,16 @@ test("a locked keychain is no sign-out", async () => {
 
   await services.api.GET("/me");
 
-  expect(sessionStore(services).getState().status).toBe("signed-in");
+  expect(services.session.getState().status).toBe("signed-in");
 });
 
 test("a late refusal of an old token leaves the new session alone", async () => {
   const services = await launchAsAda(async () => {
-    await signIn(services, BOB);
+    await services.session.signIn(BOB);
     return refuse();
   });
 
   await services.api.GET("/me");
 
-  expect(sessionStore(services).getState()).toEqual({ status: "signed-in", user: BOB.user });
+  expect(services.session.getState()).toEqual({ status: "signed-in", user: BOB.user });
 });

@@ -1,12 +1,9 @@
 import { afterAll, expect, test, vi } from "vitest";
 
 import { findObject } from "@/lib/catalog/catalog";
-import { catalogStore } from "@/lib/catalog/store";
-import { syncCatalog } from "@/lib/catalog/sync";
-import { createApi } from "@/services/api";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 import { formatElements, formatSatcat } from "@skyglint/dev/feeds/celestrak-csv";
-import { createTestClock } from "@skyglint/tests/support/app/clock";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { startTestServer } from "@skyglint/tests/support/server";
 
@@ -16,18 +13,13 @@ import RELEASED_CACHE from "./cached-by-0.1.0.json";
 const server = await startTestServer({ jobs: ["catalog"] });
 afterAll(() => server.stop());
 
-function createPhone({ url }, send = fetch) {
-  return {
-    api: createApi(url, send),
-    catalogStorage: createMemoryStorage(),
-    clock: createTestClock(NOW_MS),
-    crashReporter: { report: vi.fn() },
-  };
+function createPhone({ url }, send = fetch, catalogStorage = createMemoryStorage()) {
+  return createHeadlessApp({ apiUrl: url, network: { fetch: send }, catalogStorage });
 }
 
 async function sync(phone) {
-  await syncCatalog(phone);
-  return catalogStore(phone).getState();
+  await phone.catalog.sync();
+  return phone.catalog.getState();
 }
 
 /** Vanguard 1 comes down, and a new object takes its orbit. */
@@ -146,17 +138,22 @@ test("a name that was damaged in the cache is downloaded again", async () => {
   const { catalogStorage } = phone;
   catalogStorage.set("text.a", catalogStorage.getString("text.a").replace("ZARYA", "ZAYRA"));
 
-  const { catalog } = await sync({ ...createPhone(server), catalogStorage });
+  const { catalog } = await sync(createPhone(server, fetch, catalogStorage));
 
   expect(findObject(catalog, 25_544).name).toBe("ISS (ZARYA)");
 });
 
 test("a catalog that version 0.1.0 cached opens offline", async () => {
-  const phone = createPhone(server, () => Promise.reject(new Error("fetch failed: offline")));
   const { header, numbers, text } = RELEASED_CACHE;
-  phone.catalogStorage.set("header", JSON.stringify(header));
-  phone.catalogStorage.set("numbers.a", Uint8Array.from(Buffer.from(numbers, "base64")).buffer);
-  phone.catalogStorage.set("text.a", text);
+  const storage = createMemoryStorage();
+  storage.set("header", JSON.stringify(header));
+  storage.set("numbers.a", Uint8Array.from(Buffer.from(numbers, "base64")).buffer);
+  storage.set("text.a", text);
+  const phone = createPhone(
+    server,
+    () => Promise.reject(new Error("fetch failed: offline")),
+    storage,
+  );
 
   const { catalog } = await sync(phone);
 

@@ -1,11 +1,9 @@
 import { range } from "es-toolkit";
 import { beforeEach, expect, test, vi } from "vitest";
 
-import { catalogStore } from "@/lib/catalog/store";
-import { runSwarm, swarmStore } from "@/lib/globe/swarm-store";
 import { MINUTE_MS } from "@skyglint/astro/time";
-import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 import { createTestClock } from "@skyglint/tests/support/app/clock";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";
 
@@ -15,23 +13,19 @@ beforeEach(() => {
 });
 
 function receiveCatalog(phone, size) {
-  catalogStore(phone).setState({
+  phone.catalog.setState({
     catalog: makeCatalog(range(1, size + 1).map((noradId) => ({ noradId }))),
   });
   vi.runAllTimers();
 }
 
 function startGlobe() {
-  const phone = {
-    storage: createMemoryStorage(),
-    catalogStorage: createMemoryStorage(),
-    clock: createTestClock(NOW_MS),
-  };
-  const stop = runSwarm(phone, expect.unreachable);
+  const phone = createHeadlessApp({ clock: createTestClock(NOW_MS) });
+  const stop = phone.globe.start(expect.unreachable);
   receiveCatalog(phone, 1000);
   const counts = [];
-  swarmStore(phone).subscribe(({ shownCount }) => counts.push(shownCount));
-  return { phone, stop, counts, swarm: swarmStore(phone).getState().swarm };
+  phone.globe.subscribe(({ shownCount }) => counts.push(shownCount));
+  return { phone, stop, counts, swarm: phone.globe.getState().swarm };
 }
 
 function passAMinute({ clock }) {

@@ -1,19 +1,8 @@
 import { expect, test } from "vitest";
 
-import { catalogStore } from "@/lib/catalog/store";
 import { findForecast } from "@/lib/passes/forecast";
-import {
-  cancelReminder,
-  changeReminderLead,
-  refreshReminders,
-  remindersStore,
-  setReminder,
-} from "@/lib/passes/reminders";
-import { setManualPlace } from "@/lib/places/place";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
-import { createStandInLocalization } from "@skyglint/dev-app/stand-ins/localization";
-import { createStandInNotifications } from "@skyglint/dev-app/stand-ins/notifications";
-import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 import { makeCatalog } from "../catalog/builders";
 import { RISE_MS, riseAt, UTRECHT } from "./builders";
@@ -24,28 +13,23 @@ function loadRises(phone, risesMs) {
     noradId: index + 1,
     elements: riseAt(riseMs),
   }));
-  catalogStore(phone).setState({ catalog: makeCatalog(objects) });
+  phone.catalog.setState({ catalog: makeCatalog(objects) });
 }
 
 function createPhone(risesMs) {
-  const phone = {
+  const phone = createHeadlessApp({
     clock: { nowMs: () => Math.min(...risesMs) - HOUR_MS },
-    storage: createMemoryStorage(),
-    catalogStorage: createMemoryStorage(),
-    localization: createStandInLocalization(),
-    notifications: createStandInNotifications("ios"),
     crashReporter: { report: expect.unreachable },
-  };
+  });
   phone.notifications.permission.state = "granted";
-  setManualPlace(phone, { observer: UTRECHT, label: "Utrecht" });
+  phone.places.setManual({ observer: UTRECHT, label: "Utrecht" });
   loadRises(phone, risesMs);
   return phone;
 }
 
 function remind(phone, noradId, peakMs) {
-  return setReminder(
-    phone,
-    findForecast(catalogStore(phone).getState().catalog, { noradId, peakMs }, UTRECHT),
+  return phone.reminders.add(
+    findForecast(phone.catalog.getState().catalog, { noradId, peakMs }, UTRECHT),
   );
 }
 
@@ -57,6 +41,7 @@ test("as summer time ends in Berlin, two passes both read 2:30, in order, with r
   const risesMs = ["2027-10-31T01:30:20Z", "2027-10-31T00:30:20Z"].map(Date.parse);
   const phone = createPhone(risesMs);
   phone.localization.timeSettings.timeZone = "Europe/Berlin";
+  phone.timeFormat.refresh();
 
   await remind(phone, 1, risesMs[0]);
   await remind(phone, 2, risesMs[1]);
@@ -66,11 +51,7 @@ test("as summer time ends in Berlin, two passes both read 2:30, in order, with r
     Array(2).fill(expect.stringMatching(/^Rises at 0?2:30/)),
   );
   expect((later.atMs - earlier.atMs) / MINUTE_MS).toBeCloseTo(60, 1);
-  expect(
-    remindersStore(phone)
-      .getState()
-      .reminders.map(({ noradId }) => noradId),
-  ).toEqual([2, 1]);
+  expect(phone.reminders.getState().reminders.map(({ noradId }) => noradId)).toEqual([2, 1]);
 });
 
 test("elements that delay a pass delay its reminder as much", async () => {
@@ -78,7 +59,7 @@ test("elements that delay a pass delay its reminder as much", async () => {
   await remind(phone, 1, RISE_MS);
 
   loadRises(phone, [RISE_MS + 12 * MINUTE_MS]);
-  await refreshReminders(phone);
+  await phone.reminders.refresh();
 
   expect(listScheduled(phone).map(({ atMs }) => (atMs - RISE_MS) / MINUTE_MS)).toEqual([
     expect.closeTo(7, 1),
@@ -95,7 +76,7 @@ test.each([
     await remind(phone, 1, RISE_MS);
     phone.clock.nowMs = () => RISE_MS - 20 * MINUTE_MS;
 
-    await changeReminderLead(phone, leadMinutes * MINUTE_MS);
+    await phone.reminders.setLead(leadMinutes * MINUTE_MS);
 
     expect((RISE_MS - listScheduled(phone)[0].atMs) / MINUTE_MS).toBeCloseTo(noticeMinutes, 1);
   },
@@ -107,7 +88,7 @@ test("a pass that new elements bring ahead of its reminder is announced as it ri
   phone.clock.nowMs = () => RISE_MS - 10 * MINUTE_MS;
 
   loadRises(phone, [RISE_MS - 8 * MINUTE_MS]);
-  await refreshReminders(phone);
+  await phone.reminders.refresh();
 
   expect((RISE_MS - listScheduled(phone)[0].atMs) / MINUTE_MS).toBeCloseTo(8, 1);
 });
@@ -136,7 +117,7 @@ test("a reminder cancelled while the phone is still taking it leaves no notifica
   const { schedule } = phone.notifications;
   let cancelling;
   phone.notifications.schedule = (notification) => {
-    cancelling = cancelReminder(phone, remindersStore(phone).getState().reminders[0]);
+    cancelling = phone.reminders.remove(phone.reminders.getState().reminders[0]);
     return schedule(notification);
   };
 
@@ -144,7 +125,7 @@ test("a reminder cancelled while the phone is still taking it leaves no notifica
   await cancelling;
 
   expect(listScheduled(phone)).toEqual([]);
-  expect(remindersStore(phone).getState().reminders).toEqual([]);
+  expect(phone.reminders.getState().reminders).toEqual([]);
 });
 
 test("a reminder whose pass is over is cleared, though notifications have been turned off", async () => {
@@ -153,9 +134,9 @@ test("a reminder whose pass is over is cleared, though notifications have been t
   phone.notifications.permission.state = "blocked";
   phone.clock.nowMs = () => RISE_MS + HOUR_MS;
 
-  await refreshReminders(phone);
+  await phone.reminders.refresh();
 
-  expect(remindersStore(phone).getState().reminders).toEqual([]);
+  expect(phone.reminders.getState().reminders).toEqual([]);
 });
 
 test("a reminder says when its pass can be seen", async () => {

@@ -1,28 +1,21 @@
 import { expect, test } from "vitest";
 
-import {
-  followDevice,
-  formatStaleAge,
-  placeStore,
-  refreshPlace,
-  selectPlace,
-  setManualPlace,
-} from "@/lib/places/place";
+import { formatStaleAge, selectPlace } from "@/lib/places/place";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
-import { createStandInLocation } from "@skyglint/dev-app/stand-ins/location";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 const SYDNEY = { label: "Sydney", observer: { latDeg: -33.87, lonDeg: 151.21, heightM: 0 } };
 
-function launch() {
+function launch(storage = createMemoryStorage()) {
   let nowMs = Date.parse("2027-01-02T21:00:00Z");
   const clock = { nowMs: () => nowMs };
-  const services = { clock, location: createStandInLocation(), storage: createMemoryStorage() };
+  const services = createHeadlessApp({ clock, storage });
   return {
     services,
     location: services.location,
-    readPlace: () => selectPlace(placeStore(services).getState()),
-    readStaleAge: () => formatStaleAge(placeStore(services).getState(), nowMs),
+    readPlace: () => selectPlace(services.places.getState()),
+    readStaleAge: () => formatStaleAge(services.places.getState(), nowMs),
     advance: (durationMs) => (nowMs += durationMs),
   };
 }
@@ -30,7 +23,7 @@ function launch() {
 test("coming to the front never prompts for location", async () => {
   const { services, location } = launch();
 
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(location.permission.prompts).toBe(0);
 });
@@ -43,15 +36,15 @@ test.each([
   const { services, location } = launch();
   location.permission.answer = answer;
 
-  expect(await followDevice(services)).toBe(outcome);
+  expect(await services.places.followDevice()).toBe(outcome);
 });
 
 test("the place follows the device when it moves", async () => {
   const { services, location, readPlace } = launch();
-  await followDevice(services);
+  await services.places.followDevice();
 
   location.fix = { ...location.fix, latDeg: 52.01 };
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readPlace().observer).toEqual({ latDeg: 52.01, lonDeg: 5, heightM: 0 });
 });
@@ -61,23 +54,23 @@ test.each([
   ["no fix", null],
 ])("%s leaves the place as it was", async (_, fix) => {
   const { services, location, readPlace } = launch();
-  await followDevice(services);
+  await services.places.followDevice();
   const before = readPlace();
 
   location.fix = fix;
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readPlace()).toBe(before);
 });
 
 test("when “Allow once” lapses, the last fix stays the place, and is stale", async () => {
   const { services, location, readPlace, readStaleAge, advance } = launch();
-  setManualPlace(services, SYDNEY);
-  await followDevice(services);
+  services.places.setManual(SYDNEY);
+  await services.places.followDevice();
 
   advance(2 * MINUTE_MS);
   location.permission.state = "askable";
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readPlace().observer).toEqual({ latDeg: 52, lonDeg: 5, heightM: 0 });
   expect(readStaleAge()).toBe("2 minutes ago");
@@ -85,11 +78,11 @@ test("when “Allow once” lapses, the last fix stays the place, and is stale",
 
 test("refusing location forgets the fix, and brings back no earlier place", async () => {
   const { services, location, readPlace } = launch();
-  setManualPlace(services, SYDNEY);
-  await followDevice(services);
+  services.places.setManual(SYDNEY);
+  await services.places.followDevice();
 
   location.permission.state = "blocked";
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readPlace()).toBeNull();
 });
@@ -101,29 +94,29 @@ test.each([
   [-3000, "a while ago"],
 ])("after %i minutes with no fix, the stale age is %s", async (minutes, age) => {
   const { services, location, readStaleAge, advance } = launch();
-  await followDevice(services);
+  await services.places.followDevice();
 
   advance(minutes * MINUTE_MS);
   location.fix = null;
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readStaleAge()).toBe(age);
 });
 
 test("a fix on the same spot makes a stale place fresh", async () => {
   const { services, readStaleAge, advance } = launch();
-  await followDevice(services);
+  await services.places.followDevice();
 
   advance(3 * HOUR_MS);
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readStaleAge()).toBeNull();
 });
 
 test("a place chosen by hand is never stale", async () => {
   const { services, readStaleAge, advance } = launch();
-  await followDevice(services);
-  setManualPlace(services, SYDNEY);
+  await services.places.followDevice();
+  services.places.setManual(SYDNEY);
 
   advance(3 * HOUR_MS);
 
@@ -131,9 +124,10 @@ test("a place chosen by hand is never stale", async () => {
 });
 
 test("a fix that release 0.1.0 stored opens as a stale place of unknown age", () => {
-  const { services, readPlace, readStaleAge } = launch();
+  const storage = createMemoryStorage();
   const device = { ...SYDNEY, source: "device", label: "Your location", approximate: false };
-  services.storage.set("place", JSON.stringify({ followsDevice: true, device, manual: null }));
+  storage.set("place", JSON.stringify({ followsDevice: true, device, manual: null }));
+  const { readPlace, readStaleAge } = launch(storage);
 
   expect(readPlace()).toEqual(device);
   expect(readStaleAge()).toBe("a while ago");
@@ -141,12 +135,12 @@ test("a fix that release 0.1.0 stored opens as a stale place of unknown age", ()
 
 test("a permission that is granted later, in Settings, is taken up", async () => {
   const { services, location, readPlace } = launch();
-  setManualPlace(services, SYDNEY);
+  services.places.setManual(SYDNEY);
   location.permission.state = "blocked";
-  await followDevice(services);
+  await services.places.followDevice();
 
   location.permission.state = "granted";
-  await refreshPlace(services);
+  await services.places.refresh();
 
   expect(readPlace().source).toBe("device");
 });
@@ -154,11 +148,11 @@ test("a permission that is granted later, in Settings, is taken up", async () =>
 test("a slow fix does not replace a place that was chosen meanwhile", async () => {
   const { services, location, readPlace } = launch();
   location.locate = async () => {
-    setManualPlace(services, SYDNEY);
+    services.places.setManual(SYDNEY);
     return location.fix;
   };
 
-  await followDevice(services);
+  await services.places.followDevice();
 
   expect(readPlace().label).toBe("Sydney");
 });

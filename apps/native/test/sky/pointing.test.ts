@@ -1,17 +1,14 @@
 import { expect, onTestFinished, test } from "vitest";
 
-import { followMotion, pointingStore } from "@/lib/sky/pointing";
-import { deviceClock } from "@/services/clock";
 import { angleBetweenDeg } from "@skyglint/astro/geometry/vectors";
-import { createStandInMotion } from "@skyglint/dev-app/stand-ins/motion";
+import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 function readAxes(rollDeg, screenRotationDeg) {
-  const clock = { ...deviceClock, nowMs: () => Date.UTC(2027, 0, 2) };
-  const tablet = { clock, motion: createStandInMotion("android", clock) };
+  const tablet = createHeadlessApp();
   tablet.motion.screenRotationDeg = screenRotationDeg;
   tablet.motion.aim({ azimuthDeg: 140, elevationDeg: 35, rollDeg });
-  onTestFinished(followMotion(tablet, { latDeg: 52, lonDeg: 5, heightM: 0 }));
-  return pointingStore(tablet).getState().axes;
+  onTestFinished(tablet.pointing.start({ latDeg: 52, lonDeg: 5, heightM: 0 }));
+  return tablet.pointing.getState().axes;
 }
 
 test.each([

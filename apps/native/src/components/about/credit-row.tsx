@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { SETTINGS_ROW } from "@/components/ui/settings-label";
 import { Text } from "@/components/ui/text";
-import { useOpenLink } from "@/hooks/use-open-link";
+import { useOpenLink } from "@/hooks/use-navigation";
 import { twMerge } from "@/lib/classes";
 
 import type { Credit } from "./credits";

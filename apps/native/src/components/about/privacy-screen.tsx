@@ -7,13 +7,13 @@ import { Button } from "@/components/ui/button";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useOpenLink } from "@/hooks/use-open-link";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useOpenLink } from "@/hooks/use-navigation";
 
 import { PRIVACY_STATEMENT } from "./privacy";
 
 export function PrivacyScreen(): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   const openLink = useOpenLink();
   const deletionUrl = `${trimEnd(api.baseUrl, "/")}/delete-account`;
   return (

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { TextButton } from "@/components/ui/text-button";
 import { TextField } from "@/components/ui/text-field";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 import { requestCode } from "@/lib/account/actions";
 import { Email } from "@skyglint/api/account/account";
 
@@ -18,12 +18,12 @@ interface AddressStepProps {
 }
 
 export function AddressStep({ initialEmail, onDone }: AddressStepProps): ReactNode {
-  const services = useServices();
+  const { api } = useApp();
   const { user } = useSession();
   const form = useFieldForm({
     schema: Email,
     initialText: initialEmail,
-    send: (email) => requestCode(services, email),
+    send: (email) => requestCode(api, email),
     onSent: (_, email) => onDone(email),
   });
 

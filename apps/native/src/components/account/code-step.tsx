@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { TextField } from "@/components/ui/text-field";
-import { useBackButton } from "@/hooks/use-back-button";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useBackButton } from "@/hooks/use-navigation";
 import { redeemCode } from "@/lib/account/actions";
 import { CODE_LENGTH, CODE_LIFE_MINUTES, EmailCode, type Me } from "@skyglint/api/account/account";
 
@@ -21,10 +21,10 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onChangeAddress, onDone }: CodeStepProps): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const form = useFieldForm({
     schema: EmailCode,
-    send: (code) => redeemCode(services, { email, code }),
+    send: (code) => redeemCode(app, { email, code }),
     onSent: (me) => (me ? onDone(me) : onChangeAddress()),
   });
   useBackButton(onChangeAddress);

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { changeHandle } from "@/lib/account/actions";
 import { Handle, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from "@skyglint/api/account/account";
 
@@ -18,11 +18,11 @@ interface HandleFormProps {
 }
 
 export function HandleForm({ initialHandle, onSaved, children }: HandleFormProps): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const form = useFieldForm({
     schema: Handle,
     initialText: initialHandle,
-    send: (handle) => changeHandle(services, handle),
+    send: (handle) => changeHandle(app, handle),
     onSent: onSaved,
   });
 

@@ -3,7 +3,7 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/ui/form-screen";
-import { useMe } from "@/hooks/use-me";
+import { useMe } from "@/hooks/use-account";
 import { toast } from "@/lib/toast";
 
 import { HandleForm } from "./handle-form";

@@ -5,7 +5,7 @@ import type { Action } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { Glyph } from "@/components/ui/icon";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { useSession } from "@/hooks/use-session";
+import { useSession } from "@/hooks/use-account";
 
 export const SIGN_IN: Action = { label: "Sign in", onPress: () => router.push("/sign-in") };
 

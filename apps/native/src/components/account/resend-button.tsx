@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { requestCode } from "@/lib/account/actions";
 import { describeError } from "@/lib/api-error";
 import { formatCountdown } from "@/lib/format";
@@ -17,13 +17,13 @@ import { SECOND_MS } from "@skyglint/astro/time";
 const RESEND_WAIT_MS = 30 * SECOND_MS;
 
 export function ResendButton({ email, onSent }: { email: string; onSent(): void }): ReactNode {
-  const services = useServices();
-  const [sentAtMs, setSentAtMs] = useState(services.clock.nowMs);
+  const { api, clock } = useApp();
+  const [sentAtMs, setSentAtMs] = useState(clock.nowMs);
   const waitMs = RESEND_WAIT_MS - Math.max(0, useNow() - sentAtMs);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => requestCode(services, email),
+    mutationFn: () => requestCode(api, email),
     onSuccess() {
-      setSentAtMs(services.clock.nowMs());
+      setSentAtMs(clock.nowMs());
       toast.success("New code sent");
       onSent();
     },

@@ -5,8 +5,7 @@ import { type ReactNode, useState } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FormScreen } from "@/components/ui/form-screen";
 import { TextButton } from "@/components/ui/text-button";
-import { useMe } from "@/hooks/use-me";
-import { useSession } from "@/hooks/use-session";
+import { useMe, useSession } from "@/hooks/use-account";
 import { toast } from "@/lib/toast";
 
 import { AddressStep } from "./address-step";

@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 
 import { Hairline } from "@/components/ui/hairline";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useScrollProps } from "@/hooks/use-insets";
+import { useOpenTab } from "@/hooks/use-navigation";
 import { type Catalog, factsAt, hasOrbit } from "@/lib/catalog/catalog";
 
 import { ObjectRow } from "./object-row";

@@ -2,13 +2,12 @@ import IconCloudDownload from "@tabler/icons-react-native/IconCloudDownload";
 import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useServices } from "@/hooks/use-services";
-import { catalogStore, SYNC_STEPS, type SyncStep } from "@/lib/catalog/store";
-import { syncCatalog } from "@/lib/catalog/sync";
+import { useApp } from "@/hooks/use-app";
+import { SYNC_STEPS, type SyncStep } from "@/lib/catalog/store";
 import { twMerge } from "@/lib/classes";
 
 const DAMAGED = "The copy on this phone was damaged, so it is being replaced.";
@@ -45,8 +44,8 @@ function Progress({ step }: { step: SyncStep }): ReactNode {
 
 /** What a screen shows in place of itself until there is a catalog. */
 export function CatalogMissing(): ReactNode {
-  const services = useServices();
-  const { step, failure, wasCacheDamaged } = useAppStore(catalogStore, (state) => state);
+  const { catalog } = useApp();
+  const { step, failure, wasCacheDamaged } = useStore(catalog);
 
   // A retry keeps the failure on screen until it gets somewhere, so that the screen does not flash.
   if (failure && (step === null || step === "objects")) {
@@ -55,7 +54,7 @@ export function CatalogMissing(): ReactNode {
         icon={IconCloudOff}
         title="Catalog not yet downloaded"
         message={wasCacheDamaged ? `${DAMAGED} ${failure}` : failure}
-        action={{ label: "Retry", busy: step !== null, onPress: () => void syncCatalog(services) }}
+        action={{ label: "Retry", busy: step !== null, onPress: () => void catalog.sync() }}
       />
     );
   }

@@ -5,30 +5,24 @@ import IconStar from "@tabler/icons-react-native/IconStar";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
+import { useStore } from "zustand";
 
 import { Chip } from "@/components/ui/chip";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
-import {
-  changeFilters,
-  countFilters,
-  formatAddedWithin,
-  formatAltitudeBand,
-} from "@/lib/catalog/filters";
-import { showLaunch, shownLaunchStore } from "@/lib/globe/shown-launch";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
+import { countFilters, formatAddedWithin, formatAltitudeBand } from "@/lib/catalog/filters";
 import type { Filters } from "@skyglint/api/catalog/filters";
 
 import { OwnerChips, TypeChips } from "./filter-chips";
 
 function QuickFilters(): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const filters = useFilters();
   const { activeOnly, favouritesOnly } = filters;
   const count = countFilters(filters);
   const addedWithin = formatAddedWithin(filters);
   const band = formatAltitudeBand(filters);
-  const changeTo = (change: Partial<Filters>) => () => changeFilters(services, change);
+  const changeTo = (change: Partial<Filters>) => () => app.filters.change(change);
 
   return (
     <>
@@ -74,8 +68,8 @@ function QuickFilters(): ReactNode {
 
 /** A launch's objects are shown whatever the filters, so its chip then stands alone. */
 export function FilterBar(): ReactNode {
-  const services = useServices();
-  const launch = useAppStore(shownLaunchStore, (state) => state.launch);
+  const { globe } = useApp();
+  const launch = useStore(globe, (state) => state.launch);
   return (
     <ScrollView
       horizontal
@@ -88,7 +82,7 @@ export function FilterBar(): ReactNode {
           removable
           icon={IconRocket}
           label={`Launch ${launch.name}`}
-          onPress={() => showLaunch(services, null)}
+          onPress={() => globe.showLaunch(null)}
         />
       ) : (
         <QuickFilters />

@@ -1,18 +1,17 @@
-import { without } from "es-toolkit";
+import { without, xor } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Chip } from "@/components/ui/chip";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
 import { TYPE_LABELS } from "@/lib/catalog/describe-object";
-import { changeFilters, toggleType } from "@/lib/catalog/filters";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
 import { TypeDot } from "./type-dot";
 
 export function TypeChips(): ReactNode {
-  const services = useServices();
+  const { filters } = useApp();
   const { types } = useFilters();
   return OBJECT_TYPES.map((type) => (
     <Chip
@@ -20,13 +19,13 @@ export function TypeChips(): ReactNode {
       label={TYPE_LABELS[type]}
       leading={<TypeDot type={type} />}
       selected={types.includes(type)}
-      onPress={() => toggleType(services, type)}
+      onPress={() => filters.change({ types: xor(types, [type]) })}
     />
   ));
 }
 
 export function OwnerChips(): ReactNode {
-  const services = useServices();
+  const { filters } = useApp();
   const { owners } = useFilters();
   return owners.map((owner) => (
     <Chip
@@ -34,7 +33,7 @@ export function OwnerChips(): ReactNode {
       label={nameOwner(owner)}
       selected
       removable
-      onPress={() => changeFilters(services, { owners: without(owners, owner) })}
+      onPress={() => filters.change({ owners: without(owners, owner) })}
     />
   ));
 }

@@ -3,10 +3,8 @@ import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import { PickerField } from "@/components/ui/picker-field";
-import { useCatalog } from "@/hooks/use-catalog";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
-import { changeFilters } from "@/lib/catalog/filters";
+import { useApp } from "@/hooks/use-app";
+import { useCatalog, useFilters } from "@/hooks/use-catalog";
 import { formatCount, formatDistance } from "@/lib/format";
 import { MAX_ADDED_WITHIN_DAYS } from "@skyglint/api/catalog/filters";
 import { nameOwner } from "@skyglint/api/catalog/owners";
@@ -43,20 +41,20 @@ function listAltitudesBetween(lowestKm: number | null, highestKm: number | null)
 }
 
 export function AddedWithinPicker(): ReactNode {
-  const services = useServices();
+  const { filters } = useApp();
   return (
     <PickerField
       label="Added to the catalog within"
       options={DAY_OPTIONS}
       value={useFilters().addedWithinDays}
-      onChange={(addedWithinDays) => changeFilters(services, { addedWithinDays })}
+      onChange={(addedWithinDays) => filters.change({ addedWithinDays })}
     />
   );
 }
 
 /** Each end offers only what keeps the band in order. */
 export function AltitudePickers(): ReactNode {
-  const services = useServices();
+  const { filters } = useApp();
   const { altMinKm, altMaxKm } = useFilters();
   return (
     <View className="flex-row gap-3">
@@ -64,14 +62,14 @@ export function AltitudePickers(): ReactNode {
         label="Lowest altitude"
         options={listAltitudesBetween(null, altMaxKm)}
         value={altMinKm}
-        onChange={(km) => changeFilters(services, { altMinKm: km })}
+        onChange={(km) => filters.change({ altMinKm: km })}
         className="flex-1"
       />
       <PickerField
         label="Highest altitude"
         options={listAltitudesBetween(altMinKm, null)}
         value={altMaxKm}
-        onChange={(km) => changeFilters(services, { altMaxKm: km })}
+        onChange={(km) => filters.change({ altMaxKm: km })}
         className="flex-1"
       />
     </View>
@@ -79,7 +77,7 @@ export function AltitudePickers(): ReactNode {
 }
 
 export function OwnerPicker(): ReactNode {
-  const services = useServices();
+  const { filters } = useApp();
   const catalog = useCatalog();
   const { owners } = useFilters();
   const allOptions = useMemo(() => {
@@ -96,7 +94,7 @@ export function OwnerPicker(): ReactNode {
           ...allOptions.filter(({ value }) => !owners.includes(value)),
         ]}
         value={null}
-        onChange={(owner) => owner && changeFilters(services, { owners: [...owners, owner] })}
+        onChange={(owner) => owner && filters.change({ owners: [...owners, owner] })}
       />
       <View className="flex-row flex-wrap gap-x-2">
         <OwnerChips />

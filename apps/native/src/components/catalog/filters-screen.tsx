@@ -10,11 +10,11 @@ import { FormScreen } from "@/components/ui/form-screen";
 import { RowGroup } from "@/components/ui/row-group";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useBottomInset } from "@/hooks/use-bottom-inset";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
-import { useRunningSwarm, useShownCount } from "@/hooks/use-swarm";
-import { changeFilters, countFilters } from "@/lib/catalog/filters";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
+import { useRunningSwarm, useShownCount } from "@/hooks/use-globe";
+import { useBottomInset } from "@/hooks/use-insets";
+import { countFilters } from "@/lib/catalog/filters";
 import { formatCount } from "@/lib/format";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
@@ -24,7 +24,7 @@ import { PresetForm } from "./preset-form";
 import { PresetList } from "./preset-list";
 
 function Switches(): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const filters = useFilters();
   return (
     <RowGroup>
@@ -33,13 +33,13 @@ function Switches(): ReactNode {
         label="Active only"
         description="Satellites that still work"
         value={filters.activeOnly}
-        onChange={(activeOnly) => changeFilters(services, { activeOnly })}
+        onChange={(activeOnly) => app.filters.change({ activeOnly })}
       />
       <SwitchRow
         icon={IconStar}
         label="Favourites only"
         value={filters.favouritesOnly}
-        onChange={(favouritesOnly) => changeFilters(services, { favouritesOnly })}
+        onChange={(favouritesOnly) => app.filters.change({ favouritesOnly })}
       />
     </RowGroup>
   );
@@ -47,7 +47,7 @@ function Switches(): ReactNode {
 
 /** Filters apply as they are changed, so the count here is live. */
 function Footer(): ReactNode {
-  const services = useServices();
+  const { filters } = useApp();
   const marginBottom = useBottomInset();
   const isFiltered = countFilters(useFilters()) > 0;
   const count = formatCount(useShownCount(), "object");
@@ -59,7 +59,7 @@ function Footer(): ReactNode {
         label="Reset"
         variant="secondary"
         disabled={!isFiltered}
-        onPress={() => changeFilters(services, NO_FILTERS)}
+        onPress={() => filters.change(NO_FILTERS)}
       />
       <Button label={`Show ${count}`} onPress={() => router.back()} className="flex-1 px-2" />
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Figure } from "@/components/ui/facts";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { formatDistance, formatSpeed } from "@/lib/format";
 import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";

@@ -3,13 +3,12 @@ import { Keyboard, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
-import { createPreset } from "@/lib/catalog/presets";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
 import { toast } from "@/lib/toast";
 
 export function PresetForm(): ReactNode {
-  const services = useServices();
+  const { presets } = useApp();
   const filters = useFilters();
   const [name, setName] = useState("");
   const [error, setError] = useState<string | null>(null);
@@ -20,7 +19,7 @@ export function PresetForm(): ReactNode {
   }
 
   function save(): void {
-    const refusal = createPreset(services, name, filters);
+    const refusal = presets.create(name, filters);
     setError(refusal);
     if (refusal) return;
     setName("");

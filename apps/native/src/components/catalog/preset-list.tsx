@@ -6,33 +6,32 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { useFilters } from "@/hooks/use-filters";
-import { usePresets } from "@/hooks/use-presets";
-import { useServices } from "@/hooks/use-services";
-import { areSameFilters, changeFilters, formatFilters } from "@/lib/catalog/filters";
-import { deletePreset } from "@/lib/catalog/presets";
+import { usePresets } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
+import { areSameFilters, formatFilters } from "@/lib/catalog/filters";
 import type { FilterPreset } from "@skyglint/api/catalog/filters";
 
 /** The saved presets, each of which a tap applies. It shows nothing if there are none. */
 export function PresetList({ onApplied }: { onApplied?(): void }): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const filters = useFilters();
   const presets = usePresets();
   if (presets.length === 0) return null;
 
   function apply(preset: FilterPreset): void {
-    changeFilters(services, preset);
+    app.filters.change(preset);
     onApplied?.();
   }
 
   async function confirmDeletion({ id, name }: FilterPreset): Promise<void> {
-    const confirmed = await services.dialogs.confirm({
+    const confirmed = await app.dialogs.confirm({
       title: `Delete ${name}?`,
       message: "The filters that are on now will stay on.",
       action: "Delete",
       destructive: true,
     });
-    if (confirmed) deletePreset(services, id);
+    if (confirmed) app.presets.remove(id);
   }
 
   return (

@@ -1,17 +1,25 @@
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { union } from "es-toolkit";
 import { Stack } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useFavourites } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useFavourites } from "@/hooks/use-favourites";
-import { useSearchIndex } from "@/hooks/use-search-index";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import { type Catalog, findRows } from "@/lib/catalog/catalog";
-import { SEARCH_LIMIT, searchCatalog, type SearchIndex } from "@/lib/catalog/search";
+import {
+  buildSearchIndex,
+  SEARCH_LIMIT,
+  searchCatalog,
+  type SearchIndex,
+} from "@/lib/catalog/search";
+import { runInSlices } from "@/lib/slices";
 
 import { CatalogList } from "./catalog-list";
 import { CatalogMissing } from "./catalog-missing";
@@ -38,6 +46,22 @@ const MORE_MATCHES = (
     These are the best {SEARCH_LIMIT}. Type more to narrow them down.
   </Text>
 );
+
+/** Built when first needed. After a sync, the older catalog's index serves until the new is ready. */
+function useSearchIndex(catalog: Catalog): SearchIndex | null {
+  const { searchIndex } = useApp();
+  const onError = useThrowToBoundary();
+
+  useEffect(() => {
+    if (searchIndex.getState().index?.catalog === catalog) return undefined;
+    return runInSlices(buildSearchIndex(catalog), {
+      onDone: (index) => searchIndex.setState({ index }),
+      onError,
+    });
+  }, [catalog, onError, searchIndex]);
+
+  return useStore(searchIndex, ({ index }) => index);
+}
 
 function Suggestions({ catalog }: { catalog: Catalog }): ReactNode {
   // Fixed while the screen is open, so that a row does not leave when its star is tapped.

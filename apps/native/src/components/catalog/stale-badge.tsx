@@ -2,7 +2,7 @@ import IconClockExclamation from "@tabler/icons-react-native/IconClockExclamatio
 import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/badge";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { isStale } from "@skyglint/astro/orbit/orbit";
 import { MINUTE_MS } from "@skyglint/astro/time";
 

@@ -1,14 +1,12 @@
 import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useNow } from "@/hooks/use-now";
-import { useReachable } from "@/hooks/use-reachable";
-import { useRetryAction } from "@/hooks/use-retry-action";
-import { useServices } from "@/hooks/use-services";
-import { type CatalogState, catalogStore } from "@/lib/catalog/store";
-import { syncCatalog } from "@/lib/catalog/sync";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
+import { useReachable, useRetryAction } from "@/hooks/use-connection";
+import type { CatalogState } from "@/lib/catalog/store";
 import { formatRelative } from "@/lib/format";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
@@ -19,12 +17,12 @@ function describeTrouble({ failure, isSlow }: CatalogState): string | null {
 
 /** Says how old the catalog is, but only while it cannot be brought up to date. */
 export function SyncBanner({ className }: { className?: string }): ReactNode {
-  const services = useServices();
+  const { catalog } = useApp();
   const nowMs = useNow(MINUTE_MS);
-  const syncedAtMs = useAppStore(catalogStore, ({ marks }) => marks?.syncedAtMs);
-  const syncTrouble = useAppStore(catalogStore, describeTrouble);
-  const isSlow = useAppStore(catalogStore, (state) => state.isSlow);
-  const retry = useRetryAction(() => syncCatalog(services));
+  const syncedAtMs = useStore(catalog, ({ marks }) => marks?.syncedAtMs);
+  const syncTrouble = useStore(catalog, describeTrouble);
+  const isSlow = useStore(catalog, (state) => state.isSlow);
+  const retry = useRetryAction(() => catalog.sync());
   const trouble = useReachable() ? syncTrouble : "Offline.";
   if (!trouble || syncedAtMs === undefined) return null;
 

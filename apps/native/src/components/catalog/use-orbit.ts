@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { useClockValue } from "@/hooks/use-now";
+import { useClockValue } from "@/hooks/use-clock";
 import { createOrbitUntilDecay, judgeOrbit, type OrbitStatus } from "@skyglint/astro/orbit/decay";
 import type { Orbit, OrbitElements } from "@skyglint/astro/orbit/orbit";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useOpenLink } from "@/hooks/use-open-link";
+import { useOpenLink } from "@/hooks/use-navigation";
 
 /** Names where a text or a picture came from, and leads there. */
 export function CreditLink({ credit, url }: { credit: string; url: string }): ReactNode {

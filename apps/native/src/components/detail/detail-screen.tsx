@@ -10,7 +10,7 @@ import { PassesSection } from "@/components/passes/passes-section";
 import { RadioSection } from "@/components/radio/radio-section";
 import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-failure";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
-import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useScrollProps } from "@/hooks/use-insets";
 import { applyOrbitStatus, isDown, type KnownObject } from "@/lib/catalog/object-detail";
 
 import { CatalogSection } from "./catalog-section";

@@ -1,4 +1,5 @@
 import IconRocket from "@tabler/icons-react-native/IconRocket";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 
@@ -7,9 +8,10 @@ import { RowGroup } from "@/components/ui/row-group";
 import { Section } from "@/components/ui/section";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
+import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useLaunch } from "@/hooks/use-launches";
 import { findCachedMates, type KnownObject } from "@/lib/catalog/object-detail";
+import { launchQuery } from "@/lib/events/queries";
 import { formatCount } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import type { LaunchObject } from "@skyglint/api/events/launches";
@@ -40,7 +42,7 @@ function CachedMates({ object }: { object: KnownObject }): ReactNode {
 }
 
 function TrueLaunch({ object, launchId }: { object: KnownObject; launchId: string }): ReactNode {
-  const { data, isError } = useLaunch(launchId);
+  const { data, isError } = useInfiniteQuery(launchQuery(useApp(), launchId));
   const launch = data?.pages[0];
   if (!launch) return isError && <CachedMates object={object} />;
 

@@ -6,13 +6,13 @@ import { Banner } from "@/components/ui/banner";
 import { Section } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { loadModel } from "@/lib/catalog/model";
 
 import { ModelViewer } from "./model-viewer";
 
 export function ModelSection({ modelUrl, name }: { modelUrl: string; name: string }): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   // A parsed model is not JSON, so it is the phone's HTTP cache that keeps the file for offline.
   const query = useQuery({
     queryKey: ["models", modelUrl],

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { formatDegrees, formatDistance, formatNumber, formatRelative } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";

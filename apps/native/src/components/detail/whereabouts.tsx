@@ -10,7 +10,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { useCatalogObject } from "@/hooks/use-catalog";
-import { useOpenTab } from "@/hooks/use-open-tab";
+import { useOpenTab } from "@/hooks/use-navigation";
 import { explainNoOrbit } from "@/lib/catalog/describe-object";
 import type { KnownObject } from "@/lib/catalog/object-detail";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 
 import { TypeDot } from "@/components/catalog/type-dot";
 import { Badge } from "@/components/ui/badge";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { judgeConjunction } from "@/lib/events/conjunctions";
 import { formatDistance, formatSpeed } from "@/lib/format";
 import type { ListedConjunction } from "@skyglint/api/events/conjunctions";

@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { ObjectRow } from "@/components/catalog/object-row";
@@ -8,10 +9,10 @@ import { RowGroup } from "@/components/ui/row-group";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useConjunction } from "@/hooks/use-events";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useApp } from "@/hooks/use-app";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { describeConjunction, formatWorstCase, judgeConjunction } from "@/lib/events/conjunctions";
+import { conjunctionQuery } from "@/lib/events/queries";
 import { formatDistance, formatSpeed } from "@/lib/format";
 import type { Conjunction } from "@skyglint/api/events/conjunctions";
 
@@ -62,7 +63,7 @@ function Figures({ conjunction }: { conjunction: Conjunction }): ReactNode {
 }
 
 export function ConjunctionScreen({ id }: { id: string }): ReactNode {
-  const query = useConjunction(id);
+  const query = useQuery(conjunctionQuery(useApp(), id));
   return (
     <QueryView query={query}>
       {(conjunction) => (

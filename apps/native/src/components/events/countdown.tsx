@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { formatCountdown, formatRelative } from "@/lib/format";
 
 interface CountdownProps {

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
 import { TypeDot } from "@/components/catalog/type-dot";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { formatOutlook } from "@/lib/events/decays";
 import { formatDuration } from "@/lib/format";

@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { ObjectRow } from "@/components/catalog/object-row";
@@ -8,11 +9,11 @@ import { RowGroup } from "@/components/ui/row-group";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useApp } from "@/hooks/use-app";
 import { useCatalogObject } from "@/hooks/use-catalog";
-import { useDecay } from "@/hooks/use-events";
-import { useClockValue, useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { describeDecay, describeReach, formatOutlook, judgeDecay } from "@/lib/events/decays";
+import { decayQuery } from "@/lib/events/queries";
 import { formatDistance } from "@/lib/format";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -65,7 +66,7 @@ function Estimate({ decay }: { decay: DecayPrediction }): ReactNode {
 }
 
 export function DecayScreen({ noradId }: { noradId: number }): ReactNode {
-  const query = useDecay(noradId);
+  const query = useQuery(decayQuery(useApp(), noradId));
   return (
     <QueryView query={query}>
       {(decay) => (

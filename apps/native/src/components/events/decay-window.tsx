@@ -3,8 +3,7 @@ import { type DimensionValue, View } from "react-native";
 
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { spanOfWindow } from "@/lib/events/decays";
 import { formatDuration } from "@/lib/format";
 import type { DecayPrediction } from "@skyglint/api/events/decays";

@@ -3,6 +3,7 @@ import IconArrowsCross from "@tabler/icons-react-native/IconArrowsCross";
 import IconMeteor from "@tabler/icons-react-native/IconMeteor";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -14,8 +15,9 @@ import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
-import { useEvents } from "@/hooks/use-events";
+import { useApp } from "@/hooks/use-app";
 import { isFirm } from "@/lib/events/launches";
+import { eventsQuery } from "@/lib/events/queries";
 import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
 
 import { ConjunctionRow } from "./conjunction-row";
@@ -77,7 +79,7 @@ function renderHeaderButtons(): ReactNode {
 export function EventsScreen(): ReactNode {
   const [kind, setKind] = useState<EventKind>("launches");
   const [when, setWhen] = useState<EventsQuery["when"]>("upcoming");
-  const query = useEvents(kind, when);
+  const query = useInfiniteQuery(eventsQuery(useApp(), kind, when));
 
   const header = (
     <View className="gap-2 px-4 pt-2 pb-1">

@@ -2,7 +2,7 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/badge";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useTimeFormat } from "@/hooks/use-clock";
 import { formatLaunchDate, isFirm } from "@/lib/events/launches";
 import { formatCount } from "@/lib/format";
 import type { TimeFormat } from "@/lib/time-format";

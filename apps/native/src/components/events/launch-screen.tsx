@@ -1,3 +1,4 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -6,8 +7,9 @@ import { PagedList } from "@/components/ui/paged-list";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useLaunch } from "@/hooks/use-launches";
+import { useApp } from "@/hooks/use-app";
 import { explainNoObjects } from "@/lib/events/launches";
+import { launchQuery } from "@/lib/events/queries";
 import { formatCount } from "@/lib/format";
 import type { LaunchDetail, LaunchObject } from "@skyglint/api/events/launches";
 
@@ -29,7 +31,7 @@ function renderObject({ item }: { item: LaunchObject }): ReactElement {
 }
 
 export function LaunchScreen({ id }: { id: string }): ReactNode {
-  const query = useLaunch(id);
+  const query = useInfiniteQuery(launchQuery(useApp(), id));
   const launch = query.data?.pages[0];
   const count = launch?.objectIds.length ?? 0;
   // A launch that is known only from its row lacks the objects that have left the catalog.

@@ -1,4 +1,5 @@
 import IconRocketOff from "@tabler/icons-react-native/IconRocketOff";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import { Stack } from "expo-router";
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from "react";
@@ -9,9 +10,10 @@ import { PagedList } from "@/components/ui/paged-list";
 import { SectionHeader } from "@/components/ui/section-header";
 import { TextField } from "@/components/ui/text-field";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useApp } from "@/hooks/use-app";
 import { useDebounced } from "@/hooks/use-debounced";
-import { useLaunchSearch } from "@/hooks/use-launches";
 import type { DayRange } from "@/lib/events/day-range";
+import { launchSearchQuery } from "@/lib/events/queries";
 import { formatCount } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { type Launch, type LaunchResults, LaunchSearch } from "@skyglint/api/events/launches";
@@ -41,7 +43,7 @@ export function LaunchSearchScreen(): ReactNode {
   const [form, setForm] = useState(EMPTY_FORM);
   const { range, ...typed } = useDebounced(form);
   const search = LaunchSearch.safeParse({ ...typed, ...range });
-  const query = useLaunchSearch(search.data ?? null);
+  const query = useInfiniteQuery(launchSearchQuery(useApp().api, search.data ?? null));
 
   const total =
     search.success && !query.isPlaceholderData ? query.data?.pages[0]?.total : undefined;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Horizon } from "@/components/drawing/horizon";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useTimeFormat } from "@/hooks/use-clock";
 import { formatLaunchDate } from "@/lib/events/launches";
 import type { Launch } from "@skyglint/api/events/launches";
 

@@ -8,7 +8,7 @@ import { Calendar } from "react-native-calendars";
 import { IconButton } from "@/components/ui/icon-button";
 import { PickerField } from "@/components/ui/picker-field";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { MONTH_NAMES, WEEKDAY_INITIALS } from "@/lib/events/calendar-names";
 import { type DayRange, pickDay } from "@/lib/events/day-range";
 import { haptics } from "@/lib/haptics";
@@ -92,7 +92,7 @@ interface RangeCalendarProps {
 }
 
 export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNode {
-  const now = new Date(useServices().clock.nowMs());
+  const now = new Date(useApp().clock.nowMs());
   const [shown, setShown] = useState(range ? new Date(range.from) : now);
   return (
     <ChosenRange value={range}>

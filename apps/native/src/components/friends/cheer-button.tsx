@@ -6,19 +6,19 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { isRefusal, unwrap } from "@/lib/api-error";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatNumber } from "@/lib/format";
+import { invalidateFriendFeed } from "@/lib/friends/queries";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
 import type { FriendCheckIn } from "@skyglint/api/friends";
 
 export function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   const client = useQueryClient();
-  const refreshFeed = (): Promise<void> =>
-    client.invalidateQueries({ queryKey: ["orbit", "feed"] });
+  const refreshFeed = (): Promise<void> => invalidateFriendFeed(client);
   const { mutate, isPending, variables } = useMutation({
     // Quick taps reach the server in their order.
     scope: { id: `cheer ${checkIn.id}` },

@@ -6,11 +6,10 @@ import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
-import { useNow } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
-import { unwrap } from "@/lib/api-error";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { formatCount } from "@/lib/format";
-import { BY_OFFSET } from "@/lib/query-client";
+import { friendFeedQuery } from "@/lib/friends/queries";
 import { UTC_FORMAT } from "@/lib/time-format";
 import type { FriendCheckIn } from "@skyglint/api/friends";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -33,13 +32,8 @@ function FeedRow({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
 }
 
 export function FriendFeed(): ReactNode {
-  const { api } = useServices();
-  const query = useInfiniteQuery({
-    queryKey: ["orbit", "feed"],
-    queryFn: ({ pageParam: offset, signal }) =>
-      unwrap(api.GET("/orbit/feed", { params: { query: { offset } }, signal })),
-    ...BY_OFFSET,
-  });
+  const { api } = useApp();
+  const query = useInfiniteQuery(friendFeedQuery(api));
   return (
     <PagedList
       query={query}

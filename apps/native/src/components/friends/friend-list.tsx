@@ -10,7 +10,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useOrbitLists } from "@/hooks/use-friends";
-import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useScrollProps } from "@/hooks/use-insets";
 import type { Standing } from "@/lib/friends/actions";
 import type { OrbitLists, Player } from "@skyglint/api/friends";
 

@@ -1,5 +1,5 @@
 import IconUserSearch from "@tabler/icons-react-native/IconUserSearch";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { Fragment, type ReactNode } from "react";
 
 import { WHAT_FRIENDS_SEE } from "@/components/about/privacy";
@@ -8,8 +8,8 @@ import { Hairline } from "@/components/ui/hairline";
 import { QueryView } from "@/components/ui/query-view";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
-import { unwrap } from "@/lib/api-error";
+import { useApp } from "@/hooks/use-app";
+import { playerSearchQuery } from "@/lib/friends/queries";
 import type { Player, PlayerMatches, Relation } from "@skyglint/api/friends";
 
 import { PlayerRow } from "./player-row";
@@ -26,15 +26,8 @@ interface PlayerSearchProps {
 }
 
 export function PlayerSearch({ handle, onOpen }: PlayerSearchProps): ReactNode {
-  const { api } = useServices();
-  const query = useQuery({
-    queryKey: ["orbit", "search", handle],
-    queryFn: ({ signal }) =>
-      unwrap(api.GET("/orbit/search", { params: { query: { handle } }, signal })),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    meta: { stored: false },
-  });
+  const { api } = useApp();
+  const query = useQuery(playerSearchQuery(api, handle));
 
   function renderMatches({ players }: PlayerMatches): ReactNode {
     if (players.length === 0) {

@@ -9,8 +9,8 @@ import { QueryView } from "@/components/ui/query-view";
 import { Sheet } from "@/components/ui/sheet";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useSession } from "@/hooks/use-account";
 import { useOrbitLists } from "@/hooks/use-friends";
-import { useSession } from "@/hooks/use-session";
 import { findStanding } from "@/lib/friends/actions";
 import type { Player } from "@skyglint/api/friends";
 

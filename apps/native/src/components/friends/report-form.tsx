@@ -6,13 +6,13 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { describeError, unwrap } from "@/lib/api-error";
 import { toast } from "@/lib/toast";
 import { type PlayerReport, REPORT_REASON_LABELS, ReportReason } from "@skyglint/api/friends";
 
 export function ReportForm({ playerId, onDone }: { playerId: string; onDone(): void }): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (body: PlayerReport) => unwrap(api.POST("/orbit/reports", { body })),

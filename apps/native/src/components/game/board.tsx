@@ -6,10 +6,9 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
-import { unwrap } from "@/lib/api-error";
-import { BY_OFFSET } from "@/lib/query-client";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { leaderboardQuery } from "@/lib/game/queries";
 import type { Player } from "@skyglint/api/friends";
 import type { LeaderboardScope } from "@skyglint/api/game/leaderboards";
 
@@ -28,17 +27,9 @@ interface BoardProps {
 }
 
 export function Board({ scope, onOpen }: BoardProps): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   const { status, user } = useSession();
-  const query = useInfiniteQuery({
-    // A session that expires can still read the board, as a guest does.
-    queryKey: ["leaderboards", scope, status],
-    queryFn: ({ pageParam: offset, signal }) =>
-      unwrap(api.GET("/leaderboards", { params: { query: { scope, offset } }, signal })),
-    // A friend may have joined since the last look.
-    refetchOnMount: "always",
-    ...BY_OFFSET,
-  });
+  const query = useInfiniteQuery(leaderboardQuery(api, scope, status));
   const pages = query.data?.pages;
   const leaderPoints = pages?.[0]?.entries[0]?.points ?? 0;
 

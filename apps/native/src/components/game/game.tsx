@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
+import { useStore } from "zustand";
 
 import { PanelBody, SkyPanel } from "@/components/sky/sky-panel";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { formatRelative } from "@/lib/format";
 import { type Hold, toCheckIn } from "@/lib/game/hold";
-import { submitCheckIn } from "@/lib/game/send";
 import { isDoneThisPass } from "@/lib/game/targets";
 import { haptics } from "@/lib/haptics";
 import type { Course } from "@/lib/sky/course";
-import { enterMode, leaveMode, type Submission } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
 import { MAX_CHECK_INS_PER_DAY } from "@skyglint/api/game/check-ins";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -28,23 +27,25 @@ export interface GameProps {
   sky: Sky;
   /** The chosen target's, plotted from the place that is scored. */
   course: Course | null;
-  submission: Submission | undefined;
+
   holdProgress: SharedValue<number>;
 }
 
-export function Game({ sky, course, submission, holdProgress }: GameProps): ReactNode {
-  const services = useServices();
+export function Game({ sky, course, holdProgress }: GameProps): ReactNode {
+  const app = useApp();
+  const { submission } = useStore(app.checkIns.result);
   const checkIns = usePastCheckIns();
   const nowMs = useNow(DAY_CHECK_INTERVAL_MS);
-  const close = (): void => leaveMode(services);
-  const showTargets = (): void => enterMode(services, { name: "spot", noradId: null });
+  const close = (): void => app.skyMode.leave();
+  const showTargets = (): void => app.skyMode.enter({ name: "spot", noradId: null });
 
   async function submit(hold: Hold, target: Course): Promise<void> {
-    const checkIn = toCheckIn(hold, target, services.system.randomUuid());
-    const isRepeat = isDoneThisPass(target, checkIns, services.clock.nowMs());
-    const { kind } = await submitCheckIn(services, checkIn, { isRepeat });
-    if (kind === "refused") haptics.error();
-    else haptics.success();
+    const checkIn = toCheckIn(hold, target, app.system.randomUuid());
+    const isRepeat = isDoneThisPass(target, checkIns, app.clock.nowMs());
+    await app.checkIns.submit(checkIn, { isRepeat });
+    const outcome = app.checkIns.result.getState().submission?.outcome;
+    if (outcome?.kind === "refused") haptics.error();
+    else if (outcome) haptics.success();
   }
 
   if (submission) return <OutcomePanel {...submission} onNext={showTargets} onClose={close} />;

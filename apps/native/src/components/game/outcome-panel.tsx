@@ -10,8 +10,7 @@ import { Figure } from "@/components/ui/facts";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { formatCount, formatDegrees, formatNumber } from "@/lib/format";
-import type { CheckInOutcome } from "@/lib/game/check-ins";
-import type { Submission } from "@/lib/sky/mode";
+import type { CheckInOutcome, Submission } from "@/lib/game/check-ins";
 import { type CheckInResult, MAX_QUEUED_HOURS } from "@skyglint/api/game/check-ins";
 
 const TITLES: Record<CheckInOutcome["kind"], string> = {

@@ -7,8 +7,8 @@ import { SIGN_IN } from "@/components/account/players-only";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { usePlayAction } from "@/hooks/use-play-action";
-import { useSession } from "@/hooks/use-session";
+import { useSession } from "@/hooks/use-account";
+import { usePlayAction } from "@/hooks/use-game";
 import { formatCount, formatNumber } from "@/lib/format";
 import type { Leaderboard, LeaderboardEntry } from "@skyglint/api/game/leaderboards";
 

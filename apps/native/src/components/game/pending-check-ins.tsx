@@ -3,21 +3,20 @@ import IconCloudUpload from "@tabler/icons-react-native/IconCloudUpload";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
-import { useAppStore } from "@/hooks/use-app-store";
-import { usePendingCheckIns } from "@/hooks/use-pending-check-ins";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { usePendingCheckIns } from "@/hooks/use-game";
 import { twMerge } from "@/lib/classes";
 import { formatCount } from "@/lib/format";
-import { checkInQueue, dismissNotice } from "@/lib/game/check-ins";
 
 /** The points that wait in the queue, and word of any that were lost. Nothing if there are neither. */
 export function PendingCheckIns({ className }: { className?: string }): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const pending = usePendingCheckIns();
-  const notices = useAppStore(checkInQueue, (queue) => queue.notices);
+  const notices = useStore(app.checkIns, (queue) => queue.notices);
   const when = useSession().status === "expired" ? "you sign in again" : "the server is back";
   if (pending.length === 0 && notices.length === 0) return null;
 
@@ -38,7 +37,7 @@ export function PendingCheckIns({ className }: { className?: string }): ReactNod
           icon={IconAlertTriangle}
           tone="warning"
           message={message}
-          action={{ label: "Dismiss", onPress: () => dismissNotice(services, id) }}
+          action={{ label: "Dismiss", onPress: () => app.checkIns.dismissNotice(id) }}
         />
       ))}
     </View>

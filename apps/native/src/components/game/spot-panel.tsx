@@ -4,10 +4,9 @@ import type { ReactNode } from "react";
 import { PanelBody, SkyPanel } from "@/components/sky/sky-panel";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { usePlace, useStalePlaceAge } from "@/hooks/use-place";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
-import { leaveMode } from "@/lib/sky/mode";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
 
 import { Game, type GameProps } from "./game";
 import { PendingCheckIns } from "./pending-check-ins";
@@ -38,7 +37,7 @@ const OBSTACLES = {
 } satisfies Record<string, { message: string; label: string; href: Href }>;
 
 export function SpotPanel(props: GameProps): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const { status } = useSession();
   const isStale = useStalePlaceAge() !== null;
   const isLocated = usePlace()?.source === "device" && !isStale;
@@ -47,7 +46,7 @@ export function SpotPanel(props: GameProps): ReactNode {
   const placeObstacle = isStale ? "stale" : "manual";
   const { message, label, href } = OBSTACLES[status === "signed-in" ? placeObstacle : status];
   return (
-    <SkyPanel title="SatSpot" mayCoverCrosshair onClose={() => leaveMode(services)}>
+    <SkyPanel title="SatSpot" mayCoverCrosshair onClose={() => skyMode.leave()}>
       <PanelBody>
         <Text variant="muted">{message}</Text>
         <PendingCheckIns />

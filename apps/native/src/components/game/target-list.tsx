@@ -10,13 +10,12 @@ import { Hairline } from "@/components/ui/hairline";
 import { ListRow } from "@/components/ui/list-row";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useSelectedId } from "@/hooks/use-selection";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useSelectedId } from "@/hooks/use-catalog";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import { formatCompassName, formatDegrees } from "@/lib/format";
 import type { PastCheckIn } from "@/lib/game/check-ins";
 import { listTargets, type SpotTarget } from "@/lib/game/targets";
-import { pickObject } from "@/lib/sky/mode";
 import { findSkyRow, type Sky } from "@/lib/sky/sky";
 import { runInSlices } from "@/lib/slices";
 import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
@@ -29,7 +28,7 @@ interface TargetListProps {
 
 /** Null at first. It is brought up to date after each survey of the sky. */
 function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const favouriteRows = useFavouriteRows(sky.catalog);
   const selectedId = useSelectedId();
   const [targets, setTargets] = useState<SpotTarget[] | null>(null);
@@ -66,7 +65,7 @@ function TargetRow({
 }: {
   target: SpotTarget;
 }): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const dot = <TypeDot type={object.type} />;
   if (gone && !done) return <ListRow title={object.name} facts="Out of reach" leading={dot} />;
 
@@ -79,7 +78,7 @@ function TargetRow({
       facts={done ? "Checked in this pass" : where}
       leading={dot}
       trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}
-      onPress={() => pickObject(services, object.noradId)}
+      onPress={() => skyMode.pick(object.noradId)}
     />
   );
 }

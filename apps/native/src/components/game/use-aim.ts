@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
-import { useInFront } from "@/hooks/use-in-front";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useInFront } from "@/hooks/use-focus";
 import { type AimSample, extendHold, type Hold, measureHold, STALL_S } from "@/lib/game/hold";
 import { haptics } from "@/lib/haptics";
 import type { Course } from "@/lib/sky/course";
-import { pointingStore } from "@/lib/sky/pointing";
 import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
 import { scoreAim } from "@skyglint/astro/pointing/scoring";
 import { SECOND_MS } from "@skyglint/astro/time";
@@ -31,20 +30,20 @@ export function useAim(
   progress: SharedValue<number>,
   onHeld: (hold: Hold) => void,
 ): Aim {
-  const services = useServices();
+  const { clock, pointing } = useApp();
   const inFront = useInFront();
   const [aim, setAim] = useState<Aim>({ sample: null, isHolding: false, isStalled: false });
   const finish = useEffectEvent(onHeld);
 
   useEffect(() => {
     if (!inFront) return undefined;
-    const { clock } = services;
+
     let hold: Hold = [];
     let filled = 0;
     let sample: AimSample | null = null;
     let readAtMs = clock.nowMs();
 
-    const stopReading = pointingStore(services).subscribe(({ axes, timestampS }) => {
+    const stopReading = pointing.subscribe(({ axes, timestampS }) => {
       if (!axes || filled === 1) return;
       readAtMs = clock.nowMs();
       const point = toSkyPoint(axes.forward);
@@ -70,7 +69,7 @@ export function useAim(
       stopReadout();
       progress.set(0);
     };
-  }, [course, inFront, progress, services]);
+  }, [clock, course, inFront, pointing, progress]);
 
   return aim;
 }

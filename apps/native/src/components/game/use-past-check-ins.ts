@@ -1,15 +1,15 @@
 import { uniqBy } from "es-toolkit";
 import { useMemo } from "react";
+import { useStore } from "zustand";
 
-import { useAppStore } from "@/hooks/use-app-store";
-import { useOwnCheckIns } from "@/hooks/use-me";
-import { usePendingCheckIns } from "@/hooks/use-pending-check-ins";
-import { checkInQueue, type PastCheckIn, toPastCheckIn } from "@/lib/game/check-ins";
+import { useApp } from "@/hooks/use-app";
+import { useOwnCheckIns, usePendingCheckIns } from "@/hooks/use-game";
+import { type PastCheckIn, toPastCheckIn } from "@/lib/game/check-ins";
 
 /** Every check-in that could belong to today or to a pass still under way, confirmed or not. */
 export function usePastCheckIns(): PastCheckIn[] {
   const pending = usePendingCheckIns();
-  const accepted = useAppStore(checkInQueue, (queue) => queue.accepted);
+  const accepted = useStore(useApp().checkIns, (queue) => queue.accepted);
   const history = useOwnCheckIns().data?.pages[0]?.checkIns;
 
   return useMemo(() => {

@@ -4,8 +4,8 @@ import { type ReactNode, Suspense, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { Platform, View } from "react-native";
 
-import { useInFront } from "@/hooks/use-in-front";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useInFront } from "@/hooks/use-focus";
 
 import { useSceneFrame } from "./use-scene-frame";
 
@@ -37,7 +37,7 @@ function DrawScene(): null {
 
 /** A GL scene that fills its parent and takes no touches. Keep lasting state outside it. */
 export function SceneCanvas({ camera, fallback = null, children }: SceneCanvasProps): ReactNode {
-  const { crashReporter } = useServices();
+  const { crashReporter } = useApp();
   const inFront = useInFront();
   if (!useHoldsContext()) return null;
 

@@ -4,6 +4,7 @@ import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-banner";
@@ -12,9 +13,8 @@ import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useAppStore } from "@/hooks/use-app-store";
+import { useApp } from "@/hooks/use-app";
 import { twMerge } from "@/lib/classes";
-import { swarmStore } from "@/lib/globe/swarm-store";
 
 import { useNothingShown } from "./use-nothing-shown";
 
@@ -23,7 +23,7 @@ const PILL =
 
 function NothingShownBanner(): ReactNode {
   const { title, action } = useNothingShown();
-  const isEmpty = useAppStore(swarmStore, ({ settled }) => settled?.shownCount === 0);
+  const isEmpty = useStore(useApp().globe, ({ settled }) => settled?.shownCount === 0);
   return (
     isEmpty && <Banner icon={IconFilterOff} message={title} action={action} className="mx-4" />
   );

@@ -4,13 +4,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { ObjectSheet } from "@/components/catalog/object-sheet";
-import { useBottomInset } from "@/hooks/use-bottom-inset";
-import { useCatalog, useCatalogObject } from "@/hooks/use-catalog";
-import { useSelectedId } from "@/hooks/use-selection";
-import { useServices } from "@/hooks/use-services";
-import { useRunningSwarm } from "@/hooks/use-swarm";
+import { useApp } from "@/hooks/use-app";
+import { useCatalog, useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
+import { useRunningSwarm } from "@/hooks/use-globe";
+import { useBottomInset } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
-import { selectObject } from "@/lib/selection";
 
 import { GlobeFooter } from "./globe-footer";
 import { GlobeHeader } from "./globe-header";
@@ -35,11 +33,11 @@ function ClearArea({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Globe({ catalog }: { catalog: Catalog }): ReactNode {
-  const services = useServices();
+  const { selection } = useApp();
   const selectedId = useSelectedId();
   const isSheetOpen = useCatalogObject(selectedId) !== undefined;
   const { camera, recentre } = useGlobeCamera(isSheetOpen);
-  const deselect = useCallback(() => selectObject(services, null), [services]);
+  const deselect = useCallback(() => selection.setState({ noradId: null }), [selection]);
   useGlobeLinks(catalog, camera);
   useRunningSwarm();
 

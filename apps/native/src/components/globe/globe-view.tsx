@@ -5,7 +5,8 @@ import { type ComposedGesture, Gesture, GestureDetector } from "react-native-ges
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useServices } from "@/hooks/use-services";
+import type { App } from "@/create-app";
+import { useApp } from "@/hooks/use-app";
 import {
   drag,
   type GlobeCamera,
@@ -15,11 +16,8 @@ import {
   setFling,
 } from "@/lib/globe/camera";
 import { pickDot } from "@/lib/globe/pick";
-import { swarmStore } from "@/lib/globe/swarm-store";
 import { haptics } from "@/lib/haptics";
-import { selectObject } from "@/lib/selection";
 import { awaitSlices } from "@/lib/slices";
-import type { Services } from "@/services/services";
 
 import { GlobeScene } from "./scene/globe-scene";
 
@@ -31,16 +29,16 @@ const CANNOT_DRAW = (
   />
 );
 
-async function selectDotAt(services: Services, camera: GlobeCamera, tap: Point): Promise<void> {
-  const { swarm } = swarmStore(services).getState();
+async function selectDotAt(app: App, camera: GlobeCamera, tap: Point): Promise<void> {
+  const { swarm } = app.globe.getState();
   if (!swarm) return;
-  const row = await awaitSlices(pickDot(swarm, camera, tap, services.clock.nowMs()));
+  const row = await awaitSlices(pickDot(swarm, camera, tap, app.clock.nowMs()));
   if (row !== null) haptics.tap();
-  selectObject(services, row === null ? null : swarm.catalog.noradId[row]!);
+  app.selection.setState({ noradId: row === null ? null : swarm.catalog.noradId[row]! });
 }
 
 // These run on the JavaScript thread because the scene is drawn from there.
-function createGestures(services: Services, camera: GlobeCamera): ComposedGesture {
+function createGestures(app: App, camera: GlobeCamera): ComposedGesture {
   const turning = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
@@ -53,13 +51,13 @@ function createGestures(services: Services, camera: GlobeCamera): ComposedGestur
   const tapping = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
-    .onStart(({ x, y }) => void selectDotAt(services, camera, { x, y }));
+    .onStart(({ x, y }) => void selectDotAt(app, camera, { x, y }));
   return Gesture.Race(Gesture.Simultaneous(turning, pinching), tapping);
 }
 
 export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
-  const services = useServices();
-  const gestures = useMemo(() => createGestures(services, camera), [camera, services]);
+  const app = useApp();
+  const gestures = useMemo(() => createGestures(app, camera), [camera, app]);
   return (
     <GestureDetector gesture={gestures}>
       <View

@@ -8,9 +8,8 @@ import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
-import { useCatalog } from "@/hooks/use-catalog";
-import { useFilters } from "@/hooks/use-filters";
-import { useRunningSwarm, useShownRows } from "@/hooks/use-swarm";
+import { useCatalog, useFilters } from "@/hooks/use-catalog";
+import { useRunningSwarm, useShownRows } from "@/hooks/use-globe";
 import { formatFilters } from "@/lib/catalog/filters";
 import { formatCount } from "@/lib/format";
 

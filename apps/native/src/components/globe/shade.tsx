@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useColour } from "@/hooks/use-colours";
+import { useBottomInset } from "@/hooks/use-insets";
 
 const HEADER_DEPTH = 130;
 const FOOTER_DEPTH = 170;

@@ -1,12 +1,10 @@
 import { useCallback, useEffect, useState } from "react";
 import { Dimensions } from "react-native";
 
-import { usePlace } from "@/hooks/use-place";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { usePlace } from "@/hooks/use-places";
 import { createCamera, glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { viewOfHome } from "@/lib/globe/viewpoint";
-import { selectionStore } from "@/lib/selection";
-import { localTimeStore } from "@/lib/time-format";
 
 /** Centres the Earth in what the object sheet leaves of the screen. */
 const LIFT_OVER_SHEET = 0.14;
@@ -17,12 +15,12 @@ export interface CameraControls {
 }
 
 export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
-  const services = useServices();
+  const app = useApp();
   const observer = usePlace()?.observer;
   const findHome = useCallback(() => {
-    const { format } = localTimeStore(services).getState();
-    return viewOfHome(observer, format.utcOffsetMs(services.clock.nowMs()));
-  }, [observer, services]);
+    const { local } = app.timeFormat.getState();
+    return viewOfHome(observer, local.utcOffsetMs(app.clock.nowMs()));
+  }, [observer, app]);
   const [camera] = useState(() => createCamera(findHome(), Dimensions.get("window")));
   const recentre = useCallback(() => glideTo(camera, findHome()), [camera, findHome]);
 
@@ -33,8 +31,8 @@ export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
 
   // A new place turns the Earth to it, unless the user is looking at an object.
   useEffect(() => {
-    if (selectionStore(services).getState().noradId === null) recentre();
-  }, [recentre, services]);
+    if (app.selection.getState().noradId === null) recentre();
+  }, [recentre, app]);
 
   return { camera, recentre };
 }

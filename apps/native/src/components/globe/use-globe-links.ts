@@ -1,12 +1,10 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
 import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
-import { showLaunch } from "@/lib/globe/shown-launch";
 import { viewOfObject } from "@/lib/globe/viewpoint";
-import { selectObject } from "@/lib/selection";
 import { toast } from "@/lib/toast";
 import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
 
@@ -17,26 +15,26 @@ type GlobeParams = { focus?: string; launch?: string; objects?: string };
  * same link works again.
  */
 export function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
-  const services = useServices();
+  const { clock, globe, selection } = useApp();
   const navigation = useNavigation<{ setParams(params: GlobeParams): void }>();
   const { focus, launch, objects } = useLocalSearchParams<GlobeParams>();
 
   function turnTo(row: number | undefined): void {
     const orbit = row === undefined ? null : orbitAt(catalog, row);
-    const position = orbit && groundPositionAt(orbit, services.clock.nowMs());
+    const position = orbit && groundPositionAt(orbit, clock.nowMs());
     if (position) glideTo(camera, viewOfObject(position));
   }
 
   const focusOn = useEffectEvent((noradId: number) => {
     const row = findRow(catalog, noradId);
     if (row === undefined) toast.info("That object is not in orbit");
-    else selectObject(services, noradId);
+    else selection.setState({ noradId });
     turnTo(row);
   });
 
   const narrowTo = useEffectEvent((name: string, noradIds: number[]) => {
-    showLaunch(services, { name, noradIds });
-    selectObject(services, null);
+    globe.showLaunch({ name, noradIds });
+    selection.setState({ noradId: null });
     turnTo(findRows(catalog, noradIds).find((row) => hasOrbit(catalog, row)));
   });
 

@@ -1,10 +1,9 @@
+import { useStore } from "zustand";
+
 import type { Action } from "@/components/ui/button";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useFavourites } from "@/hooks/use-favourites";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
-import { changeFilters } from "@/lib/catalog/filters";
-import { showLaunch, shownLaunchStore } from "@/lib/globe/shown-launch";
+import { useFavourites } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 interface Explanation {
@@ -15,13 +14,13 @@ interface Explanation {
 
 /** Why the Globe and its list would be empty, and the way out. */
 export function useNothingShown(): Explanation {
-  const services = useServices();
-  const launch = useAppStore(shownLaunchStore, (state) => state.launch);
+  const { filters, globe } = useApp();
+  const launch = useStore(globe, (state) => state.launch);
   const { favouritesOnly } = useFilters();
   const hasFavourites = useFavourites().length > 0;
   const action = {
     label: "Show all",
-    onPress: () => (launch ? showLaunch(services, null) : changeFilters(services, NO_FILTERS)),
+    onPress: () => (launch ? globe.showLaunch(null) : filters.change(NO_FILTERS)),
   };
 
   if (launch) {

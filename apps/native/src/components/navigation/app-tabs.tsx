@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Glyph } from "@/components/ui/icon";
 import { useColour } from "@/hooks/use-colours";
-import { useHasMotion } from "@/hooks/use-has-motion";
+import { useHasMotion } from "@/hooks/use-sky";
 import { haptics } from "@/lib/haptics";
 
 const BAR_HEIGHT = 56;

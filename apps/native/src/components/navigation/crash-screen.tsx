@@ -3,10 +3,10 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const { crashReporter } = useServices();
+  const { crashReporter } = useApp();
   useEffect(() => {
     crashReporter.report(error);
   }, [crashReporter, error]);

@@ -2,7 +2,7 @@ import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
 import type { ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { useOpenTab } from "@/hooks/use-open-tab";
+import { useOpenTab } from "@/hooks/use-navigation";
 
 export function NotFoundScreen(): ReactNode {
   const openTab = useOpenTab();

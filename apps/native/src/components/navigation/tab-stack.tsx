@@ -2,8 +2,8 @@ import { type NativeStackNavigationOptions, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
+import { useSetting } from "@/hooks/use-app";
 import { useColour } from "@/hooks/use-colours";
-import { useSetting } from "@/hooks/use-setting";
 import { FONTS } from "@/lib/fonts";
 
 import { useHeaderOptions } from "./use-header-options";

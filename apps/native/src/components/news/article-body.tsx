@@ -3,7 +3,7 @@ import { Text } from "react-native";
 import MarkdownView, { type ASTNode, type RenderRules } from "react-native-markdown-display";
 
 import { useColours } from "@/hooks/use-colours";
-import { useOpenLink } from "@/hooks/use-open-link";
+import { useOpenLink } from "@/hooks/use-navigation";
 import { MAX_FONT_SCALE } from "@/lib/fonts";
 
 import { ArticlePicture } from "./article-picture";

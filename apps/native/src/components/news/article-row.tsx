@@ -2,10 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Picture } from "@/components/ui/picture";
+import { Picture, usePictureUrl } from "@/components/ui/picture";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { usePictureUrl } from "@/hooks/use-picture-url";
 import type { NewsArticle } from "@skyglint/api/news";
 
 import { Byline } from "./byline";

@@ -1,5 +1,6 @@
 import IconExternalLink from "@tabler/icons-react-native/IconExternalLink";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -10,8 +11,9 @@ import { Chip } from "@/components/ui/chip";
 import { QueryView } from "@/components/ui/query-view";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
-import { useArticle } from "@/hooks/use-news";
-import { useOpenLink } from "@/hooks/use-open-link";
+import { useApp } from "@/hooks/use-app";
+import { useOpenLink } from "@/hooks/use-navigation";
+import { articleQuery } from "@/lib/news/queries";
 import type { NewsArticle, NewsArticleDetail } from "@skyglint/api/news";
 
 import { ArticleBody } from "./article-body";
@@ -61,7 +63,7 @@ function Credit({ article: { source, url, fullText } }: { article: NewsArticle }
 }
 
 export function ArticleScreen({ id }: { id: string }): ReactNode {
-  const query = useArticle(id);
+  const query = useQuery(articleQuery(useApp(), id));
   return (
     <QueryView query={query}>
       {(article) => (

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { formatRelative } from "@/lib/format";
 import type { NewsArticle } from "@skyglint/api/news";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";

@@ -4,9 +4,8 @@ import { View } from "react-native";
 
 import { Horizon } from "@/components/drawing/horizon";
 import { Card } from "@/components/ui/card";
-import { Picture } from "@/components/ui/picture";
+import { Picture, usePictureUrl } from "@/components/ui/picture";
 import { Text } from "@/components/ui/text";
-import { usePictureUrl } from "@/hooks/use-picture-url";
 import type { NewsArticle } from "@skyglint/api/news";
 
 import { Byline } from "./byline";

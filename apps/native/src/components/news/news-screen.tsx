@@ -1,10 +1,12 @@
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import IconNews from "@tabler/icons-react-native/IconNews";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
-import { useNews } from "@/hooks/use-news";
+import { useApp } from "@/hooks/use-app";
+import { newsQuery } from "@/lib/news/queries";
 import type { NewsArticle } from "@skyglint/api/news";
 
 import { ArticleRow } from "./article-row";
@@ -18,7 +20,7 @@ function renderArticle({ item, index }: ListRenderItemInfo<NewsArticle>): ReactE
 }
 
 export function NewsScreen(): ReactNode {
-  const query = useNews({ limit: PAGE_SIZE });
+  const query = useInfiniteQuery(newsQuery(useApp().api, { limit: PAGE_SIZE }));
   return (
     <PagedList
       query={query}

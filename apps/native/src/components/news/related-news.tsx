@@ -1,10 +1,12 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { uniqBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
 import { Section } from "@/components/ui/section";
-import { useNews } from "@/hooks/use-news";
+import { useApp } from "@/hooks/use-app";
+import { newsQuery } from "@/lib/news/queries";
 
 import { ArticleRow } from "./article-row";
 
@@ -12,7 +14,7 @@ const ARTICLES_AT_A_TIME = 3;
 
 /** The news of one object or one launch. Most have none, and then there is no section. */
 export function RelatedNews(subject: { noradId: number } | { launchId: string }): ReactNode {
-  const news = useNews({ ...subject, limit: ARTICLES_AT_A_TIME });
+  const news = useInfiniteQuery(newsQuery(useApp().api, { ...subject, limit: ARTICLES_AT_A_TIME }));
   const articles = uniqBy(news.data?.pages.flatMap((page) => page.articles) ?? [], ({ id }) => id);
   if (articles.length === 0) return null;
 

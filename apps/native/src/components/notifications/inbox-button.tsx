@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { useUnreadCount } from "@/hooks/use-inbox";
+import { useUnreadCount } from "@/hooks/use-notifications";
 import { formatNumber } from "@/lib/format";
 
 export function InboxButton(): ReactNode {

@@ -1,5 +1,6 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconBell from "@tabler/icons-react-native/IconBell";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -10,12 +11,12 @@ import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
-import { useInbox, useMarkAsRead } from "@/hooks/use-inbox";
-import { useOpenNotification } from "@/hooks/use-open-notification";
-import { usePushPermission } from "@/hooks/use-push-permission";
-import { useSession } from "@/hooks/use-session";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { useMarkAsRead, useOpenNotification, usePushPermission } from "@/hooks/use-notifications";
 import { describeError } from "@/lib/api-error";
 import { formatNumber } from "@/lib/format";
+import { inboxQuery } from "@/lib/notifications/queries";
 
 import { AlertsSignIn } from "./alerts-sign-in";
 import { NotificationRow } from "./notification-row";
@@ -53,7 +54,7 @@ function InboxHeader({ unread }: { unread: number }): ReactNode {
 }
 
 function InboxList(): ReactNode {
-  const inbox = useInbox();
+  const inbox = useInfiniteQuery(inboxQuery(useApp().api));
   const open = useOpenNotification();
   return (
     <PagedList

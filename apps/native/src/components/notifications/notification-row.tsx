@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { formatRelative } from "@/lib/format";
 import type { Notification } from "@skyglint/api/notifications/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";

@@ -8,8 +8,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
-import { usePushPermission } from "@/hooks/use-push-permission";
-import { useSubscriptions } from "@/hooks/use-subscriptions";
+import { usePushPermission } from "@/hooks/use-notifications";
 import { findChoice, toObjectChanges } from "@/lib/notifications/subscriptions";
 import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications/notifications";
 import { DEFAULT_SUBSCRIPTIONS as TOPICS } from "@skyglint/api/notifications/subscriptions";
@@ -18,6 +17,7 @@ import { AlertsSignIn } from "./alerts-sign-in";
 import { KIND_ICONS } from "./kind-icons";
 import { ObjectChoices } from "./object-choices";
 import { PermissionBanner } from "./permission-banner";
+import { useSubscriptions } from "./use-subscriptions";
 
 const SECTIONS = {
   "Your favourites": [

@@ -2,8 +2,8 @@ import IconBellOff from "@tabler/icons-react-native/IconBellOff";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { useApp } from "@/hooks/use-app";
 import type { WatchedPermission } from "@/hooks/use-permission";
-import { useServices } from "@/hooks/use-services";
 
 const NO_PUSHES = "Notifications are off on this phone, so alerts only reach your inbox.";
 
@@ -17,7 +17,7 @@ export function PermissionBanner({
   permission,
   message = NO_PUSHES,
 }: PermissionBannerProps): ReactNode {
-  const { system } = useServices();
+  const { system } = useApp();
   if (permission.state === null || permission.state === "granted") return null;
   return (
     <Banner

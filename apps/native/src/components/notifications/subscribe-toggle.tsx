@@ -6,19 +6,18 @@ import { SIGN_IN } from "@/components/account/players-only";
 import { Banner } from "@/components/ui/banner";
 import { RowGroup } from "@/components/ui/row-group";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useIsFavourite } from "@/hooks/use-favourites";
-import { usePushPermission } from "@/hooks/use-push-permission";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
-import { useSubscriptions } from "@/hooks/use-subscriptions";
+import { useIsFavourite, useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { usePushPermission } from "@/hooks/use-notifications";
 import { isFollowed, toObjectChanges } from "@/lib/notifications/subscriptions";
 import { DEFAULT_SUBSCRIPTIONS } from "@skyglint/api/notifications/subscriptions";
 
 import { PermissionBanner } from "./permission-banner";
+import { useSubscriptions } from "./use-subscriptions";
 
 /** Turns one object's conjunction and decay alerts on or off, whether or not it is a favourite. */
 export function SubscribeToggle({ noradId }: { noradId: number }): ReactNode {
-  const { dialogs } = useServices();
+  const { dialogs } = useApp();
   const signedIn = useSession().status === "signed-in";
   const isFavourite = useIsFavourite(noradId);
   const permission = usePushPermission();

@@ -5,7 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/components/ui/button";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useHasMotion } from "@/hooks/use-has-motion";
+import { useHasMotion } from "@/hooks/use-sky";
 import { twMerge } from "@/lib/classes";
 
 import { BackButtonHandler } from "./back-button-handler";

@@ -6,7 +6,7 @@ import { LocationProblem } from "@/components/places/location-problem";
 import { useLocateDevice } from "@/components/places/use-locate-device";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { usePlace } from "@/hooks/use-place";
+import { usePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
 import type { Place } from "@/lib/places/place";
 

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { usePushPermission } from "@/hooks/use-push-permission";
+import { usePushPermission } from "@/hooks/use-notifications";
 
 import { PermissionStep } from "./permission-step";
 import { ReminderPicture } from "./pictures/reminder-picture";

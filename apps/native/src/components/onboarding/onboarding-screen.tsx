@@ -7,8 +7,7 @@ import { Svg } from "react-native-svg";
 import { Sparkle } from "@/components/drawing/sparkle";
 import { Stars } from "@/components/drawing/stars";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
-import { changeSettings } from "@/lib/settings";
+import { useApp } from "@/hooks/use-app";
 
 import { BackButtonHandler } from "./back-button-handler";
 import { IntroCards } from "./intro-cards";
@@ -44,7 +43,7 @@ function Wordmark(): ReactNode {
 }
 
 export function OnboardingScreen(): ReactNode {
-  const services = useServices();
+  const { settings } = useApp();
   const { top, bottom } = useSafeAreaInsets();
   const [step, setStep] = useState<Step>("cards");
   return (
@@ -55,7 +54,7 @@ export function OnboardingScreen(): ReactNode {
         {step === "cards" && <IntroCards onDone={() => setStep("location")} />}
         {step === "location" && <LocationStep onDone={() => setStep("notifications")} />}
         {step === "notifications" && (
-          <NotificationsStep onDone={() => changeSettings(services, { onboarded: true })} />
+          <NotificationsStep onDone={() => settings.setState({ onboarded: true })} />
         )}
       </Animated.View>
       {step !== "cards" && (

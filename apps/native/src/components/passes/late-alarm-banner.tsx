@@ -3,17 +3,16 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
-import { useServices } from "@/hooks/use-services";
-import { remindersStore } from "@/lib/passes/reminders";
+import { useApp } from "@/hooks/use-app";
 
 /** Android 14 refuses exact alarms by default, and an inexact one can come after the pass is over. */
 export function LateAlarmBanner(): ReactNode {
-  const services = useServices();
+  const { reminders, system } = useApp();
   if (Platform.OS !== "android") return null;
 
   function openSettings(): void {
-    remindersStore(services).setState({ hasOpenedAlarmSettings: true });
-    void services.system.openSettings();
+    reminders.setState({ hasOpenedAlarmSettings: true });
+    void system.openSettings();
   }
 
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Fact } from "@/components/ui/facts";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { formatDegrees, formatDistance } from "@/lib/format";
 import { lookAtSubject, type Subject } from "@/lib/passes/forecast";
 import { formatBearing } from "@/lib/passes/format";

@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { useNow } from "@/hooks/use-now";
-import { useSetting } from "@/hooks/use-setting";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useSetting } from "@/hooks/use-app";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import type { Subject } from "@/lib/passes/forecast";
 import { routeOfPass } from "@/lib/passes/identity";
 import { findNextPass, spanOfPass } from "@skyglint/astro/passes/pass-list";

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { formatCountdown, formatRelative } from "@/lib/format";
 import { formatPassLength } from "@/lib/passes/format";
 import { stageOfPass } from "@/lib/passes/stage";

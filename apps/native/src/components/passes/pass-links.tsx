@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 
 import { RowGroup } from "@/components/ui/row-group";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { useServices } from "@/hooks/use-services";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useApp } from "@/hooks/use-app";
+import { useTimeFormat } from "@/hooks/use-clock";
 import { createCalendarFile } from "@/lib/passes/calendar";
 import type { Forecast } from "@/lib/passes/forecast";
 import { toast } from "@/lib/toast";
@@ -14,7 +14,7 @@ import { toast } from "@/lib/toast";
 import { RemindersRow } from "./reminders-row";
 
 export function PassLinks({ forecast }: { forecast: Forecast }): ReactNode {
-  const { clock, system } = useServices();
+  const { clock, system } = useApp();
   const times = useTimeFormat();
 
   function share(): void {

@@ -12,12 +12,11 @@ import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FormScreen } from "@/components/ui/form-screen";
+import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useForecast } from "@/hooks/use-forecast";
-import { useInFront } from "@/hooks/use-in-front";
-import { usePassTime } from "@/hooks/use-pass-clock";
-import { usePlace } from "@/hooks/use-place";
-import { useServices } from "@/hooks/use-services";
+import { useInFront } from "@/hooks/use-focus";
+import { useForecast, usePassTime } from "@/hooks/use-passes";
+import { usePlace } from "@/hooks/use-places";
 import type { Forecast } from "@/lib/passes/forecast";
 import type { PassKey } from "@/lib/passes/identity";
 import { stageOfPass } from "@/lib/passes/stage";
@@ -33,7 +32,7 @@ import { PolarPlot } from "./polar-plot";
 import { RemindButton } from "./remind-button";
 
 function PassSections({ forecast }: { forecast: Forecast }): ReactNode {
-  const { clock, system } = useServices();
+  const { clock, system } = useApp();
   const stage = stageOfPass(forecast, usePassTime([forecast]));
   const isUp = stage === "up";
   const isWatched = useInFront() && isUp;

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { RowGroup } from "@/components/ui/row-group";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { usePlaceLabel } from "@/hooks/use-place";
+import { usePlaceLabel } from "@/hooks/use-places";
 
 import { PassSettings } from "./pass-settings";
 import { RemindersRow } from "./reminders-row";

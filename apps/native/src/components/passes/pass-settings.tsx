@@ -5,10 +5,8 @@ import { View } from "react-native";
 import { PickerField } from "@/components/ui/picker-field";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { useApp, useSetting } from "@/hooks/use-app";
 import { formatDegrees } from "@/lib/format";
-import { changeSettings } from "@/lib/settings";
 
 const PEAK_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
   label: value === 0 ? "Every pass" : `${formatDegrees(value)} or higher`,
@@ -16,7 +14,7 @@ const PEAK_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
 }));
 
 export function PassSettings(): ReactNode {
-  const services = useServices();
+  const { settings } = useApp();
   return (
     <SettingsSection title="Passes">
       <View className="p-4">
@@ -25,14 +23,14 @@ export function PassSettings(): ReactNode {
           hint="Lower passes are left out. A fist at arm's length is about 10°."
           options={PEAK_OPTIONS}
           value={useSetting("leastPeakElevationDeg")}
-          onChange={(leastPeakElevationDeg) => changeSettings(services, { leastPeakElevationDeg })}
+          onChange={(leastPeakElevationDeg) => settings.setState({ leastPeakElevationDeg })}
         />
       </View>
       <SwitchRow
         icon={IconClock}
         label="Show times in UTC"
         value={useSetting("utcTimes")}
-        onChange={(utcTimes) => changeSettings(services, { utcTimes })}
+        onChange={(utcTimes) => settings.setState({ utcTimes })}
       />
     </SettingsSection>
   );

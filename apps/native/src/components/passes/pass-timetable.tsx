@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { RowGroup } from "@/components/ui/row-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Text } from "@/components/ui/text";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useTimeFormat } from "@/hooks/use-clock";
 import { formatDegrees, UNKNOWN } from "@/lib/format";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
 import { describeLight, describeShadow, formatBearing, needsDates } from "@/lib/passes/format";

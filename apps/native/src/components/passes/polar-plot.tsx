@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, G, Line, Path, Polyline, Svg, Text } from "react-native-svg";
 
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
-import { useNow } from "@/hooks/use-now";
-import { useTimeFormat } from "@/hooks/use-time-format";
 import { FONTS } from "@/lib/fonts";
 import { formatCompassPoint, formatDegrees, formatPoints } from "@/lib/format";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";

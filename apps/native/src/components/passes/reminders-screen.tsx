@@ -2,6 +2,7 @@ import IconAlarm from "@tabler/icons-react-native/IconAlarm";
 import IconBellOff from "@tabler/icons-react-native/IconBellOff";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -9,22 +10,14 @@ import { ListRow } from "@/components/ui/list-row";
 import { PickerField } from "@/components/ui/picker-field";
 import { RowGroup } from "@/components/ui/row-group";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useForecast } from "@/hooks/use-forecast";
-import { useNow } from "@/hooks/use-now";
-import { usePlace } from "@/hooks/use-place";
-import { usePushPermission } from "@/hooks/use-push-permission";
-import { useServices } from "@/hooks/use-services";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useApp } from "@/hooks/use-app";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
+import { usePushPermission } from "@/hooks/use-notifications";
+import { useForecast } from "@/hooks/use-passes";
+import { usePlace } from "@/hooks/use-places";
 import { formatCount } from "@/lib/format";
 import { formatPassId, routeOfPass } from "@/lib/passes/identity";
-import {
-  cancelReminder,
-  changeReminderLead,
-  refreshReminders,
-  type Reminder,
-  remindersStore,
-} from "@/lib/passes/reminders";
+import type { Reminder } from "@/lib/passes/reminders";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
@@ -38,7 +31,7 @@ const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
 }));
 
 function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
-  const services = useServices();
+  const { reminders } = useApp();
   const forecast = useForecast(reminder);
   const hasPlace = usePlace() !== null;
   const timeMs = forecast ? spanOfPass(forecast).fromMs : reminder.peakMs;
@@ -54,7 +47,7 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
           icon={IconBellOff}
           label={`Cancel the reminder for ${reminder.name}, ${when}`}
           colour="muted"
-          onPress={() => cancelReminder(services, reminder)}
+          onPress={() => reminders.remove(reminder)}
         />
       }
     />
@@ -62,15 +55,15 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
 }
 
 export function RemindersScreen(): ReactNode {
-  const services = useServices();
-  const reminders = useAppStore(remindersStore, (state) => state.reminders);
-  const leadMs = useAppStore(remindersStore, (state) => state.leadMs);
+  const app = useApp();
+  const reminders = useStore(app.reminders, (state) => state.reminders);
+  const leadMs = useStore(app.reminders, (state) => state.leadMs);
   const permission = usePushPermission();
 
   // Clears away what is over, and schedules the rest if notifications have just been allowed.
   useEffect(() => {
-    if (permission.state) void refreshReminders(services);
-  }, [permission.state, services]);
+    if (permission.state) void app.reminders.refresh();
+  }, [permission.state, app]);
 
   return (
     <ScrollScreen>
@@ -96,7 +89,7 @@ export function RemindersScreen(): ReactNode {
         label="When to remind"
         options={LEAD_OPTIONS}
         value={leadMs}
-        onChange={(chosenMs) => changeReminderLead(services, chosenMs)}
+        onChange={(chosenMs) => app.reminders.setLead(chosenMs)}
       />
       <LateAlarmBanner />
     </ScrollScreen>

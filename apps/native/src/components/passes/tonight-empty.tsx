@@ -2,16 +2,15 @@ import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconStar from "@tabler/icons-react-native/IconStar";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useFavourites } from "@/hooks/use-favourites";
-import { useServices } from "@/hooks/use-services";
-import { tonightViewStore } from "@/lib/passes/tonight";
+import { useFavourites } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 
 export function TonightEmpty(): ReactNode {
-  const view = tonightViewStore(useServices());
-  const { kind, brightOnly } = useAppStore(tonightViewStore, (state) => state);
+  const view = useApp().tonightView;
+  const { kind, brightOnly } = useStore(view);
   const hasFavourites = useFavourites().length > 0;
 
   if (kind === "favourites" && !hasFavourites) {

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Chip } from "@/components/ui/chip";
 import { Hairline } from "@/components/ui/hairline";
@@ -8,16 +9,15 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useAppStore } from "@/hooks/use-app-store";
-import { usePassQuery, usePassTime } from "@/hooks/use-pass-clock";
-import { useScrollProps } from "@/hooks/use-scroll-props";
-import { useServices } from "@/hooks/use-services";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useApp } from "@/hooks/use-app";
+import { useTimeFormat } from "@/hooks/use-clock";
+import { useScrollProps } from "@/hooks/use-insets";
+import { usePassQuery, usePassTime } from "@/hooks/use-passes";
 import { groupByDay } from "@/lib/passes/days";
 import { findBrightest, type Forecast, isBright } from "@/lib/passes/forecast";
 import { formatPassId } from "@/lib/passes/identity";
 import { dropEnded, stageOfPass } from "@/lib/passes/stage";
-import { type TonightKind, tonightViewStore } from "@/lib/passes/tonight";
+import type { TonightKind } from "@/lib/passes/tonight";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { DAY_MS } from "@skyglint/astro/time";
 
@@ -34,8 +34,8 @@ const INTRODUCTIONS: Record<TonightKind, string> = {
 type Line = string | Forecast;
 
 function Introduction(): ReactNode {
-  const view = tonightViewStore(useServices());
-  const { kind, brightOnly } = useAppStore(tonightViewStore, (state) => state);
+  const view = useApp().tonightView;
+  const { kind, brightOnly } = useStore(view);
   return (
     <View className="flex-row items-center gap-3">
       <Text variant="muted" className="flex-1">
@@ -70,7 +70,7 @@ export function TonightList(setting: TonightSetting): ReactNode {
   const found = useTonight(setting, usePassQuery(DAY_MS));
   const nowMs = usePassTime(found ?? []);
   const bright = useMemo(() => found?.filter(isBright) ?? [], [found]);
-  const brightOnly = useAppStore(tonightViewStore, (state) => state.brightOnly);
+  const brightOnly = useStore(useApp().tonightView, (state) => state.brightOnly);
   const isForWatching = setting.kind === "visible";
   const listed = isForWatching && brightOnly ? bright : (found ?? []);
   const days = groupByDay(dropEnded(listed, nowMs), times, nowMs);

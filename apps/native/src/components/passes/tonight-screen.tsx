@@ -1,16 +1,15 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { StalePlaceBanner } from "@/components/places/stale-place-banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useAppStore } from "@/hooks/use-app-store";
+import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { usePlace } from "@/hooks/use-place";
-import { useServices } from "@/hooks/use-services";
-import { tonightViewStore } from "@/lib/passes/tonight";
+import { usePlace } from "@/hooks/use-places";
 
 import { PlaceNeeded } from "./place-needed";
 import { TonightList } from "./tonight-list";
@@ -33,8 +32,8 @@ function renderSettingsButton(): ReactNode {
 function TonightBody(): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
-  const view = tonightViewStore(useServices());
-  const kind = useAppStore(tonightViewStore, (state) => state.kind);
+  const view = useApp().tonightView;
+  const kind = useStore(useApp().tonightView, (state) => state.kind);
 
   if (!catalog) return <CatalogMissing />;
   if (!place) return <PlaceNeeded />;

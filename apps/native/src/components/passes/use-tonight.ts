@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useFavourites } from "@/hooks/use-favourites";
+import { useFavourites } from "@/hooks/use-account";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import type { Catalog } from "@/lib/catalog/catalog";
 import type { Forecast } from "@/lib/passes/forecast";

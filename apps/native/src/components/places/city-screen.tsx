@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
 import { ListRow } from "@/components/ui/list-row";
 import { SearchField } from "@/components/ui/search-field";
-import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useScrollProps } from "@/hooks/use-insets";
 import { loadCities } from "@/lib/places/cities";
 import { type City, searchCities } from "@/lib/places/city-search";
 

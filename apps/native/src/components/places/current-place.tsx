@@ -7,7 +7,7 @@ import { Pin } from "@/components/drawing/pin";
 import { Stars } from "@/components/drawing/stars";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
-import { useStalePlaceAge } from "@/hooks/use-place";
+import { useStalePlaceAge } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
 import type { Place } from "@/lib/places/place";
 import { toLocator } from "@skyglint/astro/geometry/locator";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 
 const MESSAGES = {
   declined: "Location was not allowed. Try again, or choose a place yourself.",
@@ -15,7 +15,7 @@ const MESSAGES = {
 };
 
 export function LocationProblem({ problem }: { problem: keyof typeof MESSAGES }): ReactNode {
-  const { system } = useServices();
+  const { system } = useApp();
   const needsSettings = problem === "blocked" || problem === "approximate";
   useAnnouncement(MESSAGES[problem]);
   return (

@@ -11,7 +11,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { TextButton } from "@/components/ui/text-button";
-import { usePlace, useStalePlaceAge } from "@/hooks/use-place";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
 import { haptics } from "@/lib/haptics";
 import type { Place } from "@/lib/places/place";
 

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { useStalePlaceAge } from "@/hooks/use-place";
+import { useStalePlaceAge } from "@/hooks/use-places";
 
 /** Shows nothing unless the place is a stale fix. */
 export function StalePlaceBanner({ className }: { className?: string }): ReactNode {

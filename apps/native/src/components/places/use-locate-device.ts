@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 
+import { useApp } from "@/hooks/use-app";
 import { usePermission } from "@/hooks/use-permission";
-import { useServices } from "@/hooks/use-services";
-import { followDevice, type FollowOutcome } from "@/lib/places/place";
+import type { FollowOutcome } from "@/lib/places/place";
 
 interface DeviceLocating {
   locate(): void;
@@ -12,13 +12,13 @@ interface DeviceLocating {
 }
 
 export function useLocateDevice(onLocated: () => void): DeviceLocating {
-  const services = useServices();
-  const isGranted = usePermission(services.location.permission).state === "granted";
+  const { location, places } = useApp();
+  const isGranted = usePermission(location.permission).state === "granted";
   const {
     mutate,
     isPending: busy,
     data: outcome,
-  } = useMutation({ mutationFn: () => followDevice(services) });
+  } = useMutation({ mutationFn: () => places.followDevice() });
 
   function locate(): void {
     mutate(undefined, { onSuccess: (result) => result === "located" && onLocated() });

@@ -11,29 +11,28 @@ import { SIGN_IN } from "@/components/account/players-only";
 import { Banner } from "@/components/ui/banner";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
-import { useMe } from "@/hooks/use-me";
-import { useServices } from "@/hooks/use-services";
+import { useMe } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 import { confirmDeletion, confirmSignOut, deleteAccount } from "@/lib/account/actions";
-import { signOut } from "@/lib/account/session";
 import { describeError, isRefusal } from "@/lib/api-error";
 import { toast } from "@/lib/toast";
 
 export function AccountSection(): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const me = useMe().data;
   const deletion = useMutation({
-    mutationFn: () => deleteAccount(services),
+    mutationFn: () => deleteAccount(app),
     onSuccess: () => toast.success("Account deleted"),
   });
 
   async function askToSignOut(): Promise<void> {
-    if (deletion.isPending || !(await confirmSignOut(services))) return;
-    await signOut(services);
+    if (deletion.isPending || !(await confirmSignOut(app))) return;
+    await app.session.signOut();
     toast.info("Signed out");
   }
 
   async function askToDelete(): Promise<void> {
-    if (!deletion.isPending && (await confirmDeletion(services))) deletion.mutate();
+    if (!deletion.isPending && (await confirmDeletion(app))) deletion.mutate();
   }
 
   function signInAgain(): void {

@@ -7,17 +7,17 @@ import type { ReactNode } from "react";
 import { ObjectRow } from "@/components/catalog/object-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/hairline";
+import { useFavourites } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 import { useCatalogObject } from "@/hooks/use-catalog";
-import { useFavourites } from "@/hooks/use-favourites";
-import { useScrollProps } from "@/hooks/use-scroll-props";
-import { useServices } from "@/hooks/use-services";
+import { useScrollProps } from "@/hooks/use-insets";
 import { objectQuery } from "@/lib/catalog/queries";
 
 import { SyncNotices } from "./sync-notices";
 import { useSyncOnOpen } from "./use-sync-on-open";
 
 function FavouriteRow({ noradId }: { noradId: number }): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   const inOrbit = useCatalogObject(noradId);
   // The phone's catalog holds only what is in orbit, so the server must name the rest.
   const { data } = useQuery({ ...objectQuery(api, noradId), enabled: !inOrbit });

@@ -6,9 +6,9 @@ import type { ReactNode } from "react";
 
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
+import { useMe } from "@/hooks/use-account";
 import { useOrbitLists } from "@/hooks/use-friends";
-import { useHasMotion } from "@/hooks/use-has-motion";
-import { useMe } from "@/hooks/use-me";
+import { useHasMotion } from "@/hooks/use-sky";
 import { formatCount } from "@/lib/format";
 
 export function GameSection(): ReactNode {

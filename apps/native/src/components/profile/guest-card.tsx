@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { SIGN_IN } from "@/components/account/players-only";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useHasMotion } from "@/hooks/use-has-motion";
+import { useHasMotion } from "@/hooks/use-sky";
 
 const TO_PLAY = {
   icon: IconFocus2,

@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Figure } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
-import { useMe } from "@/hooks/use-me";
-import { usePlayAction } from "@/hooks/use-play-action";
+import { useMe } from "@/hooks/use-account";
+import { usePlayAction } from "@/hooks/use-game";
 import type { SessionUser } from "@/lib/account/session";
 import { formatCount, formatNumber, UNKNOWN } from "@/lib/format";
 

@@ -7,13 +7,11 @@ import type { ReactNode } from "react";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { usePlace, useStalePlaceAge } from "@/hooks/use-place";
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
-import { changeSettings } from "@/lib/settings";
+import { useApp, useSetting } from "@/hooks/use-app";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
 
 export function PreferencesSection(): ReactNode {
-  const services = useServices();
+  const { settings } = useApp();
   const place = usePlace();
   const staleAge = useStalePlaceAge();
   const isNight = useSetting("nightMode");
@@ -36,7 +34,7 @@ export function PreferencesSection(): ReactNode {
         label="Night mode"
         description="Red light spares your night vision"
         value={isNight}
-        onChange={(nightMode) => changeSettings(services, { nightMode })}
+        onChange={(nightMode) => settings.setState({ nightMode })}
       />
     </SettingsSection>
   );

@@ -6,8 +6,8 @@ import { PresetList } from "@/components/catalog/preset-list";
 import { type Action, Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { useOpenTab } from "@/hooks/use-open-tab";
-import { usePresets } from "@/hooks/use-presets";
+import { usePresets } from "@/hooks/use-account";
+import { useOpenTab } from "@/hooks/use-navigation";
 
 import { SyncNotices } from "./sync-notices";
 import { useSyncOnOpen } from "./use-sync-on-open";

@@ -1,5 +1,4 @@
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
-import { useQueryClient } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -10,9 +9,10 @@ import { PassSettings } from "@/components/passes/pass-settings";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
-import { syncSavedItems } from "@/lib/account/saved-items";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { invalidateFriends } from "@/lib/friends/queries";
+import { invalidateScores } from "@/lib/game/queries";
 
 import { AccountSection } from "./account-section";
 import { GameSection } from "./game-section";
@@ -26,15 +26,15 @@ import { SyncNotices } from "./sync-notices";
 const HEADER = { headerRight: () => <InboxButton /> };
 
 export function ProfileScreen(): ReactNode {
-  const services = useServices();
-  const client = useQueryClient();
+  const { accountSync, queryClient } = useApp();
+
   const { user } = useSession();
 
   function refresh(): Promise<unknown> {
     return Promise.all([
-      client.invalidateQueries({ queryKey: ["me"] }),
-      client.invalidateQueries({ queryKey: ["orbit"] }),
-      syncSavedItems(services),
+      invalidateScores(queryClient),
+      invalidateFriends(queryClient),
+      accountSync.run(),
     ]);
   }
 

@@ -6,8 +6,7 @@ import type { ReactNode } from "react";
 import { RemindersRow } from "@/components/passes/reminders-row";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
-import { useFavourites } from "@/hooks/use-favourites";
-import { usePresets } from "@/hooks/use-presets";
+import { useFavourites, usePresets } from "@/hooks/use-account";
 import { formatNumber } from "@/lib/format";
 
 function summarise(items: unknown[], whenEmpty: string): { value?: string; description?: string } {

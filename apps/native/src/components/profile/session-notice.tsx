@@ -7,8 +7,7 @@ import type { ReactNode } from "react";
 import { SIGN_IN } from "@/components/account/players-only";
 import { Banner } from "@/components/ui/banner";
 import { SavedCopyBanner } from "@/components/ui/query-failure";
-import { useMe } from "@/hooks/use-me";
-import { useSession } from "@/hooks/use-session";
+import { useMe, useSession } from "@/hooks/use-account";
 
 /** The most pressing thing that a player should know about their account, if there is one. */
 export function SessionNotice(): ReactNode {

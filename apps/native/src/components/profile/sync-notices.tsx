@@ -3,22 +3,20 @@ import IconCloudUpload from "@tabler/icons-react-native/IconCloudUpload";
 import { uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
-import { dismissOutboxNotice, outboxStore } from "@/lib/account/outbox";
-import { SAVED_ITEMS_ROUTES } from "@/lib/account/saved-items";
-import { backoffStore } from "@/lib/backoff";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { ACCOUNT_SYNC_ROUTES } from "@/lib/account/sync";
 import { twMerge } from "@/lib/classes";
 
 /** Word of changes to favourites and presets that are held up or were refused. */
 export function SyncNotices({ className }: { className?: string }): ReactNode {
-  const services = useServices();
-  const { changes, notices } = useAppStore(outboxStore, (outbox) => outbox);
-  const hasFailed = useAppStore(backoffStore, (backoffs) =>
-    SAVED_ITEMS_ROUTES.some((route) => backoffs[route]),
+  const { api, outbox } = useApp();
+  const { changes, notices } = useStore(outbox);
+  const hasFailed = useStore(api.backoffs, (backoffs) =>
+    ACCOUNT_SYNC_ROUTES.some((route) => backoffs[route]),
   );
   const expired = useSession().status === "expired";
   const isHeldUp = changes.length > 0 && (expired || hasFailed);
@@ -39,7 +37,7 @@ export function SyncNotices({ className }: { className?: string }): ReactNode {
           icon={IconAlertTriangle}
           tone="warning"
           message={notice}
-          action={{ label: "Dismiss", onPress: () => dismissOutboxNotice(services, notice) }}
+          action={{ label: "Dismiss", onPress: () => outbox.dismissNotice(notice) }}
         />
       ))}
     </View>

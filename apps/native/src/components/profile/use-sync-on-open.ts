@@ -1,12 +1,11 @@
 import { useEffect } from "react";
 
-import { useServices } from "@/hooks/use-services";
-import { useSession } from "@/hooks/use-session";
-import { syncSavedItems } from "@/lib/account/saved-items";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 
 /** Looks for changes from other phones as a screen opens, and gives a player's pull to refresh. */
 export function useSyncOnOpen(): (() => Promise<void>) | undefined {
-  const services = useServices();
-  useEffect(() => void syncSavedItems(services), [services]);
-  return useSession().status === "signed-in" ? () => syncSavedItems(services) : undefined;
+  const { accountSync } = useApp();
+  useEffect(() => void accountSync.run(), [accountSync]);
+  return useSession().status === "signed-in" ? () => accountSync.run() : undefined;
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
+import { useNow } from "@/hooks/use-clock";
 import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
 import { formatDial, formatShift } from "@/lib/radio/format";
 import type { Tuning } from "@/lib/radio/tuning";

@@ -1,13 +1,13 @@
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { PickerField } from "@/components/ui/picker-field";
 import { Section } from "@/components/ui/section";
-import { useServices } from "@/hooks/use-services";
-import { useTransmitters } from "@/hooks/use-transmitters";
+import { useApp } from "@/hooks/use-app";
 import type { Forecast } from "@/lib/passes/forecast";
 import { formatChoice, formatMode } from "@/lib/radio/format";
-import { findSavedRadio, rememberChoice } from "@/lib/radio/transmitters";
+import { transmittersQuery } from "@/lib/radio/transmitters";
 import { isTunable, tuneTo, tuneToMiddle, type Tuning } from "@/lib/radio/tuning";
 import type { Transmitter } from "@skyglint/api/radio";
 import { toLocator } from "@skyglint/astro/geometry/locator";
@@ -18,9 +18,9 @@ import { TransmittersMissing } from "./transmitters-missing";
 
 /** What to tune to during a pass. Shows nothing for an object with no known frequency. */
 export function PassRadio({ forecast }: { forecast: Forecast }): ReactNode {
-  const services = useServices();
-  const { data, isError, refetch } = useTransmitters(forecast.noradId);
-  const [chosenId, setChosenId] = useState(findSavedRadio(services, forecast.noradId)?.chosenId);
+  const { radio } = useApp();
+  const { data, isError, refetch } = useQuery(transmittersQuery(radio, forecast.noradId));
+  const [chosenId, setChosenId] = useState(radio.find(forecast.noradId)?.chosenId);
   const [ownTuning, setOwnTuning] = useState<Tuning | null>(null);
 
   if (!data) return isError && <TransmittersMissing onRetry={refetch} />;
@@ -30,7 +30,7 @@ export function PassRadio({ forecast }: { forecast: Forecast }): ReactNode {
   const tuning = ownTuning ?? tuneToMiddle(transmitter);
 
   function choose(chosen: Transmitter): void {
-    rememberChoice(services, chosen);
+    radio.rememberChoice(chosen);
     setChosenId(chosen.id);
     setOwnTuning(null);
   }

@@ -1,4 +1,5 @@
 import IconAntennaOff from "@tabler/icons-react-native/IconAntennaOff";
+import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
 import { RowGroup } from "@/components/ui/row-group";
@@ -7,7 +8,8 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { TextButton } from "@/components/ui/text-button";
-import { useTransmitters } from "@/hooks/use-transmitters";
+import { useApp } from "@/hooks/use-app";
+import { transmittersQuery } from "@/lib/radio/transmitters";
 import { markInactive } from "@skyglint/api/radio";
 
 import { TransmitterRow } from "./transmitter-row";
@@ -22,7 +24,11 @@ interface RadioSectionProps {
 }
 
 function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
-  const { data: transmitters, isError, refetch } = useTransmitters(noradId);
+  const {
+    data: transmitters,
+    isError,
+    refetch,
+  } = useQuery(transmittersQuery(useApp().radio, noradId));
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
 
   if (!transmitters) {

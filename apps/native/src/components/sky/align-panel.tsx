@@ -1,18 +1,16 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
-import { alignOn, resetAlignment } from "@/lib/sky/align";
-import { enterMode, leaveMode } from "@/lib/sky/mode";
-import { alignmentStore } from "@/lib/sky/pointing";
+import { alignOn } from "@/lib/sky/align";
 import type { Sky } from "@/lib/sky/sky";
 import { nameInSentence } from "@/lib/sky/visible-lights";
 import { toast } from "@/lib/toast";
@@ -31,21 +29,21 @@ function AlignSteps({
   references,
   chosen,
 }: AlignPanelProps & { chosen: NaturalLight }): ReactNode {
-  const services = useServices();
+  const { clock, pointing, skyMode } = useApp();
   const [refusal, setRefusal] = useState<string | null>(null);
   useAnnouncement(refusal);
 
   function choose(light: NaturalLight): void {
     setRefusal(null);
-    enterMode(services, { name: "align", references, chosen: light });
+    skyMode.enter({ name: "align", references, chosen: light });
   }
 
   function align(): void {
-    const reason = alignOn(services, sky, chosen);
+    const reason = alignOn(pointing, sky, chosen, clock.nowMs());
     setRefusal(reason);
     if (reason) return haptics.error();
     toast.success("Compass aligned");
-    leaveMode(services);
+    skyMode.leave();
   }
 
   return (
@@ -76,14 +74,18 @@ function AlignSteps({
 }
 
 export function AlignPanel({ chosen, ...props }: AlignPanelProps): ReactNode {
-  const services = useServices();
-  const isAligned = useAppStore(alignmentStore, ({ offsetDeg }) => offsetDeg !== 0);
+  const { pointing, skyMode } = useApp();
+  const isAligned = useStore(pointing, ({ offsetDeg }) => offsetDeg !== 0);
 
   return (
     <SkyPanel
       title="Align the compass"
-      aside={isAligned && <TextButton label="Reset" onPress={() => resetAlignment(services)} />}
-      onClose={() => leaveMode(services)}
+      aside={
+        isAligned && (
+          <TextButton label="Reset" onPress={() => pointing.setState({ offsetDeg: 0 })} />
+        )
+      }
+      onClose={() => skyMode.leave()}
     >
       {chosen ? (
         <AlignSteps {...props} chosen={chosen} />

@@ -12,10 +12,9 @@ import { type Glyph, Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { type Answer, answerQuestion, type Question } from "@/lib/sky/identify";
-import { leaveMode, pickObject } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
 import { isDark } from "@skyglint/astro/light/visibility";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -54,7 +53,7 @@ interface AnswerRowProps {
 }
 
 function AnswerRow({ answer, title, lead, isBest }: AnswerRowProps): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const { id, kind, name, description } = answer;
   return (
     <ListRow
@@ -62,7 +61,7 @@ function AnswerRow({ answer, title, lead, isBest }: AnswerRowProps): ReactNode {
       facts={description}
       accessibilityLabel={`${lead}: ${name}. ${description}`}
       leading={<Icon icon={ICONS[kind]} colour={isBest ? "glint" : "muted"} />}
-      onPress={typeof id === "number" ? () => pickObject(services, id) : undefined}
+      onPress={typeof id === "number" ? () => skyMode.pick(id) : undefined}
     />
   );
 }
@@ -109,22 +108,22 @@ function Answers({ answers }: { answers: Answer[] }): ReactNode {
 }
 
 export function AnswersPanel({ sky, question }: { sky: Sky; question: Question }): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const { data: report, isFetchedAfterMount } = useAircraftQuery(sky.observer, true);
   const answers = answerQuestion(sky, question, report?.aircraft ?? []);
   const hasNoMatch = answers.length === 0 && isFetchedAfterMount;
   const hasExpired = useNow(AGE_CHECK_INTERVAL_MS) - question.atMs >= MAX_ANSWER_AGE_MS;
 
   useEffect(() => {
-    if (hasExpired) leaveMode(services);
-  }, [hasExpired, services]);
+    if (hasExpired) skyMode.leave();
+  }, [hasExpired, skyMode]);
 
   return (
     <SkyPanel
       title={hasNoMatch ? "No good match" : "That light is probably"}
       mayCoverCrosshair
       aside={!isFetchedAfterMount && <Spinner />}
-      onClose={() => leaveMode(services)}
+      onClose={() => skyMode.leave()}
     >
       <Answers answers={answers} />
       {hasNoMatch && (

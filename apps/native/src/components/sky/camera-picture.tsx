@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 
-import { useInFront } from "@/hooks/use-in-front";
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { useApp, useSetting } from "@/hooks/use-app";
+import { useInFront } from "@/hooks/use-focus";
 import type { CameraViewProps } from "@/services/camera";
 
 function RedFilter(): ReactNode {
@@ -14,7 +13,7 @@ function RedFilter(): ReactNode {
 }
 
 export function CameraPicture({ onFailure }: CameraViewProps): ReactNode {
-  const { camera } = useServices();
+  const { camera } = useApp();
   const nightMode = useSetting("nightMode");
   if (!useInFront()) return null;
   return (

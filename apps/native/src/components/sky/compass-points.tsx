@@ -7,10 +7,10 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { formatCompassPoint } from "@/lib/format";
 import type { SkyFrame } from "@/lib/sky/label-placement";
-import { type Pointing, pointingStore } from "@/lib/sky/pointing";
+import type { Pointing } from "@/lib/sky/pointing";
 import { toDirection } from "@skyglint/astro/geometry/vectors";
 import { isInside, project, type ScreenPoint } from "@skyglint/astro/pointing/projection";
 
@@ -46,7 +46,7 @@ function CompassPoint({ index, points }: CompassPointProps): ReactNode {
 }
 
 export function CompassPoints({ frame }: { frame: SkyFrame }): ReactNode {
-  const pointing = pointingStore(useServices());
+  const { pointing } = useApp();
   const points = useSharedValue<(ScreenPoint | null)[]>([]);
 
   useEffect(() => {

@@ -3,11 +3,10 @@ import { View } from "react-native";
 
 import { Fact } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
-import { useNow } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { formatCompassName, formatDegrees, formatDistance, formatNumber } from "@/lib/format";
 import { aircraftId, findAircraft, nameAircraft } from "@/lib/sky/aircraft";
-import { leaveMode } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
 import { describeLight } from "@/lib/sky/visible-lights";
 import type { Aircraft } from "@skyglint/api/sky";
@@ -82,7 +81,7 @@ interface FactsPanelProps {
 
 /** About what is not in the catalog: an aircraft, the Moon, a planet or a star. */
 export function FactsPanel({ sky, aircraft, markerId }: FactsPanelProps): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const nowMs = useNow();
   const light = sky.survey.getState().lights.find(({ name }) => name === markerId);
   const plane = aircraft.find((candidate) => aircraftId(candidate) === markerId);
@@ -91,7 +90,7 @@ export function FactsPanel({ sky, aircraft, markerId }: FactsPanelProps): ReactN
     : summariseAircraft(sky, plane, nowMs);
 
   return (
-    <SkyPanel title={title} onClose={() => leaveMode(services)}>
+    <SkyPanel title={title} onClose={() => skyMode.leave()}>
       <PanelBody>
         <Text variant="muted">{sentence}</Text>
         {facts.length > 0 && (

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { useHasMotion } from "@/hooks/use-has-motion";
-import { useOpenTab } from "@/hooks/use-open-tab";
+import { useOpenTab } from "@/hooks/use-navigation";
+import { useHasMotion } from "@/hooks/use-sky";
 
 interface FindInSkyButtonProps {
   noradId: number;

@@ -8,18 +8,18 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { useNow } from "@/hooks/use-now";
-import { useServices } from "@/hooks/use-services";
-import { useTimeFormat } from "@/hooks/use-time-format";
+import { useApp } from "@/hooks/use-app";
+import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { haptics } from "@/lib/haptics";
-import { selectObject } from "@/lib/selection";
 import type { Course } from "@/lib/sky/course";
 import { describeCourse } from "@/lib/sky/describe-course";
-import { enterMode, startIdentifying } from "@/lib/sky/mode";
+import { askAbout } from "@/lib/sky/identify";
 import type { Sky } from "@/lib/sky/sky";
+import { catchUpSky } from "@/lib/sky/survey";
+import { awaitSlices } from "@/lib/slices";
 
 function Following({ course }: { course: Course }): ReactNode {
-  const services = useServices();
+  const { selection, skyMode } = useApp();
   const { name, type } = course.object;
   return (
     <Card className="border-line p-0">
@@ -27,13 +27,13 @@ function Following({ course }: { course: Course }): ReactNode {
         title={name}
         facts={describeCourse(course, useTimeFormat(), useNow())}
         leading={<TypeDot type={type} />}
-        onPress={() => enterMode(services, { name: "sheet" })}
+        onPress={() => skyMode.enter({ name: "sheet" })}
         actions={
           <IconButton
             icon={IconX}
             label={`Stop following ${name}`}
             colour="muted"
-            onPress={() => selectObject(services, null)}
+            onPress={() => selection.setState({ noradId: null })}
           />
         }
       />
@@ -42,11 +42,15 @@ function Following({ course }: { course: Course }): ReactNode {
 }
 
 export function LookControls({ sky, course }: { sky: Sky; course: Course | null }): ReactNode {
-  const services = useServices();
+  const { clock, pointing, skyMode } = useApp();
 
-  function identify(): void {
+  async function identify(): Promise<void> {
     haptics.tap();
-    void startIdentifying(services, sky);
+    const { axes } = pointing.getState();
+    if (!axes) return;
+    // A sky that is still filling would lack the answer.
+    await awaitSlices(catchUpSky(sky, clock.nowMs));
+    skyMode.enter({ name: "identify", question: askAbout(sky, axes.forward, clock.nowMs()) });
   }
 
   return (
@@ -57,7 +61,7 @@ export function LookControls({ sky, course }: { sky: Sky; course: Course | null 
           label="SatSpot"
           variant="secondary"
           icon={IconFocus2}
-          onPress={() => enterMode(services, { name: "spot", noradId: null })}
+          onPress={() => skyMode.enter({ name: "spot", noradId: null })}
           className="px-3"
         />
         <Button label="What's that light?" onPress={identify} className="flex-1 px-3" />

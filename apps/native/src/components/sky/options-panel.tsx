@@ -5,33 +5,36 @@ import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconPlane from "@tabler/icons-react-native/IconPlane";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Hairline } from "@/components/ui/hairline";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useFilters } from "@/hooks/use-filters";
-import { usePlace } from "@/hooks/use-place";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
+import { usePlace } from "@/hooks/use-places";
 import { countFilters } from "@/lib/catalog/filters";
 import { formatDegrees } from "@/lib/format";
-import { leaveMode, startAligning } from "@/lib/sky/mode";
-import { changeSkyOptions, skyOptionsStore } from "@/lib/sky/options";
-import { alignmentStore } from "@/lib/sky/pointing";
+import { listReferences } from "@/lib/sky/align";
 import type { Sky } from "@/lib/sky/sky";
 
 import { SkyPanel } from "./sky-panel";
 import { type Backdrop, CAMERA_TROUBLES } from "./use-backdrop";
 
 export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }): ReactNode {
-  const services = useServices();
+  const { clock, pointing, skyMode, skyOptions } = useApp();
   const place = usePlace();
-  const showsAircraft = useAppStore(skyOptionsStore, ({ aircraft }) => aircraft);
-  const offsetDeg = useAppStore(alignmentStore, (alignment) => alignment.offsetDeg);
+  const showsAircraft = useStore(skyOptions, ({ aircraft }) => aircraft);
+  const offsetDeg = useStore(pointing, (alignment) => alignment.offsetDeg);
   const filterCount = countFilters(useFilters());
 
+  function startAligning(): void {
+    const references = listReferences(sky, clock.nowMs());
+    skyMode.enter({ name: "align", references, chosen: references[0] });
+  }
+
   return (
-    <SkyPanel title="Sky options" mayCoverCrosshair onClose={() => leaveMode(services)}>
+    <SkyPanel title="Sky options" mayCoverCrosshair onClose={() => skyMode.leave()}>
       <SwitchRow
         icon={IconCamera}
         label="Camera"
@@ -48,14 +51,14 @@ export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }
         label="Aircraft"
         description="Live, from their transponders."
         value={showsAircraft}
-        onChange={(aircraft) => changeSkyOptions(services, { aircraft })}
+        onChange={(aircraft) => skyOptions.setState({ aircraft })}
       />
       <Hairline />
       <SettingsRow
         icon={IconCompass}
         label="Align the compass"
         value={offsetDeg === 0 ? undefined : formatDegrees(offsetDeg, 1)}
-        onPress={() => startAligning(services, sky)}
+        onPress={startAligning}
       />
       <SettingsRow
         icon={IconFilter}

@@ -7,15 +7,11 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useFilters } from "@/hooks/use-filters";
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { useApp, useSetting } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
+import { useIsPointing } from "@/hooks/use-sky";
 import { countFilters } from "@/lib/catalog/filters";
 import { formatCompassPoint, formatDegrees, UNKNOWN } from "@/lib/format";
-import { changeSettings } from "@/lib/settings";
-import { enterMode } from "@/lib/sky/mode";
-import { pointingStore } from "@/lib/sky/pointing";
 import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
 import type { CameraAxes } from "@skyglint/astro/pointing/pointing";
 
@@ -29,16 +25,16 @@ function formatHeading(axes: CameraAxes | null): string {
 }
 
 function Heading(): ReactNode {
-  const services = useServices();
-  const isPointing = useAppStore(pointingStore, ({ axes }) => axes !== null);
+  const app = useApp();
+  const isPointing = useIsPointing();
   const [heading, setHeading] = useState(UNKNOWN);
 
   useEffect(() => {
     if (!isPointing) return undefined;
-    const read = (): void => setHeading(formatHeading(pointingStore(services).getState().axes));
+    const read = (): void => setHeading(formatHeading(app.pointing.getState().axes));
     read();
-    return services.clock.every(HEADING_INTERVAL_MS, read);
-  }, [isPointing, services]);
+    return app.clock.every(HEADING_INTERVAL_MS, read);
+  }, [isPointing, app]);
 
   return (
     <View className="border-line bg-surface/90 mr-auto min-h-11 min-w-28 shrink justify-center rounded-full border px-3">
@@ -50,7 +46,7 @@ function Heading(): ReactNode {
 }
 
 export function SkyHeader(): ReactNode {
-  const services = useServices();
+  const { settings, skyMode } = useApp();
   const nightMode = useSetting("nightMode");
   const isFiltered = countFilters(useFilters()) > 0;
 
@@ -71,13 +67,13 @@ export function SkyHeader(): ReactNode {
         label="Night mode"
         variant="floating"
         selected={nightMode}
-        onPress={() => changeSettings(services, { nightMode: !nightMode })}
+        onPress={() => settings.setState({ nightMode: !nightMode })}
       />
       <IconButton
         icon={IconAdjustmentsHorizontal}
         label="Sky options"
         variant="floating"
-        onPress={() => enterMode(services, { name: "options" })}
+        onPress={() => skyMode.enter({ name: "options" })}
       />
     </View>
   );

@@ -7,13 +7,12 @@ import { OVER_SCENE } from "@/components/gl/over-scene";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatDegrees } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
 import { hasArrow, measureTag } from "@/lib/sky/label-placement";
 import type { Marker, MarkerKind } from "@/lib/sky/markers";
-import { pickObject } from "@/lib/sky/mode";
 
 import { moveTo } from "./move-to";
 import type { Placements } from "./use-labels";
@@ -73,7 +72,7 @@ interface SkyLabelProps extends Pick<Marker, "id" | "kind" | "name"> {
 }
 
 function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelProps): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const looks = LOOKS[kind];
   const { width, height } = measureTag({ name }, fontScale);
   const position = useAnimatedStyle(() => {
@@ -83,7 +82,7 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
 
   function pick(): void {
     haptics.tap();
-    pickObject(services, id);
+    skyMode.pick(id);
   }
 
   return (

@@ -9,12 +9,12 @@ import { SyncBanner } from "@/components/catalog/sync-banner";
 import { StalePlaceBanner } from "@/components/places/stale-place-banner";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 
 import { type Backdrop, CAMERA_TROUBLES } from "./use-backdrop";
 
 function CameraNotice({ backdrop: { trouble, chooseCamera } }: { backdrop: Backdrop }): ReactNode {
-  const { system } = useServices();
+  const { system } = useApp();
   if (!trouble) return null;
 
   const { message, label } = CAMERA_TROUBLES[trouble];

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useBackButton } from "@/hooks/use-back-button";
+import { useBackButton } from "@/hooks/use-navigation";
 
 /** The height that there is for a panel below the crosshair. */
 export const PanelHeightContext = createContext<number | undefined>(undefined);

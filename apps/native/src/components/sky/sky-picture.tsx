@@ -3,13 +3,12 @@ import { View } from "react-native";
 import { Gesture, GestureDetector, type TapGesture } from "react-native-gesture-handler";
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
-import { useServices } from "@/hooks/use-services";
+import type { App } from "@/create-app";
+import { useApp } from "@/hooks/use-app";
 import { haptics } from "@/lib/haptics";
 import { findTappedId, type Layers } from "@/lib/sky/markers";
-import { isAiming, leaveMode, pickObject, skyModeStore } from "@/lib/sky/mode";
-import { pointingStore } from "@/lib/sky/pointing";
+import { isAiming } from "@/lib/sky/mode";
 import type { Sky } from "@/lib/sky/sky";
-import type { Services } from "@/services/services";
 import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import { type ScreenPoint, unproject, type Viewport } from "@skyglint/astro/pointing/projection";
 
@@ -26,27 +25,27 @@ interface Picture {
 }
 
 /** Picks what is under the finger. A tap that finds nothing closes the sheet, but never ends an aim. */
-function tapSky(services: Services, { sky, layers, viewport }: Picture, point: ScreenPoint): void {
-  const { axes } = pointingStore(services).getState();
-  const { mode } = skyModeStore(services).getState();
+function tapSky(app: App, { sky, layers, viewport }: Picture, point: ScreenPoint): void {
+  const { axes } = app.pointing.getState();
+  const { mode } = app.skyMode.getState();
   if (!axes || isAiming(mode)) return;
 
   const direction = unproject(point, axes, viewport);
   const radiusDeg = (FINGER_RADIUS / viewport.focalLength) * DEG_PER_RAD;
-  const id = findTappedId(sky, layers, { direction, radiusDeg }, services.clock.nowMs());
+  const id = findTappedId(sky, layers, { direction, radiusDeg }, app.clock.nowMs());
   if (id !== undefined) {
     haptics.tap();
-    pickObject(services, id);
+    app.skyMode.pick(id);
   } else if (mode.name !== "spot") {
-    leaveMode(services);
+    app.skyMode.leave();
   }
 }
 
-function createTap(services: Services, picture: Picture): TapGesture {
+function createTap(app: App, picture: Picture): TapGesture {
   return Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
-    .onStart((point) => tapSky(services, picture, point));
+    .onStart((point) => tapSky(app, picture, point));
 }
 
 interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
@@ -56,12 +55,12 @@ interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
 
 /** The camera or the star chart, with a dot for every object. */
 export function SkyPicture({ sky, backdrop, viewport, ...scene }: SkyPictureProps): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const showsStars = backdrop.picture === "star-chart";
   const { aircraft } = scene;
   const tap = useMemo(
-    () => createTap(services, { sky, layers: { aircraft, namesLights: showsStars }, viewport }),
-    [aircraft, services, showsStars, sky, viewport],
+    () => createTap(app, { sky, layers: { aircraft, namesLights: showsStars }, viewport }),
+    [aircraft, app, showsStars, sky, viewport],
   );
 
   return (

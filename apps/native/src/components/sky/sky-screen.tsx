@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useCatalog } from "@/hooks/use-catalog";
-import { usePlace } from "@/hooks/use-place";
+import { useBottomInset } from "@/hooks/use-insets";
+import { usePlace } from "@/hooks/use-places";
 
 import { SkyView } from "./sky-view";
 

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { SpotPanel } from "@/components/game/spot-panel";
-import { useBottomInset } from "@/hooks/use-bottom-inset";
-import { useSelectedId } from "@/hooks/use-selection";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useSelectedId } from "@/hooks/use-catalog";
+import { useBottomInset } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { markCourse } from "@/lib/sky/course";
 import { type Interests, markLight } from "@/lib/sky/markers";
-import { isAiming, leaveMode } from "@/lib/sky/mode";
+import { isAiming } from "@/lib/sky/mode";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { scoringObserver } from "@skyglint/astro/pointing/scoring";
 
@@ -42,7 +42,7 @@ export function SkyView({
   catalog: Catalog;
   observer: Observer;
 }): ReactNode {
-  const services = useServices();
+  const { skyMode } = useApp();
   const margins = { paddingTop: useSafeAreaInsets().top + 8, paddingBottom: useBottomInset() + 12 };
   const { frame, onViewLayout, onGapLayout } = useSkyFrame();
   const panelHeight = (frame.viewport.height - CROSSHAIR_SIZE) / 2 - margins.paddingBottom;
@@ -52,7 +52,7 @@ export function SkyView({
   const { aircraft, failure } = useAircraftLayer(observer);
   const favouriteRows = useFavouriteRows(catalog);
   const holdProgress = useSharedValue(0);
-  const closeSheet = useCallback(() => leaveMode(services), [services]);
+  const closeSheet = useCallback(() => skyMode.leave(), [skyMode]);
 
   const selectedId = useSelectedId();
   const spotter = useMemo(() => scoringObserver(observer), [observer]);
@@ -103,7 +103,7 @@ export function SkyView({
             <SpotPanel
               sky={sky}
               course={course}
-              submission={mode.submission}
+
               holdProgress={holdProgress}
             />
           )}

@@ -2,9 +2,8 @@ import IconSun from "@tabler/icons-react-native/IconSun";
 import { type ReactNode, useEffect, useState } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useServices } from "@/hooks/use-services";
-import { pointingStore } from "@/lib/sky/pointing";
+import { useApp } from "@/hooks/use-app";
+import { useIsPointing } from "@/hooks/use-sky";
 import type { Sky } from "@/lib/sky/sky";
 import { isNearSun, MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
 
@@ -13,18 +12,18 @@ const CHECK_INTERVAL_MS = 250;
 const HYSTERESIS_DEG = 5;
 
 export function SunWarning({ sky }: { sky: Sky }): ReactNode {
-  const services = useServices();
-  const isPointing = useAppStore(pointingStore, ({ axes }) => axes !== null);
+  const app = useApp();
+  const isPointing = useIsPointing();
   const [isNear, setIsNear] = useState(false);
 
   useEffect(() => {
     if (!isPointing) return undefined;
     const withinDeg = MIN_FROM_SUN_DEG + (isNear ? HYSTERESIS_DEG : 0);
-    return services.clock.every(CHECK_INTERVAL_MS, () => {
-      const { axes } = pointingStore(services).getState();
-      setIsNear(axes !== null && isNearSun(sky, axes.forward, withinDeg, services.clock.nowMs()));
+    return app.clock.every(CHECK_INTERVAL_MS, () => {
+      const { axes } = app.pointing.getState();
+      setIsNear(axes !== null && isNearSun(sky, axes.forward, withinDeg, app.clock.nowMs()));
     });
-  }, [isNear, isPointing, services, sky]);
+  }, [isNear, isPointing, app, sky]);
 
   if (!isNear) return null;
   return (

@@ -1,19 +1,16 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useStore } from "zustand";
 
-import { useAppStore } from "@/hooks/use-app-store";
-import { useInFront } from "@/hooks/use-in-front";
-import { usePolling } from "@/hooks/use-polling";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { usePolling } from "@/hooks/use-connection";
+import { useInFront } from "@/hooks/use-focus";
 import { describeError, isUnreachable, unwrap } from "@/lib/api-error";
-import type { Route } from "@/lib/backoff";
 import { toPhoneTime } from "@/lib/sky/aircraft";
-import { skyOptionsStore } from "@/lib/sky/options";
 import type { Aircraft } from "@skyglint/api/sky";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { roundCoordinate } from "@skyglint/astro/pointing/scoring";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-const ROUTES: Route[] = ["/aircraft"];
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export interface AircraftReport {
@@ -33,7 +30,7 @@ export function useAircraftQuery(
   observer: Observer,
   enabled: boolean,
 ): UseQueryResult<AircraftReport> {
-  const { api, clock } = useServices();
+  const { api, clock } = useApp();
   const query = { lat: roundCoordinate(observer.latDeg), lon: roundCoordinate(observer.lonDeg) };
   return useQuery({
     queryKey: ["aircraft", query],
@@ -52,12 +49,12 @@ export function useAircraftQuery(
 }
 
 export function useAircraftLayer(observer: Observer): AircraftReport {
-  const isOn = useAppStore(skyOptionsStore, ({ aircraft }) => aircraft);
+  const isOn = useStore(useApp().skyOptions, ({ aircraft }) => aircraft);
   const isLive = useInFront() && isOn;
   const { data = NO_AIRCRAFT, refetch } = useAircraftQuery(observer, isLive);
 
   usePolling(() => refetch({ cancelRefetch: false }), {
-    routes: ROUTES,
+    route: "/aircraft",
     intervalMs: POLL_INTERVAL_MS,
     enabled: isLive,
   });

@@ -1,9 +1,8 @@
 import { useState } from "react";
+import { useStore } from "zustand";
 
-import { useAppStore } from "@/hooks/use-app-store";
+import { useApp } from "@/hooks/use-app";
 import { usePermission } from "@/hooks/use-permission";
-import { useServices } from "@/hooks/use-services";
-import { changeSkyOptions, skyOptionsStore } from "@/lib/sky/options";
 
 type CameraTrouble = "not-asked" | "denied" | "failed";
 
@@ -25,9 +24,9 @@ export interface Backdrop {
 }
 
 export function useBackdrop(): Backdrop {
-  const services = useServices();
-  const { state, request } = usePermission(services.camera.permission);
-  const wantsCamera = useAppStore(skyOptionsStore, ({ camera }) => camera);
+  const app = useApp();
+  const { state, request } = usePermission(app.camera.permission);
+  const wantsCamera = useStore(app.skyOptions, ({ camera }) => camera);
   const [hasFailed, setHasFailed] = useState(false);
   // After one refusal Android would still ask again, so its answer looks the same as before.
   const [hasAsked, setHasAsked] = useState(false);
@@ -39,7 +38,7 @@ export function useBackdrop(): Backdrop {
   }
 
   async function chooseCamera(wanted: boolean): Promise<void> {
-    changeSkyOptions(services, { camera: wanted });
+    app.skyOptions.setState({ camera: wanted });
     setHasFailed(false);
     if (!wanted) return;
     await request();

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { useInFront } from "@/hooks/use-in-front";
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { useApp, useSetting } from "@/hooks/use-app";
+import { useInFront } from "@/hooks/use-focus";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { type Course, plotCourse } from "@/lib/sky/course";
 import type { Observer } from "@skyglint/astro/geometry/frames";
@@ -14,7 +13,7 @@ export function useCourse(
   noradId: number | null,
   observer: Observer,
 ): Course | null {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const inFront = useInFront();
   const leastPeakDeg = useSetting("leastPeakElevationDeg");
   const [plotted, setPlotted] = useState<{ noradId: number; course: Course | null }>();

@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
-import { useAppStore } from "@/hooks/use-app-store";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
+import { useIsPointing } from "@/hooks/use-sky";
 import { chooseLabels, type Label, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
 import { placeLabel, type Placement, type SkyFrame } from "@/lib/sky/label-placement";
 import type { Interests } from "@/lib/sky/markers";
-import { pointingStore } from "@/lib/sky/pointing";
 import type { Sky } from "@/lib/sky/sky";
 
 /** By marker id. */
@@ -14,8 +13,8 @@ export type Placements = SharedValue<Record<string, Placement | null>>;
 
 /** Chooses the labels twice a second, and at once when there is something new to show. */
 export function useLabels(sky: Sky, interests: Interests, frame: SkyFrame): Label[] {
-  const services = useServices();
-  const isPointing = useAppStore(pointingStore, ({ axes }) => axes !== null);
+  const app = useApp();
+  const isPointing = useIsPointing();
   const [labels, setLabels] = useState<Label[]>([]);
   const latest = useRef(labels);
 
@@ -23,31 +22,31 @@ export function useLabels(sky: Sky, interests: Interests, frame: SkyFrame): Labe
     if (!isPointing) return undefined;
 
     function choose(): void {
-      const { axes } = pointingStore(services).getState();
+      const { axes } = app.pointing.getState();
       if (!axes) return;
-      const view = { axes, frame, nowMs: services.clock.nowMs() };
+      const view = { axes, frame, nowMs: app.clock.nowMs() };
       latest.current = chooseLabels(sky, interests, latest.current, view);
       setLabels(latest.current);
     }
 
     choose();
-    const stops = [services.clock.every(LABEL_INTERVAL_MS, choose), sky.survey.subscribe(choose)];
+    const stops = [app.clock.every(LABEL_INTERVAL_MS, choose), sky.survey.subscribe(choose)];
     return () => stops.forEach((stop) => stop());
-  }, [frame, interests, isPointing, services, sky]);
+  }, [frame, interests, isPointing, app, sky]);
 
   return labels;
 }
 
 /** Moves the labels with each reading of the sensors, and renders nothing to do so. */
 export function usePlacements(labels: Label[], frame: SkyFrame): Placements {
-  const services = useServices();
+  const app = useApp();
   const placements: Placements = useSharedValue({});
 
   useEffect(() => {
     function place(): void {
-      const { axes } = pointingStore(services).getState();
+      const { axes } = app.pointing.getState();
       if (!axes) return;
-      const nowMs = services.clock.nowMs();
+      const nowMs = app.clock.nowMs();
       const entries = labels.map(({ marker }) => {
         const local = marker.locate(nowMs);
         return [marker.id, local && placeLabel(marker, local, axes, frame)];
@@ -56,8 +55,8 @@ export function usePlacements(labels: Label[], frame: SkyFrame): Placements {
     }
 
     place();
-    return pointingStore(services).subscribe(place);
-  }, [frame, labels, placements, services]);
+    return app.pointing.subscribe(place);
+  }, [frame, labels, placements, app]);
 
   return placements;
 }

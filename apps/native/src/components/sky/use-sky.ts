@@ -1,14 +1,12 @@
 import { useEffect, useMemo } from "react";
 
-import { useFavourites } from "@/hooks/use-favourites";
-import { useFilters } from "@/hooks/use-filters";
-import { useInFront } from "@/hooks/use-in-front";
-import { useServices } from "@/hooks/use-services";
+import { useFavourites } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { useFilters } from "@/hooks/use-catalog";
+import { useInFront } from "@/hooks/use-focus";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { createDotStyler } from "@/lib/globe/dot-styles";
-import { swarmStore } from "@/lib/globe/swarm-store";
-import { followMotion } from "@/lib/sky/pointing";
 import { createSky, findSkyRow, restyleSky, type Sky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
 import { runInSlices } from "@/lib/slices";
@@ -38,13 +36,12 @@ export function useFavouriteRows(catalog: Catalog): number[] {
 
 /** Runs the sky and the sensors, and keeps the display on, while the screen is in front. */
 export function useSky(catalog: Catalog, observer: Observer): Sky {
-  const services = useServices();
-  const { clock, system } = services;
+  const { clock, globe, pointing, system } = useApp();
   const inFront = useInFront();
   const onError = useThrowToBoundary();
   const filters = useFilters();
   const favouriteRows = useFavouriteRows(catalog);
-  const globe = swarmStore(services);
+
   const sky = useMemo(
     () => createSky(catalog, observer, () => globe.getState().swarm, clock.nowMs()),
     [catalog, clock, globe, observer],
@@ -62,10 +59,7 @@ export function useSky(catalog: Catalog, observer: Observer): Sky {
     return keepUp(sky, clock, onError);
   }, [clock, favouriteRows, filters, inFront, onError, sky]);
 
-  useEffect(
-    () => (inFront ? followMotion(services, observer) : undefined),
-    [inFront, observer, services],
-  );
+  useEffect(() => (inFront ? pointing.start(observer) : undefined), [inFront, observer, pointing]);
   useEffect(() => (inFront ? system.keepAwake() : undefined), [inFront, system]);
   return sky;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useScrollProps } from "@/hooks/use-insets";
 import { twMerge } from "@/lib/classes";
 
 /** Enough to show a field's error and the button after it. */

@@ -3,7 +3,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
-import { useScrollProps } from "@/hooks/use-scroll-props";
+import { useScrollProps } from "@/hooks/use-insets";
 
 import { Banner } from "./banner";
 import { Hairline } from "./hairline";

@@ -1,10 +1,9 @@
 import Constants from "expo-constants";
 import { Image, type ImageProps } from "expo-image";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { useApp, useSetting } from "@/hooks/use-app";
 import { twMerge } from "@/lib/classes";
 
 const FADE_MS = 300;
@@ -29,7 +28,7 @@ interface PictureProps
 
 /** A picture from the web, red in night mode. It needs a size from `className` or `style`. */
 export function Picture({ url, label, className, style, ...props }: PictureProps): ReactNode {
-  const { api } = useServices();
+  const { api } = useApp();
   const nightMode = useSetting("nightMode");
   // Wikimedia refuses a request that does not say who is asking.
   const userAgent = `Skyglint/${Constants.expoConfig?.version} (${api.baseUrl})`;
@@ -51,4 +50,11 @@ export function Picture({ url, label, className, style, ...props }: PictureProps
       {nightMode && <NightVeil />}
     </View>
   );
+}
+
+/** The address becomes null once its picture fails to load, so that something else can be shown. */
+export function usePictureUrl(url: string | null): { url: string | null; onError(): void } {
+  // A list reuses its rows, so a plain flag would also hide the next picture that a row is given.
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  return { url: url === failedUrl ? null : url, onError: () => setFailedUrl(url) };
 }

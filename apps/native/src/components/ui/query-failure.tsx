@@ -3,8 +3,7 @@ import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { useReachable } from "@/hooks/use-reachable";
-import { useRetryAction } from "@/hooks/use-retry-action";
+import { useReachable, useRetryAction } from "@/hooks/use-connection";
 import { describeError, isRefusal, isUnreachable } from "@/lib/api-error";
 
 import { Banner } from "./banner";

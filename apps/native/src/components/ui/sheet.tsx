@@ -8,9 +8,9 @@ import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useBackButton } from "@/hooks/use-back-button";
-import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useColours } from "@/hooks/use-colours";
+import { useBottomInset } from "@/hooks/use-insets";
+import { useBackButton } from "@/hooks/use-navigation";
 
 import { Pressable } from "./pressable";
 

@@ -9,8 +9,9 @@ import { FullWindowOverlay } from "react-native-screens";
 import { useStore } from "zustand";
 
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useServices } from "@/hooks/use-services";
-import { type Toast, toast, toastStore } from "@/lib/toast";
+import { useApp } from "@/hooks/use-app";
+import { haptics } from "@/lib/haptics";
+import { toast, type Toast, toastStore } from "@/lib/toast";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import { Icon } from "./icon";
@@ -29,9 +30,12 @@ const ICONS = {
 } as const;
 
 function ToastCard({ kind, message, action }: Toast): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
   useEffect(() => clock.every(durationMs, toast.dismiss), [clock, durationMs]);
+  useEffect(() => {
+    if (kind !== "info") haptics[kind]();
+  }, [kind]);
   useAnnouncement(action ? `${message}. ${action.label} is at the top of the screen.` : message);
 
   function runAction(): void {

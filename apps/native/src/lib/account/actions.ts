@@ -1,16 +1,28 @@
+import type { QueryClient } from "@tanstack/react-query";
 import { compact } from "es-toolkit";
 
+import type { Api } from "@/lib/api";
 import { unwrap } from "@/lib/api-error";
 import { formatCount } from "@/lib/format";
-import { checkInQueue } from "@/lib/game/check-ins";
-import { queryClientOf } from "@/lib/query-client";
-import type { Services } from "@/services/services";
+import type { CheckInQueue } from "@/lib/game/check-ins";
+import { invalidateLeaderboards } from "@/lib/game/queries";
+import type { Dialogs } from "@/services/dialogs";
 import type { CodeAnswer, Me } from "@skyglint/api/account/account";
 
-import { outboxStore } from "./outbox";
-import { rememberHandle, sessionStore, signIn, signOut } from "./session";
+import type { Outbox } from "./outbox";
+import { getCachedMe, setCachedMe } from "./queries";
+import type { SessionStore } from "./session";
 
-export async function requestCode({ api }: Services, email: string): Promise<void> {
+interface Dependencies {
+  api: Api;
+  queryClient: QueryClient;
+  dialogs: Dialogs;
+  session: SessionStore;
+  outbox: Outbox;
+  checkIns: CheckInQueue;
+}
+
+export async function requestCode(api: Api, email: string): Promise<void> {
   await unwrap(api.POST("/auth/code", { body: { email } }));
 }
 
@@ -18,18 +30,18 @@ export async function requestCode({ api }: Services, email: string): Promise<voi
  * What an expired session holds goes to no other account. It may be the last copy: once an account
  * is deleted elsewhere, even its own address opens another.
  */
-async function mayReplaceSession(services: Services, newcomer: Me): Promise<boolean> {
-  const { user } = sessionStore(services).getState();
+async function mayReplaceSession(app: Dependencies, newcomer: Me): Promise<boolean> {
+  const { user } = app.session.getState();
   if (!user || user.id === newcomer.id) return true;
-  const wasDeleted = queryClientOf(services).getQueryData<Me>(["me"])?.email === newcomer.email;
+  const wasDeleted = getCachedMe(app.queryClient)?.email === newcomer.email;
   const sentences = [
     wasDeleted
       ? `The account ${user.handle} was deleted, so this is a new one.`
       : `You were signed in as ${user.handle}, and this is another account.`,
     "The old account’s favourites and presets will leave this phone.",
-    describeUnsent(services),
+    describeUnsent(app),
   ];
-  return services.dialogs.confirm({
+  return app.dialogs.confirm({
     title: "Switch accounts?",
     message: compact(sentences).join(" "),
     action: "Switch anyway",
@@ -38,26 +50,25 @@ async function mayReplaceSession(services: Services, newcomer: Me): Promise<bool
 }
 
 /** Gives the player who is now signed in, or null if they thought better of it. */
-export async function redeemCode(services: Services, body: CodeAnswer): Promise<Me | null> {
-  const { token, user } = await unwrap(services.api.POST("/auth/verify", { body }));
-  if (!(await mayReplaceSession(services, user))) return null;
-  await signIn(services, { token, user });
-  queryClientOf(services).setQueryData(["me"], user);
+export async function redeemCode(app: Dependencies, body: CodeAnswer): Promise<Me | null> {
+  const { token, user } = await unwrap(app.api.POST("/auth/verify", { body }));
+  if (!(await mayReplaceSession(app, user))) return null;
+  await app.session.signIn({ token, user });
+  setCachedMe(app.queryClient, user);
   return user;
 }
 
-export async function changeHandle(services: Services, handle: string): Promise<void> {
-  const me = await unwrap(services.api.PATCH("/me", { body: { handle } }));
-  rememberHandle(services, me.handle);
-  const client = queryClientOf(services);
-  client.setQueryData(["me"], me);
-  void client.invalidateQueries({ queryKey: ["leaderboards"] });
+export async function changeHandle(app: Dependencies, handle: string): Promise<void> {
+  const me = await unwrap(app.api.PATCH("/me", { body: { handle } }));
+  app.session.setHandle(me.handle);
+  setCachedMe(app.queryClient, me);
+  void invalidateLeaderboards(app.queryClient);
 }
 
 /** What would be lost if the account left this phone now, as a sentence. Null if nothing would. */
-export function describeUnsent(services: Services): string | null {
-  const checkIns = checkInQueue(services).getState().pending.length;
-  const hasChanges = outboxStore(services).getState().changes.length > 0;
+export function describeUnsent(app: Dependencies): string | null {
+  const checkIns = app.checkIns.getState().pending.length;
+  const hasChanges = app.outbox.getState().changes.length > 0;
   const parts = [
     checkIns > 0 && formatCount(checkIns, "check-in"),
     hasChanges && "changes to favourites or presets",
@@ -67,12 +78,11 @@ export function describeUnsent(services: Services): string | null {
     : null;
 }
 
-export function confirmSignOut(services: Services): Promise<boolean> {
-  const unsent = describeUnsent(services);
+export function confirmSignOut(app: Dependencies): Promise<boolean> {
+  const unsent = describeUnsent(app);
   // An expired session may be that of an account which was deleted on another phone.
-  const caveat =
-    sessionStore(services).getState().status === "expired" ? ", unless it was deleted" : "";
-  return services.dialogs.confirm({
+  const caveat = app.session.getState().status === "expired" ? ", unless it was deleted" : "";
+  return app.dialogs.confirm({
     title: "Sign out?",
     message:
       unsent ??
@@ -82,7 +92,7 @@ export function confirmSignOut(services: Services): Promise<boolean> {
   });
 }
 
-export function confirmDeletion({ dialogs }: Services): Promise<boolean> {
+export function confirmDeletion({ dialogs }: Dependencies): Promise<boolean> {
   return dialogs.confirm({
     title: "Delete your account?",
     message:
@@ -92,7 +102,7 @@ export function confirmDeletion({ dialogs }: Services): Promise<boolean> {
   });
 }
 
-export async function deleteAccount(services: Services): Promise<void> {
-  await unwrap(services.api.DELETE("/me"));
-  await signOut(services);
+export async function deleteAccount(app: Dependencies): Promise<void> {
+  await unwrap(app.api.DELETE("/me"));
+  await app.session.signOut();
 }

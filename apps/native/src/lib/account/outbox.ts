@@ -1,13 +1,19 @@
+import { without } from "es-toolkit";
 import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
-import { oncePerApp } from "@/lib/once-per-app";
+import type { Api } from "@/lib/api";
+import { unwrap } from "@/lib/api-error";
+import { formatNumber } from "@/lib/format";
+import { createOfflineQueue } from "@/lib/offline-queue";
 import { createStoredState } from "@/lib/stored-state";
+import { toast } from "@/lib/toast";
 import type { Services } from "@/services/services";
 import { SavedItems } from "@skyglint/api/account/saved-items";
 import { FilterPreset, PresetId } from "@skyglint/api/catalog/filters";
 import { NoradId } from "@skyglint/api/fields";
 
-import { sessionStore } from "./session";
+import type { SessionStore } from "./session";
 
 const Change = z.discriminatedUnion("kind", [
   z.object({ kind: z.enum(["add-favourite", "remove-favourite"]), id: NoradId }),
@@ -15,49 +21,86 @@ const Change = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("delete-preset"), id: PresetId }),
   z.object({ kind: z.literal("merge"), id: z.literal("guest"), items: SavedItems }),
 ]);
-export type Change = z.infer<typeof Change>;
+type Change = z.infer<typeof Change>;
 
-const Outbox = z.object({
+const OutboxState = z.object({
   /** Oldest first. */
   changes: z.array(Change),
   /** Why changes were refused. They stay until the player has read them. */
   notices: z.array(z.string()),
 });
-type Outbox = z.infer<typeof Outbox>;
+type OutboxState = z.infer<typeof OutboxState>;
 
-const EMPTY: Outbox = { changes: [], notices: [] };
+const EMPTY: OutboxState = { changes: [], notices: [] };
 
 /** Changes to favourites and presets that the account has yet to receive. */
-export const outboxStore = oncePerApp((services) =>
-  createStoredState(services, { key: "outbox", schema: Outbox, initial: EMPTY }),
-);
-
-/** It replaces any earlier change to the same item. A guest has no account to send it to. */
-export function queueChange(services: Services, change: Change): void {
-  if (sessionStore(services).getState().status === "guest") return;
-  outboxStore(services).setState(({ changes }) => ({
-    changes: [...changes.filter(({ id }) => id !== change.id), change],
-  }));
+export interface Outbox extends StoreApi<OutboxState> {
+  /** It replaces any earlier change to the same item. A guest has no account to send it to. */
+  add(change: Change): void;
+  /** Rejects if a change has to wait. */
+  flush(): Promise<void>;
+  dismissNotice(notice: string): void;
+  clear(): void;
 }
 
-/** Takes out a change that the server has answered for good. */
-export function settleChange(services: Services, change: Change, notice?: string): void {
-  const store = outboxStore(services);
-  const { changes, notices } = store.getState();
-  // While it was being sent it may have been replaced, or its account may have left.
-  if (!changes.includes(change)) return;
-  store.setState({
-    changes: changes.filter((other) => other !== change),
-    notices: notice ? [...notices, notice] : notices,
+function sendChange(api: Api, change: Change): Promise<{ leftOut: number } | undefined> {
+  switch (change.kind) {
+    case "add-favourite":
+      return unwrap(
+        api.PUT("/me/favourites/{noradId}", { params: { path: { noradId: change.id } } }),
+      );
+    case "remove-favourite":
+      return unwrap(
+        api.DELETE("/me/favourites/{noradId}", { params: { path: { noradId: change.id } } }),
+      );
+    case "save-preset":
+      return unwrap(
+        api.PUT("/me/presets/{id}", { params: { path: { id: change.id } }, body: change.preset }),
+      );
+    case "delete-preset":
+      return unwrap(api.DELETE("/me/presets/{id}", { params: { path: { id: change.id } } }));
+    case "merge":
+      return unwrap(api.POST("/me/merge", { body: change.items }));
+  }
+}
+
+export function createOutbox(
+  services: Services,
+  { api, session }: { api: Api; session: SessionStore },
+): Outbox {
+  const store = createStoredState(services, { key: "outbox", schema: OutboxState, initial: EMPTY });
+
+  function addNotice(notice: string): void {
+    store.setState(({ notices }) => ({ notices: [...notices, notice] }));
+    toast.error("Not saved. See Profile");
+  }
+
+  const queue = createOfflineQueue({
+    read: () => store.getState().changes,
+    write: (changes) => store.setState({ changes }),
+    canSend: session.isSignedIn,
+    send: (change) => sendChange(api, change),
+    onSettled(_change, outcome) {
+      if (outcome.kind === "refused") addNotice(`A change was not saved. ${outcome.message}`);
+      else if (outcome.result?.leftOut) {
+        addNotice(
+          `${formatNumber(outcome.result.leftOut)} of this phone’s favourites and presets could not join your account. Either it is full, or the object has left the catalog.`,
+        );
+      }
+    },
   });
-}
 
-export function dismissOutboxNotice(services: Services, notice: string): void {
-  outboxStore(services).setState(({ notices }) => ({
-    notices: notices.filter((other) => other !== notice),
-  }));
-}
-
-export function clearOutbox(services: Services): void {
-  outboxStore(services).setState(EMPTY);
+  return {
+    ...store,
+    add(change) {
+      if (session.getState().status === "guest") return;
+      store.setState(({ changes }) => ({
+        changes: [...changes.filter(({ id }) => id !== change.id), change],
+      }));
+    },
+    flush: queue.flush,
+    dismissNotice: (notice) =>
+      store.setState(({ notices }) => ({ notices: without(notices, notice) })),
+    clear: () => store.setState(EMPTY),
+  };
 }

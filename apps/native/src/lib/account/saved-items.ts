@@ -1,126 +1,91 @@
-import { isEqual } from "es-toolkit";
+// Favourites and filter presets. Each change is stored on the phone, and queued for the account.
 
-import { isFinalRefusal, reportUnexpected, unwrap } from "@/lib/api-error";
-import type { Route } from "@/lib/backoff";
-import { favouritesStore, replaceFavourites } from "@/lib/catalog/favourites";
-import { presetsStore, replacePresets } from "@/lib/catalog/presets";
-import { formatNumber } from "@/lib/format";
-import { oncePerApp } from "@/lib/once-per-app";
-import type { Api } from "@/services/api";
+import { without } from "es-toolkit";
+import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
+
+import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
-import type { SavedItems } from "@skyglint/api/account/saved-items";
-import { FilterPreset } from "@skyglint/api/catalog/filters";
+import { MAX_FAVOURITES } from "@skyglint/api/account/saved-items";
+import {
+  FilterPreset,
+  type Filters,
+  isPresetNameTaken,
+  MAX_PRESETS,
+  PresetName,
+} from "@skyglint/api/catalog/filters";
+import { NoradId } from "@skyglint/api/fields";
 
-import { type Change, clearOutbox, outboxStore, queueChange, settleChange } from "./outbox";
-import { onAccountLeft, sessionStore } from "./session";
+import type { Outbox } from "./outbox";
 
-export const SAVED_ITEMS_ROUTES: Route[] = [
-  "/me/favourites",
-  "/me/favourites/{noradId}",
-  "/me/presets",
-  "/me/presets/{id}",
-  "/me/merge",
-];
+/** Catalog numbers, oldest first. */
+export interface FavouritesStore extends StoreApi<{ noradIds: number[] }> {
+  hasRoom(): boolean;
+  add(noradId: number): void;
+  remove(noradId: number): void;
+}
 
-const NOTHING: SavedItems = { favourites: [], presets: [] };
+export interface PresetsStore extends StoreApi<{ presets: FilterPreset[] }> {
+  /** Gives the reason if it cannot be saved, and null if it was. */
+  create(typedName: string, filters: Filters): string | null;
+  save(preset: FilterPreset): void;
+  remove(id: string): void;
+}
 
-const runOf = oncePerApp((): { current: Promise<void> | null } => ({ current: null }));
-
-function readItems(services: Services): SavedItems {
+export function createFavouritesStore(services: Services, outbox: Outbox): FavouritesStore {
+  const store = createStoredState(services, {
+    key: "favourites",
+    schema: z.object({ noradIds: z.array(NoradId) }),
+    initial: { noradIds: [] },
+  });
   return {
-    favourites: favouritesStore(services).getState().noradIds,
-    presets: presetsStore(services).getState().presets,
+    ...store,
+    hasRoom: () => store.getState().noradIds.length < MAX_FAVOURITES,
+    add(id) {
+      store.setState(({ noradIds }) => ({ noradIds: [...without(noradIds, id), id] }));
+      outbox.add({ kind: "add-favourite", id });
+    },
+    remove(id) {
+      store.setState(({ noradIds }) => ({ noradIds: without(noradIds, id) }));
+      outbox.add({ kind: "remove-favourite", id });
+    },
   };
 }
 
-function writeItems(services: Services, items: SavedItems): void {
-  // New favourites make the Globe and the Sky go through the catalog again.
-  if (isEqual(items, readItems(services))) return;
-  replaceFavourites(services, items.favourites);
-  replacePresets(services, items.presets);
-}
-
-function request(api: Api, change: Change): Promise<{ leftOut: number } | undefined> {
-  switch (change.kind) {
-    case "add-favourite":
-      return unwrap(
-        api.PUT("/me/favourites/{noradId}", { params: { path: { noradId: change.id } } }),
-      );
-    case "remove-favourite":
-      return unwrap(
-        api.DELETE("/me/favourites/{noradId}", { params: { path: { noradId: change.id } } }),
-      );
-    case "save-preset":
-      return unwrap(
-        api.PUT("/me/presets/{id}", { params: { path: { id: change.id } }, body: change.preset }),
-      );
-    case "delete-preset":
-      return unwrap(api.DELETE("/me/presets/{id}", { params: { path: { id: change.id } } }));
-    case "merge":
-      return unwrap(api.POST("/me/merge", { body: change.items }));
-  }
-}
-
-/** Gives what to tell the player if any of it was refused, and throws if it is worth another try. */
-async function upload(api: Api, change: Change): Promise<string | undefined> {
-  try {
-    const leftOut = (await request(api, change))?.leftOut;
-    if (!leftOut) return undefined;
-    return `${formatNumber(leftOut)} of this phone’s favourites and presets could not join your account. Either it is full, or the object has left the catalog.`;
-  } catch (error) {
-    if (!isFinalRefusal(error)) throw error;
-    return `A change was not saved. ${error.message}`;
-  }
-}
-
-/** Takes the account's lists, and gives false if the phone changed while they were on their way. */
-async function download(services: Services): Promise<boolean> {
-  const session = sessionStore(services).getState();
-  const [{ favourites }, { presets }] = await Promise.all([
-    unwrap(services.api.GET("/me/favourites")),
-    unwrap(services.api.GET("/me/presets")),
-  ]);
-  const isCurrent =
-    sessionStore(services).getState() === session &&
-    outboxStore(services).getState().changes.length === 0;
-  // A newer app may save presets that this build cannot apply. They stay in the account.
-  const readable = presets.filter((preset) => FilterPreset.safeParse(preset).success);
-  if (isCurrent) writeItems(services, { favourites, presets: readable });
-  return isCurrent;
-}
-
-async function exchange(services: Services): Promise<void> {
-  while (sessionStore(services).getState().status === "signed-in") {
-    const [change] = outboxStore(services).getState().changes;
-    if (change) settleChange(services, change, await upload(services.api, change));
-    else if (await download(services)) return;
-  }
-}
-
-/** Sends the outbox in order, then takes what the account holds. It joins a run that is under way. */
-export function syncSavedItems(services: Services): Promise<void> {
-  const run = runOf(services);
-  run.current ??= exchange(services)
-    .catch((error) => reportUnexpected(services.crashReporter, error))
-    .finally(() => (run.current = null));
-  return run.current;
-}
-
-/** A guest's items join the account that signs in, and an account's items leave with it. */
-export function followSession(services: Services): () => void {
-  const stopClearing = onAccountLeft(services, () => {
-    clearOutbox(services);
-    writeItems(services, NOTHING);
+export function createPresetsStore(services: Services, outbox: Outbox): PresetsStore {
+  const store = createStoredState(services, {
+    key: "presets",
+    schema: z.object({ presets: z.array(FilterPreset) }),
+    initial: { presets: [] },
   });
-  const stopMerging = sessionStore(services).subscribe((_, previous) => {
-    const items = readItems(services);
-    if (previous.status === "guest" && !isEqual(items, NOTHING)) {
-      queueChange(services, { kind: "merge", id: "guest", items });
-    }
-    void syncSavedItems(services);
-  });
-  return () => {
-    stopClearing();
-    stopMerging();
+
+  function listOthers(id: string): FilterPreset[] {
+    return store.getState().presets.filter((preset) => preset.id !== id);
+  }
+
+  function save(preset: FilterPreset): void {
+    store.setState({ presets: [...listOthers(preset.id), preset] });
+    outbox.add({ kind: "save-preset", id: preset.id, preset });
+  }
+
+  return {
+    ...store,
+    create(typedName, filters) {
+      const { data: name, error } = PresetName.safeParse(typedName);
+      if (error) return error.issues[0]!.message;
+
+      const { presets } = store.getState();
+      if (isPresetNameTaken(presets, name)) return "You already have a preset with this name.";
+      if (presets.length >= MAX_PRESETS)
+        return `You can keep ${MAX_PRESETS} presets. Delete one first.`;
+
+      save({ ...filters, id: services.system.randomUuid(), name });
+      return null;
+    },
+    save,
+    remove(id) {
+      store.setState({ presets: listOthers(id) });
+      outbox.add({ kind: "delete-preset", id });
+    },
   };
 }

@@ -2,15 +2,15 @@ import type { Middleware } from "openapi-fetch";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
+import type { Api } from "@/lib/api";
 import { reportUnexpected } from "@/lib/api-error";
-import { oncePerApp } from "@/lib/once-per-app";
 import { createStoredState } from "@/lib/stored-state";
 import type { Secrets } from "@/services/secrets";
 import type { Services } from "@/services/services";
 
 const TOKEN_KEY = "session-token";
 /** The token of a session that has ended on this phone, but not yet on the server. */
-const LEFT_TOKEN_KEY = "left-session-token";
+const SIGNED_OUT_TOKEN_KEY = "left-session-token";
 
 const SessionUser = z.object({ id: z.string(), handle: z.string() });
 export type SessionUser = z.infer<typeof SessionUser>;
@@ -51,60 +51,55 @@ function createBearerMiddleware(store: StoreApi<Session>, secrets: Secrets): Mid
   };
 }
 
-export const sessionStore = oncePerApp((services) => {
-  const { api, secrets, crashReporter } = services;
-  const store = createStoredState(services, {
-    key: "session",
-    schema: Session,
-    initial: GUEST,
-  });
+export interface SessionStore extends StoreApi<Session> {
+  /** For the API client. */
+  middleware: Middleware;
+  isSignedIn(): boolean;
+  signIn(session: { token: string; user: SessionUser }): Promise<void>;
+  /** Takes effect at once, offline too. */
+  signOut(): Promise<void>;
+  /** Ends a signed-out session on the server, which until then goes on pushing to this phone. */
+  finishSignOut(): Promise<void>;
+  setHandle(handle: string): void;
+}
+
+export function createSessionStore(services: Services, api: Api): SessionStore {
+  const { secrets, crashReporter } = services;
+  const store = createStoredState(services, { key: "session", schema: Session, initial: GUEST });
   // The iOS keychain outlives the app, so a fresh install can find an old token there.
   if (store.getState().status === "guest") secrets.remove(TOKEN_KEY).catch(crashReporter.report);
-  api.use(createBearerMiddleware(store, secrets));
-  return store;
-});
 
-export async function signIn(
-  services: Services,
-  { token, user }: { token: string; user: SessionUser },
-): Promise<void> {
-  const store = sessionStore(services);
-  await services.secrets.set(TOKEN_KEY, token);
-  store.setState({ status: "signed-in", user: { id: user.id, handle: user.handle } });
-}
-
-/** Ends the left session on the server, which until then goes on pushing to this phone. */
-export async function finishSignOut({ api, secrets, crashReporter }: Services): Promise<void> {
-  try {
-    const token = await secrets.get(LEFT_TOKEN_KEY);
-    if (!token) return;
-    const headers = { Authorization: `Bearer ${token}` };
-    const { response } = await api.POST("/auth/sign-out", { headers });
-    if (response.ok || response.status === 401) await secrets.remove(LEFT_TOKEN_KEY);
-  } catch (error) {
-    reportUnexpected(crashReporter, error);
+  async function finishSignOut(): Promise<void> {
+    try {
+      const token = await secrets.get(SIGNED_OUT_TOKEN_KEY);
+      if (!token) return;
+      const headers = { Authorization: `Bearer ${token}` };
+      const { response } = await api.POST("/auth/sign-out", { headers });
+      if (response.ok || response.status === 401) await secrets.remove(SIGNED_OUT_TOKEN_KEY);
+    } catch (error) {
+      reportUnexpected(crashReporter, error);
+    }
   }
-}
 
-/** Takes effect at once, offline too. */
-export async function signOut(services: Services): Promise<void> {
-  const { secrets } = services;
-  sessionStore(services).setState(GUEST);
-  const token = await secrets.get(TOKEN_KEY);
-  if (token) await secrets.set(LEFT_TOKEN_KEY, token);
-  await secrets.remove(TOKEN_KEY);
-  void finishSignOut(services);
-}
-
-export function rememberHandle(services: Services, handle: string): void {
-  const store = sessionStore(services);
-  const { user } = store.getState();
-  if (user) store.setState({ user: { ...user, handle } });
-}
-
-/** Calls `clear` when an account's data must leave the phone: it signed out, or another signed in. */
-export function onAccountLeft(services: Services, clear: () => void): () => void {
-  return sessionStore(services).subscribe(({ user }, previous) => {
-    if (previous.user && previous.user.id !== user?.id) clear();
-  });
+  return {
+    ...store,
+    middleware: createBearerMiddleware(store, secrets),
+    isSignedIn: () => store.getState().status === "signed-in",
+    async signIn({ token, user }) {
+      await secrets.set(TOKEN_KEY, token);
+      store.setState({ status: "signed-in", user: { id: user.id, handle: user.handle } });
+    },
+    async signOut() {
+      store.setState(GUEST);
+      const token = await secrets.get(TOKEN_KEY);
+      if (token) await secrets.set(SIGNED_OUT_TOKEN_KEY, token);
+      await secrets.remove(TOKEN_KEY);
+      void finishSignOut();
+    },
+    finishSignOut,
+    setHandle(handle) {
+      const { user } = store.getState();
+      if (user) store.setState({ user: { ...user, handle } });
+    },
+  };
 }

@@ -1,6 +1,6 @@
+import type { Api } from "@/lib/api";
 import { ApiError, unwrap } from "@/lib/api-error";
 import { awaitSlices, type SlicedWork } from "@/lib/slices";
-import type { Api } from "@/services/api";
 import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
 
 import { parseCatalogReply, parseElementsReply } from "./replies";

@@ -1,29 +1,29 @@
-import { isEqual, xor } from "es-toolkit";
+import { isEqual } from "es-toolkit";
+import type { StoreApi } from "zustand/vanilla";
 
 import { formatCount, formatNumber } from "@/lib/format";
-import { showLaunch } from "@/lib/globe/shown-launch";
-import { oncePerApp } from "@/lib/once-per-app";
 import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
 import { Filters, NO_FILTERS } from "@skyglint/api/catalog/filters";
-import type { ObjectType } from "@skyglint/api/catalog/objects";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
 import { TYPE_LABELS } from "./describe-object";
 
-export const filtersStore = oncePerApp((services) =>
-  createStoredState(services, { key: "filters", schema: Filters, initial: NO_FILTERS }),
-);
-
-/** A preset will do as the change: its id and name are left out. */
-export function changeFilters(services: Services, change: Partial<Filters>): void {
-  filtersStore(services).setState((filters) => Filters.parse({ ...filters, ...change }));
-  // A launch on the Globe would hide the effect.
-  showLaunch(services, null);
+export interface FiltersStore extends StoreApi<Filters> {
+  /** A preset will do as the change: its id and name are left out. */
+  change(change: Partial<Filters>): void;
 }
 
-export function toggleType(services: Services, type: ObjectType): void {
-  changeFilters(services, { types: xor(filtersStore(services).getState().types, [type]) });
+export function createFiltersStore(services: Services): FiltersStore {
+  const store = createStoredState(services, {
+    key: "filters",
+    schema: Filters,
+    initial: NO_FILTERS,
+  });
+  return {
+    ...store,
+    change: (change) => store.setState((filters) => Filters.parse({ ...filters, ...change })),
+  };
 }
 
 /** How many of the six filters are in use. */

@@ -1,8 +1,8 @@
 import { Box3, type Object3D, Sphere } from "three";
 import { GLTFLoader } from "three/addons/loaders/GLTFLoader.js";
 
+import type { Api } from "@/lib/api";
 import { ApiError, unwrap } from "@/lib/api-error";
-import type { Api } from "@/services/api";
 import type { ModelFile } from "@skyglint/api/catalog/models";
 
 /** Android gives a broken download as half a body. A GLB file's header ends with its length. */

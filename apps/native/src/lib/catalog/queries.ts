@@ -1,7 +1,7 @@
 import type { UseQueryOptions } from "@tanstack/react-query";
 
+import type { Api } from "@/lib/api";
 import { unwrap } from "@/lib/api-error";
-import type { Api } from "@/services/api";
 import type { SpaceObject } from "@skyglint/api/catalog/objects";
 
 import { toKnownType } from "./describe-object";

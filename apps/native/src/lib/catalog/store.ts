@@ -1,8 +1,27 @@
-import { createStore } from "zustand/vanilla";
+import { once } from "es-toolkit";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { oncePerApp } from "../once-per-app";
-import { discardCache, readCache, type SyncMarks } from "./cache";
+import type { Api } from "@/lib/api";
+import { ApiError, reportUnexpected } from "@/lib/api-error";
+import { awaitSlices } from "@/lib/slices";
+import type { Services } from "@/services/services";
+import type { CatalogReply } from "@skyglint/api/catalog/catalog";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+import { buildCatalog } from "./build";
+import {
+  discardCache,
+  isCachedTextIntact,
+  readCache,
+  type SyncedCatalog,
+  type SyncMarks,
+  writeCache,
+} from "./cache";
 import type { Catalog } from "./catalog";
+import { downloadElements, downloadObjects } from "./download";
+
+const SLOW_AFTER_MS = 8 * SECOND_MS;
+const MALFORMED = "The download arrived damaged. Try again in a moment.";
 
 export const SYNC_STEPS = ["objects", "elements", "preparing"] as const;
 export type SyncStep = (typeof SYNC_STEPS)[number];
@@ -18,15 +37,86 @@ export interface CatalogState {
   wasCacheDamaged: boolean;
 }
 
-export const catalogStore = oncePerApp(({ catalogStorage }) => {
+export interface CatalogStore extends StoreApi<CatalogState> {
+  /** Brings the catalog up to date, unless that is under way. A failure leaves the old one in use. */
+  sync(): Promise<void>;
+}
+
+/** The object that the Globe and the Sky both pick out. */
+export type SelectionStore = StoreApi<{ noradId: number | null }>;
+
+export function createSelectionStore(): SelectionStore {
+  return createStore<{ noradId: number | null }>(() => ({ noradId: null }));
+}
+
+function hasChanges({ objects, removedIds }: CatalogReply): boolean {
+  return objects.noradId.length > 0 || removedIds.length > 0;
+}
+
+export function createCatalogStore(
+  { catalogStorage, clock, crashReporter }: Services,
+  api: Api,
+): CatalogStore {
   const cache = readCache(catalogStorage);
   if (cache === "damaged") discardCache(catalogStorage);
-
-  return createStore<CatalogState>(() => ({
+  const store = createStore<CatalogState>(() => ({
     ...(typeof cache === "string" ? { catalog: null, marks: null } : cache),
     step: null,
     isSlow: false,
     failure: null,
     wasCacheDamaged: cache === "damaged",
   }));
-});
+
+  // Too slow to hold up the launch, so it runs in slices before the first sync builds on the text.
+  const verifyCachedText = once(async () => {
+    const { catalog } = store.getState();
+    if (!catalog || (await awaitSlices(isCachedTextIntact(catalogStorage, catalog)))) return;
+    discardCache(catalogStorage);
+    store.setState({ catalog: null, marks: null, wasCacheDamaged: true });
+  });
+
+  async function download(): Promise<SyncedCatalog> {
+    store.setState({ step: "objects" });
+    await verifyCachedText();
+    const { catalog: previous, marks } = store.getState();
+    const reply = await downloadObjects(api, marks?.cursor);
+
+    // An import between the last sync's two requests gave elements for objects that only arrive
+    // now. They were dropped then, so a change of objects asks for the elements afresh.
+    const knownTag = hasChanges(reply) ? null : (marks?.elementsTag ?? null);
+    store.setState({ step: "elements" });
+    const elements = await downloadElements(api, knownTag);
+
+    store.setState({ step: "preparing" });
+    return {
+      catalog: elements
+        ? await awaitSlices(buildCatalog(previous, reply, elements.columns))
+        : previous!,
+      marks: {
+        cursor: reply.cursor,
+        elementsTag: elements ? elements.tag : knownTag,
+        syncedAtMs: clock.nowMs(),
+      },
+    };
+  }
+
+  async function sync(): Promise<void> {
+    if (store.getState().step) return;
+
+    const stopTiming = clock.every(SLOW_AFTER_MS, () => store.setState({ isSlow: true }));
+    try {
+      const synced = await download();
+      // A full phone costs only the cache: the catalog is still good for this run.
+      await awaitSlices(writeCache(catalogStorage, synced)).catch(crashReporter.report);
+      store.setState({ ...synced, failure: null });
+    } catch (error) {
+      reportUnexpected(crashReporter, error);
+      store.setState({ failure: error instanceof ApiError ? error.message : MALFORMED });
+    } finally {
+      stopTiming();
+      store.setState({ step: null, isSlow: false });
+    }
+  }
+
+  return { ...store, sync };
+}

@@ -1,38 +1,39 @@
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+// A detail's query starts from what its row in a list knew, so that it opens at once, and offline.
+// That copy counts as out of date, so the whole detail is still fetched.
+
+import { keepPreviousData, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
 import { pick, sortBy } from "es-toolkit";
 
+import type { FavouritesStore } from "@/lib/account/saved-items";
+import type { Api } from "@/lib/api";
+import { unwrap } from "@/lib/api-error";
 import { type Catalog, findObject } from "@/lib/catalog/catalog";
+import type { CatalogStore } from "@/lib/catalog/store";
+import { BY_OFFSET, type PagedQueryOptions, readCachedPages } from "@/lib/query-client";
 import type { Conjunction } from "@skyglint/api/events/conjunctions";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
-import type { Events } from "@skyglint/api/events/events";
-import type { Launch, LaunchDetail, LaunchObject } from "@skyglint/api/events/launches";
-import type { NewsArticleDetail, NewsPage } from "@skyglint/api/news";
+import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
+import type {
+  Launch,
+  LaunchDetail,
+  LaunchObject,
+  LaunchResults,
+  LaunchSearch,
+} from "@skyglint/api/events/launches";
 
-export const EVENTS_KEY = "events";
-export const LAUNCH_SEARCH_KEY = "launch-search";
-export const NEWS_KEY = "news";
+const EVENTS_KEY = "events";
+const LAUNCH_SEARCH_KEY = "launch-search";
+const NO_RESULTS: LaunchResults = { launches: [], total: 0, nextOffset: null };
 
-interface StartingData<Data> {
-  initialData(): Data | undefined;
-  initialDataUpdatedAt: number;
-}
-
-/**
- * Spread into a detail's query, so that it opens at once, and offline, from what its row knew.
- * That copy counts as out of date, so the whole detail is still fetched.
- */
-export function startFromRow<Data>(find: () => Data | undefined): StartingData<Data> {
-  return { initialData: find, initialDataUpdatedAt: 0 };
-}
-
-function readPages<Page>(client: QueryClient, key: string): Page[] {
-  return client
-    .getQueriesData<InfiniteData<Page>>({ queryKey: [key] })
-    .flatMap(([, list]) => list?.pages ?? []);
+interface Dependencies {
+  api: Api;
+  queryClient: QueryClient;
+  catalog: CatalogStore;
+  favourites: FavouritesStore;
 }
 
 /** A row holds only numbers. The phone's catalog has the names of those that are still in orbit. */
-function nameObjects(catalog: Catalog | null, noradIds: number[]): LaunchObject[] {
+export function nameObjects(catalog: Catalog | null, noradIds: number[]): LaunchObject[] {
   return noradIds.flatMap((noradId) => {
     const object = catalog && findObject(catalog, noradId);
     if (!object) return [];
@@ -40,51 +41,102 @@ function nameObjects(catalog: Catalog | null, noradIds: number[]): LaunchObject[
   });
 }
 
-function findLaunchRow(client: QueryClient, id: string): Launch | undefined {
+export function findListedLaunch(client: QueryClient, id: string): Launch | undefined {
   return [EVENTS_KEY, LAUNCH_SEARCH_KEY]
-    .flatMap((key) => readPages<{ launches: Launch[] }>(client, key))
+    .flatMap((key) => readCachedPages<{ launches: Launch[] }>(client, key))
     .flatMap((page) => page.launches)
     .find((launch) => launch.id === id);
 }
 
-export function findListedLaunch(
-  client: QueryClient,
-  catalog: Catalog | null,
-  id: string,
-): InfiniteData<LaunchDetail, number> | undefined {
-  const launch = findLaunchRow(client, id);
-  if (!launch) return undefined;
-  const objects = sortBy(nameObjects(catalog, launch.objectIds), [
-    ({ type }) => type !== "payload",
-  ]);
-  const unlisted = { provider: null, pad: null, orbit: null, description: null };
-  return { pages: [{ ...launch, ...unlisted, objects, nextOffset: null }], pageParams: [0] };
-}
-
-export function findListedDecay(client: QueryClient, noradId: number): DecayPrediction | undefined {
-  return readPages<Events>(client, EVENTS_KEY)
-    .flatMap((page) => page.decays)
-    .find((decay) => decay.noradId === noradId);
-}
-
-export function findListedConjunction(client: QueryClient, id: string): Conjunction | undefined {
-  return readPages<Events>(client, EVENTS_KEY)
-    .flatMap((page) => page.conjunctions)
-    .find((conjunction) => conjunction.id === id);
-}
-
-export function findListedArticle(
-  client: QueryClient,
-  catalog: Catalog | null,
-  id: string,
-): NewsArticleDetail | undefined {
-  const article = readPages<NewsPage>(client, NEWS_KEY)
-    .flatMap((page) => page.articles)
-    .find((listed) => listed.id === id);
-  if (!article) return undefined;
+/** `when` chooses among launches only. */
+export function eventsQuery(
+  { api, favourites }: Dependencies,
+  kind: EventKind,
+  when: EventsQuery["when"],
+): PagedQueryOptions<Events> {
   return {
-    ...article,
-    objects: nameObjects(catalog, article.noradIds),
-    launches: article.launchIds.flatMap((launchId) => findLaunchRow(client, launchId) ?? []),
+    // Favourites stay out of the key: a change to them while offline would lose the saved list.
+    queryKey: kind === "launches" ? [EVENTS_KEY, kind, when] : [EVENTS_KEY, kind],
+    queryFn({ pageParam: offset, signal }) {
+      const ids = kind === "conjunctions" ? favourites.getState().noradIds.join() : undefined;
+      const query = { kind, when, favourites: ids, offset };
+      return unwrap(api.GET("/events", { params: { query }, signal }));
+    },
+    ...BY_OFFSET,
+  };
+}
+
+export function invalidateConjunctions(client: QueryClient): Promise<void> {
+  return client.invalidateQueries({ queryKey: [EVENTS_KEY, "conjunctions"] });
+}
+
+export function decayQuery(
+  { api, queryClient }: Dependencies,
+  id: number,
+): UseQueryOptions<DecayPrediction> {
+  return {
+    queryKey: ["decay", id],
+    queryFn: ({ signal }) => unwrap(api.GET("/decays/{id}", { params: { path: { id } }, signal })),
+    initialData: () =>
+      readCachedPages<Events>(queryClient, EVENTS_KEY)
+        .flatMap((page) => page.decays)
+        .find((decay) => decay.noradId === id),
+    initialDataUpdatedAt: 0,
+  };
+}
+
+export function conjunctionQuery(
+  { api, queryClient }: Dependencies,
+  id: string,
+): UseQueryOptions<Conjunction> {
+  return {
+    queryKey: ["conjunction", id],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/conjunctions/{id}", { params: { path: { id } }, signal })),
+    initialData: () =>
+      readCachedPages<Events>(queryClient, EVENTS_KEY)
+        .flatMap((page) => page.conjunctions)
+        .find((conjunction) => conjunction.id === id),
+    initialDataUpdatedAt: 0,
+  };
+}
+
+/** Every page repeats the launch, with the next of its objects. */
+export function launchQuery(
+  { api, queryClient, catalog }: Dependencies,
+  id: string,
+): PagedQueryOptions<LaunchDetail> {
+  return {
+    queryKey: ["launch", id],
+    queryFn: ({ pageParam: offset, signal }) =>
+      unwrap(api.GET("/launches/{id}", { params: { path: { id }, query: { offset } }, signal })),
+    initialData() {
+      const launch = findListedLaunch(queryClient, id);
+      if (!launch) return undefined;
+      const named = nameObjects(catalog.getState().catalog, launch.objectIds);
+      const objects = sortBy(named, [({ type }) => type !== "payload"]);
+      const unlisted = { provider: null, pad: null, orbit: null, description: null };
+      return { pages: [{ ...launch, ...unlisted, objects, nextOffset: null }], pageParams: [0] };
+    },
+    initialDataUpdatedAt: 0,
+    ...BY_OFFSET,
+  };
+}
+
+/** `search` is null while the form holds a mistake, and then nothing is found. */
+export function launchSearchQuery(
+  api: Api,
+  search: LaunchSearch | null,
+): PagedQueryOptions<LaunchResults> {
+  return {
+    queryKey: [LAUNCH_SEARCH_KEY, search],
+    queryFn: ({ pageParam: offset, signal }) =>
+      search
+        ? unwrap(api.GET("/launches", { params: { query: { ...search, offset } }, signal }))
+        : NO_RESULTS,
+    placeholderData: keepPreviousData,
+    // Each pause in typing is a search, and none is worth keeping over a restart.
+    meta: { stored: false },
+    ...BY_OFFSET,
   };
 }

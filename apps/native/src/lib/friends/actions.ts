@@ -1,7 +1,6 @@
+import type { Api } from "@/lib/api";
 import { unwrap } from "@/lib/api-error";
-import type { Api } from "@/services/api";
-import type { Question } from "@/services/dialogs";
-import type { Services } from "@/services/services";
+import type { Dialogs, Question } from "@/services/dialogs";
 import type { OrbitLists, Player, Relation } from "@skyglint/api/friends";
 
 export type OrbitAction =
@@ -48,7 +47,7 @@ const WARNINGS: Partial<Record<OrbitAction, Pick<Question, "action" | "message">
 
 /** It asks first if the action would end a friendship. */
 export async function takeOrbitAction(
-  { api, dialogs }: Services,
+  { api, dialogs }: { api: Api; dialogs: Dialogs },
   action: OrbitAction,
   { id, handle }: Player,
 ): Promise<void> {

@@ -1,11 +1,16 @@
 import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { onAccountLeft, sessionStore } from "@/lib/account/session";
-import { oncePerApp } from "@/lib/once-per-app";
+import type { SessionStore } from "@/lib/account/session";
+import type { Api } from "@/lib/api";
+import { reportUnexpected, unwrap } from "@/lib/api-error";
+import { formatCount } from "@/lib/format";
+import { createOfflineQueue, type Outcome } from "@/lib/offline-queue";
 import { createStoredState } from "@/lib/stored-state";
+import { toast } from "@/lib/toast";
 import type { Services } from "@/services/services";
-import { CheckInClaim, type CheckInResult } from "@skyglint/api/game/check-ins";
-import { DAY_MS } from "@skyglint/astro/time";
+import { CheckInClaim, type CheckInResult, MAX_QUEUED_HOURS } from "@skyglint/api/game/check-ins";
+import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 
 const PendingCheckIn = z.object({
   claim: CheckInClaim.omit({ queuedMs: true }),
@@ -18,12 +23,16 @@ export type PendingCheckIn = z.infer<typeof PendingCheckIn>;
 const PastCheckIn = z.object({ id: z.string(), noradId: z.number(), atMs: z.number() });
 export type PastCheckIn = z.infer<typeof PastCheckIn>;
 
-export type CheckInOutcome =
-  | { kind: "accepted"; result: CheckInResult }
-  | { kind: "queued" }
-  | { kind: "refused"; message: string };
+export type CheckInOutcome = Outcome<CheckInResult> | { kind: "queued" };
 
-const Queue = z.object({
+/** The check-in that ended an aim, as its result card shows it. */
+export interface Submission {
+  checkIn: PendingCheckIn;
+  /** Null during the first try. */
+  outcome: CheckInOutcome | null;
+}
+
+const QueueState = z.object({
   userId: z.string().nullable(),
   /** Oldest first. */
   pending: z.array(PendingCheckIn),
@@ -32,57 +41,119 @@ const Queue = z.object({
   /** Why queued check-ins did not count. They stay until the player has read them. */
   notices: z.array(z.object({ id: z.string(), message: z.string() })),
 });
-export type Queue = z.infer<typeof Queue>;
+type QueueState = z.infer<typeof QueueState>;
 
-const EMPTY: Queue = { userId: null, pending: [], accepted: [], notices: [] };
+const EMPTY: QueueState = { userId: null, pending: [], accepted: [], notices: [] };
+const REPEATED: CheckInOutcome = { kind: "refused", message: "Already checked in this pass" };
+const EXPIRED_MESSAGE = `It could not be sent within ${MAX_QUEUED_HOURS} hours.`;
 
-function findUserId(services: Services): string | null {
-  return sessionStore(services).getState().user?.id ?? null;
+export interface CheckInQueue extends StoreApi<QueueState> {
+  /** Kept here until it is closed, so that no remount starts the aim again. */
+  result: StoreApi<{ submission: Submission | null }>;
+  /** Sends a new check-in, unless the phone can tell that it would be refused as a repeat. */
+  submit(checkIn: PendingCheckIn, options: { isRepeat: boolean }): Promise<void>;
+  /** Sends the queue in order until one has to wait. */
+  flush(): Promise<void>;
+  closeResult(): void;
+  dismissNotice(id: string): void;
+  clear(): void;
 }
 
-export const checkInQueue = oncePerApp((services) => {
-  const store = createStoredState(services, {
-    key: "check-in-queue",
-    schema: Queue,
-    initial: EMPTY,
-  });
-  const clear = (): void => store.setState(EMPTY);
-  if (store.getState().userId !== findUserId(services)) clear();
-  onAccountLeft(services, clear);
-  return store;
-});
-
-export function enqueue(services: Services, checkIn: PendingCheckIn): void {
-  const userId = findUserId(services);
-  checkInQueue(services).setState(({ pending }) => ({ userId, pending: [...pending, checkIn] }));
-}
-
-export function dequeue(services: Services, checkIn: PendingCheckIn): void {
-  checkInQueue(services).setState(({ pending }) => ({
-    pending: pending.filter((other) => other !== checkIn),
-  }));
+interface Dependencies {
+  api: Api;
+  session: SessionStore;
+  /** Called when the server has accepted or refused one. */
+  onSettled(): unknown;
 }
 
 export function toPastCheckIn({ claim }: PendingCheckIn): PastCheckIn {
   return { id: claim.id, noradId: claim.noradId, atMs: Date.parse(claim.at) };
 }
 
-export function recordAccepted(services: Services, checkIn: PendingCheckIn): void {
-  const oldestMs = services.clock.nowMs() - DAY_MS;
-  checkInQueue(services).setState(({ accepted }) => ({
-    accepted: [...accepted.filter(({ atMs }) => atMs >= oldestMs), toPastCheckIn(checkIn)],
-  }));
-}
+export function createCheckInQueue(
+  services: Services,
+  { api, session, onSettled }: Dependencies,
+): CheckInQueue {
+  const { clock } = services;
+  const store = createStoredState(services, {
+    key: "check-in-queue",
+    schema: QueueState,
+    initial: EMPTY,
+  });
+  const result = createStore<{ submission: Submission | null }>(() => ({ submission: null }));
+  const readUserId = (): string | null => session.getState().user?.id ?? null;
+  const ageMsOf = ({ claim }: PendingCheckIn): number => clock.nowMs() - Date.parse(claim.at);
+  let onFirstTry: PendingCheckIn | null = null;
+  let latePoints = 0;
 
-export function addNotice(services: Services, checkIn: PendingCheckIn, reason: string): void {
-  const message = `Your check-in with ${checkIn.name} did not count. ${reason}`;
-  checkInQueue(services).setState(({ notices }) => ({
-    notices: [...notices, { id: checkIn.claim.id, message }],
-  }));
-}
+  if (store.getState().userId !== readUserId()) store.setState(EMPTY);
 
-export function dismissNotice(services: Services, id: string): void {
-  checkInQueue(services).setState(({ notices }) => ({
-    notices: notices.filter((notice) => notice.id !== id),
-  }));
+  /** Gives false if the check-in's result has been closed. */
+  function updateResult(checkIn: PendingCheckIn, outcome: CheckInOutcome): boolean {
+    const isOpen = result.getState().submission?.checkIn === checkIn;
+    if (isOpen) result.setState({ submission: { checkIn, outcome } });
+    return isOpen;
+  }
+
+  function recordAccepted(checkIn: PendingCheckIn): void {
+    const oldestMs = clock.nowMs() - DAY_MS;
+    store.setState(({ accepted }) => ({
+      accepted: [...accepted.filter(({ atMs }) => atMs >= oldestMs), toPastCheckIn(checkIn)],
+    }));
+  }
+
+  function addNotice({ claim, name }: PendingCheckIn, reason: string): void {
+    const message = `Your check-in with ${name} did not count. ${reason}`;
+    store.setState(({ notices }) => ({ notices: [...notices, { id: claim.id, message }] }));
+    toast.error("A check-in did not count");
+  }
+
+  const queue = createOfflineQueue({
+    read: () => store.getState().pending,
+    write: (pending) => store.setState({ pending }),
+    canSend: session.isSignedIn,
+    send: (checkIn) =>
+      unwrap(api.POST("/checkins", { body: { ...checkIn.claim, queuedMs: ageMsOf(checkIn) } })),
+    onSettled(checkIn, outcome) {
+      const isOpen = updateResult(checkIn, outcome);
+      const isLate = checkIn !== onFirstTry;
+      if (outcome.kind === "accepted") {
+        recordAccepted(checkIn);
+        if (isLate) latePoints += outcome.result.points;
+      } else if (isLate || !isOpen) {
+        // After a wait, the result may be open with nobody looking.
+        addNotice(checkIn, outcome.message);
+      }
+      onSettled();
+    },
+  });
+
+  async function flush(): Promise<void> {
+    for (const checkIn of store.getState().pending) {
+      if (ageMsOf(checkIn) > MAX_QUEUED_HOURS * HOUR_MS) queue.refuse(checkIn, EXPIRED_MESSAGE);
+    }
+    await queue.flush().catch((error) => reportUnexpected(services.crashReporter, error));
+    if (latePoints > 0) toast.success(`${formatCount(latePoints, "point")} confirmed`);
+    latePoints = 0;
+  }
+
+  return {
+    ...store,
+    result,
+    async submit(checkIn, { isRepeat }) {
+      result.setState({ submission: { checkIn, outcome: isRepeat ? REPEATED : null } });
+      if (isRepeat) return;
+      // Queued first, so that it is not lost if the app is closed before the server answers.
+      store.setState(({ pending }) => ({ userId: readUserId(), pending: [...pending, checkIn] }));
+      onFirstTry = checkIn;
+      await flush();
+      onFirstTry = null;
+      if (store.getState().pending.includes(checkIn)) updateResult(checkIn, { kind: "queued" });
+    },
+    flush,
+    closeResult: () => result.setState({ submission: null }),
+    dismissNotice: (id) =>
+      store.setState(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) })),
+    clear: () => store.setState(EMPTY),
+  };
 }

@@ -2,12 +2,16 @@ import { type Catalog, findRows } from "@/lib/catalog/catalog";
 import { createRowFilter, type RowFilter } from "@/lib/catalog/row-filter";
 import type { Filters } from "@skyglint/api/catalog/filters";
 
-import type { ShownLaunch } from "./shown-launch";
-
 export const HIDDEN = 0;
 
 /** Gives `HIDDEN`, or one more than the index of the object's type, negated for a favourite. */
 export type DotStyler = (row: number, altitudeKm: number) => number;
+
+export interface ShownLaunch {
+  name: string;
+  /** Listed, because what a station releases has the station's designator and not its launch's. */
+  noradIds: number[];
+}
 
 export interface DotChoice {
   filters: Filters;

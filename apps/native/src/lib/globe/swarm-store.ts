@@ -1,17 +1,16 @@
-import { createStore } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import type { FavouritesStore } from "@/lib/account/saved-items";
 import type { Catalog } from "@/lib/catalog/catalog";
-import { favouritesStore } from "@/lib/catalog/favourites";
-import { filtersStore } from "@/lib/catalog/filters";
-import { catalogStore } from "@/lib/catalog/store";
-import { oncePerApp } from "@/lib/once-per-app";
+import type { FiltersStore } from "@/lib/catalog/filters";
+import type { CatalogStore } from "@/lib/catalog/store";
 import { runInSlices, type SlicedWork } from "@/lib/slices";
+import { combineStops, onChangeOf } from "@/lib/tasks";
 import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { createDotStyler, type DotChoice } from "./dot-styles";
-import { shownLaunchStore } from "./shown-launch";
+import { createDotStyler, type DotChoice, type ShownLaunch } from "./dot-styles";
 import { advanceSwarm, createSwarm, type Swarm } from "./swarm";
 
 interface ChosenSwarm extends Swarm {
@@ -26,94 +25,106 @@ interface SwarmState {
   shownCount: number;
   /** Replaced each time that the swarm comes to rest with other dots. Null during the first fill. */
   settled: { swarm: Swarm; revision: number; shownCount: number } | null;
+  launch: ShownLaunch | null;
 }
 
-export const swarmStore = oncePerApp(() =>
-  createStore<SwarmState>(() => ({
+export interface GlobeStore extends StoreApi<SwarmState> {
+  /** Narrows the Globe to the objects of one launch. Null ends that. */
+  showLaunch(launch: ShownLaunch | null): void;
+  /** Keeps the dots in step with the clock, the catalog and the filters, until it is stopped. */
+  start(onError: (error: unknown) => void): () => void;
+}
+
+interface Dependencies {
+  catalog: CatalogStore;
+  filters: FiltersStore;
+  favourites: FavouritesStore;
+}
+
+export function createGlobeStore({ clock }: Services, sources: Dependencies): GlobeStore {
+  const store = createStore<SwarmState>(() => ({
     swarm: null,
     successor: null,
     shownCount: 0,
     settled: null,
-  })),
-);
+    launch: null,
+  }));
 
-function readChoice(services: Services): DotChoice {
-  return {
-    filters: filtersStore(services).getState(),
-    favouriteIds: favouritesStore(services).getState().noradIds,
-    launch: shownLaunchStore(services).getState().launch,
-  };
-}
-
-function startSwarm(services: Services, catalog: Catalog): ChosenSwarm {
-  const choice = readChoice(services);
-  const nowMs = services.clock.nowMs();
-  const styler = createDotStyler(catalog, choice, nowMs);
-  return { ...createSwarm(catalog, choice.favouriteIds, styler, nowMs), choice };
-}
-
-function advance(services: Services, swarm: ChosenSwarm): boolean {
-  const choice = readChoice(services);
-  const nowMs = services.clock.nowMs();
-  if (!shallow(choice, swarm.choice)) {
-    swarm.choice = choice;
-    swarm.styler = createDotStyler(swarm.catalog, choice, nowMs);
-  }
-  return advanceSwarm(swarm, nowMs);
-}
-
-function settle(services: Services, swarm: ChosenSwarm): void {
-  const store = swarmStore(services);
-  const { revision, shownCount } = swarm;
-  const settled = { swarm, revision, shownCount };
-  if (!shallow(settled, store.getState().settled)) store.setState({ swarm, shownCount, settled });
-}
-
-function* catchUp(services: Services, catalog: Catalog): SlicedWork {
-  const store = swarmStore(services);
-  let { swarm, successor } = store.getState();
-  if (!swarm) {
-    swarm = startSwarm(services, catalog);
-    store.setState({ swarm });
-    yield;
-  }
-  while (advance(services, swarm)) {
-    store.setState({ shownCount: swarm.shownCount });
-    yield;
-  }
-  settle(services, swarm);
-  if (swarm.catalog === catalog) return;
-
-  if (successor?.catalog !== catalog) {
-    yield;
-    successor = startSwarm(services, catalog);
-    store.setState({ successor });
-  }
-  do yield;
-  while (advance(services, successor));
-  store.setState({ successor: null });
-  settle(services, successor);
-}
-
-/** Keeps the swarm in step with the clock, the catalog and the filters, until it is stopped. */
-export function runSwarm(services: Services, onError: (error: unknown) => void): () => void {
-  let cancelWork: (() => void) | undefined;
-
-  function wake(): void {
-    const { catalog } = catalogStore(services).getState();
-    cancelWork?.();
-    if (catalog) cancelWork = runInSlices(catchUp(services, catalog), { onError });
+  function readChoice(): DotChoice {
+    return {
+      filters: sources.filters.getState(),
+      favouriteIds: sources.favourites.getState().noradIds,
+      launch: store.getState().launch,
+    };
   }
 
-  const stops = [
-    services.clock.every(SECOND_MS, wake),
-    ...[catalogStore, filtersStore, favouritesStore, shownLaunchStore].map((store) =>
-      store(services).subscribe(wake),
-    ),
-  ];
-  wake();
-  return () => {
-    for (const stop of stops) stop();
-    cancelWork?.();
-  };
+  function startSwarm(catalog: Catalog): ChosenSwarm {
+    const choice = readChoice();
+    const nowMs = clock.nowMs();
+    const styler = createDotStyler(catalog, choice, nowMs);
+    return { ...createSwarm(catalog, choice.favouriteIds, styler, nowMs), choice };
+  }
+
+  function advance(swarm: ChosenSwarm): boolean {
+    const choice = readChoice();
+    const nowMs = clock.nowMs();
+    if (!shallow(choice, swarm.choice)) {
+      swarm.choice = choice;
+      swarm.styler = createDotStyler(swarm.catalog, choice, nowMs);
+    }
+    return advanceSwarm(swarm, nowMs);
+  }
+
+  function settle(swarm: ChosenSwarm): void {
+    const { revision, shownCount } = swarm;
+    const settled = { swarm, revision, shownCount };
+    if (!shallow(settled, store.getState().settled)) store.setState({ swarm, shownCount, settled });
+  }
+
+  function* catchUp(catalog: Catalog): SlicedWork {
+    let { swarm, successor } = store.getState();
+    if (!swarm) {
+      swarm = startSwarm(catalog);
+      store.setState({ swarm });
+      yield;
+    }
+    while (advance(swarm)) {
+      store.setState({ shownCount: swarm.shownCount });
+      yield;
+    }
+    settle(swarm);
+    if (swarm.catalog === catalog) return;
+
+    if (successor?.catalog !== catalog) {
+      yield;
+      successor = startSwarm(catalog);
+      store.setState({ successor });
+    }
+    do yield;
+    while (advance(successor));
+    store.setState({ successor: null });
+    settle(successor);
+  }
+
+  function start(onError: (error: unknown) => void): () => void {
+    let cancelWork: (() => void) | undefined;
+
+    function wake(): void {
+      const { catalog } = sources.catalog.getState();
+      cancelWork?.();
+      if (catalog) cancelWork = runInSlices(catchUp(catalog), { onError });
+    }
+
+    wake();
+    return combineStops([
+      clock.every(SECOND_MS, wake),
+      sources.catalog.subscribe(wake),
+      sources.filters.subscribe(wake),
+      sources.favourites.subscribe(wake),
+      onChangeOf(store, (state) => state.launch)(wake),
+      () => cancelWork?.(),
+    ]);
+  }
+
+  return { ...store, showLaunch: (launch) => store.setState({ launch }), start };
 }

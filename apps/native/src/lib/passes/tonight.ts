@@ -1,10 +1,11 @@
 import { chunk, uniq } from "es-toolkit";
 import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
 import { type Catalog, findBrightRows, findRows } from "@/lib/catalog/catalog";
-import { oncePerApp } from "@/lib/once-per-app";
 import type { SlicedWork } from "@/lib/slices";
 import { createStoredState } from "@/lib/stored-state";
+import type { Services } from "@/services/services";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 
@@ -12,8 +13,11 @@ import { findSubject, type Forecast, forecastPasses, forecastVisiblePasses } fro
 
 const OBJECTS_PER_SLICE = 4;
 
+const TonightView = z.object({ kind: z.enum(["visible", "favourites"]), brightOnly: z.boolean() });
+export type TonightView = z.infer<typeof TonightView>;
+
 /** The visible passes of the brightest objects and the favourites, or every pass of the favourites. */
-export type TonightKind = "visible" | "favourites";
+export type TonightKind = TonightView["kind"];
 
 export interface TonightRequest extends PassQuery {
   kind: TonightKind;
@@ -44,10 +48,10 @@ export function* searchTonight(catalog: Catalog, request: TonightRequest): Slice
 }
 
 /** A radio amateur opens Tonight for one list and a sky watcher for the other, every time. */
-export const tonightViewStore = oncePerApp((services) =>
-  createStoredState(services, {
+export function createTonightViewStore(services: Services): StoreApi<TonightView> {
+  return createStoredState(services, {
     key: "tonight-view",
-    schema: z.object({ kind: z.enum(["visible", "favourites"]), brightOnly: z.boolean() }),
+    schema: TonightView,
     initial: { kind: "visible", brightOnly: false },
-  }),
-);
+  });
+}

@@ -1,7 +1,7 @@
 import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
 import { formatRelative } from "@/lib/format";
-import { oncePerApp } from "@/lib/once-per-app";
 import { createStoredState } from "@/lib/stored-state";
 import type { Fix } from "@/services/location";
 import type { Services } from "@/services/services";
@@ -36,13 +36,15 @@ const Places = z.object({
 });
 type Places = z.infer<typeof Places>;
 
-export const placeStore = oncePerApp((services) =>
-  createStoredState(services, {
-    key: "place",
-    schema: Places,
-    initial: Places.parse({ followsDevice: true, device: null, manual: null }),
-  }),
-);
+export type FollowOutcome = "located" | "declined" | "blocked" | "no-fix";
+
+export interface PlacesStore extends StoreApi<Places> {
+  setManual(place: Pick<Place, "observer" | "label">): void;
+  /** Asks for permission if need be. If it is granted later, in Settings, the wish still holds. */
+  followDevice(): Promise<FollowOutcome>;
+  /** Catches up with a move, or with a permission changed in Settings. It never prompts. */
+  refresh(): Promise<void>;
+}
 
 export function selectPlace({ device, manual }: Places): Place | null {
   return device ?? manual;
@@ -58,52 +60,56 @@ export function formatStaleAge(places: Places, nowMs: number): string | null {
   return locatedAtMs > nowMs ? "a while ago" : formatRelative(locatedAtMs, nowMs);
 }
 
-export function setManualPlace(services: Services, place: Pick<Place, "observer" | "label">): void {
-  const manual: Place = { ...place, source: "manual", approximate: false };
-  placeStore(services).setState({ followsDevice: false, device: null, manual });
-}
-
 function isSameSpot({ observer, approximate }: Place, fix: Fix): boolean {
   const movedDeg = Math.hypot(observer.latDeg - fix.latDeg, observer.lonDeg - fix.lonDeg);
   return movedDeg < LEAST_MOVE_DEG && approximate === fix.approximate;
 }
 
-/** Gives whether there was a fix. Without one, the last place stays. */
-async function takeFix(services: Services): Promise<boolean> {
-  const fix = await services.location.locate();
-  if (!fix) return false;
+export function createPlacesStore(services: Services): PlacesStore {
+  const { clock, location } = services;
+  const store = createStoredState(services, {
+    key: "place",
+    schema: Places,
+    initial: Places.parse({ followsDevice: true, device: null, manual: null }),
+  });
 
-  const store = placeStore(services);
-  const { followsDevice, device } = store.getState();
-  if (followsDevice) {
-    const { approximate, ...observer } = fix;
-    const found: Place = { observer, source: "device", label: "Your location", approximate };
-    store.setState({
-      device: device && isSameSpot(device, fix) ? device : found,
-      locatedAtMs: services.clock.nowMs(),
-      hasPermission: true,
-    });
+  /** Gives whether there was a fix. Without one, the last place stays. */
+  async function takeFix(): Promise<boolean> {
+    const fix = await location.locate();
+    if (!fix) return false;
+
+    const { followsDevice, device } = store.getState();
+    if (followsDevice) {
+      const { approximate, ...observer } = fix;
+      const found: Place = { observer, source: "device", label: "Your location", approximate };
+      store.setState({
+        device: device && isSameSpot(device, fix) ? device : found,
+        locatedAtMs: clock.nowMs(),
+        hasPermission: true,
+      });
+    }
+    return true;
   }
-  return true;
-}
 
-export type FollowOutcome = "located" | "declined" | "blocked" | "no-fix";
-
-/** Asks for permission if need be. If it is granted later, in Settings, the wish still holds. */
-export async function followDevice(services: Services): Promise<FollowOutcome> {
-  placeStore(services).setState({ followsDevice: true });
-  const permission = await services.location.permission.request();
-  if (permission !== "granted") return permission === "blocked" ? "blocked" : "declined";
-  return (await takeFix(services)) ? "located" : "no-fix";
-}
-
-/** Catches up with a move, or with a permission changed in Settings. It never prompts. */
-export async function refreshPlace(services: Services): Promise<void> {
-  const store = placeStore(services);
-  if (!store.getState().followsDevice) return;
-  const permission = await services.location.permission.check();
-  if (permission === "granted") await takeFix(services);
-  else if (permission === "askable") store.setState({ hasPermission: false });
-  // Refusing location forgets the fix. A place chosen before it must not come back unasked.
-  else if (store.getState().device) store.setState({ device: null, manual: null });
+  return {
+    ...store,
+    setManual(place) {
+      const manual: Place = { ...place, source: "manual", approximate: false };
+      store.setState({ followsDevice: false, device: null, manual });
+    },
+    async followDevice() {
+      store.setState({ followsDevice: true });
+      const permission = await location.permission.request();
+      if (permission !== "granted") return permission === "blocked" ? "blocked" : "declined";
+      return (await takeFix()) ? "located" : "no-fix";
+    },
+    async refresh() {
+      if (!store.getState().followsDevice) return;
+      const permission = await location.permission.check();
+      if (permission === "granted") await takeFix();
+      else if (permission === "askable") store.setState({ hasPermission: false });
+      // Refusing location forgets the fix. A place chosen before it must not come back unasked.
+      else if (store.getState().device) store.setState({ device: null, manual: null });
+    },
+  };
 }

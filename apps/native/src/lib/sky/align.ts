@@ -1,12 +1,11 @@
 import { formatDegrees } from "@/lib/format";
-import type { Services } from "@/services/services";
 import { wrap180 } from "@skyglint/astro/geometry/angles";
 import { toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { elevationDegOf } from "@skyglint/astro/geometry/vectors";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 import { measureMisalignment } from "@skyglint/astro/pointing/pointing";
 
-import { alignmentStore, pointingStore } from "./pointing";
+import type { PointingStore } from "./pointing";
 import type { Sky } from "./sky";
 import { isNearSun, listVisibleLights, nameInSentence, type VisibleLight } from "./visible-lights";
 
@@ -25,22 +24,21 @@ export function listReferences(sky: Sky, nowMs: number): VisibleLight[] {
 }
 
 /** Takes it that the crosshair is on the real light. Gives the reason if that cannot be so. */
-export function alignOn(services: Services, sky: Sky, light: NaturalLight): string | null {
-  const { axes } = pointingStore(services).getState();
+export function alignOn(
+  pointing: PointingStore,
+  sky: Sky,
+  light: NaturalLight,
+  nowMs: number,
+): string | null {
+  const { axes, offsetDeg } = pointing.getState();
   if (!axes) return "The motion sensors have not answered yet. Try again in a moment.";
 
-  const direction = toLocalDirection(sky.tracker.site, light.teme, services.clock.nowMs());
+  const direction = toLocalDirection(sky.tracker.site, light.teme, nowMs);
   const { turnDeg, tooHighDeg } = measureMisalignment(axes.forward, direction);
   if (Math.abs(tooHighDeg) > MOST_TILT_ERROR_DEG) {
     const error = `${formatDegrees(Math.abs(tooHighDeg))} too ${tooHighDeg > 0 ? "high" : "low"}`;
     return `The crosshair is ${error} to be on ${nameInSentence(light)}.`;
   }
-  alignmentStore(services).setState(({ offsetDeg }) => ({
-    offsetDeg: wrap180(offsetDeg + turnDeg),
-  }));
+  pointing.setState({ offsetDeg: wrap180(offsetDeg + turnDeg) });
   return null;
-}
-
-export function resetAlignment(services: Services): void {
-  alignmentStore(services).setState({ offsetDeg: 0 });
 }

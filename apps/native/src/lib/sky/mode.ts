@@ -1,26 +1,13 @@
-import { createStore } from "zustand/vanilla";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { onAccountLeft } from "@/lib/account/session";
-import type { CheckInOutcome, PendingCheckIn } from "@/lib/game/check-ins";
-import { oncePerApp } from "@/lib/once-per-app";
-import { selectObject } from "@/lib/selection";
-import { awaitSlices } from "@/lib/slices";
+import type { SelectionStore } from "@/lib/catalog/store";
+import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 
-import { listReferences } from "./align";
-import { askAbout, type Question } from "./identify";
+import type { Question } from "./identify";
 import type { Marker } from "./markers";
-import { pointingStore } from "./pointing";
-import type { Sky } from "./sky";
-import { catchUpSky } from "./survey";
-
-/** The check-in that ended an aim. It is kept here so that no remount starts the aim again. */
-export interface Submission {
-  checkIn: PendingCheckIn;
-  /** Null during the first try. */
-  outcome: CheckInOutcome | null;
-}
 
 /** What the user is doing in Sky, which decides what lies at the foot of the screen. */
 export type SkyMode =
@@ -28,59 +15,62 @@ export type SkyMode =
   | { name: "identify"; question: Question }
   | { name: "facts"; markerId: string; isOverSpot: boolean }
   | { name: "align"; references: NaturalLight[]; chosen: NaturalLight | undefined }
-  | { name: "spot"; noradId: number | null; submission?: Submission };
+  | { name: "spot"; noradId: number | null };
 
-export const skyModeStore = oncePerApp((services) => {
-  const store = createStore<{ mode: SkyMode }>(() => ({ mode: { name: "look" } }));
-  onAccountLeft(services, () => store.setState(store.getInitialState()));
-  return store;
-});
-
-export function enterMode(services: Services, mode: SkyMode): void {
-  skyModeStore(services).setState({ mode });
+export interface SkyModeStore extends StoreApi<{ mode: SkyMode }> {
+  enter(mode: SkyMode): void;
+  leave(): void;
+  /**
+   * A satellite becomes SatSpot's target, and anywhere else its sheet opens. Anything else shows its
+   * facts. It never ends an aim.
+   */
+  pick(id: Marker["id"]): void;
 }
+
+const SkyOptions = z.object({
+  /** Off means the star chart. */
+  camera: z.boolean().default(true),
+  aircraft: z.boolean().default(false),
+});
+export type SkyOptions = z.infer<typeof SkyOptions>;
 
 function isOverSpot(mode: SkyMode): boolean {
   return mode.name === "facts" && mode.isOverSpot;
-}
-
-export function leaveMode(services: Services): void {
-  const { mode } = skyModeStore(services).getState();
-  enterMode(services, isOverSpot(mode) ? { name: "spot", noradId: null } : { name: "look" });
 }
 
 export function isAiming(mode: SkyMode): boolean {
   return mode.name === "align" || (mode.name === "spot" && mode.noradId !== null);
 }
 
-/**
- * A satellite becomes SatSpot's target, and anywhere else its sheet opens. Anything else shows its
- * facts. It never ends an aim.
- */
-export function pickObject(services: Services, id: Marker["id"]): void {
-  const { mode } = skyModeStore(services).getState();
-  if (isAiming(mode)) return;
-  const isInSpot = mode.name === "spot" || isOverSpot(mode);
-  if (typeof id === "string") {
-    enterMode(services, { name: "facts", markerId: id, isOverSpot: isInSpot });
-  } else if (isInSpot) {
-    enterMode(services, { name: "spot", noradId: id });
-  } else {
-    selectObject(services, id);
-    enterMode(services, { name: "sheet" });
-  }
+export function createSkyModeStore(selection: SelectionStore): SkyModeStore {
+  const store = createStore<{ mode: SkyMode }>(() => ({ mode: { name: "look" } }));
+  const enter = (mode: SkyMode): void => store.setState({ mode });
+
+  return {
+    ...store,
+    enter,
+    leave: () =>
+      enter(isOverSpot(store.getState().mode) ? { name: "spot", noradId: null } : { name: "look" }),
+    pick(id) {
+      const { mode } = store.getState();
+      if (isAiming(mode)) return;
+      const isInSpot = mode.name === "spot" || isOverSpot(mode);
+      if (typeof id === "string") {
+        enter({ name: "facts", markerId: id, isOverSpot: isInSpot });
+      } else if (isInSpot) {
+        enter({ name: "spot", noradId: id });
+      } else {
+        selection.setState({ noradId: id });
+        enter({ name: "sheet" });
+      }
+    },
+  };
 }
 
-export async function startIdentifying(services: Services, sky: Sky): Promise<void> {
-  const { clock } = services;
-  const { axes } = pointingStore(services).getState();
-  if (!axes) return;
-  // A sky that is still filling would lack the answer.
-  await awaitSlices(catchUpSky(sky, clock.nowMs));
-  enterMode(services, { name: "identify", question: askAbout(sky, axes.forward, clock.nowMs()) });
-}
-
-export function startAligning(services: Services, sky: Sky): void {
-  const references = listReferences(sky, services.clock.nowMs());
-  enterMode(services, { name: "align", references, chosen: references[0] });
+export function createSkyOptionsStore(services: Services): StoreApi<SkyOptions> {
+  return createStoredState(services, {
+    key: "sky-options",
+    schema: SkyOptions,
+    initial: SkyOptions.parse({}),
+  });
 }

@@ -1,6 +1,5 @@
-import { createStore } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { oncePerApp } from "@/lib/once-per-app";
 import type { Services } from "@/services/services";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { magneticDeclinationDeg } from "@skyglint/astro/pointing/declination";
@@ -16,36 +15,39 @@ export interface Pointing {
   axes: CameraAxes | null;
   /** On the sensor's own clock. */
   timestampS: number;
+  /** The user's correction to the compass. It is not stored: the error depends on what metal is near. */
+  offsetDeg: number;
 }
 
-/** It changes with every reading, so subscribe to it rather than render from it. */
-export const pointingStore = oncePerApp(() =>
-  createStore<Pointing>(() => ({ axes: null, timestampS: 0 })),
-);
+/** It changes with every reading, so subscribe to its axes rather than render from them. */
+export interface PointingStore extends StoreApi<Pointing> {
+  sensors: StoreApi<{ available: boolean }>;
+  /** Runs the sensors until the returned function is called. */
+  start(observer: Observer): () => void;
+}
 
-/** The user's correction to the compass. It is not stored: the error depends on what metal is near. */
-export const alignmentStore = oncePerApp(() => createStore(() => ({ offsetDeg: 0 })));
+export function createPointingStore({ motion, clock, crashReporter }: Services): PointingStore {
+  const store = createStore<Pointing>(() => ({ axes: null, timestampS: 0, offsetDeg: 0 }));
+  // Nearly every phone has them, so assuming so spares nearly everyone a tab bar that jumps.
+  const sensors = createStore(() => ({ available: true }));
+  motion.isAvailable().then((available) => sensors.setState({ available }), crashReporter.report);
 
-/** Runs the sensors until the returned function is called. */
-export function followMotion(services: Services, observer: Observer): () => void {
-  const { motion, clock } = services;
-  const pointing = pointingStore(services);
-  const alignment = alignmentStore(services);
-  const declinationDeg = magneticDeclinationDeg(observer, clock.nowMs());
-
-  const unsubscribe = motion.subscribe((reading) => {
-    const offsetDeg = declinationDeg + alignment.getState().offsetDeg;
-    const device = toCameraAxes(reading, motion.platform, offsetDeg);
-    const raw = applyScreenRotation(device, reading.screenRotationDeg);
-    const { axes, timestampS } = pointing.getState();
-    pointing.setState({
-      axes: axes ? smoothAxes(axes, raw, reading.timestampS - timestampS) : raw,
-      timestampS: reading.timestampS,
+  function start(observer: Observer): () => void {
+    const declinationDeg = magneticDeclinationDeg(observer, clock.nowMs());
+    const unsubscribe = motion.subscribe((reading) => {
+      const { axes, timestampS, offsetDeg } = store.getState();
+      const device = toCameraAxes(reading, motion.platform, declinationDeg + offsetDeg);
+      const raw = applyScreenRotation(device, reading.screenRotationDeg);
+      store.setState({
+        axes: axes ? smoothAxes(axes, raw, reading.timestampS - timestampS) : raw,
+        timestampS: reading.timestampS,
+      });
     });
-  });
+    return () => {
+      unsubscribe();
+      store.setState({ axes: null });
+    };
+  }
 
-  return () => {
-    unsubscribe();
-    pointing.setState({ axes: null });
-  };
+  return { ...store, sensors, start };
 }

@@ -7,7 +7,7 @@ import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
 import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
@@ -71,7 +71,7 @@ function BlockOfDots({
   sunDirection,
   colours,
 }: DotsProps & { block: Block }): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const { geometry, upload } = useMemo(
     () => createArcGeometry(block.arcs, block.styles, 1),
     [block],

@@ -6,8 +6,7 @@ import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
-import { useSetting } from "@/hooks/use-setting";
+import { useApp, useSetting } from "@/hooks/use-app";
 import { siderealRad } from "@skyglint/astro/geometry/frames";
 
 import dayPicture from "../../../../assets/earth/day.jpg";
@@ -65,7 +64,7 @@ export interface SunlitProps {
 
 /** The pictures are NASA's Blue Marble and Black Marble. */
 export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const nightMode = useSetting("nightMode");
   const [dayMap, lightsMap] = useLoader(TextureLoader, [dayPicture, lightsPicture]);
   const mesh = useRef<Mesh>(null);

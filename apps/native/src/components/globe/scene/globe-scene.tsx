@@ -1,15 +1,13 @@
 import { useThree } from "@react-three/fiber/native";
 import { type ReactNode, useEffect, useMemo } from "react";
+import { useStore } from "zustand";
 
 import { useSceneColours } from "@/components/gl/use-scene-colours";
-import { useAppStore } from "@/hooks/use-app-store";
-import { useCatalogObject } from "@/hooks/use-catalog";
+import { useApp } from "@/hooks/use-app";
+import { useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
 import { useColour } from "@/hooks/use-colours";
-import { usePlace } from "@/hooks/use-place";
-import { useSelectedId } from "@/hooks/use-selection";
-import { useServices } from "@/hooks/use-services";
+import { usePlace } from "@/hooks/use-places";
 import type { GlobeCamera } from "@/lib/globe/camera";
-import { swarmStore } from "@/lib/globe/swarm-store";
 import { toScenePosition } from "@/lib/globe/viewpoint";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 
@@ -25,22 +23,19 @@ import { useSunDirection } from "./use-sun-direction";
 const RESTING_FRAME_MS = 200;
 
 export function GlobeScene({ camera }: { camera: GlobeCamera }): ReactNode {
-  const services = useServices();
+  const app = useApp();
   const invalidate = useThree((scene) => scene.invalidate);
   const ground = useColour("ground");
   const colours = useSceneColours();
   const sunDirection = useSunDirection();
   const place = usePlace();
-  const swarm = useAppStore(swarmStore, (state) => state.swarm);
+  const swarm = useStore(app.globe, (state) => state.swarm);
   const elements = useCatalogObject(useSelectedId())?.elements;
   const orbit = useMemo(() => elements && createOrbitUntilDecay(elements), [elements]);
 
   useCameraRig(camera);
-  useEffect(
-    () => services.clock.every(RESTING_FRAME_MS, () => invalidate()),
-    [invalidate, services],
-  );
-  useEffect(() => swarmStore(services).subscribe(() => invalidate()), [invalidate, services]);
+  useEffect(() => app.clock.every(RESTING_FRAME_MS, () => invalidate()), [invalidate, app]);
+  useEffect(() => app.globe.subscribe(() => invalidate()), [invalidate, app]);
 
   return (
     <>

@@ -5,7 +5,7 @@ import type { Color, Points } from "three";
 import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 
 import { LAYERS, SIGHT_GLSL } from "./layers";
@@ -45,7 +45,7 @@ interface MarkerProps {
 
 /** A dot in a ring, the same size at any distance. */
 export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const points = useRef<Points>(null);
 
   useSceneFrame(() => {

@@ -6,7 +6,7 @@ import { Paint } from "@/components/gl/paint";
 import { createRibbons } from "@/components/gl/ribbon";
 import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { focalLengthOf } from "@/lib/globe/viewpoint";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { scale, type Vector } from "@skyglint/astro/geometry/vectors";
@@ -53,7 +53,7 @@ function toEarthRadii(positionKm: Vector): Vector {
 }
 
 export function SelectedOrbit({ orbit, colour }: { orbit: Orbit; colour: Color }): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const focalLength = useThree(({ size }) => focalLengthOf(size));
   const [tracedAtMs, setTracedAtMs] = useState(clock.nowMs);
   const ribbon = useMemo(

@@ -4,7 +4,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { PerspectiveCamera } from "three";
 
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import {
   type GlobeCamera,
   type Pose,
@@ -29,7 +29,7 @@ function aim(view: PerspectiveCamera, pose: Pose, size: Size, nowMs: number): vo
 
 /** Puts three's camera where ours is, and keeps frames coming while ours is moving. */
 export function useCameraRig(camera: GlobeCamera): void {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const reducedMotion = useReducedMotion();
   const invalidate = useThree((scene) => scene.invalidate);
 

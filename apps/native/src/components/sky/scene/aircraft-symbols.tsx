@@ -5,7 +5,7 @@ import { BufferGeometry, type Color, Float32BufferAttribute } from "three";
 import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/sky";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { scale } from "@skyglint/astro/geometry/vectors";
@@ -83,7 +83,7 @@ interface AircraftSymbolsProps {
 
 /** A small plane for every aircraft, labelled or not, pointing the way that it crosses the screen. */
 export function AircraftSymbols({ aircraft, observer, colour }: AircraftSymbolsProps): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const { geometry, originMs } = useMemo(
     () => plotFlights(aircraft, observer, clock.nowMs()),
     [aircraft, clock, observer],

@@ -7,7 +7,7 @@ import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
 import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import { DOT_FLOATS, type Sky } from "@/lib/sky/sky";
 import { STANDARD_RANGE_KM } from "@skyglint/astro/light/brightness";
 import { ARC_GLSL } from "@skyglint/astro/orbit/arcs";
@@ -42,7 +42,7 @@ const VERTEX_SHADER = `
 `;
 
 export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Color[] }): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const { tracker } = sky;
   const [drawn, setDrawn] = useState({ arcs: tracker.slots.arcs, dots: sky.dots });
   const { geometry, upload } = useMemo(

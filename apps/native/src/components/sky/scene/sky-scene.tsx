@@ -5,8 +5,7 @@ import type { Color, PerspectiveCamera } from "three";
 
 import { useSceneColours } from "@/components/gl/use-scene-colours";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
-import { pointingStore } from "@/lib/sky/pointing";
+import { useApp } from "@/hooks/use-app";
 import type { Sky } from "@/lib/sky/sky";
 import type { Aircraft } from "@skyglint/api/sky";
 import { toDirection } from "@skyglint/astro/geometry/vectors";
@@ -30,7 +29,7 @@ const HORIZON = [
 
 /** Draws a frame for each reading of the sensors, through a camera like the phone's own. */
 function usePhoneCamera(): void {
-  const pointing = pointingStore(useServices());
+  const { pointing } = useApp();
   const invalidate = useThree((state) => state.invalidate);
   useEffect(() => pointing.subscribe(() => invalidate()), [invalidate, pointing]);
 
@@ -46,7 +45,7 @@ function usePhoneCamera(): void {
 }
 
 function PassPath({ track, colour }: { track: TrackPoint[]; colour: Color }): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const paths = useMemo(() => [track.map(({ direction }) => direction)], [track]);
   const riseMs = track[0]!.timeMs;
   const setMs = track.at(-1)!.timeMs;

@@ -9,7 +9,7 @@ import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import type { SceneColours } from "@/components/gl/use-scene-colours";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
-import { useServices } from "@/hooks/use-services";
+import { useApp } from "@/hooks/use-app";
 import type { Sky } from "@/lib/sky/sky";
 import { toLocalDirection } from "@skyglint/astro/geometry/frames";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
@@ -56,7 +56,7 @@ function StarPoints({ stars, colour }: { stars: Star[]; colour: Color }): ReactN
 }
 
 export function StarChart({ sky, colours }: { sky: Sky; colours: SceneColours }): ReactNode {
-  const { clock } = useServices();
+  const { clock } = useApp();
   const heavens = useRef<Group>(null);
   const [stars] = useState(() => listStars(clock.nowMs()));
   // Each stroke is a path of its own, since a ribbon pinches at a sharp corner.

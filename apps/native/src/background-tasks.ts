@@ -1,0 +1,85 @@
+import { focusManager } from "@tanstack/react-query";
+import { noop } from "es-toolkit";
+
+import { ACCOUNT_SYNC_ROUTES } from "@/lib/account/sync";
+import type { Route } from "@/lib/backoff";
+import { uploadPushToken } from "@/lib/notifications/push";
+import { selectPlace } from "@/lib/places/place";
+import { combineStops, onChangeOf, startTask, type Task } from "@/lib/tasks";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+
+import type { App } from "./create-app";
+
+const CATALOG_ROUTES: Route[] = ["/catalog", "/elements"];
+
+/** Everything that runs for as long as the app does, whichever screen is open. */
+function listTasks(app: App): Task[] {
+  const { accountSync, api, catalog, lifecycle, network, outbox, places, session } = app;
+  return [
+    { run: places.refresh, intervalMs: 5 * MINUTE_MS },
+    // The zone can change with the app open, as the phone finds a network after a flight.
+    { run: app.timeFormat.refresh, intervalMs: MINUTE_MS },
+    { run: session.finishSignOut, routes: ["/auth/sign-out"] },
+    // So that the app notices the server's return. The client records it in `api.connection`.
+    {
+      run: () => api.GET("/health").catch(noop),
+      isNeeded: () => lifecycle.isActive() && !api.connection.getState().reachable,
+      routes: ["/health"],
+      intervalMs: 20 * SECOND_MS,
+      triggers: [network.onConnect],
+    },
+    { run: catalog.sync, routes: CATALOG_ROUTES, intervalMs: 30 * MINUTE_MS },
+    // A download that broke off began as a success, so no backoff retries it.
+    {
+      run: catalog.sync,
+      isNeeded: () => lifecycle.isActive() && catalog.getState().failure !== null,
+      routes: CATALOG_ROUTES,
+      intervalMs: 2 * MINUTE_MS,
+      triggers: [network.onConnect],
+    },
+    {
+      run: app.checkIns.flush,
+      routes: ["/checkins"],
+      intervalMs: 30 * SECOND_MS,
+      triggers: [session.subscribe],
+    },
+    { run: accountSync.run, routes: ACCOUNT_SYNC_ROUTES, triggers: [session.subscribe] },
+    {
+      run: accountSync.run,
+      isNeeded: () => outbox.getState().changes.length > 0,
+      routes: ACCOUNT_SYNC_ROUTES,
+      intervalMs: 30 * SECOND_MS,
+      triggers: [outbox.subscribe],
+    },
+    {
+      run: app.reminders.refresh,
+      triggers: [
+        app.timeFormat.subscribe,
+        onChangeOf(places, selectPlace),
+        onChangeOf(catalog, (state) => state.catalog),
+      ],
+    },
+    {
+      run: app.radio.downloadForFavourites,
+      routes: ["/objects/{id}/transmitters"],
+      triggers: [app.favourites.subscribe],
+    },
+    { run: () => uploadPushToken(app), routes: ["/push-token"], triggers: [session.subscribe] },
+  ];
+}
+
+/** Gives a function that stops them. */
+export function startBackgroundTasks(app: App): () => void {
+  const { api, lifecycle, notifications, queryClient } = app;
+  focusManager.setFocused(lifecycle.isActive());
+  return combineStops([
+    // Queries that are stale or have failed are fetched when the user, or the server, comes back.
+    lifecycle.onChange((active) => focusManager.setFocused(active)),
+    api.onReachable(() => {
+      void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+    }),
+    ...listTasks(app).map((task) => startTask(app, task)),
+    // Asking for the token calls this listener, so the listener must not ask for it.
+    notifications.onPushToken((token) => void uploadPushToken(app, token)),
+  ]);
+}

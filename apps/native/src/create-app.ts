@@ -1,0 +1,155 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { createOutbox, type Outbox } from "@/lib/account/outbox";
+import {
+  createFavouritesStore,
+  createPresetsStore,
+  type FavouritesStore,
+  type PresetsStore,
+} from "@/lib/account/saved-items";
+import { createSessionStore, type SessionStore } from "@/lib/account/session";
+import { type AccountSync, createAccountSync } from "@/lib/account/sync";
+import { type Api, createApi } from "@/lib/api";
+import { createFiltersStore, type FiltersStore } from "@/lib/catalog/filters";
+import type { SearchIndex } from "@/lib/catalog/search";
+import {
+  type CatalogStore,
+  createCatalogStore,
+  createSelectionStore,
+  type SelectionStore,
+} from "@/lib/catalog/store";
+import { invalidateConjunctions } from "@/lib/events/queries";
+import { type CheckInQueue, createCheckInQueue } from "@/lib/game/check-ins";
+import { invalidateScores } from "@/lib/game/queries";
+import { createGlobeStore, type GlobeStore } from "@/lib/globe/swarm-store";
+import { createRemindersStore, type RemindersStore } from "@/lib/passes/reminders";
+import { createTonightViewStore, type TonightView } from "@/lib/passes/tonight";
+import { createPlacesStore, type PlacesStore } from "@/lib/places/place";
+import {
+  createQueryClient,
+  createQueryPersistence,
+  type QueryPersistence,
+} from "@/lib/query-client";
+import { createRadioCache, type RadioCache } from "@/lib/radio/transmitters";
+import { createSettingsStore, type Settings } from "@/lib/settings";
+import {
+  createSkyModeStore,
+  createSkyOptionsStore,
+  type SkyModeStore,
+  type SkyOptions,
+} from "@/lib/sky/mode";
+import { createPointingStore, type PointingStore } from "@/lib/sky/pointing";
+import { createTimeFormatStore, type TimeFormatStore } from "@/lib/time-format";
+import type { Services } from "@/services/services";
+
+/** The services, and all that is built on them. Components get it from `useApp`. */
+export interface App extends Services {
+  api: Api;
+  queryClient: QueryClient;
+  queryPersistence: QueryPersistence;
+  settings: StoreApi<Settings>;
+  timeFormat: TimeFormatStore;
+  places: PlacesStore;
+  session: SessionStore;
+  outbox: Outbox;
+  favourites: FavouritesStore;
+  presets: PresetsStore;
+  accountSync: AccountSync;
+  catalog: CatalogStore;
+  searchIndex: StoreApi<{ index: SearchIndex | null }>;
+  filters: FiltersStore;
+  selection: SelectionStore;
+  globe: GlobeStore;
+  skyMode: SkyModeStore;
+  skyOptions: StoreApi<SkyOptions>;
+  pointing: PointingStore;
+  tonightView: StoreApi<TonightView>;
+  reminders: RemindersStore;
+  radio: RadioCache;
+  checkIns: CheckInQueue;
+}
+
+/** Builds the API client and every store, and links them. Timers start in `background-tasks.ts`. */
+export function createApp(services: Services): App {
+  const api = createApi(services);
+  const session = createSessionStore(services, api);
+  api.use(session.middleware);
+  const queryClient = createQueryClient(services);
+  const queryPersistence = createQueryPersistence(services, queryClient);
+
+  const settings = createSettingsStore(services);
+  const timeFormat = createTimeFormatStore(services, settings);
+  const places = createPlacesStore(services);
+
+  const outbox = createOutbox(services, { api, session });
+  const favourites = createFavouritesStore(services, outbox);
+  const presets = createPresetsStore(services, outbox);
+  const accountSync = createAccountSync(services, { api, session, outbox, favourites, presets });
+
+  const catalog = createCatalogStore(services, api);
+  const searchIndex: App["searchIndex"] = createStore(() => ({
+    index: null as SearchIndex | null,
+  }));
+  const filters = createFiltersStore(services);
+  const selection = createSelectionStore();
+  const globe = createGlobeStore(services, { catalog, filters, favourites });
+  const skyMode = createSkyModeStore(selection);
+  const skyOptions = createSkyOptionsStore(services);
+  const pointing = createPointingStore(services);
+
+  const tonightView = createTonightViewStore(services);
+  const reminders = createRemindersStore(services, { catalog, places, timeFormat });
+  const radio = createRadioCache(services, { api, favourites });
+  const checkIns = createCheckInQueue(services, {
+    api,
+    session,
+    // A refusal, too, may mean that another phone has checked in.
+    onSettled: () => invalidateScores(queryClient),
+  });
+
+  session.subscribe(({ status, user }, previous) => {
+    // An account's data leaves the phone when it signs out, or when another signs in.
+    if (previous.user && previous.user.id !== user?.id) {
+      queryPersistence.clear();
+      accountSync.clear();
+      checkIns.clear();
+      skyMode.enter({ name: "look" });
+    }
+    if (previous.status === "guest") accountSync.mergeGuestItems();
+    if (status === "signed-in" && previous.status !== status) void queryClient.invalidateQueries();
+  });
+  settings.subscribe(timeFormat.refresh);
+  favourites.subscribe(() => void invalidateConjunctions(queryClient));
+  // A launch on the Globe would hide a filter's effect.
+  filters.subscribe(() => globe.showLaunch(null));
+  // A result card belongs to the target that was aimed at.
+  skyMode.subscribe(checkIns.closeResult);
+
+  return {
+    ...services,
+    api,
+    queryClient,
+    queryPersistence,
+    settings,
+    timeFormat,
+    places,
+    session,
+    outbox,
+    favourites,
+    presets,
+    accountSync,
+    catalog,
+    searchIndex,
+    filters,
+    selection,
+    globe,
+    skyMode,
+    skyOptions,
+    pointing,
+    tonightView,
+    reminders,
+    radio,
+    checkIns,
+  };
+}

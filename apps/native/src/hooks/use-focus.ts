@@ -1,0 +1,16 @@
+import { useIsFocused } from "expo-router";
+import { useSyncExternalStore } from "react";
+
+import { useApp } from "./use-app";
+
+export function useAppActive(): boolean {
+  const { lifecycle } = useApp();
+  return useSyncExternalStore(lifecycle.onChange, lifecycle.isActive);
+}
+
+/** Whether the user can see this screen. Cameras, sensors and GL must stop when they cannot. */
+export function useInFront(): boolean {
+  const focused = useIsFocused();
+  const active = useAppActive();
+  return focused && active;
+}

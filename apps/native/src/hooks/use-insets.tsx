@@ -1,0 +1,52 @@
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { use, useState } from "react";
+import { RefreshControl, type ScrollViewProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useColours } from "./use-colours";
+
+/** How much of the screen's foot is covered: by the tab bar, or else by the home bar. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) ?? bottom;
+}
+
+const END_GAP = 24;
+
+type ScrollProps = Pick<
+  ScrollViewProps,
+  | "contentContainerStyle"
+  | "contentInsetAdjustmentBehavior"
+  | "keyboardDismissMode"
+  | "keyboardShouldPersistTaps"
+  | "refreshControl"
+>;
+
+/** What any screen's scroll view or list needs to clear the header, the tab bar and the home bar. */
+export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollProps {
+  const bottomInset = useBottomInset();
+  const { glint, raised } = useColours();
+  // Only a pull shows the spinner; a refresh in the background does not.
+  const [pulled, setPulled] = useState(false);
+
+  function refresh(): void {
+    setPulled(true);
+    void onRefresh?.().finally(() => setPulled(false));
+  }
+
+  return {
+    contentContainerStyle: { paddingBottom: bottomInset + END_GAP },
+    contentInsetAdjustmentBehavior: "automatic",
+    keyboardDismissMode: "on-drag",
+    keyboardShouldPersistTaps: "handled",
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={pulled}
+        onRefresh={refresh}
+        tintColor={glint}
+        colors={[glint]}
+        progressBackgroundColor={raised}
+      />
+    ),
+  };
+}

@@ -1,0 +1,49 @@
+import { useMutation, type UseMutationResult, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { unwrap } from "@/lib/api-error";
+import { isNotificationRoute, uploadPushToken } from "@/lib/notifications/push";
+import { invalidateInbox, unreadCountQuery } from "@/lib/notifications/queries";
+import type { ReadMark } from "@skyglint/api/notifications/notifications";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+import { useSession } from "./use-account";
+import { useApp } from "./use-app";
+import { usePolling } from "./use-connection";
+import { useInFront } from "./use-focus";
+import { usePermission, type WatchedPermission } from "./use-permission";
+
+/** Kept up to date for as long as the screen is in front. */
+export function useUnreadCount(): number {
+  const signedIn = useSession().status === "signed-in";
+  const enabled = useInFront() && signedIn;
+  const { data, refetch } = useQuery({ ...unreadCountQuery(useApp().api), enabled });
+  usePolling(refetch, { route: "/inbox", intervalMs: MINUTE_MS, enabled });
+  return signedIn && data ? data.unread : 0;
+}
+
+export function useMarkAsRead(): UseMutationResult<unknown, Error, ReadMark> {
+  const { api, queryClient } = useApp();
+  return useMutation({
+    mutationFn: (body: ReadMark) => unwrap(api.POST("/inbox/read", { body })),
+    onSuccess: () => invalidateInbox(queryClient),
+  });
+}
+
+/** Opens what a notification is about, which makes it read. */
+export function useOpenNotification(): (url: string) => void {
+  const { session } = useApp();
+  const { mutate: markAsRead } = useMarkAsRead();
+  return (url) => {
+    if (!isNotificationRoute(url)) return;
+    router.navigate(url);
+    if (session.isSignedIn()) markAsRead({ url });
+  };
+}
+
+/** The permission to notify. Once it is given, the server learns where to push. */
+export function usePushPermission(): WatchedPermission {
+  const app = useApp();
+  const { state, request } = usePermission(app.notifications.permission);
+  return { state, request: () => request().finally(() => void uploadPushToken(app)) };
+}

@@ -1,0 +1,49 @@
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
+import { findForecast, type Forecast } from "@/lib/passes/forecast";
+import type { PassKey } from "@/lib/passes/identity";
+import { findReminder, type Reminder } from "@/lib/passes/reminders";
+import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
+import type { Pass } from "@skyglint/astro/passes/passes";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+
+import { useApp, useSetting } from "./use-app";
+import { useCatalog } from "./use-catalog";
+import { useClockValue } from "./use-clock";
+import { usePlace } from "./use-places";
+
+/** A pass, by the latest elements and from the present place. */
+export function useForecast({ noradId, peakMs }: PassKey): Forecast | null {
+  const catalog = useCatalog();
+  const place = usePlace();
+  return useMemo(
+    () => catalog && place && findForecast(catalog, { noradId, peakMs }, place.observer),
+    [catalog, noradId, peakMs, place],
+  );
+}
+
+/** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** What a list should search. It changes only on the hour, so it also finds passes that are over. */
+export function usePassQuery(lengthMs: number): PassQuery {
+  const minPeakDeg = useSetting("leastPeakElevationDeg");
+  const fromMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
+  return useMemo(
+    () => ({ fromMs, toMs: fromMs + HOUR_MS + lengthMs, minPeakDeg }),
+    [fromMs, lengthMs, minPeakDeg],
+  );
+}
+
+/** The time, moving on only as one of these passes rises or sets, and each quarter hour. */
+export function usePassTime(passes: Pass[]): number {
+  const endsMs = passes.map(spanOfPass).flatMap(({ fromMs, toMs }) => [fromMs, toMs]);
+  return useClockValue((nowMs) =>
+    Math.max(nowMs - (nowMs % QUARTER_HOUR_MS), ...endsMs.filter((endMs) => endMs <= nowMs)),
+  );
+}
+
+export function useReminder(forecast: Forecast): Reminder | undefined {
+  return useStore(useApp().reminders, ({ reminders }) => findReminder(reminders, forecast));
+}

@@ -1,0 +1,45 @@
+import { keepPreviousData, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
+
+import type { Api } from "@/lib/api";
+import { unwrap } from "@/lib/api-error";
+import { BY_OFFSET, type PagedQueryOptions } from "@/lib/query-client";
+import type { FriendFeed, OrbitLists, PlayerMatches } from "@skyglint/api/friends";
+
+const FRIENDS_KEY = "friends";
+const FEED_KEY = [FRIENDS_KEY, "feed"];
+
+export function friendListsQuery(api: Api): UseQueryOptions<OrbitLists> {
+  return {
+    queryKey: [FRIENDS_KEY, "lists"],
+    queryFn: ({ signal }) => unwrap(api.GET("/orbit", { signal })),
+    staleTime: 0,
+  };
+}
+
+export function friendFeedQuery(api: Api): PagedQueryOptions<FriendFeed> {
+  return {
+    queryKey: FEED_KEY,
+    queryFn: ({ pageParam: offset, signal }) =>
+      unwrap(api.GET("/orbit/feed", { params: { query: { offset } }, signal })),
+    ...BY_OFFSET,
+  };
+}
+
+export function playerSearchQuery(api: Api, handle: string): UseQueryOptions<PlayerMatches> {
+  return {
+    queryKey: [FRIENDS_KEY, "search", handle],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/orbit/search", { params: { query: { handle } }, signal })),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { stored: false },
+  };
+}
+
+export function invalidateFriendFeed(client: QueryClient): Promise<void> {
+  return client.invalidateQueries({ queryKey: FEED_KEY });
+}
+
+export function invalidateFriends(client: QueryClient): Promise<void> {
+  return client.invalidateQueries({ queryKey: [FRIENDS_KEY] });
+}

@@ -1,0 +1,35 @@
+import type { SessionStore } from "@/lib/account/session";
+import type { Api } from "@/lib/api";
+import { reportUnexpected } from "@/lib/api-error";
+import type { PushToken } from "@/services/notifications";
+import type { Services } from "@/services/services";
+
+type Dependencies = Services & { api: Api; session: SessionStore };
+
+/** Has the server push to this phone for as long as the player's session lasts. */
+export async function uploadPushToken(
+  { api, session, notifications, crashReporter }: Dependencies,
+  known?: PushToken,
+): Promise<void> {
+  if (!session.isSignedIn()) return;
+  try {
+    if ((await notifications.permission.check()) !== "granted") return;
+    const body = known ?? (await notifications.getPushToken());
+    if (body) await api.PUT("/push-token", { body });
+  } catch (error) {
+    reportUnexpected(crashReporter, error);
+  }
+}
+
+const ROUTES = [
+  /^\/conjunction\/[\w-]+$/,
+  /^\/decay\/\d+$/,
+  /^\/launch\/[\w-]+$/,
+  /^\/object\/\d+$/,
+  /^\/pass\/[\d-]+$/,
+];
+
+/** A push's data comes from outside the app, and the router would follow any address in it. */
+export function isNotificationRoute(url: string): boolean {
+  return ROUTES.some((route) => route.test(url));
+}

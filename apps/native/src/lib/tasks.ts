@@ -1,0 +1,80 @@
+// Whatever the app sends unasked is scheduled here, so that all of it backs off alike. What the user
+// asks for is sent at once.
+
+import { noop } from "es-toolkit";
+import type { StoreApi } from "zustand/vanilla";
+
+import type { Services } from "@/services/services";
+
+import type { Api } from "./api";
+import type { Route } from "./backoff";
+
+type Subscribe = (listener: () => void) => () => void;
+type TaskServices = Pick<Services, "clock" | "lifecycle"> & { api: Api };
+
+export interface Task {
+  run(): unknown;
+  /** It is skipped while this is false. */
+  isNeeded?(): boolean;
+  /** Those that it calls. It waits out their backoff, and is retried when that ends. */
+  routes?: Route[];
+  intervalMs?: number;
+  /** Other events at which it runs. */
+  triggers?: Subscribe[];
+}
+
+export function combineStops(stops: (() => void)[]): () => void {
+  return () => stops.forEach((stop) => stop());
+}
+
+export function onChangeOf<State>(
+  store: StoreApi<State>,
+  select: (state: State) => unknown,
+): Subscribe {
+  return (listener) =>
+    store.subscribe((state, previous) => {
+      if (select(state) !== select(previous)) listener();
+    });
+}
+
+/** While the app is in front, runs the task at each interval outside a backoff, and when one ends. */
+export function startPolling(
+  { api, clock, lifecycle }: TaskServices,
+  { run, isNeeded = () => true, routes = [], intervalMs }: Task,
+): () => void {
+  function poll(): void {
+    const isWaiting = routes.some((route) => api.backoffs.getState()[route]?.isWaiting);
+    if (lifecycle.isActive() && !isWaiting && isNeeded()) run();
+  }
+
+  return combineStops([
+    intervalMs ? clock.every(intervalMs, poll) : noop,
+    api.backoffs.subscribe((current, previous) => {
+      const hasWaitEnded = (route: Route): boolean =>
+        previous[route]?.isWaiting === true && current[route]?.isWaiting === false;
+      if (routes.some(hasWaitEnded)) poll();
+    }),
+  ]);
+}
+
+/**
+ * Polls, and also runs the task at once, at its triggers, and when the user or the server comes
+ * back, unless the server has just refused it.
+ */
+export function startTask(services: TaskServices, task: Task): () => void {
+  const { api, lifecycle } = services;
+  const { run, isNeeded = () => true, routes = [], triggers = [] } = task;
+
+  function runUnlessRefused(): void {
+    const backoffs = routes.map((route) => api.backoffs.getState()[route]);
+    if (isNeeded() && !backoffs.some((backoff) => backoff?.isWaiting && backoff.wasRefused)) run();
+  }
+
+  runUnlessRefused();
+  return combineStops([
+    startPolling(services, task),
+    lifecycle.onChange((active) => active && runUnlessRefused()),
+    routes.length > 0 ? api.onReachable(runUnlessRefused) : noop,
+    ...triggers.map((subscribe) => subscribe(runUnlessRefused)),
+  ]);
+}

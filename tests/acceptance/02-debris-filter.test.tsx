@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { screen } from "@testing-library/react-native";
 
-import { HIDDEN } from "@/lib/globe/dot-styles";
+import { listShownRows } from "@/lib/globe/swarm";
 
 import { fetchOrbitingObjects, findCount, pressButton } from "../support/app/globe";
 import { openApp } from "../support/app/open-app";
@@ -22,10 +22,8 @@ test("filtering to debris leaves only debris dots, and the count matches the lis
   await screen.findAllByText(/^Debris · /);
 
   // Jest cannot draw, so these are the dots as the shader is given them. A browser test sees them drawn.
-  const { blocks, catalog } = app.services.globe.getState().swarm;
-  const dotRows = blocks.flatMap(({ rows, styles }) =>
-    [...rows].filter((_, slot) => styles[slot] !== HIDDEN),
-  );
-  expect(new Set(dotRows.map((row) => catalog.noradId[row]))).toEqual(debrisIds);
+  const swarm = app.services.globe.getState().swarm;
+  const dotRows = listShownRows(swarm);
+  expect(new Set(dotRows.map((row) => swarm.catalog.noradId[row]))).toEqual(debrisIds);
   expect(screen.UNSAFE_getByType(FlashList.type).props.data).toEqual(dotRows);
 });

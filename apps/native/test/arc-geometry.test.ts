@@ -4,11 +4,9 @@ import { createArcGeometry } from "@/components/gl/arc-geometry";
 import { ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 
 test("no more points are drawn than have a style", () => {
-  const { geometry } = createArcGeometry(
-    new Float32Array(100 * ARC_FLOATS),
-    new Float32Array(6),
-    2,
-  );
+  const { geometry } = createArcGeometry(new Float32Array(100 * ARC_FLOATS), {
+    shown: new Float32Array(3),
+  });
 
   expect(geometry.drawRange).toEqual({ start: 0, count: 3 });
 });

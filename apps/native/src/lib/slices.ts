@@ -1,29 +1,40 @@
-/**
- * Long work, written as a generator that yields whenever it has done a slice. A slice is at most a
- * twentieth of propagating the whole catalog once: about 170 new arcs or 1,500 propagations.
- */
+/** About a third of a frame, which leaves the rest to touches and drawing. */
+export const SLICE_MS = 6;
+
+/** Long work, as a generator that yields after every small step. The runner decides when to pause. */
 export type SlicedWork<Result = void> = Generator<void, Result, void>;
 
 interface SliceHandlers<Result> {
+  /** After each slice but the last. */
+  onProgress?(): void;
   onDone?(result: Result): void;
   /** Takes what a slice throws, which would otherwise end a release build. */
   onError(error: unknown): void;
 }
 
+/** Takes steps until the work is done or the deadline has passed. */
+export function runSlice<Result>(work: SlicedWork<Result>): IteratorResult<void, Result> {
+  const deadlineMs = Date.now() + SLICE_MS;
+  let step = work.next();
+  while (!step.done && Date.now() < deadlineMs) step = work.next();
+  return step;
+}
+
 /** Runs a slice a frame, as that is how often a phone fires timers. Gives a function that cancels it. */
 export function runInSlices<Result>(
   work: SlicedWork<Result>,
-  { onDone, onError }: SliceHandlers<Result>,
+  { onProgress, onDone, onError }: SliceHandlers<Result>,
 ): () => void {
-  let timer = setTimeout(runSlice, 0);
+  let timer = setTimeout(resume, 0);
   let cancelled = false;
 
-  function runSlice(): void {
+  function resume(): void {
     try {
-      const step = work.next();
+      const step = runSlice(work);
       if (cancelled) return;
-      if (step.done) onDone?.(step.value);
-      else timer = setTimeout(runSlice, 0);
+      if (step.done) return onDone?.(step.value);
+      timer = setTimeout(resume, 0);
+      onProgress?.();
     } catch (error) {
       onError(error);
     }
@@ -35,16 +46,12 @@ export function runInSlices<Result>(
   };
 }
 
-/** For work that an async function awaits and never cancels. A slice that throws rejects it. */
-export async function awaitSlices<Result>(work: SlicedWork<Result>): Promise<Result> {
-  for (;;) {
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
-    const step = work.next();
-    if (step.done) return step.value;
-  }
+/** For work that is never cancelled. */
+export function awaitSlices<Result>(work: SlicedWork<Result>): Promise<Result> {
+  return new Promise((onDone, onError) => runInSlices(work, { onDone, onError }));
 }
 
-/** Runs every slice at once, for when the result cannot wait. */
+/** For when the result cannot wait. */
 export function runToEnd<Result>(work: SlicedWork<Result>): Result {
   for (;;) {
     const step = work.next();

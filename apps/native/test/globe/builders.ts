@@ -1,5 +1,6 @@
 import { createDotStyler } from "@/lib/globe/dot-styles";
-import { advanceSwarm, createSwarm } from "@/lib/globe/swarm";
+import { catchUpSwarm, createSwarm } from "@/lib/globe/swarm";
+import { runToEnd } from "@/lib/slices";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";
@@ -18,7 +19,7 @@ export function makeEmptySwarm(objects, choice) {
 }
 
 export function catchUp(swarm, nowMs) {
-  while (advanceSwarm(swarm, nowMs));
+  runToEnd(catchUpSwarm(swarm, nowMs));
 }
 
 export function makeSwarm(objects, choice) {

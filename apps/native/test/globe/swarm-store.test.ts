@@ -25,7 +25,11 @@ function startGlobe() {
   receiveCatalog(phone, 1000);
   const counts = [];
   phone.globe.subscribe(({ shownCount }) => counts.push(shownCount));
-  return { phone, stop, counts, swarm: phone.globe.getState().swarm };
+  return { phone, stop, counts };
+}
+
+function copyArcs({ globe }) {
+  return globe.getState().swarm.blocks.map(({ arcs }) => arcs.slice());
 }
 
 function passAMinute({ clock }) {
@@ -35,26 +39,38 @@ function passAMinute({ clock }) {
 
 test("a newer catalog takes over only once all of its dots are placed", () => {
   const { phone, counts } = startGlobe();
+  // A slow phone, on which the work takes many slices.
+  let elapsedMs = 0;
+  vi.spyOn(Date, "now").mockImplementation(() => elapsedMs++);
 
   receiveCatalog(phone, 1001);
 
   expect(new Set(counts)).toEqual(new Set([1000, 1001]));
 });
 
-test("renewing arcs wakes no screen", () => {
-  const { phone, counts, swarm } = startGlobe();
+test("a running Globe renews its arcs", () => {
+  const { phone } = startGlobe();
+  const before = copyArcs(phone);
 
   passAMinute(phone);
 
-  expect(swarm.written).toBeGreaterThan(1000);
+  expect(copyArcs(phone)).not.toEqual(before);
+});
+
+test("renewing arcs notifies no screen", () => {
+  const { phone, counts } = startGlobe();
+
+  passAMinute(phone);
+
   expect(counts).toEqual([]);
 });
 
-test("a stopped swarm does no work", () => {
-  const { phone, stop, swarm } = startGlobe();
+test("a stopped Globe renews no arcs", () => {
+  const { phone, stop } = startGlobe();
+  const before = copyArcs(phone);
 
   stop();
   passAMinute(phone);
 
-  expect(swarm.written).toBe(1000);
+  expect(copyArcs(phone)).toEqual(before);
 });

@@ -1,4 +1,4 @@
-import { createDotStyler } from "@/lib/globe/dot-styles";
+import { createRowFilter } from "@/lib/catalog/row-filter";
 import { createSky, restyleSky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
 import { runToEnd } from "@/lib/slices";
@@ -21,8 +21,7 @@ export function runSkyTo(sky, nowMs) {
 }
 
 export function filterSky(sky, change, nowMs) {
-  const choice = { filters: { ...NO_FILTERS, ...change }, favouriteIds: [], launch: null };
-  restyleSky(sky, createDotStyler(sky.catalog, choice, nowMs), nowMs);
+  restyleSky(sky, createRowFilter(sky.catalog, { ...NO_FILTERS, ...change }, [], nowMs), nowMs);
   runSkyTo(sky, nowMs);
 }
 

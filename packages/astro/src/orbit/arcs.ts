@@ -56,6 +56,11 @@ export interface ArcSamples {
   endMs: number;
 }
 
+/** A time as `readArc` takes it. */
+export function arcTimeS({ originMs }: { originMs: number }, timeMs: number): number {
+  return (timeMs - originMs) / SECOND_MS;
+}
+
 /** Until when an arc through these samples holds. */
 export function arcExpiryMs({ startMs, endMs }: ArcSamples): number {
   return endMs + EXTRAPOLATION * (endMs - startMs);
@@ -125,11 +130,11 @@ export function readArc(
  * If the object has no position or decays first, it empties the slot and returns null.
  */
 export function writeGlobeArc(
-  place: ArcPlace,
+  target: ArcPlace,
   orbit: Orbit,
   { fromMs, toMs }: Span,
 ): Vector | null {
-  const { arcs, slot, originMs } = place;
+  const { arcs, slot } = target;
   const extrapolationMs = ((toMs - fromMs) * EXTRAPOLATION) / (1 + 2 * EXTRAPOLATION);
   const startMs = fromMs + extrapolationMs;
   const endMs = toMs - extrapolationMs;
@@ -139,8 +144,8 @@ export function writeGlobeArc(
     clearArc(arcs, slot);
     return null;
   }
-  writeArc(place, { start, end, startMs, endMs });
+  writeArc(target, { start, end, startMs, endMs });
   const positionKm: Vector = [0, 0, 0];
-  readArc(arcs, slot, (fromMs - originMs) / SECOND_MS, positionKm);
+  readArc(arcs, slot, arcTimeS(target, fromMs), positionKm);
   return positionKm;
 }

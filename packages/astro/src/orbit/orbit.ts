@@ -6,7 +6,6 @@ import type { State } from "../geometry/frames";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "../time";
 
 const STALE_AFTER_MS = 14 * DAY_MS;
-const DEEP_SPACE_MEAN_MOTION = 6.4;
 const EARTH_TURNS_A_DAY = 1.0027;
 /** Until drag has changed an orbit's size by this share, SGP4's series for it surely holds. */
 const MIN_DRAG_SHARE = 0.002;
@@ -67,11 +66,6 @@ export function toOmm(elements: OrbitElements): OMMJsonObject {
 export function createOrbit(elements: OrbitElements): Orbit {
   const satrec = json2satrec(toOmm(elements));
   return { elements, satrec, endMs: Infinity, minPerigeeKm: -Infinity };
-}
-
-/** The work of making and sampling an orbit, as 1 for a low one. High ones add the Sun and the Moon. */
-export function estimateOrbitWork({ meanMotion }: OrbitElements): number {
-  return meanMotion > DEEP_SPACE_MEAN_MOTION ? 1 : 2.5;
 }
 
 /** SGP4 models drag as a series in time, and reports no error when that has stopped making sense. */

@@ -3,9 +3,9 @@ import { toLocalDirection, toTemeKm } from "../geometry/frames";
 import { elevationDegOf, length, normalise, type Vector } from "../geometry/vectors";
 import { isSunlit, sunDirectionTeme } from "../light/sun";
 import { isVisible } from "../light/visibility";
-import { readArc } from "../orbit/arcs";
+import { arcTimeS, readArc } from "../orbit/arcs";
 import { NONE } from "./sky-slots";
-import { SKY_FLOOR_KM, skyTimeS, type SkyTracker } from "./sky-tracker";
+import { SKY_FLOOR_KM, type SkyTracker } from "./sky-tracker";
 
 /** `isSunlit` for a vertex shader. All three vectors are in the local frame. */
 export const SUNLIT_GLSL = `
@@ -32,7 +32,7 @@ export function localSunDirection(sky: SkyTracker, timeMs: number): Vector {
 export function locateInSky(sky: SkyTracker, index: number, timeMs: number): Vector | null {
   const slot = sky.slots.slotOf[index] ?? NONE;
   const localKm: Vector = [0, 0, 0];
-  const hasArc = slot !== NONE && readArc(sky.slots.arcs, slot, skyTimeS(sky, timeMs), localKm);
+  const hasArc = slot !== NONE && readArc(sky.slots.arcs, slot, arcTimeS(sky, timeMs), localKm);
   return hasArc && localKm[2] > SKY_FLOOR_KM ? localKm : null;
 }
 
@@ -56,7 +56,7 @@ export function forEachInSky(
   visit: (index: number, localKm: Vector) => void,
 ): void {
   const { arcs, objectIndexes } = sky.slots;
-  const timeS = skyTimeS(sky, timeMs);
+  const timeS = arcTimeS(sky, timeMs);
   const localKm: Vector = [0, 0, 0];
   for (let slot = 0; slot < objectIndexes.length; slot++) {
     if (readArc(arcs, slot, timeS, localKm) && localKm[2] > SKY_FLOOR_KM)

@@ -1,7 +1,7 @@
 import { ARC_FLOATS, clearArc } from "../orbit/arcs";
 
 export const NONE = -1;
-const FIRST_CAPACITY = 5120;
+const INITIAL_CAPACITY = 5120;
 
 /** The objects that are up or about to rise. Each keeps its slot until it has set. */
 export interface SkySlots {
@@ -16,11 +16,17 @@ export interface SkySlots {
 
 export function createSkySlots(objectCount: number): SkySlots {
   return {
-    arcs: new Float32Array(FIRST_CAPACITY * ARC_FLOATS),
+    arcs: new Float32Array(INITIAL_CAPACITY * ARC_FLOATS),
     objectIndexes: [],
     slotOf: new Int32Array(objectCount).fill(NONE),
     free: [],
   };
+}
+
+export function growArray(values: Float32Array, length: number): Float32Array {
+  const grown = new Float32Array(length);
+  grown.set(values);
+  return grown;
 }
 
 /** The slot that an object holds, or else a free one. */
@@ -28,9 +34,7 @@ export function takeSlot(slots: SkySlots, index: number): number {
   if (slots.slotOf[index] !== NONE) return slots.slotOf[index]!;
   const slot = slots.free.pop() ?? slots.objectIndexes.length;
   if (slot * ARC_FLOATS === slots.arcs.length) {
-    const arcs = new Float32Array(2 * slots.arcs.length);
-    arcs.set(slots.arcs);
-    slots.arcs = arcs;
+    slots.arcs = growArray(slots.arcs, 2 * slots.arcs.length);
   }
   slots.objectIndexes[slot] = index;
   slots.slotOf[index] = slot;

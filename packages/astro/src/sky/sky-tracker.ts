@@ -15,6 +15,7 @@ import {
   arcExpiryMs,
   type ArcPlace,
   type ArcSamples,
+  arcTimeS,
   GLOBE_ARC_ERROR_KM,
   readArc,
   readArcSamples,
@@ -22,7 +23,7 @@ import {
 } from "../orbit/arcs";
 import { createOrbitUntilDecay } from "../orbit/decay";
 import { createMeanOrbit } from "../orbit/mean-orbit";
-import { estimateOrbitWork, stateAt, type OrbitElements } from "../orbit/orbit";
+import { stateAt, type OrbitElements } from "../orbit/orbit";
 import { maxAccelerationKmS2, maxSpeedKmS, minTimeToHorizonMs } from "../passes/horizon-bound";
 import { minTimeToRiseMs } from "../passes/rise-bound";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
@@ -42,12 +43,6 @@ const NO_POSITION_SLEEP_MS = MINUTE_MS;
 const LEAD_MS = 2 * SECOND_MS;
 /** After a longer pause, starting afresh is less work than catching up. */
 const MAX_PAUSE_MS = 30 * MINUTE_MS;
-
-/** As `estimateOrbitWork` counts it. A step is under a twentieth of propagating the catalog. */
-const STEP_WORK = 120;
-const BORROW_WORK = 0.25;
-const ROUGH_WORK = 0.08;
-const GLANCE_WORK = 0.04;
 
 export interface SkySource {
   count: number;
@@ -92,7 +87,7 @@ function arcSpanMs({ positionKm, velocityKmS }: State): number {
   return Math.max(MIN_ARC_MS, Math.min(spanS * SECOND_MS, MAX_ARC_MS));
 }
 
-function keepArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
+function storeArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
   const { site, slots, originMs } = sky;
   const { startMs, endMs } = teme;
   const start = toLocalState(site, teme.start, startMs);
@@ -104,7 +99,7 @@ function keepArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
 }
 
 /** Gives an object its next arc, unless SGP4 shows that it can sleep after all. */
-function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: number): void {
+function propagate(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: number): void {
   const orbit = createOrbitUntilDecay(elements);
   const start = stateAt(orbit, nowMs);
   if (!start) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
@@ -120,42 +115,37 @@ function follow(sky: SkyTracker, index: number, elements: OrbitElements, nowMs: 
   const endMs = nowMs + arcSpanMs(start);
   const end = stateAt(orbit, endMs);
   if (!end) return sleep(sky, index, nowMs + NO_POSITION_SLEEP_MS);
-  keepArc(sky, index, { start, end, startMs: nowMs, endMs });
+  storeArc(sky, index, { start, end, startMs: nowMs, endMs });
 }
 
-/** Gives an object a sleep or an arc from its elements, and returns the work that it took. */
-function visit(sky: SkyTracker, index: number, nowMs: number): number {
+function scheduleFromElements(sky: SkyTracker, index: number, nowMs: number): void {
   const elements = sky.source.elementsAt(index);
-  if (!elements) return GLANCE_WORK;
+  if (!elements) return;
   const downMs = minTimeToRiseMs(createMeanOrbit(elements), sky.site, nowMs);
-  if (downMs > 0) {
-    sleep(sky, index, nowMs + downMs);
-    return ROUGH_WORK;
-  }
-  follow(sky, index, elements, nowMs);
-  return estimateOrbitWork(elements);
+  if (downMs > 0) sleep(sky, index, nowMs + downMs);
+  else propagate(sky, index, elements, nowMs);
 }
 
-/** The same from its arc on the Globe, if it is well below the horizon or far away. Otherwise null. */
-function visitOnGlobe(sky: SkyTracker, index: number, nowMs: number): number | null {
-  const place = sky.source.globeArcAt?.(index);
-  if (!place) return null;
+/** The Globe's arc will do for an object that is well below the horizon or far away. Otherwise false. */
+function scheduleFromGlobe(sky: SkyTracker, index: number, nowMs: number): boolean {
+  const arc = sky.source.globeArcAt?.(index);
+  if (!arc) return false;
   const temeKm: Vector = [0, 0, 0];
-  if (!readArc(place.arcs, place.slot, (nowMs - place.originMs) / SECOND_MS, temeKm)) return null;
+  if (!readArc(arc.arcs, arc.slot, arcTimeS(arc, nowMs), temeKm)) return false;
 
   const upKm = toLocalDirection(sky.site, temeKm, nowMs)[2] + sky.site.earthCentreKm[2];
   const depthKm = SKY_FLOOR_KM - GLOBE_ARC_ERROR_KM - upKm;
   const downMs = (depthKm / maxSpeedKmS(length(temeKm))) * SECOND_MS;
   if (downMs > MIN_SLEEP_MS) {
     sleep(sky, index, nowMs + downMs);
-    return GLANCE_WORK;
+    return true;
   }
 
-  const samples = readArcSamples(place);
+  const samples = readArcSamples(arc);
   const isTooCoarse = samples.endMs - samples.startMs > arcSpanMs(samples.start);
-  if (isTooCoarse || arcExpiryMs(samples) < nowMs + MIN_SLEEP_MS) return null;
-  keepArc(sky, index, samples);
-  return BORROW_WORK;
+  if (isTooCoarse || arcExpiryMs(samples) < nowMs + MIN_SLEEP_MS) return false;
+  storeArc(sky, index, samples);
+  return true;
 }
 
 function needsRestart({ originMs, latestMs }: SkyTracker, nowMs: number): boolean {
@@ -169,22 +159,12 @@ function restart(sky: SkyTracker, nowMs: number): void {
   sky.latestMs = nowMs;
 }
 
-/**
- * Does one bounded step of the work that is due, and says whether more is left. Call it every second,
- * and again on the next frame for as long as it returns true.
- */
+/** Updates one object that is due, or gives false. Call it every second until it does. */
 export function advanceSky(sky: SkyTracker, nowMs: number): boolean {
   if (needsRestart(sky, nowMs)) restart(sky, nowMs);
   sky.latestMs = Math.max(sky.latestMs, nowMs);
-  for (let work = 0; work < STEP_WORK;) {
-    const index = sky.queue.take(nowMs);
-    if (index === undefined) return false;
-    work += visitOnGlobe(sky, index, nowMs) ?? visit(sky, index, nowMs);
-  }
+  const index = sky.queue.take(nowMs);
+  if (index === undefined) return false;
+  if (!scheduleFromGlobe(sky, index, nowMs)) scheduleFromElements(sky, index, nowMs);
   return true;
-}
-
-/** A time as the arcs count it. */
-export function skyTimeS(sky: SkyTracker, timeMs: number): number {
-  return (timeMs - sky.originMs) / SECOND_MS;
 }

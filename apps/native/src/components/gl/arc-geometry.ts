@@ -4,7 +4,6 @@ import {
   DynamicDrawUsage,
   InterleavedBuffer,
   InterleavedBufferAttribute,
-  type TypedArray,
 } from "three";
 
 import { ARC_ATTRIBUTES, ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
@@ -15,21 +14,23 @@ export interface ArcGeometry {
   upload(version: number): void;
 }
 
-/** Points for a shader that includes `ARC_GLSL`, each with a `style` of `styleSize` numbers. */
+/** Points for a shader that includes `ARC_GLSL`, and has a float attribute for each of `styles`. */
 export function createArcGeometry(
   arcs: Float32Array,
-  styles: TypedArray,
-  styleSize: number,
+  styles: Record<string, Float32Array>,
 ): ArcGeometry {
   const arcBuffer = new InterleavedBuffer(arcs, ARC_FLOATS).setUsage(DynamicDrawUsage);
-  const styleBuffer = new BufferAttribute(styles, styleSize).setUsage(DynamicDrawUsage);
-  const geometry = new BufferGeometry().setAttribute("style", styleBuffer);
+  const geometry = new BufferGeometry();
+  for (const [name, values] of Object.entries(styles)) {
+    geometry.setAttribute(name, new BufferAttribute(values, 1).setUsage(DynamicDrawUsage));
+  }
   for (const { name, size, offset } of ARC_ATTRIBUTES) {
     geometry.setAttribute(name, new InterleavedBufferAttribute(arcBuffer, size, offset));
   }
+  const attributes = Object.values(geometry.attributes);
 
   // A browser refuses to draw past the end of a buffer, but a phone's driver may crash.
-  geometry.setDrawRange(0, Math.min(arcBuffer.count, styleBuffer.count));
+  geometry.setDrawRange(0, Math.min(...attributes.map(({ count }) => count)));
 
   let uploadedVersion: number | undefined;
   return {
@@ -38,8 +39,7 @@ export function createArcGeometry(
       if (uploadedVersion === version) return;
       uploadedVersion = version;
       // Whole, because expo-gl uploads the wrong bytes for a range.
-      arcBuffer.needsUpdate = true;
-      styleBuffer.needsUpdate = true;
+      for (const attribute of attributes) attribute.needsUpdate = true;
     },
   };
 }

@@ -6,7 +6,7 @@ import { useFilters } from "@/hooks/use-catalog";
 import { useInFront } from "@/hooks/use-focus";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import type { Catalog } from "@/lib/catalog/catalog";
-import { createDotStyler } from "@/lib/globe/dot-styles";
+import { createRowFilter } from "@/lib/catalog/row-filter";
 import { createSky, findSkyRow, restyleSky, type Sky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/survey";
 import { runInSlices } from "@/lib/slices";
@@ -51,11 +51,7 @@ export function useSky(catalog: Catalog, observer: Observer): Sky {
     if (!inFront) return undefined;
     const nowMs = clock.nowMs();
     const favouriteIds = favouriteRows.map((row) => sky.catalog.noradId[row]!);
-    restyleSky(
-      sky,
-      createDotStyler(sky.catalog, { filters, favouriteIds, launch: null }, nowMs),
-      nowMs,
-    );
+    restyleSky(sky, createRowFilter(sky.catalog, filters, favouriteIds, nowMs), nowMs);
     return keepUp(sky, clock, onError);
   }, [clock, favouriteRows, filters, inFront, onError, sky]);
 

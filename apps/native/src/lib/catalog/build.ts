@@ -5,8 +5,6 @@ import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 import { type Catalog, factsAt, type ObjectFacts, packText } from "./catalog";
 import { type Columns, createColumns, ELEMENT_FIELDS } from "./columns";
 
-const ROWS_PER_SLICE = 3000;
-
 /** A newer server may know types that this app does not. */
 const UNKNOWN_TYPE = OBJECT_TYPES.indexOf("unknown");
 
@@ -29,13 +27,13 @@ function readFacts(objects: CatalogColumns, index: number): ObjectFacts {
   };
 }
 
-/** Both lists are in order of catalog number, so one walk along them merges them. */
+/** Both lists are in order of catalog number, so one pass merges them. */
 function* mergeFacts(previous: Catalog | null, change: Change): SlicedWork<ObjectFacts[]> {
   const kept = change.replacement ? null : previous;
   const removedIds = new Set(change.removedIds);
   const merged: ObjectFacts[] = [];
 
-  for (let row = 0, index = 0, step = 1; ; step++) {
+  for (let row = 0, index = 0; ;) {
     const keptId = kept?.noradId[row] ?? Infinity;
     const changedId = change.objects.noradId[index] ?? Infinity;
     if (kept && keptId < changedId) {
@@ -47,7 +45,7 @@ function* mergeFacts(previous: Catalog | null, change: Change): SlicedWork<Objec
     } else {
       return merged;
     }
-    if (step % ROWS_PER_SLICE === 0) yield;
+    yield;
   }
 }
 
@@ -58,7 +56,7 @@ function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
   let textEnd = 0;
 
   for (let row = 0; row < objects.length; row++) {
-    if (row % ROWS_PER_SLICE === 0) yield;
+    yield;
     const facts = objects[row]!;
     const text = packText(facts);
     const type = OBJECT_TYPES.indexOf(facts.type);

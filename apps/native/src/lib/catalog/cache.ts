@@ -11,8 +11,8 @@ import { viewColumns } from "./columns";
 /** Raise it when the columns or the text change their layout. */
 const VERSION = 1;
 const HEADER_KEY = "header";
-const WORDS_PER_SLICE = 200_000;
-const CHARACTERS_PER_SLICE = 100_000;
+/** A checksum yields after each chunk, as a yield costs far more than an addition. */
+const CHUNK_LENGTH = 8192;
 
 const SyncMarks = z.object({
   cursor: z.string(),
@@ -51,8 +51,8 @@ function addWords(sum: number, words: Int32Array): number {
 function* computeChecksum(buffer: ArrayBuffer): SlicedWork<number> {
   const words = new Int32Array(buffer);
   let sum = 0;
-  for (let start = 0; start < words.length; start += WORDS_PER_SLICE) {
-    sum = addWords(sum, words.subarray(start, start + WORDS_PER_SLICE));
+  for (let start = 0; start < words.length; start += CHUNK_LENGTH) {
+    sum = addWords(sum, words.subarray(start, start + CHUNK_LENGTH));
     yield;
   }
   return sum;
@@ -68,8 +68,8 @@ function hashText(seed: number, text: string): number {
 
 function* computeTextChecksum(text: string): SlicedWork<number> {
   let hash = 0;
-  for (let start = 0; start < text.length; start += CHARACTERS_PER_SLICE) {
-    hash = hashText(hash, text.slice(start, start + CHARACTERS_PER_SLICE));
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    hash = hashText(hash, text.slice(start, start + CHUNK_LENGTH));
     yield;
   }
   return hash;

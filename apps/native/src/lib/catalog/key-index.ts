@@ -2,8 +2,6 @@ import type { SlicedWork } from "@/lib/slices";
 
 import { findFirstAtLeast } from "./columns";
 
-const KEYS_PER_SLICE = 4000;
-
 /** Search keys on the lines of one string, so that a search is one pass of the native `indexOf`. */
 export interface KeyIndex {
   text: string;
@@ -28,7 +26,8 @@ export function* buildKeyIndex(groups: RowsByKey[]): SlicedWork<KeyIndex> {
         rows.push(row);
       }
       start += key.length + 1;
-      if (keys.push(key) % KEYS_PER_SLICE === 0) yield;
+      keys.push(key);
+      yield;
     }
   }
   const text = `\n${keys.join("\n")}\n`;
@@ -36,7 +35,7 @@ export function* buildKeyIndex(groups: RowsByKey[]): SlicedWork<KeyIndex> {
 }
 
 /** Where `query` occurs: as a whole key, then at the start of one, then inside one. */
-function findPlaces(text: string, query: string, limit: number): number[] {
+function findOffsets(text: string, query: string, limit: number): number[] {
   const whole: number[] = [];
   const leading: number[] = [];
   const inside: number[] = [];
@@ -54,7 +53,7 @@ function findPlaces(text: string, query: string, limit: number): number[] {
 /** Adds the rows whose keys hold `query` to `hits`, best first, until there are `limit`. */
 export function addHits(hits: Set<number>, index: KeyIndex, query: string, limit: number): void {
   const { text, starts, rows } = index;
-  for (const at of findPlaces(text, query, limit)) {
+  for (const at of findOffsets(text, query, limit)) {
     const start = text.lastIndexOf("\n", at) + 1;
     for (let entry = findFirstAtLeast(starts, start); starts[entry] === start; entry++) {
       if (hits.size >= limit) return;

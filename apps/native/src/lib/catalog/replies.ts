@@ -9,7 +9,7 @@ import {
   type ElementColumns,
 } from "@skyglint/api/catalog/catalog";
 
-const LAST_DATE_MS = 8.64e15;
+const MAX_DATE_MS = 8.64e15;
 
 type Check = (value: unknown) => boolean;
 type Checks<Table> = Record<keyof Table, Check>;
@@ -36,7 +36,7 @@ const OBJECT_CHECKS: Checks<CatalogColumns> = {
 
 const ELEMENT_CHECKS: Checks<ElementColumns> = {
   noradId: Number.isInteger,
-  epochMs: (value) => typeof value === "number" && Math.abs(value) <= LAST_DATE_MS,
+  epochMs: (value) => typeof value === "number" && Math.abs(value) <= MAX_DATE_MS,
   meanMotion: isNumber,
   eccentricity: isNumber,
   inclination: isNumber,
@@ -46,10 +46,9 @@ const ELEMENT_CHECKS: Checks<ElementColumns> = {
   bstar: isNumber,
 };
 
-const CatalogOutline = CatalogReply.extend({ objects: z.record(z.string(), z.unknown()) });
-
-/** Such as `"raan":[38.9,236]`. */
-const NUMBER_COLUMN = /"(\w+)":(\[[-+.,\deE]*\])/g;
+const UncheckedTable = z.record(z.string(), z.unknown());
+const CatalogOutline = CatalogReply.extend({ objects: UncheckedTable });
+const ElementsOutline = z.object({ elements: UncheckedTable });
 
 function* checkTable<Table extends { noradId: number[] }>(
   unchecked: Record<string, unknown>,
@@ -64,32 +63,25 @@ function* checkTable<Table extends { noradId: number[] }>(
   }
   if (lengths.size > 1) throw new Error("The columns differ in length");
 
+  yield;
   const table = unchecked as Table;
   const isAscending = table.noradId.every((id, index, ids) => id > (ids[index - 1] ?? 0));
   if (!isAscending) throw new Error("The rows are out of order");
   return table;
 }
 
-/** Throws unless `json` is a whole reply of `GET /catalog`. */
-export function* parseCatalogReply(json: string): SlicedWork<CatalogReply> {
-  const outline = CatalogOutline.parse(JSON.parse(json));
+/** Throws unless `body` is a valid reply of `GET /catalog`. */
+export function* validateCatalogReply(body: unknown): SlicedWork<CatalogReply> {
+  const outline = CatalogOutline.parse(body);
   const objects = yield* checkTable<CatalogColumns>(outline.objects, OBJECT_CHECKS);
   if (outline.replacement && objects.noradId.length === 0) throw new Error("The catalog is empty");
   return { ...outline, objects };
 }
 
-/**
- * Throws unless `json` holds every column of `GET /elements`. It arrives whole at most syncs, while
- * the Globe is in use, and parsing it at once would take four slices' time.
- */
-export function* parseElementsReply(json: string): SlicedWork<ElementColumns> {
-  if (!json.trimEnd().endsWith("}")) throw new SyntaxError("The JSON is cut short");
-  const columns: Record<string, unknown> = {};
-  for (const [, field, values] of json.matchAll(NUMBER_COLUMN)) {
-    yield;
-    columns[field!] = JSON.parse(values!);
-  }
-  const elements = yield* checkTable<ElementColumns>(columns, ELEMENT_CHECKS);
+/** Throws unless `body` is a valid reply of `GET /elements`. */
+export function* validateElementsReply(body: unknown): SlicedWork<ElementColumns> {
+  const outline = ElementsOutline.parse(body);
+  const elements = yield* checkTable<ElementColumns>(outline.elements, ELEMENT_CHECKS);
   if (elements.noradId.length === 0) throw new Error("There are no element sets");
   return elements;
 }

@@ -3,7 +3,6 @@ import { type Catalog, findRow, wordsAt } from "./catalog";
 import { addHits, buildKeyIndex, type KeyIndex, type RowsByKey } from "./key-index";
 
 export const SEARCH_LIMIT = 50;
-const ROWS_PER_SLICE = 800;
 const FIRST_LAUNCH_YEAR = 1957;
 
 export interface SearchIndex {
@@ -44,17 +43,12 @@ export function* buildSearchIndex(catalog: Catalog): SlicedWork<SearchIndex> {
     }
     const designator = intlDesignator.replace("-", "").toLowerCase();
     addKey((designatorsByYear[designator.slice(0, 4)] ??= new Map()), designator, row);
-    if ((row + 1) % ROWS_PER_SLICE === 0) yield;
+    yield;
   }
 
   const designators = new Map<string, KeyIndex>();
-  let rowsInSlice = 0;
   for (const [year, group] of Object.entries(designatorsByYear)) {
     designators.set(year, yield* buildKeyIndex([group]));
-    rowsInSlice += group.size;
-    if (rowsInSlice < 2 * ROWS_PER_SLICE) continue;
-    rowsInSlice = 0;
-    yield;
   }
   return { catalog, designators, names: yield* buildKeyIndex(namesByRank.filter(Boolean)) };
 }

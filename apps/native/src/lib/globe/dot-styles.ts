@@ -2,15 +2,9 @@ import { type Catalog, findRows } from "@/lib/catalog/catalog";
 import { createRowFilter, type RowFilter } from "@/lib/catalog/row-filter";
 import type { Filters } from "@skyglint/api/catalog/filters";
 
-export const HIDDEN = 0;
-
-/** Gives `HIDDEN`, or one more than the index of the object's type, negated for a favourite. */
-export type DotStyler = (row: number, altitudeKm: number) => number;
-
-export interface ShownLaunch {
-  name: string;
-  /** Listed, because what a station releases has the station's designator and not its launch's. */
-  noradIds: number[];
+export interface DotFilter {
+  isShown: RowFilter;
+  favouriteRows: Set<number>;
 }
 
 export interface DotChoice {
@@ -25,16 +19,10 @@ function createLaunchFilter(catalog: Catalog, launch: ShownLaunch): RowFilter {
   return (row) => rows.has(row);
 }
 
-export function createDotStyler(catalog: Catalog, choice: DotChoice, nowMs: number): DotStyler {
+export function createDotStyler(catalog: Catalog, choice: DotChoice, nowMs: number): DotFilter {
   const { filters, favouriteIds, launch } = choice;
-  const passes = launch
+  const isShown = launch
     ? createLaunchFilter(catalog, launch)
     : createRowFilter(catalog, filters, favouriteIds, nowMs);
-  const favouriteRows = new Set(findRows(catalog, favouriteIds));
-
-  return (row, altitudeKm) => {
-    if (!passes(row, altitudeKm)) return HIDDEN;
-    const style = catalog.type[row]! + 1;
-    return favouriteRows.has(row) ? -style : style;
-  };
+  return { isShown, favouriteRows: new Set(findRows(catalog, favouriteIds)) };
 }

@@ -1,29 +1,28 @@
 import type { SlicedWork } from "@/lib/slices";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { dot, scale, subtract, type Vector } from "@skyglint/astro/geometry/vectors";
-import { readArc } from "@skyglint/astro/orbit/arcs";
+import { arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
 
 import type { GlobeCamera, Point } from "./camera";
-import { HIDDEN } from "./dot-styles";
-import { type Swarm, swarmTimeS } from "./swarm";
+import type { Swarm } from "./swarm";
 import { focalLengthOf, lensAt } from "./viewpoint";
 
 /** Half of a 44-point target. */
-const REACH = 22;
+const HIT_RADIUS = 22;
 /** In a crowd, a finger this near to a favourite means the favourite. */
-const FAVOURITE_PULL = 8;
-/** Longer slices than background work has, as each costs the user a frame of waiting. */
-const BLOCKS_PER_SLICE = 4;
+const FAVOURITE_BIAS = 8;
+/** A station comes before the craft docked to it, which must be this much nearer to win. */
+const TIE_MARGIN = 0.25;
 
 function isBehindEarth(positionKm: Vector, eyeKm: Vector): boolean {
-  const sightKm = subtract(positionKm, eyeKm);
-  const share = -dot(eyeKm, sightKm) / dot(sightKm, sightKm);
-  const missSquared = dot(eyeKm, eyeKm) + share * dot(eyeKm, sightKm);
+  const rayKm = subtract(positionKm, eyeKm);
+  const share = -dot(eyeKm, rayKm) / dot(rayKm, rayKm);
+  const missSquared = dot(eyeKm, eyeKm) + share * dot(eyeKm, rayKm);
   return share < 1 && missSquared < EARTH_RADIUS_KM ** 2;
 }
 
-/** Gives a function for how many points from `tap` a position is drawn, if it is within reach. */
-function createRuler(camera: GlobeCamera, tap: Point, nowMs: number): (km: Vector) => number {
+/** The test gives how many points from `tap` a position is drawn, or Infinity for a miss. */
+function createHitTest(camera: GlobeCamera, tap: Point, nowMs: number): (km: Vector) => number {
   const { pose, size } = camera;
   const { position, right, up, forward } = lensAt(pose, nowMs);
   const eyeKm = scale(position, EARTH_RADIUS_KM);
@@ -34,10 +33,10 @@ function createRuler(camera: GlobeCamera, tap: Point, nowMs: number): (km: Vecto
 
   return (positionKm) => {
     const pointsPerKm = focalLength / (centreDepthKm + dot(positionKm, forward));
-    const offRight = dot(positionKm, right) * pointsPerKm - tapRight;
-    if (pointsPerKm < 0 || offRight > REACH || offRight < -REACH) return Infinity;
-    const off = Math.hypot(offRight, dot(positionKm, up) * pointsPerKm - tapUp);
-    return off > REACH || isBehindEarth(positionKm, eyeKm) ? Infinity : off;
+    const offsetX = dot(positionKm, right) * pointsPerKm - tapRight;
+    if (pointsPerKm < 0 || offsetX > HIT_RADIUS || offsetX < -HIT_RADIUS) return Infinity;
+    const distance = Math.hypot(offsetX, dot(positionKm, up) * pointsPerKm - tapUp);
+    return distance > HIT_RADIUS || isBehindEarth(positionKm, eyeKm) ? Infinity : distance;
   };
 }
 
@@ -48,20 +47,19 @@ export function* pickDot(
   tap: Point,
   nowMs: number,
 ): SlicedWork<number | null> {
-  const measure = createRuler(camera, tap, nowMs);
-  const timeS = swarmTimeS(swarm, nowMs);
+  const hitTest = createHitTest(camera, tap, nowMs);
+  const timeS = arcTimeS(swarm, nowMs);
   const positionKm: Vector = [0, 0, 0];
   let nearestRow: number | null = null;
-  let nearestOff = Infinity;
+  let minDistance = Infinity;
 
-  for (const [index, { rows, arcs, styles }] of swarm.blocks.entries()) {
-    if (index > 0 && index % BLOCKS_PER_SLICE === 0) yield;
-    styles.forEach((style, slot) => {
-      if (style === HIDDEN || !readArc(arcs, slot, timeS, positionKm)) return;
-      const off = measure(positionKm) - (style < 0 ? FAVOURITE_PULL : 0);
-      // A station comes before the craft docked to it, which must be clearly nearer to win.
-      if (off + 0.25 < nearestOff) {
-        nearestOff = off;
+  for (const { rows, arcs, styles } of swarm.blocks) {
+    yield;
+    styles.shown.forEach((shown, slot) => {
+      if (!shown || !readArc(arcs, slot, timeS, positionKm)) return;
+      const distance = hitTest(positionKm) - (styles.favourite[slot] ? FAVOURITE_BIAS : 0);
+      if (distance + TIE_MARGIN < minDistance) {
+        minDistance = distance;
         nearestRow = rows[slot]!;
       }
     });

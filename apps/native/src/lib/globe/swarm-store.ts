@@ -11,7 +11,7 @@ import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import { createDotStyler, type DotChoice, type ShownLaunch } from "./dot-styles";
-import { advanceSwarm, createSwarm, type Swarm } from "./swarm";
+import { catchUpSwarm, createSwarm, type Swarm } from "./swarm";
 
 interface ChosenSwarm extends Swarm {
   choice: DotChoice;
@@ -61,18 +61,18 @@ export function createGlobeStore({ clock }: Services, sources: Dependencies): Gl
   function startSwarm(catalog: Catalog): ChosenSwarm {
     const choice = readChoice();
     const nowMs = clock.nowMs();
-    const styler = createDotStyler(catalog, choice, nowMs);
-    return { ...createSwarm(catalog, choice.favouriteIds, styler, nowMs), choice };
+    const filter = createDotStyler(catalog, choice, nowMs);
+    return { ...createSwarm(catalog, choice.favouriteIds, filter, nowMs), choice };
   }
 
-  function advance(swarm: ChosenSwarm): boolean {
+  function advance(swarm: ChosenSwarm): SlicedWork {
     const choice = readChoice();
     const nowMs = clock.nowMs();
     if (!shallow(choice, swarm.choice)) {
       swarm.choice = choice;
-      swarm.styler = createDotStyler(swarm.catalog, choice, nowMs);
+      swarm.filter = createDotStyler(swarm.catalog, choice, nowMs);
     }
-    return advanceSwarm(swarm, nowMs);
+    return catchUpSwarm(swarm, nowMs);
   }
 
   function settle(swarm: ChosenSwarm): void {
@@ -88,10 +88,7 @@ export function createGlobeStore({ clock }: Services, sources: Dependencies): Gl
       store.setState({ swarm });
       yield;
     }
-    while (advance(swarm)) {
-      store.setState({ shownCount: swarm.shownCount });
-      yield;
-    }
+    yield* advance(swarm);
     settle(swarm);
     if (swarm.catalog === catalog) return;
 
@@ -100,10 +97,15 @@ export function createGlobeStore({ clock }: Services, sources: Dependencies): Gl
       successor = startSwarm(catalog);
       store.setState({ successor });
     }
-    do yield;
-    while (advance(successor));
+    yield;
+    yield* advance(successor);
     store.setState({ successor: null });
     settle(successor);
+  }
+
+  function onProgress(): void {
+    const { swarm, successor } = store.getState();
+    if (swarm && !successor) store.setState({ shownCount: swarm.shownCount });
   }
 
   function start(onError: (error: unknown) => void): () => void {
@@ -112,7 +114,7 @@ export function createGlobeStore({ clock }: Services, sources: Dependencies): Gl
     function wake(): void {
       const { catalog } = sources.catalog.getState();
       cancelWork?.();
-      if (catalog) cancelWork = runInSlices(catchUp(catalog), { onError });
+      if (catalog) cancelWork = runInSlices(catchUp(catalog), { onProgress, onError });
     }
 
     wake();

@@ -1,4 +1,4 @@
-import { chunk, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
@@ -10,8 +10,6 @@ import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 
 import { findSubject, type Forecast, forecastPasses, forecastVisiblePasses } from "./forecast";
-
-const OBJECTS_PER_SLICE = 4;
 
 const TonightView = z.object({ kind: z.enum(["visible", "favourites"]), brightOnly: z.boolean() });
 export type TonightView = z.infer<typeof TonightView>;
@@ -36,12 +34,10 @@ function chooseIds(catalog: Catalog, { kind, favouriteIds }: TonightRequest): nu
 export function* searchTonight(catalog: Catalog, request: TonightRequest): SlicedWork<Forecast[]> {
   const forecast = request.kind === "visible" ? forecastVisiblePasses : forecastPasses;
   const found: Forecast[] = [];
-  for (const noradIds of chunk(chooseIds(catalog, request), OBJECTS_PER_SLICE)) {
+  for (const noradId of chooseIds(catalog, request)) {
     yield;
-    for (const noradId of noradIds) {
-      const subject = findSubject(catalog, noradId, request.observer);
-      if (subject) found.push(...forecast(subject, request));
-    }
+    const subject = findSubject(catalog, noradId, request.observer);
+    if (subject) found.push(...forecast(subject, request));
   }
   yield;
   return found.sort((a, b) => spanOfPass(a).fromMs - spanOfPass(b).fromMs);

@@ -1,7 +1,8 @@
+import { mapValues } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Catalog, elementsAt, findRow } from "@/lib/catalog/catalog";
-import { type DotStyler, HIDDEN } from "@/lib/globe/dot-styles";
+import type { RowFilter } from "@/lib/catalog/row-filter";
 import { findSwarmArc, type Swarm } from "@/lib/globe/swarm";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
@@ -9,19 +10,17 @@ import { type Observer, toTemeKm } from "@skyglint/astro/geometry/frames";
 import { dot, length, type Vector } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
-import { ARC_FLOATS, type ArcPlace, readArc } from "@skyglint/astro/orbit/arcs";
+import { ARC_FLOATS, type ArcPlace, arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
 import {
   findInSky,
   forEachInSky,
   localSunDirection,
   type SkyObject,
 } from "@skyglint/astro/sky/sky-queries";
-import { createSkyTracker, skyTimeS, type SkyTracker } from "@skyglint/astro/sky/sky-tracker";
+import { growArray } from "@skyglint/astro/sky/sky-slots";
+import { createSkyTracker, type SkyTracker } from "@skyglint/astro/sky/sky-tracker";
 
 import { estimateStandardMagnitude } from "./standard-magnitude";
-
-/** A dot's style, as a `DotStyler` gives it, and then its standard magnitude. */
-export const DOT_FLOATS = 2;
 
 /** The dots in a patch of sky about ten degrees across. */
 export interface Patch {
@@ -47,10 +46,10 @@ export interface Sky {
   catalog: Catalog;
   observer: Observer;
   tracker: SkyTracker;
-  styler: DotStyler;
-  /** By the tracker's slot. A larger array replaces it when the tracker's grows. */
-  dots: Float32Array;
-  /** Rises whenever the arcs or the dots change. */
+  filter: RowFilter;
+  /** Vertex attributes, by the tracker's slot. Larger arrays replace them when the tracker's grows. */
+  styles: Record<"shown" | "typeIndex" | "standardMagnitude", Float32Array>;
+  /** Rises whenever the arcs or the styles change. */
   revision: number;
   survey: StoreApi<Survey>;
 }
@@ -61,21 +60,21 @@ export interface Sighting extends SkyObject {
   magnitude: number;
 }
 
-function paintDot(sky: Sky, slot: number, row: number, altitudeKm: number): void {
-  const floats = (sky.tracker.slots.arcs.length / ARC_FLOATS) * DOT_FLOATS;
-  if (sky.dots.length < floats) {
-    const dots = new Float32Array(floats);
-    dots.set(sky.dots);
-    sky.dots = dots;
+function styleDot(sky: Sky, slot: number, row: number, altitudeKm: number): void {
+  const capacity = sky.tracker.slots.arcs.length / ARC_FLOATS;
+  if (sky.styles.shown.length < capacity) {
+    sky.styles = mapValues(sky.styles, (values) => growArray(values, capacity));
   }
-  sky.dots[slot * DOT_FLOATS] = sky.styler(row, altitudeKm);
-  sky.dots[slot * DOT_FLOATS + 1] = estimateStandardMagnitude(sky.catalog, row);
+  const { styles, catalog } = sky;
+  styles.shown[slot] = sky.filter(row, altitudeKm) ? 1 : 0;
+  styles.typeIndex[slot] = catalog.type[row]!;
+  styles.standardMagnitude[slot] = estimateStandardMagnitude(catalog, row);
   sky.revision++;
 }
 
 /**
  * It is empty until `catchUpSky` has filled it, which is quicker if the Globe has just been in use.
- * Its dots are hidden until it has a styler.
+ * Its dots are hidden until it has a filter.
  */
 export function createSky(
   catalog: Catalog,
@@ -94,7 +93,7 @@ export function createSky(
       observer,
       elementsAt: (row) => (catalog.hostId[row] ? null : elementsAt(catalog, row)),
       globeArcAt,
-      onArc: (slot, row, altitudeKm) => paintDot(sky, slot, row, altitudeKm),
+      onArc: (slot, row, altitudeKm) => styleDot(sky, slot, row, altitudeKm),
     },
     nowMs,
   );
@@ -102,8 +101,12 @@ export function createSky(
     catalog,
     observer,
     tracker,
-    styler: () => HIDDEN,
-    dots: new Float32Array(),
+    filter: () => false,
+    styles: {
+      shown: new Float32Array(),
+      typeIndex: new Float32Array(),
+      standardMagnitude: new Float32Array(),
+    },
     revision: 0,
     survey: createStore<Survey>(() => ({
       atMs: -Infinity,
@@ -116,20 +119,20 @@ export function createSky(
   return sky;
 }
 
-export function restyleSky(sky: Sky, styler: DotStyler, nowMs: number): void {
+export function restyleSky(sky: Sky, filter: RowFilter, nowMs: number): void {
   const { site, slots } = sky.tracker;
   const localKm: Vector = [0, 0, 0];
-  sky.styler = styler;
+  sky.filter = filter;
   slots.objectIndexes.forEach((row, slot) => {
-    // An arc that has run out is painted when it is renewed.
-    if (!readArc(slots.arcs, slot, skyTimeS(sky.tracker, nowMs), localKm)) return;
-    paintDot(sky, slot, row, altitudeKmOf(toTemeKm(site, localKm, nowMs)));
+    // An arc that has run out is styled when it is renewed.
+    if (!readArc(slots.arcs, slot, arcTimeS(sky.tracker, nowMs), localKm)) return;
+    styleDot(sky, slot, row, altitudeKmOf(toTemeKm(site, localKm, nowMs)));
   });
   sky.survey.setState({ atMs: -Infinity });
 }
 
 export function hasDot(sky: Sky, row: number): boolean {
-  return (sky.dots[sky.tracker.slots.slotOf[row]! * DOT_FLOATS] ?? HIDDEN) !== HIDDEN;
+  return sky.styles.shown[sky.tracker.slots.slotOf[row]!] === 1;
 }
 
 export function sightRow({ tracker, catalog }: Sky, row: number, timeMs: number): Sighting | null {

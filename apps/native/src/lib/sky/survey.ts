@@ -1,4 +1,3 @@
-import { HIDDEN } from "@/lib/globe/dot-styles";
 import type { SlicedWork } from "@/lib/slices";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import { dot, length, normalise, type Vector } from "@skyglint/astro/geometry/vectors";
@@ -11,7 +10,7 @@ import { advanceSky } from "@skyglint/astro/sky/sky-tracker";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { SkyView } from "./label-placement";
-import { DOT_FLOATS, type Patch, type Sighting, sightRow, type Sky } from "./sky";
+import { type Patch, type Sighting, sightRow, type Sky } from "./sky";
 
 /** The fastest objects move a degree a second, so none strays more than a patch between surveys. */
 const SURVEY_INTERVAL_MS = 10 * SECOND_MS;
@@ -38,16 +37,17 @@ function listBrightest(sky: Sky, rows: number[], nowMs: number): Sighting[] {
 }
 
 function surveyDots(sky: Sky, nowMs: number): void {
-  const { dots, tracker } = sky;
+  const { tracker } = sky;
+  const { shown, standardMagnitude } = sky.styles;
   const { slotOf } = tracker.slots;
   const patches = new Map<number, Patch>();
   const maybeBright: number[] = [];
 
   forEachInSky(tracker, nowMs + SURVEY_INTERVAL_MS / 2, (row, localKm) => {
-    const at = slotOf[row]! * DOT_FLOATS;
-    if (dots[at] === HIDDEN) return;
+    const slot = slotOf[row]!;
+    if (!shown[slot]) return;
     const rangeKm = length(localKm);
-    const halfLit = dots[at + 1]! + 5 * Math.log10(rangeKm / STANDARD_RANGE_KM);
+    const halfLit = standardMagnitude[slot]! + 5 * Math.log10(rangeKm / STANDARD_RANGE_KM);
     if (halfLit - PHASE_GAIN_MAGNITUDE <= EASILY_SEEN_MAGNITUDE) maybeBright.push(row);
 
     const cubesPerKm = CUBES_PER_RADIUS / rangeKm;

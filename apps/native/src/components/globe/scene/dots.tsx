@@ -8,10 +8,10 @@ import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useApp } from "@/hooks/use-app";
-import { type Block, type Swarm, swarmTimeS } from "@/lib/globe/swarm";
+import type { Block, Swarm } from "@/lib/globe/swarm";
 import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
-import { ARC_GLSL } from "@skyglint/astro/orbit/arcs";
+import { ARC_GLSL, arcTimeS } from "@skyglint/astro/orbit/arcs";
 import { SUNLIT_GLSL } from "@skyglint/astro/sky/sky-queries";
 
 import type { SunlitProps } from "./earth";
@@ -20,7 +20,7 @@ import { LAYERS, SIGHT_GLSL } from "./layers";
 const VERTEX_SHADER = `
   uniform float timeS, pixelRatio, crowding;
   uniform vec3 sunDirection, typeColours[4];
-  attribute float style;
+  attribute float shown, typeIndex, favourite;
   varying vec4 paint;
   ${ARC_GLSL}
   ${SIGHT_GLSL}
@@ -30,7 +30,7 @@ const VERTEX_SHADER = `
     vec3 positionKm;
     bool isPlaced = readArc(timeS, positionKm);
     vec3 place = positionKm / ${EARTH_RADIUS_KM};
-    if (!isPlaced || style == 0.0 || isBehindEarth(place)) {
+    if (!isPlaced || shown == 0.0 || isBehindEarth(place)) {
       gl_Position = ${OFF_SCREEN};
       gl_PointSize = 1.0;
       paint = vec4(0.0);
@@ -38,7 +38,7 @@ const VERTEX_SHADER = `
     }
 
     // Only low orbits are crowded. There the dots shrink, and thin out in front of the Earth.
-    bool isFavourite = style < 0.0;
+    bool isFavourite = favourite > 0.0;
     float low = 1.0 - smoothstep(1.3, 2.5, length(place));
     float crowd = isFavourite ? 0.0 : crowding * (0.82 + 0.18 * low);
     float overEarth = 1.0 - smoothstep(0.9, 1.02, length(closestApproach(place)));
@@ -48,7 +48,7 @@ const VERTEX_SHADER = `
     float nearness = min(1.0, float(${HOME_DISTANCE}) / length(cameraPosition));
     opacity *= pow(nearness, low * pow(crowd, 4.0) * (0.8 + 0.6 * overEarth));
 
-    vec3 colour = typeColours[int(abs(style) - 0.5)];
+    vec3 colour = typeColours[int(typeIndex)];
     paint = opacity * vec4(colour, 1.0 - 0.25 * crowd);
     gl_PointSize = pixelRatio * (isFavourite ? 7.0 : mix(5.5, 1.5, crowd));
     gl_Position = projectionMatrix * viewMatrix * vec4(place, 1.0);
@@ -72,10 +72,7 @@ function BlockOfDots({
   colours,
 }: DotsProps & { block: Block }): ReactNode {
   const { clock } = useApp();
-  const { geometry, upload } = useMemo(
-    () => createArcGeometry(block.arcs, block.styles, 1),
-    [block],
-  );
+  const { geometry, upload } = useMemo(() => createArcGeometry(block.arcs, block.styles), [block]);
   useDisposal(geometry);
   useSceneFrame(() => upload(block.version));
 
@@ -92,7 +89,7 @@ function BlockOfDots({
           crowding: 0,
         }}
         eachFrame={({ camera }) => ({
-          timeS: swarmTimeS(swarm, clock.nowMs()),
+          timeS: arcTimeS(swarm, clock.nowMs()),
           crowding: measureCrowding(swarm.shownCount, camera.position.length()),
         })}
       />

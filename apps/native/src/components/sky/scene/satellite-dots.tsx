@@ -8,18 +8,17 @@ import { Paint } from "@/components/gl/paint";
 import { useDisposal } from "@/components/gl/use-disposal";
 import { useSceneFrame } from "@/components/gl/use-scene-frame";
 import { useApp } from "@/hooks/use-app";
-import { DOT_FLOATS, type Sky } from "@/lib/sky/sky";
+import type { Sky } from "@/lib/sky/sky";
 import { STANDARD_RANGE_KM } from "@skyglint/astro/light/brightness";
-import { ARC_GLSL } from "@skyglint/astro/orbit/arcs";
+import { ARC_GLSL, arcTimeS } from "@skyglint/astro/orbit/arcs";
 import { localSunDirection, SUNLIT_GLSL } from "@skyglint/astro/sky/sky-queries";
-import { skyTimeS } from "@skyglint/astro/sky/sky-tracker";
 
 import { LAYERS } from "./layers";
 
 const VERTEX_SHADER = `
   uniform float timeS, pixelRatio;
   uniform vec3 earthCentreKm, sunDirection, typeColours[4];
-  attribute vec2 style;
+  attribute float shown, typeIndex, standardMagnitude;
   varying vec4 paint;
   ${ARC_GLSL}
   ${SUNLIT_GLSL}
@@ -27,15 +26,15 @@ const VERTEX_SHADER = `
   void main() {
     vec3 positionKm;
     bool isPlaced = readArc(timeS, positionKm);
-    bool isShown = isPlaced && style.x != 0.0 && positionKm.z > 0.0;
+    bool isShown = isPlaced && shown > 0.0 && positionKm.z > 0.0;
     bool isLit = isSunlit(positionKm, earthCentreKm, sunDirection);
 
     // What the eye could see stands out from the thousands that it could not.
-    float magnitude = style.y + 5.0 * log(length(positionKm) / ${STANDARD_RANGE_KM}.0) / log(10.0);
+    float magnitude = standardMagnitude + 5.0 * log(length(positionKm) / ${STANDARD_RANGE_KM}.0) / log(10.0);
     float prominence = 1.0 - smoothstep(1.0, 11.0, magnitude);
     float opacity = mix(0.8, 1.0, prominence) * (isLit ? 1.0 : 0.45);
 
-    paint = opacity * vec4(typeColours[int(abs(style.x) - 0.5)], 1.0);
+    paint = opacity * vec4(typeColours[int(typeIndex)], 1.0);
     gl_PointSize = pixelRatio * mix(4.0, 10.0, prominence);
     gl_Position = isShown ? projectionMatrix * viewMatrix * vec4(normalize(positionKm), 1.0) : ${OFF_SCREEN};
   }
@@ -44,16 +43,14 @@ const VERTEX_SHADER = `
 export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Color[] }): ReactNode {
   const { clock } = useApp();
   const { tracker } = sky;
-  const [drawn, setDrawn] = useState({ arcs: tracker.slots.arcs, dots: sky.dots });
-  const { geometry, upload } = useMemo(
-    () => createArcGeometry(drawn.arcs, drawn.dots, DOT_FLOATS),
-    [drawn],
-  );
+  const [drawn, setDrawn] = useState({ arcs: tracker.slots.arcs, styles: sky.styles });
+  const { geometry, upload } = useMemo(() => createArcGeometry(drawn.arcs, drawn.styles), [drawn]);
   useDisposal(geometry);
 
   useSceneFrame(() => {
     // The sky swaps its arrays for larger ones as it fills.
-    if (drawn.dots !== sky.dots) return setDrawn({ arcs: tracker.slots.arcs, dots: sky.dots });
+    if (drawn.styles !== sky.styles)
+      return setDrawn({ arcs: tracker.slots.arcs, styles: sky.styles });
     upload(sky.revision);
     geometry.setDrawRange(0, tracker.slots.objectIndexes.length);
   });
@@ -72,7 +69,7 @@ export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Col
         }}
         eachFrame={() => ({
           sunDirection: localSunDirection(tracker, clock.nowMs()),
-          timeS: skyTimeS(tracker, clock.nowMs()),
+          timeS: arcTimeS(tracker, clock.nowMs()),
         })}
       />
     </points>

@@ -3,8 +3,7 @@ import { expect, test } from "vitest";
 
 import { length, subtract } from "@skyglint/astro/geometry/vectors";
 import { estimateDecay } from "@skyglint/astro/orbit/decay";
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
-import { createOrbit, isStale, stateAt } from "@skyglint/astro/orbit/orbit";
+import { createOrbit, groundPositionAt, isStale, stateAt } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { createSampleCatalog } from "../sample/catalog";

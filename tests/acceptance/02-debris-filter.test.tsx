@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { screen } from "@testing-library/react-native";
 
-import { listShownRows } from "@/lib/globe/swarm";
+import { listShownRows } from "@/lib/globe/dots";
 
 import { fetchOrbitingObjects, findCount, pressButton } from "../support/app/globe";
 import { openApp } from "../support/app/open-app";
@@ -22,8 +22,8 @@ test("filtering to debris leaves only debris dots, and the count matches the lis
   await screen.findAllByText(/^Debris · /);
 
   // Jest cannot draw, so these are the dots as the shader is given them. A browser test sees them drawn.
-  const swarm = app.services.globe.getState().swarm;
-  const dotRows = listShownRows(swarm);
-  expect(new Set(dotRows.map((row) => swarm.catalog.noradId[row]))).toEqual(debrisIds);
+  const dots = app.services.globe.getState().dots;
+  const dotRows = listShownRows(dots);
+  expect(new Set(dotRows.map((row) => dots.catalog.noradId[row]))).toEqual(debrisIds);
   expect(screen.UNSAFE_getByType(FlashList.type).props.data).toEqual(dotRows);
 });

@@ -1,4 +1,4 @@
-import { magneticDeclinationDeg } from "@skyglint/astro/pointing/declination";
+import { magneticDeclinationDeg } from "@skyglint/astro/pointing/pointing";
 
 import { TEST_NOW } from "../support/now";
 

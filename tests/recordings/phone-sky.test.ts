@@ -6,8 +6,8 @@ import { afterAll, expect, test } from "vitest";
 
 import { buildCatalog } from "@/lib/catalog/build";
 import { findRow } from "@/lib/catalog/catalog";
-import { answerQuestion, askAbout } from "@/lib/sky/identify";
-import { hasDot, sightRow } from "@/lib/sky/sky";
+import { identifyLight, createIdentifyQuery } from "@/lib/sky/identify";
+import { hasDot, findSatellite } from "@/lib/sky/sky";
 import { runToEnd } from "@/lib/slices";
 import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
 import { toCameraAxes } from "@skyglint/astro/pointing/pointing";
@@ -43,7 +43,7 @@ test.each([
     const wrong = objects.filter((object) => {
       const row = findRow(catalog, object.noradId);
       if (catalog.hostId[row]) return false;
-      const sighting = hasDot(sky, row) && sightRow(sky, row, atMs);
+      const sighting = hasDot(sky, row) && findSatellite(sky, row, atMs);
       return !sighting || angleBetweenDeg(sighting.direction, toDirection(object)) > 0.05;
     });
 
@@ -52,7 +52,11 @@ test.each([
 );
 
 function askAboutRow(sky, row, nowMs) {
-  return answerQuestion(sky, askAbout(sky, sightRow(sky, row, nowMs).direction, nowMs), []);
+  return identifyLight(
+    sky,
+    createIdentifyQuery(sky, findSatellite(sky, row, nowMs).direction, nowMs),
+    [],
+  );
 }
 
 test("the sunlit ISS is named over Singapore, in a dawn too bright for it to count as visible", () => {
@@ -60,7 +64,7 @@ test("the sunlit ISS is named over Singapore, in a dawn too bright for it to cou
   const sky = makeSky(catalog, { observer: { latDeg: 1.29, lonDeg: 103.85, heightM: 0 }, nowMs });
   const row = findRow(catalog, 25544);
 
-  expect(sightRow(sky, row, nowMs)).toMatchObject({ sunlit: true, visible: false });
+  expect(findSatellite(sky, row, nowMs)).toMatchObject({ sunlit: true, visible: false });
   expect(askAboutRow(sky, row, nowMs)[0].id).toBe(25544);
 });
 
@@ -70,7 +74,7 @@ test("through a dusk, an exact aim at a satellite of magnitude 4 or brighter nam
 
   const places = range(fromMs, fromMs + 2 * HOUR_MS, 2 * MINUTE_MS).flatMap((nowMs) => {
     runSkyTo(sky, nowMs);
-    const bright = sky.survey.getState().brightest.filter(({ magnitude }) => magnitude <= 4);
+    const bright = sky.snapshot.getState().brightest.filter(({ magnitude }) => magnitude <= 4);
     return bright.map(({ row }) =>
       askAboutRow(sky, row, nowMs).findIndex(({ id }) => id === catalog.noradId[row]),
     );

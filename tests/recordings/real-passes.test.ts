@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
 import { findPasses } from "@skyglint/astro/passes/passes";
-import { spreadTimes } from "@skyglint/astro/passes/spans";
+import { sampleTimes } from "@skyglint/astro/passes/spans";
 
 import { nearPasses } from "../support/near";
 import { ELEMENT_SETS, orbitOf, readSkyfield } from "./recorded-orbits";
@@ -22,7 +22,7 @@ test.each(cases)(
 );
 
 test("every hundredth object is up in its passes and at no other half minute", () => {
-  const times = spreadTimes({ fromMs, toMs }, 3 * 2880 + 1);
+  const times = sampleTimes({ fromMs, toMs }, 3 * 2880 + 1);
   const wrong = ELEMENT_SETS.filter((_, index) => index % 100 === 0).filter((elements, index) => {
     const orbit = createOrbit(elements);
     const observer = { latDeg: ((index * 37) % 181) - 90, lonDeg: index - 180, heightM: 0 };

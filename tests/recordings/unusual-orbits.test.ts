@@ -2,9 +2,8 @@ import { expect, test } from "vitest";
 
 import { findPassNear } from "@/lib/passes/identity";
 import { centreOfLocator } from "@skyglint/astro/geometry/locator";
-import { createOrbitUntilDecay, judgeOrbit } from "@skyglint/astro/orbit/decay";
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
-import { orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
+import { createOrbitUntilDecay, orbitStatusAt } from "@skyglint/astro/orbit/decay";
+import { groundPositionAt, orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
 import { listPasses } from "@skyglint/astro/passes/pass-list";
 import { findPasses } from "@skyglint/astro/passes/passes";
 import { DAY_MS } from "@skyglint/astro/time";
@@ -36,7 +35,7 @@ test.each([-1, 0, 3, 14, 30, 90])(
 );
 
 test("only eight objects have no position, of which 58019 is probably down", () => {
-  const statuses = ORBITS.map((orbit) => judgeOrbit(orbit, NOW_MS));
+  const statuses = ORBITS.map((orbit) => orbitStatusAt(orbit, NOW_MS));
   expect(statuses.filter((status) => status !== "in-orbit")).toHaveLength(8);
   expect(statuses[indexOf(58019)]).toBe("probably-down");
 });

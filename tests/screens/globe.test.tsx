@@ -217,7 +217,7 @@ test("an error in the Globe's sliced work is reported, and leaves the other tabs
   const app = await openApp(server);
   const globe = app.services.globe;
   await waitFor(() => expect(globe.getState().settled).not.toBeNull());
-  Object.defineProperty(globe.getState().swarm, "choice", {
+  Object.defineProperty(globe.getState().dots, "catalog", {
     get() {
       throw error;
     },

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
-import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { createOrbit, groundPositionAt } from "@skyglint/astro/orbit/orbit";
 import { aimAt } from "@skyglint/dev/sample/aim";
 
 export const ISS = 25544;

@@ -22,7 +22,7 @@ import {
 import { invalidateConjunctions } from "@/lib/events/queries";
 import { type CheckInQueue, createCheckInQueue } from "@/lib/game/check-ins";
 import { invalidateScores } from "@/lib/game/queries";
-import { createGlobeStore, type GlobeStore } from "@/lib/globe/swarm-store";
+import { createGlobeStore, type GlobeStore } from "@/lib/globe/store";
 import { createRemindersStore, type RemindersStore } from "@/lib/passes/reminders";
 import { createTonightViewStore, type TonightView } from "@/lib/passes/tonight";
 import { createPlacesStore, type PlacesStore } from "@/lib/places/place";

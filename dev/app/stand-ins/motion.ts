@@ -3,12 +3,11 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Clock } from "@/services/clock";
 import type { Motion } from "@/services/motion";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
-import { cross, type SkyPoint, toDirection } from "@skyglint/astro/geometry/vectors";
+import { cross, type SkyPoint, toDirection, rotateTowards } from "@skyglint/astro/geometry/vectors";
 import {
   type Attitude,
   type CameraAxes,
   type SensorPlatform,
-  turnTowards,
 } from "@skyglint/astro/pointing/pointing";
 import { SECOND_MS } from "@skyglint/astro/time";
 
@@ -34,7 +33,7 @@ export interface StandInMotion extends Motion {
 export function axesOfPose(pose: Pose): CameraAxes {
   const forward = toDirection(pose);
   const levelRight = toDirection({ azimuthDeg: pose.azimuthDeg + 90, elevationDeg: 0 });
-  const up = turnTowards(cross(levelRight, forward), levelRight, pose.rollDeg * RAD_PER_DEG);
+  const up = rotateTowards(cross(levelRight, forward), levelRight, pose.rollDeg * RAD_PER_DEG);
   return { right: cross(forward, up), up, forward };
 }
 
@@ -43,7 +42,7 @@ export function toAttitude(pose: Pose, platform: SensorPlatform): Attitude {
   const { right, up, forward } = axesOfPose(pose);
   const gamma = Math.atan2(-right[2], -forward[2]);
   // Yaw comes from the unrolled right edge, which stays level even when the phone is upright.
-  const [east, north] = turnTowards(right, forward, -gamma);
+  const [east, north] = rotateTowards(right, forward, -gamma);
   return {
     alpha: platform === "ios" ? Math.atan2(-east, north) : Math.atan2(north, east),
     beta: Math.atan2(up[2], Math.hypot(up[0], up[1])),

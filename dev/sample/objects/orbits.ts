@@ -1,6 +1,6 @@
 import { round } from "es-toolkit";
 
-import { DEG_PER_RAD, TURN_RAD, wrap360 } from "@skyglint/astro/geometry/angles";
+import { DEG_PER_RAD, TWO_PI, wrap360 } from "@skyglint/astro/geometry/angles";
 import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { siderealRad } from "@skyglint/astro/geometry/frames";
 import { DAY_MS } from "@skyglint/astro/time";
@@ -33,7 +33,7 @@ export function drawElements(shape: OrbitShape, random: Random): SampleElements 
   const perigeeKm = random(shape.perigeeKm);
   const climbKm = random(shape.climbKm ?? [1, 4]);
   const axisKm = EARTH_RADIUS_KM + perigeeKm + climbKm / 2;
-  const meanMotion = (Math.sqrt(EARTH_GM_KM3_S2 / axisKm ** 3) * 86_400) / TURN_RAD;
+  const meanMotion = (Math.sqrt(EARTH_GM_KM3_S2 / axisKm ** 3) * 86_400) / TWO_PI;
   const ageDays = random(shape.ageDays ?? [0.1, 0.7]);
   const meanAnomalyDeg = random(shape.meanAnomalyDeg ?? [0, 360]) - 360 * meanMotion * ageDays;
   return {

@@ -10,7 +10,7 @@ import {
   writeGlobeArc,
 } from "../src/orbit/arcs";
 import { stateAt } from "../src/orbit/orbit";
-import { spreadTimes } from "../src/passes/spans";
+import { sampleTimes } from "../src/passes/spans";
 import { DAY_MS } from "../src/time";
 import { at, FALLING, ISS, MADE_UP_DAY, madeUpOrbit } from "./known-orbits";
 
@@ -26,7 +26,7 @@ test.each(["station", "retrograde", "geostationary", "molniya", "transfer"])(
   "the globe's arcs keep within 15 km of a %s orbit all day",
   (kind) => {
     const orbit = madeUpOrbit(kind);
-    const errorsKm = spreadTimes(MADE_UP_DAY, 1000).map((startMs) =>
+    const errorsKm = sampleTimes(MADE_UP_DAY, 1000).map((startMs) =>
       measureGlobeArcErrorKm(orbit, MADE_UP_DAY.fromMs, startMs),
     );
     expect(Math.max(...errorsKm)).toBeLessThan(15);

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { createOrbitUntilDecay, estimateDecay, judgeOrbit } from "../src/orbit/decay";
-import { groundPositionAt } from "../src/orbit/ground-position";
-import { spreadTimes } from "../src/passes/spans";
+import { createOrbitUntilDecay, estimateDecay, orbitStatusAt } from "../src/orbit/decay";
+import { groundPositionAt } from "../src/orbit/orbit";
+import { sampleTimes } from "../src/passes/spans";
 import { DAY_MS } from "../src/time";
 import { ISS } from "./known-orbits";
 
@@ -40,12 +40,12 @@ test.each([
   ["that was lowering a high orbit", { bstar: 0.05 }, 30, "no-position"],
   ["with little drag", {}, 365, "in-orbit"],
 ])("an object %s is judged by its elements", (_, change, days, status) => {
-  expect(judgeOrbit(orbitWith(change), days * DAY_MS)).toBe(status);
+  expect(orbitStatusAt(orbitWith(change), days * DAY_MS)).toBe(status);
 });
 
 test("an orbit with no predicted re-entry ends about 80 km up, not on the ground", () => {
   const orbit = orbitWith({ bstar: 0.05 });
-  const altitudesKm = spreadTimes({ fromMs: 0, toMs: 30 * DAY_MS }, 3000).flatMap(
+  const altitudesKm = sampleTimes({ fromMs: 0, toMs: 30 * DAY_MS }, 3000).flatMap(
     (timeMs) => groundPositionAt(orbit, timeMs)?.altitudeKm ?? [],
   );
   expect(Math.min(...altitudesKm)).toBeGreaterThan(60);

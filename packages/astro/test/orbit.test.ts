@@ -3,8 +3,7 @@ import { expect, test } from "vitest";
 
 import { near } from "@skyglint/tests/support/near";
 
-import { groundPositionAt } from "../src/orbit/ground-position";
-import { createOrbit, isStale, orbitShape, stateAt } from "../src/orbit/orbit";
+import { createOrbit, groundPositionAt, isStale, orbitShape, stateAt } from "../src/orbit/orbit";
 import { DAY_MS, MINUTE_MS } from "../src/time";
 import { FALLING, ISS, MADE_UP, MADE_UP_DAY } from "./known-orbits";
 

@@ -3,16 +3,21 @@ import { expect, test } from "vitest";
 import { axesOfPose, toAttitude } from "@skyglint/dev-app/stand-ins/motion";
 
 import { angleBetweenDeg, dot, length, toDirection, toSkyPoint } from "../src/geometry/vectors";
-import { magneticDeclinationDeg } from "../src/pointing/declination";
-import { measureMisalignment, smoothAxes, toCameraAxes } from "../src/pointing/pointing";
+import {
+  magneticDeclinationDeg,
+  measureMisalignment,
+  smoothAxes,
+  toCameraAxes,
+} from "../src/pointing/pointing";
 import { createViewport, project } from "../src/pointing/projection";
-// Sensor readings for known poses, modelled from expo-sensors' source.
 import {
   declinationCases,
   exactlyUpright,
   poses,
   toleranceDeg,
 } from "./fixtures/pointing-vectors.json";
+
+// Sensor readings for known poses, modelled from expo-sensors' source.
 
 const PLATFORMS = ["ios", "android"];
 const onBothPlatforms = (cases) =>

@@ -6,7 +6,7 @@ import { lookAt } from "../src/orbit/look";
 import { createMeanOrbit } from "../src/orbit/mean-orbit";
 import { createOrbit, semiMajorAxisKm } from "../src/orbit/orbit";
 import { minTimeToRiseMs } from "../src/passes/rise-bound";
-import { spreadTimes } from "../src/passes/spans";
+import { sampleTimes } from "../src/passes/spans";
 import { DAY_MS, HOUR_MS } from "../src/time";
 import { at, ISS, UTRECHT } from "./known-orbits";
 
@@ -45,7 +45,7 @@ test("no object rises sooner than its bound", () => {
       const fromMs = elements.epochMs + days * DAY_MS;
       const toMs = fromMs + waitMs(elements, observer, fromMs);
       fc.pre(toMs > fromMs);
-      return !spreadTimes({ fromMs, toMs }, 8).some(
+      return !sampleTimes({ fromMs, toMs }, 8).some(
         (ms) => lookAt(orbit, observer, ms)?.elevationDeg > 0,
       );
     },

@@ -8,7 +8,7 @@ import {
   trackSky,
 } from "@skyglint/tests/support/tracked-sky";
 
-import { groundPositionAt } from "../src/orbit/ground-position";
+import { groundPositionAt } from "../src/orbit/orbit";
 import { findInSky, forEachInSky } from "../src/sky/sky-queries";
 import { advanceSky, createSkyTracker } from "../src/sky/sky-tracker";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../src/time";

@@ -8,7 +8,7 @@ import { lookAt } from "../src/orbit/look";
 import { createOrbit, stateAt } from "../src/orbit/orbit";
 import { findShadowTimes, findSighting, listVisiblePasses } from "../src/passes/pass-light";
 import { listPasses, spanOfPass } from "../src/passes/pass-list";
-import { spreadTimes } from "../src/passes/spans";
+import { sampleTimes } from "../src/passes/spans";
 import { DAY_MS, SECOND_MS } from "../src/time";
 import { at, ISS, MADE_UP, MADE_UP_DAY, madeUpOrbit, SO_50, UTRECHT } from "./known-orbits";
 
@@ -52,7 +52,7 @@ test("the dark starts and ends with the Sun at −6°", () => {
 test("an orbit that climbs past 2,000 km is visible in its spans and at no other time", () => {
   const orbit = createOrbit({ ...ISS.elements, meanMotion: 11, eccentricity: 0.18 });
   const spans = findVisibleSpans(orbit, UTRECHT, THREE_DAYS);
-  const times = spreadTimes(THREE_DAYS, 500);
+  const times = sampleTimes(THREE_DAYS, 500);
   expect(spans).not.toEqual([]);
   expect(times.filter((ms) => spans.some((span) => span.fromMs <= ms && ms <= span.toMs))).toEqual(
     times.filter((ms) => isVisibleAt(orbit, UTRECHT, ms)),
@@ -84,7 +84,7 @@ const isSo50Seen = (ms) =>
 
 test("the visible passes are those in which the object is at some time both visible and 10° high", () => {
   const seen = listPasses(SO_50, UTRECHT, THREE_DAYS).filter((pass) =>
-    spreadTimes(spanOfPass(pass), 900).some(isSo50Seen),
+    sampleTimes(spanOfPass(pass), 900).some(isSo50Seen),
   );
   expect(seen).not.toEqual([]);
   expect(listVisiblePasses(SO_50, UTRECHT, THREE_DAYS)).toMatchObject(seen);

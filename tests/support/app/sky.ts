@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE } from "@/lib/fonts";
 import { measureTag } from "@/lib/sky/label-placement";
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
-import { magneticDeclinationDeg } from "@skyglint/astro/pointing/declination";
+import { magneticDeclinationDeg } from "@skyglint/astro/pointing/pointing";
 import { formatAircraftReply } from "@skyglint/dev/feeds/aircraft-reply";
 
 import { HOME } from "../check-ins";

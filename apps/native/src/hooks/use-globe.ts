@@ -2,14 +2,14 @@ import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { Catalog } from "@/lib/catalog/catalog";
-import { listShownRows } from "@/lib/globe/swarm";
+import { listShownRows } from "@/lib/globe/dots";
 
 import { useApp } from "./use-app";
 import { useInFront } from "./use-focus";
 import { useThrowToBoundary } from "./use-throw-to-boundary";
 
 /** Keeps the filtered set of objects current while this screen is in front. */
-export function useRunningSwarm(): void {
+export function useRunningDots(): void {
   const { globe } = useApp();
   const inFront = useInFront();
   const onError = useThrowToBoundary();
@@ -25,7 +25,7 @@ export function useShownCount(): number {
 export function useShownRows(): { catalog: Catalog; rows: number[] } | null {
   const settled = useStore(useApp().globe, (state) => state.settled);
   return useMemo(
-    () => settled && { catalog: settled.swarm.catalog, rows: listShownRows(settled.swarm) },
+    () => settled && { catalog: settled.dots.catalog, rows: listShownRows(settled.dots) },
     [settled],
   );
 }

@@ -1,29 +1,29 @@
-import { createDotStyler } from "@/lib/globe/dot-styles";
-import { catchUpSwarm, createSwarm } from "@/lib/globe/swarm";
+import { createDotFilter } from "@/lib/globe/dot-filter";
+import { catchUpDots, createDots } from "@/lib/globe/dots";
 import { runToEnd } from "@/lib/slices";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";
 
-export function makeStyler(catalog, { filters, favouriteIds = [], launch = null } = {}) {
-  return createDotStyler(
+export function makeDotFilter(catalog, { filters, favouriteIds = [], launch = null } = {}) {
+  return createDotFilter(
     catalog,
     { filters: { ...NO_FILTERS, ...filters }, favouriteIds, launch },
     NOW_MS,
   );
 }
 
-export function makeEmptySwarm(objects, choice) {
+export function makeEmptyDots(objects, choice) {
   const catalog = makeCatalog(objects);
-  return createSwarm(catalog, choice?.favouriteIds ?? [], makeStyler(catalog, choice), NOW_MS);
+  return createDots(catalog, choice?.favouriteIds ?? [], makeDotFilter(catalog, choice), NOW_MS);
 }
 
-export function catchUp(swarm, nowMs) {
-  runToEnd(catchUpSwarm(swarm, nowMs));
+export function catchUp(dots, nowMs) {
+  runToEnd(catchUpDots(dots, nowMs));
 }
 
-export function makeSwarm(objects, choice) {
-  const swarm = makeEmptySwarm(objects, choice);
-  catchUp(swarm, NOW_MS);
-  return swarm;
+export function makeDots(objects, choice) {
+  const dots = makeEmptyDots(objects, choice);
+  catchUp(dots, NOW_MS);
+  return dots;
 }

@@ -1,13 +1,13 @@
 import { expect, test } from "vitest";
 
 import { createCamera, drag, glideTo, pinch, setFling, stepCamera, zoom } from "@/lib/globe/camera";
-import { focalLengthOf, viewOfObject } from "@/lib/globe/viewpoint";
+import { focalLengthOf, viewOfObject } from "@/lib/globe/camera-geometry";
 
 const PHONE = { width: 390, height: 844 };
 const GEOSTATIONARY_RADIUS = 6.61;
 
-function makeCamera(viewpoint) {
-  return createCamera({ latDeg: 0, lonDeg: 0, distance: 5, ...viewpoint }, PHONE);
+function makeCamera(position) {
+  return createCamera({ latDeg: 0, lonDeg: 0, distance: 5, ...position }, PHONE);
 }
 
 /** The poses that it passes through. */

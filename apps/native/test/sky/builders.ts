@@ -1,6 +1,6 @@
 import { createRowFilter } from "@/lib/catalog/row-filter";
 import { createSky, restyleSky } from "@/lib/sky/sky";
-import { catchUpSky } from "@/lib/sky/survey";
+import { catchUpSky } from "@/lib/sky/snapshot";
 import { runToEnd } from "@/lib/slices";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
@@ -25,8 +25,8 @@ export function filterSky(sky, change, nowMs) {
   runSkyTo(sky, nowMs);
 }
 
-export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters, swarm } = {}) {
-  const sky = createSky(catalog, observer, () => swarm, nowMs);
+export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters, dots } = {}) {
+  const sky = createSky(catalog, observer, () => dots, nowMs);
   filterSky(sky, filters, nowMs);
   return sky;
 }

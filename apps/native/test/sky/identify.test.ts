@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 
 import { orbitAt } from "@/lib/catalog/catalog";
-import { askAbout } from "@/lib/sky/identify";
-import { sightRow } from "@/lib/sky/sky";
+import { createIdentifyQuery } from "@/lib/sky/identify";
+import { findSatellite } from "@/lib/sky/sky";
 import { sunElevationDeg } from "@skyglint/astro/light/sun";
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { groundPositionAt } from "@skyglint/astro/orbit/orbit";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import { makeCatalog } from "../catalog/builders";
@@ -30,8 +30,8 @@ test.each([
 ])("overhead and sunlit, %s", (_, noradId, sunDeg, isNamed) => {
   const { sky, nowMs } = standBelow(makeCatalog([{ noradId }]), sunDeg);
 
-  const { suspects } = askAbout(sky, [0, 0, 1], nowMs);
+  const { candidates } = createIdentifyQuery(sky, [0, 0, 1], nowMs);
 
-  expect(sightRow(sky, 0, nowMs).sunlit).toBe(true);
-  expect(suspects.some(({ id }) => id === noradId)).toBe(isNamed);
+  expect(findSatellite(sky, 0, nowMs).sunlit).toBe(true);
+  expect(candidates.some(({ id }) => id === noradId)).toBe(isNamed);
 });

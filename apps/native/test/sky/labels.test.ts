@@ -16,7 +16,7 @@ import { DUSK_MS, HOME, makeFullCatalog, makeSky, runSkyTo } from "./builders";
 const catalog = makeFullCatalog();
 const duskSky = makeSky(catalog);
 const SOUTH = { azimuthDeg: 180, elevationDeg: 30 };
-const NO_INTERESTS = { target: null, favouriteRows: [], aircraft: [], namesLights: false };
+const NO_OPTIONS = { target: null, favouriteRows: [], aircraft: [], namesLights: false };
 const PLANE = {
   icao24: "4ca7b5",
   callsign: "RYR12",
@@ -37,8 +37,8 @@ function viewOf(pose, { nowMs = DUSK_MS, fontScale = 1 } = {}) {
   };
 }
 
-function choose(pose, interests, sky = duskSky) {
-  return chooseLabels(sky, { ...NO_INTERESTS, ...interests }, [], viewOf(pose)).map(
+function choose(pose, labelOptions, sky = duskSky) {
+  return chooseLabels(sky, { ...NO_OPTIONS, ...labelOptions }, [], viewOf(pose)).map(
     ({ marker }) => marker,
   );
 }
@@ -50,7 +50,7 @@ function watch(poseAt, fontScale) {
   return range(0, 60_000, LABEL_INTERVAL_MS).map((sinceMs) => {
     const view = viewOf(poseAt(sinceMs / 1000), { nowMs: DUSK_MS + sinceMs, fontScale });
     runSkyTo(sky, view.nowMs);
-    labels = chooseLabels(sky, NO_INTERESTS, labels, view);
+    labels = chooseLabels(sky, NO_OPTIONS, labels, view);
     return { labels, view };
   });
 }
@@ -118,7 +118,7 @@ test("the first of the ordinary labels is on the dot nearest to the crosshair", 
 });
 
 test("the brightest object in the sky is labelled first, though it is far from the crosshair", () => {
-  const [{ row, direction }] = duskSky.survey.getState().brightest;
+  const [{ row, direction }] = duskSky.snapshot.getState().brightest;
   const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
 
   const [first] = choose({ azimuthDeg, elevationDeg: elevationDeg - 18 });
@@ -152,9 +152,9 @@ test("only objects that pass the filters are labelled", () => {
 });
 
 test("an aircraft's label is not one of the fifteen", () => {
-  const interests = { ...NO_INTERESTS, aircraft: [PLANE] };
+  const labelOptions = { ...NO_OPTIONS, aircraft: [PLANE] };
 
-  const labels = chooseLabels(duskSky, interests, [], viewOf(SOUTH, { fontScale: 0.5 }));
+  const labels = chooseLabels(duskSky, labelOptions, [], viewOf(SOUTH, { fontScale: 0.5 }));
 
   expect(labels).toHaveLength(16);
 });

@@ -2,14 +2,14 @@ import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { orbitAt } from "@/lib/catalog/catalog";
-import { createSwarm } from "@/lib/globe/swarm";
+import { createDots } from "@/lib/globe/dots";
 import { listReferences } from "@/lib/sky/align";
 import { createSky, hasDot, listRowsNear } from "@/lib/sky/sky";
-import { catchUpSky } from "@/lib/sky/survey";
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { catchUpSky } from "@/lib/sky/snapshot";
+import { groundPositionAt } from "@skyglint/astro/orbit/orbit";
 
 import { makeCatalog } from "../catalog/builders";
-import { catchUp, makeStyler } from "../globe/builders";
+import { catchUp, makeDotFilter } from "../globe/builders";
 import { DUSK_MS, filterSky, HOME, makeFullCatalog, makeSky } from "./builders";
 
 const catalog = makeFullCatalog();
@@ -23,10 +23,10 @@ function overEurope(object) {
   return { ...object, elements };
 }
 
-function fillSwarm(ofCatalog) {
-  const swarm = createSwarm(ofCatalog, [], makeStyler(ofCatalog), DUSK_MS);
-  catchUp(swarm, DUSK_MS);
-  return swarm;
+function fillDots(ofCatalog) {
+  const dots = createDots(ofCatalog, [], makeDotFilter(ofCatalog), DUSK_MS);
+  catchUp(dots, DUSK_MS);
+  return dots;
 }
 
 test("a change of the altitude filter is judged by where each object is now", () => {
@@ -61,7 +61,7 @@ test("a docked craft stays out of a sky that starts from the Globe", () => {
     [{ noradId: 25544 }, { noradId: 100057, hostId: 25544 }].map(overEurope),
   );
 
-  const sky = makeSky(station, { swarm: fillSwarm(station) });
+  const sky = makeSky(station, { dots: fillDots(station) });
 
   expect(listUp(sky, DUSK_MS)).toEqual([0]);
 });
@@ -69,7 +69,7 @@ test("a docked craft stays out of a sky that starts from the Globe", () => {
 test("a sky takes no arcs from the Globe of an older catalog", () => {
   const older = makeCatalog([overEurope({ noradId: 1 })]);
 
-  const sky = makeSky(makeCatalog([{ noradId: 1, elements: null }]), { swarm: fillSwarm(older) });
+  const sky = makeSky(makeCatalog([{ noradId: 1, elements: null }]), { dots: fillDots(older) });
 
   expect(listUp(sky, DUSK_MS)).toEqual([]);
 });

@@ -1,10 +1,10 @@
 export const RAD_PER_DEG = Math.PI / 180;
 export const DEG_PER_RAD = 180 / Math.PI;
-export const TURN_RAD = 2 * Math.PI;
+export const TWO_PI = 2 * Math.PI;
 
 /** The same angle from 0 up to 2π. */
-export function wrapTurn(rad: number): number {
-  return rad - TURN_RAD * Math.floor(rad / TURN_RAD);
+export function wrapTwoPi(rad: number): number {
+  return rad - TWO_PI * Math.floor(rad / TWO_PI);
 }
 
 /** The same angle from 0° up to 360°, as for an azimuth. */

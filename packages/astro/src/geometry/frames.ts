@@ -3,7 +3,7 @@
 // The local frame is [east, north, up] from an observer.
 
 import { SECOND_MS } from "../time";
-import { RAD_PER_DEG, TURN_RAD } from "./angles";
+import { RAD_PER_DEG, TWO_PI } from "./angles";
 import { EARTH_FLATTENING, EARTH_RADIUS_KM, EARTH_ROTATION_RAD_S } from "./earth";
 import { add, subtract, type Vector } from "./vectors";
 
@@ -53,7 +53,7 @@ export function createSite({ latDeg, lonDeg, heightM }: Observer): Site {
 /** Greenwich mean sidereal time (IAU 1982), without terms that stay under 0.0004° this century. */
 export function siderealRad(timeMs: number): number {
   return (
-    (SIDEREAL_AT_J2000_RAD + (EARTH_ROTATION_RAD_S * (timeMs - J2000_MS)) / SECOND_MS) % TURN_RAD
+    (SIDEREAL_AT_J2000_RAD + (EARTH_ROTATION_RAD_S * (timeMs - J2000_MS)) / SECOND_MS) % TWO_PI
   );
 }
 

@@ -1,4 +1,7 @@
+import { SECOND_MS } from "../time";
 import { DEG_PER_RAD, RAD_PER_DEG, wrap180, wrap360 } from "./angles";
+import { localOffsetKm, type Observer } from "./frames";
+import { length, normalise, type Vector } from "./vectors";
 
 const MEAN_EARTH_RADIUS_KM = 6371;
 
@@ -42,5 +45,39 @@ export function moveOverGround(
     latDeg: Math.atan2(z, Math.hypot(x, y)) * DEG_PER_RAD,
     lonDeg: wrap180(from.lonDeg + Math.atan2(y, x) * DEG_PER_RAD),
     headingDeg: wrap360(arrival * DEG_PER_RAD),
+  };
+}
+
+export interface AircraftReport {
+  lat: number;
+  lon: number;
+  altM: number;
+  headingDeg: number;
+  groundSpeedMS: number;
+}
+
+export interface AircraftPosition {
+  direction: Vector;
+  rangeKm: number;
+  groundDistanceKm: number;
+}
+
+/** Where an aircraft is if it has held its height, speed and heading since its report. */
+export function extrapolateAircraft(
+  report: AircraftReport,
+  sinceReportMs: number,
+  observer: Observer,
+): AircraftPosition {
+  const flownKm = (report.groundSpeedMS * (sinceReportMs / SECOND_MS)) / 1000;
+  const below = moveOverGround(
+    { latDeg: report.lat, lonDeg: report.lon },
+    report.headingDeg,
+    flownKm,
+  );
+  const localKm = localOffsetKm(observer, { ...below, heightM: report.altM });
+  return {
+    direction: normalise(localKm),
+    rangeKm: length(localKm),
+    groundDistanceKm: measureGroundDistanceKm(observer, below),
   };
 }

@@ -36,6 +36,11 @@ export function normalise(vector: Vector): Vector {
   return scale(vector, 1 / length(vector));
 }
 
+/** Turns a unit vector towards another that is perpendicular to it. */
+export function rotateTowards(from: Vector, towards: Vector, angleRad: number): Vector {
+  return add(scale(from, Math.cos(angleRad)), scale(towards, Math.sin(angleRad)));
+}
+
 /** Unlike an arc cosine, this stays exact for vectors that almost coincide. */
 export function angleBetweenDeg(a: Vector, b: Vector): number {
   return Math.atan2(length(cross(a, b)), dot(a, b)) * DEG_PER_RAD;

@@ -14,7 +14,7 @@ const LOG_ODDS_PER_MAGNITUDE = 0.7;
 const UNMISSABLE_MAGNITUDE = -2;
 const MAX_ANSWERS = 3;
 
-export const FURTHEST_MATCH_DEG = MAX_DEVIATIONS * Math.hypot(HAND_ERROR_DEG, COMPASS_ERROR_DEG);
+export const MAX_MATCH_DEG = MAX_DEVIATIONS * Math.hypot(HAND_ERROR_DEG, COMPASS_ERROR_DEG);
 
 export interface Light {
   direction: Vector;

@@ -2,8 +2,7 @@
 import { Rotation_EQJ_EQD } from "astronomy-engine";
 
 import { RAD_PER_DEG } from "../geometry/angles";
-import type { Vector } from "../geometry/vectors";
-import { turnTowards } from "../pointing/pointing";
+import { rotateTowards, type Vector } from "../geometry/vectors";
 import data from "./stars.generated.json";
 
 export interface Star {
@@ -21,8 +20,8 @@ export interface NamedStar extends Star {
 function createPrecession(timeMs: number): (positionDeg: number[]) => Vector {
   const [xAxis, yAxis, zAxis] = Rotation_EQJ_EQD(new Date(timeMs)).rot as [Vector, Vector, Vector];
   return (positionDeg) => {
-    const onEquator = turnTowards(xAxis, yAxis, positionDeg[0]! * RAD_PER_DEG);
-    return turnTowards(onEquator, zAxis, positionDeg[1]! * RAD_PER_DEG);
+    const onEquator = rotateTowards(xAxis, yAxis, positionDeg[0]! * RAD_PER_DEG);
+    return rotateTowards(onEquator, zAxis, positionDeg[1]! * RAD_PER_DEG);
   };
 }
 

@@ -42,7 +42,7 @@ export const ARC_GLSL = `
 `;
 
 /** Where an arc is kept. */
-export interface ArcPlace {
+export interface ArcSlot {
   arcs: Float32Array;
   slot: number;
   /** Arcs count their seconds from here. Keep it within a day: 32 bits hold that to 8 ms. */
@@ -66,7 +66,7 @@ export function arcExpiryMs({ startMs, endMs }: ArcSamples): number {
   return endMs + EXTRAPOLATION * (endMs - startMs);
 }
 
-export function writeArc({ arcs, slot, originMs }: ArcPlace, samples: ArcSamples): void {
+export function writeArc({ arcs, slot, originMs }: ArcSlot, samples: ArcSamples): void {
   const { start, end, startMs, endMs } = samples;
   const spanS = (endMs - startMs) / SECOND_MS;
   const at = slot * ARC_FLOATS;
@@ -85,7 +85,7 @@ export function writeArc({ arcs, slot, originMs }: ArcPlace, samples: ArcSamples
 }
 
 /** The samples that `writeArc` was given. */
-export function readArcSamples({ arcs, slot, originMs }: ArcPlace): ArcSamples {
+export function readArcSamples({ arcs, slot, originMs }: ArcSlot): ArcSamples {
   const at = slot * ARC_FLOATS;
   const spanS = arcs[at + SPAN]!;
   const start: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
@@ -130,7 +130,7 @@ export function readArc(
  * If the object has no position or decays first, it empties the slot and returns null.
  */
 export function writeGlobeArc(
-  target: ArcPlace,
+  target: ArcSlot,
   orbit: Orbit,
   { fromMs, toMs }: Span,
 ): Vector | null {

@@ -63,7 +63,7 @@ export function createOrbitUntilDecay(elements: OrbitElements): Orbit {
 
 export type OrbitStatus = "in-orbit" | "probably-down" | "no-position";
 
-export function judgeOrbit(orbit: Orbit, nowMs: number): OrbitStatus {
+export function orbitStatusAt(orbit: Orbit, nowMs: number): OrbitStatus {
   if (stateAt(orbit, nowMs)) return "in-orbit";
   const { elements } = orbit;
   const wasFalling = elements.bstar > 0 && orbitShape(elements).perigeeKm < MAX_PERIGEE_KM;

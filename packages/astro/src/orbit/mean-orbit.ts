@@ -1,7 +1,7 @@
 // The mean elements as a Kepler ellipse whose node and perigee precess at the secular rates of J2
 // (Vallado, Fundamentals of Astrodynamics and Applications). It costs a twentieth of setting up
 // SGP4, and is enough to show that most objects are below the horizon.
-import { RAD_PER_DEG, TURN_RAD, wrapTurn } from "../geometry/angles";
+import { RAD_PER_DEG, TWO_PI, wrapTwoPi } from "../geometry/angles";
 import { EARTH_RADIUS_KM } from "../geometry/earth";
 import { semiMajorAxisKm, type OrbitElements } from "./orbit";
 
@@ -33,7 +33,7 @@ export function createMeanOrbit(elements: OrbitElements): MeanOrbit | null {
 
   const inclinationRad = elements.inclination * RAD_PER_DEG;
   const cosInclination = Math.cos(inclinationRad);
-  const motionRadDay = meanMotion * TURN_RAD;
+  const motionRadDay = meanMotion * TWO_PI;
   const semiMajorRadii = semiMajorKm / EARTH_RADIUS_KM;
   const semiLatusRadii = semiMajorRadii * (1 - eccentricity * eccentricity);
   const j2RadDay = (0.75 * J2 * motionRadDay) / (semiLatusRadii * semiLatusRadii);
@@ -56,7 +56,7 @@ export function createMeanOrbit(elements: OrbitElements): MeanOrbit | null {
 /** Solves Kepler's equation by Newton's method, which always converges from apogee. */
 export function eccentricAnomalyRad({ elements, motionRadDay }: MeanOrbit, days: number): number {
   const { eccentricity } = elements;
-  const meanRad = wrapTurn(elements.meanAnomaly * RAD_PER_DEG + motionRadDay * days);
+  const meanRad = wrapTwoPi(elements.meanAnomaly * RAD_PER_DEG + motionRadDay * days);
   let anomalyRad = Math.PI;
   let errorRad = anomalyRad - meanRad;
   while (Math.abs(errorRad) > KEPLER_TOLERANCE_RAD) {

@@ -1,8 +1,10 @@
-import { json2satrec, sgp4, type OMMJsonObject, type SatRec } from "satellite.js";
+import { eciToGeodetic, json2satrec, type OMMJsonObject, type SatRec, sgp4 } from "satellite.js";
 
-import { TURN_RAD } from "../geometry/angles";
-import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "../geometry/earth";
-import type { State } from "../geometry/frames";
+import { DEG_PER_RAD, TWO_PI } from "../geometry/angles";
+import { altitudeKmOf, EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "../geometry/earth";
+import { siderealRad, type State } from "../geometry/frames";
+import type { GroundPoint } from "../geometry/ground";
+import { length } from "../geometry/vectors";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "../time";
 
 const STALE_AFTER_MS = 14 * DAY_MS;
@@ -109,7 +111,7 @@ export function isGeosynchronous({ meanMotion }: OrbitElements): boolean {
 }
 
 export function semiMajorAxisKm(meanMotion: number): number {
-  const secondsPerRad = DAY_MS / SECOND_MS / (meanMotion * TURN_RAD);
+  const secondsPerRad = DAY_MS / SECOND_MS / (meanMotion * TWO_PI);
   return Math.cbrt(EARTH_GM_KM3_S2 * secondsPerRad * secondsPerRad);
 }
 
@@ -122,5 +124,24 @@ export function orbitShape({
     periodMs: DAY_MS / meanMotion,
     perigeeKm: semiMajorKm * (1 - eccentricity) - EARTH_RADIUS_KM,
     apogeeKm: semiMajorKm * (1 + eccentricity) - EARTH_RADIUS_KM,
+  };
+}
+
+export interface GroundPosition extends GroundPoint {
+  altitudeKm: number;
+  /** Along the orbit, not over the turning ground. */
+  speedKmS: number;
+}
+
+export function groundPositionAt(orbit: Orbit, timeMs: number): GroundPosition | null {
+  const state = stateAt(orbit, timeMs);
+  if (!state) return null;
+  const [x, y, z] = state.positionKm;
+  const { latitude, longitude } = eciToGeodetic({ x, y, z }, siderealRad(timeMs));
+  return {
+    latDeg: latitude * DEG_PER_RAD,
+    lonDeg: longitude * DEG_PER_RAD,
+    altitudeKm: altitudeKmOf(state.positionKm),
+    speedKmS: length(state.velocityKmS),
   };
 }

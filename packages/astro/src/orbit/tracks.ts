@@ -1,15 +1,14 @@
 import { wrap180 } from "../geometry/angles";
-import { createSite, toLocalState, type Observer } from "../geometry/frames";
+import { createSite, type Observer, toLocalState } from "../geometry/frames";
 import type { GroundPoint } from "../geometry/ground";
-import { length, normalise, toSkyPoint, type SkyPoint, type Vector } from "../geometry/vectors";
+import { length, normalise, type SkyPoint, toSkyPoint, type Vector } from "../geometry/vectors";
 import { isSunlit } from "../light/sun";
 import { isVisible } from "../light/visibility";
 import { spanOfPass } from "../passes/pass-list";
 import type { Pass } from "../passes/passes";
-import { spreadTimes, type Span } from "../passes/spans";
+import { type Span, sampleTimes } from "../passes/spans";
 import { SECOND_MS } from "../time";
-import { groundPositionAt } from "./ground-position";
-import { orbitShape, stateAt, type Orbit } from "./orbit";
+import { groundPositionAt, type Orbit, orbitShape, stateAt } from "./orbit";
 
 const TRACK_POINTS = 121;
 /** Each side of a ring is about this share of its distance from the Earth's centre: 2° of a circle. */
@@ -26,7 +25,7 @@ export interface TrackPoint extends SkyPoint {
 /** A pass's path across the sky, at even times from rise to set. */
 export function traceSkyTrack(orbit: Orbit, observer: Observer, pass: Pass): TrackPoint[] {
   const site = createSite(observer);
-  return spreadTimes(spanOfPass(pass), TRACK_POINTS).flatMap((timeMs) => {
+  return sampleTimes(spanOfPass(pass), TRACK_POINTS).flatMap((timeMs) => {
     const teme = stateAt(orbit, timeMs);
     if (!teme) return [];
     const direction = normalise(toLocalState(site, teme, timeMs).positionKm);
@@ -64,7 +63,7 @@ export function traceOrbitRing(orbit: Orbit, centreMs: number): Vector[] {
 /** The path over the ground. Longitudes run on past ±180°, so that it takes the short way there. */
 export function traceGroundTrack(orbit: Orbit, span: Span): GroundPoint[] {
   let lonDeg = 0;
-  return spreadTimes(span, TRACK_POINTS).flatMap((timeMs) => {
+  return sampleTimes(span, TRACK_POINTS).flatMap((timeMs) => {
     const position = groundPositionAt(orbit, timeMs);
     if (!position) return [];
     lonDeg += wrap180(position.lonDeg - lonDeg);

@@ -4,14 +4,14 @@
 // where γ is its angle from the observer's zenith at the Earth's centre. So γ must fall below the
 // footprint's radius, ρ = acos(d/r). If the observer is β across the orbit's plane and Δ along it
 // from the object, cos γ = cos β cos Δ. Each bound is a gap in angle over its fastest closing rate.
-import { RAD_PER_DEG, TURN_RAD, wrapTurn } from "../geometry/angles";
+import { RAD_PER_DEG, TWO_PI, wrapTwoPi } from "../geometry/angles";
 import { EARTH_ROTATION_RAD_S } from "../geometry/earth";
 import { siderealRad, type Site } from "../geometry/frames";
 import { eccentricAnomalyRad, type MeanOrbit } from "../orbit/mean-orbit";
 import { DAY_MS, SECOND_MS } from "../time";
 
 const EARTH_ROTATION_RAD_DAY = (EARTH_ROTATION_RAD_S * DAY_MS) / SECOND_MS;
-const QUARTER_TURN_RAD = TURN_RAD / 4;
+const RIGHT_ANGLE_RAD = Math.PI / 2;
 const MAX_AGE_DAYS = 60;
 const MAX_WAIT_DAYS = 0.25;
 const MIN_WAIT_DAYS = (5 * SECOND_MS) / DAY_MS;
@@ -75,14 +75,14 @@ function daysAlongTrack(
   const { elements, motionRadDay } = orbit;
   // The equation of the centre is at most πe: it peaks at 2e for small e, and at π as e nears 1.
   const zoneRad = maxFootprintRad + Math.PI * elements.eccentricity + geometry.dragErrorRad;
-  const toGoRad = wrapTurn(
+  const toGoRad = wrapTwoPi(
     geometry.alongTrackRad - elements.meanAnomaly * RAD_PER_DEG - motionRadDay * days,
   );
-  if (toGoRad > TURN_RAD - zoneRad) return 0;
+  if (toGoRad > TWO_PI - zoneRad) return 0;
   return Math.min(
     (toGoRad - zoneRad) / (motionRadDay + orbit.perigeeRadDay + geometry.speedRadDay),
     // The observer's movement widens the zone, and the bound holds only up to 90°.
-    (QUARTER_TURN_RAD - zoneRad) / geometry.speedRadDay,
+    (RIGHT_ANGLE_RAD - zoneRad) / geometry.speedRadDay,
   );
 }
 

@@ -7,7 +7,7 @@ export interface Span {
 }
 
 /** `count` times from one end of a span to the other, both included. */
-export function spreadTimes({ fromMs, toMs }: Span, count: number): number[] {
+export function sampleTimes({ fromMs, toMs }: Span, count: number): number[] {
   return Array.from({ length: count }, (_, i) => fromMs + ((toMs - fromMs) * i) / (count - 1));
 }
 

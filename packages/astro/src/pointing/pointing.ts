@@ -1,7 +1,19 @@
+import { magvar } from "magvar";
+
 // The sensor's three angles flip by half a turn as the camera crosses the horizon, so they are
 // turned into vectors at once, and only vectors are ever smoothed or compared.
 import { RAD_PER_DEG, wrap180 } from "../geometry/angles";
-import { add, cross, dot, normalise, scale, toSkyPoint, type Vector } from "../geometry/vectors";
+import type { Observer } from "../geometry/frames";
+import {
+  add,
+  cross,
+  dot,
+  normalise,
+  scale,
+  toSkyPoint,
+  rotateTowards,
+  type Vector,
+} from "../geometry/vectors";
 
 const SMOOTHING_S = 0.06;
 /** Axes further apart than 60° are not one movement, and a blend of opposites has no direction. */
@@ -25,11 +37,6 @@ export interface CameraAxes {
   forward: Vector;
 }
 
-/** Turns a unit vector towards another that is perpendicular to it. */
-export function turnTowards(from: Vector, towards: Vector, angleRad: number): Vector {
-  return add(scale(from, Math.cos(angleRad)), scale(towards, Math.sin(angleRad)));
-}
-
 /** `headingOffsetDeg` is added to every azimuth: the declination, plus any alignment. */
 export function toCameraAxes(
   { alpha, beta, gamma }: Attitude,
@@ -40,8 +47,8 @@ export function toCameraAxes(
   const yawRad = alpha + YAW_ORIGIN_RAD[platform] - headingOffsetDeg * RAD_PER_DEG;
   const yawedRight: Vector = [Math.cos(yawRad), Math.sin(yawRad), 0];
   const yawedTop: Vector = [-Math.sin(yawRad), Math.cos(yawRad), 0];
-  const up = turnTowards(yawedTop, [0, 0, 1], beta);
-  const right = turnTowards(yawedRight, cross(up, yawedRight), gamma);
+  const up = rotateTowards(yawedTop, [0, 0, 1], beta);
+  const right = rotateTowards(yawedRight, cross(up, yawedRight), gamma);
   return { right, up, forward: cross(up, right) };
 }
 
@@ -50,7 +57,7 @@ export function applyScreenRotation(
   { right, up, forward }: CameraAxes,
   screenRotationDeg: number,
 ): CameraAxes {
-  const screenUp = turnTowards(up, right, screenRotationDeg * RAD_PER_DEG);
+  const screenUp = rotateTowards(up, right, screenRotationDeg * RAD_PER_DEG);
   return { right: cross(forward, screenUp), up: screenUp, forward };
 }
 
@@ -80,4 +87,9 @@ export function measureMisalignment(aim: Vector, target: Vector): Misalignment {
     turnDeg: wrap180(actual.azimuthDeg - aimed.azimuthDeg),
     tooHighDeg: aimed.elevationDeg - actual.elevationDeg,
   };
+}
+
+/** How far east of true north a compass points, by the World Magnetic Model for 2025 to 2030. */
+export function magneticDeclinationDeg(observer: Observer, timeMs: number): number {
+  return magvar(observer.latDeg, observer.lonDeg, observer.heightM / 1000, new Date(timeMs));
 }

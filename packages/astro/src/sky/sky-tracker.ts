@@ -4,16 +4,16 @@
 import { altitudeKmOf } from "../geometry/earth";
 import {
   createSite,
-  toLocalDirection,
-  toLocalState,
   type Observer,
   type Site,
   type State,
+  toLocalDirection,
+  toLocalState,
 } from "../geometry/frames";
 import { length, type Vector } from "../geometry/vectors";
 import {
   arcExpiryMs,
-  type ArcPlace,
+  type ArcSlot,
   type ArcSamples,
   arcTimeS,
   GLOBE_ARC_ERROR_KM,
@@ -23,12 +23,11 @@ import {
 } from "../orbit/arcs";
 import { createOrbitUntilDecay } from "../orbit/decay";
 import { createMeanOrbit } from "../orbit/mean-orbit";
-import { stateAt, type OrbitElements } from "../orbit/orbit";
+import { type OrbitElements, stateAt } from "../orbit/orbit";
 import { maxAccelerationKmS2, maxSpeedKmS, minTimeToHorizonMs } from "../passes/horizon-bound";
 import { minTimeToRiseMs } from "../passes/rise-bound";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
-import { createDueQueue, type DueQueue } from "./due-queue";
-import { createSkySlots, NONE, releaseSlot, takeSlot, type SkySlots } from "./sky-slots";
+import { createSkySlots, NONE, releaseSlot, type SkySlots, takeSlot } from "./sky-slots";
 
 /** The sky reaches just under the horizon plane, as the Earth's turn is known only to a second. */
 export const SKY_FLOOR_KM = -3;
@@ -49,7 +48,7 @@ export interface SkySource {
   /** Null for an object that has no orbit, or is never to be shown. */
   elementsAt(index: number): OrbitElements | null;
   /** The object's arc on the Globe, if it has one. That spares a new sky most of its work. */
-  globeArcAt?(index: number): ArcPlace | null;
+  globeArcAt?(index: number): ArcSlot | null;
   observer: Observer;
   /** Told of each new or renewed arc, so that the caller can keep data of its own by slot. */
   onArc?(slot: number, index: number, altitudeKm: number): void;
@@ -63,6 +62,37 @@ export interface SkyTracker {
   originMs: number;
   latestMs: number;
   queue: DueQueue;
+}
+
+/** Hands out indexes as they fall due, to the second, without looking at those that still wait. */
+interface DueQueue {
+  add(index: number, dueMs: number): void;
+  take(nowMs: number): number | undefined;
+}
+
+/** Every index below `count` starts out due. */
+function createDueQueue(count: number, startMs: number): DueQueue {
+  const bySecond = new Map<number, number[]>();
+  let second = Math.floor(startMs / SECOND_MS);
+  let firstUntaken = 0;
+
+  return {
+    add(index, dueMs) {
+      const dueSecond = Math.floor(dueMs / SECOND_MS);
+      const waiting = bySecond.get(dueSecond);
+      if (waiting) waiting.push(index);
+      else bySecond.set(dueSecond, [index]);
+    },
+    take(nowMs) {
+      if (firstUntaken < count) return firstUntaken++;
+      for (; second * SECOND_MS <= nowMs; second++) {
+        const index = bySecond.get(second)?.pop();
+        if (index !== undefined) return index;
+        bySecond.delete(second);
+      }
+      return undefined;
+    },
+  };
 }
 
 /** The sky is empty until `advanceSky` has filled it. */

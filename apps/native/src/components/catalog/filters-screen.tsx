@@ -12,7 +12,7 @@ import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
-import { useRunningSwarm, useShownCount } from "@/hooks/use-globe";
+import { useRunningDots, useShownCount } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
 import { countFilters } from "@/lib/catalog/filters";
 import { formatCount } from "@/lib/format";
@@ -51,7 +51,7 @@ function Footer(): ReactNode {
   const marginBottom = useBottomInset();
   const isFiltered = countFilters(useFilters()) > 0;
   const count = formatCount(useShownCount(), "object");
-  useRunningSwarm();
+  useRunningDots();
 
   return (
     <View className="border-line flex-row gap-3 border-t px-4 py-3" style={{ marginBottom }}>

@@ -4,8 +4,7 @@ import { View } from "react-native";
 import { Figure } from "@/components/ui/facts";
 import { useNow } from "@/hooks/use-clock";
 import { formatDistance, formatSpeed } from "@/lib/format";
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
-import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { groundPositionAt, type Orbit } from "@skyglint/astro/orbit/orbit";
 
 /** Altitude and speed, worked out afresh each second. */
 export function LiveFigures({ orbit }: { orbit: Orbit }): ReactNode {

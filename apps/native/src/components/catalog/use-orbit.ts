@@ -1,7 +1,11 @@
 import { useMemo } from "react";
 
 import { useClockValue } from "@/hooks/use-clock";
-import { createOrbitUntilDecay, judgeOrbit, type OrbitStatus } from "@skyglint/astro/orbit/decay";
+import {
+  createOrbitUntilDecay,
+  orbitStatusAt,
+  type OrbitStatus,
+} from "@skyglint/astro/orbit/decay";
 import type { Orbit, OrbitElements } from "@skyglint/astro/orbit/orbit";
 
 interface PresentOrbit {
@@ -13,6 +17,6 @@ interface PresentOrbit {
 
 export function useOrbit(elements: OrbitElements | null): PresentOrbit {
   const orbit = useMemo(() => elements && createOrbitUntilDecay(elements), [elements]);
-  const status = useClockValue((nowMs) => orbit && judgeOrbit(orbit, nowMs));
+  const status = useClockValue((nowMs) => orbit && orbitStatusAt(orbit, nowMs));
   return { orbit: status === "in-orbit" ? orbit : null, status };
 }

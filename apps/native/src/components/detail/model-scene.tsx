@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import type { DirectionalLight, Object3D } from "three";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { useSceneFrame } from "@/components/gl/scene-hooks";
 import { useColour } from "@/hooks/use-colours";
 
 const RAD_PER_POINT = 0.01;

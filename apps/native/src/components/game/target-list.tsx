@@ -26,7 +26,7 @@ interface TargetListProps {
   checkIns: PastCheckIn[];
 }
 
-/** Null at first. It is brought up to date after each survey of the sky. */
+/** Null at first. It is brought up to date after each snapshot of the sky. */
 function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
   const { clock } = useApp();
   const favouriteRows = useFavouriteRows(sky.catalog);
@@ -47,7 +47,7 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
         onError,
       });
     let cancel = list();
-    const unsubscribe = sky.survey.subscribe(() => {
+    const unsubscribe = sky.snapshot.subscribe(() => {
       cancel();
       cancel = list();
     });

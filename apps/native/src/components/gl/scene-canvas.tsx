@@ -7,7 +7,13 @@ import { Platform, View } from "react-native";
 import { useApp } from "@/hooks/use-app";
 import { useInFront } from "@/hooks/use-focus";
 
-import { useSceneFrame } from "./use-scene-frame";
+import { useSceneFrame } from "./scene-hooks";
+
+/**
+ * An unseen background for a control that lies over a scene. Where a view has none, Android's gesture
+ * handler looks through it, and a tap on the control would pick a dot as well.
+ */
+export const OVER_SCENE = "android:bg-ground/1";
 
 interface SceneCanvasProps extends Pick<CanvasProps, "camera" | "children"> {
   /** Shown if the phone cannot draw the scene. */

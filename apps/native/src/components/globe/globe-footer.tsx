@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { TypeDot } from "@/components/catalog/type-dot";
-import { OVER_SCENE } from "@/components/gl/over-scene";
+import { OVER_SCENE } from "@/components/gl/scene-canvas";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";

@@ -8,7 +8,7 @@ import { useStore } from "zustand";
 
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-banner";
-import { OVER_SCENE } from "@/components/gl/over-scene";
+import { OVER_SCENE } from "@/components/gl/scene-canvas";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";

@@ -6,7 +6,7 @@ import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog, useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
-import { useRunningSwarm } from "@/hooks/use-globe";
+import { useRunningDots } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
 
@@ -39,7 +39,7 @@ function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   const { camera, recentre } = useGlobeCamera(isSheetOpen);
   const deselect = useCallback(() => selection.setState({ noradId: null }), [selection]);
   useGlobeLinks(catalog, camera);
-  useRunningSwarm();
+  useRunningDots();
 
   return (
     <View collapsable={false} className="flex-1">

@@ -30,11 +30,11 @@ const CANNOT_DRAW = (
 );
 
 async function selectDotAt(app: App, camera: GlobeCamera, tap: Point): Promise<void> {
-  const { swarm } = app.globe.getState();
-  if (!swarm) return;
-  const row = await awaitSlices(pickDot(swarm, camera, tap, app.clock.nowMs()));
+  const { dots } = app.globe.getState();
+  if (!dots) return;
+  const row = await awaitSlices(pickDot(dots, camera, tap, app.clock.nowMs()));
   if (row !== null) haptics.tap();
-  app.selection.setState({ noradId: row === null ? null : swarm.catalog.noradId[row]! });
+  app.selection.setState({ noradId: row === null ? null : dots.catalog.noradId[row]! });
 }
 
 // These run on the JavaScript thread because the scene is drawn from there.

@@ -9,7 +9,7 @@ import { FilterBar } from "@/components/catalog/filter-bar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useCatalog, useFilters } from "@/hooks/use-catalog";
-import { useRunningSwarm, useShownRows } from "@/hooks/use-globe";
+import { useRunningDots, useShownRows } from "@/hooks/use-globe";
 import { formatFilters } from "@/lib/catalog/filters";
 import { formatCount } from "@/lib/format";
 
@@ -21,7 +21,7 @@ export function ObjectsScreen(): ReactNode {
   const shown = useShownRows();
   const filters = useFilters();
   const nothingShown = useNothingShown();
-  useRunningSwarm();
+  useRunningDots();
 
   if (!hasCatalog) return <CatalogMissing />;
   return (

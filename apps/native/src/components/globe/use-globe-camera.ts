@@ -4,7 +4,7 @@ import { Dimensions } from "react-native";
 import { useApp } from "@/hooks/use-app";
 import { usePlace } from "@/hooks/use-places";
 import { createCamera, glideTo, type GlobeCamera } from "@/lib/globe/camera";
-import { viewOfHome } from "@/lib/globe/viewpoint";
+import { viewOfHome } from "@/lib/globe/camera-geometry";
 
 /** Centres the Earth in what the object sheet leaves of the screen. */
 const LIFT_OVER_SHEET = 0.14;

@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent } from "react";
 import { useApp } from "@/hooks/use-app";
 import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
 import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
-import { viewOfObject } from "@/lib/globe/viewpoint";
+import { viewOfObject } from "@/lib/globe/camera-geometry";
 import { toast } from "@/lib/toast";
-import { groundPositionAt } from "@skyglint/astro/orbit/ground-position";
+import { groundPositionAt } from "@skyglint/astro/orbit/orbit";
 
 type GlobeParams = { focus?: string; launch?: string; objects?: string };
 

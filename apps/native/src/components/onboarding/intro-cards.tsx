@@ -9,14 +9,14 @@ import { useHasMotion } from "@/hooks/use-sky";
 import { twMerge } from "@/lib/classes";
 
 import { BackButtonHandler } from "./back-button-handler";
-import { SwarmPicture } from "./pictures/swarm-picture";
+import { GlobePicture } from "./pictures/globe-picture";
 import { TargetPicture } from "./pictures/target-picture";
 import { ViewfinderPicture } from "./pictures/viewfinder-picture";
 import { SlidePicture, SlideText, SlideTitle } from "./slide";
 
 const CARDS = [
   {
-    picture: <SwarmPicture />,
+    picture: <GlobePicture />,
     title: "The sky is busy",
     text: "Watch some 30,000 satellites, spent rockets and pieces of debris circle the Earth, each where it is right now.",
   },

@@ -14,7 +14,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
-import { type Answer, answerQuestion, type Question } from "@/lib/sky/identify";
+import { type Answer, identifyLight, type IdentifyQuery } from "@/lib/sky/identify";
 import type { Sky } from "@/lib/sky/sky";
 import { isDark } from "@skyglint/astro/light/visibility";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -107,12 +107,12 @@ function Answers({ answers }: { answers: Answer[] }): ReactNode {
   );
 }
 
-export function AnswersPanel({ sky, question }: { sky: Sky; question: Question }): ReactNode {
+export function AnswersPanel({ sky, query }: { sky: Sky; query: IdentifyQuery }): ReactNode {
   const { skyMode } = useApp();
   const { data: report, isFetchedAfterMount } = useAircraftQuery(sky.observer, true);
-  const answers = answerQuestion(sky, question, report?.aircraft ?? []);
+  const answers = identifyLight(sky, query, report?.aircraft ?? []);
   const hasNoMatch = answers.length === 0 && isFetchedAfterMount;
-  const hasExpired = useNow(AGE_CHECK_INTERVAL_MS) - question.atMs >= MAX_ANSWER_AGE_MS;
+  const hasExpired = useNow(AGE_CHECK_INTERVAL_MS) - query.atMs >= MAX_ANSWER_AGE_MS;
 
   useEffect(() => {
     if (hasExpired) skyMode.leave();
@@ -129,7 +129,7 @@ export function AnswersPanel({ sky, question }: { sky: Sky; question: Question }
       {hasNoMatch && (
         <PanelBody>
           <Text variant="muted">
-            {isDark(sky.observer, question.atMs) ? NO_MATCH_BY_NIGHT : NO_MATCH_BY_DAY}
+            {isDark(sky.observer, query.atMs) ? NO_MATCH_BY_NIGHT : NO_MATCH_BY_DAY}
           </Text>
         </PanelBody>
       )}

@@ -31,8 +31,8 @@ const LOST_AIRCRAFT: Summary = {
 };
 
 function summariseAircraft(sky: Sky, aircraft: Aircraft | undefined, nowMs: number): Summary {
-  const sighting = aircraft && findAircraft(aircraft, sky.observer, nowMs);
-  if (!sighting) return LOST_AIRCRAFT;
+  const position = aircraft && findAircraft(aircraft, sky.observer, nowMs);
+  if (!position) return LOST_AIRCRAFT;
   const { altM, headingDeg, groundSpeedMS } = aircraft;
   const hasVelocity = groundSpeedMS > 0;
   const heading = hasVelocity ? `, flying ${formatCompassName(headingDeg)}` : "";
@@ -42,7 +42,7 @@ function summariseAircraft(sky: Sky, aircraft: Aircraft | undefined, nowMs: numb
   }
   return {
     title: nameAircraft(aircraft),
-    sentence: `An aircraft, ${formatDistance(sighting.rangeKm)} away${heading}.`,
+    sentence: `An aircraft, ${formatDistance(position.rangeKm)} away${heading}.`,
     facts,
   };
 }
@@ -83,7 +83,7 @@ interface FactsPanelProps {
 export function FactsPanel({ sky, aircraft, markerId }: FactsPanelProps): ReactNode {
   const { skyMode } = useApp();
   const nowMs = useNow();
-  const light = sky.survey.getState().lights.find(({ name }) => name === markerId);
+  const light = sky.snapshot.getState().lights.find(({ name }) => name === markerId);
   const plane = aircraft.find((candidate) => aircraftId(candidate) === markerId);
   const { title, sentence, facts } = light
     ? summariseLight(sky, light, nowMs)

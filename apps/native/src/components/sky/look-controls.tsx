@@ -13,9 +13,9 @@ import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { haptics } from "@/lib/haptics";
 import type { Course } from "@/lib/sky/course";
 import { describeCourse } from "@/lib/sky/describe-course";
-import { askAbout } from "@/lib/sky/identify";
+import { createIdentifyQuery } from "@/lib/sky/identify";
 import type { Sky } from "@/lib/sky/sky";
-import { catchUpSky } from "@/lib/sky/survey";
+import { catchUpSky } from "@/lib/sky/snapshot";
 import { awaitSlices } from "@/lib/slices";
 
 function Following({ course }: { course: Course }): ReactNode {
@@ -50,7 +50,10 @@ export function LookControls({ sky, course }: { sky: Sky; course: Course | null 
     if (!axes) return;
     // A sky that is still filling would lack the answer.
     await awaitSlices(catchUpSky(sky, clock.nowMs));
-    skyMode.enter({ name: "identify", question: askAbout(sky, axes.forward, clock.nowMs()) });
+    skyMode.enter({
+      name: "identify",
+      query: createIdentifyQuery(sky, axes.forward, clock.nowMs()),
+    });
   }
 
   return (

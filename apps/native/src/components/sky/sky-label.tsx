@@ -3,7 +3,7 @@ import { memo, type ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { OVER_SCENE } from "@/components/gl/over-scene";
+import { OVER_SCENE } from "@/components/gl/scene-canvas";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";

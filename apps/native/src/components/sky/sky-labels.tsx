@@ -2,7 +2,7 @@ import { sortBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import type { SkyFrame } from "@/lib/sky/label-placement";
-import type { Interests } from "@/lib/sky/markers";
+import type { LabelOptions } from "@/lib/sky/markers";
 import type { Sky } from "@/lib/sky/sky";
 
 import { SkyLabel } from "./sky-label";
@@ -10,12 +10,12 @@ import { useLabels, usePlacements } from "./use-labels";
 
 interface SkyLabelsProps {
   sky: Sky;
-  interests: Interests;
+  labelOptions: LabelOptions;
   frame: SkyFrame;
 }
 
-export function SkyLabels({ sky, interests, frame }: SkyLabelsProps): ReactNode {
-  const labels = useLabels(sky, interests, frame);
+export function SkyLabels({ sky, labelOptions, frame }: SkyLabelsProps): ReactNode {
+  const labels = useLabels(sky, labelOptions, frame);
   const placements = usePlacements(labels, frame);
 
   // In a steady order, so that a change of rank neither moves views nor a screen reader's place.

@@ -10,7 +10,7 @@ import { useSelectedId } from "@/hooks/use-catalog";
 import { useBottomInset } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { markCourse } from "@/lib/sky/course";
-import { type Interests, markLight } from "@/lib/sky/markers";
+import { type LabelOptions, markLight } from "@/lib/sky/markers";
 import { isAiming } from "@/lib/sky/mode";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { scoringObserver } from "@skyglint/astro/pointing/scoring";
@@ -66,7 +66,7 @@ export function SkyView({
   const reference = mode.name === "align" ? mode.chosen : undefined;
   const targetOnly = isAiming(mode);
   const namesLights = backdrop.picture === "star-chart";
-  const interests = useMemo((): Interests => {
+  const labelOptions = useMemo((): LabelOptions => {
     const target = reference ? markLight(sky, reference, "target") : course && markCourse(course);
     return { target, targetOnly, favouriteRows, aircraft, namesLights };
   }, [aircraft, course, favouriteRows, namesLights, reference, sky, targetOnly]);
@@ -82,7 +82,7 @@ export function SkyView({
       />
       <CompassPoints frame={frame} />
       <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
-      <SkyLabels sky={sky} interests={interests} frame={frame} />
+      <SkyLabels sky={sky} labelOptions={labelOptions} frame={frame} />
 
       <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
         <SkyHeader />
@@ -92,7 +92,7 @@ export function SkyView({
         {mode.name === "look" && <LookControls sky={sky} course={course} />}
         <PanelHeightContext value={panelHeight}>
           {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}
-          {mode.name === "identify" && <AnswersPanel sky={sky} question={mode.question} />}
+          {mode.name === "identify" && <AnswersPanel sky={sky} query={mode.query} />}
           {mode.name === "facts" && (
             <FactsPanel sky={sky} aircraft={aircraft} markerId={mode.markerId} />
           )}

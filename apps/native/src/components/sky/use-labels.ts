@@ -5,14 +5,14 @@ import { useApp } from "@/hooks/use-app";
 import { useIsPointing } from "@/hooks/use-sky";
 import { chooseLabels, type Label, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
 import { placeLabel, type Placement, type SkyFrame } from "@/lib/sky/label-placement";
-import type { Interests } from "@/lib/sky/markers";
+import type { LabelOptions } from "@/lib/sky/markers";
 import type { Sky } from "@/lib/sky/sky";
 
 /** By marker id. */
 export type Placements = SharedValue<Record<string, Placement | null>>;
 
 /** Chooses the labels twice a second, and at once when there is something new to show. */
-export function useLabels(sky: Sky, interests: Interests, frame: SkyFrame): Label[] {
+export function useLabels(sky: Sky, labelOptions: LabelOptions, frame: SkyFrame): Label[] {
   const app = useApp();
   const isPointing = useIsPointing();
   const [labels, setLabels] = useState<Label[]>([]);
@@ -25,14 +25,14 @@ export function useLabels(sky: Sky, interests: Interests, frame: SkyFrame): Labe
       const { axes } = app.pointing.getState();
       if (!axes) return;
       const view = { axes, frame, nowMs: app.clock.nowMs() };
-      latest.current = chooseLabels(sky, interests, latest.current, view);
+      latest.current = chooseLabels(sky, labelOptions, latest.current, view);
       setLabels(latest.current);
     }
 
     choose();
-    const stops = [app.clock.every(LABEL_INTERVAL_MS, choose), sky.survey.subscribe(choose)];
+    const stops = [app.clock.every(LABEL_INTERVAL_MS, choose), sky.snapshot.subscribe(choose)];
     return () => stops.forEach((stop) => stop());
-  }, [frame, interests, isPointing, app, sky]);
+  }, [frame, labelOptions, isPointing, app, sky]);
 
   return labels;
 }

@@ -8,7 +8,7 @@ import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { createRowFilter } from "@/lib/catalog/row-filter";
 import { createSky, findSkyRow, restyleSky, type Sky } from "@/lib/sky/sky";
-import { catchUpSky } from "@/lib/sky/survey";
+import { catchUpSky } from "@/lib/sky/snapshot";
 import { runInSlices } from "@/lib/slices";
 import type { Clock } from "@/services/clock";
 import type { Observer } from "@skyglint/astro/geometry/frames";
@@ -43,7 +43,7 @@ export function useSky(catalog: Catalog, observer: Observer): Sky {
   const favouriteRows = useFavouriteRows(catalog);
 
   const sky = useMemo(
-    () => createSky(catalog, observer, () => globe.getState().swarm, clock.nowMs()),
+    () => createSky(catalog, observer, () => globe.getState().dots, clock.nowMs()),
     [catalog, clock, globe, observer],
   );
 

@@ -9,7 +9,7 @@ import { type Columns, findFirstAtLeast } from "./columns";
  * makes a new one.
  */
 export interface Catalog extends Columns {
-  /** Each row's words, as `packText` joins them. One string weighs far less than 100,000. */
+  /** Each row's text fields, as `packText` joins them. One string weighs far less than 100,000. */
   text: string;
   /** Owner codes. */
   owners: string[];
@@ -32,15 +32,15 @@ export interface CatalogObject extends ObjectFacts {
   elements: ElementSet | null;
 }
 
-type Words = Pick<ObjectFacts, "name" | "intlDesignator" | "launchDate" | "otherNames">;
+type TextFields = Pick<ObjectFacts, "name" | "intlDesignator" | "launchDate" | "otherNames">;
 
 const SEPARATOR = "\u001f";
 
-export function packText({ name, intlDesignator, launchDate, otherNames }: Words): string {
+export function packText({ name, intlDesignator, launchDate, otherNames }: TextFields): string {
   return [name, intlDesignator, launchDate ?? ""].concat(otherNames).join(SEPARATOR);
 }
 
-export function wordsAt({ text, textEnd }: Catalog, row: number): Words {
+export function textFieldsAt({ text, textEnd }: Catalog, row: number): TextFields {
   const parts = text.slice(row === 0 ? 0 : textEnd[row - 1], textEnd[row]).split(SEPARATOR);
   return {
     name: parts[0]!,
@@ -77,14 +77,14 @@ export function findLaunchRows(catalog: Catalog, designatorPrefix: string): numb
   const rows: number[] = [];
   for (let at = catalog.text.indexOf(needle); at >= 0;) {
     const row = findFirstAtLeast(catalog.textEnd, at + 1);
-    if (wordsAt(catalog, row).intlDesignator.startsWith(designatorPrefix)) rows.push(row);
+    if (textFieldsAt(catalog, row).intlDesignator.startsWith(designatorPrefix)) rows.push(row);
     at = catalog.text.indexOf(needle, catalog.textEnd[row]);
   }
   return rows;
 }
 
 export function factsAt(catalog: Catalog, row: number): ObjectFacts {
-  const { name, intlDesignator, launchDate, otherNames } = wordsAt(catalog, row);
+  const { name, intlDesignator, launchDate, otherNames } = textFieldsAt(catalog, row);
   const rcsM2 = catalog.rcsM2[row]!;
   return {
     noradId: catalog.noradId[row]!,

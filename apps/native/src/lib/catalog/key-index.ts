@@ -31,7 +31,10 @@ export function* buildKeyIndex(groups: RowsByKey[]): SlicedWork<KeyIndex> {
     }
   }
   const text = `\n${keys.join("\n")}\n`;
-  return { text, starts: new Uint32Array(starts), rows: new Uint32Array(rows) };
+  yield;
+  const packedStarts = new Uint32Array(starts);
+  yield;
+  return { text, starts: packedStarts, rows: new Uint32Array(rows) };
 }
 
 /** Where `query` occurs: as a whole key, then at the start of one, then inside one. */

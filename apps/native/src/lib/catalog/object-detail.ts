@@ -2,7 +2,7 @@ import type { SpaceObject } from "@skyglint/api/catalog/objects";
 import type { LaunchObject } from "@skyglint/api/events/launches";
 import type { OrbitStatus } from "@skyglint/astro/orbit/decay";
 
-import { type Catalog, type CatalogObject, factsAt, findLaunchRows, wordsAt } from "./catalog";
+import { type Catalog, type CatalogObject, factsAt, findLaunchRows, textFieldsAt } from "./catalog";
 
 /** The facts that the phone's catalog and the server both hold, and the server's own if it answered. */
 export type KnownObject = Omit<CatalogObject, "addedAtMs"> &
@@ -48,7 +48,7 @@ export function findCachedMates(
   const rows = findLaunchRows(catalog, prefix).filter(
     (row) =>
       catalog.noradId[row] !== object.noradId &&
-      wordsAt(catalog, row).launchDate === object.launchDate,
+      textFieldsAt(catalog, row).launchDate === object.launchDate,
   );
   return rows
     .sort((a, b) => catalog.type[a]! - catalog.type[b]! || a - b)

@@ -1,5 +1,5 @@
 import type { SlicedWork } from "../slices";
-import { type Catalog, findRow, wordsAt } from "./catalog";
+import { type Catalog, findRow, textFieldsAt } from "./catalog";
 import { addHits, buildKeyIndex, type KeyIndex, type RowsByKey } from "./key-index";
 
 export const SEARCH_LIMIT = 50;
@@ -37,7 +37,7 @@ export function* buildSearchIndex(catalog: Catalog): SlicedWork<SearchIndex> {
   const designatorsByYear: Record<string, RowsByKey> = {};
 
   for (let row = 0; row < catalog.size; row++) {
-    const { name, otherNames, intlDesignator } = wordsAt(catalog, row);
+    const { name, otherNames, intlDesignator } = textFieldsAt(catalog, row);
     for (const key of [name].concat(listNameParts(name), otherNames).map(toKey)) {
       addKey((namesByRank[catalog.bright[row] ? 0 : key.length] ??= new Map()), key, row);
     }

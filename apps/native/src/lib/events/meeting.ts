@@ -5,8 +5,7 @@ import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import { siderealRad } from "@skyglint/astro/geometry/frames";
 import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 import { sunDirectionTeme } from "@skyglint/astro/light/sun";
-import { type GroundPosition, groundPositionAt } from "@skyglint/astro/orbit/ground-position";
-import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { type GroundPosition, groundPositionAt, type Orbit } from "@skyglint/astro/orbit/orbit";
 import { traceGroundTrack } from "@skyglint/astro/orbit/tracks";
 import { MINUTE_MS } from "@skyglint/astro/time";
 

@@ -1,8 +1,8 @@
 import { difference, differenceBy, partition, union } from "es-toolkit";
 
 import { factsAt, findRows, type ObjectFacts, orbitAt } from "@/lib/catalog/catalog";
-import { listRowsNear, type Sighting, sightRow, type Sky } from "@/lib/sky/sky";
-import { catchUpSky } from "@/lib/sky/survey";
+import { listRowsNear, type SkySatellite, findSatellite, type Sky } from "@/lib/sky/sky";
+import { catchUpSky } from "@/lib/sky/snapshot";
 import { findSun, MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
 import type { SlicedWork } from "@/lib/slices";
 import type { Observer } from "@skyglint/astro/geometry/frames";
@@ -20,7 +20,7 @@ const MAX_GONE_SHARE = 1 / 3;
 /** Time enough to choose a target, find it and hold. */
 const LEAST_TIME_LEFT_MS = 20 * SECOND_MS;
 
-export interface SpotTarget extends Sighting {
+export interface SpotTarget extends SkySatellite {
   object: ObjectFacts;
   wanted: boolean;
   done: boolean;
@@ -51,7 +51,7 @@ function compareTargets(a: SpotTarget, b: SpotTarget): number {
 
 /** A few dozen of the thousands overhead, since looking at each closely would hold up the screen. */
 function shortlistRows(sky: Sky, barredRows: number[], nowMs: number): number[] {
-  const brightest = sky.survey.getState().brightest.slice(0, MOST_TARGETS);
+  const brightest = sky.snapshot.getState().brightest.slice(0, MOST_TARGETS);
   const overhead = listRowsNear(sky, [0, 0, 1], 90 - OVERHEAD_DEG, nowMs);
   const highestAndWellKnown = difference(overhead, barredRows).filter(
     (row, place) => place < MOST_TARGETS || sky.catalog.bright[row],
@@ -98,15 +98,15 @@ export function* listTargets(
   yield;
 
   const targets = rows.flatMap((row) => {
-    const sighting = sightRow(sky, row, nowMs);
-    if (!sighting || !isOverhead(sighting.elevationDeg)) return [];
+    const satellite = findSatellite(sky, row, nowMs);
+    if (!satellite || !isOverhead(satellite.elevationDeg)) return [];
     const orbit = orbitAt(catalog, row)!;
     const later = lookAt(orbit, observer, nowMs + LEAST_TIME_LEFT_MS);
     if (!later || !isOverhead(later.elevationDeg)) return [];
 
     const object = factsAt(catalog, row);
     const done = isDoneThisPass({ object, orbit, observer }, checkIns, nowMs);
-    return [{ ...sighting, object, wanted: wantedRows.includes(row), done, gone: false }];
+    return [{ ...satellite, object, wanted: wantedRows.includes(row), done, gone: false }];
   });
   return arrangeTargets(targets.sort(compareTargets), showing);
 }

@@ -3,12 +3,12 @@ import { clamp } from "es-toolkit";
 import { DEG_PER_RAD, RAD_PER_DEG, wrap180 } from "@skyglint/astro/geometry/angles";
 
 import {
-  FARTHEST_DISTANCE,
+  MAX_DISTANCE,
   focalLengthOf,
-  NEAREST_DISTANCE,
+  MIN_DISTANCE,
   type Size,
-  type Viewpoint,
-} from "./viewpoint";
+  type CameraPosition,
+} from "./camera-geometry";
 
 /** North is up, which has no meaning over a pole. */
 const MAX_LAT_DEG = 85;
@@ -16,14 +16,14 @@ const MAX_DEG_PER_POINT = 0.4;
 /** In this many seconds a glide covers 63% of its way, and a fling loses as much of its speed. */
 const GLIDE_S = 0.16;
 const FLING_S = 0.45;
-const SLOWEST_FLING = 4;
+const MIN_FLING_SPEED = 4;
 
 export interface Point {
   x: number;
   y: number;
 }
 
-export interface Pose extends Viewpoint {
+export interface Pose extends CameraPosition {
   /** How far above the screen's middle the Earth is, as a share of the height. */
   lift: number;
 }
@@ -36,22 +36,22 @@ export interface GlobeCamera {
   /** In points a second. */
   fling: Point | null;
   size: Size;
-  watchers: Set<() => void>;
+  listeners: Set<() => void>;
 }
 
-export function createCamera(viewpoint: Viewpoint, size: Size): GlobeCamera {
-  const pose = { ...viewpoint, lift: 0 };
-  return { pose, goal: pose, fling: null, size, watchers: new Set() };
+export function createCamera(position: CameraPosition, size: Size): GlobeCamera {
+  const pose = { ...position, lift: 0 };
+  return { pose, goal: pose, fling: null, size, listeners: new Set() };
 }
 
-/** Calls `onStir` whenever the camera is moved or set moving, until the returned function is called. */
-export function watchCamera(camera: GlobeCamera, onStir: () => void): () => void {
-  camera.watchers.add(onStir);
-  return () => void camera.watchers.delete(onStir);
+/** Calls `listener` whenever the camera is moved or set moving, until the returned function is called. */
+export function subscribeToCamera(camera: GlobeCamera, listener: () => void): () => void {
+  camera.listeners.add(listener);
+  return () => void camera.listeners.delete(listener);
 }
 
-function stir(camera: GlobeCamera): void {
-  for (const onStir of camera.watchers) onStir();
+function notify(camera: GlobeCamera): void {
+  for (const listener of camera.listeners) listener();
 }
 
 export function resizeCamera(camera: GlobeCamera, size: Size): void {
@@ -62,13 +62,13 @@ export function glideTo(camera: GlobeCamera, change: Partial<Pose>): void {
   const goal = { ...camera.goal, ...change };
   camera.goal = { ...goal, latDeg: clamp(goal.latDeg, -MAX_LAT_DEG, MAX_LAT_DEG) };
   camera.fling = null;
-  stir(camera);
+  notify(camera);
 }
 
 function jumpTo(camera: GlobeCamera, change: Partial<Pose>): void {
   camera.pose = { ...camera.pose, ...change };
   camera.goal = { ...camera.goal, ...change };
-  stir(camera);
+  notify(camera);
 }
 
 /** Turns the Earth so that the ground in the middle follows a finger that moved this far. */
@@ -85,33 +85,29 @@ export function drag(camera: GlobeCamera, { x, y }: Point): void {
 
 export function setFling(camera: GlobeCamera, velocity: Point | null): void {
   camera.fling = velocity;
-  stir(camera);
+  notify(camera);
 }
 
 /** A view of a distant object may start beyond the usual limit, and must not snap back to it. */
-function magnify(distance: number, factor: number): number {
-  return clamp(
-    1 + (distance - 1) / factor,
-    NEAREST_DISTANCE,
-    Math.max(distance, FARTHEST_DISTANCE),
-  );
+function zoomedDistance(distance: number, factor: number): number {
+  return clamp(1 + (distance - 1) / factor, MIN_DISTANCE, Math.max(distance, MAX_DISTANCE));
 }
 
 export function pinch(camera: GlobeCamera, factor: number): void {
-  jumpTo(camera, { distance: magnify(camera.pose.distance, factor) });
+  jumpTo(camera, { distance: zoomedDistance(camera.pose.distance, factor) });
 }
 
 export function zoom(camera: GlobeCamera, factor: number): void {
-  glideTo(camera, { distance: magnify(camera.goal.distance, factor) });
+  glideTo(camera, { distance: zoomedDistance(camera.goal.distance, factor) });
 }
 
-function coast(camera: GlobeCamera, { x, y }: Point, seconds: number): void {
-  const kept = Math.exp(-seconds / FLING_S);
+function stepFling(camera: GlobeCamera, { x, y }: Point, seconds: number): void {
+  const decay = Math.exp(-seconds / FLING_S);
   drag(camera, { x: x * seconds, y: y * seconds });
-  camera.fling = Math.hypot(x, y) > SLOWEST_FLING ? { x: x * kept, y: y * kept } : null;
+  camera.fling = Math.hypot(x, y) > MIN_FLING_SPEED ? { x: x * decay, y: y * decay } : null;
 }
 
-function approach(pose: Pose, goal: Pose, seconds: number): Pose {
+function stepGlide(pose: Pose, goal: Pose, seconds: number): Pose {
   const latDeg = goal.latDeg - pose.latDeg;
   const lonDeg = wrap180(goal.lonDeg - pose.lonDeg);
   const growth = Math.log(goal.distance / pose.distance);
@@ -129,8 +125,8 @@ function approach(pose: Pose, goal: Pose, seconds: number): Pose {
 
 /** Moves the camera on, and gives whether it is still moving. */
 export function stepCamera(camera: GlobeCamera, seconds: number): boolean {
-  if (camera.fling) coast(camera, camera.fling, seconds);
-  camera.pose = approach(camera.pose, camera.goal, seconds);
+  if (camera.fling) stepFling(camera, camera.fling, seconds);
+  camera.pose = stepGlide(camera.pose, camera.goal, seconds);
   return camera.fling !== null || camera.pose !== camera.goal;
 }
 

@@ -4,8 +4,8 @@ import { dot, scale, subtract, type Vector } from "@skyglint/astro/geometry/vect
 import { arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
 
 import type { GlobeCamera, Point } from "./camera";
-import type { Swarm } from "./swarm";
-import { focalLengthOf, lensAt } from "./viewpoint";
+import { focalLengthOf, cameraFrameAt } from "./camera-geometry";
+import type { GlobeDots } from "./dots";
 
 /** Half of a 44-point target. */
 const HIT_RADIUS = 22;
@@ -24,7 +24,7 @@ function isBehindEarth(positionKm: Vector, eyeKm: Vector): boolean {
 /** The test gives how many points from `tap` a position is drawn, or Infinity for a miss. */
 function createHitTest(camera: GlobeCamera, tap: Point, nowMs: number): (km: Vector) => number {
   const { pose, size } = camera;
-  const { position, right, up, forward } = lensAt(pose, nowMs);
+  const { position, right, up, forward } = cameraFrameAt(pose, nowMs);
   const eyeKm = scale(position, EARTH_RADIUS_KM);
   const centreDepthKm = pose.distance * EARTH_RADIUS_KM;
   const focalLength = focalLengthOf(size);
@@ -42,18 +42,18 @@ function createHitTest(camera: GlobeCamera, tap: Point, nowMs: number): (km: Vec
 
 /** The row of the dot nearest to a tap. Reading pixels back from expo-gl would stall the thread. */
 export function* pickDot(
-  swarm: Swarm,
+  dots: GlobeDots,
   camera: GlobeCamera,
   tap: Point,
   nowMs: number,
 ): SlicedWork<number | null> {
   const hitTest = createHitTest(camera, tap, nowMs);
-  const timeS = arcTimeS(swarm, nowMs);
+  const timeS = arcTimeS(dots, nowMs);
   const positionKm: Vector = [0, 0, 0];
   let nearestRow: number | null = null;
   let minDistance = Infinity;
 
-  for (const { rows, arcs, styles } of swarm.blocks) {
+  for (const { rows, arcs, styles } of dots.blocks) {
     yield;
     styles.shown.forEach((shown, slot) => {
       if (!shown || !readArc(arcs, slot, timeS, positionKm)) return;

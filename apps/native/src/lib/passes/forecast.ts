@@ -1,7 +1,7 @@
 import { clamp, minBy } from "es-toolkit";
 
 import { type Catalog, findRow, nameAt, orbitAt } from "@/lib/catalog/catalog";
-import { estimateStandardMagnitude } from "@/lib/sky/standard-magnitude";
+import { estimateStandardMagnitude } from "@/lib/catalog/describe-object";
 import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { toDirection } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";

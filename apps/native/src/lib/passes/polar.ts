@@ -1,6 +1,6 @@
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
-import { type Span, spreadTimes } from "@skyglint/astro/passes/spans";
+import { type Span, sampleTimes } from "@skyglint/astro/passes/spans";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 import { lookAtSubject, type Subject } from "./forecast";
@@ -20,7 +20,7 @@ export function tracePolar(
   span: Span,
   { horizonRadius, pointCount }: { horizonRadius: number; pointCount: number },
 ): ScreenPoint[] {
-  const looks = spreadTimes(span, pointCount).flatMap(
+  const looks = sampleTimes(span, pointCount).flatMap(
     (timeMs) => lookAtSubject(subject, timeMs) ?? [],
   );
   return looks.map((look) => toPolar(look, horizonRadius));

@@ -1,6 +1,6 @@
 import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/sky";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import { type AircraftSighting, sightAircraft } from "@skyglint/astro/sky/aircraft";
+import { type AircraftPosition, extrapolateAircraft } from "@skyglint/astro/geometry/ground";
 
 /** Moves each `seenAt` to the phone's clock, so that its age is the one that the server sees. */
 export function toPhoneTime(aircraft: Aircraft[], serverTime: string, nowMs: number): Aircraft[] {
@@ -16,12 +16,12 @@ export function findAircraft(
   aircraft: Aircraft,
   observer: Observer,
   timeMs: number,
-): AircraftSighting | null {
+): AircraftPosition | null {
   const ageMs = timeMs - Date.parse(aircraft.seenAt);
   if (ageMs > AIRCRAFT_MAX_AGE_MS) return null;
-  const sighting = sightAircraft(aircraft, ageMs, observer);
-  const inSight = sighting.groundDistanceKm <= AIRCRAFT_RANGE_KM && sighting.direction[2] > 0;
-  return inSight ? sighting : null;
+  const position = extrapolateAircraft(aircraft, ageMs, observer);
+  const inSight = position.groundDistanceKm <= AIRCRAFT_RANGE_KM && position.direction[2] > 0;
+  return inSight ? position : null;
 }
 
 export function nameAircraft({ callsign }: Aircraft): string {

@@ -9,18 +9,18 @@ import type { PointingStore } from "./pointing";
 import type { Sky } from "./sky";
 import { isNearSun, listVisibleLights, nameInSentence, type VisibleLight } from "./visible-lights";
 
-const MOST_REFERENCES = 6;
+const MAX_REFERENCES = 6;
 /** Nearer the zenith, a slip of the hand is a large turn of the compass. */
-const HIGHEST_REFERENCE_DEG = 70;
-const LEAST_FROM_SUN_DEG = 30;
-const MOST_TILT_ERROR_DEG = 5;
+const MAX_REFERENCE_ELEVATION_DEG = 70;
+const MIN_REFERENCE_FROM_SUN_DEG = 30;
+const MAX_TILT_ERROR_DEG = 5;
 
 /** What there is to align on, brightest first. Nothing that would have the user look towards the Sun. */
 export function listReferences(sky: Sky, nowMs: number): VisibleLight[] {
   return listVisibleLights(sky, nowMs)
-    .filter(({ direction }) => elevationDegOf(direction) <= HIGHEST_REFERENCE_DEG)
-    .filter(({ direction }) => !isNearSun(sky, direction, LEAST_FROM_SUN_DEG, nowMs))
-    .slice(0, MOST_REFERENCES);
+    .filter(({ direction }) => elevationDegOf(direction) <= MAX_REFERENCE_ELEVATION_DEG)
+    .filter(({ direction }) => !isNearSun(sky, direction, MIN_REFERENCE_FROM_SUN_DEG, nowMs))
+    .slice(0, MAX_REFERENCES);
 }
 
 /** Takes it that the crosshair is on the real light. Gives the reason if that cannot be so. */
@@ -35,7 +35,7 @@ export function alignOn(
 
   const direction = toLocalDirection(sky.tracker.site, light.teme, nowMs);
   const { turnDeg, tooHighDeg } = measureMisalignment(axes.forward, direction);
-  if (Math.abs(tooHighDeg) > MOST_TILT_ERROR_DEG) {
+  if (Math.abs(tooHighDeg) > MAX_TILT_ERROR_DEG) {
     const error = `${formatDegrees(Math.abs(tooHighDeg))} too ${tooHighDeg > 0 ? "high" : "low"}`;
     return `The crosshair is ${error} to be on ${nameInSentence(light)}.`;
   }

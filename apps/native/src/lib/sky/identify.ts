@@ -7,12 +7,12 @@ import {
   estimateAircraftMagnitude,
   satelliteLimitingMagnitude,
 } from "@skyglint/astro/light/brightness";
-import { FURTHEST_MATCH_DEG, type Light, rankLights } from "@skyglint/astro/light/identify";
+import { MAX_MATCH_DEG, type Light, rankLights } from "@skyglint/astro/light/identify";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 import { sunElevationDeg } from "@skyglint/astro/light/sun";
 
 import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
-import { listRowsNear, sightRow, type Sky } from "./sky";
+import { listRowsNear, findSatellite, type Sky } from "./sky";
 import { describeLight, findSun, listVisibleLights } from "./visible-lights";
 
 export interface Answer extends Light {
@@ -24,10 +24,10 @@ export interface Answer extends Light {
 }
 
 /** The sky as it was when the user asked. Aircraft are added when the server has named them. */
-export interface Question {
+export interface IdentifyQuery {
   aim: Vector;
   atMs: number;
-  suspects: Answer[];
+  candidates: Answer[];
 }
 
 const SUN: Omit<Answer, "direction"> = {
@@ -45,8 +45,8 @@ function listSun(sky: Sky, atMs: number): Answer[] {
 
 function listSatellites(sky: Sky, aim: Vector, atMs: number): Answer[] {
   const faintest = satelliteLimitingMagnitude(sunElevationDeg(sky.observer, atMs));
-  return listRowsNear(sky, aim, FURTHEST_MATCH_DEG, atMs)
-    .flatMap((row) => sightRow(sky, row, atMs) ?? [])
+  return listRowsNear(sky, aim, MAX_MATCH_DEG, atMs)
+    .flatMap((row) => findSatellite(sky, row, atMs) ?? [])
     .filter(({ sunlit, magnitude }) => sunlit && magnitude <= faintest)
     .map(({ row, direction, magnitude }) => {
       const object = factsAt(sky.catalog, row);
@@ -62,7 +62,7 @@ function listSatellites(sky: Sky, aim: Vector, atMs: number): Answer[] {
     });
 }
 
-export function askAbout(sky: Sky, aim: Vector, atMs: number): Question {
+export function createIdentifyQuery(sky: Sky, aim: Vector, atMs: number): IdentifyQuery {
   const lights = listVisibleLights(sky, atMs).map((light) => ({
     ...light,
     id: light.name,
@@ -71,16 +71,16 @@ export function askAbout(sky: Sky, aim: Vector, atMs: number): Question {
   return {
     aim,
     atMs,
-    suspects: [...listSatellites(sky, aim, atMs), ...lights, ...listSun(sky, atMs)],
+    candidates: [...listSatellites(sky, aim, atMs), ...lights, ...listSun(sky, atMs)],
   };
 }
 
 /** The three likeliest, best first, or fewer if no more are plausible. */
-export function answerQuestion(sky: Sky, question: Question, aircraft: Aircraft[]): Answer[] {
+export function identifyLight(sky: Sky, query: IdentifyQuery, aircraft: Aircraft[]): Answer[] {
   const planes = aircraft.flatMap((plane): Answer[] => {
-    const sighting = findAircraft(plane, sky.observer, question.atMs);
-    if (!sighting) return [];
-    const { direction, rangeKm } = sighting;
+    const position = findAircraft(plane, sky.observer, query.atMs);
+    if (!position) return [];
+    const { direction, rangeKm } = position;
     return [
       {
         id: aircraftId(plane),
@@ -92,5 +92,5 @@ export function answerQuestion(sky: Sky, question: Question, aircraft: Aircraft[
       },
     ];
   });
-  return rankLights([...question.suspects, ...planes], question.aim);
+  return rankLights([...query.candidates, ...planes], query.aim);
 }

@@ -8,22 +8,22 @@ import {
   outlineLabel,
   placeLabel,
   type Placement,
-  type SkyView,
+  type CameraView,
 } from "./label-placement";
-import { type Interests, listMarkers, type Marker, MARKER_KINDS } from "./markers";
+import { type LabelOptions, listMarkers, type Marker, MARKER_KINDS } from "./markers";
 import type { Sky } from "./sky";
 
 export const LABEL_INTERVAL_MS = 500;
 
 /** Arrows to favourites count among the satellites too. */
-const MOST_LABELS = { satellite: 15, aircraft: 10, light: 6, arrow: 3 };
-type Quota = keyof typeof MOST_LABELS;
+const MAX_LABELS = { satellite: 15, aircraft: 10, light: 6, arrow: 3 };
+type Quota = keyof typeof MAX_LABELS;
 
-// A label that is showing has the edge over a newcomer in every test, so that none flickers.
-const LEAST_SHOWN_MS = 2 * SECOND_MS;
+// Hysteresis: every test favours a label that is already showing, so that none flickers.
+const MIN_SHOWN_MS = 2 * SECOND_MS;
 const GAP_TO_APPEAR = 7;
 const GAP_TO_STAY = 1;
-const FOOT_MARGIN = 20;
+const BOTTOM_MARGIN = 20;
 const SHOWN_DISTANCE_SHARE = 0.35;
 const SHOWN_MAGNITUDE_BONUS = 1;
 
@@ -48,9 +48,9 @@ function rankInTier(
   { magnitude }: Marker,
   { x, y }: Placement,
   shown: Label | undefined,
-  { frame, nowMs }: SkyView,
+  { frame, nowMs }: CameraView,
 ): number {
-  if (shown && nowMs - shown.shownSinceMs < LEAST_SHOWN_MS) return Number.MIN_SAFE_INTEGER;
+  if (shown && nowMs - shown.shownSinceMs < MIN_SHOWN_MS) return Number.MIN_SAFE_INTEGER;
   if (magnitude !== undefined) return shown ? magnitude - SHOWN_MAGNITUDE_BONUS : magnitude;
   const distance = Math.hypot(x - frame.viewport.width / 2, y - frame.viewport.height / 2);
   return shown ? distance * SHOWN_DISTANCE_SHARE : distance;
@@ -61,12 +61,12 @@ function isWellInside(outline: ScreenBox, clear: ScreenBox): boolean {
     outline.left >= clear.left &&
     outline.right <= clear.right &&
     outline.top >= clear.top &&
-    outline.bottom <= clear.bottom - FOOT_MARGIN
+    outline.bottom <= clear.bottom - BOTTOM_MARGIN
   );
 }
 
 /** Null if the label would be out of view. One that is showing stays for as long as its mark does. */
-function consider(marker: Marker, shown: Label | undefined, view: SkyView): Candidate | null {
+function toCandidate(marker: Marker, shown: Label | undefined, view: CameraView): Candidate | null {
   const { clear, fontScale } = view.frame;
   const local = marker.locate(view.nowMs);
   const placement = local && placeLabel(marker, local, view.axes, view.frame);
@@ -102,7 +102,7 @@ function listQuotas({ marker: { kind }, isArrow }: Candidate): Quota[] {
 }
 
 function fitOnScreen(candidates: Candidate[]): Candidate[] {
-  const left = { ...MOST_LABELS };
+  const left = { ...MAX_LABELS };
   const fitted: Candidate[] = [];
   for (const candidate of candidates) {
     const gap = candidate.shown ? GAP_TO_STAY : GAP_TO_APPEAR;
@@ -118,15 +118,15 @@ function fitOnScreen(candidates: Candidate[]): Candidate[] {
 /** The labels to show from now on, given those that are showing. None overlaps another. */
 export function chooseLabels(
   sky: Sky,
-  interests: Interests,
+  labelOptions: LabelOptions,
   showing: Label[],
-  view: SkyView,
+  view: CameraView,
 ): Label[] {
   const shownById = new Map(showing.map((label) => [label.marker.id, label]));
   const shownIds = showing.map(({ marker }) => marker.id).filter((id) => typeof id === "number");
   const shownRows = findRows(sky.catalog, shownIds);
-  const candidates = listMarkers(sky, interests, shownRows, view)
-    .map((marker) => consider(marker, shownById.get(marker.id), view))
+  const candidates = listMarkers(sky, labelOptions, shownRows, view)
+    .map((marker) => toCandidate(marker, shownById.get(marker.id), view))
     .filter((candidate) => candidate !== null)
     .sort((a, b) => a.tier - b.tier || a.rank - b.rank);
 

@@ -14,13 +14,13 @@ import type { Marker } from "./markers";
 const TAG_HEIGHT = 20;
 /** The mean for catalog names at 12 points. A name that does not fit is cut short. */
 const LETTER_WIDTH = 7.5;
-const MOST_LETTERS = 22;
+const MAX_LETTERS = 22;
 /** The padding and the elevation. */
 const TAG_EXTRA_WIDTH = 42;
-const TAG_LIFT = 9;
-const ARROW_TAG_LIFT = 13;
+const TAG_OFFSET = 9;
+const ARROW_TAG_OFFSET = 13;
 /** Clears the ring that SatSpot draws around the crosshair. */
-const TARGET_TAG_LIFT = 36;
+const TARGET_TAG_OFFSET = 36;
 const MARK_RADIUS = 6;
 const ARROW_MARGIN = 20;
 const SIDE_MARGIN = 4;
@@ -32,7 +32,7 @@ export interface SkyFrame {
   fontScale: number;
 }
 
-export interface SkyView {
+export interface CameraView {
   axes: CameraAxes;
   frame: SkyFrame;
   nowMs: number;
@@ -51,7 +51,7 @@ export function measureTag(
   fontScale: number,
 ): { width: number; height: number } {
   return {
-    width: (Math.min(name.length, MOST_LETTERS) * LETTER_WIDTH + TAG_EXTRA_WIDTH) * fontScale,
+    width: (Math.min(name.length, MAX_LETTERS) * LETTER_WIDTH + TAG_EXTRA_WIDTH) * fontScale,
     height: TAG_HEIGHT * fontScale,
   };
 }
@@ -80,14 +80,15 @@ function placeWithArrow(
     point && isInside(point, box)
       ? { x: point.x, y: point.y, turnRad: null }
       : placeEdgeArrow(local, axes, viewport, box);
-  const lift = marker.kind === "target" && turnRad === null ? TARGET_TAG_LIFT : ARROW_TAG_LIFT;
+  const offset =
+    marker.kind === "target" && turnRad === null ? TARGET_TAG_OFFSET : ARROW_TAG_OFFSET;
   const rightmost = clear.right - SIDE_MARGIN - width;
   return {
     x,
     y,
     turnRad,
     tagLeft: Math.max(clear.left + SIDE_MARGIN, Math.min(x - width / 2, rightmost)),
-    tagTop: Math.max(clear.top, y - lift - height),
+    tagTop: Math.max(clear.top, y - offset - height),
   };
 }
 
@@ -103,7 +104,7 @@ export function placeLabel(
   if (!point) return null;
   const { x, y } = point;
   const { width, height } = measureTag(marker, frame.fontScale);
-  return { x, y, turnRad: null, tagLeft: x - width / 2, tagTop: y - TAG_LIFT - height };
+  return { x, y, turnRad: null, tagLeft: x - width / 2, tagTop: y - TAG_OFFSET - height };
 }
 
 /** The box around a label's tag and mark. */

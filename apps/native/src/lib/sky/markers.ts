@@ -8,13 +8,13 @@ import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 import { locateInSky } from "@skyglint/astro/sky/sky-queries";
 
 import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
-import type { SkyView } from "./label-placement";
+import type { CameraView } from "./label-placement";
 import { hasDot, listRowsNear, type Sky } from "./sky";
-import { listBrightestInView, listRowsToLabel } from "./survey";
+import { listBrightestInView, listRowsToLabel } from "./snapshot";
 
-const FAINTEST_NAMED_MAGNITUDE = 1.5;
+const MAX_NAMED_MAGNITUDE = 1.5;
 
-/** In order of their claim to a place on the screen. */
+/** Highest priority first. */
 export const MARKER_KINDS = [
   "target",
   "favourite",
@@ -45,7 +45,7 @@ export interface Layers {
 }
 
 /** What the user has asked to see. */
-export interface Interests extends Layers {
+export interface LabelOptions extends Layers {
   target: Marker | null;
   /** While the user aims at the target, no other label distracts. */
   targetOnly: boolean;
@@ -83,11 +83,11 @@ export function markLight(sky: Sky, light: NaturalLight, kind: MarkerKind): Mark
 }
 
 function isWorthNaming({ kind, name, magnitude }: NaturalLight): boolean {
-  return magnitude <= FAINTEST_NAMED_MAGNITUDE || kind !== "star" || name === "Polaris";
+  return magnitude <= MAX_NAMED_MAGNITUDE || kind !== "star" || name === "Polaris";
 }
 
 function markLayers(sky: Sky, { aircraft, namesLights }: Layers): Marker[] {
-  const lights = namesLights ? sky.survey.getState().lights.filter(isWorthNaming) : [];
+  const lights = namesLights ? sky.snapshot.getState().lights.filter(isWorthNaming) : [];
   return [
     ...aircraft.map((plane) => markAircraft(sky, plane)),
     ...lights.map((light) => markLight(sky, light, "light")),
@@ -117,9 +117,9 @@ export function findTappedId(
 /** The candidates for a label. `labelledRows` are always among them, so that a label can stay. */
 export function listMarkers(
   sky: Sky,
-  { target, targetOnly, favouriteRows, ...layers }: Interests,
+  { target, targetOnly, favouriteRows, ...layers }: LabelOptions,
   labelledRows: number[],
-  view: SkyView,
+  view: CameraView,
 ): Marker[] {
   if (targetOnly) return target ? [target] : [];
   const markers = new Map(target ? [[target.id, target]] : []);

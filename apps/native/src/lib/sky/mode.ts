@@ -6,13 +6,13 @@ import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 
-import type { Question } from "./identify";
+import type { IdentifyQuery } from "./identify";
 import type { Marker } from "./markers";
 
 /** What the user is doing in Sky, which decides what lies at the foot of the screen. */
 export type SkyMode =
   | { name: "look" | "sheet" | "options" }
-  | { name: "identify"; question: Question }
+  | { name: "identify"; query: IdentifyQuery }
   | { name: "facts"; markerId: string; isOverSpot: boolean }
   | { name: "align"; references: NaturalLight[]; chosen: NaturalLight | undefined }
   | { name: "spot"; noradId: number | null };

@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Services } from "@/services/services";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import { magneticDeclinationDeg } from "@skyglint/astro/pointing/declination";
 import {
   applyScreenRotation,
   type CameraAxes,
+  magneticDeclinationDeg,
   smoothAxes,
   toCameraAxes,
 } from "@skyglint/astro/pointing/pointing";

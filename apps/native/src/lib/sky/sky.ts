@@ -2,15 +2,16 @@ import { mapValues } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Catalog, elementsAt, findRow } from "@/lib/catalog/catalog";
+import { estimateStandardMagnitude } from "@/lib/catalog/describe-object";
 import type { RowFilter } from "@/lib/catalog/row-filter";
-import { findSwarmArc, type Swarm } from "@/lib/globe/swarm";
+import { findDotArc, type GlobeDots } from "@/lib/globe/dots";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
 import { type Observer, toTemeKm } from "@skyglint/astro/geometry/frames";
 import { dot, length, type Vector } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
-import { ARC_FLOATS, type ArcPlace, arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
+import { ARC_FLOATS, type ArcSlot, arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
 import {
   findInSky,
   forEachInSky,
@@ -20,10 +21,8 @@ import {
 import { growArray } from "@skyglint/astro/sky/sky-slots";
 import { createSkyTracker, type SkyTracker } from "@skyglint/astro/sky/sky-tracker";
 
-import { estimateStandardMagnitude } from "./standard-magnitude";
-
-/** The dots in a patch of sky about ten degrees across. */
-export interface Patch {
+/** The dots in a part of the sky about ten degrees across. */
+export interface GridCell {
   centre: Vector;
   /** The most prominent comes first. */
   rows: number[];
@@ -31,12 +30,12 @@ export interface Patch {
   magnitude: number;
 }
 
-/** What a look at the whole sky found. Choosing labels reads this instead of every object. */
-export interface Survey {
+/** A spatial index of the dots, rebuilt every few seconds, so that labelling need not scan them all. */
+export interface SkySnapshot {
   atMs: number;
-  patches: Patch[];
+  cells: GridCell[];
   /** The dots that the eye can see, brightest first. */
-  brightest: Sighting[];
+  brightest: SkySatellite[];
   lights: NaturalLight[];
   lightsAtMs: number;
 }
@@ -51,10 +50,10 @@ export interface Sky {
   styles: Record<"shown" | "typeIndex" | "standardMagnitude", Float32Array>;
   /** Rises whenever the arcs or the styles change. */
   revision: number;
-  survey: StoreApi<Survey>;
+  snapshot: StoreApi<SkySnapshot>;
 }
 
-export interface Sighting extends SkyObject {
+export interface SkySatellite extends SkyObject {
   row: number;
   /** If it is sunlit. */
   magnitude: number;
@@ -79,12 +78,12 @@ function styleDot(sky: Sky, slot: number, row: number, altitudeKm: number): void
 export function createSky(
   catalog: Catalog,
   observer: Observer,
-  readSwarm: () => Swarm | null,
+  readDots: () => GlobeDots | null,
   nowMs: number,
 ): Sky {
-  function globeArcAt(row: number): ArcPlace | null {
-    const swarm = readSwarm();
-    return swarm?.catalog === catalog && !catalog.hostId[row] ? findSwarmArc(swarm, row) : null;
+  function globeArcAt(row: number): ArcSlot | null {
+    const dots = readDots();
+    return dots?.catalog === catalog && !catalog.hostId[row] ? findDotArc(dots, row) : null;
   }
 
   const tracker = createSkyTracker(
@@ -108,9 +107,9 @@ export function createSky(
       standardMagnitude: new Float32Array(),
     },
     revision: 0,
-    survey: createStore<Survey>(() => ({
+    snapshot: createStore<SkySnapshot>(() => ({
       atMs: -Infinity,
-      patches: [],
+      cells: [],
       brightest: [],
       lights: [],
       lightsAtMs: -Infinity,
@@ -128,14 +127,18 @@ export function restyleSky(sky: Sky, filter: RowFilter, nowMs: number): void {
     if (!readArc(slots.arcs, slot, arcTimeS(sky.tracker, nowMs), localKm)) return;
     styleDot(sky, slot, row, altitudeKmOf(toTemeKm(site, localKm, nowMs)));
   });
-  sky.survey.setState({ atMs: -Infinity });
+  sky.snapshot.setState({ atMs: -Infinity });
 }
 
 export function hasDot(sky: Sky, row: number): boolean {
   return sky.styles.shown[sky.tracker.slots.slotOf[row]!] === 1;
 }
 
-export function sightRow({ tracker, catalog }: Sky, row: number, timeMs: number): Sighting | null {
+export function findSatellite(
+  { tracker, catalog }: Sky,
+  row: number,
+  timeMs: number,
+): SkySatellite | null {
   const object = findInSky(tracker, row, timeMs);
   if (!object) return null;
   const standard = estimateStandardMagnitude(catalog, row);
@@ -154,11 +157,11 @@ export function listRowsNear(
   withinDeg: number,
   timeMs: number,
 ): number[] {
-  const leastCosine = Math.cos(withinDeg * RAD_PER_DEG);
+  const minCosine = Math.cos(withinDeg * RAD_PER_DEG);
   const near: { row: number; cosine: number }[] = [];
   forEachInSky(sky.tracker, timeMs, (row, localKm) => {
     const cosine = dot(localKm, direction) / length(localKm);
-    if (cosine >= leastCosine) near.push({ row, cosine });
+    if (cosine >= minCosine) near.push({ row, cosine });
   });
   return near.sort((a, b) => b.cosine - a.cosine).map(({ row }) => row);
 }

@@ -17,7 +17,7 @@ export type VisibleLight = NaturalLight & { direction: Vector };
 /** The Moon, planets and stars that are up and outshine the sky, as dimmed by the air, brightest first. */
 export function listVisibleLights(sky: Sky, timeMs: number): VisibleLight[] {
   const faintest = limitingMagnitude(sunElevationDeg(sky.observer, timeMs));
-  return sky.survey
+  return sky.snapshot
     .getState()
     .lights.map((light) => {
       const direction = toLocalDirection(sky.tracker.site, light.teme, timeMs);

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Paint } from "@/components/gl/paint";
+import { ShaderMaterial } from "@/components/gl/shader-material";
 
 import type { SunlitProps } from "./earth";
-import { LAYERS, SIGHT_GLSL } from "./layers";
+import { LAYERS, OCCLUSION_GLSL } from "./layers";
 
 const GLOW_RADIUS = 1.5;
 
@@ -19,12 +19,12 @@ const VERTEX_SHADER = `
 const FRAGMENT_SHADER = `
   uniform vec3 sunDirection, airColour;
   varying vec3 shell;
-  ${SIGHT_GLSL}
+  ${OCCLUSION_GLSL}
 
   void main() {
-    vec3 graze = closestApproach(shell);
-    float height = length(graze) - 1.0;
-    float sunlight = 0.3 + 0.7 * smoothstep(-0.35, 0.3, dot(graze, sunDirection));
+    vec3 limb = closestApproach(shell);
+    float height = length(limb) - 1.0;
+    float sunlight = 0.3 + 0.7 * smoothstep(-0.35, 0.3, dot(limb, sunDirection));
 
     // The rim straddles the Earth's edge, which also hides that edge's steps on Android.
     float rim = exp(-abs(height) / 0.014);
@@ -38,7 +38,7 @@ export function Atmosphere({ sunDirection, colours }: SunlitProps): ReactNode {
   return (
     <mesh renderOrder={LAYERS.atmosphere}>
       <sphereGeometry args={[GLOW_RADIUS, 32, 16]} />
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
         uniforms={{ sunDirection, airColour: colours.sky }}

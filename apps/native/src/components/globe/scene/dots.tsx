@@ -2,46 +2,44 @@ import { clamp } from "es-toolkit";
 import { type ReactNode, useMemo } from "react";
 import { PixelRatio } from "react-native";
 
-import { createArcGeometry } from "@/components/gl/arc-geometry";
-import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
-import { Paint } from "@/components/gl/paint";
-import { useDisposal } from "@/components/gl/use-disposal";
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { createArcGeometry } from "@/components/gl/geometry";
+import { useDisposal, useSceneFrame } from "@/components/gl/scene-hooks";
+import { DOT_FRAGMENT_SHADER, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
-import type { Block, Swarm } from "@/lib/globe/swarm";
-import { HOME_DISTANCE } from "@/lib/globe/viewpoint";
+import { HOME_DISTANCE } from "@/lib/globe/camera-geometry";
+import type { Block, GlobeDots } from "@/lib/globe/dots";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { ARC_GLSL, arcTimeS } from "@skyglint/astro/orbit/arcs";
 import { SUNLIT_GLSL } from "@skyglint/astro/sky/sky-queries";
 
 import type { SunlitProps } from "./earth";
-import { LAYERS, SIGHT_GLSL } from "./layers";
+import { LAYERS, OCCLUSION_GLSL } from "./layers";
 
 const VERTEX_SHADER = `
   uniform float timeS, pixelRatio, crowding;
   uniform vec3 sunDirection, typeColours[4];
   attribute float shown, typeIndex, favourite;
-  varying vec4 paint;
+  varying vec4 dotColour;
   ${ARC_GLSL}
-  ${SIGHT_GLSL}
+  ${OCCLUSION_GLSL}
   ${SUNLIT_GLSL}
 
   void main() {
     vec3 positionKm;
-    bool isPlaced = readArc(timeS, positionKm);
-    vec3 place = positionKm / ${EARTH_RADIUS_KM};
-    if (!isPlaced || shown == 0.0 || isBehindEarth(place)) {
+    bool hasPosition = readArc(timeS, positionKm);
+    vec3 world = positionKm / ${EARTH_RADIUS_KM};
+    if (!hasPosition || shown == 0.0 || isBehindEarth(world)) {
       gl_Position = ${OFF_SCREEN};
       gl_PointSize = 1.0;
-      paint = vec4(0.0);
+      dotColour = vec4(0.0);
       return;
     }
 
     // Only low orbits are crowded. There the dots shrink, and thin out in front of the Earth.
     bool isFavourite = favourite > 0.0;
-    float low = 1.0 - smoothstep(1.3, 2.5, length(place));
+    float low = 1.0 - smoothstep(1.3, 2.5, length(world));
     float crowd = isFavourite ? 0.0 : crowding * (0.82 + 0.18 * low);
-    float overEarth = 1.0 - smoothstep(0.9, 1.02, length(closestApproach(place)));
+    float overEarth = 1.0 - smoothstep(0.9, 1.02, length(closestApproach(world)));
     float shadow = isSunlit(positionKm, vec3(0.0), sunDirection) ? 0.0 : 1.0;
     float opacity = 1.0 - crowd * crowd * (0.25 + 0.17 * overEarth + 0.1 * shadow);
     // From afar they would pile up into one blot.
@@ -49,9 +47,9 @@ const VERTEX_SHADER = `
     opacity *= pow(nearness, low * pow(crowd, 4.0) * (0.8 + 0.6 * overEarth));
 
     vec3 colour = typeColours[int(typeIndex)];
-    paint = opacity * vec4(colour, 1.0 - 0.25 * crowd);
+    dotColour = opacity * vec4(colour, 1.0 - 0.25 * crowd);
     gl_PointSize = pixelRatio * (isFavourite ? 7.0 : mix(5.5, 1.5, crowd));
-    gl_Position = projectionMatrix * viewMatrix * vec4(place, 1.0);
+    gl_Position = projectionMatrix * viewMatrix * vec4(world, 1.0);
   }
 `;
 
@@ -62,12 +60,12 @@ function measureCrowding(shownCount: number, distance: number): number {
 }
 
 interface DotsProps extends SunlitProps {
-  swarm: Swarm;
+  dots: GlobeDots;
 }
 
 function BlockOfDots({
   block,
-  swarm,
+  dots,
   sunDirection,
   colours,
 }: DotsProps & { block: Block }): ReactNode {
@@ -78,7 +76,7 @@ function BlockOfDots({
 
   return (
     <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.dots}>
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={DOT_FRAGMENT_SHADER}
         uniforms={{
@@ -89,8 +87,8 @@ function BlockOfDots({
           crowding: 0,
         }}
         eachFrame={({ camera }) => ({
-          timeS: arcTimeS(swarm, clock.nowMs()),
-          crowding: measureCrowding(swarm.shownCount, camera.position.length()),
+          timeS: arcTimeS(dots, clock.nowMs()),
+          crowding: measureCrowding(dots.shownCount, camera.position.length()),
         })}
       />
     </points>
@@ -98,7 +96,7 @@ function BlockOfDots({
 }
 
 export function Dots(props: DotsProps): ReactNode {
-  return props.swarm.blocks.map((block) => (
+  return props.dots.blocks.map((block) => (
     <BlockOfDots key={block.rows[0]} block={block} {...props} />
   ));
 }

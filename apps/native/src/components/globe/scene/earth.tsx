@@ -2,10 +2,8 @@ import { useLoader } from "@react-three/fiber/native";
 import { type ReactNode, useRef } from "react";
 import { type Mesh, TextureLoader, type Vector3 } from "three";
 
-import { Paint } from "@/components/gl/paint";
-import { useDisposal } from "@/components/gl/use-disposal";
-import type { SceneColours } from "@/components/gl/use-scene-colours";
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { type SceneColours, useDisposal, useSceneFrame } from "@/components/gl/scene-hooks";
+import { ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { siderealRad } from "@skyglint/astro/geometry/frames";
 
@@ -80,7 +78,7 @@ export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
   return (
     <mesh ref={mesh} renderOrder={LAYERS.earth}>
       <sphereGeometry args={[1, 96, 48]} />
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
         uniforms={{

@@ -1,8 +1,8 @@
 // Android's depth buffer has only 16 bits, too few for a scene 80 Earths deep. So the layers are
-// painted in order, and each hides for itself whatever the Earth covers.
+// drawn in order, and each hides for itself whatever the Earth covers.
 export const LAYERS = { earth: 0, atmosphere: 1, dots: 2, orbit: 3, markers: 4 };
 
-export const SIGHT_GLSL = `
+export const OCCLUSION_GLSL = `
   // The point nearest to the Earth's centre on the line of sight to a position.
   vec3 closestApproach(vec3 position) {
     vec3 sight = normalize(position - cameraPosition);

@@ -3,23 +3,23 @@ import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import type { PerspectiveCamera } from "three";
 
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { useSceneFrame } from "@/components/gl/scene-hooks";
 import { useApp } from "@/hooks/use-app";
 import {
   type GlobeCamera,
   type Pose,
   settleCamera,
   stepCamera,
-  watchCamera,
+  subscribeToCamera,
 } from "@/lib/globe/camera";
-import { lensAt, type Size, verticalFieldDegOf } from "@/lib/globe/viewpoint";
+import { cameraFrameAt, type Size, verticalFieldDegOf } from "@/lib/globe/camera-geometry";
 
 /** The first frame after a rest would otherwise count the whole rest as movement. */
-const LONGEST_STEP_S = 0.05;
+const MAX_STEP_S = 0.05;
 
 function aim(view: PerspectiveCamera, pose: Pose, size: Size, nowMs: number): void {
   const { width, height } = size;
-  const { position, up } = lensAt(pose, nowMs);
+  const { position, up } = cameraFrameAt(pose, nowMs);
   view.position.fromArray(position);
   view.up.fromArray(up);
   view.lookAt(0, 0, 0);
@@ -33,10 +33,10 @@ export function useCameraRig(camera: GlobeCamera): void {
   const reducedMotion = useReducedMotion();
   const invalidate = useThree((scene) => scene.invalidate);
 
-  useEffect(() => watchCamera(camera, invalidate), [camera, invalidate]);
+  useEffect(() => subscribeToCamera(camera, invalidate), [camera, invalidate]);
   useSceneFrame((scene, elapsedS) => {
     if (reducedMotion) settleCamera(camera);
-    else if (stepCamera(camera, Math.min(elapsedS, LONGEST_STEP_S))) invalidate();
+    else if (stepCamera(camera, Math.min(elapsedS, MAX_STEP_S))) invalidate();
     aim(scene.camera as PerspectiveCamera, camera.pose, scene.size, clock.nowMs());
   });
 }

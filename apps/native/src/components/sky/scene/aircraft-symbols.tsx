@@ -2,14 +2,13 @@ import { type ReactNode, useMemo } from "react";
 import { PixelRatio } from "react-native";
 import { BufferGeometry, type Color, Float32BufferAttribute } from "three";
 
-import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
-import { Paint } from "@/components/gl/paint";
-import { useDisposal } from "@/components/gl/use-disposal";
+import { useDisposal } from "@/components/gl/scene-hooks";
+import { MAX_POINT_SIZE, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
 import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint/api/sky";
 import type { Observer } from "@skyglint/astro/geometry/frames";
+import { extrapolateAircraft } from "@skyglint/astro/geometry/ground";
 import { scale } from "@skyglint/astro/geometry/vectors";
-import { sightAircraft } from "@skyglint/astro/sky/aircraft";
 
 import { LAYERS } from "./layers";
 
@@ -62,8 +61,10 @@ interface Flights {
 
 function plotFlights(aircraft: Aircraft[], observer: Observer, originMs: number): Flights {
   function locateAll(sinceReportMs: number): Float32BufferAttribute {
-    const sightings = aircraft.map((report) => sightAircraft(report, sinceReportMs, observer));
-    const localKm = sightings.flatMap(({ direction, rangeKm }) => scale(direction, rangeKm));
+    const positions = aircraft.map((report) =>
+      extrapolateAircraft(report, sinceReportMs, observer),
+    );
+    const localKm = positions.flatMap(({ direction, rangeKm }) => scale(direction, rangeKm));
     return new Float32BufferAttribute(localKm, 3);
   }
 
@@ -92,10 +93,10 @@ export function AircraftSymbols({ aircraft, observer, colour }: AircraftSymbolsP
 
   return (
     <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.aircraft}>
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
-        uniforms={{ colour, sizePx: LARGEST_POINT_SIZE * PixelRatio.get(), timeMs: 0 }}
+        uniforms={{ colour, sizePx: MAX_POINT_SIZE * PixelRatio.get(), timeMs: 0 }}
         eachFrame={() => ({ timeMs: clock.nowMs() - originMs })}
       />
     </points>

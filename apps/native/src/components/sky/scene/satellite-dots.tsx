@@ -2,11 +2,9 @@ import { type ReactNode, useMemo, useState } from "react";
 import { PixelRatio } from "react-native";
 import type { Color } from "three";
 
-import { createArcGeometry } from "@/components/gl/arc-geometry";
-import { DOT_FRAGMENT_SHADER, OFF_SCREEN } from "@/components/gl/glsl";
-import { Paint } from "@/components/gl/paint";
-import { useDisposal } from "@/components/gl/use-disposal";
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { createArcGeometry } from "@/components/gl/geometry";
+import { useDisposal, useSceneFrame } from "@/components/gl/scene-hooks";
+import { DOT_FRAGMENT_SHADER, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
 import type { Sky } from "@/lib/sky/sky";
 import { STANDARD_RANGE_KM } from "@skyglint/astro/light/brightness";
@@ -19,14 +17,14 @@ const VERTEX_SHADER = `
   uniform float timeS, pixelRatio;
   uniform vec3 earthCentreKm, sunDirection, typeColours[4];
   attribute float shown, typeIndex, standardMagnitude;
-  varying vec4 paint;
+  varying vec4 dotColour;
   ${ARC_GLSL}
   ${SUNLIT_GLSL}
 
   void main() {
     vec3 positionKm;
-    bool isPlaced = readArc(timeS, positionKm);
-    bool isShown = isPlaced && shown > 0.0 && positionKm.z > 0.0;
+    bool hasPosition = readArc(timeS, positionKm);
+    bool isShown = hasPosition && shown > 0.0 && positionKm.z > 0.0;
     bool isLit = isSunlit(positionKm, earthCentreKm, sunDirection);
 
     // What the eye could see stands out from the thousands that it could not.
@@ -34,7 +32,7 @@ const VERTEX_SHADER = `
     float prominence = 1.0 - smoothstep(1.0, 11.0, magnitude);
     float opacity = mix(0.8, 1.0, prominence) * (isLit ? 1.0 : 0.45);
 
-    paint = opacity * vec4(typeColours[int(typeIndex)], 1.0);
+    dotColour = opacity * vec4(typeColours[int(typeIndex)], 1.0);
     gl_PointSize = pixelRatio * mix(4.0, 10.0, prominence);
     gl_Position = isShown ? projectionMatrix * viewMatrix * vec4(normalize(positionKm), 1.0) : ${OFF_SCREEN};
   }
@@ -57,7 +55,7 @@ export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Col
 
   return (
     <points geometry={geometry} frustumCulled={false} renderOrder={LAYERS.satellites}>
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={DOT_FRAGMENT_SHADER}
         uniforms={{

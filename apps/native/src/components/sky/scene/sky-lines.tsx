@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from "react";
 import { type Color, DoubleSide } from "three";
 
-import { Paint } from "@/components/gl/paint";
-import { createRibbons } from "@/components/gl/ribbon";
-import { useDisposal } from "@/components/gl/use-disposal";
+import { createRibbons } from "@/components/gl/geometry";
+import { useDisposal } from "@/components/gl/scene-hooks";
+import { ShaderMaterial } from "@/components/gl/shader-material";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 
 import { LAYERS } from "./layers";
@@ -12,29 +12,29 @@ import { LAYERS } from "./layers";
 const HALF_WIDTH_RAD = 0.0018;
 
 const VERTEX_SHADER = `
-  attribute vec3 heading;
+  attribute vec3 pathTangent;
   varying vec2 ribbonPoint;
   varying float height;
 
   void main() {
-    vec3 sideways = normalize(cross(heading, position)) * uv.y * ${HALF_WIDTH_RAD};
-    vec4 place = modelMatrix * vec4(position + sideways, 1.0);
+    vec3 sideways = normalize(cross(pathTangent, position)) * uv.y * ${HALF_WIDTH_RAD};
+    vec4 world = modelMatrix * vec4(position + sideways, 1.0);
     ribbonPoint = uv;
-    height = place.z;
-    gl_Position = projectionMatrix * viewMatrix * place;
+    height = world.z;
+    gl_Position = projectionMatrix * viewMatrix * world;
   }
 `;
 
 const FRAGMENT_SHADER = `
   uniform vec3 colour;
-  uniform float opacity, spent;
+  uniform float opacity, progress;
   varying vec2 ribbonPoint;
   varying float height;
 
   void main() {
     float edge = 1.0 - smoothstep(0.3, 1.0, abs(ribbonPoint.y));
     float aboveGround = smoothstep(-0.04, 0.0, height);
-    float ahead = (ribbonPoint.x + 1.0) / 2.0 < spent ? 0.3 : 1.0;
+    float ahead = (ribbonPoint.x + 1.0) / 2.0 < progress ? 0.3 : 1.0;
     gl_FragColor = vec4(colour, 1.0) * opacity * edge * aboveGround * ahead;
   }
 `;
@@ -45,20 +45,20 @@ interface SkyLinesProps {
   colour: Color;
   opacity: number;
   /** The share of each path, from its start, that is drawn fainter. */
-  readSpent?(): number;
+  readProgress?(): number;
 }
 
-export function SkyLines({ paths, colour, opacity, readSpent }: SkyLinesProps): ReactNode {
+export function SkyLines({ paths, colour, opacity, readProgress }: SkyLinesProps): ReactNode {
   const geometry = useMemo(() => createRibbons(paths), [paths]);
   useDisposal(geometry);
 
   return (
     <mesh geometry={geometry} frustumCulled={false} renderOrder={LAYERS.lines}>
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
-        uniforms={{ colour, opacity, spent: 0 }}
-        eachFrame={readSpent && (() => ({ spent: readSpent() }))}
+        uniforms={{ colour, opacity, progress: 0 }}
+        eachFrame={readProgress && (() => ({ progress: readProgress() }))}
         side={DoubleSide}
       />
     </mesh>

@@ -3,8 +3,7 @@ import { range } from "es-toolkit";
 import { type ReactNode, useEffect, useMemo } from "react";
 import type { Color, PerspectiveCamera } from "three";
 
-import { useSceneColours } from "@/components/gl/use-scene-colours";
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { useSceneColours, useSceneFrame } from "@/components/gl/scene-hooks";
 import { useApp } from "@/hooks/use-app";
 import type { Sky } from "@/lib/sky/sky";
 import type { Aircraft } from "@skyglint/api/sky";
@@ -13,7 +12,7 @@ import type { TrackPoint } from "@skyglint/astro/orbit/tracks";
 import { createViewport, verticalFieldDeg } from "@skyglint/astro/pointing/projection";
 
 import { AircraftSymbols } from "./aircraft-symbols";
-import { orient } from "./orient";
+import { orient } from "./layers";
 import { SatelliteDots } from "./satellite-dots";
 import { SkyLines } from "./sky-lines";
 import { StarChart } from "./star-chart";
@@ -35,12 +34,12 @@ function usePhoneCamera(): void {
 
   useSceneFrame(({ camera, scene, size }) => {
     const { axes } = pointing.getState();
-    const lens = camera as PerspectiveCamera;
-    lens.position.set(0, 0, 0);
-    lens.fov = verticalFieldDeg(createViewport(size.width, size.height));
-    lens.updateProjectionMatrix();
+    const view = camera as PerspectiveCamera;
+    view.position.set(0, 0, 0);
+    view.fov = verticalFieldDeg(createViewport(size.width, size.height));
+    view.updateProjectionMatrix();
     scene.visible = axes !== null;
-    if (axes) orient(lens, axes.up, axes.forward);
+    if (axes) orient(view, axes.up, axes.forward);
   });
 }
 
@@ -49,8 +48,8 @@ function PassPath({ track, colour }: { track: TrackPoint[]; colour: Color }): Re
   const paths = useMemo(() => [track.map(({ direction }) => direction)], [track]);
   const riseMs = track[0]!.timeMs;
   const setMs = track.at(-1)!.timeMs;
-  const readSpent = (): number => (clock.nowMs() - riseMs) / (setMs - riseMs);
-  return <SkyLines paths={paths} colour={colour} opacity={0.8} readSpent={readSpent} />;
+  const readProgress = (): number => (clock.nowMs() - riseMs) / (setMs - riseMs);
+  return <SkyLines paths={paths} colour={colour} opacity={0.8} readProgress={readProgress} />;
 }
 
 export interface SkySceneProps {

@@ -7,7 +7,13 @@ export interface DotFilter {
   favouriteRows: Set<number>;
 }
 
-export interface DotChoice {
+export interface ShownLaunch {
+  name: string;
+  /** Listed, because what a station releases has the station's designator and not its launch's. */
+  noradIds: number[];
+}
+
+export interface FilterInputs {
   filters: Filters;
   favouriteIds: number[];
   /** Its objects are shown alone, whatever the filters. */
@@ -19,8 +25,8 @@ function createLaunchFilter(catalog: Catalog, launch: ShownLaunch): RowFilter {
   return (row) => rows.has(row);
 }
 
-export function createDotStyler(catalog: Catalog, choice: DotChoice, nowMs: number): DotFilter {
-  const { filters, favouriteIds, launch } = choice;
+export function createDotFilter(catalog: Catalog, inputs: FilterInputs, nowMs: number): DotFilter {
+  const { filters, favouriteIds, launch } = inputs;
   const isShown = launch
     ? createLaunchFilter(catalog, launch)
     : createRowFilter(catalog, filters, favouriteIds, nowMs);

@@ -12,7 +12,7 @@ import { Path } from "react-native-svg";
 
 import { EarthMap } from "@/components/drawing/earth-map";
 import { type ColourName, useColour } from "@/hooks/use-colours";
-import { TURN_RAD } from "@skyglint/astro/geometry/angles";
+import { TWO_PI } from "@skyglint/astro/geometry/angles";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { Frame } from "./frame";
@@ -31,7 +31,7 @@ interface DotsProps {
 /** One path for all the dots of a colour. Like the real ones, most are in low orbits. */
 function Dots({ colour, count, size }: DotsProps): ReactNode {
   const dots = range(count, 2 * count).map((n) => {
-    const angleRad = ((n * n * Math.SQRT2) % 1) * TURN_RAD;
+    const angleRad = ((n * n * Math.SQRT2) % 1) * TWO_PI;
     const radius = EARTH_RADIUS + 6 + 12 * ((n * Math.E) % 1) + 56 * ((n * n * Math.LN2) % 1) ** 3;
     return `M${(radius * Math.cos(angleRad)).toFixed(1)} ${(radius * Math.sin(angleRad)).toFixed(1)}h.1`;
   });
@@ -69,7 +69,7 @@ function Orbiting({
   );
 }
 
-export function SwarmPicture(): ReactNode {
+export function GlobePicture(): ReactNode {
   return (
     <>
       <Frame>

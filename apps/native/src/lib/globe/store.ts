@@ -10,25 +10,25 @@ import { combineStops, onChangeOf } from "@/lib/tasks";
 import type { Services } from "@/services/services";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { createDotStyler, type DotChoice, type ShownLaunch } from "./dot-styles";
-import { catchUpSwarm, createSwarm, type Swarm } from "./swarm";
+import { createDotFilter, type FilterInputs, type ShownLaunch } from "./dot-filter";
+import { catchUpDots, createDots, type GlobeDots } from "./dots";
 
-interface ChosenSwarm extends Swarm {
-  choice: DotChoice;
+interface FilteredDots extends GlobeDots {
+  inputs: FilterInputs;
 }
 
-interface SwarmState {
-  /** The one set that the dots, the count and the list all come from. It changes in place. */
-  swarm: ChosenSwarm | null;
-  /** A newer catalog's swarm. It fills out of sight, so that a sync does not empty the Globe. */
-  successor: ChosenSwarm | null;
+interface GlobeState {
+  /** The one set that the scene, the count and the list all come from. It changes in place. */
+  dots: FilteredDots | null;
+  /** A newer catalog's dots. They fill off screen, so that a sync does not empty the Globe. */
+  successor: FilteredDots | null;
   shownCount: number;
-  /** Replaced each time that the swarm comes to rest with other dots. Null during the first fill. */
-  settled: { swarm: Swarm; revision: number; shownCount: number } | null;
+  /** Replaced each time that the work ends with other dots shown. Null during the first fill. */
+  settled: { dots: GlobeDots; revision: number; shownCount: number } | null;
   launch: ShownLaunch | null;
 }
 
-export interface GlobeStore extends StoreApi<SwarmState> {
+export interface GlobeStore extends StoreApi<GlobeState> {
   /** Narrows the Globe to the objects of one launch. Null ends that. */
   showLaunch(launch: ShownLaunch | null): void;
   /** Keeps the dots in step with the clock, the catalog and the filters, until it is stopped. */
@@ -42,15 +42,15 @@ interface Dependencies {
 }
 
 export function createGlobeStore({ clock }: Services, sources: Dependencies): GlobeStore {
-  const store = createStore<SwarmState>(() => ({
-    swarm: null,
+  const store = createStore<GlobeState>(() => ({
+    dots: null,
     successor: null,
     shownCount: 0,
     settled: null,
     launch: null,
   }));
 
-  function readChoice(): DotChoice {
+  function readInputs(): FilterInputs {
     return {
       filters: sources.filters.getState(),
       favouriteIds: sources.favourites.getState().noradIds,
@@ -58,43 +58,43 @@ export function createGlobeStore({ clock }: Services, sources: Dependencies): Gl
     };
   }
 
-  function startSwarm(catalog: Catalog): ChosenSwarm {
-    const choice = readChoice();
+  function startDots(catalog: Catalog): FilteredDots {
+    const inputs = readInputs();
     const nowMs = clock.nowMs();
-    const filter = createDotStyler(catalog, choice, nowMs);
-    return { ...createSwarm(catalog, choice.favouriteIds, filter, nowMs), choice };
+    const filter = createDotFilter(catalog, inputs, nowMs);
+    return { ...createDots(catalog, inputs.favouriteIds, filter, nowMs), inputs };
   }
 
-  function advance(swarm: ChosenSwarm): SlicedWork {
-    const choice = readChoice();
+  function advance(dots: FilteredDots): SlicedWork {
+    const inputs = readInputs();
     const nowMs = clock.nowMs();
-    if (!shallow(choice, swarm.choice)) {
-      swarm.choice = choice;
-      swarm.filter = createDotStyler(swarm.catalog, choice, nowMs);
+    if (!shallow(inputs, dots.inputs)) {
+      dots.inputs = inputs;
+      dots.filter = createDotFilter(dots.catalog, inputs, nowMs);
     }
-    return catchUpSwarm(swarm, nowMs);
+    return catchUpDots(dots, nowMs);
   }
 
-  function settle(swarm: ChosenSwarm): void {
-    const { revision, shownCount } = swarm;
-    const settled = { swarm, revision, shownCount };
-    if (!shallow(settled, store.getState().settled)) store.setState({ swarm, shownCount, settled });
+  function settle(dots: FilteredDots): void {
+    const { revision, shownCount } = dots;
+    const settled = { dots, revision, shownCount };
+    if (!shallow(settled, store.getState().settled)) store.setState({ dots, shownCount, settled });
   }
 
   function* catchUp(catalog: Catalog): SlicedWork {
-    let { swarm, successor } = store.getState();
-    if (!swarm) {
-      swarm = startSwarm(catalog);
-      store.setState({ swarm });
+    let { dots, successor } = store.getState();
+    if (!dots) {
+      dots = startDots(catalog);
+      store.setState({ dots });
       yield;
     }
-    yield* advance(swarm);
-    settle(swarm);
-    if (swarm.catalog === catalog) return;
+    yield* advance(dots);
+    settle(dots);
+    if (dots.catalog === catalog) return;
 
     if (successor?.catalog !== catalog) {
       yield;
-      successor = startSwarm(catalog);
+      successor = startDots(catalog);
       store.setState({ successor });
     }
     yield;
@@ -104,8 +104,8 @@ export function createGlobeStore({ clock }: Services, sources: Dependencies): Gl
   }
 
   function onProgress(): void {
-    const { swarm, successor } = store.getState();
-    if (swarm && !successor) store.setState({ shownCount: swarm.shownCount });
+    const { dots, successor } = store.getState();
+    if (dots && !successor) store.setState({ shownCount: dots.shownCount });
   }
 
   function start(onError: (error: unknown) => void): () => void {

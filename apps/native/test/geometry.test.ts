@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createArcGeometry } from "@/components/gl/arc-geometry";
+import { createArcGeometry } from "@/components/gl/geometry";
 import { ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 
 test("no more points are drawn than have a style", () => {

@@ -1,11 +1,26 @@
 import type { RootState } from "@react-three/fiber/native";
 import { mapValues } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
-import { FrontSide, type ShaderMaterial, type Side } from "three";
+import { FrontSide, type ShaderMaterial as Material, type Side } from "three";
 
-import { useSceneFrame } from "./use-scene-frame";
+import { useSceneFrame } from "./scene-hooks";
 
-interface PaintProps<Uniforms> {
+/** A vertex that is put here is not drawn. */
+export const OFF_SCREEN = "vec4(2.0, 2.0, 2.0, 1.0)";
+
+/** In points. On the densest screens this is still under the 64 pixels that every driver allows. */
+export const MAX_POINT_SIZE = 18;
+
+/** A round dot of the vertex shader's `dotColour`. Its rim is soft, as Android has no antialiasing. */
+export const DOT_FRAGMENT_SHADER = `
+  varying vec4 dotColour;
+
+  void main() {
+    gl_FragColor = dotColour * (1.0 - smoothstep(0.35, 1.0, 2.0 * length(gl_PointCoord - 0.5)));
+  }
+`;
+
+interface ShaderMaterialProps<Uniforms> {
   vertexShader: string;
   fragmentShader: string;
   side?: Side;
@@ -15,16 +30,16 @@ interface PaintProps<Uniforms> {
 }
 
 /**
- * A material that is painted over what came before it, with no depth. Its shader gives premultiplied
+ * A material that is drawn over what came before it, with no depth. Its shader gives premultiplied
  * colours, as both platforms expect of a view that lies over the camera.
  */
-export function Paint<Uniforms extends object>({
+export function ShaderMaterial<Uniforms extends object>({
   side = FrontSide,
   uniforms,
   eachFrame,
   ...shaders
-}: PaintProps<Uniforms>): ReactNode {
-  const material = useRef<ShaderMaterial>(null);
+}: ShaderMaterialProps<Uniforms>): ReactNode {
+  const material = useRef<Material>(null);
 
   useSceneFrame((scene) => {
     if (!eachFrame || !material.current) return;

@@ -1,7 +1,27 @@
-import { useMemo } from "react";
+// oxlint-disable-next-line no-restricted-imports -- This is the one place that may.
+import { type RenderCallback, useFrame } from "@react-three/fiber/native";
+import { useEffect, useMemo } from "react";
 import { Color, LinearSRGBColorSpace } from "three";
 
 import { useColours } from "@/hooks/use-colours";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
+
+/** Fiber's `useFrame`, except that an error brings up the canvas's fallback. */
+export function useSceneFrame(onFrame: RenderCallback, priority?: number): void {
+  const throwToBoundary = useThrowToBoundary();
+  useFrame((scene, elapsedS) => {
+    try {
+      onFrame(scene, elapsedS);
+    } catch (error) {
+      throwToBoundary(error);
+    }
+  }, priority);
+}
+
+/** Frees a geometry or texture when it is replaced, or its component goes. */
+export function useDisposal(resource: { dispose(): void }): void {
+  useEffect(() => () => resource.dispose(), [resource]);
+}
 
 export interface SceneColours {
   /** In the order of `OBJECT_TYPES`. */

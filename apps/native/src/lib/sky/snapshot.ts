@@ -9,41 +9,41 @@ import { forEachInSky, locateInSky } from "@skyglint/astro/sky/sky-queries";
 import { advanceSky } from "@skyglint/astro/sky/sky-tracker";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import type { SkyView } from "./label-placement";
-import { type Patch, type Sighting, sightRow, type Sky } from "./sky";
+import type { CameraView } from "./label-placement";
+import { type GridCell, type SkySatellite, findSatellite, type Sky } from "./sky";
 
-/** The fastest objects move a degree a second, so none strays more than a patch between surveys. */
-const SURVEY_INTERVAL_MS = 10 * SECOND_MS;
+/** The fastest objects move a degree a second, so none strays more than a cell between snapshots. */
+const SNAPSHOT_INTERVAL_MS = 10 * SECOND_MS;
 const LIGHTS_INTERVAL_MS = 5 * MINUTE_MS;
-/** Patches are where the sky's unit sphere cuts a grid of cubes, this many to its radius. */
+/** Cells are where the sky's unit sphere cuts a grid of cubes, this many to its radius. */
 const CUBES_PER_RADIUS = 6;
 const CUBES_ACROSS = 2 * CUBES_PER_RADIUS + 1;
 const EASILY_SEEN_MAGNITUDE = 5.5;
 /** How much brighter than half lit an object gets, with the Sun not far below the horizon. */
 const PHASE_GAIN_MAGNITUDE = 1;
 
-const AIMED_DEG = 2;
-/** That, and the furthest that a dot lies from its patch's centre. */
-const AIMED_PATCHES_DEG = 10;
+const CROSSHAIR_DEG = 2;
+/** That, and the furthest that a dot lies from its cell's centre. */
+const CROSSHAIR_CELLS_DEG = 10;
 const SCREEN_RADIUS_DEG = 42;
-const ENOUGH_ROWS = 70;
+const CANDIDATE_COUNT = 70;
 
-function listBrightest(sky: Sky, rows: number[], nowMs: number): Sighting[] {
+function listBrightest(sky: Sky, rows: number[], nowMs: number): SkySatellite[] {
   if (!isDark(sky.observer, nowMs)) return [];
   return rows
-    .flatMap((row) => sightRow(sky, row, nowMs) ?? [])
+    .flatMap((row) => findSatellite(sky, row, nowMs) ?? [])
     .filter(({ visible, magnitude }) => visible && magnitude <= EASILY_SEEN_MAGNITUDE)
     .sort((a, b) => a.magnitude - b.magnitude);
 }
 
-function surveyDots(sky: Sky, nowMs: number): void {
+function* takeSnapshot(sky: Sky, nowMs: number): SlicedWork {
   const { tracker } = sky;
   const { shown, standardMagnitude } = sky.styles;
   const { slotOf } = tracker.slots;
-  const patches = new Map<number, Patch>();
+  const cells = new Map<number, GridCell>();
   const maybeBright: number[] = [];
 
-  forEachInSky(tracker, nowMs + SURVEY_INTERVAL_MS / 2, (row, localKm) => {
+  forEachInSky(tracker, nowMs + SNAPSHOT_INTERVAL_MS / 2, (row, localKm) => {
     const slot = slotOf[row]!;
     if (!shown[slot]) return;
     const rangeKm = length(localKm);
@@ -55,51 +55,52 @@ function surveyDots(sky: Sky, nowMs: number): void {
     const north = Math.round(localKm[1] * cubesPerKm);
     const up = Math.round(localKm[2] * cubesPerKm);
     const key = (up * CUBES_ACROSS + north) * CUBES_ACROSS + east;
-    const patch = patches.get(key);
-    if (!patch) {
-      patches.set(key, { centre: normalise([east, north, up]), rows: [row], magnitude: halfLit });
-    } else if (halfLit < patch.magnitude) {
-      patch.rows.unshift(row);
-      patch.magnitude = halfLit;
+    const cell = cells.get(key);
+    if (!cell) {
+      cells.set(key, { centre: normalise([east, north, up]), rows: [row], magnitude: halfLit });
+    } else if (halfLit < cell.magnitude) {
+      cell.rows.unshift(row);
+      cell.magnitude = halfLit;
     } else {
-      patch.rows.push(row);
+      cell.rows.push(row);
     }
   });
+  yield;
 
   const brightest = listBrightest(sky, maybeBright, nowMs);
-  sky.survey.setState({ atMs: nowMs, patches: [...patches.values()], brightest });
+  sky.snapshot.setState({ atMs: nowMs, cells: [...cells.values()], brightest });
 }
 
 /** Does whatever is due. Run it every second. */
 export function* catchUpSky(sky: Sky, readClock: () => number): SlicedWork {
   // The lights come first, so that Align has them while the satellites are still being found.
   const startMs = readClock();
-  if (Math.abs(startMs - sky.survey.getState().lightsAtMs) >= LIGHTS_INTERVAL_MS) {
-    sky.survey.setState({ lights: listNaturalLights(sky.observer, startMs), lightsAtMs: startMs });
+  if (Math.abs(startMs - sky.snapshot.getState().lightsAtMs) >= LIGHTS_INTERVAL_MS) {
+    sky.snapshot.setState({
+      lights: listNaturalLights(sky.observer, startMs),
+      lightsAtMs: startMs,
+    });
     yield;
   }
   while (advanceSky(sky.tracker, readClock())) yield;
 
-  const { atMs } = sky.survey.getState();
+  const { atMs } = sky.snapshot.getState();
   const nowMs = readClock();
-  if (Math.abs(nowMs - atMs) >= SURVEY_INTERVAL_MS) {
-    yield;
-    surveyDots(sky, nowMs);
-  }
+  if (Math.abs(nowMs - atMs) >= SNAPSHOT_INTERVAL_MS) yield* takeSnapshot(sky, nowMs);
 }
 
-export function listBrightestInView(sky: Sky, { axes }: SkyView): Sighting[] {
-  const leastCosine = Math.cos(SCREEN_RADIUS_DEG * RAD_PER_DEG);
-  const { brightest } = sky.survey.getState();
-  return brightest.filter(({ direction }) => dot(direction, axes.forward) >= leastCosine);
+export function listBrightestInView(sky: Sky, { axes }: CameraView): SkySatellite[] {
+  const minCosine = Math.cos(SCREEN_RADIUS_DEG * RAD_PER_DEG);
+  const { brightest } = sky.snapshot.getState();
+  return brightest.filter(({ direction }) => dot(direction, axes.forward) >= minCosine);
 }
 
-function keepWithin(patches: Patch[], aim: Vector, withinDeg: number): Patch[] {
-  const leastCosine = Math.cos(withinDeg * RAD_PER_DEG);
-  return patches.filter(({ centre }) => dot(centre, aim) >= leastCosine);
+function keepWithin(cells: GridCell[], aim: Vector, withinDeg: number): GridCell[] {
+  const minCosine = Math.cos(withinDeg * RAD_PER_DEG);
+  return cells.filter(({ centre }) => dot(centre, aim) >= minCosine);
 }
 
-function keepOnScreen(patches: Patch[], { axes, frame }: SkyView): Patch[] {
+function keepOnScreen(cells: GridCell[], { axes, frame }: CameraView): GridCell[] {
   const { left, top, right, bottom } = frame.clear;
   const margin = frame.viewport.focalLength / CUBES_PER_RADIUS / 2;
   const box = {
@@ -108,25 +109,25 @@ function keepOnScreen(patches: Patch[], { axes, frame }: SkyView): Patch[] {
     right: right + margin,
     bottom: bottom + margin,
   };
-  return keepWithin(patches, axes.forward, SCREEN_RADIUS_DEG).filter(({ centre }) =>
+  return keepWithin(cells, axes.forward, SCREEN_RADIUS_DEG).filter(({ centre }) =>
     isInside(project(centre, axes, frame.viewport)!, box),
   );
 }
 
 /**
- * Every dot that is all but under the crosshair, and a few from each patch on the screen. A patch has
+ * Every dot that is all but under the crosshair, and a few from each cell on the screen. A cell has
  * room for only a label or two, so the rest need not be looked at.
  */
-export function listRowsToLabel(sky: Sky, view: SkyView): number[] {
+export function listRowsToLabel(sky: Sky, view: CameraView): number[] {
   const aim = view.axes.forward;
-  const patches = keepOnScreen(sky.survey.getState().patches, view);
-  const perPatch = Math.max(1, Math.round(ENOUGH_ROWS / patches.length));
-  const leastCosine = Math.cos(AIMED_DEG * RAD_PER_DEG);
-  const aimed = keepWithin(patches, aim, AIMED_PATCHES_DEG)
+  const cells = keepOnScreen(sky.snapshot.getState().cells, view);
+  const perCell = Math.max(1, Math.round(CANDIDATE_COUNT / cells.length));
+  const minCosine = Math.cos(CROSSHAIR_DEG * RAD_PER_DEG);
+  const aimed = keepWithin(cells, aim, CROSSHAIR_CELLS_DEG)
     .flatMap(({ rows }) => rows)
     .filter((row) => {
       const localKm = locateInSky(sky.tracker, row, view.nowMs);
-      return localKm !== null && dot(localKm, aim) >= leastCosine * length(localKm);
+      return localKm !== null && dot(localKm, aim) >= minCosine * length(localKm);
     });
-  return aimed.concat(patches.flatMap(({ rows }) => rows.slice(0, perPatch)));
+  return aimed.concat(cells.flatMap(({ rows }) => rows.slice(0, perCell)));
 }

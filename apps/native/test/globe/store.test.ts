@@ -29,7 +29,7 @@ function startGlobe() {
 }
 
 function copyArcs({ globe }) {
-  return globe.getState().swarm.blocks.map(({ arcs }) => arcs.slice());
+  return globe.getState().dots.blocks.map(({ arcs }) => arcs.slice());
 }
 
 function passAMinute({ clock }) {

@@ -4,12 +4,13 @@ import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { siderealRad } from "@skyglint/astro/geometry/frames";
 import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 import { cross, normalise, scale, type Vector } from "@skyglint/astro/geometry/vectors";
+import type { CameraAxes } from "@skyglint/astro/pointing/pointing";
 import { DAY_MS } from "@skyglint/astro/time";
 
 export const HOME_DISTANCE = 4.8;
-export const NEAREST_DISTANCE = 1.7;
+export const MIN_DISTANCE = 1.7;
 /** Far enough for the geostationary ring with room around it. */
-export const FARTHEST_DISTANCE = 40;
+export const MAX_DISTANCE = 40;
 
 const HALF_FIELD_TAN = Math.tan(15 * RAD_PER_DEG);
 /** The share of the screen's height that the controls above and below leave to the scene. */
@@ -17,8 +18,8 @@ const CLEAR_HEIGHT = 0.5;
 /** From straight above an object, its orbit would be a bare line. */
 const ORBIT_TILT_DEG = 14;
 
-/** The camera hangs above this point and turns with the Earth. */
-export interface Viewpoint extends GroundPoint {
+/** The camera is above this point and turns with the Earth. */
+export interface CameraPosition extends GroundPoint {
   /** From the Earth's centre. */
   distance: number;
 }
@@ -29,15 +30,12 @@ export interface Size {
   height: number;
 }
 
-export interface Lens {
+export interface CameraFrame extends CameraAxes {
   position: Vector;
-  right: Vector;
-  up: Vector;
-  forward: Vector;
 }
 
 /** Above the user, or failing that above the middle of their time zone. */
-export function viewOfHome(place: GroundPoint | undefined, utcOffsetMs: number): Viewpoint {
+export function viewOfHome(place: GroundPoint | undefined, utcOffsetMs: number): CameraPosition {
   const zoneLonDeg = (360 * utcOffsetMs) / DAY_MS;
   return {
     // Nearer the equator than the user, where the Earth looks as people know it.
@@ -48,12 +46,12 @@ export function viewOfHome(place: GroundPoint | undefined, utcOffsetMs: number):
 }
 
 /** Nearly above an object, and far enough out to see an orbit of its height whole. */
-export function viewOfObject(position: GroundPoint & { altitudeKm: number }): Viewpoint {
+export function viewOfObject(position: GroundPoint & { altitudeKm: number }): CameraPosition {
   const radius = 1 + position.altitudeKm / EARTH_RADIUS_KM;
   return {
     latDeg: position.latDeg - ORBIT_TILT_DEG,
     lonDeg: position.lonDeg,
-    distance: Math.max(Math.min(radius * HOME_DISTANCE, FARTHEST_DISTANCE), 3 * radius),
+    distance: Math.max(Math.min(radius * HOME_DISTANCE, MAX_DISTANCE), 3 * radius),
   };
 }
 
@@ -73,11 +71,11 @@ export function toScenePosition({ latDeg, lonDeg }: GroundPoint, timeMs: number)
   return [fromAxis * Math.cos(turnRad), fromAxis * Math.sin(turnRad), Math.sin(latRad)];
 }
 
-export function lensAt(viewpoint: Viewpoint, timeMs: number): Lens {
-  const outward = toScenePosition(viewpoint, timeMs);
+export function cameraFrameAt(position: CameraPosition, timeMs: number): CameraFrame {
+  const outward = toScenePosition(position, timeMs);
   const right = normalise(cross([0, 0, 1], outward));
   return {
-    position: scale(outward, viewpoint.distance),
+    position: scale(outward, position.distance),
     right,
     up: cross(outward, right),
     forward: scale(outward, -1),

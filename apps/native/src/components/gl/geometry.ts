@@ -2,10 +2,12 @@ import {
   BufferAttribute,
   BufferGeometry,
   DynamicDrawUsage,
+  Float32BufferAttribute,
   InterleavedBuffer,
   InterleavedBufferAttribute,
 } from "three";
 
+import { subtract, type Vector } from "@skyglint/astro/geometry/vectors";
 import { ARC_ATTRIBUTES, ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 
 export interface ArcGeometry {
@@ -42,4 +44,33 @@ export function createArcGeometry(
       for (const attribute of attributes) attribute.needsUpdate = true;
     },
   };
+}
+
+/**
+ * GL's own lines are one pixel wide on a phone, so a line is a ribbon that a shader spreads out.
+ * Each point has two vertices with a `pathTangent`. Their `uv` runs from -1 to 1, along and across.
+ */
+export function createRibbons(paths: Vector[][]): BufferGeometry {
+  const positions: number[] = [];
+  const tangents: number[] = [];
+  const uvs: number[] = [];
+  const indexes: number[] = [];
+
+  for (const path of paths) {
+    path.forEach((point, index) => {
+      const pathTangent = subtract(path[index + 1] ?? point, path[index - 1] ?? point);
+      const along = (2 * index) / (path.length - 1) - 1;
+      const left = positions.length / 3;
+      positions.push(...point, ...point);
+      tangents.push(...pathTangent, ...pathTangent);
+      uvs.push(along, -1, along, 1);
+      if (index > 0) indexes.push(left - 2, left - 1, left, left, left - 1, left + 1);
+    });
+  }
+
+  return new BufferGeometry()
+    .setAttribute("position", new Float32BufferAttribute(positions, 3))
+    .setAttribute("pathTangent", new Float32BufferAttribute(tangents, 3))
+    .setAttribute("uv", new Float32BufferAttribute(uvs, 2))
+    .setIndex(indexes);
 }

@@ -2,23 +2,22 @@ import { type ReactNode, useRef } from "react";
 import { PixelRatio } from "react-native";
 import type { Color, Points } from "three";
 
-import { LARGEST_POINT_SIZE, OFF_SCREEN } from "@/components/gl/glsl";
-import { Paint } from "@/components/gl/paint";
-import { useSceneFrame } from "@/components/gl/use-scene-frame";
+import { useSceneFrame } from "@/components/gl/scene-hooks";
+import { MAX_POINT_SIZE, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 
-import { LAYERS, SIGHT_GLSL } from "./layers";
+import { LAYERS, OCCLUSION_GLSL } from "./layers";
 
 const ONE_POINT = new Float32Array(3);
 
 const VERTEX_SHADER = `
   uniform float sizePx;
-  ${SIGHT_GLSL}
+  ${OCCLUSION_GLSL}
 
   void main() {
-    vec4 place = modelMatrix * vec4(position, 1.0);
-    gl_Position = isBehindEarth(place.xyz) ? ${OFF_SCREEN} : projectionMatrix * viewMatrix * place;
+    vec4 world = modelMatrix * vec4(position, 1.0);
+    gl_Position = isBehindEarth(world.xyz) ? ${OFF_SCREEN} : projectionMatrix * viewMatrix * world;
     gl_PointSize = sizePx;
   }
 `;
@@ -60,10 +59,10 @@ export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactN
       <bufferGeometry>
         <bufferAttribute attach="attributes-position" args={[ONE_POINT, 3]} />
       </bufferGeometry>
-      <Paint
+      <ShaderMaterial
         vertexShader={VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
-        uniforms={{ colour, ringOpacity, sizePx: LARGEST_POINT_SIZE * PixelRatio.get() }}
+        uniforms={{ colour, ringOpacity, sizePx: MAX_POINT_SIZE * PixelRatio.get() }}
       />
     </points>
   );

@@ -7,7 +7,7 @@ import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 import {
   ARC_FLOATS,
-  type ArcPlace,
+  type ArcSlot,
   arcTimeS,
   GLOBE_ARC_MS,
   readArc,
@@ -15,7 +15,7 @@ import {
 } from "@skyglint/astro/orbit/arcs";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import type { DotFilter } from "./dot-styles";
+import type { DotFilter } from "./dot-filter";
 
 /** A block is one draw call, and is uploaded whole when any of its arcs changes. */
 const BLOCK_SIZE = 4096;
@@ -37,7 +37,7 @@ export interface Block {
   version: number;
 }
 
-export interface Swarm {
+export interface GlobeDots {
   catalog: Catalog;
   blocks: Block[];
   size: number;
@@ -76,12 +76,12 @@ function orderRows(catalog: Catalog, favouriteIds: number[]): Uint32Array {
   return ordered.subarray(0, count);
 }
 
-export function createSwarm(
+export function createDots(
   catalog: Catalog,
   favouriteIds: number[],
   filter: DotFilter,
   nowMs: number,
-): Swarm {
+): GlobeDots {
   const ordered = orderRows(catalog, favouriteIds);
   const blocks: Block[] = [];
   for (let start = 0; start < ordered.length; start += BLOCK_SIZE) {
@@ -108,95 +108,95 @@ export function createSwarm(
   };
 }
 
-export function findSwarmArc({ blocks, dotOf, originMs }: Swarm, row: number): ArcPlace | null {
+export function findDotArc({ blocks, dotOf, originMs }: GlobeDots, row: number): ArcSlot | null {
   const dot = dotOf[row]!;
   if (dot === NO_DOT) return null;
   return { arcs: blocks[Math.floor(dot / BLOCK_SIZE)]!.arcs, slot: dot % BLOCK_SIZE, originMs };
 }
 
 /** A dot with no position is hidden. */
-function styleDot(swarm: Swarm, block: Block, slot: number, positionKm: Vector | null): void {
-  const { filter, catalog } = swarm;
+function styleDot(dots: GlobeDots, block: Block, slot: number, positionKm: Vector | null): void {
+  const { filter, catalog } = dots;
   const { styles } = block;
   const row = block.rows[slot]!;
   const shown = positionKm && filter.isShown(row, altitudeKmOf(positionKm)) ? 1 : 0;
   if (shown !== styles.shown[slot]) {
-    swarm.shownCount += shown ? 1 : -1;
-    swarm.revision++;
+    dots.shownCount += shown ? 1 : -1;
+    dots.revision++;
   }
   styles.shown[slot] = shown;
   styles.typeIndex[slot] = catalog.type[row]!;
   styles.favourite[slot] = filter.favouriteRows.has(row) ? 1 : 0;
 }
 
-function restyle(swarm: Swarm, block: Block, nowMs: number): void {
-  const timeS = arcTimeS(swarm, nowMs);
+function restyle(dots: GlobeDots, block: Block, nowMs: number): void {
+  const timeS = arcTimeS(dots, nowMs);
   const positionKm: Vector = [0, 0, 0];
   block.rows.forEach((_, slot) => {
-    styleDot(swarm, block, slot, readArc(block.arcs, slot, timeS, positionKm) ? positionKm : null);
+    styleDot(dots, block, slot, readArc(block.arcs, slot, timeS, positionKm) ? positionKm : null);
   });
-  block.filter = swarm.filter;
+  block.filter = dots.filter;
   block.version++;
 }
 
 /** The first arcs end one after another, which spreads every later renewal evenly. */
-function nextArcEndMs({ originMs, written, size }: Swarm): number {
+function nextArcEndMs({ originMs, written, size }: GlobeDots): number {
   return originMs + ((written + 1) * RENEWAL_PERIOD_MS) / size + RENEWAL_MARGIN_MS;
 }
 
-function isArcDue(swarm: Swarm, nowMs: number): boolean {
-  return swarm.written < swarm.size || nextArcEndMs(swarm) - nowMs <= GLOBE_ARC_MS;
+function isArcDue(dots: GlobeDots, nowMs: number): boolean {
+  return dots.written < dots.size || nextArcEndMs(dots) - nowMs <= GLOBE_ARC_MS;
 }
 
-function writeNextArc(swarm: Swarm, nowMs: number): void {
-  const dot = swarm.written % swarm.size;
-  const block = swarm.blocks[Math.floor(dot / BLOCK_SIZE)]!;
+function writeNextArc(dots: GlobeDots, nowMs: number): void {
+  const dot = dots.written % dots.size;
+  const block = dots.blocks[Math.floor(dot / BLOCK_SIZE)]!;
   const slot = dot % BLOCK_SIZE;
   const row = block.rows[slot]!;
-  const orbit = orbitAt(swarm.catalog, row)!;
-  const target = { arcs: block.arcs, slot, originMs: swarm.originMs };
-  const positionKm = writeGlobeArc(target, orbit, { fromMs: nowMs, toMs: nextArcEndMs(swarm) });
-  styleDot(swarm, block, slot, positionKm);
+  const orbit = orbitAt(dots.catalog, row)!;
+  const target = { arcs: block.arcs, slot, originMs: dots.originMs };
+  const positionKm = writeGlobeArc(target, orbit, { fromMs: nowMs, toMs: nextArcEndMs(dots) });
+  styleDot(dots, block, slot, positionKm);
   block.version++;
-  swarm.dotOf[row] = dot;
-  swarm.written++;
+  dots.dotOf[row] = dot;
+  dots.written++;
 }
 
 /** After the clock has gone back, every arc has run out, or the origin has grown too old. */
-function mustRestart(swarm: Swarm, nowMs: number): boolean {
+function mustRestart(dots: GlobeDots, nowMs: number): boolean {
   return (
-    nowMs < swarm.advancedAtMs - MAX_REWIND_MS ||
-    nowMs >= nextArcEndMs(swarm) ||
-    nowMs > swarm.originMs + DAY_MS
+    nowMs < dots.advancedAtMs - MAX_REWIND_MS ||
+    nowMs >= nextArcEndMs(dots) ||
+    nowMs > dots.originMs + DAY_MS
   );
 }
 
-function restart(swarm: Swarm, nowMs: number): void {
-  Object.assign(swarm, { originMs: nowMs, advancedAtMs: nowMs, written: 0 });
-  for (const block of swarm.blocks) {
+function restart(dots: GlobeDots, nowMs: number): void {
+  Object.assign(dots, { originMs: nowMs, advancedAtMs: nowMs, written: 0 });
+  for (const block of dots.blocks) {
     block.arcs.fill(0);
     block.version++;
   }
 }
 
 /** Does whatever is due. Start it afresh every second. */
-export function* catchUpSwarm(swarm: Swarm, nowMs: number): SlicedWork {
-  if (mustRestart(swarm, nowMs)) restart(swarm, nowMs);
-  swarm.advancedAtMs = Math.max(swarm.advancedAtMs, nowMs);
+export function* catchUpDots(dots: GlobeDots, nowMs: number): SlicedWork {
+  if (mustRestart(dots, nowMs)) restart(dots, nowMs);
+  dots.advancedAtMs = Math.max(dots.advancedAtMs, nowMs);
 
-  for (const block of swarm.blocks.filter(({ filter }) => filter !== swarm.filter)) {
-    restyle(swarm, block, nowMs);
+  for (const block of dots.blocks.filter(({ filter }) => filter !== dots.filter)) {
+    restyle(dots, block, nowMs);
     yield;
   }
-  while (isArcDue(swarm, nowMs)) {
-    writeNextArc(swarm, nowMs);
+  while (isArcDue(dots, nowMs)) {
+    writeNextArc(dots, nowMs);
     yield;
   }
 }
 
-export function listShownRows(swarm: Swarm): number[] {
+export function listShownRows(dots: GlobeDots): number[] {
   const shown: number[] = [];
-  for (const { rows, styles } of swarm.blocks) {
+  for (const { rows, styles } of dots.blocks) {
     rows.forEach((row, slot) => {
       if (styles.shown[slot]) shown.push(row);
     });

@@ -3,7 +3,7 @@ import { writeFileSync } from "node:fs";
 
 import source, { type CityData } from "city-timezones";
 
-import { type City, toSearchWords } from "../apps/native/src/lib/places/city-search";
+import { type City, toSearchWords } from "../apps/native/src/lib/places/cities";
 
 const OUTPUT = new URL("../apps/native/src/lib/places/cities.generated.json", import.meta.url);
 

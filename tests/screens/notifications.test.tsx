@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { InboxButton } from "@/components/notifications/inbox-button";
-import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
+import { SubscribeToggle } from "@/components/notifications/subscriptions";
 
 import { predictApproaches } from "../support/app/approaches";
 import { openApp } from "../support/app/open-app";

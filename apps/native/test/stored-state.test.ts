@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 import { z } from "zod";
 
-import { createStoredState } from "@/lib/stored-state";
+import { createStoredState } from "@/services/stored-state";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 
 const COUNTER = {

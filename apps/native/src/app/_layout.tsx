@@ -1,15 +1,19 @@
 import { NavigationBar } from "expo-navigation-bar";
-import { Stack, ThemeProvider } from "expo-router";
+import { Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react";
 
 import { startBackgroundTasks } from "@/background-tasks";
-import { useNavigationTheme } from "@/components/navigation/use-navigation-theme";
 import { ToastHost } from "@/components/ui/toast-host";
 import { useApp, useSetting } from "@/hooks/use-app";
+import { useColours } from "@/hooks/use-colours";
 import { useOpenNotification } from "@/hooks/use-notifications";
+import { FONTS } from "@/lib/fonts";
 
-export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
+const regular = { fontFamily: FONTS.sans, fontWeight: "normal" } as const;
+const medium = { fontFamily: FONTS.medium, fontWeight: "normal" } as const;
+
+export { CrashScreen as ErrorBoundary } from "@/components/navigation/error-screens";
 
 // A link that opens a modal from cold gets the tabs beneath it, so that closing it leads home.
 export const unstable_settings = { anchor: "(tabs)" };
@@ -21,6 +25,25 @@ function BackgroundWork(): null {
   useEffect(() => startBackgroundTasks(app), [app]);
   useEffect(() => app.notifications.onTap((url) => openNotification(url)), [app]);
   return null;
+}
+
+export function useNavigationTheme(): Theme {
+  const { ground, ink, line, glint } = useColours();
+  return useMemo(
+    () => ({
+      dark: true,
+      colors: {
+        background: ground,
+        card: ground,
+        text: ink,
+        border: line,
+        primary: glint,
+        notification: glint,
+      },
+      fonts: { regular, medium, bold: medium, heavy: medium },
+    }),
+    [ground, ink, line, glint],
+  );
 }
 
 export default function RootLayout(): ReactNode {

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { OnboardingScreen } from "@/components/onboarding/onboarding-screen";
-
-export default function OnboardingRoute(): ReactNode {
-  return <OnboardingScreen />;
-}
+export { OnboardingScreen as default } from "@/components/onboarding/onboarding-screen";

@@ -1,6 +1,9 @@
+import { router } from "expo-router";
 import { useStore } from "zustand";
 
+import { haptics } from "@/lib/haptics";
 import { formatStaleAge, type Place, selectPlace } from "@/lib/places/place";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 
 import { useApp } from "./use-app";
 import { useClockValue } from "./use-clock";
@@ -21,4 +24,14 @@ export function usePlaceLabel(): string | undefined {
   const place = usePlace();
   const age = useStalePlaceAge();
   return age ? `Located ${age}` : place?.label;
+}
+
+/** Saves a place at sea level and returns to the Location screen, whose map would show a slip. */
+export function useChoosePlace(): (point: GroundPoint, label: string) => void {
+  const { places } = useApp();
+  return ({ latDeg, lonDeg }, label) => {
+    places.setManual({ observer: { latDeg, lonDeg, heightM: 0 }, label });
+    haptics.success();
+    router.dismissTo("/location");
+  };
 }

@@ -2,8 +2,7 @@ import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Services } from "@/services/services";
-
-import { createStoredState } from "./stored-state";
+import { createStoredState } from "@/services/stored-state";
 
 const Settings = z.object({
   onboarded: z.boolean().default(false),

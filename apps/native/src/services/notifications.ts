@@ -2,12 +2,12 @@ import * as Expo from "expo-notifications";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import { createStoredState } from "@/lib/stored-state";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import type { CrashReporter } from "./crash-reporter";
 import { adaptPermission, type Permission } from "./permission";
 import type { Storage } from "./storage";
+import { createStoredState } from "./stored-state";
 
 /** The server names this channel in its pushes. */
 const EVENTS_CHANNEL = "events";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { ModalStack } from "@/components/navigation/modal-stack";
-
-export default function DetailsLayout(): ReactNode {
-  return <ModalStack />;
-}
+export { ModalStack as default } from "@/components/navigation/stacks";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { FiltersScreen } from "@/components/catalog/filters-screen";
-
-export default function FiltersRoute(): ReactNode {
-  return <FiltersScreen />;
-}
+export { FiltersScreen as default } from "@/components/catalog/filters-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { InboxScreen } from "@/components/notifications/inbox-screen";
-
-export default function InboxRoute(): ReactNode {
-  return <InboxScreen />;
-}
+export { InboxScreen as default } from "@/components/notifications/inbox-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { LaunchSearchScreen } from "@/components/events/launch-search-screen";
-
-export default function LaunchSearchRoute(): ReactNode {
-  return <LaunchSearchScreen />;
-}
+export { LaunchSearchScreen as default } from "@/components/events/launch-search-screen";

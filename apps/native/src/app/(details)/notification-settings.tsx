@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { NotificationSettingsScreen } from "@/components/notifications/notification-settings-screen";
-
-export default function NotificationSettingsRoute(): ReactNode {
-  return <NotificationSettingsScreen />;
-}
+export { NotificationSettingsScreen as default } from "@/components/notifications/notification-settings-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { ObjectsScreen } from "@/components/globe/objects-screen";
-
-export default function ObjectsRoute(): ReactNode {
-  return <ObjectsScreen />;
-}
+export { ObjectsScreen as default } from "@/components/globe/objects-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { PassSettingsScreen } from "@/components/passes/pass-settings-screen";
-
-export default function PassSettingsRoute(): ReactNode {
-  return <PassSettingsScreen />;
-}
+export { PassSettingsScreen as default } from "@/components/passes/pass-settings-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { RemindersScreen } from "@/components/passes/reminders-screen";
-
-export default function RemindersRoute(): ReactNode {
-  return <RemindersScreen />;
-}
+export { RemindersScreen as default } from "@/components/passes/reminders-screen";

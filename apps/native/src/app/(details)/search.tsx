@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { SearchScreen } from "@/components/catalog/search-screen";
-
-export default function SearchRoute(): ReactNode {
-  return <SearchScreen />;
-}
+export { SearchScreen as default } from "@/components/catalog/search-screen";

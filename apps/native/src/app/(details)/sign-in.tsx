@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { SignInScreen } from "@/components/account/sign-in-screen";
-
-export default function SignInRoute(): ReactNode {
-  return <SignInScreen />;
-}
+export { SignInScreen as default } from "@/components/account/sign-in-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { TonightScreen } from "@/components/passes/tonight-screen";
-
-export default function TonightRoute(): ReactNode {
-  return <TonightScreen />;
-}
+export { TonightScreen as default } from "@/components/passes/tonight-screen";

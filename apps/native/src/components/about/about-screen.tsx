@@ -1,3 +1,4 @@
+import IconExternalLink from "@tabler/icons-react-native/IconExternalLink";
 import IconLicense from "@tabler/icons-react-native/IconLicense";
 import IconShieldLock from "@tabler/icons-react-native/IconShieldLock";
 import { router, Stack } from "expo-router";
@@ -6,14 +7,36 @@ import { View } from "react-native";
 
 import { Horizon } from "@/components/drawing/horizon";
 import { Card } from "@/components/ui/card";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { SettingsRow } from "@/components/ui/settings-row";
-import { SettingsSection } from "@/components/ui/settings-section";
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { ScrollScreen } from "@/components/ui/screen";
+import { SETTINGS_ROW, SettingsRow, SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
+import { useOpenLink } from "@/hooks/use-navigation";
+import { twMerge } from "@/lib/classes";
 
 import { version } from "../../../package.json";
-import { CreditRow } from "./credit-row";
-import { BUNDLED_CREDITS, DATA_CREDITS } from "./credits";
+import { BUNDLED_CREDITS, type Credit, DATA_CREDITS } from "./credits";
+
+function CreditRow({ name, contribution, terms, url }: Credit): ReactNode {
+  const openLink = useOpenLink();
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openLink(url)}
+      className={twMerge(SETTINGS_ROW, "active:bg-raised")}
+    >
+      <View className="flex-1 gap-0.5">
+        <Text variant="row">{name}</Text>
+        <Text variant="muted">{contribution}</Text>
+        <Text variant="caption" className="font-medium">
+          {terms}
+        </Text>
+      </View>
+      <Icon icon={IconExternalLink} size={16} colour="muted" />
+    </Pressable>
+  );
+}
 
 export function AboutScreen(): ReactNode {
   return (

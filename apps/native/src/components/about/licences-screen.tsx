@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 

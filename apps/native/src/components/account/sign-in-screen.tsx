@@ -1,18 +1,179 @@
 import IconUserCheck from "@tabler/icons-react-native/IconUserCheck";
+import { useMutation } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
+import { Banner } from "@/components/ui/banner";
+import { Button, TextButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { FormScreen } from "@/components/ui/form-screen";
-import { TextButton } from "@/components/ui/text-button";
+import { TextField } from "@/components/ui/field";
+import { FormScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { useMe, useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
+import { useFieldForm } from "@/hooks/use-form";
+import { useBackButton } from "@/hooks/use-navigation";
+import { redeemCode, requestCode } from "@/lib/account/actions";
+import { describeError } from "@/lib/api-error";
+import { formatCountdown } from "@/lib/format";
 import { toast } from "@/lib/toast";
+import {
+  CODE_LENGTH,
+  CODE_LIFE_MINUTES,
+  Email,
+  EmailCode,
+  type Me,
+} from "@skyglint/api/account/account";
+import { SECOND_MS } from "@skyglint/astro/time";
 
-import { AddressStep } from "./address-step";
-import { CodeStep } from "./code-step";
-import { HandleForm } from "./handle-form";
+import { HandleForm, StepHeading } from "./handle-screen";
+
+/** A new code cancels the last, so that one must have time to arrive. */
+const RESEND_WAIT_MS = 30 * SECOND_MS;
 
 type Step = "address" | "code" | "handle" | "not-needed";
+
+interface AddressStepProps {
+  initialEmail: string;
+  onDone(email: string): void;
+}
+
+function AddressStep({ initialEmail, onDone }: AddressStepProps): ReactNode {
+  const { api } = useApp();
+  const { user } = useSession();
+  const form = useFieldForm({
+    schema: Email,
+    initialText: initialEmail,
+    send: (email) => requestCode(api, email),
+    onSent: (_, email) => onDone(email),
+  });
+
+  function skipSending(): void {
+    const email = form.validate();
+    if (email) onDone(email);
+  }
+
+  return (
+    <>
+      {user ? (
+        <StepHeading title="Welcome back">
+          Your session as {user.handle} has ended. Unless the account was deleted, the same address
+          takes you back to it.
+        </StepHeading>
+      ) : (
+        <StepHeading title="What is your email?">
+          We will send you a code, so there is no password. If you are new, this opens your free
+          account.
+        </StepHeading>
+      )}
+      <View className="gap-3">
+        <TextField
+          autoFocus
+          label="Email address"
+          hint="Other players never see it."
+          placeholder="name@example.com"
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          returnKeyType="send"
+          submitBehavior="submit"
+          value={form.text}
+          error={form.error}
+          onChangeText={form.change}
+          onSubmitEditing={() => form.submit()}
+        />
+        <Button label="Send me a code" busy={form.busy} onPress={() => form.submit()} />
+        <TextButton label="I already have a code" onPress={skipSending} />
+      </View>
+    </>
+  );
+}
+
+function ResendButton({ email, onSent }: { email: string; onSent(): void }): ReactNode {
+  const { api, clock } = useApp();
+  const [sentAtMs, setSentAtMs] = useState(clock.nowMs);
+  const waitMs = RESEND_WAIT_MS - Math.max(0, useNow() - sentAtMs);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => requestCode(api, email),
+    onSuccess() {
+      setSentAtMs(clock.nowMs());
+      toast.success("New code sent");
+      onSent();
+    },
+  });
+
+  if (waitMs > 0) {
+    return (
+      <View className="min-h-12 items-center justify-center">
+        <Text variant="muted">
+          Send a new code in <Text className="text-muted font-mono">{formatCountdown(waitMs)}</Text>
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Send a new code"
+        variant="secondary"
+        busy={isPending}
+        onPress={() => mutate()}
+      />
+      {error && <Banner tone="danger" message={describeError(error)} />}
+    </>
+  );
+}
+
+interface CodeStepProps {
+  email: string;
+  onChangeAddress(): void;
+  onDone(me: Me): void;
+}
+
+function CodeStep({ email, onChangeAddress, onDone }: CodeStepProps): ReactNode {
+  const app = useApp();
+  const form = useFieldForm({
+    schema: EmailCode,
+    send: (code) => redeemCode(app, { email, code }),
+    onSent: (me) => (me ? onDone(me) : onChangeAddress()),
+  });
+  useBackButton(onChangeAddress);
+
+  // The field has no `maxLength`, which would cut a pasted "123 456" before it could be tidied.
+  function enter(typed: string): void {
+    const digits = typed.normalize("NFKC").replace(/\D/g, "");
+    if (digits === form.text) return;
+    form.change(digits);
+    if (digits.length === CODE_LENGTH) form.submit(digits);
+  }
+
+  return (
+    <>
+      <StepHeading title="Check your email">
+        Enter the six digits that we sent to <Text className="font-medium">{email}</Text>.
+      </StepHeading>
+      <View className="gap-3">
+        <TextField
+          autoFocus
+          label="Code"
+          hint={`It works for ${CODE_LIFE_MINUTES} minutes. If it has not come, look in your spam folder.`}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          inputClassName="min-h-14 text-center font-mono text-[28px] tracking-[8px]"
+          value={form.text}
+          error={form.error}
+          onChangeText={enter}
+        />
+        <Button label="Continue" busy={form.busy} onPress={() => form.submit()} />
+        <ResendButton email={email} onSent={() => form.change("")} />
+        <TextButton label="Change address" onPress={onChangeAddress} />
+      </View>
+    </>
+  );
+}
 
 function finish(): void {
   toast.success("Signed in");

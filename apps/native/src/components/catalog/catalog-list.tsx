@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 
-import { Hairline } from "@/components/ui/hairline";
+import { Hairline } from "@/components/ui/list-row";
 import { useScrollProps } from "@/hooks/use-insets";
 import { useOpenTab } from "@/hooks/use-navigation";
 import { type Catalog, factsAt, hasOrbit } from "@/lib/catalog/catalog";

@@ -2,7 +2,7 @@ import IconStar from "@tabler/icons-react-native/IconStar";
 import IconStarFilled from "@tabler/icons-react-native/IconStarFilled";
 import type { ReactNode } from "react";
 
-import { IconButton } from "@/components/ui/icon-button";
+import { IconButton } from "@/components/ui/button";
 import { useIsFavourite } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { formatNumber } from "@/lib/format";

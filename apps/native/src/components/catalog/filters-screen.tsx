@@ -6,10 +6,10 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
-import { FormScreen } from "@/components/ui/form-screen";
-import { RowGroup } from "@/components/ui/row-group";
+import { RowGroup } from "@/components/ui/list-row";
+import { FormScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { SwitchRow } from "@/components/ui/switch-row";
+import { SwitchRow } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
 import { useRunningDots, useShownCount } from "@/hooks/use-globe";

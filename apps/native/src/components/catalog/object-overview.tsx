@@ -5,8 +5,7 @@ import { View } from "react-native";
 
 import { NextPass } from "@/components/passes/next-pass";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
-import { Button } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
+import { Button, IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { CatalogObject } from "@/lib/catalog/catalog";
 import { explainNoOrbit, TYPE_LABELS } from "@/lib/catalog/describe-object";

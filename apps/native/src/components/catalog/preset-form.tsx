@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { TextField } from "@/components/ui/text-field";
+import { TextField } from "@/components/ui/field";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
 import { toast } from "@/lib/toast";

@@ -2,10 +2,9 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import type { ReactNode } from "react";
 
+import { IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
-import { ListRow } from "@/components/ui/list-row";
-import { RowGroup } from "@/components/ui/row-group";
+import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { usePresets } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";

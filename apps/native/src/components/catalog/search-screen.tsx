@@ -5,8 +5,8 @@ import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { SearchField } from "@/components/ui/search-field";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { SearchField } from "@/components/ui/field";
+import { SkeletonRows } from "@/components/ui/loading";
 import { Text } from "@/components/ui/text";
 import { useFavourites } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { TextButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { TextButton } from "@/components/ui/text-button";
 import { summariseObject } from "@/lib/catalog/describe-object";
 import type { KnownObject } from "@/lib/catalog/object-detail";
 

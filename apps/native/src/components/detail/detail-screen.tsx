@@ -5,11 +5,11 @@ import { ScrollView, View } from "react-native";
 import { FavouriteButton } from "@/components/catalog/favourite-button";
 import { useOrbit } from "@/components/catalog/use-orbit";
 import { RelatedNews } from "@/components/news/related-news";
-import { SubscribeToggle } from "@/components/notifications/subscribe-toggle";
+import { SubscribeToggle } from "@/components/notifications/subscriptions";
 import { PassesSection } from "@/components/passes/passes-section";
 import { RadioSection } from "@/components/radio/radio-section";
-import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-failure";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/loading";
+import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-view";
 import { useScrollProps } from "@/hooks/use-insets";
 import { applyOrbitStatus, isDown, type KnownObject } from "@/lib/catalog/object-detail";
 

@@ -4,10 +4,9 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 
 import { ObjectRow } from "@/components/catalog/object-row";
-import { RowGroup } from "@/components/ui/row-group";
+import { RowGroup } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { SettingsRow } from "@/components/ui/settings-row";
-import { SettingsSection } from "@/components/ui/settings-section";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { findCachedMates, type KnownObject } from "@/lib/catalog/object-detail";

@@ -3,8 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { Skeleton, SkeletonBlock } from "@/components/ui/loading";
 import { Section } from "@/components/ui/section";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { loadModel } from "@/lib/catalog/model";

@@ -7,8 +7,8 @@ import { type ComposedGesture, Gesture, GestureDetector } from "react-native-ges
 import type { Object3D } from "three";
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
+import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 
 import { createViewpoint, ModelScene, turn, type Viewpoint, zoom } from "./model-scene";

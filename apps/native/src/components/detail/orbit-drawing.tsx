@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { G, Polyline, Svg } from "react-native-svg";
 
 import { Earth } from "@/components/drawing/earth";
-import { Sparkle } from "@/components/drawing/sparkle";
-import { Stars } from "@/components/drawing/stars";
+import { Sparkle, Stars } from "@/components/drawing/stars";
 import { useColours } from "@/hooks/use-colours";
 import { type SketchedOrbit, sketchOrbit } from "@/lib/catalog/orbit-sketch";
 import { formatPoints } from "@/lib/format";

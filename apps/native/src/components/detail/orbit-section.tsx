@@ -5,7 +5,7 @@ import { StaleBadge } from "@/components/catalog/stale-badge";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { SettingsSection } from "@/components/ui/settings-section";
+import { SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-clock";
 import { formatDegrees, formatDistance, formatNumber, formatRelative } from "@/lib/format";

@@ -9,9 +9,9 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { InboxButton } from "@/components/notifications/inbox-button";
+import { IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
@@ -20,10 +20,7 @@ import { isFirm } from "@/lib/events/launches";
 import { eventsQuery } from "@/lib/events/queries";
 import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
 
-import { ConjunctionRow } from "./conjunction-row";
-import { DecayRow } from "./decay-row";
-import { LaunchRow } from "./launch-row";
-import { NextLaunchCard } from "./next-launch-card";
+import { ConjunctionRow, DecayRow, LaunchRow, NextLaunchCard } from "./event-rows";
 
 type ListedEvent = Events[EventKind][number];
 

@@ -6,12 +6,12 @@ import { type ComponentProps, type ReactElement, type ReactNode, useState } from
 import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { TextField } from "@/components/ui/field";
 import { PagedList } from "@/components/ui/paged-list";
-import { SectionHeader } from "@/components/ui/section-header";
-import { TextField } from "@/components/ui/text-field";
+import { SectionHeader } from "@/components/ui/section";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useApp } from "@/hooks/use-app";
-import { useDebounced } from "@/hooks/use-debounced";
+import { useDebounced } from "@/hooks/use-form";
 import type { DayRange } from "@/lib/events/day-range";
 import { launchSearchQuery } from "@/lib/events/queries";
 import { formatCount } from "@/lib/format";
@@ -19,7 +19,7 @@ import { UTC_FORMAT } from "@/lib/time-format";
 import { type Launch, type LaunchResults, LaunchSearch } from "@skyglint/api/events/launches";
 
 import { DatesField } from "./dates-field";
-import { LaunchRow } from "./launch-row";
+import { LaunchRow } from "./event-rows";
 
 type TypedField = "vehicle" | "site" | "designator";
 type Form = Record<TypedField, string> & { range: DayRange | null };

@@ -4,16 +4,15 @@ import { type ReactNode, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
 import { PlayersOnly } from "@/components/account/players-only";
-import { SearchField } from "@/components/ui/search-field";
+import { SearchField } from "@/components/ui/field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useDebounced } from "@/hooks/use-debounced";
+import { useDebounced } from "@/hooks/use-form";
 import { MAX_HANDLE_LENGTH, tidyHandle } from "@skyglint/api/account/account";
 import type { Player } from "@skyglint/api/friends";
 
 import { FriendFeed } from "./friend-feed";
-import { FriendList } from "./friend-list";
-import { PlayerSearch } from "./player-search";
-import { PlayerSheetHost } from "./player-sheet-host";
+import { FriendList, PlayerSearch } from "./player-lists";
+import { PlayerSheetHost } from "./player-sheet";
 
 const SEGMENTS = [
   { label: "Friends", value: "friends" },

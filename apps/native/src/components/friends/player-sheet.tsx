@@ -1,22 +1,140 @@
+import IconBan from "@tabler/icons-react-native/IconBan";
+import IconFlag from "@tabler/icons-react-native/IconFlag";
 import IconX from "@tabler/icons-react-native/IconX";
+import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { SIGN_IN } from "@/components/account/players-only";
-import { Button } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
+import { Banner } from "@/components/ui/banner";
+import { Button, IconButton } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { SkeletonRows } from "@/components/ui/loading";
 import { QueryView } from "@/components/ui/query-view";
 import { Sheet } from "@/components/ui/sheet";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/hooks/use-account";
-import { useOrbitLists } from "@/hooks/use-friends";
-import { findStanding } from "@/lib/friends/actions";
-import type { Player } from "@skyglint/api/friends";
+import { useApp } from "@/hooks/use-app";
+import { useOrbitAction, useOrbitLists } from "@/hooks/use-friends";
+import { describeError, unwrap } from "@/lib/api-error";
+import {
+  findStanding,
+  type OrbitAction,
+  type Standing,
+  WHAT_FRIENDS_SEE,
+} from "@/lib/friends/actions";
+import { toast } from "@/lib/toast";
+import {
+  type Player,
+  type PlayerReport,
+  REPORT_REASON_LABELS,
+  ReportReason,
+} from "@skyglint/api/friends";
 
 import { Avatar } from "./avatar";
-import { PlayerActions } from "./player-actions";
-import { ReportForm } from "./report-form";
+
+const OFFERS: Record<Standing, Offer> = {
+  none: {
+    summary: `Add this player to share a leaderboard. ${WHAT_FRIENDS_SEE}`,
+    choices: [{ action: "request", label: "Add to Orbit", variant: "primary" }],
+  },
+  outgoing: {
+    summary: "You have sent this player a request.",
+    choices: [{ action: "cancel", label: "Cancel request", variant: "secondary" }],
+  },
+  incoming: {
+    summary: `This player would like to join your Orbit. ${WHAT_FRIENDS_SEE}`,
+    choices: [
+      { action: "accept", label: "Accept request", variant: "primary" },
+      { action: "decline", label: "Decline request", variant: "secondary" },
+    ],
+  },
+  friend: {
+    summary: "This player is in your Orbit.",
+    choices: [{ action: "remove", label: "Remove from Orbit", variant: "secondary" }],
+  },
+  blocked: {
+    summary: "You have blocked this player.",
+    choices: [{ action: "unblock", label: "Unblock", variant: "secondary" }],
+  },
+};
+
+interface Offer {
+  summary: string;
+  choices: { action: OrbitAction; label: string; variant: "primary" | "secondary" }[];
+}
+
+interface PlayerActionsProps {
+  player: Player;
+  standing: Standing;
+  onReport(): void;
+}
+
+function PlayerActions({ player, standing, onReport }: PlayerActionsProps): ReactNode {
+  const { mutate, isPending, variables, error } = useOrbitAction(player);
+  const { summary, choices } = OFFERS[standing];
+
+  function bind(action: OrbitAction): { busy: boolean; onPress(): void } {
+    return { busy: isPending && variables === action, onPress: () => mutate(action) };
+  }
+
+  return (
+    <>
+      <Text variant="muted" aria-live="polite">
+        {summary}
+      </Text>
+      {error && <Banner tone="danger" message={describeError(error)} />}
+      {choices.map(({ action, ...look }) => (
+        <Button key={action} {...look} {...bind(action)} />
+      ))}
+      <View className="flex-row justify-evenly">
+        {standing !== "blocked" && (
+          <Button label="Block" variant="plain" icon={IconBan} {...bind("block")} />
+        )}
+        <Button label="Report" variant="plain" icon={IconFlag} onPress={onReport} />
+      </View>
+    </>
+  );
+}
+
+function ReportForm({ playerId, onDone }: { playerId: string; onDone(): void }): ReactNode {
+  const { api } = useApp();
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (body: PlayerReport) => unwrap(api.POST("/orbit/reports", { body })),
+    onSuccess() {
+      toast.success("Report sent");
+      onDone();
+    },
+  });
+
+  return (
+    <>
+      <Text variant="muted">What is wrong? The player will not learn who reported them.</Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        {ReportReason.options.map((option) => (
+          <Chip
+            key={option}
+            label={REPORT_REASON_LABELS[option]}
+            selected={option === reason}
+            onPress={() => setReason(option)}
+          />
+        ))}
+      </View>
+      {error && <Banner tone="danger" message={describeError(error)} />}
+      <View className="flex-row gap-3">
+        <Button label="Back" variant="secondary" onPress={onDone} />
+        <Button
+          label="Send report"
+          busy={isPending}
+          disabled={!reason}
+          onPress={() => reason && mutate({ playerId, reason })}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}
 
 function Choices({ player }: { player: Player }): ReactNode {
   const { status } = useSession();
@@ -46,7 +164,7 @@ function Choices({ player }: { player: Player }): ReactNode {
 }
 
 /** All that one player can do about another. */
-export function PlayerSheet({ player, onClose }: { player: Player; onClose(): void }): ReactNode {
+function PlayerSheet({ player, onClose }: { player: Player; onClose(): void }): ReactNode {
   return (
     <Sheet dimmed name={player.handle} onClose={onClose}>
       <View className="gap-3 px-4 pt-2 pb-4">
@@ -72,5 +190,28 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose(): vo
         <Choices player={player} />
       </View>
     </Sheet>
+  );
+}
+
+interface PlayerSheetHostProps {
+  children(open: (player: Player) => void): ReactNode;
+}
+
+/** A screen whose rows open a player's sheet. Screen readers then stay within the sheet. */
+export function PlayerSheetHost({ children }: PlayerSheetHostProps): ReactNode {
+  const [opened, setOpened] = useState<Player | null>(null);
+
+  function open(player: Player): void {
+    Keyboard.dismiss();
+    setOpened(player);
+  }
+
+  return (
+    <View className="flex-1">
+      <View aria-hidden={opened !== null} collapsable={false} className="flex-1">
+        {children(open)}
+      </View>
+      {opened && <PlayerSheet player={opened} onClose={() => setOpened(null)} />}
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { PlayersOnly } from "@/components/account/players-only";
-import { PlayerSheetHost } from "@/components/friends/player-sheet-host";
+import { PlayerSheetHost } from "@/components/friends/player-sheet";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { Player } from "@skyglint/api/friends";
 import type { LeaderboardScope } from "@skyglint/api/game/leaderboards";

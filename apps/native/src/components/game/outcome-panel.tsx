@@ -7,7 +7,7 @@ import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Figure } from "@/components/ui/facts";
-import { Spinner } from "@/components/ui/spinner";
+import { Spinner } from "@/components/ui/loading";
 import { Text } from "@/components/ui/text";
 import { formatCount, formatDegrees, formatNumber } from "@/lib/format";
 import type { CheckInOutcome, Submission } from "@/lib/game/check-ins";

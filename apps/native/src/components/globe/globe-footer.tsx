@@ -9,9 +9,9 @@ import { View } from "react-native";
 
 import { TypeDot } from "@/components/catalog/type-dot";
 import { OVER_SCENE } from "@/components/gl/scene-canvas";
+import { IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useShownCount } from "@/hooks/use-globe";

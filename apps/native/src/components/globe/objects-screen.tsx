@@ -7,7 +7,7 @@ import { CatalogList } from "@/components/catalog/catalog-list";
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { EmptyState } from "@/components/ui/empty-state";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { SkeletonRows } from "@/components/ui/loading";
 import { useCatalog, useFilters } from "@/hooks/use-catalog";
 import { useRunningDots, useShownRows } from "@/hooks/use-globe";
 import { formatFilters } from "@/lib/catalog/filters";

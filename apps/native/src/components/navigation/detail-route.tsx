@@ -2,7 +2,7 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import type { z } from "zod";
 
-import { NotFoundScreen } from "./not-found-screen";
+import { NotFoundScreen } from "./error-screens";
 
 interface DetailRouteProps<Id> {
   title: string;

@@ -9,7 +9,7 @@ import { TypeDot } from "@/components/catalog/type-dot";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { QueryView } from "@/components/ui/query-view";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useOpenLink } from "@/hooks/use-navigation";
@@ -17,7 +17,7 @@ import { articleQuery } from "@/lib/news/queries";
 import type { NewsArticle, NewsArticleDetail } from "@skyglint/api/news";
 
 import { ArticleBody } from "./article-body";
-import { Byline } from "./byline";
+import { Byline } from "./article-row";
 
 function Tags({ article: { objects, launches } }: { article: NewsArticleDetail }): ReactNode {
   if (objects.length + launches.length === 0) return null;

@@ -3,7 +3,7 @@ import { uniqBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { RowGroup } from "@/components/ui/row-group";
+import { RowGroup } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useApp } from "@/hooks/use-app";
 import { newsQuery } from "@/lib/news/queries";

@@ -6,21 +6,60 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
+import { IconButton, TextButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
+import { Icon } from "@/components/ui/icon";
 import { PagedList } from "@/components/ui/paged-list";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { TextButton } from "@/components/ui/text-button";
 import { useSession } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { useMarkAsRead, useOpenNotification, usePushPermission } from "@/hooks/use-notifications";
 import { describeError } from "@/lib/api-error";
-import { formatNumber } from "@/lib/format";
+import { formatNumber, formatRelative } from "@/lib/format";
 import { inboxQuery } from "@/lib/notifications/queries";
+import type { Notification } from "@skyglint/api/notifications/notifications";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { AlertsSignIn } from "./alerts-sign-in";
-import { NotificationRow } from "./notification-row";
-import { PermissionBanner } from "./permission-banner";
+import { AlertsSignIn, PermissionBanner } from "./prompts";
+import { KIND_ICONS } from "./subscriptions";
+
+interface NotificationRowProps {
+  notification: Notification;
+  onPress(): void;
+}
+
+function NotificationRow({ notification, onPress }: NotificationRowProps): ReactNode {
+  const { kind, title, body, createdAt, read } = notification;
+  const nowMs = useNow(MINUTE_MS);
+  // The phone's clock may run behind the server's.
+  const age = formatRelative(Math.min(Date.parse(createdAt), nowMs), nowMs);
+  // A newer server may have more kinds.
+  const icon = KIND_ICONS[kind] ?? IconBell;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${read ? "" : "Unread. "}${title}. ${body} Received ${age}.`}
+      onPress={onPress}
+      className="active:bg-raised flex-row gap-3 px-4 py-3"
+    >
+      <View className="bg-raised size-10 items-center justify-center rounded-full">
+        <Icon icon={icon} colour={read ? "muted" : "ink"} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="row" className={read ? "text-muted" : "font-medium"}>
+          {title}
+        </Text>
+        <Text variant={read ? "muted" : "body"}>{body}</Text>
+        <Text variant="caption" className="mt-0.5">
+          {age}
+        </Text>
+      </View>
+      <View className="w-2 pt-2">{!read && <View className="bg-glint size-2 rounded-full" />}</View>
+    </Pressable>
+  );
+}
 
 function openSettings(): void {
   router.push("/notification-settings");

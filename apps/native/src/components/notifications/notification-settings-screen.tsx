@@ -1,23 +1,33 @@
-import { Stack } from "expo-router";
+import IconBell from "@tabler/icons-react-native/IconBell";
+import IconBellOff from "@tabler/icons-react-native/IconBellOff";
+import IconX from "@tabler/icons-react-native/IconX";
+import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { SavedCopyBanner } from "@/components/ui/query-failure";
-import { QueryView } from "@/components/ui/query-view";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { SettingsSection } from "@/components/ui/settings-section";
-import { SwitchRow } from "@/components/ui/switch-row";
+import { IconButton } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { QueryView, SavedCopyBanner } from "@/components/ui/query-view";
+import { ScrollScreen } from "@/components/ui/screen";
+import { SettingsRow, SettingsSection, SwitchRow } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
+import { useCatalogObject } from "@/hooks/use-catalog";
 import { usePushPermission } from "@/hooks/use-notifications";
-import { findChoice, toObjectChanges } from "@/lib/notifications/subscriptions";
+import {
+  findChoice,
+  isFollowed,
+  listChosenObjects,
+  toObjectChanges,
+} from "@/lib/notifications/subscriptions";
 import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications/notifications";
-import { DEFAULT_SUBSCRIPTIONS as TOPICS } from "@skyglint/api/notifications/subscriptions";
+import {
+  DEFAULT_SUBSCRIPTIONS as TOPICS,
+  type Subscription,
+} from "@skyglint/api/notifications/subscriptions";
 
-import { AlertsSignIn } from "./alerts-sign-in";
-import { KIND_ICONS } from "./kind-icons";
-import { ObjectChoices } from "./object-choices";
-import { PermissionBanner } from "./permission-banner";
-import { useSubscriptions } from "./use-subscriptions";
+import { AlertsSignIn, PermissionBanner } from "./prompts";
+import { KIND_ICONS, useSubscriptions } from "./subscriptions";
 
 const SECTIONS = {
   "Your favourites": [
@@ -46,6 +56,58 @@ const SECTIONS = {
     },
   ],
 };
+
+interface ObjectChoiceProps {
+  noradId: number;
+  enabled: boolean;
+  onRemove(): void;
+}
+
+function ObjectChoice({ noradId, enabled, onRemove }: ObjectChoiceProps): ReactNode {
+  const name = useCatalogObject(noradId)?.name ?? `Object ${noradId}`;
+  return (
+    <ListRow
+      title={name}
+      facts={enabled ? "Alerts on" : "Muted"}
+      leading={<Icon icon={enabled ? IconBell : IconBellOff} colour="muted" />}
+      actions={
+        <IconButton icon={IconX} label={`Remove ${name}`} colour="muted" onPress={onRemove} />
+      }
+      onPress={() => router.push(`/object/${noradId}`)}
+    />
+  );
+}
+
+interface ObjectChoicesProps {
+  subscriptions: Subscription[];
+  onRemove(noradId: number): void;
+}
+
+function ObjectChoices({ subscriptions, onRemove }: ObjectChoicesProps): ReactNode {
+  const noradIds = listChosenObjects(subscriptions);
+  return (
+    <SettingsSection
+      title="Single objects"
+      footnote="A choice for one object overrides the switches above."
+    >
+      {noradIds.length === 0 && (
+        <SettingsRow
+          icon={IconBell}
+          label="None yet"
+          description="Open any object’s details to turn its alerts on or off."
+        />
+      )}
+      {noradIds.map((noradId) => (
+        <ObjectChoice
+          key={noradId}
+          noradId={noradId}
+          enabled={isFollowed(subscriptions, noradId, false)}
+          onRemove={() => onRemove(noradId)}
+        />
+      ))}
+    </SettingsSection>
+  );
+}
 
 function Settings(): ReactNode {
   const permission = usePushPermission();

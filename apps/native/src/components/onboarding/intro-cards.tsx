@@ -8,11 +8,8 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHasMotion } from "@/hooks/use-sky";
 import { twMerge } from "@/lib/classes";
 
-import { BackButtonHandler } from "./back-button-handler";
-import { GlobePicture } from "./pictures/globe-picture";
-import { TargetPicture } from "./pictures/target-picture";
-import { ViewfinderPicture } from "./pictures/viewfinder-picture";
-import { SlidePicture, SlideText, SlideTitle } from "./slide";
+import { GlobePicture, TargetPicture, ViewfinderPicture } from "./intro-pictures";
+import { BackButtonHandler, SlidePicture, SlideText, SlideTitle } from "./slide";
 
 const CARDS = [
   {

@@ -4,15 +4,13 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Svg } from "react-native-svg";
 
-import { Sparkle } from "@/components/drawing/sparkle";
-import { Stars } from "@/components/drawing/stars";
+import { Sparkle, Stars } from "@/components/drawing/stars";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 
-import { BackButtonHandler } from "./back-button-handler";
 import { IntroCards } from "./intro-cards";
-import { LocationStep } from "./location-step";
-import { NotificationsStep } from "./notifications-step";
+import { LocationStep, NotificationsStep } from "./permission-steps";
+import { BackButtonHandler } from "./slide";
 
 type Step = "cards" | "location" | "notifications";
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { useBackButton } from "@/hooks/use-navigation";
 
 export function SlideTitle({ children }: { children: string }): ReactNode {
   return (
@@ -26,4 +27,10 @@ export function SlidePicture({ children }: { children: ReactNode }): ReactNode {
       {children}
     </View>
   );
+}
+
+/** Render it only while there is a step to go back to, so that the first one can leave the app. */
+export function BackButtonHandler({ onBack }: { onBack(): void }): null {
+  useBackButton(onBack);
+  return null;
 }

@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
+import { TextButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { TextButton } from "@/components/ui/text-button";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePassQuery } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";

@@ -3,8 +3,8 @@ import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { RowGroup } from "@/components/ui/row-group";
-import { SettingsRow } from "@/components/ui/settings-row";
+import { RowGroup } from "@/components/ui/list-row";
+import { SettingsRow } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { useTimeFormat } from "@/hooks/use-clock";
 import { createCalendarFile } from "@/lib/passes/calendar";

@@ -5,13 +5,13 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
-import { StalePlaceBanner } from "@/components/places/stale-place-banner";
+import { StalePlaceBanner } from "@/components/places/device-location";
 import { PassRadio } from "@/components/radio/pass-radio";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { FormScreen } from "@/components/ui/form-screen";
+import { FormScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useInFront } from "@/hooks/use-focus";

@@ -2,9 +2,9 @@ import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { RowGroup } from "@/components/ui/row-group";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { SettingsRow } from "@/components/ui/settings-row";
+import { RowGroup } from "@/components/ui/list-row";
+import { ScrollScreen } from "@/components/ui/screen";
+import { SettingsRow } from "@/components/ui/settings";
 import { usePlaceLabel } from "@/hooks/use-places";
 
 import { PassSettings } from "./pass-settings";

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { PickerField } from "@/components/ui/picker-field";
-import { SettingsSection } from "@/components/ui/settings-section";
-import { SwitchRow } from "@/components/ui/switch-row";
+import { SettingsSection, SwitchRow } from "@/components/ui/settings";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { formatDegrees } from "@/lib/format";
 

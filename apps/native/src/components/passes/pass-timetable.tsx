@@ -4,8 +4,8 @@ import IconShadow from "@tabler/icons-react-native/IconShadow";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { RowGroup } from "@/components/ui/row-group";
-import { SettingsRow } from "@/components/ui/settings-row";
+import { RowGroup } from "@/components/ui/list-row";
+import { SettingsRow } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-clock";
 import { formatDegrees, UNKNOWN } from "@/lib/format";

@@ -4,7 +4,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
-import { SettingsSection } from "@/components/ui/settings-section";
+import { SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useTimeFormat } from "@/hooks/use-clock";

@@ -4,12 +4,11 @@ import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useStore } from "zustand";
 
+import { IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
-import { ListRow } from "@/components/ui/list-row";
+import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { PickerField } from "@/components/ui/picker-field";
-import { RowGroup } from "@/components/ui/row-group";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { PermissionBanner } from "@/components/notifications/permission-banner";
+import { PermissionBanner } from "@/components/notifications/prompts";
 import type { WatchedPermission } from "@/hooks/use-permission";
 
 export function SilencedBanner({ permission }: { permission: WatchedPermission }): ReactNode {

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Chip } from "@/components/ui/chip";
-import { Hairline } from "@/components/ui/hairline";
-import { SectionHeader } from "@/components/ui/section-header";
-import { SettingsSection } from "@/components/ui/settings-section";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { Hairline } from "@/components/ui/list-row";
+import { SkeletonRows } from "@/components/ui/loading";
+import { SectionHeader } from "@/components/ui/section";
+import { SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useTimeFormat } from "@/hooks/use-clock";

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { CatalogMissing } from "@/components/catalog/catalog-missing";
-import { StalePlaceBanner } from "@/components/places/stale-place-banner";
-import { IconButton } from "@/components/ui/icon-button";
+import { StalePlaceBanner } from "@/components/places/device-location";
+import { IconButton } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";

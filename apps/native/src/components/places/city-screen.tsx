@@ -4,14 +4,11 @@ import { router, Stack } from "expo-router";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { Hairline } from "@/components/ui/hairline";
-import { ListRow } from "@/components/ui/list-row";
-import { SearchField } from "@/components/ui/search-field";
+import { SearchField } from "@/components/ui/field";
+import { Hairline, ListRow } from "@/components/ui/list-row";
 import { useScrollProps } from "@/hooks/use-insets";
-import { loadCities } from "@/lib/places/cities";
-import { type City, searchCities } from "@/lib/places/city-search";
-
-import { useChoosePlace } from "./use-choose-place";
+import { useChoosePlace } from "@/hooks/use-places";
+import { type City, loadCities, searchCities } from "@/lib/places/cities";
 
 const NOTHING_FOUND = (
   <EmptyState

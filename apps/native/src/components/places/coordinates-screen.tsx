@@ -4,9 +4,10 @@ import { Platform, type TextInput, View } from "react-native";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/field";
+import { FormScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
+import { useChoosePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
 import {
@@ -15,8 +16,6 @@ import {
   spreadPair,
   TypedCoordinates,
 } from "@/lib/places/typed-coordinates";
-
-import { useChoosePlace } from "./use-choose-place";
 
 type FieldName = keyof CoordinateTexts;
 

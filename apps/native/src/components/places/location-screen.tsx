@@ -5,19 +5,66 @@ import IconWorldLatitude from "@tabler/icons-react-native/IconWorldLatitude";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Svg } from "react-native-svg";
 
-import { Button } from "@/components/ui/button";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { SettingsRow } from "@/components/ui/settings-row";
-import { SettingsSection } from "@/components/ui/settings-section";
-import { TextButton } from "@/components/ui/text-button";
+import { EarthMap, Pin } from "@/components/drawing/earth";
+import { Stars } from "@/components/drawing/stars";
+import { Button, TextButton } from "@/components/ui/button";
+import { Fact, FactGrid } from "@/components/ui/facts";
+import { ScrollScreen } from "@/components/ui/screen";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings";
+import { Text } from "@/components/ui/text";
 import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
+import { formatCoordinates } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
 import type { Place } from "@/lib/places/place";
+import { toLocator } from "@skyglint/astro/geometry/locator";
 
-import { CurrentPlace } from "./current-place";
-import { LocationProblem } from "./location-problem";
-import { useLocateDevice } from "./use-locate-device";
+import { LocationProblem, useLocateDevice } from "./device-location";
+
+const VIEW_WITH_NO_PLACE = { latDeg: 20, lonDeg: 0 };
+
+function describeSource(place: Place | null, staleAge: string | null): string {
+  if (!place) return "The sky and its passes depend on where you stand.";
+  if (place.source === "manual") return "Check-ins need your phone’s own location.";
+  return staleAge
+    ? `Your phone was here ${staleAge}. Check-ins need its present location.`
+    : "From your phone, while Skyglint is open.";
+}
+
+function CurrentPlace({ place }: { place: Place | null }): ReactNode {
+  const staleAge = useStalePlaceAge();
+  return (
+    <View className="gap-3">
+      <View aria-hidden className="-mt-4 -mb-2 aspect-[2/1] w-full">
+        <Svg width="100%" height="100%" viewBox="-200 -100 400 200">
+          <Stars width={400} height={200} count={40} />
+          <EarthMap centre={place?.observer ?? VIEW_WITH_NO_PLACE} radius={80} />
+          {place && <Pin scale={0.8} />}
+        </Svg>
+      </View>
+      <View className="gap-1">
+        <Text variant="figure" role="heading" className="text-center">
+          {staleAge ? "Last known location" : (place?.label ?? "No location yet")}
+        </Text>
+        <Text variant="muted" className="text-center">
+          {describeSource(place, staleAge)}
+        </Text>
+      </View>
+      {place && (
+        <FactGrid>
+          <Fact
+            mono
+            label="Coordinates"
+            value={formatCoordinates(place.observer)}
+            className="w-auto grow"
+          />
+          <Fact mono label="Locator" value={toLocator(place.observer)} className="w-auto" />
+        </FactGrid>
+      )}
+    </View>
+  );
+}
 
 function renderDoneButton(): ReactNode {
   return <TextButton label="Done" onPress={router.back} />;

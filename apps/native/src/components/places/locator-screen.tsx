@@ -3,15 +3,14 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/field";
+import { FormScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
+import { useChoosePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
 import { TypedLocator } from "@/lib/places/typed-locator";
 import { centreOfLocator } from "@skyglint/astro/geometry/locator";
-
-import { useChoosePlace } from "./use-choose-place";
 
 export function LocatorScreen(): ReactNode {
   const choosePlace = useChoosePlace();

@@ -1,18 +1,61 @@
+import IconAt from "@tabler/icons-react-native/IconAt";
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import IconFocus2 from "@tabler/icons-react-native/IconFocus2";
+import IconLock from "@tabler/icons-react-native/IconLock";
+import IconUser from "@tabler/icons-react-native/IconUser";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SIGN_IN } from "@/components/account/players-only";
 import { Avatar } from "@/components/friends/avatar";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Figure } from "@/components/ui/facts";
+import { SavedCopyBanner } from "@/components/ui/query-view";
 import { Text } from "@/components/ui/text";
-import { useMe } from "@/hooks/use-account";
+import { useMe, useSession } from "@/hooks/use-account";
 import { usePlayAction } from "@/hooks/use-game";
+import { useHasMotion } from "@/hooks/use-sky";
 import type { SessionUser } from "@/lib/account/session";
 import { formatCount, formatNumber, UNKNOWN } from "@/lib/format";
+import { measureClimb } from "@/lib/game/milestones";
 
-import { ClimbBar } from "./climb-bar";
+const TO_PLAY = {
+  icon: IconFocus2,
+  title: "Aim at satellites, win points",
+  message:
+    "A free account lets you play SatSpot, race friends, get alerts and keep your favourites on every phone.",
+};
+
+const TO_SYNC = {
+  icon: IconUser,
+  title: "Make Skyglint yours",
+  message:
+    "A free account lets you get alerts, follow friends and keep your favourites on every phone.",
+};
+
+function ClimbBar({ points }: { points: number }): ReactNode {
+  const climb = measureClimb(points);
+  if (!climb) return null;
+  const { next, fraction } = climb;
+  return (
+    <View className="gap-2">
+      <View aria-hidden className="bg-line h-1.5 rounded-full">
+        <View
+          className="bg-glint h-full min-w-1.5 rounded-full"
+          style={{ width: `${100 * fraction}%` }}
+        />
+      </View>
+      <Text variant="caption">
+        Each point lifts you a kilometre: {formatNumber(next.points - points)} more to reach{" "}
+        {next.name}.
+      </Text>
+    </View>
+  );
+}
 
 export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
   const me = useMe().data;
@@ -44,4 +87,51 @@ export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
       {play && <Button {...play} icon={IconFocus2} />}
     </Card>
   );
+}
+
+export function GuestCard(): ReactNode {
+  const invitation = useHasMotion() ? TO_PLAY : TO_SYNC;
+  return (
+    <Card>
+      <EmptyState {...invitation} action={SIGN_IN} className="px-0 py-1" />
+    </Card>
+  );
+}
+
+/** The most pressing thing that a player should know about their account, if there is one. */
+export function SessionNotice(): ReactNode {
+  const { status } = useSession();
+  const query = useMe();
+
+  if (status === "expired") {
+    return (
+      <Banner
+        icon={IconLock}
+        tone="warning"
+        message="Your session has ended. Sign in again to carry on."
+        action={SIGN_IN}
+      />
+    );
+  }
+  if (query.isLoadingError) {
+    return (
+      <Banner
+        icon={IconCloudOff}
+        tone="warning"
+        message="Your points did not load."
+        action={{ label: "Retry", onPress: query.refetch }}
+      />
+    );
+  }
+  if (query.isSuccess && !query.data.handleChosen) {
+    return (
+      <Banner
+        icon={IconAt}
+        tone="glint"
+        message="We made up your handle. Pick one that friends will know."
+        action={{ label: "Choose", onPress: () => router.push("/profile/handle") }}
+      />
+    );
+  }
+  return query.data && <SavedCopyBanner query={query} />;
 }

@@ -1,29 +1,188 @@
+import IconAt from "@tabler/icons-react-native/IconAt";
+import IconBell from "@tabler/icons-react-native/IconBell";
+import IconFilter from "@tabler/icons-react-native/IconFilter";
+import IconHistory from "@tabler/icons-react-native/IconHistory";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
+import IconLogout from "@tabler/icons-react-native/IconLogout";
+import IconMail from "@tabler/icons-react-native/IconMail";
+import IconMapPin from "@tabler/icons-react-native/IconMapPin";
+import IconMoon from "@tabler/icons-react-native/IconMoon";
+import IconStar from "@tabler/icons-react-native/IconStar";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import IconTrophy from "@tabler/icons-react-native/IconTrophy";
+import IconUsers from "@tabler/icons-react-native/IconUsers";
+import { useMutation } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SIGN_IN } from "@/components/account/players-only";
+import { SyncNotices } from "@/components/account/sync-status";
 import { PendingCheckIns } from "@/components/game/pending-check-ins";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { PassSettings } from "@/components/passes/pass-settings";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { SettingsRow } from "@/components/ui/settings-row";
-import { SettingsSection } from "@/components/ui/settings-section";
-import { useSession } from "@/hooks/use-account";
-import { useApp } from "@/hooks/use-app";
+import { RemindersRow } from "@/components/passes/reminders-row";
+import { Banner } from "@/components/ui/banner";
+import { ScrollScreen } from "@/components/ui/screen";
+import { SettingsRow, SettingsSection, SwitchRow } from "@/components/ui/settings";
+import { useFavourites, useMe, usePresets, useSession } from "@/hooks/use-account";
+import { useApp, useSetting } from "@/hooks/use-app";
+import { useOrbitLists } from "@/hooks/use-friends";
+import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
+import { useHasMotion } from "@/hooks/use-sky";
+import { confirmDeletion, confirmSignOut, deleteAccount } from "@/lib/account/actions";
+import { describeError, isRefusal } from "@/lib/api-error";
+import { formatCount, formatNumber } from "@/lib/format";
 import { invalidateFriends } from "@/lib/friends/queries";
 import { invalidateScores } from "@/lib/game/queries";
+import { toast } from "@/lib/toast";
 
-import { AccountSection } from "./account-section";
-import { GameSection } from "./game-section";
-import { GuestCard } from "./guest-card";
-import { PlayerCard } from "./player-card";
-import { PreferencesSection } from "./preferences-section";
-import { SavedSection } from "./saved-section";
-import { SessionNotice } from "./session-notice";
-import { SyncNotices } from "./sync-notices";
+import { GuestCard, PlayerCard, SessionNotice } from "./player-card";
 
 const HEADER = { headerRight: () => <InboxButton /> };
+
+function GameSection(): ReactNode {
+  const lists = useOrbitLists().data;
+  const friends = lists?.friends.length;
+  const requests = lists?.incoming.length;
+  const canPlay = useHasMotion();
+  // On another phone, if not on this one.
+  const hasPlayed = Boolean(useMe().data?.points);
+  return (
+    <SettingsSection title={canPlay ? "The game" : "Community"}>
+      <SettingsRow
+        icon={IconTrophy}
+        label="Leaderboards"
+        onPress={() => router.push("/profile/leaderboards")}
+      />
+      <SettingsRow
+        icon={IconUsers}
+        label="Orbit"
+        description={friends ? formatCount(friends, "friend") : "Your circle of friends"}
+        value={requests ? formatCount(requests, "request") : undefined}
+        onPress={() => router.push("/profile/orbit")}
+      />
+      {(canPlay || hasPlayed) && (
+        <SettingsRow
+          icon={IconHistory}
+          label="Your check-ins"
+          onPress={() => router.push("/profile/check-ins")}
+        />
+      )}
+    </SettingsSection>
+  );
+}
+
+function summarise(items: unknown[], whenEmpty: string): { value?: string; description?: string } {
+  return items.length > 0 ? { value: formatNumber(items.length) } : { description: whenEmpty };
+}
+
+function SavedSection(): ReactNode {
+  const favourites = summarise(useFavourites(), "No favourites yet");
+  const presets = summarise(usePresets(), "No presets yet");
+  return (
+    <SettingsSection title="Saved">
+      <SettingsRow
+        icon={IconStar}
+        label="Favourites"
+        {...favourites}
+        onPress={() => router.push("/profile/favourites")}
+      />
+      <SettingsRow
+        icon={IconFilter}
+        label="Filter presets"
+        {...presets}
+        onPress={() => router.push("/profile/presets")}
+      />
+      <RemindersRow />
+    </SettingsSection>
+  );
+}
+
+function PreferencesSection(): ReactNode {
+  const { settings } = useApp();
+  const place = usePlace();
+  const staleAge = useStalePlaceAge();
+  const isNight = useSetting("nightMode");
+  return (
+    <SettingsSection title="Settings">
+      <SettingsRow
+        icon={IconMapPin}
+        label="Location"
+        description={staleAge ? `Last found ${staleAge}` : undefined}
+        value={place?.source === "device" ? "Automatic" : (place?.label ?? "Not set")}
+        onPress={() => router.push("/location")}
+      />
+      <SettingsRow
+        icon={IconBell}
+        label="Notifications"
+        onPress={() => router.push("/notification-settings")}
+      />
+      <SwitchRow
+        icon={IconMoon}
+        label="Night mode"
+        description="Red light spares your night vision"
+        value={isNight}
+        onChange={(nightMode) => settings.setState({ nightMode })}
+      />
+    </SettingsSection>
+  );
+}
+
+function AccountSection(): ReactNode {
+  const app = useApp();
+  const me = useMe().data;
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(app),
+    onSuccess: () => toast.success("Account deleted"),
+  });
+
+  async function askToSignOut(): Promise<void> {
+    if (deletion.isPending || !(await confirmSignOut(app))) return;
+    await app.session.signOut();
+    toast.info("Signed out");
+  }
+
+  async function askToDelete(): Promise<void> {
+    if (!deletion.isPending && (await confirmDeletion(app))) deletion.mutate();
+  }
+
+  function signInAgain(): void {
+    deletion.reset();
+    SIGN_IN.onPress();
+  }
+
+  return (
+    <View className="gap-2">
+      <SettingsSection title="Account">
+        {me && <SettingsRow icon={IconMail} label="Email" description={me.email} />}
+        <SettingsRow
+          icon={IconAt}
+          label="Change handle"
+          onPress={() => router.push("/profile/handle")}
+        />
+        <SettingsRow destructive icon={IconLogout} label="Sign out" onPress={askToSignOut} />
+        <SettingsRow
+          destructive
+          icon={IconTrash}
+          label={deletion.isPending ? "Deleting…" : "Delete account"}
+          onPress={askToDelete}
+        />
+      </SettingsSection>
+      {deletion.error && (
+        <Banner
+          tone="danger"
+          message={`The deletion could not be confirmed. ${describeError(deletion.error)}`}
+          action={
+            isRefusal(deletion.error, "signed_out")
+              ? { ...SIGN_IN, onPress: signInAgain }
+              : undefined
+          }
+        />
+      )}
+    </View>
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const { accountSync, queryClient } = useApp();

@@ -5,7 +5,7 @@ import { capitalize, clamp } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/icon-button";
+import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useColours } from "@/hooks/use-colours";
 import { type Link, listBands, type Tuning } from "@/lib/radio/tuning";

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { TextField } from "@/components/ui/text-field";
+import { TextField } from "@/components/ui/field";
 import { formatBand, formatMegahertz, parseMegahertz } from "@/lib/radio/format";
 import { type Band, isInBand } from "@/lib/radio/tuning";
 

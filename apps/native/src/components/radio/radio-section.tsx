@@ -2,12 +2,11 @@ import IconAntennaOff from "@tabler/icons-react-native/IconAntennaOff";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
-import { RowGroup } from "@/components/ui/row-group";
+import { TextButton } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/list-row";
+import { SkeletonRows } from "@/components/ui/loading";
 import { Section } from "@/components/ui/section";
-import { SettingsRow } from "@/components/ui/settings-row";
-import { SettingsSection } from "@/components/ui/settings-section";
-import { SkeletonRows } from "@/components/ui/skeleton";
-import { TextButton } from "@/components/ui/text-button";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { transmittersQuery } from "@/lib/radio/transmitters";
 import { markInactive } from "@skyglint/api/radio";

@@ -2,10 +2,9 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button } from "@/components/ui/button";
+import { Button, TextButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
-import { TextButton } from "@/components/ui/text-button";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useApp } from "@/hooks/use-app";
 import { twMerge } from "@/lib/classes";

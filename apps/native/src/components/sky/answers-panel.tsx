@@ -7,10 +7,9 @@ import IconSun from "@tabler/icons-react-native/IconSun";
 import { partition } from "es-toolkit";
 import { Fragment, type ReactNode, useEffect } from "react";
 
-import { Hairline } from "@/components/ui/hairline";
 import { type Glyph, Icon } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
-import { Spinner } from "@/components/ui/spinner";
+import { Hairline, ListRow } from "@/components/ui/list-row";
+import { Spinner } from "@/components/ui/loading";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";

@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { TypeDot } from "@/components/catalog/type-dot";
-import { Button } from "@/components/ui/button";
+import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { useApp } from "@/hooks/use-app";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";

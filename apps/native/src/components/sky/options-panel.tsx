@@ -7,9 +7,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
-import { Hairline } from "@/components/ui/hairline";
-import { SettingsRow } from "@/components/ui/settings-row";
-import { SwitchRow } from "@/components/ui/switch-row";
+import { Hairline } from "@/components/ui/list-row";
+import { SettingsRow, SwitchRow } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
 import { usePlace } from "@/hooks/use-places";

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/icon-button";
+import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";

@@ -6,9 +6,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { SyncBanner } from "@/components/catalog/sync-banner";
-import { StalePlaceBanner } from "@/components/places/stale-place-banner";
+import { StalePlaceBanner } from "@/components/places/device-location";
 import { Banner } from "@/components/ui/banner";
-import { IconButton } from "@/components/ui/icon-button";
+import { IconButton } from "@/components/ui/button";
 import { useApp } from "@/hooks/use-app";
 
 import { type Backdrop, CAMERA_TROUBLES } from "./use-backdrop";

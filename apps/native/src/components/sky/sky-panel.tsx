@@ -2,8 +2,8 @@ import IconX from "@tabler/icons-react-native/IconX";
 import { createContext, type ReactNode, use } from "react";
 import { ScrollView, View } from "react-native";
 
+import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBackButton } from "@/hooks/use-navigation";

@@ -6,10 +6,9 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { twMerge } from "@/lib/classes";
 
 import type { Tone } from "./badge";
-import type { Action } from "./button";
+import { type Action, TextButton } from "./button";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
-import { TextButton } from "./text-button";
 
 interface BannerProps {
   message: string;

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
+import type { ColourName } from "@/hooks/use-colours";
 import { twMerge } from "@/lib/classes";
+import { haptics } from "@/lib/haptics";
 
 import { type Glyph, Icon } from "./icon";
+import { Spinner } from "./loading";
 import { Pressable, type PressableProps } from "./pressable";
-import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 const VARIANTS = {
@@ -59,6 +62,87 @@ export function Button({
       <Text variant="row" className={twMerge("shrink text-center font-medium", text)}>
         {label}
       </Text>
+    </Pressable>
+  );
+}
+
+/** A small action that sits in a line of other things. */
+export function TextButton({
+  label,
+  onPress,
+  busy = false,
+  className,
+}: Action & { className?: string }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={label}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={() => onPress()}
+      className={twMerge(
+        "min-h-11 min-w-11 items-center justify-center px-2 active:opacity-60",
+        className,
+      )}
+    >
+      {/* The label keeps its room, so that the line beside it does not wrap anew. */}
+      <Text className={twMerge("text-glint font-medium", busy && "opacity-0")}>{label}</Text>
+      {busy && (
+        <View className="absolute inset-0 justify-center">
+          <Spinner colour="glint" />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+interface IconButtonProps {
+  icon: Glyph;
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+  /** "floating" has a disc behind it, to stand over the globe, the camera or a picture. */
+  variant?: "plain" | "floating";
+  colour?: ColourName;
+  selected?: boolean;
+  disabled?: boolean;
+  repeatable?: boolean;
+  className?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "plain",
+  colour = "ink",
+  selected,
+  disabled,
+  repeatable,
+  className,
+}: IconButtonProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={selected}
+      disabled={disabled}
+      repeatable={repeatable}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      className={twMerge(
+        "size-11 items-center justify-center rounded-full active:opacity-60",
+        variant === "floating" && [
+          "border-line bg-surface/90 border",
+          selected && "border-glint/60",
+        ],
+        disabled && "opacity-40",
+        className,
+      )}
+    >
+      <Icon icon={icon} size={22} colour={selected ? "glint" : colour} />
     </Pressable>
   );
 }

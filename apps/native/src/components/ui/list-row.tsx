@@ -1,9 +1,10 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { twMerge } from "@/lib/classes";
 
+import { Card } from "./card";
 import { Icon } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
@@ -70,5 +71,25 @@ export function ListRow({
       )}
       {actions && <View className="flex-row items-center gap-1 pr-2">{actions}</View>}
     </View>
+  );
+}
+
+/** The line between two rows. */
+export function Hairline(): ReactNode {
+  return <View className="bg-line ml-4" style={{ height: StyleSheet.hairlineWidth }} />;
+}
+
+/** A card of rows with hairlines between them. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card className="p-0">
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Hairline />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
   );
 }

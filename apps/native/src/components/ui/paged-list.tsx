@@ -6,10 +6,9 @@ import { View } from "react-native";
 import { useScrollProps } from "@/hooks/use-insets";
 
 import { Banner } from "./banner";
-import { Hairline } from "./hairline";
-import { QueryFailure, SavedCopyBanner } from "./query-failure";
-import { SkeletonRows } from "./skeleton";
-import { Spinner } from "./spinner";
+import { Hairline } from "./list-row";
+import { SkeletonRows, Spinner } from "./loading";
+import { QueryFailure, SavedCopyBanner } from "./query-view";
 
 type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 

@@ -8,8 +8,7 @@ import { twMerge } from "@/lib/classes";
 import { FONTS } from "@/lib/fonts";
 
 import { Button } from "./button";
-import { Field, FIELD_BOX } from "./field";
-import { PickerFace, type PickerFieldProps } from "./picker-face";
+import { Field, FIELD_BOX, PickerFace, type PickerFieldProps } from "./field";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 

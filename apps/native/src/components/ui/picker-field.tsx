@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useColours } from "@/hooks/use-colours";
 
-import { Field, FIELD_BOX } from "./field";
-import { PickerFace, type PickerFieldProps } from "./picker-face";
+import { Field, FIELD_BOX, PickerFace, type PickerFieldProps } from "./field";
 
 /** TalkBack skips a view whose opacity is 0. */
 const ALL_BUT_UNSEEN = 0.01;

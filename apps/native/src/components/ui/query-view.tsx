@@ -1,8 +1,51 @@
+import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { QueryFailure } from "./query-failure";
-import { SkeletonRows } from "./skeleton";
+import { useReachable, useRetryAction } from "@/hooks/use-connection";
+import { describeError, isRefusal, isUnreachable } from "@/lib/api-error";
+
+import { Banner } from "./banner";
+import { EmptyState } from "./empty-state";
+import { SkeletonRows } from "./loading";
+
+interface FailureProps {
+  query: Pick<UseQueryResult, "error"> & { refetch(): unknown };
+  className?: string;
+}
+
+/** In place of content that could not be fetched. */
+export function QueryFailure({ query: { error, refetch }, className }: FailureProps): ReactNode {
+  const offline = isUnreachable(error);
+  const missing = isRefusal(error, "not_found");
+  const title = missing ? "Not found" : "This did not load";
+  return (
+    <EmptyState
+      icon={offline ? IconCloudOff : IconAlertTriangle}
+      title={offline ? "No connection" : title}
+      message={describeError(error)}
+      action={missing ? undefined : { label: "Try again", onPress: refetch }}
+      className={className}
+    />
+  );
+}
+
+/** Over content that was fetched earlier, while it cannot be brought up to date. */
+export function SavedCopyBanner({ query: { error, refetch }, className }: FailureProps): ReactNode {
+  const reachable = useReachable();
+  const retry = useRetryAction(refetch);
+  if (reachable && !error) return null;
+  return (
+    <Banner
+      icon={IconCloudOff}
+      tone="warning"
+      message={`${reachable ? "Could not refresh" : "Offline"}. Showing a saved copy.`}
+      action={retry}
+      className={className}
+    />
+  );
+}
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;

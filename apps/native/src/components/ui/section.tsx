@@ -4,10 +4,28 @@ import Animated, { FadeIn } from "react-native-reanimated";
 
 import { twMerge } from "@/lib/classes";
 
-import { SectionHeader, type SectionHeaderProps } from "./section-header";
+import { type Action, TextButton } from "./button";
+import { Text } from "./text";
 
 // Reanimated skips this when the system asks for reduced motion.
 const FADE_IN = FadeIn.duration(300);
+
+interface SectionHeaderProps {
+  title: string;
+  action?: Action;
+  className?: string;
+}
+
+export function SectionHeader({ title, action, className }: SectionHeaderProps): ReactNode {
+  return (
+    <View className={twMerge("flex-row items-center gap-3", className)}>
+      <Text variant="section" role="heading" className="flex-1">
+        {title}
+      </Text>
+      {action && <TextButton {...action} className="-my-2 -mr-2" />}
+    </View>
+  );
+}
 
 export function Section({
   title,

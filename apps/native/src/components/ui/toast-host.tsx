@@ -14,9 +14,9 @@ import { haptics } from "@/lib/haptics";
 import { toast, type Toast, toastStore } from "@/lib/toast";
 import { SECOND_MS } from "@skyglint/astro/time";
 
+import { TextButton } from "./button";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import { TextButton } from "./text-button";
 
 const DURATION_MS = 3 * SECOND_MS;
 const DURATION_WITH_ACTION_MS = 8 * SECOND_MS;

@@ -4,8 +4,8 @@ import { without } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import { MAX_FAVOURITES } from "@skyglint/api/account/saved-items";
 import {
   FilterPreset,

@@ -4,9 +4,9 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { Api } from "@/lib/api";
 import { reportUnexpected } from "@/lib/api-error";
-import { createStoredState } from "@/lib/stored-state";
 import type { Secrets } from "@/services/secrets";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 
 const TOKEN_KEY = "session-token";
 /** The token of a session that has ended on this phone, but not yet on the server. */

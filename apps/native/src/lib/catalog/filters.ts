@@ -2,8 +2,8 @@ import { isEqual } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
 
 import { formatCount, formatNumber } from "@/lib/format";
-import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import { Filters, NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 

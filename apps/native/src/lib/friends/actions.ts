@@ -3,6 +3,10 @@ import { unwrap } from "@/lib/api-error";
 import type { Dialogs, Question } from "@/services/dialogs";
 import type { OrbitLists, Player, Relation } from "@skyglint/api/friends";
 
+/** Shown wherever a friend request is sent or accepted. */
+export const WHAT_FRIENDS_SEE =
+  "Friends see your check-ins, and could work out your region from them.";
+
 export type OrbitAction =
   | "request"
   | "cancel"

@@ -6,9 +6,9 @@ import type { Api } from "@/lib/api";
 import { reportUnexpected, unwrap } from "@/lib/api-error";
 import { formatCount } from "@/lib/format";
 import { createOfflineQueue, type Outcome } from "@/lib/offline-queue";
-import { createStoredState } from "@/lib/stored-state";
 import { toast } from "@/lib/toast";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import { CheckInClaim, type CheckInResult, MAX_QUEUED_HOURS } from "@skyglint/api/game/check-ins";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 

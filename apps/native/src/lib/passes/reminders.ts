@@ -4,9 +4,9 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { CatalogStore } from "@/lib/catalog/store";
 import { type PlacesStore, selectPlace } from "@/lib/places/place";
-import { createStoredState } from "@/lib/stored-state";
 import type { TimeFormatStore } from "@/lib/time-format";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import { NoradId } from "@skyglint/api/fields";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS } from "@skyglint/astro/time";

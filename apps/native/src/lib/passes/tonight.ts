@@ -4,8 +4,8 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { type Catalog, findBrightRows, findRows } from "@/lib/catalog/catalog";
 import type { SlicedWork } from "@/lib/slices";
-import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 

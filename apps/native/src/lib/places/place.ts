@@ -2,9 +2,9 @@ import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
 import { formatRelative } from "@/lib/format";
-import { createStoredState } from "@/lib/stored-state";
 import type { Fix } from "@/services/location";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 /** About 200 m. A smaller move changes no pass by a second, so nothing need be worked out again. */

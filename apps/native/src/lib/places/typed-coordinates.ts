@@ -1,7 +1,7 @@
 import { sum } from "es-toolkit";
 import { z } from "zod";
 
-import { isLink, listReadings, type WrittenAngle } from "./written-angle";
+import { isLink, listReadings, type WrittenAngle } from "./parse-angle";
 
 const LATITUDE = { name: "latitude", label: "LAT", limitDeg: 90, positive: "N", negative: "S" };
 const LONGITUDE = { name: "longitude", label: "LON", limitDeg: 180, positive: "E", negative: "W" };

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { LOCATOR_ALPHABETS } from "@skyglint/astro/geometry/locator";
 
-import { stripInvisible } from "./written-angle";
+import { stripInvisible } from "./parse-angle";
 
 const LENGTHS = [4, 6, 8, 10];
 

@@ -4,8 +4,8 @@ import { z } from "zod";
 import type { FavouritesStore } from "@/lib/account/saved-items";
 import type { Api } from "@/lib/api";
 import { isRefusal, unwrap } from "@/lib/api-error";
-import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import { NoradId } from "@skyglint/api/fields";
 import { Transmitter } from "@skyglint/api/radio";
 

@@ -2,8 +2,8 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { SelectionStore } from "@/lib/catalog/store";
-import { createStoredState } from "@/lib/stored-state";
 import type { Services } from "@/services/services";
+import { createStoredState } from "@/services/stored-state";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 
 import type { IdentifyQuery } from "./identify";

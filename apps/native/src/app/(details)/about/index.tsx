@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { AboutScreen } from "@/components/about/about-screen";
-
-export default function AboutRoute(): ReactNode {
-  return <AboutScreen />;
-}
+export { AboutScreen as default } from "@/components/about/about-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { LicencesScreen } from "@/components/about/licences-screen";
-
-export default function LicencesRoute(): ReactNode {
-  return <LicencesScreen />;
-}
+export { LicencesScreen as default } from "@/components/about/licences-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { PrivacyScreen } from "@/components/about/privacy-screen";
-
-export default function PrivacyRoute(): ReactNode {
-  return <PrivacyScreen />;
-}
+export { PrivacyScreen as default } from "@/components/about/privacy-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { CityScreen } from "@/components/places/city-screen";
-
-export default function CityRoute(): ReactNode {
-  return <CityScreen />;
-}
+export { CityScreen as default } from "@/components/places/city-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { CoordinatesScreen } from "@/components/places/coordinates-screen";
-
-export default function CoordinatesRoute(): ReactNode {
-  return <CoordinatesScreen />;
-}
+export { CoordinatesScreen as default } from "@/components/places/coordinates-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { LocationScreen } from "@/components/places/location-screen";
-
-export default function LocationRoute(): ReactNode {
-  return <LocationScreen />;
-}
+export { LocationScreen as default } from "@/components/places/location-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { LocatorScreen } from "@/components/places/locator-screen";
-
-export default function LocatorRoute(): ReactNode {
-  return <LocatorScreen />;
-}
+export { LocatorScreen as default } from "@/components/places/locator-screen";

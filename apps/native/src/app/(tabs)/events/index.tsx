@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { EventsScreen } from "@/components/events/events-screen";
-
-export default function EventsRoute(): ReactNode {
-  return <EventsScreen />;
-}
+export { EventsScreen as default } from "@/components/events/events-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { NewsScreen } from "@/components/news/news-screen";
-
-export default function NewsRoute(): ReactNode {
-  return <NewsScreen />;
-}
+export { NewsScreen as default } from "@/components/news/news-screen";

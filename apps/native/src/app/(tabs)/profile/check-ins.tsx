@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { CheckInsScreen } from "@/components/game/check-ins-screen";
-
-export default function CheckInsRoute(): ReactNode {
-  return <CheckInsScreen />;
-}
+export { CheckInsScreen as default } from "@/components/game/check-ins-screen";

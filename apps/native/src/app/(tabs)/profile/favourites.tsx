@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { FavouritesScreen } from "@/components/profile/favourites-screen";
-
-export default function FavouritesRoute(): ReactNode {
-  return <FavouritesScreen />;
-}
+export { FavouritesScreen as default } from "@/components/account/favourites-screen";

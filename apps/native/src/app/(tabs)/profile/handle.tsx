@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { HandleScreen } from "@/components/account/handle-screen";
-
-export default function HandleRoute(): ReactNode {
-  return <HandleScreen />;
-}
+export { HandleScreen as default } from "@/components/account/handle-screen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { ProfileScreen } from "@/components/profile/profile-screen";
-
-export default function ProfileRoute(): ReactNode {
-  return <ProfileScreen />;
-}
+export { ProfileScreen as default } from "@/components/profile/profile-screen";

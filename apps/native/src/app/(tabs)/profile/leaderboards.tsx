@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { LeaderboardsScreen } from "@/components/game/leaderboards-screen";
-
-export default function LeaderboardsRoute(): ReactNode {
-  return <LeaderboardsScreen />;
-}
+export { LeaderboardsScreen as default } from "@/components/game/leaderboards-screen";

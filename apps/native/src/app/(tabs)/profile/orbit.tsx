@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { OrbitScreen } from "@/components/friends/friends-screen";
-
-export default function OrbitRoute(): ReactNode {
-  return <OrbitScreen />;
-}
+export { OrbitScreen as default } from "@/components/friends/friends-screen";

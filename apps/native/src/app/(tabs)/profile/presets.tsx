@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { PresetsScreen } from "@/components/profile/presets-screen";
-
-export default function PresetsRoute(): ReactNode {
-  return <PresetsScreen />;
-}
+export { PresetsScreen as default } from "@/components/account/presets-screen";

@@ -1,10 +1,4 @@
-import type { ReactNode } from "react";
-
-import { SkyScreen } from "@/components/sky/sky-screen";
+export { SkyScreen as default } from "@/components/sky/sky-screen";
 
 // An error here leaves the other tabs in use.
-export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
-
-export default function SkyRoute(): ReactNode {
-  return <SkyScreen />;
-}
+export { CrashScreen as ErrorBoundary } from "@/components/navigation/error-screens";

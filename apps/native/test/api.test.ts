@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { isFinalRefusal, unwrap } from "@/lib/api-error";
-import { loadModel } from "@/lib/catalog/model";
+import { loadModel } from "@/lib/catalog/queries";
 import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
 const UNREACHABLE = { name: "ApiError", refusal: null };

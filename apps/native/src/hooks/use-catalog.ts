@@ -3,8 +3,22 @@ import { useStore } from "zustand";
 
 import { type Catalog, type CatalogObject, findObject } from "@/lib/catalog/catalog";
 import type { Filters } from "@skyglint/api/catalog/filters";
+import {
+  createOrbitUntilDecay,
+  type OrbitStatus,
+  orbitStatusAt,
+} from "@skyglint/astro/orbit/decay";
+import type { Orbit, OrbitElements } from "@skyglint/astro/orbit/orbit";
 
 import { useApp } from "./use-app";
+import { useClockValue } from "./use-clock";
+
+interface CurrentOrbit {
+  /** Null unless it gives a position now. */
+  orbit: Orbit | null;
+  /** Null without elements. */
+  status: OrbitStatus | null;
+}
 
 /** Null until the first download. */
 export function useCatalog(): Catalog | null {
@@ -26,4 +40,10 @@ export function useFilters(): Filters {
 
 export function useSelectedId(): number | null {
   return useStore(useApp().selection, ({ noradId }) => noradId);
+}
+
+export function useOrbit(elements: OrbitElements | null): CurrentOrbit {
+  const orbit = useMemo(() => elements && createOrbitUntilDecay(elements), [elements]);
+  const status = useClockValue((nowMs) => orbit && orbitStatusAt(orbit, nowMs));
+  return { orbit: status === "in-orbit" ? orbit : null, status };
 }

@@ -15,7 +15,7 @@ import { useApp } from "./use-app";
 import { useOpenTab } from "./use-navigation";
 import { useHasMotion } from "./use-sky";
 
-/** The way into SatSpot, on a phone that can play it. */
+/** Opens SatSpot. Undefined on a phone that has no motion sensors. */
 export function usePlayAction(): Action | undefined {
   const openTab = useOpenTab();
   return useHasMotion()

@@ -1,12 +1,22 @@
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
+import type { Action } from "@/components/ui/button";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { listShownRows } from "@/lib/globe/dots";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
+import { useFavourites } from "./use-account";
 import { useApp } from "./use-app";
+import { useFilters } from "./use-catalog";
 import { useInFront } from "./use-focus";
 import { useThrowToBoundary } from "./use-throw-to-boundary";
+
+interface EmptyReason {
+  title: string;
+  message: string;
+  action: Action;
+}
 
 /** Keeps the filtered set of objects current while this screen is in front. */
 export function useRunningDots(): void {
@@ -28,4 +38,32 @@ export function useShownRows(): { catalog: Catalog; rows: number[] } | null {
     () => settled && { catalog: settled.dots.catalog, rows: listShownRows(settled.dots) },
     [settled],
   );
+}
+
+/** Why the Globe and its list would be empty, and the action that fills them again. */
+export function useEmptyReason(): EmptyReason {
+  const { filters, globe } = useApp();
+  const launch = useStore(globe, (state) => state.launch);
+  const { favouritesOnly } = useFilters();
+  const hasFavourites = useFavourites().length > 0;
+  const action = {
+    label: "Show all",
+    onPress: () => (launch ? globe.showLaunch(null) : filters.change(NO_FILTERS)),
+  };
+
+  if (launch) {
+    return {
+      title: "Nothing to show from this launch",
+      message: "None of its objects has a known orbit.",
+      action,
+    };
+  }
+  if (favouritesOnly && !hasFavourites) {
+    return { title: "No favourites yet", message: "Tap an object's star to keep it here.", action };
+  }
+  return {
+    title: "No objects match",
+    message: "Nothing in orbit passes all of these filters.",
+    action,
+  };
 }

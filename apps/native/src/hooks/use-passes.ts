@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import { findForecast, type Forecast } from "@/lib/passes/forecast";
 import type { PassKey } from "@/lib/passes/identity";
+import { findObjectPass, type ObjectPass } from "@/lib/passes/passes";
 import { findReminder, type Reminder } from "@/lib/passes/reminders";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
@@ -13,18 +13,18 @@ import { useCatalog } from "./use-catalog";
 import { useClockValue } from "./use-clock";
 import { usePlace } from "./use-places";
 
+/** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
 /** A pass, by the latest elements and from the present place. */
-export function useForecast({ noradId, peakMs }: PassKey): Forecast | null {
+export function useObjectPass({ noradId, peakMs }: PassKey): ObjectPass | null {
   const catalog = useCatalog();
   const place = usePlace();
   return useMemo(
-    () => catalog && place && findForecast(catalog, { noradId, peakMs }, place.observer),
+    () => catalog && place && findObjectPass(catalog, { noradId, peakMs }, place.observer),
     [catalog, noradId, peakMs, place],
   );
 }
-
-/** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** What a list should search. It changes only on the hour, so it also finds passes that are over. */
 export function usePassQuery(lengthMs: number): PassQuery {
@@ -44,6 +44,6 @@ export function usePassTime(passes: Pass[]): number {
   );
 }
 
-export function useReminder(forecast: Forecast): Reminder | undefined {
-  return useStore(useApp().reminders, ({ reminders }) => findReminder(reminders, forecast));
+export function useReminder(pass: ObjectPass): Reminder | undefined {
+  return useStore(useApp().reminders, ({ reminders }) => findReminder(reminders, pass));
 }

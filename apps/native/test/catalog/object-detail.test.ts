@@ -1,20 +1,20 @@
 import { expect, test } from "vitest";
 
 import { findObject } from "@/lib/catalog/catalog";
-import { combineKnowledge, findCachedMates } from "@/lib/catalog/object-detail";
+import { findCachedLaunchObjects, mergeObjectDetail } from "@/lib/catalog/object-detail";
 
 import { makeCatalog } from "./builders";
 
 const CACHED = { elements: { epochMs: 1 } };
 
 test("Detail keeps to the catalog's elements, as the sheet does, though the server has newer ones", () => {
-  expect(combineKnowledge(CACHED, { inOrbit: true, elements: { epochMs: 2 } }).elements).toBe(
+  expect(mergeObjectDetail(CACHED, { inOrbit: true, elements: { epochMs: 2 } }).elements).toBe(
     CACHED.elements,
   );
 });
 
 test("an object that came down since the last sync has no elements", () => {
-  expect(combineKnowledge(CACHED, { inOrbit: false, elements: null }).elements).toBeNull();
+  expect(mergeObjectDetail(CACHED, { inOrbit: false, elements: null }).elements).toBeNull();
 });
 
 const catalog = makeCatalog([
@@ -27,7 +27,9 @@ const catalog = makeCatalog([
 ]);
 
 function listMateIds(noradId) {
-  return findCachedMates(catalog, findObject(catalog, noradId), 5).map((mate) => mate.noradId);
+  return findCachedLaunchObjects(catalog, findObject(catalog, noradId), 5).map(
+    (mate) => mate.noradId,
+  );
 }
 
 test("launch-mates are the others with the same designator, payloads first", () => {

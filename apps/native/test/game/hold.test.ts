@@ -79,13 +79,14 @@ test("a hold stands for its median sample, with that sample's own time and aim",
     sampleAt(1.5, 3),
     sampleAt(2, 1),
   );
-  const course = {
-    object: { noradId: 101840, name: "OBJECT F" },
+  const object = {
+    noradId: 101840,
+    name: "OBJECT F",
     observer: HOME,
     orbit: { elements: { epochMs: 7 } },
   };
 
-  expect(toCheckIn(hold, course, "first")).toEqual({
+  expect(toCheckIn(hold, object, "first")).toEqual({
     name: "OBJECT F",
     points: 80,
     claim: {

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createCalendarFile } from "@/lib/passes/calendar";
-import { findForecast } from "@/lib/passes/forecast";
+import { findObjectPass } from "@/lib/passes/passes";
 import { UTC_FORMAT } from "@/lib/time-format";
 
 import { makeCatalog } from "../catalog/builders";
@@ -11,7 +11,7 @@ test("an object's name stays text in a calendar file", () => {
   const catalog = makeCatalog([
     { noradId: 1, name: "A, B; C\nEND:VEVENT", elements: SO_50_ELEMENTS },
   ]);
-  const forecast = findForecast(catalog, { noradId: 1, peakMs: RISE_MS }, UTRECHT);
+  const forecast = findObjectPass(catalog, { noradId: 1, peakMs: RISE_MS }, UTRECHT);
 
   const { text } = createCalendarFile(forecast, UTC_FORMAT, RISE_MS);
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { findForecast } from "@/lib/passes/forecast";
+import { findObjectPass } from "@/lib/passes/passes";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
@@ -29,7 +29,7 @@ function createPhone(risesMs) {
 
 function remind(phone, noradId, peakMs) {
   return phone.reminders.add(
-    findForecast(phone.catalog.getState().catalog, { noradId, peakMs }, UTRECHT),
+    findObjectPass(phone.catalog.getState().catalog, { noradId, peakMs }, UTRECHT),
   );
 }
 

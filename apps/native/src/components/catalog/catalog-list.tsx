@@ -11,8 +11,8 @@ import { ObjectRow } from "./object-row";
 interface CatalogListProps {
   catalog: Catalog;
   rows: number[];
-  /** What was asked for. When it changes, the list goes back to its top. */
-  subject?: string;
+  /** When it changes, the list scrolls back to its top. */
+  resetKey?: string;
   empty: ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
@@ -22,7 +22,7 @@ interface CatalogListProps {
 export function CatalogList({
   catalog,
   rows,
-  subject,
+  resetKey,
   empty,
   header,
   footer,
@@ -32,8 +32,8 @@ export function CatalogList({
   const list = useRef<FlashListRef<number>>(null);
 
   useEffect(() => {
-    if (subject) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [subject]);
+    if (resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
 
   function renderRow({ item: row }: { item: number }): ReactElement {
     const object = factsAt(catalog, row);

@@ -2,6 +2,7 @@ import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustment
 import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconStar from "@tabler/icons-react-native/IconStar";
+import { without, xor } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
@@ -10,10 +11,13 @@ import { useStore } from "zustand";
 import { Chip } from "@/components/ui/chip";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
+import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { countFilters, formatAddedWithin, formatAltitudeBand } from "@/lib/catalog/filters";
 import type { Filters } from "@skyglint/api/catalog/filters";
+import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
+import { nameOwner } from "@skyglint/api/catalog/owners";
 
-import { OwnerChips, TypeChips } from "./filter-chips";
+import { TypeDot } from "./object-status";
 
 function QuickFilters(): ReactNode {
   const app = useApp();
@@ -64,6 +68,34 @@ function QuickFilters(): ReactNode {
       />
     </>
   );
+}
+
+export function TypeChips(): ReactNode {
+  const { filters } = useApp();
+  const { types } = useFilters();
+  return OBJECT_TYPES.map((type) => (
+    <Chip
+      key={type}
+      label={TYPE_LABELS[type]}
+      leading={<TypeDot type={type} />}
+      selected={types.includes(type)}
+      onPress={() => filters.change({ types: xor(types, [type]) })}
+    />
+  ));
+}
+
+export function OwnerChips(): ReactNode {
+  const { filters } = useApp();
+  const { owners } = useFilters();
+  return owners.map((owner) => (
+    <Chip
+      key={owner}
+      label={nameOwner(owner)}
+      selected
+      removable
+      onPress={() => filters.change({ owners: without(owners, owner) })}
+    />
+  ));
 }
 
 /** A launch's objects are shown whatever the filters, so its chip then stands alone. */

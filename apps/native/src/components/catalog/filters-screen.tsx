@@ -1,45 +1,139 @@
 import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconStar from "@tabler/icons-react-native/IconStar";
+import { range, sortBy } from "es-toolkit";
 import { router, Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { RowGroup } from "@/components/ui/list-row";
+import { PickerField } from "@/components/ui/picker-field";
 import { FormScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
-import { useFilters } from "@/hooks/use-catalog";
+import { useCatalog, useFilters } from "@/hooks/use-catalog";
 import { useRunningDots, useShownCount } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
 import { countFilters } from "@/lib/catalog/filters";
-import { formatCount } from "@/lib/format";
-import { NO_FILTERS } from "@skyglint/api/catalog/filters";
+import { formatCount, formatDistance } from "@/lib/format";
+import { MAX_ADDED_WITHIN_DAYS, NO_FILTERS } from "@skyglint/api/catalog/filters";
+import { nameOwner } from "@skyglint/api/catalog/owners";
 
-import { TypeChips } from "./filter-chips";
-import { AddedWithinPicker, AltitudePickers, OwnerPicker } from "./filter-pickers";
+import { OwnerChips, TypeChips } from "./filter-bar";
 import { PresetForm } from "./preset-form";
 import { PresetList } from "./preset-list";
 
+/** Close together through low orbit, then either side of the navigation and geostationary orbits. */
+const ALTITUDES_KM = [
+  200, 300, 400, 500, 600, 700, 800, 1000, 1200, 1500, 2000, 5000, 10_000, 18_000, 25_000, 35_000,
+  36_500, 50_000,
+];
+
+const DAY_OPTIONS: Option[] = [
+  { label: "Any time", value: null },
+  ...range(1, MAX_ADDED_WITHIN_DAYS + 1).map((days) => ({
+    label: formatCount(days, "day"),
+    value: days,
+  })),
+];
+
+interface Option {
+  label: string;
+  value: number | null;
+}
+
+function listAltitudesBetween(lowestKm: number | null, highestKm: number | null): Option[] {
+  const allowedKm = ALTITUDES_KM.filter(
+    (km) => km > (lowestKm ?? 0) && km < (highestKm ?? Infinity),
+  );
+  return [
+    { label: "No limit", value: null },
+    ...allowedKm.map((km) => ({ label: formatDistance(km), value: km })),
+  ];
+}
+
+function AddedWithinPicker(): ReactNode {
+  const { filters } = useApp();
+  return (
+    <PickerField
+      label="Added to the catalog within"
+      options={DAY_OPTIONS}
+      value={useFilters().addedWithinDays}
+      onChange={(addedWithinDays) => filters.change({ addedWithinDays })}
+    />
+  );
+}
+
+/** Each end offers only what keeps the band in order. */
+function AltitudePickers(): ReactNode {
+  const { filters } = useApp();
+  const { altMinKm, altMaxKm } = useFilters();
+  return (
+    <View className="flex-row gap-3">
+      <PickerField
+        label="Lowest altitude"
+        options={listAltitudesBetween(null, altMaxKm)}
+        value={altMinKm}
+        onChange={(km) => filters.change({ altMinKm: km })}
+        className="flex-1"
+      />
+      <PickerField
+        label="Highest altitude"
+        options={listAltitudesBetween(altMinKm, null)}
+        value={altMaxKm}
+        onChange={(km) => filters.change({ altMaxKm: km })}
+        className="flex-1"
+      />
+    </View>
+  );
+}
+
+function OwnerPicker(): ReactNode {
+  const { filters } = useApp();
+  const catalog = useCatalog();
+  const { owners } = useFilters();
+  const allOptions = useMemo(() => {
+    const options = catalog?.owners.map((code) => ({ label: nameOwner(code), value: code })) ?? [];
+    return sortBy(options, [({ label }) => label.toLowerCase()]);
+  }, [catalog]);
+
+  return (
+    <View className="gap-1">
+      <PickerField<string | null>
+        label="Country or owner"
+        options={[
+          { label: owners.length > 0 ? "Add another" : "Anyone", value: null },
+          ...allOptions.filter(({ value }) => !owners.includes(value)),
+        ]}
+        value={null}
+        onChange={(owner) => owner && filters.change({ owners: [...owners, owner] })}
+      />
+      <View className="flex-row flex-wrap gap-x-2">
+        <OwnerChips />
+      </View>
+    </View>
+  );
+}
+
 function Switches(): ReactNode {
-  const app = useApp();
-  const filters = useFilters();
+  const { filters } = useApp();
+  const { activeOnly, favouritesOnly } = useFilters();
   return (
     <RowGroup>
       <SwitchRow
         icon={IconBolt}
         label="Active only"
         description="Satellites that still work"
-        value={filters.activeOnly}
-        onChange={(activeOnly) => app.filters.change({ activeOnly })}
+        value={activeOnly}
+        onChange={(isOn) => filters.change({ activeOnly: isOn })}
       />
       <SwitchRow
         icon={IconStar}
         label="Favourites only"
-        value={filters.favouritesOnly}
-        onChange={(favouritesOnly) => app.filters.change({ favouritesOnly })}
+        value={favouritesOnly}
+        onChange={(isOn) => filters.change({ favouritesOnly: isOn })}
       />
     </RowGroup>
   );

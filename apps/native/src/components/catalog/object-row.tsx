@@ -6,7 +6,7 @@ import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
 import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 
 import { FavouriteButton } from "./favourite-button";
-import { TypeDot } from "./type-dot";
+import { TypeDot } from "./object-status";
 
 interface ObjectRowProps {
   object: ObjectSummary;

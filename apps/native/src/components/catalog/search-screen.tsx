@@ -22,7 +22,7 @@ import {
 import { runInSlices } from "@/lib/slices";
 
 import { CatalogList } from "./catalog-list";
-import { CatalogMissing } from "./catalog-missing";
+import { CatalogMissing } from "./sync-status";
 
 /** The ISS, Tiangong, Hubble, and Vanguard 1, the oldest object in orbit. */
 const WELL_KNOWN_IDS = [25_544, 48_274, 20_580, 5];
@@ -78,7 +78,7 @@ function Results({ index, query }: { index: SearchIndex; query: string }): React
     <CatalogList
       catalog={index.catalog}
       rows={rows}
-      subject={query}
+      resetKey={query}
       empty={NOTHING_FOUND}
       footer={rows.length === SEARCH_LIMIT ? MORE_MATCHES : undefined}
     />

@@ -1,26 +1,41 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { FavouriteButton } from "@/components/catalog/favourite-button";
-import { useOrbit } from "@/components/catalog/use-orbit";
 import { RelatedNews } from "@/components/news/related-news";
 import { SubscribeToggle } from "@/components/notifications/subscriptions";
 import { PassesSection } from "@/components/passes/passes-section";
 import { RadioSection } from "@/components/radio/radio-section";
+import { Fact, FactGrid } from "@/components/ui/facts";
 import { Skeleton, SkeletonBlock } from "@/components/ui/loading";
 import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-view";
+import { Section } from "@/components/ui/section";
+import { useApp } from "@/hooks/use-app";
+import { useCatalogObject, useOrbit } from "@/hooks/use-catalog";
 import { useScrollProps } from "@/hooks/use-insets";
-import { applyOrbitStatus, isDown, type KnownObject } from "@/lib/catalog/object-detail";
+import {
+  applyOrbitStatus,
+  isDown,
+  mergeObjectDetail,
+  type ObjectDetail,
+} from "@/lib/catalog/object-detail";
+import { objectQuery } from "@/lib/catalog/queries";
+import { formatNumber, UNKNOWN } from "@/lib/format";
+import { refetchDelayMs } from "@/lib/query-client";
+import { UTC_FORMAT } from "@/lib/time-format";
+import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
+import type { SpaceObject } from "@skyglint/api/catalog/objects";
+import { SECOND_MS } from "@skyglint/astro/time";
 
-import { CatalogSection } from "./catalog-section";
-import { Description } from "./description";
-import { Hero, HERO_HEIGHT } from "./hero";
+import { Description, Hero, HERO_HEIGHT } from "./introduction";
 import { LaunchSection } from "./launch-section";
 import { ModelSection } from "./model-section";
 import { ElementsSection, OrbitSection } from "./orbit-section";
-import { useKnownObject } from "./use-known-object";
-import { Whereabouts } from "./whereabouts";
+import { TrackingSection } from "./tracking-section";
+
+const DESCRIPTION_POLL_MS = 3 * SECOND_MS;
 
 const TITLE_HEIGHT = 30;
 
@@ -33,12 +48,62 @@ const SKELETON = (
   </Skeleton>
 );
 
+/** What the catalog knows at once, and what the server adds when it answers. */
+function useObjectDetail(noradId: number): {
+  object: ObjectDetail | undefined;
+  query: UseQueryResult<SpaceObject>;
+} {
+  const { api, catalog } = useApp();
+  const cached = useCatalogObject(noradId);
+  const query = useQuery({
+    ...objectQuery(api, noradId),
+    refetchInterval: ({ state }) =>
+      state.data?.descriptionPending && !state.error ? DESCRIPTION_POLL_MS : refetchDelayMs(state),
+  });
+
+  // An object can be announced before the phone has its orbit, and passes come from the catalog.
+  const isCatalogBehind = Boolean(query.data?.elements) && !cached?.elements;
+  useEffect(() => {
+    if (isCatalogBehind) void catalog.sync();
+  }, [catalog, isCatalogBehind]);
+
+  const object = useMemo(() => mergeObjectDetail(cached, query.data), [cached, query.data]);
+  return { object, query };
+}
+
+function formatArea(areaM2: number | null): string {
+  return areaM2 === null ? UNKNOWN : `${formatNumber(areaM2, areaM2 < 1 ? 4 : 1)} m²`;
+}
+
+function CatalogSection({ object }: { object: ObjectDetail }): ReactNode {
+  const { noradId, intlDesignator, launchDate, launchSite, rcsM2, otherNames } = object;
+  return (
+    <Section title="In the catalog">
+      <FactGrid>
+        <Fact label="Catalog number" value={String(noradId)} mono />
+        <Fact label="Designator" value={intlDesignator || UNKNOWN} mono />
+        <Fact
+          label="Launched"
+          value={launchDate ? UTC_FORMAT.date(Date.parse(launchDate)) : UNKNOWN}
+        />
+        <Fact label="Size on radar" value={formatArea(rcsM2)} />
+        {launchSite ? (
+          <Fact label="Launch site" value={nameLaunchSite(launchSite)} className="w-full" />
+        ) : null}
+        {otherNames.length > 0 && (
+          <Fact label="Also known as" value={otherNames.join(", ")} className="w-full" />
+        )}
+      </FactGrid>
+    </Section>
+  );
+}
+
 /** The name moves into the header once it has scrolled out of sight. */
 function TitledScroll({
   object,
   children,
 }: {
-  object: KnownObject;
+  object: ObjectDetail;
   children: ReactNode;
 }): ReactNode {
   const { noradId, name } = object;
@@ -66,25 +131,25 @@ function TitledScroll({
 }
 
 export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
-  const { object: known, query } = useKnownObject(noradId);
-  const { orbit, status } = useOrbit(known?.elements ?? null);
-  if (!known) return query.isError ? <QueryFailure query={query} /> : SKELETON;
+  const { object: detail, query } = useObjectDetail(noradId);
+  const { orbit, status } = useOrbit(detail?.elements ?? null);
+  if (!detail) return query.isError ? <QueryFailure query={query} /> : SKELETON;
 
-  const object = applyOrbitStatus(known, status);
+  const object = applyOrbitStatus(detail, status);
   const { name, elements, modelUrl, inOrbit } = object;
   return (
     <TitledScroll object={object}>
       <Hero object={object} />
       <View className="gap-6 px-4 pt-5">
         <SavedCopyBanner query={query} />
-        <Whereabouts object={object} orbit={orbit} />
+        <TrackingSection object={object} orbit={orbit} />
         <Description object={object} />
         {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
         <RadioSection noradId={noradId} isDown={isDown(object)} />
         {modelUrl ? <ModelSection modelUrl={modelUrl} name={name} /> : null}
         {elements && <OrbitSection elements={elements} />}
-        {known.elements && <ElementsSection elements={known.elements} />}
+        {detail.elements && <ElementsSection elements={detail.elements} />}
         <CatalogSection object={object} />
         <LaunchSection object={object} hasFailed={query.isError} />
         <RelatedNews noradId={noradId} />

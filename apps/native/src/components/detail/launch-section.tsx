@@ -9,45 +9,55 @@ import { Section } from "@/components/ui/section";
 import { SettingsRow, SettingsSection } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { findCachedMates, type KnownObject } from "@/lib/catalog/object-detail";
+import { findCachedLaunchObjects, type ObjectDetail } from "@/lib/catalog/object-detail";
 import { launchQuery } from "@/lib/events/queries";
 import { formatCount } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import type { LaunchObject } from "@skyglint/api/events/launches";
 
 const TITLE = "On the same launch";
-const MOST_MATES = 5;
+const MAX_OBJECTS = 5;
 
-function renderMate(mate: LaunchObject): ReactNode {
+function renderObject(object: LaunchObject): ReactNode {
   return (
-    <ObjectRow key={mate.noradId} object={mate} facts={mate.decayed ? "Decayed" : undefined} />
+    <ObjectRow
+      key={object.noradId}
+      object={object}
+      facts={object.decayed ? "Decayed" : undefined}
+    />
   );
 }
 
-function CachedMates({ object }: { object: KnownObject }): ReactNode {
+function CachedLaunch({ object }: { object: ObjectDetail }): ReactNode {
   const catalog = useCatalog();
-  const mates = useMemo(
-    () => (catalog ? findCachedMates(catalog, object, MOST_MATES) : []),
+  const others = useMemo(
+    () => (catalog ? findCachedLaunchObjects(catalog, object, MAX_OBJECTS) : []),
     [catalog, object],
   );
-  if (mates.length === 0) return null;
+  if (others.length === 0) return null;
   return (
     <Section title={TITLE}>
       <SettingsSection footnote="From the saved catalog. The whole launch needs a connection.">
-        {mates.map(renderMate)}
+        {others.map(renderObject)}
       </SettingsSection>
     </Section>
   );
 }
 
-function TrueLaunch({ object, launchId }: { object: KnownObject; launchId: string }): ReactNode {
+function FetchedLaunch({
+  object,
+  launchId,
+}: {
+  object: ObjectDetail;
+  launchId: string;
+}): ReactNode {
   const { data, isError } = useInfiniteQuery(launchQuery(useApp(), launchId));
   const launch = data?.pages[0];
-  if (!launch) return isError && <CachedMates object={object} />;
+  if (!launch) return isError && <CachedLaunch object={object} />;
 
-  const mates = launch.objects.filter(({ noradId }) => noradId !== object.noradId);
+  const others = launch.objects.filter(({ noradId }) => noradId !== object.noradId);
   return (
-    <Section title={mates.length > 0 ? TITLE : "Launch"}>
+    <Section title={others.length > 0 ? TITLE : "Launch"}>
       <RowGroup>
         <SettingsRow
           icon={IconRocket}
@@ -55,19 +65,19 @@ function TrueLaunch({ object, launchId }: { object: KnownObject; launchId: strin
           description={`${UTC_FORMAT.date(Date.parse(launch.date))} · ${formatCount(launch.objectIds.length, "object")}`}
           onPress={() => router.push(`/launch/${launch.id}`)}
         />
-        {mates.slice(0, MOST_MATES).map(renderMate)}
+        {others.slice(0, MAX_OBJECTS).map(renderObject)}
       </RowGroup>
     </Section>
   );
 }
 
 interface LaunchSectionProps {
-  object: KnownObject;
+  object: ObjectDetail;
   /** The server could not say which launch it was. */
   hasFailed: boolean;
 }
 
 export function LaunchSection({ object, hasFailed }: LaunchSectionProps): ReactNode {
-  if (object.launchId) return <TrueLaunch object={object} launchId={object.launchId} />;
-  return hasFailed && <CachedMates object={object} />;
+  if (object.launchId) return <FetchedLaunch object={object} launchId={object.launchId} />;
+  return hasFailed && <CachedLaunch object={object} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { StaleBadge } from "@/components/catalog/stale-badge";
+import { StaleBadge } from "@/components/catalog/object-status";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";

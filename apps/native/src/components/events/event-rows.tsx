@@ -5,7 +5,7 @@ import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TypeDot } from "@/components/catalog/type-dot";
+import { TypeDot } from "@/components/catalog/object-status";
 import { Horizon } from "@/components/drawing/horizon";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";

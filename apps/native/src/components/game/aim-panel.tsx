@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
@@ -6,14 +6,81 @@ import { PanelBody, SkyPanel } from "@/components/sky/sky-panel";
 import { Figure } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useApp } from "@/hooks/use-app";
+import { useInFront } from "@/hooks/use-focus";
 import { formatDegrees, formatNumber } from "@/lib/format";
-import type { Hold } from "@/lib/game/hold";
-import type { Course } from "@/lib/sky/course";
-import { OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
+import { type AimSample, extendHold, type Hold, measureHold, STALL_S } from "@/lib/game/hold";
+import { haptics } from "@/lib/haptics";
+import type { TrackedObject } from "@/lib/sky/tracked-object";
+import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
+import { OVERHEAD_DEG, scoreAim } from "@skyglint/astro/pointing/scoring";
+import { SECOND_MS } from "@skyglint/astro/time";
 
-import { type Aim, useAim } from "./use-aim";
+const READOUT_INTERVAL_MS = 200;
+const TICKS_PER_HOLD = 4;
 
-function advise({ sample, isHolding, isStalled }: Aim): string {
+interface Aim {
+  /** Null until the first reading, and if the object has no position. */
+  sample: AimSample | null;
+  isHolding: boolean;
+  isStalled: boolean;
+}
+
+function countTicks(progress: number): number {
+  return Math.ceil(progress * TICKS_PER_HOLD);
+}
+
+/** Scores every reading and fills the ring, but renders only five times a second. */
+function useAim(
+  tracked: TrackedObject,
+  progress: SharedValue<number>,
+  onHeld: (hold: Hold) => void,
+): Aim {
+  const { clock, pointing } = useApp();
+  const inFront = useInFront();
+  const [aim, setAim] = useState<Aim>({ sample: null, isHolding: false, isStalled: false });
+  const finish = useEffectEvent(onHeld);
+
+  useEffect(() => {
+    if (!inFront) return undefined;
+
+    let hold: Hold = [];
+    let filled = 0;
+    let sample: AimSample | null = null;
+    let readAtMs = clock.nowMs();
+
+    const stopReading = pointing.subscribe(({ axes, timestampS }) => {
+      if (!axes || filled === 1) return;
+      readAtMs = clock.nowMs();
+      const point = toSkyPoint(axes.forward);
+      const score = scoreAim(tracked.orbit, tracked.observer, readAtMs, point);
+      sample = score && { ...score, aim: point, atMs: readAtMs, timestampS };
+
+      const ticksBefore = countTicks(filled);
+      hold = sample ? extendHold(hold, sample) : [];
+      filled = measureHold(hold);
+      progress.set(filled);
+      if (countTicks(filled) > ticksBefore) haptics.tick();
+      if (filled === 1) finish(hold);
+    });
+
+    const stopReadout = clock.every(READOUT_INTERVAL_MS, () => {
+      const isStalled = clock.nowMs() - readAtMs > STALL_S * SECOND_MS;
+      if (isStalled) progress.set(0);
+      setAim({ sample, isHolding: hold.length > 0, isStalled });
+    });
+
+    return () => {
+      stopReading();
+      stopReadout();
+      progress.set(0);
+    };
+  }, [clock, tracked, inFront, pointing, progress]);
+
+  return aim;
+}
+
+function describeAim({ sample, isHolding, isStalled }: Aim): string {
   if (isStalled) return "The motion sensors have stopped answering.";
   if (sample && !sample.overhead)
     return `It is under ${formatDegrees(OVERHEAD_DEG)}, too low for a check-in.`;
@@ -21,20 +88,20 @@ function advise({ sample, isHolding, isStalled }: Aim): string {
 }
 
 interface AimPanelProps {
-  course: Course;
+  tracked: TrackedObject;
   holdProgress: SharedValue<number>;
   onHeld(hold: Hold): void;
   onClose(): void;
 }
 
-export function AimPanel({ course, holdProgress, onHeld, onClose }: AimPanelProps): ReactNode {
-  const aim = useAim(course, holdProgress, onHeld);
+export function AimPanel({ tracked, holdProgress, onHeld, onClose }: AimPanelProps): ReactNode {
+  const aim = useAim(tracked, holdProgress, onHeld);
   const sample = aim.isStalled ? null : aim.sample;
-  const advice = advise(aim);
+  const advice = describeAim(aim);
   useAnnouncement(advice);
 
   return (
-    <SkyPanel title={course.object.name} onClose={onClose}>
+    <SkyPanel title={tracked.name} onClose={onClose}>
       <PanelBody>
         <View className="flex-row items-center gap-3">
           <Figure

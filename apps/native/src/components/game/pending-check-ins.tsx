@@ -12,23 +12,23 @@ import { usePendingCheckIns } from "@/hooks/use-game";
 import { twMerge } from "@/lib/classes";
 import { formatCount } from "@/lib/format";
 
-/** The points that wait in the queue, and word of any that were lost. Nothing if there are neither. */
+/** Banners for the queued check-ins, and for any that the server refused later. */
 export function PendingCheckIns({ className }: { className?: string }): ReactNode {
-  const app = useApp();
+  const { checkIns } = useApp();
   const pending = usePendingCheckIns();
-  const notices = useStore(app.checkIns, (queue) => queue.notices);
+  const notices = useStore(checkIns, (queue) => queue.notices);
   const when = useSession().status === "expired" ? "you sign in again" : "the server is back";
   if (pending.length === 0 && notices.length === 0) return null;
 
   const points = sumBy(pending, (checkIn) => checkIn.points);
-  const checkIns = formatCount(pending.length, "check-in");
+  const count = formatCount(pending.length, "check-in");
   return (
     <View className={twMerge("gap-2", className)}>
       {pending.length > 0 && (
         <Banner
           icon={IconCloudUpload}
           tone="glint"
-          message={`${formatCount(points, "point")} pending. ${checkIns} will be sent when ${when}.`}
+          message={`${formatCount(points, "point")} pending. ${count} will be sent when ${when}.`}
         />
       )}
       {notices.map(({ id, message }) => (
@@ -37,7 +37,7 @@ export function PendingCheckIns({ className }: { className?: string }): ReactNod
           icon={IconAlertTriangle}
           tone="warning"
           message={message}
-          action={{ label: "Dismiss", onPress: () => app.checkIns.dismissNotice(id) }}
+          action={{ label: "Dismiss", onPress: () => checkIns.dismissNotice(id) }}
         />
       ))}
     </View>

@@ -2,20 +2,21 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
-import { TypeDot } from "@/components/catalog/type-dot";
+import { TypeDot } from "@/components/catalog/object-status";
 import { PanelBody } from "@/components/sky/sky-panel";
-import { useFavouriteRows } from "@/components/sky/use-sky";
 import { Badge } from "@/components/ui/badge";
 import { Hairline, ListRow } from "@/components/ui/list-row";
 import { SkeletonRows } from "@/components/ui/loading";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useSelectedId } from "@/hooks/use-catalog";
+import { useFavouriteRows } from "@/hooks/use-sky";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
+import { findHostOrOwnRow } from "@/lib/catalog/catalog";
 import { formatCompassName, formatDegrees } from "@/lib/format";
 import type { PastCheckIn } from "@/lib/game/check-ins";
 import { listTargets, type SpotTarget } from "@/lib/game/targets";
-import { findSkyRow, type Sky } from "@/lib/sky/sky";
+import type { Sky } from "@/lib/sky/sky";
 import { runInSlices } from "@/lib/slices";
 import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
 import { OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
@@ -35,10 +36,10 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
   const onError = useThrowToBoundary();
 
   useEffect(() => {
-    const selectedRow = selectedId === null ? undefined : findSkyRow(sky.catalog, selectedId);
-    const wantedRows = favouriteRows.concat(selectedRow ?? []);
+    const selectedRow = selectedId === null ? undefined : findHostOrOwnRow(sky.catalog, selectedId);
+    const pinnedRows = favouriteRows.concat(selectedRow ?? []);
     const list = (): (() => void) =>
-      runInSlices(listTargets(sky, wantedRows, checkIns, clock.nowMs, showing.current), {
+      runInSlices(listTargets(sky, pinnedRows, checkIns, clock.nowMs, showing.current), {
         onDone(listed) {
           showing.current = listed;
           setTargets(listed);

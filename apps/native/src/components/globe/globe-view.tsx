@@ -1,25 +1,32 @@
 import IconWorldOff from "@tabler/icons-react-native/IconWorldOff";
-import { type ReactNode, useMemo } from "react";
-import { View } from "react-native";
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { Dimensions, View } from "react-native";
 import { type ComposedGesture, Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { App } from "@/create-app";
 import { useApp } from "@/hooks/use-app";
+import { usePlace } from "@/hooks/use-places";
 import {
+  createCamera,
   drag,
+  glideTo,
   type GlobeCamera,
   pinch,
   type Point,
   resizeCamera,
   setFling,
 } from "@/lib/globe/camera";
+import { viewOfHome } from "@/lib/globe/camera-geometry";
 import { pickDot } from "@/lib/globe/pick";
 import { haptics } from "@/lib/haptics";
 import { awaitSlices } from "@/lib/slices";
 
 import { GlobeScene } from "./scene/globe-scene";
+
+/** Centres the Earth in the space above the object sheet. */
+const LIFT_OVER_SHEET = 0.14;
 
 const CANNOT_DRAW = (
   <EmptyState
@@ -28,6 +35,11 @@ const CANNOT_DRAW = (
     message="Search and the list of objects still work."
   />
 );
+
+export interface CameraControls {
+  camera: GlobeCamera;
+  recentre(): void;
+}
 
 async function selectDotAt(app: App, camera: GlobeCamera, tap: Point): Promise<void> {
   const { dots } = app.globe.getState();
@@ -53,6 +65,29 @@ function createGestures(app: App, camera: GlobeCamera): ComposedGesture {
     .maxDistance(10)
     .onStart(({ x, y }) => void selectDotAt(app, camera, { x, y }));
   return Gesture.Race(Gesture.Simultaneous(turning, pinching), tapping);
+}
+
+export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
+  const { clock, selection, timeFormat } = useApp();
+  const observer = usePlace()?.observer;
+  const findHome = useCallback(() => {
+    const { local } = timeFormat.getState();
+    return viewOfHome(observer, local.utcOffsetMs(clock.nowMs()));
+  }, [clock, observer, timeFormat]);
+  const [camera] = useState(() => createCamera(findHome(), Dimensions.get("window")));
+  const recentre = useCallback(() => glideTo(camera, findHome()), [camera, findHome]);
+
+  useEffect(
+    () => glideTo(camera, { lift: isSheetOpen ? LIFT_OVER_SHEET : 0 }),
+    [camera, isSheetOpen],
+  );
+
+  // A new place turns the Earth to it, unless the user is looking at an object.
+  useEffect(() => {
+    if (selection.getState().noradId === null) recentre();
+  }, [recentre, selection]);
+
+  return { camera, recentre };
 }
 
 export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {

@@ -4,23 +4,21 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { CatalogList } from "@/components/catalog/catalog-list";
-import { CatalogMissing } from "@/components/catalog/catalog-missing";
 import { FilterBar } from "@/components/catalog/filter-bar";
+import { CatalogMissing } from "@/components/catalog/sync-status";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/loading";
 import { useCatalog, useFilters } from "@/hooks/use-catalog";
-import { useRunningDots, useShownRows } from "@/hooks/use-globe";
+import { useEmptyReason, useRunningDots, useShownRows } from "@/hooks/use-globe";
 import { formatFilters } from "@/lib/catalog/filters";
 import { formatCount } from "@/lib/format";
-
-import { useNothingShown } from "./use-nothing-shown";
 
 /** The objects that the Globe shows, as a list. */
 export function ObjectsScreen(): ReactNode {
   const hasCatalog = useCatalog() !== null;
   const shown = useShownRows();
   const filters = useFilters();
-  const nothingShown = useNothingShown();
+  const emptyReason = useEmptyReason();
   useRunningDots();
 
   if (!hasCatalog) return <CatalogMissing />;
@@ -35,8 +33,8 @@ export function ObjectsScreen(): ReactNode {
       {shown ? (
         <CatalogList
           {...shown}
-          subject={formatFilters(filters)}
-          empty={<EmptyState icon={IconFilterOff} {...nothingShown} />}
+          resetKey={formatFilters(filters)}
+          empty={<EmptyState icon={IconFilterOff} {...emptyReason} />}
         />
       ) : (
         <SkeletonRows />

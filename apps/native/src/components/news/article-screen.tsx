@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TypeDot } from "@/components/catalog/type-dot";
+import { TypeDot } from "@/components/catalog/object-status";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { QueryView } from "@/components/ui/query-view";

@@ -4,12 +4,12 @@ import { View } from "react-native";
 import { Fact } from "@/components/ui/facts";
 import { useNow } from "@/hooks/use-clock";
 import { formatDegrees, formatDistance } from "@/lib/format";
-import { lookAtSubject, type Subject } from "@/lib/passes/forecast";
 import { formatBearing } from "@/lib/passes/format";
+import { lookAtObject, type ObservedObject } from "@/lib/passes/passes";
 
 /** Where to aim an antenna, or an eye, at this second. */
-export function LivePointing({ subject }: { subject: Subject }): ReactNode {
-  const look = lookAtSubject(subject, useNow());
+export function LivePointing({ object }: { object: ObservedObject }): ReactNode {
+  const look = lookAtObject(object, useNow());
   return (
     <View className="flex-row flex-wrap gap-y-2">
       <Fact

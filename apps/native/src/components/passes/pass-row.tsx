@@ -11,38 +11,38 @@ import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-clock";
 import { useReminder } from "@/hooks/use-passes";
 import { formatCompassPoint, formatDegrees, UNKNOWN } from "@/lib/format";
-import type { Forecast } from "@/lib/passes/forecast";
-import { describePass, formatEnds, formatPassLength, rateSighting } from "@/lib/passes/format";
+import { describePass, formatEnds, formatPassLength, rateBrightness } from "@/lib/passes/format";
 import { routeOfPass } from "@/lib/passes/identity";
+import type { ObjectPass } from "@/lib/passes/passes";
 
-import { PassThumbnail } from "./pass-thumbnail";
+import { PassThumbnail } from "./polar-plot";
 
 interface PassRowProps {
-  forecast: Forecast;
+  pass: ObjectPass;
   isUp: boolean;
   /** For a list that holds more than one object. */
   named?: boolean;
 }
 
-export const PassRow = memo(function PassRow({ forecast, isUp, named }: PassRowProps): ReactNode {
+export const PassRow = memo(function PassRow({ pass, isUp, named }: PassRowProps): ReactNode {
   const times = useTimeFormat();
-  const hasReminder = useReminder(forecast) !== undefined;
-  const rating = rateSighting(forecast)?.word;
-  const { rise, set } = formatEnds(forecast, formatCompassPoint);
-  const notes = [named && forecast.name, isUp && "Up now", rating, hasReminder && "Reminder set"];
+  const hasReminder = useReminder(pass) !== undefined;
+  const rating = rateBrightness(pass)?.word;
+  const { rise, set } = formatEnds(pass, formatCompassPoint);
+  const notes = [named && pass.name, isUp && "Up now", rating, hasReminder && "Reminder set"];
 
   return (
     <Pressable
       role="button"
-      aria-label={[...notes.filter(Boolean), describePass(forecast, times)].join(". ")}
-      onPress={() => router.push(routeOfPass(forecast))}
+      aria-label={[...notes.filter(Boolean), describePass(pass, times)].join(". ")}
+      onPress={() => router.push(routeOfPass(pass))}
       className="active:bg-raised flex-row items-center gap-3 px-4 py-2.5"
     >
-      <PassThumbnail forecast={forecast} />
+      <PassThumbnail pass={pass} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="row" className="font-medium">
-            {forecast.riseMs === null ? UNKNOWN : times.time(forecast.riseMs)}
+            {pass.riseMs === null ? UNKNOWN : times.time(pass.riseMs)}
           </Text>
           {isUp && <Badge label="Up now" tone="good" />}
           {rating && (
@@ -50,11 +50,11 @@ export const PassRow = memo(function PassRow({ forecast, isUp, named }: PassRowP
           )}
           {hasReminder && <Icon icon={IconBellFilled} size={14} colour="glint" />}
         </View>
-        {named && <Text numberOfLines={1}>{forecast.name}</Text>}
-        <Text variant="muted">{`${rise} to ${set} · ${formatPassLength(forecast)}`}</Text>
+        {named && <Text numberOfLines={1}>{pass.name}</Text>}
+        <Text variant="muted">{`${rise} to ${set} · ${formatPassLength(pass)}`}</Text>
       </View>
       <View className="items-end">
-        <Text variant="section">{formatDegrees(forecast.peakElevationDeg)}</Text>
+        <Text variant="section">{formatDegrees(pass.peakElevationDeg)}</Text>
         <Text variant="caption">peak</Text>
       </View>
     </Pressable>

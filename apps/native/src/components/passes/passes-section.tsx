@@ -11,32 +11,38 @@ import { useTimeFormat } from "@/hooks/use-clock";
 import { usePassQuery, usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { formatDegrees } from "@/lib/format";
-import { groupByDay } from "@/lib/passes/days";
-import { findSubject, type Forecast, forecastPasses, type Subject } from "@/lib/passes/forecast";
-import { dropEnded, stageOfPass } from "@/lib/passes/stage";
+import {
+  dropEnded,
+  findObservedObject,
+  groupByDay,
+  type ObjectPass,
+  type ObservedObject,
+  predictPasses,
+  stageOfPass,
+} from "@/lib/passes/passes";
 import { findNextPass, PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
 
 import { LivePointing } from "./live-pointing";
 import { PassRow } from "./pass-row";
 
-const SHOWN_AT_FIRST = 5;
+const INITIAL_ROW_COUNT = 5;
 const SETTINGS = { label: "Settings", onPress: () => router.push("/pass-settings") };
 
-function PassDays({ forecasts, nowMs }: { forecasts: Forecast[]; nowMs: number }): ReactNode {
+function PassDays({ passes, nowMs }: { passes: ObjectPass[]; nowMs: number }): ReactNode {
   const times = useTimeFormat();
-  const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
+  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title="Passes" action={SETTINGS}>
-      {groupByDay(forecasts.slice(0, shownCount), times, nowMs).map((day) => (
+      {groupByDay(passes.slice(0, shownCount), times, nowMs).map((day) => (
         <SettingsSection key={day.heading} title={day.heading}>
-          {day.forecasts.map((pass) => (
-            <PassRow key={pass.peakMs} forecast={pass} isUp={stageOfPass(pass, nowMs) === "up"} />
+          {day.passes.map((pass) => (
+            <PassRow key={pass.peakMs} pass={pass} isUp={stageOfPass(pass, nowMs) === "up"} />
           ))}
         </SettingsSection>
       ))}
-      {forecasts.length > shownCount && (
+      {passes.length > shownCount && (
         <Button
-          label={`Show all ${forecasts.length} in three days`}
+          label={`Show all ${passes.length} in three days`}
           variant="secondary"
           onPress={() => setShownCount(Infinity)}
         />
@@ -45,20 +51,20 @@ function PassDays({ forecasts, nowMs }: { forecasts: Forecast[]; nowMs: number }
   );
 }
 
-function SubjectPasses({ subject }: { subject: Subject }): ReactNode {
+function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
   const query = usePassQuery(PASS_WINDOW_MS);
-  const found = useMemo(() => forecastPasses(subject, query), [query, subject]);
+  const found = useMemo(() => predictPasses(object, query), [query, object]);
   const nowMs = usePassTime(found);
-  const forecasts = dropEnded(found, nowMs);
-  if (forecasts.length > 0) return <PassDays forecasts={forecasts} nowMs={nowMs} />;
+  const passes = dropEnded(found, nowMs);
+  if (passes.length > 0) return <PassDays passes={passes} nowMs={nowMs} />;
 
   // The card above has said why there are none. Only two of the reasons leave something to do.
-  const { kind } = findNextPass(subject.orbit, subject.observer, nowMs, query.minPeakDeg);
+  const { kind } = findNextPass(object.orbit, object.observer, nowMs, query.minPeakDeg);
   if (kind === "always-up") {
     return (
       <Section title="Where to aim">
         <Card>
-          <LivePointing subject={subject} />
+          <LivePointing object={object} />
         </Card>
       </Section>
     );
@@ -78,9 +84,9 @@ function SubjectPasses({ subject }: { subject: Subject }): ReactNode {
 export function PassesSection({ noradId }: { noradId: number }): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
-  const subject = useMemo(
-    () => catalog && place && findSubject(catalog, noradId, place.observer),
+  const object = useMemo(
+    () => catalog && place && findObservedObject(catalog, noradId, place.observer),
     [catalog, noradId, place],
   );
-  return subject && <SubjectPasses subject={subject} />;
+  return object && <ObjectPasses object={object} />;
 }

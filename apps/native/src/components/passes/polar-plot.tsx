@@ -7,11 +7,12 @@ import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
 import { FONTS } from "@/lib/fonts";
 import { formatCompassPoint, formatDegrees, formatPoints } from "@/lib/format";
-import { type Forecast, lookAtSubject } from "@/lib/passes/forecast";
 import { describePass } from "@/lib/passes/format";
-import { toPolar, tracePolar } from "@/lib/passes/polar";
-import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
+import { lookAtObject, type ObjectPass, type ObservedObject } from "@/lib/passes/passes";
+import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
+import { sampleTimes, type Span } from "@skyglint/astro/passes/spans";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 const LAYER = {
@@ -23,6 +24,26 @@ const LAYER = {
 const PLOT = { horizonRadius: 122, pointCount: 81 };
 /** The points of the path that get an arrowhead. */
 const ARROW_INDEXES = [26, 54];
+
+const THUMBNAIL = { horizonRadius: 18, pointCount: 13 };
+
+/** Laid out like a compass: overhead at the origin, north up and east to the right. */
+function toPolar({ azimuthDeg, elevationDeg }: SkyPoint, horizonRadius: number): ScreenPoint {
+  const radius = horizonRadius * (1 - elevationDeg / 90);
+  const azimuthRad = azimuthDeg * RAD_PER_DEG;
+  return { x: radius * Math.sin(azimuthRad), y: -radius * Math.cos(azimuthRad) };
+}
+
+function tracePolar(
+  object: ObservedObject,
+  span: Span,
+  { horizonRadius, pointCount }: { horizonRadius: number; pointCount: number },
+): ScreenPoint[] {
+  const looks = sampleTimes(span, pointCount).flatMap(
+    (timeMs) => lookAtObject(object, timeMs) ?? [],
+  );
+  return looks.map((look) => toPolar(look, horizonRadius));
+}
 
 function locate(azimuthDeg: number, elevationDeg: number): ScreenPoint {
   return toPolar({ azimuthDeg, elevationDeg }, PLOT.horizonRadius);
@@ -69,15 +90,15 @@ function Arrowhead({ at, toward }: Record<"at" | "toward", ScreenPoint | undefin
   return <Path d="M6 0 L-5 -5 L-2.5 0 L-5 5 Z" fill={ink} transform={transform} />;
 }
 
-function Track({ forecast }: { forecast: Forecast }): ReactNode {
+function Track({ pass }: { pass: ObjectPass }): ReactNode {
   const { glint, muted } = useColours();
-  const path = tracePolar(forecast, spanOfPass(forecast), PLOT);
+  const path = tracePolar(pass, spanOfPass(pass), PLOT);
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Polyline points={formatPoints(path)} stroke={muted} strokeWidth={1.5} />
-      {forecast.sighting && (
+      {pass.sighting && (
         <Polyline
-          points={formatPoints(tracePolar(forecast, forecast.sighting, PLOT))}
+          points={formatPoints(tracePolar(pass, pass.sighting, PLOT))}
           stroke={glint}
           strokeWidth={3.5}
         />
@@ -90,9 +111,9 @@ function Track({ forecast }: { forecast: Forecast }): ReactNode {
 }
 
 // A drawing of its own, so that each second's move does not redraw the plot.
-function LivePosition({ forecast }: { forecast: Forecast }): ReactNode {
+function LivePosition({ pass }: { pass: ObjectPass }): ReactNode {
   const { good, ground } = useColours();
-  const look = lookAtSubject(forecast, useNow());
+  const look = lookAtObject(pass, useNow());
   if (!look) return null;
   const { x, y } = toPolar(look, PLOT.horizonRadius);
   return (
@@ -112,22 +133,47 @@ function LivePosition({ forecast }: { forecast: Forecast }): ReactNode {
 }
 
 /** The sky as a compass, with the horizon at its rim. The part that can be seen is in gold. */
-export function PolarPlot({ forecast, isUp }: { forecast: Forecast; isUp: boolean }): ReactNode {
+export function PolarPlot({ pass, isUp }: { pass: ObjectPass; isUp: boolean }): ReactNode {
   const times = useTimeFormat();
   return (
     <View
       accessible
       role="img"
-      aria-label={`The path across the sky. ${describePass(forecast, times)}`}
+      aria-label={`The path across the sky. ${describePass(pass, times)}`}
       className="w-full max-w-76 self-center"
     >
       <View className="aspect-square w-full">
         <Svg {...LAYER}>
           <Grid />
-          <Track forecast={forecast} />
+          <Track pass={pass} />
         </Svg>
-        {isUp && <LivePosition forecast={forecast} />}
+        {isUp && <LivePosition pass={pass} />}
       </View>
+    </View>
+  );
+}
+
+/** A pass's path across the sky, in gold where it can be seen. The dot is the rise. */
+export function PassThumbnail({ pass }: { pass: ObjectPass }): ReactNode {
+  const { glint, muted, line, raised } = useColours();
+  const path = tracePolar(pass, spanOfPass(pass), THUMBNAIL);
+  const seen = pass.sighting && tracePolar(pass, pass.sighting, THUMBNAIL);
+  return (
+    <View aria-hidden>
+      <Svg width={42} height={42} viewBox="-21 -21 42 42">
+        <Circle r={THUMBNAIL.horizonRadius} fill={raised} stroke={line} />
+        <Polyline points={formatPoints(path)} fill="none" stroke={muted} strokeWidth={1.5} />
+        <Circle cx={path[0]?.x} cy={path[0]?.y} r={2.5} fill={muted} />
+        {seen && (
+          <Polyline
+            points={formatPoints(seen)}
+            fill="none"
+            stroke={glint}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        )}
+      </Svg>
     </View>
   );
 }

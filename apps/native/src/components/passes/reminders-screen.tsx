@@ -12,7 +12,7 @@ import { ScrollScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";
-import { useForecast } from "@/hooks/use-passes";
+import { useObjectPass } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { formatCount } from "@/lib/format";
 import { formatPassId, routeOfPass } from "@/lib/passes/identity";
@@ -20,9 +20,8 @@ import type { Reminder } from "@/lib/passes/reminders";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { LateAlarmBanner } from "./late-alarm-banner";
-import { PassThumbnail } from "./pass-thumbnail";
-import { SilencedBanner } from "./silenced-banner";
+import { PassThumbnail } from "./polar-plot";
+import { ExactAlarmBanner, NotificationsOffBanner } from "./reminder-controls";
 
 const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
   label: `${formatCount(minutes, "minute")} before the rise`,
@@ -31,15 +30,15 @@ const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
 
 function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const { reminders } = useApp();
-  const forecast = useForecast(reminder);
+  const pass = useObjectPass(reminder);
   const hasPlace = usePlace() !== null;
-  const timeMs = forecast ? spanOfPass(forecast).fromMs : reminder.peakMs;
+  const timeMs = pass ? spanOfPass(pass).fromMs : reminder.peakMs;
   const when = useTimeFormat().dayAndTime(timeMs, useNow(MINUTE_MS));
   return (
     <ListRow
       title={reminder.name}
-      facts={hasPlace && !forecast ? `${when} · Paused: it does not rise here then` : when}
-      leading={forecast && <PassThumbnail forecast={forecast} />}
+      facts={hasPlace && !pass ? `${when} · Paused: it does not rise here then` : when}
+      leading={pass && <PassThumbnail pass={pass} />}
       onPress={() => router.push(routeOfPass(reminder))}
       actions={
         <IconButton
@@ -76,7 +75,7 @@ export function RemindersScreen(): ReactNode {
         />
       ) : (
         <>
-          <SilencedBanner permission={permission} />
+          <NotificationsOffBanner permission={permission} />
           <RowGroup>
             {reminders.map((reminder) => (
               <ReminderRow key={formatPassId(reminder)} reminder={reminder} />
@@ -90,7 +89,7 @@ export function RemindersScreen(): ReactNode {
         value={leadMs}
         onChange={(chosenMs) => app.reminders.setLead(chosenMs)}
       />
-      <LateAlarmBanner />
+      <ExactAlarmBanner />
     </ScrollScreen>
   );
 }

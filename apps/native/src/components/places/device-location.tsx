@@ -1,10 +1,12 @@
 import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
+import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconMapPinQuestion from "@tabler/icons-react-native/IconMapPinQuestion";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useApp } from "@/hooks/use-app";
 import { usePermission } from "@/hooks/use-permission";
@@ -70,6 +72,17 @@ export function StalePlaceBanner({ className }: { className?: string }): ReactNo
       message={`Shown for where you were ${age}.`}
       action={{ label: "Update", onPress: () => router.push("/location") }}
       className={className}
+    />
+  );
+}
+
+export function PlaceNeeded(): ReactNode {
+  return (
+    <EmptyState
+      icon={IconMapPin}
+      title="Where are you watching from?"
+      message="The times and paths of passes depend on your location."
+      action={{ label: "Set location", onPress: () => router.push("/location") }}
     />
   );
 }

@@ -1,20 +1,59 @@
 import IconAntennaOff from "@tabler/icons-react-native/IconAntennaOff";
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import { useQuery } from "@tanstack/react-query";
+import { capitalize } from "es-toolkit";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
+import { Badge } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
 import { TextButton } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/list-row";
 import { SkeletonRows } from "@/components/ui/loading";
 import { Section } from "@/components/ui/section";
 import { SettingsRow, SettingsSection } from "@/components/ui/settings";
+import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
-import { transmittersQuery } from "@/lib/radio/transmitters";
-import { markInactive } from "@skyglint/api/radio";
+import { formatLink, formatMode } from "@/lib/radio/format";
+import { transmittersQuery } from "@/lib/radio/queries";
+import { markInactive, type Transmitter } from "@skyglint/api/radio";
 
-import { TransmitterRow } from "./transmitter-row";
-import { TransmittersMissing } from "./transmitters-missing";
+const INITIAL_ROW_COUNT = 5;
 
-const SHOWN_AT_FIRST = 5;
+function Line({ label, value }: { label: string; value: string | null }): ReactNode {
+  if (value === null) return null;
+  return (
+    <View className="flex-row items-baseline gap-2">
+      <Text variant="caption" className="min-w-9">
+        {label}
+      </Text>
+      <Text variant="mono" className="flex-1">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function TransmitterRow({ transmitter }: { transmitter: Transmitter }): ReactNode {
+  const { description, status } = transmitter;
+  return (
+    <View accessible role="listitem" className="gap-1 px-4 py-3">
+      <View className="flex-row items-start gap-3">
+        <Text variant="row" className="flex-1 font-medium">
+          {description}
+        </Text>
+        <Badge
+          label={capitalize(status)}
+          tone={status === "active" ? "good" : "muted"}
+          className="mt-0.5"
+        />
+      </View>
+      <Line label="Down" value={formatLink(transmitter, "downlink")} />
+      <Line label="Up" value={formatLink(transmitter, "uplink")} />
+      <Line label="Mode" value={formatMode(transmitter)} />
+    </View>
+  );
+}
 
 interface RadioSectionProps {
   noradId: number;
@@ -23,12 +62,9 @@ interface RadioSectionProps {
 }
 
 function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
-  const {
-    data: transmitters,
-    isError,
-    refetch,
-  } = useQuery(transmittersQuery(useApp().radio, noradId));
-  const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
+  const { radio } = useApp();
+  const { data: transmitters, isError, refetch } = useQuery(transmittersQuery(radio, noradId));
+  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
 
   if (!transmitters) {
     return isError ? <TransmittersMissing onRetry={refetch} /> : <SkeletonRows count={2} />;
@@ -62,6 +98,18 @@ function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
         />
       )}
     </SettingsSection>
+  );
+}
+
+/** For when it is not known whether an object has transmitters. */
+export function TransmittersMissing({ onRetry }: { onRetry(): void }): ReactNode {
+  return (
+    <Banner
+      icon={IconCloudOff}
+      tone="warning"
+      message="Transmitters are not downloaded yet."
+      action={{ label: "Try again", onPress: onRetry }}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import IconPlanet from "@tabler/icons-react-native/IconPlanet";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import IconSun from "@tabler/icons-react-native/IconSun";
+import { useQuery } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
 import { Fragment, type ReactNode, useEffect } from "react";
 
@@ -14,12 +15,12 @@ import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
 import { type Answer, identifyLight, type IdentifyQuery } from "@/lib/sky/identify";
+import { aircraftQuery } from "@/lib/sky/queries";
 import type { Sky } from "@/lib/sky/sky";
 import { isDark } from "@skyglint/astro/light/visibility";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { PanelBody, SkyPanel } from "./sky-panel";
-import { useAircraftQuery } from "./use-aircraft";
 
 /** By then a satellite or an aircraft is in another part of the sky. */
 const MAX_ANSWER_AGE_MS = MINUTE_MS;
@@ -91,7 +92,7 @@ function AnswerRows({ answers, condition }: { answers: Answer[]; condition?: str
   );
 }
 
-/** The user can see what no aim tells: whether the light moves. */
+/** Grouped by whether the light moves, which the user can see and the app cannot. */
 function Answers({ answers }: { answers: Answer[] }): ReactNode {
   const isBestMoving = answers[0] !== undefined && isMoving(answers[0]);
   const [alike, unlike] = partition(answers, (answer) => isMoving(answer) === isBestMoving);
@@ -107,8 +108,8 @@ function Answers({ answers }: { answers: Answer[] }): ReactNode {
 }
 
 export function AnswersPanel({ sky, query }: { sky: Sky; query: IdentifyQuery }): ReactNode {
-  const { skyMode } = useApp();
-  const { data: report, isFetchedAfterMount } = useAircraftQuery(sky.observer, true);
+  const { api, clock, skyMode } = useApp();
+  const { data: report, isFetchedAfterMount } = useQuery(aircraftQuery(api, clock, sky.observer));
   const answers = identifyLight(sky, query, report?.aircraft ?? []);
   const hasNoMatch = answers.length === 0 && isFetchedAfterMount;
   const hasExpired = useNow(AGE_CHECK_INTERVAL_MS) - query.atMs >= MAX_ANSWER_AGE_MS;

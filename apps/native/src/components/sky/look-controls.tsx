@@ -3,28 +3,27 @@ import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TypeDot } from "@/components/catalog/type-dot";
+import { TypeDot } from "@/components/catalog/object-status";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useApp } from "@/hooks/use-app";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { haptics } from "@/lib/haptics";
-import type { Course } from "@/lib/sky/course";
-import { describeCourse } from "@/lib/sky/describe-course";
 import { createIdentifyQuery } from "@/lib/sky/identify";
 import type { Sky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/snapshot";
+import { describeTrackedObject, type TrackedObject } from "@/lib/sky/tracked-object";
 import { awaitSlices } from "@/lib/slices";
 
-function Following({ course }: { course: Course }): ReactNode {
+function TrackedObjectCard({ tracked }: { tracked: TrackedObject }): ReactNode {
   const { selection, skyMode } = useApp();
-  const { name, type } = course.object;
+  const { name, type } = tracked;
   return (
     <Card className="border-line p-0">
       <ListRow
         title={name}
-        facts={describeCourse(course, useTimeFormat(), useNow())}
+        facts={describeTrackedObject(tracked, useTimeFormat(), useNow())}
         leading={<TypeDot type={type} />}
         onPress={() => skyMode.enter({ name: "sheet" })}
         actions={
@@ -40,7 +39,13 @@ function Following({ course }: { course: Course }): ReactNode {
   );
 }
 
-export function LookControls({ sky, course }: { sky: Sky; course: Course | null }): ReactNode {
+export function LookControls({
+  sky,
+  tracked,
+}: {
+  sky: Sky;
+  tracked: TrackedObject | null;
+}): ReactNode {
   const { clock, pointing, skyMode } = useApp();
 
   async function identify(): Promise<void> {
@@ -57,7 +62,7 @@ export function LookControls({ sky, course }: { sky: Sky; course: Course | null 
 
   return (
     <>
-      {course && <Following course={course} />}
+      {tracked && <TrackedObjectCard tracked={tracked} />}
       <View className="flex-row gap-2">
         <Button
           label="SatSpot"

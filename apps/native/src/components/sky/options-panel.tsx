@@ -18,7 +18,7 @@ import { listReferences } from "@/lib/sky/align";
 import type { Sky } from "@/lib/sky/sky";
 
 import { SkyPanel } from "./sky-panel";
-import { type Backdrop, CAMERA_TROUBLES } from "./use-backdrop";
+import { type Backdrop, CAMERA_PROBLEMS } from "./sky-picture";
 
 export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }): ReactNode {
   const { clock, pointing, skyMode, skyOptions } = useApp();
@@ -38,8 +38,8 @@ export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }
         icon={IconCamera}
         label="Camera"
         description={
-          backdrop.trouble
-            ? CAMERA_TROUBLES[backdrop.trouble].message
+          backdrop.problem
+            ? CAMERA_PROBLEMS[backdrop.problem].message
             : "Turn it off for a star chart."
         }
         value={backdrop.wantsCamera}

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { CatalogMissing } from "@/components/catalog/catalog-missing";
+import { CatalogMissing } from "@/components/catalog/sync-status";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useBottomInset } from "@/hooks/use-insets";

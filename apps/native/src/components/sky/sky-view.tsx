@@ -1,39 +1,205 @@
-import { type ReactNode, useCallback, useMemo } from "react";
-import { View } from "react-native";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import {
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
 import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { SpotPanel } from "@/components/game/spot-panel";
-import { useApp } from "@/hooks/use-app";
-import { useSelectedId } from "@/hooks/use-catalog";
+import { useApp, useSetting } from "@/hooks/use-app";
+import { useCatalogObject, useFilters, useSelectedId } from "@/hooks/use-catalog";
+import { usePolling } from "@/hooks/use-connection";
+import { useInFront } from "@/hooks/use-focus";
 import { useBottomInset } from "@/hooks/use-insets";
-import type { Catalog } from "@/lib/catalog/catalog";
-import { markCourse } from "@/lib/sky/course";
+import { useFavouriteRows } from "@/hooks/use-sky";
+import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
+import { type Catalog, findHostOrOwnRow, hasOrbit } from "@/lib/catalog/catalog";
+import { createRowFilter } from "@/lib/catalog/row-filter";
+import { MAX_FONT_SCALE } from "@/lib/fonts";
+import type { SkyFrame } from "@/lib/sky/label-placement";
 import { type LabelOptions, markLight } from "@/lib/sky/markers";
-import { isAiming } from "@/lib/sky/mode";
+import { isAiming, type SkyMode } from "@/lib/sky/mode";
+import { aircraftQuery, type AircraftReport } from "@/lib/sky/queries";
+import { createSky, restyleSky, type Sky } from "@/lib/sky/sky";
+import { catchUpSky } from "@/lib/sky/snapshot";
+import { markTrackedObject, type TrackedObject, trackObject } from "@/lib/sky/tracked-object";
+import { runInSlices } from "@/lib/slices";
+import { toast } from "@/lib/toast";
+import type { Clock } from "@/services/clock";
 import type { Observer } from "@skyglint/astro/geometry/frames";
+import { createViewport } from "@skyglint/astro/pointing/projection";
 import { scoringObserver } from "@skyglint/astro/pointing/scoring";
+import { SECOND_MS } from "@skyglint/astro/time";
 
 import { AlignPanel } from "./align-panel";
 import { AnswersPanel } from "./answers-panel";
-import { CompassPoints } from "./compass-points";
-import { Crosshair, CROSSHAIR_SIZE } from "./crosshair";
 import { FactsPanel } from "./facts-panel";
 import { LookControls } from "./look-controls";
 import { OptionsPanel } from "./options-panel";
-import { SkyHeader } from "./sky-header";
+import { SkyHeader, SkyNotices, SunWarning } from "./sky-header";
 import { SkyLabels } from "./sky-labels";
-import { SkyNotices } from "./sky-notices";
+import { CompassPoints, Crosshair, CROSSHAIR_SIZE } from "./sky-overlays";
 import { PanelHeightContext } from "./sky-panel";
-import { SkyPicture } from "./sky-picture";
-import { SunWarning } from "./sun-warning";
-import { useAircraftLayer } from "./use-aircraft";
-import { useBackdrop } from "./use-backdrop";
-import { useCourse } from "./use-course";
-import { useFavouriteRows, useSky } from "./use-sky";
-import { useSkyFrame } from "./use-sky-frame";
-import { useSkyMode } from "./use-sky-mode";
+import { SkyPicture, useBackdrop } from "./sky-picture";
+
+const AIRCRAFT_INTERVAL_MS = 15 * SECOND_MS;
+
+const NO_AIRCRAFT: AircraftReport = { aircraft: [], failure: null };
+
+interface MeasuredFrame {
+  frame: SkyFrame;
+  onViewLayout(event: LayoutChangeEvent): void;
+  /** For the gap between the controls at the top and those at the bottom. */
+  onGapLayout(event: LayoutChangeEvent): void;
+}
+
+type SkyParams = { find?: string; spot?: string };
+
+function useSkyFrame(): MeasuredFrame {
+  const window = useWindowDimensions();
+  const [view, setView] = useState<LayoutRectangle>();
+  const [gap, setGap] = useState<LayoutRectangle>();
+
+  const frame = useMemo(() => {
+    const { width, height } = view ?? window;
+    const top = gap?.y ?? 0;
+    return {
+      viewport: createViewport(width, height),
+      clear: { left: 0, right: width, top, bottom: top + (gap?.height ?? height) },
+      fontScale: Math.min(window.fontScale, MAX_FONT_SCALE),
+    };
+  }, [gap, view, window]);
+
+  return {
+    frame,
+    onViewLayout: ({ nativeEvent }) => setView(nativeEvent.layout),
+    onGapLayout: ({ nativeEvent }) => setGap(nativeEvent.layout),
+  };
+}
+
+function startUpdating(sky: Sky, clock: Clock, onError: (error: unknown) => void): () => void {
+  let cancelWork = runInSlices(catchUpSky(sky, clock.nowMs), { onError });
+  const stopTicks = clock.every(SECOND_MS, () => {
+    cancelWork();
+    cancelWork = runInSlices(catchUpSky(sky, clock.nowMs), { onError });
+  });
+  return () => {
+    stopTicks();
+    cancelWork();
+  };
+}
+
+/** Runs the sky and the sensors, and keeps the display on, while the screen is in front. */
+function useSky(catalog: Catalog, observer: Observer): Sky {
+  const { clock, globe, pointing, system } = useApp();
+  const inFront = useInFront();
+  const onError = useThrowToBoundary();
+  const filters = useFilters();
+  const favouriteRows = useFavouriteRows(catalog);
+
+  const sky = useMemo(
+    () => createSky(catalog, observer, () => globe.getState().dots, clock.nowMs()),
+    [catalog, clock, globe, observer],
+  );
+
+  useEffect(() => {
+    if (!inFront) return undefined;
+    const nowMs = clock.nowMs();
+    const favouriteIds = favouriteRows.map((row) => sky.catalog.noradId[row]!);
+    restyleSky(sky, createRowFilter(sky.catalog, filters, favouriteIds, nowMs), nowMs);
+    return startUpdating(sky, clock, onError);
+  }, [clock, favouriteRows, filters, inFront, onError, sky]);
+
+  useEffect(() => (inFront ? pointing.start(observer) : undefined), [inFront, observer, pointing]);
+  useEffect(() => (inFront ? system.keepAwake() : undefined), [inFront, system]);
+  return sky;
+}
+
+/** The mode. Also acts on `?find=25544` and `?spot=1`, then clears them to work again. */
+function useSkyMode(catalog: Catalog): SkyMode {
+  const { selection, skyMode } = useApp();
+  const navigation = useNavigation<{ setParams(params: SkyParams): void }>();
+  const { find, spot } = useLocalSearchParams<SkyParams>();
+  const mode = useStore(skyMode, (state) => state.mode);
+  const selected = useCatalogObject(useSelectedId());
+
+  // The Globe shares the selection, and may clear it.
+  useEffect(() => {
+    if (mode.name === "sheet" && !selected) skyMode.leave();
+  }, [mode, selected, skyMode]);
+
+  useEffect(() => {
+    if (find) {
+      const row = findHostOrOwnRow(catalog, Number(find));
+      if (row !== undefined && hasOrbit(catalog, row))
+        selection.setState({ noradId: Number(find) });
+      else toast.info("That object cannot be tracked");
+      skyMode.enter({ name: "look" });
+    }
+    if (spot) skyMode.enter({ name: "spot", noradId: null });
+    if (find || spot) navigation.setParams({ find: undefined, spot: undefined });
+  }, [catalog, find, navigation, selection, skyMode, spot]);
+
+  return mode;
+}
+
+function useAircraftLayer(observer: Observer): AircraftReport {
+  const { api, clock, skyOptions } = useApp();
+  const isOn = useStore(skyOptions, ({ aircraft }) => aircraft);
+  const isLive = useInFront() && isOn;
+  const { data = NO_AIRCRAFT, refetch } = useQuery({
+    ...aircraftQuery(api, clock, observer),
+    enabled: isLive,
+  });
+
+  usePolling(() => refetch({ cancelRefetch: false }), {
+    route: "/aircraft",
+    intervalMs: AIRCRAFT_INTERVAL_MS,
+    enabled: isLive,
+  });
+
+  return isOn ? data : NO_AIRCRAFT;
+}
+
+/** Computed again each time that the object rises or sets. */
+function useTrackedObject(
+  catalog: Catalog,
+  noradId: number | null,
+  observer: Observer,
+): TrackedObject | null {
+  const { clock } = useApp();
+  const inFront = useInFront();
+  const minPeakDeg = useSetting("leastPeakElevationDeg");
+  const [latest, setLatest] = useState<{ noradId: number; tracked: TrackedObject | null }>();
+
+  useEffect(() => {
+    if (!inFront || noradId === null) return undefined;
+    const request = { noradId, observer, minPeakDeg };
+    let fromMs = Infinity;
+    let untilMs = Infinity;
+
+    function updateIfDue(): void {
+      const nowMs = clock.nowMs();
+      if (nowMs >= fromMs && nowMs <= untilMs) return;
+      const tracked = trackObject(catalog, request, nowMs);
+      fromMs = nowMs;
+      untilMs = tracked?.untilMs ?? Infinity;
+      setLatest({ noradId: request.noradId, tracked });
+    }
+
+    updateIfDue();
+    return clock.every(SECOND_MS, updateIfDue);
+  }, [catalog, clock, inFront, minPeakDeg, noradId, observer]);
+
+  return latest?.noradId === noradId ? latest.tracked : null;
+}
 
 export function SkyView({
   catalog,
@@ -55,33 +221,35 @@ export function SkyView({
   const closeSheet = useCallback(() => skyMode.leave(), [skyMode]);
 
   const selectedId = useSelectedId();
-  const spotter = useMemo(() => scoringObserver(observer), [observer]);
+  const roundedObserver = useMemo(() => scoringObserver(observer), [observer]);
   const isSpotting = mode.name === "spot";
-  const course = useCourse(
+  const tracked = useTrackedObject(
     catalog,
     isSpotting ? mode.noradId : selectedId,
-    isSpotting ? spotter : observer,
+    isSpotting ? roundedObserver : observer,
   );
 
   const reference = mode.name === "align" ? mode.chosen : undefined;
   const targetOnly = isAiming(mode);
   const namesLights = backdrop.picture === "star-chart";
   const labelOptions = useMemo((): LabelOptions => {
-    const target = reference ? markLight(sky, reference, "target") : course && markCourse(course);
+    const target = reference
+      ? markLight(sky, reference, "target")
+      : tracked && markTrackedObject(tracked);
     return { target, targetOnly, favouriteRows, aircraft, namesLights };
-  }, [aircraft, course, favouriteRows, namesLights, reference, sky, targetOnly]);
+  }, [aircraft, tracked, favouriteRows, namesLights, reference, sky, targetOnly]);
 
   return (
     <View collapsable={false} onLayout={onViewLayout} className="bg-ground flex-1 overflow-hidden">
       <SkyPicture
         sky={sky}
         aircraft={aircraft}
-        track={reference ? undefined : course?.track}
+        track={reference ? undefined : tracked?.track}
         backdrop={backdrop}
         viewport={frame.viewport}
       />
       <CompassPoints frame={frame} />
-      <Crosshair holdProgress={isSpotting && course ? holdProgress : null} />
+      <Crosshair holdProgress={isSpotting && tracked ? holdProgress : null} />
       <SkyLabels sky={sky} labelOptions={labelOptions} frame={frame} />
 
       <View pointerEvents="box-none" className="flex-1 gap-2 px-4" style={margins}>
@@ -89,7 +257,7 @@ export function SkyView({
         <SunWarning sky={sky} />
         {mode.name === "look" && <SkyNotices backdrop={backdrop} aircraftFailure={failure} />}
         <View onLayout={onGapLayout} pointerEvents="none" className="min-h-20 grow" />
-        {mode.name === "look" && <LookControls sky={sky} course={course} />}
+        {mode.name === "look" && <LookControls sky={sky} tracked={tracked} />}
         <PanelHeightContext value={panelHeight}>
           {mode.name === "options" && <OptionsPanel sky={sky} backdrop={backdrop} />}
           {mode.name === "identify" && <AnswersPanel sky={sky} query={mode.query} />}
@@ -100,12 +268,7 @@ export function SkyView({
             <AlignPanel sky={sky} references={mode.references} chosen={mode.chosen} />
           )}
           {mode.name === "spot" && (
-            <SpotPanel
-              sky={sky}
-              course={course}
-
-              holdProgress={holdProgress}
-            />
+            <SpotPanel sky={sky} tracked={tracked} holdProgress={holdProgress} />
           )}
         </PanelHeightContext>
       </View>

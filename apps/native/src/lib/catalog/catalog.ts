@@ -60,7 +60,14 @@ export function findRow(catalog: Catalog, noradId: number): number | undefined {
   return catalog.noradId[row] === noradId ? row : undefined;
 }
 
-/** The rows of those of these objects that are in the catalog. */
+/** A docked craft counts as its host: in the sky they are one light. */
+export function findHostOrOwnRow(catalog: Catalog, noradId: number): number | undefined {
+  const row = findRow(catalog, noradId);
+  const hostId = row === undefined ? 0 : catalog.hostId[row]!;
+  return hostId ? findRow(catalog, hostId) : row;
+}
+
+/** Objects that the catalog lacks are left out. */
 export function findRows(catalog: Catalog, noradIds: number[]): number[] {
   return noradIds.flatMap((noradId) => findRow(catalog, noradId) ?? []);
 }

@@ -6,10 +6,10 @@ import { isGeosynchronous, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { Catalog } from "./catalog";
-import type { KnownObject } from "./object-detail";
+import type { ObjectDetail } from "./object-detail";
 
-export const ISS_ID = 25544;
-export const TIANGONG_ID = 48274;
+const ISS_ID = 25544;
+const TIANGONG_ID = 48274;
 
 const STATIONS: Record<number, string> = {
   [ISS_ID]: "The International Space Station",
@@ -25,6 +25,16 @@ const TYPE_MAGNITUDES: Record<ObjectType, number> = {
   debris: 10,
   unknown: 8,
 };
+
+export const TYPE_LABELS: Record<ObjectType, string> = {
+  payload: "Payload",
+  rocket_body: "Rocket body",
+  debris: "Debris",
+  unknown: "Unknown",
+};
+
+/** An orbit whose highest point is within this factor of its lowest has one height. */
+const ROUND_ENOUGH = 1.1;
 
 interface Described {
   noradId: number;
@@ -42,32 +52,6 @@ function describeKind({ noradId, name, type, active }: Described): string {
   if (name.startsWith("STARLINK")) return "A Starlink internet satellite";
   return STATIONS[noradId] ?? (active ? "A working satellite" : "A satellite no longer in use");
 }
-
-/** "A spent rocket stage, launched in 1992". */
-export function describeObject(object: Described): string {
-  const kind = describeKind(object);
-  const year = object.launchDate?.slice(0, 4);
-  if (!year) return kind;
-  // Debris carries the launch date of whatever it came off.
-  return object.type === "debris"
-    ? `${kind} from a launch in ${year}`
-    : `${kind}, launched in ${year}`;
-}
-
-export const TYPE_LABELS: Record<ObjectType, string> = {
-  payload: "Payload",
-  rocket_body: "Rocket body",
-  debris: "Debris",
-  unknown: "Unknown",
-};
-
-/** A newer server may have types that this build lacks. */
-export function toKnownType(type: string): ObjectType {
-  return OBJECT_TYPES.find((known) => known === type) ?? "unknown";
-}
-
-/** An orbit whose highest point is within this factor of its lowest has one height. */
-const ROUND_ENOUGH = 1.1;
 
 function isGeostationary(elements: ElementSet): boolean {
   return isGeosynchronous(elements) && elements.inclination < 1 && elements.eccentricity < 0.01;
@@ -88,8 +72,24 @@ function describeOrbit(elements: ElementSet): string {
   return `It circles the Earth every ${period}, ${height}.`;
 }
 
+/** "A spent rocket stage, launched in 1992". */
+export function describeObject(object: Described): string {
+  const kind = describeKind(object);
+  const year = object.launchDate?.slice(0, 4);
+  if (!year) return kind;
+  // Debris carries the launch date of whatever it came off.
+  return object.type === "debris"
+    ? `${kind} from a launch in ${year}`
+    : `${kind}, launched in ${year}`;
+}
+
+/** A newer server may have types that this build lacks. */
+export function toKnownType(type: string): ObjectType {
+  return OBJECT_TYPES.find((known) => known === type) ?? "unknown";
+}
+
 /** Why an object with no position cannot be tracked. */
-export function explainNoOrbit({ decayedAt, inOrbit, orbitStatus }: KnownObject): string {
+export function explainNoOrbit({ decayedAt, inOrbit, orbitStatus }: ObjectDetail): string {
   if (decayedAt) return `It came down on ${UTC_FORMAT.date(Date.parse(decayedAt))}.`;
   if (inOrbit === false) return "It is not in orbit around the Earth.";
   if (orbitStatus === "probably-down") {
@@ -102,7 +102,7 @@ export function explainNoOrbit({ decayedAt, inOrbit, orbitStatus }: KnownObject)
 }
 
 /** For the many objects that no article describes. */
-export function summariseObject(object: KnownObject): string {
+export function summariseObject(object: ObjectDetail): string {
   const kind = `${describeObject(object)}.`;
   return object.elements ? `${kind} ${describeOrbit(object.elements)}` : kind;
 }

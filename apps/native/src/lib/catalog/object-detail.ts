@@ -4,14 +4,14 @@ import type { OrbitStatus } from "@skyglint/astro/orbit/decay";
 
 import { type Catalog, type CatalogObject, factsAt, findLaunchRows, textFieldsAt } from "./catalog";
 
-/** The facts that the phone's catalog and the server both hold, and the server's own if it answered. */
-export type KnownObject = Omit<CatalogObject, "addedAtMs"> &
+/** An object from the phone's catalog, with the server's extra fields once they are fetched. */
+export type ObjectDetail = Omit<CatalogObject, "addedAtMs"> &
   Partial<SpaceObject> & { orbitStatus?: OrbitStatus | null };
 
-export function combineKnowledge(
+export function mergeObjectDetail(
   cached: CatalogObject | undefined,
   fetched: SpaceObject | undefined,
-): KnownObject | undefined {
+): ObjectDetail | undefined {
   if (!cached || !fetched) return cached ?? fetched;
   // Every screen must give the same times, and the others read the catalog's elements.
   const elements = fetched.inOrbit ? (cached.elements ?? fetched.elements) : null;
@@ -20,9 +20,9 @@ export function combineKnowledge(
 
 /** An object whose elements give no position is shown like one that has none. */
 export function applyOrbitStatus(
-  object: KnownObject,
+  object: ObjectDetail,
   orbitStatus: OrbitStatus | null,
-): KnownObject {
+): ObjectDetail {
   return {
     ...object,
     orbitStatus,
@@ -31,14 +31,14 @@ export function applyOrbitStatus(
   };
 }
 
-export function isDown({ decayedAt, orbitStatus }: KnownObject): boolean {
+export function isDown({ decayedAt, orbitStatus }: ObjectDetail): boolean {
   return Boolean(decayedAt) || orbitStatus === "probably-down";
 }
 
-/** The first few launch-mates that are still in orbit, payloads first, as far as the catalog tells. */
-export function findCachedMates(
+/** The first few other objects of the same launch in the phone's catalog, payloads first. */
+export function findCachedLaunchObjects(
   catalog: Catalog,
-  object: KnownObject,
+  object: ObjectDetail,
   count: number,
 ): LaunchObject[] {
   const prefix = /^\d{4}-\d{3}/.exec(object.intlDesignator)?.[0];

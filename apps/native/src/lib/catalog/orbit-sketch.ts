@@ -45,9 +45,9 @@ function traceRing(orbit: SketchedOrbit): ScreenPoint[] {
 
 /** Along one axis, of the ring together with the Earth. */
 function measure(positions: number[]): { middle: number; extent: number } {
-  const least = Math.min(-GLOW_RADII, ...positions);
-  const most = Math.max(GLOW_RADII, ...positions);
-  return { middle: (least + most) / 2, extent: most - least };
+  const min = Math.min(-GLOW_RADII, ...positions);
+  const max = Math.max(GLOW_RADII, ...positions);
+  return { middle: (min + max) / 2, extent: max - min };
 }
 
 /** An orbit with its own tilt and stretch, filling a box that is centred on the origin. */

@@ -28,6 +28,7 @@ export type SyncStep = (typeof SYNC_STEPS)[number];
 
 export interface CatalogState {
   catalog: Catalog | null;
+  /** Where the latest sync left off, so that the next asks only for changes. */
   marks: SyncMarks | null;
   /** What the running sync is doing, if one is running. */
   step: SyncStep | null;
@@ -42,7 +43,7 @@ export interface CatalogStore extends StoreApi<CatalogState> {
   sync(): Promise<void>;
 }
 
-/** The object that the Globe and the Sky both pick out. */
+/** The selected object, which the Globe and the Sky share. */
 export type SelectionStore = StoreApi<{ noradId: number | null }>;
 
 export function createSelectionStore(): SelectionStore {
@@ -85,6 +86,7 @@ export function createCatalogStore(
     // now. They were dropped then, so a change of objects asks for the elements afresh.
     const knownTag = hasChanges(reply) ? null : (marks?.elementsTag ?? null);
     store.setState({ step: "elements" });
+    // Null if the tag still matches. Then nothing has changed, and the previous catalog stays.
     const elements = await downloadElements(api, knownTag);
 
     store.setState({ step: "preparing" });
@@ -103,7 +105,7 @@ export function createCatalogStore(
   async function sync(): Promise<void> {
     if (store.getState().step) return;
 
-    const stopTiming = clock.every(SLOW_AFTER_MS, () => store.setState({ isSlow: true }));
+    const stopSlowTimer = clock.every(SLOW_AFTER_MS, () => store.setState({ isSlow: true }));
     try {
       const synced = await download();
       // A full phone costs only the cache: the catalog is still good for this run.
@@ -113,7 +115,7 @@ export function createCatalogStore(
       reportUnexpected(crashReporter, error);
       store.setState({ failure: error instanceof ApiError ? error.message : MALFORMED });
     } finally {
-      stopTiming();
+      stopSlowTimer();
       store.setState({ step: null, isSlow: false });
     }
   }

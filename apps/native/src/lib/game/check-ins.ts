@@ -15,7 +15,7 @@ import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 const PendingCheckIn = z.object({
   claim: CheckInClaim.omit({ queuedMs: true }),
   name: z.string(),
-  /** By the phone's reckoning. */
+  /** As scored on the phone. The server scores it again. */
   points: z.number(),
 });
 export type PendingCheckIn = z.infer<typeof PendingCheckIn>;
@@ -52,7 +52,7 @@ export interface CheckInQueue extends StoreApi<QueueState> {
   result: StoreApi<{ submission: Submission | null }>;
   /** Sends a new check-in, unless the phone can tell that it would be refused as a repeat. */
   submit(checkIn: PendingCheckIn, options: { isRepeat: boolean }): Promise<void>;
-  /** Sends the queue in order until one has to wait. */
+  /** Sends the queue in order, and stops at the first that must be retried. */
   flush(): Promise<void>;
   closeResult(): void;
   dismissNotice(id: string): void;
@@ -83,9 +83,11 @@ export function createCheckInQueue(
   const result = createStore<{ submission: Submission | null }>(() => ({ submission: null }));
   const readUserId = (): string | null => session.getState().user?.id ?? null;
   const ageMsOf = ({ claim }: PendingCheckIn): number => clock.nowMs() - Date.parse(claim.at);
-  let onFirstTry: PendingCheckIn | null = null;
+  // A check-in is late if a background flush, not `submit`, gets its answer. Then a toast reports it.
+  let submitting: PendingCheckIn | null = null;
   let latePoints = 0;
 
+  // What another account left in storage must not be sent as this one.
   if (store.getState().userId !== readUserId()) store.setState(EMPTY);
 
   /** Gives false if the check-in's result has been closed. */
@@ -116,7 +118,7 @@ export function createCheckInQueue(
       unwrap(api.POST("/checkins", { body: { ...checkIn.claim, queuedMs: ageMsOf(checkIn) } })),
     onSettled(checkIn, outcome) {
       const isOpen = updateResult(checkIn, outcome);
-      const isLate = checkIn !== onFirstTry;
+      const isLate = checkIn !== submitting;
       if (outcome.kind === "accepted") {
         recordAccepted(checkIn);
         if (isLate) latePoints += outcome.result.points;
@@ -145,9 +147,9 @@ export function createCheckInQueue(
       if (isRepeat) return;
       // Queued first, so that it is not lost if the app is closed before the server answers.
       store.setState(({ pending }) => ({ userId: readUserId(), pending: [...pending, checkIn] }));
-      onFirstTry = checkIn;
+      submitting = checkIn;
       await flush();
-      onFirstTry = null;
+      submitting = null;
       if (store.getState().pending.includes(checkIn)) updateResult(checkIn, { kind: "queued" });
     },
     flush,

@@ -1,6 +1,6 @@
 import { median, partition, round } from "es-toolkit";
 
-import type { Course } from "@/lib/sky/course";
+import type { ObservedObject } from "@/lib/passes/passes";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { pickMedianSample, type Score } from "@skyglint/astro/pointing/scoring";
 
@@ -42,7 +42,7 @@ export function extendHold(hold: Hold, sample: AimSample): Hold {
   return [...old.slice(-1), ...recent, sample];
 }
 
-/** Medians see a slow approach through a tremble, and the last reading sees one that has just begun. */
+/** Whether the error is shrinking. Medians ignore a tremble; the last reading catches a late move. */
 function isClosingIn(hold: Hold): boolean {
   const errorsDeg = hold.map(({ errorDeg }) => errorDeg);
   const half = Math.floor(errorsDeg.length / 2);
@@ -57,19 +57,19 @@ export function measureHold(hold: Hold): number {
   return progress > MAX_CLOSING_PROGRESS && isClosingIn(hold) ? MAX_CLOSING_PROGRESS : progress;
 }
 
-/** The check-in that a full hold stands for. The course must be plotted from the scoring observer. */
+/** A full hold's median sample. The observer must be the `scoringObserver`, as on the server. */
 export function toCheckIn(
   hold: Hold,
-  { object, orbit, observer }: Course,
+  { noradId, name, orbit, observer }: ObservedObject,
   id: string,
 ): PendingCheckIn {
   const { aim, atMs, errorDeg, points } = pickMedianSample(hold)!;
   return {
-    name: object.name,
+    name,
     points,
     claim: {
       id,
-      noradId: object.noradId,
+      noradId,
       at: new Date(atMs).toISOString(),
       lat: observer.latDeg,
       lon: observer.lonDeg,

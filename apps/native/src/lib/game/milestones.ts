@@ -3,7 +3,7 @@ export interface Milestone {
   points: number;
 }
 
-/** Points climb into space at a kilometre each, so these are round heights in kilometres. */
+/** A point stands for a kilometre of altitude. */
 const MILESTONES: Milestone[] = [
   { name: "the edge of space", points: 100 },
   { name: "the Space Station", points: 420 },

@@ -4,25 +4,21 @@ import type { TimeFormat } from "@/lib/time-format";
 import type { SharedFile } from "@/services/system";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 
-import type { Forecast } from "./forecast";
 import { summarisePass } from "./format";
 import { formatPassId } from "./identity";
+import type { ObjectPass } from "./passes";
 
 /** The event names no place, since the file may be sent on to others. */
-export function createCalendarFile(
-  forecast: Forecast,
-  times: TimeFormat,
-  nowMs: number,
-): SharedFile {
-  const { fromMs, toMs } = spanOfPass(forecast);
-  const summary = `${forecast.name} pass`;
+export function createCalendarFile(pass: ObjectPass, times: TimeFormat, nowMs: number): SharedFile {
+  const { fromMs, toMs } = spanOfPass(pass);
+  const summary = `${pass.name} pass`;
   const event = {
-    uid: `${formatPassId(forecast)}@skyglint`,
+    uid: `${formatPassId(pass)}@skyglint`,
     stamp: { date: new Date(nowMs) },
     start: { date: new Date(fromMs) },
     end: { date: new Date(toMs) },
     summary,
-    description: summarisePass(forecast, times),
+    description: summarisePass(pass, times),
   };
   return {
     name: `${summary}.ics`,

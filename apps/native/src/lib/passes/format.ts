@@ -17,7 +17,7 @@ import type { NextPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { BRIGHT_MAGNITUDE, estimateMagnitude, type Forecast, lookAtSubject } from "./forecast";
+import { BRIGHT_MAGNITUDE, estimateMagnitude, lookAtObject, type ObjectPass } from "./passes";
 
 const RATINGS = [
   { faintest: BRIGHT_MAGNITUDE, word: "Bright", ease: "Easy to spot, even in a town" },
@@ -28,18 +28,32 @@ const TOO_FAINT = { word: "Very faint", ease: "It needs binoculars or more" };
 /** In a longer pass, a time of day alone could be on either of two days. */
 const MAX_UNDATED_PASS_MS = 6 * HOUR_MS;
 
+interface PassText {
+  headline: string;
+  detail: string;
+}
+
 /** Infinite if an end is not known. */
 function lengthMsOf({ riseMs, setMs }: Pass): number {
   return (setMs ?? Infinity) - (riseMs ?? -Infinity);
 }
 
-export function needsDates(pass: Pass): boolean {
-  return lengthMsOf(pass) > MAX_UNDATED_PASS_MS;
-}
-
 /** "at 21:04", or in a long pass "on 2 Jan 2027 at 21:04". */
 function formatWhen(pass: Pass, timeMs: number, times: TimeFormat, clock = times.time): string {
   return `${needsDates(pass) ? `on ${times.date(timeMs)} ` : ""}at ${clock(timeMs)}`;
+}
+
+function explainNotVisible(pass: ObjectPass): string {
+  const { orbit, observer, peakMs } = pass;
+  if (lengthMsOf(pass) > DAY_MS) return "It is too far away.";
+  if (!isDark(observer, peakMs)) return "The sky is too bright.";
+  const state = stateAt(orbit, peakMs);
+  const isLit = state !== null && isSunlit(state.positionKm, peakMs);
+  return isLit ? "It is too far away." : "It is in the Earth’s shadow.";
+}
+
+export function needsDates(pass: Pass): boolean {
+  return lengthMsOf(pass) > MAX_UNDATED_PASS_MS;
 }
 
 /** "248° WSW". */
@@ -50,29 +64,27 @@ export function formatBearing(azimuthDeg: number | undefined): string {
 
 /** Where a pass rises and sets, each written by `format`. */
 export function formatEnds(
-  forecast: Forecast,
+  pass: ObjectPass,
   format: (azimuthDeg: number) => string,
 ): { rise: string; set: string } {
   function formatAt(timeMs: number | null): string {
-    const look = timeMs === null ? null : lookAtSubject(forecast, timeMs);
+    const look = timeMs === null ? null : lookAtObject(pass, timeMs);
     return look ? format(look.azimuthDeg) : UNKNOWN;
   }
-  return { rise: formatAt(forecast.riseMs), set: formatAt(forecast.setMs) };
+  return { rise: formatAt(pass.riseMs), set: formatAt(pass.setMs) };
 }
 
 /** "Rises at 21:04 in the west, peaks at 59° and sets at 21:14 in the south-east." */
-export function describePass(forecast: Forecast, times: TimeFormat): string {
-  const { riseMs, setMs } = forecast;
-  const { rise, set } = formatEnds(forecast, formatCompassName);
+export function describePass(pass: ObjectPass, times: TimeFormat): string {
+  const { riseMs, setMs } = pass;
+  const { rise, set } = formatEnds(pass, formatCompassName);
   const start =
     riseMs === null
       ? "Has been up for days"
-      : `Rises ${formatWhen(forecast, riseMs, times)} in the ${rise}`;
+      : `Rises ${formatWhen(pass, riseMs, times)} in the ${rise}`;
   const end =
-    setMs === null
-      ? "stays up for days"
-      : `sets ${formatWhen(forecast, setMs, times)} in the ${set}`;
-  return `${start}, peaks at ${formatDegrees(forecast.peakElevationDeg)} and ${end}.`;
+    setMs === null ? "stays up for days" : `sets ${formatWhen(pass, setMs, times)} in the ${set}`;
+  return `${start}, peaks at ${formatDegrees(pass.peakElevationDeg)} and ${end}.`;
 }
 
 /** In whole minutes, and at least one. */
@@ -82,32 +94,18 @@ export function formatPassLength(pass: Pass): string {
 }
 
 /** How easy a pass is to see, in a word and in a sentence. Null if it is not visible. */
-export function rateSighting(forecast: Forecast): { word: string; sentence: string } | null {
-  const magnitude = estimateMagnitude(forecast);
+export function rateBrightness(pass: ObjectPass): { word: string; sentence: string } | null {
+  const magnitude = estimateMagnitude(pass);
   if (magnitude === null) return null;
   const { word, ease } = RATINGS.find(({ faintest }) => magnitude <= faintest) ?? TOO_FAINT;
   return { word, sentence: `${ease}: about magnitude ${formatNumber(magnitude)}.` };
 }
 
-function explainUnseen(forecast: Forecast): string {
-  const { orbit, observer, peakMs } = forecast;
-  if (lengthMsOf(forecast) > DAY_MS) return "It is too far away.";
-  if (!isDark(observer, peakMs)) return "The sky is too bright.";
-  const state = stateAt(orbit, peakMs);
-  const isLit = state !== null && isSunlit(state.positionKm, peakMs);
-  return isLit ? "It is too far away." : "It is in the Earth’s shadow.";
-}
-
-interface LightWords {
-  headline: string;
-  detail: string;
-}
-
-export function describeLight(forecast: Forecast, times: TimeFormat): LightWords {
-  const { sighting } = forecast;
-  const rating = rateSighting(forecast);
-  if (!sighting || !rating) return { headline: "Not visible", detail: explainUnseen(forecast) };
-  const format = needsDates(forecast) ? times.dateAndTime : times.time;
+export function describeVisibility(pass: ObjectPass, times: TimeFormat): PassText {
+  const { sighting } = pass;
+  const rating = rateBrightness(pass);
+  if (!sighting || !rating) return { headline: "Not visible", detail: explainNotVisible(pass) };
+  const format = needsDates(pass) ? times.dateAndTime : times.time;
   return {
     headline: `Visible from ${format(sighting.fromMs)} to ${format(sighting.toMs)}`,
     detail: rating.sentence,
@@ -115,35 +113,30 @@ export function describeLight(forecast: Forecast, times: TimeFormat): LightWords
 }
 
 /** For a reminder or a calendar, where there is no screen beside it to say when to look. */
-export function summarisePass(forecast: Forecast, times: TimeFormat): string {
-  const path = describePass(forecast, times);
-  return forecast.sighting ? `${path} ${describeLight(forecast, times).headline}.` : path;
+export function summarisePass(pass: ObjectPass, times: TimeFormat): string {
+  const path = describePass(pass, times);
+  return pass.sighting ? `${path} ${describeVisibility(pass, times).headline}.` : path;
 }
 
 /** Each time that the object crosses the edge of the Earth's shadow, in order. */
-export function describeShadow(forecast: Forecast, times: TimeFormat): LightWords[] {
+export function describeShadow(pass: ObjectPass, times: TimeFormat): PassText[] {
   // In a pass of days it can do so daily, and is too far away to be seen doing it.
-  if (lengthMsOf(forecast) > DAY_MS) return [];
-  const { entersShadowMs, leavesShadowMs } = findShadowTimes(forecast.orbit, forecast);
+  if (lengthMsOf(pass) > DAY_MS) return [];
+  const { entersShadowMs, leavesShadowMs } = findShadowTimes(pass.orbit, pass);
   const crossingsMs = [entersShadowMs, leavesShadowMs].filter((timeMs) => timeMs !== null);
   return crossingsMs
     .sort((a, b) => a - b)
     .flatMap((timeMs) => {
-      const look = lookAtSubject(forecast, timeMs);
+      const look = lookAtObject(pass, timeMs);
       if (!look) return [];
       return {
-        headline: `${timeMs === entersShadowMs ? "Enters" : "Leaves"} shadow ${formatWhen(forecast, timeMs, times, times.exactTime)}`,
+        headline: `${timeMs === entersShadowMs ? "Enters" : "Leaves"} shadow ${formatWhen(pass, timeMs, times, times.exactTime)}`,
         detail: `${formatDegrees(look.elevationDeg)} high in the ${formatCompassName(look.azimuthDeg)}.`,
       };
     });
 }
 
-export interface NextPassWords {
-  headline: string;
-  detail: string;
-}
-
-export function formatNextPass(next: NextPass, times: TimeFormat, nowMs: number): NextPassWords {
+export function formatNextPass(next: NextPass, times: TimeFormat, nowMs: number): PassText {
   switch (next.kind) {
     case "upcoming": {
       const { riseMs, peakElevationDeg } = next.pass;

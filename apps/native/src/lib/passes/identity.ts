@@ -1,5 +1,3 @@
-// A pass is known by its object and the time of its peak. New elements or a new place move that
-// time a little, so a pass is found again by looking near it.
 import { minBy } from "es-toolkit";
 import { z } from "zod";
 
@@ -7,10 +5,12 @@ import type { Observer } from "@skyglint/astro/geometry/frames";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { listPasses, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
+// A pass is known by its object and the time of its peak. New elements or a new place move that
+// time a little, so a pass is found again by looking near it.
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 /** Two passes in low orbit are over an hour apart. */
-const LEEWAY_MS = 20 * MINUTE_MS;
+const TOLERANCE_MS = 20 * MINUTE_MS;
 
 export interface PassKey {
   noradId: number;
@@ -40,11 +40,11 @@ export function routeOfPass(key: PassKey): string {
 
 export function isPassNear(pass: Pass, timeMs: number): boolean {
   const { fromMs, toMs } = spanOfPass(pass);
-  return timeMs >= fromMs - LEEWAY_MS && timeMs <= toMs + LEEWAY_MS;
+  return timeMs >= fromMs - TOLERANCE_MS && timeMs <= toMs + TOLERANCE_MS;
 }
 
 /** However low the pass is. */
 export function findPassNear(orbit: Orbit, observer: Observer, timeMs: number): Pass | undefined {
-  const around = { fromMs: timeMs - LEEWAY_MS, toMs: timeMs + LEEWAY_MS, minPeakDeg: 0 };
+  const around = { fromMs: timeMs - TOLERANCE_MS, toMs: timeMs + TOLERANCE_MS, minPeakDeg: 0 };
   return minBy(listPasses(orbit, observer, around), ({ peakMs }) => Math.abs(peakMs - timeMs));
 }

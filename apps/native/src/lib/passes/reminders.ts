@@ -7,22 +7,23 @@ import { type PlacesStore, selectPlace } from "@/lib/places/place";
 import type { TimeFormatStore } from "@/lib/time-format";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
+import { hostOrOwnId } from "@skyglint/api/catalog/objects";
 import { NoradId } from "@skyglint/api/fields";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { findForecast, type Forecast } from "./forecast";
 import { summarisePass } from "./format";
 import { formatPassId, isPassNear, routeOfPass } from "./identity";
+import { findObjectPass, type ObjectPass } from "./passes";
 
 /** iOS keeps 64 waiting notifications, and silently drops the rest. */
 export const MAX_REMINDERS = 50;
 
 const Reminder = z.object({
   noradId: NoradId,
-  /** A station and the craft docked to it make one pass, and share its reminder. */
+  /** Its `hostOrOwnId`: a station and the craft docked to it share one reminder. */
   carrierId: NoradId,
-  /** As it was forecast when the reminder was set. It never changes: it names the notification. */
+  /** As predicted when the reminder was set. It never changes, being part of the notification's id. */
   peakMs: z.number(),
   name: z.string(),
   /** When its notification goes off, or went off. Null while it has none. */
@@ -41,10 +42,10 @@ const RemindersState = z.object({
 
 export interface RemindersStore extends StoreApi<z.infer<typeof RemindersState>> {
   /** A pass that has a reminder gets no second one. */
-  add(forecast: Forecast): Promise<"set" | "too-many" | "failed">;
+  add(pass: ObjectPass): Promise<"set" | "too-many" | "failed">;
   remove(reminder: Reminder): Promise<void>;
   setLead(leadMs: number): Promise<void>;
-  /** Makes the phone's waiting notifications agree with the reminders, the elements and the place. */
+  /** Reschedules every notification by the latest elements and place. A background task calls it. */
   refresh(): Promise<void>;
 }
 
@@ -54,9 +55,9 @@ interface Dependencies {
   timeFormat: TimeFormatStore;
 }
 
-export function findReminder(reminders: Reminder[], forecast: Forecast): Reminder | undefined {
+export function findReminder(reminders: Reminder[], pass: ObjectPass): Reminder | undefined {
   return reminders.find(
-    ({ carrierId, peakMs }) => carrierId === forecast.carrierId && isPassNear(forecast, peakMs),
+    ({ carrierId, peakMs }) => carrierId === hostOrOwnId(pass) && isPassNear(pass, peakMs),
   );
 }
 
@@ -78,22 +79,23 @@ export function createRemindersStore(services: Services, sources: Dependencies):
   }
 
   /** When it is too late for the whole lead, a reminder keeps its time, or goes off at the rise. */
-  function chooseDueMs({ dueMs }: Reminder, { riseMs }: Forecast): number | null {
+  function chooseDueMs({ dueMs }: Reminder, { riseMs }: ObjectPass): number | null {
     if (riseMs === null) return null;
     const choicesMs = [riseMs - store.getState().leadMs, Math.min(dueMs ?? riseMs, riseMs)];
     return choicesMs.find((timeMs) => timeMs > clock.nowMs()) ?? null;
   }
 
-  async function scheduleOne(reminder: Reminder, forecast: Forecast | null): Promise<void> {
+  async function scheduleOne(reminder: Reminder, pass: ObjectPass | null): Promise<void> {
     const hasGoneOff = reminder.dueMs !== null && reminder.dueMs <= clock.nowMs();
     if (hasGoneOff) return;
 
-    const dueMs = forecast && chooseDueMs(reminder, forecast);
-    if (forecast && dueMs !== null) {
+    // If the object does not rise here then, the reminder is kept but loses its notification.
+    const dueMs = pass && chooseDueMs(reminder, pass);
+    if (pass && dueMs !== null) {
       await notifications.schedule({
         id: formatPassId(reminder),
-        title: `${forecast.name} passes over`,
-        body: summarisePass(forecast, sources.timeFormat.getState().chosen),
+        title: `${pass.name} passes over`,
+        body: summarisePass(pass, sources.timeFormat.getState().chosen),
         url: routeOfPass(reminder),
         atMs: dueMs,
       });
@@ -104,19 +106,19 @@ export function createRemindersStore(services: Services, sources: Dependencies):
   async function scheduleAll(): Promise<void> {
     const { catalog } = sources.catalog.getState();
     const place = selectPlace(sources.places.getState());
-    // With nothing to forecast from, what is already scheduled is the best that is known.
+    // No pass can be predicted, so the scheduled notifications are left as they are.
     if (!catalog || !place) return;
 
     const isAllowed = (await notifications.permission.check()) === "granted";
     for (const reminder of store.getState().reminders) {
-      const forecast = findForecast(catalog, reminder, place.observer);
-      const endMs = forecast ? spanOfPass(forecast).toMs : reminder.peakMs;
+      const pass = findObjectPass(catalog, reminder, place.observer);
+      const endMs = pass ? spanOfPass(pass).toMs : reminder.peakMs;
       if (endMs <= clock.nowMs()) replace(reminder, null);
-      else if (isAllowed) await scheduleOne(reminder, forecast);
+      else if (isAllowed) await scheduleOne(reminder, pass);
     }
   }
 
-  async function cancelUnwanted(): Promise<void> {
+  async function cancelOrphans(): Promise<void> {
     const scheduledIds = await notifications.listScheduledIds();
     const { reminders } = store.getState();
     const wantedIds = reminders.filter(({ dueMs }) => dueMs !== null).map(formatPassId);
@@ -126,7 +128,7 @@ export function createRemindersStore(services: Services, sources: Dependencies):
   async function reschedule(): Promise<void> {
     await mutex.acquire();
     try {
-      await scheduleAll().finally(cancelUnwanted);
+      await scheduleAll().finally(cancelOrphans);
     } finally {
       mutex.release();
     }
@@ -145,13 +147,13 @@ export function createRemindersStore(services: Services, sources: Dependencies):
 
   return {
     ...store,
-    async add(forecast) {
+    async add(pass) {
       const { reminders } = store.getState();
-      if (findReminder(reminders, forecast)) return "set";
+      if (findReminder(reminders, pass)) return "set";
       if (reminders.length >= MAX_REMINDERS) return "too-many";
 
-      const { noradId, carrierId, peakMs, name } = forecast;
-      const reminder = { noradId, carrierId, peakMs, name, dueMs: null };
+      const { noradId, peakMs, name } = pass;
+      const reminder = { noradId, carrierId: hostOrOwnId(pass), peakMs, name, dueMs: null };
       store.setState({ reminders: sortBy([...reminders, reminder], ["peakMs"]) });
       try {
         await reschedule();

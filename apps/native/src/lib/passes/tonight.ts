@@ -2,14 +2,14 @@ import { uniq } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import { type Catalog, findBrightRows, findRows } from "@/lib/catalog/catalog";
+import { type Catalog, findBrightRows, findHostOrOwnRow } from "@/lib/catalog/catalog";
 import type { SlicedWork } from "@/lib/slices";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 
-import { findSubject, type Forecast, forecastPasses, forecastVisiblePasses } from "./forecast";
+import { type ObjectPass, observedObjectAt, predictPasses, predictVisiblePasses } from "./passes";
 
 const TonightView = z.object({ kind: z.enum(["visible", "favourites"]), brightOnly: z.boolean() });
 export type TonightView = z.infer<typeof TonightView>;
@@ -23,21 +23,23 @@ export interface TonightRequest extends PassQuery {
   observer: Observer;
 }
 
-/** A docked craft counts as its station. */
-function chooseIds(catalog: Catalog, { kind, favouriteIds }: TonightRequest): number[] {
-  const rows = findRows(catalog, favouriteIds);
-  if (kind === "visible") rows.push(...findBrightRows(catalog));
-  return uniq(rows.map((row) => catalog.hostId[row] || catalog.noradId[row]!));
+function chooseRows(catalog: Catalog, { kind, favouriteIds }: TonightRequest): number[] {
+  const brightRows = kind === "visible" ? findBrightRows(catalog) : [];
+  const noradIds = [...favouriteIds, ...brightRows.map((row) => catalog.noradId[row]!)];
+  return uniq(noradIds.flatMap((noradId) => findHostOrOwnRow(catalog, noradId) ?? []));
 }
 
 /** In order of rising. */
-export function* searchTonight(catalog: Catalog, request: TonightRequest): SlicedWork<Forecast[]> {
-  const forecast = request.kind === "visible" ? forecastVisiblePasses : forecastPasses;
-  const found: Forecast[] = [];
-  for (const noradId of chooseIds(catalog, request)) {
+export function* searchTonight(
+  catalog: Catalog,
+  request: TonightRequest,
+): SlicedWork<ObjectPass[]> {
+  const predict = request.kind === "visible" ? predictVisiblePasses : predictPasses;
+  const found: ObjectPass[] = [];
+  for (const row of chooseRows(catalog, request)) {
     yield;
-    const subject = findSubject(catalog, noradId, request.observer);
-    if (subject) found.push(...forecast(subject, request));
+    const object = observedObjectAt(catalog, row, request.observer);
+    if (object) found.push(...predict(object, request));
   }
   yield;
   return found.sort((a, b) => spanOfPass(a).fromMs - spanOfPass(b).fromMs);

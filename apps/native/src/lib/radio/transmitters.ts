@@ -1,4 +1,3 @@
-import type { UseQueryOptions } from "@tanstack/react-query";
 import { z } from "zod";
 
 import type { FavouritesStore } from "@/lib/account/saved-items";
@@ -9,10 +8,8 @@ import { createStoredState } from "@/services/stored-state";
 import { NoradId } from "@skyglint/api/fields";
 import { Transmitter } from "@skyglint/api/radio";
 
-import { orderForContacts } from "./tuning";
-
-const MOST_SAVED = 200;
-const MOST_FAVOURITES_AHEAD = 50;
+const MAX_SAVED_OBJECTS = 200;
+const MAX_PREFETCHED_FAVOURITES = 50;
 
 const SavedRadio = z.object({
   noradId: NoradId,
@@ -47,7 +44,7 @@ export function createRadioCache(
 
   function save(radio: SavedRadio): void {
     const others = store.getState().latestFirst.filter(({ noradId }) => noradId !== radio.noradId);
-    store.setState({ latestFirst: [radio, ...others].slice(0, MOST_SAVED) });
+    store.setState({ latestFirst: [radio, ...others].slice(0, MAX_SAVED_OBJECTS) });
   }
 
   async function download(noradId: number): Promise<Transmitter[]> {
@@ -66,7 +63,7 @@ export function createRadioCache(
     find,
     download,
     async downloadForFavourites() {
-      for (const noradId of favourites.getState().noradIds.slice(-MOST_FAVOURITES_AHEAD)) {
+      for (const noradId of favourites.getState().noradIds.slice(-MAX_PREFETCHED_FAVOURITES)) {
         if (find(noradId)) continue;
         try {
           await download(noradId);
@@ -80,20 +77,5 @@ export function createRadioCache(
       const saved = find(noradId);
       if (saved) save({ ...saved, chosenId: id });
     },
-  };
-}
-
-/** The saved list at once, however old, and then the server's. */
-export function transmittersQuery(
-  radio: RadioCache,
-  noradId: number,
-): UseQueryOptions<Transmitter[]> {
-  return {
-    queryKey: ["transmitters", noradId],
-    queryFn: () => radio.download(noradId),
-    initialData: () => radio.find(noradId)?.transmitters,
-    initialDataUpdatedAt: 0,
-    select: orderForContacts,
-    meta: { stored: false },
   };
 }

@@ -2,15 +2,6 @@ import { type Aircraft, AIRCRAFT_MAX_AGE_MS, AIRCRAFT_RANGE_KM } from "@skyglint
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type AircraftPosition, extrapolateAircraft } from "@skyglint/astro/geometry/ground";
 
-/** Moves each `seenAt` to the phone's clock, so that its age is the one that the server sees. */
-export function toPhoneTime(aircraft: Aircraft[], serverTime: string, nowMs: number): Aircraft[] {
-  const clockOffsetMs = nowMs - Date.parse(serverTime);
-  return aircraft.map((plane) => ({
-    ...plane,
-    seenAt: new Date(Date.parse(plane.seenAt) + clockOffsetMs).toISOString(),
-  }));
-}
-
 /** Null once it is out of range, below the horizon or has not been heard for too long. */
 export function findAircraft(
   aircraft: Aircraft,

@@ -23,7 +23,7 @@ export function listReferences(sky: Sky, nowMs: number): VisibleLight[] {
     .slice(0, MAX_REFERENCES);
 }
 
-/** Takes it that the crosshair is on the real light. Gives the reason if that cannot be so. */
+/** Corrects the compass so that the light lies under the crosshair, or gives the reason why not. */
 export function alignOn(
   pointing: PointingStore,
   sky: Sky,

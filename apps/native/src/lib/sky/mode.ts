@@ -13,7 +13,7 @@ import type { Marker } from "./markers";
 export type SkyMode =
   | { name: "look" | "sheet" | "options" }
   | { name: "identify"; query: IdentifyQuery }
-  | { name: "facts"; markerId: string; isOverSpot: boolean }
+  | { name: "facts"; markerId: string; returnsToSpot: boolean }
   | { name: "align"; references: NaturalLight[]; chosen: NaturalLight | undefined }
   | { name: "spot"; noradId: number | null };
 
@@ -21,8 +21,8 @@ export interface SkyModeStore extends StoreApi<{ mode: SkyMode }> {
   enter(mode: SkyMode): void;
   leave(): void;
   /**
-   * A satellite becomes SatSpot's target, and anywhere else its sheet opens. Anything else shows its
-   * facts. It never ends an aim.
+   * Handles a tap on a marker. A satellite becomes the target in SatSpot, and otherwise opens its
+   * sheet. An aircraft or a natural light shows its facts. Ignored while aiming.
    */
   pick(id: Marker["id"]): void;
 }
@@ -34,8 +34,8 @@ const SkyOptions = z.object({
 });
 export type SkyOptions = z.infer<typeof SkyOptions>;
 
-function isOverSpot(mode: SkyMode): boolean {
-  return mode.name === "facts" && mode.isOverSpot;
+function returnsToSpot(mode: SkyMode): boolean {
+  return mode.name === "facts" && mode.returnsToSpot;
 }
 
 export function isAiming(mode: SkyMode): boolean {
@@ -50,13 +50,15 @@ export function createSkyModeStore(selection: SelectionStore): SkyModeStore {
     ...store,
     enter,
     leave: () =>
-      enter(isOverSpot(store.getState().mode) ? { name: "spot", noradId: null } : { name: "look" }),
+      enter(
+        returnsToSpot(store.getState().mode) ? { name: "spot", noradId: null } : { name: "look" },
+      ),
     pick(id) {
       const { mode } = store.getState();
       if (isAiming(mode)) return;
-      const isInSpot = mode.name === "spot" || isOverSpot(mode);
+      const isInSpot = mode.name === "spot" || returnsToSpot(mode);
       if (typeof id === "string") {
-        enter({ name: "facts", markerId: id, isOverSpot: isInSpot });
+        enter({ name: "facts", markerId: id, returnsToSpot: isInSpot });
       } else if (isInSpot) {
         enter({ name: "spot", noradId: id });
       } else {

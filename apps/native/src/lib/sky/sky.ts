@@ -1,7 +1,7 @@
 import { mapValues } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { type Catalog, elementsAt, findRow } from "@/lib/catalog/catalog";
+import { type Catalog, elementsAt } from "@/lib/catalog/catalog";
 import { estimateStandardMagnitude } from "@/lib/catalog/describe-object";
 import type { RowFilter } from "@/lib/catalog/row-filter";
 import { findDotArc, type GlobeDots } from "@/lib/globe/dots";
@@ -164,11 +164,4 @@ export function listRowsNear(
     if (cosine >= minCosine) near.push({ row, cosine });
   });
   return near.sort((a, b) => b.cosine - a.cosine).map(({ row }) => row);
-}
-
-/** The row that stands for an object in the sky, which for a docked craft is its station's. */
-export function findSkyRow(catalog: Catalog, noradId: number): number | undefined {
-  const row = findRow(catalog, noradId);
-  const hostId = row === undefined ? 0 : catalog.hostId[row]!;
-  return hostId ? findRow(catalog, hostId) : row;
 }

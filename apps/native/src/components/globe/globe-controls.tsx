@@ -1,20 +1,32 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation";
+import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconMinus from "@tabler/icons-react-native/IconMinus";
+import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
+import IconSearch from "@tabler/icons-react-native/IconSearch";
+import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
-import { TypeDot } from "@/components/catalog/type-dot";
+import { FilterBar } from "@/components/catalog/filter-bar";
+import { TypeDot } from "@/components/catalog/object-status";
+import { SyncBanner } from "@/components/catalog/sync-status";
 import { OVER_SCENE } from "@/components/gl/scene-canvas";
+import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useShownCount } from "@/hooks/use-globe";
+import { useApp } from "@/hooks/use-app";
+import { useColour } from "@/hooks/use-colours";
+import { useEmptyReason, useShownCount } from "@/hooks/use-globe";
+import { useBottomInset } from "@/hooks/use-insets";
 import { usePlaceLabel } from "@/hooks/use-places";
 import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { twMerge } from "@/lib/classes";
@@ -22,9 +34,23 @@ import { formatCount } from "@/lib/format";
 import { zoom } from "@/lib/globe/camera";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
-import type { CameraControls } from "./use-globe-camera";
+import type { CameraControls } from "./globe-view";
+
+const TOP_SCRIM_HEIGHT = 130;
+const BOTTOM_SCRIM_HEIGHT = 170;
+
+const PILL =
+  "min-h-12 flex-row items-center gap-2 rounded-full border border-line bg-surface/90 px-4 active:opacity-70";
 
 const ZOOM_STEP = 2;
+
+function EmptyBanner(): ReactNode {
+  const { title, action } = useEmptyReason();
+  const isEmpty = useStore(useApp().globe, ({ settled }) => settled?.shownCount === 0);
+  return (
+    isEmpty && <Banner icon={IconFilterOff} message={title} action={action} className="mx-4" />
+  );
+}
 
 function ObjectCount(): ReactNode {
   const count = formatCount(useShownCount(), "object");
@@ -53,6 +79,52 @@ function Legend(): ReactNode {
           <Text variant="caption">{TYPE_LABELS[type]}</Text>
         </View>
       ))}
+    </View>
+  );
+}
+
+/** Dims the scene behind the controls, so that they can be read over a sunlit desert too. */
+export function Scrim(): ReactNode {
+  const ground = useColour("ground");
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  return (
+    <View pointerEvents="none" className="absolute inset-0 justify-between">
+      <LinearGradient colors={[ground, `${ground}00`]} style={{ height: top + TOP_SCRIM_HEIGHT }} />
+      <LinearGradient
+        colors={[`${ground}00`, `${ground}d8`, ground]}
+        locations={[0, 0.32, 1]}
+        style={{ height: bottom + BOTTOM_SCRIM_HEIGHT }}
+      />
+    </View>
+  );
+}
+
+export function GlobeHeader(): ReactNode {
+  return (
+    <View className={twMerge("gap-1.5 pt-2", OVER_SCENE)}>
+      <View className="flex-row gap-2 px-4">
+        <Pressable
+          role="button"
+          aria-label="Search the catalog"
+          onPress={() => router.push("/search")}
+          className={twMerge(PILL, "flex-1")}
+        >
+          <Icon icon={IconSearch} size={18} colour="muted" />
+          <Text variant="row" numberOfLines={1} className="text-muted flex-1">
+            Search
+          </Text>
+        </Pressable>
+        <Pressable role="button" onPress={() => router.push("/tonight")} className={PILL}>
+          <Icon icon={IconMoonStars} size={18} colour="glint" />
+          <Text variant="row" className="text-glint font-medium">
+            Tonight
+          </Text>
+        </Pressable>
+      </View>
+      <FilterBar />
+      <SyncBanner className="mx-4" />
+      <EmptyBanner />
     </View>
   );
 }

@@ -4,11 +4,16 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
-import { SYNC_STEPS, type SyncStep } from "@/lib/catalog/store";
+import { useNow } from "@/hooks/use-clock";
+import { useReachable, useRetryAction } from "@/hooks/use-connection";
+import { type CatalogState, SYNC_STEPS, type SyncStep } from "@/lib/catalog/store";
 import { twMerge } from "@/lib/classes";
+import { formatRelative } from "@/lib/format";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 const DAMAGED = "The copy on this phone was damaged, so it is being replaced.";
 const FIRST_TIME = "It is under 2 MB, and after this Skyglint works offline.";
@@ -42,6 +47,11 @@ function Progress({ step }: { step: SyncStep }): ReactNode {
   );
 }
 
+function describeSyncProblem({ failure, isSlow }: CatalogState): string | null {
+  if (failure) return "Could not update.";
+  return isSlow ? "Slow connection." : null;
+}
+
 /** What a screen shows in place of itself until there is a catalog. */
 export function CatalogMissing(): ReactNode {
   const { catalog } = useApp();
@@ -68,5 +78,26 @@ export function CatalogMissing(): ReactNode {
       />
       <Progress step={step ?? "objects"} />
     </View>
+  );
+}
+
+/** Says how old the catalog is, but only while it cannot be brought up to date. */
+export function SyncBanner({ className }: { className?: string }): ReactNode {
+  const { catalog } = useApp();
+  const nowMs = useNow(MINUTE_MS);
+  const syncedAtMs = useStore(catalog, ({ marks }) => marks?.syncedAtMs);
+  const syncProblem = useStore(catalog, describeSyncProblem);
+  const isSlow = useStore(catalog, (state) => state.isSlow);
+  const retry = useRetryAction(() => catalog.sync());
+  const problem = useReachable() ? syncProblem : "Offline.";
+  if (!problem || syncedAtMs === undefined) return null;
+
+  return (
+    <Banner
+      icon={IconCloudOff}
+      message={`${problem} Last synced ${formatRelative(Math.min(syncedAtMs, nowMs), nowMs)}.`}
+      action={{ ...retry, busy: retry.busy || isSlow }}
+      className={className}
+    />
   );
 }

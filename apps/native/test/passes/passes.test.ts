@@ -1,9 +1,13 @@
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { findForecast, findSubject, forecastPasses } from "@/lib/passes/forecast";
 import { describePass, formatNextPass, formatPassLength } from "@/lib/passes/format";
-import { stageOfPass } from "@/lib/passes/stage";
+import {
+  findObjectPass,
+  findObservedObject,
+  predictPasses,
+  stageOfPass,
+} from "@/lib/passes/passes";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { DAY_MS } from "@skyglint/astro/time";
 
@@ -17,7 +21,7 @@ const SLOW_DRIFTER = { ...BELT, meanMotion: 1, meanAnomaly: 141 };
 function listFrom(elements, fromMs = NOW_MS) {
   const catalog = makeCatalog([{ noradId: 1, elements }]);
   const query = { fromMs, toMs: fromMs + 3 * DAY_MS, minPeakDeg: 0 };
-  return { catalog, listed: forecastPasses(findSubject(catalog, 1, UTRECHT), query) };
+  return { catalog, listed: predictPasses(findObservedObject(catalog, 1, UTRECHT), query) };
 }
 
 test.each([0.953, 0.978, 1])(
@@ -28,7 +32,7 @@ test.each([0.953, 0.978, 1])(
     );
     const listed = lists.flatMap((list) => list.listed);
 
-    const opened = listed.map((pass) => findForecast(lists[0].catalog, pass, UTRECHT));
+    const opened = listed.map((pass) => findObjectPass(lists[0].catalog, pass, UTRECHT));
 
     expect(listed.length).toBeGreaterThan(4);
     expect(opened).toMatchObject(listed.map(({ riseMs, setMs }) => ({ riseMs, setMs })));

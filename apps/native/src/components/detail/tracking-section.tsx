@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { LiveFigures } from "@/components/catalog/live-figures";
+import { LiveFigures } from "@/components/catalog/object-status";
 import { NextPass } from "@/components/passes/next-pass";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { Banner } from "@/components/ui/banner";
@@ -12,7 +12,7 @@ import { Card } from "@/components/ui/card";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useOpenTab } from "@/hooks/use-navigation";
 import { explainNoOrbit } from "@/lib/catalog/describe-object";
-import type { KnownObject } from "@/lib/catalog/object-detail";
+import type { ObjectDetail } from "@/lib/catalog/object-detail";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 
 function Tracking({ noradId, orbit }: { noradId: number; orbit: Orbit }): ReactNode {
@@ -36,13 +36,13 @@ function Tracking({ noradId, orbit }: { noradId: number; orbit: Orbit }): ReactN
   );
 }
 
-interface WhereaboutsProps {
-  object: KnownObject;
+interface TrackingSectionProps {
+  object: ObjectDetail;
   orbit: Orbit | null;
 }
 
 /** Where the object is now, or why that is not known. */
-export function Whereabouts({ object, orbit }: WhereaboutsProps): ReactNode {
+export function TrackingSection({ object, orbit }: TrackingSectionProps): ReactNode {
   const host = useCatalogObject(object.hostId);
   return (
     <View className="gap-3">

@@ -1,0 +1,170 @@
+import { range } from "es-toolkit";
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { G, Polyline, Svg } from "react-native-svg";
+
+import { StaleBadge, TypeDot } from "@/components/catalog/object-status";
+import { Earth } from "@/components/drawing/earth";
+import { Sparkle, Stars } from "@/components/drawing/stars";
+import { Badge } from "@/components/ui/badge";
+import { TextButton } from "@/components/ui/button";
+import { Picture, usePictureUrl } from "@/components/ui/picture";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { useColour, useColours } from "@/hooks/use-colours";
+import { useOpenLink } from "@/hooks/use-navigation";
+import { summariseObject, TYPE_LABELS } from "@/lib/catalog/describe-object";
+import type { ObjectDetail } from "@/lib/catalog/object-detail";
+import { type SketchedOrbit, sketchOrbit } from "@/lib/catalog/orbit-sketch";
+import { formatPoints } from "@/lib/format";
+import { nameOwner } from "@skyglint/api/catalog/owners";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
+
+const DRAWING_BOX = { width: 290, height: 196 };
+const UNKNOWN_ORBIT: SketchedOrbit = { meanMotion: 12, eccentricity: 0, inclination: 0 };
+/** The points of the near half that trail behind the object. */
+const TRAIL_INDEXES = range(18, 46, 4);
+const OBJECT_INDEX = 47;
+
+export const HERO_HEIGHT = 230;
+
+const COLLAPSED_LINES = 4;
+/** A text of this many characters overflows those lines on any phone. */
+const LONG_TEXT_LENGTH = 320;
+
+/** Names where a text or a picture came from, and leads there. */
+function CreditLink({ credit, url }: { credit: string; url: string }): ReactNode {
+  const openLink = useOpenLink();
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openLink(url)}
+      className="-my-3 min-h-11 justify-center active:opacity-60"
+    >
+      <Text variant="caption" className="py-3 underline">
+        {credit}
+      </Text>
+    </Pressable>
+  );
+}
+
+function Glint({ path }: { path: ScreenPoint[] }): ReactNode {
+  const { glint } = useColours();
+  const { x, y } = path[OBJECT_INDEX]!;
+  return (
+    <>
+      <G fill="none" stroke={glint} strokeOpacity={0.22} strokeWidth={2.5}>
+        {TRAIL_INDEXES.map((index) => (
+          <Polyline key={index} points={formatPoints(path.slice(index, OBJECT_INDEX + 1))} />
+        ))}
+      </G>
+      <Sparkle x={x} y={y} />
+    </>
+  );
+}
+
+/** The Earth with an object on its orbit, filling its parent. With no orbit, the ring is empty. */
+function OrbitDrawing({ orbit }: { orbit: SketchedOrbit | null }): ReactNode {
+  const { glint, muted } = useColours();
+  const { earth, near, far } = sketchOrbit(orbit ?? UNKNOWN_ORBIT, DRAWING_BOX);
+  const ring = orbit ? { stroke: glint } : { stroke: muted, strokeDasharray: "3 6" };
+  return (
+    <Svg
+      viewBox="-220 -115 440 230"
+      preserveAspectRatio="xMidYMid slice"
+      width="100%"
+      height="100%"
+    >
+      <Stars width={440} height={220} count={47} />
+      <Polyline {...ring} points={formatPoints(far)} fill="none" strokeOpacity={0.35} />
+      <Earth {...earth} />
+      <Polyline {...ring} points={formatPoints(near)} fill="none" strokeOpacity={0.65} />
+      {orbit && <Glint path={near} />}
+    </Svg>
+  );
+}
+
+/** Fades a picture into the header above it and the page below. */
+function Fade(): ReactNode {
+  const ground = useColour("ground");
+  const clear = `${ground}00`;
+  return (
+    <LinearGradient
+      colors={[ground, clear, clear, ground]}
+      locations={[0, 0.15, 0.7, 1]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function StatusLine({ object }: { object: ObjectDetail }): ReactNode {
+  const { type, owner, active, decayedAt, orbitStatus, elements } = object;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <TypeDot type={type} />
+      <Text className="font-medium">{TYPE_LABELS[type]}</Text>
+      <Text variant="muted" className="shrink">
+        {nameOwner(owner)}
+      </Text>
+      {decayedAt ? <Badge label="Decayed" /> : active && <Badge label="In service" tone="good" />}
+      {orbitStatus === "probably-down" && <Badge label="Probably down" />}
+      {elements && <StaleBadge epochMs={elements.epochMs} />}
+    </View>
+  );
+}
+
+/** A credited picture, or else a drawn orbit, over the object's name. */
+export function Hero({ object }: { object: ObjectDetail }): ReactNode {
+  const { name, elements, imageCredit, imageLicence, imagePageUrl } = object;
+  const { url, onError } = usePictureUrl(object.imageUrl ?? null);
+  const credit = [imageCredit ?? "Wikimedia Commons", imageLicence].filter(Boolean).join(", ");
+
+  return (
+    <View>
+      <View style={{ height: HERO_HEIGHT }}>
+        {url === null ? (
+          <OrbitDrawing orbit={elements} />
+        ) : (
+          <>
+            <Picture
+              url={url}
+              label={`A picture of ${name}`}
+              onError={onError}
+              className="flex-1"
+            />
+            <Fade />
+          </>
+        )}
+      </View>
+      <View className="gap-2 px-4">
+        <Text variant="title" role="heading">
+          {name}
+        </Text>
+        <StatusLine object={object} />
+        {url !== null && <CreditLink credit={`Picture: ${credit}`} url={imagePageUrl ?? url} />}
+      </View>
+    </View>
+  );
+}
+
+export function Description({ object }: { object: ObjectDetail }): ReactNode {
+  const { description, articleUrl } = object;
+  const [isOpen, setIsOpen] = useState(false);
+  if (!description) return <Text className="leading-5.5">{summariseObject(object)}</Text>;
+
+  const isCollapsed = description.length > LONG_TEXT_LENGTH && !isOpen;
+  return (
+    <View className="gap-2">
+      <Text numberOfLines={isCollapsed ? COLLAPSED_LINES : undefined} className="leading-5.5">
+        {description}
+      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-y-4">
+        {articleUrl ? <CreditLink credit="From Wikipedia, CC BY-SA 4.0" url={articleUrl} /> : null}
+        {isCollapsed && (
+          <TextButton label="Read more" onPress={() => setIsOpen(true)} className="-my-3 -mr-2" />
+        )}
+      </View>
+    </View>
+  );
+}

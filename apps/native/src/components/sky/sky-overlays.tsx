@@ -1,0 +1,136 @@
+import { range } from "es-toolkit";
+import { type ReactNode, useEffect } from "react";
+import { View, type ViewStyle } from "react-native";
+import Animated, {
+  type SharedValue,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
+import Svg, { Circle, Path } from "react-native-svg";
+
+import { Text } from "@/components/ui/text";
+import { useApp } from "@/hooks/use-app";
+import { useColours } from "@/hooks/use-colours";
+import { formatCompassPoint } from "@/lib/format";
+import type { SkyFrame } from "@/lib/sky/label-placement";
+import type { Pointing } from "@/lib/sky/pointing";
+import { toDirection } from "@skyglint/astro/geometry/vectors";
+import { isInside, project, type ScreenPoint } from "@skyglint/astro/pointing/projection";
+
+/** Always the same array, which Reanimated then does not send to the view again. */
+const OFF_SCREEN = [{ translateX: -1000 }, { translateY: -1000 }];
+
+/** All sixteen, since the screen is only some 35° across. */
+const COMPASS_AZIMUTHS_DEG = range(16).map((index) => index * 22.5);
+/** Under the horizon, where no label goes. */
+const COMPASS_DIRECTIONS = COMPASS_AZIMUTHS_DEG.map((azimuthDeg) =>
+  toDirection({ azimuthDeg, elevationDeg: -2.8 }),
+);
+/** Lets a name slide wholly off the screen before it is hidden. */
+const COMPASS_MARGIN = 24;
+
+export const CROSSHAIR_SIZE = 64;
+const RING_RADIUS = 28;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** Puts a view at a point. With no point it goes off the screen, where it takes no touches. */
+export function moveTo(
+  point: ScreenPoint | null | undefined,
+  turnRad: number = 0,
+): Pick<ViewStyle, "transform"> {
+  "worklet";
+  if (!point) return { transform: OFF_SCREEN };
+  return {
+    transform: [{ translateX: point.x }, { translateY: point.y }, { rotate: `${turnRad}rad` }],
+  };
+}
+
+interface CompassPointProps {
+  index: number;
+  points: SharedValue<(ScreenPoint | null)[]>;
+}
+
+function CompassPoint({ index, points }: CompassPointProps): ReactNode {
+  const position = useAnimatedStyle(() => moveTo(points.get()[index]));
+  return (
+    <Animated.View aria-hidden style={[{ position: "absolute", pointerEvents: "none" }, position]}>
+      <Text
+        variant={index % 2 === 0 ? "section" : "caption"}
+        allowFontScaling={false}
+        className="-mt-3.5 -ml-6 w-12 text-center leading-7"
+      >
+        {formatCompassPoint(COMPASS_AZIMUTHS_DEG[index]!)}
+      </Text>
+    </Animated.View>
+  );
+}
+
+function HoldRing({ progress }: { progress: SharedValue<number> }): ReactNode {
+  const { ink, glint } = useColours();
+  const filled = useAnimatedProps(() => ({ strokeDashoffset: RING_LENGTH * (1 - progress.get()) }));
+  return (
+    <>
+      <Circle r={RING_RADIUS} stroke={ink} strokeOpacity={0.25} strokeWidth={4} />
+      <AnimatedCircle
+        r={RING_RADIUS}
+        stroke={glint}
+        strokeWidth={4}
+        strokeDasharray={[RING_LENGTH, RING_LENGTH]}
+        transform="rotate(-90)"
+        animatedProps={filled}
+      />
+    </>
+  );
+}
+
+export function CompassPoints({ frame }: { frame: SkyFrame }): ReactNode {
+  const { pointing } = useApp();
+  const points = useSharedValue<(ScreenPoint | null)[]>([]);
+
+  useEffect(() => {
+    const box = {
+      left: -COMPASS_MARGIN,
+      top: -COMPASS_MARGIN,
+      right: frame.clear.right + COMPASS_MARGIN,
+      bottom: frame.clear.bottom,
+    };
+
+    function place({ axes }: Pointing): void {
+      if (!axes) return;
+      const projected = COMPASS_DIRECTIONS.map((direction) =>
+        project(direction, axes, frame.viewport),
+      );
+      points.set(projected.map((point) => (point && isInside(point, box) ? point : null)));
+    }
+
+    return pointing.subscribe(place);
+  }, [frame, pointing, points]);
+
+  return COMPASS_AZIMUTHS_DEG.map((azimuthDeg, index) => (
+    <CompassPoint key={azimuthDeg} index={index} points={points} />
+  ));
+}
+
+/** With a `holdProgress` it has a ring, which fills as that goes from 0 to 1. */
+export function Crosshair({
+  holdProgress,
+}: {
+  holdProgress: SharedValue<number> | null;
+}): ReactNode {
+  const { ink } = useColours();
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-0 items-center justify-center">
+      <Svg width={CROSSHAIR_SIZE} height={CROSSHAIR_SIZE} viewBox="-32 -32 64 64" fill="none">
+        <Path
+          d="M-20 0h8M12 0h8M0 -20v8M0 12v8"
+          stroke={ink}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+        />
+        {holdProgress && <HoldRing progress={holdProgress} />}
+      </Svg>
+    </View>
+  );
+}

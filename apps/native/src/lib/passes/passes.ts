@@ -1,0 +1,130 @@
+import { clamp, groupBy, minBy } from "es-toolkit";
+
+import { type Catalog, factsAt, findRow, type ObjectFacts, orbitAt } from "@/lib/catalog/catalog";
+import { estimateStandardMagnitude } from "@/lib/catalog/describe-object";
+import type { TimeFormat } from "@/lib/time-format";
+import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { toDirection } from "@skyglint/astro/geometry/vectors";
+import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
+import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { type Look, lookAt } from "@skyglint/astro/orbit/look";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { findSighting, listVisiblePasses, type Sighting } from "@skyglint/astro/passes/pass-light";
+import { listPasses, type PassQuery } from "@skyglint/astro/passes/pass-list";
+import type { Pass } from "@skyglint/astro/passes/passes";
+
+import { findPassNear, type PassKey } from "./identity";
+
+/** About as bright as the stars of the Plough, which show from a town. */
+export const BRIGHT_MAGNITUDE = 2.5;
+
+/** An object with an orbit, seen from one place. */
+export interface ObservedObject extends ObjectFacts {
+  standardMagnitude: number;
+  orbit: Orbit;
+  observer: Observer;
+}
+
+/** One pass of that object over that place. */
+export interface ObjectPass extends Pass, ObservedObject {
+  sighting: Sighting | null;
+}
+
+export type PassStage = "coming" | "up" | "over";
+
+export interface PassDay {
+  heading: string;
+  passes: ObjectPass[];
+}
+
+function toObjectPass(object: ObservedObject, pass: Pass): ObjectPass {
+  return { ...object, ...pass, sighting: findSighting(object.orbit, object.observer, pass) };
+}
+
+function risesOrSets({ riseMs, setMs }: Pass): boolean {
+  return riseMs !== null || setMs !== null;
+}
+
+/** Null without a row, or for an object that has no orbit. */
+export function observedObjectAt(
+  catalog: Catalog,
+  row: number | undefined,
+  observer: Observer,
+): ObservedObject | null {
+  const orbit = row === undefined ? null : orbitAt(catalog, row);
+  if (row === undefined || !orbit) return null;
+  const standardMagnitude = estimateStandardMagnitude(catalog, row);
+  return { ...factsAt(catalog, row), standardMagnitude, orbit, observer };
+}
+
+export function findObservedObject(
+  catalog: Catalog,
+  noradId: number,
+  observer: Observer,
+): ObservedObject | null {
+  return observedObjectAt(catalog, findRow(catalog, noradId), observer);
+}
+
+/** An object that is always up has no passes. */
+export function predictPasses(object: ObservedObject, query: PassQuery): ObjectPass[] {
+  const passes = listPasses(object.orbit, object.observer, query).filter(risesOrSets);
+  return passes.map((pass) => toObjectPass(object, pass));
+}
+
+export function predictVisiblePasses(object: ObservedObject, query: PassQuery): ObjectPass[] {
+  const passes = listVisiblePasses(object.orbit, object.observer, query);
+  return passes.map((pass) => ({ ...object, ...pass }));
+}
+
+/** Null if, from this place and by these elements, the object does not rise near that time. */
+export function findObjectPass(
+  catalog: Catalog,
+  key: PassKey,
+  observer: Observer,
+): ObjectPass | null {
+  const object = findObservedObject(catalog, key.noradId, observer);
+  const pass = object && findPassNear(object.orbit, observer, key.peakMs);
+  return pass && risesOrSets(pass) ? toObjectPass(object, pass) : null;
+}
+
+export function lookAtObject({ orbit, observer }: ObservedObject, timeMs: number): Look | null {
+  return lookAt(orbit, observer, timeMs);
+}
+
+/** At the highest point at which it is visible. Null if it never is. */
+export function estimateMagnitude(pass: ObjectPass): number | null {
+  const { sighting, peakMs, observer, standardMagnitude } = pass;
+  if (!sighting) return null;
+  const timeMs = clamp(peakMs, sighting.fromMs, sighting.toMs);
+  const look = lookAtObject(pass, timeMs);
+  if (!look) return null;
+  const sun = toLocalDirection(createSite(observer), sunDirectionTeme(timeMs), timeMs);
+  const position = { direction: toDirection(look), rangeKm: look.rangeKm };
+  return estimateSatelliteMagnitude(standardMagnitude, position, sun);
+}
+
+export function isBright(pass: ObjectPass): boolean {
+  return (estimateMagnitude(pass) ?? Infinity) <= BRIGHT_MAGNITUDE;
+}
+
+export function findBrightest(passes: ObjectPass[]): ObjectPass | undefined {
+  return minBy(passes, (pass) => estimateMagnitude(pass) ?? Infinity);
+}
+
+export function stageOfPass({ riseMs, setMs }: Pass, nowMs: number): PassStage {
+  if (riseMs !== null && nowMs < riseMs) return "coming";
+  return setMs === null || nowMs < setMs ? "up" : "over";
+}
+
+export function dropEnded<Listed extends Pass>(passes: Listed[], nowMs: number): Listed[] {
+  return passes.filter((pass) => stageOfPass(pass, nowMs) !== "over");
+}
+
+/** Each pass goes under the day of its rise, in the zone of its times. Today, if that is not known. */
+export function groupByDay(passes: ObjectPass[], times: TimeFormat, nowMs: number): PassDay[] {
+  const days = groupBy(passes, (pass) => times.dayNumber(pass.riseMs ?? nowMs));
+  return Object.values(days).map((ofDay) => ({
+    heading: times.day(ofDay[0]!.riseMs ?? nowMs, nowMs),
+    passes: ofDay,
+  }));
+}

@@ -1,7 +1,5 @@
 import Constants from "expo-constants";
 
-import { ApiError } from "@/lib/api-error";
-
 declare const HermesInternal: {
   enablePromiseRejectionTracker(options: {
     allRejections: boolean;
@@ -25,9 +23,9 @@ export function startCrashReporter(): CrashReporter {
   });
 
   function report(thrown: unknown): void {
-    // A failed request is no fault of the app's, and the server's message may name a player.
-    if (thrown instanceof ApiError) return;
     const error = thrown instanceof Error ? thrown : new Error(`A ${typeof thrown} was thrown`);
+    // A failed request is no fault of the app's, and the server's message may name a player.
+    if (error.name === "ApiError") return;
     void recorder.then((record) => record(error));
   }
 

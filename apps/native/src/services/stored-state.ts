@@ -1,7 +1,8 @@
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Services } from "./services";
+import type { CrashReporter } from "./crash-reporter";
+import type { Storage } from "./storage";
 
 interface StoredStateOptions<State> {
   key: string;
@@ -15,7 +16,7 @@ interface StoredStateOptions<State> {
 
 /** A store that is read from the phone's storage at once, and written back on every change. */
 export function createStoredState<State>(
-  { storage, crashReporter }: Pick<Services, "storage" | "crashReporter">,
+  { storage, crashReporter }: { storage: Storage; crashReporter: CrashReporter },
   { key, schema, initial }: StoredStateOptions<State>,
 ): StoreApi<State> {
   function write(name: string, text: string): void {

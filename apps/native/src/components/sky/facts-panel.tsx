@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Fact } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
@@ -83,7 +84,8 @@ interface FactsPanelProps {
 export function FactsPanel({ sky, aircraft, markerId }: FactsPanelProps): ReactNode {
   const { skyMode } = useApp();
   const nowMs = useNow();
-  const light = sky.snapshot.getState().lights.find(({ name }) => name === markerId);
+  const lights = useStore(sky.snapshot, (snapshot) => snapshot.lights);
+  const light = lights.find(({ name }) => name === markerId);
   const plane = aircraft.find((candidate) => aircraftId(candidate) === markerId);
   const { title, sentence, facts } = light
     ? summariseLight(sky, light, nowMs)

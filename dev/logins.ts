@@ -1,18 +1,17 @@
-import { inventHandle } from "@skyglint/core/account/handles";
+import { generateHandle } from "@skyglint/core/account/profile";
 import type { Context } from "@skyglint/core/context";
 import { acceptRequest, sendRequest } from "@skyglint/core/friends/requests";
-import { claimHandle, selectUserByEmail, upsertUser } from "@skyglint/db/queries/users";
-import { createAuth } from "@skyglint/server/auth";
+import { claimHandle, selectUserByEmail, upsertUser } from "@skyglint/db/queries/account/users";
 
-import { type Habits, seedCheckIns } from "./sample/check-ins";
+import { type CheckInPlan, seedCheckIns } from "./sample/check-ins";
 
 export const TEST_CODE = "424242";
 
-interface TestLogin extends Habits {
+interface TestLogin extends CheckInPlan {
   email: string;
   handle: string;
-  /** How this player starts out with the first one. */
-  tie?: "friend" | "asking";
+  /** This player's relation to the first one. */
+  relation?: "friend" | "incoming";
 }
 
 interface Account {
@@ -32,21 +31,21 @@ export const TEST_LOGINS: TestLogin[] = [
     handle: "kenji_73",
     place: { latDeg: 35.68, lonDeg: 139.69 },
     noradIds: [25544, 44909, 48274, 7530],
-    tie: "friend",
+    relation: "friend",
   },
   {
     email: "amara@skyglint.test",
     handle: "AmaraZenith",
     place: { latDeg: -1.29, lonDeg: 36.82 },
     noradIds: [20580, 48274],
-    tie: "friend",
+    relation: "friend",
   },
   {
     email: "mateo@skyglint.test",
     handle: "CruzDelSur",
     place: { latDeg: -33.45, lonDeg: -70.67 },
     noradIds: [25544, 16908],
-    tie: "asking",
+    relation: "incoming",
   },
   {
     email: "ingrid@skyglint.test",
@@ -60,20 +59,10 @@ export function chooseTestCode(email: string): string | undefined {
   return TEST_LOGINS.some((login) => login.email === email) ? TEST_CODE : undefined;
 }
 
-/** Signs in without mail or rate limits. */
-export async function openSession(
-  context: Context,
-  email: string,
-  handleIfNew: string,
-): Promise<{ userId: string; token: string }> {
-  const userId = await upsertUser(context.db, email, handleIfNew);
-  return { userId, token: await createAuth(context, {}).startSession(userId) };
-}
-
 async function ensureAccount(context: Context, { email, handle }: TestLogin): Promise<Account> {
   const user = await selectUserByEmail(context.db, email);
   if (user) return { id: user.id, isNew: false };
-  const { userId } = await openSession(context, email, await inventHandle(context));
+  const userId = await upsertUser(context.db, email, await generateHandle(context));
   await claimHandle(context.db, userId, handle);
   return { id: userId, isNew: true };
 }
@@ -84,9 +73,9 @@ export async function seedPlayers(context: Context): Promise<void> {
   for (const login of TEST_LOGINS) {
     const account = await ensureAccount(context, login);
     first ??= account;
-    if (login.tie && (account.isNew || first.isNew)) {
+    if (login.relation && (account.isNew || first.isNew)) {
       await sendRequest(context, account.id, first.id);
-      if (login.tie === "friend") await acceptRequest(context, first.id, account.id);
+      if (login.relation === "friend") await acceptRequest(context, first.id, account.id);
     }
     await seedCheckIns(context, account.id, login);
   }

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 
-import { countCatalog } from "@skyglint/db/queries/catalog";
+import { countCatalog } from "@skyglint/db/queries/catalog/objects";
 
 import { startExpo } from "./expo";
 import { TEST_CODE, TEST_LOGINS } from "./logins";
@@ -44,7 +44,7 @@ function printAddresses({ server, standIns, consolePort }: DevSession, withApp: 
 async function fillAndReport(session: DevSession): Promise<void> {
   await session.fill();
   const { context } = session.server;
-  if (context.feeds.stopSignal.aborted) return;
+  if (context.stopSignal.aborted) return;
   const { objects, elementSets } = await countCatalog(context.db);
   context.log.info(`Ready, with ${objects} objects and ${elementSets} element sets`);
 }

@@ -1,8 +1,13 @@
 import { escape } from "es-toolkit";
 import { Hono } from "hono";
 
-import { RELEASE_FEATURES, type SampleFeature, STATION_FEATURES } from "../sample/news/features";
-import { type Publication, publish } from "../sample/news/publication";
+import {
+  type Publication,
+  publish,
+  RELEASE_FEATURES,
+  type SampleFeature,
+  STATION_FEATURES,
+} from "../sample/news";
 import { type FeedSource, readRecording } from "./source";
 
 export interface NasaItem extends Publication {

@@ -1,4 +1,5 @@
 import { Hono } from "hono";
+import { z } from "zod";
 
 import type { FeedSettings } from "@skyglint/feeds/settings";
 import { listen } from "@skyglint/server/http/listen";
@@ -9,11 +10,22 @@ import { gcatStandIn } from "./gcat";
 import { launchLibraryStandIn } from "./launch-library";
 import { nasaStandIn } from "./nasa";
 import { satnogsStandIn } from "./satnogs";
-import { ScriptedReply } from "./scripted-reply";
 import { socratesStandIn } from "./socrates";
 import type { FeedSource } from "./source";
 import { spaceflightNewsStandIn } from "./spaceflight-news";
 import { wikimediaStandIn } from "./wikimedia";
+
+/** A reply that overrides a stand-in feed's usual one. */
+export const ScriptedReply = z.object({
+  /** It answers each request whose path and query start with this, such as `/celestrak/pub`. */
+  path: z.string().startsWith("/"),
+  status: z.int().min(200).max(599).default(200),
+  headers: z.record(z.string(), z.string()).default({}),
+  body: z.string().default(""),
+  /** Never answer. */
+  hang: z.boolean().default(false),
+});
+export type ScriptedReply = z.input<typeof ScriptedReply>;
 
 export interface StandInFeeds {
   url: string;
@@ -27,7 +39,7 @@ export interface StandInFeeds {
   stop(): Promise<void>;
 }
 
-/** The stand-ins need no sparing, so the providers' pauses and allowances are lifted. */
+/** The stand-ins have none of the providers' pauses and quotas. */
 function settingsFor(url: string): FeedSettings {
   return {
     userAgent: "Skyglint/dev",

@@ -1,8 +1,7 @@
 import { Hono } from "hono";
 
 import { toLaunchId } from "../sample/launches/schedule";
-import { BRIEFS } from "../sample/news/briefs";
-import { type Publication, publish } from "../sample/news/publication";
+import { BRIEFS, type Publication, publish } from "../sample/news";
 import { type FeedSource, readRecording } from "./source";
 
 export interface SpaceflightNewsItem extends Publication {

@@ -6,7 +6,7 @@ import { DAY_MS } from "@skyglint/astro/time";
 
 import { arrangeEncounters } from "./objects/encounters";
 import { FAMILIES } from "./objects/families";
-import { drawFlights, drawTrain } from "./objects/flights";
+import { drawLaunches, drawTrain } from "./objects/launches";
 import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
 import { createRandom } from "./objects/random";
 import { createRegistry, type Register } from "./objects/registry";
@@ -52,11 +52,11 @@ function estimateNoradId(timeMs: number): number {
 }
 
 function launchFamilies(register: Register, size: SampleSize): SampleObject[] {
-  const flights = FAMILIES.flatMap((family, seed) =>
-    drawFlights({ ...family, count: scale(family.count, size) }, createRandom(seed)),
+  const launches = FAMILIES.flatMap((family, seed) =>
+    drawLaunches({ ...family, count: scale(family.count, size) }, createRandom(seed)),
   );
-  return sortBy(flights, ["timeMs"]).flatMap((flight) =>
-    register(flight, estimateNoradId(flight.timeMs)),
+  return sortBy(launches, ["timeMs"]).flatMap((launch) =>
+    register(launch, estimateNoradId(launch.timeMs)),
   );
 }
 

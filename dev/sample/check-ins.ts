@@ -7,17 +7,17 @@ import { createOrbit } from "@skyglint/astro/orbit/orbit";
 import { findPasses } from "@skyglint/astro/passes/passes";
 import { isOverhead, scoringObserver } from "@skyglint/astro/pointing/scoring";
 import { DAY_MS } from "@skyglint/astro/time";
-import { recordCheckIn } from "@skyglint/core/check-ins/record";
 import type { Context } from "@skyglint/core/context";
+import { recordCheckIn } from "@skyglint/core/game/check-ins";
 import { Refusal } from "@skyglint/core/refusal";
-import { selectNewestElementSet } from "@skyglint/db/queries/element-sets";
+import { selectNewestElementSet } from "@skyglint/db/queries/catalog/element-sets";
 
 import { aimAt } from "./aim";
 
 /** Over a week, so that weekly and global points differ. */
 const HISTORY_DAYS = 8;
 
-export interface Habits {
+export interface CheckInPlan {
   place: GroundPoint;
   /** The objects that this player looks for, once a day each. */
   noradIds: number[];
@@ -47,7 +47,7 @@ function claimEachDay(elements: ElementSet, place: GroundPoint, nowMs: number): 
 export async function seedCheckIns(
   context: Context,
   userId: string,
-  habits: Habits,
+  habits: CheckInPlan,
 ): Promise<void> {
   for (const noradId of habits.noradIds) {
     const elements = await selectNewestElementSet(context.db, noradId);

@@ -3,8 +3,7 @@ import { z } from "zod";
 
 import { listen, type Listener } from "@skyglint/server/http/listen";
 
-import { ScriptedReply } from "../feeds/scripted-reply";
-import type { StandInFeeds } from "../feeds/server";
+import { ScriptedReply, type StandInFeeds } from "../feeds/server";
 import type { DevServer } from "./start";
 
 const ClockChange = z.object({

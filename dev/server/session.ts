@@ -1,17 +1,18 @@
 import pretty from "pino-pretty";
 
+import { withConnection } from "@skyglint/db/client";
 import type { FeedSettings } from "@skyglint/feeds/settings";
 import { readConfig, toFeedSettings } from "@skyglint/server/config";
 import { JOBS } from "@skyglint/server/jobs/list";
-import { openLog } from "@skyglint/server/logger";
+import { createLogger } from "@skyglint/server/logger";
 
 import { type StandInFeeds, startStandInFeeds } from "../feeds/server";
+import { readRecording } from "../feeds/source";
 import { seedPlayers } from "../logins";
 import { ensureLocalDatabase } from "../postgres";
 import { createSampleCatalog } from "../sample/catalog";
 import { createMovableClock, type MovableClock } from "./clock";
 import { startConsole } from "./console";
-import { keepReplayOffsetMs } from "./replay-offset";
 import { DEV_SETTINGS, type DevServer, startDevServer } from "./start";
 
 export type DataSource =
@@ -27,6 +28,24 @@ export interface DevSession {
   /** Imports every feed, seeds the test players, and leaves the jobs running on their schedules. */
   fill(): Promise<void>;
   stop(): Promise<void>;
+}
+
+/**
+ * How far the replay's clock is from real time. It is fixed on the first run and kept in the
+ * database, so that a restart never takes the clock back before what is stored there.
+ */
+async function keepReplayOffsetMs(databaseUrl: string, folder: string): Promise<number> {
+  const recordedAtMs = Date.parse((await readRecording({ folder }, "recorded-at.txt")).trim());
+  if (Number.isNaN(recordedAtMs)) throw new Error("recorded-at.txt must hold an ISO 8601 time.");
+
+  return withConnection(databaseUrl, async (client) => {
+    await client.query("create schema if not exists dev");
+    await client.query("create table if not exists dev.replay (offset_ms double precision)");
+    await client.query("insert into dev.replay select $1 where not exists (table dev.replay)", [
+      recordedAtMs - Date.now(),
+    ]);
+    return (await client.query("table dev.replay")).rows[0].offset_ms;
+  });
 }
 
 async function startStandIns(
@@ -55,10 +74,13 @@ export async function startDevSession(source: DataSource, port: number): Promise
 
   const standIns = await startStandIns(source, clock);
   const feeds = standIns?.settings ?? liveFeedSettings(databaseUrl);
-  const log = openLog("info", pretty({ ignore: "pid,hostname", singleLine: true, sync: true }));
+  const log = createLogger(
+    "info",
+    pretty({ ignore: "pid,hostname", singleLine: true, sync: true }),
+  );
   const server = await startDevServer({ databaseUrl, port, clock, feeds, log });
   const devConsole = await startConsole(server, standIns, server.port + 1);
-  const { stopSignal } = server.context.feeds;
+  const { stopSignal } = server.context;
 
   return {
     server,

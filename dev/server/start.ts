@@ -2,7 +2,9 @@ import { except } from "hono/combine";
 import { cors } from "hono/cors";
 import type { Logger } from "pino";
 
-import { openDatabase } from "@skyglint/db/client";
+import type { PushGateway, PushPayload } from "@skyglint/core/notifications/push-gateway";
+import { type Database, openDatabase } from "@skyglint/db/client";
+import { savePushToken } from "@skyglint/db/queries/notifications/push-tokens";
 import type { FeedSettings } from "@skyglint/feeds/settings";
 import { JOBS } from "@skyglint/server/jobs/list";
 import type { JobOutcome } from "@skyglint/server/jobs/runner";
@@ -11,10 +13,13 @@ import { type Server, startServer } from "@skyglint/server/server";
 
 import { chooseTestCode } from "../logins";
 import type { MovableClock } from "./clock";
-import { createFakePushGateway, type FakePushGateway } from "./fake-push";
 import { type MailCatcher, startMailCatcher } from "./mail-catcher";
 
-/** What production demands of its operator. */
+interface FakePushGateway extends PushGateway {
+  sent: { userId: string; payload: PushPayload }[];
+}
+
+/** The settings that have no default. */
 export const DEV_SETTINGS = {
   AUTH_SECRET: "skyglint-dev-only-0f3Zq8LwT5xBv1NcK7yHd2Rm",
   MAIL_FROM: "Skyglint <hello@skyglint.test>",
@@ -30,7 +35,7 @@ const allowBrowsers = except(
   }),
 );
 
-export interface DevServerOptions {
+interface DevServerOptions {
   databaseUrl: string;
   port: number;
   host?: string;
@@ -46,6 +51,19 @@ export interface DevServer extends Server {
   push: FakePushGateway;
   /** Gives undefined if no job has this name. */
   runJob(name: string): Promise<JobOutcome | undefined>;
+}
+
+/** Records every push, also for a user with no phone, so that the rules can be tried with curl. */
+function createFakePushGateway(db: Database): FakePushGateway {
+  const sent: FakePushGateway["sent"] = [];
+  return {
+    sent,
+    register: (token) => savePushToken(db, token),
+    async send(userId, payload) {
+      sent.push({ userId, payload });
+      return true;
+    },
+  };
 }
 
 /** The real server, handed a mail catcher, a fake push gateway and the test logins. */

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 
-import { selectElementSet } from "@skyglint/db/queries/element-sets";
+import { selectElementSetOrNewest } from "@skyglint/db/queries/catalog/element-sets";
 import { objects } from "@skyglint/db/schema/catalog";
 import { readRecording } from "@skyglint/dev/feeds/source";
 import { parseElements } from "@skyglint/feeds/celestrak/elements";
@@ -92,7 +92,7 @@ test("the day before's ISS elements are replaced, and can still be found", async
     ({ elements }) => elements.epochMs[elements.noradId.indexOf(25544)],
   );
   expect(after).toBeGreaterThan(before);
-  expect((await selectElementSet(upgraded.context.db, 25544, before)).epochMs).toBe(before);
+  expect((await selectElementSetOrNewest(upgraded.context.db, 25544, before)).epochMs).toBe(before);
 });
 
 test("an object in orbit that today's elements lack keeps those of the day before", () => {

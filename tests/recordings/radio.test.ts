@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 
-import { findModelUrl } from "@skyglint/core/models";
+import { findModelUrl } from "@skyglint/core/catalog/models";
 import { readRecording } from "@skyglint/dev/feeds/source";
 import { parseSatelliteNames, parseTransmitters } from "@skyglint/feeds/satnogs";
 import { parseWikidataItems } from "@skyglint/feeds/wikimedia/wikidata";

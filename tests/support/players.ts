@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { openSession } from "@skyglint/dev/logins";
+import { upsertUser } from "@skyglint/db/queries/account/users";
 
 import { createHttpClient } from "./http";
 
@@ -42,7 +42,8 @@ export async function signIn(server, { email = newAddress(), handle = "" } = {})
 
 /** Like `signIn`, but quick, since it skips the mail and the rate limits. */
 export async function createPlayer(server, { email = newAddress(), handle = newName() } = {}) {
-  const { token, userId } = await openSession(server.context, email, handle);
+  const userId = await upsertUser(server.context.db, email, handle);
+  const token = await server.auth.startSession(userId);
   return { id: userId, email, handle, token, api: clientWithToken(server, token) };
 }
 

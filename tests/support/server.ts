@@ -3,7 +3,7 @@ import { createSampleCatalog, type SampleObject } from "@skyglint/dev/sample/cat
 import { createMovableClock } from "@skyglint/dev/server/clock";
 import { startDevServer } from "@skyglint/dev/server/start";
 import type { FeedSettings } from "@skyglint/feeds/settings";
-import { openLog } from "@skyglint/server/logger";
+import { createLogger } from "@skyglint/server/logger";
 
 import { createTestDatabase } from "./database";
 import { createHttpClient } from "./http";
@@ -50,7 +50,7 @@ export async function startTestServer({
     trustedProxies,
     clock,
     feeds: changeFeeds(feeds.settings),
-    log: openLog("debug", { write: (line) => logLines.push(line) }),
+    log: createLogger("debug", { write: (line) => logLines.push(line) }),
   });
 
   async function stop() {

@@ -12,10 +12,10 @@ import { DAY_MS } from "@skyglint/astro/time";
 import type { Authenticator } from "@skyglint/core/account/authenticator";
 import type { Context } from "@skyglint/core/context";
 import { signedOut } from "@skyglint/core/refusal";
-import { sessions, users } from "@skyglint/db/schema/users";
+import { sessions, users } from "@skyglint/db/schema/account";
 
 /** Counted from a session's latest use. */
-const SESSION_LIFE_MS = 90 * DAY_MS;
+const SESSION_TTL_MS = 90 * DAY_MS;
 
 export interface AuthOptions {
   /** Chooses an address's code. Where it gives none, the code is random. */
@@ -37,7 +37,7 @@ const startSession = createAuthEndpoint.serverOnly(
   },
 );
 
-function drawRandomCode(): string {
+function generateRandomCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
 }
 
@@ -52,9 +52,9 @@ export function createAuth({ db, secret }: Context, { chooseCode }: AuthOptions)
     secret,
     database: drizzleAdapter(db, { provider: "pg", schema: { user: users, session: sessions } }),
     user: { fields: { name: "handle" } },
-    session: { expiresIn: SESSION_LIFE_MS / 1000 },
+    session: { expiresIn: SESSION_TTL_MS / 1000 },
     plugins: [{ id: "sign-in", endpoints: { startSession } }, bearer({ requireSignature: true })],
-    // The schema check would demand a table for passwords and OAuth, and we have neither.
+    // The schema check would require a table for passwords and OAuth, and we have neither.
     advanced: { database: { generateId: "uuid", validateSchema: false } },
     telemetry: { enabled: false },
     // It would print failed queries with their tokens. Its errors reach our own log anyway.
@@ -62,7 +62,7 @@ export function createAuth({ db, secret }: Context, { chooseCode }: AuthOptions)
   });
 
   return {
-    drawCode: (email) => chooseCode?.(email) ?? drawRandomCode(),
+    generateCode: (email) => chooseCode?.(email) ?? generateRandomCode(),
     async startSession(userId) {
       const { headers } = await api.startSession({ body: { userId }, returnHeaders: true });
       const token = headers.get("set-auth-token");

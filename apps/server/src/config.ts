@@ -90,7 +90,7 @@ export function toFeedSettings(config: Config): FeedSettings {
       // CelesTrak updates every two hours, and blocks those who ask again sooner.
       pauseMs: 125 * MINUTE_MS,
       pathBackoffMs: DAY_MS,
-      // It allows 100 MB, and the reply that crosses our line can be 22.
+      // It allows 100 MB, and the reply that crosses this limit can be 22 MB.
       bytesPerDay: 75 * MEGABYTE,
     },
     satnogs: { url: config.SATNOGS_URL },

@@ -2,7 +2,7 @@ import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 
 
 import { unwrapQueryError } from "@skyglint/db/errors";
 
-/** Keeps to a few fields, since drivers hang rows and addresses on their errors. */
+/** Keeps to a few fields, since drivers attach rows and addresses to their errors. */
 function describeError(thrown: unknown): object {
   const error = unwrapQueryError(thrown);
   if (!(error instanceof Error)) return { message: String(error) };
@@ -14,6 +14,6 @@ function describeError(thrown: unknown): object {
   };
 }
 
-export function openLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: describeError } }, destination);
 }

@@ -2,7 +2,7 @@ import { openDatabase } from "@skyglint/db/client";
 
 import { runCommand } from "./command";
 import { type Config, toFeedSettings } from "./config";
-import { openLog } from "./logger";
+import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mailer";
 import { createRelayGateway } from "./push-relay";
 import { startServer } from "./server";
@@ -12,13 +12,13 @@ const STOP_DEADLINE_MS = 9500;
 /** The requests' share of that time. The jobs have the rest. */
 const STOP_GRACE_MS = 7000;
 
-/** It goes on listening: npm repeats a signal that we got too, and an unheard one kills at once. */
+/** The handlers stay: npm forwards a signal that we got too, and an unhandled one kills at once. */
 function waitForSignal(): Promise<NodeJS.Signals> {
   return new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 }
 
 async function serveUntilSignalled(config: Config): Promise<void> {
-  const log = openLog(config.LOG_LEVEL);
+  const log = createLogger(config.LOG_LEVEL);
   const db = openDatabase(config.DATABASE_URL, (err) =>
     log.warn({ err }, "Lost a database connection"),
   );

@@ -6,13 +6,18 @@ import { z } from "zod";
 
 import type { DeviceToken } from "@skyglint/api/notifications/notifications";
 import { SECOND_MS } from "@skyglint/astro/time";
-import type { PushGateway, PushOptions, PushPayload } from "@skyglint/core/push-gateway";
+import type {
+  PushGateway,
+  PushOptions,
+  PushPayload,
+} from "@skyglint/core/notifications/push-gateway";
 import type { Database } from "@skyglint/db/client";
 import {
   deletePushTokens,
   savePushToken,
   selectPushTokens,
-} from "@skyglint/db/queries/push-tokens";
+} from "@skyglint/db/queries/notifications/push-tokens";
+import { withAbortTimeout } from "@skyglint/feeds/download";
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -75,30 +80,23 @@ function toEntry(
   };
 }
 
-async function post(
+function post(
   relayUrl: string,
   notifications: object[],
   signals: AbortSignal[],
 ): Promise<RelayReply> {
-  // Node 20 can collect an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
-  const timeout = new AbortController();
-  const timer = setTimeout(
-    () => timeout.abort(new Error("The push relay did not answer in time")),
-    TIMEOUT_MS,
-  );
-  try {
+  const limits = { peer: "The push relay", timeoutMs: TIMEOUT_MS, signals };
+  return withAbortTimeout(limits, async (signal) => {
     const response = await fetch(`${relayUrl}/api/push`, {
       method: "POST",
       headers: { "Content-Type": "application/json" },
       body: JSON.stringify({ notifications }),
-      signal: AbortSignal.any([timeout.signal, ...signals]),
+      signal,
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`The push relay answered with status ${response.status}`);
     return RelayReply.parse(JSON.parse(text));
-  } finally {
-    clearTimeout(timer);
-  }
+  });
 }
 
 function isDeadToken(failure: Failure): boolean {

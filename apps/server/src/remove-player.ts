@@ -1,6 +1,6 @@
 // npm run remove-player -- ID
 import { PlayerChoice } from "@skyglint/api/friends";
-import { removePlayer } from "@skyglint/core/account/deletion";
+import { removePlayer } from "@skyglint/core/account/lifecycle";
 import { Refusal } from "@skyglint/core/refusal";
 import { closeDatabase, openDatabase } from "@skyglint/db/client";
 

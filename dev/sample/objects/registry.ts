@@ -1,13 +1,13 @@
 import { DAY_MS } from "@skyglint/astro/time";
 
 import type { SampleObject } from "../catalog";
-import { type Flight, toDay } from "./flights";
+import { type SampleLaunch, toDay } from "./launches";
 
 /** Designators leave out I and O. */
 const PIECE_LETTERS = "ABCDEFGHJKLMNPQRSTUVWXYZ";
 
-/** Catalogs a flight's pieces under the first free numbers from `firstId` on. */
-export type Register = (flight: Flight, firstId: number) => SampleObject[];
+/** Catalogs a launch's pieces under the first free numbers from `firstId` on. */
+export type Register = (launch: SampleLaunch, firstId: number) => SampleObject[];
 
 function toPieceLetters(index: number): string {
   const { length } = PIECE_LETTERS;
@@ -15,7 +15,7 @@ function toPieceLetters(index: number): string {
   return leading + PIECE_LETTERS[index % length];
 }
 
-/** Hands out numbers and designators around those of `existing`. Flights must come in order. */
+/** Hands out numbers and designators around those of `existing`. Launches must come in order. */
 export function createRegistry(existing: SampleObject[]): Register {
   const takenIds = new Set(existing.map(({ noradId }) => noradId));
   const takenPrefixes = new Set(existing.map(({ intlDesignator }) => intlDesignator.slice(0, 8)));
@@ -44,10 +44,10 @@ export function createRegistry(existing: SampleObject[]): Register {
   return ({ timeMs, launcher, pieces }, firstId) => {
     const year = new Date(timeMs).getUTCFullYear();
     const prefix = takePrefix(year, 1 + Math.floor((timeMs - Date.UTC(year, 0)) / DAY_MS));
-    const launch = { owner: launcher.owner, launchDate: toDay(timeMs), launchSite: launcher.site };
+    const origin = { owner: launcher.owner, launchDate: toDay(timeMs), launchSite: launcher.site };
     return pieces.map((piece, index) => ({
       ...piece,
-      ...launch,
+      ...origin,
       noradId: takeId(firstId),
       name: takeName(piece.name),
       intlDesignator: prefix + toPieceLetters(index),

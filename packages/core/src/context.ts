@@ -1,9 +1,9 @@
 import type { Logger } from "pino";
 
 import type { Database } from "@skyglint/db/client";
-import type { Feeds } from "@skyglint/feeds/settings";
+import type { FeedSettings } from "@skyglint/feeds/settings";
 
-import type { PushGateway } from "./push-gateway";
+import type { PushGateway } from "./notifications/push-gateway";
 
 export interface Clock {
   now(): Date;
@@ -19,14 +19,16 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-/** All that the rules know of the world outside. An entry point hands it in. */
+/** The server's dependencies. Its entry point builds them. */
 export interface Context {
   db: Database;
   clock: Clock;
   log: Logger;
   mailer: Mailer;
   push: PushGateway;
-  feeds: Feeds;
+  feeds: FeedSettings;
+  /** Aborts when the server stops, which ends downloads and long jobs. */
+  stopSignal: AbortSignal;
   /** Signs sessions, and keys the hashes of sign-in codes and rate limits. */
   secret: string;
   /** Where reports about players go. */

@@ -4,8 +4,8 @@ import { LRUCache } from "lru-cache";
 import type { Health } from "@skyglint/api/health";
 import { SECOND_MS } from "@skyglint/astro/time";
 import type { Database } from "@skyglint/db/client";
-import { type CatalogCounts, countCatalog } from "@skyglint/db/queries/catalog";
-import { selectLatestRevisionId } from "@skyglint/db/queries/catalog-revisions";
+import { type CatalogCounts, countCatalog } from "@skyglint/db/queries/catalog/objects";
+import { selectLatestRevisionId } from "@skyglint/db/queries/catalog/revisions";
 import { selectJobHealth } from "@skyglint/db/queries/jobs";
 
 import type { Context } from "./context";

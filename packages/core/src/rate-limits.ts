@@ -2,12 +2,12 @@ import { createHmac } from "node:crypto";
 
 import { formatDistanceStrict } from "date-fns";
 
-import { type Allowance, countUse, refundUse } from "@skyglint/db/queries/rate-limits";
+import { consumeQuota, type Quota, refundQuota } from "@skyglint/db/queries/rate-limits";
 
 import type { Context } from "./context";
 import { Refusal } from "./refusal";
 
-export interface RateLimit extends Allowance {
+export interface RateLimit extends Quota {
   /** What is counted, as it reads after "Too many": "sign-in codes". */
   name: string;
 }
@@ -33,12 +33,12 @@ export async function enforceRateLimit(
   limit: RateLimit,
   who: string,
 ): Promise<void> {
-  const waitMs = await countUse(context.db, toKey(context, limit, who), limit);
+  const waitMs = await consumeQuota(context.db, toKey(context, limit, who), limit);
   if (waitMs !== null) throw tooMany(limit.name, waitMs);
 }
 
 /** Does `work` as one use of each limit. Work that fails uses up nothing. */
-export async function attemptWithinLimits(
+export async function withRateLimits(
   context: Context,
   limits: RateLimit[],
   who: string,
@@ -48,7 +48,7 @@ export async function attemptWithinLimits(
   try {
     await work();
   } catch (error) {
-    for (const limit of limits) await refundUse(context.db, toKey(context, limit, who), limit);
+    for (const limit of limits) await refundQuota(context.db, toKey(context, limit, who), limit);
     throw error;
   }
 }

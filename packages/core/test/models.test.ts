@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { findModelUrl } from "../src/models";
+import { findModelUrl } from "../src/catalog/models";
 
 test.each([
   ["ISS (ZARYA)", 25544, "iss"],

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from "vitest";
 
 import { HOUR_MS } from "@skyglint/astro/time";
-import { rateLimits } from "@skyglint/db/schema/rate-limits";
+import { rateLimits } from "@skyglint/db/schema/coordination";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { startTestServer } from "@skyglint/tests/support/server";
 

@@ -1,4 +1,5 @@
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import { sql } from "drizzle-orm";
+import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 
@@ -17,28 +18,35 @@ const SET_TIMEOUTS = `
   set statement_timeout = '55s'`;
 const CASING = "snake_case";
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-
-/** The database or one of its transactions. */
-export type Executor = PgDatabase<NodePgQueryResultHKT>;
+/** The database or one of its transactions. Start a transaction with `withTransaction`. */
+export type Executor = Omit<PgDatabase<NodePgQueryResultHKT>, "transaction">;
+export type Database = Executor & { $client: pg.Pool };
 
 /**
- * Drizzle's own never returns a connection that failed at `begin`, and ten of those would empty the
- * pool. So we borrow the connection, and hand Drizzle only that.
+ * Drizzle's `db.transaction` never releases a connection that failed at `begin`, and ten of those
+ * would empty the pool. So this checks the connection out itself.
  */
-function transactOn(pool: pg.Pool): Database["transaction"] {
-  return async (work, config) => {
-    const client = await pool.connect();
-    try {
-      const result = await drizzle({ client, casing: CASING }).transaction(work, config);
-      client.release();
-      return result;
-    } catch (error) {
-      const shouldClose = isDatabaseOutage(error);
-      client.release(shouldClose);
-      throw error;
-    }
-  };
+export async function withTransaction<Result>(
+  db: Database,
+  work: (tx: Executor) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  try {
+    const result = await drizzle({ client, casing: CASING }).transaction(work);
+    client.release();
+    return result;
+  } catch (error) {
+    const shouldClose = isDatabaseOutage(error);
+    client.release(shouldClose);
+    throw error;
+  }
+}
+
+/** Waits for the lock with this name, and holds it until the transaction ends. */
+export async function acquireAdvisoryLock(tx: Executor, name: string): Promise<void> {
+  // An import may hold its lock for longer than the lock timeout. The statement timeout still applies.
+  await tx.execute(sql`set local lock_timeout = 0`);
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 
 /** Runs `work` on a connection of its own, whose queries have no time limit. */
@@ -50,7 +58,7 @@ export async function withConnection<Result>(
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
-  // A lost connection fails the query too, which is where `work` hears of it.
+  // A lost connection fails the query too, so `work` still gets the error.
   client.on("error", () => {});
   await client.connect().catch((cause: NodeJS.ErrnoException) => {
     // When a host has several addresses and all refuse, the error has no message.
@@ -71,14 +79,12 @@ export function openDatabase(url: string, onConnectionLost: (error: Error) => vo
     // The driver's own options for these are start-up parameters, which PgBouncer refuses.
     onConnect: (client) => client.query(SET_TIMEOUTS),
   });
-  // An error event that nobody hears ends the process. A client emits one when its connection
+  // An unhandled error event ends the process. A client emits one when its connection
   // drops, and the pool repeats it if that client was idle.
   pool.on("connect", (client) => client.on("error", onConnectionLost));
   pool.on("error", () => {});
 
-  const db = drizzle({ client: pool, casing: CASING });
-  db.transaction = transactOn(pool);
-  return db;
+  return drizzle({ client: pool, casing: CASING });
 }
 
 export async function closeDatabase(db: Database): Promise<void> {

@@ -11,7 +11,7 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Client .* not queryable|timeout (exceeded|expired)|Query read timeout)/;
 
-/** PostgreSQL is not at its address, or would not let us in. */
+/** PostgreSQL is unreachable, or refused the connection. */
 export class ConnectionError extends Error {}
 
 /** Drizzle's wrapper has the query's parameters in its message. The driver's error does not. */

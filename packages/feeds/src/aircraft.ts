@@ -4,8 +4,8 @@ import { z } from "zod";
 import type { Aircraft } from "@skyglint/api/sky";
 
 import { downloadText, MEGABYTE } from "./download";
-import { FeedText, type Parsed, parseRows } from "./rows";
-import type { Feeds } from "./settings";
+import { FeedText, type Parsed, parseRows } from "./parse";
+import type { FeedContext } from "./settings";
 
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_NAUTICAL_MILE = 1852;
@@ -61,15 +61,15 @@ export function parseAircraft(text: string): Parsed<Aircraft> {
 }
 
 export async function fetchAircraft(
-  feeds: Feeds,
+  context: FeedContext,
   area: { latDeg: number; lonDeg: number; radiusKm: number },
 ): Promise<Parsed<Aircraft>> {
-  const { urlTemplate, headers } = feeds.aircraft;
+  const { urlTemplate, headers } = context.feeds.aircraft;
   const url = urlTemplate
     .replaceAll("{lat}", String(area.latDeg))
     .replaceAll("{lon}", String(area.lonDeg))
     .replaceAll("{nm}", String(Math.ceil((area.radiusKm * 1000) / METRES_PER_NAUTICAL_MILE)));
   return parseAircraft(
-    await downloadText(feeds, url, { headers, maxBytes: 5 * MEGABYTE, timeoutMs: TIMEOUT_MS }),
+    await downloadText(context, url, { headers, maxBytes: 5 * MEGABYTE, timeoutMs: TIMEOUT_MS }),
   );
 }

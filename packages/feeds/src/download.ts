@@ -1,6 +1,6 @@
 import getStream from "get-stream";
 
-import type { Feeds } from "./settings";
+import type { FeedContext } from "./settings";
 
 export const MEGABYTE = 1_000_000;
 
@@ -18,7 +18,7 @@ export interface Reply {
 }
 
 /** A provider answered, but not with what we asked for. */
-export class UnexpectedReply extends Error {
+export class UnexpectedReplyError extends Error {
   readonly status: number;
   readonly retryAfterS: number | null;
 
@@ -29,38 +29,46 @@ export class UnexpectedReply extends Error {
   }
 }
 
+/** Gives `request` a signal that aborts after `timeoutMs`, or as soon as one of `signals` does. */
+export async function withAbortTimeout<Result>(
+  { peer, timeoutMs, signals }: { peer: string; timeoutMs: number; signals: AbortSignal[] },
+  request: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  // Node 20 can garbage-collect an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
+  const timeout = new AbortController();
+  const timer = setTimeout(
+    () => timeout.abort(new Error(`${peer} did not answer in time`)),
+    timeoutMs,
+  );
+  return request(AbortSignal.any([...signals, timeout.signal])).finally(() => clearTimeout(timer));
+}
+
 /** Fetches a reply of any status, within the time and size limits. */
 export async function download(
-  feeds: Feeds,
+  { feeds, stopSignal }: FeedContext,
   url: string,
   options: DownloadOptions,
 ): Promise<Reply> {
-  // Node 20 can collect an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
-  const timeout = new AbortController();
-  const timer = setTimeout(
-    () => timeout.abort(new Error(`${new URL(url).host} did not answer in time`)),
-    Math.min(feeds.timeoutMs, options.timeoutMs ?? Infinity),
-  );
-  try {
+  const timeoutMs = Math.min(feeds.timeoutMs, options.timeoutMs ?? Infinity);
+  const limits = { peer: new URL(url).host, timeoutMs, signals: [stopSignal] };
+  return withAbortTimeout(limits, async (signal) => {
     const { status, headers, body } = await fetch(url, {
       headers: { "User-Agent": feeds.userAgent, ...options.headers },
       redirect: options.redirect,
-      signal: AbortSignal.any([feeds.stopSignal, timeout.signal]),
+      signal,
     });
     const text = body ? await getStream(body, { maxBuffer: options.maxBytes }) : "";
     return { status, headers, text };
-  } finally {
-    clearTimeout(timer);
-  }
+  });
 }
 
 /** Fetches a body, and throws unless the status is 200. */
 export async function downloadText(
-  feeds: Feeds,
+  context: FeedContext,
   url: string,
   options: DownloadOptions,
 ): Promise<string> {
-  const reply = await download(feeds, url, options);
-  if (reply.status !== 200) throw new UnexpectedReply(new URL(url).host, reply);
+  const reply = await download(context, url, options);
+  if (reply.status !== 200) throw new UnexpectedReplyError(new URL(url).host, reply);
   return reply.text;
 }

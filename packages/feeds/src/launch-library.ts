@@ -1,11 +1,53 @@
 import { z } from "zod";
 
+import type { DatePrecision, LaunchStatus } from "@skyglint/api/events/launches";
+
 import { downloadText, MEGABYTE } from "./download";
-import type { LaunchFacts } from "./launch-facts";
-import { PRECISION_BY_ID, STATUS_BY_ID } from "./launch-library-ids";
-import { FeedText, type Parsed, parseRows } from "./rows";
-import type { Feeds } from "./settings";
-import { parseWholeList } from "./whole-list";
+import { FeedText, type Parsed, parseRows, parseWholeList } from "./parse";
+import type { FeedContext } from "./settings";
+
+export const STATUS_BY_ID: Record<number, LaunchStatus> = {
+  1: "go",
+  2: "to_be_determined",
+  3: "success",
+  4: "failure",
+  5: "hold",
+  6: "in_flight",
+  7: "partial_failure",
+  8: "to_be_confirmed",
+  9: "deployed",
+};
+
+export const PRECISION_BY_ID: Record<number, DatePrecision> = {
+  0: "second",
+  1: "minute",
+  2: "hour",
+  3: "day", // Morning
+  4: "day", // Afternoon
+  5: "day",
+  6: "week",
+  7: "month",
+  8: "quarter",
+  9: "quarter",
+  10: "quarter",
+  11: "quarter",
+  12: "half_year",
+  13: "half_year",
+  14: "year",
+  15: "fiscal_year",
+  16: "decade",
+};
+
+/** What both GCAT and Launch Library say of a launch. */
+export interface LaunchFacts {
+  id: string;
+  designatorPrefix: string | null;
+  name: string;
+  date: Date;
+  precision: DatePrecision;
+  status: LaunchStatus;
+  vehicle: string;
+}
 
 export const LAUNCHES_PER_PAGE = 100;
 
@@ -70,10 +112,10 @@ const LaunchResult = Result.transform((result): LibraryLaunch => ({
   description: readKnown(result.mission?.description),
 }));
 
-const Reply = z.object({ next: z.string().nullable(), results: z.array(z.unknown()) });
+const Envelope = z.object({ next: z.string().nullable(), results: z.array(z.unknown()) });
 
 export function parseLibraryPage(text: string): LibraryPage {
-  const { next, results } = Reply.parse(JSON.parse(text));
+  const { next, results } = Envelope.parse(JSON.parse(text));
   const launches = parseWholeList(LaunchResult, results);
   const listedIds = parseRows(Identified, results).rows.map(({ id }) => id);
   return { ...launches, listedIds, hasMore: next !== null };
@@ -81,17 +123,17 @@ export function parseLibraryPage(text: string): LibraryPage {
 
 /** Pages by offset, because a reply's `next` names the provider's own host. */
 export async function fetchLibraryPage(
-  feeds: Feeds,
+  context: FeedContext,
   list: LibraryList,
   offset: number,
 ): Promise<LibraryPage> {
   const query = `format=json&limit=${LAUNCHES_PER_PAGE}&mode=normal&offset=${offset}`;
-  const url = `${feeds.launchLibrary.url}/launches/${list}/?${query}`;
-  return parseLibraryPage(await downloadText(feeds, url, { maxBytes: 10 * MEGABYTE }));
+  const url = `${context.feeds.launchLibrary.url}/launches/${list}/?${query}`;
+  return parseLibraryPage(await downloadText(context, url, { maxBytes: 10 * MEGABYTE }));
 }
 
-export async function fetchLibraryLaunch(feeds: Feeds, id: string): Promise<LibraryLaunch> {
-  const url = `${feeds.launchLibrary.url}/launches/${id}/?format=json&mode=normal`;
-  const text = await downloadText(feeds, url, { maxBytes: MEGABYTE, timeoutMs: 15_000 });
+export async function fetchLibraryLaunch(context: FeedContext, id: string): Promise<LibraryLaunch> {
+  const url = `${context.feeds.launchLibrary.url}/launches/${id}/?format=json&mode=normal`;
+  const text = await downloadText(context, url, { maxBytes: MEGABYTE, timeoutMs: 15_000 });
   return LaunchResult.parse(JSON.parse(text));
 }

@@ -4,9 +4,8 @@ import { NoradId } from "@skyglint/api/fields";
 import { type Transmitter, TRANSMITTER_STATUSES } from "@skyglint/api/radio";
 
 import { downloadText, MEGABYTE } from "./download";
-import { FeedText, type Parsed } from "./rows";
-import type { Feeds } from "./settings";
-import { parseWholeList } from "./whole-list";
+import { FeedText, type Parsed, parseWholeList } from "./parse";
+import type { FeedContext } from "./settings";
 
 const MAX_BYTES = 40 * MEGABYTE;
 const MAX_NAME_LENGTH = 60;
@@ -111,12 +110,12 @@ export function parseSatelliteNames(text: string): Parsed<NamedSatellite> {
   return parseWholeList(SatelliteRecord.transform(toNamedSatellite), JSON.parse(text));
 }
 
-export async function fetchTransmitters(feeds: Feeds): Promise<Parsed<Transmitter>> {
-  const url = `${feeds.satnogs.url}/transmitters/?format=json`;
-  return parseTransmitters(await downloadText(feeds, url, { maxBytes: MAX_BYTES }));
+export async function fetchTransmitters(context: FeedContext): Promise<Parsed<Transmitter>> {
+  const url = `${context.feeds.satnogs.url}/transmitters/?format=json`;
+  return parseTransmitters(await downloadText(context, url, { maxBytes: MAX_BYTES }));
 }
 
-export async function fetchSatelliteNames(feeds: Feeds): Promise<Parsed<NamedSatellite>> {
-  const url = `${feeds.satnogs.url}/satellites/?format=json`;
-  return parseSatelliteNames(await downloadText(feeds, url, { maxBytes: MAX_BYTES }));
+export async function fetchSatelliteNames(context: FeedContext): Promise<Parsed<NamedSatellite>> {
+  const url = `${context.feeds.satnogs.url}/satellites/?format=json`;
+  return parseSatelliteNames(await downloadText(context, url, { maxBytes: MAX_BYTES }));
 }

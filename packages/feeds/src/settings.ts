@@ -29,7 +29,8 @@ export interface FeedSettings {
   };
 }
 
-export interface Feeds extends FeedSettings {
-  /** Ends every download when the server stops. */
+/** The part of the server's context that a download needs. */
+export interface FeedContext {
+  feeds: FeedSettings;
   stopSignal: AbortSignal;
 }

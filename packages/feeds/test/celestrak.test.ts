@@ -111,7 +111,7 @@ test("a row that is cut inside a number is skipped", async () => {
   expect(await parseElements(cut)).toMatchObject({ rows: [{ noradId: 2 }], skipped: 1 });
 });
 
-test("other work gets turns while a long file is read", async () => {
+test("the event loop is not blocked while a long file is read", async () => {
   let turns = 0;
   let next = setImmediate(function count() {
     turns += 1;

@@ -17,36 +17,33 @@ const provider = await listen((request) => REPLIES[new URL(request.url).pathname
 afterAll(() => provider.close(0));
 
 const url = `http://127.0.0.1:${provider.port}`;
-const feeds = {
-  userAgent: "Skyglint/1 (us)",
-  timeoutMs: 60_000,
-  stopSignal: new AbortController().signal,
-};
+const feeds = { userAgent: "Skyglint/1 (us)", timeoutMs: 60_000 };
+const context = { feeds, stopSignal: new AbortController().signal };
 const limits = { maxBytes: 1000 };
 
 test("a provider is told who we are", async () => {
-  expect(await downloadText(feeds, `${url}/agent`, limits)).toBe("Skyglint/1 (us)");
+  expect(await downloadText(context, `${url}/agent`, limits)).toBe("Skyglint/1 (us)");
 });
 
 test("a reply past the size cap is refused", async () => {
-  await expect(download(feeds, `${url}/large`, limits)).rejects.toThrow("maxBuffer exceeded");
+  await expect(download(context, `${url}/large`, limits)).rejects.toThrow("maxBuffer exceeded");
 });
 
 test("a provider that hangs is given up on", async () => {
-  await expect(download({ ...feeds, timeoutMs: 20 }, `${url}/hang`, limits)).rejects.toThrow(
-    "did not answer in time",
-  );
+  await expect(
+    download({ ...context, feeds: { ...feeds, timeoutMs: 20 } }, `${url}/hang`, limits),
+  ).rejects.toThrow("did not answer in time");
 });
 
 test("stopping the server ends a download", async () => {
   const stopping = new AbortController();
-  const reply = download({ ...feeds, stopSignal: stopping.signal }, `${url}/hang`, limits);
+  const reply = download({ feeds, stopSignal: stopping.signal }, `${url}/hang`, limits);
   stopping.abort(new Error("Stopping"));
   await expect(reply).rejects.toThrow("Stopping");
 });
 
 test("a refusal carries its status and how long to wait", async () => {
-  await expect(downloadText(feeds, `${url}/busy`, limits)).rejects.toMatchObject({
+  await expect(downloadText(context, `${url}/busy`, limits)).rejects.toMatchObject({
     status: 429,
     retryAfterS: 30,
   });

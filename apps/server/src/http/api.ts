@@ -1,51 +1,35 @@
-import manifest from "../../package.json" with { type: "json" };
-import { aircraftRoutes } from "../routes/aircraft";
+import manifest from "../../package.json";
+import { deletionPageRoutes } from "../pages/deletion";
+import { accountRoutes } from "../routes/account";
 import { catalogRoutes } from "../routes/catalog";
-import { checkInsRoutes } from "../routes/check-ins";
-import { deletionPageRoutes } from "../routes/deletion-page";
 import { eventsRoutes } from "../routes/events";
-import { favouritesRoutes } from "../routes/favourites";
-import { orbitRoutes } from "../routes/friends";
-import { orbitFeedRoutes } from "../routes/friends-feed";
+import { friendsRoutes } from "../routes/friends";
+import { gameRoutes } from "../routes/game";
 import { healthRoutes } from "../routes/health";
-import { launchesRoutes } from "../routes/launches";
-import { leaderboardsRoutes } from "../routes/leaderboards";
-import { meRoutes } from "../routes/me";
-import { modelsRoutes } from "../routes/models";
 import { newsRoutes } from "../routes/news";
 import { notificationsRoutes } from "../routes/notifications";
-import { objectsRoutes } from "../routes/objects";
-import { presetsRoutes } from "../routes/presets";
-import { signInRoutes } from "../routes/sign-in";
-import { transmittersRoutes } from "../routes/transmitters";
+import { radioRoutes } from "../routes/radio";
+import { skyRoutes } from "../routes/sky";
 import { createRouter, type Router } from "./router";
 
-const SUBJECTS = [
-  aircraftRoutes,
+const ROUTERS = [
+  accountRoutes,
   catalogRoutes,
-  checkInsRoutes,
-  deletionPageRoutes,
   eventsRoutes,
-  favouritesRoutes,
+  friendsRoutes,
+  gameRoutes,
   healthRoutes,
-  launchesRoutes,
-  leaderboardsRoutes,
-  meRoutes,
-  modelsRoutes,
   newsRoutes,
   notificationsRoutes,
-  objectsRoutes,
-  orbitRoutes,
-  orbitFeedRoutes,
-  presetsRoutes,
-  signInRoutes,
-  transmittersRoutes,
+  radioRoutes,
+  skyRoutes,
+  deletionPageRoutes,
 ];
 
 /** Every route, and the OpenAPI document that describes them. */
 export function createApi(): Router {
   const api = createRouter();
-  for (const routes of SUBJECTS) api.route("/", routes());
+  for (const routes of ROUTERS) api.route("/", routes());
   api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
     type: "http",
     scheme: "bearer",

@@ -27,7 +27,7 @@ const logRequest: MiddlewareHandler<AppEnv> = async (c, next) => {
   await next();
   const durationMs = Math.round(performance.now() - startMs);
   const request = { method: c.req.method, route: routePath(c, -1), status: c.res.status };
-  c.var.context.log.debug({ ...request, durationMs }, "Answered");
+  c.var.context.log.debug({ ...request, durationMs }, "Request handled");
 };
 
 /** Both phone platforms cache replies unless told not to, so a route has to opt in. */

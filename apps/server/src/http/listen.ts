@@ -32,17 +32,17 @@ export async function listen(
       return response;
     }),
   );
-  let requestsUnderWay = 0;
+  let requestsInFlight = 0;
   server.on("request", (_, outgoing) => {
-    requestsUnderWay += 1;
-    outgoing.on("close", () => (requestsUnderWay -= 1));
+    requestsInFlight += 1;
+    outgoing.on("close", () => (requestsInFlight -= 1));
   });
 
   async function close(graceMs: number): Promise<void> {
     const cutOff = setTimeout(() => server.closeAllConnections(), graceMs);
     const closeIdle = setInterval(() => {
       // Node counts a connection as idle while its reply is still being downloaded.
-      if (requestsUnderWay === 0) server.closeIdleConnections();
+      if (requestsInFlight === 0) server.closeIdleConnections();
     }, LINGER_MS);
     // The HTTP server's own `close` would drop the idle connections at once.
     await once(TcpServer.prototype.close.call(server), "close");

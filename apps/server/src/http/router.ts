@@ -65,5 +65,5 @@ export function jsonReply<Schema extends z.ZodType>(
   return { 200: json(schema, "Done"), default: REFUSED };
 }
 
-/** The responses of a route that has nothing to say when it succeeds. */
+/** The responses of a route that answers 204. */
 export const EMPTY_REPLY = { 204: { description: "Done" }, default: REFUSED };

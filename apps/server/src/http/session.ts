@@ -8,7 +8,7 @@ import type { AppEnv } from "./router";
 
 type EnvWith<Variables> = { Variables: AppEnv["Variables"] & Variables };
 
-async function demandSession(
+async function authenticate(
   auth: Authenticator,
   authorization: string | undefined,
 ): Promise<Session> {
@@ -19,7 +19,7 @@ async function demandSession(
 }
 
 const requireSession = createMiddleware<EnvWith<Session>>(async (c, next) => {
-  const { userId, sessionId } = await demandSession(c.var.auth, c.req.header("Authorization"));
+  const { userId, sessionId } = await authenticate(c.var.auth, c.req.header("Authorization"));
   c.set("userId", userId);
   c.set("sessionId", sessionId);
   await next();
@@ -27,7 +27,7 @@ const requireSession = createMiddleware<EnvWith<Session>>(async (c, next) => {
 
 const allowSession = createMiddleware<EnvWith<{ userId: string | null }>>(async (c, next) => {
   const authorization = c.req.header("Authorization");
-  c.set("userId", authorization ? (await demandSession(c.var.auth, authorization)).userId : null);
+  c.set("userId", authorization ? (await authenticate(c.var.auth, authorization)).userId : null);
   await next();
 });
 
@@ -36,7 +36,7 @@ interface Guard<Middleware> {
   middleware: Middleware;
 }
 
-/** Spread into `createRoute` to demand a token. It sets `c.var.userId` and `c.var.sessionId`. */
+/** Spread into `createRoute` to require a token. It sets `c.var.userId` and `c.var.sessionId`. */
 export const SIGNED_IN: Guard<typeof requireSession> = {
   security: [{ bearer: [] }],
   middleware: requireSession,

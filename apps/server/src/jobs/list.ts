@@ -1,17 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { importDescriptions } from "@skyglint/core/catalog/descriptions";
 import { importCatalog } from "@skyglint/core/catalog/import";
-import { importConjunctions } from "@skyglint/core/conjunctions/import";
 import type { Context } from "@skyglint/core/context";
-import { estimateDecays } from "@skyglint/core/decays";
-import { importDescriptions } from "@skyglint/core/descriptions/import";
+import { importConjunctions } from "@skyglint/core/events/conjunctions";
+import { estimateDecays } from "@skyglint/core/events/decays";
+import { importPastLaunches } from "@skyglint/core/events/launches/import-past";
+import {
+  importLaunchSchedule,
+  importUpcomingLaunches,
+} from "@skyglint/core/events/launches/import-schedule";
 import { deleteExpiredRows } from "@skyglint/core/housekeeping";
-import { importPastLaunches } from "@skyglint/core/launches/import-past";
-import { importLaunchSchedule } from "@skyglint/core/launches/import-schedule";
-import { importUpcomingLaunches } from "@skyglint/core/launches/import-upcoming";
 import { importNews } from "@skyglint/core/news/import";
 import { announceEvents } from "@skyglint/core/notifications/announce";
-import { importTransmitters } from "@skyglint/core/transmitters";
-import { hasObjects } from "@skyglint/db/queries/catalog";
+import { importTransmitters } from "@skyglint/core/radio";
+import { hasObjects } from "@skyglint/db/queries/catalog/objects";
 import { isJobDue, isJobFailing } from "@skyglint/db/queries/jobs";
 
 import type { Job } from "./runner";
@@ -20,12 +22,12 @@ async function refreshCatalog(context: Context): Promise<void> {
   try {
     await importCatalog(context);
   } finally {
-    // A sweep that fails keeps the elements that it got.
+    // A failed import may still have stored new elements.
     await estimateDecays(context);
   }
 }
 
-/** A failure of SOCRATES pauses all of CelesTrak, so a sweep goes first. */
+/** A failure of SOCRATES pauses all of CelesTrak, so the catalog import goes first. */
 async function areConjunctionsReady({ db }: Context): Promise<boolean> {
   return (await hasObjects(db)) && !(await isJobDue(db, "catalog"));
 }
@@ -35,7 +37,7 @@ async function isNewsReady({ db }: Context): Promise<boolean> {
   return (await hasObjects(db)) || isJobFailing(db, "catalog");
 }
 
-/** The catalog stands first, for whoever runs them in order. */
+/** The catalog is first, since dev runs them in order and the others depend on it. */
 export const JOBS: Job[] = [
   { name: "catalog", everyMs: 8 * HOUR_MS, run: refreshCatalog },
   {

@@ -1,13 +1,11 @@
-import { Cron } from "croner";
-
-import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
-import { BackoffError } from "@skyglint/core/catalog/celestrak-limits";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import type { Context } from "@skyglint/core/context";
+import { BackoffError } from "@skyglint/core/provider-limits";
 import { claimJob, extendJobLease, releaseJob } from "@skyglint/db/queries/jobs";
 
 const LEASE_MS = MINUTE_MS;
 const RETRY_MS = HOUR_MS;
-const EVERY_FIVE_SECONDS = "*/5 * * * * *";
+const POLL_MS = 5 * SECOND_MS;
 
 export interface Job {
   name: string;
@@ -29,9 +27,9 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-function findRetryMs({ feeds }: Context, error: unknown): number {
+function findRetryMs({ stopSignal }: Context, error: unknown): number {
   // A run that our own stop cut short is due again as soon as an instance is up.
-  if (feeds.stopSignal.aborted) return 0;
+  if (stopSignal.aborted) return 0;
   return error instanceof BackoffError ? error.retryInMs : RETRY_MS;
 }
 
@@ -60,7 +58,7 @@ async function runUnderLease(context: Context, job: Job): Promise<JobOutcome> {
   return succeeded ? "succeeded" : "failed";
 }
 
-async function attempt(context: Context, job: Job, evenIfNotDue: boolean): Promise<JobOutcome> {
+async function claimAndRun(context: Context, job: Job, evenIfNotDue: boolean): Promise<JobOutcome> {
   const { db, log } = context;
   try {
     if (job.isReady && !(await job.isReady(context))) return "skipped";
@@ -68,36 +66,36 @@ async function attempt(context: Context, job: Job, evenIfNotDue: boolean): Promi
       return "skipped";
     return await runUnderLease(context, job);
   } catch (err) {
-    log.error({ err, job: job.name }, "The job's schedule is out of reach");
+    log.error({ err, job: job.name }, "Job not claimed or released");
     return "failed";
   }
 }
 
 export function createJobRunner(context: Context, jobs: Job[]): JobRunner {
   const running = new Map<string, Promise<JobOutcome>>();
-  let ticker: Cron | undefined;
+  let timer: NodeJS.Timeout | undefined;
 
-  function launch(job: Job, evenIfNotDue: boolean): Promise<JobOutcome> {
-    const run = attempt(context, job, evenIfNotDue).finally(() => running.delete(job.name));
+  function startRun(job: Job, evenIfNotDue: boolean): Promise<JobOutcome> {
+    const run = claimAndRun(context, job, evenIfNotDue).finally(() => running.delete(job.name));
     running.set(job.name, run);
     return run;
   }
 
   function tick(): void {
-    for (const job of jobs) if (!running.has(job.name)) void launch(job, false);
+    for (const job of jobs) if (!running.has(job.name)) void startRun(job, false);
   }
 
   return {
     start() {
-      ticker = new Cron(EVERY_FIVE_SECONDS, tick);
+      timer = setInterval(tick, POLL_MS);
       tick();
     },
     async runNow(job) {
       while (running.has(job.name)) await running.get(job.name);
-      return launch(job, true);
+      return startRun(job, true);
     },
     async stop() {
-      ticker?.stop();
+      clearInterval(timer);
       await Promise.all(running.values());
     },
   };

@@ -1,11 +1,20 @@
+import type { Context as RequestContext } from "hono";
 import { html } from "hono/html";
+import type { z } from "zod";
 
-import { CODE_LIFE_MINUTES } from "@skyglint/api/account/account";
+import { CODE_LIFE_MINUTES, CodeAnswer, Email } from "@skyglint/api/account/account";
+import { STATUS_BY_ERROR_CODE } from "@skyglint/api/errors";
+import { mailCode } from "@skyglint/core/account/codes";
+import { deleteAccountByCode } from "@skyglint/core/account/lifecycle";
+import { Refusal } from "@skyglint/core/refusal";
 
+import { createRouter, type Router } from "../http/router";
 import { type Html, renderPage } from "./layout";
 
-export const DELETION_PATH = "/delete-account";
-export const CONFIRMATION_PATH = "/delete-account/confirm";
+const DELETION_PATH = "/delete-account";
+const CONFIRMATION_PATH = "/delete-account/confirm";
+
+type Form = Record<string, string | undefined>;
 
 function renderField(label: string, attributes: Html, problem: string | undefined): Html {
   return html`<label for="field">${label}</label>
@@ -18,7 +27,7 @@ function renderField(label: string, attributes: Html, problem: string | undefine
     ${problem && html`<p id="problem" role="alert">${problem}</p>`}`;
 }
 
-export function renderAddressStep(email = "", problem?: string): Html {
+function renderAddressStep(email = "", problem?: string): Html {
   return renderPage(
     "Delete your account",
     html`<p>We will email you a code, to check that the account is yours.</p>
@@ -38,7 +47,7 @@ export function renderAddressStep(email = "", problem?: string): Html {
   );
 }
 
-export function renderCodeStep(email = "", problem?: string): Html {
+function renderCodeStep(email = "", problem?: string): Html {
   return renderPage(
     "Enter your code",
     html`<p>
@@ -53,7 +62,7 @@ export function renderCodeStep(email = "", problem?: string): Html {
   );
 }
 
-export function renderDeleted(email = ""): Html {
+function renderDeleted(email = ""): Html {
   return renderPage(
     "All done",
     html`<p>
@@ -62,4 +71,46 @@ export function renderDeleted(email = ""): Html {
       </p>
       <p>You can go on using the app as a guest.</p>`,
   );
+}
+
+function parseOrRefuse<Value>(schema: z.ZodType<Value>, typed: unknown): Value {
+  const result = schema.safeParse(typed);
+  if (!result.success) throw new Refusal("invalid_request", result.error.issues[0]!.message);
+  return result.data;
+}
+
+/** Shows the page that `submit` leads to or, if it is refused, the same form with the reason. */
+async function handleForm(
+  c: RequestContext,
+  renderForm: (email: string | undefined, problem: string) => Html,
+  submit: (form: Form) => Promise<Html>,
+): Promise<Response> {
+  const form: Form = Object.fromEntries(new URLSearchParams(await c.req.text()));
+  try {
+    return c.html(await submit(form));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return c.html(renderForm(form.email, error.message), STATUS_BY_ERROR_CODE[error.code]);
+  }
+}
+
+/** Lets someone who no longer has the app delete their account. */
+export function deletionPageRoutes(): Router {
+  const router = createRouter();
+  router.get(DELETION_PATH, (c) => c.html(renderAddressStep()));
+  router.post(DELETION_PATH, (c) =>
+    handleForm(c, renderAddressStep, async (form) => {
+      const email = parseOrRefuse(Email, form.email);
+      await mailCode(c.var, email, "deletion");
+      return renderCodeStep(email);
+    }),
+  );
+  router.post(CONFIRMATION_PATH, (c) =>
+    handleForm(c, renderCodeStep, async (form) => {
+      const answer = parseOrRefuse(CodeAnswer, form);
+      await deleteAccountByCode(c.var, answer);
+      return renderDeleted(answer.email);
+    }),
+  );
+  return router;
 }

@@ -5,7 +5,7 @@ import { html, raw } from "hono/html";
 
 export type Html = ReturnType<typeof html>;
 
-/** A page brings all that it needs, and runs no script. */
+/** Pages inline their styles and fonts, and run no script. */
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; form-action 'self'";
 

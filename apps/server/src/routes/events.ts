@@ -3,10 +3,18 @@ import { createRoute } from "@hono/zod-openapi";
 import { Conjunction, ConjunctionParams } from "@skyglint/api/events/conjunctions";
 import { DecayPrediction } from "@skyglint/api/events/decays";
 import { Events, EventsQuery } from "@skyglint/api/events/events";
-import { ObjectParams } from "@skyglint/api/fields";
-import { getConjunction } from "@skyglint/core/conjunctions/read";
-import { getDecay } from "@skyglint/core/decays";
-import { listEvents } from "@skyglint/core/events";
+import {
+  LaunchDetail,
+  LaunchParams,
+  LaunchResults,
+  LaunchSearch,
+} from "@skyglint/api/events/launches";
+import { ObjectParams, PageQuery } from "@skyglint/api/fields";
+import { getConjunction } from "@skyglint/core/events/conjunctions";
+import { getDecay } from "@skyglint/core/events/decays";
+import { getLaunch } from "@skyglint/core/events/launches/read";
+import { searchLaunches } from "@skyglint/core/events/launches/search";
+import { listEvents } from "@skyglint/core/events/list";
 
 import { createRouter, jsonReply, queryParams, type Router } from "../http/router";
 import { MAYBE_SIGNED_IN } from "../http/session";
@@ -36,8 +44,25 @@ const readDecay = createRoute({
   responses: jsonReply(DecayPrediction),
 });
 
+const findLaunches = createRoute({
+  method: "get",
+  path: "/launches",
+  summary: "Launches that match every field: flown ones latest first, then planned ones.",
+  request: { query: queryParams(LaunchSearch) },
+  responses: jsonReply(LaunchResults),
+});
+
+const readLaunch = createRoute({
+  method: "get",
+  path: "/launches/{id}",
+  summary: "A launch and a page of its objects. An id that the launch once had still opens it.",
+  request: { params: LaunchParams, query: queryParams(PageQuery) },
+  responses: jsonReply(LaunchDetail),
+});
+
 export function eventsRoutes(): Router {
   const router = createRouter();
+
   router.openapi(readEvents, async (c) =>
     c.json(await listEvents(c.var.context, c.var.userId, c.req.valid("query")), 200),
   );
@@ -46,6 +71,13 @@ export function eventsRoutes(): Router {
   );
   router.openapi(readDecay, async (c) =>
     c.json(await getDecay(c.var.context, c.req.valid("param").id), 200),
+  );
+
+  router.openapi(findLaunches, async (c) =>
+    c.json(await searchLaunches(c.var.context, c.req.valid("query")), 200),
+  );
+  router.openapi(readLaunch, async (c) =>
+    c.json(await getLaunch(c.var.context, c.req.valid("param").id, c.req.valid("query")), 200),
   );
   return router;
 }

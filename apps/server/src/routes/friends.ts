@@ -1,6 +1,9 @@
 import { createRoute } from "@hono/zod-openapi";
 
+import { PageQuery } from "@skyglint/api/fields";
 import {
+  CheerParams,
+  FriendFeed,
   OrbitLists,
   PlayerChoice,
   PlayerMatches,
@@ -8,7 +11,8 @@ import {
   PlayerSearchQuery,
   RequestOutcome,
 } from "@skyglint/api/friends";
-import { listOrbit, searchPlayers } from "@skyglint/core/friends/lists";
+import { addCheer, getFriendFeed, removeCheer } from "@skyglint/core/friends/feed";
+import { getFriendLists, searchPlayers } from "@skyglint/core/friends/lists";
 import {
   acceptRequest,
   cancelRequest,
@@ -28,7 +32,7 @@ import {
 } from "../http/router";
 import { SIGNED_IN } from "../http/session";
 
-const readOrbit = createRoute({
+const readFriends = createRoute({
   ...SIGNED_IN,
   method: "get",
   path: "/orbit",
@@ -103,9 +107,36 @@ const PLAYER_ACTIONS = [
   },
 ] as const;
 
-export function orbitRoutes(): Router {
+const readFeed = createRoute({
+  ...SIGNED_IN,
+  method: "get",
+  path: "/orbit/feed",
+  summary: "Your friends' recent check-ins: the latest day first, and each day's best first.",
+  request: { query: queryParams(PageQuery) },
+  responses: jsonReply(FriendFeed),
+});
+
+const putCheer = createRoute({
+  ...SIGNED_IN,
+  method: "put",
+  path: "/orbit/cheers/{checkInId}",
+  summary: "Cheers a check-in from the feed. It is safe to repeat.",
+  request: { params: CheerParams },
+  responses: EMPTY_REPLY,
+});
+
+const deleteCheer = createRoute({
+  ...putCheer,
+  method: "delete",
+  summary: "Takes your cheer back.",
+});
+
+export function friendsRoutes(): Router {
   const router = createRouter();
-  router.openapi(readOrbit, async (c) => c.json(await listOrbit(c.var.context, c.var.userId), 200));
+
+  router.openapi(readFriends, async (c) =>
+    c.json(await getFriendLists(c.var.context, c.var.userId), 200),
+  );
   router.openapi(readMatches, async (c) =>
     c.json(await searchPlayers(c.var.context, c.var.userId, c.req.valid("query").handle), 200),
   );
@@ -128,5 +159,17 @@ export function orbitRoutes(): Router {
       return c.body(null, 204);
     });
   }
+
+  router.openapi(readFeed, async (c) =>
+    c.json(await getFriendFeed(c.var.context, c.var.userId, c.req.valid("query")), 200),
+  );
+  router.openapi(putCheer, async (c) => {
+    await addCheer(c.var.context, c.var.userId, c.req.valid("param").checkInId);
+    return c.body(null, 204);
+  });
+  router.openapi(deleteCheer, async (c) => {
+    await removeCheer(c.var.context, c.var.userId, c.req.valid("param").checkInId);
+    return c.body(null, 204);
+  });
   return router;
 }

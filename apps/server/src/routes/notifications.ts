@@ -3,7 +3,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { PageQuery } from "@skyglint/api/fields";
 import { DeviceToken, Inbox, ReadMark } from "@skyglint/api/notifications/notifications";
 import { SubscriptionChanges, SubscriptionList } from "@skyglint/api/notifications/subscriptions";
-import { markAsRead, listInbox } from "@skyglint/core/notifications/inbox";
+import { listInbox, markAsRead } from "@skyglint/core/notifications/inbox";
 import { changeSubscriptions, listSubscriptions } from "@skyglint/core/notifications/subscriptions";
 
 import {

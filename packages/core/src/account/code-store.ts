@@ -2,13 +2,14 @@ import { createHmac } from "node:crypto";
 
 import { CODE_LIFE_MINUTES, type CodeAnswer } from "@skyglint/api/account/account";
 import { MINUTE_MS } from "@skyglint/astro/time";
+import { withTransaction } from "@skyglint/db/client";
 import {
   addWrongGuess,
   deleteCodes,
   lockCodes,
   type StoredCode,
   upsertCode,
-} from "@skyglint/db/queries/email-codes";
+} from "@skyglint/db/queries/account/email-codes";
 
 import type { Context } from "../context";
 
@@ -28,7 +29,7 @@ interface Code extends CodeAnswer {
   network: string;
 }
 
-/** Without a key, a million tries would find the code behind a hash. */
+/** HMAC, since a plain hash of six digits could be brute-forced. */
 function toHashes(
   secret: string,
   { email, code, purpose, network }: Code,
@@ -60,7 +61,7 @@ export function saveCode({ db, secret }: Context, code: Code): Promise<void> {
  */
 export function consumeCode({ db, secret }: Context, guess: Code): Promise<boolean> {
   const { identifier, value, network } = toHashes(secret, guess);
-  return db.transaction(async (tx) => {
+  return withTransaction(db, async (tx) => {
     const codes = await lockCodes(tx, identifier);
     const compared = codes.filter((code) => hasGuessesLeft(code, network));
     const isRight = compared.some((code) => code.value === value);

@@ -1,11 +1,11 @@
 import { CODE_LIFE_MINUTES, type CodeAnswer } from "@skyglint/api/account/account";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import type { Context, Mail } from "../context";
+import type { Mail } from "../context";
 import { sendOrRefuse } from "../mail";
-import { attemptWithinLimits, enforceRateLimit, type RateLimit } from "../rate-limits";
+import { enforceRateLimit, type RateLimit, withRateLimits } from "../rate-limits";
 import { Refusal } from "../refusal";
-import type { Authenticator } from "./authenticator";
+import type { AuthRequest } from "./authenticator";
 import { type CodePurpose, consumeCode, saveCode } from "./code-store";
 
 // A whole school, or many customers of a mobile carrier, can stand behind one IP address.
@@ -39,13 +39,6 @@ const WORDING: Record<CodePurpose, { name: string; use: string }> = {
   },
 };
 
-/** Someone who has not proved an address yet. */
-export interface Visit {
-  context: Context;
-  auth: Authenticator;
-  clientAddress: string;
-}
-
 function writeMail(to: string, code: string, purpose: CodePurpose): Mail {
   const { name, use } = WORDING[purpose];
   const paragraphs = [
@@ -70,13 +63,13 @@ function toNetwork(clientAddress: string): string {
 
 /** It never looks for an account, so neither its outcome nor its timing can reveal one. */
 export async function mailCode(
-  { context, auth, clientAddress }: Visit,
+  { context, auth, clientAddress }: AuthRequest,
   email: string,
   purpose: CodePurpose,
 ): Promise<void> {
   await enforceRateLimit(context, CODES_PER_NETWORK, clientAddress);
 
-  const code = auth.drawCode(email);
+  const code = auth.generateCode(email);
   const mailbox = toMailbox(email);
   const network = toNetwork(clientAddress);
   const send = (): Promise<void> =>
@@ -85,17 +78,17 @@ export async function mailCode(
       writeMail(email, code, purpose),
       "The code could not be sent. Check the address, or try again in a few minutes.",
     );
-  // In this order, what a network asks for past its own limit uses up none of the mailbox's.
-  await attemptWithinLimits(context, CODES_PER_MAILBOX_AND_NETWORK, `${mailbox} ${network}`, () =>
-    attemptWithinLimits(context, [CODES_PER_MAILBOX], mailbox, send),
+  // The network's limit comes first, so its refused requests do not count against the mailbox.
+  await withRateLimits(context, CODES_PER_MAILBOX_AND_NETWORK, `${mailbox} ${network}`, () =>
+    withRateLimits(context, [CODES_PER_MAILBOX], mailbox, send),
   );
-  // Only now, or a mail that failed, and so was not counted, would still bring new guesses.
+  // Saved after sending. A failed mail is not counted, so it must not grant new guesses.
   await saveCode(context, { email, code, purpose, network });
 }
 
 /** Wrong, used, expired and exhausted codes get one answer, so that it tells a stranger nothing. */
 export async function redeemCode(
-  { context, clientAddress }: Visit,
+  { context, clientAddress }: AuthRequest,
   answer: CodeAnswer,
   purpose: CodePurpose,
 ): Promise<void> {

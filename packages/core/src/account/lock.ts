@@ -1,10 +1,10 @@
-import type { Database, Executor } from "@skyglint/db/client";
-import { lockUsers } from "@skyglint/db/queries/users";
+import { type Database, type Executor, withTransaction } from "@skyglint/db/client";
+import { lockUsers } from "@skyglint/db/queries/account/users";
 
 import { noSuchPlayer, signedOut } from "../refusal";
 
 /**
- * Runs `work` in a transaction that holds the signed-in user and any other player whom it concerns.
+ * Runs `work` in a transaction that locks the rows of the signed-in user and these other players.
  * So their limits hold under concurrent requests, and none of them is deleted meanwhile.
  */
 export function withPlayersLocked<Result>(
@@ -12,7 +12,7 @@ export function withPlayersLocked<Result>(
   [userId, ...otherIds]: [userId: string, ...otherIds: string[]],
   work: (tx: Executor) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
+  return withTransaction(db, async (tx) => {
     const lockedIds = await lockUsers(tx, [userId, ...otherIds]);
     if (!lockedIds.includes(userId)) throw signedOut();
     if (!otherIds.every((id) => lockedIds.includes(id))) throw noSuchPlayer();

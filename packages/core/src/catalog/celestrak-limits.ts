@@ -1,9 +1,11 @@
 import { sumBy, takeWhile } from "es-toolkit";
 
 import { DAY_MS } from "@skyglint/astro/time";
-import type { SentRequest } from "@skyglint/db/queries/celestrak-requests";
+import type { SentRequest } from "@skyglint/db/queries/catalog/celestrak-requests";
 import type { CelestrakRequest } from "@skyglint/feeds/celestrak/request";
 import type { FeedSettings } from "@skyglint/feeds/settings";
+
+import { BackoffError } from "../provider-limits";
 
 /** CelesTrak blocks an address that it has refused (301, 403, 404) 50 times within two hours. */
 const MAX_REFUSALS = 20;
@@ -16,17 +18,7 @@ const MAX_REJECTED_QUERIES = 3;
 
 type Limits = FeedSettings["celestrak"];
 
-/** A failure that says when to retry. */
-export class BackoffError extends Error {
-  readonly retryInMs: number;
-
-  constructor(message: string, retryInMs: number, options?: ErrorOptions) {
-    super(message, options);
-    this.retryInMs = retryInMs;
-  }
-}
-
-/** Only one path has to wait. The others may be asked for. */
+/** Only one path is in backoff. The others may be requested. */
 export class PathBackoffError extends BackoffError {}
 
 export function wasAnswered({ status, failed }: SentRequest): boolean {
@@ -45,7 +37,7 @@ export function checkSharedLimits(sent: SentRequest[], { pauseMs, bytesPerDay }:
     throw new BackoffError("CelesTrak refused too many queries", pauseMs);
   }
   if (sumBy(sent, ({ ageMs, bytes }) => (ageMs < DAY_MS ? bytes : 0)) >= bytesPerDay) {
-    throw new BackoffError("CelesTrak's daily allowance is spent", pauseMs);
+    throw new BackoffError("CelesTrak's daily quota is used up", pauseMs);
   }
 }
 
@@ -63,7 +55,7 @@ function findFailure(sent: SentRequest[], path: string): SentRequest | undefined
   return last?.failed && (wasRejected(last) || previous?.failed) ? last : undefined;
 }
 
-/** Throws if this path may not be asked for. `sent` is newest first. */
+/** Throws if this path is in backoff. `sent` is newest first. */
 export function checkPathLimits(
   sent: SentRequest[],
   { pauseMs, pathBackoffMs }: Limits,

@@ -1,42 +1,56 @@
+import { subMilliseconds } from "date-fns";
 import { keyBy, minBy, orderBy, uniq, uniqBy } from "es-toolkit";
 
 import { DAY_MS } from "@skyglint/astro/time";
 import {
+  deleteOldCelestrakRequests,
+  selectCelestrakRequests,
+  type SentRequest,
+} from "@skyglint/db/queries/catalog/celestrak-requests";
+import {
+  deleteElementSetsSupersededBefore,
+  mergeElementSets,
+} from "@skyglint/db/queries/catalog/element-sets";
+import {
   countCatalog,
   hasObjects,
   replaceBrightObjects,
-  reviseStoredObjects,
   selectDesignatorYears,
   upsertObjects,
-} from "@skyglint/db/queries/catalog";
-import { insertRevision } from "@skyglint/db/queries/catalog-revisions";
-import { selectCelestrakRequests, type SentRequest } from "@skyglint/db/queries/celestrak-requests";
-import { mergeElementSets } from "@skyglint/db/queries/element-sets";
-import { selectReleasedObjects, updateReleasedObjects } from "@skyglint/db/queries/launch-objects";
+  withRevisionIfImported,
+} from "@skyglint/db/queries/catalog/objects";
+import { insertRevision } from "@skyglint/db/queries/catalog/revisions";
+import {
+  selectReleasedObjects,
+  updateReleasedObjects,
+} from "@skyglint/db/queries/events/launch-objects";
 import { type ElementRow, elementsRequest } from "@skyglint/feeds/celestrak/elements";
 import { SATCAT_REQUEST, type SatcatRow } from "@skyglint/feeds/celestrak/satcat";
 
 import type { Context } from "../context";
-import { importFromCelestrak } from "./celestrak-gate";
+import { importFromCelestrak } from "./celestrak";
 import { PathBackoffError, wasAnswered } from "./celestrak-limits";
-import { mergeOtherNames } from "./other-names";
+import { mergeOtherNames } from "./names";
 
 const BRIGHTEST_QUERY = "GROUP=visual";
 
-/** Real epochs can lie days ahead. One with a mistyped year would shut out every set after it. */
+/** Real epochs can lie days ahead. One with a mistyped year would block every later set. */
 const MAX_EPOCH_LEAD_MS = 300 * DAY_MS;
+
+/** The 14 days until a phone calls its elements stale, and the day that a check-in may queue. */
+const SUPERSEDED_RETENTION_MS = 15 * DAY_MS;
 
 async function storeObjects(context: Context, rows: SatcatRow[]): Promise<void> {
   const now = context.clock.now();
   const isFirstImport = !(await hasObjects(context.db));
-  // Or the catalog's date and site would undo their correction at every import.
+  // CelesTrak gives a satellite released in orbit its station's launch. Keep our correction.
   const released = keyBy(await selectReleasedObjects(context.db), (object) => object.noradId);
   const entries = rows.map((row) => ({ ...row, ...released[row.noradId] }));
   await upsertObjects(context.db, entries, {
-    areNews: !isFirstImport,
+    announce: !isFirstImport,
     addedAt: ({ launchDate }) => (isFirstImport && launchDate ? new Date(launchDate) : now),
   });
-  await reviseStoredObjects(context.db, updateReleasedObjects);
+  await withRevisionIfImported(context.db, updateReleasedObjects);
   await mergeOtherNames(context);
 }
 
@@ -60,7 +74,7 @@ async function storeBrightest(context: Context, rows: ElementRow[]): Promise<voi
 }
 
 /**
- * The brightest objects first, then the queries least recently answered, so that sweeps that are cut
+ * The brightest objects first, then the queries least recently answered, so that imports that are cut
  * short still reach them all. One that failed goes last, where failing again holds nothing up.
  */
 async function listElementQueries({ db, feeds }: Context, sent: SentRequest[]): Promise<string[]> {
@@ -84,8 +98,8 @@ async function listElementQueries({ db, feeds }: Context, sent: SentRequest[]): 
   return sorted.map(({ query }) => query);
 }
 
-/** Goes on past each path that has to wait, and at the end throws for the one that is due first. */
-async function sweep(context: Context): Promise<void> {
+/** Imports the objects and their elements. Skips each path in backoff, then throws the shortest one. */
+async function importAllPaths(context: Context): Promise<void> {
   const backoffs: PathBackoffError[] = [];
   function noteBackoff(error: unknown): void {
     if (!(error instanceof PathBackoffError)) throw error;
@@ -116,10 +130,18 @@ async function hasElements({ db }: Context): Promise<boolean> {
 
 export async function importCatalog(context: Context): Promise<void> {
   try {
-    await sweep(context);
+    await importAllPaths(context);
     if (!(await hasElements(context))) throw new Error("No object has elements yet");
   } finally {
-    // What a sweep got before it failed is served too.
+    // A new revision invalidates the cached `/elements` reply, so a partial import is served too.
     if (await hasElements(context)) await insertRevision(context.db, "elements");
   }
+}
+
+export async function pruneCatalog({ db, clock }: Context): Promise<void> {
+  await deleteElementSetsSupersededBefore(
+    db,
+    subMilliseconds(clock.now(), SUPERSEDED_RETENTION_MS),
+  );
+  await deleteOldCelestrakRequests(db);
 }

@@ -1,14 +1,13 @@
 import { omit } from "es-toolkit";
 
 import type { SpaceObject } from "@skyglint/api/catalog/objects";
-import { type ObjectRow, selectObject } from "@skyglint/db/queries/catalog";
-import { selectNewestElementSet } from "@skyglint/db/queries/element-sets";
-import { selectLaunchIdOfObject } from "@skyglint/db/queries/launch-objects";
+import { selectNewestElementSet } from "@skyglint/db/queries/catalog/element-sets";
+import { type ObjectRow, selectObject } from "@skyglint/db/queries/catalog/objects";
+import { selectLaunchIdOfObject } from "@skyglint/db/queries/events/launch-objects";
 
 import type { Context } from "../context";
-import { describeObject } from "../descriptions/describe";
-import type { Refreshes } from "../descriptions/refresh";
 import { noSuchObject } from "../refusal";
+import { describeObject, type PendingRefreshes } from "./descriptions";
 
 export async function requireObject({ db }: Context, noradId: number): Promise<ObjectRow> {
   const object = await selectObject(db, noradId);
@@ -18,7 +17,7 @@ export async function requireObject({ db }: Context, noradId: number): Promise<O
 
 export async function getObject(
   context: Context,
-  refreshes: Refreshes,
+  refreshes: PendingRefreshes,
   noradId: number,
 ): Promise<SpaceObject> {
   const { db } = context;

@@ -10,12 +10,12 @@ import {
   selectCatalogColumns,
   selectElementColumns,
   selectRemovedIds,
-} from "@skyglint/db/queries/catalog-columns";
+} from "@skyglint/db/queries/catalog/columns";
 import {
   type Revision,
   selectLatestRevision,
   selectRecentRevision,
-} from "@skyglint/db/queries/catalog-revisions";
+} from "@skyglint/db/queries/catalog/revisions";
 
 import type { Context } from "../context";
 import { Refusal } from "../refusal";

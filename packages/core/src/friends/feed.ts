@@ -6,9 +6,9 @@ import type { FriendFeed } from "@skyglint/api/friends";
 import {
   deleteCheer,
   insertCheer,
-  selectFriendBehind,
   selectFriendCheckIns,
-} from "@skyglint/db/queries/friend-feed";
+  selectFriendOfCheckIn,
+} from "@skyglint/db/queries/friends/feed";
 
 import { withPlayersLocked } from "../account/lock";
 import type { Context } from "../context";
@@ -31,7 +31,7 @@ export async function getFriendFeed(
 }
 
 export async function addCheer({ db }: Context, userId: string, checkInId: string): Promise<void> {
-  const friendId = await selectFriendBehind(db, userId, checkInId);
+  const friendId = await selectFriendOfCheckIn(db, userId, checkInId);
   if (!friendId) throw new Refusal("not_found", "You can only cheer a friend's check-in.");
   await withPlayersLocked(db, [userId, friendId], (tx) => insertCheer(tx, userId, checkInId));
 }

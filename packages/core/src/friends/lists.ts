@@ -6,17 +6,17 @@ import {
   selectIncoming,
   selectOutgoing,
   selectPlayersByPrefix,
-} from "@skyglint/db/queries/players";
+} from "@skyglint/db/queries/friends/players";
 
 import type { Context } from "../context";
 import { enforceRateLimit, type RateLimit } from "../rate-limits";
-import { lapseTime } from "./pair";
+import { getRequestCutoff } from "./pair";
 
 const MAX_MATCHES = 20;
 const SEARCHES: RateLimit = { name: "searches", uses: 120, windowMs: MINUTE_MS };
 
-export async function listOrbit({ db, clock }: Context, userId: string): Promise<OrbitLists> {
-  const since = lapseTime(clock);
+export async function getFriendLists({ db, clock }: Context, userId: string): Promise<OrbitLists> {
+  const since = getRequestCutoff(clock);
   const [friends, incoming, outgoing, blocked] = await Promise.all([
     selectFriends(db, userId),
     selectIncoming(db, userId, since),
@@ -32,11 +32,11 @@ export async function searchPlayers(
   prefix: string,
 ): Promise<PlayerMatches> {
   await enforceRateLimit(context, SEARCHES, userId);
-  const [matches, orbit] = await Promise.all([
+  const [matches, lists] = await Promise.all([
     selectPlayersByPrefix(context.db, userId, prefix, MAX_MATCHES),
-    listOrbit(context, userId),
+    getFriendLists(context, userId),
   ]);
   return {
-    players: matches.map((player) => ({ ...player, relation: findRelation(orbit, player.id) })),
+    players: matches.map((player) => ({ ...player, relation: findRelation(lists, player.id) })),
   };
 }

@@ -7,24 +7,24 @@ import {
   type Friendship,
   selectFriendship,
   upsertFriendship,
-} from "@skyglint/db/queries/friendships";
+} from "@skyglint/db/queries/friends/friendships";
 
 import { withPlayersLocked } from "../account/lock";
 import type { Clock, Context } from "../context";
 import { Refusal } from "../refusal";
 
-/** Unanswered and declined requests lapse alike, so that a sender cannot tell them apart. */
-const REQUEST_LIFE_MS = 30 * DAY_MS;
+/** Unanswered and declined requests expire alike, so that a sender cannot tell them apart. */
+const REQUEST_TTL_MS = 30 * DAY_MS;
 
-/** What stands between the user and another player. */
+/** The friendship rows between the user and another player, one for each direction. */
 export interface Pair {
   sent: Friendship | undefined;
   received: Friendship | undefined;
 }
 
-/** Requests made up to this time have lapsed. */
-export function lapseTime(clock: Clock): Date {
-  return subMilliseconds(clock.now(), REQUEST_LIFE_MS);
+/** Requests made up to this time have expired. */
+export function getRequestCutoff(clock: Clock): Date {
+  return subMilliseconds(clock.now(), REQUEST_TTL_MS);
 }
 
 export function refuseSelf(userId: string, otherId: string): void {
@@ -32,15 +32,15 @@ export function refuseSelf(userId: string, otherId: string): void {
     throw new Refusal("invalid_request", "Choose a player other than yourself.");
 }
 
-/** Runs `change` in a transaction that holds both players. */
-export async function changePair<Result>(
+/** Runs `change` in a transaction that locks both players' rows. */
+export async function withPairLocked<Result>(
   { db, clock }: Context,
   userId: string,
   otherId: string,
   change: (tx: Executor, pair: Pair) => Promise<Result>,
 ): Promise<Result> {
   refuseSelf(userId, otherId);
-  const since = lapseTime(clock);
+  const since = getRequestCutoff(clock);
   return withPlayersLocked(db, [userId, otherId], async (tx) =>
     change(tx, {
       sent: await selectFriendship(tx, { fromId: userId, toId: otherId }, since),
@@ -50,7 +50,7 @@ export async function changePair<Result>(
 }
 
 /** Ends a friendship or request. A declined one is only hidden, so that it still bars asking again. */
-export async function dissolve(tx: Executor, friendship: Friendship): Promise<void> {
+export async function endFriendship(tx: Executor, friendship: Friendship): Promise<void> {
   if (friendship.state === "declined")
     await upsertFriendship(tx, { ...friendship, cancelled: true });
   else await deleteFriendship(tx, friendship);

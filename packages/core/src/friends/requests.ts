@@ -1,19 +1,19 @@
 import { MAX_FRIENDS, type RequestOutcome } from "@skyglint/api/friends";
 import { DAY_MS } from "@skyglint/astro/time";
 import type { Executor } from "@skyglint/db/client";
-import { isEitherBlocked } from "@skyglint/db/queries/blocks";
 import {
   countFriends,
   deleteFriendship,
   deleteRequestsUpTo,
   type Friendship,
+  isEitherBlocked,
   upsertFriendship,
-} from "@skyglint/db/queries/friendships";
+} from "@skyglint/db/queries/friends/friendships";
 
 import type { Context } from "../context";
 import { enforceRateLimit, type RateLimit } from "../rate-limits";
 import { noSuchPlayer, Refusal } from "../refusal";
-import { changePair, dissolve, lapseTime, type Pair } from "./pair";
+import { endFriendship, getRequestCutoff, type Pair, withPairLocked } from "./pair";
 
 const FRIEND_REQUESTS: RateLimit = { name: "friend requests", uses: 250, windowMs: DAY_MS };
 
@@ -21,7 +21,7 @@ function findAccepted({ sent, received }: Pair): Friendship | undefined {
   return [sent, received].find((friendship) => friendship?.state === "accepted");
 }
 
-async function demandRoomInOwnOrbit(tx: Executor, userId: string): Promise<void> {
+async function checkFriendLimit(tx: Executor, userId: string): Promise<void> {
   if ((await countFriends(tx, userId)) < MAX_FRIENDS) return;
   throw new Refusal(
     "limit_reached",
@@ -29,9 +29,9 @@ async function demandRoomInOwnOrbit(tx: Executor, userId: string): Promise<void>
   );
 }
 
-async function befriend(tx: Executor, received: Friendship): Promise<void> {
+async function acceptFriendship(tx: Executor, received: Friendship): Promise<void> {
   const { fromId, toId } = received;
-  await demandRoomInOwnOrbit(tx, toId);
+  await checkFriendLimit(tx, toId);
   if ((await countFriends(tx, fromId)) >= MAX_FRIENDS) {
     throw new Refusal("limit_reached", `That player's Orbit is full, at ${MAX_FRIENDS} friends.`);
   }
@@ -46,20 +46,20 @@ export async function sendRequest(
   otherId: string,
 ): Promise<RequestOutcome> {
   await enforceRateLimit(context, FRIEND_REQUESTS, userId);
-  return changePair(context, userId, otherId, async (tx, { sent, received }) => {
+  return withPairLocked(context, userId, otherId, async (tx, { sent, received }) => {
     if (await isEitherBlocked(tx, userId, otherId)) throw noSuchPlayer();
     if (findAccepted({ sent, received })) {
       throw new Refusal("already_exists", "That player is already in your Orbit.");
     }
     if (received && !received.cancelled) {
-      await befriend(tx, received);
+      await acceptFriendship(tx, received);
       return { relation: "friend" };
     }
     if (sent && !sent.cancelled) {
       throw new Refusal("already_exists", "You have already sent that player a request.");
     }
 
-    await demandRoomInOwnOrbit(tx, userId);
+    await checkFriendLimit(tx, userId);
     // A request that was declined and then cancelled comes back as it was: declined.
     const request = sent ?? {
       fromId: userId,
@@ -73,35 +73,35 @@ export async function sendRequest(
 }
 
 export function cancelRequest(context: Context, userId: string, otherId: string): Promise<void> {
-  return changePair(context, userId, otherId, async (tx, { sent }) => {
-    if (sent && sent.state !== "accepted") await dissolve(tx, sent);
+  return withPairLocked(context, userId, otherId, async (tx, { sent }) => {
+    if (sent && sent.state !== "accepted") await endFriendship(tx, sent);
   });
 }
 
 export function acceptRequest(context: Context, userId: string, otherId: string): Promise<void> {
-  return changePair(context, userId, otherId, async (tx, pair) => {
+  return withPairLocked(context, userId, otherId, async (tx, pair) => {
     if (findAccepted(pair)) return;
     if (pair.received?.state !== "pending") {
       throw new Refusal("not_found", "That request is no longer open.");
     }
-    await befriend(tx, pair.received);
+    await acceptFriendship(tx, pair.received);
   });
 }
 
 export function declineRequest(context: Context, userId: string, otherId: string): Promise<void> {
-  return changePair(context, userId, otherId, async (tx, { received }) => {
+  return withPairLocked(context, userId, otherId, async (tx, { received }) => {
     if (received?.state === "pending")
       await upsertFriendship(tx, { ...received, state: "declined" });
   });
 }
 
 export function removeFriend(context: Context, userId: string, otherId: string): Promise<void> {
-  return changePair(context, userId, otherId, async (tx, pair) => {
+  return withPairLocked(context, userId, otherId, async (tx, pair) => {
     const friendship = findAccepted(pair);
-    if (friendship) await dissolve(tx, friendship);
+    if (friendship) await endFriendship(tx, friendship);
   });
 }
 
-export function deleteLapsedRequests({ db, clock }: Context): Promise<void> {
-  return deleteRequestsUpTo(db, lapseTime(clock));
+export function deleteExpiredRequests({ db, clock }: Context): Promise<void> {
+  return deleteRequestsUpTo(db, getRequestCutoff(clock));
 }

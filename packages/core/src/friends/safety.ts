@@ -2,20 +2,20 @@ import { compact } from "es-toolkit";
 
 import { type PlayerReport, REPORT_REASON_LABELS } from "@skyglint/api/friends";
 import { DAY_MS } from "@skyglint/astro/time";
-import { countBlocks, deleteBlock, insertBlock } from "@skyglint/db/queries/blocks";
-import { selectPlayer } from "@skyglint/db/queries/players";
+import { countBlocks, deleteBlock, insertBlock } from "@skyglint/db/queries/friends/friendships";
+import { selectPlayer } from "@skyglint/db/queries/friends/players";
 
 import type { Context } from "../context";
 import { sendOrRefuse } from "../mail";
-import { attemptWithinLimits, type RateLimit } from "../rate-limits";
+import { type RateLimit, withRateLimits } from "../rate-limits";
 import { noSuchPlayer, Refusal } from "../refusal";
-import { changePair, dissolve, refuseSelf } from "./pair";
+import { endFriendship, refuseSelf, withPairLocked } from "./pair";
 
 const MAX_BLOCKS = 1000;
 const REPORTS: RateLimit = { name: "reports", uses: 10, windowMs: DAY_MS };
 
 export function blockPlayer(context: Context, userId: string, otherId: string): Promise<void> {
-  return changePair(context, userId, otherId, async (tx, { sent, received }) => {
+  return withPairLocked(context, userId, otherId, async (tx, { sent, received }) => {
     await insertBlock(tx, userId, otherId);
     if ((await countBlocks(tx, userId)) > MAX_BLOCKS) {
       throw new Refusal(
@@ -23,7 +23,7 @@ export function blockPlayer(context: Context, userId: string, otherId: string): 
         `You can block up to ${MAX_BLOCKS} players. Unblock one first.`,
       );
     }
-    for (const friendship of compact([sent, received])) await dissolve(tx, friendship);
+    for (const friendship of compact([sent, received])) await endFriendship(tx, friendship);
   });
 }
 
@@ -52,7 +52,7 @@ export async function reportPlayer(
     subject: `Skyglint report about ${reported.handle}`,
     text: lines.join("\n"),
   };
-  await attemptWithinLimits(context, [REPORTS], userId, () =>
+  await withRateLimits(context, [REPORTS], userId, () =>
     sendOrRefuse(context, mail, "The report could not be sent. Try again in a few minutes."),
   );
 }

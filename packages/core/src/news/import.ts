@@ -42,10 +42,10 @@ async function saveArticles({ db }: Context, fetched: FeedArticle[]): Promise<nu
 
 /** Saves what the feeds that answered sent, and only then fails for those that did not. */
 export async function importNews(context: Context): Promise<void> {
-  const { feeds, log } = context;
+  const { log } = context;
   const results = await Promise.allSettled([
-    ...NASA_FEED_PATHS.map((path) => fetchNasaNews(feeds, path)),
-    fetchSpaceflightNews(feeds),
+    ...NASA_FEED_PATHS.map((path) => fetchNasaNews(context, path)),
+    fetchSpaceflightNews(context),
   ]);
   const replies = results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
   const failures = results.flatMap((result) => (result.status === "rejected" ? result.reason : []));

@@ -1,4 +1,4 @@
-import { splitName } from "../names";
+import { splitName } from "../catalog/names";
 
 const MAX_WORDS = 5;
 

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 
 import type { NewsArticle, NewsArticleDetail, NewsPage, NewsQuery } from "@skyglint/api/news";
-import { type LaunchRow, selectLaunchesByIds } from "@skyglint/db/queries/launches";
+import { type LaunchRow, selectLaunchesByIds } from "@skyglint/db/queries/events/launches";
 import {
   type ArticleRow,
   selectArticles,
@@ -10,7 +10,7 @@ import {
 } from "@skyglint/db/queries/news";
 
 import type { Context } from "../context";
-import { toLaunchSummary } from "../launches/read";
+import { toLaunchSummary } from "../events/launches/read";
 import { readPage } from "../paging";
 import { Refusal } from "../refusal";
 

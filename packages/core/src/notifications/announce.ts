@@ -2,16 +2,16 @@ import { addHours, addSeconds } from "date-fns";
 import { chunk } from "es-toolkit";
 
 import type { AlertKind } from "@skyglint/api/notifications/subscriptions";
-import { inBatches } from "@skyglint/db/bulk";
+import { insertNotifications } from "@skyglint/db/queries/notifications/inbox";
+import { markAsDelivered, selectUndeliveredIds } from "@skyglint/db/queries/notifications/notices";
 import {
   deleteBackfills,
   type Recipient,
   selectBackfills,
   selectRecipientsAmong,
   selectRecipientsOfNotice,
-} from "@skyglint/db/queries/audiences";
-import { insertNotifications } from "@skyglint/db/queries/inbox";
-import { markAsDelivered, selectUndeliveredIds } from "@skyglint/db/queries/notices";
+} from "@skyglint/db/queries/notifications/recipients";
+import { inBatches } from "@skyglint/db/sql";
 
 import type { Context } from "../context";
 import { sendPushes } from "./pushes";
@@ -22,7 +22,7 @@ import { updateNewObjectNotices } from "./rules/new-objects";
 
 const MAX_BACKFILLS_PER_QUERY = 100;
 
-/** A rule brings the notices of its kind up to date, whoever has been told already. */
+/** A rule brings the notices of its kind up to date, whether or not they have been delivered. */
 const RULES: Record<AlertKind, (context: Context) => Promise<void>> = {
   conjunction: updateConjunctionNotices,
   decay: updateDecayNotices,
@@ -30,9 +30,12 @@ const RULES: Record<AlertKind, (context: Context) => Promise<void>> = {
   new_object: updateNewObjectNotices,
 };
 
-async function fillInboxes({ db, clock, feeds }: Context, recipients: Recipient[]): Promise<void> {
+async function fillInboxes(
+  { db, clock, stopSignal }: Context,
+  recipients: Recipient[],
+): Promise<void> {
   for (const batch of inBatches(recipients)) {
-    feeds.stopSignal.throwIfAborted();
+    stopSignal.throwIfAborted();
     await insertNotifications(db, batch, clock.now());
   }
 }
@@ -85,11 +88,11 @@ const LAST_STEP: Step = { name: "other pushes", timeSliceS: 10, run: sendPushes 
 
 /** Gives false if the step was interrupted, and may have work left. */
 async function runTimeSlice(context: Context, step: Step): Promise<boolean> {
-  const { clock, feeds } = context;
+  const { clock, stopSignal } = context;
   const end = addSeconds(clock.now(), step.timeSliceS);
   const work = step.run(context);
   while (clock.now() < end) {
-    feeds.stopSignal.throwIfAborted();
+    stopSignal.throwIfAborted();
     if ((await work.next()).done) return true;
   }
   return false;
@@ -103,7 +106,7 @@ export async function announceEvents(context: Context): Promise<void> {
   const failed = new Set<string>();
   const attempt = (step: Step): Promise<boolean> =>
     runTimeSlice(context, step).catch((err) => {
-      context.feeds.stopSignal.throwIfAborted();
+      context.stopSignal.throwIfAborted();
       context.log.error({ err, step: step.name }, "A notification step failed");
       failed.add(step.name);
       return true;

@@ -3,15 +3,15 @@ import { subMilliseconds } from "date-fns";
 import type { PageQuery } from "@skyglint/api/fields";
 import type { Inbox, ReadMark } from "@skyglint/api/notifications/notifications";
 import { DAY_MS } from "@skyglint/astro/time";
-import { countUnread, selectInbox, updateAsRead } from "@skyglint/db/queries/inbox";
-import { deleteNoticesBefore } from "@skyglint/db/queries/notices";
-import { deletePushesSentBefore } from "@skyglint/db/queries/pushes";
+import { countUnread, selectInbox, updateAsRead } from "@skyglint/db/queries/notifications/inbox";
+import { deleteNoticesBefore } from "@skyglint/db/queries/notifications/notices";
+import { deletePushesSentBefore } from "@skyglint/db/queries/notifications/pushes";
 
 import type { Context } from "../context";
 import { readPage } from "../paging";
 
 /** How long after its event a notification stays. */
-const KEPT_MS = 30 * DAY_MS;
+const RETENTION_MS = 30 * DAY_MS;
 
 export async function listInbox({ db }: Context, userId: string, page: PageQuery): Promise<Inbox> {
   const { rows, nextOffset } = await readPage(page, (range) => selectInbox(db, userId, range));
@@ -28,5 +28,5 @@ export function markAsRead({ db }: Context, userId: string, mark: ReadMark): Pro
 
 export async function pruneInboxes({ db, clock }: Context): Promise<void> {
   await deletePushesSentBefore(db, subMilliseconds(clock.now(), DAY_MS));
-  await deleteNoticesBefore(db, subMilliseconds(clock.now(), KEPT_MS));
+  await deleteNoticesBefore(db, subMilliseconds(clock.now(), RETENTION_MS));
 }

@@ -1,7 +1,7 @@
 import { partition, sortBy } from "es-toolkit";
 
 import { MAX_PUSHES_PER_DAY } from "@skyglint/api/notifications/notifications";
-import type { Push } from "@skyglint/db/queries/pushes";
+import type { Push } from "@skyglint/db/queries/notifications/pushes";
 
 /** A warning and a liftoff. */
 const PUSHES_PER_LAUNCH = 2;
@@ -9,7 +9,7 @@ const PUSHES_PER_LAUNCH = 2;
 /** What becomes of one player's queued pushes. Those that are dropped stay in the inbox. */
 export type PushPlan = Record<"today" | "tomorrow" | "dropped", Push[]>;
 
-/** The order in which pushes get the day's allowance. */
+/** The order in which pushes get the day's quota. */
 function rank(pushes: Push[]): Push[] {
   return sortBy(pushes, [
     (push) => push.notice.kind !== "launch",
@@ -20,7 +20,7 @@ function rank(pushes: Push[]): Push[] {
   ]);
 }
 
-function hasRoom(push: Push, today: Push[], awaitsLaunch: boolean): boolean {
+function fitsDailyCap(push: Push, today: Push[], awaitsLaunch: boolean): boolean {
   const launchPushes = today.filter(({ notice }) => notice.kind === "launch").length;
   const reserved =
     awaitsLaunch && push.notice.kind !== "launch" ? PUSHES_PER_LAUNCH - launchPushes : 0;
@@ -44,7 +44,7 @@ function schedule(push: Push, today: Push[], awaitsLaunch: boolean): keyof PushP
       return earlier.some((other) => isCloser(push, other)) ? "tomorrow" : "dropped";
     }
   }
-  return hasRoom(push, today, awaitsLaunch) ? "today" : "dropped";
+  return fitsDailyCap(push, today, awaitsLaunch) ? "today" : "dropped";
 }
 
 /** Takes one player's queued pushes, and those sent to them today. */

@@ -5,6 +5,7 @@ import { addHours, addMinutes, min, startOfDay } from "date-fns";
 import { compact, groupBy, keyBy, uniq } from "es-toolkit";
 
 import { SECOND_MS } from "@skyglint/astro/time";
+import { withTransaction } from "@skyglint/db/client";
 import {
   deletePushes,
   lockPushesOf,
@@ -12,8 +13,8 @@ import {
   type Push,
   selectDuePushes,
   updatePushes,
-} from "@skyglint/db/queries/pushes";
-import { selectSubscriberIds } from "@skyglint/db/queries/subscriptions";
+} from "@skyglint/db/queries/notifications/pushes";
+import { selectSubscriberIds } from "@skyglint/db/queries/notifications/subscriptions";
 
 import type { Context } from "../context";
 import { planPushes } from "./push-limits";
@@ -32,13 +33,13 @@ const STOP_GRACE_MS = SECOND_MS;
  * Takes the head of the queue, and gives those that their players' limits allow, or null if nothing
  * is due. They are marked as sent before they are, so that a crash cannot make one go out twice.
  */
-async function takeBatch(context: Context, maxDeadline?: Date): Promise<Push[] | null> {
+async function dequeueBatch(context: Context, maxDeadline?: Date): Promise<Push[] | null> {
   const now = context.clock.now();
   const dayStart = new Date(startOfDay(now, { in: utc }));
   const dayEnd = addHours(dayStart, 24);
   const isLaunchDay = await expectsLaunchAlert(context, dayEnd);
 
-  return context.db.transaction(async (tx) => {
+  return withTransaction(context.db, async (tx) => {
     await lockPushQueue(tx);
     const due = await selectDuePushes(tx, MAX_BATCH_SIZE, now, maxDeadline);
     if (due.length === 0) return null;
@@ -70,12 +71,12 @@ async function takeBatch(context: Context, maxDeadline?: Date): Promise<Push[] |
 async function sendAll(context: Context, batch: Push[]): Promise<PromiseSettledResult<boolean>[]> {
   const now = context.clock.now();
   const cutOff = new AbortController();
-  const listener = addAbortListener(context.feeds.stopSignal, () => {
-    setTimeout(() => cutOff.abort(context.feeds.stopSignal.reason), STOP_GRACE_MS).unref();
+  const listener = addAbortListener(context.stopSignal, () => {
+    setTimeout(() => cutOff.abort(context.stopSignal.reason), STOP_GRACE_MS).unref();
   });
   const results = await Promise.allSettled(
     batch.map(({ userId, notice: { title, body, url, usefulUntil } }) => {
-      // Its moment may have passed while the batch was being taken.
+      // It may have expired while the batch was being dequeued.
       if (usefulUntil < now) return Promise.resolve(false);
       const expiresAt = min([usefulUntil, addHours(now, MAX_TTL_HOURS)]);
       return context.push.send(
@@ -100,7 +101,7 @@ async function retryLater({ db, clock }: Context, failed: Push[]): Promise<void>
 /** Yields after each batch, until nothing is due. */
 export async function* sendPushes(context: Context, maxDeadline?: Date): AsyncGenerator<void> {
   while (true) {
-    const batch = await takeBatch(context, maxDeadline);
+    const batch = await dequeueBatch(context, maxDeadline);
     if (!batch) return;
 
     const results = await sendAll(context, batch);

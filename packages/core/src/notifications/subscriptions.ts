@@ -8,9 +8,12 @@ import {
   type SubscriptionChange,
 } from "@skyglint/api/notifications/subscriptions";
 import type { Executor } from "@skyglint/db/client";
-import { queueBackfill } from "@skyglint/db/queries/audiences";
-import { selectCataloguedIds } from "@skyglint/db/queries/catalog";
-import { replaceSubscriptions, selectSubscriptions } from "@skyglint/db/queries/subscriptions";
+import { selectCataloguedIds } from "@skyglint/db/queries/catalog/objects";
+import { queueBackfill } from "@skyglint/db/queries/notifications/recipients";
+import {
+  replaceSubscriptions,
+  selectSubscriptions,
+} from "@skyglint/db/queries/notifications/subscriptions";
 
 import { withPlayersLocked } from "../account/lock";
 import type { Context } from "../context";

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, lte, or, type SQL, sql } from "drizzle-orm"
 import type { Health } from "@skyglint/api/health";
 
 import type { Executor } from "../client";
-import { jobs } from "../schema/jobs";
+import { jobs } from "../schema/coordination";
 
 // Schedules go by the database's clock, the one clock that all instances share.
 const NOW = sql`now()`;

@@ -3,11 +3,11 @@ import { and, arrayContains, arrayOverlaps, desc, eq, gt, inArray } from "drizzl
 import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
 
-import { asRecordset, inBatches, offeredValues } from "../bulk";
 import type { Executor } from "../client";
 import { objects } from "../schema/catalog";
-import { launches } from "../schema/launches";
+import { launches } from "../schema/events";
 import { articles } from "../schema/news";
+import { asRecordset, excludedValues, inBatches } from "../sql";
 
 export type ArticleRow = typeof articles.$inferSelect;
 
@@ -41,7 +41,7 @@ export function selectArticlesByIds(db: Executor, ids: string[]): Promise<Articl
 }
 
 export async function upsertArticles(db: Executor, rows: ArticleRow[]): Promise<void> {
-  const set = offeredValues([
+  const set = excludedValues([
     "title",
     "summary",
     "bodyMd",

@@ -1,5 +1,6 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import {
+  type AnyPgColumn,
   boolean,
   date,
   doublePrecision,
@@ -12,7 +13,7 @@ import {
 
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
-import { instant } from "../columns";
+import { instant } from "../sql";
 
 /** One row for each change to the objects or to their elements. Instances cache replies by it. */
 export const catalogRevisions = pgTable("catalog_revisions", {
@@ -24,6 +25,11 @@ export const catalogRevisions = pgTable("catalog_revisions", {
     .unique()
     .default(sql`gen_random_uuid()`),
 });
+
+/** A docked craft counts as its host. */
+export function hostOrOwnIdSql(table: Record<"noradId" | "hostId", AnyPgColumn>): SQL<number> {
+  return sql`coalesce(${table.hostId}, ${table.noradId})`;
+}
 
 /** Everything that was ever catalogued. A row is never deleted. */
 export const objects = pgTable(
@@ -49,14 +55,14 @@ export const objects = pgTable(
     rcsM2: doublePrecision(),
     /** The revision that last changed this row. */
     revision: integer().notNull().default(0),
-    /** The revision that brought it as news. What the first import held has none. */
+    /** The revision that added it. Null for the first import, whose objects are not announced. */
     newInRevision: integer(),
   },
   (table) => [
     index().on(table.revision),
     index().on(table.addedAt),
     index("objects_designator_prefix").on(sql`left(${table.intlDesignator}, 8)`),
-    index("objects_host_or_self").on(sql`coalesce(${table.hostId}, ${table.noradId})`),
+    index("objects_host_or_self").on(hostOrOwnIdSql(table)),
   ],
 );
 
@@ -89,9 +95,36 @@ export const elementSets = pgTable("element_sets", {
   ...elementColumns,
 });
 
-/** Kept for a while, so that a check-in is judged by the elements that the phone had. */
+/** Kept for a while, so that a check-in is scored with the elements that the phone had. */
 export const supersededElementSets = pgTable(
   "superseded_element_sets",
   { noradId: integer().notNull(), ...elementColumns, supersededAt: instant().notNull() },
   (table) => [primaryKey({ columns: [table.noradId, table.epoch] })],
 );
+
+/** Wikidata names the article and the image. The rest is fetched when someone first looks. */
+export const descriptions = pgTable("descriptions", {
+  noradId: integer().primaryKey(),
+  articleTitle: text(),
+  imageFile: text(),
+  description: text(),
+  articleUrl: text(),
+  imageUrl: text(),
+  imageCredit: text(),
+  imageLicence: text(),
+  imagePageUrl: text(),
+  /** Null until the first attempt to fetch them has ended. */
+  refreshAt: instant(),
+});
+
+/** Each request is written here before it is sent, so that CelesTrak's limits outlast a restart. */
+export const celestrakRequests = pgTable("celestrak_requests", {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  path: text().notNull(),
+  sentAt: instant().notNull().defaultNow(),
+  /** Set once the reply is stored or rejected. With no status and no failure, we were interrupted. */
+  status: integer(),
+  bytes: integer().notNull().default(0),
+  /** It got an unexpected reply, or none. */
+  failed: boolean().notNull().default(false),
+});

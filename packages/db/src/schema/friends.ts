@@ -1,7 +1,7 @@
 import { boolean, index, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 
-import { instant } from "../columns";
-import { userReference } from "./users";
+import { instant } from "../sql";
+import { userReference } from "./account";
 
 /** A request and what came of it. Two friends have one accepted row, whoever asked. */
 export const friendships = pgTable(

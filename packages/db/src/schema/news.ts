@@ -1,6 +1,6 @@
 import { boolean, index, integer, pgTable, text } from "drizzle-orm/pg-core";
 
-import { instant } from "../columns";
+import { instant } from "../sql";
 
 export const articles = pgTable(
   "articles",

@@ -16,11 +16,11 @@ import {
 import { PUSH_PLATFORMS } from "@skyglint/api/notifications/notifications";
 import { ALERT_KINDS } from "@skyglint/api/notifications/subscriptions";
 
-import { instant } from "../columns";
+import { instant } from "../sql";
+import { sessions, userReference } from "./account";
 import { objects } from "./catalog";
-import { sessions, userReference } from "./users";
 
-/** What players have chosen. A topic with no row stands at its default. */
+/** What players have chosen. A topic with no row has its default. */
 export const subscriptions = pgTable(
   "subscriptions",
   {
@@ -53,7 +53,7 @@ export const pushTokens = pgTable("push_tokens", {
     .references(() => sessions.id, { onDelete: "cascade" }),
 });
 
-/** One stage of one event, worded once for all who are told of it. */
+/** One stage of one event, with one text for all its recipients. */
 export const notices = pgTable(
   "notices",
   {
@@ -65,7 +65,7 @@ export const notices = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     url: text().notNull(),
-    /** The objects whose followers are told. */
+    /** The objects whose followers are notified. */
     noradIds: integer().array().notNull(),
     /** The event's time, from which a change is measured. */
     eventAt: instant().notNull(),
@@ -73,7 +73,7 @@ export const notices = pgTable(
     missKm: doublePrecision(),
     usefulUntil: instant().notNull(),
     /** False once the event is called off, or a later stage has replaced this one. */
-    standing: boolean().notNull(),
+    active: boolean("standing").notNull(),
     /** Whether it has reached the inbox of everyone who wanted it at the time. */
     delivered: boolean().notNull().default(false),
     createdAt: instant().notNull(),
@@ -82,7 +82,7 @@ export const notices = pgTable(
     uniqueIndex("notices_stage").on(table.kind, table.event, table.stage),
     index("notices_standing")
       .on(table.kind, table.usefulUntil)
-      .where(sql`${table.standing}`),
+      .where(sql`${table.active}`),
   ],
 );
 

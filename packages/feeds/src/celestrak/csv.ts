@@ -1,8 +1,7 @@
 import { parse } from "csv-parse/sync";
 import { z } from "zod";
 
-import type { Parsed } from "../rows";
-import { parseWholeFile } from "../whole-list";
+import { type Parsed, parseWholeFile } from "../parse";
 
 /** Nothing was in orbit before this, and PostgreSQL has no year 0. */
 const SPACE_AGE = "1957";
@@ -32,8 +31,8 @@ function hasPairedQuotes(line: string): boolean {
 
 export function parseCsv<Row>(schema: z.ZodType<Row>, text: string): Promise<Parsed<Row>> {
   const [header, ...lines] = text.trim().split(/[\r\n]+/);
-  return parseWholeFile(schema, lines, (piece) =>
-    parse([header, ...piece.filter(hasPairedQuotes)].join("\n"), {
+  return parseWholeFile(schema, lines, (batch) =>
+    parse([header, ...batch.filter(hasPairedQuotes)].join("\n"), {
       columns: true,
       relax_quotes: true,
       skip_records_with_error: true,

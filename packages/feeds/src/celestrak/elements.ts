@@ -3,7 +3,7 @@ import { z } from "zod";
 import { NoradId } from "@skyglint/api/fields";
 
 import { MEGABYTE } from "../download";
-import type { Parsed } from "../rows";
+import type { Parsed } from "../parse";
 import { numberCell, orEmpty, parseCsv, TimeCell } from "./csv";
 import type { CelestrakRequest } from "./request";
 

@@ -1,6 +1,6 @@
-import { download, type DownloadOptions, type Reply, UnexpectedReply } from "../download";
-import type { Parsed } from "../rows";
-import type { Feeds } from "../settings";
+import { download, type DownloadOptions, type Reply, UnexpectedReplyError } from "../download";
+import type { Parsed } from "../parse";
+import type { FeedContext } from "../settings";
 
 export interface CelestrakRequest<Row> extends Pick<DownloadOptions, "maxBytes" | "headers"> {
   path: string;
@@ -10,11 +10,15 @@ export interface CelestrakRequest<Row> extends Pick<DownloadOptions, "maxBytes" 
 }
 
 export function sendToCelestrak(
-  feeds: Feeds,
+  context: FeedContext,
   { path, maxBytes, headers }: CelestrakRequest<unknown>,
 ): Promise<Reply> {
   // Redirects count towards CelesTrak's firewall, so one must be noticed and not followed.
-  return download(feeds, feeds.celestrak.url + path, { maxBytes, headers, redirect: "manual" });
+  return download(context, context.feeds.celestrak.url + path, {
+    maxBytes,
+    headers,
+    redirect: "manual",
+  });
 }
 
 /**
@@ -31,5 +35,5 @@ export async function readCelestrakReply<Row>(
     return { rows: [], skipped: 0 };
   }
   if ([200, 206].includes(status) && !text.startsWith("Invalid query")) return request.parse(text);
-  throw new UnexpectedReply(`CelesTrak's ${request.path}`, reply);
+  throw new UnexpectedReplyError(`CelesTrak's ${request.path}`, reply);
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { NoradId } from "@skyglint/api/fields";
 
 import { MEGABYTE } from "../download";
-import { FeedText, type Parsed } from "../rows";
+import { FeedText, type Parsed } from "../parse";
 import { DayCell, numberCell, orEmpty, parseCsv } from "./csv";
 import type { CelestrakRequest } from "./request";
 

@@ -4,9 +4,9 @@ import { z } from "zod";
 import type { LaunchStatus } from "@skyglint/api/events/launches";
 
 import { downloadText, MEGABYTE } from "../download";
-import type { LaunchFacts } from "../launch-facts";
-import type { Parsed } from "../rows";
-import type { Feeds } from "../settings";
+import type { LaunchFacts } from "../launch-library";
+import type { Parsed } from "../parse";
+import type { FeedContext } from "../settings";
 import { Cell, LikelyCell, parseTable } from "./table";
 
 /** Its id is its designator, or a tag such as `1957-F01` if it got none. */
@@ -104,7 +104,7 @@ export async function parseLaunchLog(text: string): Promise<Parsed<LoggedLaunch>
   return { rows: Object.values(groupBy(rows, (row) => row.id)).map(toLaunch), skipped };
 }
 
-export async function fetchLaunchLog(feeds: Feeds): Promise<Parsed<LoggedLaunch>> {
-  const url = `${feeds.gcat.url}/derived/launchlog.tsv`;
-  return parseLaunchLog(await downloadText(feeds, url, { maxBytes: 80 * MEGABYTE }));
+export async function fetchLaunchLog(context: FeedContext): Promise<Parsed<LoggedLaunch>> {
+  const url = `${context.feeds.gcat.url}/derived/launchlog.tsv`;
+  return parseLaunchLog(await downloadText(context, url, { maxBytes: 80 * MEGABYTE }));
 }

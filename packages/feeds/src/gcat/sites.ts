@@ -2,8 +2,8 @@ import { compact } from "es-toolkit";
 import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
-import type { Parsed } from "../rows";
-import type { Feeds } from "../settings";
+import type { Parsed } from "../parse";
+import type { FeedContext } from "../settings";
 import { Cell, parseTable } from "./table";
 
 export interface LaunchSite {
@@ -62,7 +62,7 @@ export function parseSites(text: string): Promise<Parsed<LaunchSite>> {
   return parseTable(SiteRow, text);
 }
 
-export async function fetchSites(feeds: Feeds): Promise<Parsed<LaunchSite>> {
-  const url = `${feeds.gcat.url}/tables/sites.tsv`;
-  return parseSites(await downloadText(feeds, url, { maxBytes: 2 * MEGABYTE }));
+export async function fetchSites(context: FeedContext): Promise<Parsed<LaunchSite>> {
+  const url = `${context.feeds.gcat.url}/tables/sites.tsv`;
+  return parseSites(await downloadText(context, url, { maxBytes: 2 * MEGABYTE }));
 }

@@ -1,8 +1,7 @@
 import { zipObject } from "es-toolkit";
 import type { z } from "zod";
 
-import { FeedText, type Parsed } from "../rows";
-import { parseWholeFile } from "../whole-list";
+import { FeedText, type Parsed, parseWholeFile } from "../parse";
 
 /** `-` stands for an empty cell. */
 export const Cell = FeedText.max(500).overwrite((text) => (text === "-" ? "" : text));
@@ -16,8 +15,8 @@ export function parseTable<Row>(schema: z.ZodType<Row>, text: string): Promise<P
   const names = header.split("\t").map((name) => name.trim().replace(/^#/, ""));
   const dataLines = lines.filter((line) => line.trim() !== "" && !line.startsWith("#"));
 
-  return parseWholeFile(schema, dataLines, (piece) =>
-    piece
+  return parseWholeFile(schema, dataLines, (batch) =>
+    batch
       .map((line) => line.split("\t"))
       // A stray tab would move every later cell into the wrong column.
       .filter((cells) => cells.slice(names.length).join("").trim() === "")

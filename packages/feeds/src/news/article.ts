@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { FeedText } from "../rows";
+import { FeedText } from "../parse";
 
 export interface FeedArticle {
   title: string;

@@ -1,14 +1,12 @@
 import { setImmediate } from "node:timers/promises";
 
 import { parseRssFeed } from "feedsmith";
-import type TurndownService from "turndown";
+import TurndownService from "turndown";
 import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
-import { toPlainText } from "../plain-text";
-import { FeedText, type Parsed } from "../rows";
-import type { Feeds } from "../settings";
-import { parseWholeList } from "../whole-list";
+import { FeedText, type Parsed, parseWholeList, toPlainText } from "../parse";
+import type { FeedContext } from "../settings";
 import { type FeedArticle, Line, PublicationDate, tidySummary, WebUrl } from "./article";
 import { escapeMarkdown, findFirstImageUrl, toMarkdown } from "./markdown";
 
@@ -27,8 +25,8 @@ const SITE_BLOCKS = [
   "video",
 ];
 
-/** The parts of NASA's web page that come along with an article. */
-const FURNITURE = [
+/** Navigation and other parts of NASA's page that its feed includes in an article. */
+const BOILERPLATE = [
   "nav, svg, button, video, audio, iframe, form, script, style, noscript, h1",
   ".wp-block-nasa-blocks-article-hero-header .label",
   ...SITE_BLOCKS.map((block) => `.wp-block-nasa-blocks-${block}`),
@@ -39,7 +37,7 @@ const FIGURE = "figure, .hds-media-wrapper";
 const COPYRIGHT = /©|\(c\) ?\d{4}|copyright|all rights reserved|used with permission/i;
 
 const isUnwanted: TurndownService.FilterFunction = (node) =>
-  node.matches(FURNITURE) || (node.matches(FIGURE) && COPYRIGHT.test(node.textContent));
+  node.matches(BOILERPLATE) || (node.matches(FIGURE) && COPYRIGHT.test(node.textContent));
 
 const Item = z.object({
   title: Line.min(1),
@@ -83,8 +81,11 @@ export async function parseNasaNews(text: string): Promise<Parsed<FeedArticle>> 
   return { rows, skipped };
 }
 
-export async function fetchNasaNews(feeds: Feeds, path: string): Promise<Parsed<FeedArticle>> {
+export async function fetchNasaNews(
+  context: FeedContext,
+  path: string,
+): Promise<Parsed<FeedArticle>> {
   return parseNasaNews(
-    await downloadText(feeds, feeds.nasa.url + path, { maxBytes: 5 * MEGABYTE }),
+    await downloadText(context, context.feeds.nasa.url + path, { maxBytes: 5 * MEGABYTE }),
   );
 }

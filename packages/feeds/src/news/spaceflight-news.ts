@@ -1,9 +1,8 @@
 import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
-import { type Parsed, parseRows } from "../rows";
-import type { Feeds } from "../settings";
-import { parseWholeList } from "../whole-list";
+import { type Parsed, parseRows, parseWholeList } from "../parse";
+import type { FeedContext } from "../settings";
 import { type FeedArticle, Line, PublicationDate, tidySummary, WebUrl } from "./article";
 import { escapeMarkdown } from "./markdown";
 
@@ -31,14 +30,14 @@ const Result = z
     launchIds: parseRows(LaunchLink, result.launches ?? []).rows,
   }));
 
-const Reply = z.object({ results: z.array(z.unknown()) });
+const Envelope = z.object({ results: z.array(z.unknown()) });
 
 export function parseSpaceflightNews(text: string): Parsed<FeedArticle> {
-  return parseWholeList(Result, Reply.parse(JSON.parse(text)).results);
+  return parseWholeList(Result, Envelope.parse(JSON.parse(text)).results);
 }
 
 /** The latest hundred, read again each time: an article's launches are often added later. */
-export async function fetchSpaceflightNews(feeds: Feeds): Promise<Parsed<FeedArticle>> {
-  const url = `${feeds.spaceflightNews.url}/articles/?limit=100&ordering=-published_at`;
-  return parseSpaceflightNews(await downloadText(feeds, url, { maxBytes: 2 * MEGABYTE }));
+export async function fetchSpaceflightNews(context: FeedContext): Promise<Parsed<FeedArticle>> {
+  const url = `${context.feeds.spaceflightNews.url}/articles/?limit=100&ordering=-published_at`;
+  return parseSpaceflightNews(await downloadText(context, url, { maxBytes: 2 * MEGABYTE }));
 }

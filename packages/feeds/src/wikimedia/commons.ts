@@ -2,9 +2,8 @@ import { truncate } from "es-toolkit/compat";
 import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
-import { toPlainText } from "../plain-text";
-import { FeedText } from "../rows";
-import type { Feeds } from "../settings";
+import { FeedText, toPlainText } from "../parse";
+import type { FeedContext } from "../settings";
 
 /** Commons makes thumbnails only at certain widths, and this is one of them. */
 const IMAGE_WIDTH_PX = 960;
@@ -51,7 +50,10 @@ export function parseImage(text: string): CreditedImage | null {
   };
 }
 
-export async function fetchImage(feeds: Feeds, file: string): Promise<CreditedImage | null> {
+export async function fetchImage(
+  context: FeedContext,
+  file: string,
+): Promise<CreditedImage | null> {
   const query = new URLSearchParams({
     action: "query",
     prop: "imageinfo",
@@ -60,6 +62,6 @@ export async function fetchImage(feeds: Feeds, file: string): Promise<CreditedIm
     format: "json",
     titles: `File:${file}`,
   });
-  const url = `${feeds.wikimedia.commonsUrl}?${query}`;
-  return parseImage(await downloadText(feeds, url, { maxBytes: MEGABYTE, timeoutMs: 10_000 }));
+  const url = `${context.feeds.wikimedia.commonsUrl}?${query}`;
+  return parseImage(await downloadText(context, url, { maxBytes: MEGABYTE, timeoutMs: 10_000 }));
 }

@@ -4,9 +4,8 @@ import { z } from "zod";
 import { NoradId } from "@skyglint/api/fields";
 
 import { downloadText, MEGABYTE } from "../download";
-import { FeedText, type Parsed } from "../rows";
-import type { Feeds } from "../settings";
-import { parseWholeList } from "../whole-list";
+import { FeedText, type Parsed, parseWholeList } from "../parse";
+import type { FeedContext } from "../settings";
 
 // P377 is the satellite catalog number and P18 the image. This is standard SPARQL, with its prefixes
 // declared, so that it suits both of Wikidata's query services.
@@ -61,8 +60,8 @@ export function parseWikidataItems(text: string): Parsed<WikidataItem> {
   return { rows: items, skipped };
 }
 
-export async function fetchWikidataItems(feeds: Feeds): Promise<Parsed<WikidataItem>> {
-  const url = `${feeds.wikimedia.wikidataUrl}?${new URLSearchParams({ query: QUERY })}`;
+export async function fetchWikidataItems(context: FeedContext): Promise<Parsed<WikidataItem>> {
+  const url = `${context.feeds.wikimedia.wikidataUrl}?${new URLSearchParams({ query: QUERY })}`;
   const headers = { Accept: "application/sparql-results+json" };
-  return parseWikidataItems(await downloadText(feeds, url, { headers, maxBytes: 40 * MEGABYTE }));
+  return parseWikidataItems(await downloadText(context, url, { headers, maxBytes: 40 * MEGABYTE }));
 }

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { downloadText, MEGABYTE } from "../download";
-import { FeedText } from "../rows";
-import type { Feeds } from "../settings";
+import { FeedText } from "../parse";
+import type { FeedContext } from "../settings";
 
 export interface ArticleSummary {
   description: string;
@@ -23,8 +23,11 @@ export function parseSummary(text: string): ArticleSummary | null {
   return { description: extract, articleUrl: content_urls.desktop.page };
 }
 
-export async function fetchSummary(feeds: Feeds, title: string): Promise<ArticleSummary | null> {
+export async function fetchSummary(
+  context: FeedContext,
+  title: string,
+): Promise<ArticleSummary | null> {
   const page = encodeURIComponent(title.replaceAll(" ", "_"));
-  const url = `${feeds.wikimedia.wikipediaUrl}/page/summary/${page}`;
-  return parseSummary(await downloadText(feeds, url, { maxBytes: MEGABYTE, timeoutMs: 10_000 }));
+  const url = `${context.feeds.wikimedia.wikipediaUrl}/page/summary/${page}`;
+  return parseSummary(await downloadText(context, url, { maxBytes: MEGABYTE, timeoutMs: 10_000 }));
 }

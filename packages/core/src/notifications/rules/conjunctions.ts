@@ -1,13 +1,13 @@
 import { subHours } from "date-fns";
 
+import { type Notice, saveNotices } from "@skyglint/db/queries/notifications/notices";
 import {
   type FollowedConjunction,
   selectChangedConjunctions,
-} from "@skyglint/db/queries/audiences";
-import { type Notice, saveNotices } from "@skyglint/db/queries/notices";
+} from "@skyglint/db/queries/notifications/recipients";
 
 import type { Context } from "../../context";
-import { formatMoment } from "./wording";
+import { formatDateTime } from "./wording";
 
 const CLOSE_KM = 1;
 
@@ -20,10 +20,10 @@ function describeApproach(conjunction: FollowedConjunction): Pick<Notice, "title
   if (withdrawnAt) {
     return {
       title: "Close approach withdrawn",
-      body: `${pair} are no longer predicted to pass closely on ${formatMoment(tca)}.`,
+      body: `${pair} are no longer predicted to pass closely on ${formatDateTime(tca)}.`,
     };
   }
-  const body = `${pair} are predicted to pass ${Math.round(missKm * 1000)} m apart on ${formatMoment(tca)}.`;
+  const body = `${pair} are predicted to pass ${Math.round(missKm * 1000)} m apart on ${formatDateTime(tca)}.`;
   if (!notice) return { title: "Close approach ahead", body };
   return body === notice.body ? notice : { title: "Close approach revised", body };
 }
@@ -39,11 +39,11 @@ function toNotice(conjunction: FollowedConjunction): Notice {
     eventAt: tca,
     missKm: withdrawnAt ? null : missKm,
     usefulUntil: tca,
-    standing: !withdrawnAt && missKm < CLOSE_KM,
+    active: !withdrawnAt && missKm < CLOSE_KM,
   };
 }
 
-/** Reads only what has changed, since thousands of approaches stand at once. */
+/** Reads only what has changed, since thousands of approaches are active at once. */
 export async function updateConjunctionNotices({ db, clock }: Context): Promise<void> {
   const now = clock.now();
   const changed = await selectChangedConjunctions(db, CLOSE_KM, subHours(now, LOOK_BACK_HOURS));

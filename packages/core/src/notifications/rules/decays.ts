@@ -2,16 +2,16 @@ import { addHours, formatDistanceStrict } from "date-fns";
 import { groupBy } from "es-toolkit";
 
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
-import { type DecayRow, selectComingDecays } from "@skyglint/db/queries/decays";
+import { type DecayRow, selectUpcomingDecays } from "@skyglint/db/queries/events/decays";
 import {
   type Notice,
-  replaceStandingNotices,
+  replaceActiveNotices,
   selectNotices,
   type StoredNotice,
-} from "@skyglint/db/queries/notices";
+} from "@skyglint/db/queries/notifications/notices";
 
 import type { Context } from "../../context";
-import { formatDay, formatMoment } from "./wording";
+import { formatDateTime, formatDay } from "./wording";
 
 const SOON_MS = 7 * DAY_MS;
 const CHANGE_MS = 6 * HOUR_MS;
@@ -19,14 +19,14 @@ const CHANGE_MS = 6 * HOUR_MS;
 /** Far more than are ever coming down at once. */
 const ALL_DECAYS = { limit: 5000, offset: 0 };
 
-/** An estimate that starts more than a week away is told to nobody, but a change is measured from it. */
+/** An estimate that starts more than a week away is not announced, but is the baseline for changes. */
 const FIRST_SEEN = "first seen";
 const WITHIN_A_WEEK = "within a week";
 const CHANGED = "changed";
 
 function describeEstimate({ predictedAt, windowHours }: DecayRow): string {
   const isRough = windowHours > 48;
-  const when = isRough ? formatDay(predictedAt) : formatMoment(predictedAt);
+  const when = isRough ? formatDay(predictedAt) : formatDateTime(predictedAt);
   const window = formatDistanceStrict(0, windowHours * HOUR_MS, { unit: isRough ? "day" : "hour" });
   return `It is estimated to re-enter the atmosphere on ${when}, give or take ${window}.`;
 }
@@ -45,7 +45,7 @@ function toNotice(decay: DecayRow, stage: string, headline: string): Notice {
     noradIds: [decay.noradId],
     eventAt: decay.predictedAt,
     usefulUntil: getWindowEnd(decay),
-    standing: stage !== FIRST_SEEN,
+    active: stage !== FIRST_SEEN,
   };
 }
 
@@ -61,18 +61,18 @@ function chooseNotice(decay: DecayRow, earlier: StoredNotice[], nowMs: number): 
   const changes = earlier.filter(({ stage }) => stage.startsWith(CHANGED));
   const changedLately = changes.some(({ createdAt }) => nowMs - createdAt.getTime() < DAY_MS);
   if (!hasMoved || changedLately)
-    return { ...last, usefulUntil: getWindowEnd(decay), standing: last.stage !== FIRST_SEEN };
+    return { ...last, usefulUntil: getWindowEnd(decay), active: last.stage !== FIRST_SEEN };
   return toNotice(decay, `${CHANGED} since ${last.id}`, "New re-entry estimate");
 }
 
 export async function updateDecayNotices({ db, clock }: Context): Promise<void> {
   const now = clock.now();
-  const decays = await selectComingDecays(db, now, ALL_DECAYS);
+  const decays = await selectUpcomingDecays(db, now, ALL_DECAYS);
   const events = decays.map(({ noradId }) => String(noradId));
   const earlier = groupBy(await selectNotices(db, "decay", events), ({ event }) => event);
 
   const notices = decays.map((decay) =>
     chooseNotice(decay, earlier[decay.noradId] ?? [], now.getTime()),
   );
-  await replaceStandingNotices(db, "decay", notices, now);
+  await replaceActiveNotices(db, "decay", notices, now);
 }

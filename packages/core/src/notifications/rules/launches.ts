@@ -9,18 +9,18 @@ import {
 import { HOUR_MS } from "@skyglint/astro/time";
 import {
   type Notice,
-  replaceStandingNotices,
+  replaceActiveNotices,
   selectNotices,
   type StoredNotice,
-} from "@skyglint/db/queries/notices";
-import { hasSubscribers } from "@skyglint/db/queries/subscriptions";
+} from "@skyglint/db/queries/notifications/notices";
+import { hasSubscribers } from "@skyglint/db/queries/notifications/subscriptions";
 
 import type { Context } from "../../context";
-import { listScheduleBetween } from "../../launches/read";
-import { refreshIfOverdue } from "../../launches/refresh";
-import { formatMoment } from "./wording";
+import { refreshIfOverdue } from "../../events/launches/import-schedule";
+import { listScheduleBetween } from "../../events/launches/read";
+import { formatDateTime } from "./wording";
 
-const LIFTOFF_NEWS_MINUTES = 30;
+const LIFTOFF_TTL_MINUTES = 30;
 
 /** A launch that moves further than this is a new attempt. */
 const MAX_SLIP_MS = HOUR_MS;
@@ -46,8 +46,8 @@ function chooseNotice(launch: LaunchSummary, earlier: StoredNotice[], now: Date)
   const date = new Date(launch.date);
   if (!isGoodToTheHour(launch.precision)) return null;
 
-  const about = { event: id, url: `/launch/${id}`, noradIds: [], standing: true };
-  const whereAndWhen = `from ${site} on ${formatMoment(date)}`;
+  const about = { event: id, url: `/launch/${id}`, noradIds: [], active: true };
+  const whereAndWhen = `from ${site} on ${formatDateTime(date)}`;
   if (status === "go" && date > now && date <= addHours(now, 1)) {
     return {
       ...about,
@@ -63,13 +63,13 @@ function chooseNotice(launch: LaunchSummary, earlier: StoredNotice[], now: Date)
     ...identifyStage("liftoff", date, earlier),
     title: `Liftoff: ${name}`,
     body: `${vehicle} lifted off ${whereAndWhen}.`,
-    usefulUntil: addMinutes(date, LIFTOFF_NEWS_MINUTES),
+    usefulUntil: addMinutes(date, LIFTOFF_TTL_MINUTES),
   };
 }
 
 /** The launches whose time would bring an alert between now and `until`. */
 function listLaunchesUntil(context: Context, until: Date): Promise<LaunchSummary[]> {
-  const from = subMinutes(context.clock.now(), LIFTOFF_NEWS_MINUTES);
+  const from = subMinutes(context.clock.now(), LIFTOFF_TTL_MINUTES);
   return listScheduleBetween(context, from, addHours(until, 1));
 }
 
@@ -86,5 +86,5 @@ export async function updateLaunchNotices(context: Context): Promise<void> {
     const launch = await refreshIfOverdue(context, scheduled);
     return chooseNotice(launch, await selectNotices(db, "launch", [launch.id]), clock.now());
   });
-  await replaceStandingNotices(db, "launch", compact(await Promise.all(notices)), clock.now());
+  await replaceActiveNotices(db, "launch", compact(await Promise.all(notices)), clock.now());
 }

@@ -1,17 +1,20 @@
 import { addHours, subHours } from "date-fns";
 import { groupBy } from "es-toolkit";
 
-import { type NewObject, selectNewObjects } from "@skyglint/db/queries/catalog";
-import { selectLaunchIdOfObject, wasReleasedInOrbit } from "@skyglint/db/queries/launch-objects";
-import { type Notice, replaceStandingNotices } from "@skyglint/db/queries/notices";
+import { type NewObject, selectNewObjects } from "@skyglint/db/queries/catalog/objects";
+import {
+  selectLaunchIdOfObject,
+  wasReleasedInOrbit,
+} from "@skyglint/db/queries/events/launch-objects";
+import { type Notice, replaceActiveNotices } from "@skyglint/db/queries/notifications/notices";
 
 import type { Context } from "../../context";
 
-const NEWS_HOURS = 24;
+const NOTICE_TTL_HOURS = 24;
 const NAMES_SHOWN = 3;
 const LIST_FORMAT = new Intl.ListFormat("en-GB");
 
-function nameLaunch({ intlDesignator }: NewObject): string {
+function toDesignatorPrefix({ intlDesignator }: NewObject): string {
   return intlDesignator.slice(0, "1998-067".length);
 }
 
@@ -25,7 +28,7 @@ async function toNotice({ db }: Context, objects: NewObject[]): Promise<Notice> 
   const first = objects[0]!;
   const isGroup = objects.length > 1;
   const isReleased = await wasReleasedInOrbit(db, first.noradId);
-  const origin = isReleased ? "released in orbit" : `from launch ${nameLaunch(first)}`;
+  const origin = isReleased ? "released in orbit" : `from launch ${toDesignatorPrefix(first)}`;
   const launchId = isGroup && !isReleased ? await selectLaunchIdOfObject(db, first.noradId) : null;
   return {
     // Not the designator, which the catalog may yet correct.
@@ -36,16 +39,16 @@ async function toNotice({ db }: Context, objects: NewObject[]): Promise<Notice> 
     url: launchId ? `/launch/${launchId}` : `/object/${first.noradId}`,
     noradIds: [],
     eventAt: first.addedAt,
-    usefulUntil: addHours(first.addedAt, NEWS_HOURS),
-    standing: true,
+    usefulUntil: addHours(first.addedAt, NOTICE_TTL_HOURS),
+    active: true,
   };
 }
 
 export async function updateNewObjectNotices(context: Context): Promise<void> {
   const now = context.clock.now();
-  const objects = await selectNewObjects(context.db, subHours(now, NEWS_HOURS));
-  const groups = groupBy(objects, (object) => `${object.importId} ${nameLaunch(object)}`);
+  const objects = await selectNewObjects(context.db, subHours(now, NOTICE_TTL_HOURS));
+  const groups = groupBy(objects, (object) => `${object.importId} ${toDesignatorPrefix(object)}`);
   const notices: Notice[] = [];
   for (const group of Object.values(groups)) notices.push(await toNotice(context, group));
-  await replaceStandingNotices(context.db, "new_object", notices, now);
+  await replaceActiveNotices(context.db, "new_object", notices, now);
 }

@@ -10,6 +10,6 @@ export function formatDay(time: Date): string {
 }
 
 /** The server knows no player's time zone. The event's own screen shows local time. */
-export function formatMoment(time: Date): string {
+export function formatDateTime(time: Date): string {
   return `${formatDay(time)} at ${TIME_FORMAT.format(time)} UTC`;
 }

@@ -1,0 +1,111 @@
+import { and, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
+import type { PageQuery } from "@skyglint/api/fields";
+
+import { type Database, type Executor, withTransaction } from "../../client";
+import { objects } from "../../schema/catalog";
+import { conjunctions } from "../../schema/events";
+import { asRecordset, excludedValues, inBatches, isAmong } from "../../sql";
+
+export type StoredConjunction = typeof conjunctions.$inferSelect;
+export type ConjunctionKey = Pick<StoredConjunction, "id" | "primaryId" | "secondaryId" | "tca">;
+
+export interface ConjunctionRow extends StoredConjunction {
+  primary: ObjectSummary;
+  secondary: ObjectSummary;
+  favourite: boolean;
+}
+
+/** Withdrawn ones too. */
+export function selectConjunctionKeysAfter(db: Executor, time: Date): Promise<ConjunctionKey[]> {
+  const { id, primaryId, secondaryId, tca } = conjunctions;
+  return db.select({ id, primaryId, secondaryId, tca }).from(conjunctions).where(gt(tca, time));
+}
+
+/** Stores what a screening predicts, and withdraws whatever else was still to come. */
+export async function replaceUpcomingConjunctions(
+  db: Database,
+  predicted: Omit<StoredConjunction, "withdrawnAt">[],
+  now: Date,
+): Promise<void> {
+  await withTransaction(db, async (tx) => {
+    await tx
+      .update(conjunctions)
+      .set({ withdrawnAt: now })
+      .where(and(isNull(conjunctions.withdrawnAt), gt(conjunctions.tca, now)));
+    for (const batch of inBatches(predicted)) {
+      await tx
+        .insert(conjunctions)
+        .select(asRecordset(conjunctions, batch))
+        .onConflictDoUpdate({
+          target: conjunctions.id,
+          set: excludedValues(["tca", "missKm", "relativeSpeedKmS", "probability", "withdrawnAt"]),
+        });
+    }
+  });
+}
+
+function selectConjunctions(
+  db: Executor,
+  where: SQL | undefined,
+  favouriteIds: number[],
+  { limit, offset }: PageQuery,
+): Promise<ConjunctionRow[]> {
+  const { primaryId, secondaryId } = conjunctions;
+  const hasFavourite = sql<boolean>`${isAmong(primaryId, favouriteIds)} or ${isAmong(secondaryId, favouriteIds)}`;
+  const favourite = hasFavourite.as("favourite");
+  // The page is cut before the join, so that only its rows look up their objects.
+  const page = db
+    .select({ ...getTableColumns(conjunctions), favourite })
+    .from(conjunctions)
+    .where(where)
+    .orderBy(desc(favourite), conjunctions.tca, conjunctions.id)
+    .limit(limit)
+    .offset(offset)
+    .as("page");
+  const first = alias(objects, "first");
+  const second = alias(objects, "second");
+  return db
+    .select({
+      id: page.id,
+      primaryId: page.primaryId,
+      secondaryId: page.secondaryId,
+      tca: page.tca,
+      missKm: page.missKm,
+      relativeSpeedKmS: page.relativeSpeedKmS,
+      probability: page.probability,
+      withdrawnAt: page.withdrawnAt,
+      favourite: page.favourite,
+      primary: { noradId: first.noradId, name: first.name, type: first.type },
+      secondary: { noradId: second.noradId, name: second.name, type: second.type },
+    })
+    .from(page)
+    .innerJoin(first, eq(first.noradId, page.primaryId))
+    .innerJoin(second, eq(second.noradId, page.secondaryId))
+    .orderBy(desc(page.favourite), page.tca, page.id);
+}
+
+/** Those of the favourites first, and then the rest, each soonest first. */
+export function selectUpcomingConjunctions(
+  db: Executor,
+  now: Date,
+  favouriteIds: number[],
+  page: PageQuery,
+): Promise<ConjunctionRow[]> {
+  const upcoming = and(isNull(conjunctions.withdrawnAt), gt(conjunctions.tca, now));
+  return selectConjunctions(db, upcoming, favouriteIds, page);
+}
+
+export async function selectConjunction(
+  db: Executor,
+  id: string,
+): Promise<ConjunctionRow | undefined> {
+  const [row] = await selectConjunctions(db, eq(conjunctions.id, id), [], { limit: 1, offset: 0 });
+  return row;
+}
+
+export async function deleteConjunctionsBefore(db: Executor, time: Date): Promise<void> {
+  await db.delete(conjunctions).where(lt(conjunctions.tca, time));
+}

@@ -1,8 +1,0 @@
-import { bigint, integer, pgTable, varchar } from "drizzle-orm/pg-core";
-
-/** rate-limiter-flexible inserts by position, so the columns must keep this order. */
-export const rateLimits = pgTable("rate_limits", {
-  key: varchar({ length: 255 }).primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({ mode: "number" }),
-});

@@ -3,7 +3,7 @@ import { get } from "es-toolkit/compat";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { AircraftList } from "@skyglint/api/sky";
+import { Aircraft } from "@skyglint/api/sky";
 import { fetchAircraft } from "@skyglint/feeds/aircraft";
 import {
   listUsualSuspects,
@@ -153,7 +153,7 @@ test("aircraft with odd values are listed by the contract or skipped", async () 
         lonDeg: 5,
         radiusKm: 179,
       });
-      expect(AircraftList.parse({ aircraft: rows }).aircraft).not.toEqual([]);
+      expect(Aircraft.array().parse(rows)).not.toEqual([]);
     },
   );
 });

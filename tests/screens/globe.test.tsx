@@ -133,7 +133,7 @@ test.each([
 ])("when motion sensors are %s, the sheet has %d way into the sky", async (available, count) => {
   await openApp(server, {
     route: "/?focus=25544",
-    prepare: ({ motion }) => (motion.available = available),
+    hasMotion: available,
   });
 
   await screen.findByText("Details");

@@ -123,7 +123,7 @@ if (Platform.OS === "android") {
 }
 
 test("a phone with no motion sensors is promised neither the Sky nor the game", async () => {
-  await install({ prepare: ({ motion }) => (motion.available = false) });
+  await install({ hasMotion: false });
 
   await screen.findByRole("button", { name: "Get started" });
 

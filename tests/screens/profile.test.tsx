@@ -68,7 +68,7 @@ test("Profile leads into SatSpot", async () => {
 test("SatSpot is not offered on a phone with no motion sensors", async () => {
   await openProfile({
     player: await server.createPlayer(),
-    prepare: ({ motion }) => (motion.available = false),
+    hasMotion: false,
   });
   await screen.findByLabelText("Points: 0");
 

@@ -38,7 +38,7 @@ test("the app has five tabs", async () => {
 });
 
 test("Sky is hidden on a phone with no motion sensors", async () => {
-  await openApp(server, { prepare: ({ motion }) => (motion.available = false) });
+  await openApp(server, { hasMotion: false });
 
   await waitFor(() => expect(readTabs()).toEqual(["Globe", "Events", "News", "Profile"]));
 });

@@ -73,6 +73,7 @@ export async function openApp(
     player,
     now,
     offline = false,
+    hasMotion = true,
     settings,
     permissions,
     prepare,
@@ -83,6 +84,7 @@ export async function openApp(
   if (now) await server.setClock(now);
   const phone = createTestPhone(server.nowMs, send);
   phone.network.setOnline(!offline);
+  phone.motion.available = hasMotion;
   for (const [name, state] of Object.entries({ ...ALL_GRANTED, ...permissions })) {
     phone[name].permission.state = state;
   }

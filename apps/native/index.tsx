@@ -3,9 +3,9 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 
 import { createApp } from "@/create-app";
-import { createDeviceServices } from "@/device-services";
 import { Root } from "@/root";
 import { routes } from "@/routes";
+import { createDeviceServices } from "@/services/device-services";
 
 // Through the app config: Metro would inline the variable, and keep an old value in its cache.
 const apiUrl: string | undefined = Constants.expoConfig?.extra?.apiUrl;

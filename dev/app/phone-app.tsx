@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
 import { createApp } from "@/create-app";
-import { createDeviceServices } from "@/device-services";
 import { Root } from "@/root";
 import { routes } from "@/routes";
+import { createDeviceServices } from "@/services/device-services";
 
 import { DataMark } from "./data-mark";
 import { API_PORT, CLOCK_OFFSET_MS, createShiftedClock } from "./launch";

@@ -19,7 +19,7 @@ const NOBODY = { friends: [], incoming: [], outgoing: [], blocked: [] };
 const readLists = async (player) => (await player.api.get("/orbit")).body;
 
 /** Opens one new player's Orbit, after `relate` has tied them to another. */
-async function openOrbit(relate) {
+async function openFriends(relate) {
   const me = await server.createPlayer();
   const other = await createScorer(server, 80);
   await relate?.(me, other);
@@ -27,13 +27,13 @@ async function openOrbit(relate) {
 }
 
 async function openSheet(relate) {
-  const opened = await openOrbit(relate);
+  const opened = await openFriends(relate);
   await opened.app.user.press(await screen.findByText(opened.other.handle));
   return opened;
 }
 
 async function openFeed() {
-  const opened = await openOrbit(befriend);
+  const opened = await openFriends(befriend);
   await opened.app.user.press(screen.getByRole("tab", { name: "Recent check-ins" }));
   await screen.findByText("Cheer");
   return opened;
@@ -49,7 +49,7 @@ function expectCheers(player, cheers) {
 
 test("a search finds the start of a handle, whatever its case and with an @", async () => {
   await server.createPlayer({ handle: "Tycho_Brahe" });
-  const { app } = await openOrbit();
+  const { app } = await openFriends();
 
   await fillIn(app, "Search by handle", " @tYCHO ");
 
@@ -57,7 +57,7 @@ test("a search finds the start of a handle, whatever its case and with an @", as
 });
 
 test("a search marks a friend, and does not offer to add them", async () => {
-  const { app, other } = await openOrbit(befriend);
+  const { app, other } = await openFriends(befriend);
 
   await fillIn(app, "Search by handle", other.handle);
 
@@ -66,7 +66,7 @@ test("a search marks a friend, and does not offer to add them", async () => {
 });
 
 test("a request that the server refuses shows its reason", async () => {
-  const { app, me, other } = await openOrbit();
+  const { app, me, other } = await openFriends();
   await fillIn(app, "Search by handle", other.handle);
   await screen.findByText(other.handle);
   await askToBeFriends(me, other);
@@ -86,7 +86,7 @@ test("a request can be cancelled", async () => {
 });
 
 test("a declined request leaves the list, and makes no friend", async () => {
-  const { app, me, other } = await openOrbit(beAsked);
+  const { app, me, other } = await openFriends(beAsked);
 
   await pressButton(app, `Decline ${other.handle}`);
 
@@ -95,7 +95,7 @@ test("a declined request leaves the list, and makes no friend", async () => {
 });
 
 test("accepting a request that was just cancelled says so, and the request goes", async () => {
-  const { app, me, other } = await openOrbit(beAsked);
+  const { app, me, other } = await openFriends(beAsked);
   await screen.findByText(other.handle);
   await other.api.delete(`/orbit/requests/${me.id}`);
 
@@ -106,7 +106,7 @@ test("accepting a request that was just cancelled says so, and the request goes"
 });
 
 test("a request from an account that was just deleted goes when it is declined", async () => {
-  const { app, other } = await openOrbit(beAsked);
+  const { app, other } = await openFriends(beAsked);
   await screen.findByText(other.handle);
   await other.api.delete("/me");
 
@@ -132,7 +132,7 @@ test("a request says what friends will see, in the list and in its sheet", async
 });
 
 test("a search says what friends will see, in the list and in a match's sheet", async () => {
-  const { app, other } = await openOrbit();
+  const { app, other } = await openFriends();
   await fillIn(app, "Search by handle", other.handle);
   await app.user.press(await screen.findByText(other.handle));
   await screen.findByText("Add to Orbit");
@@ -141,7 +141,7 @@ test("a search says what friends will see, in the list and in a match's sheet", 
 });
 
 test("an answer that cannot reach the server says so, and the request stays", async () => {
-  const { app, other } = await openOrbit(beAsked);
+  const { app, other } = await openFriends(beAsked);
   await screen.findByText(other.handle);
   await app.setOnline(false);
 
@@ -210,11 +210,11 @@ test("a friend's check-in shows its object, points and UTC day", async () => {
   expect(screen.getByText(`${other.handle} 80 points · Today`)).toBeOnTheScreen();
 });
 
-test("a cheer reaches the friend, and a second tap takes it back", async () => {
+test("a second tap takes a cheer back", async () => {
   const { app, other } = await openFeed();
-
   await pressButton(app, /^Cheer .*0 cheers$/);
   await expectCheers(other, 1);
+
   await pressButton(app, /^Cheer .*1 cheer$/);
 
   await expectCheers(other, 0);

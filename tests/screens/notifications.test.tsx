@@ -195,7 +195,7 @@ test("the whole inbox can be marked as read", async () => {
   await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
 });
 
-test("the inbox stays readable when the server is out of reach", async () => {
+test("the inbox stays readable when the server is unreachable", async () => {
   const app = await openInboxOfTwo();
   await app.user.press(await findButton("Close"));
   await app.setOnline(false);

@@ -43,7 +43,7 @@ test.each([
   expect([error.message, isFinalRefusal(error)]).toEqual([body.message, isFinal]);
 });
 
-test("a network failure puts the server out of reach", async () => {
+test("a network failure marks the server unreachable", async () => {
   const api = apiAnswering(() => Promise.reject(new Error("fetch failed: offline")));
 
   await expect(unwrap(api.GET("/health"))).rejects.toMatchObject(UNREACHABLE);
@@ -85,7 +85,7 @@ test("a server that says nothing for 15 seconds is given up on", async () => {
   expect(await failure).toMatchObject(UNREACHABLE);
 });
 
-test("any answer puts the server back in reach", async () => {
+test("any answer marks the server reachable again", async () => {
   const api = apiAnswering(async () => Response.json({}, { status: 404 }));
   api.connection.setState({ reachable: false });
 
@@ -94,7 +94,7 @@ test("any answer puts the server back in reach", async () => {
   expect(api.connection.getState().reachable).toBe(true);
 });
 
-test("cancelling a request leaves the server in reach", async () => {
+test("cancelling a request leaves the server reachable", async () => {
   const api = apiAnswering(neverAnswer);
   const search = new AbortController();
   const request = api.GET("/health", { signal: search.signal }).catch(() => {});

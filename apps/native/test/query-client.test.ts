@@ -11,43 +11,43 @@ const ADA = { token: "ada-token", user: { id: "1", handle: "ada" } };
 const BOB = { token: "bob-token", user: { id: "2", handle: "bob" } };
 
 const WAYS_TO_LEAVE = [
-  ["signs out", (services) => services.session.signOut()],
-  ["gives way to another", (services) => services.session.signIn(BOB)],
+  ["signs out", (app) => app.session.signOut()],
+  ["gives way to another", (app) => app.session.signIn(BOB)],
 ];
 
 async function launchWithAdasData() {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
-  const services = createHeadlessApp();
-  await services.session.signIn(ADA);
-  const { queryClient, queryPersistence } = services;
+  const app = createHeadlessApp();
+  await app.session.signIn(ADA);
+  const { queryClient, queryPersistence } = app;
   await persistQueryClient({ queryClient, ...queryPersistence.options })[1];
   queryClient.setQueryData(["news"], "Launch day");
   queryClient.setQueryData(["me"], "ada@example.test");
   await vi.advanceTimersByTimeAsync(5000);
-  return { services, queryClient };
+  return { app, queryClient };
 }
 
 test.each(WAYS_TO_LEAVE)("what was fetched is forgotten when the account %s", async (_, leave) => {
-  const { services, queryClient } = await launchWithAdasData();
+  const { app, queryClient } = await launchWithAdasData();
 
-  await leave(services);
+  await leave(app);
 
   expect(queryClient.getQueryData(["me"])).toBeUndefined();
 });
 
 test.each(WAYS_TO_LEAVE)("the stored copy goes at once when the account %s", async (_, leave) => {
-  const { services } = await launchWithAdasData();
-  expect(services.storage.getString("queries")).toContain("ada@example.test");
+  const { app } = await launchWithAdasData();
+  expect(app.storage.getString("queries")).toContain("ada@example.test");
 
-  await leave(services);
+  await leave(app);
   await vi.advanceTimersByTimeAsync(0);
 
-  expect(services.storage.getString("queries") ?? "").not.toContain("ada@example.test");
+  expect(app.storage.getString("queries") ?? "").not.toContain("ada@example.test");
 });
 
 test("a change that is waiting its turn is not stored, since no later launch could send it", async () => {
-  const { services, queryClient } = await launchWithAdasData();
+  const { app, queryClient } = await launchWithAdasData();
   const changes = new MutationObserver(queryClient, {
     scope: { id: "in order" },
     mutationFn: () => new Promise(() => {}),
@@ -57,16 +57,16 @@ test("a change that is waiting its turn is not stored, since no later launch cou
   void changes.mutate("second");
   await vi.advanceTimersByTimeAsync(5000);
 
-  expect(JSON.parse(services.storage.getString("queries")).clientState.mutations).toEqual([]);
+  expect(JSON.parse(app.storage.getString("queries")).clientState.mutations).toEqual([]);
 });
 
 test("what was fetched is kept for a week in an app that is never closed", async () => {
-  const { services, queryClient } = await launchWithAdasData();
+  const { app, queryClient } = await launchWithAdasData();
 
   await vi.advanceTimersByTimeAsync(6.9 * DAY_MS);
 
   expect(queryClient.getQueryData(["news"])).toBe("Launch day");
-  expect(services.storage.getString("queries")).toContain("Launch day");
+  expect(app.storage.getString("queries")).toContain("Launch day");
 });
 
 test("a refused query is not fetched again before Retry-After", () => {

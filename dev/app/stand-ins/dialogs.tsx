@@ -2,14 +2,14 @@ import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { createStore, useStore } from "zustand";
 
-import type { Dialogs, Question } from "@/services/dialogs";
+import type { ConfirmOptions, Dialogs } from "@/services/dialogs";
 
 export interface StandInDialogs extends Dialogs {
   /** Draws the open question. Render it after the app. */
   Host: ComponentType;
 }
 
-type OpenQuestion = Question & { answer(yes: boolean): void };
+type OpenQuestion = ConfirmOptions & { answer(yes: boolean): void };
 
 export function createStandInDialogs(): StandInDialogs {
   const store = createStore<OpenQuestion | null>(() => null);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { tidyHandle } from "./account/account";
+import { normaliseHandle } from "./account/account";
 import { ObjectSummary } from "./catalog/objects";
 import { NextOffset, typedText } from "./fields";
 
@@ -17,7 +17,7 @@ const Uuid = z.uuid().toLowerCase();
 
 export const PlayerChoice = z.object({ playerId: Uuid });
 
-export const OrbitLists = z
+export const FriendLists = z
   .object({
     friends: z.array(Player),
     incoming: z.array(Player).describe("Those who have asked you."),
@@ -25,14 +25,14 @@ export const OrbitLists = z
     blocked: z.array(Player),
   })
   .meta({ id: "OrbitLists" });
-export type OrbitLists = z.infer<typeof OrbitLists>;
+export type FriendLists = z.infer<typeof FriendLists>;
 
 export const Relation = z.enum(["none", "friend", "incoming", "outgoing"]).meta({ id: "Relation" });
 export type Relation = z.infer<typeof Relation>;
 
 export const PlayerSearchQuery = z.object({
   handle: typedText(50)
-    .overwrite(tidyHandle)
+    .overwrite(normaliseHandle)
     .min(1, "Type the start of a handle.")
     .describe("The start of a handle, in any case."),
 });
@@ -83,7 +83,7 @@ export type FriendFeed = z.infer<typeof FriendFeed>;
 export const CheerParams = z.object({ checkInId: Uuid });
 
 /** A player's relation to the owner of these lists. */
-export function findRelation(lists: OrbitLists, playerId: string): Relation {
+export function findRelation(lists: FriendLists, playerId: string): Relation {
   if (lists.friends.some(({ id }) => id === playerId)) return "friend";
   if (lists.incoming.some(({ id }) => id === playerId)) return "incoming";
   if (lists.outgoing.some(({ id }) => id === playerId)) return "outgoing";

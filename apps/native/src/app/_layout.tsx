@@ -10,15 +10,15 @@ import { useColours } from "@/hooks/use-colours";
 import { useOpenNotification } from "@/hooks/use-notifications";
 import { FONTS } from "@/lib/fonts";
 
-const regular = { fontFamily: FONTS.sans, fontWeight: "normal" } as const;
-const medium = { fontFamily: FONTS.medium, fontWeight: "normal" } as const;
-
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/error-screens";
 
 // A link that opens a modal from cold gets the tabs beneath it, so that closing it leads home.
 export const unstable_settings = { anchor: "(tabs)" };
 
-/** It follows the navigator, since the tap that started the app is reported at once. */
+const REGULAR = { fontFamily: FONTS.sans, fontWeight: "normal" } as const;
+const MEDIUM = { fontFamily: FONTS.medium, fontWeight: "normal" } as const;
+
+/** Mounted after the navigator, since a notification that launched the app navigates at once. */
 function BackgroundWork(): null {
   const app = useApp();
   const openNotification = useEffectEvent(useOpenNotification());
@@ -27,7 +27,7 @@ function BackgroundWork(): null {
   return null;
 }
 
-export function useNavigationTheme(): Theme {
+function useNavigationTheme(): Theme {
   const { ground, ink, line, glint } = useColours();
   return useMemo(
     () => ({
@@ -40,7 +40,7 @@ export function useNavigationTheme(): Theme {
         primary: glint,
         notification: glint,
       },
-      fonts: { regular, medium, bold: medium, heavy: medium },
+      fonts: { regular: REGULAR, medium: MEDIUM, bold: MEDIUM, heavy: MEDIUM },
     }),
     [ground, ink, line, glint],
   );

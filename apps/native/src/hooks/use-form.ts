@@ -7,59 +7,80 @@ import { haptics } from "@/lib/haptics";
 
 const TYPING_PAUSE_MS = 300;
 
-interface FieldFormOptions<Result> {
-  schema: z.ZodType<string>;
-  initialText?: string;
-  send(value: string): Promise<Result>;
-  /** Not called once the form has gone, so it is safe to navigate from. */
-  onSent(result: Result, value: string): void;
+type Texts<Name extends string> = Record<Name, string>;
+
+interface FormOptions<Name extends string, Values, Result> {
+  /** Each field's text. The server's errors show under the first. */
+  initial: Texts<Name>;
+  schema: z.ZodType<Values, Texts<NoInfer<Name>>>;
+  /** Left out by a form that needs no server. */
+  send?(values: Values): Promise<Result>;
+  /** Not called once the form has unmounted, so it is safe to navigate from. */
+  onSuccess(values: Values, result?: Result): void;
 }
 
-interface FieldForm {
-  text: string;
-  error: string | null;
+interface Form<Name extends string, Values> {
+  texts: Texts<Name>;
   busy: boolean;
-  change(text: string): void;
-  /** Gives the tidied value, or null after showing what is wrong with it. */
-  validate(text?: string): string | null;
-  submit(text?: string): void;
+  /** The props of a `TextField`. */
+  field(name: Name): { value: string; error?: string; onChangeText(text: string): void };
+  /** Sets these fields, and clears their errors. */
+  change(texts: Partial<Texts<Name>>): void;
+  /** Gives the parsed values, or null after showing what is wrong. */
+  validate(texts?: Texts<Name>): Values | null;
+  submit(texts?: Texts<Name>): void;
 }
 
-/** A form of one field, which shows its own rule's errors and the server's alike. */
-export function useFieldForm<Result>({
+/** Text fields that are validated on submit, and show the schema's errors and the server's alike. */
+export function useForm<Name extends string, Values, Result>({
+  initial,
   schema,
-  initialText = "",
   send,
-  onSent,
-}: FieldFormOptions<Result>): FieldForm {
-  const [text, setText] = useState(initialText);
-  const [error, setError] = useState<string | null>(null);
+  onSuccess,
+}: FormOptions<Name, Values, Result>): Form<Name, Values> {
+  const [texts, setTexts] = useState(initial);
+  const [errors, setErrors] = useState<{ name: string; message: string }[]>([]);
   const { mutate, isPending: busy } = useMutation({ mutationFn: send });
 
-  function change(typed: string): void {
-    setText(typed);
-    setError(null);
+  function change(changes: Partial<Texts<string>>): void {
+    setTexts((previous) => ({ ...previous, ...changes }));
+    setErrors((previous) => previous.filter(({ name }) => !(name in changes)));
   }
 
-  function fail(message: string): void {
+  function fail(found: typeof errors): void {
     haptics.error();
-    setError(message);
+    setErrors(found);
   }
 
-  function validate(typed: string = text): string | null {
-    const parsed = schema.safeParse(typed);
-    if (!parsed.success) fail(parsed.error.issues[0]!.message);
-    return parsed.data ?? null;
+  function validate(typed = texts): Values | null {
+    const { data, error } = schema.safeParse(typed);
+    if (error) fail(error.issues.map(({ path, message }) => ({ name: String(path[0]), message })));
+    return data ?? null;
   }
 
-  function submit(typed: string = text): void {
-    const value = busy ? null : validate(typed);
-    if (value === null) return;
-    setError(null);
-    mutate(value, { onSuccess: onSent, onError: (cause) => fail(describeError(cause)) });
+  function submit(typed = texts): void {
+    const values = busy ? null : validate(typed);
+    if (values === null) return;
+    setErrors([]);
+    if (!send) return onSuccess(values);
+    mutate(values, {
+      onSuccess: (result) => onSuccess(values, result),
+      onError: (error) => fail([{ name: Object.keys(initial)[0]!, message: describeError(error) }]),
+    });
   }
 
-  return { text, error, busy, change, validate, submit };
+  return {
+    texts,
+    busy,
+    field: (name) => ({
+      value: texts[name],
+      error: errors.find((error) => error.name === name)?.message,
+      onChangeText: (text) => change({ [name]: text }),
+    }),
+    change,
+    validate,
+    submit,
+  };
 }
 
 /** `value`, once it has stopped changing: for a search that calls the server. */

@@ -6,19 +6,19 @@ import {
 } from "@tanstack/react-query";
 
 import { describeError, isRefusal } from "@/lib/api-error";
-import { type OrbitAction, takeOrbitAction } from "@/lib/friends/actions";
+import { type FriendAction, runFriendAction } from "@/lib/friends/actions";
 import { friendListsQuery, invalidateFriends } from "@/lib/friends/queries";
 import { invalidateLeaderboards } from "@/lib/game/queries";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
-import type { OrbitLists, Player } from "@skyglint/api/friends";
+import type { FriendLists, Player } from "@skyglint/api/friends";
 
 import { useSession } from "./use-account";
 import { useApp } from "./use-app";
 import { useInFront } from "./use-focus";
 
 /** Other players change these lists, so they are fetched each time that a screen comes into view. */
-export function useOrbitLists(): UseQueryResult<OrbitLists> {
+export function useFriendLists(): UseQueryResult<FriendLists> {
   const { api } = useApp();
   const inFront = useInFront();
   return useQuery({
@@ -34,16 +34,15 @@ function toastIfOutdated(error: unknown): void {
 }
 
 /** It stays pending until the lists show its outcome. */
-export function useOrbitAction(player: Player): UseMutationResult<void, Error, OrbitAction> {
-  const app = useApp();
-
+export function useFriendAction(player: Player): UseMutationResult<void, Error, FriendAction> {
+  const { api, dialogs, queryClient } = useApp();
   return useMutation({
-    mutationFn: (action: OrbitAction) =>
-      takeOrbitAction(app, action, player).catch(toastIfOutdated),
+    mutationFn: (action: FriendAction) =>
+      runFriendAction({ api, dialogs }, action, player).catch(toastIfOutdated),
     onError: () => haptics.error(),
     onSuccess() {
-      void invalidateLeaderboards(app.queryClient);
-      return invalidateFriends(app.queryClient);
+      void invalidateLeaderboards(queryClient);
+      return invalidateFriends(queryClient);
     },
   });
 }

@@ -26,7 +26,7 @@ export function usePlaceLabel(): string | undefined {
   return age ? `Located ${age}` : place?.label;
 }
 
-/** Saves a place at sea level and returns to the Location screen, whose map would show a slip. */
+/** Saves a place at sea level and returns to the Location screen, whose map shows up a typo. */
 export function useChoosePlace(): (point: GroundPoint, label: string) => void {
   const { places } = useApp();
   return ({ latDeg, lonDeg }, label) => {

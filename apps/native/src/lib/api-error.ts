@@ -11,7 +11,7 @@ const UNEXPECTED = "Something went wrong. Try again in a moment.";
 /** A newer server may have codes that this build lacks. */
 const AnyRefusalBody = RefusalBody.extend({ code: z.string() });
 
-/** Stands for a failure that our server did not write, such as a proxy's page. Even a 404 may pass. */
+/** For an error page that is not our server's, such as a proxy's. Even its 404 may be temporary. */
 const BAD_GATEWAY = {
   status: 502,
   code: "unavailable",
@@ -69,7 +69,7 @@ export function describeError(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED;
 }
 
-/** For work in the background, where a failed request is ordinary and anything else is a fault. */
+/** For work in the background, where a failed request is ordinary and anything else is a bug. */
 export function reportUnexpected(crashReporter: CrashReporter, error: unknown): void {
   if (!(error instanceof ApiError)) crashReporter.report(error);
 }

@@ -23,9 +23,9 @@ export interface Api extends Client<paths> {
 }
 
 async function sendWithTimeouts(network: Network, request: Request): Promise<Response> {
-  const silence = new AbortController();
-  const timer = setTimeout(() => silence.abort(), FIRST_BYTE_TIMEOUT_MS);
-  const limits = [request.signal, silence.signal, AbortSignal.timeout(LAST_BYTE_TIMEOUT_MS)];
+  const firstByte = new AbortController();
+  const timer = setTimeout(() => firstByte.abort(), FIRST_BYTE_TIMEOUT_MS);
+  const limits = [request.signal, firstByte.signal, AbortSignal.timeout(LAST_BYTE_TIMEOUT_MS)];
   try {
     return await network.fetch(request, { signal: AbortSignal.any(limits) });
   } finally {

@@ -8,13 +8,13 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 const MIN_BACKOFF_MS = 3 * SECOND_MS;
 const MAX_BACKOFF_MS = 2 * MINUTE_MS;
-/** Keeps phones from returning in step. Drawn once, as a query's timer restarts if its delay changes. */
+/** Spreads out the retries of many phones. Drawn once, as a query's timer restarts if its delay changes. */
 const JITTER = random(1, 1.5);
 
 export type Route = keyof paths;
 
 export interface Backoff {
-  /** In a row. Those within one wait count as one. */
+  /** Consecutive failures. Those during one wait count as one. */
   failures: number;
   isWaiting: boolean;
   /** Whether the server answered, as opposed to being unreachable. */
@@ -36,8 +36,8 @@ export function retryDelayMs(failures: number, retryAfterMs: number): number {
 }
 
 /**
- * The routes whose latest request failed. Each backs off by itself, so that a spent allowance of
- * aircraft holds up no check-in.
+ * The routes whose latest request failed. Each backs off by itself, so that a rate limit on
+ * aircraft delays no check-in.
  */
 export interface BackoffStore extends StoreApi<Record<string, Backoff | undefined>> {
   middleware: Middleware;

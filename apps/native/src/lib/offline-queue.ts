@@ -2,7 +2,7 @@ import { without } from "es-toolkit";
 
 import { isFinalRefusal } from "./api-error";
 
-/** The server's last word on an item. */
+/** How an item left the queue. */
 export type Outcome<Result> =
   | { kind: "accepted"; result: Result }
   | { kind: "refused"; message: string };
@@ -38,7 +38,7 @@ export function createOfflineQueue<Item, Result>({
   }
 
   function settle(item: Item, outcome: Outcome<Result>): void {
-    // While it was being sent it may have been replaced, or its account may have left.
+    // While it was being sent it may have been replaced, or cleared by a sign-out.
     if (!read().includes(item)) return;
     write(without(read(), item));
     onSettled(item, outcome);

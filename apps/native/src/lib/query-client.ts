@@ -36,8 +36,8 @@ export const BY_OFFSET = {
 };
 
 /**
- * A query shows its failure at once, and is retried behind it if the failure may pass. One that got
- * no answer is left until the server is back.
+ * A query shows its error at once, and retries in the background if the error is transient. If the
+ * server was unreachable, it is refetched when the server is back.
  */
 export function refetchDelayMs({ error, errorUpdateCount }: QueryState): number | false {
   const refusal = error instanceof ApiError ? error.refusal : null;
@@ -55,7 +55,7 @@ export function createQueryClient({ crashReporter }: Services): QueryClient {
       queries: {
         networkMode: "always",
         staleTime: MINUTE_MS,
-        // What leaves the memory leaves the stored copy too.
+        // A query that is garbage-collected is dropped from storage too.
         gcTime: STORED_FOR_MS,
         retry: false,
         refetchInterval: ({ state }) => refetchDelayMs(state),
@@ -76,7 +76,7 @@ export function createQueryPersistence(
   { storage }: Services,
   client: QueryClient,
 ): QueryPersistence {
-  // The library dates its data by the real time, so this does.
+  // Compared with `dataUpdatedAt`, which comes from `Date.now` and not from our clock.
   let clearedAtMs = 0;
 
   function clear(): void {
@@ -102,12 +102,13 @@ export function createQueryPersistence(
       shouldDehydrateQuery: ({ state, meta }) =>
         state.dataUpdatedAt > Math.max(Date.now() - STORED_FOR_MS, clearedAtMs) &&
         meta?.stored !== false,
-      // One that was waiting its turn would come back with no way to run, and block all after it.
+      // A restored mutation has no `mutationFn`, so it would block the rest of its scope.
       shouldDehydrateMutation: () => false,
     },
   };
   return { options, clear };
 }
+
 /** The pages of every list whose key starts with `key`. */
 export function readCachedPages<Page>(client: QueryClient, key: string): Page[] {
   return client

@@ -1,5 +1,5 @@
-// Whatever the app sends unasked is scheduled here, so that all of it backs off alike. What the user
-// asks for is sent at once.
+// Every background request is scheduled here, so that all of them back off alike. A request that
+// the user makes is sent at once.
 
 import { noop } from "es-toolkit";
 import type { StoreApi } from "zustand/vanilla";
@@ -16,7 +16,7 @@ export interface Task {
   run(): unknown;
   /** It is skipped while this is false. */
   isNeeded?(): boolean;
-  /** Those that it calls. It waits out their backoff, and is retried when that ends. */
+  /** The routes that it calls. It waits out their backoff, and is retried when that ends. */
   routes?: Route[];
   intervalMs?: number;
   /** Other events at which it runs. */

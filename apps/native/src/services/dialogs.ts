@@ -1,6 +1,6 @@
 import { Alert } from "react-native";
 
-export interface Question {
+export interface ConfirmOptions {
   title: string;
   message: string;
   /** The verb on the button that says yes. */
@@ -9,7 +9,7 @@ export interface Question {
 }
 
 export interface Dialogs {
-  confirm(question: Question): Promise<boolean>;
+  confirm(options: ConfirmOptions): Promise<boolean>;
 }
 
 export const deviceDialogs: Dialogs = {

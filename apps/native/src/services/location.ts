@@ -1,3 +1,4 @@
+import { withTimeout } from "es-toolkit";
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -28,18 +29,15 @@ export interface Location {
   locate(): Promise<Fix | null>;
 }
 
-function awaitFreshPosition(): Promise<LocationObject | null> {
-  return Promise.race([
-    // Dark skies are far from masts and Wi-Fi, where only this accuracy turns the GPS on.
-    getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false }),
-    new Promise<null>((resolve) => setTimeout(() => resolve(null), FIX_TIMEOUT_MS)),
-  ]);
+function getFreshPosition(): Promise<LocationObject> {
+  // Dark skies are far from masts and Wi-Fi, where only this accuracy turns the GPS on.
+  return getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false });
 }
 
-async function readFix(): Promise<Fix | null> {
+async function readFix(): Promise<Fix> {
   const position =
-    (await getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ?? (await awaitFreshPosition());
-  if (!position) return null;
+    (await getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
+    (await withTimeout(getFreshPosition, FIX_TIMEOUT_MS));
   const { ios, android } = await getForegroundPermissionsAsync();
   return {
     latDeg: position.coords.latitude,

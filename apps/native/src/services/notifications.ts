@@ -1,3 +1,4 @@
+import { withTimeout } from "es-toolkit";
 import * as Expo from "expo-notifications";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
@@ -54,10 +55,7 @@ function toPushToken({ type, data }: Expo.DevicePushToken): PushToken {
 }
 
 function awaitPushToken(): Promise<PushToken | null> {
-  return Promise.race([
-    Expo.getDevicePushTokenAsync().then(toPushToken, () => null),
-    new Promise<null>((resolve) => setTimeout(() => resolve(null), TOKEN_TIMEOUT_MS)),
-  ]);
+  return withTimeout(Expo.getDevicePushTokenAsync, TOKEN_TIMEOUT_MS).then(toPushToken, () => null);
 }
 
 async function schedule({ id, title, body, url, atMs }: LocalNotification): Promise<void> {

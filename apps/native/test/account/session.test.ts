@@ -16,10 +16,10 @@ function launch(fetch, previous = {}) {
 }
 
 async function launchAsAda(send) {
-  const services = launch(send);
-  await services.session.signIn(ADA);
-  services.queryClient.setQueryData(["me"], { points: 120 });
-  return services;
+  const app = launch(send);
+  await app.session.signIn(ADA);
+  app.queryClient.setQueryData(["me"], { points: 120 });
+  return app;
 }
 
 test("requests carry the token after a restart", async () => {
@@ -32,23 +32,23 @@ test.each([
   ["ends", echoBearer],
   ["no longer knows", refuse],
 ])("no token stays in the keychain once the server %s the session", async (_, send) => {
-  const services = await launchAsAda(send);
+  const app = await launchAsAda(send);
 
-  await services.session.signOut();
-  await services.session.finishSignOut();
+  await app.session.signOut();
+  await app.session.finishSignOut();
 
-  expect(await services.secrets.get("session-token")).toBeNull();
-  expect(await services.secrets.get("left-session-token")).toBeNull();
+  expect(await app.secrets.get("session-token")).toBeNull();
+  expect(await app.secrets.get("left-session-token")).toBeNull();
 });
 
 test("a sign-out that is finished late ends its own session, not the next player's", async () => {
   const offline = await launchAsAda(() => Promise.reject(new Error("fetch failed")));
   await offline.session.signOut();
   const send = vi.fn(echoBearer);
-  const services = launch(send, offline);
-  await services.session.signIn(BOB);
+  const app = launch(send, offline);
+  await app.session.signIn(BOB);
 
-  await services.session.finishSignOut();
+  await app.session.finishSignOut();
 
   expect(send.mock.lastCall[0].headers.get("Authorization")).toBe("Bearer ada-token");
 });
@@ -63,30 +63,30 @@ test("a fresh install deletes a token that the keychain kept", async () => {
 });
 
 test("a refused token expires the session but keeps its user and data", async () => {
-  const services = await launchAsAda(refuse);
+  const app = await launchAsAda(refuse);
 
-  await services.api.GET("/me");
+  await app.api.GET("/me");
 
-  expect(services.session.getState()).toEqual({ status: "expired", user: ADA.user });
-  expect(services.queryClient.getQueryData(["me"])).toEqual({ points: 120 });
+  expect(app.session.getState()).toEqual({ status: "expired", user: ADA.user });
+  expect(app.queryClient.getQueryData(["me"])).toEqual({ points: 120 });
 });
 
 test("a locked keychain is no sign-out", async () => {
-  const services = await launchAsAda(refuse);
-  services.secrets.get = () => Promise.reject(new Error("The phone is locked"));
+  const app = await launchAsAda(refuse);
+  app.secrets.get = () => Promise.reject(new Error("The phone is locked"));
 
-  await services.api.GET("/me");
+  await app.api.GET("/me");
 
-  expect(services.session.getState().status).toBe("signed-in");
+  expect(app.session.getState().status).toBe("signed-in");
 });
 
 test("a late refusal of an old token leaves the new session alone", async () => {
-  const services = await launchAsAda(async () => {
-    await services.session.signIn(BOB);
+  const app = await launchAsAda(async () => {
+    await app.session.signIn(BOB);
     return refuse();
   });
 
-  await services.api.GET("/me");
+  await app.api.GET("/me");
 
-  expect(services.session.getState()).toEqual({ status: "signed-in", user: BOB.user });
+  expect(app.session.getState()).toEqual({ status: "signed-in", user: BOB.user });
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { describeReach, formatOutlook } from "@/lib/events/decays";
+import { describeLatitudeRange, formatOutlook } from "@/lib/events/decays";
 
 const DECAY = {
   predictedAt: "2027-01-10T12:00Z",
@@ -27,5 +27,5 @@ test.each([
 });
 
 test("a retrograde orbit reaches as far from the equator as its mirror image", () => {
-  expect(describeReach(98)).toContain("from 82° north to 82° south");
+  expect(describeLatitudeRange(98)).toContain("from 82° north to 82° south");
 });

@@ -4,7 +4,7 @@ import { PageQuery } from "@skyglint/api/fields";
 import {
   CheerParams,
   FriendFeed,
-  OrbitLists,
+  FriendLists,
   PlayerChoice,
   PlayerMatches,
   PlayerReport,
@@ -37,7 +37,7 @@ const readFriends = createRoute({
   method: "get",
   path: "/orbit",
   summary: "Your friends, your open requests and the players whom you have blocked.",
-  responses: jsonReply(OrbitLists),
+  responses: jsonReply(FriendLists),
 });
 
 const readMatches = createRoute({

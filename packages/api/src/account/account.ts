@@ -36,13 +36,13 @@ export const EmailCode = z
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_ADVICE);
 
 /** People write a handle with and without an @. */
-export function tidyHandle(typed: string): string {
+export function normaliseHandle(typed: string): string {
   return typed.trim().replace(/^@/, "");
 }
 
 export const Handle = z
   .string()
-  .overwrite(tidyHandle)
+  .overwrite(normaliseHandle)
   .min(MIN_HANDLE_LENGTH, `Use at least ${MIN_HANDLE_LENGTH} characters.`)
   .max(MAX_HANDLE_LENGTH, `Use at most ${MAX_HANDLE_LENGTH} characters.`)
   .regex(/^\w*$/, "Use only the letters A to Z, digits and underscores.");

@@ -1,4 +1,4 @@
-import { findRelation, type OrbitLists, type PlayerMatches } from "@skyglint/api/friends";
+import { findRelation, type FriendLists, type PlayerMatches } from "@skyglint/api/friends";
 import { MINUTE_MS } from "@skyglint/astro/time";
 import {
   selectBlocked,
@@ -15,7 +15,7 @@ import { getRequestCutoff } from "./pair";
 const MAX_MATCHES = 20;
 const SEARCHES: RateLimit = { name: "searches", uses: 120, windowMs: MINUTE_MS };
 
-export async function getFriendLists({ db, clock }: Context, userId: string): Promise<OrbitLists> {
+export async function getFriendLists({ db, clock }: Context, userId: string): Promise<FriendLists> {
   const since = getRequestCutoff(clock);
   const [friends, incoming, outgoing, blocked] = await Promise.all([
     selectFriends(db, userId),

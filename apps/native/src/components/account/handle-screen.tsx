@@ -2,6 +2,7 @@ import IconAt from "@tabler/icons-react-native/IconAt";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/field";
@@ -10,7 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useMe } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useApp } from "@/hooks/use-app";
-import { useFieldForm } from "@/hooks/use-form";
+import { useForm } from "@/hooks/use-form";
 import { changeHandle } from "@/lib/account/actions";
 import { toast } from "@/lib/toast";
 import { Handle, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from "@skyglint/api/account/account";
@@ -47,13 +48,13 @@ interface HandleFormProps {
   children?: ReactNode;
 }
 
-export function HandleForm({ initialHandle, onSaved, children }: HandleFormProps): ReactNode {
+export function HandleForm({ initialHandle = "", onSaved, children }: HandleFormProps): ReactNode {
   const app = useApp();
-  const form = useFieldForm({
-    schema: Handle,
-    initialText: initialHandle,
-    send: (handle) => changeHandle(app, handle),
-    onSent: onSaved,
+  const form = useForm({
+    initial: { handle: initialHandle },
+    schema: z.object({ handle: Handle }),
+    send: ({ handle }) => changeHandle(app, handle),
+    onSuccess: onSaved,
   });
 
   return (
@@ -72,9 +73,7 @@ export function HandleForm({ initialHandle, onSaved, children }: HandleFormProps
           autoCorrect={false}
           returnKeyType="done"
           submitBehavior="submit"
-          value={form.text}
-          error={form.error}
-          onChangeText={form.change}
+          {...form.field("handle")}
           onSubmitEditing={() => form.submit()}
         />
         <Button label="Save handle" busy={form.busy} onPress={() => form.submit()} />

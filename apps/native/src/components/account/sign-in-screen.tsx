@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { z } from "zod";
 
 import { Banner } from "@/components/ui/banner";
 import { Button, TextButton } from "@/components/ui/button";
@@ -13,7 +14,7 @@ import { Text } from "@/components/ui/text";
 import { useMe, useSession } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
-import { useFieldForm } from "@/hooks/use-form";
+import { useForm } from "@/hooks/use-form";
 import { useBackButton } from "@/hooks/use-navigation";
 import { redeemCode, requestCode } from "@/lib/account/actions";
 import { describeError } from "@/lib/api-error";
@@ -30,7 +31,7 @@ import { SECOND_MS } from "@skyglint/astro/time";
 
 import { HandleForm, StepHeading } from "./handle-screen";
 
-/** A new code cancels the last, so that one must have time to arrive. */
+/** A new code cancels the previous one, which must first have time to arrive. */
 const RESEND_WAIT_MS = 30 * SECOND_MS;
 
 type Step = "address" | "code" | "handle" | "not-needed";
@@ -43,16 +44,16 @@ interface AddressStepProps {
 function AddressStep({ initialEmail, onDone }: AddressStepProps): ReactNode {
   const { api } = useApp();
   const { user } = useSession();
-  const form = useFieldForm({
-    schema: Email,
-    initialText: initialEmail,
-    send: (email) => requestCode(api, email),
-    onSent: (_, email) => onDone(email),
+  const form = useForm({
+    initial: { email: initialEmail },
+    schema: z.object({ email: Email }),
+    send: ({ email }) => requestCode(api, email),
+    onSuccess: ({ email }) => onDone(email),
   });
 
   function skipSending(): void {
-    const email = form.validate();
-    if (email) onDone(email);
+    const values = form.validate();
+    if (values) onDone(values.email);
   }
 
   return (
@@ -80,9 +81,7 @@ function AddressStep({ initialEmail, onDone }: AddressStepProps): ReactNode {
           autoCorrect={false}
           returnKeyType="send"
           submitBehavior="submit"
-          value={form.text}
-          error={form.error}
-          onChangeText={form.change}
+          {...form.field("email")}
           onSubmitEditing={() => form.submit()}
         />
         <Button label="Send me a code" busy={form.busy} onPress={() => form.submit()} />
@@ -135,19 +134,20 @@ interface CodeStepProps {
 
 function CodeStep({ email, onChangeAddress, onDone }: CodeStepProps): ReactNode {
   const app = useApp();
-  const form = useFieldForm({
-    schema: EmailCode,
-    send: (code) => redeemCode(app, { email, code }),
-    onSent: (me) => (me ? onDone(me) : onChangeAddress()),
+  const form = useForm({
+    initial: { code: "" },
+    schema: z.object({ code: EmailCode }),
+    send: ({ code }) => redeemCode(app, { email, code }),
+    onSuccess: (_, me) => (me ? onDone(me) : onChangeAddress()),
   });
   useBackButton(onChangeAddress);
 
-  // The field has no `maxLength`, which would cut a pasted "123 456" before it could be tidied.
+  // The field has no `maxLength`, which would cut a pasted "123 456" before its space was removed.
   function enter(typed: string): void {
-    const digits = typed.normalize("NFKC").replace(/\D/g, "");
-    if (digits === form.text) return;
-    form.change(digits);
-    if (digits.length === CODE_LENGTH) form.submit(digits);
+    const code = typed.normalize("NFKC").replace(/\D/g, "");
+    if (code === form.texts.code) return;
+    form.change({ code });
+    if (code.length === CODE_LENGTH) form.submit({ code });
   }
 
   return (
@@ -163,12 +163,11 @@ function CodeStep({ email, onChangeAddress, onDone }: CodeStepProps): ReactNode 
           inputMode="numeric"
           autoComplete="one-time-code"
           inputClassName="min-h-14 text-center font-mono text-[28px] tracking-[8px]"
-          value={form.text}
-          error={form.error}
+          {...form.field("code")}
           onChangeText={enter}
         />
         <Button label="Continue" busy={form.busy} onPress={() => form.submit()} />
-        <ResendButton email={email} onSent={() => form.change("")} />
+        <ResendButton email={email} onSent={() => form.change({ code: "" })} />
         <TextButton label="Change address" onPress={onChangeAddress} />
       </View>
     </>

@@ -5,13 +5,51 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import type { Tone } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { useSession } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { ACCOUNT_SYNC_ROUTES } from "@/lib/account/sync";
 import { twMerge } from "@/lib/classes";
 
-/** Word of changes to favourites and presets that are held up or were refused. */
+interface QueueBannersProps {
+  /** What waits, as the start of a sentence that ends "when the server is back". */
+  waiting: string | null;
+  tone?: Tone;
+  notices: { id: string; message: string }[];
+  onDismiss(id: string): void;
+  className?: string;
+}
+
+/** The state of an offline queue: what waits to be sent, and why anything was refused. */
+export function QueueBanners({
+  waiting,
+  tone,
+  notices,
+  onDismiss,
+  className,
+}: QueueBannersProps): ReactNode {
+  const when = useSession().status === "expired" ? "you sign in again" : "the server is back";
+  if (waiting === null && notices.length === 0) return null;
+  return (
+    <View className={twMerge("gap-2", className)}>
+      {waiting !== null && (
+        <Banner icon={IconCloudUpload} tone={tone} message={`${waiting} when ${when}.`} />
+      )}
+      {notices.map(({ id, message }) => (
+        <Banner
+          key={id}
+          icon={IconAlertTriangle}
+          tone="warning"
+          message={message}
+          action={{ label: "Dismiss", onPress: () => onDismiss(id) }}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Changes to favourites and presets that could not be sent yet, or were refused. */
 export function SyncNotices({ className }: { className?: string }): ReactNode {
   const { api, outbox } = useApp();
   const { changes, notices } = useStore(outbox);
@@ -19,32 +57,18 @@ export function SyncNotices({ className }: { className?: string }): ReactNode {
     ACCOUNT_SYNC_ROUTES.some((route) => backoffs[route]),
   );
   const expired = useSession().status === "expired";
-  const isHeldUp = changes.length > 0 && (expired || hasFailed);
-  if (!isHeldUp && notices.length === 0) return null;
-
-  const when = expired ? "you sign in again" : "the server is back";
+  const isStalled = changes.length > 0 && (expired || hasFailed);
   return (
-    <View className={twMerge("gap-2", className)}>
-      {isHeldUp && (
-        <Banner
-          icon={IconCloudUpload}
-          message={`Your changes are saved on this phone, and will sync when ${when}.`}
-        />
-      )}
-      {uniq(notices).map((notice) => (
-        <Banner
-          key={notice}
-          icon={IconAlertTriangle}
-          tone="warning"
-          message={notice}
-          action={{ label: "Dismiss", onPress: () => outbox.dismissNotice(notice) }}
-        />
-      ))}
-    </View>
+    <QueueBanners
+      waiting={isStalled ? "Your changes are saved on this phone, and will sync" : null}
+      notices={uniq(notices).map((message) => ({ id: message, message }))}
+      onDismiss={outbox.dismissNotice}
+      className={className}
+    />
   );
 }
 
-/** Looks for changes from other phones as a screen opens, and gives a player's pull to refresh. */
+/** Syncs as a screen opens. Gives the handler for its pull to refresh, unless signed out. */
 export function useSyncOnOpen(): (() => Promise<void>) | undefined {
   const { accountSync } = useApp();
   useEffect(() => void accountSync.run(), [accountSync]);

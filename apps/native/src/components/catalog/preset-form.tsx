@@ -1,44 +1,39 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/field";
+import { usePresets } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
+import { useForm } from "@/hooks/use-form";
+import { createNewPresetSchema } from "@/lib/account/saved-items";
 import { toast } from "@/lib/toast";
 
 export function PresetForm(): ReactNode {
-  const { presets } = useApp();
+  const { presets, system } = useApp();
   const filters = useFilters();
-  const [name, setName] = useState("");
-  const [error, setError] = useState<string | null>(null);
-
-  function rename(text: string): void {
-    setName(text);
-    setError(null);
-  }
-
-  function save(): void {
-    const refusal = presets.create(name, filters);
-    setError(refusal);
-    if (refusal) return;
-    setName("");
-    Keyboard.dismiss();
-    toast.success("Preset saved");
-  }
+  const form = useForm({
+    initial: { name: "" },
+    schema: createNewPresetSchema(usePresets()),
+    onSuccess({ name }) {
+      presets.save({ ...filters, id: system.randomUuid(), name });
+      form.change({ name: "" });
+      Keyboard.dismiss();
+      toast.success("Preset saved");
+    },
+  });
 
   return (
     <View className="gap-3">
       <TextField
         label="Preset name"
         placeholder="Such as Low debris"
-        value={name}
-        error={error ?? undefined}
         returnKeyType="done"
-        onChangeText={rename}
-        onSubmitEditing={save}
+        {...form.field("name")}
+        onSubmitEditing={() => form.submit()}
       />
-      <Button label="Save these filters" variant="secondary" onPress={save} />
+      <Button label="Save these filters" variant="secondary" onPress={() => form.submit()} />
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function Stars({
   count,
 }: Record<"width" | "height" | "count", number>): ReactNode {
   const ink = useColour("ink");
-  // Irrational steps scatter the stars with no pattern, and alike each time.
+  // Irrational steps scatter the stars with no pattern, and the same way at every render.
   return range(1, count + 1).map((n) => (
     <Circle
       key={n}

@@ -16,23 +16,27 @@ import { useCatalogObject } from "@/hooks/use-catalog";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
 import {
+  type ConjunctionDrawing,
   DISC_RADIUS,
-  drawMeeting,
-  type MeetingDrawing,
-  TRACK_REACH_MS,
+  drawConjunction,
+  TRACK_HALF_SPAN_MS,
 } from "@/lib/events/conjunction-map";
-import { describeConjunction, formatWorstCase, judgeConjunction } from "@/lib/events/conjunctions";
+import {
+  conjunctionStatusAt,
+  describeConjunction,
+  formatWorstCase,
+} from "@/lib/events/conjunctions";
 import { conjunctionQuery } from "@/lib/events/queries";
 import { formatCoordinates, formatDistance, formatDuration, formatSpeed } from "@/lib/format";
 import type { Conjunction } from "@skyglint/api/events/conjunctions";
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
 
-import { EventHeading, findStatusLook, type StatusLook } from "./event-status";
+import { EventHeading, type StatusBadge, toStatusBadge } from "./event-status";
 
 const HALO_RADIUS = DISC_RADIUS + 4;
 const VIEW_BOX = `${-HALO_RADIUS} ${-HALO_RADIUS} ${2 * HALO_RADIUS} ${2 * HALO_RADIUS}`;
 
-const STATUSES: Record<Conjunction["status"], StatusLook> = {
+const BADGES: Record<Conjunction["status"], StatusBadge> = {
   upcoming: { label: "Predicted", tone: "glint" },
   past: { label: "Past", tone: "muted" },
   withdrawn: { label: "Withdrawn", tone: "muted" },
@@ -47,7 +51,7 @@ function useTrackStrokes(): Pick<PathProps, "stroke" | "strokeWidth" | "strokeDa
   ];
 }
 
-function Earth({ drawing }: { drawing: MeetingDrawing }): ReactNode {
+function Earth({ drawing }: { drawing: ConjunctionDrawing }): ReactNode {
   const { ground, raised, payload, line, glint } = useColours();
   const strokes = useTrackStrokes();
   return (
@@ -87,13 +91,15 @@ function Legend({ names }: { names: string[] }): ReactNode {
 }
 
 /** The feed gives no place, so it is worked out from the orbits in the phone's catalog. */
-function MeetingPlace({ conjunction }: { conjunction: Conjunction }): ReactNode {
+function ConjunctionMap({ conjunction }: { conjunction: Conjunction }): ReactNode {
   const { primary, secondary, tca } = conjunction;
   const first = useCatalogObject(primary.noradId)?.elements;
   const second = useCatalogObject(secondary.noradId)?.elements;
   const drawing = useMemo(
     () =>
-      first && second && drawMeeting([createOrbit(first), createOrbit(second)], Date.parse(tca)),
+      first &&
+      second &&
+      drawConjunction([createOrbit(first), createOrbit(second)], Date.parse(tca)),
     [first, second, tca],
   );
   if (!drawing) return null;
@@ -118,7 +124,7 @@ function MeetingPlace({ conjunction }: { conjunction: Conjunction }): ReactNode 
             {formatDistance(place.altitudeKm)} above {formatCoordinates(place)}
           </Text>
           <Text variant="caption" className="text-center">
-            The dots show each object {formatDuration(TRACK_REACH_MS)} earlier. Night is shaded.
+            The dots show each object {formatDuration(TRACK_HALF_SPAN_MS)} earlier. Night is shaded.
           </Text>
         </View>
       </Card>
@@ -128,10 +134,10 @@ function MeetingPlace({ conjunction }: { conjunction: Conjunction }): ReactNode 
 
 function Heading({ conjunction }: { conjunction: Conjunction }): ReactNode {
   const nowMs = useNow();
-  const status = judgeConjunction(conjunction, nowMs);
+  const status = conjunctionStatusAt(conjunction, nowMs);
   return (
     <EventHeading
-      status={findStatusLook(STATUSES, status)}
+      status={toStatusBadge(BADGES, status)}
       title={
         status === "withdrawn"
           ? "No longer predicted"
@@ -175,7 +181,7 @@ export function ConjunctionScreen({ id }: { id: string }): ReactNode {
             <ObjectRow object={conjunction.primary} />
             <ObjectRow object={conjunction.secondary} />
           </RowGroup>
-          {conjunction.status !== "withdrawn" && <MeetingPlace conjunction={conjunction} />}
+          {conjunction.status !== "withdrawn" && <ConjunctionMap conjunction={conjunction} />}
           <Section
             title={conjunction.status === "withdrawn" ? "The last prediction" : "The prediction"}
           >

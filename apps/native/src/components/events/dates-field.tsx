@@ -26,7 +26,7 @@ const MONTH_NAMES = Array.from({ length: 12 }, (_, month) => MONTH.format(Date.U
 /** From Monday to Sunday. */
 const WEEKDAY_INITIALS = [1, 2, 3, 4, 5, 6, 7].map((day) => WEEKDAY.format(Date.UTC(YEAR, 0, day)));
 
-/** The library would want a mark for each day of a range, and ours can span decades. */
+/** The calendar's `markedDates` needs an entry for each day, and a range can span decades. */
 const ChosenRange = createContext<DayRange | null>(null);
 
 const SPUTNIK_YEAR = 1957;

@@ -14,10 +14,10 @@ import { useApp } from "@/hooks/use-app";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import {
+  decayStatusAt,
   describeDecay,
-  describeReach,
+  describeLatitudeRange,
   formatOutlook,
-  judgeDecay,
   spanOfWindow,
 } from "@/lib/events/decays";
 import { decayQuery } from "@/lib/events/queries";
@@ -26,9 +26,9 @@ import type { DecayPrediction } from "@skyglint/api/events/decays";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { EventHeading, findStatusLook, type StatusLook } from "./event-status";
+import { EventHeading, type StatusBadge, toStatusBadge } from "./event-status";
 
-const STATUSES: Record<DecayPrediction["status"], StatusLook> = {
+const BADGES: Record<DecayPrediction["status"], StatusBadge> = {
   predicted: { label: "Estimate", tone: "glint" },
   unconfirmed: { label: "Unconfirmed", tone: "muted" },
   decayed: { label: "Confirmed", tone: "good" },
@@ -73,7 +73,7 @@ function DecayWindow({ decay }: { decay: DecayPrediction }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   const format = useTimeFormat();
   const span = spanOfWindow(decay);
-  // Minutes would claim more than the estimate knows.
+  // Rounded to the hour, since minutes would be false precision.
   function formatHour(timeMs: number): string {
     const offsetMs = format.utcOffsetMs(timeMs);
     return format.dayAndTime(Math.round((timeMs + offsetMs) / HOUR_MS) * HOUR_MS - offsetMs, nowMs);
@@ -96,7 +96,7 @@ function Heading({ decay }: { decay: DecayPrediction }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   return (
     <EventHeading
-      status={findStatusLook(STATUSES, judgeDecay(decay, nowMs))}
+      status={toStatusBadge(BADGES, decayStatusAt(decay, nowMs))}
       title={formatOutlook(decay, nowMs)}
       summary={describeDecay(decay, nowMs)}
     />
@@ -106,7 +106,7 @@ function Heading({ decay }: { decay: DecayPrediction }): ReactNode {
 function Estimate({ decay }: { decay: DecayPrediction }): ReactNode {
   const format = useTimeFormat();
   const elements = useCatalogObject(decay.noradId)?.elements;
-  const isAwaited = useClockValue((nowMs) => judgeDecay(decay, nowMs) === "predicted");
+  const isAwaited = useClockValue((nowMs) => decayStatusAt(decay, nowMs) === "predicted");
   return (
     <>
       <Section title="When">
@@ -116,8 +116,8 @@ function Estimate({ decay }: { decay: DecayPrediction }): ReactNode {
       {isAwaited && elements && (
         <Section title="Where">
           <Text variant="muted">
-            {describeReach(elements.inclination)} Most objects burn up completely, and most of what
-            survives falls into the sea.
+            {describeLatitudeRange(elements.inclination)} Most objects burn up completely, and most
+            of what survives falls into the sea.
           </Text>
         </Section>
       )}

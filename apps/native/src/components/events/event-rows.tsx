@@ -14,7 +14,7 @@ import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
-import { judgeConjunction } from "@/lib/events/conjunctions";
+import { conjunctionStatusAt } from "@/lib/events/conjunctions";
 import { formatOutlook } from "@/lib/events/decays";
 import { formatLaunchDate, isFirm } from "@/lib/events/launches";
 import { formatCount, formatDistance, formatDuration, formatSpeed } from "@/lib/format";
@@ -24,7 +24,7 @@ import type { DecayPrediction } from "@skyglint/api/events/decays";
 import type { Launch } from "@skyglint/api/events/launches";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { Countdown, findStatusLook, LAUNCH_STATUS_LOOKS } from "./event-status";
+import { Countdown, LAUNCH_BADGES, toStatusBadge } from "./event-status";
 
 interface EventRowProps {
   href: Href;
@@ -81,7 +81,7 @@ export function LaunchRow({ launch, format }: LaunchRowProps): ReactNode {
   const { id, name, status, vehicle, site, objectIds } = launch;
   const objects = objectIds.length > 0 && formatCount(objectIds.length, "object");
   // Nearly every launch succeeds, so a row marks only those that did something else.
-  const badge = status !== "success" && <Badge {...findStatusLook(LAUNCH_STATUS_LOOKS, status)} />;
+  const badge = status !== "success" && <Badge {...toStatusBadge(LAUNCH_BADGES, status)} />;
   return (
     <EventRow
       href={`/launch/${id}`}
@@ -141,7 +141,7 @@ export function ConjunctionRow({ conjunction }: { conjunction: ListedConjunction
       badge={
         <>
           {favourite && <Badge label="Favourite" tone="glint" icon={IconStar} />}
-          {judgeConjunction(conjunction, nowMs) === "past" && <Badge label="Past" />}
+          {conjunctionStatusAt(conjunction, nowMs) === "past" && <Badge label="Past" />}
         </>
       }
       facts={`${formatDistance(missKm)} apart, at ${formatSpeed(relativeSpeedKmS)}`}

@@ -8,7 +8,7 @@ import { useNow } from "@/hooks/use-clock";
 import { formatCountdown, formatRelative } from "@/lib/format";
 import type { LaunchStatus } from "@skyglint/api/events/launches";
 
-export const LAUNCH_STATUS_LOOKS: Record<LaunchStatus, StatusLook> = {
+export const LAUNCH_BADGES: Record<LaunchStatus, StatusBadge> = {
   go: { label: "Go for launch", tone: "good" },
   to_be_confirmed: { label: "To be confirmed", tone: "muted" },
   to_be_determined: { label: "Tentative", tone: "muted" },
@@ -21,18 +21,18 @@ export const LAUNCH_STATUS_LOOKS: Record<LaunchStatus, StatusLook> = {
   withdrawn: { label: "No longer scheduled for this date", tone: "warning" },
 };
 
-export interface StatusLook {
+export interface StatusBadge {
   label: string;
   tone: Tone;
 }
 
 /** A status that only a newer server has is shown by its own name. */
-export function findStatusLook(looks: Record<string, StatusLook>, status: string): StatusLook {
-  return looks[status] ?? { label: capitalize(lowerCase(status)), tone: "muted" };
+export function toStatusBadge(badges: Record<string, StatusBadge>, status: string): StatusBadge {
+  return badges[status] ?? { label: capitalize(lowerCase(status)), tone: "muted" };
 }
 
 interface EventHeadingProps {
-  status: StatusLook;
+  status: StatusBadge;
   title: string;
   summary: string;
 }

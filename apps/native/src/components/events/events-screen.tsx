@@ -30,7 +30,7 @@ const SEGMENTS = [
   { label: "Conjunctions", value: "conjunctions" },
 ] as const;
 
-const MEANINGS = {
+const DESCRIPTIONS = {
   decays: "Objects that will soon fall out of orbit. Every date is an estimate.",
   conjunctions:
     "Close approaches between two objects, which are routine. Your favourites come first.",
@@ -46,7 +46,7 @@ function listEvents({ launches, decays, conjunctions }: Events): ListedEvent[] {
   return [...launches, ...decays, ...conjunctions];
 }
 
-function identify(event: ListedEvent): string {
+function keyOf(event: ListedEvent): string {
   return "id" in event ? event.id : String(event.noradId);
 }
 
@@ -92,7 +92,7 @@ export function EventsScreen(): ReactNode {
         </View>
       ) : (
         <Text variant="muted" className="py-1">
-          {MEANINGS[kind]}
+          {DESCRIPTIONS[kind]}
         </Text>
       )}
     </View>
@@ -104,7 +104,7 @@ export function EventsScreen(): ReactNode {
       <PagedList
         query={query}
         rowsOf={listEvents}
-        keyOf={identify}
+        keyOf={keyOf}
         renderItem={renderEvent}
         header={header}
         empty={

@@ -28,7 +28,7 @@ import {
   type LaunchObject,
 } from "@skyglint/api/events/launches";
 
-import { Countdown, EventHeading, findStatusLook, LAUNCH_STATUS_LOOKS } from "./event-status";
+import { Countdown, EventHeading, LAUNCH_BADGES, toStatusBadge } from "./event-status";
 
 function GlobeButton({ launch }: { launch: LaunchDetail }): ReactNode {
   const catalog = useCatalog();
@@ -69,7 +69,7 @@ function LaunchOverview({ launch }: { launch: LaunchDetail }): ReactNode {
   return (
     <>
       <EventHeading
-        status={findStatusLook(LAUNCH_STATUS_LOOKS, launch.status)}
+        status={toStatusBadge(LAUNCH_BADGES, launch.status)}
         title={launch.name}
         summary={formatLaunchDate(launch, format)}
       />
@@ -96,7 +96,7 @@ function listObjects({ objects }: LaunchDetail): LaunchObject[] {
   return objects;
 }
 
-function identify({ noradId }: LaunchObject): string {
+function keyOf({ noradId }: LaunchObject): string {
   return String(noradId);
 }
 
@@ -131,7 +131,7 @@ export function LaunchScreen({ id }: { id: string }): ReactNode {
     <PagedList
       query={query}
       rowsOf={listObjects}
-      keyOf={identify}
+      keyOf={keyOf}
       renderItem={renderObject}
       header={header}
       empty={isPartial && query.isFetching && <SkeletonRows count={3} />}

@@ -30,7 +30,7 @@ function listLaunches({ launches }: LaunchResults): Launch[] {
   return launches;
 }
 
-function identify({ id }: Launch): string {
+function keyOf({ id }: Launch): string {
   return id;
 }
 
@@ -96,7 +96,7 @@ export function LaunchSearchScreen(): ReactNode {
       <PagedList
         query={query}
         rowsOf={listLaunches}
-        keyOf={identify}
+        keyOf={keyOf}
         renderItem={renderLaunch}
         header={header}
         empty={

@@ -8,7 +8,7 @@ import { FONTS } from "@/lib/fonts";
 
 const HUES: ColourName[] = ["payload", "rocket-body", "debris", "good", "glint"];
 
-/** A player's initial as a planet. Their id picks its colour, and where its satellite has got to. */
+/** A player's initial as a planet. Their id picks its colour and its satellite's position. */
 export function Avatar({ player, size = 40 }: { player: SessionUser; size?: number }): ReactNode {
   const colours = useColours();
   const seed = Number.parseInt(player.id.slice(-6), 16);

@@ -1,5 +1,5 @@
 import IconConfetti from "@tabler/icons-react-native/IconConfetti";
-import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -25,9 +25,8 @@ import { MINUTE_MS } from "@skyglint/astro/time";
 import { Avatar } from "./avatar";
 
 function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
-  const { api } = useApp();
-  const client = useQueryClient();
-  const refreshFeed = (): Promise<void> => invalidateFriendFeed(client);
+  const { api, queryClient } = useApp();
+  const refreshFeed = (): Promise<void> => invalidateFriendFeed(queryClient);
   const { mutate, isPending, variables } = useMutation({
     // Quick taps reach the server in their order.
     scope: { id: `cheer ${checkIn.id}` },
@@ -43,7 +42,7 @@ function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
     },
   });
 
-  // It answers the tap at once, without waiting for the server.
+  // An optimistic update: the tap shows before the server has answered.
   const cheered = isPending ? variables : checkIn.cheered;
   const cheers = checkIn.cheers - Number(checkIn.cheered) + Number(cheered);
 

@@ -7,7 +7,7 @@ import { PlayersOnly } from "@/components/account/players-only";
 import { SearchField } from "@/components/ui/field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useDebounced } from "@/hooks/use-form";
-import { MAX_HANDLE_LENGTH, tidyHandle } from "@skyglint/api/account/account";
+import { MAX_HANDLE_LENGTH, normaliseHandle } from "@skyglint/api/account/account";
 import type { Player } from "@skyglint/api/friends";
 
 import { FriendFeed } from "./friend-feed";
@@ -22,11 +22,11 @@ const SEGMENTS = [
 /** With room for an @ and stray spaces. */
 const MAX_SEARCH_LENGTH = 2 * MAX_HANDLE_LENGTH;
 
-function OrbitView({ onOpen }: { onOpen(player: Player): void }): ReactNode {
+function FriendsView({ onOpen }: { onOpen(player: Player): void }): ReactNode {
   const searchField = useRef<TextInput>(null);
   const [segment, setSegment] = useState<"friends" | "feed">("friends");
   const [typed, setTyped] = useState("");
-  const handle = useDebounced(tidyHandle(typed));
+  const handle = useDebounced(normaliseHandle(typed));
   const shown = typed && handle ? "matches" : segment;
 
   return (
@@ -52,7 +52,7 @@ function OrbitView({ onOpen }: { onOpen(player: Player): void }): ReactNode {
   );
 }
 
-export function OrbitScreen(): ReactNode {
+export function FriendsScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: "Orbit" }} />
@@ -61,7 +61,7 @@ export function OrbitScreen(): ReactNode {
         title="Add friends to build your Orbit"
         message="Sign in to find them by handle and see what they have spotted."
       >
-        <PlayerSheetHost>{(open) => <OrbitView onOpen={open} />}</PlayerSheetHost>
+        <PlayerSheetHost>{(open) => <FriendsView onOpen={open} />}</PlayerSheetHost>
       </PlayersOnly>
     </>
   );

@@ -20,18 +20,18 @@ import { SectionHeader } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import type { ColourName } from "@/hooks/use-colours";
-import { useOrbitAction, useOrbitLists } from "@/hooks/use-friends";
+import { useFriendAction, useFriendLists } from "@/hooks/use-friends";
 import { useScrollProps } from "@/hooks/use-insets";
 import { describeError } from "@/lib/api-error";
 import { formatCount } from "@/lib/format";
-import { type OrbitAction, type Standing, WHAT_FRIENDS_SEE } from "@/lib/friends/actions";
+import { type FriendAction, type RelationOrBlocked, WHAT_FRIENDS_SEE } from "@/lib/friends/actions";
 import { playerSearchQuery } from "@/lib/friends/queries";
-import type { OrbitLists, Player, PlayerMatches, Relation } from "@skyglint/api/friends";
+import type { FriendLists, Player, PlayerMatches, Relation } from "@skyglint/api/friends";
 
 import { Avatar } from "./avatar";
 
 /** The likeliest actions take one tap. The rest are in the player's sheet. */
-const SHORTCUTS: Partial<Record<Standing, Shortcut[]>> = {
+const SHORTCUTS: Partial<Record<RelationOrBlocked, Shortcut[]>> = {
   none: [{ action: "request", verb: "Add", icon: IconUserPlus, colour: "glint" }],
   incoming: [
     { action: "decline", verb: "Decline", icon: IconX, colour: "muted" },
@@ -39,11 +39,11 @@ const SHORTCUTS: Partial<Record<Standing, Shortcut[]>> = {
   ],
 };
 
-const GROUPS: { list: keyof OrbitLists; standing: Standing; title: string }[] = [
-  { list: "incoming", standing: "incoming", title: "Requests" },
-  { list: "friends", standing: "friend", title: "In your Orbit" },
-  { list: "outgoing", standing: "outgoing", title: "Waiting for an answer" },
-  { list: "blocked", standing: "blocked", title: "Blocked" },
+const GROUPS: { list: keyof FriendLists; relation: RelationOrBlocked; title: string }[] = [
+  { list: "incoming", relation: "incoming", title: "Requests" },
+  { list: "friends", relation: "friend", title: "In your Orbit" },
+  { list: "outgoing", relation: "outgoing", title: "Waiting for an answer" },
+  { list: "blocked", relation: "blocked", title: "Blocked" },
 ];
 
 const NOTES: Partial<Record<Relation, string>> = {
@@ -53,7 +53,7 @@ const NOTES: Partial<Record<Relation, string>> = {
 };
 
 interface Shortcut {
-  action: OrbitAction;
+  action: FriendAction;
   verb: string;
   icon: Glyph;
   colour: ColourName;
@@ -61,26 +61,26 @@ interface Shortcut {
 
 interface Row {
   player: Player;
-  standing: Standing;
+  relation: RelationOrBlocked;
   /** Only the first row of a group has one. */
   heading: string | null;
 }
 
 interface PlayerRowProps {
   player: Player;
-  standing: Standing;
+  relation: RelationOrBlocked;
   /** Shown before the points. */
   note?: string;
   onOpen(player: Player): void;
 }
 
 /** It keeps its action's state, so a list that recycles rows must give it a key. */
-function PlayerRow({ player, standing, note, onOpen }: PlayerRowProps): ReactNode {
-  const { mutate, isPending, error } = useOrbitAction(player);
-  const shortcuts = SHORTCUTS[standing]?.map(({ action, verb, ...look }) => (
+function PlayerRow({ player, relation, note, onOpen }: PlayerRowProps): ReactNode {
+  const { mutate, isPending, error } = useFriendAction(player);
+  const shortcuts = SHORTCUTS[relation]?.map(({ action, verb, ...props }) => (
     <IconButton
       key={action}
-      {...look}
+      {...props}
       variant="floating"
       label={`${verb} ${player.handle}`}
       onPress={() => mutate(action)}
@@ -107,9 +107,9 @@ function PlayerRow({ player, standing, note, onOpen }: PlayerRowProps): ReactNod
   );
 }
 
-function listRows(lists: OrbitLists): Row[] {
-  return GROUPS.flatMap(({ list, standing, title }) =>
-    lists[list].map((player, index) => ({ player, standing, heading: index === 0 ? title : null })),
+function listRows(lists: FriendLists): Row[] {
+  return GROUPS.flatMap(({ list, relation, title }) =>
+    lists[list].map((player, index) => ({ player, relation, heading: index === 0 ? title : null })),
   );
 }
 
@@ -119,14 +119,14 @@ interface FriendListProps {
 }
 
 export function FriendList({ onOpen, onFindFriends }: FriendListProps): ReactNode {
-  const query = useOrbitLists();
+  const query = useFriendLists();
   const scrollProps = useScrollProps(query.refetch);
 
   function renderRow({ item: { heading, ...row } }: { item: Row }): ReactElement {
     return (
       <>
         {heading ? <SectionHeader title={heading} className="px-4 pt-4 pb-1" /> : <Hairline />}
-        {heading && row.standing === "incoming" && (
+        {heading && row.relation === "incoming" && (
           <Text variant="muted" className="px-4 pb-1">
             {WHAT_FRIENDS_SEE}
           </Text>
@@ -136,7 +136,7 @@ export function FriendList({ onOpen, onFindFriends }: FriendListProps): ReactNod
     );
   }
 
-  function renderHeader({ friends, incoming, outgoing }: OrbitLists): ReactElement {
+  function renderHeader({ friends, incoming, outgoing }: FriendLists): ReactElement {
     return (
       <>
         <SavedCopyBanner query={query} className="mx-4 mt-2" />
@@ -158,7 +158,7 @@ export function FriendList({ onOpen, onFindFriends }: FriendListProps): ReactNod
         <FlashList
           {...scrollProps}
           data={listRows(lists)}
-          keyExtractor={({ player, standing }) => `${standing} ${player.id}`}
+          keyExtractor={({ player, relation }) => `${relation} ${player.id}`}
           renderItem={renderRow}
           // Otherwise a new request would arrive above the top of the screen.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -196,7 +196,7 @@ export function PlayerSearch({ handle, onOpen }: PlayerSearchProps): ReactNode {
         {players.map(({ relation, ...player }, index) => (
           <Fragment key={player.id}>
             {index > 0 && <Hairline />}
-            <PlayerRow player={player} standing={relation} note={NOTES[relation]} onOpen={onOpen} />
+            <PlayerRow player={player} relation={relation} note={NOTES[relation]} onOpen={onOpen} />
           </Fragment>
         ))}
       </>

@@ -15,16 +15,12 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
-import { useOrbitAction, useOrbitLists } from "@/hooks/use-friends";
+import { useFriendAction, useFriendLists } from "@/hooks/use-friends";
 import { describeError, unwrap } from "@/lib/api-error";
-import {
-  findStanding,
-  type OrbitAction,
-  type Standing,
-  WHAT_FRIENDS_SEE,
-} from "@/lib/friends/actions";
+import { type FriendAction, type RelationOrBlocked, WHAT_FRIENDS_SEE } from "@/lib/friends/actions";
 import { toast } from "@/lib/toast";
 import {
+  findRelation,
   type Player,
   type PlayerReport,
   REPORT_REASON_LABELS,
@@ -33,7 +29,7 @@ import {
 
 import { Avatar } from "./avatar";
 
-const OFFERS: Record<Standing, Offer> = {
+const MENUS: Record<RelationOrBlocked, Menu> = {
   none: {
     summary: `Add this player to share a leaderboard. ${WHAT_FRIENDS_SEE}`,
     choices: [{ action: "request", label: "Add to Orbit", variant: "primary" }],
@@ -59,22 +55,22 @@ const OFFERS: Record<Standing, Offer> = {
   },
 };
 
-interface Offer {
+interface Menu {
   summary: string;
-  choices: { action: OrbitAction; label: string; variant: "primary" | "secondary" }[];
+  choices: { action: FriendAction; label: string; variant: "primary" | "secondary" }[];
 }
 
 interface PlayerActionsProps {
   player: Player;
-  standing: Standing;
+  relation: RelationOrBlocked;
   onReport(): void;
 }
 
-function PlayerActions({ player, standing, onReport }: PlayerActionsProps): ReactNode {
-  const { mutate, isPending, variables, error } = useOrbitAction(player);
-  const { summary, choices } = OFFERS[standing];
+function PlayerActions({ player, relation, onReport }: PlayerActionsProps): ReactNode {
+  const { mutate, isPending, variables, error } = useFriendAction(player);
+  const { summary, choices } = MENUS[relation];
 
-  function bind(action: OrbitAction): { busy: boolean; onPress(): void } {
+  function bind(action: FriendAction): { busy: boolean; onPress(): void } {
     return { busy: isPending && variables === action, onPress: () => mutate(action) };
   }
 
@@ -84,11 +80,11 @@ function PlayerActions({ player, standing, onReport }: PlayerActionsProps): Reac
         {summary}
       </Text>
       {error && <Banner tone="danger" message={describeError(error)} />}
-      {choices.map(({ action, ...look }) => (
-        <Button key={action} {...look} {...bind(action)} />
+      {choices.map(({ action, ...props }) => (
+        <Button key={action} {...props} {...bind(action)} />
       ))}
       <View className="flex-row justify-evenly">
-        {standing !== "blocked" && (
+        {relation !== "blocked" && (
           <Button label="Block" variant="plain" icon={IconBan} {...bind("block")} />
         )}
         <Button label="Report" variant="plain" icon={IconFlag} onPress={onReport} />
@@ -136,9 +132,9 @@ function ReportForm({ playerId, onDone }: { playerId: string; onDone(): void }):
   );
 }
 
-function Choices({ player }: { player: Player }): ReactNode {
+function SheetContent({ player }: { player: Player }): ReactNode {
   const { status } = useSession();
-  const lists = useOrbitLists();
+  const lists = useFriendLists();
   const [reporting, setReporting] = useState(false);
 
   if (status !== "signed-in") {
@@ -155,7 +151,11 @@ function Choices({ player }: { player: Player }): ReactNode {
       {(data) => (
         <PlayerActions
           player={player}
-          standing={findStanding(data, player.id)}
+          relation={
+            data.blocked.some(({ id }) => id === player.id)
+              ? "blocked"
+              : findRelation(data, player.id)
+          }
           onReport={() => setReporting(true)}
         />
       )}
@@ -163,7 +163,6 @@ function Choices({ player }: { player: Player }): ReactNode {
   );
 }
 
-/** All that one player can do about another. */
 function PlayerSheet({ player, onClose }: { player: Player; onClose(): void }): ReactNode {
   return (
     <Sheet dimmed name={player.handle} onClose={onClose}>
@@ -187,7 +186,7 @@ function PlayerSheet({ player, onClose }: { player: Player; onClose(): void }): 
             className="-mr-2"
           />
         </View>
-        <Choices player={player} />
+        <SheetContent player={player} />
       </View>
     </Sheet>
   );

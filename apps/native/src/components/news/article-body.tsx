@@ -92,7 +92,7 @@ function ArticlePicture({ url, label }: { url: string; label?: string }): ReactN
   const [aspectRatio, setAspectRatio] = useState(16 / 9);
   const [hasFailed, setHasFailed] = useState(false);
 
-  // With nothing in its place, the caption below would describe thin air.
+  // The caption below needs something to refer to.
   if (hasFailed) {
     return (
       <Banner

@@ -7,7 +7,6 @@ import {
   useMutation,
   useMutationState,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -50,8 +49,7 @@ interface Subscriptions {
 }
 
 export function useSubscriptions(): Subscriptions {
-  const { api } = useApp();
-  const client = useQueryClient();
+  const { api, queryClient } = useApp();
   const { status, user } = useSession();
   const options = subscriptionsQuery(api, user?.id);
   const key = options.queryKey;
@@ -63,8 +61,8 @@ export function useSubscriptions(): Subscriptions {
     mutationFn: (subscriptions: SubscriptionChange[]) =>
       unwrap(api.PUT("/subscriptions", { body: { subscriptions } })),
     async onSuccess(saved) {
-      await client.cancelQueries({ queryKey: key });
-      client.setQueryData(key, saved);
+      await queryClient.cancelQueries({ queryKey: key });
+      queryClient.setQueryData(key, saved);
     },
   });
   const unsaved = useMutationState({

@@ -1,23 +1,20 @@
 import { Stack } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { Platform, type TextInput, View } from "react-native";
-import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useForm } from "@/hooks/use-form";
 import { useChoosePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
-import { haptics } from "@/lib/haptics";
 import {
   type CoordinateTexts,
   splitPair,
   spreadPair,
   TypedCoordinates,
 } from "@/lib/places/typed-coordinates";
-
-type FieldName = keyof CoordinateTexts;
 
 const ANGLE_FIELD = {
   // The number pads lack the letters N, S, E and W, and on iOS a minus sign too.
@@ -34,24 +31,23 @@ const ANGLE_FIELD = {
 export function CoordinatesScreen(): ReactNode {
   const choosePlace = useChoosePlace();
   const longitudeField = useRef<TextInput>(null);
-  const [texts, setTexts] = useState<CoordinateTexts>({ latDeg: "", lonDeg: "" });
-  const [errors, setErrors] = useState<Partial<Record<FieldName, string[]>>>({});
+  const form = useForm({
+    initial: { latDeg: "", lonDeg: "" },
+    schema: TypedCoordinates,
+    onSuccess: (point) => choosePlace(point, formatCoordinates(point)),
+  });
 
-  function change(field: FieldName, text: string): void {
-    // A pair that is still being typed must not be split under the user's fingers.
-    const isKeystroke = Math.abs(text.length - texts[field].length) === 1;
+  function change(field: keyof CoordinateTexts, text: string): void {
+    // A pair that is still being typed must not be split, so only a paste is.
+    const isKeystroke = Math.abs(text.length - form.texts[field].length) === 1;
     const pair = isKeystroke ? null : splitPair(text);
-    setTexts(pair ?? { ...texts, [field]: text });
-    setErrors(pair ? {} : { ...errors, [field]: undefined });
+    form.change(pair ?? { [field]: text });
   }
 
   function save(): void {
-    const spread = spreadPair(texts);
-    const parsed = TypedCoordinates.safeParse(spread);
-    if (parsed.success) return choosePlace(parsed.data, formatCoordinates(parsed.data));
-    haptics.error();
-    setTexts(spread);
-    setErrors(z.flattenError(parsed.error).fieldErrors);
+    const texts = spreadPair(form.texts);
+    form.change(texts);
+    form.submit(texts);
   }
 
   return (
@@ -65,8 +61,7 @@ export function CoordinatesScreen(): ReactNode {
           label="Latitude"
           hint="South is negative: 52.37, −34.6 or 34°36′ S."
           returnKeyType="next"
-          value={texts.latDeg}
-          error={errors.latDeg?.[0]}
+          {...form.field("latDeg")}
           onChangeText={(text) => change("latDeg", text)}
           onSubmitEditing={() => longitudeField.current?.focus()}
         />
@@ -76,8 +71,7 @@ export function CoordinatesScreen(): ReactNode {
           label="Longitude"
           hint="West is negative: 4.9, −58.4 or 58°24′ W."
           returnKeyType="done"
-          value={texts.lonDeg}
-          error={errors.lonDeg?.[0]}
+          {...form.field("lonDeg")}
           onChangeText={(text) => change("lonDeg", text)}
           onSubmitEditing={save}
         />

@@ -22,14 +22,14 @@ const MESSAGES = {
     "Your phone gives only a rough location, so satellites can appear a few degrees off. Turn on precise location in Settings.",
 };
 
-interface DeviceLocating {
+interface LocateDevice {
   locate(): void;
   busy: boolean;
   /** Why the last try failed. */
   problem: Exclude<FollowOutcome, "located"> | null;
 }
 
-export function useLocateDevice(onLocated: () => void): DeviceLocating {
+export function useLocateDevice(onLocated: () => void): LocateDevice {
   const { location, places } = useApp();
   const isGranted = usePermission(location.permission).state === "granted";
   const {

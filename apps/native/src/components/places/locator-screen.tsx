@@ -1,33 +1,26 @@
 import { Stack } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
+import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useForm } from "@/hooks/use-form";
 import { useChoosePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
-import { haptics } from "@/lib/haptics";
 import { TypedLocator } from "@/lib/places/typed-locator";
 import { centreOfLocator } from "@skyglint/astro/geometry/locator";
 
 export function LocatorScreen(): ReactNode {
   const choosePlace = useChoosePlace();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string | null>(null);
-  const parsed = TypedLocator.safeParse(text);
-
-  function change(typed: string): void {
-    setText(typed);
-    setError(null);
-  }
-
-  function save(): void {
-    if (parsed.success) return choosePlace(centreOfLocator(parsed.data), parsed.data);
-    haptics.error();
-    setError(parsed.error.issues[0]!.message);
-  }
+  const form = useForm({
+    initial: { locator: "" },
+    schema: z.object({ locator: TypedLocator }),
+    onSuccess: ({ locator }) => choosePlace(centreOfLocator(locator), locator),
+  });
+  const parsed = TypedLocator.safeParse(form.texts.locator);
 
   return (
     <FormScreen>
@@ -52,12 +45,10 @@ export function LocatorScreen(): ReactNode {
           returnKeyType="done"
           submitBehavior="submit"
           inputClassName="font-mono"
-          value={text}
-          error={error}
-          onChangeText={change}
-          onSubmitEditing={save}
+          {...form.field("locator")}
+          onSubmitEditing={() => form.submit()}
         />
-        <Button label="Use this locator" onPress={save} />
+        <Button label="Use this locator" onPress={() => form.submit()} />
       </View>
     </FormScreen>
   );

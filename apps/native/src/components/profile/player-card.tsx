@@ -37,7 +37,7 @@ const TO_SYNC = {
     "A free account lets you get alerts, follow friends and keep your favourites on every phone.",
 };
 
-function ClimbBar({ points }: { points: number }): ReactNode {
+function MilestoneBar({ points }: { points: number }): ReactNode {
   const climb = measureClimb(points);
   if (!climb) return null;
   const { next, fraction } = climb;
@@ -83,7 +83,7 @@ export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
         />
         <Figure label="This week" value={formatNumber(me?.weeklyPoints)} className="flex-1" />
       </View>
-      {play && me && <ClimbBar points={me.points} />}
+      {play && me && <MilestoneBar points={me.points} />}
       {play && <Button {...play} icon={IconFocus2} />}
     </Card>
   );

@@ -27,7 +27,7 @@ import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow, SettingsSection, SwitchRow } from "@/components/ui/settings";
 import { useFavourites, useMe, usePresets, useSession } from "@/hooks/use-account";
 import { useApp, useSetting } from "@/hooks/use-app";
-import { useOrbitLists } from "@/hooks/use-friends";
+import { useFriendLists } from "@/hooks/use-friends";
 import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
 import { useHasMotion } from "@/hooks/use-sky";
 import { confirmDeletion, confirmSignOut, deleteAccount } from "@/lib/account/actions";
@@ -42,7 +42,7 @@ import { GuestCard, PlayerCard, SessionNotice } from "./player-card";
 const HEADER = { headerRight: () => <InboxButton /> };
 
 function GameSection(): ReactNode {
-  const lists = useOrbitLists().data;
+  const lists = useFriendLists().data;
   const friends = lists?.friends.length;
   const requests = lists?.incoming.length;
   const canPlay = useHasMotion();
@@ -186,7 +186,6 @@ function AccountSection(): ReactNode {
 
 export function ProfileScreen(): ReactNode {
   const { accountSync, queryClient } = useApp();
-
   const { user } = useSession();
 
   function refresh(): Promise<unknown> {

@@ -7,9 +7,9 @@ import { useColours } from "@/hooks/use-colours";
 import { Field, FIELD_BOX, PickerFace, type PickerFieldProps } from "./field";
 
 /** TalkBack skips a view whose opacity is 0. */
-const ALL_BUT_UNSEEN = 0.01;
+const MIN_OPACITY = 0.01;
 
-/** Android's picker opens its own list. It lies unseen over a face that matches our other fields. */
+/** Android's picker opens its own list. It is transparent, over a box styled like our other fields. */
 export function PickerField<Value>({
   options,
   value,
@@ -27,7 +27,7 @@ export function PickerField<Value>({
           mode="dropdown"
           selectedValue={chosen}
           onValueChange={(_, index) => onChange(options[index]!.value)}
-          style={[StyleSheet.absoluteFill, { opacity: ALL_BUT_UNSEEN, backgroundColor: raised }]}
+          style={[StyleSheet.absoluteFill, { opacity: MIN_OPACITY, backgroundColor: raised }]}
         >
           {options.map(({ label }, index) => (
             <Picker.Item

@@ -9,7 +9,7 @@ import { twMerge } from "@/lib/classes";
 const FADE_MS = 300;
 const ANDROID_10_API_LEVEL = 29;
 
-function NightVeil(): ReactNode {
+function NightTint(): ReactNode {
   // Before Android 10 nothing is blended, so the red would cover the picture. It is dimmed instead.
   if (Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL) {
     return <View className="bg-raised/80 absolute inset-0" />;
@@ -47,7 +47,7 @@ export function Picture({ url, label, className, style, ...props }: PictureProps
         style={StyleSheet.absoluteFill}
         {...props}
       />
-      {nightMode && <NightVeil />}
+      {nightMode && <NightTint />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useScrollProps } from "@/hooks/use-insets";
 import { twMerge } from "@/lib/classes";
 
 /** Enough to show a field's error and the button after it. */
-const ROOM_ABOVE_KEYBOARD = 128;
+const KEYBOARD_OFFSET = 128;
 
 interface ScrollScreenProps {
   onRefresh?(): Promise<unknown>;
@@ -37,7 +37,7 @@ export function FormScreen({
     <KeyboardAwareScrollView
       {...scrollProps}
       keyboardDismissMode="interactive"
-      bottomOffset={ROOM_ABOVE_KEYBOARD}
+      bottomOffset={KEYBOARD_OFFSET}
     >
       <View className={twMerge("gap-6 px-4 pt-4", className)}>{children}</View>
     </KeyboardAwareScrollView>

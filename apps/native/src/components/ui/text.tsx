@@ -24,7 +24,7 @@ export function Text({ variant = "body", className, style, ...props }: TextProps
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={twMerge("text-ink font-sans text-sm", VARIANTS[variant], className)}
-      // Shrinking leaves a set line height as it is, so iOS may go on until the text is a speck.
+      // iOS does not shrink a fixed line height, so the text would never fit and end up tiny.
       style={props.adjustsFontSizeToFit ? [{ lineHeight: undefined }, style] : style}
       {...props}
     />

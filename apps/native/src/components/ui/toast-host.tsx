@@ -44,7 +44,7 @@ function ToastCard({ kind, message, action }: Toast): ReactNode {
   }
 
   return (
-    // It covers the header, whose buttons stay in reach unless it has one of its own.
+    // It covers the header, so taps pass through it unless it has a button.
     <Animated.View entering={ENTER} exiting={EXIT} pointerEvents={action ? "auto" : "none"}>
       <View className="border-continuous border-line bg-raised min-h-12 flex-row items-center gap-2.5 rounded-xl border px-4">
         <Icon {...ICONS[kind]} />

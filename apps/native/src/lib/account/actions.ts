@@ -27,13 +27,13 @@ export async function requestCode(api: Api, email: string): Promise<void> {
 }
 
 /**
- * What an expired session holds goes to no other account. It may be the last copy: once an account
- * is deleted elsewhere, even its own address opens another.
+ * Signing in to another account clears the expired session's data, which may be the last copy: once
+ * an account is deleted on another phone, its own email address opens a new one.
  */
-async function mayReplaceSession(app: Dependencies, newcomer: Me): Promise<boolean> {
+async function confirmAccountSwitch(app: Dependencies, nextUser: Me): Promise<boolean> {
   const { user } = app.session.getState();
-  if (!user || user.id === newcomer.id) return true;
-  const wasDeleted = getCachedMe(app.queryClient)?.email === newcomer.email;
+  if (!user || user.id === nextUser.id) return true;
+  const wasDeleted = getCachedMe(app.queryClient)?.email === nextUser.email;
   const sentences = [
     wasDeleted
       ? `The account ${user.handle} was deleted, so this is a new one.`
@@ -49,10 +49,10 @@ async function mayReplaceSession(app: Dependencies, newcomer: Me): Promise<boole
   });
 }
 
-/** Gives the player who is now signed in, or null if they thought better of it. */
+/** Gives the player who is now signed in, or null if they cancelled a switch of accounts. */
 export async function redeemCode(app: Dependencies, body: CodeAnswer): Promise<Me | null> {
   const { token, user } = await unwrap(app.api.POST("/auth/verify", { body }));
-  if (!(await mayReplaceSession(app, user))) return null;
+  if (!(await confirmAccountSwitch(app, user))) return null;
   await app.session.signIn({ token, user });
   setCachedMe(app.queryClient, user);
   return user;
@@ -66,7 +66,7 @@ export async function changeHandle(app: Dependencies, handle: string): Promise<v
 }
 
 /** What would be lost if the account left this phone now, as a sentence. Null if nothing would. */
-export function describeUnsent(app: Dependencies): string | null {
+function describeUnsent(app: Dependencies): string | null {
   const checkIns = app.checkIns.getState().pending.length;
   const hasChanges = app.outbox.getState().changes.length > 0;
   const parts = [

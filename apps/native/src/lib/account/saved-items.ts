@@ -9,7 +9,6 @@ import { createStoredState } from "@/services/stored-state";
 import { MAX_FAVOURITES } from "@skyglint/api/account/saved-items";
 import {
   FilterPreset,
-  type Filters,
   isPresetNameTaken,
   MAX_PRESETS,
   PresetName,
@@ -26,8 +25,6 @@ export interface FavouritesStore extends StoreApi<{ noradIds: number[] }> {
 }
 
 export interface PresetsStore extends StoreApi<{ presets: FilterPreset[] }> {
-  /** Gives the reason if it cannot be saved, and null if it was. */
-  create(typedName: string, filters: Filters): string | null;
   save(preset: FilterPreset): void;
   remove(id: string): void;
 }
@@ -63,29 +60,28 @@ export function createPresetsStore(services: Services, outbox: Outbox): PresetsS
     return store.getState().presets.filter((preset) => preset.id !== id);
   }
 
-  function save(preset: FilterPreset): void {
-    store.setState({ presets: [...listOthers(preset.id), preset] });
-    outbox.add({ kind: "save-preset", id: preset.id, preset });
-  }
-
   return {
     ...store,
-    create(typedName, filters) {
-      const { data: name, error } = PresetName.safeParse(typedName);
-      if (error) return error.issues[0]!.message;
-
-      const { presets } = store.getState();
-      if (isPresetNameTaken(presets, name)) return "You already have a preset with this name.";
-      if (presets.length >= MAX_PRESETS)
-        return `You can keep ${MAX_PRESETS} presets. Delete one first.`;
-
-      save({ ...filters, id: services.system.randomUuid(), name });
-      return null;
+    save(preset) {
+      store.setState({ presets: [...listOthers(preset.id), preset] });
+      outbox.add({ kind: "save-preset", id: preset.id, preset });
     },
-    save,
     remove(id) {
       store.setState({ presets: listOthers(id) });
       outbox.add({ kind: "delete-preset", id });
     },
   };
+}
+
+/** The rules for one more preset beside these. */
+export function createNewPresetSchema(
+  presets: FilterPreset[],
+): z.ZodObject<{ name: typeof PresetName }> {
+  const hasRoom = presets.length < MAX_PRESETS;
+  return z.object({
+    name: PresetName.refine(
+      (name) => !isPresetNameTaken(presets, name),
+      "You already have a preset with this name.",
+    ).refine(() => hasRoom, `You can keep ${MAX_PRESETS} presets. Delete one first.`),
+  });
 }

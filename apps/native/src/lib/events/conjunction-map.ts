@@ -9,15 +9,15 @@ import { type GroundPosition, groundPositionAt, type Orbit } from "@skyglint/ast
 import { traceGroundTrack } from "@skyglint/astro/orbit/tracks";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-/** The Earth's radius in the drawing, whose origin is the place of the meeting. */
+/** The Earth's radius in the drawing, whose origin is the place of the closest approach. */
 export const DISC_RADIUS = 140;
-/** How far each track reaches before and after the meeting. */
-export const TRACK_REACH_MS = 10 * MINUTE_MS;
+/** How far each track reaches before and after the closest approach. */
+export const TRACK_HALF_SPAN_MS = 10 * MINUTE_MS;
 
 type LonLat = [number, number];
 
 /** The strings are SVG paths. */
-export interface MeetingDrawing {
+export interface ConjunctionDrawing {
   place: GroundPosition;
   land: string;
   grid: string;
@@ -30,24 +30,24 @@ function toLonLat({ lonDeg, latDeg }: GroundPoint): LonLat {
 }
 
 /** The point on the ground that faces straight away from the Sun. */
-function locateMidnight(timeMs: number): LonLat {
+function antisolarPointAt(timeMs: number): LonLat {
   const [x, y, z] = sunDirectionTeme(timeMs);
   return [(Math.atan2(-y, -x) - siderealRad(timeMs)) * DEG_PER_RAD, Math.asin(-z) * DEG_PER_RAD];
 }
 
 /** The Earth from above the place where two objects meet. Null if either has no position then. */
-export function drawMeeting(orbits: [Orbit, Orbit], timeMs: number): MeetingDrawing | null {
+export function drawConjunction(orbits: [Orbit, Orbit], timeMs: number): ConjunctionDrawing | null {
   const [place, otherPlace] = orbits.map((orbit) => groundPositionAt(orbit, timeMs));
   if (!place || !otherPlace) return null;
 
   const { land, grid, project, draw } = viewEarthAbove(place, DISC_RADIUS);
-  const span = { fromMs: timeMs - TRACK_REACH_MS, toMs: timeMs + TRACK_REACH_MS };
+  const span = { fromMs: timeMs - TRACK_HALF_SPAN_MS, toMs: timeMs + TRACK_HALF_SPAN_MS };
 
   return {
     place,
     land,
     grid,
-    night: draw(geoCircle().center(locateMidnight(timeMs))()) ?? "",
+    night: draw(geoCircle().center(antisolarPointAt(timeMs))()) ?? "",
     tracks: orbits.map((orbit) => {
       const coordinates = traceGroundTrack(orbit, span).map(toLonLat);
       const [x, y] = project(coordinates[0]!)!;

@@ -1,10 +1,10 @@
 import { formatNumber, formatRelative, UNKNOWN } from "@/lib/format";
 import type { Conjunction } from "@skyglint/api/events/conjunctions";
 
-const LONGEST_ODDS = 1e9;
+const MAX_ODDS = 1e9;
 
 /** A saved copy may still call an approach upcoming after its time. */
-export function judgeConjunction(
+export function conjunctionStatusAt(
   { status, tca }: Conjunction,
   nowMs: number,
 ): Conjunction["status"] {
@@ -14,7 +14,7 @@ export function judgeConjunction(
 export function describeConjunction(conjunction: Conjunction, nowMs: number): string {
   const pair = `${conjunction.primary.name} and ${conjunction.secondary.name}`;
   const when = formatRelative(Date.parse(conjunction.tca), nowMs);
-  switch (judgeConjunction(conjunction, nowMs)) {
+  switch (conjunctionStatusAt(conjunction, nowMs)) {
     case "upcoming":
       return `${pair} are expected to pass each other ${when}.`;
     case "past":
@@ -30,6 +30,6 @@ export function formatWorstCase(probability: number | null): string {
   const odds = 1 / probability;
   // The bound reaches 1 whenever the miss is no wider than the objects, however unlikely a hit is.
   if (odds < 2) return "No useful estimate";
-  if (odds > LONGEST_ODDS) return "Under 1 in a billion";
+  if (odds > MAX_ODDS) return "Under 1 in a billion";
   return `1 in ${formatNumber(Number(odds.toPrecision(2)))}`;
 }

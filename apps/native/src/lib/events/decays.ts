@@ -10,7 +10,7 @@ export function spanOfWindow({ predictedAt, windowHours }: DecayPrediction): Spa
 }
 
 /** A saved copy may still call a re-entry predicted after its window has closed. */
-export function judgeDecay(decay: DecayPrediction, nowMs: number): DecayPrediction["status"] {
+export function decayStatusAt(decay: DecayPrediction, nowMs: number): DecayPrediction["status"] {
   return decay.status === "predicted" && spanOfWindow(decay).toMs < nowMs
     ? "unconfirmed"
     : decay.status;
@@ -26,13 +26,13 @@ function formatTimeLeft(leftMs: number): string {
 export function formatOutlook(decay: DecayPrediction, nowMs: number): string {
   if (decay.decayedAt) return `Came down on ${UTC_FORMAT.date(Date.parse(decay.decayedAt))}`;
   if (decay.status === "withdrawn") return "No longer predicted";
-  if (judgeDecay(decay, nowMs) === "unconfirmed") return "Probably down";
+  if (decayStatusAt(decay, nowMs) === "unconfirmed") return "Probably down";
   if (spanOfWindow(decay).fromMs <= nowMs) return "Any time now";
   return formatTimeLeft(Date.parse(decay.predictedAt) - nowMs);
 }
 
 export function describeDecay(decay: DecayPrediction, nowMs: number): string {
-  switch (judgeDecay(decay, nowMs)) {
+  switch (decayStatusAt(decay, nowMs)) {
     case "predicted":
       return `The upper air is slowing ${decay.name}, which will soon fall out of orbit.`;
     case "unconfirmed":
@@ -44,7 +44,7 @@ export function describeDecay(decay: DecayPrediction, nowMs: number): string {
   }
 }
 
-export function describeReach(inclinationDeg: number): string {
+export function describeLatitudeRange(inclinationDeg: number): string {
   const latitude = formatDegrees(Math.min(inclinationDeg, 180 - inclinationDeg));
   return `It laps the Earth every 90 minutes, so it could come down anywhere from ${latitude} north to ${latitude} south.`;
 }

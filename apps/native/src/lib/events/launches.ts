@@ -19,7 +19,7 @@ export function isFirm({
   return status === "go" && isGoodToTheHour(precision);
 }
 
-/** Shows only what is known. A placeholder is midnight in UTC, which is the day before further west. */
+/** Only as precise as the date is. One with no time is midnight in UTC, so it is shown in UTC. */
 export function formatLaunchDate(
   { date, precision }: Pick<LaunchSummary, "date" | "precision">,
   format: TimeFormat,

@@ -3,12 +3,12 @@ import { keepPreviousData, type QueryClient, type UseQueryOptions } from "@tanst
 import type { Api } from "@/lib/api";
 import { unwrap } from "@/lib/api-error";
 import { BY_OFFSET, type PagedQueryOptions } from "@/lib/query-client";
-import type { FriendFeed, OrbitLists, PlayerMatches } from "@skyglint/api/friends";
+import type { FriendFeed, FriendLists, PlayerMatches } from "@skyglint/api/friends";
 
 const FRIENDS_KEY = "friends";
 const FEED_KEY = [FRIENDS_KEY, "feed"];
 
-export function friendListsQuery(api: Api): UseQueryOptions<OrbitLists> {
+export function friendListsQuery(api: Api): UseQueryOptions<FriendLists> {
   return {
     queryKey: [FRIENDS_KEY, "lists"],
     queryFn: ({ signal }) => unwrap(api.GET("/orbit", { signal })),

@@ -19,7 +19,7 @@ const PAIRS_IN_LINKS = [
 ].map((pattern) => new RegExp(pattern, "i"));
 
 /** An angle as it was written, whether or not it makes sense. */
-export interface WrittenAngle {
+export interface ParsedAngle {
   /** LAT, LON or nothing. */
   label: string;
   /** Without the label. */
@@ -51,7 +51,7 @@ function replaceUnitLetters(text: string): string {
 }
 
 /** Keyboards and web pages have many look-alikes for each mark. */
-function tidy(text: string): string {
+function normalise(text: string): string {
   // Only full-width forms are normalised, since NFKC would also turn "5²" into 52.
   const narrow = text.replace(/[！-～]/g, (wide) => wide.normalize("NFKC"));
   return replaceUnitLetters(narrow.replace(/[º˚⁰ᵒ∘]/g, "°"))
@@ -66,7 +66,7 @@ function tidy(text: string): string {
     .replace(/^ |[ ,;.]+$/g, "");
 }
 
-function readAngle(written: string): WrittenAngle | null {
+function parseAngle(written: string): ParsedAngle | null {
   const match = ANGLE.exec(written);
   if (!match) return null;
   const [, label = "", text = "", before = "", sign, degrees, minutes, seconds, after = ""] = match;
@@ -83,10 +83,10 @@ function readAngle(written: string): WrittenAngle | null {
 }
 
 /** People write both halves alike, so "52,37 4,90" is not 52° and 37°4.9′. */
-function listPairs(text: string): WrittenAngle[][] {
+function listPairs(text: string): ParsedAngle[][] {
   const pairs = [...text.matchAll(BETWEEN_ANGLES)].flatMap((gap) => {
-    const first = readAngle(text.slice(0, gap.index));
-    const second = readAngle(text.slice(gap.index + gap[0].length));
+    const first = parseAngle(text.slice(0, gap.index));
+    const second = parseAngle(text.slice(gap.index + gap[0].length));
     if (!first || !second || (first.label && first.label === second.label)) return [];
     return [[first, second]];
   });
@@ -94,7 +94,7 @@ function listPairs(text: string): WrittenAngle[][] {
   return alike.length > 0 ? alike : pairs;
 }
 
-function readLink(link: string): WrittenAngle[][] {
+function parseLink(link: string): ParsedAngle[][] {
   const match = PAIRS_IN_LINKS.map((pattern) => pattern.exec(link)).find(Boolean);
   return match ? listPairs(`${match[1]} ${match[2]}`) : [];
 }
@@ -103,11 +103,11 @@ function readLink(link: string): WrittenAngle[][] {
  * Each thing that a text can mean: one angle, or two. "52,37" is one angle with a decimal comma,
  * but "52 37" could be degrees and minutes or a pair, and so has two readings.
  */
-export function listReadings(typed: string): WrittenAngle[][] {
+export function listReadings(typed: string): ParsedAngle[][] {
   const visible = stripInvisible(typed);
-  if (isLink(visible)) return readLink(visible);
-  const text = tidy(visible);
-  const single = readAngle(text);
+  if (isLink(visible)) return parseLink(visible);
+  const text = normalise(visible);
+  const single = parseAngle(text);
   if (!single) return listPairs(text);
   return TWO_BARE_NUMBERS.test(text) ? [[single], ...listPairs(text)] : [[single]];
 }

@@ -8,7 +8,7 @@ import { createStoredState } from "@/services/stored-state";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 /** About 200 m. A smaller move changes no pass by a second, so nothing need be worked out again. */
-const LEAST_MOVE_DEG = 0.002;
+const MIN_MOVE_DEG = 0.002;
 /** In this time a car covers 25 km, which moves a low satellite by 3°. */
 const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
 
@@ -40,7 +40,7 @@ export type FollowOutcome = "located" | "declined" | "blocked" | "no-fix";
 
 export interface PlacesStore extends StoreApi<Places> {
   setManual(place: Pick<Place, "observer" | "label">): void;
-  /** Asks for permission if need be. If it is granted later, in Settings, the wish still holds. */
+  /** Asks for permission if need be. If it is granted later, in Settings, following starts then. */
   followDevice(): Promise<FollowOutcome>;
   /** Catches up with a move, or with a permission changed in Settings. It never prompts. */
   refresh(): Promise<void>;
@@ -62,7 +62,7 @@ export function formatStaleAge(places: Places, nowMs: number): string | null {
 
 function isSameSpot({ observer, approximate }: Place, fix: Fix): boolean {
   const movedDeg = Math.hypot(observer.latDeg - fix.latDeg, observer.lonDeg - fix.lonDeg);
-  return movedDeg < LEAST_MOVE_DEG && approximate === fix.approximate;
+  return movedDeg < MIN_MOVE_DEG && approximate === fix.approximate;
 }
 
 export function createPlacesStore(services: Services): PlacesStore {

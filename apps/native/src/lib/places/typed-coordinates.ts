@@ -1,7 +1,7 @@
 import { sum } from "es-toolkit";
 import { z } from "zod";
 
-import { isLink, listReadings, type WrittenAngle } from "./parse-angle";
+import { isLink, listReadings, type ParsedAngle } from "./parse-angle";
 
 const LATITUDE = { name: "latitude", label: "LAT", limitDeg: 90, positive: "N", negative: "S" };
 const LONGITUDE = { name: "longitude", label: "LON", limitDeg: 180, positive: "E", negative: "W" };
@@ -9,16 +9,16 @@ type Axis = typeof LATITUDE;
 
 const EXAMPLES = "as in 52.37 or 52°22′";
 
-function measureDeg({ parts }: WrittenAngle): number {
+function toDegrees({ parts }: ParsedAngle): number {
   return sum(parts.map((part, index) => part / 60 ** index));
 }
 
-function isMarkedAs({ hemisphere, label }: WrittenAngle, axis: Axis): boolean {
+function isMarkedAs({ hemisphere, label }: ParsedAngle, axis: Axis): boolean {
   if (!hemisphere) return label === axis.label;
   return hemisphere === axis.positive || hemisphere === axis.negative;
 }
 
-function findAngleFault(angle: WrittenAngle, axis: Axis): string | null {
+function findAngleError(angle: ParsedAngle, axis: Axis): string | null {
   const { name, limitDeg, positive, negative } = axis;
   const { hemisphere, isNegative, label, parts } = angle;
   if (label && label !== axis.label) return `This is not labelled as a ${name}.`;
@@ -27,11 +27,11 @@ function findAngleFault(angle: WrittenAngle, axis: Axis): string | null {
   }
   if (hemisphere && isNegative) return `Use a minus sign or ${hemisphere}, not both.`;
   if (parts.slice(1).some((part) => part >= 60)) return "Minutes and seconds must be under 60.";
-  if (measureDeg(angle) > limitDeg) return `A ${name} is between −${limitDeg} and ${limitDeg}.`;
+  if (toDegrees(angle) > limitDeg) return `A ${name} is between −${limitDeg} and ${limitDeg}.`;
   return null;
 }
 
-function findFault(text: string, axis: Axis): string | null {
+function findError(text: string, axis: Axis): string | null {
   if (text.trim() === "") return `Enter a ${axis.name}.`;
   const [angles, ...otherReadings] = listReadings(text);
   if (!angles && isLink(text)) return "This link holds no coordinates. Copy them from the map.";
@@ -40,19 +40,19 @@ function findFault(text: string, axis: Axis): string | null {
     return `It is unclear where one number ends and the next begins. Write it ${EXAMPLES}.`;
   }
   if (angles.length > 1) return `This is two numbers. Enter only the ${axis.name} here.`;
-  return findAngleFault(angles[0]!, axis);
+  return findAngleError(angles[0]!, axis);
 }
 
 function createDegreesSchema(axis: Axis): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
-    const fault = findFault(text, axis);
-    if (fault) {
-      context.addIssue(fault);
+    const error = findError(text, axis);
+    if (error) {
+      context.addIssue(error);
       return z.NEVER;
     }
     const angle = listReadings(text)[0]![0]!;
     const isNegative = angle.isNegative || angle.hemisphere === axis.negative;
-    return isNegative ? -measureDeg(angle) : measureDeg(angle);
+    return isNegative ? -toDegrees(angle) : toDegrees(angle);
   });
 }
 
@@ -72,7 +72,7 @@ export function splitPair(text: string): CoordinateTexts | null {
     : { latDeg: first.text, lonDeg: second.text };
 }
 
-/** Shares out a pair that was typed into one field, if the other is empty. */
+/** Splits a pair that was typed into one field over both, if the other is empty. */
 export function spreadPair(texts: CoordinateTexts): CoordinateTexts {
   const filled = Object.values(texts).filter((text) => text.trim() !== "");
   return filled.length === 1 ? (splitPair(filled[0]!) ?? texts) : texts;

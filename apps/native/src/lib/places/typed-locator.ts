@@ -6,12 +6,12 @@ import { stripInvisible } from "./parse-angle";
 
 const LENGTHS = [4, 6, 8, 10];
 
-function tidy(text: string): string {
+function normalise(text: string): string {
   const symbols = stripInvisible(text).normalize("NFKC").replace(/[\s-]/g, "");
   return symbols.slice(0, 2).toUpperCase() + symbols.slice(2).toLowerCase();
 }
 
-function findFault(locator: string): string | null {
+function findError(locator: string): string | null {
   if (locator === "") return "Enter a locator, such as IO91wm.";
   if (!LENGTHS.includes(locator.length)) return "A locator has 4, 6, 8 or 10 characters.";
 
@@ -26,8 +26,8 @@ function findFault(locator: string): string | null {
 
 export const TypedLocator = z
   .string()
-  .overwrite(tidy)
+  .overwrite(normalise)
   .superRefine((locator, context) => {
-    const fault = findFault(locator);
-    if (fault) context.addIssue(fault);
+    const error = findError(locator);
+    if (error) context.addIssue(error);
   });

@@ -1,1 +1,1 @@
-export { OrbitScreen as default } from "@/components/friends/friends-screen";
+export { FriendsScreen as default } from "@/components/friends/friends-screen";

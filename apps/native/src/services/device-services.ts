@@ -1,0 +1,36 @@
+import { deviceCamera } from "./camera";
+import { deviceClock } from "./clock";
+import { startCrashReporter } from "./crash-reporter";
+import { deviceDialogs } from "./dialogs";
+import { deviceLifecycle } from "./lifecycle";
+import { deviceLocalization } from "./localization";
+import { deviceLocation } from "./location";
+import { startMotion } from "./motion";
+import { deviceNetwork } from "./network";
+import { startNotifications } from "./notifications";
+import { deviceSecrets } from "./secrets";
+import type { Services } from "./services";
+import { openStorage } from "./storage";
+import { deviceSystem } from "./system";
+
+export function createDeviceServices(apiUrl: string): Services {
+  const crashReporter = startCrashReporter();
+  const storage = openStorage("app");
+  return {
+    apiUrl,
+    camera: deviceCamera,
+    catalogStorage: openStorage("catalog"),
+    clock: deviceClock,
+    crashReporter,
+    dialogs: deviceDialogs,
+    lifecycle: deviceLifecycle,
+    localization: deviceLocalization,
+    location: deviceLocation,
+    motion: startMotion(deviceLifecycle),
+    network: deviceNetwork,
+    notifications: startNotifications(storage, crashReporter),
+    secrets: deviceSecrets,
+    storage,
+    system: deviceSystem,
+  };
+}

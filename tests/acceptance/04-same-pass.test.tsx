@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { SAMPLE_CATALOG } from "../support/app/account";
 import { pressButton } from "../support/app/globe";
 import { serverForFile } from "../support/app/server";
-import { fetchPoints, openSatSpot, spot } from "../support/app/sky";
-import { ISS } from "../support/check-ins";
+import { chooseTarget, fetchPoints, holdOn, openSatSpot, spot } from "../support/app/sky";
+import { checkIn, HOME, ISS } from "../support/check-ins";
 
 const server = serverForFile({ jobs: ["catalog"] });
 
@@ -22,4 +23,23 @@ test.each([
 
   expect(await screen.findByText("Already checked in this pass")).toBeOnTheScreen();
   expect(await fetchPoints(player)).toBe(points);
+});
+
+test("the server refuses an object that another phone has checked in during this pass", async () => {
+  const now = "2027-01-02T00:01:46Z";
+  const send = jest.fn(nodeFetch);
+  const { app, player } = await openSatSpot(server, { now, send });
+  await chooseTarget(ISS);
+  const { body: first } = await checkIn({ catalog: SAMPLE_CATALOG }, player, {
+    at: now,
+    place: HOME,
+  });
+
+  await holdOn(app, ISS);
+
+  expect(await screen.findByText("Already checked in this pass")).toBeOnTheScreen();
+  expect(
+    send.mock.calls.map(([{ method, url }]) => `${method} ${new URL(url).pathname}`),
+  ).toContain("POST /checkins");
+  expect(await fetchPoints(player)).toBe(first.points);
 });

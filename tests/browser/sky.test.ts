@@ -17,7 +17,7 @@ const ISS_IN_SHADOW = "2027-01-02T00:01:46Z";
 /** Where the stand-in camera shows the dusk, when it is aimed just over the horizon. */
 const AFTERGLOW = { x: 20, y: 420, width: 10, height: 10 };
 /** The sum of the three channels. */
-const LEAST_DOT_LIGHT = 90;
+const MIN_DOT_LIGHT = 90;
 
 function locate(noradId, time) {
   const { elements } = server.catalog.find((object) => object.noradId === noradId);
@@ -55,7 +55,7 @@ test("each label's mark has a dot drawn under it, with the phone leaning", async
       const lights = await measureLight(page, await locateMarks(page));
       return {
         enough: lights.length >= 4,
-        unlit: lights.filter((light) => light < LEAST_DOT_LIGHT),
+        unlit: lights.filter((light) => light < MIN_DOT_LIGHT),
       };
     })
     .toEqual({ enough: true, unlit: [] });

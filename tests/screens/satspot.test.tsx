@@ -1,5 +1,6 @@
 import "@/polyfills";
-import { screen, within } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
+import { Circle } from "react-native-svg";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
 import { useSetting } from "@/hooks/use-app";
@@ -26,6 +27,12 @@ const SO_50_IN_SUNLIGHT = "2027-01-02T18:02:00Z";
 
 const readTargets = () => within(screen.getByLabelText("Targets")).getAllByRole("button");
 const Remounting = () => <SkyScreen key={String(useSetting("nightMode"))} />;
+
+/** From 0 to 1. */
+function readRingFill() {
+  const ring = screen.UNSAFE_getAllByType(Circle).find(({ props }) => props.testID === "hold-ring");
+  return 1 - ring.props.jestAnimatedProps.value.strokeDashoffset / ring.props.strokeDasharray[0];
+}
 
 function setClockOff(minutes) {
   return ({ clock }) => clock.moveTo(clock.nowMs() + minutes * MINUTE_MS);
@@ -131,7 +138,18 @@ test("a hold that is broken starts again", async () => {
   expect(screen.getByText("Hold it there for two seconds.")).toBeOnTheScreen();
 });
 
-test("a sensor that stalls does not fill the ring", async () => {
+test("a sensor that stalls empties the ring", async () => {
+  const { app } = await openSatSpot(server);
+  await spot(app, GEOSTATIONARY, { durationMs: 1000 });
+  await waitFor(() => expect(readRingFill()).toBeGreaterThan(0.25));
+
+  app.phone.motion.stalled = true;
+  await app.advance(1000, { stepMs: 250 });
+
+  await waitFor(() => expect(readRingFill()).toBe(0));
+});
+
+test("a sensor that stalls is reported, and makes no check-in", async () => {
   const { app, player } = await openSatSpot(server);
   await spot(app, GEOSTATIONARY, { durationMs: 1000 });
 

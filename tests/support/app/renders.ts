@@ -4,18 +4,22 @@ function readProps() {
   return new Map(screen.UNSAFE_root.findAll(() => true).map((node) => [node, node.props]));
 }
 
+function readText(node) {
+  return typeof node === "string" ? node : node.children.map(readText).join(" ");
+}
+
 /**
- * The names of the components at which renders began during an action. A component that renders gives
- * its children new props, so those are the ones that did that without getting new props themselves.
+ * The text of the parts of the screen that rendered during an action. A component has rendered if it
+ * has given its children new props.
  */
-export function listRenders(action) {
+export function readRenderedText(action) {
   const before = readProps();
   action();
 
-  function findOrigins(node) {
+  function findRendered(node) {
     const children = node.children.filter((child) => typeof child !== "string");
     const hasRendered = children.some((child) => child.props !== before.get(child));
-    return hasRendered ? [node.type.name] : children.flatMap(findOrigins);
+    return hasRendered ? [node] : children.flatMap(findRendered);
   }
-  return [...new Set(findOrigins(screen.UNSAFE_root))];
+  return findRendered(screen.UNSAFE_root).map(readText).join(" ");
 }

@@ -11,9 +11,9 @@ test("an object's name stays text in a calendar file", () => {
   const catalog = makeCatalog([
     { noradId: 1, name: "A, B; C\nEND:VEVENT", elements: SO_50_ELEMENTS },
   ]);
-  const forecast = findObjectPass(catalog, { noradId: 1, peakMs: RISE_MS }, UTRECHT);
+  const pass = findObjectPass(catalog, { noradId: 1, peakMs: RISE_MS }, UTRECHT);
 
-  const { text } = createCalendarFile(forecast, UTC_FORMAT, RISE_MS);
+  const { text } = createCalendarFile(pass, UTC_FORMAT, RISE_MS);
 
   expect(text.split("\r\n")).toContain(String.raw`SUMMARY:A\, B\; C\nEND:VEVENT pass`);
 });

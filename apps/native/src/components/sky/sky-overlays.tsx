@@ -74,6 +74,7 @@ function HoldRing({ progress }: { progress: SharedValue<number> }): ReactNode {
     <>
       <Circle r={RING_RADIUS} stroke={ink} strokeOpacity={0.25} strokeWidth={4} />
       <AnimatedCircle
+        testID="hold-ring"
         r={RING_RADIUS}
         stroke={glint}
         strokeWidth={4}

@@ -36,8 +36,10 @@ const SCREENS_ON_ANDROID = [
 ];
 
 function createBabel(platform, options) {
-  const caller = { name: "metro", bundler: "jest", platform };
-  return ["babel-jest", { presets: ["babel-preset-expo"], caller, ...options }];
+  // As in Metro, the React Compiler takes the app's code and leaves the libraries'.
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  const preset = ["babel-preset-expo", { "react-compiler": { sources: ["/apps/native/src/"] } }];
+  return ["babel-jest", { presets: [preset], caller, ...options }];
 }
 
 function createProject(platform, screens) {

@@ -98,6 +98,7 @@ const config: ExpoConfig = {
     ],
     ...(firebaseFiles ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
   ],
+  experiments: { reactCompiler: true, typedRoutes: true },
   extra: { apiUrl, hasFirebase: firebaseFiles !== null },
 };
 

@@ -2,7 +2,7 @@ import { stringify } from "csv-stringify/sync";
 
 import type { ObjectType } from "@skyglint/api/catalog/objects";
 
-import type { SampleObject } from "../sample/catalog";
+import type { SampleObject } from "../sample/objects/types";
 
 type Cell = string | number | null | undefined;
 

@@ -3,7 +3,7 @@ import { Hono } from "hono";
 import { length, subtract } from "@skyglint/astro/geometry/vectors";
 import { createOrbit, stateAt } from "@skyglint/astro/orbit/orbit";
 
-import type { SampleObject } from "../sample/catalog";
+import type { SampleObject } from "../sample/objects/types";
 import { formatApproaches, type SampleApproach } from "./celestrak-csv";
 import { type FeedSource, readRecording } from "./source";
 

@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import type { Clock } from "@skyglint/core/context";
 
-import type { SampleObject } from "../sample/catalog";
+import type { SampleObject } from "../sample/objects/types";
 
 export interface SampleSource {
   kind: "sample";

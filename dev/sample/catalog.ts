@@ -1,7 +1,5 @@
 import { range, sortBy } from "es-toolkit";
 
-import type { ObjectType } from "@skyglint/api/catalog/objects";
-import type { OrbitElements } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { arrangeEncounters } from "./objects/encounters";
@@ -10,30 +8,8 @@ import { drawLaunches, drawTrain } from "./objects/launches";
 import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
 import { createRandom } from "./objects/random";
 import { createRegistry, type Register } from "./objects/registry";
+import type { SampleObject } from "./objects/types";
 import { createWellKnownObjects } from "./objects/well-known";
-
-export interface SampleElements extends OrbitElements {
-  meanMotionDot: number;
-}
-
-export interface SampleObject {
-  noradId: number;
-  name: string;
-  intlDesignator: string;
-  type: ObjectType;
-  owner: string;
-  active: boolean;
-  bright: boolean;
-  hostId: number | null;
-  /** As `YYYY-MM-DD`. Objects whose designators start alike share it, and their site. */
-  launchDate: string;
-  launchSite: string;
-  decayDate: string | null;
-  rcsM2?: number;
-  elements: SampleElements | null;
-  /** The object that it passes closely, and when. */
-  meets?: { noradId: number; afterEpochMs: number };
-}
 
 export type SampleSize = "small" | "full";
 

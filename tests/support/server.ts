@@ -1,5 +1,6 @@
 import { startStandInFeeds } from "@skyglint/dev/feeds/server";
-import { createSampleCatalog, type SampleObject } from "@skyglint/dev/sample/catalog";
+import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
+import type { SampleObject } from "@skyglint/dev/sample/objects/types";
 import { createMovableClock } from "@skyglint/dev/server/clock";
 import { startDevServer } from "@skyglint/dev/server/start";
 import type { FeedSettings } from "@skyglint/feeds/settings";

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from "es-toolkit";
 
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import type { SampleObject } from "../catalog";
+import type { SampleObject } from "../objects/types";
 
 export interface PastLaunch {
   tag: string;

@@ -13,9 +13,9 @@ import {
 import { createOrbit, stateAt } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 
-import type { SampleElements, SampleObject } from "../catalog";
 import { DRAWN_AT_MS, toPublishedAngle } from "./orbits";
 import { createRandom } from "./random";
+import type { SampleElements, SampleObject } from "./types";
 
 const WELL_KNOWN_TARGETS = new Set([20580, 27386, 27607, 43017, 49260]);
 const OTHER_TARGETS_ONE_IN = 90;

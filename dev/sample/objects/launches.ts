@@ -2,10 +2,10 @@ import { chunk, range, round } from "es-toolkit";
 
 import { DAY_MS } from "@skyglint/astro/time";
 
-import type { SampleElements, SampleObject } from "../catalog";
 import { FALCON, type Family, type FamilyOrbit, type Launcher } from "./families";
 import { drawElements } from "./orbits";
 import { createRandom, type Random, type Spread } from "./random";
+import type { SampleElements, SampleObject } from "./types";
 
 /** An object that has no number or designator yet. */
 export type Piece = Pick<

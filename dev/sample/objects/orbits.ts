@@ -5,8 +5,8 @@ import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth
 import { siderealRad } from "@skyglint/astro/geometry/frames";
 import { DAY_MS } from "@skyglint/astro/time";
 
-import type { SampleElements } from "../catalog";
 import type { Random, Spread } from "./random";
+import type { SampleElements } from "./types";
 
 /** All elements are drawn for this moment, and then moved by whole turns of the Earth. */
 export const DRAWN_AT_MS = Date.parse("2027-01-02T21:00:00Z");

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@skyglint/astro/time";
 
-import type { SampleObject } from "../catalog";
 import { type SampleLaunch, toDay } from "./launches";
+import type { SampleObject } from "./types";
 
 /** Designators leave out I and O. */
 const PIECE_LETTERS = "ABCDEFGHJKLMNPQRSTUVWXYZ";

@@ -1,6 +1,6 @@
-import type { SampleElements, SampleObject } from "../catalog";
 import { drawElements, parkOver } from "./orbits";
 import { createRandom } from "./random";
+import type { SampleElements, SampleObject } from "./types";
 
 type Satellite = [
   noradId: number,

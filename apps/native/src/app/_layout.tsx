@@ -1,7 +1,7 @@
 import { NavigationBar } from "expo-navigation-bar";
 import { Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { startBackgroundTasks } from "@/background-tasks";
 import { ToastHost } from "@/components/ui/toast-host";
@@ -29,21 +29,18 @@ function BackgroundWork(): null {
 
 function useNavigationTheme(): Theme {
   const { ground, ink, line, glint } = useColours();
-  return useMemo(
-    () => ({
-      dark: true,
-      colors: {
-        background: ground,
-        card: ground,
-        text: ink,
-        border: line,
-        primary: glint,
-        notification: glint,
-      },
-      fonts: { regular: REGULAR, medium: MEDIUM, bold: MEDIUM, heavy: MEDIUM },
-    }),
-    [ground, ink, line, glint],
-  );
+  return {
+    dark: true,
+    colors: {
+      background: ground,
+      card: ground,
+      text: ink,
+      border: line,
+      primary: glint,
+      notification: glint,
+    },
+    fonts: { regular: REGULAR, medium: MEDIUM, bold: MEDIUM, heavy: MEDIUM },
+  };
 }
 
 export default function RootLayout(): ReactNode {

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import { type Catalog, type CatalogObject, findObject } from "@/lib/catalog/catalog";
@@ -28,10 +27,7 @@ export function useCatalog(): Catalog | null {
 /** Undefined for an object that is not in orbit, and until the first download. */
 export function useCatalogObject(noradId: number | null): CatalogObject | undefined {
   const catalog = useCatalog();
-  return useMemo(
-    () => (catalog && noradId !== null ? findObject(catalog, noradId) : undefined),
-    [catalog, noradId],
-  );
+  return catalog && noradId !== null ? findObject(catalog, noradId) : undefined;
 }
 
 export function useFilters(): Filters {
@@ -43,7 +39,7 @@ export function useSelectedId(): number | null {
 }
 
 export function useOrbit(elements: OrbitElements | null): CurrentOrbit {
-  const orbit = useMemo(() => elements && createOrbitUntilDecay(elements), [elements]);
+  const orbit = elements && createOrbitUntilDecay(elements);
   const status = useClockValue((nowMs) => orbit && orbitStatusAt(orbit, nowMs));
   return { orbit: status === "in-orbit" ? orbit : null, status };
 }

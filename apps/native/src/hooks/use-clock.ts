@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { TimeFormat } from "@/lib/time-format";
@@ -26,7 +26,7 @@ export function useNow(intervalMs: number = SECOND_MS): number {
 /** Looks at the clock each second, but renders again only when `read` gives a new value. */
 export function useClockValue<Value>(read: (nowMs: number) => Value): Value {
   const { clock } = useApp();
-  const subscribe = useCallback((check: () => void) => clock.every(SECOND_MS, check), [clock]);
+  const subscribe = (check: () => void) => clock.every(SECOND_MS, check);
   return useSyncExternalStore(subscribe, () => read(clock.nowMs()));
 }
 

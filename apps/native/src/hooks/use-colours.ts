@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useCSSVariable } from "uniwind";
 
 const COLOUR_NAMES = [
@@ -27,10 +26,7 @@ export type Colours = Record<ColourName, string>;
 /** The theme as hex strings, for what takes no class name. Only `edge` and `line` have alpha. */
 export function useColours(): Colours {
   const values = useCSSVariable(VARIABLES);
-  return useMemo(
-    () => Object.fromEntries(COLOUR_NAMES.map((name, index) => [name, values[index]])) as Colours,
-    [values],
-  );
+  return Object.fromEntries(COLOUR_NAMES.map((name, index) => [name, values[index]])) as Colours;
 }
 
 export function useColour(name: ColourName): string {

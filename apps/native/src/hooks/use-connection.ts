@@ -1,27 +1,10 @@
-import { delay } from "es-toolkit";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
 
-import type { Action } from "@/components/ui/button";
 import type { Route } from "@/lib/backoff";
 import { startPolling } from "@/lib/tasks";
 
 import { useApp } from "./use-app";
-
-/** With no signal a request fails within a frame, which would look as if the tap did nothing. */
-const MIN_BUSY_MS = 700;
-
-export function useRetryAction(retry: () => unknown): Action {
-  const [busy, setBusy] = useState(false);
-
-  async function onPress(): Promise<void> {
-    setBusy(true);
-    await Promise.all([retry(), delay(MIN_BUSY_MS)]);
-    setBusy(false);
-  }
-
-  return { label: "Retry", busy, onPress };
-}
 
 /** Whether the server answered the latest request. */
 export function useReachable(): boolean {

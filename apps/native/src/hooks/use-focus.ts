@@ -3,7 +3,7 @@ import { useSyncExternalStore } from "react";
 
 import { useApp } from "./use-app";
 
-export function useAppActive(): boolean {
+function useAppActive(): boolean {
   const { lifecycle } = useApp();
   return useSyncExternalStore(lifecycle.onChange, lifecycle.isActive);
 }

@@ -5,12 +5,12 @@ import {
 } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import type { Action } from "@/components/ui/button";
 import type { PendingCheckIn } from "@/lib/game/check-ins";
 import { ownCheckInsQuery } from "@/lib/game/queries";
 import type { CheckInHistory } from "@skyglint/api/game/check-ins";
 
 import { useSession } from "./use-account";
+import type { Action } from "./use-action";
 import { useApp } from "./use-app";
 import { useOpenTab } from "./use-navigation";
 import { useHasMotion } from "./use-sky";

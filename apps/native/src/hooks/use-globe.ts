@@ -1,12 +1,12 @@
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
-import type { Action } from "@/components/ui/button";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { listShownRows } from "@/lib/globe/dots";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { useFavourites } from "./use-account";
+import type { Action } from "./use-action";
 import { useApp } from "./use-app";
 import { useFilters } from "./use-catalog";
 import { useInFront } from "./use-focus";
@@ -34,6 +34,7 @@ export function useShownCount(): number {
 /** The same objects as rows. Null until all the dots have been placed. */
 export function useShownRows(): { catalog: Catalog; rows: number[] } | null {
   const settled = useStore(useApp().globe, (state) => state.settled);
+  // The dots change in place, so only a new `settled` says that the rows have changed.
   return useMemo(
     () => settled && { catalog: settled.dots.catalog, rows: listShownRows(settled.dots) },
     [settled],

@@ -1,6 +1,6 @@
 import { type Href, router, useFocusEffect } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { use, useCallback } from "react";
+import { use } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { toast } from "@/lib/toast";
@@ -28,14 +28,12 @@ export function useOpenLink(): (url: string) => void {
 
 /** Has Android's back button close something that lies over the screen, rather than leave the screen. */
 export function useBackButton(close: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        close();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [close]),
-  );
+  useFocusEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      close();
+      return true;
+    });
+    return () => subscription.remove();
+  });
 }

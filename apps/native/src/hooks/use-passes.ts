@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { PassKey } from "@/lib/passes/identity";
@@ -20,20 +19,14 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 export function useObjectPass({ noradId, peakMs }: PassKey): ObjectPass | null {
   const catalog = useCatalog();
   const place = usePlace();
-  return useMemo(
-    () => catalog && place && findObjectPass(catalog, { noradId, peakMs }, place.observer),
-    [catalog, noradId, peakMs, place],
-  );
+  return catalog && place && findObjectPass(catalog, { noradId, peakMs }, place.observer);
 }
 
 /** What a list should search. It changes only on the hour, so it also finds passes that are over. */
 export function usePassQuery(lengthMs: number): PassQuery {
   const minPeakDeg = useSetting("leastPeakElevationDeg");
   const fromMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
-  return useMemo(
-    () => ({ fromMs, toMs: fromMs + HOUR_MS + lengthMs, minPeakDeg }),
-    [fromMs, lengthMs, minPeakDeg],
-  );
+  return { fromMs, toMs: fromMs + HOUR_MS + lengthMs, minPeakDeg };
 }
 
 /** The time, moving on only as one of these passes rises or sets, and each quarter hour. */

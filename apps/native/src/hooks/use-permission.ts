@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import type { Permission, PermissionState } from "@/services/permission";
 
 import { useApp } from "./use-app";
 
 /** Calls `run` on mounting, and each time that the app comes back to the front. */
-export function useOnForeground(run: () => void): void {
+function useOnForeground(run: () => void): void {
   const { lifecycle } = useApp();
   const runLatest = useEffectEvent(run);
 
@@ -28,11 +28,11 @@ export function usePermission(permission: Permission): WatchedPermission {
   const [state, setState] = useState<PermissionState | null>(null);
   useOnForeground(() => void permission.check().then(setState));
 
-  const request = useCallback(async () => {
+  const request = async () => {
     const answer = await permission.request();
     setState(answer);
     return answer;
-  }, [permission]);
+  };
 
   return { state, request };
 }

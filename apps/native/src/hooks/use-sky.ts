@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import { type Catalog, findHostOrOwnRow } from "@/lib/catalog/catalog";
@@ -18,8 +17,5 @@ export function useIsPointing(): boolean {
 
 export function useFavouriteRows(catalog: Catalog): number[] {
   const noradIds = useFavourites();
-  return useMemo(
-    () => noradIds.flatMap((id) => findHostOrOwnRow(catalog, id) ?? []),
-    [catalog, noradIds],
-  );
+  return noradIds.flatMap((id) => findHostOrOwnRow(catalog, id) ?? []);
 }

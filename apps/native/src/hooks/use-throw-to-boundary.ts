@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 /**
  * An error thrown in a timer or a frame ends a release build. The function that this gives hands
@@ -7,5 +7,5 @@ import { useCallback, useState } from "react";
 export function useThrowToBoundary(): (error: unknown) => void {
   const [failure, setFailure] = useState<{ error: unknown }>();
   if (failure) throw failure.error;
-  return useCallback((error) => setFailure({ error }), []);
+  return (error) => setFailure({ error });
 }

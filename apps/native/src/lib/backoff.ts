@@ -13,7 +13,7 @@ const JITTER = random(1, 1.5);
 
 export type Route = keyof paths;
 
-export interface Backoff {
+interface Backoff {
   /** Consecutive failures. Those during one wait count as one. */
   failures: number;
   isWaiting: boolean;

@@ -10,7 +10,7 @@ const UPDATE_INTERVAL_MS = 15;
 const RESTART_WAIT_MS = 500;
 
 /** The phone's attitude as the sensor gives it: Euler angles in radians, from magnetic north. */
-export interface MotionReading {
+interface MotionReading {
   alpha: number;
   beta: number;
   gamma: number;

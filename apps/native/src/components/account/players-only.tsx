@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import type { Action } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { Glyph } from "@/components/ui/icon";
 import { ScrollScreen } from "@/components/ui/screen";
 import { useSession } from "@/hooks/use-account";
+import type { Action } from "@/hooks/use-action";
 
 export const SIGN_IN: Action = { label: "Sign in", onPress: () => router.push("/sign-in") };
 

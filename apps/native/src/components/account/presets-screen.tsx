@@ -3,10 +3,11 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { PresetList } from "@/components/catalog/preset-list";
-import { type Action, Button } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/screen";
 import { usePresets } from "@/hooks/use-account";
+import type { Action } from "@/hooks/use-action";
 import { useOpenTab } from "@/hooks/use-navigation";
 
 import { SyncNotices, useSyncOnOpen } from "./sync-status";

@@ -2,7 +2,7 @@ import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconStar from "@tabler/icons-react-native/IconStar";
 import { range, sortBy } from "es-toolkit";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -94,10 +94,8 @@ function OwnerPicker(): ReactNode {
   const { filters } = useApp();
   const catalog = useCatalog();
   const { owners } = useFilters();
-  const allOptions = useMemo(() => {
-    const options = catalog?.owners.map((code) => ({ label: nameOwner(code), value: code })) ?? [];
-    return sortBy(options, [({ label }) => label.toLowerCase()]);
-  }, [catalog]);
+  const options = catalog?.owners.map((code) => ({ label: nameOwner(code), value: code })) ?? [];
+  const allOptions = sortBy(options, [({ label }) => label.toLowerCase()]);
 
   return (
     <View className="gap-1">

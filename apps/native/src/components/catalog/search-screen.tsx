@@ -1,7 +1,7 @@
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { union } from "es-toolkit";
 import { Stack } from "expo-router";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -73,7 +73,7 @@ function Suggestions({ catalog }: { catalog: Catalog }): ReactNode {
 }
 
 function Results({ index, query }: { index: SearchIndex; query: string }): ReactNode {
-  const rows = useMemo(() => searchCatalog(index, query), [index, query]);
+  const rows = searchCatalog(index, query);
   return (
     <CatalogList
       catalog={index.catalog}

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { FavouriteButton } from "@/components/catalog/favourite-button";
@@ -67,7 +67,7 @@ function useObjectDetail(noradId: number): {
     if (isCatalogBehind) void catalog.sync();
   }, [catalog, isCatalogBehind]);
 
-  const object = useMemo(() => mergeObjectDetail(cached, query.data), [cached, query.data]);
+  const object = mergeObjectDetail(cached, query.data);
   return { object, query };
 }
 
@@ -109,10 +109,7 @@ function TitledScroll({
   const { noradId, name } = object;
   const scrollProps = useScrollProps();
   const [isPastTitle, setIsPastTitle] = useState(false);
-  const headerRight = useCallback(
-    () => <FavouriteButton noradId={noradId} name={name} />,
-    [name, noradId],
-  );
+  const headerRight = () => <FavouriteButton noradId={noradId} name={name} />;
   return (
     <ScrollView
       {...scrollProps}

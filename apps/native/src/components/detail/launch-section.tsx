@@ -1,7 +1,7 @@
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 
 import { ObjectRow } from "@/components/catalog/object-row";
 import { RowGroup } from "@/components/ui/list-row";
@@ -30,10 +30,7 @@ function renderObject(object: LaunchObject): ReactNode {
 
 function CachedLaunch({ object }: { object: ObjectDetail }): ReactNode {
   const catalog = useCatalog();
-  const others = useMemo(
-    () => (catalog ? findCachedLaunchObjects(catalog, object, MAX_OBJECTS) : []),
-    [catalog, object],
-  );
+  const others = catalog ? findCachedLaunchObjects(catalog, object, MAX_OBJECTS) : [];
   if (others.length === 0) return null;
   return (
     <Section title={TITLE}>

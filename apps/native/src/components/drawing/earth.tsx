@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { type ReactNode, useId, useMemo } from "react";
+import { type ReactNode, useId } from "react";
 import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from "react-native-svg";
 
 import { useColour, useColours } from "@/hooks/use-colours";
@@ -58,7 +58,7 @@ export function Earth({ x, y, radius }: OrbitSketch["earth"]): ReactNode {
 /** The Earth with its continents, turned so that `centre` is at the origin. */
 export function EarthMap({ centre, radius }: { centre: GroundPoint; radius: number }): ReactNode {
   const { payload, ink } = useColours();
-  const { land, grid } = useMemo(() => viewEarthAbove(centre, radius), [centre, radius]);
+  const { land, grid } = viewEarthAbove(centre, radius);
   const id = useId();
   const light = { cx: -0.45 * radius, cy: -0.55 * radius, r: 1.7 * radius };
   return (

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Circle, G, Line, Path, type PathProps, Svg } from "react-native-svg";
 
@@ -95,13 +95,8 @@ function ConjunctionMap({ conjunction }: { conjunction: Conjunction }): ReactNod
   const { primary, secondary, tca } = conjunction;
   const first = useCatalogObject(primary.noradId)?.elements;
   const second = useCatalogObject(secondary.noradId)?.elements;
-  const drawing = useMemo(
-    () =>
-      first &&
-      second &&
-      drawConjunction([createOrbit(first), createOrbit(second)], Date.parse(tca)),
-    [first, second, tca],
-  );
+  const drawing =
+    first && second && drawConjunction([createOrbit(first), createOrbit(second)], Date.parse(tca));
   if (!drawing) return null;
 
   const { place } = drawing;

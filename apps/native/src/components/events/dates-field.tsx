@@ -145,7 +145,8 @@ interface RangeCalendarProps {
 }
 
 function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNode {
-  const now = new Date(useApp().clock.nowMs());
+  const { clock } = useApp();
+  const [now] = useState(() => new Date(clock.nowMs()));
   const [shown, setShown] = useState(range ? new Date(range.from) : now);
   return (
     <ChosenRange value={range}>

@@ -1,7 +1,7 @@
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import { uniqBy } from "es-toolkit";
 import { type Href, router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
@@ -80,14 +80,12 @@ function usePastCheckIns(): PastCheckIn[] {
   const accepted = useStore(useApp().checkIns, (queue) => queue.accepted);
   const history = useOwnCheckIns().data?.pages[0]?.checkIns;
 
-  return useMemo(() => {
-    const fetched = (history ?? []).map(({ id, object, at }) => ({
-      id,
-      noradId: object.noradId,
-      atMs: Date.parse(at),
-    }));
-    return uniqBy([...fetched, ...accepted, ...pending.map(toPastCheckIn)], ({ id }) => id);
-  }, [accepted, history, pending]);
+  const fetched = (history ?? []).map(({ id, object, at }) => ({
+    id,
+    noradId: object.noradId,
+    atMs: Date.parse(at),
+  }));
+  return uniqBy([...fetched, ...accepted, ...pending.map(toPastCheckIn)], ({ id }) => id);
 }
 
 function PointsWon({ points, name }: { points: string; name: string }): ReactNode {

@@ -1,6 +1,6 @@
 // oxlint-disable-next-line no-restricted-imports -- This is the one place that may.
 import { type RenderCallback, useFrame } from "@react-three/fiber/native";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { Color, LinearSRGBColorSpace } from "three";
 
 import { useColours } from "@/hooks/use-colours";
@@ -40,14 +40,11 @@ function toShaderColour(hex: string): Color {
 /** The theme, as uniforms for shaders of our own. */
 export function useSceneColours(): SceneColours {
   const { payload, "rocket-body": rocketBody, debris, unknown, glint, ink, good } = useColours();
-  return useMemo(
-    () => ({
-      types: [payload, rocketBody, debris, unknown].map(toShaderColour),
-      sky: toShaderColour(payload),
-      glint: toShaderColour(glint),
-      ink: toShaderColour(ink),
-      aircraft: toShaderColour(good),
-    }),
-    [payload, rocketBody, debris, unknown, glint, ink, good],
-  );
+  return {
+    types: [payload, rocketBody, debris, unknown].map(toShaderColour),
+    sky: toShaderColour(payload),
+    glint: toShaderColour(glint),
+    ink: toShaderColour(ink),
+    aircraft: toShaderColour(good),
+  };
 }

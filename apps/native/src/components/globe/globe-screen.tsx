@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { type ReactNode, useCallback, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -76,7 +76,7 @@ function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   const selectedId = useSelectedId();
   const isSheetOpen = useCatalogObject(selectedId) !== undefined;
   const { camera, recentre } = useGlobeCamera(isSheetOpen);
-  const deselect = useCallback(() => selection.setState({ noradId: null }), [selection]);
+  const deselect = () => selection.setState({ noradId: null });
   useGlobeLinks(catalog, camera);
   useRunningDots();
 

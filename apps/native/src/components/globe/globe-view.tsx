@@ -1,5 +1,5 @@
 import IconWorldOff from "@tabler/icons-react-native/IconWorldOff";
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { Dimensions, View } from "react-native";
 import { type ComposedGesture, Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -92,7 +92,7 @@ export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
 
 export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
   const app = useApp();
-  const gestures = useMemo(() => createGestures(app, camera), [camera, app]);
+  const gestures = createGestures(app, camera);
   return (
     <GestureDetector gesture={gestures}>
       <View

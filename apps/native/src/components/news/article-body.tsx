@@ -1,5 +1,5 @@
 import IconPhotoOff from "@tabler/icons-react-native/IconPhotoOff";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, Text, type TextStyle } from "react-native";
 import MarkdownView, { type ASTNode, type RenderRules } from "react-native-markdown-display";
 
@@ -140,7 +140,7 @@ function isCaption({ markup }: ASTNode): boolean {
 
 export function ArticleBody({ markdown }: { markdown: string }): ReactNode {
   const colours = useColours();
-  const styles = useMemo(() => createMarkdownStyles(colours), [colours]);
+  const styles = createMarkdownStyles(colours);
   return (
     <MarkdownView rules={RULES} style={styles}>
       {markdown}

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View, type ViewToken } from "react-native";
 import Swiper from "react-native-onboarding-swiper";
 import { useReducedMotion } from "react-native-reanimated";
@@ -71,9 +71,9 @@ export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
   }
 
   // The swiper calls its `pageIndexCallback` while it renders, when no other state may be set.
-  const followSwipe = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }): void => {
+  const followSwipe = ({ viewableItems }: { viewableItems: ViewToken[] }): void => {
     setCurrent((previous) => viewableItems[0]?.index ?? previous);
-  }, []);
+  };
 
   return (
     <>

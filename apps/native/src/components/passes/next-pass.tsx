@@ -30,6 +30,7 @@ function NextPassFrom({
 }: NextPassProps & { observer: Observer }): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
   const query = usePassQuery(PASS_WINDOW_MS);
+  // Left to itself, the React Compiler would repeat this search whenever `nowMs` changes.
   const passes = useMemo(
     () => listPasses(orbit, observer, { ...query, minPeakDeg: 0 }),
     [observer, orbit, query],

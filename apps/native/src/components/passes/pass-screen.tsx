@@ -23,7 +23,7 @@ import { SettingsRow } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useNow, useTimeFormat } from "@/hooks/use-clock";
+import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
 import { useObjectPass, usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
@@ -182,9 +182,10 @@ function PassLinks({ pass }: { pass: ObjectPass }): ReactNode {
 }
 
 function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
-  const { clock, system } = useApp();
+  const { system } = useApp();
   const stage = stageOfPass(pass, usePassTime([pass]));
   const isUp = stage === "up";
+  const hasStaleOrbit = useClockValue((nowMs) => isStale(pass.orbit.elements.epochMs, nowMs));
   const isWatched = useInFront() && isUp;
   // Someone who holds a radio and an antenna has no hand free to wake the screen.
   useEffect(() => (isWatched ? system.keepAwake() : undefined), [isWatched, system]);
@@ -194,7 +195,7 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
       {/* On iOS, a swipe back from anywhere on the screen would take the drags that tune the radio. */}
       <Stack.Screen options={{ title: pass.name, fullScreenGestureEnabled: false }} />
       <View className="gap-3">
-        {isStale(pass.orbit.elements.epochMs, clock.nowMs()) && (
+        {hasStaleOrbit && (
           <Banner
             icon={IconClockExclamation}
             tone="warning"

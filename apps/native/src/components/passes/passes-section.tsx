@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -53,7 +53,7 @@ function PassDays({ passes, nowMs }: { passes: ObjectPass[]; nowMs: number }): R
 
 function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
   const query = usePassQuery(PASS_WINDOW_MS);
-  const found = useMemo(() => predictPasses(object, query), [query, object]);
+  const found = predictPasses(object, query);
   const nowMs = usePassTime(found);
   const passes = dropEnded(found, nowMs);
   if (passes.length > 0) return <PassDays passes={passes} nowMs={nowMs} />;
@@ -84,9 +84,6 @@ function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
 export function PassesSection({ noradId }: { noradId: number }): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
-  const object = useMemo(
-    () => catalog && place && findObservedObject(catalog, noradId, place.observer),
-    [catalog, noradId, place],
-  );
+  const object = catalog && place && findObservedObject(catalog, noradId, place.observer);
   return object && <ObjectPasses object={object} />;
 }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import IconMapSearch from "@tabler/icons-react-native/IconMapSearch";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useMemo, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/field";
@@ -24,7 +24,7 @@ export function CityScreen(): ReactNode {
   const scrollProps = useScrollProps();
   const list = useRef<FlashListRef<City>>(null);
   const [query, setQuery] = useState("");
-  const cities = useMemo(() => searchCities(loadCities(), query), [query]);
+  const cities = searchCities(loadCities(), query);
 
   function search(text: string): void {
     setQuery(text);

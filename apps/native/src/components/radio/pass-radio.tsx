@@ -78,7 +78,7 @@ function DopplerDials({ pass, tuning }: { pass: ObjectPass; tuning: Tuning }): R
 export function PassRadio({ pass }: { pass: ObjectPass }): ReactNode {
   const { radio } = useApp();
   const { data, isError, refetch } = useQuery(transmittersQuery(radio, pass.noradId));
-  const [chosenId, setChosenId] = useState(radio.find(pass.noradId)?.chosenId);
+  const [chosenId, setChosenId] = useState(() => radio.find(pass.noradId)?.chosenId);
   const [ownTuning, setOwnTuning] = useState<Tuning | null>(null);
 
   if (!data) return isError && <TransmittersMissing onRetry={refetch} />;

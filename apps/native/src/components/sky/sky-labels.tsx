@@ -20,12 +20,13 @@ import { haptics } from "@/lib/haptics";
 import { chooseLabels, type Label, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
 import {
   hasArrow,
+  type MarkerKind,
   measureTag,
   placeLabel,
   type Placement,
   type SkyFrame,
 } from "@/lib/sky/label-placement";
-import type { LabelOptions, Marker, MarkerKind } from "@/lib/sky/markers";
+import type { LabelOptions, Marker } from "@/lib/sky/markers";
 import type { Sky } from "@/lib/sky/sky";
 
 import { moveTo } from "./sky-overlays";

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import {
   type LayoutChangeEvent,
   type LayoutRectangle,
@@ -67,15 +67,13 @@ function useSkyFrame(): MeasuredFrame {
   const [view, setView] = useState<LayoutRectangle>();
   const [gap, setGap] = useState<LayoutRectangle>();
 
-  const frame = useMemo(() => {
-    const { width, height } = view ?? window;
-    const top = gap?.y ?? 0;
-    return {
-      viewport: createViewport(width, height),
-      clear: { left: 0, right: width, top, bottom: top + (gap?.height ?? height) },
-      fontScale: Math.min(window.fontScale, MAX_FONT_SCALE),
-    };
-  }, [gap, view, window]);
+  const { width, height } = view ?? window;
+  const top = gap?.y ?? 0;
+  const frame = {
+    viewport: createViewport(width, height),
+    clear: { left: 0, right: width, top, bottom: top + (gap?.height ?? height) },
+    fontScale: Math.min(window.fontScale, MAX_FONT_SCALE),
+  };
 
   return {
     frame,
@@ -218,10 +216,10 @@ export function SkyView({
   const { aircraft, failure } = useAircraftLayer(observer);
   const favouriteRows = useFavouriteRows(catalog);
   const holdProgress = useSharedValue(0);
-  const closeSheet = useCallback(() => skyMode.leave(), [skyMode]);
+  const closeSheet = () => skyMode.leave();
 
   const selectedId = useSelectedId();
-  const roundedObserver = useMemo(() => scoringObserver(observer), [observer]);
+  const roundedObserver = scoringObserver(observer);
   const isSpotting = mode.name === "spot";
   const tracked = useTrackedObject(
     catalog,

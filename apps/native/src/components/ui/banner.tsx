@@ -2,11 +2,12 @@ import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Action } from "@/hooks/use-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { twMerge } from "@/lib/classes";
 
 import type { Tone } from "./badge";
-import { type Action, TextButton } from "./button";
+import { TextButton } from "./button";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
 

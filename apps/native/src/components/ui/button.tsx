@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Action } from "@/hooks/use-action";
 import type { ColourName } from "@/hooks/use-colours";
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
@@ -16,14 +17,6 @@ const VARIANTS = {
   plain: { box: "px-3", text: "text-glint", colour: "glint" },
   danger: { box: "border border-danger/30 bg-danger/10", text: "text-danger", colour: "danger" },
 } as const;
-
-/** What an empty state, a banner or a heading offers. */
-export interface Action {
-  label: string;
-  onPress(): void;
-  /** Shows a spinner, and takes no presses. */
-  busy?: boolean;
-}
 
 interface ButtonProps extends Omit<PressableProps, "children"> {
   label: string;

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Action } from "@/hooks/use-action";
 import { twMerge } from "@/lib/classes";
 
-import { type Action, Button } from "./button";
+import { Button } from "./button";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useScrollProps } from "@/hooks/use-insets";
@@ -54,11 +54,9 @@ export function PagedList<Page, Row>({
 }: PagedListProps<Page, Row>): ReactNode {
   const { data, isError, isFetching, hasNextPage, isFetchNextPageError } = query;
   const scrollProps = useScrollProps(query.refetch);
-  const rows = useMemo(() => {
-    // A row that is added on the server pushes another onto the next page, where it comes again.
-    const all = data?.pages.flatMap((page) => rowsOf(page)) ?? [];
-    return [...new Map(all.map((row) => [keyOf(row), row])).values()];
-  }, [data, rowsOf, keyOf]);
+  // A row that is added on the server pushes another onto the next page, where it comes again.
+  const all = data?.pages.flatMap((page) => rowsOf(page)) ?? [];
+  const rows = [...new Map(all.map((row) => [keyOf(row), row])).values()];
 
   function loadMore(): void {
     if (hasNextPage && !isFetching && !isFetchNextPageError) void query.fetchNextPage();

@@ -3,7 +3,8 @@ import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { useReachable, useRetryAction } from "@/hooks/use-connection";
+import { useRetryAction } from "@/hooks/use-action";
+import { useReachable } from "@/hooks/use-connection";
 import { describeError, isRefusal, isUnreachable } from "@/lib/api-error";
 
 import { Banner } from "./banner";

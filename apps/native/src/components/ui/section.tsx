@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import type { Action } from "@/hooks/use-action";
 import { twMerge } from "@/lib/classes";
 
-import { type Action, TextButton } from "./button";
+import { TextButton } from "./button";
 import { Text } from "./text";
 
 // Reanimated skips this when the system asks for reduced motion.

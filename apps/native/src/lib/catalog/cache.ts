@@ -2,9 +2,9 @@
 // header switch to it, so a crash or a full phone part-way leaves the old catalog whole.
 import { z } from "zod";
 
+import { runToEnd, type SlicedWork } from "@/lib/slices";
 import type { Storage } from "@/services/storage";
 
-import { runToEnd, type SlicedWork } from "../slices";
 import type { Catalog } from "./catalog";
 import { viewColumns } from "./columns";
 

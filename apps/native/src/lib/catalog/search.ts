@@ -1,4 +1,5 @@
-import type { SlicedWork } from "../slices";
+import type { SlicedWork } from "@/lib/slices";
+
 import { type Catalog, findRow, textFieldsAt } from "./catalog";
 import { addHits, buildKeyIndex, type KeyIndex, type RowsByKey } from "./key-index";
 

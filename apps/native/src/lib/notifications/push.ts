@@ -21,6 +21,8 @@ export async function uploadPushToken(
   }
 }
 
+type NotificationRoute = `/${"conjunction" | "decay" | "launch" | "object" | "pass"}/${string}`;
+
 const ROUTES = [
   /^\/conjunction\/[\w-]+$/,
   /^\/decay\/\d+$/,
@@ -30,6 +32,6 @@ const ROUTES = [
 ];
 
 /** A push's data comes from outside the app, and the router would follow any address in it. */
-export function isNotificationRoute(url: string): boolean {
+export function isNotificationRoute(url: string): url is NotificationRoute {
   return ROUTES.some((route) => route.test(url));
 }

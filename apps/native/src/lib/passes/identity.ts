@@ -34,7 +34,7 @@ export const PassParams = z.object({
     .transform(parsePassId),
 });
 
-export function routeOfPass(key: PassKey): string {
+export function routeOfPass(key: PassKey): `/pass/${string}` {
   return `/pass/${formatPassId(key)}`;
 }
 

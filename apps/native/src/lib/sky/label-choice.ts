@@ -4,13 +4,14 @@ import { isInside, type ScreenBox } from "@skyglint/astro/pointing/projection";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import {
+  type CameraView,
   hasArrow,
+  MARKER_KINDS,
   outlineLabel,
   placeLabel,
   type Placement,
-  type CameraView,
 } from "./label-placement";
-import { type LabelOptions, listMarkers, type Marker, MARKER_KINDS } from "./markers";
+import { type LabelOptions, listMarkers, type Marker } from "./markers";
 import type { Sky } from "./sky";
 
 export const LABEL_INTERVAL_MS = 500;

@@ -9,8 +9,6 @@ import {
   type Viewport,
 } from "@skyglint/astro/pointing/projection";
 
-import type { Marker } from "./markers";
-
 const TAG_HEIGHT = 20;
 /** The mean for catalog names at 12 points. A name that does not fit is cut short. */
 const LETTER_WIDTH = 7.5;
@@ -24,6 +22,22 @@ const TARGET_TAG_OFFSET = 36;
 const MARK_RADIUS = 6;
 const ARROW_MARGIN = 20;
 const SIDE_MARGIN = 4;
+
+/** Highest priority first. */
+export const MARKER_KINDS = [
+  "target",
+  "favourite",
+  "aircraft",
+  "bright",
+  "light",
+  "nearby",
+] as const;
+export type MarkerKind = (typeof MARKER_KINDS)[number];
+
+export interface LabelContent {
+  kind: MarkerKind;
+  name: string;
+}
 
 export interface SkyFrame {
   viewport: Viewport;
@@ -47,7 +61,7 @@ export interface Placement extends ScreenPoint {
 }
 
 export function measureTag(
-  { name }: Pick<Marker, "name">,
+  { name }: Pick<LabelContent, "name">,
   fontScale: number,
 ): { width: number; height: number } {
   return {
@@ -56,13 +70,13 @@ export function measureTag(
   };
 }
 
-export function hasArrow({ kind }: Pick<Marker, "kind">): boolean {
+export function hasArrow({ kind }: Pick<LabelContent, "kind">): boolean {
   return kind === "target" || kind === "favourite";
 }
 
 /** Its tag stays whole on the screen, and its mark becomes an arrow at the edge. */
 function placeWithArrow(
-  marker: Marker,
+  marker: LabelContent,
   local: Vector,
   axes: CameraAxes,
   frame: SkyFrame,
@@ -94,7 +108,7 @@ function placeWithArrow(
 
 /** Null for what is behind the camera and has no arrow. */
 export function placeLabel(
-  marker: Marker,
+  marker: LabelContent,
   local: Vector,
   axes: CameraAxes,
   frame: SkyFrame,
@@ -108,7 +122,11 @@ export function placeLabel(
 }
 
 /** The box around a label's tag and mark. */
-export function outlineLabel(marker: Marker, placement: Placement, fontScale: number): ScreenBox {
+export function outlineLabel(
+  marker: LabelContent,
+  placement: Placement,
+  fontScale: number,
+): ScreenBox {
   return {
     left: placement.tagLeft,
     right: placement.tagLeft + measureTag(marker, fontScale).width,

@@ -8,29 +8,16 @@ import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
 import { locateInSky } from "@skyglint/astro/sky/sky-queries";
 
 import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
-import type { CameraView } from "./label-placement";
+import type { CameraView, LabelContent, MarkerKind } from "./label-placement";
 import { hasDot, listRowsNear, type Sky } from "./sky";
 import { listBrightestInView, listRowsToLabel } from "./snapshot";
 
 const MAX_NAMED_MAGNITUDE = 1.5;
 
-/** Highest priority first. */
-export const MARKER_KINDS = [
-  "target",
-  "favourite",
-  "aircraft",
-  "bright",
-  "light",
-  "nearby",
-] as const;
-export type MarkerKind = (typeof MARKER_KINDS)[number];
-
 /** Something in the sky that could have a label. */
-export interface Marker {
+export interface Marker extends LabelContent {
   /** For a satellite, its catalog number. */
   id: number | string;
-  kind: MarkerKind;
-  name: string;
   /** Markers that have one rank by it, and the rest by their distance from the crosshair. */
   magnitude?: number;
   /** A vector of any length in the local frame, or null while there is nothing to show. */

@@ -31,7 +31,7 @@ export interface GridCell {
 }
 
 /** A spatial index of the dots, rebuilt every few seconds, so that labelling need not scan them all. */
-export interface SkySnapshot {
+interface SkySnapshot {
   atMs: number;
   cells: GridCell[];
   /** The dots that the eye can see, brightest first. */

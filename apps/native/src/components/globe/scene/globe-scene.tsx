@@ -1,5 +1,5 @@
 import { useThree } from "@react-three/fiber/native";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Vector3 } from "three";
 import { useStore } from "zustand";
 
@@ -40,7 +40,7 @@ export function GlobeScene({ camera }: { camera: GlobeCamera }): ReactNode {
   const place = usePlace();
   const dots = useStore(app.globe, (state) => state.dots);
   const elements = useCatalogObject(useSelectedId())?.elements;
-  const orbit = useMemo(() => elements && createOrbitUntilDecay(elements), [elements]);
+  const orbit = elements && createOrbitUntilDecay(elements);
 
   useCameraRig(camera);
   useEffect(() => app.clock.every(IDLE_FRAME_MS, () => invalidate()), [invalidate, app]);

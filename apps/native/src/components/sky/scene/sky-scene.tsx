@@ -1,6 +1,6 @@
 import { useThree } from "@react-three/fiber/native";
 import { range } from "es-toolkit";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect } from "react";
 import type { Color, PerspectiveCamera } from "three";
 
 import { useSceneColours, useSceneFrame } from "@/components/gl/scene-hooks";
@@ -45,7 +45,7 @@ function usePhoneCamera(): void {
 
 function PassPath({ track, colour }: { track: TrackPoint[]; colour: Color }): ReactNode {
   const { clock } = useApp();
-  const paths = useMemo(() => [track.map(({ direction }) => direction)], [track]);
+  const paths = [track.map(({ direction }) => direction)];
   const riseMs = track[0]!.timeMs;
   const setMs = track.at(-1)!.timeMs;
   const readProgress = (): number => (clock.nowMs() - riseMs) / (setMs - riseMs);

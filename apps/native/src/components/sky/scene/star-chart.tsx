@@ -97,7 +97,7 @@ export function StarChart({ sky, colours }: { sky: Sky; colours: SceneColours })
     listConstellationLines(clock.nowMs()).flatMap((line) => windowed(line, 2)),
   );
   const lights = useStore(sky.snapshot, (snapshot) => snapshot.lights);
-  const bodies = useMemo(() => lights.filter(({ kind }) => kind !== "star"), [lights]);
+  const bodies = lights.filter(({ kind }) => kind !== "star");
 
   useSceneFrame(() => {
     const toLocal = (teme: Vector): Vector =>

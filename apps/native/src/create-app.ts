@@ -41,6 +41,7 @@ import {
 } from "@/lib/sky/mode";
 import { createPointingStore, type PointingStore } from "@/lib/sky/pointing";
 import { createTimeFormatStore, type TimeFormatStore } from "@/lib/time-format";
+import { createViewTimeStore, type ViewTimeStore } from "@/lib/view-time";
 import type { Services } from "@/services/services";
 
 /** The services, and all that is built on them. Components get it from `useApp`. */
@@ -50,6 +51,7 @@ export interface App extends Services {
   queryPersistence: QueryPersistence;
   settings: StoreApi<Settings>;
   timeFormat: TimeFormatStore;
+  viewTime: ViewTimeStore;
   places: PlacesStore;
   session: SessionStore;
   outbox: Outbox;
@@ -80,6 +82,7 @@ export function createApp(services: Services): App {
 
   const settings = createSettingsStore(services);
   const timeFormat = createTimeFormatStore(services, settings);
+  const viewTime = createViewTimeStore(services);
   const places = createPlacesStore(services);
 
   const outbox = createOutbox(services, { api, session });
@@ -133,6 +136,7 @@ export function createApp(services: Services): App {
     queryPersistence,
     settings,
     timeFormat,
+    viewTime,
     places,
     session,
     outbox,

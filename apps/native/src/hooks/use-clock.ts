@@ -1,3 +1,4 @@
+import { throttle } from "es-toolkit";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
@@ -6,6 +7,9 @@ import { SECOND_MS } from "@skyglint/astro/time";
 
 import { useApp } from "./use-app";
 import { useInFront } from "./use-focus";
+
+/** Figures that change faster than this cannot be read, and would take frames from the scene. */
+const MIN_TICK_MS = 100;
 
 /** The time, ticking while the screen is in front. Call it in the leaf that shows it. */
 export function useNow(intervalMs: number = SECOND_MS): number {
@@ -21,6 +25,36 @@ export function useNow(intervalMs: number = SECOND_MS): number {
   }, [clock, inFront, intervalMs]);
 
   return nowMs;
+}
+
+/** As `useNow`, but the time that the Globe and the Sky show, so it follows a drag too. */
+export function useViewTime(intervalMs: number = SECOND_MS): number {
+  const { clock, viewTime } = useApp();
+  const inFront = useInFront();
+  const speed = useStore(viewTime, (state) => state.speed);
+  const [timeMs, setTimeMs] = useState(viewTime.timeMs);
+
+  useEffect(() => {
+    if (!inFront) return undefined;
+    const tick = (): void => setTimeMs(viewTime.timeMs());
+    tick();
+    const follow = throttle(tick, MIN_TICK_MS);
+    const unsubscribe = viewTime.subscribe(follow);
+    const stopTicking =
+      speed > 0 ? clock.every(Math.max(intervalMs / speed, MIN_TICK_MS), tick) : undefined;
+    return () => {
+      unsubscribe();
+      follow.cancel();
+      stopTicking?.();
+    };
+  }, [clock, viewTime, inFront, intervalMs, speed]);
+
+  return timeMs;
+}
+
+/** Whether the Globe and the Sky show the present. */
+export function useIsLive(): boolean {
+  return useStore(useApp().viewTime, ({ isLive }) => isLive);
 }
 
 /** Looks at the clock each second, but renders again only when `read` gives a new value. */

@@ -50,10 +50,10 @@ function turnModel(page) {
 test.each([
   ["the Globe", { route: "/?focus=25544", programs: 5 }],
   ["Sky", { route: "/sky?find=25544", programs: 5, prepare: showEveryLayer }],
-  ["the 3D model", { route: "/object/25544", programs: 1, stir: turnModel }],
+  ["the 3D model", { route: "/object/25544", programs: 1, interact: turnModel }],
 ])(
   "%s makes no call that expo-gl lacks, nor one that waits once it is running",
-  async (_, { route, programs, prepare, stir }) => {
+  async (_, { route, programs, prepare, interact }) => {
     const page = await open(route, { hold: null }, recordCalls);
     await prepare?.(page);
     await expect.poll(async () => count(await readCalls(page), "linkProgram")).toBe(programs);
@@ -61,7 +61,7 @@ test.each([
 
     await expect
       .poll(async () => {
-        await stir?.(page);
+        await interact?.(page);
         return count((await readCalls(page)).slice(startLength), "clear");
       })
       .toBeGreaterThan(STEADY_FRAMES);

@@ -5,7 +5,7 @@ import { createViewport } from "@skyglint/astro/pointing/projection";
 
 import type { StandInMotion } from "./motion";
 
-const LEAST_DRAG_POINTS = 6;
+const MIN_DRAG_POINTS = 6;
 
 /** In a browser, dragging the sky turns the phone for as long as its sensors run. */
 export function steerByDragging(motion: StandInMotion): void {
@@ -34,7 +34,7 @@ export function steerByDragging(motion: StandInMotion): void {
 
   // A label moves with the pointer, so a drag that began on one would end by pressing it.
   function swallowClick(event: MouseEvent): void {
-    if (draggedPoints > LEAST_DRAG_POINTS) event.stopPropagation();
+    if (draggedPoints > MIN_DRAG_POINTS) event.stopPropagation();
   }
 
   addEventListener("pointerdown", start, { capture: true });

@@ -16,7 +16,7 @@ import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 import { Atmosphere } from "./atmosphere";
 import { Dots } from "./dots";
 import { Earth } from "./earth";
-import { Marker } from "./ringed-dot";
+import { RingedDot } from "./ringed-dot";
 import { SelectedOrbit } from "./selected-orbit";
 import { useCameraRig } from "./use-camera-rig";
 
@@ -54,7 +54,7 @@ export function GlobeScene({ camera }: { camera: GlobeCamera }): ReactNode {
       {dots && <Dots dots={dots} sunDirection={sunDirection} colours={colours} />}
       {orbit && <SelectedOrbit orbit={orbit} colour={colours.glint} />}
       {place && (
-        <Marker
+        <RingedDot
           colour={colours.ink}
           ringOpacity={0.4}
           positionAt={(timeMs) => toScenePosition(place.observer, timeMs)}

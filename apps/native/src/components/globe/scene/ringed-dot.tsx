@@ -36,14 +36,14 @@ const FRAGMENT_SHADER = `
   }
 `;
 
-interface MarkerProps {
+interface RingedDotProps {
   colour: Color;
   ringOpacity: number;
   positionAt(timeMs: number): Vector | null;
 }
 
 /** A dot in a ring, the same size at any distance. */
-export function Marker({ colour, ringOpacity, positionAt }: MarkerProps): ReactNode {
+export function RingedDot({ colour, ringOpacity, positionAt }: RingedDotProps): ReactNode {
   const { clock } = useApp();
   const points = useRef<Points>(null);
 

@@ -14,7 +14,7 @@ import { traceOrbitRing } from "@skyglint/astro/orbit/tracks";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { LAYERS, OCCLUSION_GLSL } from "./layers";
-import { Marker } from "./ringed-dot";
+import { RingedDot } from "./ringed-dot";
 
 /** In points. */
 const HALF_WIDTH = 1.3;
@@ -79,7 +79,7 @@ export function SelectedOrbit({ orbit, colour }: { orbit: Orbit; colour: Color }
           side={DoubleSide}
         />
       </mesh>
-      <Marker colour={colour} ringOpacity={1} positionAt={positionAt} />
+      <RingedDot colour={colour} ringOpacity={1} positionAt={positionAt} />
     </>
   );
 }

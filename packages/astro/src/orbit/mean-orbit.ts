@@ -2,10 +2,9 @@
 // (Vallado, Fundamentals of Astrodynamics and Applications). It costs a twentieth of setting up
 // SGP4, and is enough to show that most objects are below the horizon.
 import { RAD_PER_DEG, TWO_PI, wrapTwoPi } from "../geometry/angles";
-import { EARTH_RADIUS_KM } from "../geometry/earth";
+import { EARTH_RADIUS_KM, J2 } from "../geometry/earth";
 import { semiMajorAxisKm, type OrbitElements } from "./orbit";
 
-const J2 = 0.001082616;
 /** Below this the Moon's pull is too strong to leave out, and the observer overtakes the object. */
 const MIN_MEAN_MOTION = 0.95;
 /** Below this SGP4 changes its model of the air. */

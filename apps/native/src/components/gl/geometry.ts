@@ -9,39 +9,59 @@ import {
 
 import { subtract, type Vector } from "@skyglint/astro/geometry/vectors";
 import { ARC_ATTRIBUTES, ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
+import { ELLIPSE_ATTRIBUTES, ELLIPSE_FLOATS, type Ellipses } from "@skyglint/astro/orbit/ellipses";
 
-export interface ArcGeometry {
+/** A dot has the same index in all of them. */
+interface DotArrays {
+  /** For a shader that includes `ELLIPSE_GLSL`. */
+  ellipses?: Ellipses;
+  /** For a shader that includes `ARC_GLSL`. */
+  arcs?: Float32Array;
+  /** A float attribute each. */
+  styles: Record<string, Float32Array>;
+}
+
+export interface DotGeometry {
   geometry: BufferGeometry;
-  /** Sends the arrays to the GPU again, unless it already has this version of them. */
+  /** Sends the GPU the arcs and styles if it lacks this version of them, and any refitted ellipses. */
   upload(version: number): void;
 }
 
-/** Points for a shader that includes `ARC_GLSL`, and has a float attribute for each of `styles`. */
-export function createArcGeometry(
-  arcs: Float32Array,
-  styles: Record<string, Float32Array>,
-): ArcGeometry {
-  const arcBuffer = new InterleavedBuffer(arcs, ARC_FLOATS).setUsage(DynamicDrawUsage);
+type Layout = readonly { name: string; size: number; offset: number }[];
+
+export function createDotGeometry({ ellipses, arcs, styles }: DotArrays): DotGeometry {
   const geometry = new BufferGeometry();
+
+  function interleave(values: Float32Array, stride: number, layout: Layout): InterleavedBuffer {
+    const buffer = new InterleavedBuffer(values, stride);
+    for (const { name, size, offset } of layout) {
+      geometry.setAttribute(name, new InterleavedBufferAttribute(buffer, size, offset));
+    }
+    return buffer;
+  }
+
   for (const [name, values] of Object.entries(styles)) {
     geometry.setAttribute(name, new BufferAttribute(values, 1).setUsage(DynamicDrawUsage));
   }
-  for (const { name, size, offset } of ARC_ATTRIBUTES) {
-    geometry.setAttribute(name, new InterleavedBufferAttribute(arcBuffer, size, offset));
-  }
-  const attributes = Object.values(geometry.attributes);
+  if (arcs) interleave(arcs, ARC_FLOATS, ARC_ATTRIBUTES).setUsage(DynamicDrawUsage);
+  const changing = Object.values(geometry.attributes);
+  const ellipseBuffer = ellipses && interleave(ellipses.values, ELLIPSE_FLOATS, ELLIPSE_ATTRIBUTES);
 
   // A browser refuses to draw past the end of a buffer, but a phone's driver may crash.
-  geometry.setDrawRange(0, Math.min(...attributes.map(({ count }) => count)));
+  const counts = Object.values(geometry.attributes).map(({ count }) => count);
+  geometry.setDrawRange(0, Math.min(...counts));
 
   let uploadedVersion: number | undefined;
+  let uploadedFitMs = ellipses?.fittedAtMs;
   return {
     geometry,
+    // Each array goes whole, because expo-gl uploads the wrong bytes for a range.
     upload(version) {
-      if (uploadedVersion === version) return;
+      if (ellipseBuffer && uploadedFitMs !== ellipses.fittedAtMs) ellipseBuffer.needsUpdate = true;
+      if (uploadedVersion !== version)
+        for (const attribute of changing) attribute.needsUpdate = true;
+      uploadedFitMs = ellipses?.fittedAtMs;
       uploadedVersion = version;
-      // Whole, because expo-gl uploads the wrong bytes for a range.
-      for (const attribute of attributes) attribute.needsUpdate = true;
     },
   };
 }

@@ -2,7 +2,7 @@ import { clamp } from "es-toolkit";
 import { type ReactNode, useMemo } from "react";
 import { PixelRatio } from "react-native";
 
-import { createArcGeometry } from "@/components/gl/geometry";
+import { createDotGeometry } from "@/components/gl/geometry";
 import { useDisposal, useSceneFrame } from "@/components/gl/scene-hooks";
 import { DOT_FRAGMENT_SHADER, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
@@ -70,7 +70,7 @@ function BlockOfDots({
   colours,
 }: DotsProps & { block: Block }): ReactNode {
   const { clock } = useApp();
-  const { geometry, upload } = useMemo(() => createArcGeometry(block.arcs, block.styles), [block]);
+  const { geometry, upload } = useMemo(() => createDotGeometry(block), [block]);
   useDisposal(geometry);
   useSceneFrame(() => upload(block.version));
 

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { PixelRatio } from "react-native";
 import type { Color } from "three";
 
-import { createArcGeometry } from "@/components/gl/geometry";
+import { createDotGeometry } from "@/components/gl/geometry";
 import { useDisposal, useSceneFrame } from "@/components/gl/scene-hooks";
 import { DOT_FRAGMENT_SHADER, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
@@ -42,7 +42,7 @@ export function SatelliteDots({ sky, typeColours }: { sky: Sky; typeColours: Col
   const { clock } = useApp();
   const { tracker } = sky;
   const [drawn, setDrawn] = useState({ arcs: tracker.slots.arcs, styles: sky.styles });
-  const { geometry, upload } = useMemo(() => createArcGeometry(drawn.arcs, drawn.styles), [drawn]);
+  const { geometry, upload } = useMemo(() => createDotGeometry(drawn), [drawn]);
   useDisposal(geometry);
 
   useSceneFrame(() => {

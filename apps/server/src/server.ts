@@ -1,4 +1,5 @@
 import type { Authenticator } from "@skyglint/core/account/authenticator";
+import { deriveMissingFacts } from "@skyglint/core/catalog/derive";
 import type { Context } from "@skyglint/core/context";
 import { closeDatabase } from "@skyglint/db/client";
 import { migrateDatabase } from "@skyglint/db/migrate";
@@ -32,6 +33,7 @@ export async function startServer(
   const stopping = new AbortController();
   const context: Context = { ...dependencies, stopSignal: stopping.signal };
   await migrateDatabase(context.db);
+  await deriveMissingFacts(context);
 
   const jobs = createJobRunner(context, JOBS);
   const auth = createAuth(context, options);

@@ -18,7 +18,7 @@ export function inBatches<Row>(rows: readonly Row[]): Row[][] {
  */
 export function asRecordset<Table extends PgTable>(
   table: Table,
-  rows: Table["$inferInsert"][],
+  rows: Partial<Table["$inferInsert"]>[],
 ): SQL {
   const fields = Object.entries(getTableColumns(table)).map(
     ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,

@@ -9,6 +9,11 @@ import { ISS_ELEMENTS, makeCatalog, toCatalogReply, toElementColumns } from "./b
 const SOYUZ = {
   noradId: 100_057,
   name: "SOYUZ-MS 29",
+  displayName: "Soyuz MS-29",
+  shortName: "Soyuz",
+  summary: "A crew ferry run by Roscosmos.",
+  groups: ["stations", "brightest"],
+  standardMagnitude: 3.5,
   otherNames: ["Союз МС-29", "75S"],
   intlDesignator: "2026-162A",
   type: "payload",
@@ -79,6 +84,14 @@ test("a delta leaves the other objects exactly as they were", () => {
 
 test("a replacement keeps nothing of the old catalog", () => {
   expect(listNames(apply([{ noradId: 2, name: "TWO" }], { replacement: true }))).toEqual(["TWO"]);
+});
+
+test("a summary that objects share is kept once", () => {
+  const summary = "A spent rocket stage.";
+  const catalog = makeCatalog([{ noradId: 1, summary }, { noradId: 2 }, { noradId: 3, summary }]);
+
+  expect(findObject(catalog, 3).summary).toBe(summary);
+  expect(catalog.text.split(summary)).toHaveLength(2);
 });
 
 test("a type that this app has not heard of is unknown", () => {

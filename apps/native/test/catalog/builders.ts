@@ -16,6 +16,9 @@ export const ISS_ELEMENTS = {
 
 const PLAIN_FACTS = {
   name: "OBJECT",
+  shortName: null,
+  groups: [],
+  standardMagnitude: 6.2,
   otherNames: [],
   intlDesignator: "2020-001A",
   type: "payload",
@@ -36,10 +39,16 @@ function toColumns(rows, defaults) {
 }
 
 export function toCatalogReply(objects, change = {}) {
+  const columns = toColumns(objects, PLAIN_FACTS);
   return {
     cursor: "1",
     replacement: true,
-    objects: toColumns(objects, PLAIN_FACTS),
+    objects: {
+      ...columns,
+      displayName: objects.map(({ displayName }, row) => displayName ?? columns.name[row]),
+      summaryIndex: objects.map((_, row) => row),
+    },
+    summaries: objects.map(({ summary }) => summary ?? "A satellite."),
     removedIds: [],
     ...change,
   };

@@ -143,22 +143,37 @@ test("a name that was damaged in the cache is downloaded again", async () => {
   expect(findObject(catalog, 25_544).name).toBe("ISS (ZARYA)");
 });
 
-test("a catalog that version 0.1.0 cached opens offline", async () => {
+function createReleasedStorage(marks = {}) {
   const { header, numbers, text } = RELEASED_CACHE;
   const storage = createMemoryStorage();
-  storage.set("header", JSON.stringify(header));
+  storage.set("header", JSON.stringify({ ...header, marks: { ...header.marks, ...marks } }));
   storage.set("numbers.a", Uint8Array.from(Buffer.from(numbers, "base64")).buffer);
   storage.set("text.a", text);
+  return storage;
+}
+
+test("a catalog that version 0.1.0 cached is replaced whole, though it is up to date", async () => {
+  const fresh = await sync(createPhone(server));
+  const storage = createReleasedStorage(fresh.marks);
+
+  await sync(createPhone(server, fetch, storage));
+
+  expect(createPhone(server, fetch, storage).catalog.getState().catalog).toEqual(fresh.catalog);
+});
+
+test("a catalog that version 0.1.0 cached opens offline", async () => {
   const phone = createPhone(
     server,
     () => Promise.reject(new Error("fetch failed: offline")),
-    storage,
+    createReleasedStorage(),
   );
 
   const { catalog } = await sync(phone);
 
   expect(findObject(catalog, 25_544)).toMatchObject({
-    name: "ISS (ZARYA)",
+    displayName: "ISS (ZARYA)",
+    intlDesignator: "2020-001A",
+    owner: "US",
     elements: ISS_ELEMENTS,
   });
 });

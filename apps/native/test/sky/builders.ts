@@ -3,6 +3,7 @@ import { createSky, restyleSky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/snapshot";
 import { runToEnd } from "@/lib/slices";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
+import { standardMagnitudeOf } from "@skyglint/astro/light/brightness";
 import { createSampleCatalog } from "@skyglint/dev/sample/catalog";
 
 import { makeCatalog } from "../catalog/builders";
@@ -13,7 +14,13 @@ export const DUSK_MS = Date.parse("2027-01-02T17:00:00Z");
 
 export function makeFullCatalog() {
   const objects = createSampleCatalog(new Date(DUSK_MS), "full");
-  return makeCatalog(objects.filter(({ decayDate }) => !decayDate));
+  const inOrbit = objects.filter(({ decayDate }) => !decayDate);
+  return makeCatalog(
+    inOrbit.map((object) => ({
+      ...object,
+      standardMagnitude: standardMagnitudeOf(object.rcsM2 ?? 3),
+    })),
+  );
 }
 
 export function runSkyTo(sky, nowMs) {

@@ -10,8 +10,8 @@ import { SECOND_MS } from "@skyglint/astro/time";
 import { makeCatalog } from "../catalog/builders";
 import { DUSK_MS, makeSky } from "./builders";
 
-const ISS = 25544;
-const SMALL_SATELLITE = 44714;
+const ISS = { noradId: 25544, standardMagnitude: -1.3 };
+const SMALL_SATELLITE = { noradId: 44714, standardMagnitude: 6.2 };
 
 /** The sky from right below the catalog's one object, when the Sun there is at this height. */
 function standBelow(catalog, sunDeg) {
@@ -27,11 +27,11 @@ test.each([
   ["the ISS is named in twilight", ISS, -3, true],
   ["a small satellite is not named in twilight", SMALL_SATELLITE, -3, false],
   ["a small satellite is named after dark", SMALL_SATELLITE, -14, true],
-])("overhead and sunlit, %s", (_, noradId, sunDeg, isNamed) => {
-  const { sky, nowMs } = standBelow(makeCatalog([{ noradId }]), sunDeg);
+])("overhead and sunlit, %s", (_, object, sunDeg, isNamed) => {
+  const { sky, nowMs } = standBelow(makeCatalog([object]), sunDeg);
 
   const { candidates } = createIdentifyQuery(sky, [0, 0, 1], nowMs);
 
   expect(findSatellite(sky, 0, nowMs).sunlit).toBe(true);
-  expect(candidates.some(({ id }) => id === noradId)).toBe(isNamed);
+  expect(candidates.some(({ id }) => id === object.noradId)).toBe(isNamed);
 });

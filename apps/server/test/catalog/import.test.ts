@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 import { pruneCatalog } from "@skyglint/core/catalog/import";
 import { selectElementSetOrNewest } from "@skyglint/db/queries/catalog/element-sets";
 import { selectNewObjects, upsertObjects } from "@skyglint/db/queries/catalog/objects";
+import { withObjectRevision } from "@skyglint/db/queries/catalog/revisions";
 import { TEST_NOW } from "@skyglint/tests/support/now";
 
 import { HUBBLE, ISS, SO_50, SOYUZ, startWithObjects, withElements } from "../support/catalog";
@@ -137,10 +138,9 @@ test("a catalog that cannot be stored to its end is not stored at all", async ()
     noradId: index + 1,
   }));
   entries.at(-1).name = null;
-  const storing = upsertObjects(server.context.db, entries, {
-    announce: true,
-    addedAt: server.clock.now,
-  });
+  const storing = withObjectRevision(server.context.db, (tx, revision) =>
+    upsertObjects(tx, entries, revision, { announce: true, addedAt: server.clock.now }),
+  );
   await expect(storing).rejects.toThrow("Failed query");
   expect((await server.read("/health")).objects).toBe(1);
 });

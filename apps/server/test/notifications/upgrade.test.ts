@@ -53,6 +53,13 @@ async function startAfterUpgrade(change = "") {
   return startOwnServer({ databaseUrl: database.url, jobs: ["events"] });
 }
 
+test("an object stored by 0.1.0 has a name, a summary and a brightness before any import", async () => {
+  const { body } = await (await startAfterUpgrade()).api.get("/objects/1");
+  expect(body.displayName).toMatch(/^sat 1$/i);
+  expect(body.summary).toMatch(/satellite/);
+  expect(body.standardMagnitude).toBeGreaterThan(3);
+});
+
 test("an inbox stored by 0.1.0 opens whole, and shows what has become of its approaches", async () => {
   const player = await createPlayer(await startAfterUpgrade(), { email: "old@example.test" });
   expect((await player.api.get("/inbox")).body.notifications).toMatchObject([

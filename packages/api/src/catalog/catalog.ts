@@ -12,6 +12,11 @@ export const CatalogColumns = z
   .object({
     noradId: z.array(z.int()),
     name: z.array(z.string()),
+    displayName: z.array(z.string()),
+    shortName: z.array(z.string().nullable()).describe("For labels, where the name is long."),
+    summaryIndex: z.array(z.int()).describe("Its place in the reply's `summaries`."),
+    groups: z.array(z.array(z.string())),
+    standardMagnitude: z.array(z.number()).describe("When half lit and 1,000 km away."),
     otherNames: z.array(z.array(z.string())),
     intlDesignator: z.array(z.string()),
     type: z.array(ObjectType),
@@ -31,6 +36,9 @@ export const CatalogReply = z
     cursor: z.string().describe("Send it as `since` to get only what changes from here on."),
     replacement: z.boolean().describe("Whether this is the whole catalog, and not a delta."),
     objects: CatalogColumns,
+    summaries: z
+      .array(z.string())
+      .describe("Sentences that say what these objects are, each once."),
     removedIds: z.array(z.int()).describe("Objects that are no longer in Earth orbit."),
   })
   .meta({ id: "CatalogReply" });

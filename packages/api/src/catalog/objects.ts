@@ -35,6 +35,15 @@ export const ORBIT_FIELDS = ElementSet.keyof().exclude(["noradId", "epochMs"]).o
 export const SpaceObject = z
   .object({
     ...ObjectSummary.shape,
+    displayName: z.string(),
+    shortName: z.string().nullable().describe("For labels, where the display name is long."),
+    summary: z.string().describe("One sentence that says what it is."),
+    groups: z.array(z.string()),
+    standardMagnitude: z.number().describe("When half lit and 1,000 km away."),
+    purpose: z.string().nullable(),
+    operator: z.string().nullable(),
+    massKg: z.number().nullable(),
+    spanM: z.number().nullable().describe("Its greatest extent, with panels and booms."),
     otherNames: z.array(z.string()),
     intlDesignator: z.string(),
     owner: z.string().describe("CelesTrak's code for a country or an operator."),

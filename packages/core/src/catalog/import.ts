@@ -17,9 +17,8 @@ import {
   replaceBrightObjects,
   selectDesignatorYears,
   upsertObjects,
-  withRevisionIfImported,
 } from "@skyglint/db/queries/catalog/objects";
-import { insertRevision } from "@skyglint/db/queries/catalog/revisions";
+import { insertRevision, withObjectRevision } from "@skyglint/db/queries/catalog/revisions";
 import {
   selectReleasedObjects,
   updateReleasedObjects,
@@ -30,6 +29,7 @@ import { SATCAT_REQUEST, type SatcatRow } from "@skyglint/feeds/celestrak/satcat
 import type { Context } from "../context";
 import { importFromCelestrak } from "./celestrak";
 import { PathBackoffError, wasAnswered } from "./celestrak-limits";
+import { deriveObjects, reviseObjects } from "./derive";
 import { mergeOtherNames } from "./names";
 
 const BRIGHTEST_QUERY = "GROUP=visual";
@@ -46,12 +46,15 @@ async function storeObjects(context: Context, rows: SatcatRow[]): Promise<void> 
   // CelesTrak gives a satellite released in orbit its station's launch. Keep our correction.
   const released = keyBy(await selectReleasedObjects(context.db), (object) => object.noradId);
   const entries = rows.map((row) => ({ ...row, ...released[row.noradId] }));
-  await upsertObjects(context.db, entries, {
-    announce: !isFirstImport,
-    addedAt: ({ launchDate }) => (isFirstImport && launchDate ? new Date(launchDate) : now),
+  await withObjectRevision(context.db, async (tx, revision) => {
+    await upsertObjects(tx, entries, revision, {
+      announce: !isFirstImport,
+      addedAt: ({ launchDate }) => (isFirstImport && launchDate ? new Date(launchDate) : now),
+    });
+    await updateReleasedObjects(tx, revision);
+    await mergeOtherNames(tx, revision);
+    await deriveObjects(tx, revision);
   });
-  await withRevisionIfImported(context.db, updateReleasedObjects);
-  await mergeOtherNames(context);
 }
 
 async function storeElements({ db, clock }: Context, rows: ElementRow[]): Promise<void> {
@@ -133,8 +136,12 @@ export async function importCatalog(context: Context): Promise<void> {
     await importAllPaths(context);
     if (!(await hasElements(context))) throw new Error("No object has elements yet");
   } finally {
-    // A new revision invalidates the cached `/elements` reply, so a partial import is served too.
-    if (await hasElements(context)) await insertRevision(context.db, "elements");
+    if (await hasElements(context)) {
+      // Groups and brightness depend on the orbits and on the list of the brightest.
+      await reviseObjects(context);
+      // A new revision invalidates the cached `/elements` reply, so a partial import is served too.
+      await insertRevision(context.db, "elements");
+    }
   }
 }
 

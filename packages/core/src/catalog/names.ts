@@ -1,6 +1,6 @@
 import { deburr, uniqBy } from "es-toolkit";
 
-import { withTransaction } from "@skyglint/db/client";
+import { type Executor, withTransaction } from "@skyglint/db/client";
 import {
   type NamesById,
   type NameSource,
@@ -9,9 +9,9 @@ import {
   type SourcedNames,
   updateOtherNames,
 } from "@skyglint/db/queries/catalog/names";
-import { withRevisionIfImported } from "@skyglint/db/queries/catalog/objects";
 
 import type { Context } from "../context";
+import { reviseObjects } from "./derive";
 
 /** A name's words, less their case, accents and punctuation. */
 export function splitName(name: string): string[] {
@@ -34,10 +34,8 @@ function mergeNames(rows: SourcedNames[]): NamesById {
 }
 
 /** Gives each object what the sources call it. Phones get the changes in their next delta. */
-export async function mergeOtherNames({ db }: Context): Promise<void> {
-  await withRevisionIfImported(db, async (tx, revision) => {
-    await updateOtherNames(tx, mergeNames(await selectSourcedNames(tx)), revision);
-  });
+export async function mergeOtherNames(tx: Executor, revision: number): Promise<void> {
+  await updateOtherNames(tx, mergeNames(await selectSourcedNames(tx)), revision);
 }
 
 /** Takes all that one source calls the objects, whether or not they are catalogued yet. */
@@ -47,5 +45,5 @@ export async function replaceOtherNames(
   namesById: NamesById,
 ): Promise<void> {
   await withTransaction(context.db, (tx) => replaceSourcedNames(tx, source, namesById));
-  await mergeOtherNames(context);
+  await reviseObjects(context, mergeOtherNames);
 }

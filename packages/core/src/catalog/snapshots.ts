@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 
+import { uniq } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 
 import type { CatalogReply, ElementsReply } from "@skyglint/api/catalog/catalog";
@@ -68,10 +69,14 @@ async function buildCatalogReply(
   latest: Revision,
   since: Revision | undefined,
 ): Promise<CatalogReply> {
+  const { summary, ...columns } = await selectCatalogColumns(db, since?.id);
+  const summaries = uniq(summary);
+  const indexes = new Map(summaries.map((sentence, index) => [sentence, index]));
   return {
     cursor: latest.cursor,
     replacement: !since,
-    objects: await selectCatalogColumns(db, since?.id),
+    objects: { ...columns, summaryIndex: summary.map((sentence) => indexes.get(sentence)!) },
+    summaries,
     removedIds: since ? await selectRemovedIds(db, since.id) : [],
   };
 }

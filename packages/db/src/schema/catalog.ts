@@ -53,6 +53,18 @@ export const objects = pgTable(
     decayedAt: instant(),
     /** Radar cross-section. */
     rcsM2: doublePrecision(),
+    // These nine are derived from the rest after each import.
+    displayName: text().notNull().default(""),
+    /** For labels. Null where the display name is short enough. */
+    shortName: text(),
+    /** One sentence that says what it is. */
+    summary: text().notNull().default(""),
+    groups: text().array().notNull().default([]),
+    standardMagnitude: doublePrecision().notNull().default(0),
+    purpose: text(),
+    operator: text(),
+    massKg: doublePrecision(),
+    spanM: doublePrecision(),
     /** The revision that last changed this row. */
     revision: integer().notNull().default(0),
     /** The revision that added it. Null for the first import, whose objects are not announced. */

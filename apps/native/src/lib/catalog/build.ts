@@ -1,8 +1,8 @@
 import type { SlicedWork } from "@/lib/slices";
-import type { CatalogColumns, CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
+import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
-import { type Catalog, factsAt, type ObjectFacts, packText } from "./catalog";
+import { type Catalog, factsAt, type ObjectFacts, packText, SUMMARY_END } from "./catalog";
 import { type Columns, createColumns, ELEMENT_FIELDS } from "./columns";
 
 /** A newer server may know types that this app does not. */
@@ -10,10 +10,15 @@ const UNKNOWN_TYPE = OBJECT_TYPES.indexOf("unknown");
 
 type Change = Omit<CatalogReply, "cursor">;
 
-function readFacts(objects: CatalogColumns, index: number): ObjectFacts {
+function readFacts({ objects, summaries }: Change, index: number): ObjectFacts {
   return {
     noradId: objects.noradId[index]!,
     name: objects.name[index]!,
+    displayName: objects.displayName[index]!,
+    shortName: objects.shortName[index] ?? null,
+    summary: summaries[objects.summaryIndex[index]!]!,
+    groups: objects.groups[index]!,
+    standardMagnitude: objects.standardMagnitude[index]!,
     otherNames: objects.otherNames[index]!,
     intlDesignator: objects.intlDesignator[index]!,
     type: objects.type[index]!,
@@ -40,7 +45,7 @@ function* mergeFacts(previous: Catalog | null, change: Change): SlicedWork<Objec
       if (!removedIds.has(keptId)) merged.push(factsAt(kept, row));
       row++;
     } else if (changedId < Infinity) {
-      merged.push(readFacts(change.objects, index++));
+      merged.push(readFacts(change, index++));
       if (keptId === changedId) row++;
     } else {
       return merged;
@@ -49,32 +54,54 @@ function* mergeFacts(previous: Catalog | null, change: Change): SlicedWork<Objec
   }
 }
 
+/** The index of `value` among the distinct values seen so far. */
+function intern(indexes: Map<string, number>, value: string): number {
+  if (!indexes.has(value)) indexes.set(value, indexes.size);
+  return indexes.get(value)!;
+}
+
 function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
   const columns = createColumns(objects.length);
   const ownerIndexes = new Map<string, number>();
+  const groupSetIndexes = new Map<string, number>();
+  const summaryStarts = new Map<string, number>();
   const texts: string[] = [];
   let textEnd = 0;
+  let summariesEnd = 0;
 
   for (let row = 0; row < objects.length; row++) {
     yield;
     const facts = objects[row]!;
     const text = packText(facts);
     const type = OBJECT_TYPES.indexOf(facts.type);
-    if (!ownerIndexes.has(facts.owner)) ownerIndexes.set(facts.owner, ownerIndexes.size);
+    if (!summaryStarts.has(facts.summary)) {
+      summaryStarts.set(facts.summary, summariesEnd);
+      summariesEnd += facts.summary.length + SUMMARY_END.length;
+    }
     texts.push(text);
     textEnd += text.length;
 
     columns.noradId[row] = facts.noradId;
     columns.textEnd[row] = textEnd;
     columns.type[row] = type < 0 ? UNKNOWN_TYPE : type;
-    columns.owner[row] = ownerIndexes.get(facts.owner)!;
+    columns.summaryStart[row] = summaryStarts.get(facts.summary)!;
+    columns.groupSet[row] = intern(groupSetIndexes, facts.groups.join(" "));
+    columns.standardMagnitude[row] = facts.standardMagnitude;
+    columns.owner[row] = intern(ownerIndexes, facts.owner);
     columns.active[row] = facts.active ? 1 : 0;
     columns.addedAtMs[row] = facts.addedAtMs;
     columns.hostId[row] = facts.hostId ?? 0;
     columns.bright[row] = facts.bright ? 1 : 0;
     columns.rcsM2[row] = facts.rcsM2 ?? NaN;
   }
-  return { ...columns, text: texts.join(""), owners: [...ownerIndexes.keys()] };
+  texts.push([...summaryStarts.keys()].join(SUMMARY_END), SUMMARY_END);
+  yield;
+  return {
+    ...columns,
+    text: texts.join(""),
+    owners: [...ownerIndexes.keys()],
+    groupSets: [...groupSetIndexes.keys()].map((ids) => (ids ? ids.split(" ") : [])),
+  };
 }
 
 /** For each row, where `source` has its elements, or -1. */

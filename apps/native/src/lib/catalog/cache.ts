@@ -5,11 +5,12 @@ import { z } from "zod";
 import { runToEnd, type SlicedWork } from "@/lib/slices";
 import type { Storage } from "@/services/storage";
 
+import { migrateVersion1 } from "./cache-migration";
 import type { Catalog } from "./catalog";
 import { viewColumns } from "./columns";
 
-/** Raise it when the columns or the text change their layout. */
-const VERSION = 1;
+/** Raise it when a release changes the layout of the columns or the text, and migrate the old one. */
+const VERSION = 2;
 const HEADER_KEY = "header";
 /** A checksum yields after each chunk, as a yield costs far more than an addition. */
 const CHUNK_LENGTH = 8192;
@@ -23,14 +24,15 @@ const SyncMarks = z.object({
 export type SyncMarks = z.infer<typeof SyncMarks>;
 
 const Header = z.object({
-  version: z.literal(VERSION),
+  version: z.literal([1, VERSION]),
   slot: z.enum(["a", "b"]),
   byteLength: z.int(),
   checksum: z.int(),
   textLength: z.int(),
-  /** Version 0.1.0 wrote none. */
+  /** Version 1 has none. */
   textChecksum: z.int().optional(),
   owners: z.array(z.string()),
+  groupSets: z.array(z.array(z.string())).default([]),
   marks: SyncMarks,
 });
 type Header = z.infer<typeof Header>;
@@ -80,13 +82,13 @@ function readHeader(storage: Storage): Header | "empty" | "damaged" {
   if (json === undefined) return "empty";
   try {
     const header = JSON.parse(json);
-    return header.version === VERSION ? Header.parse(header) : "empty";
+    return Header.shape.version.values.has(header.version) ? Header.parse(header) : "empty";
   } catch {
     return "damaged";
   }
 }
 
-/** A cache of another layout counts as empty. The text is left for `isCachedTextIntact` to check. */
+/** A cache of an unknown layout counts as empty. The text is left for `isCachedTextIntact` to check. */
 export function readCache(storage: Storage): SyncedCatalog | "empty" | "damaged" {
   const header = readHeader(storage);
   if (typeof header === "string") return header;
@@ -96,7 +98,13 @@ export function readCache(storage: Storage): SyncedCatalog | "empty" | "damaged"
   if (buffer?.byteLength !== header.byteLength) return "damaged";
   if (text?.length !== header.textLength) return "damaged";
   if (runToEnd(computeChecksum(buffer)) !== header.checksum) return "damaged";
-  return { catalog: { ...viewColumns(buffer), text, owners: header.owners }, marks: header.marks };
+
+  const { owners, groupSets, marks } = header;
+  if (header.version === 1) {
+    // With no cursor, the next sync replaces it whole.
+    return { catalog: migrateVersion1(buffer, text, owners), marks: { ...marks, cursor: "" } };
+  }
+  return { catalog: { ...viewColumns(buffer), text, owners, groupSets }, marks };
 }
 
 export function* isCachedTextIntact(storage: Storage, { text }: Catalog): SlicedWork<boolean> {
@@ -116,6 +124,7 @@ export function* writeCache(storage: Storage, { catalog, marks }: SyncedCatalog)
     textLength: catalog.text.length,
     textChecksum: yield* computeTextChecksum(catalog.text),
     owners: catalog.owners,
+    groupSets: catalog.groupSets,
     marks,
   };
   const holdsSameCatalog =

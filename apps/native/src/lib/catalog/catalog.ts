@@ -9,13 +9,25 @@ import { type Columns, findFirstAtLeast } from "./columns";
  * makes a new one.
  */
 export interface Catalog extends Columns {
-  /** Each row's text fields, as `packText` joins them. One string weighs far less than 100,000. */
+  /**
+   * Each row's text fields, as `packText` joins them, and then each distinct summary. One string
+   * weighs far less than 100,000.
+   */
   text: string;
   /** Owner codes. */
   owners: string[];
+  /** Each distinct list of group ids. */
+  groupSets: string[][];
 }
 
 export interface ObjectFacts extends ObjectSummary {
+  displayName: string;
+  /** For labels, where the display name is long. */
+  shortName: string | null;
+  /** One sentence that says what it is. Empty in a migrated cache. */
+  summary: string;
+  groups: string[];
+  standardMagnitude: number;
   otherNames: string[];
   intlDesignator: string;
   owner: string;
@@ -32,22 +44,42 @@ export interface CatalogObject extends ObjectFacts {
   elements: ElementSet | null;
 }
 
-type TextFields = Pick<ObjectFacts, "name" | "intlDesignator" | "launchDate" | "otherNames">;
+type TextFields = Pick<
+  ObjectFacts,
+  "name" | "displayName" | "shortName" | "intlDesignator" | "launchDate" | "otherNames"
+>;
 
 const SEPARATOR = "\u001f";
+export const SUMMARY_END = "\u001e";
 
-export function packText({ name, intlDesignator, launchDate, otherNames }: TextFields): string {
-  return [name, intlDesignator, launchDate ?? ""].concat(otherNames).join(SEPARATOR);
+export function packText(fields: TextFields): string {
+  const { name, displayName, shortName, intlDesignator, launchDate, otherNames } = fields;
+  return [
+    name,
+    displayName === name ? "" : displayName,
+    shortName ?? "",
+    intlDesignator,
+    launchDate ?? "",
+  ]
+    .concat(otherNames)
+    .join(SEPARATOR);
 }
 
 export function textFieldsAt({ text, textEnd }: Catalog, row: number): TextFields {
   const parts = text.slice(row === 0 ? 0 : textEnd[row - 1], textEnd[row]).split(SEPARATOR);
   return {
     name: parts[0]!,
-    intlDesignator: parts[1] ?? "",
-    launchDate: parts[2] || null,
-    otherNames: parts.slice(3),
+    displayName: parts[1] || parts[0]!,
+    shortName: parts[2] || null,
+    intlDesignator: parts[3] ?? "",
+    launchDate: parts[4] || null,
+    otherNames: parts.slice(5),
   };
+}
+
+function summaryAt({ text, textEnd, size, summaryStart }: Catalog, row: number): string {
+  const start = textEnd[size - 1]! + summaryStart[row]!;
+  return text.slice(start, text.indexOf(SUMMARY_END, start));
 }
 
 export function nameAt({ text, textEnd }: Catalog, row: number): string {
@@ -91,11 +123,19 @@ export function findLaunchRows(catalog: Catalog, designatorPrefix: string): numb
 }
 
 export function factsAt(catalog: Catalog, row: number): ObjectFacts {
-  const { name, intlDesignator, launchDate, otherNames } = textFieldsAt(catalog, row);
+  const { name, displayName, shortName, intlDesignator, launchDate, otherNames } = textFieldsAt(
+    catalog,
+    row,
+  );
   const rcsM2 = catalog.rcsM2[row]!;
   return {
     noradId: catalog.noradId[row]!,
     name,
+    displayName,
+    shortName,
+    summary: summaryAt(catalog, row),
+    groups: catalog.groupSets[catalog.groupSet[row]!]!,
+    standardMagnitude: catalog.standardMagnitude[row]!,
     otherNames,
     intlDesignator,
     type: OBJECT_TYPES[catalog.type[row]!]!,

@@ -12,12 +12,17 @@ export interface Columns {
   addedAtMs: Float64Array;
   /** NaN when unknown. */
   rcsM2: Float64Array;
+  standardMagnitude: Float32Array;
   /** Ascending. */
   noradId: Uint32Array;
   /** The station that it is docked to, or 0. */
   hostId: Uint32Array;
   /** Where the row's part of the catalog's `text` ends. */
   textEnd: Uint32Array;
+  /** Where the row's summary starts in the catalog's `text`, counted from the last row's end. */
+  summaryStart: Uint32Array;
+  /** An index into the catalog's `groupSets`. */
+  groupSet: Uint16Array;
   /** An index into the catalog's `owners`. */
   owner: Uint16Array;
   /** An index into `OBJECT_TYPES`. */
@@ -27,19 +32,25 @@ export interface Columns {
 }
 
 /** What `viewColumns` takes for a row, rounded up so that the buffer is whole 32-bit words. */
-const BYTES_PER_ROW = 100;
+const BYTES_PER_ROW = 108;
 
-export function viewColumns(buffer: ArrayBuffer): Columns {
-  const size = buffer.byteLength / BYTES_PER_ROW;
+type ColumnReader = <View extends ArrayBufferView>(
+  Type: new (buffer: ArrayBuffer, offset: number, length: number) => View,
+) => View;
+
+/** Each call of the reader views the next `size` values of the buffer. */
+export function createColumnReader(buffer: ArrayBuffer, size: number): ColumnReader {
   let offset = 0;
-
-  function take<View extends ArrayBufferView>(
-    Type: new (buffer: ArrayBuffer, offset: number, length: number) => View,
-  ): View {
+  return (Type) => {
     const view = new Type(buffer, offset, size);
     offset += view.byteLength;
     return view;
-  }
+  };
+}
+
+export function viewColumns(buffer: ArrayBuffer): Columns {
+  const size = buffer.byteLength / BYTES_PER_ROW;
+  const take = createColumnReader(buffer, size);
 
   // Widest first: a typed array must start at a multiple of its width.
   const elements = Object.fromEntries(ELEMENT_FIELDS.map((field) => [field, take(Float64Array)]));
@@ -49,9 +60,12 @@ export function viewColumns(buffer: ArrayBuffer): Columns {
     elements: elements as Columns["elements"],
     addedAtMs: take(Float64Array),
     rcsM2: take(Float64Array),
+    standardMagnitude: take(Float32Array),
     noradId: take(Uint32Array),
     hostId: take(Uint32Array),
     textEnd: take(Uint32Array),
+    summaryStart: take(Uint32Array),
+    groupSet: take(Uint16Array),
     owner: take(Uint16Array),
     type: take(Uint8Array),
     active: take(Uint8Array),

@@ -1,11 +1,9 @@
 import { formatDistance, formatNumber } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { type ElementSet, OBJECT_TYPES, type ObjectType } from "@skyglint/api/catalog/objects";
-import { standardMagnitudeOf } from "@skyglint/astro/light/brightness";
 import { isGeosynchronous, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import type { Catalog } from "./catalog";
 import type { ObjectDetail } from "./object-detail";
 
 const ISS_ID = 25544;
@@ -14,16 +12,6 @@ const TIANGONG_ID = 48274;
 const STATIONS: Record<number, string> = {
   [ISS_ID]: "The International Space Station",
   [TIANGONG_ID]: "China's space station, Tiangong",
-};
-
-const STATION_MAGNITUDES: Record<number, number> = { [ISS_ID]: -1.3, [TIANGONG_ID]: 0.5 };
-const BRIGHT_LIST_MAGNITUDE = 4;
-/** For objects of unknown size. Most such payloads are Starlinks. */
-const TYPE_MAGNITUDES: Record<ObjectType, number> = {
-  payload: 6.2,
-  rocket_body: 5,
-  debris: 10,
-  unknown: 8,
 };
 
 export const TYPE_LABELS: Record<ObjectType, string> = {
@@ -105,13 +93,4 @@ export function explainNoOrbit({ decayedAt, inOrbit, orbitStatus }: ObjectDetail
 export function summariseObject(object: ObjectDetail): string {
   const kind = `${describeObject(object)}.`;
   return object.elements ? `${kind} ${describeOrbit(object.elements)}` : kind;
-}
-
-export function estimateStandardMagnitude(catalog: Catalog, row: number): number {
-  const station = STATION_MAGNITUDES[catalog.noradId[row]!];
-  if (station !== undefined) return station;
-  const rcsM2 = catalog.rcsM2[row]!;
-  const bySize =
-    rcsM2 > 0 ? standardMagnitudeOf(rcsM2) : TYPE_MAGNITUDES[OBJECT_TYPES[catalog.type[row]!]!];
-  return catalog.bright[row] ? Math.min(bySize, BRIGHT_LIST_MAGNITUDE) : bySize;
 }

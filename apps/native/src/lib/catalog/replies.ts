@@ -18,17 +18,23 @@ const isNumber: Check = Number.isFinite;
 const isText: Check = (value) => typeof value === "string";
 const isFlag: Check = (value) => typeof value === "boolean";
 const isNumberOrNull: Check = (value) => value === null || isNumber(value);
+const isTextOrNull: Check = (value) => value === null || isText(value);
+const isTextList: Check = (value) => Array.isArray(value) && value.every(isText);
 
-const OBJECT_CHECKS: Checks<CatalogColumns> = {
+const OBJECT_CHECKS: Checks<Omit<CatalogColumns, "summaryIndex">> = {
   noradId: Number.isInteger,
   name: isText,
-  otherNames: (value) => Array.isArray(value) && value.every(isText),
+  displayName: isText,
+  shortName: isTextOrNull,
+  groups: isTextList,
+  standardMagnitude: isNumber,
+  otherNames: isTextList,
   intlDesignator: isText,
   type: isText,
   owner: isText,
   active: isFlag,
   addedAtMs: isNumber,
-  launchDate: (value) => value === null || isText(value),
+  launchDate: isTextOrNull,
   hostId: isNumberOrNull,
   bright: isFlag,
   rcsM2: isNumberOrNull,
@@ -73,7 +79,10 @@ function* checkTable<Table extends { noradId: number[] }>(
 /** Throws unless `body` is a valid reply of `GET /catalog`. */
 export function* validateCatalogReply(body: unknown): SlicedWork<CatalogReply> {
   const outline = CatalogOutline.parse(body);
-  const objects = yield* checkTable<CatalogColumns>(outline.objects, OBJECT_CHECKS);
+  const objects = yield* checkTable<CatalogColumns>(outline.objects, {
+    ...OBJECT_CHECKS,
+    summaryIndex: (value) => typeof value === "number" && outline.summaries[value] !== undefined,
+  });
   if (outline.replacement && objects.noradId.length === 0) throw new Error("The catalog is empty");
   return { ...outline, objects };
 }

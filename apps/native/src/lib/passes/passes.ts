@@ -1,7 +1,6 @@
 import { clamp, groupBy, minBy } from "es-toolkit";
 
 import { type Catalog, factsAt, findRow, type ObjectFacts, orbitAt } from "@/lib/catalog/catalog";
-import { estimateStandardMagnitude } from "@/lib/catalog/describe-object";
 import type { TimeFormat } from "@/lib/time-format";
 import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { toDirection } from "@skyglint/astro/geometry/vectors";
@@ -20,7 +19,6 @@ export const BRIGHT_MAGNITUDE = 2.5;
 
 /** An object with an orbit, seen from one place. */
 export interface ObservedObject extends ObjectFacts {
-  standardMagnitude: number;
   orbit: Orbit;
   observer: Observer;
 }
@@ -53,8 +51,7 @@ export function observedObjectAt(
 ): ObservedObject | null {
   const orbit = row === undefined ? null : orbitAt(catalog, row);
   if (row === undefined || !orbit) return null;
-  const standardMagnitude = estimateStandardMagnitude(catalog, row);
-  return { ...factsAt(catalog, row), standardMagnitude, orbit, observer };
+  return { ...factsAt(catalog, row), orbit, observer };
 }
 
 export function findObservedObject(

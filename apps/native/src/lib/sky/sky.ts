@@ -2,7 +2,6 @@ import { mapValues } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Catalog, elementsAt } from "@/lib/catalog/catalog";
-import { estimateStandardMagnitude } from "@/lib/catalog/describe-object";
 import type { RowFilter } from "@/lib/catalog/row-filter";
 import { findDotArc, type GlobeDots } from "@/lib/globe/dots";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
@@ -67,7 +66,7 @@ function styleDot(sky: Sky, slot: number, row: number, altitudeKm: number): void
   const { styles, catalog } = sky;
   styles.shown[slot] = sky.filter(row, altitudeKm) ? 1 : 0;
   styles.typeIndex[slot] = catalog.type[row]!;
-  styles.standardMagnitude[slot] = estimateStandardMagnitude(catalog, row);
+  styles.standardMagnitude[slot] = catalog.standardMagnitude[row]!;
   sky.revision++;
 }
 
@@ -141,9 +140,8 @@ export function findSatellite(
 ): SkySatellite | null {
   const object = findInSky(tracker, row, timeMs);
   if (!object) return null;
-  const standard = estimateStandardMagnitude(catalog, row);
   const magnitude = estimateSatelliteMagnitude(
-    standard,
+    catalog.standardMagnitude[row]!,
     object,
     localSunDirection(tracker, timeMs),
   );

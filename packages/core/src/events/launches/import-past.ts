@@ -2,7 +2,6 @@ import { memoize, uniqBy } from "es-toolkit";
 
 import { FLOWN_STATUSES } from "@skyglint/api/events/launches";
 import { withTransaction } from "@skyglint/db/client";
-import { withRevisionIfImported } from "@skyglint/db/queries/catalog/objects";
 import {
   lockLaunches,
   type NewLaunch,
@@ -15,6 +14,7 @@ import { updateReleasedObjects } from "@skyglint/db/queries/events/launch-object
 import { fetchLaunchLog, type LoggedLaunch } from "@skyglint/feeds/gcat/launch-log";
 import { fetchSites, type LaunchSite } from "@skyglint/feeds/gcat/sites";
 
+import { reviseObjects } from "../../catalog/derive";
 import type { Context } from "../../context";
 import { mergeLaunches } from "./merge";
 import { toStoredTerms } from "./search-terms";
@@ -62,7 +62,7 @@ export async function importPastLaunches(context: Context): Promise<void> {
     }
     await mergeLaunches(tx);
   });
-  await withRevisionIfImported(db, updateReleasedObjects);
+  await reviseObjects(context, updateReleasedObjects);
   log.info(
     { launches: launches.length, skipped: skipped + sites.skipped },
     "Imported past launches",

@@ -22,12 +22,17 @@ function aggregateMs(column: Column): SQL<number[]> {
 export async function selectCatalogColumns(
   db: Executor,
   afterRevision?: number,
-): Promise<CatalogColumns> {
+): Promise<Omit<CatalogColumns, "summaryIndex"> & { summary: string[] }> {
   const changed = afterRevision === undefined ? undefined : gt(objects.revision, afterRevision);
   const [columns] = await db
     .select({
       noradId: aggregateColumn(objects.noradId),
       name: aggregateColumn(objects.name),
+      displayName: aggregateColumn(objects.displayName),
+      shortName: aggregateColumn(objects.shortName),
+      summary: aggregateColumn(objects.summary),
+      groups: aggregateColumn(objects.groups),
+      standardMagnitude: aggregateColumn(objects.standardMagnitude),
       otherNames: aggregateColumn(objects.otherNames),
       intlDesignator: aggregateColumn(objects.intlDesignator),
       type: aggregateColumn(objects.type),

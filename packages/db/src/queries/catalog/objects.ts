@@ -7,6 +7,7 @@ import { hostOrOwnId, type ObjectSummary } from "@skyglint/api/catalog/objects";
 import type { Database, Executor } from "../../client";
 import { elementSets, objects } from "../../schema/catalog";
 import { asRecordset, excludedValues, inBatches, isAmong } from "../../sql";
+import { NO_DERIVED_FACTS } from "./derived-facts";
 import { withObjectRevision } from "./revisions";
 
 /** What CelesTrak's catalog says about an object, and may later edit. */
@@ -60,36 +61,36 @@ export interface NewObjectOptions {
   addedAt(entry: CatalogEntry): Date;
 }
 
-/** Stores all of the entries or none, and leaves the unchanged ones out of the next delta. */
+/** Stamps only the new and changed entries with `revision`, so the rest stay out of the next delta. */
 export async function upsertObjects(
-  db: Database,
+  db: Executor,
   entries: CatalogEntry[],
+  revision: number,
   { announce, addedAt }: NewObjectOptions,
 ): Promise<void> {
   const incoming = excludedValues(CATALOG_FIELDS);
   const stored = CATALOG_FIELDS.map((field) => objects[field]);
+  const defaults = {
+    ...NO_DERIVED_FACTS,
+    otherNames: [],
+    bright: false,
+    revision,
+    newInRevision: announce ? revision : null,
+  };
 
-  await withObjectRevision(db, async (tx, revision) => {
-    const defaults = {
-      otherNames: [],
-      bright: false,
-      revision,
-      newInRevision: announce ? revision : null,
-    };
-    for (const batch of inBatches(entries)) {
-      // PostgreSQL refuses an upsert that has one key twice.
-      const unique = uniqBy(batch, (entry) => entry.noradId);
-      const rows = unique.map((entry) => ({ ...entry, ...defaults, addedAt: addedAt(entry) }));
-      await tx
-        .insert(objects)
-        .select(asRecordset(objects, rows))
-        .onConflictDoUpdate({
-          target: objects.noradId,
-          set: { ...incoming, revision },
-          setWhere: sql`${stored} is distinct from ${Object.values(incoming)}`,
-        });
-    }
-  });
+  for (const batch of inBatches(entries)) {
+    // PostgreSQL refuses an upsert that has one key twice.
+    const unique = uniqBy(batch, (entry) => entry.noradId);
+    const rows = unique.map((entry) => ({ ...entry, ...defaults, addedAt: addedAt(entry) }));
+    await db
+      .insert(objects)
+      .select(asRecordset(objects, rows))
+      .onConflictDoUpdate({
+        target: objects.noradId,
+        set: { ...incoming, revision },
+        setWhere: sql`${stored} is distinct from ${Object.values(incoming)}`,
+      });
+  }
 }
 
 /** Marks these objects as bright, and no others. */

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit";
+import { uniq, uniqBy } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
@@ -7,6 +7,7 @@ import type { SlicedWork } from "@/lib/slices";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
 import type { Observer } from "@skyglint/astro/geometry/frames";
+import { findDarkSpans } from "@skyglint/astro/light/visibility";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 
 import { type ObjectPass, observedObjectAt, predictPasses, predictVisiblePasses } from "./passes";
@@ -35,11 +36,15 @@ export function* searchTonight(
   request: TonightRequest,
 ): SlicedWork<ObjectPass[]> {
   const predict = request.kind === "visible" ? predictVisiblePasses : predictPasses;
+  const spans = request.kind === "visible" ? findDarkSpans(request.observer, request) : [request];
+  const queries = spans.map((span) => ({ ...request, ...span }));
   const found: ObjectPass[] = [];
   for (const row of chooseRows(catalog, request)) {
     yield;
     const object = observedObjectAt(catalog, row, request.observer);
-    if (object) found.push(...predict(object, request));
+    const passes = object ? queries.flatMap((query) => predict(object, query)) : [];
+    // Near a pole, one pass can last from the end of a night to the start of the next.
+    found.push(...uniqBy(passes, ({ peakMs }) => peakMs));
   }
   yield;
   return found.sort((a, b) => spanOfPass(a).fromMs - spanOfPass(b).fromMs);

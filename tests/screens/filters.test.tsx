@@ -28,6 +28,15 @@ async function savePreset(app, name) {
   await pressButton(app, "Save these filters");
 }
 
+test("a filter in use moves to the front of the chips", async () => {
+  const app = await openApp(server);
+
+  await pressButton(app, "Active");
+
+  const [first] = screen.getAllByRole("button", { name: /^(Payload|Debris|Active)$/ });
+  expect(first).toHaveTextContent("Active");
+});
+
 test("two types show the objects of either", async () => {
   const app = await openFilters();
 

@@ -5,10 +5,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColours } from "./use-colours";
 
+/** Above the home bar. */
+export const TAB_BAR_HEIGHT = 56;
+
 /** How much of the screen's foot is covered: by the tab bar, or else by the home bar. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) ?? bottom;
+  // The navigator's figure waits for the bar to be measured, so it lags behind a change of insets.
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return hasTabBar ? TAB_BAR_HEIGHT + bottom : bottom;
 }
 
 const END_GAP = 24;

@@ -2,13 +2,13 @@ import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustment
 import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconStar from "@tabler/icons-react-native/IconStar";
-import { without, xor } from "es-toolkit";
+import { sortBy, without, xor } from "es-toolkit";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 
-import { Chip } from "@/components/ui/chip";
+import { Chip, type ChipProps } from "@/components/ui/chip";
 import { useApp } from "@/hooks/use-app";
 import { useFilters } from "@/hooks/use-catalog";
 import { TYPE_LABELS } from "@/lib/catalog/describe-object";
@@ -19,6 +19,18 @@ import { nameOwner } from "@skyglint/api/catalog/owners";
 
 import { TypeDot } from "./object-status";
 
+function useTypeChips(): ChipProps[] {
+  const { filters } = useApp();
+  const { types } = useFilters();
+  return OBJECT_TYPES.map((type) => ({
+    label: TYPE_LABELS[type],
+    leading: <TypeDot type={type} />,
+    selected: types.includes(type),
+    onPress: () => filters.change({ types: xor(types, [type]) }),
+  }));
+}
+
+/** Those in use come first. */
 function QuickFilters(): ReactNode {
   const app = useApp();
   const filters = useFilters();
@@ -27,6 +39,21 @@ function QuickFilters(): ReactNode {
   const addedWithin = formatAddedWithin(filters);
   const band = formatAltitudeBand(filters);
   const changeTo = (change: Partial<Filters>) => () => app.filters.change(change);
+  const toggles: ChipProps[] = [
+    ...useTypeChips(),
+    {
+      icon: IconBolt,
+      label: "Active",
+      selected: activeOnly,
+      onPress: changeTo({ activeOnly: !activeOnly }),
+    },
+    {
+      icon: IconStar,
+      label: "Favourites",
+      selected: favouritesOnly,
+      onPress: changeTo({ favouritesOnly: !favouritesOnly }),
+    },
+  ];
 
   return (
     <>
@@ -53,35 +80,15 @@ function QuickFilters(): ReactNode {
         />
       )}
       <OwnerChips />
-      <TypeChips />
-      <Chip
-        icon={IconBolt}
-        label="Active"
-        selected={activeOnly}
-        onPress={changeTo({ activeOnly: !activeOnly })}
-      />
-      <Chip
-        icon={IconStar}
-        label="Favourites"
-        selected={favouritesOnly}
-        onPress={changeTo({ favouritesOnly: !favouritesOnly })}
-      />
+      {sortBy(toggles, [({ selected }) => !selected]).map((chip) => (
+        <Chip key={chip.label} {...chip} />
+      ))}
     </>
   );
 }
 
 export function TypeChips(): ReactNode {
-  const { filters } = useApp();
-  const { types } = useFilters();
-  return OBJECT_TYPES.map((type) => (
-    <Chip
-      key={type}
-      label={TYPE_LABELS[type]}
-      leading={<TypeDot type={type} />}
-      selected={types.includes(type)}
-      onPress={() => filters.change({ types: xor(types, [type]) })}
-    />
-  ));
+  return useTypeChips().map((chip) => <Chip key={chip.label} {...chip} />);
 }
 
 export function OwnerChips(): ReactNode {
@@ -100,10 +107,14 @@ export function OwnerChips(): ReactNode {
 
 /** A launch's objects are shown whatever the filters, so its chip then stands alone. */
 export function FilterBar(): ReactNode {
-  const { globe } = useApp();
+  const { filters, globe } = useApp();
   const launch = useStore(globe, (state) => state.launch);
+  const bar = useRef<ScrollView>(null);
+  useEffect(() => filters.subscribe(() => bar.current?.scrollTo({ x: 0 })), [filters]);
+
   return (
     <ScrollView
+      ref={bar}
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="gap-2 px-4"

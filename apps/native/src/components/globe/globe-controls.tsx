@@ -14,7 +14,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { FilterBar } from "@/components/catalog/filter-bar";
-import { TypeDot } from "@/components/catalog/object-status";
 import { SyncBanner } from "@/components/catalog/sync-status";
 import { OVER_SCENE } from "@/components/gl/scene-canvas";
 import { Banner } from "@/components/ui/banner";
@@ -28,16 +27,14 @@ import { useColour } from "@/hooks/use-colours";
 import { useEmptyReason, useShownCount } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
 import { usePlaceLabel } from "@/hooks/use-places";
-import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { twMerge } from "@/lib/classes";
 import { formatCount } from "@/lib/format";
 import { zoom } from "@/lib/globe/camera";
-import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
 import type { CameraControls } from "./globe-view";
 
 const TOP_SCRIM_HEIGHT = 130;
-const BOTTOM_SCRIM_HEIGHT = 170;
+const BOTTOM_SCRIM_HEIGHT = 145;
 
 const PILL =
   "min-h-12 flex-row items-center gap-2 rounded-full border border-line bg-surface/90 px-4 active:opacity-70";
@@ -67,19 +64,6 @@ function ObjectCount(): ReactNode {
       <Text variant="title">{count}</Text>
       <Icon icon={IconChevronRight} colour="muted" />
     </Pressable>
-  );
-}
-
-function Legend(): ReactNode {
-  return (
-    <View aria-hidden pointerEvents="none" className="flex-row flex-wrap gap-x-3">
-      {OBJECT_TYPES.map((type) => (
-        <View key={type} className="flex-row items-center gap-1">
-          <TypeDot type={type} />
-          <Text variant="caption">{TYPE_LABELS[type]}</Text>
-        </View>
-      ))}
-    </View>
   );
 }
 
@@ -134,8 +118,7 @@ export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
   return (
     <View pointerEvents="box-none" className="px-4 pb-3">
       <ObjectCount />
-      <Legend />
-      <View className={twMerge("mt-2.5 flex-row items-center gap-1", OVER_SCENE)}>
+      <View className={twMerge("flex-row items-center gap-1", OVER_SCENE)}>
         <View className="flex-1 items-start">
           <Chip
             icon={IconMapPin}

@@ -11,10 +11,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Glyph } from "@/components/ui/icon";
 import { useColour } from "@/hooks/use-colours";
+import { TAB_BAR_HEIGHT } from "@/hooks/use-insets";
 import { useHasMotion } from "@/hooks/use-sky";
 import { haptics } from "@/lib/haptics";
-
-const BAR_HEIGHT = 56;
 
 function describeTab(title: string, Drawing: Glyph): BottomTabNavigationOptions {
   return {
@@ -45,7 +44,7 @@ export function AppTabs(): ReactNode {
         // Five labels have no room to grow. iOS shows a large one on a long press instead.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { position: "absolute", height: BAR_HEIGHT + bottom, elevation: 0 },
+        tabBarStyle: { position: "absolute", height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
       }}
     >
       <Tabs.Screen name="(globe)" options={describeTab("Globe", IconWorld)} />

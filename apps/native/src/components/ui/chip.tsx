@@ -9,7 +9,7 @@ import { type Glyph, Icon } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   onPress(): void;
   selected?: boolean;

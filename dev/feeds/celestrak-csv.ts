@@ -47,7 +47,7 @@ export function formatSatcat(objects: SampleObject[]): string {
     LAUNCH_DATE: object.launchDate,
     LAUNCH_SITE: object.launchSite,
     RCS: object.rcsM2,
-    ORBIT_CENTER: object.hostId ?? "EA",
+    ORBIT_CENTER: object.hostId ?? object.orbitCentre ?? "EA",
     ORBIT_TYPE: object.hostId ? "DOC" : "ORB",
     ...(object.decayDate && {
       DECAY_DATE: object.decayDate,

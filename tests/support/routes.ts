@@ -65,6 +65,7 @@ const EXAMPLES = {
   "POST /checkins": ({ server }) => ({ body: claimFor(server, { noradId: GEOSTATIONARY }) }),
 
   "GET /aircraft": { query: { lat: 45.6, lon: -122.6 } },
+  "GET /objects": { query: { q: "cosmos" } },
   "GET /objects/{id}": { params: { id: ISS } },
   "GET /objects/{id}/transmitters": { params: { id: ISS } },
   "GET /models/{file}": { params: { file: "iss.glb" } },

@@ -18,6 +18,8 @@ export interface SampleObject {
   launchDate: string;
   launchSite: string;
   decayDate: string | null;
+  /** CelesTrak's code for where it went beyond Earth orbit. */
+  orbitCentre?: string;
   rcsM2?: number;
   elements: SampleElements | null;
   /** The object that it passes closely, and when. */

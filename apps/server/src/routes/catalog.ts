@@ -8,9 +8,11 @@ import { etag } from "hono/etag";
 import { CatalogQuery, CatalogReply, ElementsReply } from "@skyglint/api/catalog/catalog";
 import { ModelParams } from "@skyglint/api/catalog/models";
 import { SpaceObject } from "@skyglint/api/catalog/objects";
+import { FoundObjects, ObjectSearchQuery } from "@skyglint/api/catalog/search/schemas";
 import { ObjectParams } from "@skyglint/api/fields";
 import type { PendingRefreshes } from "@skyglint/core/catalog/descriptions";
 import { getObject } from "@skyglint/core/catalog/objects";
+import { createSearchIndexCache, searchObjects } from "@skyglint/core/catalog/search";
 import {
   createSnapshotCache,
   getCatalogSnapshot,
@@ -37,6 +39,14 @@ const readElements = createRoute({
   summary: "The newest element set of every object in Earth orbit that has one.",
   request: { headers: z.object({ "If-None-Match": z.string().optional() }) },
   responses: { ...jsonReply(ElementsReply), 304: { description: "Unchanged" } },
+});
+
+const findObjects = createRoute({
+  method: "get",
+  path: "/objects",
+  summary: "The best 20 matches among the objects that have come down or left Earth orbit.",
+  request: { query: queryParams(ObjectSearchQuery) },
+  responses: jsonReply(FoundObjects),
 });
 
 const readObject = createRoute({
@@ -82,6 +92,7 @@ function sendSnapshot(c: RequestContext, { json, gzipped, hash }: Snapshot): Res
 export function catalogRoutes(): Router {
   const router = createRouter();
   const cache = createSnapshotCache();
+  const searchCache = createSearchIndexCache();
   const refreshes: PendingRefreshes = new Map();
 
   router.openapi(readCatalog, async (c) => {
@@ -92,6 +103,13 @@ export function catalogRoutes(): Router {
     sendSnapshot(c, await getElementsSnapshot(c.var.context, cache)),
   );
 
+  router.openapi(findObjects, async (c) => {
+    const objects = await searchObjects(c.var.context, searchCache, {
+      query: c.req.valid("query").q,
+      clientAddress: c.var.clientAddress,
+    });
+    return c.json({ objects }, 200);
+  });
   router.openapi(readObject, async (c) =>
     c.json(await getObject(c.var.context, refreshes, c.req.valid("param").id), 200),
   );

@@ -25,6 +25,7 @@ const PUBLIC_ROUTES = [
   "GET /models/:file",
   "GET /news",
   "GET /news/:id",
+  "GET /objects",
   "GET /objects/:id",
   "GET /objects/:id/transmitters",
   "GET /openapi.json",

@@ -49,6 +49,12 @@ export const SpaceObject = z
     owner: z.string().describe("CelesTrak's code for a country or an operator."),
     active: z.boolean(),
     inOrbit: z.boolean().describe("False once it has decayed, and for what has left Earth orbit."),
+    orbitCentre: z
+      .string()
+      .nullable()
+      .describe(
+        "CelesTrak's code for where it went beyond Earth orbit, such as `MO` for the Moon.",
+      ),
     hostId: z.int().nullable().describe("The station that it is docked to."),
     bright: z.boolean(),
     rcsM2: z.number().nullable().describe("Radar cross-section."),

@@ -54,7 +54,7 @@ export function createSnapshotCache(): SnapshotCache {
   });
 }
 
-async function requireLatestRevision(
+export async function requireLatestRevision(
   { db }: Context,
   subject: Revision["subject"],
 ): Promise<Revision> {

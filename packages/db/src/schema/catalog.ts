@@ -43,6 +43,8 @@ export const objects = pgTable(
     owner: text().notNull(),
     active: boolean().notNull(),
     inOrbit: boolean().notNull(),
+    /** CelesTrak's code for where it went beyond Earth orbit. */
+    orbitCentre: text(),
     /** The station that it is docked to. */
     hostId: integer(),
     /** On CelesTrak's list of the brightest objects. */

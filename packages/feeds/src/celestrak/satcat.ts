@@ -37,6 +37,7 @@ const SatcatRow = z
   })
   .transform((row) => {
     const docked = !row.DECAY_DATE && /^\d{1,9}$/.test(row.ORBIT_CENTER);
+    const hasLeftEarth = /^[A-Z]/.test(row.ORBIT_CENTER) && row.ORBIT_CENTER !== "EA";
     return {
       noradId: row.NORAD_CAT_ID,
       name: row.OBJECT_NAME,
@@ -45,6 +46,7 @@ const SatcatRow = z
       owner: row.OWNER,
       active: ACTIVE_CODES.has(row.OPS_STATUS_CODE),
       inOrbit: docked || (!row.DECAY_DATE && row.ORBIT_CENTER === "EA"),
+      orbitCentre: hasLeftEarth ? row.ORBIT_CENTER : null,
       hostId: docked ? Number(row.ORBIT_CENTER) : null,
       launchDate: row.LAUNCH_DATE,
       launchSite: row.LAUNCH_SITE,

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gte, inArray, isNotNull, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { uniqBy } from "es-toolkit";
+import { pick, uniqBy } from "es-toolkit";
 
 import { hostOrOwnId, type ObjectSummary } from "@skyglint/api/catalog/objects";
 
@@ -18,11 +18,24 @@ const CATALOG_FIELDS = [
   "owner",
   "active",
   "inOrbit",
+  "orbitCentre",
   "hostId",
   "launchDate",
   "launchSite",
   "decayedAt",
   "rcsM2",
+] as const;
+
+const SEARCH_FIELDS = [
+  "noradId",
+  "name",
+  "displayName",
+  "shortName",
+  "otherNames",
+  "intlDesignator",
+  "type",
+  "decayedAt",
+  "orbitCentre",
 ] as const;
 
 export type ObjectRow = typeof objects.$inferSelect;
@@ -104,6 +117,18 @@ export async function replaceBrightObjects(db: Database, noradIds: number[]): Pr
 export async function selectObject(db: Executor, noradId: number): Promise<ObjectRow | undefined> {
   const [object] = await db.select().from(objects).where(eq(objects.noradId, noradId));
   return object;
+}
+
+/** The objects that have come down or left Earth orbit: all of them, or those among `noradIds`. */
+export function selectObjectsOutOfOrbit(
+  db: Executor,
+  noradIds?: number[],
+): Promise<Pick<ObjectRow, (typeof SEARCH_FIELDS)[number]>[]> {
+  return db
+    .select(pick(objects, SEARCH_FIELDS))
+    .from(objects)
+    .where(and(eq(objects.inOrbit, false), noradIds && isAmong(objects.noradId, noradIds)))
+    .orderBy(objects.noradId);
 }
 
 export async function selectCataloguedIds(db: Executor, noradIds: number[]): Promise<number[]> {

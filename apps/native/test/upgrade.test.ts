@@ -28,3 +28,12 @@ test.each([
 test("the transmitter chosen in release 0.1.0 is still chosen", () => {
   expect(openUpgraded().radio.find(27607).chosenId).toBe("so50-fm");
 });
+
+test("a preset of release 0.1.0 ends the group that is on, as it does any other filter", () => {
+  const { filters, presets } = openUpgraded();
+  filters.change({ groups: ["starlink"] });
+
+  filters.change(presets.getState().presets[0]);
+
+  expect(filters.getState().groups).toEqual([]);
+});

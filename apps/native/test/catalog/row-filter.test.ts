@@ -7,10 +7,10 @@ import { DAY_MS } from "@skyglint/astro/time";
 import { makeCatalog, NOW_MS } from "./builders";
 
 const catalog = makeCatalog([
-  { noradId: 1, type: "payload", owner: "US", active: true },
+  { noradId: 1, type: "payload", owner: "US", active: true, groups: ["weather", "geostationary"] },
   { noradId: 2, type: "debris", owner: "PRC", addedAtMs: NOW_MS - 7 * DAY_MS },
   { noradId: 3, type: "debris", owner: "US", addedAtMs: NOW_MS - 7 * DAY_MS - 1 },
-  { noradId: 4, type: "rocket_body", owner: "CIS" },
+  { noradId: 4, type: "rocket_body", owner: "CIS", groups: ["brightest"] },
 ]);
 
 function filterBy(change) {
@@ -20,6 +20,9 @@ function filterBy(change) {
 test.each([
   [{}, [1, 2, 3, 4]],
   [{ types: ["payload", "rocket_body"] }, [1, 4]],
+  [{ groups: ["geostationary"] }, [1]],
+  [{ groups: ["weather", "brightest"] }, [1, 4]],
+  [{ groups: ["weather", "brightest"], owners: ["CIS"] }, [4]],
   [{ activeOnly: true }, [1]],
   [{ addedWithinDays: 7 }, [2]],
   [{ owners: ["PRC", "CIS"] }, [2, 4]],

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { countBy, range } from "es-toolkit";
+import { countBy, omit, range } from "es-toolkit";
 import { afterAll, beforeEach, expect, test } from "vitest";
 
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
@@ -67,6 +67,7 @@ test("favourites stop at a thousand, even when they are added together", async (
 test("a preset comes back as it was saved", async () => {
   const preset = buildPreset({
     name: '100% "low" 🛰',
+    groups: ["starlink", "from_a_newer_app"],
     types: ["debris", "rocket_body"],
     activeOnly: true,
     addedWithinDays: 30,
@@ -75,6 +76,12 @@ test("a preset comes back as it was saved", async () => {
     owners: ["US", 'a,"b"}', "NULL"],
   });
   await putPreset(preset);
+  expect(await read("presets")).toEqual([preset]);
+});
+
+test("a preset from release 0.1.0, which sends no groups, is saved with none", async () => {
+  const preset = buildPreset();
+  await putPreset(omit(preset, ["groups"]));
   expect(await read("presets")).toEqual([preset]);
 });
 

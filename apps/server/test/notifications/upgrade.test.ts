@@ -88,3 +88,13 @@ test("the pushes that 0.1.0 sent today count towards the cap", async () => {
   // Three were sent, and one is kept for the liftoff.
   expect(push.sent).toHaveLength(1);
 });
+
+test("a preset stored by 0.1.0 is unchanged, and has no groups", async () => {
+  const server = await startAfterUpgrade(`
+    insert into presets (user_id, id, name, types, active_only, alt_max_km, owners, favourites_only)
+    select id, gen_random_uuid(), 'Low debris', '{debris}', false, 600, '{}', false from users`);
+  const { api } = await createPlayer(server, { email: "old@example.test" });
+  expect((await api.get("/me/presets")).body.presets).toMatchObject([
+    { name: "Low debris", types: ["debris"], altMaxKm: 600, groups: [] },
+  ]);
+});

@@ -10,6 +10,12 @@ export const MAX_PRESETS = 50;
 const AltitudeKm = z.int().min(0).max(2_000_000);
 
 const FILTER_FIELDS = {
+  // Any id is taken, so that a preset with a newer version's group still opens.
+  groups: z
+    .array(typedText(40).min(1))
+    .max(100)
+    .default([])
+    .describe("Group ids. Empty for every object."),
   types: z.array(ObjectType).max(OBJECT_TYPES.length).describe("Empty for every type."),
   activeOnly: z.boolean(),
   addedWithinDays: z.int().min(1).max(MAX_ADDED_WITHIN_DAYS).nullable(),
@@ -29,6 +35,7 @@ export const Filters = z.object(FILTER_FIELDS).check(bandIsInOrder);
 export type Filters = z.infer<typeof Filters>;
 
 export const NO_FILTERS: Filters = {
+  groups: [],
   types: [],
   activeOnly: false,
   addedWithinDays: null,

@@ -1,4 +1,4 @@
-/** In the order in which they are offered. The phone's catalog has room for 32. */
+/** In the order in which they are offered. */
 export const GROUP_IDS = [
   "stations",
   "brightest",

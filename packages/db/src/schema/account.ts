@@ -106,6 +106,7 @@ export const presets = pgTable(
     id: uuid().notNull(),
     position: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
     name: text().notNull(),
+    groups: text().array().notNull().default([]),
     types: text({ enum: OBJECT_TYPES }).array().notNull(),
     activeOnly: boolean().notNull(),
     addedWithinDays: integer(),

@@ -14,6 +14,7 @@ import { useFilters } from "@/hooks/use-catalog";
 import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { countFilters, formatAddedWithin, formatAltitudeBand } from "@/lib/catalog/filters";
 import type { Filters } from "@skyglint/api/catalog/filters";
+import { nameGroup } from "@skyglint/api/catalog/groups";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
@@ -63,6 +64,7 @@ function QuickFilters(): ReactNode {
         selected={count > 0}
         onPress={() => router.push("/filters")}
       />
+      <GroupChips />
       {addedWithin && (
         <Chip
           selected
@@ -89,6 +91,20 @@ function QuickFilters(): ReactNode {
 
 export function TypeChips(): ReactNode {
   return useTypeChips().map((chip) => <Chip key={chip.label} {...chip} />);
+}
+
+export function GroupChips(): ReactNode {
+  const { filters } = useApp();
+  const { groups } = useFilters();
+  return groups.map((id) => (
+    <Chip
+      key={id}
+      label={nameGroup(id)}
+      selected
+      removable
+      onPress={() => filters.change({ groups: without(groups, id) })}
+    />
+  ));
 }
 
 export function OwnerChips(): ReactNode {

@@ -19,9 +19,10 @@ import { useBottomInset } from "@/hooks/use-insets";
 import { countFilters } from "@/lib/catalog/filters";
 import { formatCount, formatDistance } from "@/lib/format";
 import { MAX_ADDED_WITHIN_DAYS, NO_FILTERS } from "@skyglint/api/catalog/filters";
+import { GROUPS } from "@skyglint/api/catalog/groups";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
-import { OwnerChips, TypeChips } from "./filter-bar";
+import { GroupChips, OwnerChips, TypeChips } from "./filter-bar";
 import { PresetForm } from "./preset-form";
 import { PresetList } from "./preset-list";
 
@@ -90,28 +91,53 @@ function AltitudePickers(): ReactNode {
   );
 }
 
-function OwnerPicker(): ReactNode {
+interface ListPickerProps {
+  label: string;
+  /** What the field says while nothing is chosen. */
+  anyLabel: string;
+  field: "groups" | "owners";
+  options: { label: string; value: string }[];
+  /** A chip for each choice. */
+  children: ReactNode;
+}
+
+function ListPicker({ label, anyLabel, field, options, children }: ListPickerProps): ReactNode {
   const { filters } = useApp();
-  const catalog = useCatalog();
-  const { owners } = useFilters();
-  const options = catalog?.owners.map((code) => ({ label: nameOwner(code), value: code })) ?? [];
-  const allOptions = sortBy(options, [({ label }) => label.toLowerCase()]);
+  const chosen = useFilters()[field];
+  const remaining = options.filter(({ value }) => !chosen.includes(value));
 
   return (
     <View className="gap-1">
       <PickerField<string | null>
-        label="Country or owner"
+        label={label}
         options={[
-          { label: owners.length > 0 ? "Add another" : "Anyone", value: null },
-          ...allOptions.filter(({ value }) => !owners.includes(value)),
+          { label: chosen.length > 0 ? "Add another" : anyLabel, value: null },
+          ...sortBy(remaining, [(option) => option.label.toLowerCase()]),
         ]}
         value={null}
-        onChange={(owner) => owner && filters.change({ owners: [...owners, owner] })}
+        onChange={(value) => value && filters.change({ [field]: [...chosen, value] })}
       />
-      <View className="flex-row flex-wrap gap-x-2">
-        <OwnerChips />
-      </View>
+      <View className="flex-row flex-wrap gap-x-2">{children}</View>
     </View>
+  );
+}
+
+function GroupPicker(): ReactNode {
+  const options = GROUPS.map(({ id, name }) => ({ label: name, value: id }));
+  return (
+    <ListPicker label="Group" anyLabel="Any" field="groups" options={options}>
+      <GroupChips />
+    </ListPicker>
+  );
+}
+
+function OwnerPicker(): ReactNode {
+  const owners = useCatalog()?.owners ?? [];
+  const options = owners.map((code) => ({ label: nameOwner(code), value: code }));
+  return (
+    <ListPicker label="Country or owner" anyLabel="Anyone" field="owners" options={options}>
+      <OwnerChips />
+    </ListPicker>
   );
 }
 
@@ -164,6 +190,7 @@ export function FiltersScreen(): ReactNode {
       <Stack.Screen options={{ title: "Filters" }} />
       <FormScreen>
         <PresetList />
+        <GroupPicker />
         <Field label="Type of object">
           <View className="flex-row flex-wrap gap-x-2">
             <TypeChips />

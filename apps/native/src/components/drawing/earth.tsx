@@ -9,7 +9,7 @@ import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 
 /** The bare Earth and its air, lit from the upper left. */
-function Sphere({ radius }: { radius: number }): ReactNode {
+export function Sphere({ radius }: { radius: number }): ReactNode {
   const { ground, payload } = useColours();
   const id = useId();
   return (

@@ -10,28 +10,38 @@ import { useCatalog, useCatalogObject, useSelectedId } from "@/hooks/use-catalog
 import { useRunningDots } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
 import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
+import { findGroupSummary } from "@/lib/catalog/groups";
 import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
-import { viewOfObject } from "@/lib/globe/camera-geometry";
+import { viewOfGroup, viewOfObject } from "@/lib/globe/camera-geometry";
 import { toast } from "@/lib/toast";
-import { groundPositionAt } from "@skyglint/astro/orbit/orbit";
+import { NO_FILTERS } from "@skyglint/api/catalog/filters";
+import { GROUP_IDS } from "@skyglint/api/catalog/groups";
+import { type GroundPosition, groundPositionAt } from "@skyglint/astro/orbit/orbit";
 
 import { GlobeFooter, GlobeHeader, Scrim } from "./globe-controls";
 import { GlobeView, useGlobeCamera } from "./globe-view";
 
-type GlobeParams = { focus?: string; launch?: string; objects?: string };
+/** A smaller group could be all behind the Earth, so the Globe turns to one of its members. */
+const MIN_COUNT_ALL_ROUND = 25;
+
+type GlobeParams = { focus?: string; group?: string; launch?: string; objects?: string };
 
 /**
- * Acts on `?focus=25544` and `?launch=2017-073&objects=43013,43017`, then clears them so that the
- * same link works again.
+ * Acts on `?focus=25544`, `?group=gps` and `?launch=2017-073&objects=43013,43017`, then clears them
+ * so that the same link works again.
  */
 function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
-  const { clock, globe, selection } = useApp();
+  const { clock, filters, globe, selection } = useApp();
   const navigation = useNavigation<{ setParams(params: GlobeParams): void }>();
-  const { focus, launch, objects } = useLocalSearchParams<GlobeParams>();
+  const { focus, group, launch, objects } = useLocalSearchParams<GlobeParams>();
+
+  function locate(row: number | undefined): GroundPosition | null {
+    const orbit = row === undefined ? null : orbitAt(catalog, row);
+    return orbit && groundPositionAt(orbit, clock.nowMs());
+  }
 
   function turnTo(row: number | undefined): void {
-    const orbit = row === undefined ? null : orbitAt(catalog, row);
-    const position = orbit && groundPositionAt(orbit, clock.nowMs());
+    const position = locate(row);
     if (position) glideTo(camera, viewOfObject(position));
   }
 
@@ -48,12 +58,30 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
     turnTo(findRows(catalog, noradIds).find((row) => hasOrbit(catalog, row)));
   });
 
+  const showGroup = useEffectEvent((id: string) => {
+    // Any other filter could hide the whole group.
+    filters.change({ ...NO_FILTERS, groups: [id] });
+    globe.showLaunch(null);
+    selection.setState({ noradId: null });
+    const summary = findGroupSummary(catalog, id);
+    if (!summary) return;
+    const member = summary.count < MIN_COUNT_ALL_ROUND ? locate(summary.firstRow) : null;
+    glideTo(camera, viewOfGroup(member ?? camera.goal, summary.apogeeKm));
+  });
+
   useEffect(() => {
+    const groupId = GROUP_IDS.find((id) => id === group);
+    if (groupId) showGroup(groupId);
     if (launch) showLaunch(launch, String(objects).split(",").map(Number));
     if (focus) focusOn(Number(focus));
-    if (launch || focus)
-      navigation.setParams({ focus: undefined, launch: undefined, objects: undefined });
-  }, [focus, launch, navigation, objects]);
+    if (group || launch || focus)
+      navigation.setParams({
+        focus: undefined,
+        group: undefined,
+        launch: undefined,
+        objects: undefined,
+      });
+  }, [focus, group, launch, navigation, objects]);
 }
 
 /** The part of the screen between the status bar and the tab bar. Touches fall through it. */

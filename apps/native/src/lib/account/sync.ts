@@ -66,7 +66,7 @@ export function createAccountSync(
     writeItems({
       favourites: theirFavourites.favourites,
       // A newer app may save presets that this build cannot apply. They stay in the account.
-      presets: theirPresets.presets.filter((preset) => FilterPreset.safeParse(preset).success),
+      presets: theirPresets.presets.flatMap((preset) => FilterPreset.safeParse(preset).data ?? []),
     });
     return true;
   }

@@ -5,6 +5,7 @@ import { formatCount, formatNumber } from "@/lib/format";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
 import { Filters, NO_FILTERS } from "@skyglint/api/catalog/filters";
+import { nameGroup } from "@skyglint/api/catalog/groups";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
 import { TYPE_LABELS } from "./describe-object";
@@ -26,9 +27,10 @@ export function createFiltersStore(services: Services): FiltersStore {
   };
 }
 
-/** How many of the six filters are in use. */
+/** How many filters are in use. */
 export function countFilters(filters: Filters): number {
   return [
+    filters.groups.length > 0,
     filters.types.length > 0,
     filters.activeOnly,
     filters.addedWithinDays !== null,
@@ -41,6 +43,7 @@ export function countFilters(filters: Filters): number {
 function withoutOrder(filters: Filters): object {
   return {
     ...Filters.parse(filters),
+    groups: new Set(filters.groups),
     types: new Set(filters.types),
     owners: new Set(filters.owners),
   };
@@ -63,6 +66,7 @@ export function formatAltitudeBand({ altMinKm, altMaxKm }: Filters): string | nu
 /** "Debris · Below 600 km · China". */
 export function formatFilters(filters: Filters): string {
   const parts = [
+    ...filters.groups.map(nameGroup),
     ...filters.types.map((type) => TYPE_LABELS[type]),
     filters.activeOnly && "Active",
     filters.favouritesOnly && "Favourites",

@@ -23,7 +23,7 @@ export interface OrbitSketch {
 }
 
 /** In Earth radii. To scale, a low orbit would vanish into the Earth's rim. */
-function toDrawnRadius(altitudeKm: number): number {
+export function toDrawnRadius(altitudeKm: number): number {
   return 1 + 1.2 * Math.sqrt(Math.max(altitudeKm, 0) / EARTH_RADIUS_KM);
 }
 

@@ -17,8 +17,11 @@ export function createRowFilter(
   favouriteIds: number[],
   nowMs: number,
 ): RowFilter {
-  const { type, owner, active, addedAtMs } = catalog;
-  const { activeOnly, addedWithinDays, favouritesOnly } = filters;
+  const { groupSet, type, owner, active, addedAtMs } = catalog;
+  const { groups, activeOnly, addedWithinDays, favouritesOnly } = filters;
+  const allowedGroupSets = catalog.groupSets.map(
+    (ids) => groups.length === 0 || ids.some((id) => groups.includes(id)),
+  );
   const allowedTypes = markAllowed(OBJECT_TYPES, filters.types);
   const allowedOwners = markAllowed(catalog.owners, filters.owners);
   const favouriteRows = new Set(findRows(catalog, favouriteIds));
@@ -29,6 +32,7 @@ export function createRowFilter(
   return (row, altitudeKm) =>
     altitudeKm >= lowestKm &&
     altitudeKm <= highestKm &&
+    allowedGroupSets[groupSet[row]!]! &&
     allowedTypes[type[row]!]! &&
     allowedOwners[owner[row]!]! &&
     (!activeOnly || active[row] === 1) &&

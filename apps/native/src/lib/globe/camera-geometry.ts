@@ -12,6 +12,8 @@ export const MIN_DISTANCE = 1.7;
 /** Far enough for the geostationary ring with room around it. */
 export const MAX_DISTANCE = 40;
 
+/** From this many of its own radii away, a shell of orbits nearly fills the scene's width. */
+const GROUP_DISTANCE = 4.4;
 const HALF_FIELD_TAN = Math.tan(15 * RAD_PER_DEG);
 /** The share of the screen's height that the controls above and below leave to the scene. */
 const CLEAR_HEIGHT = 0.5;
@@ -52,6 +54,16 @@ export function viewOfObject(position: GroundPoint & { altitudeKm: number }): Ca
     latDeg: position.latDeg - ORBIT_TILT_DEG,
     lonDeg: position.lonDeg,
     distance: Math.max(Math.min(radius * HOME_DISTANCE, MAX_DISTANCE), 3 * radius),
+  };
+}
+
+/** Far enough out to see a group's orbits whole, and off the equator so that a ring there opens. */
+export function viewOfGroup(above: GroundPoint, apogeeKm: number): CameraPosition {
+  const side = above.latDeg < 0 ? -1 : 1;
+  return {
+    latDeg: side * Math.max(Math.abs(above.latDeg), 2 * ORBIT_TILT_DEG),
+    lonDeg: above.lonDeg,
+    distance: Math.min((1 + apogeeKm / EARTH_RADIUS_KM) * GROUP_DISTANCE, MAX_DISTANCE),
   };
 }
 

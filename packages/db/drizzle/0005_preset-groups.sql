@@ -1,0 +1,1 @@
+ALTER TABLE "presets" ADD COLUMN "groups" text[] DEFAULT '{}' NOT NULL;

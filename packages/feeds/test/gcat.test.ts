@@ -7,8 +7,10 @@ const PAYLOAD = {
   Launch_Tag: "2020-014  ",
   Launch_Date: "2020 Mar  4 1928:34",
   Name: 'Lark "One"',
+  PLName: "Lark FM1",
   JCAT: "S45001   ",
   LV_Type: "Falcon 9",
+  Flight_ID: "-",
   Launch_Site: "CC",
   Launch_Code: "OS  ",
 };
@@ -31,6 +33,7 @@ test("a launch's payload lines make one launch", async () => {
     precision: "second",
     status: "success",
     vehicle: "Falcon 9",
+    fullVehicle: "Falcon 9",
     siteCode: "CC",
     payloadIds: [45001, 100002],
   });
@@ -71,6 +74,32 @@ test("a failure that reached orbit is partial", async () => {
 
 test("a vehicle gets its English name", async () => {
   expect((await readLaunch({ LV_Type: "Chang Zheng 3B" })).vehicle).toBe("Long March 3B");
+});
+
+test.each([
+  ["1-y ISZ", "Sputnik 1"],
+  ["Explorer XIV", "Explorer 14"],
+  ["Kosmos-9001", "Cosmos 9001"],
+  ["[Kosmos]", "Cosmos"],
+  ["Yaogan 90 hao 05 xing", "Yaogan 90-05"],
+  ["Meridian-M No. 91L", "Meridian-M 91L"],
+])("the launch of %j is called %s", async (Name, name) => {
+  expect((await readLaunch({ Name })).name).toBe(name);
+});
+
+test.each([
+  ["Starlink Group 90-21-01", "Starlink Group 90-21"],
+  ["Xingwang Digui 07-01", "Guowang Group 7"],
+  ["Cygnus NG-90", "Cygnus NG-90"],
+])("a launch that carried %j is called %s, whatever rode along", async (PLName, name) => {
+  expect((await readLaunch({ PLName }, {})).name).toBe(name);
+});
+
+test.each([
+  ["057/B1045.2  F058", "Falcon 9"],
+  ["054/B1046.1  F055", "Falcon 9 Block 5"],
+])("the flight %j was a %s", async (Flight_ID, fullVehicle) => {
+  expect((await readLaunch({ Flight_ID })).fullVehicle).toBe(fullVehicle);
 });
 
 test("an uncertain site is still that site", async () => {

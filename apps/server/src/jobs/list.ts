@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { importDescriptions } from "@skyglint/core/catalog/descriptions";
 import { importCatalog } from "@skyglint/core/catalog/import";
+import { importObjectFacts } from "@skyglint/core/catalog/import-gcat";
 import type { Context } from "@skyglint/core/context";
 import { importConjunctions } from "@skyglint/core/events/conjunctions";
 import { estimateDecays } from "@skyglint/core/events/decays";
@@ -48,6 +49,7 @@ export const JOBS: Job[] = [
   },
   { name: "transmitters", everyMs: DAY_MS, run: importTransmitters },
   { name: "descriptions", everyMs: 7 * DAY_MS, run: importDescriptions },
+  { name: "object-facts", everyMs: 7 * DAY_MS, run: importObjectFacts },
   { name: "past-launches", everyMs: DAY_MS, run: importPastLaunches },
   { name: "upcoming-launches", everyMs: 15 * MINUTE_MS, run: importUpcomingLaunches },
   { name: "launch-schedule", everyMs: DAY_MS, run: importLaunchSchedule },

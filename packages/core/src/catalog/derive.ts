@@ -8,19 +8,24 @@ import {
   type SourceFacts,
   updateDerivedFacts,
 } from "@skyglint/db/queries/catalog/derived-facts";
+import {
+  type MainPayload,
+  selectMainPayloads,
+  toLaunchKey,
+} from "@skyglint/db/queries/catalog/gcat-objects";
 import { withRevisionIfImported } from "@skyglint/db/queries/catalog/objects";
 
 import type { Context } from "../context";
 import { findGroups } from "./groups";
 import { estimateStandardMagnitude } from "./magnitudes";
-import { nameObject } from "./naming";
+import { nameObject } from "./naming/name-object";
 
 /** Few enough that no batch keeps requests waiting. */
 const OBJECTS_PER_BATCH = 1000;
 
-function deriveFacts(object: SourceFacts): DerivedFacts {
+function deriveFacts(object: SourceFacts, mainPayload: MainPayload | undefined): DerivedFacts {
   return {
-    ...nameObject(object),
+    ...nameObject(object, mainPayload),
     groups: findGroups(object),
     standardMagnitude: estimateStandardMagnitude(object),
   };
@@ -28,10 +33,11 @@ function deriveFacts(object: SourceFacts): DerivedFacts {
 
 /** Derives the facts of every object, and stamps with `revision` those whose facts have changed. */
 export async function deriveObjects(tx: Executor, revision: number): Promise<void> {
+  const mainPayloads = await selectMainPayloads(tx);
   let batch = await selectSourceFacts(tx, 0, OBJECTS_PER_BATCH);
   while (batch.length > 0) {
     const changed = batch.flatMap(({ derived, ...object }) => {
-      const facts = deriveFacts(object);
+      const facts = deriveFacts(object, mainPayloads.get(toLaunchKey(object)));
       return isEqual(facts, derived) ? [] : { noradId: object.noradId, ...facts };
     });
     if (changed.length > 0) await updateDerivedFacts(tx, changed, revision);

@@ -84,12 +84,37 @@ export const objects = pgTable(
 export const sourcedNames = pgTable(
   "sourced_names",
   {
-    source: text({ enum: ["satnogs", "wikipedia"] }).notNull(),
+    source: text({ enum: ["gcat-satcat", "gcat-satcat100k", "satnogs", "wikipedia"] }).notNull(),
     noradId: integer().notNull(),
     names: text().array().notNull(),
   },
   (table) => [primaryKey({ columns: [table.source, table.noradId] })],
 );
+
+/** What GCAT says about an object. It can arrive before the object's catalog row does. */
+export const gcatObjects = pgTable("gcat_objects", {
+  noradId: integer().primaryKey(),
+  /** A `?` in it marks a guess. */
+  name: text().notNull(),
+  altNames: text().array().notNull(),
+  /** A part was let go on purpose, and a fragment was not. */
+  kind: text({ enum: ["payload", "stage", "part", "fragment"] }),
+  /** GCAT's letter for what a part is, or for what made a fragment. */
+  subtype: text(),
+  /** The catalogued object that it came from. */
+  parentId: integer(),
+  separationYear: integer(),
+  /** A payload's purposes, such as `COM/MET-RO`. A `?` or `*` may follow each. */
+  category: text(),
+  /** A for amateur or academic, B business, C civil, D defence, or several of them. */
+  ownerClass: text(),
+  /** Who it was launched for. */
+  ownerName: text(),
+  isOwnerDefunct: boolean().notNull(),
+  /** A payload's at launch, and anything else's when empty. */
+  massKg: doublePrecision(),
+  spanM: doublePrecision(),
+});
 
 const elementColumns = {
   epoch: instant().notNull(),

@@ -7,10 +7,13 @@ import { downloadText, MEGABYTE } from "../download";
 import type { LaunchFacts } from "../launch-library";
 import type { Parsed } from "../parse";
 import type { FeedContext } from "../settings";
+import { nameLaunch } from "./launch-names";
 import { Cell, LikelyCell, parseTable } from "./table";
 
 /** Its id is its designator, or a tag such as `1957-F01` if it got none. */
 export interface LoggedLaunch extends LaunchFacts {
+  /** The vehicle with its version, where `vehicle` leaves that out. */
+  fullVehicle: string;
   siteCode: string;
   /** The catalog numbers of the payloads that it carried. */
   payloadIds: number[];
@@ -21,6 +24,8 @@ const GREEK_LETTERS =
     " ",
   );
 const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+
+const FIRST_BLOCK_5_BOOSTER = 1046;
 
 const DATE = /^\d{4} (\w{3}) +(\d\d?)(?: (\d\d)(\d\d)(?::(\d\d))?)?(\?)?$/;
 const IsoInstant = z.iso.datetime();
@@ -54,8 +59,10 @@ const PayloadRow = z
     Launch_Tag: Cell,
     Launch_Date: Cell,
     Name: Cell,
+    PLName: Cell,
     JCAT: Cell,
     LV_Type: LikelyCell.overwrite((name) => name || "Unknown vehicle"),
+    Flight_ID: Cell,
     Launch_Site: LikelyCell,
     Launch_Code: Cell.min(2),
   })
@@ -81,18 +88,23 @@ function readCatalogNumber({ row }: PayloadRow): number[] {
 function toLaunch(payloads: PayloadRow[]): LoggedLaunch {
   const { id, time, row } = payloads[0]!;
   const reachedOrbit = /-\d{3}$/.test(id);
-  // Brackets hold the name that a lost payload would have had.
-  const name = row.Name.replace(/[[\]]/g, "") || "Unknown payload";
+  const vehicle = row.LV_Type.replace("Chang Zheng", "Long March")
+    .replace("Gushenxing", "Ceres")
+    .replace("Shuang Quxian", "Hyperbola")
+    .replace("Yinli", "Gravity");
+  const booster = Number(/\bB(\d{4})\b/.exec(row.Flight_ID)?.[1]);
+  const isBlock5 = vehicle === "Falcon 9" && booster >= FIRST_BLOCK_5_BOOSTER;
   return {
     id,
     designatorPrefix: reachedOrbit ? id : null,
-    name: payloads.length > 1 ? `${name} and ${payloads.length - 1} more` : name,
+    name: nameLaunch(
+      id,
+      payloads.map((payload) => payload.row),
+    ),
     ...time,
     status: readStatus(row.Launch_Code, reachedOrbit),
-    vehicle: row.LV_Type.replace("Chang Zheng", "Long March")
-      .replace("Gushenxing", "Ceres")
-      .replace("Shuang Quxian", "Hyperbola")
-      .replace("Yinli", "Gravity"),
+    vehicle,
+    fullVehicle: isBlock5 ? `${vehicle} Block 5` : vehicle,
     siteCode: row.Launch_Site,
     payloadIds: payloads.flatMap(readCatalogNumber),
   };

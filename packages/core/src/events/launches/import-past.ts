@@ -28,7 +28,7 @@ function toRows(launches: LoggedLaunch[], sites: LaunchSite[]): NewLaunch[] {
   });
   return launches.map((launch) => ({
     source: "gcat",
-    vehicleTerms: describeVehicle(launch.vehicle),
+    vehicleTerms: describeVehicle(launch.fullVehicle),
     ...describeSite(launch.siteCode),
     ...launch,
   }));

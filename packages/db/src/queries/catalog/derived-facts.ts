@@ -2,9 +2,10 @@ import { eq, getTableColumns, gt, sql } from "drizzle-orm";
 import { mapValues, omit, pick } from "es-toolkit";
 
 import type { Executor } from "../../client";
-import { elementSets, objects } from "../../schema/catalog";
+import { elementSets, gcatObjects, objects } from "../../schema/catalog";
 import { asRecordset } from "../../sql";
 import type { ElementSetRow } from "./element-sets";
+import type { GcatObject } from "./gcat-objects";
 
 /** What an object holds from its insertion until its facts are derived. */
 export const NO_DERIVED_FACTS = {
@@ -29,6 +30,7 @@ export type DerivedFacts = Pick<typeof objects.$inferSelect, DerivedField>;
 /** All that the sources say about an object. */
 export interface SourceFacts extends Omit<typeof objects.$inferSelect, DerivedField> {
   elements: ElementSetRow | null;
+  gcat: GcatObject | null;
 }
 
 /** The next `limit` objects after a catalog number, each with what was last derived for it. */
@@ -41,10 +43,12 @@ export function selectSourceFacts(
     .select({
       ...omit(getTableColumns(objects), DERIVED_FIELDS),
       elements: elementSets,
+      gcat: gcatObjects,
       derived: derivedColumns,
     })
     .from(objects)
     .leftJoin(elementSets, eq(elementSets.noradId, objects.noradId))
+    .leftJoin(gcatObjects, eq(gcatObjects.noradId, objects.noradId))
     .where(gt(objects.noradId, afterNoradId))
     .orderBy(objects.noradId)
     .limit(limit);

@@ -9,6 +9,7 @@ import {
   isNull,
   like,
   lte,
+  notLike,
   or,
   type SQL,
   sql,
@@ -86,6 +87,8 @@ function matchFilter(filter: LaunchFilter): SQL | undefined {
     from && gte(launches.date, from),
     to && lte(launches.date, to),
     vehicleTerm ? like(launches.vehicleTerms, `% ${vehicleTerm}%`) : undefined,
+    // "Delta II" is how "Delta III" starts, but is another rocket.
+    vehicleTerm?.endsWith("ii") ? notLike(launches.vehicleTerms, `% ${vehicleTerm}i%`) : undefined,
     ...siteTerms.map((term) => like(launches.siteTerms, `% ${term}%`)),
     designatorStart ? like(launches.designatorPrefix, `${designatorStart}%`) : undefined,
   );

@@ -46,7 +46,8 @@ async function importDay(folder) {
 const yesterday = await importDay("day-before");
 const today = await importDay(".");
 
-function toRows(columns) {
+function toRows({ objects: { summaryIndex, ...others }, summaries }) {
+  const columns = { ...others, summary: summaryIndex.map((index) => summaries[index]) };
   return columns.noradId.map((noradId, index) => [
     noradId,
     Object.values(columns)
@@ -81,9 +82,9 @@ test("eleven craft and modules are part of the ISS", async () => {
 
 test("a small delta turns the day before's catalog into today's", async () => {
   const delta = (await upgraded.api.get(`/catalog?since=${yesterday.cursor}`)).body;
-  const held = Object.fromEntries([...toRows(yesterday.objects), ...toRows(delta.objects)]);
+  const held = Object.fromEntries([...toRows(yesterday), ...toRows(delta)]);
   for (const noradId of delta.removedIds) delete held[noradId];
-  expect(held).toEqual(Object.fromEntries(toRows(today.objects)));
+  expect(held).toEqual(Object.fromEntries(toRows(today)));
   expect([delta.objects.noradId.length, delta.removedIds.length]).toEqual([1, 17]);
 });
 

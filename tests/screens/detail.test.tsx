@@ -21,6 +21,10 @@ function openDetail(id, options) {
   return openApp(server, { route: `/object/${id}`, ...options });
 }
 
+async function readSummary(noradId) {
+  return (await server.api.get(`/objects/${noradId}`)).body.summary;
+}
+
 async function openDetailOffline(noradId) {
   const app = await openApp(server, { route: "/tonight" });
   await findPassRows();
@@ -60,14 +64,37 @@ test("a picture that does not load goes away with its credit", async () => {
   await waitFor(() => expect(screen.queryByText(/^Picture:/)).toBeNull());
 });
 
-test("an object with no article gets a description from the catalog's facts", async () => {
+test("an object's summary is shown even when it has an article", async () => {
+  await openDetail(ISS);
+  await screen.findByText(/laboratory as long as a football pitch/);
+
+  expect(screen.getByText(await readSummary(ISS))).toBeOnTheScreen();
+});
+
+test("an object with no picture has its ground track", async () => {
+  await openDetail(MOLNIYA_STAGE);
+
+  expect(await screen.findByText("Where it is now, and its next orbit")).toBeOnTheScreen();
+});
+
+test("an orbit is described in plain words", async () => {
   await openDetail(MOLNIYA_STAGE);
 
   expect(
     await screen.findByText(
-      /^A spent rocket stage, launched in 1997\. It circles the Earth every 12 hours, between [\d,]+ km and 39,\d+ km up\.$/,
+      /^It circles the Earth every 12 hours, between [\d,]+ km and 39,\d+ km up\.$/,
     ),
   ).toBeOnTheScreen();
+});
+
+test("the elements are folded away until they are asked for", async () => {
+  const { user } = await openDetail(ISS);
+  const button = await screen.findByText("Show elements");
+  expect(screen.queryByLabelText(/^Ascending node/)).toBeNull();
+
+  await user.press(button);
+
+  expect(screen.getByLabelText("Ascending node: 38.9552°")).toBeOnTheScreen();
 });
 
 test("the orbit is explained, with the age of its elements", async () => {
@@ -76,7 +103,6 @@ test("the orbit is explained, with the age of its elements", async () => {
   expect(await screen.findByLabelText("Period: 92.9 min. Once round the Earth.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Perigee: 412 km. The lowest point.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Apogee: 421 km. The highest point.")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Ascending node: 38.9552°")).toBeOnTheScreen();
   expect(screen.getByText(/dated 1 day ago/)).toBeOnTheScreen();
   expect(screen.queryByText("Stale")).toBeNull();
 });
@@ -113,6 +139,7 @@ test("showing it on the Globe closes Detail and opens its sheet", async () => {
 
   expect(await screen.findByText("Details")).toBeOnTheScreen();
   expect(screen.getByText("ISS (ZARYA)")).toBeOnTheScreen();
+  expect(screen.getByText(await readSummary(ISS))).toBeOnTheScreen();
   expect(screen.queryByText("Show on the Globe")).toBeNull();
 });
 
@@ -178,7 +205,7 @@ test("with no place set, Detail asks for one in place of the passes", async () =
 test("offline, an object never opened before has its orbit, passes and launch-mates", async () => {
   await openDetailOffline(AO_91);
 
-  expect(screen.getByText(/^A working satellite, launched in 2017/)).toBeOnTheScreen();
+  expect(screen.getByText(await readSummary(AO_91))).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Perigee: 4\d\d km/)).toBeOnTheScreen();
   expect(queryPassRows()).toHaveLength(5);
   expect(await screen.findByText("NOAA 20 (JPSS-1)")).toBeOnTheScreen();

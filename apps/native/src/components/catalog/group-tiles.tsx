@@ -12,10 +12,11 @@ import { useOpenTab } from "@/hooks/use-navigation";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { sketchGroup } from "@/lib/catalog/group-sketch";
 import { findGroupSummary, type GroupSummary } from "@/lib/catalog/groups";
-import { AXIS_TILT_DEG } from "@/lib/catalog/orbit-sketch";
 import { formatCount } from "@/lib/format";
 import { type Group, GROUPS } from "@skyglint/api/catalog/groups";
 
+/** Leans a drawing, so that no orbit lies flat along the page. */
+const AXIS_TILT_DEG = -23;
 const TILE_DRAWING_SIZE = 96;
 const ROW_DRAWING_SIZE = 44;
 

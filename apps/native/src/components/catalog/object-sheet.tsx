@@ -22,7 +22,7 @@ interface ObjectOverviewProps {
 }
 
 function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
-  const { noradId, name, type, owner, elements } = object;
+  const { noradId, name, summary, type, owner, elements } = object;
   return (
     <View>
       <View className="-mr-2.5 flex-row items-center">
@@ -40,6 +40,7 @@ function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
         </Text>
         {elements && <StaleBadge epochMs={elements.epochMs} />}
       </View>
+      {summary ? <Text className="mt-2">{summary}</Text> : null}
     </View>
   );
 }

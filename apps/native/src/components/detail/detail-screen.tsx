@@ -32,7 +32,7 @@ import { SECOND_MS } from "@skyglint/astro/time";
 import { Description, Hero, HERO_HEIGHT } from "./introduction";
 import { LaunchSection } from "./launch-section";
 import { ModelSection } from "./model-section";
-import { ElementsSection, OrbitSection } from "./orbit-section";
+import { OrbitSection } from "./orbit-section";
 import { TrackingSection } from "./tracking-section";
 
 const DESCRIPTION_POLL_MS = 3 * SECOND_MS;
@@ -75,11 +75,31 @@ function formatArea(areaM2: number | null): string {
   return areaM2 === null ? UNKNOWN : `${formatNumber(areaM2, areaM2 < 1 ? 4 : 1)} m²`;
 }
 
+/** Many are estimates, so a large one shows no decimals: "0.25 kg", "3.5 m", "11,110 kg". */
+function formatMeasure(value: number, unit: string): string {
+  if (value < 1) return `${formatNumber(value, 2)} ${unit}`;
+  return `${formatNumber(value, value < 10 ? 1 : 0)} ${unit}`;
+}
+
+function KnownFacts({ object }: { object: ObjectDetail }): ReactNode {
+  const { purpose, operator, massKg, spanM } = object;
+  if (!purpose && !operator && !massKg && !spanM) return null;
+  return (
+    <FactGrid>
+      {massKg ? <Fact label="Mass" value={formatMeasure(massKg, "kg")} /> : null}
+      {spanM ? <Fact label="Size, end to end" value={formatMeasure(spanM, "m")} /> : null}
+      {purpose ? <Fact label="Purpose" value={purpose} className="w-full" /> : null}
+      {operator ? <Fact label="Operator" value={operator} className="w-full" /> : null}
+    </FactGrid>
+  );
+}
+
 function CatalogSection({ object }: { object: ObjectDetail }): ReactNode {
-  const { noradId, intlDesignator, launchDate, launchSite, rcsM2, otherNames } = object;
+  const { noradId, name, intlDesignator, launchDate, launchSite, rcsM2, otherNames } = object;
   return (
     <Section title="In the catalog">
       <FactGrid>
+        <Fact label="Catalog name" value={name} className="w-full" />
         <Fact label="Catalog number" value={String(noradId)} mono />
         <Fact label="Designator" value={intlDesignator || UNKNOWN} mono />
         <Fact
@@ -136,17 +156,17 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
   const { name, elements, modelUrl, inOrbit } = object;
   return (
     <TitledScroll object={object}>
-      <Hero object={object} />
+      <Hero object={object} orbit={orbit} />
       <View className="gap-6 px-4 pt-5">
         <SavedCopyBanner query={query} />
         <TrackingSection object={object} orbit={orbit} />
         <Description object={object} />
+        <KnownFacts object={object} />
         {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
         <RadioSection noradId={noradId} isDown={isDown(object)} />
         {modelUrl ? <ModelSection modelUrl={modelUrl} name={name} /> : null}
         {elements && <OrbitSection elements={elements} />}
-        {detail.elements && <ElementsSection elements={detail.elements} />}
         <CatalogSection object={object} />
         <LaunchSection object={object} hasFailed={query.isError} />
         <RelatedNews noradId={noradId} />

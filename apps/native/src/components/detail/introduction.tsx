@@ -1,31 +1,21 @@
-import { range } from "es-toolkit";
 import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { G, Polyline, Svg } from "react-native-svg";
 
 import { StaleBadge, TypeDot } from "@/components/catalog/object-status";
-import { Earth } from "@/components/drawing/earth";
-import { Sparkle, Stars } from "@/components/drawing/stars";
 import { Badge } from "@/components/ui/badge";
 import { TextButton } from "@/components/ui/button";
 import { Picture, usePictureUrl } from "@/components/ui/picture";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useColour, useColours } from "@/hooks/use-colours";
+import { useColour } from "@/hooks/use-colours";
 import { useOpenLink } from "@/hooks/use-navigation";
-import { summariseObject, TYPE_LABELS } from "@/lib/catalog/describe-object";
+import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import type { ObjectDetail } from "@/lib/catalog/object-detail";
-import { type SketchedOrbit, sketchOrbit } from "@/lib/catalog/orbit-sketch";
-import { formatPoints } from "@/lib/format";
 import { nameOwner } from "@skyglint/api/catalog/owners";
-import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
 
-const DRAWING_BOX = { width: 290, height: 196 };
-const UNKNOWN_ORBIT: SketchedOrbit = { meanMotion: 12, eccentricity: 0, inclination: 0 };
-/** The points of the near half that trail behind the object. */
-const TRAIL_INDEXES = range(18, 46, 4);
-const OBJECT_INDEX = 47;
+import { GroundTrack } from "./ground-track";
 
 export const HERO_HEIGHT = 230;
 
@@ -46,42 +36,6 @@ function CreditLink({ credit, url }: { credit: string; url: string }): ReactNode
         {credit}
       </Text>
     </Pressable>
-  );
-}
-
-function Glint({ path }: { path: ScreenPoint[] }): ReactNode {
-  const { glint } = useColours();
-  const { x, y } = path[OBJECT_INDEX]!;
-  return (
-    <>
-      <G fill="none" stroke={glint} strokeOpacity={0.22} strokeWidth={2.5}>
-        {TRAIL_INDEXES.map((index) => (
-          <Polyline key={index} points={formatPoints(path.slice(index, OBJECT_INDEX + 1))} />
-        ))}
-      </G>
-      <Sparkle x={x} y={y} />
-    </>
-  );
-}
-
-/** The Earth with an object on its orbit, filling its parent. With no orbit, the ring is empty. */
-function OrbitDrawing({ orbit }: { orbit: SketchedOrbit | null }): ReactNode {
-  const { glint, muted } = useColours();
-  const { earth, near, far } = sketchOrbit(orbit ?? UNKNOWN_ORBIT, DRAWING_BOX);
-  const ring = orbit ? { stroke: glint } : { stroke: muted, strokeDasharray: "3 6" };
-  return (
-    <Svg
-      viewBox="-220 -115 440 230"
-      preserveAspectRatio="xMidYMid slice"
-      width="100%"
-      height="100%"
-    >
-      <Stars width={440} height={220} count={47} />
-      <Polyline {...ring} points={formatPoints(far)} fill="none" strokeOpacity={0.35} />
-      <Earth {...earth} />
-      <Polyline {...ring} points={formatPoints(near)} fill="none" strokeOpacity={0.65} />
-      {orbit && <Glint path={near} />}
-    </Svg>
   );
 }
 
@@ -114,9 +68,9 @@ function StatusLine({ object }: { object: ObjectDetail }): ReactNode {
   );
 }
 
-/** A credited picture, or else a drawn orbit, over the object's name. */
-export function Hero({ object }: { object: ObjectDetail }): ReactNode {
-  const { name, elements, imageCredit, imageLicence, imagePageUrl } = object;
+/** A credited picture, or else the ground track, over the object's name and summary. */
+export function Hero({ object, orbit }: { object: ObjectDetail; orbit: Orbit | null }): ReactNode {
+  const { name, summary, imageCredit, imageLicence, imagePageUrl } = object;
   const { url, onError } = usePictureUrl(object.imageUrl ?? null);
   const credit = [imageCredit ?? "Wikimedia Commons", imageLicence].filter(Boolean).join(", ");
 
@@ -124,7 +78,7 @@ export function Hero({ object }: { object: ObjectDetail }): ReactNode {
     <View>
       <View style={{ height: HERO_HEIGHT }}>
         {url === null ? (
-          <OrbitDrawing orbit={elements} />
+          <GroundTrack orbit={orbit} />
         ) : (
           <>
             <Picture
@@ -141,6 +95,7 @@ export function Hero({ object }: { object: ObjectDetail }): ReactNode {
         <Text variant="title" role="heading">
           {name}
         </Text>
+        {summary ? <Text variant="row">{summary}</Text> : null}
         <StatusLine object={object} />
         {url !== null && <CreditLink credit={`Picture: ${credit}`} url={imagePageUrl ?? url} />}
       </View>
@@ -151,7 +106,7 @@ export function Hero({ object }: { object: ObjectDetail }): ReactNode {
 export function Description({ object }: { object: ObjectDetail }): ReactNode {
   const { description, articleUrl } = object;
   const [isOpen, setIsOpen] = useState(false);
-  if (!description) return <Text className="leading-5.5">{summariseObject(object)}</Text>;
+  if (!description) return null;
 
   const isCollapsed = description.length > LONG_TEXT_LENGTH && !isOpen;
   return (

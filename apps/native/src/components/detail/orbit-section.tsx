@@ -1,13 +1,15 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { StaleBadge } from "@/components/catalog/object-status";
+import { TextButton } from "@/components/ui/button";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-clock";
+import { describeOrbit } from "@/lib/catalog/describe-object";
 import { formatDegrees, formatDistance, formatNumber, formatRelative } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
@@ -27,19 +29,42 @@ function Term({ name, meaning, value }: Record<"name" | "meaning" | "value", str
 function Age({ epochMs }: { epochMs: number }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-1 flex-row items-center gap-2">
       <Text variant="muted" className="shrink">
-        Every position comes from these numbers, dated {formatRelative(epochMs, nowMs)}.
+        From orbital elements dated {formatRelative(epochMs, nowMs)}.
       </Text>
       <StaleBadge epochMs={epochMs} />
     </View>
   );
 }
 
+function Elements({ elements }: { elements: OrbitElements }): ReactNode {
+  const { epochMs, meanMotion, eccentricity, inclination, raan, argPerigee, meanAnomaly, bstar } =
+    elements;
+  return (
+    <FactGrid>
+      <Fact
+        label="Epoch"
+        value={`${UTC_FORMAT.date(epochMs)}, ${UTC_FORMAT.exactTime(epochMs)}`}
+        className="w-full"
+      />
+      <Fact label="Revolutions a day" value={formatNumber(meanMotion, 7)} mono />
+      <Fact label="Eccentricity" value={formatNumber(eccentricity, 7)} mono />
+      <Fact label="Inclination" value={formatDegrees(inclination, 4)} mono />
+      <Fact label="Ascending node" value={formatDegrees(raan, 4)} mono />
+      <Fact label="Argument of perigee" value={formatDegrees(argPerigee, 4)} mono />
+      <Fact label="Mean anomaly" value={formatDegrees(meanAnomaly, 4)} mono />
+      <Fact label="Drag term, B*" value={bstar.toExponential(4)} mono />
+    </FactGrid>
+  );
+}
+
 export function OrbitSection({ elements }: { elements: OrbitElements }): ReactNode {
   const { periodMs, perigeeKm, apogeeKm } = orbitShape(elements);
+  const [showsElements, setShowsElements] = useState(false);
   return (
     <Section title="Orbit">
+      <Text>{describeOrbit(elements)}</Text>
       <SettingsSection footnote="Heights are taken over the equator. The Earth is flatter towards its poles, so the live altitude can be a little higher.">
         <Term
           name="Period"
@@ -54,30 +79,15 @@ export function OrbitSection({ elements }: { elements: OrbitElements }): ReactNo
           value={formatDegrees(elements.inclination, 1)}
         />
       </SettingsSection>
-    </Section>
-  );
-}
-
-export function ElementsSection({ elements }: { elements: OrbitElements }): ReactNode {
-  const { epochMs, meanMotion, eccentricity, inclination, raan, argPerigee, meanAnomaly, bstar } =
-    elements;
-  return (
-    <Section title="Elements">
-      <Age epochMs={epochMs} />
-      <FactGrid>
-        <Fact
-          label="Epoch"
-          value={`${UTC_FORMAT.date(epochMs)}, ${UTC_FORMAT.exactTime(epochMs)}`}
-          className="w-full"
+      <View className="flex-row items-center gap-3">
+        <Age epochMs={elements.epochMs} />
+        <TextButton
+          label={showsElements ? "Hide elements" : "Show elements"}
+          onPress={() => setShowsElements(!showsElements)}
+          className="-mr-2"
         />
-        <Fact label="Revolutions a day" value={formatNumber(meanMotion, 7)} mono />
-        <Fact label="Eccentricity" value={formatNumber(eccentricity, 7)} mono />
-        <Fact label="Inclination" value={formatDegrees(inclination, 4)} mono />
-        <Fact label="Ascending node" value={formatDegrees(raan, 4)} mono />
-        <Fact label="Argument of perigee" value={formatDegrees(argPerigee, 4)} mono />
-        <Fact label="Mean anomaly" value={formatDegrees(meanAnomaly, 4)} mono />
-        <Fact label="Drag term, B*" value={bstar.toExponential(4)} mono />
-      </FactGrid>
+      </View>
+      {showsElements && <Elements elements={elements} />}
     </Section>
   );
 }

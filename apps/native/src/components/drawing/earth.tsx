@@ -1,11 +1,8 @@
-import { range } from "es-toolkit";
 import { type ReactNode, useId } from "react";
 import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from "react-native-svg";
 
-import { useColour, useColours } from "@/hooks/use-colours";
-import { AXIS_TILT_DEG, type OrbitSketch } from "@/lib/catalog/orbit-sketch";
+import { useColours } from "@/hooks/use-colours";
 import { viewEarthAbove } from "@/lib/globe/earth-view";
-import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 
 /** The bare Earth and its air, lit from the upper left. */
@@ -30,28 +27,6 @@ export function Sphere({ radius }: { radius: number }): ReactNode {
       <Circle r={radius} fill={ground} />
       <Circle r={radius} fill={`url(#${id}day)`} />
     </>
-  );
-}
-
-/** The Earth as a tilted grid, with no land. */
-export function Earth({ x, y, radius }: OrbitSketch["earth"]): ReactNode {
-  const payload = useColour("payload");
-  return (
-    <G transform={`translate(${x} ${y}) rotate(${AXIS_TILT_DEG})`}>
-      <Sphere radius={radius} />
-      <G fill="none" stroke={payload} strokeOpacity={0.22} strokeWidth={0.75}>
-        {[15, 45, 75].map((lonDeg) => (
-          <Ellipse key={lonDeg} rx={radius * Math.sin(lonDeg * RAD_PER_DEG)} ry={radius} />
-        ))}
-        {range(-60, 90, 30).map((latDeg) => {
-          const half = radius * Math.cos(latDeg * RAD_PER_DEG);
-          const level = radius * Math.sin(latDeg * RAD_PER_DEG);
-          return (
-            <Path key={latDeg} d={`M${-half} ${level} Q0 ${level + half / 4} ${half} ${level}`} />
-          );
-        })}
-      </G>
-    </G>
   );
 }
 

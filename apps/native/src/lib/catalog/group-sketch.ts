@@ -1,9 +1,9 @@
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { add, scale, type Vector } from "@skyglint/astro/geometry/vectors";
 import { type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 
 import type { GroupSummary } from "./groups";
-import { toDrawnRadius } from "./orbit-sketch";
 
 /** From a little north of the equator, so that a ring over it is not a bare line. */
 const VIEW_LAT_RAD = 20 * RAD_PER_DEG;
@@ -25,6 +25,11 @@ interface Ring {
   front: Vector;
   /** From the centre to the point a quarter of a turn further on. */
   side: Vector;
+}
+
+/** In Earth radii. To scale, a low orbit would vanish into the Earth's rim. */
+function toDrawnRadius(altitudeKm: number): number {
+  return 1 + 1.2 * Math.sqrt(Math.max(altitudeKm, 0) / EARTH_RADIUS_KM);
 }
 
 function mix(a: Vector, aShare: number, b: Vector, bShare: number): Vector {

@@ -1,10 +1,4 @@
-import { geoCircle } from "d3-geo";
-
-import { viewEarthAbove } from "@/lib/globe/earth-view";
-import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
-import { siderealRad } from "@skyglint/astro/geometry/frames";
-import type { GroundPoint } from "@skyglint/astro/geometry/ground";
-import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { outlineNight, toLonLat, viewEarthAbove } from "@/lib/globe/earth-view";
 import { type GroundPosition, groundPositionAt, type Orbit } from "@skyglint/astro/orbit/orbit";
 import { traceGroundTrack } from "@skyglint/astro/orbit/tracks";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -14,8 +8,6 @@ export const DISC_RADIUS = 140;
 /** How far each track reaches before and after the closest approach. */
 export const TRACK_HALF_SPAN_MS = 10 * MINUTE_MS;
 
-type LonLat = [number, number];
-
 /** The strings are SVG paths. */
 export interface ConjunctionDrawing {
   place: GroundPosition;
@@ -23,16 +15,6 @@ export interface ConjunctionDrawing {
   grid: string;
   night: string;
   tracks: { path: string; start: { x: number; y: number } }[];
-}
-
-function toLonLat({ lonDeg, latDeg }: GroundPoint): LonLat {
-  return [lonDeg, latDeg];
-}
-
-/** The point on the ground that faces straight away from the Sun. */
-function antisolarPointAt(timeMs: number): LonLat {
-  const [x, y, z] = sunDirectionTeme(timeMs);
-  return [(Math.atan2(-y, -x) - siderealRad(timeMs)) * DEG_PER_RAD, Math.asin(-z) * DEG_PER_RAD];
 }
 
 /** The Earth from above the place where two objects meet. Null if either has no position then. */
@@ -47,7 +29,7 @@ export function drawConjunction(orbits: [Orbit, Orbit], timeMs: number): Conjunc
     place,
     land,
     grid,
-    night: draw(geoCircle().center(antisolarPointAt(timeMs))()) ?? "",
+    night: draw(outlineNight(timeMs)) ?? "",
     tracks: orbits.map((orbit) => {
       const coordinates = traceGroundTrack(orbit, span).map(toLonLat);
       const [x, y] = project(coordinates[0]!)!;

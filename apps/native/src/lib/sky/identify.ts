@@ -1,5 +1,4 @@
 import { factsAt } from "@/lib/catalog/catalog";
-import { describeObject } from "@/lib/catalog/describe-object";
 import { formatDistance } from "@/lib/format";
 import type { Aircraft } from "@skyglint/api/sky";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
@@ -50,12 +49,11 @@ function listSatellites(sky: Sky, aim: Vector, atMs: number): Answer[] {
     .filter(({ sunlit, magnitude }) => sunlit && magnitude <= faintest)
     .map(({ row, direction, magnitude }) => {
       const object = factsAt(sky.catalog, row);
-      const description = describeObject(object);
       return {
         id: object.noradId,
         kind: "satellite",
         name: object.name,
-        description,
+        description: object.summary,
         direction,
         magnitude,
       };

@@ -1,0 +1,68 @@
+import { type ReactNode, useId } from "react";
+import { View } from "react-native";
+import { Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
+
+import { Sparkle } from "@/components/drawing/stars";
+import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/use-clock";
+import { useColours } from "@/hooks/use-colours";
+import { drawGroundTrack, drawWorld, MAP_HEIGHT, MAP_WIDTH } from "@/lib/catalog/ground-track";
+import type { Orbit } from "@skyglint/astro/orbit/orbit";
+import { SECOND_MS } from "@skyglint/astro/time";
+
+/** The fastest objects cross one point of the map in this time. */
+const REDRAW_MS = 15 * SECOND_MS;
+
+function World(): ReactNode {
+  const { payload, ink } = useColours();
+  const { outline, grid, land } = drawWorld();
+  const id = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} x2={0} y2={1}>
+          <Stop offset={0} stopColor={ink} />
+          <Stop offset={0.2} stopColor={payload} />
+          <Stop offset={0.8} stopColor={payload} />
+          <Stop offset={1} stopColor={ink} />
+        </LinearGradient>
+      </Defs>
+      <Path d={outline} fill={payload} fillOpacity={0.16} stroke={payload} strokeOpacity={0.3} />
+      <Path d={grid} fill="none" stroke={payload} strokeOpacity={0.14} strokeWidth={0.6} />
+      <Path d={land} fill={`url(#${id})`} opacity={0.5} />
+    </>
+  );
+}
+
+function Track({ orbit }: { orbit: Orbit }): ReactNode {
+  const { ground, glint } = useColours();
+  const track = drawGroundTrack(orbit, useNow(REDRAW_MS));
+  if (!track) return null;
+  return (
+    <>
+      <Path d={track.night} fill={ground} opacity={0.5} />
+      <Path d={track.behind} fill="none" stroke={glint} strokeOpacity={0.6} strokeDasharray="2 3" />
+      <Path d={track.ahead} fill="none" stroke={glint} strokeWidth={1.5} strokeLinecap="round" />
+      <Sparkle {...track.position} />
+    </>
+  );
+}
+
+/** A map of the world, with the object's path over it if it has an orbit. It fills its parent. */
+export function GroundTrack({ orbit }: { orbit: Orbit | null }): ReactNode {
+  return (
+    <View className="flex-1 px-4 pb-3">
+      <View aria-hidden className="flex-1">
+        <Svg viewBox={`0 0 ${MAP_WIDTH} ${MAP_HEIGHT}`} width="100%" height="100%">
+          <World />
+          {orbit && <Track orbit={orbit} />}
+        </Svg>
+      </View>
+      {orbit && (
+        <Text variant="caption" className="text-center">
+          Where it is now, and its next orbit
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -47,6 +47,10 @@ writeFileSync(
     positionsDeg: stars.map((star) => roundPosition(star.geometry.coordinates)),
     magnitudes: stars.map((star) => star.properties.mag),
     namedStars,
+    constellations: constellations.map(({ properties, geometry }) => ({
+      name: properties.name,
+      positionDeg: roundPosition(geometry.coordinates),
+    })),
     constellationLinesDeg: figures
       .flatMap((figure) => figure.geometry.coordinates)
       .map((line) => line.map(roundPosition)),

@@ -43,7 +43,7 @@ test.each([
     const wrong = objects.filter((object) => {
       const row = findRow(catalog, object.noradId);
       if (catalog.hostId[row]) return false;
-      const sighting = hasDot(sky, row) && findSatellite(sky, row, atMs);
+      const sighting = hasDot(sky, row, atMs) && findSatellite(sky, row, atMs);
       return !sighting || angleBetweenDeg(sighting.direction, toDirection(object)) > 0.05;
     });
 

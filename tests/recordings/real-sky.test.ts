@@ -7,13 +7,7 @@ import { stateAt } from "@skyglint/astro/orbit/orbit";
 import { findInSky } from "@skyglint/astro/sky/sky-queries";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import {
-  catchUpSky,
-  createGlobeArcs,
-  findSkyFaults,
-  runSkyUntil,
-  trackSky,
-} from "../support/tracked-sky";
+import { catchUpSky, findSkyFaults, runSkyUntil, trackSky } from "../support/tracked-sky";
 import { ELEMENT_SETS, indexOf, orbitOf, readSkyfield } from "./recorded-orbits";
 
 const { observer, at, objects } = readSkyfield("real-sky.json");
@@ -59,9 +53,8 @@ test.each([
   ["at the pole", { latDeg: 90, lonDeg: 0, heightM: 0 }, 0],
   ["high on the equator", { latDeg: 0, lonDeg: -78.5, heightM: 2850 }, 0],
   ["with elements a fortnight old", observer, 14 * DAY_MS],
-  ["when started from the Globe's arcs", observer, 0, createGlobeArcs(ELEMENT_SETS, atMs)],
-])("the tracker agrees with SGP4 on every object %s", (_, place, laterMs, globeArcAt) => {
-  const sky = trackSky(ELEMENT_SETS, place, atMs + laterMs, globeArcAt);
+])("the tracker agrees with SGP4 on every object %s", (_, place, laterMs) => {
+  const sky = trackSky(ELEMENT_SETS, place, atMs + laterMs);
   for (const minutes of [0, 7, 25, 60]) {
     const nowMs = atMs + laterMs + minutes * MINUTE_MS;
     runSkyUntil(sky, nowMs);

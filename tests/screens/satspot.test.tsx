@@ -1,5 +1,5 @@
 import "@/polyfills";
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Circle } from "react-native-svg";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
@@ -69,7 +69,7 @@ test("with nothing visible, the highest target comes first and none is under 10Â
 });
 
 test("tapping a label makes its object the target", async () => {
-  const { app } = await openSatSpot(server);
+  const { app } = await openSatSpot(server, { now: "2027-01-02T14:00:00Z" });
   await lookTowards(app, locate(app, GEOSTATIONARY));
 
   await pressButton(app, "ES'HAIL 2, 27 degrees up");
@@ -256,4 +256,26 @@ test("closing an aim goes back to the targets", async () => {
   await pressButton(app, "Close");
 
   expect(await screen.findByLabelText("Targets")).toBeOnTheScreen();
+});
+
+function replaceCatalog({ services }) {
+  return act(async () => services.catalog.setState(({ catalog }) => ({ catalog: { ...catalog } })));
+}
+
+async function leaveAndReturn(app) {
+  await app.setActive(false);
+  await app.setActive(true);
+}
+
+test.each([
+  ["a new catalog", replaceCatalog],
+  ["a moment in the background", leaveAndReturn],
+])("a hold goes on through %s", async (_, interrupt) => {
+  const { app } = await openSatSpot(server);
+  await spot(app, GEOSTATIONARY, { durationMs: 1250 });
+
+  await interrupt(app);
+  await holdOn(app, GEOSTATIONARY, { durationMs: 1000 });
+
+  expect(await screen.findByText("Checked in")).toBeOnTheScreen();
 });

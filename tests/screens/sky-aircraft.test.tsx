@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { HOUR_MS } from "@skyglint/astro/time";
 
@@ -157,4 +157,14 @@ test("offline, the answer about a light says that aircraft were not checked", as
   await pressButton(app, "What's that light?");
 
   expect(await screen.findByText(/^Aircraft could not be checked/)).toBeOnTheScreen();
+});
+
+test("aircraft show only while the view is live", async () => {
+  const app = await watchPlane(EASTBOUND);
+
+  await act(async () => app.services.viewTime.setSpeed(0));
+  expect(screen.queryByText("RYR12")).toBeNull();
+
+  await act(async () => app.services.viewTime.goLive());
+  expect(await screen.findByText("RYR12")).toBeOnTheScreen();
 });

@@ -57,6 +57,7 @@ test.each([
 
   await openApp(server, {
     route: "/sky",
+    now: "2027-01-02T12:00:00Z",
     prepare: ({ motion }) => Object.assign(motion, { platform, subscribe }),
   });
 

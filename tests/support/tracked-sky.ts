@@ -1,10 +1,9 @@
 import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
-import { ARC_FLOATS, GLOBE_ARC_MS, writeGlobeArc } from "@skyglint/astro/orbit/arcs";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { findInSky } from "@skyglint/astro/sky/sky-queries";
 import { advanceSky, createSkyTracker } from "@skyglint/astro/sky/sky-tracker";
-import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
+import { SECOND_MS } from "@skyglint/astro/time";
 
 const TOLERANCE_DEG = 0.03;
 
@@ -12,23 +11,9 @@ export function catchUpSky(sky, nowMs) {
   while (advanceSky(sky, nowMs));
 }
 
-/** A `globeArcAt` for a Globe that has run for a while, so that its arcs are of every age. */
-export function createGlobeArcs(elementSets, nowMs) {
-  const arcs = new Float32Array(elementSets.length * ARC_FLOATS);
-  const placeOf = (slot) => ({ arcs, slot, originMs: nowMs - HOUR_MS });
-  elementSets.forEach((elements, slot) => {
-    const fromMs = nowMs - ((slot * 101 * SECOND_MS) % GLOBE_ARC_MS);
-    writeGlobeArc(placeOf(slot), createOrbitUntilDecay(elements), {
-      fromMs,
-      toMs: fromMs + GLOBE_ARC_MS,
-    });
-  });
-  return placeOf;
-}
-
-export function trackSky(elementSets, observer, nowMs, globeArcAt) {
+export function trackSky(elementSets, observer, nowMs) {
   const elementsAt = (index) => elementSets[index];
-  const source = { count: elementSets.length, elementsAt, globeArcAt, observer };
+  const source = { count: elementSets.length, elementsAt, observer };
   const sky = createSkyTracker(source, nowMs);
   catchUpSky(sky, nowMs);
   return sky;

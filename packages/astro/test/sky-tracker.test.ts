@@ -2,15 +2,13 @@ import { expect, test, vi } from "vitest";
 
 import {
   catchUpSky,
-  createGlobeArcs,
   findSkyFaults,
   runSkyUntil,
   trackSky,
 } from "@skyglint/tests/support/tracked-sky";
 
-import { groundPositionAt } from "../src/orbit/orbit";
 import { findInSky, forEachInSky } from "../src/sky/sky-queries";
-import { advanceSky, createSkyTracker } from "../src/sky/sky-tracker";
+import { advanceSky, createSkyTracker, isCaughtUp } from "../src/sky/sky-tracker";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../src/time";
 import { at, MADE_UP, MADE_UP_DAY, SO_50, UTRECHT } from "./known-orbits";
 
@@ -32,12 +30,8 @@ function listInSky(sky, timeMs) {
   return indexes;
 }
 
-test.each([
-  ["on its own", undefined],
-  ["from the Globe's arcs", createGlobeArcs(FLEET, START_MS)],
-  ["from arcs of which half have run out", createGlobeArcs(FLEET, START_MS - 7 * MINUTE_MS)],
-])("a sky started %s is right at every minute of an hour", (_, globeArcAt) => {
-  const sky = trackSky(FLEET, UTRECHT, START_MS, globeArcAt);
+test("a sky is right at every minute of an hour", () => {
+  const sky = trackSky(FLEET, UTRECHT, START_MS);
   for (let nowMs = START_MS; nowMs <= START_MS + HOUR_MS; nowMs += MINUTE_MS) {
     runSkyUntil(sky, nowMs);
     expect(findSkyFaults(sky, nowMs + 900)).toEqual([]);
@@ -56,19 +50,29 @@ test.each([
   expect(findSkyFaults(sky, START_MS + jumpMs)).toEqual([]);
 });
 
-test("a sky can be read while it is still filling", () => {
-  const source = { count: 1000, elementsAt: () => SO_50.elements, observer: UTRECHT };
-  const sky = createSkyTracker(source, at("18:03"));
-  advanceSky(sky, at("18:03"));
-  expect(listInSky(sky, at("18:03")).length).toSatisfy((count) => count > 0 && count < 1000);
+test("a sky that has only begun to fill finds every object all the same", () => {
+  const sky = createSkyTracker(FLEET_SOURCE, START_MS);
+  advanceSky(sky, START_MS);
+  expect(findSkyFaults(sky, START_MS)).toEqual([]);
 });
 
-test("the Globe's arcs spare a new sky the elements of nine objects in ten", () => {
-  const elementsAt = vi.fn(FLEET_SOURCE.elementsAt);
-  const globeArcAt = createGlobeArcs(FLEET, START_MS);
-  const source = { ...FLEET_SOURCE, elementsAt, globeArcAt };
-  catchUpSky(createSkyTracker(source, START_MS), START_MS);
-  expect(elementsAt.mock.calls.length).toBeLessThan(FLEET.length / 10);
+test.each([-DAY_MS, -MINUTE_MS, -2 * SECOND_MS, 5 * SECOND_MS, MINUTE_MS, 3 * DAY_MS])(
+  "every object is found %d ms from the time that the sky is kept for",
+  (awayMs) => {
+    const sky = trackSky(FLEET, UTRECHT, START_MS);
+    runSkyUntil(sky, START_MS + HOUR_MS);
+    expect(findSkyFaults(sky, START_MS + HOUR_MS + awayMs)).toEqual([]);
+  },
+);
+
+test("a sky's arcs hold until it is next advanced, a second later", () => {
+  expect(isCaughtUp(trackSky(FLEET, UTRECHT, START_MS), START_MS + SECOND_MS)).toBe(true);
+});
+
+test("a sky that has begun on another time has no arcs for the time that it left", () => {
+  const sky = trackSky(FLEET, UTRECHT, START_MS);
+  advanceSky(sky, START_MS + 10 * MINUTE_MS);
+  expect(isCaughtUp(sky, START_MS)).toBe(false);
 });
 
 test("once filled, the sky looks at under one object in a hundred each second", () => {
@@ -107,7 +111,7 @@ test("the memory of objects that have set goes to those that rise", () => {
   expect(slots.size).toBeLessThan(risen.size / 2);
 });
 
-test("the caller is told of each arc, with the object's altitude", () => {
+test("the caller is told of each arc's slot", () => {
   const onArc = vi.fn();
   const source = {
     count: 2,
@@ -116,7 +120,7 @@ test("the caller is told of each arc, with the object's altitude", () => {
     onArc,
   };
   catchUpSky(createSkyTracker(source, at("18:03")), at("18:03"));
-  expect(onArc.mock.calls).toEqual([[0, 1, groundPositionAt(SO_50, at("18:03")).altitudeKm]]);
+  expect(onArc.mock.calls).toEqual([[0, 1]]);
 });
 
 test("an object dims when it enters the shadow", () => {

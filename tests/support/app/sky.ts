@@ -37,9 +37,9 @@ export async function openSky(server, options) {
   return app;
 }
 
-/** Where an object of the sample catalog is, by the phone's clock. */
-export function locate({ phone }, noradId) {
-  return lookAt(createOrbit(findSample(noradId).elements), OBSERVER, phone.clock.nowMs());
+/** Where an object of the sample catalog is, by default at the phone's time. */
+export function locate({ phone }, noradId, timeMs = phone.clock.nowMs()) {
+  return lookAt(createOrbit(findSample(noradId).elements), OBSERVER, timeMs);
 }
 
 /** Turns the phone to a true direction. The app gets raw angles from magnetic north, as on a phone. */
@@ -80,7 +80,7 @@ export function expectNamedAtCrosshair(name) {
   return waitFor(() =>
     expect(readPlace(`tag-${name}`)).toMatchObject({
       x: expect.closeTo(CROSSHAIR.x - width / 2, -0.5),
-      y: expect.closeTo(CROSSHAIR.y - height - 9, -0.5),
+      y: expect.closeTo(CROSSHAIR.y - height - 24, -0.5),
     }),
   );
 }

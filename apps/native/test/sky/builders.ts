@@ -1,5 +1,4 @@
-import { createRowFilter } from "@/lib/catalog/row-filter";
-import { createSky, restyleSky } from "@/lib/sky/sky";
+import { applyFilters, createSky } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/snapshot";
 import { runToEnd } from "@/lib/slices";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
@@ -28,12 +27,12 @@ export function runSkyTo(sky, nowMs) {
 }
 
 export function filterSky(sky, change, nowMs) {
-  restyleSky(sky, createRowFilter(sky.catalog, { ...NO_FILTERS, ...change }, [], nowMs), nowMs);
+  applyFilters(sky, { ...NO_FILTERS, ...change }, [], nowMs);
   runSkyTo(sky, nowMs);
 }
 
-export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters, dots } = {}) {
-  const sky = createSky(catalog, observer, () => dots, nowMs);
+export function makeSky(catalog, { nowMs = DUSK_MS, observer = HOME, filters } = {}) {
+  const sky = createSky(catalog, observer, nowMs);
   filterSky(sky, filters, nowMs);
   return sky;
 }

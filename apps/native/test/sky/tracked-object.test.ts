@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { trackObject } from "@/lib/sky/tracked-object";
-import { HOUR_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { makeCatalog } from "../catalog/builders";
 import { HOME } from "./builders";
@@ -29,4 +29,13 @@ test("with no pass near, the track is kept for an hour", () => {
   expect(trackAt("2027-01-02T12:00:00Z").untilMs).toBe(
     Date.parse("2027-01-02T12:00:00Z") + HOUR_MS,
   );
+});
+
+test("a pass is marked at every whole minute from its rise to its set", () => {
+  const { next, minuteMarks } = trackAt("2027-01-01T23:50:00Z");
+  const firstMs = Math.ceil(next.pass.riseMs / MINUTE_MS) * MINUTE_MS;
+
+  expect(minuteMarks.map(({ timeMs }) => (timeMs - firstMs) / MINUTE_MS)).toEqual([
+    0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10,
+  ]);
 });

@@ -91,17 +91,20 @@ export function toLocalState(site: Site, teme: State, timeMs: number): State {
   };
 }
 
-export function toTemeKm(site: Site, localKm: Vector, timeMs: number): Vector {
+export function toTemeDirection(site: Site, local: Vector, timeMs: number): Vector {
   const localSiderealRad = siderealRad(timeMs) + site.lonRad;
   const sinSidereal = Math.sin(localSiderealRad);
   const cosSidereal = Math.cos(localSiderealRad);
-  const fromCentreKm = subtract(localKm, site.earthCentreKm);
-  const fromAxisKm = fromCentreKm[2] * site.cosLat - fromCentreKm[1] * site.sinLat;
+  const fromAxis = local[2] * site.cosLat - local[1] * site.sinLat;
   return [
-    fromAxisKm * cosSidereal - fromCentreKm[0] * sinSidereal,
-    fromAxisKm * sinSidereal + fromCentreKm[0] * cosSidereal,
-    fromCentreKm[2] * site.sinLat + fromCentreKm[1] * site.cosLat,
+    fromAxis * cosSidereal - local[0] * sinSidereal,
+    fromAxis * sinSidereal + local[0] * cosSidereal,
+    local[2] * site.sinLat + local[1] * site.cosLat,
   ];
+}
+
+export function toTemeKm(site: Site, localKm: Vector, timeMs: number): Vector {
+  return toTemeDirection(site, subtract(localKm, site.earthCentreKm), timeMs);
 }
 
 /** Where something on or over the ground, such as an aircraft, lies in the observer's local frame. */

@@ -38,6 +38,20 @@ export function estimateSatelliteMagnitude(
   return standardMagnitude - 2.5 * Math.log10(fluxRatio) + extinctionMagnitude(direction);
 }
 
+/** `estimateSatelliteMagnitude` for a vertex shader. */
+export const MAGNITUDE_GLSL = `
+  float estimateMagnitude(float standardMagnitude, vec3 localKm, vec3 sunDirection) {
+    vec3 direction = normalize(localKm);
+    float elongation = acos(clamp(dot(direction, sunDirection), -1.0, 1.0));
+    float phaseFactor = max(sin(elongation) - elongation * cos(elongation), 0.0001);
+    float nearness = ${STANDARD_RANGE_KM}.0 / length(localKm);
+    float sinElevation = max(0.0, direction.z);
+    float airMass = 1.0 / (sinElevation + 0.025 * exp(-11.0 * sinElevation));
+    return standardMagnitude - 2.5 * log(phaseFactor * nearness * nearness) / log(10.0)
+      + ${MAGNITUDES_PER_AIR_MASS} * (airMass - 1.0);
+  }
+`;
+
 export function estimateAircraftMagnitude(rangeKm: number): number {
   return AIRCRAFT_MAGNITUDE_AT_1_KM + 5 * Math.log10(rangeKm);
 }

@@ -21,7 +21,7 @@ const NAKED_EYE_BODIES = [
 
 interface SolarSystemBody extends Star {
   kind: "moon" | "planet";
-  name: string;
+  name: Body;
   distanceKm: number;
 }
 
@@ -49,4 +49,16 @@ export function listNaturalLights(observer: Observer, timeMs: number): NaturalLi
   const bodies = NAKED_EYE_BODIES.map((body) => locateBody(body, observer, new Date(timeMs)));
   const stars = listNamedStars(timeMs).map((star): NaturalLight => ({ kind: "star", ...star }));
   return [...bodies, ...stars].sort((a, b) => a.magnitude - b.magnitude);
+}
+
+/** The same lights in the same order, within days of when they were listed, so the stars stay put. */
+export function moveNaturalLights(
+  lights: NaturalLight[],
+  observer: Observer,
+  timeMs: number,
+): NaturalLight[] {
+  const date = new Date(timeMs);
+  return lights.map((light) =>
+    light.kind === "star" ? light : locateBody(light.name, observer, date),
+  );
 }

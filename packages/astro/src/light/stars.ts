@@ -16,6 +16,11 @@ export interface NamedStar extends Star {
   constellation: string;
 }
 
+export interface Constellation {
+  name: string;
+  teme: Vector;
+}
+
 /** Positions are right ascension and declination for 2000, and have since moved a third of a degree. */
 function createPrecession(timeMs: number): (positionDeg: number[]) => Vector {
   const [xAxis, yAxis, zAxis] = Rotation_EQJ_EQD(new Date(timeMs)).rot as [Vector, Vector, Vector];
@@ -49,4 +54,10 @@ export function listNamedStars(timeMs: number): NamedStar[] {
 export function listConstellationLines(timeMs: number): Vector[][] {
   const precess = createPrecession(timeMs);
   return data.constellationLinesDeg.map((line) => line.map(precess));
+}
+
+/** Where a chart writes each one's name, as a unit vector in TEME. */
+export function listConstellations(timeMs: number): Constellation[] {
+  const precess = createPrecession(timeMs);
+  return data.constellations.map(({ name, positionDeg }) => ({ name, teme: precess(positionDeg) }));
 }

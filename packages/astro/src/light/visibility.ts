@@ -8,7 +8,7 @@ import { MINUTE_MS } from "../time";
 import { isSunlit, shadowClearanceKm, sunElevationDeg } from "./sun";
 
 const MAX_ALTITUDE_KM = 2000;
-const MAX_SUN_ELEVATION_DEG = -6;
+export const MAX_SUN_ELEVATION_DEG = -6;
 /** An object strays less than this above the apogee of its mean elements. */
 const APOGEE_MARGIN_KM = 100;
 /** A shadow or a night that is over within a step only grazes its limit: by 12 km, or 0.02°. */

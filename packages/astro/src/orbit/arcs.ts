@@ -6,10 +6,8 @@ import type { Span } from "../passes/spans";
 import { SECOND_MS } from "../time";
 import { stateAt, type Orbit } from "./orbit";
 
-/** Samples 600 s apart, and the extrapolation at both ends. */
+/** Samples 600 s apart, and the extrapolation at both ends. A transfer orbit then errs by up to 15 km. */
 export const GLOBE_ARC_MS = 840 * SECOND_MS;
-/** The most that so long an arc errs, which is at the perigee of a transfer orbit. */
-export const GLOBE_ARC_ERROR_KM = 15;
 export const ARC_FLOATS = 14;
 const START = 12;
 const SPAN = 13;
@@ -82,23 +80,6 @@ export function writeArc({ arcs, slot, originMs }: ArcSlot, samples: ArcSamples)
   }
   arcs[at + START] = (startMs - originMs) / SECOND_MS;
   arcs[at + SPAN] = spanS;
-}
-
-/** The samples that `writeArc` was given. */
-export function readArcSamples({ arcs, slot, originMs }: ArcSlot): ArcSamples {
-  const at = slot * ARC_FLOATS;
-  const spanS = arcs[at + SPAN]!;
-  const start: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
-  const end: State = { positionKm: [0, 0, 0], velocityKmS: [0, 0, 0] };
-  for (let axis = 0; axis < 3; axis++) {
-    const i = at + axis;
-    start.positionKm[axis] = arcs[i]!;
-    start.velocityKmS[axis] = arcs[i + 3]! / spanS;
-    end.positionKm[axis] = arcs[i]! + arcs[i + 3]! + arcs[i + 6]! + arcs[i + 9]!;
-    end.velocityKmS[axis] = (arcs[i + 3]! + 2 * arcs[i + 6]! + 3 * arcs[i + 9]!) / spanS;
-  }
-  const startMs = originMs + arcs[at + START]! * SECOND_MS;
-  return { start, end, startMs, endMs: startMs + spanS * SECOND_MS };
 }
 
 export function clearArc(arcs: Float32Array, slot: number): void {

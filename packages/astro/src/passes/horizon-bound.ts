@@ -2,7 +2,7 @@
 //
 // An object at r is h = r·z − d above the horizon plane, which is d from the Earth's centre. The
 // zenith z turns with the Earth at ω, so |z′| = ω cos(lat) and |z″| = ω² cos(lat). Differentiating,
-//   h′ = r′·z + r·z′              so  |h′| ≤ |r′| + ω|r|
+//   h′ = r′·z + r·z′
 //   h″ = r″·z + 2r′·z′ + r·z″     so  |h″| ≤ GM/|r|² + (2ω|r′| + ω²|r|) cos(lat)
 import { EARTH_GM_KM3_S2, EARTH_RADIUS_KM, EARTH_ROTATION_RAD_S } from "../geometry/earth";
 import type { Site } from "../geometry/frames";
@@ -11,12 +11,6 @@ import { SECOND_MS } from "../time";
 
 /** For the perturbations that two-body motion leaves out. */
 const MARGIN = 1.1;
-const ESCAPE_KM_S = Math.sqrt((2 * EARTH_GM_KM3_S2) / EARTH_RADIUS_KM);
-
-/** The bound on |h′|. Nothing in orbit is as fast as the escape speed at the ground. */
-export function maxSpeedKmS(radiusKm: number): number {
-  return MARGIN * (ESCAPE_KM_S + EARTH_ROTATION_RAD_S * radiusKm);
-}
 
 /** The bound on |h″|, with gravity and speed taken at perigee, and distance at apogee. */
 export function maxAccelerationKmS2(elements: OrbitElements, site: Site): number {

@@ -4,8 +4,10 @@ import { elevationDegOf, length, normalise, type Vector } from "../geometry/vect
 import { isSunlit, sunDirectionTeme } from "../light/sun";
 import { isVisible } from "../light/visibility";
 import { arcTimeS, readArc } from "../orbit/arcs";
+import { createOrbitUntilDecay } from "../orbit/decay";
+import { localStateAt } from "../orbit/look";
 import { NONE } from "./sky-slots";
-import { SKY_FLOOR_KM, type SkyTracker } from "./sky-tracker";
+import { isCaughtUp, SKY_FLOOR_KM, type SkyTracker } from "./sky-tracker";
 
 /** `isSunlit` for a vertex shader. All three vectors are in the local frame. */
 export const SUNLIT_GLSL = `
@@ -28,12 +30,28 @@ export function localSunDirection(sky: SkyTracker, timeMs: number): Vector {
   return toLocalDirection(sky.site, sunDirectionTeme(timeMs), timeMs);
 }
 
-/** Where an object's dot is drawn, in kilometres from the observer. Null unless it is up. */
-export function locateInSky(sky: SkyTracker, index: number, timeMs: number): Vector | null {
+function locateOnArc(sky: SkyTracker, index: number, timeMs: number): Vector | undefined {
   const slot = sky.slots.slotOf[index] ?? NONE;
   const localKm: Vector = [0, 0, 0];
   const hasArc = slot !== NONE && readArc(sky.slots.arcs, slot, arcTimeS(sky, timeMs), localKm);
-  return hasArc && localKm[2] > SKY_FLOOR_KM ? localKm : null;
+  return hasArc ? localKm : undefined;
+}
+
+function locateOnOrbit(sky: SkyTracker, index: number, timeMs: number): Vector | undefined {
+  if (!sky.orbits.has(index)) {
+    const elements = sky.source.elementsAt(index);
+    sky.orbits.set(index, elements && createOrbitUntilDecay(elements));
+  }
+  const orbit = sky.orbits.get(index);
+  return orbit ? localStateAt(orbit, sky.site, timeMs)?.positionKm : undefined;
+}
+
+/** Where SGP4 puts an object at any time, in kilometres from the observer. Null unless it is up. */
+export function locateInSky(sky: SkyTracker, index: number, timeMs: number): Vector | null {
+  const localKm = isCaughtUp(sky, timeMs)
+    ? locateOnArc(sky, index, timeMs)
+    : locateOnOrbit(sky, index, timeMs);
+  return localKm && localKm[2] > SKY_FLOOR_KM ? localKm : null;
 }
 
 export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyObject | null {
@@ -49,7 +67,7 @@ export function findInSky(sky: SkyTracker, index: number, timeMs: number): SkyOb
   };
 }
 
-/** Visits every object above the horizon. The one vector is reused, so copy it to keep it. */
+/** Visits every object that is up and has an arc. The one vector is reused, so copy it to keep it. */
 export function forEachInSky(
   sky: SkyTracker,
   timeMs: number,

@@ -1,30 +1,13 @@
 // Keeps an arc for everything above one observer's horizon, and lets every other object sleep for as
 // long as it cannot rise.
 
-import { altitudeKmOf } from "../geometry/earth";
-import {
-  createSite,
-  type Observer,
-  type Site,
-  type State,
-  toLocalDirection,
-  toLocalState,
-} from "../geometry/frames";
-import { length, type Vector } from "../geometry/vectors";
-import {
-  arcExpiryMs,
-  type ArcSlot,
-  type ArcSamples,
-  arcTimeS,
-  GLOBE_ARC_ERROR_KM,
-  readArc,
-  readArcSamples,
-  writeArc,
-} from "../orbit/arcs";
+import { createSite, type Observer, type Site, type State, toLocalState } from "../geometry/frames";
+import { length } from "../geometry/vectors";
+import { arcExpiryMs, type ArcSamples, writeArc } from "../orbit/arcs";
 import { createOrbitUntilDecay } from "../orbit/decay";
 import { createMeanOrbit } from "../orbit/mean-orbit";
-import { type OrbitElements, stateAt } from "../orbit/orbit";
-import { maxAccelerationKmS2, maxSpeedKmS, minTimeToHorizonMs } from "../passes/horizon-bound";
+import { type Orbit, type OrbitElements, stateAt } from "../orbit/orbit";
+import { maxAccelerationKmS2, minTimeToHorizonMs } from "../passes/horizon-bound";
 import { minTimeToRiseMs } from "../passes/rise-bound";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
 import { createSkySlots, NONE, releaseSlot, type SkySlots, takeSlot } from "./sky-slots";
@@ -40,6 +23,8 @@ const MIN_SLEEP_MS = 20 * SECOND_MS;
 const NO_POSITION_SLEEP_MS = MINUTE_MS;
 /** Objects fall due this much early, because the caller comes only about once a second. */
 const LEAD_MS = 2 * SECOND_MS;
+/** Arcs hold this long without the caller. */
+const MAX_DELAY_MS = 5 * SECOND_MS;
 /** After a longer pause, starting afresh is less work than catching up. */
 const MAX_PAUSE_MS = 30 * MINUTE_MS;
 
@@ -47,11 +32,9 @@ export interface SkySource {
   count: number;
   /** Null for an object that has no orbit, or is never to be shown. */
   elementsAt(index: number): OrbitElements | null;
-  /** The object's arc on the Globe, if it has one. That spares a new sky most of its work. */
-  globeArcAt?(index: number): ArcSlot | null;
   observer: Observer;
   /** Told of each new or renewed arc, so that the caller can keep data of its own by slot. */
-  onArc?(slot: number, index: number, altitudeKm: number): void;
+  onArc?(slot: number, index: number): void;
 }
 
 export interface SkyTracker {
@@ -61,7 +44,11 @@ export interface SkyTracker {
   /** The time from which the arcs count their seconds. It moves when the clock jumps. */
   originMs: number;
   latestMs: number;
+  /** When it last had nothing left to do. */
+  caughtUpMs: number;
   queue: DueQueue;
+  /** A cache for the few objects that are asked for while it has not caught up. */
+  orbits: Map<number, Orbit | null>;
 }
 
 /** Hands out indexes as they fall due, to the second, without looking at those that still wait. */
@@ -95,7 +82,7 @@ function createDueQueue(count: number, startMs: number): DueQueue {
   };
 }
 
-/** The sky is empty until `advanceSky` has filled it. */
+/** It has no arcs until `advanceSky` has made them. */
 export function createSkyTracker(source: SkySource, nowMs: number): SkyTracker {
   return {
     source,
@@ -103,7 +90,9 @@ export function createSkyTracker(source: SkySource, nowMs: number): SkyTracker {
     slots: createSkySlots(source.count),
     originMs: nowMs,
     latestMs: nowMs,
+    caughtUpMs: -Infinity,
     queue: createDueQueue(source.count, nowMs),
+    orbits: new Map(),
   };
 }
 
@@ -125,7 +114,7 @@ function storeArc(sky: SkyTracker, index: number, teme: ArcSamples): void {
   const slot = takeSlot(slots, index);
   writeArc({ arcs: slots.arcs, slot, originMs }, { start, end, startMs, endMs });
   sky.queue.add(index, arcExpiryMs(teme) - LEAD_MS);
-  sky.source.onArc?.(slot, index, altitudeKmOf(teme.start.positionKm));
+  sky.source.onArc?.(slot, index);
 }
 
 /** Gives an object its next arc, unless SGP4 shows that it can sleep after all. */
@@ -148,34 +137,12 @@ function propagate(sky: SkyTracker, index: number, elements: OrbitElements, nowM
   storeArc(sky, index, { start, end, startMs: nowMs, endMs });
 }
 
-function scheduleFromElements(sky: SkyTracker, index: number, nowMs: number): void {
+function schedule(sky: SkyTracker, index: number, nowMs: number): void {
   const elements = sky.source.elementsAt(index);
   if (!elements) return;
   const downMs = minTimeToRiseMs(createMeanOrbit(elements), sky.site, nowMs);
   if (downMs > 0) sleep(sky, index, nowMs + downMs);
   else propagate(sky, index, elements, nowMs);
-}
-
-/** The Globe's arc will do for an object that is well below the horizon or far away. Otherwise false. */
-function scheduleFromGlobe(sky: SkyTracker, index: number, nowMs: number): boolean {
-  const arc = sky.source.globeArcAt?.(index);
-  if (!arc) return false;
-  const temeKm: Vector = [0, 0, 0];
-  if (!readArc(arc.arcs, arc.slot, arcTimeS(arc, nowMs), temeKm)) return false;
-
-  const upKm = toLocalDirection(sky.site, temeKm, nowMs)[2] + sky.site.earthCentreKm[2];
-  const depthKm = SKY_FLOOR_KM - GLOBE_ARC_ERROR_KM - upKm;
-  const downMs = (depthKm / maxSpeedKmS(length(temeKm))) * SECOND_MS;
-  if (downMs > MIN_SLEEP_MS) {
-    sleep(sky, index, nowMs + downMs);
-    return true;
-  }
-
-  const samples = readArcSamples(arc);
-  const isTooCoarse = samples.endMs - samples.startMs > arcSpanMs(samples.start);
-  if (isTooCoarse || arcExpiryMs(samples) < nowMs + MIN_SLEEP_MS) return false;
-  storeArc(sky, index, samples);
-  return true;
 }
 
 function needsRestart({ originMs, latestMs }: SkyTracker, nowMs: number): boolean {
@@ -187,6 +154,7 @@ function restart(sky: SkyTracker, nowMs: number): void {
   sky.queue = createDueQueue(sky.source.count, nowMs);
   sky.originMs = nowMs;
   sky.latestMs = nowMs;
+  sky.caughtUpMs = -Infinity;
 }
 
 /** Updates one object that is due, or gives false. Call it every second until it does. */
@@ -194,7 +162,16 @@ export function advanceSky(sky: SkyTracker, nowMs: number): boolean {
   if (needsRestart(sky, nowMs)) restart(sky, nowMs);
   sky.latestMs = Math.max(sky.latestMs, nowMs);
   const index = sky.queue.take(nowMs);
-  if (index === undefined) return false;
-  if (!scheduleFromGlobe(sky, index, nowMs)) scheduleFromElements(sky, index, nowMs);
-  return true;
+  if (index !== undefined) {
+    schedule(sky, index, nowMs);
+    return true;
+  }
+  sky.caughtUpMs = nowMs;
+  sky.orbits.clear();
+  return false;
+}
+
+/** Whether everything that is up at this time has an arc. */
+export function isCaughtUp({ latestMs, caughtUpMs }: SkyTracker, timeMs: number): boolean {
+  return timeMs >= latestMs - LEAD_MS && timeMs <= caughtUpMs + MAX_DELAY_MS;
 }

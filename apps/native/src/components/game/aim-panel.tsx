@@ -7,7 +7,6 @@ import { Figure } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useApp } from "@/hooks/use-app";
-import { useInFront } from "@/hooks/use-focus";
 import { formatDegrees, formatNumber } from "@/lib/format";
 import { type AimSample, extendHold, type Hold, measureHold, STALL_S } from "@/lib/game/hold";
 import { haptics } from "@/lib/haptics";
@@ -34,16 +33,15 @@ function countTicks(progress: number): number {
 function useAim(
   tracked: TrackedObject,
   progress: SharedValue<number>,
-  onHeld: (hold: Hold) => void,
+  onHeld: AimPanelProps["onHeld"],
 ): Aim {
   const { clock, pointing } = useApp();
-  const inFront = useInFront();
   const [aim, setAim] = useState<Aim>({ sample: null, isHolding: false, isStalled: false });
   const finish = useEffectEvent(onHeld);
+  const readTracked = useEffectEvent(() => tracked);
 
   useEffect(() => {
-    if (!inFront) return undefined;
-
+    let target = readTracked();
     let hold: Hold = [];
     let filled = 0;
     let sample: AimSample | null = null;
@@ -53,7 +51,9 @@ function useAim(
       if (!axes || filled === 1) return;
       readAtMs = clock.nowMs();
       const point = toSkyPoint(axes.forward);
-      const score = scoreAim(tracked.orbit, tracked.observer, readAtMs, point);
+      // A sync may bring new elements, but a hold ends on those that it began with.
+      if (hold.length === 0) target = readTracked();
+      const score = scoreAim(target.orbit, target.observer, readAtMs, point);
       sample = score && { ...score, aim: point, atMs: readAtMs, timestampS };
 
       const ticksBefore = countTicks(filled);
@@ -61,7 +61,7 @@ function useAim(
       filled = measureHold(hold);
       progress.set(filled);
       if (countTicks(filled) > ticksBefore) haptics.tick();
-      if (filled === 1) finish(hold);
+      if (filled === 1) finish(hold, target);
     });
 
     const stopReadout = clock.every(READOUT_INTERVAL_MS, () => {
@@ -75,7 +75,7 @@ function useAim(
       stopReadout();
       progress.set(0);
     };
-  }, [clock, tracked, inFront, pointing, progress]);
+  }, [clock, pointing, progress]);
 
   return aim;
 }
@@ -90,7 +90,7 @@ function describeAim({ sample, isHolding, isStalled }: Aim): string {
 interface AimPanelProps {
   tracked: TrackedObject;
   holdProgress: SharedValue<number>;
-  onHeld(hold: Hold): void;
+  onHeld(hold: Hold, target: TrackedObject): void;
   onClose(): void;
 }
 

@@ -198,9 +198,10 @@ function Game({ sky, tracked, holdProgress }: GameProps): ReactNode {
   if (tracked) {
     return (
       <AimPanel
+        key={tracked.noradId}
         tracked={tracked}
         holdProgress={holdProgress}
-        onHeld={(hold) => void submit(hold, tracked)}
+        onHeld={(hold, target) => void submit(hold, target)}
         onClose={showTargets}
       />
     );

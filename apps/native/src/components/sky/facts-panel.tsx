@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { Fact } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
-import { useNow } from "@/hooks/use-clock";
+import { useViewTime } from "@/hooks/use-clock";
 import { formatCompassName, formatDegrees, formatDistance, formatNumber } from "@/lib/format";
 import { aircraftId, findAircraft, nameAircraft } from "@/lib/sky/aircraft";
 import type { Sky } from "@/lib/sky/sky";
-import { describeLight } from "@/lib/sky/visible-lights";
+import { describeLight, listLights } from "@/lib/sky/visible-lights";
 import type { Aircraft } from "@skyglint/api/sky";
 import { toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
@@ -31,8 +30,8 @@ const LOST_AIRCRAFT: Summary = {
   facts: [],
 };
 
-function summariseAircraft(sky: Sky, aircraft: Aircraft | undefined, nowMs: number): Summary {
-  const position = aircraft && findAircraft(aircraft, sky.observer, nowMs);
+function summariseAircraft(sky: Sky, aircraft: Aircraft | undefined, timeMs: number): Summary {
+  const position = aircraft && findAircraft(aircraft, sky.observer, timeMs);
   if (!position) return LOST_AIRCRAFT;
   const { altM, headingDeg, groundSpeedMS } = aircraft;
   const hasVelocity = groundSpeedMS > 0;
@@ -53,8 +52,8 @@ function describeBrightness(magnitude: number): string {
   return magnitude < 1.5 ? "Bright" : "Fairly bright";
 }
 
-function summariseLight(sky: Sky, light: NaturalLight, nowMs: number): Summary {
-  const direction = toLocalDirection(sky.tracker.site, light.teme, nowMs);
+function summariseLight(sky: Sky, light: NaturalLight, timeMs: number): Summary {
+  const direction = toLocalDirection(sky.tracker.site, light.teme, timeMs);
   const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
   const where =
     elevationDeg < 0
@@ -83,13 +82,12 @@ interface FactsPanelProps {
 /** About what is not in the catalog: an aircraft, the Moon, a planet or a star. */
 export function FactsPanel({ sky, aircraft, markerId }: FactsPanelProps): ReactNode {
   const { skyMode } = useApp();
-  const nowMs = useNow();
-  const lights = useStore(sky.snapshot, (snapshot) => snapshot.lights);
-  const light = lights.find(({ name }) => name === markerId);
+  const timeMs = useViewTime();
+  const light = listLights(sky, timeMs).find(({ name }) => name === markerId);
   const plane = aircraft.find((candidate) => aircraftId(candidate) === markerId);
   const { title, sentence, facts } = light
-    ? summariseLight(sky, light, nowMs)
-    : summariseAircraft(sky, plane, nowMs);
+    ? summariseLight(sky, light, timeMs)
+    : summariseAircraft(sky, plane, timeMs);
 
   return (
     <SkyPanel title={title} onClose={() => skyMode.leave()}>

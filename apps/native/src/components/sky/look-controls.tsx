@@ -8,7 +8,7 @@ import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useApp } from "@/hooks/use-app";
-import { useNow, useTimeFormat } from "@/hooks/use-clock";
+import { useTimeFormat, useViewTime } from "@/hooks/use-clock";
 import { haptics } from "@/lib/haptics";
 import { createIdentifyQuery } from "@/lib/sky/identify";
 import type { Sky } from "@/lib/sky/sky";
@@ -23,7 +23,7 @@ function TrackedObjectCard({ tracked }: { tracked: TrackedObject }): ReactNode {
     <Card className="border-line p-0">
       <ListRow
         title={name}
-        facts={describeTrackedObject(tracked, useTimeFormat(), useNow())}
+        facts={describeTrackedObject(tracked, useTimeFormat(), useViewTime())}
         leading={<TypeDot type={type} />}
         onPress={() => skyMode.enter({ name: "sheet" })}
         actions={
@@ -46,12 +46,13 @@ export function LookControls({
   sky: Sky;
   tracked: TrackedObject | null;
 }): ReactNode {
-  const { clock, pointing, skyMode } = useApp();
+  const { clock, pointing, skyMode, viewTime } = useApp();
 
   async function identify(): Promise<void> {
     haptics.tap();
     const { axes } = pointing.getState();
     if (!axes) return;
+    viewTime.goLive();
     // A sky that is still filling would lack the answer.
     await awaitSlices(catchUpSky(sky, clock.nowMs));
     skyMode.enter({

@@ -1,5 +1,6 @@
 import IconCamera from "@tabler/icons-react-native/IconCamera";
 import IconCompass from "@tabler/icons-react-native/IconCompass";
+import IconEye from "@tabler/icons-react-native/IconEye";
 import IconFilter from "@tabler/icons-react-native/IconFilter";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconPlane from "@tabler/icons-react-native/IconPlane";
@@ -23,7 +24,7 @@ import { type Backdrop, CAMERA_PROBLEMS } from "./sky-picture";
 export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }): ReactNode {
   const { clock, pointing, skyMode, skyOptions } = useApp();
   const place = usePlace();
-  const showsAircraft = useStore(skyOptions, ({ aircraft }) => aircraft);
+  const options = useStore(skyOptions);
   const offsetDeg = useStore(pointing, (alignment) => alignment.offsetDeg);
   const filterCount = countFilters(useFilters());
 
@@ -46,10 +47,17 @@ export function OptionsPanel({ sky, backdrop }: { sky: Sky; backdrop: Backdrop }
         onChange={(wanted) => void backdrop.chooseCamera(wanted)}
       />
       <SwitchRow
+        icon={IconEye}
+        label="Faint objects"
+        description="Turn it off after dusk for only what the eye can see."
+        value={options.faintObjects}
+        onChange={(faintObjects) => skyOptions.setState({ faintObjects })}
+      />
+      <SwitchRow
         icon={IconPlane}
         label="Aircraft"
         description="Live, from their transponders."
-        value={showsAircraft}
+        value={options.aircraft}
         onChange={(aircraft) => skyOptions.setState({ aircraft })}
       />
       <Hairline />

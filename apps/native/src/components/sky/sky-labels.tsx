@@ -17,17 +17,18 @@ import { useIsPointing } from "@/hooks/use-sky";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatDegrees } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
-import { chooseLabels, type Label, LABEL_INTERVAL_MS } from "@/lib/sky/label-choice";
+import { chooseLabels, type Label, LABEL_INTERVAL_MS, placeLabels } from "@/lib/sky/label-choice";
 import {
   hasArrow,
   type MarkerKind,
   measureTag,
-  placeLabel,
+  isCaption,
   type Placement,
   type SkyFrame,
 } from "@/lib/sky/label-placement";
 import type { LabelOptions, Marker } from "@/lib/sky/markers";
 import type { Sky } from "@/lib/sky/sky";
+import { followTime } from "@/lib/sky/updates";
 
 import { moveTo } from "./sky-overlays";
 
@@ -67,7 +68,9 @@ const LABEL_STYLES: Record<MarkerKind, LabelStyle> = {
     name: "font-medium text-ink",
     mark: <View className="border-ink size-4 rounded-full border" />,
   },
-  light: { tag: "bg-transparent", name: "font-display text-sm text-ink" },
+  light: { tag: "bg-ground/50", name: "font-display text-sm text-ink" },
+  minute: { name: "font-mono text-glint" },
+  constellation: { tag: "bg-transparent", name: "font-display" },
   nearby: { mark: <View className="border-muted/60 size-3 rounded-full border" /> },
 };
 
@@ -84,7 +87,7 @@ interface LabelStyle {
 
 /** Chooses the labels twice a second, and at once when there is something new to show. */
 function useLabels(sky: Sky, labelOptions: LabelOptions, frame: SkyFrame): Label[] {
-  const { clock, pointing } = useApp();
+  const { clock, pointing, viewTime } = useApp();
   const isPointing = useIsPointing();
   const [labels, setLabels] = useState<Label[]>([]);
   const latest = useRef(labels);
@@ -95,39 +98,37 @@ function useLabels(sky: Sky, labelOptions: LabelOptions, frame: SkyFrame): Label
     function choose(): void {
       const { axes } = pointing.getState();
       if (!axes) return;
-      const view = { axes, frame, nowMs: clock.nowMs() };
+      const view = { axes, frame, timeMs: viewTime.timeMs() };
       latest.current = chooseLabels(sky, labelOptions, latest.current, view);
       setLabels(latest.current);
     }
 
     choose();
-    const stops = [clock.every(LABEL_INTERVAL_MS, choose), sky.snapshot.subscribe(choose)];
+    const stops = [
+      followTime({ clock, viewTime }, LABEL_INTERVAL_MS, choose),
+      sky.snapshot.subscribe(choose),
+    ];
     return () => stops.forEach((stop) => stop());
-  }, [clock, frame, isPointing, labelOptions, pointing, sky]);
+  }, [clock, frame, isPointing, labelOptions, pointing, sky, viewTime]);
 
   return labels;
 }
 
-/** Moves the labels with each reading of the sensors, without a React render. */
+/** Moves the labels with each reading of the sensors and each drag of time, without a React render. */
 function usePlacements(labels: Label[], frame: SkyFrame): Placements {
-  const { clock, pointing } = useApp();
+  const { pointing, viewTime } = useApp();
   const placements: Placements = useSharedValue({});
 
   useEffect(() => {
     function place(): void {
       const { axes } = pointing.getState();
-      if (!axes) return;
-      const nowMs = clock.nowMs();
-      const entries = labels.map(({ marker }) => {
-        const local = marker.locate(nowMs);
-        return [marker.id, local && placeLabel(marker, local, axes, frame)];
-      });
-      placements.set(Object.fromEntries(entries));
+      if (axes) placements.set(placeLabels(labels, { axes, frame, timeMs: viewTime.timeMs() }));
     }
 
     place();
-    return pointing.subscribe(place);
-  }, [clock, frame, labels, placements, pointing]);
+    const stops = [pointing.subscribe(place), viewTime.subscribe(place)];
+    return () => stops.forEach((stop) => stop());
+  }, [frame, labels, placements, pointing, viewTime]);
 
   return placements;
 }
@@ -141,7 +142,7 @@ interface SkyLabelProps extends Pick<Marker, "id" | "kind" | "name"> {
 function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelProps): ReactNode {
   const { skyMode } = useApp();
   const style = LABEL_STYLES[kind];
-  const { width, height } = measureTag({ name }, fontScale);
+  const { width, height } = measureTag({ kind, name }, fontScale);
   const position = useAnimatedStyle(() => {
     const placement = placements.get()[id];
     return moveTo(placement && { x: placement.tagLeft, y: placement.tagTop });
@@ -152,32 +153,45 @@ function Tag({ id, kind, name, elevationDeg, fontScale, placements }: SkyLabelPr
     skyMode.pick(id);
   }
 
+  const words = (
+    <View
+      className={twMerge(
+        "bg-ground/75 max-w-full flex-row items-center gap-1 rounded-full px-1.5",
+        style.tag,
+      )}
+      style={{ height }}
+    >
+      <Text variant="caption" numberOfLines={1} className={twMerge("shrink", style.name)}>
+        {name}
+      </Text>
+      {!isCaption({ kind }) && (
+        <Text
+          variant="caption"
+          className={twMerge("border-muted/40 border-l pl-1 font-mono", style.elevation)}
+        >
+          {formatDegrees(elevationDeg)}
+        </Text>
+      )}
+    </View>
+  );
+  const box = [TAG_BOX, { width: width + 2 * TAG_SLACK }, position];
+
+  if (isCaption({ kind })) {
+    return (
+      <Animated.View testID={`tag-${name}`} pointerEvents="none" style={box}>
+        <View className="items-center pt-1.5">{words}</View>
+      </Animated.View>
+    );
+  }
   return (
-    <Animated.View testID={`tag-${name}`} style={[TAG_BOX, position]}>
+    <Animated.View testID={`tag-${name}`} style={box}>
       <Pressable
         role="button"
         onPress={pick}
         aria-label={`${name}, ${formatCount(elevationDeg, "degree")} up`}
         className={twMerge("items-center pt-1.5 pb-4.5 active:opacity-70", OVER_SCENE)}
-        style={{ width: width + 2 * TAG_SLACK }}
       >
-        <View
-          className={twMerge(
-            "bg-ground/75 max-w-full flex-row items-center gap-1 rounded-full px-1.5",
-            style.tag,
-          )}
-          style={{ height }}
-        >
-          <Text variant="caption" numberOfLines={1} className={twMerge("shrink", style.name)}>
-            {name}
-          </Text>
-          <Text
-            variant="caption"
-            className={twMerge("border-muted/40 border-l pl-1 font-mono", style.elevation)}
-          >
-            {formatDegrees(elevationDeg)}
-          </Text>
-        </View>
+        {words}
       </Pressable>
     </Animated.View>
   );

@@ -1,4 +1,3 @@
-import { range } from "es-toolkit";
 import { type ReactNode, useEffect } from "react";
 import { View, type ViewStyle } from "react-native";
 import Animated, {
@@ -13,22 +12,11 @@ import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useColours } from "@/hooks/use-colours";
 import { formatCompassPoint } from "@/lib/format";
-import type { SkyFrame } from "@/lib/sky/label-placement";
-import type { Pointing } from "@/lib/sky/pointing";
-import { toDirection } from "@skyglint/astro/geometry/vectors";
-import { isInside, project, type ScreenPoint } from "@skyglint/astro/pointing/projection";
+import { COMPASS_AZIMUTHS_DEG, placeCompassPoints, type SkyFrame } from "@/lib/sky/label-placement";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 /** Always the same array, which Reanimated then does not send to the view again. */
 const OFF_SCREEN = [{ translateX: -1000 }, { translateY: -1000 }];
-
-/** All sixteen, since the screen is only some 35° across. */
-const COMPASS_AZIMUTHS_DEG = range(16).map((index) => index * 22.5);
-/** Under the horizon, where no label goes. */
-const COMPASS_DIRECTIONS = COMPASS_AZIMUTHS_DEG.map((azimuthDeg) =>
-  toDirection({ azimuthDeg, elevationDeg: -2.8 }),
-);
-/** Lets a name slide wholly off the screen before it is hidden. */
-const COMPASS_MARGIN = 24;
 
 export const CROSSHAIR_SIZE = 64;
 const RING_RADIUS = 28;
@@ -90,24 +78,10 @@ export function CompassPoints({ frame }: { frame: SkyFrame }): ReactNode {
   const { pointing } = useApp();
   const points = useSharedValue<(ScreenPoint | null)[]>([]);
 
-  useEffect(() => {
-    const box = {
-      left: -COMPASS_MARGIN,
-      top: -COMPASS_MARGIN,
-      right: frame.clear.right + COMPASS_MARGIN,
-      bottom: frame.clear.bottom,
-    };
-
-    function place({ axes }: Pointing): void {
-      if (!axes) return;
-      const projected = COMPASS_DIRECTIONS.map((direction) =>
-        project(direction, axes, frame.viewport),
-      );
-      points.set(projected.map((point) => (point && isInside(point, box) ? point : null)));
-    }
-
-    return pointing.subscribe(place);
-  }, [frame, pointing, points]);
+  useEffect(
+    () => pointing.subscribe(({ axes }) => axes && points.set(placeCompassPoints(axes, frame))),
+    [frame, pointing, points],
+  );
 
   return COMPASS_AZIMUTHS_DEG.map((azimuthDeg, index) => (
     <CompassPoint key={azimuthDeg} index={index} points={points} />

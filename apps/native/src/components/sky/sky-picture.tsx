@@ -74,7 +74,7 @@ function tapSky(app: App, { sky, layers, viewport }: TapContext, point: ScreenPo
 
   const direction = unproject(point, axes, viewport);
   const radiusDeg = (FINGER_RADIUS / viewport.focalLength) * DEG_PER_RAD;
-  const id = findTappedId(sky, layers, { direction, radiusDeg }, app.clock.nowMs());
+  const id = findTappedId(sky, layers, { direction, radiusDeg }, app.viewTime.timeMs());
   if (id !== undefined) {
     haptics.tap();
     app.skyMode.pick(id);
@@ -122,19 +122,23 @@ export function useBackdrop(): Backdrop {
   };
 }
 
-interface SkyPictureProps extends Omit<SkySceneProps, "showsStars"> {
+interface SkyPictureProps extends SkySceneProps {
   backdrop: Backdrop;
   viewport: Viewport;
 }
 
 /** The camera or the star chart, with a dot for every object. */
-export function SkyPicture({ sky, backdrop, viewport, ...scene }: SkyPictureProps): ReactNode {
+export function SkyPicture({
+  sky,
+  layers,
+  tracked,
+  backdrop,
+  viewport,
+}: SkyPictureProps): ReactNode {
   const app = useApp();
-  const showsStars = backdrop.picture === "star-chart";
-  const { aircraft } = scene;
   const tap = useMemo(
-    () => createTap(app, { sky, layers: { aircraft, namesLights: showsStars }, viewport }),
-    [aircraft, app, showsStars, sky, viewport],
+    () => createTap(app, { sky, layers, viewport }),
+    [app, layers, sky, viewport],
   );
 
   return (
@@ -143,12 +147,12 @@ export function SkyPicture({ sky, backdrop, viewport, ...scene }: SkyPictureProp
         collapsable={false}
         accessible
         role="img"
-        aria-label={showsStars ? "Star chart" : "Camera view of the sky"}
+        aria-label={layers.isChart ? "Star chart" : "Camera view of the sky"}
         className="absolute inset-0"
       >
         {backdrop.picture === "camera" && <CameraPicture onFailure={backdrop.reportFailure} />}
         <SceneCanvas>
-          <SkyScene {...scene} sky={sky} showsStars={showsStars} />
+          <SkyScene sky={sky} layers={layers} tracked={tracked} />
         </SceneCanvas>
       </View>
     </GestureDetector>

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import {
   type LayoutChangeEvent,
   type LayoutRectangle,
@@ -15,24 +15,27 @@ import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { SpotPanel } from "@/components/game/spot-panel";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { useCatalogObject, useFilters, useSelectedId } from "@/hooks/use-catalog";
+import { useIsLive, useTimeFormat } from "@/hooks/use-clock";
 import { usePolling } from "@/hooks/use-connection";
 import { useInFront } from "@/hooks/use-focus";
 import { useBottomInset } from "@/hooks/use-insets";
 import { useFavouriteRows } from "@/hooks/use-sky";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import { type Catalog, findHostOrOwnRow, hasOrbit } from "@/lib/catalog/catalog";
-import { createRowFilter } from "@/lib/catalog/row-filter";
 import { MAX_FONT_SCALE } from "@/lib/fonts";
 import type { SkyFrame } from "@/lib/sky/label-placement";
-import { type LabelOptions, markLight } from "@/lib/sky/markers";
+import { type LabelOptions, type Layers, markLight } from "@/lib/sky/markers";
 import { isAiming, type SkyMode } from "@/lib/sky/mode";
 import { aircraftQuery, type AircraftReport } from "@/lib/sky/queries";
-import { createSky, restyleSky, type Sky } from "@/lib/sky/sky";
-import { catchUpSky } from "@/lib/sky/snapshot";
-import { markTrackedObject, type TrackedObject, trackObject } from "@/lib/sky/tracked-object";
-import { runInSlices } from "@/lib/slices";
+import { applyFilters, createSky, type Sky } from "@/lib/sky/sky";
+import {
+  markMinutes,
+  markTrackedObject,
+  type TrackedObject,
+  trackObject,
+} from "@/lib/sky/tracked-object";
+import { followTime, startUpdating } from "@/lib/sky/updates";
 import { toast } from "@/lib/toast";
-import type { Clock } from "@/services/clock";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { createViewport } from "@skyglint/astro/pointing/projection";
 import { scoringObserver } from "@skyglint/astro/pointing/scoring";
@@ -50,6 +53,7 @@ import { PanelHeightContext } from "./sky-panel";
 import { SkyPicture, useBackdrop } from "./sky-picture";
 
 const AIRCRAFT_INTERVAL_MS = 15 * SECOND_MS;
+const TRACK_CHECK_INTERVAL_MS = 250;
 
 const NO_AIRCRAFT: AircraftReport = { aircraft: [], failure: null };
 
@@ -82,38 +86,26 @@ function useSkyFrame(): MeasuredFrame {
   };
 }
 
-function startUpdating(sky: Sky, clock: Clock, onError: (error: unknown) => void): () => void {
-  let cancelWork = runInSlices(catchUpSky(sky, clock.nowMs), { onError });
-  const stopTicks = clock.every(SECOND_MS, () => {
-    cancelWork();
-    cancelWork = runInSlices(catchUpSky(sky, clock.nowMs), { onError });
-  });
-  return () => {
-    stopTicks();
-    cancelWork();
-  };
-}
-
 /** Runs the sky and the sensors, and keeps the display on, while the screen is in front. */
 function useSky(catalog: Catalog, observer: Observer): Sky {
-  const { clock, globe, pointing, system } = useApp();
+  const { clock, pointing, system, viewTime } = useApp();
   const inFront = useInFront();
   const onError = useThrowToBoundary();
   const filters = useFilters();
   const favouriteRows = useFavouriteRows(catalog);
 
   const sky = useMemo(
-    () => createSky(catalog, observer, () => globe.getState().dots, clock.nowMs()),
-    [catalog, clock, globe, observer],
+    () => createSky(catalog, observer, viewTime.timeMs()),
+    [catalog, observer, viewTime],
   );
 
-  useEffect(() => {
+  // Before the next frame, in which a new sky would otherwise have no dots.
+  useLayoutEffect(() => {
     if (!inFront) return undefined;
-    const nowMs = clock.nowMs();
     const favouriteIds = favouriteRows.map((row) => sky.catalog.noradId[row]!);
-    restyleSky(sky, createRowFilter(sky.catalog, filters, favouriteIds, nowMs), nowMs);
-    return startUpdating(sky, clock, onError);
-  }, [clock, favouriteRows, filters, inFront, onError, sky]);
+    applyFilters(sky, filters, favouriteIds, clock.nowMs());
+    return startUpdating(sky, { clock, viewTime }, onError);
+  }, [clock, favouriteRows, filters, inFront, onError, sky, viewTime]);
 
   useEffect(() => (inFront ? pointing.start(observer) : undefined), [inFront, observer, pointing]);
   useEffect(() => (inFront ? system.keepAwake() : undefined), [inFront, system]);
@@ -150,17 +142,18 @@ function useSkyMode(catalog: Catalog): SkyMode {
 
 function useAircraftLayer(observer: Observer): AircraftReport {
   const { api, clock, skyOptions } = useApp();
-  const isOn = useStore(skyOptions, ({ aircraft }) => aircraft);
-  const isLive = useInFront() && isOn;
+  const isWanted = useStore(skyOptions, ({ aircraft }) => aircraft);
+  const isOn = useIsLive() && isWanted;
+  const enabled = useInFront() && isOn;
   const { data = NO_AIRCRAFT, refetch } = useQuery({
     ...aircraftQuery(api, clock, observer),
-    enabled: isLive,
+    enabled,
   });
 
   usePolling(() => refetch({ cancelRefetch: false }), {
     route: "/aircraft",
     intervalMs: AIRCRAFT_INTERVAL_MS,
-    enabled: isLive,
+    enabled,
   });
 
   return isOn ? data : NO_AIRCRAFT;
@@ -172,7 +165,7 @@ function useTrackedObject(
   noradId: number | null,
   observer: Observer,
 ): TrackedObject | null {
-  const { clock } = useApp();
+  const { clock, viewTime } = useApp();
   const inFront = useInFront();
   const minPeakDeg = useSetting("leastPeakElevationDeg");
   const [latest, setLatest] = useState<{ noradId: number; tracked: TrackedObject | null }>();
@@ -184,17 +177,17 @@ function useTrackedObject(
     let untilMs = Infinity;
 
     function updateIfDue(): void {
-      const nowMs = clock.nowMs();
-      if (nowMs >= fromMs && nowMs <= untilMs) return;
-      const tracked = trackObject(catalog, request, nowMs);
-      fromMs = nowMs;
+      const timeMs = viewTime.timeMs();
+      if (timeMs >= fromMs && timeMs <= untilMs) return;
+      const tracked = trackObject(catalog, request, timeMs);
+      fromMs = timeMs;
       untilMs = tracked?.untilMs ?? Infinity;
       setLatest({ noradId: request.noradId, tracked });
     }
 
     updateIfDue();
-    return clock.every(SECOND_MS, updateIfDue);
-  }, [catalog, clock, inFront, minPeakDeg, noradId, observer]);
+    return followTime({ clock, viewTime }, TRACK_CHECK_INTERVAL_MS, updateIfDue);
+  }, [catalog, clock, inFront, minPeakDeg, noradId, observer, viewTime]);
 
   return latest?.noradId === noradId ? latest.tracked : null;
 }
@@ -206,7 +199,7 @@ export function SkyView({
   catalog: Catalog;
   observer: Observer;
 }): ReactNode {
-  const { skyMode } = useApp();
+  const { skyMode, skyOptions } = useApp();
   const margins = { paddingTop: useSafeAreaInsets().top + 8, paddingBottom: useBottomInset() + 12 };
   const { frame, onViewLayout, onGapLayout } = useSkyFrame();
   const panelHeight = (frame.viewport.height - CROSSHAIR_SIZE) / 2 - margins.paddingBottom;
@@ -229,20 +222,28 @@ export function SkyView({
 
   const reference = mode.name === "align" ? mode.chosen : undefined;
   const targetOnly = isAiming(mode);
-  const namesLights = backdrop.picture === "star-chart";
+  const times = useTimeFormat();
+  const faintObjects = useStore(skyOptions, (options) => options.faintObjects);
+  const isChart = backdrop.picture === "star-chart";
+  const layers = useMemo(
+    (): Layers => ({ aircraft, isChart, faintObjects }),
+    [aircraft, faintObjects, isChart],
+  );
+  const followed = reference ? null : tracked;
   const labelOptions = useMemo((): LabelOptions => {
     const target = reference
       ? markLight(sky, reference, "target")
-      : tracked && markTrackedObject(tracked);
-    return { target, targetOnly, favouriteRows, aircraft, namesLights };
-  }, [aircraft, tracked, favouriteRows, namesLights, reference, sky, targetOnly]);
+      : followed && markTrackedObject(followed);
+    const minutes = followed ? markMinutes(followed, times) : [];
+    return { ...layers, target, targetOnly, minutes, favouriteRows };
+  }, [favouriteRows, followed, layers, reference, sky, targetOnly, times]);
 
   return (
     <View collapsable={false} onLayout={onViewLayout} className="bg-ground flex-1 overflow-hidden">
       <SkyPicture
         sky={sky}
-        aircraft={aircraft}
-        track={reference ? undefined : tracked?.track}
+        layers={layers}
+        tracked={followed}
         backdrop={backdrop}
         viewport={frame.viewport}
       />

@@ -1,12 +1,12 @@
 import { findRows } from "@/lib/catalog/catalog";
 import { elevationDegOf, type Vector } from "@skyglint/astro/geometry/vectors";
+import { isDark } from "@skyglint/astro/light/visibility";
 import { isInside, type ScreenBox } from "@skyglint/astro/pointing/projection";
-import { SECOND_MS } from "@skyglint/astro/time";
 
 import {
   type CameraView,
   hasArrow,
-  MARKER_KINDS,
+  type MarkerKind,
   outlineLabel,
   placeLabel,
   type Placement,
@@ -16,14 +16,37 @@ import type { Sky } from "./sky";
 
 export const LABEL_INTERVAL_MS = 500;
 
-/** Arrows to favourites count among the satellites too. */
-const MAX_LABELS = { satellite: 15, aircraft: 10, light: 6, arrow: 3 };
+/** Arrows to favourites, and faint objects after dusk, count among the satellites too. */
+const MAX_LABELS = {
+  satellite: 15,
+  aircraft: 10,
+  light: 6,
+  minute: 6,
+  constellation: 4,
+  arrow: 3,
+  faint: 2,
+};
 type Quota = keyof typeof MAX_LABELS;
 
+/** Lower comes first. Natural lights and bright satellites compete by their magnitudes. */
+const TIERS: Record<MarkerKind, number> = {
+  target: 0,
+  favourite: 1,
+  minute: 2,
+  aircraft: 3,
+  light: 4,
+  bright: 4,
+  constellation: 5,
+  nearby: 6,
+};
+
 // Hysteresis: every test favours a label that is already showing, so that none flickers.
-const MIN_SHOWN_MS = 2 * SECOND_MS;
+const MIN_TIMES_CHOSEN = 4;
 const GAP_TO_APPEAR = 7;
 const GAP_TO_STAY = 1;
+/** A tag this near the middle may jump to clear the crosshair, and needs the room to do so. */
+const CROSSHAIR_REACH = 45;
+const GAP_BY_CROSSHAIR = 30;
 const BOTTOM_MARGIN = 20;
 const SHOWN_DISTANCE_SHARE = 0.35;
 const SHOWN_MAGNITUDE_BONUS = 1;
@@ -32,7 +55,8 @@ export interface Label {
   marker: Marker;
   /** In whole degrees. */
   elevationDeg: number;
-  shownSinceMs: number;
+  /** In a row. */
+  timesChosen: number;
 }
 
 interface Candidate {
@@ -40,6 +64,7 @@ interface Candidate {
   local: Vector;
   outline: ScreenBox;
   isArrow: boolean;
+  gapToAppear: number;
   shown: Label | undefined;
   tier: number;
   rank: number;
@@ -49,9 +74,9 @@ function rankInTier(
   { magnitude }: Marker,
   { x, y }: Placement,
   shown: Label | undefined,
-  { frame, nowMs }: CameraView,
+  { frame }: CameraView,
 ): number {
-  if (shown && nowMs - shown.shownSinceMs < MIN_SHOWN_MS) return Number.MIN_SAFE_INTEGER;
+  if (shown && shown.timesChosen < MIN_TIMES_CHOSEN) return Number.MIN_SAFE_INTEGER;
   if (magnitude !== undefined) return shown ? magnitude - SHOWN_MAGNITUDE_BONUS : magnitude;
   const distance = Math.hypot(x - frame.viewport.width / 2, y - frame.viewport.height / 2);
   return shown ? distance * SHOWN_DISTANCE_SHARE : distance;
@@ -68,8 +93,8 @@ function isWellInside(outline: ScreenBox, clear: ScreenBox): boolean {
 
 /** Null if the label would be out of view. One that is showing stays for as long as its mark does. */
 function toCandidate(marker: Marker, shown: Label | undefined, view: CameraView): Candidate | null {
-  const { clear, fontScale } = view.frame;
-  const local = marker.locate(view.nowMs);
+  const { viewport, clear, fontScale } = view.frame;
+  const local = marker.locate(view.timeMs);
   const placement = local && placeLabel(marker, local, view.axes, view.frame);
   if (!placement) return null;
 
@@ -77,13 +102,17 @@ function toCandidate(marker: Marker, shown: Label | undefined, view: CameraView)
   const isInView = shown ? isInside(placement, clear) : isWellInside(outline, clear);
   if (!isInView && !hasArrow(marker)) return null;
 
+  const x = viewport.width / 2;
+  const y = viewport.height / 2;
+  const mayJump = areWithin(CROSSHAIR_REACH, outline, { left: x, right: x, top: y, bottom: y });
   return {
     marker,
     local,
     outline,
     isArrow: placement.turnRad !== null,
+    gapToAppear: mayJump ? GAP_BY_CROSSHAIR : GAP_TO_APPEAR,
     shown,
-    tier: MARKER_KINDS.indexOf(marker.kind),
+    tier: TIERS[marker.kind],
     rank: rankInTier(marker, placement, shown, view),
   };
 }
@@ -97,19 +126,24 @@ function areWithin(gap: number, a: ScreenBox, b: ScreenBox): boolean {
   );
 }
 
-function listQuotas({ marker: { kind }, isArrow }: Candidate): Quota[] {
-  if (kind === "aircraft" || kind === "light") return [kind];
-  return kind === "favourite" && isArrow ? ["satellite", "arrow"] : ["satellite"];
+function collides(candidate: Candidate, other: Candidate): boolean {
+  const gap = candidate.shown ? GAP_TO_STAY : Math.max(candidate.gapToAppear, other.gapToAppear);
+  return areWithin(gap, candidate.outline, other.outline);
 }
 
-function fitOnScreen(candidates: Candidate[]): Candidate[] {
+function listQuotas({ marker: { kind }, isArrow }: Candidate, isNight: boolean): Quota[] {
+  if (kind === "favourite") return isArrow ? ["satellite", "arrow"] : ["satellite"];
+  if (kind === "nearby") return isNight ? ["satellite", "faint"] : ["satellite"];
+  return kind === "target" || kind === "bright" ? ["satellite"] : [kind];
+}
+
+function fitOnScreen(candidates: Candidate[], isNight: boolean): Candidate[] {
   const left = { ...MAX_LABELS };
   const fitted: Candidate[] = [];
   for (const candidate of candidates) {
-    const gap = candidate.shown ? GAP_TO_STAY : GAP_TO_APPEAR;
-    if (fitted.some(({ outline }) => areWithin(gap, outline, candidate.outline))) continue;
-    const quotas = listQuotas(candidate);
+    const quotas = listQuotas(candidate, isNight);
     if (quotas.some((quota) => left[quota] === 0)) continue;
+    if (fitted.some((other) => collides(candidate, other))) continue;
     for (const quota of quotas) left[quota]--;
     fitted.push(candidate);
   }
@@ -131,9 +165,23 @@ export function chooseLabels(
     .filter((candidate) => candidate !== null)
     .sort((a, b) => a.tier - b.tier || a.rank - b.rank);
 
-  return fitOnScreen(candidates).map(({ marker, local, shown }) => ({
+  const fitted = fitOnScreen(candidates, isDark(sky.observer, view.timeMs));
+  return fitted.map(({ marker, local, shown }) => ({
     marker,
     elevationDeg: Math.round(elevationDegOf(local)),
-    shownSinceMs: shown?.shownSinceMs ?? view.nowMs,
+    timesChosen: (shown?.timesChosen ?? 0) + 1,
   }));
+}
+
+/** Where each label goes, by its marker's id. This runs for every reading of the sensors. */
+export function placeLabels(
+  labels: Label[],
+  { axes, frame, timeMs }: CameraView,
+): Record<string, Placement | null> {
+  const placements: Record<string, Placement | null> = {};
+  for (const { marker } of labels) {
+    const local = marker.locate(timeMs);
+    placements[marker.id] = local && placeLabel(marker, local, axes, frame);
+  }
+  return placements;
 }

@@ -1,4 +1,6 @@
-import type { Vector } from "@skyglint/astro/geometry/vectors";
+import { range } from "es-toolkit";
+
+import { toDirection, type Vector } from "@skyglint/astro/geometry/vectors";
 import type { CameraAxes } from "@skyglint/astro/pointing/pointing";
 import {
   isInside,
@@ -13,26 +15,36 @@ const TAG_HEIGHT = 20;
 /** The mean for catalog names at 12 points. A name that does not fit is cut short. */
 const LETTER_WIDTH = 7.5;
 const MAX_LETTERS = 22;
-/** The padding and the elevation. */
-const TAG_EXTRA_WIDTH = 42;
+const TAG_PADDING = 12;
+const ELEVATION_WIDTH = 30;
 const TAG_OFFSET = 9;
 const ARROW_TAG_OFFSET = 13;
-/** Clears the ring that SatSpot draws around the crosshair. */
-const TARGET_TAG_OFFSET = 36;
+/** The ring that SatSpot draws around the crosshair, and a gap. */
+const RING_CLEARANCE = 36;
 const MARK_RADIUS = 6;
 const ARROW_MARGIN = 20;
 const SIDE_MARGIN = 4;
+/** The crosshair's arms, and a gap. */
+const CROSSHAIR_CLEARANCE = 24;
 
-/** Highest priority first. */
-export const MARKER_KINDS = [
-  "target",
-  "favourite",
-  "aircraft",
-  "bright",
-  "light",
-  "nearby",
-] as const;
-export type MarkerKind = (typeof MARKER_KINDS)[number];
+/** All sixteen, since the screen is only some 35° across. */
+export const COMPASS_AZIMUTHS_DEG = range(16).map((index) => index * 22.5);
+/** Under the horizon, where no label goes. */
+const COMPASS_DIRECTIONS = COMPASS_AZIMUTHS_DEG.map((azimuthDeg) =>
+  toDirection({ azimuthDeg, elevationDeg: -2.8 }),
+);
+/** Lets a name slide wholly off the screen before it is hidden. */
+const COMPASS_MARGIN = 24;
+
+export type MarkerKind =
+  | "target"
+  | "favourite"
+  | "minute"
+  | "aircraft"
+  | "light"
+  | "bright"
+  | "constellation"
+  | "nearby";
 
 export interface LabelContent {
   kind: MarkerKind;
@@ -49,7 +61,8 @@ export interface SkyFrame {
 export interface CameraView {
   axes: CameraAxes;
   frame: SkyFrame;
-  nowMs: number;
+  /** The time shown. */
+  timeMs: number;
 }
 
 /** A label is a mark at `x` and `y`, under a tag that holds its words. */
@@ -60,18 +73,45 @@ export interface Placement extends ScreenPoint {
   turnRad: number | null;
 }
 
+/** A caption names a place in the sky and not a thing, so it has no elevation and takes no tap. */
+export function isCaption({ kind }: Pick<LabelContent, "kind">): boolean {
+  return kind === "minute" || kind === "constellation";
+}
+
 export function measureTag(
-  { name }: Pick<LabelContent, "name">,
+  content: LabelContent,
   fontScale: number,
 ): { width: number; height: number } {
+  const nameWidth = Math.min(content.name.length, MAX_LETTERS) * LETTER_WIDTH;
   return {
-    width: (Math.min(name.length, MAX_LETTERS) * LETTER_WIDTH + TAG_EXTRA_WIDTH) * fontScale,
+    width: (nameWidth + TAG_PADDING + (isCaption(content) ? 0 : ELEVATION_WIDTH)) * fontScale,
     height: TAG_HEIGHT * fontScale,
   };
 }
 
 export function hasArrow({ kind }: Pick<LabelContent, "kind">): boolean {
   return kind === "target" || kind === "favourite";
+}
+
+/** Moves a tag that would touch the crosshair to just above it, or below if its mark lies that way. */
+function clearCrosshair(
+  placement: Placement,
+  { width, height }: { width: number; height: number },
+  viewport: Viewport,
+  clearance: number,
+): Placement {
+  const middleY = viewport.height / 2;
+  const left = placement.tagLeft - viewport.width / 2;
+  const top = placement.tagTop - middleY;
+  const touches =
+    left < clearance && left + width > -clearance && top < clearance && top + height > -clearance;
+  if (!touches) return placement;
+
+  const tagTop =
+    placement.y < middleY + clearance
+      ? middleY - clearance - height
+      : placement.y + ARROW_TAG_OFFSET;
+  return { ...placement, tagTop };
 }
 
 /** Its tag stays whole on the screen, and its mark becomes an arrow at the edge. */
@@ -82,7 +122,8 @@ function placeWithArrow(
   frame: SkyFrame,
 ): Placement {
   const { viewport, clear, fontScale } = frame;
-  const { width, height } = measureTag(marker, fontScale);
+  const size = measureTag(marker, fontScale);
+  const { width, height } = size;
   const box: ScreenBox = {
     left: clear.left + ARROW_MARGIN,
     right: clear.right - ARROW_MARGIN,
@@ -94,16 +135,17 @@ function placeWithArrow(
     point && isInside(point, box)
       ? { x: point.x, y: point.y, turnRad: null }
       : placeEdgeArrow(local, axes, viewport, box);
-  const offset =
-    marker.kind === "target" && turnRad === null ? TARGET_TAG_OFFSET : ARROW_TAG_OFFSET;
+  const isTarget = marker.kind === "target";
+  const offset = isTarget && turnRad === null ? RING_CLEARANCE : ARROW_TAG_OFFSET;
   const rightmost = clear.right - SIDE_MARGIN - width;
-  return {
+  const placement = {
     x,
     y,
     turnRad,
     tagLeft: Math.max(clear.left + SIDE_MARGIN, Math.min(x - width / 2, rightmost)),
     tagTop: Math.max(clear.top, y - offset - height),
   };
+  return clearCrosshair(placement, size, viewport, isTarget ? RING_CLEARANCE : CROSSHAIR_CLEARANCE);
 }
 
 /** Null for what is behind the camera and has no arrow. */
@@ -117,8 +159,10 @@ export function placeLabel(
   const point = project(local, axes, frame.viewport);
   if (!point) return null;
   const { x, y } = point;
-  const { width, height } = measureTag(marker, frame.fontScale);
-  return { x, y, turnRad: null, tagLeft: x - width / 2, tagTop: y - TAG_OFFSET - height };
+  const size = measureTag(marker, frame.fontScale);
+  const tagLeft = x - size.width / 2;
+  const placement = { x, y, turnRad: null, tagLeft, tagTop: y - TAG_OFFSET - size.height };
+  return clearCrosshair(placement, size, frame.viewport, CROSSHAIR_CLEARANCE);
 }
 
 /** The box around a label's tag and mark. */
@@ -127,10 +171,28 @@ export function outlineLabel(
   placement: Placement,
   fontScale: number,
 ): ScreenBox {
+  const { width, height } = measureTag(marker, fontScale);
   return {
     left: placement.tagLeft,
-    right: placement.tagLeft + measureTag(marker, fontScale).width,
-    top: placement.tagTop,
-    bottom: placement.y + MARK_RADIUS,
+    right: placement.tagLeft + width,
+    top: Math.min(placement.tagTop, placement.y - MARK_RADIUS),
+    bottom: Math.max(placement.tagTop + height, placement.y + MARK_RADIUS),
   };
+}
+
+/** In the order of `COMPASS_AZIMUTHS_DEG`, with null for those out of view. */
+export function placeCompassPoints(
+  axes: CameraAxes,
+  { viewport, clear }: SkyFrame,
+): (ScreenPoint | null)[] {
+  const box = {
+    left: -COMPASS_MARGIN,
+    top: -COMPASS_MARGIN,
+    right: clear.right + COMPASS_MARGIN,
+    bottom: clear.bottom,
+  };
+  return COMPASS_DIRECTIONS.map((direction) => {
+    const point = project(direction, axes, viewport);
+    return point && isInside(point, box) ? point : null;
+  });
 }

@@ -2,17 +2,17 @@ import { minBy } from "es-toolkit";
 
 import { nameAt } from "@/lib/catalog/catalog";
 import type { Aircraft } from "@skyglint/api/sky";
-import { toLocalDirection } from "@skyglint/astro/geometry/frames";
-import { angleBetweenDeg, type Vector } from "@skyglint/astro/geometry/vectors";
+import { toLocalDirection, toTemeDirection } from "@skyglint/astro/geometry/frames";
+import { angleBetweenDeg, dot, type Vector } from "@skyglint/astro/geometry/vectors";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { isDark } from "@skyglint/astro/light/visibility";
 import { locateInSky } from "@skyglint/astro/sky/sky-queries";
 
 import { aircraftId, findAircraft, nameAircraft } from "./aircraft";
 import type { CameraView, LabelContent, MarkerKind } from "./label-placement";
 import { hasDot, listRowsNear, type Sky } from "./sky";
-import { listBrightestInView, listRowsToLabel } from "./snapshot";
-
-const MAX_NAMED_MAGNITUDE = 1.5;
+import { listBrightest, listBrightestInView, listRowsToLabel, MIN_SCREEN_COSINE } from "./snapshot";
+import { listLights, listNamedLights } from "./visible-lights";
 
 /** Something in the sky that could have a label. */
 export interface Marker extends LabelContent {
@@ -24,11 +24,13 @@ export interface Marker extends LabelContent {
   locate(timeMs: number): Vector | null;
 }
 
-/** What is shown besides satellites. */
+/** What the picture shows. */
 export interface Layers {
   aircraft: Aircraft[];
-  /** Whether the Moon, the planets and the brightest stars are named. */
-  namesLights: boolean;
+  /** A chart has constellations, and stars by day. */
+  isChart: boolean;
+  /** Whether what the eye cannot see is shown after dusk. */
+  faintObjects: boolean;
 }
 
 /** What the user has asked to see. */
@@ -36,6 +38,8 @@ export interface LabelOptions extends Layers {
   target: Marker | null;
   /** While the user aims at the target, no other label distracts. */
   targetOnly: boolean;
+  /** The times along the target's track. */
+  minutes: Marker[];
   favouriteRows: number[];
 }
 
@@ -58,37 +62,69 @@ function markAircraft({ observer }: Sky, aircraft: Aircraft): Marker {
   };
 }
 
-export function markLight(sky: Sky, light: NaturalLight, kind: MarkerKind): Marker {
-  const { name, magnitude, teme } = light;
-
-  function locate(timeMs: number): Vector | null {
-    const direction = toLocalDirection(sky.tracker.site, teme, timeMs);
-    return direction[2] > 0 ? direction : null;
-  }
-
-  return { id: name, kind, name, magnitude, locate };
+function locateAmongStars(sky: Sky, teme: Vector, timeMs: number): Vector | null {
+  const direction = toLocalDirection(sky.tracker.site, teme, timeMs);
+  return direction[2] > 0 ? direction : null;
 }
 
-function isWorthNaming({ kind, name, magnitude }: NaturalLight): boolean {
-  return magnitude <= MAX_NAMED_MAGNITUDE || kind !== "star" || name === "Polaris";
+export function markLight(sky: Sky, { name, magnitude }: NaturalLight, kind: MarkerKind): Marker {
+  const index = sky.lights.findIndex((light) => light.name === name);
+  return {
+    id: name,
+    kind,
+    name,
+    magnitude,
+    locate: (timeMs) => locateAmongStars(sky, listLights(sky, timeMs)[index]!.teme, timeMs),
+  };
 }
 
-function markLayers(sky: Sky, { aircraft, namesLights }: Layers): Marker[] {
-  const lights = namesLights ? sky.snapshot.getState().lights.filter(isWorthNaming) : [];
+/** Those that could be on a screen aimed this way. */
+function keepInView<Item extends { teme: Vector }>(
+  sky: Sky,
+  items: Item[],
+  aim: Vector,
+  timeMs: number,
+): Item[] {
+  const aimTeme = toTemeDirection(sky.tracker.site, aim, timeMs);
+  return items.filter(({ teme }) => dot(teme, aimTeme) >= MIN_SCREEN_COSINE);
+}
+
+function markLayers(
+  sky: Sky,
+  { aircraft, isChart }: Layers,
+  aim: Vector,
+  timeMs: number,
+): Marker[] {
+  const lights = listNamedLights(sky, isChart, timeMs);
   return [
     ...aircraft.map((plane) => markAircraft(sky, plane)),
-    ...lights.map((light) => markLight(sky, light, "light")),
+    ...keepInView(sky, lights, aim, timeMs).map((light) => markLight(sky, light, "light")),
   ];
 }
 
-/** What a tap means. An aircraft or a named light is drawn larger than any dot, and so comes first. */
+function markConstellations(sky: Sky, view: CameraView): Marker[] {
+  return keepInView(sky, sky.constellations, view.axes.forward, view.timeMs).map(
+    ({ name, teme }) => ({
+      id: name,
+      kind: "constellation",
+      name,
+      locate: (timeMs) => locateAmongStars(sky, teme, timeMs),
+    }),
+  );
+}
+
+function hidesFaint(sky: Sky, { faintObjects }: Layers, timeMs: number): boolean {
+  return !faintObjects && isDark(sky.observer, timeMs);
+}
+
+/** What a tap means. What stands out comes first: an aircraft or a named light, then a bright dot. */
 export function findTappedId(
   sky: Sky,
   layers: Layers,
   tap: { direction: Vector; radiusDeg: number },
   timeMs: number,
 ): Marker["id"] | undefined {
-  const touched = markLayers(sky, layers).flatMap((marker) => {
+  const touched = markLayers(sky, layers, tap.direction, timeMs).flatMap((marker) => {
     const local = marker.locate(timeMs);
     const offDeg = local ? angleBetweenDeg(local, tap.direction) : Infinity;
     return offDeg <= tap.radiusDeg ? [{ id: marker.id, offDeg }] : [];
@@ -97,34 +133,39 @@ export function findTappedId(
   if (nearest) return nearest.id;
 
   const rows = listRowsNear(sky, tap.direction, tap.radiusDeg, timeMs);
-  const row = rows.find((candidate) => hasDot(sky, candidate));
+  const brightRows = listBrightest(sky, rows, timeMs).map(({ row }) => row);
+  const candidates = hidesFaint(sky, layers, timeMs) ? brightRows : [...brightRows, ...rows];
+  const row = candidates.find((candidate) => hasDot(sky, candidate, timeMs));
   return row === undefined ? undefined : sky.catalog.noradId[row];
 }
 
 /** The candidates for a label. `labelledRows` are always among them, so that a label can stay. */
 export function listMarkers(
   sky: Sky,
-  { target, targetOnly, favouriteRows, ...layers }: LabelOptions,
+  { target, targetOnly, minutes, favouriteRows, ...layers }: LabelOptions,
   labelledRows: number[],
   view: CameraView,
 ): Marker[] {
   if (targetOnly) return target ? [target] : [];
   const markers = new Map(target ? [[target.id, target]] : []);
 
-  function add(marker: Marker): void {
-    if (!markers.has(marker.id)) markers.set(marker.id, marker);
-  }
-
   function addSatellite(row: number, kind: MarkerKind, magnitude?: number): void {
-    const isNew = !markers.has(sky.catalog.noradId[row]!);
-    if (isNew && hasDot(sky, row)) add(markSatellite(sky, row, kind, magnitude));
+    const noradId = sky.catalog.noradId[row]!;
+    if (markers.has(noradId) || !hasDot(sky, row, view.timeMs)) return;
+    markers.set(noradId, markSatellite(sky, row, kind, magnitude));
   }
 
   for (const row of favouriteRows) addSatellite(row, "favourite");
   for (const { row, magnitude } of listBrightestInView(sky, view))
     addSatellite(row, "bright", magnitude);
-  for (const row of labelledRows) addSatellite(row, "nearby");
-  for (const row of listRowsToLabel(sky, view)) addSatellite(row, "nearby");
-  for (const marker of markLayers(sky, layers)) add(marker);
-  return [...markers.values()];
+  if (!hidesFaint(sky, layers, view.timeMs)) {
+    for (const row of labelledRows) addSatellite(row, "nearby");
+    for (const row of listRowsToLabel(sky, view)) addSatellite(row, "nearby");
+  }
+  return [
+    ...markers.values(),
+    ...minutes,
+    ...markLayers(sky, layers, view.axes.forward, view.timeMs),
+    ...(layers.isChart ? markConstellations(sky, view) : []),
+  ];
 }

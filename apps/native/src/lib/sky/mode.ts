@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { SelectionStore } from "@/lib/catalog/store";
+import type { ViewTimeStore } from "@/lib/view-time";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
 import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
@@ -31,6 +32,8 @@ const SkyOptions = z.object({
   /** Off means the star chart. */
   camera: z.boolean().default(true),
   aircraft: z.boolean().default(false),
+  /** Off hides, after dusk, what the eye cannot see. */
+  faintObjects: z.boolean().default(true),
 });
 export type SkyOptions = z.infer<typeof SkyOptions>;
 
@@ -42,9 +45,25 @@ export function isAiming(mode: SkyMode): boolean {
   return mode.name === "align" || (mode.name === "spot" && mode.noradId !== null);
 }
 
-export function createSkyModeStore(selection: SelectionStore): SkyModeStore {
+/** These are about the real sky, so the view is live for as long as they last. */
+function needsRealTime({ name }: SkyMode): boolean {
+  return name === "spot" || name === "align" || name === "identify";
+}
+
+export function createSkyModeStore(
+  selection: SelectionStore,
+  viewTime: ViewTimeStore,
+): SkyModeStore {
   const store = createStore<{ mode: SkyMode }>(() => ({ mode: { name: "look" } }));
-  const enter = (mode: SkyMode): void => store.setState({ mode });
+
+  function enter(mode: SkyMode): void {
+    if (needsRealTime(mode)) viewTime.goLive();
+    store.setState({ mode });
+  }
+
+  viewTime.subscribe(({ isLive }) => {
+    if (!isLive && needsRealTime(store.getState().mode)) enter({ name: "look" });
+  });
 
   return {
     ...store,

@@ -10,7 +10,7 @@ import {
   toCameraAxes,
 } from "@skyglint/astro/pointing/pointing";
 
-export interface Pointing {
+interface Pointing {
   /** From true north. Null while the sensors are off, and until their first reading. */
   axes: CameraAxes | null;
   /** On the sensor's own clock. */
@@ -26,7 +26,11 @@ export interface PointingStore extends StoreApi<Pointing> {
   start(observer: Observer): () => void;
 }
 
-export function createPointingStore({ motion, clock, crashReporter }: Services): PointingStore {
+export function createPointingStore({
+  motion,
+  clock,
+  crashReporter,
+}: Pick<Services, "motion" | "clock" | "crashReporter">): PointingStore {
   const store = createStore<Pointing>(() => ({ axes: null, timestampS: 0, offsetDeg: 0 }));
   // Nearly every phone has them, so assuming so spares nearly everyone a tab bar that jumps.
   const sensors = createStore(() => ({ available: true }));

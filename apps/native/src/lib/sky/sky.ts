@@ -2,22 +2,24 @@ import { mapValues } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Catalog, elementsAt } from "@/lib/catalog/catalog";
-import type { RowFilter } from "@/lib/catalog/row-filter";
-import { findDotArc, type GlobeDots } from "@/lib/globe/dots";
+import { createRowFilter } from "@/lib/catalog/row-filter";
+import type { Filters } from "@skyglint/api/catalog/filters";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
-import { type Observer, toTemeKm } from "@skyglint/astro/geometry/frames";
+import { J2000_MS, type Observer, toTemeKm } from "@skyglint/astro/geometry/frames";
 import { dot, length, type Vector } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
-import type { NaturalLight } from "@skyglint/astro/light/natural-lights";
-import { ARC_FLOATS, type ArcSlot, arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
+import { listNaturalLights, type NaturalLight } from "@skyglint/astro/light/natural-lights";
+import { type Constellation, listConstellations } from "@skyglint/astro/light/stars";
+import { ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 import {
   findInSky,
   forEachInSky,
   localSunDirection,
+  locateInSky,
   type SkyObject,
 } from "@skyglint/astro/sky/sky-queries";
-import { growArray } from "@skyglint/astro/sky/sky-slots";
+import { growArray, NONE } from "@skyglint/astro/sky/sky-slots";
 import { createSkyTracker, type SkyTracker } from "@skyglint/astro/sky/sky-tracker";
 
 /** The dots in a part of the sky about ten degrees across. */
@@ -35,20 +37,30 @@ interface SkySnapshot {
   cells: GridCell[];
   /** The dots that the eye can see, brightest first. */
   brightest: SkySatellite[];
-  lights: NaturalLight[];
-  lightsAtMs: number;
 }
+
+/** Vertex attributes. `shown` leaves out the altitude filter, which depends on the time. */
+type DotStyles = Record<"shown" | "typeIndex" | "standardMagnitude", Float32Array>;
 
 /** Everything above one observer's horizon, whatever the filters. It changes in place. */
 export interface Sky {
   catalog: Catalog;
   observer: Observer;
   tracker: SkyTracker;
-  filter: RowFilter;
-  /** Vertex attributes, by the tracker's slot. Larger arrays replace them when the tracker's grows. */
-  styles: Record<"shown" | "typeIndex" | "standardMagnitude", Float32Array>;
-  /** Rises whenever the arcs or the styles change. */
-  revision: number;
+  /** Null if no filter limits it. */
+  altitudeRangeKm: [min: number, max: number] | null;
+  /** For the ellipses. */
+  rowStyles: DotStyles;
+  /** For the tracker's arcs. Larger arrays replace them when the tracker's grows. */
+  slotStyles: DotStyles;
+  /** Rises whenever the filters change. */
+  rowRevision: number;
+  /** Rises whenever the arcs or their styles change. */
+  slotRevision: number;
+  /** A cache for `listLights`. */
+  lights: NaturalLight[];
+  lightsAtMs: number;
+  constellations: Constellation[];
   snapshot: StoreApi<SkySnapshot>;
 }
 
@@ -58,79 +70,97 @@ export interface SkySatellite extends SkyObject {
   magnitude: number;
 }
 
-function styleDot(sky: Sky, slot: number, row: number, altitudeKm: number): void {
+/** Finite, since a shader need not understand Infinity. */
+export const ANY_ALTITUDE_KM: [number, number] = [-1e9, 1e9];
+
+function styleSlot(sky: Sky, slot: number, row: number): void {
   const capacity = sky.tracker.slots.arcs.length / ARC_FLOATS;
-  if (sky.styles.shown.length < capacity) {
-    sky.styles = mapValues(sky.styles, (values) => growArray(values, capacity));
+  if (sky.slotStyles.shown.length < capacity) {
+    sky.slotStyles = mapValues(sky.slotStyles, (values) => growArray(values, capacity));
   }
-  const { styles, catalog } = sky;
-  styles.shown[slot] = sky.filter(row, altitudeKm) ? 1 : 0;
-  styles.typeIndex[slot] = catalog.type[row]!;
-  styles.standardMagnitude[slot] = catalog.standardMagnitude[row]!;
-  sky.revision++;
+  const { slotStyles, rowStyles } = sky;
+  slotStyles.shown[slot] = rowStyles.shown[row]!;
+  slotStyles.typeIndex[slot] = rowStyles.typeIndex[row]!;
+  slotStyles.standardMagnitude[slot] = rowStyles.standardMagnitude[row]!;
+  sky.slotRevision++;
 }
 
-/**
- * It is empty until `catchUpSky` has filled it, which is quicker if the Globe has just been in use.
- * Its dots are hidden until it has a filter.
- */
-export function createSky(
-  catalog: Catalog,
-  observer: Observer,
-  readDots: () => GlobeDots | null,
-  nowMs: number,
-): Sky {
-  function globeArcAt(row: number): ArcSlot | null {
-    const dots = readDots();
-    return dots?.catalog === catalog && !catalog.hostId[row] ? findDotArc(dots, row) : null;
-  }
-
+/** Its dots are hidden until `applyFilters`, and follow their ellipses until `catchUpSky` is done. */
+export function createSky(catalog: Catalog, observer: Observer, timeMs: number): Sky {
   const tracker = createSkyTracker(
     {
       count: catalog.size,
       observer,
       elementsAt: (row) => (catalog.hostId[row] ? null : elementsAt(catalog, row)),
-      globeArcAt,
-      onArc: (slot, row, altitudeKm) => styleDot(sky, slot, row, altitudeKm),
+      onArc: (slot, row) => styleSlot(sky, slot, row),
     },
-    nowMs,
+    timeMs,
   );
+  const rowStyles = {
+    shown: new Float32Array(catalog.size),
+    typeIndex: new Float32Array(catalog.type),
+    standardMagnitude: catalog.standardMagnitude,
+  };
   const sky: Sky = {
     catalog,
     observer,
     tracker,
-    filter: () => false,
-    styles: {
-      shown: new Float32Array(),
-      typeIndex: new Float32Array(),
-      standardMagnitude: new Float32Array(),
-    },
-    revision: 0,
-    snapshot: createStore<SkySnapshot>(() => ({
-      atMs: -Infinity,
-      cells: [],
-      brightest: [],
-      lights: [],
-      lightsAtMs: -Infinity,
-    })),
+    altitudeRangeKm: null,
+    rowStyles,
+    slotStyles: mapValues(
+      rowStyles,
+      () => new Float32Array(tracker.slots.arcs.length / ARC_FLOATS),
+    ),
+    rowRevision: 0,
+    slotRevision: 0,
+    lights: listNaturalLights(observer, timeMs),
+    lightsAtMs: timeMs,
+    constellations: listConstellations(timeMs),
+    snapshot: createStore<SkySnapshot>(() => ({ atMs: -Infinity, cells: [], brightest: [] })),
   };
   return sky;
 }
 
-export function restyleSky(sky: Sky, filter: RowFilter, nowMs: number): void {
-  const { site, slots } = sky.tracker;
-  const localKm: Vector = [0, 0, 0];
-  sky.filter = filter;
-  slots.objectIndexes.forEach((row, slot) => {
-    // An arc that has run out is styled when it is renewed.
-    if (!readArc(slots.arcs, slot, arcTimeS(sky.tracker, nowMs), localKm)) return;
-    styleDot(sky, slot, row, altitudeKmOf(toTemeKm(site, localKm, nowMs)));
-  });
+export function applyFilters(
+  sky: Sky,
+  filters: Filters,
+  favouriteIds: number[],
+  nowMs: number,
+): void {
+  const { altMinKm, altMaxKm } = filters;
+  const hasRange = altMinKm !== null || altMaxKm !== null;
+  sky.altitudeRangeKm = hasRange
+    ? [altMinKm ?? ANY_ALTITUDE_KM[0], altMaxKm ?? ANY_ALTITUDE_KM[1]]
+    : null;
+
+  const { catalog } = sky;
+  const { shown } = sky.rowStyles;
+  const passes = createRowFilter(
+    catalog,
+    { ...filters, altMinKm: null, altMaxKm: null },
+    favouriteIds,
+    nowMs,
+  );
+  catalog.hostId.forEach((hostId, row) => (shown[row] = !hostId && passes(row, 0) ? 1 : 0));
+  sky.rowRevision++;
+
+  sky.tracker.slots.objectIndexes.forEach((row, slot) => row !== NONE && styleSlot(sky, slot, row));
   sky.snapshot.setState({ atMs: -Infinity });
 }
 
-export function hasDot(sky: Sky, row: number): boolean {
-  return sky.styles.shown[sky.tracker.slots.slotOf[row]!] === 1;
+/** For an object that is at this place in the sky. */
+export function passesFilters(sky: Sky, row: number, localKm: Vector): boolean {
+  if (!sky.rowStyles.shown[row]) return false;
+  const rangeKm = sky.altitudeRangeKm;
+  if (!rangeKm) return true;
+  // The Earth's turn changes no altitude, so any time will do.
+  const altitudeKm = altitudeKmOf(toTemeKm(sky.tracker.site, localKm, J2000_MS));
+  return altitudeKm >= rangeKm[0] && altitudeKm <= rangeKm[1];
+}
+
+export function hasDot(sky: Sky, row: number, timeMs: number): boolean {
+  const localKm = locateInSky(sky.tracker, row, timeMs);
+  return localKm !== null && passesFilters(sky, row, localKm);
 }
 
 export function findSatellite(

@@ -1,3 +1,5 @@
+import { range } from "es-toolkit";
+
 import { type Catalog, findHostOrOwnRow } from "@/lib/catalog/catalog";
 import { formatCompassName, formatDegrees, formatRelative } from "@/lib/format";
 import { formatNextPass } from "@/lib/passes/format";
@@ -10,9 +12,15 @@ import { lookAt } from "@skyglint/astro/orbit/look";
 import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/orbit/tracks";
 import { findNextPass, type NextPass } from "@skyglint/astro/passes/pass-list";
 import { findPasses } from "@skyglint/astro/passes/passes";
-import { HOUR_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { Marker } from "./markers";
+
+/** A long pass is marked at the shortest of these intervals that gives no more marks than this. */
+const MARK_INTERVALS_MS = [1, 5, 15, 60].map((minutes) => minutes * MINUTE_MS);
+const MAX_MINUTE_MARKS = 20;
+
+type MinuteMark = Pick<TrackPoint, "timeMs" | "direction">;
 
 /** The object that Sky follows: the selected one, or SatSpot's target. */
 export interface TrackedObject extends ObservedObject {
@@ -20,6 +28,8 @@ export interface TrackedObject extends ObservedObject {
   next: NextPass;
   /** From rise to set. Empty if there is no pass. */
   track: TrackPoint[];
+  /** Where it is on the track at whole minutes of the clock. */
+  minuteMarks: MinuteMark[];
   /** When it must be computed again: as the object rises or sets, or in an hour. */
   untilMs: number;
 }
@@ -28,6 +38,19 @@ interface TrackRequest {
   noradId: number;
   observer: Observer;
   minPeakDeg: number;
+}
+
+function listMinuteMarks({ orbit, observer }: ObservedObject, track: TrackPoint[]): MinuteMark[] {
+  if (track.length === 0) return [];
+  const riseMs = track[0]!.timeMs;
+  const setMs = track[track.length - 1]!.timeMs;
+  const intervalMs = MARK_INTERVALS_MS.find((ms) => setMs - riseMs <= MAX_MINUTE_MARKS * ms);
+  if (!intervalMs) return [];
+
+  return range(Math.ceil(riseMs / intervalMs) * intervalMs, setMs, intervalMs).flatMap((timeMs) => {
+    const look = lookAt(orbit, observer, timeMs);
+    return look ? { timeMs, direction: toDirection(look) } : [];
+  });
 }
 
 /** Null for an object that has no orbit. */
@@ -45,10 +68,12 @@ export function trackObject(
   const isUp = soonest?.riseMs === null;
   // A pass too low to wait for is still followed while it is under way.
   const next = findNextPass(orbit, observer, nowMs, isUp ? 0 : minPeakDeg);
+  const track = "pass" in next ? traceSkyTrack(orbit, observer, next.pass) : [];
   return {
     ...object,
     next,
-    track: "pass" in next ? traceSkyTrack(orbit, observer, next.pass) : [],
+    track,
+    minuteMarks: listMinuteMarks(object, track),
     untilMs: soonest?.riseMs ?? soonest?.setMs ?? nowMs + HOUR_MS,
   };
 }
@@ -71,6 +96,15 @@ export function markTrackedObject({
   }
 
   return { id: noradId, kind: "target", name: riseDirection ? "Rises here" : name, locate };
+}
+
+export function markMinutes({ minuteMarks }: TrackedObject, times: TimeFormat): Marker[] {
+  return minuteMarks.map(({ timeMs, direction }) => ({
+    id: `minute ${timeMs}`,
+    kind: "minute",
+    name: times.time(timeMs),
+    locate: () => direction,
+  }));
 }
 
 /** Where to look for the object, or when and where it will rise. */

@@ -5,17 +5,17 @@ import type { Color, PerspectiveCamera } from "three";
 
 import { useSceneColours, useSceneFrame } from "@/components/gl/scene-hooks";
 import { useApp } from "@/hooks/use-app";
+import type { Layers } from "@/lib/sky/markers";
 import type { Sky } from "@/lib/sky/sky";
-import type { Aircraft } from "@skyglint/api/sky";
+import type { TrackedObject } from "@/lib/sky/tracked-object";
 import { toDirection } from "@skyglint/astro/geometry/vectors";
-import type { TrackPoint } from "@skyglint/astro/orbit/tracks";
 import { createViewport, verticalFieldDeg } from "@skyglint/astro/pointing/projection";
 
 import { AircraftSymbols } from "./aircraft-symbols";
 import { orient } from "./layers";
 import { SatelliteDots } from "./satellite-dots";
 import { SkyLines } from "./sky-lines";
-import { StarChart } from "./star-chart";
+import { CelestialSphere, StarPoints } from "./star-chart";
 
 const TICKS_DEG = range(48).map((index) => index * 7.5);
 const HORIZON = [
@@ -25,12 +25,15 @@ const HORIZON = [
     toDirection({ azimuthDeg, elevationDeg: azimuthDeg % 22.5 === 0 ? -1.2 : -0.5 }),
   ]),
 ];
+/** A minute mark is drawn as large as a star of this magnitude. */
+const MINUTE_MARK_MAGNITUDE = -1;
 
-/** Draws a frame for each reading of the sensors, through a camera like the phone's own. */
+/** Draws a frame for each reading of the sensors and each drag of time, through a camera like the phone's own. */
 function usePhoneCamera(): void {
-  const { pointing } = useApp();
+  const { pointing, viewTime } = useApp();
   const invalidate = useThree((state) => state.invalidate);
   useEffect(() => pointing.subscribe(() => invalidate()), [invalidate, pointing]);
+  useEffect(() => viewTime.subscribe(() => invalidate()), [invalidate, viewTime]);
 
   useSceneFrame(({ camera, scene, size }) => {
     const { axes } = pointing.getState();
@@ -43,33 +46,42 @@ function usePhoneCamera(): void {
   });
 }
 
-function PassPath({ track, colour }: { track: TrackPoint[]; colour: Color }): ReactNode {
-  const { clock } = useApp();
+function PassPath({ tracked, colour }: { tracked: TrackedObject; colour: Color }): ReactNode {
+  const { viewTime } = useApp();
+  const { track, minuteMarks } = tracked;
   const paths = [track.map(({ direction }) => direction)];
+  const marks = minuteMarks.map(({ direction }) => ({
+    direction,
+    magnitude: MINUTE_MARK_MAGNITUDE,
+  }));
   const riseMs = track[0]!.timeMs;
   const setMs = track.at(-1)!.timeMs;
-  const readProgress = (): number => (clock.nowMs() - riseMs) / (setMs - riseMs);
-  return <SkyLines paths={paths} colour={colour} opacity={0.8} readProgress={readProgress} />;
+  const readProgress = (): number => (viewTime.timeMs() - riseMs) / (setMs - riseMs);
+  return (
+    <>
+      <SkyLines paths={paths} colour={colour} opacity={0.8} readProgress={readProgress} />
+      <StarPoints stars={marks} colour={colour} />
+    </>
+  );
 }
 
 export interface SkySceneProps {
   sky: Sky;
-  aircraft: Aircraft[];
-  showsStars: boolean;
-  /** The selected object's. */
-  track: TrackPoint[] | undefined;
+  layers: Layers;
+  tracked: TrackedObject | null;
 }
 
-export function SkyScene({ sky, aircraft, showsStars, track }: SkySceneProps): ReactNode {
+export function SkyScene({ sky, layers, tracked }: SkySceneProps): ReactNode {
+  const { aircraft, isChart, faintObjects } = layers;
   const colours = useSceneColours();
   usePhoneCamera();
 
   return (
     <>
-      {showsStars && <StarChart sky={sky} colours={colours} />}
+      <CelestialSphere sky={sky} isChart={isChart} colours={colours} />
       <SkyLines paths={HORIZON} colour={colours.ink} opacity={0.45} />
-      {track && track.length > 1 && <PassPath track={track} colour={colours.glint} />}
-      <SatelliteDots sky={sky} typeColours={colours.types} />
+      {tracked && tracked.track.length > 1 && <PassPath tracked={tracked} colour={colours.glint} />}
+      <SatelliteDots sky={sky} faintObjects={faintObjects} colours={colours} />
       {aircraft.length > 0 && (
         <AircraftSymbols aircraft={aircraft} observer={sky.observer} colour={colours.aircraft} />
       )}

@@ -1,8 +1,7 @@
-import { windowed } from "es-toolkit";
+import { partition, windowed } from "es-toolkit";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import { PixelRatio } from "react-native";
 import { BackSide, BufferGeometry, type Color, Float32BufferAttribute, type Group } from "three";
-import { useStore } from "zustand";
 
 import { type SceneColours, useDisposal, useSceneFrame } from "@/components/gl/scene-hooks";
 import {
@@ -12,6 +11,7 @@ import {
 } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
 import type { Sky } from "@/lib/sky/sky";
+import { listNamedLights, roundLightsTime } from "@/lib/sky/visible-lights";
 import { toLocalDirection } from "@skyglint/astro/geometry/frames";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 import { listConstellationLines, listStars, type Star } from "@skyglint/astro/light/stars";
@@ -67,9 +67,19 @@ const STAR_VERTEX_SHADER = `
   }
 `;
 
-function StarPoints({ stars, colour }: { stars: Star[]; colour: Color }): ReactNode {
+interface StarPoint {
+  /** In the frame of the group that holds it. */
+  direction: Vector;
+  magnitude: number;
+}
+
+function toStarPoint({ teme, magnitude }: Star): StarPoint {
+  return { direction: teme, magnitude };
+}
+
+export function StarPoints({ stars, colour }: { stars: StarPoint[]; colour: Color }): ReactNode {
   const geometry = useMemo(() => {
-    const positions = stars.flatMap(({ teme }) => teme);
+    const positions = stars.flatMap(({ direction }) => direction);
     const magnitudes = stars.map(({ magnitude }) => magnitude);
     return new BufferGeometry()
       .setAttribute("position", new Float32BufferAttribute(positions, 3))
@@ -88,31 +98,52 @@ function StarPoints({ stars, colour }: { stars: Star[]; colour: Color }): ReactN
   );
 }
 
-export function StarChart({ sky, colours }: { sky: Sky; colours: SceneColours }): ReactNode {
+function Constellations({ colour }: { colour: Color }): ReactNode {
   const { clock } = useApp();
-  const celestialSphere = useRef<Group>(null);
-  const [stars] = useState(() => listStars(clock.nowMs()));
+  const [stars] = useState(() => listStars(clock.nowMs()).map(toStarPoint));
   // Each stroke is a path of its own, since a ribbon pinches at a sharp corner.
   const [strokes] = useState(() =>
     listConstellationLines(clock.nowMs()).flatMap((line) => windowed(line, 2)),
   );
-  const lights = useStore(sky.snapshot, (snapshot) => snapshot.lights);
-  const bodies = lights.filter(({ kind }) => kind !== "star");
+  return (
+    <>
+      <SkyLines paths={strokes} colour={colour} opacity={0.16} />
+      <StarPoints stars={stars} colour={colour} />
+    </>
+  );
+}
+
+interface CelestialSphereProps {
+  sky: Sky;
+  isChart: boolean;
+  colours: SceneColours;
+}
+
+/** The whole chart, or over the camera only the lights that are named, since few show in its picture. */
+export function CelestialSphere({ sky, isChart, colours }: CelestialSphereProps): ReactNode {
+  const { viewTime } = useApp();
+  const sphere = useRef<Group>(null);
+  const [lightsAtMs, setLightsAtMs] = useState(() => roundLightsTime(viewTime.timeMs()));
+  const lights = listNamedLights(sky, isChart, lightsAtMs);
+  const [stars, bodies] = partition(lights, ({ kind }) => kind === "star");
 
   useSceneFrame(() => {
-    const toLocal = (teme: Vector): Vector =>
-      toLocalDirection(sky.tracker.site, teme, clock.nowMs());
-    if (celestialSphere.current)
-      orient(celestialSphere.current, toLocal([0, 1, 0]), toLocal([0, 0, 1]));
+    const timeMs = viewTime.timeMs();
+    const toLocal = (teme: Vector): Vector => toLocalDirection(sky.tracker.site, teme, timeMs);
+    if (sphere.current) orient(sphere.current, toLocal([0, 1, 0]), toLocal([0, 0, 1]));
+    if (roundLightsTime(timeMs) !== lightsAtMs) setLightsAtMs(roundLightsTime(timeMs));
   });
 
   return (
     <>
-      <Dome colour={colours.sky} />
-      <group ref={celestialSphere}>
-        <SkyLines paths={strokes} colour={colours.ink} opacity={0.16} />
-        <StarPoints stars={stars} colour={colours.ink} />
-        <StarPoints stars={bodies} colour={colours.glint} />
+      {isChart && <Dome colour={colours.sky} />}
+      <group ref={sphere}>
+        {isChart ? (
+          <Constellations colour={colours.ink} />
+        ) : (
+          <StarPoints stars={stars.map(toStarPoint)} colour={colours.ink} />
+        )}
+        <StarPoints stars={bodies.map(toStarPoint)} colour={colours.glint} />
       </group>
     </>
   );

@@ -3,7 +3,7 @@ import { range, sortBy } from "es-toolkit";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { arrangeEncounters } from "./objects/encounters";
-import { FAMILIES } from "./objects/families";
+import { FAMILIES, FULL_SAMPLE_FAMILIES } from "./objects/families";
 import { drawLaunches, drawTrain } from "./objects/launches";
 import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
 import { createRandom } from "./objects/random";
@@ -28,7 +28,8 @@ function estimateNoradId(timeMs: number): number {
 }
 
 function launchFamilies(register: Register, size: SampleSize): SampleObject[] {
-  const launches = FAMILIES.flatMap((family, seed) =>
+  const families = size === "full" ? [...FAMILIES, ...FULL_SAMPLE_FAMILIES] : FAMILIES;
+  const launches = families.flatMap((family, seed) =>
     drawLaunches({ ...family, count: scale(family.count, size) }, createRandom(seed)),
   );
   return sortBy(launches, ["timeMs"]).flatMap((launch) =>

@@ -18,6 +18,7 @@ const VEHICLE_BY_STAGE: Record<string, string> = {
   "ARIANE 5 R/B": "Ariane 5ECA",
   "ATLAS 5 CENTAUR R/B": "Atlas V 401",
   "CZ-4B R/B": "Chang Zheng 4B",
+  "CZ-6A R/B": "Chang Zheng 6A",
   "DELTA 1 R/B": "Delta 2310",
   "FALCON 9 R/B": "Falcon 9",
   "H-2A R/B": "H-IIA 202",

@@ -34,6 +34,7 @@ const PROTON = { owner: "CIS", site: "TYMSC", stageName: "SL-12 R/B" };
 const SOYUZ = { owner: "CIS", site: "TYMSC", stageName: "SL-4 R/B" };
 const CZ_3B = { owner: "PRC", site: "XICLF", stageName: "CZ-3B R/B" };
 const CZ_4B = { owner: "PRC", site: "TAISC", stageName: "CZ-4B R/B" };
+const CZ_6A = { ...CZ_4B, stageName: "CZ-6A R/B" };
 const H_2A = { owner: "JPN", site: "TANSC", stageName: "H-2A R/B" };
 const PSLV = { owner: "IND", site: "SRILR", stageName: "PSLV R/B" };
 const ELECTRON = { owner: "NZ", site: "RLLB", stageName: "ELECTRON R/B" };
@@ -122,7 +123,7 @@ const DEBRIS: Row[] = [
   ["FENGYUN 1C DEB", 2300, 2300, [1999, 1999], CZ_4B, cloud(850, 98.8)],
   ["COSMOS 2251 DEB", 900, 900, [1993, 1993], KOSMOS, cloud(790, 74)],
   ["IRIDIUM 33 DEB", 300, 300, [1997, 1997], { ...PROTON, owner: "US" }, cloud(780, 86.4)],
-  ["CZ-4B DEB", 1400, 700, [2022, 2024], CZ_4B, cloud(820, 98.6)],
+  ["CZ-6A DEB", 1400, 700, [2022, 2024], CZ_6A, cloud(820, 98.6)],
   ["DELTA 1 DEB", 2000, 200, [1972, 1981], DELTA, cloud(1400, 101)],
   ["SL-8 DEB", 2200, 40, [1967, 1995], KOSMOS, cloud(980, 82.9)],
   ["SL-8 DEB", 450, 30, [1967, 1995], KOSMOS, LOST],
@@ -145,3 +146,9 @@ export const FAMILIES = [
   ...toFamilies("debris", DEBRIS),
   ...toFamilies("unknown", UNIDENTIFIED),
 ];
+
+/** They fill their groups, and show nothing else that the small sample lacks. */
+export const FULL_SAMPLE_FAMILIES = toFamilies("payload", [
+  ["HULIANWANG DIGUI-#", 180, 9, [2024, 2026], CZ_6A, shell(1150, 50, 20)],
+  ["GLOBALSTAR M#", 48, 6, [2007, 2013], { ...SOYUZ, owner: "GLOB" }, shell(1410, 52, 8)],
+]);

@@ -6,6 +6,7 @@ import {
 } from "@skyglint/db/queries/radio";
 import { fetchSatelliteNames, fetchTransmitters } from "@skyglint/feeds/satnogs";
 
+import { reviseObjects } from "./catalog/derive";
 import { replaceOtherNames } from "./catalog/names";
 import { requireObject } from "./catalog/objects";
 import type { Context } from "./context";
@@ -25,6 +26,8 @@ async function importRadioNames(context: Context): Promise<void> {
 export async function importTransmitters(context: Context): Promise<void> {
   const { rows, skipped } = await fetchTransmitters(context);
   await replaceTransmitters(context.db, rows);
+  // The amateur groups follow from the transmitters.
+  await reviseObjects(context);
   context.log.info({ transmitters: rows.length, skipped }, "Imported transmitters");
   await importRadioNames(context);
 }

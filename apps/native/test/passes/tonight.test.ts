@@ -22,7 +22,7 @@ test("visible passes are those of the bright objects and the favourites, in orde
     { noradId: 1, bright: true, elements },
     { noradId: 2, elements },
     { noradId: 3, elements: riseAt(RISE_MS + 5 * MINUTE_MS) },
-    { noradId: 4, bright: true, elements: riseAt(RISE_MS - 5 * MINUTE_MS) },
+    { noradId: 4, groups: ["brightest"], elements: riseAt(RISE_MS - 5 * MINUTE_MS) },
   ];
 
   expect(listIds(search(objects, "visible", [3]))).toEqual([4, 1, 3]);

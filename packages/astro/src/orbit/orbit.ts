@@ -106,8 +106,14 @@ export function isStale(epochMs: number, nowMs: number): boolean {
 }
 
 /** It keeps to one longitude, within a third of a degree a day. */
-export function isGeosynchronous({ meanMotion }: OrbitElements): boolean {
+export function isGeosynchronous({ meanMotion }: Pick<OrbitElements, "meanMotion">): boolean {
   return Math.abs(meanMotion - EARTH_TURNS_A_DAY) < 0.001;
+}
+
+export function isGeostationary(
+  elements: Pick<OrbitElements, "meanMotion" | "inclination" | "eccentricity">,
+): boolean {
+  return isGeosynchronous(elements) && elements.inclination < 1 && elements.eccentricity < 0.01;
 }
 
 export function semiMajorAxisKm(meanMotion: number): number {

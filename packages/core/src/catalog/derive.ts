@@ -1,5 +1,6 @@
-import { isEqual } from "es-toolkit";
+import { groupBy, isEqual } from "es-toolkit";
 
+import type { Transmitter } from "@skyglint/api/radio";
 import type { Executor } from "@skyglint/db/client";
 import {
   type DerivedFacts,
@@ -14,6 +15,7 @@ import {
   toLaunchKey,
 } from "@skyglint/db/queries/catalog/gcat-objects";
 import { withRevisionIfImported } from "@skyglint/db/queries/catalog/objects";
+import { selectTransmittersWithUplink } from "@skyglint/db/queries/radio";
 
 import type { Context } from "../context";
 import { findGroups } from "./groups";
@@ -23,21 +25,31 @@ import { nameObject } from "./naming/name-object";
 /** Few enough that no batch keeps requests waiting. */
 const OBJECTS_PER_BATCH = 1000;
 
-function deriveFacts(object: SourceFacts, mainPayload: MainPayload | undefined): DerivedFacts {
-  return {
-    ...nameObject(object, mainPayload),
-    groups: findGroups(object),
-    standardMagnitude: estimateStandardMagnitude(object),
-  };
+function deriveFacts(
+  object: SourceFacts,
+  mainPayload: MainPayload | undefined,
+  transmitters: Transmitter[] = [],
+): DerivedFacts {
+  const names = nameObject(object, mainPayload);
+  const standardMagnitude = estimateStandardMagnitude(object);
+  const groups = findGroups({
+    ...object,
+    displayName: names.displayName,
+    standardMagnitude,
+    transmitters,
+  });
+  return { ...names, standardMagnitude, groups };
 }
 
 /** Derives the facts of every object, and stamps with `revision` those whose facts have changed. */
 export async function deriveObjects(tx: Executor, revision: number): Promise<void> {
   const mainPayloads = await selectMainPayloads(tx);
+  const transmitters = groupBy(await selectTransmittersWithUplink(tx), ({ noradId }) => noradId);
   let batch = await selectSourceFacts(tx, 0, OBJECTS_PER_BATCH);
   while (batch.length > 0) {
     const changed = batch.flatMap(({ derived, ...object }) => {
-      const facts = deriveFacts(object, mainPayloads.get(toLaunchKey(object)));
+      const mainPayload = mainPayloads.get(toLaunchKey(object));
+      const facts = deriveFacts(object, mainPayload, transmitters[object.noradId]);
       return isEqual(facts, derived) ? [] : { noradId: object.noradId, ...facts };
     });
     if (changed.length > 0) await updateDerivedFacts(tx, changed, revision);

@@ -1,6 +1,111 @@
+import { GROUP_IDS, type GroupId } from "@skyglint/api/catalog/groups";
+import { hostOrOwnId } from "@skyglint/api/catalog/objects";
+import type { Transmitter } from "@skyglint/api/radio";
+import { isGeostationary, orbitShape } from "@skyglint/astro/orbit/orbit";
 import type { SourceFacts } from "@skyglint/db/queries/catalog/derived-facts";
 
-/** The ids of the groups that an object belongs to. */
-export function findGroups(_object: SourceFacts): string[] {
-  return [];
+/** The ISS and Tiangong. Having a craft docked makes no station: servicing craft dock too. */
+const STATION_IDS = [25544, 48274];
+
+const MAX_BRIGHTEST_MAGNITUDE = 4.1;
+const MAX_BRIGHTEST_APOGEE_KM = 1000;
+
+/** The bands in which amateur satellites work, from 15 metres to 3 centimetres. */
+const AMATEUR_BANDS_MHZ = [
+  [21, 21.45],
+  [28, 29.7],
+  [144, 148],
+  [430, 440],
+  [1260, 1270],
+  [2400, 2450],
+  [5650, 5850],
+  [10_450, 10_500],
+] as const;
+
+const WEATHER_SERIES =
+  /^(arktika|elektro|fengyun|goes|himawari|meteor|meteosat|metop|mtg|noaa|tianmu|tomorrow|yunhai|yunyao)\b/i;
+const IMAGING_SERIES =
+  /^(capella|cartosat|flock|gaofen|global-\d+|grus|iceye|iride|jilin|kanopus|landsat|legion|neonsat|nusat|pelican|piesat|qps|sentinel[- ][123][a-z]|skysat|strix|superview|taijing|tianhui|umbra|ziyuan)\b/i;
+const SCIENCE_SERIES = /^(ghgsat|gosat|grace|haiyang|hst|ionosfera|lageos|tanager)\b/i;
+
+interface Candidate extends SourceFacts {
+  /** It tells what an "OBJECT D" is. */
+  displayName: string;
+  standardMagnitude: number;
+  transmitters: Transmitter[];
+}
+
+type Rule = (object: Candidate) => boolean;
+
+function payloadsNamed(pattern: RegExp): Rule {
+  return ({ type, name, displayName }) =>
+    type === "payload" && (pattern.test(name) || pattern.test(displayName));
+}
+
+/** GCAT takes weeks or months to list a satellite. Until then, the name of its series decides. */
+function payloadsFor(categories: RegExp, series: RegExp): Rule {
+  const isInSeries = payloadsNamed(series);
+  return (object) =>
+    object.type === "payload" &&
+    (object.gcat?.category ? categories.test(object.gcat.category) : isInSeries(object));
+}
+
+/** CelesTrak's list misses some, BlueWalker 3 among them. A docked craft is no light of its own. */
+function isLargeAndLow({ standardMagnitude, elements, hostId }: Candidate): boolean {
+  if (!elements || hostId !== null || standardMagnitude > MAX_BRIGHTEST_MAGNITUDE) return false;
+  return orbitShape(elements).apogeeKm < MAX_BRIGHTEST_APOGEE_KM;
+}
+
+function findAmateurBand(frequencyHz: number | null): readonly number[] | undefined {
+  const mhz = (frequencyHz ?? 0) / 1e6;
+  return AMATEUR_BANDS_MHZ.find(([low, high]) => mhz >= low && mhz <= high);
+}
+
+/** A relay listens in one band and sends in another. A crew's radio keeps to one. */
+function listAmateurRelays({ transmitters, decayedAt }: Candidate): Transmitter[] {
+  if (decayedAt) return [];
+  return transmitters.filter(({ status, uplinkHz, downlinkHz }) => {
+    const [up, down] = [uplinkHz, downlinkHz].map(findAmateurBand);
+    return status === "active" && up && down && up !== down;
+  });
+}
+
+function isLinear({ uplinkHighHz, downlinkHighHz }: Transmitter): boolean {
+  return uplinkHighHz !== null && downlinkHighHz !== null;
+}
+
+/** SatNOGS gives some linear transponders the mode FM. */
+function isFm(transmitter: Transmitter): boolean {
+  return /^FMN?$/.test(transmitter.mode ?? "") && !isLinear(transmitter);
+}
+
+const RULES: Record<GroupId, Rule> = {
+  stations: (object) => STATION_IDS.includes(hostOrOwnId(object)),
+  brightest: (object) => object.bright || isLargeAndLow(object),
+  starlink: payloadsNamed(/^starlink[- ](g|group )?\d/i),
+  gps: payloadsNamed(/^(navstar|gps)\b/i),
+  weather: payloadsFor(/\bMET\b/, WEATHER_SERIES),
+  earth_imaging: payloadsFor(/\bIMG\b/, IMAGING_SERIES),
+  science: payloadsFor(/\b(SCI|AST|EOSCI|GEOD|BIO|MGRAV)\b/, SCIENCE_SERIES),
+  geostationary: ({ type, elements }) =>
+    type === "payload" && elements !== null && isGeostationary(elements),
+  amateur_fm: (object) => listAmateurRelays(object).some(isFm),
+  amateur_linear: (object) => listAmateurRelays(object).some(isLinear),
+  oneweb: payloadsNamed(/^oneweb\b/i),
+  kuiper: payloadsNamed(/^kuiper\b/i),
+  qianfan: payloadsNamed(/^qianfan\b/i),
+  guowang: payloadsNamed(/^(guowang|hulianwang?|xingwang)\b/i),
+  iridium: payloadsNamed(/^iridium\b/i),
+  globalstar: payloadsNamed(/^globalstar\b/i),
+  galileo: payloadsNamed(/\b(galileo|giove)\b/i),
+  glonass: payloadsNamed(/\bglonass\b/i),
+  beidou: payloadsNamed(/\bbeidou\b/i),
+  // The largest piece of a wreck keeps the satellite's name.
+  fengyun_1c_debris: ({ name }) => /^FENGYUN 1C\b/.test(name),
+  iridium_cosmos_debris: ({ name }) => /^(IRIDIUM 33|COSMOS 2251)\b/.test(name),
+  long_march_6a_debris: ({ name }) => name.startsWith("CZ-6A DEB"),
+};
+
+export function findGroups(object: Candidate): GroupId[] {
+  return GROUP_IDS.filter((id) => RULES[id](object));
 }

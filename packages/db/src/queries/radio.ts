@@ -1,4 +1,4 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, isNotNull } from "drizzle-orm";
 
 import type { Transmitter } from "@skyglint/api/radio";
 
@@ -28,6 +28,10 @@ export function selectTransmitters(db: Executor, noradId: number): Promise<Trans
       transmitters.uplinkHz,
       transmitters.id,
     );
+}
+
+export function selectTransmittersWithUplink(db: Executor): Promise<Transmitter[]> {
+  return db.select().from(transmitters).where(isNotNull(transmitters.uplinkHz));
 }
 
 export async function hasTransmitters(db: Executor): Promise<boolean> {

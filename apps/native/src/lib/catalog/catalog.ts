@@ -1,3 +1,5 @@
+import { union } from "es-toolkit";
+
 import { type ElementSet, OBJECT_TYPES, type ObjectSummary } from "@skyglint/api/catalog/objects";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
@@ -104,10 +106,19 @@ export function findRows(catalog: Catalog, noradIds: number[]): number[] {
   return noradIds.flatMap((noradId) => findRow(catalog, noradId) ?? []);
 }
 
-export function findBrightRows({ bright }: Catalog): number[] {
+function findRowsWith(column: Uint8Array | Uint16Array, value: number): number[] {
   const rows: number[] = [];
-  for (let row = bright.indexOf(1); row >= 0; row = bright.indexOf(1, row + 1)) rows.push(row);
+  for (let row = column.indexOf(value); row >= 0; row = column.indexOf(value, row + 1))
+    rows.push(row);
   return rows;
+}
+
+/** The group of the brightest. A migrated cache has no groups, but does have CelesTrak's list. */
+export function findBrightRows({ bright, groupSet, groupSets }: Catalog): number[] {
+  const members = groupSets.flatMap((ids, index) =>
+    ids.includes("brightest") ? findRowsWith(groupSet, index) : [],
+  );
+  return union(findRowsWith(bright, 1), members);
 }
 
 /** The rows whose designators start with a launch's, such as `2021-006`. */

@@ -1,7 +1,7 @@
 import { formatDistance, formatNumber } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { OBJECT_TYPES, type ObjectType } from "@skyglint/api/catalog/objects";
-import { isGeosynchronous, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
+import { isGeostationary, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { ObjectDetail } from "./object-detail";
@@ -15,10 +15,6 @@ export const TYPE_LABELS: Record<ObjectType, string> = {
 
 /** An orbit whose highest point is within this factor of its lowest has one height. */
 const ROUND_ENOUGH = 1.1;
-
-function isGeostationary(elements: OrbitElements): boolean {
-  return isGeosynchronous(elements) && elements.inclination < 1 && elements.eccentricity < 0.01;
-}
 
 export function describeOrbit(elements: OrbitElements): string {
   const { periodMs, perigeeKm, apogeeKm } = orbitShape(elements);

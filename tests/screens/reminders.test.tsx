@@ -229,8 +229,8 @@ test("no more reminders are taken than a phone will keep", async () => {
 
 test("on a clock set back to replay recordings, the reminder is due in real time", async () => {
   const app = await openWithReminder({
-    prepare: (services) =>
-      (services.notifications = keepOnRealTime(services.notifications, -5 * DAY_MS)),
+    prepare: ({ notifications }) =>
+      Object.assign(notifications, keepOnRealTime({ ...notifications }, -5 * DAY_MS)),
   });
 
   expect(new Date(listScheduled(app)[0].atMs).toISOString()).toMatch(/^2027-01-07T17:51:4/);

@@ -2,7 +2,7 @@ import { findKey, once, orderBy } from "es-toolkit";
 import { Hono } from "hono";
 
 import { DAY_MS } from "@skyglint/astro/time";
-import { PRECISION_BY_ID, STATUS_BY_ID } from "@skyglint/feeds/launch-library";
+import { PRECISION_BY_ID, STATUS_BY_ID } from "@skyglint/feeds/launch-library-ids";
 
 import { listPastLaunches } from "../sample/launches/past";
 import {

@@ -12,7 +12,7 @@ const THROWS =
 const UPLOADS_A_RANGE = /^bufferSubData with [45]/;
 /** These hold up JavaScript until the GL thread has caught up. */
 const WAITS = /^(get|is|check|readPixels|finish)/;
-/** A second on the Globe, in which it renews some arcs. */
+/** A second on the Globe. */
 const STEADY_FRAMES = 5;
 
 /** Runs in the page. */
@@ -48,7 +48,7 @@ function turnModel(page) {
 }
 
 test.each([
-  ["the Globe", { route: "/?focus=25544", programs: 5 }],
+  ["the Globe", { route: "/?focus=25544", programs: 7 }],
   ["Sky", { route: "/sky?find=25544", programs: 5, prepare: showEveryLayer }],
   ["the 3D model", { route: "/object/25544", programs: 1, interact: turnModel }],
 ])(

@@ -1,9 +1,9 @@
-import { meanBy } from "es-toolkit";
+import { meanBy, uniqBy, uniqWith } from "es-toolkit";
 import { degreesToRadians, eciToEcf, geodeticToEcf, gstime, propagate } from "satellite.js";
 import { expect, test } from "vitest";
 
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
-import { MINUTE_MS } from "@skyglint/astro/time";
+import { DAY_MS } from "@skyglint/astro/time";
 
 import { MIDDLE, pickColoured, readPixels } from "./pixels";
 import { startPreview } from "./preview";
@@ -18,12 +18,16 @@ const LIMB_RADIUS = FOCAL_LENGTH / Math.sqrt(4.8 ** 2 - 1);
 
 const NOON = "2027-01-02T12:00:00Z";
 const MIDNIGHT = "2027-01-02T00:00:00Z";
-const ISS_OVER_ATLANTIC = "2027-01-02T21:22:00Z";
 const DOT_COLOURS = ["payload", "rocket-body", "debris"];
 
 function project({ x, y, z }) {
   const scale = FOCAL_LENGTH / (EYE_KM - x);
-  return { x: MIDDLE.x + y * scale, y: MIDDLE.y - z * scale };
+  return {
+    x: MIDDLE.x + y * scale,
+    y: MIDDLE.y - z * scale,
+    isAhead: scale > 0,
+    isNearSide: x > EYE_KM / 4.8 ** 2,
+  };
 }
 
 function projectPlace(latDeg, lonDeg) {
@@ -42,6 +46,20 @@ function projectObject(noradId, timeMs) {
   );
   const date = new Date(timeMs);
   return project(eciToEcf(propagate(satrec, date).position, gstime(date)));
+}
+
+/** Objects in unlike orbits, whose dots are in sight and clear of each other, the rim and the place. */
+function listClearObjects(timeMs) {
+  const inSight = server.catalog
+    .filter(({ elements, type }) => elements?.meanMotion < 15.8 && type !== "unknown")
+    .map(({ noradId, elements }) => ({ noradId, elements, point: projectObject(noradId, timeMs) }))
+    .filter(({ point }) => {
+      const radius = measureApart(point, MIDDLE);
+      const isOverEarth = point.isNearSide && radius > 20 && radius < LIMB_RADIUS - 12;
+      return point.isAhead && (isOverEarth || (radius > LIMB_RADIUS + 12 && radius < MIDDLE.x - 6));
+    });
+  const apart = uniqWith(inSight, (a, b) => measureApart(a.point, b.point) < 12);
+  return uniqBy(apart, ({ elements }) => elements.meanMotion.toFixed(1)).slice(0, 12);
 }
 
 const SAHARA = projectPlace(20, 12);
@@ -110,25 +128,29 @@ test("the debris filter leaves only debris dots", async () => {
   await expect.poll(() => listDotColours(page)).toEqual(["debris"]);
 });
 
-test("the shader keeps the ISS within half a point of where SGP4 puts it", async () => {
-  const startMs = Date.parse(ISS_OVER_ATLANTIC);
-  const page = await open("/search", { fix: FIX, now: ISS_OVER_ATLANTIC });
-  await press(page, "Add ISS (ZARYA) to favourites");
-  await press(page, "Close");
-  await press(page, "Favourites");
+test.each([
+  ["now", 0],
+  ["in three days", 3 * DAY_MS],
+])("the shader's dots are within half a point of where SGP4 puts them %s", async (_, laterMs) => {
+  const timeMs = Date.parse(MIDNIGHT) + laterMs;
+  const objects = listClearObjects(timeMs);
+  expect(objects.length).toBeGreaterThan(5);
+  const noradIds = objects.map(({ noradId }) => noradId);
+  const page = await open(`/?launch=Test&objects=${noradIds}`, { fix: FIX, now: MIDNIGHT });
+  await press(page, "Recentre");
+  await page.evaluate((nowMs) => (window.services.clock.nowMs = () => nowMs), timeMs);
 
-  // The first of these renews the arc, so by the others only the shader has moved the dot.
-  for (const timeMs of [0.2, 5, 11].map((minutes) => startMs + minutes * MINUTE_MS)) {
-    await page.evaluate((nowMs) => (window.services.clock.nowMs = () => nowMs), timeMs);
-
-    await expect
-      .poll(async () => {
-        const dot = pickColoured(await readDotPixels(page), "payload");
+  await expect
+    .poll(async () => {
+      const pixels = await readDotPixels(page);
+      const lit = DOT_COLOURS.flatMap((name) => pickColoured(pixels, name));
+      return objects.filter(({ point }) => {
+        const dot = lit.filter((pixel) => measureApart(pixel, point) < 5);
         const drawn = { x: meanBy(dot, ({ x }) => x), y: meanBy(dot, ({ y }) => y) };
-        return measureApart(drawn, projectObject(25_544, timeMs));
-      })
-      .toBeLessThan(0.5);
-  }
+        return !(measureApart(drawn, point) < 0.5);
+      });
+    })
+    .toEqual([]);
 });
 
 test("tapping where the ISS is picks it and draws its orbit", async () => {

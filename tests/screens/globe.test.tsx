@@ -216,7 +216,7 @@ test("an error in the Globe's sliced work is reported, and leaves the other tabs
   const reactLog = jest.spyOn(console, "error").mockImplementation(() => {});
   const app = await openApp(server);
   const globe = app.services.globe;
-  await waitFor(() => expect(globe.getState().settled).not.toBeNull());
+  await waitFor(() => expect(globe.getState().dots).not.toBeNull());
   Object.defineProperty(globe.getState().dots, "catalog", {
     get() {
       throw error;

@@ -1,5 +1,6 @@
 import { mapValues } from "es-toolkit";
 
+import { runToEnd } from "@/lib/slices";
 import { ellipseTimeS, readEllipse } from "@skyglint/astro/orbit/ellipses";
 import { packEllipses, refitEllipses } from "@skyglint/astro/orbit/pack-ellipses";
 
@@ -8,7 +9,7 @@ export function packElementSets(elementSets, originMs) {
   const columns = mapValues(elementSets[0], (_, field) =>
     Float64Array.from(elementSets, (elements) => elements[field]),
   );
-  const ellipses = packEllipses(columns, originMs);
+  const ellipses = runToEnd(packEllipses(columns, originMs));
   return {
     ellipses,
     refit: (timeMs) => Array.from(refitEllipses(ellipses, columns, timeMs)),

@@ -96,7 +96,7 @@ export function createApp(services: Services): App {
   }));
   const filters = createFiltersStore(services);
   const selection = createSelectionStore();
-  const globe = createGlobeStore(services, { catalog, filters, favourites });
+  const globe = createGlobeStore(services, { catalog, filters, favourites, viewTime });
   const skyMode = createSkyModeStore(selection, viewTime);
   const skyOptions = createSkyOptionsStore(services);
   const pointing = createPointingStore(services);

@@ -9,7 +9,8 @@ import { findPasses } from "../src/passes/passes";
 import { DAY_MS } from "../src/time";
 import { at, FALLING, ISS, madeUpOrbit, SO_50, UTRECHT } from "./known-orbits";
 
-const sidesDeg = (ring) => ring.slice(1).map((point, i) => angleBetweenDeg(point, ring[i]));
+const sidesDeg = (ring) =>
+  ring.slice(1).map((point, i) => angleBetweenDeg(point.positionKm, ring[i].positionKm));
 
 test("a pass's track runs from the horizon over its peak to the horizon", () => {
   const [pass] = findPasses(SO_50, UTRECHT, at("17:50"), at("18:20"));
@@ -27,7 +28,10 @@ test("a ring goes once round the Earth", () => {
 test("a ring has the object at its middle, far from its open ends", () => {
   const ring = traceOrbitRing(ISS, at("12:00"));
   expect(
-    angleBetweenDeg(ring[Math.floor(ring.length / 2)], stateAt(ISS, at("12:00")).positionKm),
+    angleBetweenDeg(
+      ring[Math.floor(ring.length / 2)].positionKm,
+      stateAt(ISS, at("12:00")).positionKm,
+    ),
   ).toBeLessThan(2.5);
 });
 

@@ -1,8 +1,8 @@
-import { useEffect, useMemo } from "react";
+import { useLayoutEffect } from "react";
 import { useStore } from "zustand";
 
 import type { Catalog } from "@/lib/catalog/catalog";
-import { listShownRows } from "@/lib/globe/dots";
+import { countDots, listShownRows } from "@/lib/globe/dots";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { useFavourites } from "./use-account";
@@ -23,22 +23,19 @@ export function useRunningDots(): void {
   const { globe } = useApp();
   const inFront = useInFront();
   const onError = useThrowToBoundary();
-  useEffect(() => (inFront ? globe.start(onError) : undefined), [inFront, onError, globe]);
+  // Before the screen is painted, so that its first frame has the right count.
+  useLayoutEffect(() => (inFront ? globe.start(onError) : undefined), [inFront, onError, globe]);
 }
 
-/** How many objects pass the filters and have a position. It climbs as the dots first appear. */
-export function useShownCount(): number {
-  return useStore(useApp().globe, ({ shownCount }) => shownCount);
+/** How many objects pass the filters and have a position. Null until there is a catalog. */
+export function useShownCount(): number | null {
+  return useStore(useApp().globe, ({ dots }) => dots && countDots(dots));
 }
 
-/** The same objects as rows. Null until all the dots have been placed. */
+/** The same objects as rows. */
 export function useShownRows(): { catalog: Catalog; rows: number[] } | null {
-  const settled = useStore(useApp().globe, (state) => state.settled);
-  // The dots change in place, so only a new `settled` says that the rows have changed.
-  return useMemo(
-    () => settled && { catalog: settled.dots.catalog, rows: listShownRows(settled.dots) },
-    [settled],
-  );
+  const dots = useStore(useApp().globe, (state) => state.dots);
+  return dots && { catalog: dots.catalog, rows: listShownRows(dots) };
 }
 
 /** Why the Globe and its list would be empty, and the action that fills them again. */

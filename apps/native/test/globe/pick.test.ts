@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createCamera } from "@/lib/globe/camera";
-import { pickDot } from "@/lib/globe/pick";
+import { pickObject } from "@/lib/globe/pick";
 import { runToEnd } from "@/lib/slices";
 import { createOrbit, groundPositionAt } from "@skyglint/astro/orbit/orbit";
 
@@ -16,8 +16,7 @@ const underStation = groundPositionAt(createOrbit(ISS_ELEMENTS), NOW_MS);
 
 function pick(dots, tap, { latDeg, lonDeg } = underStation) {
   const camera = createCamera({ latDeg, lonDeg, distance: 4.8 }, { width: 390, height: 844 });
-  const row = runToEnd(pickDot(dots, camera, tap, NOW_MS));
-  return row === null ? null : dots.catalog.noradId[row];
+  return runToEnd(pickObject(dots, camera, tap, NOW_MS));
 }
 
 test("a tap picks the nearest dot", () => {
@@ -53,4 +52,10 @@ test("a favourite is picked out of a crowd", () => {
   const favourite = { noradId: 11, elements: { meanAnomaly: ISS_ELEMENTS.meanAnomaly + 1 } };
 
   expect(pick(makeDots([STATION, favourite], { favouriteIds: [11] }), MIDDLE)).toBe(11);
+});
+
+test("a tap on a station's label picks the station", () => {
+  expect(pick(makeDots([{ noradId: 48_274 }]), { x: MIDDLE.x + 30, y: MIDDLE.y - 20 })).toBe(
+    48_274,
+  );
 });

@@ -2,12 +2,8 @@
 // a slot of a Float32Array, where a vertex shader can evaluate it.
 import type { State } from "../geometry/frames";
 import type { Vector } from "../geometry/vectors";
-import type { Span } from "../passes/spans";
 import { SECOND_MS } from "../time";
-import { stateAt, type Orbit } from "./orbit";
 
-/** Samples 600 s apart, and the extrapolation at both ends. A transfer orbit then errs by up to 15 km. */
-export const GLOBE_ARC_MS = 840 * SECOND_MS;
 export const ARC_FLOATS = 14;
 const START = 12;
 const SPAN = 13;
@@ -104,29 +100,4 @@ export function readArc(
     positionKm[axis] = arcs[i]! + u * (arcs[i + 3]! + u * (arcs[i + 6]! + u * arcs[i + 9]!));
   }
   return true;
-}
-
-/**
- * Writes an arc in TEME for a span of at most `GLOBE_ARC_MS`, and returns where it starts.
- * If the object has no position or decays first, it empties the slot and returns null.
- */
-export function writeGlobeArc(
-  target: ArcSlot,
-  orbit: Orbit,
-  { fromMs, toMs }: Span,
-): Vector | null {
-  const { arcs, slot } = target;
-  const extrapolationMs = ((toMs - fromMs) * EXTRAPOLATION) / (1 + 2 * EXTRAPOLATION);
-  const startMs = fromMs + extrapolationMs;
-  const endMs = toMs - extrapolationMs;
-  const start = stateAt(orbit, startMs);
-  const end = stateAt(orbit, endMs);
-  if (!start || !end) {
-    clearArc(arcs, slot);
-    return null;
-  }
-  writeArc(target, { start, end, startMs, endMs });
-  const positionKm: Vector = [0, 0, 0];
-  readArc(arcs, slot, arcTimeS(target, fromMs), positionKm);
-  return positionKm;
 }

@@ -3,13 +3,21 @@
 import { TWO_PI } from "../geometry/angles";
 import { EARTH_RADIUS_KM, J2 } from "../geometry/earth";
 import type { Vector } from "../geometry/vectors";
-import { SECOND_MS } from "../time";
+import { DAY_MS, SECOND_MS } from "../time";
 
 /** −J3 / 2 J2. The Earth's pear shape moves the centre of every orbit south by this much. */
 const J3_OFFSET = 0.001172535;
 /** Enough for an eccentricity of 0.99. */
 const MAX_KEPLER_STEPS = 8;
 const KEPLER_TOLERANCE_RAD = 1e-5;
+
+/** Ellipses hold this far to either side of their origin. */
+export const ELLIPSE_REACH_MS = 4 * DAY_MS;
+/** The end of a life that outlasts the reach. A shader need not understand Infinity. */
+export const FOREVER_S = 2 ** 100;
+/** The most that the Earth's shape takes an altitude below a plain ellipse's, and above it. */
+const MAX_DIP_KM = 11;
+const MAX_RISE_KM = 34;
 
 export const ELLIPSE_FLOATS = 12;
 
@@ -84,6 +92,33 @@ export const ELLIPSE_GLSL = `
 /** A time as `readEllipse` takes it. */
 export function ellipseTimeS({ originMs }: Ellipses, timeMs: number): number {
   return (timeMs - originMs) / SECOND_MS;
+}
+
+export function coversTime({ originMs }: Ellipses, timeMs: number): boolean {
+  return Math.abs(timeMs - originMs) <= ELLIPSE_REACH_MS;
+}
+
+/** Whether an object has a position at every time that is covered. */
+export function hasLastingEllipse({ values }: Ellipses, row: number): boolean {
+  const at = row * ELLIPSE_FLOATS;
+  return values[at + 10] === -FOREVER_S && values[at + 11] === FOREVER_S;
+}
+
+/** Bounds on an object's altitude, over all the time that is covered. */
+export function findAltitudeRangeKm(
+  { values }: Ellipses,
+  row: number,
+): { minKm: number; maxKm: number } {
+  const at = row * ELLIPSE_FLOATS;
+  const semiMajorKm = values[at]! * EARTH_RADIUS_KM;
+  const eccentricity = values[at + 1]!;
+  const drag = (Math.abs(values[at + 3]!) * ELLIPSE_REACH_MS) / SECOND_MS;
+  return {
+    minKm:
+      semiMajorKm * (1 - drag) * (1 - drag) * (1 - eccentricity) - EARTH_RADIUS_KM - MAX_DIP_KM,
+    maxKm:
+      semiMajorKm * (1 + drag) * (1 + drag) * (1 + eccentricity) - EARTH_RADIUS_KM + MAX_RISE_KM,
+  };
 }
 
 /** False for an object with no orbit, or one that has probably come down. */

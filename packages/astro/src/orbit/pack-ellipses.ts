@@ -6,25 +6,29 @@ import type { State } from "../geometry/frames";
 import { cross, dot, length, normalise, type Vector } from "../geometry/vectors";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "../time";
 import { createOrbitUntilDecay } from "./decay";
-import { ELLIPSE_FLOATS, type Ellipses, ellipseTimeS, hasEllipse } from "./ellipses";
+import {
+  ELLIPSE_FLOATS,
+  ELLIPSE_REACH_MS,
+  type Ellipses,
+  ellipseTimeS,
+  FOREVER_S,
+  hasEllipse,
+} from "./ellipses";
 import { createOrbit, type Orbit, type OrbitElements, stateAt } from "./orbit";
 
-/** Ellipses hold this far to either side of their origin. */
-export const ELLIPSE_REACH_MS = 4 * DAY_MS;
-
 const REACH_S = ELLIPSE_REACH_MS / SECOND_MS;
-/** A shader need not understand Infinity. */
-const FOREVER_S = 1e30;
+const ROWS_PER_STEP = 1024;
 const RAD_S_PER_REV_DAY = (TWO_PI * SECOND_MS) / DAY_MS;
 const GM_RADII3_S2 = EARTH_GM_KM3_S2 / EARTH_RADIUS_KM ** 3;
 /** SGP4 adds the Moon and Sun to a slower orbit. */
 const MIN_NEAR_EARTH_REV_DAY = 6.4;
+const DENSE_AIR_KM = 100;
 /** Shares of an object's height above the dense air, which drag may take before an ellipse ends. */
 const MAX_UNPERTURBED_LOSS = 0.01;
 const MAX_SAFE_LOSS = 0.12;
 
 /** By row. NaN for an object with no orbit. */
-export type ElementColumns = Record<keyof OrbitElements, Float64Array>;
+export type ElementColumns = Record<keyof OrbitElements, ArrayLike<number>>;
 
 function readElements(columns: ElementColumns, row: number): OrbitElements {
   return {
@@ -39,57 +43,73 @@ function readElements(columns: ElementColumns, row: number): OrbitElements {
   };
 }
 
-/** Writes all but the life, and returns the share of its height that drag may take. */
-function writeEllipse(
+function toColumns(elements: OrbitElements): ElementColumns {
+  return Object.fromEntries(
+    Object.entries(elements).map(([field, value]) => [field, [value]]),
+  ) as Record<keyof OrbitElements, number[]>;
+}
+
+/**
+ * Gives a function that writes the elements at an index to a row, all but their life, and returns the
+ * share of the height that drag may take. It holds up the first frame, so it allocates nothing.
+ */
+function createWriter(
   { values, originMs }: Ellipses,
-  row: number,
-  elements: OrbitElements,
-): number {
-  const { eccentricity } = elements;
-  const motionRadS = elements.meanMotion * RAD_S_PER_REV_DAY;
-  const tiltRad = elements.inclination * RAD_PER_DEG;
-  const cosTilt = Math.cos(tiltRad);
-  const axisRatioSquared = 1 - eccentricity * eccentricity;
-  const keplerSemiMajor = Math.cbrt(GM_RADII3_S2 / (motionRadS * motionRadS));
-  const semiLatus = keplerSemiMajor * axisRatioSquared;
-  const bulge = (0.75 * J2) / (semiLatus * semiLatus);
-  const tiltFactor = 3 * cosTilt * cosTilt - 1;
-  const semiMajor =
-    keplerSemiMajor * (1 + (bulge * Math.sqrt(axisRatioSquared) * tiltFactor) / 1.5);
+  columns: ElementColumns,
+): (row: number, index: number) => number {
+  const { epochMs, meanMotion, inclination, raan, argPerigee, meanAnomaly, bstar } = columns;
+  const { abs, cbrt, cos, sqrt } = Math;
 
-  // SGP4's air thins as the fourth power of the height above a floor, which a low perigee lowers.
-  const semiMajorKm = semiMajor * EARTH_RADIUS_KM;
-  const perigeeKm = semiMajorKm * (1 - eccentricity) - EARTH_RADIUS_KM;
-  const floorKm = perigeeKm > 156 ? 78 : Math.max(perigeeKm - 78, 20);
-  const heightKm = semiMajorKm - EARTH_RADIUS_KM - floorKm;
-  const eta = (semiMajorKm * eccentricity) / heightKm;
-  const eta2 = eta * eta;
-  const density = ((120 - floorKm) / heightKm) ** 4 / (1 - eta2) ** 3.5;
-  const shapeTerm = semiMajor * (1 + 1.5 * eta2 + eccentricity * eta * (4 + eta2));
-  const bulgeTerm =
-    (J2 * EARTH_RADIUS_KM * tiltFactor * (3 + 1.125 * eta2 * (8 + eta2))) / (heightKm * (1 - eta2));
-  const dragPerS = elements.bstar * density * (shapeTerm + bulgeTerm) * motionRadS;
+  return (row, index) => {
+    const eccentricity = columns.eccentricity[index]!;
+    const motionRadS = meanMotion[index]! * RAD_S_PER_REV_DAY;
+    const tiltRad = inclination[index]! * RAD_PER_DEG;
+    const cosTilt = cos(tiltRad);
+    const tiltFactor = 3 * cosTilt * cosTilt - 1;
+    const axisRatioSquared = 1 - eccentricity * eccentricity;
+    const keplerSemiMajor = cbrt(GM_RADII3_S2 / (motionRadS * motionRadS));
+    const semiLatus = keplerSemiMajor * axisRatioSquared;
+    const bulge = (0.75 * J2) / (semiLatus * semiLatus);
+    const semiMajor = keplerSemiMajor * (1 + (bulge * sqrt(axisRatioSquared) * tiltFactor) / 1.5);
 
-  // The angles are carried to the origin in 64 bits, so that the shader's 32 need cover only days.
-  const ageS = (originMs - elements.epochMs) / SECOND_MS;
-  const drag = dragPerS * ageS;
-  const perigeeRadS = bulge * motionRadS * (5 * cosTilt * cosTilt - 1);
-  const nodeRadS = -2 * bulge * motionRadS * cosTilt;
-  const at = row * ELLIPSE_FLOATS;
-  values[at] = semiMajor * (1 - drag) * (1 - drag);
-  values[at + 1] = eccentricity;
-  values[at + 2] = tiltRad;
-  values[at + 3] = dragPerS;
-  values[at + 4] =
-    (elements.meanAnomaly * RAD_PER_DEG + motionRadS * ageS * (1 + 1.5 * drag)) % TWO_PI;
-  values[at + 5] = elements.argPerigee * RAD_PER_DEG + perigeeRadS * ageS;
-  values[at + 6] = elements.raan * RAD_PER_DEG + nodeRadS * ageS;
-  values[at + 7] = motionRadS * (1 + 3 * drag);
-  values[at + 8] = perigeeRadS;
-  values[at + 9] = nodeRadS;
+    // SGP4's air thins as the fourth power of the height above a floor, which a low perigee lowers.
+    const semiMajorKm = semiMajor * EARTH_RADIUS_KM;
+    const perigeeKm = semiMajorKm * (1 - eccentricity) - EARTH_RADIUS_KM;
+    const floorKm = perigeeKm > 156 ? 78 : Math.max(perigeeKm - 78, 20);
+    const heightKm = semiMajorKm - EARTH_RADIUS_KM - floorKm;
+    const eta = (semiMajorKm * eccentricity) / heightKm;
+    const eta2 = eta * eta;
+    const thinning = (120 - floorKm) / (heightKm * (1 - eta2));
+    const density = thinning * thinning * thinning * thinning * sqrt(1 - eta2);
+    const shapeTerm = semiMajor * (1 + 1.5 * eta2 + eccentricity * eta * (4 + eta2));
+    const bulgeTerm =
+      (J2 * EARTH_RADIUS_KM * tiltFactor * (3 + 1.125 * eta2 * (8 + eta2))) /
+      (heightKm * (1 - eta2));
+    const dragPerS = bstar[index]! * density * (shapeTerm + bulgeTerm) * motionRadS;
 
-  const lossKm = 2 * semiMajorKm * (Math.abs(drag) + Math.abs(dragPerS) * REACH_S);
-  return perigeeKm > 100 ? lossKm / (perigeeKm - 100) : Infinity;
+    // The angles are carried to the origin in 64 bits, so that the shader's 32 need cover only days.
+    const ageS = (originMs - epochMs[index]!) / SECOND_MS;
+    const drag = dragPerS * ageS;
+    const speedUp = 1 + 3 * drag;
+    const shrinkage = 1 + drag / speedUp;
+    const perigeeRadS = bulge * motionRadS * (5 * cosTilt * cosTilt - 1);
+    const nodeRadS = -2 * bulge * motionRadS * cosTilt;
+    const at = row * ELLIPSE_FLOATS;
+    values[at] = semiMajor / (shrinkage * shrinkage);
+    values[at + 1] = eccentricity;
+    values[at + 2] = tiltRad;
+    values[at + 3] = dragPerS / speedUp;
+    values[at + 4] =
+      (meanAnomaly[index]! * RAD_PER_DEG + motionRadS * ageS * (1 + 1.5 * drag)) % TWO_PI;
+    values[at + 5] = argPerigee[index]! * RAD_PER_DEG + perigeeRadS * ageS;
+    values[at + 6] = raan[index]! * RAD_PER_DEG + nodeRadS * ageS;
+    values[at + 7] = motionRadS * speedUp;
+    values[at + 8] = perigeeRadS;
+    values[at + 9] = nodeRadS;
+
+    const lossKm = 2 * semiMajorKm * abs(dragPerS * (ageS < 0 ? ageS - REACH_S : ageS + REACH_S));
+    return perigeeKm > DENSE_AIR_KM ? lossKm / (perigeeKm - DENSE_AIR_KM) : Infinity;
+  };
 }
 
 /** By bisection, the furthest time toward `limitMs` at which an object still has a position. */
@@ -118,24 +138,37 @@ function writeLife(ellipses: Ellipses, row: number, elements: OrbitElements): vo
   values[row * ELLIPSE_FLOATS + 11] = ellipseTimeS(ellipses, findLifeEndMs(orbit, aliveMs, toMs));
 }
 
-/** An ellipse for every row. It sets up SGP4 only for the few objects that may come down. */
-export function packEllipses(columns: ElementColumns, originMs: number): Ellipses {
-  const size = columns.epochMs.length;
-  const values = new Float32Array(size * ELLIPSE_FLOATS);
-  const ellipses: Ellipses = { values, originMs, perturbedRows: [], fittedAtMs: -Infinity };
-  for (let row = 0; row < size; row++) {
-    const elements = readElements(columns, row);
-    if (!(elements.meanMotion > 0)) continue;
-    const loss = writeEllipse(ellipses, row, elements);
-    if (loss > MAX_UNPERTURBED_LOSS || elements.meanMotion < MIN_NEAR_EARTH_REV_DAY) {
+function packRows(ellipses: Ellipses, columns: ElementColumns, fromRow: number): void {
+  const { values } = ellipses;
+  const write = createWriter(ellipses, columns);
+  const toRow = Math.min(fromRow + ROWS_PER_STEP, columns.epochMs.length);
+  for (let row = fromRow; row < toRow; row++) {
+    const meanMotion = columns.meanMotion[row]!;
+    if (!(meanMotion > 0)) continue;
+    const loss = write(row, row);
+    if (loss > MAX_UNPERTURBED_LOSS || meanMotion < MIN_NEAR_EARTH_REV_DAY) {
       ellipses.perturbedRows.push(row);
     }
     if (loss < MAX_SAFE_LOSS) {
       values[row * ELLIPSE_FLOATS + 10] = -FOREVER_S;
       values[row * ELLIPSE_FLOATS + 11] = FOREVER_S;
     } else {
-      writeLife(ellipses, row, elements);
+      writeLife(ellipses, row, readElements(columns, row));
     }
+  }
+}
+
+/** An ellipse for every row, in small steps. SGP4 is set up only for the few that may come down. */
+export function* packEllipses(
+  columns: ElementColumns,
+  originMs: number,
+): Generator<void, Ellipses, void> {
+  const size = columns.epochMs.length;
+  const values = new Float32Array(size * ELLIPSE_FLOATS);
+  const ellipses: Ellipses = { values, originMs, perturbedRows: [], fittedAtMs: -Infinity };
+  for (let row = 0; row < size; row += ROWS_PER_STEP) {
+    packRows(ellipses, columns, row);
+    yield;
   }
   return ellipses;
 }
@@ -191,7 +224,7 @@ export function* refitEllipses(
   for (const row of ellipses.perturbedRows) {
     if (!hasEllipse(ellipses, row, ellipseTimeS(ellipses, timeMs))) continue;
     const elements = advanceElements(readElements(columns, row), timeMs);
-    if (elements) writeEllipse(ellipses, row, elements);
+    if (elements) createWriter(ellipses, toColumns(elements))(row, 0);
     yield;
   }
   ellipses.fittedAtMs = timeMs;

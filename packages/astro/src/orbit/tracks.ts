@@ -22,6 +22,11 @@ export interface TrackPoint extends SkyPoint {
   visible: boolean;
 }
 
+export interface RingPoint {
+  timeMs: number;
+  positionKm: Vector;
+}
+
 /** A pass's path across the sky, at even times from rise to set. */
 export function traceSkyTrack(orbit: Orbit, observer: Observer, pass: Pass): TrackPoint[] {
   const site = createSite(observer);
@@ -43,15 +48,15 @@ export function traceSkyTrack(orbit: Orbit, observer: Observer, pass: Pass): Tra
  * One revolution in TEME kilometres, centred on a time. The points crowd where the object is fast,
  * so that an eccentric orbit is smooth at perigee. The ends do not quite meet: the plane turns.
  */
-export function traceOrbitRing(orbit: Orbit, centreMs: number): Vector[] {
+export function traceOrbitRing(orbit: Orbit, centreMs: number): RingPoint[] {
   const { periodMs } = orbitShape(orbit.elements);
   if (!stateAt(orbit, centreMs)) return [];
   const longestStepMs = periodMs / MIN_RING_POINTS;
   const endMs = centreMs + periodMs / 2;
-  const ring: Vector[] = [];
+  const ring: RingPoint[] = [];
   for (let timeMs = endMs - periodMs; ;) {
     const state = stateAt(orbit, timeMs);
-    if (state) ring.push(state.positionKm);
+    if (state) ring.push({ timeMs, positionKm: state.positionKm });
     if (timeMs === endMs) return ring;
     const stepS = state
       ? (RING_STEP * length(state.positionKm)) / length(state.velocityKmS)

@@ -168,7 +168,7 @@ function Footer(): ReactNode {
   const { filters } = useApp();
   const marginBottom = useBottomInset();
   const isFiltered = countFilters(useFilters()) > 0;
-  const count = formatCount(useShownCount(), "object");
+  const count = formatCount(useShownCount() ?? 0, "object");
   useRunningDots();
 
   return (

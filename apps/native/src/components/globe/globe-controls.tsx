@@ -11,7 +11,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStore } from "zustand";
 
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-status";
@@ -22,7 +21,6 @@ import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useApp } from "@/hooks/use-app";
 import { useColour } from "@/hooks/use-colours";
 import { useEmptyReason, useShownCount } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
@@ -43,14 +41,15 @@ const ZOOM_STEP = 2;
 
 function EmptyBanner(): ReactNode {
   const { title, action } = useEmptyReason();
-  const isEmpty = useStore(useApp().globe, ({ settled }) => settled?.shownCount === 0);
+  const isEmpty = useShownCount() === 0;
   return (
     isEmpty && <Banner icon={IconFilterOff} message={title} action={action} className="mx-4" />
   );
 }
 
 function ObjectCount(): ReactNode {
-  const count = formatCount(useShownCount(), "object");
+  const count = useShownCount();
+  if (count === null) return null;
   return (
     <Pressable
       role="button"
@@ -61,7 +60,7 @@ function ObjectCount(): ReactNode {
         OVER_SCENE,
       )}
     >
-      <Text variant="title">{count}</Text>
+      <Text variant="title">{formatCount(count, "object")}</Text>
       <Icon icon={IconChevronRight} colour="muted" />
     </Pressable>
   );

@@ -2,6 +2,7 @@ import IconWorldOff from "@tabler/icons-react-native/IconWorldOff";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { Dimensions, View } from "react-native";
 import { type ComposedGesture, Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 
 import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -19,11 +20,12 @@ import {
   setFling,
 } from "@/lib/globe/camera";
 import { viewOfHome } from "@/lib/globe/camera-geometry";
-import { pickDot } from "@/lib/globe/pick";
+import { pickObject } from "@/lib/globe/pick";
 import { haptics } from "@/lib/haptics";
 import { awaitSlices } from "@/lib/slices";
 
 import { GlobeScene } from "./scene/globe-scene";
+import { StationLabels } from "./station-labels";
 
 /** Centres the Earth in the space above the object sheet. */
 const LIFT_OVER_SHEET = 0.14;
@@ -44,9 +46,9 @@ export interface CameraControls {
 async function selectDotAt(app: App, camera: GlobeCamera, tap: Point): Promise<void> {
   const { dots } = app.globe.getState();
   if (!dots) return;
-  const row = await awaitSlices(pickDot(dots, camera, tap, app.clock.nowMs()));
-  if (row !== null) haptics.tap();
-  app.selection.setState({ noradId: row === null ? null : dots.catalog.noradId[row]! });
+  const noradId = await awaitSlices(pickObject(dots, camera, tap, app.viewTime.timeMs()));
+  if (noradId !== null) haptics.tap();
+  app.selection.setState({ noradId });
 }
 
 // These run on the JavaScript thread because the scene is drawn from there.
@@ -93,6 +95,7 @@ export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
 export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
   const app = useApp();
   const gestures = createGestures(app, camera);
+  const stationPoints = useSharedValue<(Point | null)[]>([]);
   return (
     <GestureDetector gesture={gestures}>
       <View
@@ -105,8 +108,9 @@ export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
         className="absolute inset-0"
       >
         <SceneCanvas fallback={CANNOT_DRAW}>
-          <GlobeScene camera={camera} />
+          <GlobeScene camera={camera} stationPoints={stationPoints} />
         </SceneCanvas>
+        <StationLabels points={stationPoints} />
       </View>
     </GestureDetector>
   );

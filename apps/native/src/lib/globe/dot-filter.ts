@@ -1,11 +1,9 @@
 import { type Catalog, findRows } from "@/lib/catalog/catalog";
-import { createRowFilter, type RowFilter } from "@/lib/catalog/row-filter";
+import { createRowFilter } from "@/lib/catalog/row-filter";
 import type { Filters } from "@skyglint/api/catalog/filters";
 
-export interface DotFilter {
-  isShown: RowFilter;
-  favouriteRows: Set<number>;
-}
+/** Higher than any orbit. A shader need not understand Infinity. */
+const NO_LIMIT_KM = 1e9;
 
 export interface ShownLaunch {
   name: string;
@@ -20,15 +18,28 @@ export interface FilterInputs {
   launch: ShownLaunch | null;
 }
 
-function createLaunchFilter(catalog: Catalog, launch: ShownLaunch): RowFilter {
-  const rows = new Set(findRows(catalog, launch.noradIds));
-  return (row) => rows.has(row);
+export type AltitudeBand = [minKm: number, maxKm: number];
+
+/** The part of the filters that an object passes at all times or none, and the part that it moves through. */
+export interface DotFilter {
+  matches(row: number): boolean;
+  band: AltitudeBand;
 }
+
+export const ANY_ALTITUDE: AltitudeBand = [-NO_LIMIT_KM, NO_LIMIT_KM];
 
 export function createDotFilter(catalog: Catalog, inputs: FilterInputs, nowMs: number): DotFilter {
   const { filters, favouriteIds, launch } = inputs;
-  const isShown = launch
-    ? createLaunchFilter(catalog, launch)
-    : createRowFilter(catalog, filters, favouriteIds, nowMs);
-  return { isShown, favouriteRows: new Set(findRows(catalog, favouriteIds)) };
+  if (launch) {
+    const rows = new Set(findRows(catalog, launch.noradIds));
+    return { matches: (row) => rows.has(row), band: ANY_ALTITUDE };
+  }
+
+  const { altMinKm, altMaxKm } = filters;
+  const isShown = createRowFilter(catalog, filters, favouriteIds, nowMs);
+  const minKm = altMinKm ?? -NO_LIMIT_KM;
+  return {
+    matches: (row) => isShown(row, minKm),
+    band: altMinKm === null && altMaxKm === null ? ANY_ALTITUDE : [minKm, altMaxKm ?? NO_LIMIT_KM],
+  };
 }

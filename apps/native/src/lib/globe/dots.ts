@@ -1,205 +1,147 @@
-// The Globe's dots. Each follows an arc in the vertex shader, and the arcs are renewed in turn, so
-// that JavaScript touches a few dozen of them a second.
+// The Globe's dots. The vertex shader places each on its ellipse, and hides it outside the altitude
+// band. To count and list them, JavaScript places only the few that can come or go.
 
-import { type Catalog, findBrightRows, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
+import { chunk } from "es-toolkit";
+
+import { type Catalog, findBrightRows, findRows, hasOrbit } from "@/lib/catalog/catalog";
+import { prepareEllipses } from "@/lib/catalog/ellipses";
 import type { SlicedWork } from "@/lib/slices";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 import {
-  ARC_FLOATS,
-  type ArcSlot,
-  arcTimeS,
-  GLOBE_ARC_MS,
-  readArc,
-  writeGlobeArc,
-} from "@skyglint/astro/orbit/arcs";
-import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
+  type Ellipses,
+  ellipseTimeS,
+  findAltitudeRangeKm,
+  hasLastingEllipse,
+  readEllipse,
+} from "@skyglint/astro/orbit/ellipses";
 
-import type { DotFilter } from "./dot-filter";
+import { type AltitudeBand, ANY_ALTITUDE, createDotFilter, type FilterInputs } from "./dot-filter";
 
-/** A block is one draw call, and is uploaded whole when any of its arcs changes. */
-const BLOCK_SIZE = 4096;
-const NO_DOT = -1;
-/** An arc outlasts its turn for renewal by this much, so that a busy moment makes no dot blink. */
-const RENEWAL_MARGIN_MS = 30 * SECOND_MS;
-const RENEWAL_PERIOD_MS = GLOBE_ARC_MS - RENEWAL_MARGIN_MS;
-/** An arc can be followed for a few seconds before its start, and no longer. */
-const MAX_REWIND_MS = 2 * SECOND_MS;
+/** Even close up, a dot moves less than a pixel in this time, so more frames would show nothing. */
+export const IDLE_FRAME_MS = 200;
+const ROWS_PER_STEP = 1024;
 
-export interface Block {
-  rows: Uint32Array;
-  arcs: Float32Array;
-  /** Vertex attributes, by slot. A flag is 0 or 1. */
-  styles: Record<"shown" | "typeIndex" | "favourite", Float32Array>;
-  /** The filter that `styles` came from. */
-  filter: DotFilter;
-  /** Rises whenever `arcs` or `styles` change. */
-  version: number;
-}
+/** The crewed ones, each with its label and that label's width in points. */
+export const STATIONS = [
+  { noradId: 25_544, label: "ISS", width: 44 },
+  { noradId: 48_274, label: "Tiangong", width: 72 },
+];
+const STATION_IDS = STATIONS.map(({ noradId }) => noradId);
 
+/** It never changes: another catalog, filter or count makes a new one. */
 export interface GlobeDots {
   catalog: Catalog;
-  blocks: Block[];
-  size: number;
-  /** By row: the dot's index among all the blocks' slots, or `NO_DOT` until it has had an arc. */
-  dotOf: Int32Array;
-  /** Replace it to change which dots show. */
-  filter: DotFilter;
-  shownCount: number;
-  /** Rises whenever a dot comes or goes. */
-  revision: number;
-  /** Arcs count their time from here, as 32 bits cannot hold a date. */
-  originMs: number;
-  /** How many arcs have been written since `originMs`. */
-  written: number;
-  advancedAtMs: number;
+  inputs: FilterInputs;
+  ellipses: Ellipses;
+  band: AltitudeBand;
+  /** Vertex attributes, by row. A flag is 0 or 1. Favourites and stations are `prominent`. */
+  styles: Record<"eligible" | "typeIndex" | "prominent", Float32Array>;
+  /** An eligible row has a dot whenever it has a position in the band. */
+  eligibleCount: number;
+  /** The eligible rows that may cross an edge of the band, or come down. */
+  borderlineRows: number[];
+  /** Those of them that had no dot at the last count. */
+  hiddenRows: number[];
 }
 
-/**
- * Those that people look for come first, so that they are the first to appear. Every host comes
- * early too, so that a tap picks it and not the craft docked to it.
- */
-function orderRows(catalog: Catalog, favouriteIds: number[]): Uint32Array {
-  const { size, hostId } = catalog;
-  const ordered = new Uint32Array(size);
-  const isTaken = new Uint8Array(size);
-  let count = 0;
+function markEligible(dots: GlobeDots, matches: (row: number) => boolean, fromRow: number): void {
+  const { catalog, ellipses, band, borderlineRows } = dots;
+  const { eligible } = dots.styles;
+  const toRow = Math.min(fromRow + ROWS_PER_STEP, catalog.size);
+  for (let row = fromRow; row < toRow; row++) {
+    if (!matches(row)) continue;
+    if (!hasLastingEllipse(ellipses, row)) {
+      if (!hasOrbit(catalog, row)) continue;
+      borderlineRows.push(row);
+    } else if (band !== ANY_ALTITUDE) {
+      const { minKm, maxKm } = findAltitudeRangeKm(ellipses, row);
+      if (maxKm < band[0] || minKm > band[1]) continue;
+      if (minKm < band[0] || maxKm > band[1]) borderlineRows.push(row);
+    }
+    eligible[row] = 1;
+    dots.eligibleCount++;
+  }
+}
+
+/** Puts a dot's position into `temeKm`, as the shader finds it. False if the row has no dot then. */
+export function readDot(dots: GlobeDots, row: number, timeS: number, temeKm: Vector): boolean {
+  const { styles, ellipses, band } = dots;
+  if (!styles.eligible[row] || !readEllipse(ellipses, row, timeS, temeKm)) return false;
+  if (band === ANY_ALTITUDE) return true;
+  const altitudeKm = altitudeKmOf(temeKm);
+  return altitudeKm >= band[0] && altitudeKm <= band[1];
+}
+
+/** The dots as they stand at a time. It gives the same object if none has come or gone. */
+export function* recountDots(dots: GlobeDots, timeMs: number): SlicedWork<GlobeDots> {
+  const timeS = ellipseTimeS(dots.ellipses, timeMs);
+  const temeKm: Vector = [0, 0, 0];
+  const hiddenRows: number[] = [];
+  for (const rows of chunk(dots.borderlineRows, ROWS_PER_STEP / 2)) {
+    hiddenRows.push(...rows.filter((row) => !readDot(dots, row, timeS, temeKm)));
+    yield;
+  }
+  const isSame =
+    hiddenRows.length === dots.hiddenRows.length &&
+    hiddenRows.every((row, index) => row === dots.hiddenRows[index]);
+  return isSame ? dots : { ...dots, hiddenRows };
+}
+
+/** "Added within" counts back from `nowMs`, whatever the time shown. */
+export function* createDots(
+  catalog: Catalog,
+  inputs: FilterInputs,
+  nowMs: number,
+  timeMs: number,
+): SlicedWork<GlobeDots> {
+  const ellipses = yield* prepareEllipses(catalog, timeMs);
+  const { matches, band } = createDotFilter(catalog, inputs, nowMs);
+  const styles = {
+    eligible: new Float32Array(catalog.size),
+    typeIndex: new Float32Array(catalog.type),
+    prominent: new Float32Array(catalog.size),
+  };
+  for (const row of findRows(catalog, [...inputs.favouriteIds, ...STATION_IDS])) {
+    styles.prominent[row] = 1;
+  }
+
+  const dots: GlobeDots = {
+    catalog,
+    inputs,
+    ellipses,
+    band,
+    styles,
+    eligibleCount: 0,
+    borderlineRows: [],
+    hiddenRows: [],
+  };
+  for (let row = 0; row < catalog.size; row += ROWS_PER_STEP) {
+    yield;
+    markEligible(dots, matches, row);
+  }
+  return yield* recountDots(dots, timeMs);
+}
+
+export function countDots({ eligibleCount, hiddenRows }: GlobeDots): number {
+  return eligibleCount - hiddenRows.length;
+}
+
+/** Those that people look for come first: favourites, the stations, and then the brightest. */
+export function listShownRows({ catalog, inputs, styles, hiddenRows }: GlobeDots): number[] {
+  const unlisted = styles.eligible.slice();
+  for (const row of hiddenRows) unlisted[row] = 0;
+  const rows: number[] = [];
 
   function take(row: number): void {
-    if (!isTaken[row] && hasOrbit(catalog, row)) ordered[count++] = row;
-    isTaken[row] = 1;
+    if (unlisted[row]) rows.push(row);
+    unlisted[row] = 0;
   }
 
-  findRows(catalog, [...favouriteIds, ...hostId.filter(Boolean)]).forEach(take);
-  findBrightRows(catalog).forEach(take);
-  for (let row = 0; row < size; row++) take(row);
-  return ordered.subarray(0, count);
-}
-
-export function createDots(
-  catalog: Catalog,
-  favouriteIds: number[],
-  filter: DotFilter,
-  nowMs: number,
-): GlobeDots {
-  const ordered = orderRows(catalog, favouriteIds);
-  const blocks: Block[] = [];
-  for (let start = 0; start < ordered.length; start += BLOCK_SIZE) {
-    const rows = ordered.subarray(start, start + BLOCK_SIZE);
-    const arcs = new Float32Array(rows.length * ARC_FLOATS);
-    const styles = {
-      shown: new Float32Array(rows.length),
-      typeIndex: new Float32Array(rows.length),
-      favourite: new Float32Array(rows.length),
-    };
-    blocks.push({ rows, arcs, styles, filter, version: 0 });
-  }
-  return {
-    catalog,
-    blocks,
-    size: ordered.length,
-    dotOf: new Int32Array(catalog.size).fill(NO_DOT),
-    filter,
-    shownCount: 0,
-    revision: 0,
-    originMs: nowMs,
-    written: 0,
-    advancedAtMs: nowMs,
-  };
-}
-
-export function findDotArc({ blocks, dotOf, originMs }: GlobeDots, row: number): ArcSlot | null {
-  const dot = dotOf[row]!;
-  if (dot === NO_DOT) return null;
-  return { arcs: blocks[Math.floor(dot / BLOCK_SIZE)]!.arcs, slot: dot % BLOCK_SIZE, originMs };
-}
-
-/** A dot with no position is hidden. */
-function styleDot(dots: GlobeDots, block: Block, slot: number, positionKm: Vector | null): void {
-  const { filter, catalog } = dots;
-  const { styles } = block;
-  const row = block.rows[slot]!;
-  const shown = positionKm && filter.isShown(row, altitudeKmOf(positionKm)) ? 1 : 0;
-  if (shown !== styles.shown[slot]) {
-    dots.shownCount += shown ? 1 : -1;
-    dots.revision++;
-  }
-  styles.shown[slot] = shown;
-  styles.typeIndex[slot] = catalog.type[row]!;
-  styles.favourite[slot] = filter.favouriteRows.has(row) ? 1 : 0;
-}
-
-function restyle(dots: GlobeDots, block: Block, nowMs: number): void {
-  const timeS = arcTimeS(dots, nowMs);
-  const positionKm: Vector = [0, 0, 0];
-  block.rows.forEach((_, slot) => {
-    styleDot(dots, block, slot, readArc(block.arcs, slot, timeS, positionKm) ? positionKm : null);
-  });
-  block.filter = dots.filter;
-  block.version++;
-}
-
-/** The first arcs end one after another, which spreads every later renewal evenly. */
-function nextArcEndMs({ originMs, written, size }: GlobeDots): number {
-  return originMs + ((written + 1) * RENEWAL_PERIOD_MS) / size + RENEWAL_MARGIN_MS;
-}
-
-function isArcDue(dots: GlobeDots, nowMs: number): boolean {
-  return dots.written < dots.size || nextArcEndMs(dots) - nowMs <= GLOBE_ARC_MS;
-}
-
-function writeNextArc(dots: GlobeDots, nowMs: number): void {
-  const dot = dots.written % dots.size;
-  const block = dots.blocks[Math.floor(dot / BLOCK_SIZE)]!;
-  const slot = dot % BLOCK_SIZE;
-  const row = block.rows[slot]!;
-  const orbit = orbitAt(dots.catalog, row)!;
-  const target = { arcs: block.arcs, slot, originMs: dots.originMs };
-  const positionKm = writeGlobeArc(target, orbit, { fromMs: nowMs, toMs: nextArcEndMs(dots) });
-  styleDot(dots, block, slot, positionKm);
-  block.version++;
-  dots.dotOf[row] = dot;
-  dots.written++;
-}
-
-/** After the clock has gone back, every arc has run out, or the origin has grown too old. */
-function mustRestart(dots: GlobeDots, nowMs: number): boolean {
-  return (
-    nowMs < dots.advancedAtMs - MAX_REWIND_MS ||
-    nowMs >= nextArcEndMs(dots) ||
-    nowMs > dots.originMs + DAY_MS
-  );
-}
-
-function restart(dots: GlobeDots, nowMs: number): void {
-  Object.assign(dots, { originMs: nowMs, advancedAtMs: nowMs, written: 0 });
-  for (const block of dots.blocks) {
-    block.arcs.fill(0);
-    block.version++;
-  }
-}
-
-/** Does whatever is due. Start it afresh every second. */
-export function* catchUpDots(dots: GlobeDots, nowMs: number): SlicedWork {
-  if (mustRestart(dots, nowMs)) restart(dots, nowMs);
-  dots.advancedAtMs = Math.max(dots.advancedAtMs, nowMs);
-
-  for (const block of dots.blocks.filter(({ filter }) => filter !== dots.filter)) {
-    restyle(dots, block, nowMs);
-    yield;
-  }
-  while (isArcDue(dots, nowMs)) {
-    writeNextArc(dots, nowMs);
-    yield;
-  }
-}
-
-export function listShownRows(dots: GlobeDots): number[] {
-  const shown: number[] = [];
-  for (const { rows, styles } of dots.blocks) {
-    rows.forEach((row, slot) => {
-      if (styles.shown[slot]) shown.push(row);
-    });
-  }
-  return shown;
+  findRows(catalog, [...inputs.favouriteIds, ...STATION_IDS]).forEach(take);
+  findBrightRows(catalog)
+    .sort((a, b) => catalog.standardMagnitude[a]! - catalog.standardMagnitude[b]!)
+    .forEach(take);
+  for (let row = 0; row < catalog.size; row++) take(row);
+  return rows;
 }

@@ -1,68 +1,101 @@
+// Where dots fall on the screen, for labels and taps. Reading pixels back from expo-gl would stall
+// the thread.
+import { inRange } from "es-toolkit";
+
+import { findRow } from "@/lib/catalog/catalog";
 import type { SlicedWork } from "@/lib/slices";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
-import { dot, scale, subtract, type Vector } from "@skyglint/astro/geometry/vectors";
-import { arcTimeS, readArc } from "@skyglint/astro/orbit/arcs";
+import { dot, type Vector } from "@skyglint/astro/geometry/vectors";
+import { ellipseTimeS } from "@skyglint/astro/orbit/ellipses";
 
 import type { GlobeCamera, Point } from "./camera";
 import { focalLengthOf, cameraFrameAt } from "./camera-geometry";
-import type { GlobeDots } from "./dots";
+import { type GlobeDots, readDot, STATIONS } from "./dots";
+
+/** A label is centred over its dot, and reaches this many points above it. */
+export const LABEL_RISE = 28;
 
 /** Half of a 44-point target. */
 const HIT_RADIUS = 22;
-/** In a crowd, a finger this near to a favourite means the favourite. */
-const FAVOURITE_BIAS = 8;
-/** A station comes before the craft docked to it, which must be this much nearer to win. */
-const TIE_MARGIN = 0.25;
+/** In a crowd, a finger this near to a favourite or a station means that one. */
+const PROMINENT_BIAS = 8;
+const ROWS_PER_STEP = 512;
 
-function isBehindEarth(positionKm: Vector, eyeKm: Vector): boolean {
-  const rayKm = subtract(positionKm, eyeKm);
-  const share = -dot(eyeKm, rayKm) / dot(rayKm, rayKm);
-  const missSquared = dot(eyeKm, eyeKm) + share * dot(eyeKm, rayKm);
-  return share < 1 && missSquared < EARTH_RADIUS_KM ** 2;
-}
-
-/** The test gives how many points from `tap` a position is drawn, or Infinity for a miss. */
-function createHitTest(camera: GlobeCamera, tap: Point, nowMs: number): (km: Vector) => number {
-  const { pose, size } = camera;
-  const { position, right, up, forward } = cameraFrameAt(pose, nowMs);
-  const eyeKm = scale(position, EARTH_RADIUS_KM);
+/** Gives where a row's dot is drawn. Null if it has none, or if that is out of sight. */
+function createDotLocator(
+  dots: GlobeDots,
+  { pose, size }: GlobeCamera,
+  timeMs: number,
+): (row: number) => Point | null {
+  const { right, up, forward } = cameraFrameAt(pose, timeMs);
+  const timeS = ellipseTimeS(dots.ellipses, timeMs);
   const centreDepthKm = pose.distance * EARTH_RADIUS_KM;
   const focalLength = focalLengthOf(size);
-  const tapRight = tap.x - size.width / 2;
-  const tapUp = size.height * (0.5 - pose.lift) - tap.y;
+  const limbSquared = focalLength ** 2 / (pose.distance ** 2 - 1);
+  const centre = { x: size.width / 2, y: size.height * (0.5 - pose.lift) };
+  const temeKm: Vector = [0, 0, 0];
 
-  return (positionKm) => {
-    const pointsPerKm = focalLength / (centreDepthKm + dot(positionKm, forward));
-    const offsetX = dot(positionKm, right) * pointsPerKm - tapRight;
-    if (pointsPerKm < 0 || offsetX > HIT_RADIUS || offsetX < -HIT_RADIUS) return Infinity;
-    const distance = Math.hypot(offsetX, dot(positionKm, up) * pointsPerKm - tapUp);
-    return distance > HIT_RADIUS || isBehindEarth(positionKm, eyeKm) ? Infinity : distance;
+  return (row) => {
+    if (!readDot(dots, row, timeS, temeKm)) return null;
+    const beyondCentreKm = dot(temeKm, forward);
+    const pointsPerKm = focalLength / (centreDepthKm + beyondCentreKm);
+    const x = dot(temeKm, right) * pointsPerKm;
+    const y = dot(temeKm, up) * pointsPerKm;
+    const isBehindEarth =
+      x * x + y * y < limbSquared && dot(temeKm, temeKm) + centreDepthKm * beyondCentreKm > 0;
+    return pointsPerKm < 0 || isBehindEarth ? null : { x: centre.x + x, y: centre.y - y };
   };
 }
 
-/** The row of the dot nearest to a tap. Reading pixels back from expo-gl would stall the thread. */
-export function* pickDot(
+/** The dots of `STATIONS`, in the same order. */
+export function locateStations(
+  dots: GlobeDots,
+  camera: GlobeCamera,
+  timeMs: number,
+): (Point | null)[] {
+  const locate = createDotLocator(dots, camera, timeMs);
+  return STATIONS.map(({ noradId }) => {
+    const row = findRow(dots.catalog, noradId);
+    return row === undefined ? null : locate(row);
+  });
+}
+
+/** The catalog number of the object whose label is under a tap, or else whose dot is nearest. */
+export function* pickObject(
   dots: GlobeDots,
   camera: GlobeCamera,
   tap: Point,
-  nowMs: number,
+  timeMs: number,
 ): SlicedWork<number | null> {
-  const hitTest = createHitTest(camera, tap, nowMs);
-  const timeS = arcTimeS(dots, nowMs);
-  const positionKm: Vector = [0, 0, 0];
+  const stations = locateStations(dots, camera, timeMs);
+  const label = STATIONS.find(({ width }, index) => {
+    const point = stations[index];
+    return point && Math.abs(tap.x - point.x) < width / 2 && inRange(point.y - tap.y, LABEL_RISE);
+  });
+  if (label) return label.noradId;
+
+  const { catalog, styles } = dots;
+  const locate = createDotLocator(dots, camera, timeMs);
   let nearestRow: number | null = null;
   let minDistance = Infinity;
 
-  for (const { rows, arcs, styles } of dots.blocks) {
-    yield;
-    styles.shown.forEach((shown, slot) => {
-      if (!shown || !readArc(arcs, slot, timeS, positionKm)) return;
-      const distance = hitTest(positionKm) - (styles.favourite[slot] ? FAVOURITE_BIAS : 0);
-      if (distance + TIE_MARGIN < minDistance) {
-        minDistance = distance;
-        nearestRow = rows[slot]!;
-      }
-    });
+  function consider(row: number): void {
+    const point = locate(row);
+    if (!point || Math.abs(point.x - tap.x) > HIT_RADIUS) return;
+    const distance = Math.hypot(point.x - tap.x, point.y - tap.y);
+    const biased = distance - PROMINENT_BIAS * styles.prominent[row]!;
+    if (distance > HIT_RADIUS || biased >= minDistance) return;
+    minDistance = biased;
+    nearestRow = row;
   }
-  return nearestRow;
+
+  for (let row = 0; row < catalog.size; row++) {
+    if (row % ROWS_PER_STEP === 0) yield;
+    consider(row);
+  }
+  if (nearestRow === null) return null;
+
+  // A host comes before the craft docked to it, unless the filters hide it.
+  const hostRow = findRow(catalog, catalog.hostId[nearestRow]!);
+  return catalog.noradId[hostRow !== undefined && locate(hostRow) ? hostRow : nearestRow]!;
 }

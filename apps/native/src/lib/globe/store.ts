@@ -1,130 +1,129 @@
+import { inRange } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
-import type { FavouritesStore } from "@/lib/account/saved-items";
 import type { Catalog } from "@/lib/catalog/catalog";
-import type { FiltersStore } from "@/lib/catalog/filters";
-import type { CatalogStore } from "@/lib/catalog/store";
-import { runInSlices, type SlicedWork } from "@/lib/slices";
+import { runInSlices, runToEnd, type SlicedWork } from "@/lib/slices";
 import { combineStops, onChangeOf } from "@/lib/tasks";
+import type { ViewTimeStore } from "@/lib/view-time";
 import type { Services } from "@/services/services";
-import { SECOND_MS } from "@skyglint/astro/time";
+import type { Filters } from "@skyglint/api/catalog/filters";
+import { coversTime } from "@skyglint/astro/orbit/ellipses";
+import { refitEllipses } from "@skyglint/astro/orbit/pack-ellipses";
+import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import { createDotFilter, type FilterInputs, type ShownLaunch } from "./dot-filter";
-import { catchUpDots, createDots, type GlobeDots } from "./dots";
+import type { FilterInputs, ShownLaunch } from "./dot-filter";
+import { createDots, type GlobeDots, recountDots } from "./dots";
 
-interface FilteredDots extends GlobeDots {
-  inputs: FilterInputs;
-}
+/** Both are in the time shown. */
+const RECOUNT_INTERVAL_MS = 30 * SECOND_MS;
+const REFIT_INTERVAL_MS = HOUR_MS;
 
 interface GlobeState {
-  /** The one set that the scene, the count and the list all come from. It changes in place. */
-  dots: FilteredDots | null;
-  /** A newer catalog's dots. They fill off screen, so that a sync does not empty the Globe. */
-  successor: FilteredDots | null;
-  shownCount: number;
-  /** Replaced each time that the work ends with other dots shown. Null during the first fill. */
-  settled: { dots: GlobeDots; revision: number; shownCount: number } | null;
+  /** The one set that the scene, the count and the list all come from. It is replaced whole. */
+  dots: GlobeDots | null;
   launch: ShownLaunch | null;
 }
 
 export interface GlobeStore extends StoreApi<GlobeState> {
   /** Narrows the Globe to the objects of one launch. Null ends that. */
   showLaunch(launch: ShownLaunch | null): void;
-  /** Keeps the dots in step with the clock, the catalog and the filters, until it is stopped. */
+  /**
+   * Brings the dots up to date at once. Then it keeps them in step with the time shown, the catalog
+   * and the filters, until it is stopped.
+   */
   start(onError: (error: unknown) => void): () => void;
 }
 
+type Source<State> = Pick<StoreApi<State>, "getState" | "subscribe">;
+
 interface Dependencies {
-  catalog: CatalogStore;
-  filters: FiltersStore;
-  favourites: FavouritesStore;
+  catalog: Source<{ catalog: Catalog | null }>;
+  filters: Source<Filters>;
+  favourites: Source<{ noradIds: number[] }>;
+  viewTime: ViewTimeStore;
 }
 
-export function createGlobeStore({ clock }: Services, sources: Dependencies): GlobeStore {
-  const store = createStore<GlobeState>(() => ({
-    dots: null,
-    successor: null,
-    shownCount: 0,
-    settled: null,
-    launch: null,
-  }));
+/** Runs work in slices at each wake. A wake during a run lets it finish, and asks for one more. */
+function createRunner(
+  createWork: () => SlicedWork,
+  onError: (error: unknown) => void,
+): { wake(): void; stop(): void } {
+  let cancel: (() => void) | null = null;
+  let isWanted = false;
 
-  function readInputs(): FilterInputs {
-    return {
+  function wake(): void {
+    isWanted = cancel !== null;
+    cancel ??= runInSlices(createWork(), { onDone, onError });
+  }
+
+  function onDone(): void {
+    cancel = null;
+    if (isWanted) wake();
+  }
+
+  return { wake, stop: () => cancel?.() };
+}
+
+export function createGlobeStore(
+  { clock }: Pick<Services, "clock">,
+  sources: Dependencies,
+): GlobeStore {
+  const { viewTime } = sources;
+  const store = createStore<GlobeState>(() => ({ dots: null, launch: null }));
+  let countedAtMs = -Infinity;
+
+  function* update(): SlicedWork {
+    const { catalog } = sources.catalog.getState();
+    if (!catalog) return;
+    const { dots, launch } = store.getState();
+    const timeMs = viewTime.timeMs();
+    const inputs: FilterInputs = {
       filters: sources.filters.getState(),
       favouriteIds: sources.favourites.getState().noradIds,
-      launch: store.getState().launch,
+      launch,
     };
+    const isCurrent =
+      dots?.catalog === catalog &&
+      shallow(inputs, dots.inputs) &&
+      coversTime(dots.ellipses, timeMs);
+    if (isCurrent && Math.abs(timeMs - countedAtMs) < RECOUNT_INTERVAL_MS) return;
+
+    const updated = isCurrent
+      ? yield* recountDots(dots, timeMs)
+      : yield* createDots(catalog, inputs, clock.nowMs(), timeMs);
+    countedAtMs = timeMs;
+    if (updated !== dots) store.setState({ dots: updated });
   }
 
-  function startDots(catalog: Catalog): FilteredDots {
-    const inputs = readInputs();
-    const nowMs = clock.nowMs();
-    const filter = createDotFilter(catalog, inputs, nowMs);
-    return { ...createDots(catalog, inputs.favouriteIds, filter, nowMs), inputs };
-  }
-
-  function advance(dots: FilteredDots): SlicedWork {
-    const inputs = readInputs();
-    const nowMs = clock.nowMs();
-    if (!shallow(inputs, dots.inputs)) {
-      dots.inputs = inputs;
-      dots.filter = createDotFilter(dots.catalog, inputs, nowMs);
-    }
-    return catchUpDots(dots, nowMs);
-  }
-
-  function settle(dots: FilteredDots): void {
-    const { revision, shownCount } = dots;
-    const settled = { dots, revision, shownCount };
-    if (!shallow(settled, store.getState().settled)) store.setState({ dots, shownCount, settled });
-  }
-
-  function* catchUp(catalog: Catalog): SlicedWork {
-    let { dots, successor } = store.getState();
-    if (!dots) {
-      dots = startDots(catalog);
-      store.setState({ dots });
-      yield;
-    }
-    yield* advance(dots);
-    settle(dots);
-    if (dots.catalog === catalog) return;
-
-    if (successor?.catalog !== catalog) {
-      yield;
-      successor = startDots(catalog);
-      store.setState({ successor });
-    }
-    yield;
-    yield* advance(successor);
-    store.setState({ successor: null });
-    settle(successor);
-  }
-
-  function onProgress(): void {
-    const { dots, successor } = store.getState();
-    if (dots && !successor) store.setState({ shownCount: dots.shownCount });
+  /** In a drag, or at more than real speed, a refit would be out of date before it was done. */
+  function* refit(): SlicedWork {
+    const { dots } = store.getState();
+    const timeMs = viewTime.timeMs();
+    const { speed, startedAtMs } = viewTime.getState();
+    if (!dots || speed > 1 || Math.abs(clock.nowMs() - startedAtMs) < SECOND_MS) return;
+    if (Math.abs(timeMs - dots.ellipses.fittedAtMs) < REFIT_INTERVAL_MS) return;
+    yield* refitEllipses(dots.ellipses, dots.catalog.elements, timeMs);
   }
 
   function start(onError: (error: unknown) => void): () => void {
-    let cancelWork: (() => void) | undefined;
-
-    function wake(): void {
-      const { catalog } = sources.catalog.getState();
-      cancelWork?.();
-      if (catalog) cancelWork = runInSlices(catchUp(catalog), { onProgress, onError });
-    }
-
-    wake();
+    runToEnd(update());
+    const updates = createRunner(update, onError);
+    const refits = createRunner(refit, onError);
     return combineStops([
-      clock.every(SECOND_MS, wake),
-      sources.catalog.subscribe(wake),
-      sources.filters.subscribe(wake),
-      sources.favourites.subscribe(wake),
-      onChangeOf(store, (state) => state.launch)(wake),
-      () => cancelWork?.(),
+      clock.every(SECOND_MS, updates.wake),
+      clock.every(SECOND_MS, refits.wake),
+      viewTime.subscribe(({ startedAtMs }, previous) => {
+        // The shader follows a drag by itself, so the count can wait for the next second.
+        const isDrag = inRange(startedAtMs - previous.startedAtMs, 1, SECOND_MS);
+        if (!isDrag) updates.wake();
+      }),
+      sources.catalog.subscribe(updates.wake),
+      sources.filters.subscribe(updates.wake),
+      sources.favourites.subscribe(updates.wake),
+      onChangeOf(store, (state) => state.launch)(updates.wake),
+      updates.stop,
+      refits.stop,
     ]);
   }
 

@@ -62,7 +62,7 @@ export interface SunlitProps {
 
 /** The pictures are NASA's Blue Marble and Black Marble. */
 export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
-  const { clock } = useApp();
+  const { viewTime } = useApp();
   const nightMode = useSetting("nightMode");
   const [dayMap, lightsMap] = useLoader(TextureLoader, [dayPicture, lightsPicture]);
   const mesh = useRef<Mesh>(null);
@@ -72,7 +72,7 @@ export function Earth({ sunDirection, colours }: SunlitProps): ReactNode {
 
   // three's sphere has its poles on y, so it is stood upright and then turned with the Earth.
   useSceneFrame(() =>
-    mesh.current?.rotation.set(Math.PI / 2, 0, siderealRad(clock.nowMs()), "ZYX"),
+    mesh.current?.rotation.set(Math.PI / 2, 0, siderealRad(viewTime.timeMs()), "ZYX"),
   );
 
   return (

@@ -4,12 +4,16 @@ import { Vector3 } from "three";
 import { useStore } from "zustand";
 
 import { useSceneColours, useSceneFrame } from "@/components/gl/scene-hooks";
+import type { StationPoints } from "@/components/globe/station-labels";
 import { useApp } from "@/hooks/use-app";
 import { useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
 import { useColour } from "@/hooks/use-colours";
 import { usePlace } from "@/hooks/use-places";
 import type { GlobeCamera } from "@/lib/globe/camera";
 import { toScenePosition } from "@/lib/globe/camera-geometry";
+import { IDLE_FRAME_MS } from "@/lib/globe/dots";
+import { locateStations } from "@/lib/globe/pick";
+import { combineStops } from "@/lib/tasks";
 import { sunDirectionTeme } from "@skyglint/astro/light/sun";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 
@@ -17,42 +21,64 @@ import { Atmosphere } from "./atmosphere";
 import { Dots } from "./dots";
 import { Earth } from "./earth";
 import { RingedDot } from "./ringed-dot";
-import { SelectedOrbit } from "./selected-orbit";
+import { SelectedObject } from "./selected-object";
 import { useCameraRig } from "./use-camera-rig";
-
-/** Even close up, a dot moves less than a pixel in this time, so more frames would show nothing. */
-const IDLE_FRAME_MS = 200;
 
 /** A uniform's value that follows the Sun from frame to frame. */
 function useSunDirection(): Vector3 {
-  const { clock } = useApp();
+  const { viewTime } = useApp();
   const [direction] = useState(() => new Vector3());
-  useSceneFrame(() => direction.fromArray(sunDirectionTeme(clock.nowMs())));
+  useSceneFrame(() => direction.fromArray(sunDirectionTeme(viewTime.timeMs())));
   return direction;
 }
 
-export function GlobeScene({ camera }: { camera: GlobeCamera }): ReactNode {
-  const app = useApp();
+/** Asks for a frame at each change, a few a second at real speed, and every one at more than that. */
+function useFrameRequests(): void {
+  const { clock, globe, selection, viewTime } = useApp();
   const invalidate = useThree((scene) => scene.invalidate);
+
+  useEffect(() => {
+    const request = (): void => invalidate();
+    return combineStops([
+      clock.every(IDLE_FRAME_MS, request),
+      ...[globe, selection, viewTime].map((store) => store.subscribe(request)),
+    ]);
+  }, [clock, globe, invalidate, selection, viewTime]);
+  useSceneFrame(() => {
+    if (viewTime.getState().speed > 1) invalidate();
+  });
+}
+
+interface GlobeSceneProps {
+  camera: GlobeCamera;
+  stationPoints: StationPoints;
+}
+
+export function GlobeScene({ camera, stationPoints }: GlobeSceneProps): ReactNode {
+  const { globe, viewTime } = useApp();
   const ground = useColour("ground");
   const colours = useSceneColours();
   const sunDirection = useSunDirection();
   const place = usePlace();
-  const dots = useStore(app.globe, (state) => state.dots);
+  const dots = useStore(globe, (state) => state.dots);
   const elements = useCatalogObject(useSelectedId())?.elements;
   const orbit = elements && createOrbitUntilDecay(elements);
 
   useCameraRig(camera);
-  useEffect(() => app.clock.every(IDLE_FRAME_MS, () => invalidate()), [invalidate, app]);
-  useEffect(() => app.globe.subscribe(() => invalidate()), [invalidate, app]);
+  useFrameRequests();
+  useSceneFrame(() =>
+    stationPoints.set(dots ? locateStations(dots, camera, viewTime.timeMs()) : []),
+  );
 
   return (
     <>
       <color attach="background" args={[ground]} />
       <Earth sunDirection={sunDirection} colours={colours} />
       <Atmosphere sunDirection={sunDirection} colours={colours} />
-      {dots && <Dots dots={dots} sunDirection={sunDirection} colours={colours} />}
-      {orbit && <SelectedOrbit orbit={orbit} colour={colours.glint} />}
+      {dots && (
+        <Dots dots={dots} dimmed={Boolean(orbit)} sunDirection={sunDirection} colours={colours} />
+      )}
+      {orbit && <SelectedObject orbit={orbit} colour={colours.glint} />}
       {place && (
         <RingedDot
           colour={colours.ink}

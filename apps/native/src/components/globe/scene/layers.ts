@@ -1,6 +1,6 @@
 // Android's depth buffer has only 16 bits, too few for a scene 80 Earths deep. So the layers are
 // drawn in order, and each hides for itself whatever the Earth covers.
-export const LAYERS = { earth: 0, atmosphere: 1, dots: 2, orbit: 3, markers: 4 };
+export const LAYERS = { earth: 0, atmosphere: 1, footprint: 2, dots: 3, orbit: 4, markers: 5 };
 
 export const OCCLUSION_GLSL = `
   // The point nearest to the Earth's centre on the line of sight to a position.

@@ -44,12 +44,12 @@ interface RingedDotProps {
 
 /** A dot in a ring, the same size at any distance. */
 export function RingedDot({ colour, ringOpacity, positionAt }: RingedDotProps): ReactNode {
-  const { clock } = useApp();
+  const { viewTime } = useApp();
   const points = useRef<Points>(null);
 
   useSceneFrame(() => {
     if (!points.current) return;
-    const position = positionAt(clock.nowMs());
+    const position = positionAt(viewTime.timeMs());
     points.current.visible = position !== null;
     if (position) points.current.position.fromArray(position);
   });

@@ -17,9 +17,9 @@ import { cameraFrameAt, type Size, verticalFieldDegOf } from "@/lib/globe/camera
 /** The first frame after a rest would otherwise count the whole rest as movement. */
 const MAX_STEP_S = 0.05;
 
-function aim(view: PerspectiveCamera, pose: Pose, size: Size, nowMs: number): void {
+function aim(view: PerspectiveCamera, pose: Pose, size: Size, timeMs: number): void {
   const { width, height } = size;
-  const { position, up } = cameraFrameAt(pose, nowMs);
+  const { position, up } = cameraFrameAt(pose, timeMs);
   view.position.fromArray(position);
   view.up.fromArray(up);
   view.lookAt(0, 0, 0);
@@ -29,7 +29,7 @@ function aim(view: PerspectiveCamera, pose: Pose, size: Size, nowMs: number): vo
 
 /** Puts three's camera where ours is, and keeps frames coming while ours is moving. */
 export function useCameraRig(camera: GlobeCamera): void {
-  const { clock } = useApp();
+  const { viewTime } = useApp();
   const reducedMotion = useReducedMotion();
   const invalidate = useThree((scene) => scene.invalidate);
 
@@ -37,6 +37,6 @@ export function useCameraRig(camera: GlobeCamera): void {
   useSceneFrame((scene, elapsedS) => {
     if (reducedMotion) settleCamera(camera);
     else if (stepCamera(camera, Math.min(elapsedS, MAX_STEP_S))) invalidate();
-    aim(scene.camera as PerspectiveCamera, camera.pose, scene.size, clock.nowMs());
+    aim(scene.camera as PerspectiveCamera, camera.pose, scene.size, viewTime.timeMs());
   });
 }

@@ -75,10 +75,10 @@ test("a phone with no fix says so, and the chosen city stays", async () => {
   const app = await openForm("Find a city");
   app.phone.location.fix = null;
 
-  await pressButtons(app, /^Tokyo/, USE_DEVICE);
+  await pressButtons(app, /^Shanghai/, USE_DEVICE);
 
   expect(await screen.findByText(/^Your phone could not find where it is/)).toBeOnTheScreen();
-  expect(screen.getByRole("heading", { name: "Tokyo" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Shanghai" })).toBeOnTheScreen();
 });
 
 test("the place follows a phone that travels with the app open", async () => {
@@ -140,8 +140,34 @@ test("a city that is searched for becomes the place", async () => {
   await typeInto(app, "City, region or country", "zurich");
   await pressButtons(app, /^Zürich$/);
 
-  expect(await screen.findByLabelText("Coordinates: 47.38° N, 8.55° E")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Coordinates: 47.37° N, 8.55° E")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Time zone: Europe/Zurich")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Height: 429 m")).toBeOnTheScreen();
 });
+
+test("a recent place is one tap away", async () => {
+  const app = await openForm("Find a city");
+  await pressButtons(app, /^Shanghai/, "Find a city", /^Beijing/);
+  await screen.findByRole("heading", { name: "Beijing" });
+
+  await pressButtons(app, /^Shanghai/);
+
+  expect(await screen.findByRole("heading", { name: "Shanghai" })).toBeOnTheScreen();
+});
+
+test.each(["/tonight", "/object/25544"])(
+  "%s names a far place, and shows its times",
+  async (route) => {
+    const app = await openLocation();
+    await pressButtons(app, "Find a city", /^Shanghai/);
+
+    await app.go(route);
+
+    expect(await screen.findByText("Local time there, UTC+8")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Shanghai" })).toBeOnTheScreen();
+    expect(await screen.findAllByText(/^\d+:\d\d\s[AP]M UTC\+8$/)).not.toHaveLength(0);
+  },
+);
 
 test("an unknown city leads on to coordinates", async () => {
   const app = await openForm("Find a city");

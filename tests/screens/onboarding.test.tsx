@@ -79,8 +79,8 @@ test("a slow fix need not be waited for", async () => {
 test("a city can be chosen in place of the phone's location", async () => {
   const app = await install();
 
-  await pressButtons(app, "Skip", "Choose a place instead", "Find a city", /^Tokyo/, "Done");
-  expect(await screen.findByText("Watching from Tokyo")).toBeOnTheScreen();
+  await pressButtons(app, "Skip", "Choose a place instead", "Find a city", /^Shanghai/, "Done");
+  expect(await screen.findByText("Watching from Shanghai")).toBeOnTheScreen();
   await pressButtons(app, "Continue");
 
   expect(await screen.findByText("Never miss a pass")).toBeOnTheScreen();

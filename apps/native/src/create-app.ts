@@ -81,9 +81,9 @@ export function createApp(services: Services): App {
   const queryPersistence = createQueryPersistence(services, queryClient);
 
   const settings = createSettingsStore(services);
-  const timeFormat = createTimeFormatStore(services, settings);
-  const viewTime = createViewTimeStore(services);
   const places = createPlacesStore(services);
+  const timeFormat = createTimeFormatStore(services, { settings, places });
+  const viewTime = createViewTimeStore(services);
 
   const outbox = createOutbox(services, { api, session });
   const favourites = createFavouritesStore(services, outbox);
@@ -123,6 +123,7 @@ export function createApp(services: Services): App {
     if (status === "signed-in" && previous.status !== status) void queryClient.invalidateQueries();
   });
   settings.subscribe(timeFormat.refresh);
+  places.subscribe(timeFormat.refresh);
   favourites.subscribe(() => void invalidateConjunctions(queryClient));
   // A launch on the Globe would hide a filter's effect.
   filters.subscribe(() => globe.showLaunch(null));

@@ -64,7 +64,7 @@ export function useClockValue<Value>(read: (nowMs: number) => Value): Value {
   return useSyncExternalStore(subscribe, () => read(clock.nowMs()));
 }
 
-/** Writes times as the phone does, or in UTC if the user has chosen that. */
+/** Writes times in the zone of the user's place, or in UTC if they have chosen that. */
 export function useTimeFormat(): TimeFormat {
   return useStore(useApp().timeFormat, ({ chosen }) => chosen);
 }

@@ -2,8 +2,7 @@ import { router } from "expo-router";
 import { useStore } from "zustand";
 
 import { haptics } from "@/lib/haptics";
-import { formatStaleAge, type Place, selectPlace } from "@/lib/places/place";
-import type { GroundPoint } from "@skyglint/astro/geometry/ground";
+import { type ChosenPlace, formatStaleAge, type Place, selectPlace } from "@/lib/places/place";
 
 import { useApp } from "./use-app";
 import { useClockValue } from "./use-clock";
@@ -26,11 +25,11 @@ export function usePlaceLabel(): string | undefined {
   return age ? `Located ${age}` : place?.label;
 }
 
-/** Saves a place at sea level and returns to the Location screen, whose map shows up a typo. */
-export function useChoosePlace(): (point: GroundPoint, label: string) => void {
+/** Saves a place and returns to the Location screen, whose map shows up a typo. */
+export function useChoosePlace(): (place: ChosenPlace) => void {
   const { places } = useApp();
-  return ({ latDeg, lonDeg }, label) => {
-    places.setManual({ observer: { latDeg, lonDeg, heightM: 0 }, label });
+  return (place) => {
+    places.setManual(place);
     haptics.success();
     router.dismissTo("/location");
   };

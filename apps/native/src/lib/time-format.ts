@@ -1,12 +1,12 @@
 import { tzOffset } from "@date-fns/tz";
-import { attempt, memoize } from "es-toolkit";
+import { attempt, compact, memoize } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { shallow } from "zustand/vanilla/shallow";
 
 import type { TimeSettings } from "@/services/localization";
 import type { Services } from "@/services/services";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
+import { type PlacesStore, selectPlace, timeZoneOf } from "./places/place";
 import type { Settings } from "./settings";
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
@@ -15,7 +15,7 @@ const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "T
 const HOURS_24 = { hour: "2-digit", hourCycle: "h23" } as const;
 const HOURS_12 = { hour: "numeric", hourCycle: "h12" } as const;
 
-/** Wording and order follow the phone's locale. A time in UTC says so. */
+/** Wording and order follow the phone's locale. A time in another zone than the phone's says so. */
 export interface TimeFormat {
   /** "21:04". */
   time(timeMs: number): string;
@@ -35,6 +35,16 @@ export interface TimeFormat {
   dayNumber(timeMs: number): number;
   /** How far ahead of UTC the zone is at that time. */
   utcOffsetMs(timeMs: number): number;
+  /** "UTC+9", or null if times need no such label. */
+  zoneLabel(timeMs: number): string | null;
+}
+
+/** "UTC", "UTC−5" or "UTC+5:30". */
+function formatUtcOffset(offsetMs: number): string {
+  if (offsetMs === 0) return "UTC";
+  const minutes = Math.abs(offsetMs) / MINUTE_MS;
+  const part = minutes % 60 === 0 ? "" : `:${minutes % 60}`;
+  return `UTC${offsetMs < 0 ? "−" : "+"}${Math.floor(minutes / 60)}${part}`;
 }
 
 /** Intl can lack a name that the system has. Its default zone is then the best that is left. */
@@ -45,27 +55,33 @@ function toIntlZone(timeZone: string | null): string | undefined {
 }
 
 /** On a phone `Date` keeps the zone that the app started in, and Intl ignores the 24-hour switch. */
-export function createTimeFormat(settings: TimeSettings, clockSuffix = ""): TimeFormat {
+export function createTimeFormat(
+  settings: TimeSettings,
+  needsLabel: (timeMs: number, utcOffsetMs: number) => boolean = () => false,
+): TimeFormat {
   const timeZone = toIntlZone(settings.timeZone);
 
-  function prepare(options: Intl.DateTimeFormatOptions, suffix = ""): (timeMs: number) => string {
+  function prepare(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
     let format: Intl.DateTimeFormat | undefined;
     return (timeMs) => {
       format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone });
-      return format.format(timeMs) + suffix;
+      return format.format(timeMs);
     };
   }
 
   function prepareClock(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
-    return prepare(
-      { ...options, ...(settings.uses24HourClock ? HOURS_24 : HOURS_12) },
-      clockSuffix,
-    );
+    const format = prepare({ ...options, ...(settings.uses24HourClock ? HOURS_24 : HOURS_12) });
+    return (timeMs) => compact([format(timeMs), zoneLabel(timeMs)]).join(" ");
   }
 
   function utcOffsetMs(timeMs: number): number {
     const moment = new Date(timeMs);
     return (timeZone ? tzOffset(timeZone, moment) : -moment.getTimezoneOffset()) * MINUTE_MS;
+  }
+
+  function zoneLabel(timeMs: number): string | null {
+    const offsetMs = utcOffsetMs(timeMs);
+    return needsLabel(timeMs, offsetMs) ? formatUtcOffset(offsetMs) : null;
   }
 
   function dayNumber(timeMs: number): number {
@@ -90,43 +106,56 @@ export function createTimeFormat(settings: TimeSettings, clockSuffix = ""): Time
     dayAndTime: (timeMs, nowMs) => `${day(timeMs, nowMs)}, ${time(timeMs)}`,
     dayNumber,
     utcOffsetMs,
+    zoneLabel,
   };
 }
 
 /** For what is dated in UTC wherever the user is, such as the day of a launch. */
-export const UTC_FORMAT = createTimeFormat({ timeZone: "UTC", uses24HourClock: true }, " UTC");
+export const UTC_FORMAT = createTimeFormat({ timeZone: "UTC", uses24HourClock: true }, () => true);
 
 interface TimeFormats {
   /** In the phone's zone, and by its 24-hour switch. */
   local: TimeFormat;
-  /** The same, or UTC if the user has chosen that. */
+  /** The same in the zone of the user's place, or UTC if they have chosen that. */
   chosen: TimeFormat;
 }
 
+interface FormatChoices {
+  phone: TimeSettings;
+  placeZone: string | null;
+  utcTimes: boolean;
+}
+
 export interface TimeFormatStore extends StoreApi<TimeFormats> {
-  /** Reads the phone's settings and the user's choice again. */
+  /** Reads the phone's settings and the user's choices again. */
   refresh(): void;
+}
+
+function createFormats({ phone, placeZone, utcTimes }: FormatChoices): TimeFormats {
+  const local = createTimeFormat(phone);
+  if (utcTimes) return { local, chosen: UTC_FORMAT };
+  const timeZone = toIntlZone(placeZone);
+  if (!timeZone) return { local, chosen: local };
+  const differsFromPhone = (timeMs: number, offsetMs: number): boolean =>
+    offsetMs !== local.utcOffsetMs(timeMs);
+  return { local, chosen: createTimeFormat({ ...phone, timeZone }, differsFromPhone) };
 }
 
 export function createTimeFormatStore(
   { localization }: Services,
-  settings: StoreApi<Settings>,
+  { settings, places }: { settings: StoreApi<Settings>; places: PlacesStore },
 ): TimeFormatStore {
-  const getFormat = memoize(createTimeFormat, {
-    getCacheKey: (timeSettings) => JSON.stringify(timeSettings),
-  });
+  const getFormats = memoize(createFormats, { getCacheKey: (choices) => JSON.stringify(choices) });
 
   function read(): TimeFormats {
-    const local = getFormat(localization.readTimeSettings());
-    return { local, chosen: settings.getState().utcTimes ? UTC_FORMAT : local };
+    const place = selectPlace(places.getState());
+    return getFormats({
+      phone: localization.readTimeSettings(),
+      placeZone: place && timeZoneOf(place),
+      utcTimes: settings.getState().utcTimes,
+    });
   }
 
   const store = createStore(read);
-  return {
-    ...store,
-    refresh() {
-      const formats = read();
-      if (!shallow(formats, store.getState())) store.setState(formats);
-    },
-  };
+  return { ...store, refresh: () => store.setState(read(), true) };
 }

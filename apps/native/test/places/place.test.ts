@@ -156,3 +156,36 @@ test("a slow fix does not replace a place that was chosen meanwhile", async () =
 
   expect(readPlace().label).toBe("Sydney");
 });
+
+function chooseLatitudes({ places }, latitudesDeg) {
+  for (const latDeg of latitudesDeg) {
+    places.setManual({ label: `${latDeg}° N`, observer: { latDeg, lonDeg: 0, heightM: 0 } });
+  }
+}
+
+const listRecent = ({ places }) => places.getState().recent.map(({ observer }) => observer.latDeg);
+
+test("the last five places outlast a restart, the latest first", () => {
+  const storage = createMemoryStorage();
+
+  chooseLatitudes(launch(storage).services, [1, 2, 3, 4, 5, 6]);
+
+  expect(listRecent(launch(storage).services)).toEqual([6, 5, 4, 3, 2]);
+});
+
+test("a place that is chosen again is listed once", () => {
+  const { services } = launch();
+
+  chooseLatitudes(services, [1, 2, 1]);
+
+  expect(listRecent(services)).toEqual([1, 2]);
+});
+
+test("a recent place can be removed", () => {
+  const { services } = launch();
+  chooseLatitudes(services, [1, 2, 3]);
+
+  services.places.removeRecent(services.places.getState().recent[1]);
+
+  expect(listRecent(services)).toEqual([3, 1]);
+});

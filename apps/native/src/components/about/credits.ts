@@ -86,10 +86,16 @@ export const BUNDLED_CREDITS: Credit[] = [
     url: "https://github.com/ofrohn/d3-celestial",
   },
   {
-    name: "city-timezones",
-    contribution: "The list of cities, by Kevin Roberts",
-    terms: "MIT",
-    url: "https://github.com/kevinroberts/city-timezones",
+    name: "GeoNames",
+    contribution: "A selection of its cities, with their other names, heights and time zones",
+    terms: "CC BY 4.0",
+    url: "https://www.geonames.org",
+  },
+  {
+    name: "tz-lookup",
+    contribution: "The time zones of other places, from boundaries © OpenStreetMap contributors",
+    terms: "CC0, with data under the ODbL",
+    url: "https://github.com/photostructure/tz-lookup",
   },
   {
     name: "satellite.js",

@@ -22,7 +22,7 @@ const PRIVACY_STATEMENT = [
   {
     title: "Without an account",
     paragraphs: [
-      "Your place, favourites, presets, reminders and settings are stored on your phone, and in any backup that you make of it.",
+      "Your place and the last few that you chose, your favourites, presets, reminders and settings are stored on your phone, and in any backup that you make of it.",
       "Our server sees your IP address and what the app asks for: the pages that you open, your launch searches, and your favourites’ close approaches and transmitters. It keeps no record of who asked. To limit abuse, it counts some requests under a scrambled form of the IP or email address.",
     ],
   },

@@ -24,6 +24,7 @@ import { findNextPass, PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
 
 import { LivePointing } from "./live-pointing";
 import { PassRow } from "./pass-row";
+import { PlaceLine } from "./place-line";
 
 const INITIAL_ROW_COUNT = 5;
 const SETTINGS = { label: "Settings", onPress: () => router.push("/pass-settings") };
@@ -33,6 +34,7 @@ function PassDays({ passes, nowMs }: { passes: ObjectPass[]; nowMs: number }): R
   const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title="Passes" action={SETTINGS}>
+      <PlaceLine />
       {groupByDay(passes.slice(0, shownCount), times, nowMs).map((day) => (
         <SettingsSection key={day.heading} title={day.heading}>
           {day.passes.map((pass) => (

@@ -43,6 +43,7 @@ import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { PassRow } from "./pass-row";
+import { PlaceLine } from "./place-line";
 
 const INTRODUCTIONS: Record<TonightKind, string> = {
   visible: "The brightest objects and your favourites, sunlit in a dark sky.",
@@ -178,6 +179,7 @@ function TonightList(props: TonightListProps): ReactNode {
       renderItem={renderItem}
       ListHeaderComponent={
         <View className="gap-3 px-4 pt-1">
+          <PlaceLine />
           <Introduction />
           {isForWatching && !brightOnly && <Brightest among={bright} nowMs={nowMs} />}
         </View>

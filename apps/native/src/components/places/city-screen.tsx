@@ -14,7 +14,7 @@ const NOTHING_FOUND = (
   <EmptyState
     icon={IconMapSearch}
     title="No city found"
-    message="Try its English name, or the nearest large town."
+    message="Check the spelling, or try the nearest town."
     action={{ label: "Enter coordinates", onPress: () => router.replace("/location/coordinates") }}
   />
 );
@@ -46,11 +46,11 @@ export function CityScreen(): ReactNode {
         {...scrollProps}
         ref={list}
         data={cities}
-        renderItem={({ item: city }) => (
+        renderItem={({ item: { name, ...city } }) => (
           <ListRow
-            title={city.name}
+            title={name}
             facts={city.region}
-            onPress={() => choosePlace(city, city.name)}
+            onPress={() => choosePlace({ ...city, label: name })}
           />
         )}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -34,7 +34,8 @@ export function CoordinatesScreen(): ReactNode {
   const form = useForm({
     initial: { latDeg: "", lonDeg: "" },
     schema: TypedCoordinates,
-    onSuccess: (point) => choosePlace(point, formatCoordinates(point)),
+    onSuccess: (point) =>
+      choosePlace({ observer: { ...point, heightM: 0 }, label: formatCoordinates(point) }),
   });
 
   function change(field: keyof CoordinateTexts, text: string): void {

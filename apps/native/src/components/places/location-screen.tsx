@@ -2,22 +2,26 @@ import IconBuildingSkyscraper from "@tabler/icons-react-native/IconBuildingSkysc
 import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation";
 import IconGrid4x4 from "@tabler/icons-react-native/IconGrid4x4";
 import IconWorldLatitude from "@tabler/icons-react-native/IconWorldLatitude";
+import IconX from "@tabler/icons-react-native/IconX";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Svg } from "react-native-svg";
+import { useStore } from "zustand";
 
 import { EarthMap, Pin } from "@/components/drawing/earth";
 import { Stars } from "@/components/drawing/stars";
-import { Button, TextButton } from "@/components/ui/button";
+import { Button, IconButton, TextButton } from "@/components/ui/button";
 import { Fact, FactGrid } from "@/components/ui/facts";
+import { ListRow } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow, SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
+import { useApp } from "@/hooks/use-app";
 import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
-import { formatCoordinates } from "@/lib/format";
+import { formatCoordinates, formatNumber } from "@/lib/format";
 import { haptics } from "@/lib/haptics";
-import type { Place } from "@/lib/places/place";
+import { isSamePlace, type Place, timeZoneOf } from "@/lib/places/place";
 import { toLocator } from "@skyglint/astro/geometry/locator";
 
 import { LocationProblem, useLocateDevice } from "./device-location";
@@ -32,8 +36,14 @@ function describeSource(place: Place | null, staleAge: string | null): string {
     : "From your phone, while Skyglint is open.";
 }
 
+/** A zone at sea has a name such as "Etc/GMT+2", whose sign is the reverse of the usual one. */
+function nameTimeZone(timeZone: string): string {
+  return timeZone.startsWith("Etc/") ? "Nautical time" : timeZone.replaceAll("_", " ");
+}
+
 function CurrentPlace({ place }: { place: Place | null }): ReactNode {
   const staleAge = useStalePlaceAge();
+  const timeZone = place && timeZoneOf(place);
   return (
     <View className="gap-3">
       <View aria-hidden className="-mt-4 -mb-2 aspect-[2/1] w-full">
@@ -60,6 +70,16 @@ function CurrentPlace({ place }: { place: Place | null }): ReactNode {
             className="w-auto grow"
           />
           <Fact mono label="Locator" value={toLocator(place.observer)} className="w-auto" />
+          {timeZone && (
+            <Fact label="Time zone" value={nameTimeZone(timeZone)} className="w-auto grow" />
+          )}
+          {timeZone && (
+            <Fact
+              label="Height"
+              value={`${formatNumber(place.observer.heightM)} m`}
+              className="w-auto"
+            />
+          )}
         </FactGrid>
       )}
     </View>
@@ -89,6 +109,42 @@ function DeviceLocation({ place }: { place: Place | null }): ReactNode {
   );
 }
 
+/** Shows nothing until there is another place to switch to. */
+function RecentPlaces({ current }: { current: Place | null }): ReactNode {
+  const { places } = useApp();
+  const recent = useStore(places, (state) => state.recent);
+  const others = recent.filter(
+    (place) => current?.source !== "manual" || !isSamePlace(place, current),
+  );
+  if (others.length === 0) return null;
+
+  function switchTo(place: Place): void {
+    places.setManual(place);
+    haptics.success();
+  }
+
+  return (
+    <SettingsSection title="Recent places">
+      {others.map((place) => (
+        <ListRow
+          key={`${place.observer.latDeg},${place.observer.lonDeg}`}
+          title={place.label}
+          facts={place.region}
+          onPress={() => switchTo(place)}
+          actions={
+            <IconButton
+              icon={IconX}
+              label={`Remove ${place.label}`}
+              colour="muted"
+              onPress={() => places.removeRecent(place)}
+            />
+          }
+        />
+      ))}
+    </SettingsSection>
+  );
+}
+
 export function LocationScreen(): ReactNode {
   const place = usePlace();
   return (
@@ -100,6 +156,7 @@ export function LocationScreen(): ReactNode {
         <CurrentPlace place={place} />
         <DeviceLocation place={place} />
       </View>
+      <RecentPlaces current={place} />
       <SettingsSection title="Choose a place">
         <SettingsRow
           icon={IconBuildingSkyscraper}

@@ -18,7 +18,8 @@ export function LocatorScreen(): ReactNode {
   const form = useForm({
     initial: { locator: "" },
     schema: z.object({ locator: TypedLocator }),
-    onSuccess: ({ locator }) => choosePlace(centreOfLocator(locator), locator),
+    onSuccess: ({ locator }) =>
+      choosePlace({ observer: { ...centreOfLocator(locator), heightM: 0 }, label: locator }),
   });
   const parsed = TypedLocator.safeParse(form.texts.locator);
 

@@ -1,23 +1,53 @@
-import { deburr } from "es-toolkit";
+import { deburr, range, sortBy } from "es-toolkit";
 
-import type { GroundPoint } from "@skyglint/astro/geometry/ground";
+import type { Observer } from "@skyglint/astro/geometry/frames";
 
-export interface City extends GroundPoint {
+const MAX_RESULTS = 50;
+
+/**
+ * A city's rank by size is multiplied by the penalty for how it matched. So Rome, whose other name
+ * is Roma, comes before the town of Roma, and York before New York.
+ */
+const PENALTIES = {
+  name: 1,
+  otherName: 10,
+  startOfName: 30,
+  region: 100,
+  laterWord: 300,
+  startOfOtherName: 1000,
+  startOfRegion: 1000,
+};
+/** Evens out the first few ranks, whose cities differ little in size. */
+const RANK_OFFSET = 50;
+
+export interface City {
   name: string;
   /** "Ontario, Canada". */
   region: string;
-  /** Its name, other spellings and region, as words of `toSearchWords` with spaces between. */
-  words: string;
+  observer: Observer;
+  timeZone: string;
 }
 
-/** Matches from the start of a word. Spaces may be missing or extra, and words may be skipped. */
-function toPattern(words: string[]): RegExp {
-  const spellings = words.map((word) => word.split("").join(" ?"));
-  return new RegExp(`\\b${spellings.join("(?:.* )?")}`);
+/** One row for each city, biggest first. Columns load far faster than objects. */
+export interface CityTable {
+  name: string[];
+  /**
+   * Every name as search words with no spaces: its own, then its others between bars, then its
+   * own from each later word on. As in "thehague|denhaag|lahaye| hague".
+   */
+  keys: string[];
+  latDeg: number[];
+  lonDeg: number[];
+  heightM: number[];
+  regionIndex: number[];
+  timeZoneIndex: number[];
+  /** `words` has a space on both sides of each search word. */
+  regions: { name: string; words: string }[];
+  timeZones: string[];
 }
 
-/** Biggest first. An import would build the whole list at start-up, and few launches need it. */
-export function loadCities(): City[] {
+/** An import would build the whole table at start-up, and few launches need it. */
+export function loadCities(): CityTable {
   return require("./cities.generated.json");
 }
 
@@ -25,23 +55,68 @@ export function toSearchWords(text: string): string[] {
   return (
     deburr(text)
       .toLowerCase()
-      .match(/[a-z0-9]+/g) ?? []
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
   );
 }
 
-/** Names that begin with the query come first. Within that, the cities keep their order. */
-export function searchCities(cities: City[], query: string): City[] {
-  if (query.trim() === "") return cities;
-  const words = toSearchWords(query);
-  if (words.length === 0) return [];
+function cityAt(table: CityTable, row: number): City {
+  return {
+    name: table.name[row]!,
+    region: table.regions[table.regionIndex[row]!]!.name,
+    observer: {
+      latDeg: table.latDeg[row]!,
+      lonDeg: table.lonDeg[row]!,
+      heightM: table.heightM[row]!,
+    },
+    timeZone: table.timeZones[table.timeZoneIndex[row]!]!,
+  };
+}
 
-  const pattern = toPattern(words);
-  const byName: City[] = [];
-  const others: City[] = [];
-  for (const city of cities) {
-    const position = city.words.search(pattern);
-    if (position === 0) byName.push(city);
-    else if (position > 0) others.push(city);
-  }
-  return byName.concat(others);
+function rateName(keys: string, typed: string): number {
+  if (keys.startsWith(`${typed}|`)) return PENALTIES.name;
+  if (keys.includes(`|${typed}|`)) return PENALTIES.otherName;
+  if (keys.startsWith(typed)) return PENALTIES.startOfName;
+  if (keys.includes(` ${typed}`)) return PENALTIES.laterWord;
+  return keys.includes(`|${typed}`) ? PENALTIES.startOfOtherName : Infinity;
+}
+
+/** Whole words count for more, so that "MI" is Michigan before it is the start of Mississippi. */
+function rateRegion(words: string, typed: string[]): number {
+  if (!typed.every((word) => words.includes(` ${word}`))) return Infinity;
+  return typed.every((word) => words.includes(` ${word} `)) ? 1 : PENALTIES.startOfRegion;
+}
+
+/** The best matches. The leading words name the city, and the rest its region or country. */
+export function searchCities(table: CityTable, query: string): City[] {
+  if (query.trim() === "") return range(MAX_RESULTS).map((row) => cityAt(table, row));
+  const words = toSearchWords(query);
+  const [firstWord] = words;
+  if (!firstWord) return [];
+
+  const readings = words.map((_, index) => ({
+    name: words.slice(0, index + 1).join(""),
+    region: words.slice(index + 1),
+  }));
+  const regionPenalties = table.regions.map(
+    (region) => PENALTIES.region * rateRegion(region.words, words),
+  );
+
+  const matches: { row: number; score: number }[] = [];
+  table.keys.forEach((keys, row) => {
+    const regionIndex = table.regionIndex[row]!;
+    let penalty = regionPenalties[regionIndex]!;
+    if (keys.includes(firstWord)) {
+      const regionWords = table.regions[regionIndex]!.words;
+      for (const { name, region } of readings) {
+        const namePenalty = rateName(keys, name);
+        if (namePenalty < penalty) {
+          penalty = Math.min(penalty, namePenalty * rateRegion(regionWords, region));
+        }
+      }
+    }
+    if (penalty < Infinity) matches.push({ row, score: (row + RANK_OFFSET) * penalty });
+  });
+  return sortBy(matches, ["score"])
+    .slice(0, MAX_RESULTS)
+    .map(({ row }) => cityAt(table, row));
 }

@@ -1,3 +1,5 @@
+import lookUpTimeZone from "@photostructure/tz-lookup";
+import { compact, uniqWith } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
@@ -11,6 +13,7 @@ import { MINUTE_MS } from "@skyglint/astro/time";
 const MIN_MOVE_DEG = 0.002;
 /** In this time a car covers 25 km, which moves a low satellite by 3°. */
 const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
+const MAX_RECENT = 5;
 
 const Place = z.object({
   observer: z.object({
@@ -22,24 +25,33 @@ const Place = z.object({
   label: z.string(),
   /** The device gives only a rough position. */
   approximate: z.boolean(),
+  /** Only a city has these. "Ontario, Canada" and "America/Toronto". */
+  region: z.string().optional(),
+  timeZone: z.string().optional(),
 });
 export type Place = z.infer<typeof Place>;
+export type ChosenPlace = Omit<Place, "source" | "approximate">;
 
-const Places = z.object({
-  followsDevice: z.boolean(),
-  /** The last fix. It outlasts an "Allow once", which lapses within minutes. */
-  device: Place.nullable(),
-  /** When the device was last found there. Release 0.1.0 did not store it. */
-  locatedAtMs: z.number().nullable().default(null),
-  hasPermission: z.boolean().default(false),
-  manual: Place.nullable(),
-});
+const Places = z
+  .object({
+    followsDevice: z.boolean(),
+    /** The last fix. It outlasts an "Allow once", which lapses within minutes. */
+    device: Place.nullable(),
+    /** When the device was last found there. Release 0.1.0 did not store it. */
+    locatedAtMs: z.number().nullable().default(null),
+    hasPermission: z.boolean().default(false),
+    manual: Place.nullable(),
+    /** The last few that were chosen, the latest first. Release 0.1.0 kept only `manual`. */
+    recent: z.array(Place).optional(),
+  })
+  .transform((places) => ({ ...places, recent: places.recent ?? compact([places.manual]) }));
 type Places = z.infer<typeof Places>;
 
 export type FollowOutcome = "located" | "declined" | "blocked" | "no-fix";
 
 export interface PlacesStore extends StoreApi<Places> {
-  setManual(place: Pick<Place, "observer" | "label">): void;
+  setManual(place: ChosenPlace): void;
+  removeRecent(place: Place): void;
   /** Asks for permission if need be. If it is granted later, in Settings, following starts then. */
   followDevice(): Promise<FollowOutcome>;
   /** Catches up with a move, or with a permission changed in Settings. It never prompts. */
@@ -48,6 +60,16 @@ export interface PlacesStore extends StoreApi<Places> {
 
 export function selectPlace({ device, manual }: Places): Place | null {
   return device ?? manual;
+}
+
+/** Null for the phone's own location, whose zone the phone knows better than a map does. */
+export function timeZoneOf({ source, observer, timeZone }: Place): string | null {
+  if (source === "device") return null;
+  return timeZone ?? lookUpTimeZone(observer.latDeg, observer.lonDeg);
+}
+
+export function isSamePlace({ observer: a }: Place, { observer: b }: Place): boolean {
+  return a.latDeg === b.latDeg && a.lonDeg === b.lonDeg;
 }
 
 /** The age of a fix that is stale, because it is old or may not be renewed. Otherwise null. */
@@ -95,7 +117,14 @@ export function createPlacesStore(services: Services): PlacesStore {
     ...store,
     setManual(place) {
       const manual: Place = { ...place, source: "manual", approximate: false };
-      store.setState({ followsDevice: false, device: null, manual });
+      const recent = uniqWith([manual, ...store.getState().recent], isSamePlace).slice(
+        0,
+        MAX_RECENT,
+      );
+      store.setState({ followsDevice: false, device: null, manual, recent });
+    },
+    removeRecent(place) {
+      store.setState(({ recent }) => ({ recent: recent.filter((other) => other !== place) }));
     },
     async followDevice() {
       store.setState({ followsDevice: true });

@@ -1,6 +1,6 @@
 import { expect, test, vi } from "vitest";
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { createTestClock } from "@skyglint/tests/support/app/clock";
 import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 
@@ -50,4 +50,38 @@ test("subscribers hear of each change, and of nothing else", () => {
   clock.moveTo(NOW_MS + MINUTE_MS);
   viewTime.goLive();
   expect(listener).toHaveBeenCalledTimes(3);
+});
+
+test.each([
+  ["a day ago", -10 * DAY_MS, -DAY_MS],
+  ["three days ahead", 10 * DAY_MS, 3 * DAY_MS],
+])("a drag stops at %s", (_, changeMs, offsetMs) => {
+  const { viewTime } = startApp();
+  viewTime.dragBy(changeMs);
+  expect(viewTime.timeMs()).toBe(NOW_MS + offsetMs);
+});
+
+test("playing pauses at the end of the range", () => {
+  const { viewTime, clock } = startApp();
+  viewTime.dragBy(3 * DAY_MS - MINUTE_MS);
+  viewTime.setSpeed(600);
+  clock.moveTo(NOW_MS + SECOND_MS);
+  expect(viewTime.timeMs()).toBe(clock.nowMs() + 3 * DAY_MS);
+  expect(viewTime.getState()).toMatchObject({ speed: 0, playSpeed: 600 });
+});
+
+test("a jump beyond the range can be played on from", () => {
+  const { viewTime, clock } = startApp();
+  viewTime.jumpTo(NOW_MS + 6 * DAY_MS);
+  viewTime.setSpeed(60);
+  clock.moveTo(NOW_MS + SECOND_MS);
+  expect(viewTime.timeMs()).toBe(NOW_MS + 6 * DAY_MS + MINUTE_MS);
+});
+
+test("going live undoes the stretch of the range", () => {
+  const { viewTime } = startApp();
+  viewTime.jumpTo(NOW_MS + 6 * DAY_MS);
+  viewTime.goLive();
+  viewTime.dragBy(6 * DAY_MS);
+  expect(viewTime.timeMs()).toBe(NOW_MS + 3 * DAY_MS);
 });

@@ -83,9 +83,11 @@ test("a city has its height and its time zone", () => {
 });
 
 test("no city is at 0°, 0°", () => {
-  const atOrigin = (_, row) => cities.latDeg[row] === 0 && cities.lonDeg[row] === 0;
+  const atOrigin = cities.name.filter(
+    (_, row) => cities.latDeg[row] === 0 && cities.lonDeg[row] === 0,
+  );
 
-  expect(cities.name.filter(atOrigin)).toEqual([]);
+  expect(atOrigin).toEqual([]);
 });
 
 test("an empty search lists the biggest cities", () => {

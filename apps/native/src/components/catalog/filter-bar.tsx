@@ -140,7 +140,7 @@ export function FilterBar(): ReactNode {
           selected
           removable
           icon={IconRocket}
-          label={`Launch ${launch.name}`}
+          label={launch.name}
           onPress={() => globe.showLaunch(null)}
         />
       ) : (

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Figure } from "@/components/ui/facts";
-import { useNow } from "@/hooks/use-clock";
+import { useNow, useViewTime } from "@/hooks/use-clock";
 import { twMerge } from "@/lib/classes";
 import { formatDistance, formatSpeed } from "@/lib/format";
 import type { ObjectType } from "@skyglint/api/catalog/objects";
@@ -29,9 +29,8 @@ export function StaleBadge({ epochMs }: { epochMs: number }): ReactNode {
   return <Badge label="Stale" tone="warning" icon={IconClockExclamation} />;
 }
 
-/** Altitude and speed, worked out afresh each second. */
-export function LiveFigures({ orbit }: { orbit: Orbit }): ReactNode {
-  const position = groundPositionAt(orbit, useNow());
+function Figures({ orbit, timeMs }: { orbit: Orbit; timeMs: number }): ReactNode {
+  const position = groundPositionAt(orbit, timeMs);
   return (
     <View className="flex-row gap-3">
       <Figure
@@ -43,4 +42,14 @@ export function LiveFigures({ orbit }: { orbit: Orbit }): ReactNode {
       <Figure mono label="Speed" value={formatSpeed(position?.speedKmS)} className="flex-1" />
     </View>
   );
+}
+
+/** Altitude and speed, worked out afresh each second. */
+export function LiveFigures({ orbit }: { orbit: Orbit }): ReactNode {
+  return <Figures orbit={orbit} timeMs={useNow()} />;
+}
+
+/** The same at the time that the Globe and the Sky show. */
+export function ViewTimeFigures({ orbit }: { orbit: Orbit }): ReactNode {
+  return <Figures orbit={orbit} timeMs={useViewTime()} />;
 }

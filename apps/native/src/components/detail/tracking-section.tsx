@@ -27,7 +27,7 @@ function Tracking({ noradId, orbit }: { noradId: number; orbit: Orbit }): ReactN
         <Button
           label="Show on the Globe"
           variant="secondary"
-          onPress={() => openTab(`/?focus=${noradId}`)}
+          onPress={() => openTab(`/?focus=${noradId}&at=now`)}
           className="grow px-2"
         />
         <FindInSkyButton noradId={noradId} variant="secondary" className="grow px-2" />

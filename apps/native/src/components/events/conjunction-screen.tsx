@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Circle, G, Line, Path, type PathProps, Svg } from "react-native-svg";
 
 import { ObjectRow } from "@/components/catalog/object-row";
+import { ViewButtons } from "@/components/time/view-buttons";
 import { Card } from "@/components/ui/card";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { RowGroup } from "@/components/ui/list-row";
@@ -15,6 +16,7 @@ import { useApp } from "@/hooks/use-app";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
+import { usePlace } from "@/hooks/use-places";
 import {
   type ConjunctionDrawing,
   DISC_RADIUS,
@@ -29,9 +31,15 @@ import {
 import { conjunctionQuery } from "@/lib/events/queries";
 import { formatCoordinates, formatDistance, formatDuration, formatSpeed } from "@/lib/format";
 import type { Conjunction } from "@skyglint/api/events/conjunctions";
+import { lookAt } from "@skyglint/astro/orbit/look";
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { EventHeading, type StatusBadge, toStatusBadge } from "./event-status";
+
+/** The Globe and the Sky open this long before the approach, and play on through it. */
+const REPLAY_LEAD_MS = 2 * MINUTE_MS;
+const REPLAY_SPEED = 10;
 
 const HALO_RADIUS = DISC_RADIUS + 4;
 const VIEW_BOX = `${-HALO_RADIUS} ${-HALO_RADIUS} ${2 * HALO_RADIUS} ${2 * HALO_RADIUS}`;
@@ -95,11 +103,13 @@ function ConjunctionMap({ conjunction }: { conjunction: Conjunction }): ReactNod
   const { primary, secondary, tca } = conjunction;
   const first = useCatalogObject(primary.noradId)?.elements;
   const second = useCatalogObject(secondary.noradId)?.elements;
+  const observer = usePlace()?.observer;
   const drawing =
     first && second && drawConjunction([createOrbit(first), createOrbit(second)], Date.parse(tca));
   if (!drawing) return null;
 
   const { place } = drawing;
+  const look = observer && lookAt(createOrbit(first), observer, Date.parse(tca));
   return (
     <Section title="Where the paths cross">
       <Card className="items-center gap-3">
@@ -123,6 +133,13 @@ function ConjunctionMap({ conjunction }: { conjunction: Conjunction }): ReactNod
           </Text>
         </View>
       </Card>
+      <ViewButtons
+        noradId={primary.noradId}
+        otherId={secondary.noradId}
+        timeMs={Date.parse(tca) - REPLAY_LEAD_MS}
+        speed={REPLAY_SPEED}
+        isUp={Boolean(look && look.elevationDeg > 0)}
+      />
     </Section>
   );
 }

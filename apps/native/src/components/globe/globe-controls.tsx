@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-status";
 import { OVER_SCENE } from "@/components/gl/scene-canvas";
+import { TimeButton, TimeControl } from "@/components/time/time-control";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
@@ -116,7 +117,11 @@ export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
   const placeLabel = usePlaceLabel();
   return (
     <View pointerEvents="box-none" className="px-4 pb-3">
-      <ObjectCount />
+      <TimeControl />
+      <View pointerEvents="box-none" className="my-1 flex-row items-center justify-between">
+        <ObjectCount />
+        <TimeButton />
+      </View>
       <View className={twMerge("flex-row items-center gap-1", OVER_SCENE)}>
         <View className="flex-1 items-start">
           <Chip

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { CatalogMissing } from "@/components/catalog/sync-status";
+import { useTimeLink } from "@/components/time/time-control";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog, useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
 import { useRunningDots } from "@/hooks/use-globe";
@@ -24,20 +25,26 @@ import { GlobeView, useGlobeCamera } from "./globe-view";
 /** A smaller group could be all behind the Earth, so the Globe turns to one of its members. */
 const MIN_COUNT_ALL_ROUND = 25;
 
-type GlobeParams = { focus?: string; group?: string; launch?: string; objects?: string };
+type GlobeParams = {
+  focus?: string;
+  group?: string;
+  launch?: string;
+  objects?: string;
+  with?: string;
+};
 
 /**
- * Acts on `?focus=25544`, `?group=gps` and `?launch=2017-073&objects=43013,43017`, then clears them
- * so that the same link works again.
+ * Acts on `?focus=25544`, `?focus=20580&with=12767`, `?group=gps` and
+ * `?launch=2017-073&objects=43013,43017`, then clears them so that the same link works again.
  */
 function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
-  const { clock, filters, globe, selection } = useApp();
+  const { filters, globe, selection, viewTime } = useApp();
   const navigation = useNavigation<{ setParams(params: GlobeParams): void }>();
-  const { focus, group, launch, objects } = useLocalSearchParams<GlobeParams>();
+  const { focus, group, launch, objects, with: other } = useLocalSearchParams<GlobeParams>();
 
   function locate(row: number | undefined): GroundPosition | null {
     const orbit = row === undefined ? null : orbitAt(catalog, row);
-    return orbit && groundPositionAt(orbit, clock.nowMs());
+    return orbit && groundPositionAt(orbit, viewTime.timeMs());
   }
 
   function turnTo(row: number | undefined): void {
@@ -72,16 +79,18 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
   useEffect(() => {
     const groupId = GROUP_IDS.find((id) => id === group);
     if (groupId) showGroup(groupId);
-    if (launch) showLaunch(launch, String(objects).split(",").map(Number));
-    if (focus) focusOn(Number(focus));
+    if (launch) showLaunch(`Launch ${launch}`, String(objects).split(",").map(Number));
+    if (focus && other) showLaunch("Close approach", [Number(focus), Number(other)]);
+    else if (focus) focusOn(Number(focus));
     if (group || launch || focus)
       navigation.setParams({
         focus: undefined,
         group: undefined,
         launch: undefined,
         objects: undefined,
+        with: undefined,
       });
-  }, [focus, group, launch, navigation, objects]);
+  }, [focus, group, launch, navigation, objects, other]);
 }
 
 /** The part of the screen between the status bar and the tab bar. Touches fall through it. */
@@ -105,6 +114,8 @@ function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   const isSheetOpen = useCatalogObject(selectedId) !== undefined;
   const { camera, recentre } = useGlobeCamera(isSheetOpen);
   const deselect = () => selection.setState({ noradId: null });
+  // First, so that the Globe turns to where an object is at the link's time.
+  useTimeLink();
   useGlobeLinks(catalog, camera);
   useRunningDots();
 

@@ -5,6 +5,7 @@ import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
 import IconShadow from "@tabler/icons-react-native/IconShadow";
+import { clamp } from "es-toolkit";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
@@ -13,6 +14,7 @@ import { CatalogMissing } from "@/components/catalog/sync-status";
 import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-location";
 import { PassRadio } from "@/components/radio/pass-radio";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
+import { ViewButtons } from "@/components/time/view-buttons";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -47,7 +49,7 @@ import { toast } from "@/lib/toast";
 import { isStale } from "@skyglint/astro/orbit/orbit";
 import { findNextPass, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import { MINUTE_MS } from "@skyglint/astro/time";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { LivePointing } from "./live-pointing";
 import { PolarPlot } from "./polar-plot";
@@ -181,6 +183,11 @@ function PassLinks({ pass }: { pass: ObjectPass }): ReactNode {
   );
 }
 
+/** When it is highest while it can be seen, or else its peak. */
+function findHighestMs({ peakMs, sighting }: ObjectPass): number {
+  return sighting ? clamp(peakMs, sighting.fromMs + SECOND_MS, sighting.toMs - SECOND_MS) : peakMs;
+}
+
 function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
   const { system } = useApp();
   const stage = stageOfPass(pass, usePassTime([pass]));
@@ -214,7 +221,11 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
         ) : (
           <PassTimetable pass={pass} />
         )}
-        {isUp && <FindInSkyButton noradId={pass.noradId} variant="primary" />}
+        {isUp ? (
+          <FindInSkyButton noradId={pass.noradId} variant="primary" />
+        ) : (
+          <ViewButtons noradId={pass.noradId} timeMs={findHighestMs(pass)} isUp />
+        )}
       </View>
       {stage !== "over" && <PassRadio pass={pass} />}
       {isUp && <PassTimetable pass={pass} />}

@@ -12,6 +12,7 @@ import { View } from "react-native";
 
 import { SyncBanner } from "@/components/catalog/sync-status";
 import { StalePlaceBanner } from "@/components/places/device-location";
+import { TimeButton } from "@/components/time/time-control";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -104,6 +105,7 @@ export function SkyHeader(): ReactNode {
           onPress={() => router.push("/filters")}
         />
       )}
+      <TimeButton />
       <IconButton
         icon={IconMoon}
         label="Night mode"

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { union } from "es-toolkit";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import {
@@ -13,6 +14,7 @@ import { useStore } from "zustand";
 
 import { ObjectSheet } from "@/components/catalog/object-sheet";
 import { SpotPanel } from "@/components/game/spot-panel";
+import { TimeControl, useTimeLink } from "@/components/time/time-control";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { useCatalogObject, useFilters, useSelectedId } from "@/hooks/use-catalog";
 import { useIsLive, useTimeFormat } from "@/hooks/use-clock";
@@ -21,7 +23,7 @@ import { useInFront } from "@/hooks/use-focus";
 import { useBottomInset } from "@/hooks/use-insets";
 import { useFavouriteRows } from "@/hooks/use-sky";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
-import { type Catalog, findHostOrOwnRow, hasOrbit } from "@/lib/catalog/catalog";
+import { type Catalog, findHostOrOwnRow, findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { MAX_FONT_SCALE } from "@/lib/fonts";
 import type { SkyFrame } from "@/lib/sky/label-placement";
 import { type LabelOptions, type Layers, markLight } from "@/lib/sky/markers";
@@ -64,7 +66,7 @@ interface MeasuredFrame {
   onGapLayout(event: LayoutChangeEvent): void;
 }
 
-type SkyParams = { find?: string; spot?: string };
+type SkyParams = { find?: string; spot?: string; with?: string };
 
 function useSkyFrame(): MeasuredFrame {
   const window = useWindowDimensions();
@@ -159,6 +161,16 @@ function useAircraftLayer(observer: Observer): AircraftReport {
   return isOn ? data : NO_AIRCRAFT;
 }
 
+/** The favourites, after the other object of a close approach that `?with=12767` replays. */
+function useLabelledRows(catalog: Catalog): number[] {
+  const { with: other } = useLocalSearchParams<SkyParams>();
+  const isLive = useIsLive();
+  const favouriteRows = useFavouriteRows(catalog);
+  return isLive || !other
+    ? favouriteRows
+    : union(findRows(catalog, [Number(other)]), favouriteRows);
+}
+
 /** Computed again each time that the object rises or sets. */
 function useTrackedObject(
   catalog: Catalog,
@@ -203,11 +215,12 @@ export function SkyView({
   const margins = { paddingTop: useSafeAreaInsets().top + 8, paddingBottom: useBottomInset() + 12 };
   const { frame, onViewLayout, onGapLayout } = useSkyFrame();
   const panelHeight = (frame.viewport.height - CROSSHAIR_SIZE) / 2 - margins.paddingBottom;
+  useTimeLink();
   const sky = useSky(catalog, observer);
   const mode = useSkyMode(catalog);
   const backdrop = useBackdrop();
   const { aircraft, failure } = useAircraftLayer(observer);
-  const favouriteRows = useFavouriteRows(catalog);
+  const favouriteRows = useLabelledRows(catalog);
   const holdProgress = useSharedValue(0);
   const closeSheet = () => skyMode.leave();
 
@@ -270,6 +283,7 @@ export function SkyView({
             <SpotPanel sky={sky} tracked={tracked} holdProgress={holdProgress} />
           )}
         </PanelHeightContext>
+        {mode.name !== "sheet" && <TimeControl />}
       </View>
       <ObjectSheet noradId={mode.name === "sheet" ? selectedId : null} onClose={closeSheet} />
     </View>

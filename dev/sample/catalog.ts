@@ -9,7 +9,7 @@ import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
 import { createRandom } from "./objects/random";
 import { createRegistry, type Register } from "./objects/registry";
 import type { SampleObject } from "./objects/types";
-import { createWellKnownObjects } from "./objects/well-known";
+import { createWellKnownObjects, WEBB_TELESCOPE } from "./objects/well-known";
 
 export type SampleSize = "small" | "full";
 
@@ -61,7 +61,7 @@ function bringUpToDate(objects: SampleObject[], now: Date): SampleObject[] {
 
 /** A made-up catalog with the real one's shape. A number means the same object on any day. */
 export function createSampleCatalog(now: Date, size: SampleSize): SampleObject[] {
-  const wellKnown = createWellKnownObjects();
+  const wellKnown = createWellKnownObjects().concat(size === "full" ? WEBB_TELESCOPE : []);
   const register = createRegistry(wellKnown);
   const settled = arrangeEncounters([...wellKnown, ...launchFamilies(register, size)]);
   const recent = launchRecentTrains(register, size, now);

@@ -38,6 +38,10 @@ function listTasks(app: App): Task[] {
       triggers: [network.onConnect],
     },
     {
+      run: catalog.searchIndex.refresh,
+      triggers: [onChangeOf(catalog, ({ marks }) => marks?.cursor)],
+    },
+    {
       run: app.checkIns.flush,
       routes: ["/checkins"],
       intervalMs: 30 * SECOND_MS,

@@ -122,6 +122,22 @@ const KNOWN_ELEMENTS: Record<number, Omit<SampleElements, "meanMotionDot">> = {
   },
 };
 
+export const WEBB_TELESCOPE: SampleObject = {
+  noradId: 50463,
+  name: "JWST",
+  intlDesignator: "2021-130A",
+  type: "payload",
+  owner: "US",
+  active: true,
+  bright: false,
+  hostId: null,
+  launchDate: "2021-12-25",
+  launchSite: "FRGUI",
+  decayDate: null,
+  orbitCentre: "EL2",
+  elements: null,
+};
+
 function toObject(satellite: Satellite): SampleObject {
   const [noradId, name, intlDesignator, owner, launchDate, launchSite, ...orbit] = satellite;
   const [perigeeKm, apogeeKm, inclinationDeg] = orbit;

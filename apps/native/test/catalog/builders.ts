@@ -1,5 +1,8 @@
 import { buildCatalog } from "@/lib/catalog/build";
 import { runToEnd } from "@/lib/slices";
+import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
+
+import RELEASED_CACHE from "./cached-by-0.1.0.json";
 
 export const NOW_MS = Date.parse("2027-01-02T21:00:00Z");
 
@@ -65,4 +68,14 @@ export function toElementColumns(objects) {
 
 export function makeCatalog(objects) {
   return runToEnd(buildCatalog(null, toCatalogReply(objects), toElementColumns(objects)));
+}
+
+/** As version 0.1.0 left it, with the ISS in its catalog. */
+export function createReleasedStorage(marks = {}) {
+  const { header, numbers, text } = RELEASED_CACHE;
+  const storage = createMemoryStorage();
+  storage.set("header", JSON.stringify({ ...header, marks: { ...header.marks, ...marks } }));
+  storage.set("numbers.a", Uint8Array.from(Buffer.from(numbers, "base64")).buffer);
+  storage.set("text.a", text);
+  return storage;
 }

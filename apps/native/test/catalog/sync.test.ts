@@ -7,8 +7,7 @@ import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { startTestServer } from "@skyglint/tests/support/server";
 
-import { ISS_ELEMENTS, NOW_MS } from "./builders";
-import RELEASED_CACHE from "./cached-by-0.1.0.json";
+import { createReleasedStorage, ISS_ELEMENTS, NOW_MS } from "./builders";
 
 const server = await startTestServer({ jobs: ["catalog"] });
 afterAll(() => server.stop());
@@ -142,15 +141,6 @@ test("a name that was damaged in the cache is downloaded again", async () => {
 
   expect(findObject(catalog, 25_544).name).toBe("ISS (ZARYA)");
 });
-
-function createReleasedStorage(marks = {}) {
-  const { header, numbers, text } = RELEASED_CACHE;
-  const storage = createMemoryStorage();
-  storage.set("header", JSON.stringify({ ...header, marks: { ...header.marks, ...marks } }));
-  storage.set("numbers.a", Uint8Array.from(Buffer.from(numbers, "base64")).buffer);
-  storage.set("text.a", text);
-  return storage;
-}
 
 test("a catalog that version 0.1.0 cached is replaced whole, though it is up to date", async () => {
   const fresh = await sync(createPhone(server));

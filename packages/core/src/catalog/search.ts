@@ -5,11 +5,7 @@ import { LRUCache } from "lru-cache";
 
 import { findMatchedName, search } from "@skyglint/api/catalog/search/match";
 import type { FoundObject } from "@skyglint/api/catalog/search/schemas";
-import {
-  buildSearchIndex,
-  listNames,
-  type SearchIndex,
-} from "@skyglint/api/catalog/search/search-index";
+import { buildIndex, listNames, type SearchIndex } from "@skyglint/api/catalog/search/search-index";
 import { MINUTE_MS } from "@skyglint/astro/time";
 import { selectObjectsOutOfOrbit } from "@skyglint/db/queries/catalog/objects";
 
@@ -27,7 +23,7 @@ type SearchIndexCache = LRUCache<string, SearchIndex, Context>;
 
 async function indexObjectsOutOfOrbit({ db }: Context): Promise<SearchIndex> {
   const objects = await selectObjectsOutOfOrbit(db);
-  const work = buildSearchIndex(
+  const work = buildIndex(
     objects.map((object) => ({
       id: object.noradId,
       names: listNames(object),

@@ -13,12 +13,34 @@ interface CatalogListProps {
   rows: number[];
   /** When it changes, the list scrolls back to its top. */
   resetKey?: string;
-  empty: ReactElement;
+  empty?: ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
 }
 
-/** A tap turns the Globe to an object, or opens its details if it has no orbit to show. */
+interface CatalogRowProps {
+  catalog: Catalog;
+  row: number;
+  otherName?: string | null;
+}
+
+/** A tap turns the Globe to the object, or opens its details if it has no orbit to show. */
+export function CatalogRow({ catalog, row, otherName }: CatalogRowProps): ReactNode {
+  const openTab = useOpenTab();
+  const object = factsAt(catalog, row);
+  if (!hasOrbit(catalog, row)) {
+    return <ObjectRow object={object} otherName={otherName} facts="No published orbit" />;
+  }
+  return (
+    <ObjectRow
+      object={object}
+      otherName={otherName}
+      facts={object.intlDesignator}
+      onPress={() => openTab(`/?focus=${object.noradId}`)}
+    />
+  );
+}
+
 export function CatalogList({
   catalog,
   rows,
@@ -27,7 +49,6 @@ export function CatalogList({
   header,
   footer,
 }: CatalogListProps): ReactNode {
-  const openTab = useOpenTab();
   const scrollProps = useScrollProps();
   const list = useRef<FlashListRef<number>>(null);
 
@@ -35,25 +56,13 @@ export function CatalogList({
     if (resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
 
-  function renderRow({ item: row }: { item: number }): ReactElement {
-    const object = factsAt(catalog, row);
-    if (!hasOrbit(catalog, row)) return <ObjectRow object={object} facts="No published orbit" />;
-    return (
-      <ObjectRow
-        object={object}
-        facts={object.intlDesignator}
-        onPress={() => openTab(`/?focus=${object.noradId}`)}
-      />
-    );
-  }
-
   return (
     <FlashList
       {...scrollProps}
       ref={list}
       data={rows}
       keyExtractor={String}
-      renderItem={renderRow}
+      renderItem={({ item }) => <CatalogRow catalog={catalog} row={item} />}
       // Otherwise a better match would be put in above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Hairline}

@@ -10,19 +10,22 @@ import { TypeDot } from "./object-status";
 
 interface ObjectRowProps {
   object: ObjectSummary;
+  /** A name that it was found by, shown on a line of its own. */
+  otherName?: string | null;
   /** Shown after the type and the catalog number. */
   facts?: string;
   /** In place of opening the object's details. */
   onPress?(): void;
 }
 
-export function ObjectRow({ object, facts, onPress }: ObjectRowProps): ReactNode {
+export function ObjectRow({ object, otherName, facts, onPress }: ObjectRowProps): ReactNode {
   const { noradId, name } = object;
   const type = toKnownType(object.type);
+  const allFacts = [TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ");
   return (
     <ListRow
       title={name}
-      facts={[TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ")}
+      facts={otherName ? `Also called ${otherName}\n${allFacts}` : allFacts}
       leading={<TypeDot type={type} />}
       actions={<FavouriteButton noradId={noradId} name={name} />}
       onPress={onPress ?? (() => router.push(`/object/${noradId}`))}

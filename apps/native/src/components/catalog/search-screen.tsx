@@ -1,39 +1,25 @@
-import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { union } from "es-toolkit";
 import { Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/field";
 import { SkeletonRows } from "@/components/ui/loading";
 import { Text } from "@/components/ui/text";
 import { useFavourites } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import { type Catalog, findRows } from "@/lib/catalog/catalog";
-import {
-  buildSearchIndex,
-  SEARCH_LIMIT,
-  searchCatalog,
-  type SearchIndex,
-} from "@/lib/catalog/search";
-import { runInSlices } from "@/lib/slices";
+import { MAX_QUERY_LENGTH } from "@skyglint/api/catalog/search/schemas";
+import type { SearchIndex } from "@skyglint/api/catalog/search/search-index";
 
 import { CatalogList } from "./catalog-list";
+import { GroupTiles } from "./group-tiles";
+import { SearchResults } from "./search-results";
 import { CatalogMissing } from "./sync-status";
 
 /** The ISS, Tiangong, Hubble, and Vanguard 1, the oldest object in orbit. */
 const WELL_KNOWN_IDS = [25_544, 48_274, 20_580, 5];
-
-const NOTHING_FOUND = (
-  <EmptyState
-    icon={IconSearch}
-    title="Nothing found"
-    message="Try a name, a catalog number such as 25544, or a designator such as 1998-067A."
-  />
-);
 
 const SUGGESTIONS_HEADING = (
   <Text variant="caption" role="heading" className="px-4 pt-2 pb-1 font-medium">
@@ -41,25 +27,9 @@ const SUGGESTIONS_HEADING = (
   </Text>
 );
 
-const MORE_MATCHES = (
-  <Text variant="muted" className="p-4 text-center">
-    These are the best {SEARCH_LIMIT}. Type more to narrow them down.
-  </Text>
-);
-
-/** Built when first needed. After a sync, the older catalog's index serves until the new is ready. */
-function useSearchIndex(catalog: Catalog): SearchIndex | null {
-  const { searchIndex } = useApp();
-  const onError = useThrowToBoundary();
-
-  useEffect(() => {
-    if (searchIndex.getState().index?.catalog === catalog) return undefined;
-    return runInSlices(buildSearchIndex(catalog), {
-      onDone: (index) => searchIndex.setState({ index }),
-      onError,
-    });
-  }, [catalog, onError, searchIndex]);
-
+function useSearchIndex(): SearchIndex | null {
+  const { searchIndex } = useApp().catalog;
+  useEffect(() => searchIndex.load(), [searchIndex]);
   return useStore(searchIndex, ({ index }) => index);
 }
 
@@ -68,33 +38,29 @@ function Suggestions({ catalog }: { catalog: Catalog }): ReactNode {
   const [favouriteIds] = useState(useFavourites());
   const rows = findRows(catalog, union(favouriteIds, WELL_KNOWN_IDS));
   return (
-    <CatalogList catalog={catalog} rows={rows} header={SUGGESTIONS_HEADING} empty={NOTHING_FOUND} />
-  );
-}
-
-function Results({ index, query }: { index: SearchIndex; query: string }): ReactNode {
-  const rows = searchCatalog(index, query);
-  return (
     <CatalogList
-      catalog={index.catalog}
+      catalog={catalog}
       rows={rows}
-      resetKey={query}
-      empty={NOTHING_FOUND}
-      footer={rows.length === SEARCH_LIMIT ? MORE_MATCHES : undefined}
+      header={SUGGESTIONS_HEADING}
+      footer={<GroupTiles catalog={catalog} />}
     />
   );
 }
 
 function Search({ catalog }: { catalog: Catalog }): ReactNode {
   const [query, setQuery] = useState("");
-  const index = useSearchIndex(catalog);
-  const results = index ? <Results index={index} query={query} /> : <SkeletonRows />;
+  const index = useSearchIndex();
+  const results = index ? (
+    <SearchResults catalog={catalog} index={index} query={query.trim()} />
+  ) : (
+    <SkeletonRows />
+  );
   return (
     <>
       <SearchField
         autoFocus
         label="Name, number or designator"
-        maxLength={100}
+        maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={setQuery}
         className="mx-4 my-2"

@@ -1,10 +1,12 @@
+import { lowerFirst } from "es-toolkit";
+
 import { formatDistance, formatNumber } from "@/lib/format";
-import { UTC_FORMAT } from "@/lib/time-format";
 import { OBJECT_TYPES, type ObjectType } from "@skyglint/api/catalog/objects";
 import { isGeostationary, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { ObjectDetail } from "./object-detail";
+import { describeWhereabouts } from "./whereabouts";
 
 export const TYPE_LABELS: Record<ObjectType, string> = {
   payload: "Payload",
@@ -37,9 +39,10 @@ export function toKnownType(type: string): ObjectType {
 }
 
 /** Why an object with no position cannot be tracked. */
-export function explainNoOrbit({ decayedAt, inOrbit, orbitStatus }: ObjectDetail): string {
-  if (decayedAt) return `It came down on ${UTC_FORMAT.date(Date.parse(decayedAt))}.`;
-  if (inOrbit === false) return "It is not in orbit around the Earth.";
+export function explainNoOrbit(object: ObjectDetail): string {
+  const { decayedAt, inOrbit, orbitStatus } = object;
+  if (decayedAt) return `It ${lowerFirst(describeWhereabouts(object))}.`;
+  if (inOrbit === false) return `It is ${lowerFirst(describeWhereabouts(object))}.`;
   if (orbitStatus === "probably-down") {
     return "It has probably come down, though its re-entry is not confirmed yet.";
   }

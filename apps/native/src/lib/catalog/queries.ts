@@ -6,6 +6,8 @@ import type { Api } from "@/lib/api";
 import { ApiError, unwrap } from "@/lib/api-error";
 import type { ModelFile } from "@skyglint/api/catalog/models";
 import type { SpaceObject } from "@skyglint/api/catalog/objects";
+import type { FoundObject } from "@skyglint/api/catalog/search/schemas";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { toKnownType } from "./describe-object";
 
@@ -41,6 +43,19 @@ export function objectQuery(api: Api, id: number): UseQueryOptions<SpaceObject> 
       const object = await unwrap(api.GET("/objects/{id}", { params: { path: { id } }, signal }));
       return { ...object, type: toKnownType(object.type) };
     },
+  };
+}
+
+/** Matches among the objects that have come down or left Earth orbit. */
+export function objectSearchQuery(api: Api, typed: string): UseQueryOptions<FoundObject[]> {
+  // The server refuses control characters, and pasted text can hold a tab.
+  const q = typed.replace(/\s+/g, " ");
+  return {
+    queryKey: ["object-search", q],
+    queryFn: async ({ signal }) =>
+      (await unwrap(api.GET("/objects", { params: { query: { q } }, signal }))).objects,
+    gcTime: MINUTE_MS,
+    meta: { stored: false },
   };
 }
 

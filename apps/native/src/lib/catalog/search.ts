@@ -1,78 +1,130 @@
-import type { SlicedWork } from "@/lib/slices";
+import { once, sortBy } from "es-toolkit";
+
+import { runToEnd, type SlicedWork } from "@/lib/slices";
+import { type Group, GROUPS } from "@skyglint/api/catalog/groups";
+import {
+  findMatchedName,
+  MATCH_GRADES,
+  type MatchGrade,
+  search,
+  searchNames,
+} from "@skyglint/api/catalog/search/match";
+import type { FoundObject } from "@skyglint/api/catalog/search/schemas";
+import {
+  buildIndex,
+  listNames,
+  type Searchable,
+  type SearchIndex,
+} from "@skyglint/api/catalog/search/search-index";
 
 import { type Catalog, findRow, textFieldsAt } from "./catalog";
-import { addHits, buildKeyIndex, type KeyIndex, type RowsByKey } from "./key-index";
+import { findGroupSummary } from "./groups";
 
-export const SEARCH_LIMIT = 50;
-const FIRST_LAUNCH_YEAR = 1957;
+export type { SearchIndex };
 
-export interface SearchIndex {
-  catalog: Catalog;
-  names: KeyIndex;
-  /** By launch year, which spares a search the other years' digits. */
-  designators: Map<string, KeyIndex>;
+export const MAX_SEARCH_RESULTS = 50;
+/** With fewer letters, the starts of the groups' many keywords would bury the objects. */
+const MIN_GROUP_START_LENGTH = 3;
+
+interface CatalogHit {
+  row: number;
+  match: MatchGrade;
 }
 
-/** Only letters and digits count, so that case, accents, spaces and hyphens make no difference. */
-function toKey(text: string): string {
-  // Normalising is a call into the platform on Hermes, and few names need it.
-  const plain = /[^ -~]/.test(text) ? text.normalize("NFKD") : text;
-  return plain.toLowerCase().replace(/[^a-z0-9]+/g, "");
+export interface CatalogMatches {
+  groups: Group[];
+  hits: CatalogHit[];
+  /** The query's words, respelt if that is how they matched. */
+  words: string[];
 }
 
-/** `SAUDISAT 1C (SO-50)` is also known by each of its parts. */
-function listNameParts(name: string): string[] {
-  return name.includes(" (") || name.includes(" &") ? name.split(/ [(&]/) : [];
-}
+export type SearchItem =
+  | { kind: "group"; group: Group }
+  | { kind: "in-orbit"; row: number }
+  | { kind: "out-of-orbit"; object: FoundObject };
 
-function addKey(group: RowsByKey, key: string, row: number): void {
-  const rows = group.get(key);
-  if (rows) rows.push(row);
-  else if (key) group.set(key, [row]);
-}
+const getGroupIndex = once(() =>
+  runToEnd(
+    buildIndex(
+      // All are prominent, which keeps them in the order in which they are offered.
+      GROUPS.map(({ name, keywords }, id) => ({
+        id,
+        names: [name, ...keywords],
+        isProminent: true,
+      })),
+    ),
+  ),
+);
 
-export function* buildSearchIndex(catalog: Catalog): SlicedWork<SearchIndex> {
-  // The bright objects are the famous ones, so they lead. Then the shorter a name, the closer it
-  // is to a query that it holds.
-  const namesByRank: RowsByKey[] = [];
-  const designatorsByYear: Record<string, RowsByKey> = {};
-
+function* listSearchables(catalog: Catalog): Generator<Searchable> {
   for (let row = 0; row < catalog.size; row++) {
-    const { name, otherNames, intlDesignator } = textFieldsAt(catalog, row);
-    for (const key of [name].concat(listNameParts(name), otherNames).map(toKey)) {
-      addKey((namesByRank[catalog.bright[row] ? 0 : key.length] ??= new Map()), key, row);
-    }
-    const designator = intlDesignator.replace("-", "").toLowerCase();
-    addKey((designatorsByYear[designator.slice(0, 4)] ??= new Map()), designator, row);
-    yield;
+    const fields = textFieldsAt(catalog, row);
+    yield {
+      id: catalog.noradId[row]!,
+      names: listNames(fields),
+      intlDesignator: fields.intlDesignator,
+      // The bright objects are the famous ones.
+      isProminent: catalog.bright[row] === 1,
+    };
   }
-
-  const designators = new Map<string, KeyIndex>();
-  for (const [year, group] of Object.entries(designatorsByYear)) {
-    designators.set(year, yield* buildKeyIndex([group]));
-  }
-  return { catalog, designators, names: yield* buildKeyIndex(namesByRank.filter(Boolean)) };
 }
 
-/** `98067a` is short for `1998067a`. */
-function expandDesignator(key: string): string {
-  if (!/^\d{5}[a-z]{1,3}$/.test(key)) return key;
-  return (Number(`19${key.slice(0, 2)}`) < FIRST_LAUNCH_YEAR ? "20" : "19") + key;
+export function buildSearchIndex(catalog: Catalog): SlicedWork<SearchIndex> {
+  return buildIndex(listSearchables(catalog));
 }
 
-/** The rows that match a catalog number, a name or a designator, best first. */
-export function searchCatalog(index: SearchIndex, query: string): number[] {
-  const key = toKey(query);
-  if (!key) return [];
-  const hits = new Set<number>();
+function isAsTyped({ match }: { match: MatchGrade }): boolean {
+  return match !== "respelt";
+}
 
-  const numbered = /^\d+$/.test(key) ? findRow(index.catalog, Number(key)) : undefined;
-  if (numbered !== undefined) hits.add(numbered);
+function searchGroups(query: string, mayRespell: boolean): Group[] {
+  function isMeant(match: MatchGrade): boolean {
+    if (match === "exact") return true;
+    // "Cosmos 2251" means that satellite, and not the group of its debris.
+    if (/\d/.test(query) || match === "inside") return false;
+    if (match === "start") return query.trim().length >= MIN_GROUP_START_LENGTH;
+    return match === "words" || mayRespell;
+  }
+  const { hits } = searchNames(getGroupIndex(), query, GROUPS.length);
+  return hits.filter(({ match }) => isMeant(match)).map(({ id }) => GROUPS[id]!);
+}
 
-  addHits(hits, index.names, key, SEARCH_LIMIT);
+/** The groups and the objects in orbit that match, best first. The index may be an older catalog's. */
+export function searchCatalog(catalog: Catalog, index: SearchIndex, query: string): CatalogMatches {
+  const found = search(index, query, MAX_SEARCH_RESULTS);
+  const hits = found.hits.flatMap(({ id, match }) => {
+    const row = findRow(catalog, id);
+    return row === undefined ? [] : { row, match };
+  });
+  const groups = searchGroups(query, !hits.some(isAsTyped)).filter(({ id }) =>
+    findGroupSummary(catalog, id),
+  );
+  return { groups, hits, words: found.words };
+}
 
-  const designator = expandDesignator(key);
-  const ofThatYear = index.designators.get(designator.slice(0, 4));
-  if (ofThatYear) addHits(hits, ofThatYear, designator, SEARCH_LIMIT);
-  return [...hits];
+export function matchedNameAt(catalog: Catalog, row: number, words: string[]): string | null {
+  return findMatchedName(words, listNames(textFieldsAt(catalog, row)));
+}
+
+/** Groups lead. What is out of orbit passes an object in orbit only if it matches two grades better. */
+export function listSearchItems(
+  { groups, hits }: CatalogMatches,
+  outOfOrbit: FoundObject[],
+): SearchItem[] {
+  // The server respells whatever it cannot find, though the phone may have found it as typed.
+  const wasFound = groups.length > 0 || hits.some(isAsTyped);
+  const objects = [
+    ...hits.map(({ row, match }) => ({
+      item: { kind: "in-orbit", row } as const,
+      rank: MATCH_GRADES.indexOf(match),
+    })),
+    ...(wasFound ? outOfOrbit.filter(isAsTyped) : outOfOrbit).map((object) => ({
+      item: { kind: "out-of-orbit", object } as const,
+      rank: MATCH_GRADES.indexOf(object.match) + 1.5,
+    })),
+  ];
+  return [
+    ...groups.map((group) => ({ kind: "group", group }) as const),
+    ...sortBy(objects, ["rank"]).map(({ item }) => item),
+  ];
 }

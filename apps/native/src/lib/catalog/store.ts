@@ -19,6 +19,7 @@ import {
 } from "./cache";
 import type { Catalog } from "./catalog";
 import { downloadElements, downloadObjects } from "./download";
+import { createSearchIndexStore, type SearchIndexStore } from "./search-store";
 
 const SLOW_AFTER_MS = 8 * SECOND_MS;
 const MALFORMED = "The download arrived damaged. Try again in a moment.";
@@ -41,6 +42,7 @@ export interface CatalogState {
 export interface CatalogStore extends StoreApi<CatalogState> {
   /** Brings the catalog up to date, unless that is under way. A failure leaves the old one in use. */
   sync(): Promise<void>;
+  searchIndex: SearchIndexStore;
 }
 
 /** The selected object, which the Globe and the Sky share. */
@@ -54,10 +56,8 @@ function hasChanges({ objects, removedIds }: CatalogReply): boolean {
   return objects.noradId.length > 0 || removedIds.length > 0;
 }
 
-export function createCatalogStore(
-  { catalogStorage, clock, crashReporter }: Services,
-  api: Api,
-): CatalogStore {
+export function createCatalogStore(services: Services, api: Api): CatalogStore {
+  const { catalogStorage, clock, crashReporter } = services;
   const cache = readCache(catalogStorage);
   if (cache === "damaged") discardCache(catalogStorage);
   const store = createStore<CatalogState>(() => ({
@@ -120,5 +120,5 @@ export function createCatalogStore(
     }
   }
 
-  return { ...store, sync };
+  return { ...store, sync, searchIndex: createSearchIndexStore(services, store.getState) };
 }

@@ -73,9 +73,7 @@ function* joinLines(sections: Lines[]): Generator<void, string, void> {
 }
 
 /** Yields after every small step, so that its caller can let other work through. */
-export function* buildSearchIndex(
-  entries: Iterable<Searchable>,
-): Generator<void, SearchIndex, void> {
+export function* buildIndex(entries: Iterable<Searchable>): Generator<void, SearchIndex, void> {
   // After the prominent, the shorter a name, the closer it is to a query that it holds.
   const namesByRank: Lines[] = [];
   const launches: Lines = new Map();

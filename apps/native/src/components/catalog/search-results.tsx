@@ -1,0 +1,131 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
+import IconSearch from "@tabler/icons-react-native/IconSearch";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Hairline } from "@/components/ui/list-row";
+import { Spinner } from "@/components/ui/loading";
+import { Text } from "@/components/ui/text";
+import { useRetryAction } from "@/hooks/use-action";
+import { useApp } from "@/hooks/use-app";
+import { useReachable } from "@/hooks/use-connection";
+import { useDebounced } from "@/hooks/use-form";
+import { useScrollProps } from "@/hooks/use-insets";
+import type { Catalog } from "@/lib/catalog/catalog";
+import { objectSearchQuery } from "@/lib/catalog/queries";
+import {
+  listSearchItems,
+  matchedNameAt,
+  MAX_SEARCH_RESULTS,
+  searchCatalog,
+  type SearchItem,
+} from "@/lib/catalog/search";
+import { describeWhereabouts } from "@/lib/catalog/whereabouts";
+import type { SearchIndex } from "@skyglint/api/catalog/search/search-index";
+
+import { CatalogRow } from "./catalog-list";
+import { GroupRow } from "./group-tiles";
+import { ObjectRow } from "./object-row";
+
+const NOTHING_FOUND = (
+  <EmptyState
+    icon={IconSearch}
+    title="Nothing found"
+    message="Try a name, a kind such as weather, a catalog number such as 25544, or a designator such as 1998-067A."
+  />
+);
+
+const MORE_MATCHES = (
+  <Text variant="muted" className="text-center">
+    These are the best matches. Type more to narrow them down.
+  </Text>
+);
+
+interface SearchResultsProps {
+  catalog: Catalog;
+  index: SearchIndex;
+  query: string;
+}
+
+function keyOf(item: SearchItem): string {
+  if (item.kind === "group") return item.group.id;
+  return item.kind === "in-orbit" ? `row ${item.row}` : `object ${item.object.noradId}`;
+}
+
+function ServerFailure({ refetch }: Pick<UseQueryResult, "refetch">): ReactNode {
+  const reachable = useReachable();
+  return (
+    <Banner
+      icon={IconCloudOff}
+      tone="warning"
+      message={
+        reachable
+          ? "Could not search what has come down or left Earth orbit."
+          : "Offline. Searching only what is in Earth orbit."
+      }
+      action={useRetryAction(refetch)}
+      className="mx-4 mb-2"
+    />
+  );
+}
+
+/** The phone's own matches show at once. The server's join them after a pause in the typing. */
+export function SearchResults({ catalog, index, query }: SearchResultsProps): ReactNode {
+  const { api } = useApp();
+  const scrollProps = useScrollProps();
+  const list = useRef<FlashListRef<SearchItem>>(null);
+  useEffect(() => {
+    if (query) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const sentQuery = useDebounced(query);
+  const server = useQuery(objectSearchQuery(api, sentQuery));
+  const outOfOrbit = sentQuery === query ? server.data : undefined;
+  const reachable = useReachable();
+  const hasFailed = !outOfOrbit && (server.isError || !reachable);
+  const isWaiting = !outOfOrbit && !hasFailed;
+
+  const matches = searchCatalog(catalog, index, query);
+
+  function renderItem({ item }: { item: SearchItem }): ReactElement {
+    if (item.kind === "group") return <GroupRow catalog={catalog} group={item.group} />;
+    if (item.kind === "in-orbit") {
+      const otherName = matchedNameAt(catalog, item.row, matches.words);
+      return <CatalogRow catalog={catalog} row={item.row} otherName={otherName} />;
+    }
+    const { object } = item;
+    return (
+      <ObjectRow
+        object={object}
+        otherName={object.matchedName}
+        facts={describeWhereabouts(object)}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={list}
+      data={listSearchItems(matches, outOfOrbit ?? [])}
+      keyExtractor={keyOf}
+      getItemType={({ kind }) => kind}
+      renderItem={renderItem}
+      // Otherwise a better match would be put in above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Hairline}
+      ListHeaderComponent={hasFailed ? <ServerFailure refetch={server.refetch} /> : null}
+      ListEmptyComponent={isWaiting ? null : NOTHING_FOUND}
+      ListFooterComponent={
+        <View className="gap-4 p-4">
+          {isWaiting && <Spinner />}
+          {matches.hits.length === MAX_SEARCH_RESULTS && MORE_MATCHES}
+        </View>
+      }
+    />
+  );
+}

@@ -3,7 +3,10 @@ import { expect, test } from "vitest";
 
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { findPasses } from "@skyglint/astro/passes/passes";
+import { DAY_MS } from "@skyglint/astro/time";
 
+import { TEST_NOW } from "../support/now";
 import { createPlayer } from "../support/players";
 import { listLitChannels, MIDDLE, readPixels } from "./pixels";
 import { startPreview } from "./preview";
@@ -14,6 +17,8 @@ const { server, open } = await startPreview({ jobs: ["catalog"] });
 const SIRIUS = { azimuthDeg: 141.44, elevationDeg: 13.24 };
 const MIRZAM = { azimuthDeg: 147.03, elevationDeg: 14.13 };
 const ISS = 25_544;
+/** By day, faint objects are labelled too. */
+const MORNING = "2027-01-02T09:00:00Z";
 const ISS_IN_SHADOW = "2027-01-02T00:01:46Z";
 /** Where the stand-in camera shows the dusk, when it is aimed just over the horizon. */
 const AFTERGLOW = { x: 20, y: 420, width: 10, height: 10 };
@@ -48,8 +53,10 @@ async function locateMarks(page) {
 }
 
 test("each label's mark has a dot drawn under it, with the phone leaning", async () => {
-  const page = await openTowards({ azimuthDeg: 90, elevationDeg: 22, rollDeg: 25 });
-  await page.getByRole("button", { name: /^KUIPER-101/ }).waitFor();
+  const page = await openTowards(
+    { azimuthDeg: 170, elevationDeg: 22, rollDeg: 25 },
+    { now: MORNING },
+  );
 
   await expect
     .poll(async () => {
@@ -81,6 +88,25 @@ test("the ISS recedes in the Earth's shadow", async () => {
   // In sunlight it would be the whole of the payloads' blue, 499.
   await expect.poll(() => measureLight(page, [MIDDLE])).toEqual([expect.closeTo(0.24 * 499, -1)]);
 });
+
+test.each([0, 2])(
+  "while time plays fast, the ISS is drawn where SGP4 has it on day %d",
+  async (days) => {
+    const { elements } = server.catalog.find(({ noradId }) => noradId === ISS);
+    const fromMs = Date.parse(TEST_NOW) + days * DAY_MS;
+    const peakMs = Math.round(
+      findPasses(createOrbit(elements), HOME, fromMs, fromMs + DAY_MS)[0].peakMs,
+    );
+
+    const page = await openTowards(locate(ISS, new Date(peakMs).toISOString()), {
+      route: `/sky?at=${peakMs}&speed=10`,
+    });
+
+    await expect
+      .poll(async () => (await measureLight(page, [MIDDLE]))[0])
+      .toBeGreaterThan(MIN_DOT_LIGHT);
+  },
+);
 
 test("the selected object's path runs through where it will be in twenty seconds", async () => {
   const page = await openTowards(locate(ISS, "2027-01-02T00:02:06Z"), {

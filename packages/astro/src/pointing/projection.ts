@@ -43,12 +43,17 @@ export function verticalFieldDeg({ height, focalLength }: Viewport): number {
 
 /** Null for what is behind the camera. The vector may have any length. */
 export function project(local: Vector, axes: CameraAxes, viewport: Viewport): ScreenPoint | null {
-  const depth = dot(local, axes.forward);
+  // The dot products are written out, as this runs for each label in each frame and Hermes inlines nothing.
+  const { forward, right, up } = axes;
+  const east = local[0];
+  const north = local[1];
+  const height = local[2];
+  const depth = east * forward[0] + north * forward[1] + height * forward[2];
   if (depth <= 0) return null;
   const zoom = viewport.focalLength / depth;
   return {
-    x: viewport.width / 2 + zoom * dot(local, axes.right),
-    y: viewport.height / 2 - zoom * dot(local, axes.up),
+    x: viewport.width / 2 + zoom * (east * right[0] + north * right[1] + height * right[2]),
+    y: viewport.height / 2 - zoom * (east * up[0] + north * up[1] + height * up[2]),
   };
 }
 

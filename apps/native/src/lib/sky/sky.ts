@@ -141,7 +141,8 @@ export function applyFilters(
     favouriteIds,
     nowMs,
   );
-  catalog.hostId.forEach((hostId, row) => (shown[row] = !hostId && passes(row, 0) ? 1 : 0));
+  const { hostId, size } = catalog;
+  for (let row = 0; row < size; row++) shown[row] = !hostId[row] && passes(row, 0) ? 1 : 0;
   sky.rowRevision++;
 
   sky.tracker.slots.objectIndexes.forEach((row, slot) => row !== NONE && styleSlot(sky, slot, row));

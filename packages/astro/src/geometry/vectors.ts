@@ -28,6 +28,15 @@ export function scale(vector: Vector, factor: number): Vector {
   return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
 
+/** `a` times one factor, plus `b` times another. */
+export function combine(a: Vector, aFactor: number, b: Vector, bFactor: number): Vector {
+  return [
+    a[0] * aFactor + b[0] * bFactor,
+    a[1] * aFactor + b[1] * bFactor,
+    a[2] * aFactor + b[2] * bFactor,
+  ];
+}
+
 export function length(vector: Vector): number {
   return Math.sqrt(dot(vector, vector));
 }
@@ -38,7 +47,7 @@ export function normalise(vector: Vector): Vector {
 
 /** Turns a unit vector towards another that is perpendicular to it. */
 export function rotateTowards(from: Vector, towards: Vector, angleRad: number): Vector {
-  return add(scale(from, Math.cos(angleRad)), scale(towards, Math.sin(angleRad)));
+  return combine(from, Math.cos(angleRad), towards, Math.sin(angleRad));
 }
 
 /** Unlike an arc cosine, this stays exact for vectors that almost coincide. */

@@ -5,11 +5,10 @@ import { magvar } from "magvar";
 import { RAD_PER_DEG, wrap180 } from "../geometry/angles";
 import type { Observer } from "../geometry/frames";
 import {
-  add,
+  combine,
   cross,
   dot,
   normalise,
-  scale,
   toSkyPoint,
   rotateTowards,
   type Vector,
@@ -67,9 +66,8 @@ export function smoothAxes(previous: CameraAxes, next: CameraAxes, elapsedS: num
   if (agreement < MIN_BLENDED_COSINE || elapsedS <= 0) return next;
 
   const kept = Math.exp(-elapsedS / SMOOTHING_S);
-  const blend = (from: Vector, to: Vector): Vector => add(scale(from, kept), scale(to, 1 - kept));
-  const forward = normalise(blend(previous.forward, next.forward));
-  const right = normalise(cross(forward, blend(previous.up, next.up)));
+  const forward = normalise(combine(previous.forward, kept, next.forward, 1 - kept));
+  const right = normalise(cross(forward, combine(previous.up, kept, next.up, 1 - kept)));
   return { right, up: cross(right, forward), forward };
 }
 

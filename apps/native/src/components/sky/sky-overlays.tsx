@@ -37,7 +37,7 @@ export function moveTo(
 
 interface CompassPointProps {
   index: number;
-  points: SharedValue<(ScreenPoint | null)[]>;
+  points: SharedValue<Record<number, ScreenPoint>>;
 }
 
 function CompassPoint({ index, points }: CompassPointProps): ReactNode {
@@ -76,7 +76,7 @@ function HoldRing({ progress }: { progress: SharedValue<number> }): ReactNode {
 
 export function CompassPoints({ frame }: { frame: SkyFrame }): ReactNode {
   const { pointing } = useApp();
-  const points = useSharedValue<(ScreenPoint | null)[]>([]);
+  const points = useSharedValue<Record<number, ScreenPoint>>({});
 
   useEffect(
     () => pointing.subscribe(({ axes }) => axes && points.set(placeCompassPoints(axes, frame))),

@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 
+import { TWO_PI } from "@skyglint/astro/geometry/angles";
 import { toDirection, type Vector } from "@skyglint/astro/geometry/vectors";
 import type { CameraAxes } from "@skyglint/astro/pointing/pointing";
 import {
@@ -35,6 +36,8 @@ const COMPASS_DIRECTIONS = COMPASS_AZIMUTHS_DEG.map((azimuthDeg) =>
 );
 /** Lets a name slide wholly off the screen before it is hidden. */
 const COMPASS_MARGIN = 24;
+/** No more than this many to either side of the one ahead fit on a screen. */
+const COMPASS_REACH = 2;
 
 export type MarkerKind =
   | "target"
@@ -180,19 +183,24 @@ export function outlineLabel(
   };
 }
 
-/** In the order of `COMPASS_AZIMUTHS_DEG`, with null for those out of view. */
+/** Those in view, by their index in `COMPASS_AZIMUTHS_DEG`. */
 export function placeCompassPoints(
   axes: CameraAxes,
   { viewport, clear }: SkyFrame,
-): (ScreenPoint | null)[] {
+): Record<number, ScreenPoint> {
   const box = {
     left: -COMPASS_MARGIN,
     top: -COMPASS_MARGIN,
     right: clear.right + COMPASS_MARGIN,
     bottom: clear.bottom,
   };
-  return COMPASS_DIRECTIONS.map((direction) => {
-    const point = project(direction, axes, viewport);
-    return point && isInside(point, box) ? point : null;
-  });
+  const points: Record<number, ScreenPoint> = {};
+  const count = COMPASS_DIRECTIONS.length;
+  const ahead = Math.round((Math.atan2(axes.forward[0], axes.forward[1]) / TWO_PI) * count);
+  for (let step = -COMPASS_REACH; step <= COMPASS_REACH; step++) {
+    const index = (ahead + step + count) % count;
+    const point = project(COMPASS_DIRECTIONS[index]!, axes, viewport);
+    if (point && isInside(point, box)) points[index] = point;
+  }
+  return points;
 }

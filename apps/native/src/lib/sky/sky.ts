@@ -2,6 +2,7 @@ import { mapValues } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Catalog, elementsAt } from "@/lib/catalog/catalog";
+import { countFilters } from "@/lib/catalog/filters";
 import { createRowFilter } from "@/lib/catalog/row-filter";
 import type { Filters } from "@skyglint/api/catalog/filters";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
@@ -135,14 +136,13 @@ export function applyFilters(
 
   const { catalog } = sky;
   const { shown } = sky.rowStyles;
-  const passes = createRowFilter(
-    catalog,
-    { ...filters, altMinKm: null, altMaxKm: null },
-    favouriteIds,
-    nowMs,
-  );
+  const others = { ...filters, altMinKm: null, altMaxKm: null };
+  const passes = countFilters(others) > 0 && createRowFilter(catalog, others, favouriteIds, nowMs);
   const { hostId, size } = catalog;
-  for (let row = 0; row < size; row++) shown[row] = !hostId[row] && passes(row, 0) ? 1 : 0;
+  shown.fill(1);
+  for (let row = 0; row < size; row++) {
+    if (hostId[row] || (passes && !passes(row, 0))) shown[row] = 0;
+  }
   sky.rowRevision++;
 
   sky.tracker.slots.objectIndexes.forEach((row, slot) => row !== NONE && styleSlot(sky, slot, row));

@@ -36,9 +36,11 @@ const TIERS: Record<MarkerKind, number> = {
   aircraft: 3,
   light: 4,
   bright: 4,
-  constellation: 5,
-  nearby: 6,
+  constellation: 6,
+  nearby: 7,
 };
+/** A faint object that is aimed at comes before a constellation. */
+const AIMED_TIER = 5;
 
 // Hysteresis: every test favours a label that is already showing, so that none flickers.
 const MIN_TIMES_CHOSEN = 4;
@@ -104,15 +106,20 @@ function toCandidate(marker: Marker, shown: Label | undefined, view: CameraView)
 
   const x = viewport.width / 2;
   const y = viewport.height / 2;
-  const mayJump = areWithin(CROSSHAIR_REACH, outline, { left: x, right: x, top: y, bottom: y });
+  const isByCrosshair = areWithin(CROSSHAIR_REACH, outline, {
+    left: x,
+    right: x,
+    top: y,
+    bottom: y,
+  });
   return {
     marker,
     local,
     outline,
     isArrow: placement.turnRad !== null,
-    gapToAppear: mayJump ? GAP_BY_CROSSHAIR : GAP_TO_APPEAR,
+    gapToAppear: isByCrosshair ? GAP_BY_CROSSHAIR : GAP_TO_APPEAR,
     shown,
-    tier: TIERS[marker.kind],
+    tier: marker.kind === "nearby" && isByCrosshair ? AIMED_TIER : TIERS[marker.kind],
     rank: rankInTier(marker, placement, shown, view),
   };
 }

@@ -49,7 +49,7 @@ function turnModel(page) {
 
 test.each([
   ["the Globe", { route: "/?focus=25544", programs: 7 }],
-  ["Sky", { route: "/sky?find=25544", programs: 5, prepare: showEveryLayer }],
+  ["Sky", { route: "/sky?find=25544", programs: 6, prepare: showEveryLayer }],
   ["the 3D model", { route: "/object/25544", programs: 1, interact: turnModel }],
 ])(
   "%s makes no call that expo-gl lacks, nor one that waits once it is running",

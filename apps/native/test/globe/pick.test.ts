@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createCamera } from "@/lib/globe/camera";
-import { pickObject } from "@/lib/globe/pick";
+import { locateStations, pickLabel, pickObject } from "@/lib/globe/pick";
 import { runToEnd } from "@/lib/slices";
 import { createOrbit, groundPositionAt } from "@skyglint/astro/orbit/orbit";
 
@@ -14,9 +14,12 @@ const STATION = { noradId: 10 };
 const NEIGHBOUR = { noradId: 11, elements: { meanAnomaly: ISS_ELEMENTS.meanAnomaly + 3 } };
 const underStation = groundPositionAt(createOrbit(ISS_ELEMENTS), NOW_MS);
 
-function pick(dots, tap, { latDeg, lonDeg } = underStation) {
-  const camera = createCamera({ latDeg, lonDeg, distance: 4.8 }, { width: 390, height: 844 });
-  return runToEnd(pickObject(dots, camera, tap, NOW_MS));
+function lookFrom({ latDeg, lonDeg }) {
+  return createCamera({ latDeg, lonDeg, distance: 4.8 }, { width: 390, height: 844 });
+}
+
+function pick(dots, tap, above = underStation) {
+  return runToEnd(pickObject(dots, lookFrom(above), tap, NOW_MS));
 }
 
 test("a tap picks the nearest dot", () => {
@@ -55,7 +58,13 @@ test("a favourite is picked out of a crowd", () => {
 });
 
 test("a tap on a station's label picks the station", () => {
-  expect(pick(makeDots([{ noradId: 48_274 }]), { x: MIDDLE.x + 30, y: MIDDLE.y - 20 })).toBe(
-    48_274,
-  );
+  const points = locateStations(makeDots([{ noradId: 48_274 }]), lookFrom(underStation), NOW_MS);
+
+  expect(pickLabel(points, { x: MIDDLE.x + 30, y: MIDDLE.y - 15 })).toBe(48_274);
+});
+
+test("a station that the filters hide has no label", () => {
+  const dots = makeDots([{ noradId: 25_544 }], { filters: { altMinKm: 1000 } });
+
+  expect(locateStations(dots, lookFrom(underStation), NOW_MS)).toEqual([null, null]);
 });

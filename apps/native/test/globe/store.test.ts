@@ -34,7 +34,9 @@ function startGlobe(objects, filters = {}) {
   phone.catalog.setState({ catalog: makeCatalog(objects) });
   phone.filters.change(filters);
   const counts = [];
-  phone.globe.subscribe(({ dots }) => counts.push(countDots(dots)));
+  phone.globe.subscribe(({ dots }) => {
+    if (countDots(dots) !== counts.at(-1)) counts.push(countDots(dots));
+  });
   return { ...phone, counts, stop: phone.globe.start(expect.unreachable) };
 }
 

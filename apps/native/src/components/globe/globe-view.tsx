@@ -20,12 +20,12 @@ import {
   setFling,
 } from "@/lib/globe/camera";
 import { viewOfHome } from "@/lib/globe/camera-geometry";
-import { pickObject } from "@/lib/globe/pick";
+import { pickLabel, pickObject } from "@/lib/globe/pick";
 import { haptics } from "@/lib/haptics";
 import { awaitSlices } from "@/lib/slices";
 
 import { GlobeScene } from "./scene/globe-scene";
-import { StationLabels } from "./station-labels";
+import { StationLabels, type StationPoints } from "./station-labels";
 
 /** Centres the Earth in the space above the object sheet. */
 const LIFT_OVER_SHEET = 0.14;
@@ -43,16 +43,27 @@ export interface CameraControls {
   recentre(): void;
 }
 
-async function selectDotAt(app: App, camera: GlobeCamera, tap: Point): Promise<void> {
+async function selectDotAt(
+  app: App,
+  camera: GlobeCamera,
+  stationPoints: StationPoints,
+  tap: Point,
+): Promise<void> {
   const { dots } = app.globe.getState();
   if (!dots) return;
-  const noradId = await awaitSlices(pickObject(dots, camera, tap, app.viewTime.timeMs()));
+  const noradId =
+    pickLabel(stationPoints.get(), tap) ??
+    (await awaitSlices(pickObject(dots, camera, tap, app.viewTime.timeMs())));
   if (noradId !== null) haptics.tap();
   app.selection.setState({ noradId });
 }
 
 // These run on the JavaScript thread because the scene is drawn from there.
-function createGestures(app: App, camera: GlobeCamera): ComposedGesture {
+function createGestures(
+  app: App,
+  camera: GlobeCamera,
+  stationPoints: StationPoints,
+): ComposedGesture {
   const turning = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
@@ -65,7 +76,7 @@ function createGestures(app: App, camera: GlobeCamera): ComposedGesture {
   const tapping = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
-    .onStart(({ x, y }) => void selectDotAt(app, camera, { x, y }));
+    .onStart(({ x, y }) => void selectDotAt(app, camera, stationPoints, { x, y }));
   return Gesture.Race(Gesture.Simultaneous(turning, pinching), tapping);
 }
 
@@ -94,8 +105,8 @@ export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
 
 export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
   const app = useApp();
-  const gestures = createGestures(app, camera);
   const stationPoints = useSharedValue<(Point | null)[]>([]);
+  const gestures = createGestures(app, camera, stationPoints);
   return (
     <GestureDetector gesture={gestures}>
       <View

@@ -34,6 +34,8 @@ export interface GlobeDots {
   catalog: Catalog;
   inputs: FilterInputs;
   ellipses: Ellipses;
+  /** The fit of the ellipses that the rows were sorted by. */
+  fittedAtMs: number;
   band: AltitudeBand;
   /** Vertex attributes, by row. A flag is 0 or 1. Favourites and stations are `prominent`. */
   styles: Record<"eligible" | "typeIndex" | "prominent", Float32Array>;
@@ -110,6 +112,7 @@ export function* createDots(
     catalog,
     inputs,
     ellipses,
+    fittedAtMs: ellipses.fittedAtMs,
     band,
     styles,
     eligibleCount: 0,

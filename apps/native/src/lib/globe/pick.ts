@@ -13,7 +13,7 @@ import { focalLengthOf, cameraFrameAt } from "./camera-geometry";
 import { type GlobeDots, readDot, STATIONS } from "./dots";
 
 /** A label is centred over its dot, and reaches this many points above it. */
-export const LABEL_RISE = 28;
+export const LABEL_RISE = 23;
 
 /** Half of a 44-point target. */
 const HIT_RADIUS = 22;
@@ -60,20 +60,21 @@ export function locateStations(
   });
 }
 
-/** The catalog number of the object whose label is under a tap, or else whose dot is nearest. */
+/** The catalog number of the station whose label is under a tap. */
+export function pickLabel(stationPoints: (Point | null)[], tap: Point): number | undefined {
+  return STATIONS.find(({ width }, index) => {
+    const point = stationPoints[index];
+    return point && Math.abs(tap.x - point.x) < width / 2 && inRange(point.y - tap.y, LABEL_RISE);
+  })?.noradId;
+}
+
+/** The catalog number of the object whose dot is nearest to a tap. */
 export function* pickObject(
   dots: GlobeDots,
   camera: GlobeCamera,
   tap: Point,
   timeMs: number,
 ): SlicedWork<number | null> {
-  const stations = locateStations(dots, camera, timeMs);
-  const label = STATIONS.find(({ width }, index) => {
-    const point = stations[index];
-    return point && Math.abs(tap.x - point.x) < width / 2 && inRange(point.y - tap.y, LABEL_RISE);
-  });
-  if (label) return label.noradId;
-
   const { catalog, styles } = dots;
   const locate = createDotLocator(dots, camera, timeMs);
   let nearestRow: number | null = null;

@@ -86,6 +86,7 @@ export function createGlobeStore(
     const isCurrent =
       dots?.catalog === catalog &&
       shallow(inputs, dots.inputs) &&
+      dots.fittedAtMs === dots.ellipses.fittedAtMs &&
       coversTime(dots.ellipses, timeMs);
     if (isCurrent && Math.abs(timeMs - countedAtMs) < RECOUNT_INTERVAL_MS) return;
 

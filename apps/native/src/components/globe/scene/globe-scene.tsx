@@ -66,9 +66,11 @@ export function GlobeScene({ camera, stationPoints }: GlobeSceneProps): ReactNod
 
   useCameraRig(camera);
   useFrameRequests();
+  // Beside a selected object, a station's label would be taken for its name.
   useSceneFrame(() =>
-    stationPoints.set(dots ? locateStations(dots, camera, viewTime.timeMs()) : []),
+    stationPoints.set(dots && !orbit ? locateStations(dots, camera, viewTime.timeMs()) : []),
   );
+  useEffect(() => () => stationPoints.set([]), [stationPoints]);
 
   return (
     <>

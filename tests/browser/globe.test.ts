@@ -136,9 +136,11 @@ test.each([
   const objects = listClearObjects(timeMs);
   expect(objects.length).toBeGreaterThan(5);
   const noradIds = objects.map(({ noradId }) => noradId);
-  const page = await open(`/?launch=Test&objects=${noradIds}`, { fix: FIX, now: MIDNIGHT });
+  const page = await open(`/?launch=Test&objects=${noradIds}&at=${timeMs}`, {
+    fix: FIX,
+    now: MIDNIGHT,
+  });
   await press(page, "Recentre");
-  await page.evaluate((nowMs) => (window.services.clock.nowMs = () => nowMs), timeMs);
 
   await expect
     .poll(async () => {

@@ -1,10 +1,12 @@
-import { median } from "es-toolkit";
+import { inRange, median, range } from "es-toolkit";
 import { expect, test } from "vitest";
 
+import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
 import { angleBetweenDeg, length, subtract } from "@skyglint/astro/geometry/vectors";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
+import { findAltitudeRangeKm, hasLastingEllipse } from "@skyglint/astro/orbit/ellipses";
 import { stateAt } from "@skyglint/astro/orbit/orbit";
-import { DAY_MS } from "@skyglint/astro/time";
+import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { packElementSets } from "../support/ellipses";
 import { ELEMENT_SETS } from "./recorded-orbits";
@@ -58,4 +60,19 @@ test.each([0, 30])("with elements %d days older, the same objects have a positio
   const pairs = [-1, 0, 3].flatMap((days) => pairPositions(packed, originMs + days * DAY_MS));
 
   expect(pairs.filter(({ drawnKm, trueKm }) => !drawnKm !== !trueKm)).toEqual([]);
+});
+
+test("no object leaves the range of altitude by which a filter sorts it", () => {
+  const packed = packElementSets(ELEMENT_SETS, NOW_MS);
+  const times = range(NOW_MS - DAY_MS, NOW_MS + 3 * DAY_MS, 173 * MINUTE_MS);
+
+  const strays = ELEMENT_SETS.filter((_, row) => {
+    if (!hasLastingEllipse(packed.ellipses, row)) return false;
+    const { minKm, maxKm } = findAltitudeRangeKm(packed.ellipses, row);
+    return times.some(
+      (timeMs) => !inRange(altitudeKmOf(packed.positionAt(row, timeMs)), minKm, maxKm),
+    );
+  });
+
+  expect(strays.map(({ noradId }) => noradId)).toEqual([]);
 });

@@ -15,9 +15,9 @@ const KEPLER_TOLERANCE_RAD = 1e-5;
 export const ELLIPSE_REACH_MS = 4 * DAY_MS;
 /** The end of a life that outlasts the reach. A shader need not understand Infinity. */
 export const FOREVER_S = 2 ** 100;
-/** The most that the Earth's shape takes an altitude below a plain ellipse's, and above it. */
+/** The most that the Earth's bulge takes an altitude below a plain ellipse's, and above it. */
 const MAX_DIP_KM = 11;
-const MAX_RISE_KM = 34;
+const MAX_RISE_KM = 29;
 
 export const ELLIPSE_FLOATS = 12;
 
@@ -111,7 +111,8 @@ export function findAltitudeRangeKm(
 ): { minKm: number; maxKm: number } {
   const at = row * ELLIPSE_FLOATS;
   const semiMajorKm = values[at]! * EARTH_RADIUS_KM;
-  const eccentricity = values[at + 1]!;
+  const semiLatus = values[at]! * (1 - values[at + 1]! ** 2);
+  const eccentricity = values[at + 1]! + J3_OFFSET / semiLatus;
   const drag = (Math.abs(values[at + 3]!) * ELLIPSE_REACH_MS) / SECOND_MS;
   return {
     minKm:

@@ -1,4 +1,5 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
+import IconArrowsCross from "@tabler/icons-react-native/IconArrowsCross";
 import IconBolt from "@tabler/icons-react-native/IconBolt";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconStar from "@tabler/icons-react-native/IconStar";
@@ -139,7 +140,7 @@ export function FilterBar(): ReactNode {
         <Chip
           selected
           removable
-          icon={IconRocket}
+          icon={launch.isApproach ? IconArrowsCross : IconRocket}
           label={launch.name}
           onPress={() => globe.showLaunch(null)}
         />

@@ -14,6 +14,7 @@ import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalo
 import { findGroupSummary } from "@/lib/catalog/groups";
 import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { viewOfGroup, viewOfObject } from "@/lib/globe/camera-geometry";
+import type { ShownLaunch } from "@/lib/globe/dot-filter";
 import { toast } from "@/lib/toast";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { GROUP_IDS } from "@skyglint/api/catalog/groups";
@@ -59,10 +60,10 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
     turnTo(row);
   });
 
-  const showLaunch = useEffectEvent((name: string, noradIds: number[]) => {
-    globe.showLaunch({ name, noradIds });
+  const showLaunch = useEffectEvent((shown: ShownLaunch) => {
+    globe.showLaunch(shown);
     selection.setState({ noradId: null });
-    turnTo(findRows(catalog, noradIds).find((row) => hasOrbit(catalog, row)));
+    turnTo(findRows(catalog, shown.noradIds).find((row) => hasOrbit(catalog, row)));
   });
 
   const showGroup = useEffectEvent((id: string) => {
@@ -79,8 +80,14 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
   useEffect(() => {
     const groupId = GROUP_IDS.find((id) => id === group);
     if (groupId) showGroup(groupId);
-    if (launch) showLaunch(`Launch ${launch}`, String(objects).split(",").map(Number));
-    if (focus && other) showLaunch("Close approach", [Number(focus), Number(other)]);
+    if (launch)
+      showLaunch({ name: `Launch ${launch}`, noradIds: String(objects).split(",").map(Number) });
+    if (focus && other)
+      showLaunch({
+        name: "Close approach",
+        noradIds: [focus, other].map(Number),
+        isApproach: true,
+      });
     else if (focus) focusOn(Number(focus));
     if (group || launch || focus)
       navigation.setParams({

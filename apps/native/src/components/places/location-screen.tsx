@@ -147,8 +147,10 @@ function RecentPlaces({ current }: { current: Place | null }): ReactNode {
 
 export function LocationScreen(): ReactNode {
   const place = usePlace();
+  const chosenLabel = useStore(useApp().places, ({ manual }) => manual?.label);
   return (
-    <ScrollScreen>
+    // Each choice starts again at the top, where its map shows that it was taken.
+    <ScrollScreen key={chosenLabel}>
       <Stack.Screen
         options={{ title: "Location", headerRight: place ? renderDoneButton : undefined }}
       />

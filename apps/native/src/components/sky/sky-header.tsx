@@ -94,7 +94,7 @@ export function SkyHeader(): ReactNode {
   const isFiltered = countFilters(useFilters()) > 0;
 
   return (
-    <View pointerEvents="box-none" className="flex-row gap-2">
+    <View pointerEvents="box-none" className="flex-row flex-wrap justify-end gap-2">
       <Heading />
       {isFiltered && (
         <IconButton

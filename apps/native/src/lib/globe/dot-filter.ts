@@ -6,7 +6,10 @@ import type { Filters } from "@skyglint/api/catalog/filters";
 const NO_LIMIT_KM = 1e9;
 
 export interface ShownLaunch {
+  /** For its chip: "Launch 2017-073". */
   name: string;
+  /** The two objects of a close approach are shown alone in the same way. */
+  isApproach?: boolean;
   /** Listed, because what a station releases has the station's designator and not its launch's. */
   noradIds: number[];
 }

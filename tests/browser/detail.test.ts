@@ -18,7 +18,9 @@ async function openModel() {
   // Sections that arrive later would move the model between two measurements.
   await page.waitForLoadState("networkidle");
   await page.getByText(/^Show all \d+ in three days/).waitFor();
-  await page.getByRole("img", { name: "A simplified 3D model of ISS (ZARYA)" }).hover();
+  await page
+    .getByRole("img", { name: "A simplified 3D model of International Space Station" })
+    .hover();
   await expect.poll(async () => (await measureWings(page)).area).toBeGreaterThan(5000);
   const { x, y, width, height } = await page.locator("canvas").boundingBox();
   return { page, middle: { x: x + width / 2, y: y + height / 2 } };
@@ -60,7 +62,7 @@ test("zooming out makes the model smaller", async () => {
 
 test("in night mode the picture is red", async () => {
   const page = await open("/object/25544", { night: "" });
-  const picture = page.getByAltText("A picture of ISS (ZARYA)");
+  const picture = page.getByAltText("A picture of International Space Station");
 
   await expect.poll(() => listLitChannels(picture)).toEqual(["red"]);
 });

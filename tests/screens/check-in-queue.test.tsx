@@ -131,7 +131,7 @@ test("after 24 hours a queued check-in is dropped, with a notice that stays unti
   await app.restart("/profile");
 
   const notice =
-    "Your check-in with ES'HAIL 2 did not count. It could not be sent within 24 hours.";
+    "Your check-in with Es'hail 2 did not count. It could not be sent within 24 hours.";
   expect(await screen.findByText(notice)).toBeOnTheScreen();
   expect(await fetchPoints(player)).toBe(0);
   await pressButton(app, "Dismiss");

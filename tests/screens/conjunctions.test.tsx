@@ -31,7 +31,7 @@ async function fetchFirstRoute() {
 }
 
 test("a conjunction's detail has both objects and every figure", async () => {
-  await pressButton(await openConjunctions(), "HST");
+  await pressButton(await openConjunctions(), "Hubble Space Telescope");
 
   expect(await screen.findByText("Payload · 20580")).toBeOnTheScreen();
   expect(screen.getByText("Debris · 12767")).toBeOnTheScreen();
@@ -56,7 +56,7 @@ test("a guest's favourite comes first, though it is the last to happen", async (
 test("a favourite chosen in a detail has moved up on going back", async () => {
   const app = await openConjunctions();
 
-  await pressButton(app, "LANDSAT 9");
+  await pressButton(app, "Landsat 9");
   await pressButton(app, "Add LANDSAT 9 to favourites");
   await pressButton(app, "Close");
 
@@ -89,7 +89,7 @@ test("a link to a past conjunction says so", async () => {
 test("a listed conjunction is marked once its time has gone by", async () => {
   const app = await openConjunctions();
   await app.advance(40 * HOUR_MS);
-  expect((await findRow("HST")).getByText("Past")).toBeOnTheScreen();
+  expect((await findRow("Hubble Space Telescope")).getByText("Past")).toBeOnTheScreen();
 });
 
 test("offline after a restart, a conjunction that was only listed still opens", async () => {
@@ -100,7 +100,7 @@ test("offline after a restart, a conjunction that was only listed still opens", 
   await app.restart("/events");
 
   await app.user.press(await screen.findByText("Conjunctions"));
-  await pressButton(app, "LANDSAT 9");
+  await pressButton(app, "Landsat 9");
 
   expect(await screen.findByLabelText("Miss distance: 128 m")).toBeOnTheScreen();
 });

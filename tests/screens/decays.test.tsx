@@ -17,13 +17,13 @@ async function openDecays() {
 
 test("a listed decay gives its day with the leeway", async () => {
   await openDecays();
-  const row = await findRow("STARLINK-103");
+  const row = await findRow("Starlink 103");
   expect(row.getByText("In about 3 days")).toBeOnTheScreen();
   expect(row.getByText("Payload · Tue, Jan 5, give or take 1 day 11 h")).toBeOnTheScreen();
 });
 
 test("a decay's detail shows the window, and calls it an estimate", async () => {
-  await pressButton(await openDecays(), "STARLINK-103");
+  await pressButton(await openDecays(), "Starlink 103");
   expect(await screen.findByLabelText("Earliest: Tomorrow, 8:00 PM")).toBeOnTheScreen();
   expect(screen.getByLabelText("Latest: Wed, Jan 6, 6:00 PM")).toBeOnTheScreen();
   expect(screen.getByText(/^This is an estimate/)).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test("a decay whose window closes while it is open becomes unconfirmed", async (
 
 test("offline after a restart, a decay that was only listed still opens", async () => {
   const app = await openDecays();
-  await app.waitUntilStored("STARLINK-103");
+  await app.waitUntilStored("Starlink 103");
   await app.setOnline(false);
 
   await app.restart("/decay/44782");

@@ -50,14 +50,14 @@ test("a picture is credited, and is asked for in our name", async () => {
 
   await screen.findByText("Picture: Skyglint sample drawing, CC0");
 
-  const [source] = screen.getByLabelText("A picture of ISS (ZARYA)").props.source;
+  const [source] = screen.getByLabelText("A picture of International Space Station").props.source;
   expect(source.headers["User-Agent"]).toMatch(/^Skyglint\/.+ \(http.+\)$/);
 });
 
 test("a picture that does not load goes away with its credit", async () => {
   await openDetail(ISS);
 
-  fireEvent(await screen.findByLabelText("A picture of ISS (ZARYA)"), "error", {
+  fireEvent(await screen.findByLabelText("A picture of International Space Station"), "error", {
     nativeEvent: { error: "404" },
   });
 
@@ -69,6 +69,12 @@ test("an object's summary is shown even when it has an article", async () => {
   await screen.findByText(/laboratory as long as a football pitch/);
 
   expect(screen.getByText(await readSummary(ISS))).toBeOnTheScreen();
+});
+
+test("the catalog's own name is among the facts", async () => {
+  await openDetail(ISS);
+
+  expect(await screen.findByLabelText("Catalog name: ISS (ZARYA)")).toBeOnTheScreen();
 });
 
 test("an object with no picture has its ground track", async () => {
@@ -126,7 +132,9 @@ test("the altitude follows the clock", async () => {
 test("the star makes the object a favourite", async () => {
   const app = await openDetail(ISS);
 
-  await app.user.press(await screen.findByLabelText("Add ISS (ZARYA) to favourites"));
+  await app.user.press(
+    await screen.findByLabelText("Add International Space Station to favourites"),
+  );
 
   expect(app.services.favourites.getState().noradIds).toEqual([ISS]);
 });
@@ -154,7 +162,9 @@ test("a launch-mate opens its own Detail", async () => {
 test("a 3D model is marked as simplified", async () => {
   await openDetail(ISS);
 
-  expect(await screen.findByLabelText("A simplified 3D model of ISS (ZARYA)")).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText("A simplified 3D model of International Space Station"),
+  ).toBeOnTheScreen();
   expect(screen.getByText(/^Simplified/)).toBeOnTheScreen();
 });
 
@@ -175,7 +185,7 @@ test("an object with no published orbit says that it cannot be tracked", async (
 
 test("a docked craft leads to its station", async () => {
   const { user } = await openDetail(CREW_DRAGON);
-  await screen.findByText(/^Docked to ISS \(ZARYA\)/);
+  await screen.findByText(/^Docked to ISS/);
 
   await user.press(screen.getByText("Open"));
 

@@ -206,7 +206,7 @@ test("a report reaches the operator with the chosen reason", async () => {
 test("a friend's check-in shows its object, points and UTC day", async () => {
   const { other } = await openFeed();
 
-  expect(screen.getByText(/ES'HAIL 2/)).toBeOnTheScreen();
+  expect(screen.getByText(/Es'hail 2/)).toBeOnTheScreen();
   expect(screen.getByText(`${other.handle} 80 points · Today`)).toBeOnTheScreen();
 });
 

@@ -133,7 +133,7 @@ test("a summary says whose it is, and leads on to the publisher", async () => {
 });
 
 test.each([
-  ["satellite", "ISS (ZARYA)", /1998-067A/],
+  ["satellite", "International Space Station", /1998-067A/],
   ["launch", "Progress MS-41", "Roscosmos"],
 ])("a tag opens its %s", async (_, tag, fact) => {
   await pressButton(await openArticle(REBOOST), tag);

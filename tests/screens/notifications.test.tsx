@@ -135,7 +135,7 @@ test("a muted object is listed in the settings, and can be removed", async () =>
   const { user } = await openApp(server, { route: SETTINGS, player });
   await screen.findByText("Muted");
 
-  await user.press(await findButton("Remove ISS (ZARYA)"));
+  await user.press(await findButton("Remove International Space Station"));
 
   expect(await screen.findByText("None yet")).toBeOnTheScreen();
   await expectSaved(

@@ -215,7 +215,7 @@ test("a pass is shared as a calendar event from its rise to its set", async () =
   await user.press(await screen.findByText("Share to a calendar"));
 
   const [[file]] = phone.system.shareFile.mock.calls;
-  expect(file).toMatchObject({ name: "SAUDISAT 1C (SO-50) pass.ics", mimeType: "text/calendar" });
+  expect(file).toMatchObject({ name: "SO-50 pass.ics", mimeType: "text/calendar" });
   expect(file.text).toMatch(/DTSTART:20270102T17564[1-7]Z\r\nDTEND:20270102T1810(1[7-9]|2[0-3])Z/);
 });
 

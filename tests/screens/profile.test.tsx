@@ -21,7 +21,7 @@ const openProfile = (options) => openApp(server, { route: "/profile", ...options
 async function openWithPendingCheckIn() {
   const claim = claimFor({ catalog: SAMPLE_CATALOG }, { at: server.nowMs });
   const player = await server.createPlayer();
-  const pending = [{ claim, name: "ISS (ZARYA)", points: 100 }];
+  const pending = [{ claim, name: "International Space Station", points: 100 }];
   return openProfile({
     player,
     offline: true,
@@ -97,7 +97,7 @@ test("the history gives a check-in's time, error, points and cheers", async () =
 
   await pressButton(app, "Your check-ins");
 
-  expect(await screen.findByRole("button", { name: /ES'HAIL 2/ })).toHaveTextContent(
+  expect(await screen.findByRole("button", { name: /Es'hail 2/ })).toHaveTextContent(
     /Today, 4:00\sPM 2\.0° off\+801 cheer$/,
   );
 });
@@ -107,7 +107,9 @@ test("the history marks a check-in that is still to be sent", async () => {
 
   await pressButton(app, "Your check-ins");
 
-  expect(await screen.findByRole("button", { name: /ISS/ })).toHaveTextContent(/\+100Pending$/);
+  expect(await screen.findByRole("button", { name: /Space Station/ })).toHaveTextContent(
+    /\+100Pending$/,
+  );
 });
 
 test.each([

@@ -53,7 +53,7 @@ test("a guest is reminded five minutes before the rise, with the time of day in 
 
   expect(listLeadsS(app)).toEqual([300]);
   expect(listScheduled(app)[0]).toMatchObject({
-    title: "SAUDISAT 1C (SO-50) passes over",
+    title: "SO-50 passes over",
     body: expect.stringMatching(
       /^Rises at 17:56 UTC in the [a-z-]+, peaks at 71° and sets at 18:10 UTC/,
     ),
@@ -145,9 +145,7 @@ test("a reminder is cancelled from the list", async () => {
   const app = await openWithReminder();
   await app.go("/reminders");
 
-  await app.user.press(
-    screen.getByLabelText("Cancel the reminder for SAUDISAT 1C (SO-50), Today, 17:56 UTC"),
-  );
+  await app.user.press(screen.getByLabelText("Cancel the reminder for SO-50, Today, 17:56 UTC"));
 
   expect(await screen.findByText("No reminders")).toBeOnTheScreen();
   await waitFor(() => expect(listScheduled(app)).toEqual([]));

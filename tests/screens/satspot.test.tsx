@@ -64,7 +64,7 @@ test("with a location entered by hand, check-ins are off and the screen says why
 test("with nothing visible, the highest target comes first and none is under 10°", async () => {
   await openSatSpot(server);
 
-  expect(readTargets()[0]).toHaveTextContent(/^GALILEO 10269° up, north-east/);
+  expect(readTargets()[0]).toHaveTextContent(/^Galileo 10269° up, north-east/);
   expect(screen.queryByText(/^\d° up,/)).toBeNull();
 });
 
@@ -74,7 +74,7 @@ test("tapping a label makes its object the target", async () => {
 
   await pressButton(app, "ES'HAIL 2, 27 degrees up");
 
-  expect(await screen.findByRole("heading", { name: "ES'HAIL 2" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Es'hail 2" })).toBeOnTheScreen();
   expect(screen.getByText("Off target")).toBeOnTheScreen();
 });
 

@@ -58,5 +58,5 @@ test.each([
 test("its reminder is listed", async () => {
   await openUpgraded("/reminders");
 
-  expect(await screen.findByText("SAUDISAT 1C (SO-50)")).toBeOnTheScreen();
+  expect(await screen.findByText("SO-50")).toBeOnTheScreen();
 });

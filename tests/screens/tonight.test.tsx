@@ -19,7 +19,7 @@ test("one tap from the Globe lists the passes that can be seen", async () => {
 
   const labels = (await findPassRows()).map(readLabel);
   expect(labels).toContainEqual(expect.stringMatching(/SO-50.*Rises at 17:56 UTC/));
-  expect(labels).toContainEqual(expect.stringMatching(/^ENVISAT/));
+  expect(labels).toContainEqual(expect.stringMatching(/^Envisat/));
   expect(labels.filter((label) => !/Bright|Visible|Faint/i.test(label))).toEqual([]);
 });
 
@@ -29,8 +29,8 @@ test("the favourites' list also has their passes that cannot be seen", async () 
   await user.press(await screen.findByRole("tab", { name: "Favourites" }));
 
   const labels = (await findPassRows()).map(readLabel);
-  expect(labels[0]).toMatch(/^ISS \(ZARYA\)\. Rises at 21:33 UTC/);
-  expect(labels.filter((label) => !/^(ISS|SAUDISAT)/.test(label))).toEqual([]);
+  expect(labels[0]).toMatch(/^International Space Station\. Rises at 21:33 UTC/);
+  expect(labels.filter((label) => !/^(International|SO-50)/.test(label))).toEqual([]);
 });
 
 test("the faint passes can be left out", async () => {
@@ -49,7 +49,7 @@ test("the brightest pass leads the list, ahead of fainter ones that come sooner"
 
   const [lead, soonest] = (await findPassRows()).map(readLabel);
 
-  expect(lead).toMatch(/^BLUEWALKER-3\. Bright\. Rises at 13:15/);
+  expect(lead).toMatch(/^BlueWalker 3\. Bright\. Rises at 13:15/);
   expect(soonest).not.toContain("Bright");
 });
 

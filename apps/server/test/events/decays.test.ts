@@ -20,6 +20,7 @@ test("an import estimates when a falling object will re-enter", async () => {
   expect(await server.read("/decays/27607")).toEqual({
     noradId: 27607,
     name: "SAUDISAT 1C (SO-50)",
+    displayName: "SO-50",
     type: "payload",
     predictedAt: expect.stringMatching(/^2027-01-14T0[56]/),
     windowHours: 101,

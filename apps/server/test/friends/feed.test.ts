@@ -35,7 +35,7 @@ test("a friend sees a check-in's object, points and UTC day, and no more", async
     {
       id: expect.not.stringContaining(body.id),
       player: { id: friend.id, handle: friend.handle },
-      object: { noradId: 43700, name: "ES'HAIL 2", type: "payload" },
+      object: { noradId: 43700, name: "ES'HAIL 2", displayName: "Es'hail 2", type: "payload" },
       points: 90,
       day: "2027-01-03",
       cheers: 0,

@@ -136,7 +136,12 @@ test("any text will do as a claim's id", async () => {
 
 test("a docked craft is checked in as its host", async () => {
   const { body } = await player.api.post("/checkins", { ...claimFor(server), noradId: 100882 });
-  expect(body.object).toEqual({ noradId: ISS, name: "ISS (ZARYA)", type: "payload" });
+  expect(body.object).toEqual({
+    noradId: ISS,
+    name: "ISS (ZARYA)",
+    displayName: "International Space Station",
+    type: "payload",
+  });
 });
 
 test("an object with a six-digit number can be checked in", async () => {

@@ -29,7 +29,7 @@ test("a favourite's close approach is pushed with both names and a link that ope
   expect(pushes).toEqual([
     {
       title: "Close approach ahead",
-      body: "SAUDISAT 1C (SO-50) and HST are predicted to pass 500 m apart on 4 January at 03:00 UTC.",
+      body: "SO-50 and Hubble Space Telescope are predicted to pass 500 m apart on 4 January at 03:00 UTC.",
       url: `/conjunction/${id}`,
     },
   ]);

@@ -7,8 +7,8 @@ import { hoursOn, startWithPlayer } from "../support/notifications";
 
 const ALL_DECAYS = { kind: "decay", favouritesOnly: false, enabled: true };
 const SO_50_ALERTS = { ...ALL_DECAYS, noradId: SO_50.noradId };
-const COMING_DOWN = { title: "Coming down: SAUDISAT 1C (SO-50)" };
-const CHANGED = { title: "New re-entry estimate: SAUDISAT 1C (SO-50)" };
+const COMING_DOWN = { title: "Coming down: SO-50" };
+const CHANGED = { title: "New re-entry estimate: SO-50" };
 
 /** At the hour `at`, SO-50's re-entry is estimated for the hour `due`. Gives what is then pushed. */
 async function estimate(server, { at, due, windowHours = 40 }) {

@@ -10,9 +10,16 @@ export type ObjectType = z.infer<typeof ObjectType>;
 
 /** Enough of an object to show it in a row and open it. */
 export const ObjectSummary = z
-  .object({ noradId: z.int(), name: z.string(), type: ObjectType })
+  .object({
+    noradId: z.int(),
+    name: z.string().describe("As CelesTrak's catalog has it."),
+    displayName: z.string().describe("The name to show."),
+    type: ObjectType,
+  })
   .meta({ id: "ObjectSummary" });
 export type ObjectSummary = z.infer<typeof ObjectSummary>;
+
+export const SUMMARY_FIELDS = ObjectSummary.keyof().options;
 
 /** Angles are in degrees, and mean motion in revolutions a day. */
 export const ElementSet = z
@@ -35,7 +42,6 @@ export const ORBIT_FIELDS = ElementSet.keyof().exclude(["noradId", "epochMs"]).o
 export const SpaceObject = z
   .object({
     ...ObjectSummary.shape,
-    displayName: z.string(),
     shortName: z.string().nullable().describe("For labels, where the display name is long."),
     summary: z.string().describe("One sentence that says what it is."),
     groups: z.array(z.string()),

@@ -48,7 +48,7 @@ function getStatus(row: DecayRow, now: Date): DecayPrediction["status"] {
 
 function toDecayPrediction(row: DecayRow, now: Date): DecayPrediction {
   return {
-    ...pick(row, ["noradId", "name", "type", "windowHours", "perigeeKm"]),
+    ...pick(row, ["noradId", "name", "displayName", "type", "windowHours", "perigeeKm"]),
     predictedAt: row.predictedAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
     decayedAt: row.decayedAt?.toISOString() ?? null,

@@ -1,6 +1,7 @@
 import { and, arrayContains, arrayOverlaps, desc, eq, gt, inArray } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
-import type { ObjectSummary } from "@skyglint/api/catalog/objects";
+import { type ObjectSummary, SUMMARY_FIELDS } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import type { Executor } from "../client";
@@ -63,7 +64,7 @@ export async function upsertArticles(db: Executor, rows: ArticleRow[]): Promise<
 
 export function selectTaggedObjects(db: Executor, noradIds: number[]): Promise<ObjectSummary[]> {
   return db
-    .select({ noradId: objects.noradId, name: objects.name, type: objects.type })
+    .select(pick(objects, SUMMARY_FIELDS))
     .from(objects)
     .where(inArray(objects.noradId, noradIds))
     .orderBy(objects.noradId);

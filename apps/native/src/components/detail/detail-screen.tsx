@@ -126,10 +126,10 @@ function TitledScroll({
   object: ObjectDetail;
   children: ReactNode;
 }): ReactNode {
-  const { noradId, name } = object;
+  const { noradId, displayName, shortName } = object;
   const scrollProps = useScrollProps();
   const [isPastTitle, setIsPastTitle] = useState(false);
-  const headerRight = () => <FavouriteButton noradId={noradId} name={name} />;
+  const headerRight = () => <FavouriteButton noradId={noradId} name={displayName} />;
   return (
     <ScrollView
       {...scrollProps}
@@ -140,7 +140,11 @@ function TitledScroll({
     >
       {/* On iOS, a swipe back from anywhere on the screen would take the drags that turn a model. */}
       <Stack.Screen
-        options={{ title: isPastTitle ? name : "", headerRight, fullScreenGestureEnabled: false }}
+        options={{
+          title: isPastTitle ? (shortName ?? displayName) : "",
+          headerRight,
+          fullScreenGestureEnabled: false,
+        }}
       />
       {children}
     </ScrollView>
@@ -153,7 +157,7 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
   if (!detail) return query.isError ? <QueryFailure query={query} /> : SKELETON;
 
   const object = applyOrbitStatus(detail, status);
-  const { name, elements, modelUrl, inOrbit } = object;
+  const { displayName, elements, modelUrl, inOrbit } = object;
   return (
     <TitledScroll object={object}>
       <Hero object={object} orbit={orbit} />
@@ -165,7 +169,7 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
         {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
         <RadioSection noradId={noradId} isDown={isDown(object)} />
-        {modelUrl ? <ModelSection modelUrl={modelUrl} name={name} /> : null}
+        {modelUrl ? <ModelSection modelUrl={modelUrl} name={displayName} /> : null}
         {elements && <OrbitSection elements={elements} />}
         <CatalogSection object={object} />
         <LaunchSection object={object} hasFailed={query.isError} />

@@ -70,7 +70,7 @@ function StatusLine({ object }: { object: ObjectDetail }): ReactNode {
 
 /** A credited picture, or else the ground track, over the object's name and summary. */
 export function Hero({ object, orbit }: { object: ObjectDetail; orbit: Orbit | null }): ReactNode {
-  const { name, summary, imageCredit, imageLicence, imagePageUrl } = object;
+  const { displayName, summary, imageCredit, imageLicence, imagePageUrl } = object;
   const { url, onError } = usePictureUrl(object.imageUrl ?? null);
   const credit = [imageCredit ?? "Wikimedia Commons", imageLicence].filter(Boolean).join(", ");
 
@@ -83,7 +83,7 @@ export function Hero({ object, orbit }: { object: ObjectDetail; orbit: Orbit | n
           <>
             <Picture
               url={url}
-              label={`A picture of ${name}`}
+              label={`A picture of ${displayName}`}
               onError={onError}
               className="flex-1"
             />
@@ -93,7 +93,7 @@ export function Hero({ object, orbit }: { object: ObjectDetail; orbit: Orbit | n
       </View>
       <View className="gap-2 px-4">
         <Text variant="title" role="heading">
-          {name}
+          {displayName}
         </Text>
         {summary ? <Text variant="row">{summary}</Text> : null}
         <StatusLine object={object} />

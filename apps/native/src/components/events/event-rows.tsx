@@ -125,7 +125,7 @@ export function DecayRow({ decay }: { decay: DecayPrediction }): ReactNode {
       when={formatOutlook(decay, nowMs)}
       facts={`${TYPE_LABELS[type]} · ${day}, give or take ${leeway}`}
     >
-      <EventName name={decay.name} leading={<TypeDot type={type} />} />
+      <EventName name={decay.displayName} leading={<TypeDot type={type} />} />
     </EventRow>
   );
 }
@@ -146,8 +146,8 @@ export function ConjunctionRow({ conjunction }: { conjunction: ListedConjunction
       }
       facts={`${formatDistance(missKm)} apart, at ${formatSpeed(relativeSpeedKmS)}`}
     >
-      <EventName name={primary.name} leading={<TypeDot type={primary.type} />} />
-      <EventName name={secondary.name} leading={<TypeDot type={secondary.type} />} />
+      <EventName name={primary.displayName} leading={<TypeDot type={primary.type} />} />
+      <EventName name={secondary.displayName} leading={<TypeDot type={secondary.type} />} />
     </EventRow>
   );
 }

@@ -49,7 +49,7 @@ function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`Cheer ${checkIn.player.handle} for ${checkIn.object.name}, ${formatCount(cheers, "cheer")}`}
+      aria-label={`Cheer ${checkIn.player.handle} for ${checkIn.object.displayName}, ${formatCount(cheers, "cheer")}`}
       aria-selected={cheered}
       onPress={() => {
         haptics.tap();
@@ -70,7 +70,7 @@ function FeedRow({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
   const day = UTC_FORMAT.day(Date.parse(checkIn.day), useNow(MINUTE_MS));
   return (
     <ListRow
-      title={object.name}
+      title={object.displayName}
       facts={`${player.handle}\n${formatCount(points, "point")} · ${day}`}
       leading={<Avatar player={player} />}
       actions={<CheerButton key={checkIn.id} checkIn={checkIn} />}

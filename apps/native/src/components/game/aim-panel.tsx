@@ -101,7 +101,7 @@ export function AimPanel({ tracked, holdProgress, onHeld, onClose }: AimPanelPro
   useAnnouncement(advice);
 
   return (
-    <SkyPanel title={tracked.name} onClose={onClose}>
+    <SkyPanel title={tracked.displayName} onClose={onClose}>
       <PanelBody>
         <View className="flex-row items-center gap-3">
           <Figure

@@ -18,7 +18,7 @@ import type { CheckIn } from "@skyglint/api/game/check-ins";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 interface CheckInRowProps {
-  object: { noradId: number; name: string };
+  object: { noradId: number; displayName: string };
   checkIn: Pick<CheckIn, "at" | "errorDeg" | "points"> & { bonusPoints?: number };
   badge: ReactNode;
 }
@@ -29,7 +29,7 @@ function CheckInRow({ object, checkIn, badge }: CheckInRowProps): ReactNode {
   const bonus = bonusPoints ? ` · ${formatNumber(bonusPoints)} bonus` : "";
   return (
     <ListRow
-      title={object.name}
+      title={object.displayName}
       facts={`${when}\n${formatDegrees(errorDeg, 1)} off${bonus}`}
       trailing={
         <View className="items-end gap-1">
@@ -68,7 +68,7 @@ function History(): ReactNode {
         ({ claim, name, points }) => (
           <Fragment key={claim.id}>
             <CheckInRow
-              object={{ noradId: claim.noradId, name }}
+              object={{ noradId: claim.noradId, displayName: name }}
               checkIn={{ ...claim, points }}
               badge={<Badge label="Pending" tone="warning" />}
             />

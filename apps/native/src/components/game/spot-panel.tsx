@@ -103,7 +103,7 @@ function Accepted({ result }: { result: CheckInResult }): ReactNode {
   const { object, points, bonusPoints, errorDeg, totalPoints, checkInsLeftToday } = result;
   return (
     <>
-      <PointsWon points={formatCount(points, "point")} name={object.name} />
+      <PointsWon points={formatCount(points, "point")} name={object.displayName} />
       {bonusPoints > 0 && (
         <Badge
           icon={IconSparkles}

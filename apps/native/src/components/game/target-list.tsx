@@ -67,14 +67,15 @@ function TargetRow({
 }): ReactNode {
   const { skyMode } = useApp();
   const dot = <TypeDot type={object.type} />;
-  if (gone && !done) return <ListRow title={object.name} facts="Out of reach" leading={dot} />;
+  if (gone && !done)
+    return <ListRow title={object.displayName} facts="Out of reach" leading={dot} />;
 
   const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
   const where = `${formatDegrees(elevationDeg)} up, ${formatCompassName(azimuthDeg)}`;
   const bonus = visible && <Badge label="Visible" tone="glint" />;
   return (
     <ListRow
-      title={object.name}
+      title={object.displayName}
       facts={done ? "Checked in this pass" : where}
       leading={dot}
       trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}

@@ -23,10 +23,10 @@ function Tags({ article: { objects, launches } }: { article: NewsArticleDetail }
   if (objects.length + launches.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {objects.map(({ noradId, name, type }) => (
+      {objects.map(({ noradId, displayName, type }) => (
         <Chip
           key={noradId}
-          label={name}
+          label={displayName}
           leading={<TypeDot type={type} />}
           onPress={() => router.push(`/object/${noradId}`)}
         />

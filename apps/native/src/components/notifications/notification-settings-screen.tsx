@@ -64,7 +64,7 @@ interface ObjectChoiceProps {
 }
 
 function ObjectChoice({ noradId, enabled, onRemove }: ObjectChoiceProps): ReactNode {
-  const name = useCatalogObject(noradId)?.name ?? `Object ${noradId}`;
+  const name = useCatalogObject(noradId)?.displayName ?? `Object ${noradId}`;
   return (
     <ListRow
       title={name}

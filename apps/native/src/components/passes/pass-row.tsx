@@ -29,7 +29,12 @@ export const PassRow = memo(function PassRow({ pass, isUp, named }: PassRowProps
   const hasReminder = useReminder(pass) !== undefined;
   const rating = rateBrightness(pass)?.word;
   const { rise, set } = formatEnds(pass, formatCompassPoint);
-  const notes = [named && pass.name, isUp && "Up now", rating, hasReminder && "Reminder set"];
+  const notes = [
+    named && pass.displayName,
+    isUp && "Up now",
+    rating,
+    hasReminder && "Reminder set",
+  ];
 
   return (
     <Pressable
@@ -50,7 +55,7 @@ export const PassRow = memo(function PassRow({ pass, isUp, named }: PassRowProps
           )}
           {hasReminder && <Icon icon={IconBellFilled} size={14} colour="glint" />}
         </View>
-        {named && <Text numberOfLines={1}>{pass.name}</Text>}
+        {named && <Text numberOfLines={1}>{pass.displayName}</Text>}
         <Text variant="muted">{`${rise} to ${set} · ${formatPassLength(pass)}`}</Text>
       </View>
       <View className="items-end">

@@ -31,19 +31,20 @@ const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
 function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const { reminders } = useApp();
   const pass = useObjectPass(reminder);
+  const name = pass?.displayName ?? reminder.name;
   const hasPlace = usePlace() !== null;
   const timeMs = pass ? spanOfPass(pass).fromMs : reminder.peakMs;
   const when = useTimeFormat().dayAndTime(timeMs, useNow(MINUTE_MS));
   return (
     <ListRow
-      title={reminder.name}
+      title={name}
       facts={hasPlace && !pass ? `${when} · Paused: it does not rise here then` : when}
       leading={pass && <PassThumbnail pass={pass} />}
       onPress={() => router.push(routeOfPass(reminder))}
       actions={
         <IconButton
           icon={IconBellOff}
-          label={`Cancel the reminder for ${reminder.name}, ${when}`}
+          label={`Cancel the reminder for ${name}, ${when}`}
           colour="muted"
           onPress={() => reminders.remove(reminder)}
         />

@@ -23,7 +23,6 @@ export interface Catalog extends Columns {
 }
 
 export interface ObjectFacts extends ObjectSummary {
-  displayName: string;
   /** For labels, where the display name is long. */
   shortName: string | null;
   /** One sentence that says what it is. Empty in a migrated cache. */

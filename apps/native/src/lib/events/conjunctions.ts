@@ -12,7 +12,7 @@ export function conjunctionStatusAt(
 }
 
 export function describeConjunction(conjunction: Conjunction, nowMs: number): string {
-  const pair = `${conjunction.primary.name} and ${conjunction.secondary.name}`;
+  const pair = `${conjunction.primary.displayName} and ${conjunction.secondary.displayName}`;
   const when = formatRelative(Date.parse(conjunction.tca), nowMs);
   switch (conjunctionStatusAt(conjunction, nowMs)) {
     case "upcoming":

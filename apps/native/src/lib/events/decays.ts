@@ -34,13 +34,13 @@ export function formatOutlook(decay: DecayPrediction, nowMs: number): string {
 export function describeDecay(decay: DecayPrediction, nowMs: number): string {
   switch (decayStatusAt(decay, nowMs)) {
     case "predicted":
-      return `The upper air is slowing ${decay.name}, which will soon fall out of orbit.`;
+      return `The upper air is slowing ${decay.displayName}, which will soon fall out of orbit.`;
     case "unconfirmed":
-      return `The window has closed, but the re-entry of ${decay.name} is not confirmed yet.`;
+      return `The window has closed, but the re-entry of ${decay.displayName} is not confirmed yet.`;
     case "decayed":
-      return `${decay.name} has re-entered the atmosphere.`;
+      return `${decay.displayName} has re-entered the atmosphere.`;
     case "withdrawn":
-      return `Its latest orbit no longer shows ${decay.name} coming down within a month.`;
+      return `Its latest orbit no longer shows ${decay.displayName} coming down within a month.`;
   }
 }
 

@@ -37,7 +37,10 @@ export function nameObjects(catalog: Catalog | null, noradIds: number[]): Launch
   return noradIds.flatMap((noradId) => {
     const object = catalog && findObject(catalog, noradId);
     if (!object) return [];
-    return { ...pick(object, ["noradId", "name", "type", "intlDesignator"]), decayed: false };
+    return {
+      ...pick(object, ["noradId", "name", "displayName", "type", "intlDesignator"]),
+      decayed: false,
+    };
   });
 }
 

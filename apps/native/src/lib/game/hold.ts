@@ -60,12 +60,12 @@ export function measureHold(hold: Hold): number {
 /** A full hold's median sample. The observer must be the `scoringObserver`, as on the server. */
 export function toCheckIn(
   hold: Hold,
-  { noradId, name, orbit, observer }: ObservedObject,
+  { noradId, displayName, orbit, observer }: ObservedObject,
   id: string,
 ): PendingCheckIn {
   const { aim, atMs, errorDeg, points } = pickMedianSample(hold)!;
   return {
-    name,
+    name: displayName,
     points,
     claim: {
       id,

@@ -11,7 +11,7 @@ import type { ObjectPass } from "./passes";
 /** The event names no place, since the file may be sent on to others. */
 export function createCalendarFile(pass: ObjectPass, times: TimeFormat, nowMs: number): SharedFile {
   const { fromMs, toMs } = spanOfPass(pass);
-  const summary = `${pass.name} pass`;
+  const summary = `${pass.displayName} pass`;
   const event = {
     uid: `${formatPassId(pass)}@skyglint`,
     stamp: { date: new Date(nowMs) },

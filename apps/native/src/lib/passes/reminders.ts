@@ -94,7 +94,7 @@ export function createRemindersStore(services: Services, sources: Dependencies):
     if (pass && dueMs !== null) {
       await notifications.schedule({
         id: formatPassId(reminder),
-        title: `${pass.name} passes over`,
+        title: `${pass.displayName} passes over`,
         body: summarisePass(pass, sources.timeFormat.getState().chosen),
         url: routeOfPass(reminder),
         atMs: dueMs,
@@ -152,7 +152,7 @@ export function createRemindersStore(services: Services, sources: Dependencies):
       if (findReminder(reminders, pass)) return "set";
       if (reminders.length >= MAX_REMINDERS) return "too-many";
 
-      const { noradId, peakMs, name } = pass;
+      const { noradId, peakMs, displayName: name } = pass;
       const reminder = { noradId, carrierId: hostOrOwnId(pass), peakMs, name, dueMs: null };
       store.setState({ reminders: sortBy([...reminders, reminder], ["peakMs"]) });
       try {

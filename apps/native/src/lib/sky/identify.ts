@@ -52,7 +52,7 @@ function listSatellites(sky: Sky, aim: Vector, atMs: number): Answer[] {
       return {
         id: object.noradId,
         kind: "satellite",
-        name: object.name,
+        name: object.displayName,
         description: object.summary,
         direction,
         magnitude,

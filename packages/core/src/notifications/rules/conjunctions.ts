@@ -16,16 +16,18 @@ const LOOK_BACK_HOURS = 24;
 
 function describeApproach(conjunction: FollowedConjunction): Pick<Notice, "title" | "body"> {
   const { tca, missKm, withdrawnAt, primary, secondary, notice } = conjunction;
-  const pair = `${primary.name} and ${secondary.name}`;
+  const pair = `${primary.displayName} and ${secondary.displayName}`;
   if (withdrawnAt) {
     return {
       title: "Close approach withdrawn",
       body: `${pair} are no longer predicted to pass closely on ${formatDateTime(tca)}.`,
     };
   }
-  const body = `${pair} are predicted to pass ${Math.round(missKm * 1000)} m apart on ${formatDateTime(tca)}.`;
+  const prediction = `pass ${Math.round(missKm * 1000)} m apart on ${formatDateTime(tca)}.`;
+  const body = `${pair} are predicted to ${prediction}`;
   if (!notice) return { title: "Close approach ahead", body };
-  return body === notice.body ? notice : { title: "Close approach revised", body };
+  // A new name for either object is no revision.
+  return notice.body.endsWith(prediction) ? notice : { title: "Close approach revised", body };
 }
 
 function toNotice(conjunction: FollowedConjunction): Notice {

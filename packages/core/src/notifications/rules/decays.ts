@@ -39,7 +39,7 @@ function toNotice(decay: DecayRow, stage: string, headline: string): Notice {
   return {
     event: String(decay.noradId),
     stage,
-    title: `${headline}: ${decay.name}`,
+    title: `${headline}: ${decay.displayName}`,
     body: describeEstimate(decay),
     url: `/decay/${decay.noradId}`,
     noradIds: [decay.noradId],

@@ -19,7 +19,7 @@ function toDesignatorPrefix({ intlDesignator }: NewObject): string {
 }
 
 function listNames(objects: NewObject[]): string {
-  const names = objects.slice(0, NAMES_SHOWN).map((object) => object.name);
+  const names = objects.slice(0, NAMES_SHOWN).map((object) => object.displayName);
   const others = objects.length - names.length;
   return LIST_FORMAT.format(others > 0 ? [...names, `${others} more`] : names);
 }

@@ -178,6 +178,7 @@ export function selectNewObjects(db: Executor, since: Date): Promise<NewObject[]
       importId: sql<number>`${objects.newInRevision}`,
       noradId: objects.noradId,
       name: objects.name,
+      displayName: objects.displayName,
       type: objects.type,
       intlDesignator: objects.intlDesignator,
       addedAt: objects.addedAt,

@@ -1,7 +1,8 @@
 import { and, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { pick } from "es-toolkit";
 
-import type { ObjectSummary } from "@skyglint/api/catalog/objects";
+import { type ObjectSummary, SUMMARY_FIELDS } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import { type Database, type Executor, withTransaction } from "../../client";
@@ -78,8 +79,8 @@ function selectConjunctions(
       probability: page.probability,
       withdrawnAt: page.withdrawnAt,
       favourite: page.favourite,
-      primary: { noradId: first.noradId, name: first.name, type: first.type },
-      secondary: { noradId: second.noradId, name: second.name, type: second.type },
+      primary: pick(first, SUMMARY_FIELDS),
+      secondary: pick(second, SUMMARY_FIELDS),
     })
     .from(page)
     .innerJoin(first, eq(first.noradId, page.primaryId))

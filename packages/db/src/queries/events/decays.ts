@@ -11,7 +11,7 @@ import type { ObjectRow } from "../catalog/objects";
 
 type Prediction = typeof predictions.$inferSelect;
 export type NewPrediction = Omit<Prediction, "updatedAt" | "withdrawnAt">;
-export type DecayRow = Prediction & Pick<ObjectRow, "name" | "type" | "decayedAt">;
+export type DecayRow = Prediction & Pick<ObjectRow, "name" | "displayName" | "type" | "decayedAt">;
 
 /** The elements of the free-flying objects whose orbits shrink faster than this. */
 export function selectDecayingElementSets(
@@ -62,9 +62,9 @@ export async function replacePredictions(
 }
 
 function selectDecays(db: Executor, where: SQL | undefined, page: PageQuery): Promise<DecayRow[]> {
-  const { name, type, decayedAt } = objects;
+  const { name, displayName, type, decayedAt } = objects;
   return db
-    .select({ ...getTableColumns(predictions), name, type, decayedAt })
+    .select({ ...getTableColumns(predictions), name, displayName, type, decayedAt })
     .from(predictions)
     .innerJoin(objects, eq(objects.noradId, predictions.noradId))
     .where(where)

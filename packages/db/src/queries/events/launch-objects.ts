@@ -133,6 +133,7 @@ export function selectLaunchObjects(
     .select({
       noradId: objects.noradId,
       name: objects.name,
+      displayName: objects.displayName,
       type: objects.type,
       intlDesignator: objects.intlDesignator,
       decayed: sql<boolean>`${objects.decayedAt} is not null`,

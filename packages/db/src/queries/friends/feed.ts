@@ -1,5 +1,7 @@
 import { and, desc, eq, exists, gte, inArray, sql } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
+import { SUMMARY_FIELDS } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
 import type { FriendCheckIn } from "@skyglint/api/friends";
 
@@ -27,7 +29,7 @@ export function selectFriendCheckIns(
     .select({
       id: checkIns.id,
       player: { id: users.id, handle: users.handle },
-      object: { noradId: objects.noradId, name: objects.name, type: objects.type },
+      object: pick(objects, SUMMARY_FIELDS),
       points: checkIns.points,
       day,
       cheers: db.$count(cheers, cheersIt),

@@ -1,5 +1,7 @@
 import { and, desc, eq, gt, gte, lt, type SQL } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
+import { SUMMARY_FIELDS } from "@skyglint/api/catalog/objects";
 import type { PageQuery } from "@skyglint/api/fields";
 import type { CheckIn } from "@skyglint/api/game/check-ins";
 
@@ -17,7 +19,7 @@ async function selectCheckIns(
   const rows = await db
     .select({
       id: checkIns.clientId,
-      object: { noradId: objects.noradId, name: objects.name, type: objects.type },
+      object: pick(objects, SUMMARY_FIELDS),
       at: checkIns.at,
       errorDeg: checkIns.errorDeg,
       elevationDeg: checkIns.elevationDeg,

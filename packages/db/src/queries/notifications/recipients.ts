@@ -17,8 +17,8 @@ export interface FollowedConjunction {
   tca: Date;
   missKm: number;
   withdrawnAt: Date | null;
-  primary: { noradId: number; name: string };
-  secondary: { noradId: number; name: string };
+  primary: { noradId: number; displayName: string };
+  secondary: { noradId: number; displayName: string };
   notice: Pick<StoredNotice, "title" | "body"> | null;
 }
 
@@ -70,8 +70,8 @@ export function selectChangedConjunctions(
       tca,
       missKm,
       withdrawnAt,
-      primary: { noradId: first.noradId, name: first.name },
-      secondary: { noradId: second.noradId, name: second.name },
+      primary: { noradId: first.noradId, displayName: first.displayName },
+      secondary: { noradId: second.noradId, displayName: second.displayName },
       notice: { title: notices.title, body: notices.body },
     })
     .from(conjunctions)

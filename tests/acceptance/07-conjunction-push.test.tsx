@@ -21,6 +21,6 @@ test("a favourite's approach at 0.5 km sends one push, and tapping it opens the 
   await app.tapNotification(pushes[0].payload.url);
 
   expect(await screen.findByRole("heading", { name: "500 m apart" })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "SAUDISAT 1C (SO-50)" })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "HST" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "SO-50" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Hubble Space Telescope" })).toBeOnTheScreen();
 });

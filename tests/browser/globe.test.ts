@@ -164,7 +164,7 @@ test("tapping where the ISS is picks it and draws its orbit", async () => {
 
   await page.mouse.click(x, y);
 
-  await page.getByRole("heading", { name: "ISS (ZARYA)" }).waitFor();
+  await page.getByRole("heading", { name: "International Space Station" }).waitFor();
   await expect.poll(countGold).toBeGreaterThan(goldBefore + 2 * LIMB_RADIUS);
 });
 

@@ -104,7 +104,7 @@ test("a favourite from another phone arrives when the app comes back to the fron
   await player.api.put(`/me/favourites/${ISS}`);
   await app.setActive(true);
 
-  expect(await screen.findByText("ISS (ZARYA)")).toBeOnTheScreen();
+  expect(await screen.findByText("International Space Station")).toBeOnTheScreen();
 });
 
 test("deleting a preset takes it from the account", async () => {
@@ -121,10 +121,10 @@ test("deleting a preset takes it from the account", async () => {
 test("changes made offline outlast a restart, and are sent when the server is back", async () => {
   const player = await createFan(ISS);
   const app = await openApp(server, { route: "/profile/favourites", player });
-  await screen.findByText("ISS (ZARYA)");
+  await screen.findByText("International Space Station");
   await app.setOnline(false);
 
-  await pressButton(app, "Remove ISS (ZARYA) from favourites");
+  await pressButton(app, "Remove International Space Station from favourites");
   await screen.findByText("No favourites yet");
   app.services.favourites.add(SO_50);
   await app.restart("/profile");

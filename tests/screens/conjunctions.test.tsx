@@ -50,14 +50,14 @@ test("a conjunction's detail pictures where it happens", async () => {
 test("a guest's favourite comes first, though it is the last to happen", async () => {
   await openConjunctions({ prepare: (services) => services.favourites.add(LANDSAT_9) });
   const [firstRow] = screen.getAllByRole("button", { name: / apart, at / });
-  expect(firstRow).toHaveTextContent(/Favourite.*LANDSAT 9/);
+  expect(firstRow).toHaveTextContent(/Favourite.*Landsat 9/);
 });
 
 test("a favourite chosen in a detail has moved up on going back", async () => {
   const app = await openConjunctions();
 
   await pressButton(app, "Landsat 9");
-  await pressButton(app, "Add LANDSAT 9 to favourites");
+  await pressButton(app, "Add Landsat 9 to favourites");
   await pressButton(app, "Close");
 
   // The list moves its rows without reordering their views, so only its data shows the order.
@@ -94,7 +94,7 @@ test("a listed conjunction is marked once its time has gone by", async () => {
 
 test("offline after a restart, a conjunction that was only listed still opens", async () => {
   const app = await openConjunctions();
-  await app.waitUntilStored("LANDSAT 9");
+  await app.waitUntilStored("Landsat 9");
   await app.setOnline(false);
   app.services.favourites.add(LANDSAT_9);
   await app.restart("/events");

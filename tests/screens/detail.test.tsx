@@ -146,7 +146,7 @@ test("showing it on the Globe closes Detail and opens its sheet", async () => {
   await user.press(screen.getByText("Show on the Globe"));
 
   expect(await screen.findByText("Details")).toBeOnTheScreen();
-  expect(screen.getByText("ISS (ZARYA)")).toBeOnTheScreen();
+  expect(screen.getByText("International Space Station")).toBeOnTheScreen();
   expect(screen.getByText(await readSummary(ISS))).toBeOnTheScreen();
   expect(screen.queryByText("Show on the Globe")).toBeNull();
 });
@@ -154,7 +154,7 @@ test("showing it on the Globe closes Detail and opens its sheet", async () => {
 test("a launch-mate opens its own Detail", async () => {
   const { user } = await openDetail(AO_91);
 
-  await user.press(await screen.findByText("NOAA 20 (JPSS-1)"));
+  await user.press(await screen.findByText("NOAA 20"));
 
   expect(await screen.findByLabelText("Catalog number: 43013")).toBeOnTheScreen();
 });
@@ -172,7 +172,7 @@ test("a decayed object keeps its launch, but has nothing to track or to be alert
   await openDetail(DECAYED);
 
   expect(await screen.findByText("It came down on Dec 31, 1985.")).toBeOnTheScreen();
-  expect(await screen.findByText("SL-4 R/B")).toBeOnTheScreen();
+  expect(await screen.findByText("Soyuz rocket stage")).toBeOnTheScreen();
   expect(screen.queryByText(/^(Next pass|Show on the Globe|Orbit|Alerts)$/)).toBeNull();
 });
 
@@ -218,7 +218,7 @@ test("offline, an object never opened before has its orbit, passes and launch-ma
   expect(screen.getByText(await readSummary(AO_91))).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Perigee: 4\d\d km/)).toBeOnTheScreen();
   expect(queryPassRows()).toHaveLength(5);
-  expect(await screen.findByText("NOAA 20 (JPSS-1)")).toBeOnTheScreen();
+  expect(await screen.findByText("NOAA 20")).toBeOnTheScreen();
 });
 
 test("what was missing offline fills in when the server is back", async () => {

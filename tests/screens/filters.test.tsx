@@ -86,7 +86,7 @@ test("an altitude band lists what is in it, and not what is below", async () => 
   await app.user.press(await findShowButton(1));
   await app.user.press(await findCount(1));
 
-  expect(await screen.findByText("GREENCUBE (IO-117)")).toBeOnTheScreen();
+  expect(await screen.findByText("IO-117")).toBeOnTheScreen();
 });
 
 test("an altitude band cannot be turned upside down", async () => {

@@ -24,21 +24,21 @@ test("a search result leads back to the Globe with that object's sheet open", as
   const app = await openApp(server);
   await search(app, "so 50");
 
-  await app.user.press(await screen.findByText("SAUDISAT 1C (SO-50)"));
+  await app.user.press(await screen.findByText("SO-50"));
 
-  expect(await screen.findByRole("heading", { name: "SAUDISAT 1C (SO-50)" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "SO-50" })).toBeOnTheScreen();
   expect(screen.queryByLabelText("Name, number or designator")).toBeNull();
 });
 
 test("the same object can be found again after its sheet was closed", async () => {
   const app = await openApp(server, { route: "/?focus=20580" });
   await pressButton(app, "Close");
-  expect(screen.queryByText("HST")).toBeNull();
+  expect(screen.queryByText("Hubble Space Telescope")).toBeNull();
 
   await pressButton(app, "Search the catalog");
-  await app.user.press(await screen.findByText("HST"));
+  await app.user.press(await screen.findByText("Hubble Space Telescope"));
 
-  expect(await screen.findByRole("heading", { name: "HST" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Hubble Space Telescope" })).toBeOnTheScreen();
 });
 
 test("a search that finds nothing says what to try", async () => {
@@ -50,21 +50,21 @@ test("a search that finds nothing says what to try", async () => {
 test("an object with a six-digit number stays a favourite after a restart", async () => {
   const app = await openApp(server);
   await search(app, "101840");
-  await pressButton(app, "Add IRIDE NIMBUS SAR OBJECT F to favourites");
+  await pressButton(app, "Add IRIDE Nimbus SAR object F to favourites");
 
   await app.restart();
   await pressButton(app, "Favourites");
   await app.user.press(await findCount(1));
 
-  expect(await screen.findByText("IRIDE NIMBUS SAR OBJECT F")).toBeOnTheScreen();
+  expect(await screen.findByText("IRIDE Nimbus SAR object F")).toBeOnTheScreen();
 });
 
 test("removing the last favourite leaves a prompt", async () => {
   const app = await openApp(server, { route: "/?focus=20580" });
-  await pressButton(app, "Add HST to favourites");
+  await pressButton(app, "Add Hubble Space Telescope to favourites");
   await pressButton(app, "Favourites");
 
-  await pressButton(app, "Remove HST from favourites");
+  await pressButton(app, "Remove Hubble Space Telescope from favourites");
 
   expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
 });
@@ -119,7 +119,7 @@ test("with no place, the sheet asks for one", async () => {
 
 test("elements are marked stale once they are 14 days old", async () => {
   const app = await openApp(server, { route: "/?focus=25544", now: "2027-01-15T09:00:00Z" });
-  await screen.findByText("ISS (ZARYA)");
+  await screen.findByText("International Space Station");
   expect(screen.queryByText("Stale")).toBeNull();
 
   await app.advance(DAY_MS);
@@ -145,12 +145,12 @@ if (Platform.OS === "android") {
   test("the back button closes the sheet", async () => {
     const listen = jest.spyOn(BackHandler, "addEventListener");
     await openApp(server, { route: "/?focus=20580" });
-    await screen.findByText("HST");
+    await screen.findByText("Hubble Space Telescope");
 
     const [, pressBack] = listen.mock.lastCall;
     await act(async () => pressBack());
 
-    expect(screen.queryByText("HST")).toBeNull();
+    expect(screen.queryByText("Hubble Space Telescope")).toBeNull();
   });
 }
 
@@ -187,9 +187,9 @@ if (Platform.OS === "ios") {
     const canvas = screen.UNSAFE_getByType(Canvas);
 
     await pressButton(app, "Search the catalog");
-    await app.user.press(await screen.findByText("HST"));
+    await app.user.press(await screen.findByText("Hubble Space Telescope"));
 
-    await screen.findByRole("heading", { name: "HST" });
+    await screen.findByRole("heading", { name: "Hubble Space Telescope" });
     expect(screen.UNSAFE_getByType(Canvas) === canvas).toBe(true);
   });
 }

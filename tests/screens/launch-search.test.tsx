@@ -35,7 +35,7 @@ test.each([
 ])("typing %j finds the launch of the ISS", async (typed) => {
   await openSearch(typed);
   await screen.findByText("1 launch");
-  expect(screen.getByText("ISS (ZARYA)")).toBeOnTheScreen();
+  expect(screen.getByText("International Space Station")).toBeOnTheScreen();
 });
 
 test("a range takes in both its ends, whichever is tapped first", async () => {
@@ -44,8 +44,8 @@ test("a range takes in both its ends, whichever is tapped first", async () => {
   await tapDay(app, "Jul", 10, 1962);
   await tapDay(app, "Mar", 17, 1958);
 
-  await screen.findByText("VANGUARD 1");
-  expect(screen.getByText("TELSTAR 1")).toBeOnTheScreen();
+  await screen.findByText("Vanguard 1");
+  expect(screen.getByText("Telstar 1")).toBeOnTheScreen();
   expect(screen.getByText("2 launches")).toBeOnTheScreen();
 });
 
@@ -75,12 +75,14 @@ test("a result is dated in UTC, like the day that found it", async () => {
 
 test("text that is no designator is explained beside its field, and finds nothing", async () => {
   const app = await openSearch({ Designator: "1998-067" });
-  await screen.findByText("ISS (ZARYA)");
+  await screen.findByText("International Space Station");
 
   await app.user.paste(screen.getByLabelText("Designator"), "hubble");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/such as 1998-067A/);
-  await waitFor(() => expect(screen.queryByText("ISS (ZARYA)")).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText("International Space Station")).not.toBeOnTheScreen(),
+  );
 });
 
 test("a search that finds nothing can be cleared", async () => {
@@ -96,5 +98,5 @@ test("a search that finds nothing can be cleared", async () => {
 test("results run on past the first page", async () => {
   await openSearch();
   await screen.findByText(/^\d+ launches$/);
-  expect(await scrollDownTo("VANGUARD 1")).toBeOnTheScreen();
+  expect(await scrollDownTo("Vanguard 1")).toBeOnTheScreen();
 });

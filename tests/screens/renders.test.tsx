@@ -32,7 +32,7 @@ test("on the Globe, the clock renders the sheet's live figures, not the sheet or
 test("in Sky, the clock renders the selected object's position, not the controls", async () => {
   const app = await openSky(server, { now: "2027-01-02T00:01:46Z", route: `/sky?find=${ISS}` });
   await lookTowards(app, locate(app, ISS));
-  await screen.findByRole("button", { name: /^ISS \(ZARYA\), \d+ degrees up$/ });
+  await screen.findByRole("button", { name: /^ISS, \d+ degrees up$/ });
 
   const rendered = readRenderedByTicks(app);
 

@@ -72,7 +72,7 @@ test("tapping a label makes its object the target", async () => {
   const { app } = await openSatSpot(server, { now: "2027-01-02T14:00:00Z" });
   await lookTowards(app, locate(app, GEOSTATIONARY));
 
-  await pressButton(app, "ES'HAIL 2, 27 degrees up");
+  await pressButton(app, "Es'hail 2, 27 degrees up");
 
   expect(await screen.findByRole("heading", { name: "Es'hail 2" })).toBeOnTheScreen();
   expect(screen.getByText("Off target")).toBeOnTheScreen();

@@ -25,7 +25,7 @@ const server = serverForFile({ jobs: ["catalog"] });
 
 /** The ISS is 40° up in the west-south-west. */
 const ISS_PASS = "2027-01-02T00:01:46Z";
-const ISS_LABEL = /^ISS \(ZARYA\), 4\d degrees up$/;
+const ISS_LABEL = /^ISS, 4\d degrees up$/;
 const CREW_DRAGON = 100882;
 const GOES_18 = 51850;
 
@@ -62,7 +62,7 @@ test.each([
   });
 
   await expectUnderCrosshair(GEOSTATIONARY);
-  expect(screen.getByRole("button", { name: "ES'HAIL 2, 27 degrees up" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Es'hail 2, 27 degrees up" })).toBeOnTheScreen();
 });
 
 test("moving the phone moves the labels and renders nothing", async () => {
@@ -93,7 +93,9 @@ test("tapping a label opens the object's sheet", async () => {
 
   await pressButton(app, ISS_LABEL);
 
-  expect(await screen.findByRole("heading", { name: "ISS (ZARYA)" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("heading", { name: "International Space Station" }),
+  ).toBeOnTheScreen();
 });
 
 test("a sheet opened in the Sky and closed on the Globe gives the Sky its buttons back", async () => {
@@ -113,7 +115,7 @@ test("an object that the Globe's filters leave out loses its label", async () =>
 
   await act(async () => app.services.filters.change({ types: ["debris"] }));
 
-  await waitFor(() => expect(screen.queryByText("ISS (ZARYA)")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("International Space Station")).toBeNull());
   expect(screen.getByRole("button", { name: "Filters are on" })).toBeOnTheScreen();
 });
 
@@ -138,7 +140,7 @@ test("finding a docked craft leads to its station", async () => {
 
   expect(await screen.findByText(/^40° up in the south-west\. Sets in 6 min/)).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: ISS_LABEL })).toBeOnTheScreen();
-  expect(screen.queryByText(/DRAGON/)).toBeNull();
+  expect(screen.queryByText(/Dragon/)).toBeNull();
 });
 
 test("finding an object that is below the horizon says when and where it rises", async () => {
@@ -156,9 +158,7 @@ test("an object that is being waited for is followed once it rises", async () =>
 
   await app.advance(38 * MINUTE_MS);
 
-  expect(
-    await screen.findByRole("button", { name: "ISS (ZARYA), 15 degrees up" }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "ISS, 15 degrees up" })).toBeOnTheScreen();
 });
 
 test("finding an object that never rises says so", async () => {
@@ -180,7 +180,7 @@ test("the sheet's Find in the sky closes it and follows the object", async () =>
   await pressButton(app, "Find in the sky");
 
   expect(
-    await screen.findByRole("button", { name: "Stop following ISS (ZARYA)" }),
+    await screen.findByRole("button", { name: "Stop following International Space Station" }),
   ).toBeOnTheScreen();
   expect(screen.queryByText("Find in the sky")).toBeNull();
 });

@@ -81,7 +81,7 @@ test("a hold stands for its median sample, with that sample's own time and aim",
   );
   const object = {
     noradId: 101840,
-    name: "OBJECT F",
+    displayName: "OBJECT F",
     observer: HOME,
     orbit: { elements: { epochMs: 7 } },
   };

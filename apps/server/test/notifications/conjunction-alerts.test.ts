@@ -162,7 +162,9 @@ test("a favourite added after the job has run is still announced", async () => {
 test("a favourite that is docked shares its station's approach", async () => {
   const server = await startWithPlayer({ favourites: [SOYUZ] });
   await server.predict([approachIn(30, { primaryId: ISS.noradId })]);
-  expect(await server.announce()).toMatchObject([{ body: expect.stringContaining(ISS.name) }]);
+  expect(await server.announce()).toMatchObject([
+    { body: expect.stringContaining("Space Station") },
+  ]);
 });
 
 test("an approach that has passed is not announced", async () => {

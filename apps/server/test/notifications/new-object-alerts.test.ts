@@ -33,7 +33,7 @@ test("an import's new objects are grouped by launch", async () => {
     },
     {
       title: "A new object in the catalog",
-      body: "PETREL, from launch 2027-002.",
+      body: "Petrel, from launch 2027-002.",
       url: "/object/102010",
     },
   ]);

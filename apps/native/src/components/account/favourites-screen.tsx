@@ -22,7 +22,7 @@ function FavouriteRow({ noradId }: { noradId: number }): ReactNode {
   const { data } = useQuery({ ...objectQuery(api, noradId), enabled: !inOrbit });
   return (
     <ObjectRow
-      object={inOrbit ?? data ?? { noradId, name: `Object ${noradId}`, type: "unknown" }}
+      object={inOrbit ?? data ?? { noradId, displayName: `Object ${noradId}`, type: "unknown" }}
       facts={data?.decayedAt ? "Has re-entered" : undefined}
     />
   );

@@ -9,7 +9,7 @@ import { FavouriteButton } from "./favourite-button";
 import { TypeDot } from "./object-status";
 
 interface ObjectRowProps {
-  object: ObjectSummary;
+  object: Omit<ObjectSummary, "name">;
   /** A name that it was found by, shown on a line of its own. */
   otherName?: string | null;
   /** Shown after the type and the catalog number. */
@@ -19,15 +19,15 @@ interface ObjectRowProps {
 }
 
 export function ObjectRow({ object, otherName, facts, onPress }: ObjectRowProps): ReactNode {
-  const { noradId, name } = object;
+  const { noradId, displayName } = object;
   const type = toKnownType(object.type);
   const allFacts = [TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ");
   return (
     <ListRow
-      title={name}
+      title={displayName}
       facts={otherName ? `Also called ${otherName}\n${allFacts}` : allFacts}
       leading={<TypeDot type={type} />}
-      actions={<FavouriteButton noradId={noradId} name={name} />}
+      actions={<FavouriteButton noradId={noradId} name={displayName} />}
       onPress={onPress ?? (() => router.push(`/object/${noradId}`))}
     />
   );

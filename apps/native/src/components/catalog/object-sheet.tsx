@@ -16,20 +16,28 @@ import { nameOwner } from "@skyglint/api/catalog/owners";
 import { FavouriteButton } from "./favourite-button";
 import { LiveFigures, StaleBadge, TypeDot } from "./object-status";
 
+/** A longer name is set smaller, since a second line would hide more of the scene. */
+const LONG_NAME_LENGTH = 22;
+
 interface ObjectOverviewProps {
   object: CatalogObject;
   onClose(): void;
 }
 
 function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
-  const { noradId, name, summary, type, owner, elements } = object;
+  const { noradId, displayName, summary, type, owner, elements } = object;
   return (
     <View>
       <View className="-mr-2.5 flex-row items-center">
-        <Text variant="figure" role="heading" numberOfLines={2} className="flex-1">
-          {name}
+        <Text
+          variant={displayName.length > LONG_NAME_LENGTH ? "section" : "figure"}
+          role="heading"
+          numberOfLines={2}
+          className="flex-1"
+        >
+          {displayName}
         </Text>
-        <FavouriteButton noradId={noradId} name={name} />
+        <FavouriteButton noradId={noradId} name={displayName} />
         <IconButton icon={IconX} label="Close" colour="muted" onPress={onClose} />
       </View>
       <View className="flex-row items-center gap-2">
@@ -82,7 +90,7 @@ export function ObjectSheet({ noradId, onClose }: ObjectSheetProps): ReactNode {
   const object = useCatalogObject(noradId);
   if (!object) return null;
   return (
-    <Sheet name={object.name} onClose={onClose}>
+    <Sheet name={object.displayName} onClose={onClose}>
       <ObjectOverview object={object} onClose={onClose} />
     </Sheet>
   );

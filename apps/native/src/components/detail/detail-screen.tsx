@@ -15,6 +15,7 @@ import { Section } from "@/components/ui/section";
 import { useApp } from "@/hooks/use-app";
 import { useCatalogObject, useOrbit } from "@/hooks/use-catalog";
 import { useScrollProps } from "@/hooks/use-insets";
+import { toLabel } from "@/lib/catalog/catalog";
 import {
   applyOrbitStatus,
   isDown,
@@ -126,7 +127,7 @@ function TitledScroll({
   object: ObjectDetail;
   children: ReactNode;
 }): ReactNode {
-  const { noradId, displayName, shortName } = object;
+  const { noradId, displayName } = object;
   const scrollProps = useScrollProps();
   const [isPastTitle, setIsPastTitle] = useState(false);
   const headerRight = () => <FavouriteButton noradId={noradId} name={displayName} />;
@@ -141,7 +142,7 @@ function TitledScroll({
       {/* On iOS, a swipe back from anywhere on the screen would take the drags that turn a model. */}
       <Stack.Screen
         options={{
-          title: isPastTitle ? (shortName ?? displayName) : "",
+          title: isPastTitle ? toLabel(object) : "",
           headerRight,
           fullScreenGestureEnabled: false,
         }}

@@ -123,7 +123,7 @@ function ConjunctionMap({ conjunction }: { conjunction: Conjunction }): ReactNod
             <Earth drawing={drawing} />
           </View>
         </View>
-        <Legend names={[primary.name, secondary.name]} />
+        <Legend names={[primary.displayName, secondary.displayName]} />
         <View className="gap-1">
           <Text className="text-center font-medium">
             {formatDistance(place.altitudeKm)} above {formatCoordinates(place)}

@@ -29,6 +29,7 @@ import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
 import { useObjectPass, usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
+import { toLabel } from "@/lib/catalog/catalog";
 import { formatCountdown, formatDegrees, formatRelative, UNKNOWN } from "@/lib/format";
 import { createCalendarFile } from "@/lib/passes/calendar";
 import {
@@ -175,7 +176,7 @@ function PassLinks({ pass }: { pass: ObjectPass }): ReactNode {
       )}
       <SettingsRow
         icon={IconSatellite}
-        label={`About ${pass.name}`}
+        label={`About ${toLabel(pass)}`}
         onPress={() => router.push(`/object/${pass.noradId}`)}
       />
       <RemindersRow />
@@ -200,7 +201,7 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
   return (
     <FormScreen>
       {/* On iOS, a swipe back from anywhere on the screen would take the drags that tune the radio. */}
-      <Stack.Screen options={{ title: pass.name, fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={{ title: toLabel(pass), fullScreenGestureEnabled: false }} />
       <View className="gap-3">
         {hasStaleOrbit && (
           <Banner

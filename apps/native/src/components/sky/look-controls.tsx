@@ -18,18 +18,18 @@ import { awaitSlices } from "@/lib/slices";
 
 function TrackedObjectCard({ tracked }: { tracked: TrackedObject }): ReactNode {
   const { selection, skyMode } = useApp();
-  const { name, type } = tracked;
+  const { displayName, type } = tracked;
   return (
     <Card className="border-line p-0">
       <ListRow
-        title={name}
+        title={displayName}
         facts={describeTrackedObject(tracked, useTimeFormat(), useViewTime())}
         leading={<TypeDot type={type} />}
         onPress={() => skyMode.enter({ name: "sheet" })}
         actions={
           <IconButton
             icon={IconX}
-            label={`Stop following ${name}`}
+            label={`Stop following ${displayName}`}
             colour="muted"
             onPress={() => selection.setState({ noradId: null })}
           />

@@ -88,6 +88,14 @@ export function nameAt({ text, textEnd }: Catalog, row: number): string {
   return text.slice(start, text.indexOf(SEPARATOR, start));
 }
 
+/** The name to show where room is short. */
+export function toLabel({
+  shortName,
+  displayName,
+}: Pick<ObjectFacts, "shortName" | "displayName">): string {
+  return shortName ?? displayName;
+}
+
 export function findRow(catalog: Catalog, noradId: number): number | undefined {
   const row = findFirstAtLeast(catalog.noradId, noradId);
   return catalog.noradId[row] === noradId ? row : undefined;

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 
-import { type Catalog, findHostOrOwnRow } from "@/lib/catalog/catalog";
+import { type Catalog, findHostOrOwnRow, toLabel } from "@/lib/catalog/catalog";
 import { formatCompassName, formatDegrees, formatRelative } from "@/lib/format";
 import { formatNextPass } from "@/lib/passes/format";
 import { type ObservedObject, observedObjectAt } from "@/lib/passes/passes";
@@ -79,14 +79,8 @@ export function trackObject(
 }
 
 /** Marks the object, or while it is down, the point where it will rise. */
-export function markTrackedObject({
-  noradId,
-  name,
-  orbit,
-  observer,
-  next,
-  track,
-}: TrackedObject): Marker {
+export function markTrackedObject(object: TrackedObject): Marker {
+  const { noradId, orbit, observer, next, track } = object;
   const riseDirection = next.kind === "upcoming" ? track[0]?.direction : undefined;
 
   function locate(timeMs: number): Vector | null {
@@ -95,7 +89,12 @@ export function markTrackedObject({
     return look && look.elevationDeg > 0 ? toDirection(look) : null;
   }
 
-  return { id: noradId, kind: "target", name: riseDirection ? "Rises here" : name, locate };
+  return {
+    id: noradId,
+    kind: "target",
+    name: riseDirection ? "Rises here" : toLabel(object),
+    locate,
+  };
 }
 
 export function markMinutes({ minuteMarks }: TrackedObject, times: TimeFormat): Marker[] {

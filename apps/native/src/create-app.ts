@@ -1,5 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
 
 import { createOutbox, type Outbox } from "@/lib/account/outbox";
 import {
@@ -12,7 +12,6 @@ import { createSessionStore, type SessionStore } from "@/lib/account/session";
 import { type AccountSync, createAccountSync } from "@/lib/account/sync";
 import { type Api, createApi } from "@/lib/api";
 import { createFiltersStore, type FiltersStore } from "@/lib/catalog/filters";
-import type { SearchIndex } from "@/lib/catalog/search";
 import {
   type CatalogStore,
   createCatalogStore,
@@ -59,7 +58,6 @@ export interface App extends Services {
   presets: PresetsStore;
   accountSync: AccountSync;
   catalog: CatalogStore;
-  searchIndex: StoreApi<{ index: SearchIndex | null }>;
   filters: FiltersStore;
   selection: SelectionStore;
   globe: GlobeStore;
@@ -91,9 +89,6 @@ export function createApp(services: Services): App {
   const accountSync = createAccountSync(services, { api, session, outbox, favourites, presets });
 
   const catalog = createCatalogStore(services, api);
-  const searchIndex: App["searchIndex"] = createStore(() => ({
-    index: null as SearchIndex | null,
-  }));
   const filters = createFiltersStore(services);
   const selection = createSelectionStore();
   const globe = createGlobeStore(services, { catalog, filters, favourites, viewTime });
@@ -145,7 +140,6 @@ export function createApp(services: Services): App {
     presets,
     accountSync,
     catalog,
-    searchIndex,
     filters,
     selection,
     globe,

@@ -20,8 +20,6 @@ import {
 import { type Catalog, findRow, textFieldsAt } from "./catalog";
 import { findGroupSummary } from "./groups";
 
-export type { SearchIndex };
-
 export const MAX_SEARCH_RESULTS = 50;
 /** With fewer letters, the starts of the groups' many keywords would bury the objects. */
 const MIN_GROUP_START_LENGTH = 3;

@@ -10,7 +10,7 @@ export const MATCH_GRADES = ["exact", "words", "start", "inside", "respelt"] as 
 export type MatchGrade = (typeof MATCH_GRADES)[number];
 
 /** Each costs a scan of the names. */
-const MAX_RESPELLINGS = 4;
+const MAX_RESPELLINGS = 3;
 
 /** What people type around a name or a number. */
 const FILLER = /\b(?:the|satellites?|norad|cospar|catalog(?:ue)?|number|id)\b/g;
@@ -132,6 +132,10 @@ function findByWords({ names }: SearchIndex, words: string[], limit: number): Hi
   return hits;
 }
 
+function listUnknownWords(vocabulary: string, words: string[]): string[] {
+  return words.filter((word) => /\D/.test(word) && !vocabulary.includes(word));
+}
+
 /** Respells the words that no name has. If there are none, any one word may be the slip. */
 function listRespeltQueries({ vocabulary }: SearchIndex, words: string[]): string[][] {
   const respell = (query: string[], slip: string): string[][] =>
@@ -139,7 +143,7 @@ function listRespeltQueries({ vocabulary }: SearchIndex, words: string[]): strin
       query.map((word) => (word === slip ? meant : word)),
     );
 
-  const unknown = words.filter((word) => /\D/.test(word) && !vocabulary.includes(word));
+  const unknown = listUnknownWords(vocabulary, words);
   if (unknown.length === 0) return words.flatMap((word) => respell(words, word));
   return unknown.reduce(
     (queries, slip) => queries.slice(0, MAX_RESPELLINGS).flatMap((query) => respell(query, slip)),
@@ -192,7 +196,8 @@ export function searchNames(index: SearchIndex, query: string, limit: number): S
   if (words.length > 1 && words[words.length - 1] === "0") words.pop();
   if (words.length === 0) return { hits: [], words };
 
-  const hits = findByWords(index, words, limit);
+  const areKnown = listUnknownWords(index.vocabulary, words).length === 0;
+  const hits = areKnown ? findByWords(index, words, limit) : [];
   return hits.length > 0 ? { hits, words } : findByRespelling(index, words, limit);
 }
 

@@ -53,9 +53,11 @@ function findWordsHolding(vocabulary: string, part: string): string[] {
  */
 export function listRespellings(vocabulary: string, typed: string): string[] {
   if (typed.length < MIN_RESPELT_LENGTH || /\d/.test(typed)) return [];
-  // A slip leaves either the letters before the middle one, or those after it, as they should be.
-  const middle = (typed.length - 1) >> 1;
-  const candidates = [` ${typed.slice(0, middle)}`, typed.slice(middle + 1)].flatMap((part) =>
+  // A slip leaves one half as it should be, unless it swaps the two letters in the middle.
+  const head = typed.slice(0, typed.length >> 1);
+  const tail = typed.slice(head.length);
+  const swapped = head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
+  const candidates = [` ${head}`, tail, swapped].flatMap((part) =>
     findWordsHolding(vocabulary, part),
   );
 

@@ -2,10 +2,11 @@ import { Canvas, type CanvasProps } from "@react-three/fiber/native";
 import { useIsFocused, useNavigation, useSegments } from "expo-router";
 import { type ReactNode, Suspense, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { Platform, View } from "react-native";
+import { Platform, View, type ViewStyle } from "react-native";
 
 import { useApp } from "@/hooks/use-app";
 import { useInFront } from "@/hooks/use-focus";
+import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 import { useSceneFrame } from "./scene-hooks";
 
@@ -14,6 +15,21 @@ import { useSceneFrame } from "./scene-hooks";
  * handler looks through it, and a tap on the control would pick a dot as well.
  */
 export const OVER_SCENE = "android:bg-ground/1";
+
+/** Always the same array, which Reanimated then does not send to the view again. */
+const OFF_SCREEN = [{ translateX: -1000 }, { translateY: -1000 }];
+
+/** Puts a view at a point. With no point it goes off the screen, where it takes no touches. */
+export function moveTo(
+  point: ScreenPoint | null | undefined,
+  turnRad: number = 0,
+): Pick<ViewStyle, "transform"> {
+  "worklet";
+  if (!point) return { transform: OFF_SCREEN };
+  return {
+    transform: [{ translateX: point.x }, { translateY: point.y }, { rotate: `${turnRad}rad` }],
+  };
+}
 
 interface SceneCanvasProps extends Pick<CanvasProps, "camera" | "children"> {
   /** Shown if the phone cannot draw the scene. */

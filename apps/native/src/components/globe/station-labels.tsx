@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
-import { moveTo } from "@/components/sky/sky-overlays";
+import { moveTo } from "@/components/gl/scene-canvas";
 import { Text } from "@/components/ui/text";
 import type { Point } from "@/lib/globe/camera";
 import { STATIONS } from "@/lib/globe/dots";

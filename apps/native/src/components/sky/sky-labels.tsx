@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 
-import { OVER_SCENE } from "@/components/gl/scene-canvas";
+import { moveTo, OVER_SCENE } from "@/components/gl/scene-canvas";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
@@ -29,8 +29,6 @@ import {
 import type { LabelOptions, Marker } from "@/lib/sky/markers";
 import type { Sky } from "@/lib/sky/sky";
 import { followTime } from "@/lib/sky/updates";
-
-import { moveTo } from "./sky-overlays";
 
 const MARK_SIZE = 24;
 const MARK_BOX: ViewStyle = {

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedProps,
@@ -8,6 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
 
+import { moveTo } from "@/components/gl/scene-canvas";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useColours } from "@/hooks/use-colours";
@@ -15,25 +16,10 @@ import { formatCompassPoint } from "@/lib/format";
 import { COMPASS_AZIMUTHS_DEG, placeCompassPoints, type SkyFrame } from "@/lib/sky/label-placement";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
-/** Always the same array, which Reanimated then does not send to the view again. */
-const OFF_SCREEN = [{ translateX: -1000 }, { translateY: -1000 }];
-
 export const CROSSHAIR_SIZE = 64;
 const RING_RADIUS = 28;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
-/** Puts a view at a point. With no point it goes off the screen, where it takes no touches. */
-export function moveTo(
-  point: ScreenPoint | null | undefined,
-  turnRad: number = 0,
-): Pick<ViewStyle, "transform"> {
-  "worklet";
-  if (!point) return { transform: OFF_SCREEN };
-  return {
-    transform: [{ translateX: point.x }, { translateY: point.y }, { rotate: `${turnRad}rad` }],
-  };
-}
 
 interface CompassPointProps {
   index: number;

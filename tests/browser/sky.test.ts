@@ -76,12 +76,12 @@ test.each([
   ["just under a dot", { x: MIDDLE.x, y: MIDDLE.y + 15 }],
 ])("a tap %s opens its object's sheet", async (_, { x, y }) => {
   const page = await openTowards(locate(ISS, ISS_CLEAR_OF_STARS), { now: ISS_CLEAR_OF_STARS });
-  await page.getByRole("button", { name: /^ISS.*, 4\d degrees up$/ }).hover();
+  await page.getByRole("button", { name: /^ISS, 4\d degrees up$/ }).hover();
 
   await page.mouse.click(x, y);
 
   await expect
-    .poll(() => page.getByRole("heading", { name: /^ISS|^International Space Station/ }).count())
+    .poll(() => page.getByRole("heading", { name: "International Space Station" }).count())
     .toBe(1);
 });
 
@@ -161,7 +161,7 @@ test("dragging the preview's sky down raises the camera", async () => {
 });
 
 test.each([
-  ["SatSpot", ["SatSpot"], /^GALILEO 102 69° up/],
+  ["SatSpot", ["SatSpot"], /^Galileo 102 69° up/],
   ["Align the compass", ["Sky options", "Align the compass"], /^Align$/],
 ])(
   "at 320×568, %s has its title and its action between the crosshair and the tabs",

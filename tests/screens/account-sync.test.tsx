@@ -239,7 +239,7 @@ test("a phone whose account was deleted on another says so before it clears anyt
 test("undoing the removal of a favourite puts it back in the account", async () => {
   const player = await createFan(ISS);
   const app = await openApp(server, { route: "/profile/favourites", player });
-  await pressButton(app, /^Remove ISS.* from favourites$/);
+  await pressButton(app, "Remove International Space Station from favourites");
   await expectInAccount(player, "favourites", []);
 
   await pressButton(app, "Undo");

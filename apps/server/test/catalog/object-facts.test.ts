@@ -49,6 +49,13 @@ test("a stage names what it launched before GCAT's first import", async () => {
   );
 });
 
+test("the sample's objects keep their display names when GCAT's facts arrive", async () => {
+  const server = await startOwnServer({ jobs: ["catalog"] });
+  const before = (await server.api.get("/catalog")).body.objects.displayName;
+  await server.runJob("object-facts");
+  expect((await server.api.get("/catalog")).body.objects.displayName).toEqual(before);
+});
+
 test("an import that changes nothing leaves the next delta empty", async () => {
   const server = await startOwnServer({ jobs: ["catalog", "object-facts"] });
   const { cursor } = (await server.api.get("/catalog")).body;

@@ -103,6 +103,7 @@ test.each([
   ["/satnogs/transmitters/", json(1), 5, "transmitters", "/objects/25544/transmitters"],
   ["/satnogs/satellites/", json(1), 2, "transmitters", "/catalog"],
   ["/wikimedia/wikidata", json(3), 3, "descriptions", "/objects/25544"],
+  ["/gcat/cat/satcat.tsv", table("\t"), 80, "object-facts", "/catalog"],
   ["/gcat/derived/launchlog.tsv", table("\t"), 80, "past-launches", "/launches"],
   ["/gcat/tables/sites.tsv", table("\t"), 5, "past-launches", "/launches"],
   [

@@ -23,7 +23,7 @@ import { estimateStandardMagnitude } from "./magnitudes";
 import { nameObject } from "./naming/name-object";
 
 /** Few enough that no batch keeps requests waiting. */
-const OBJECTS_PER_BATCH = 1000;
+const OBJECTS_PER_BATCH = 500;
 
 function deriveFacts(
   object: SourceFacts,

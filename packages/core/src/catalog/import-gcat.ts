@@ -1,10 +1,12 @@
 import { keyBy, uniqBy } from "es-toolkit";
 
+import { withTransaction } from "@skyglint/db/client";
 import {
   deleteGcatObjects,
   type GcatObject,
   upsertGcatObjects,
 } from "@skyglint/db/queries/catalog/gcat-objects";
+import { replaceSourcedNames } from "@skyglint/db/queries/catalog/names";
 import { inBatches } from "@skyglint/db/sql";
 import {
   fetchObjects,
@@ -16,7 +18,8 @@ import {
 import { fetchOrganisations, type Organisation } from "@skyglint/feeds/gcat/organisations";
 
 import type { Context } from "../context";
-import { replaceOtherNames } from "./names";
+import { reviseObjects } from "./derive";
+import { mergeOtherNames } from "./names";
 
 /**
  * A guess, a serial number, or one of thousands that only spell the catalog's name another way.
@@ -64,7 +67,8 @@ async function importGcatCatalog(
   }
   const unidentifiedIds = rows.filter((row) => !row.isIdentified).map((row) => row.noradId);
   await deleteGcatObjects(db, unidentifiedIds);
-  await replaceOtherNames(context, `gcat-${catalog}`, listOtherNames(identified));
+  const otherNames = listOtherNames(identified);
+  await withTransaction(db, (tx) => replaceSourcedNames(tx, `gcat-${catalog}`, otherNames));
   log.info(
     { catalog, objects: identified.length, skipped: skipped + payloads.skipped },
     "Imported GCAT's objects",
@@ -75,5 +79,9 @@ async function importGcatCatalog(
 export async function importObjectFacts(context: Context): Promise<void> {
   const organisations = await fetchOrganisations(context);
   const owners = keyBy(organisations.rows, (organisation) => organisation.code);
-  for (const catalog of GCAT_CATALOGS) await importGcatCatalog(context, catalog, owners);
+  try {
+    for (const catalog of GCAT_CATALOGS) await importGcatCatalog(context, catalog, owners);
+  } finally {
+    await reviseObjects(context, mergeOtherNames);
+  }
 }

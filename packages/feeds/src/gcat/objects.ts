@@ -52,7 +52,7 @@ const ObjectRow = z
       name: row.Name,
       // A name with a colon is a serial number, or holds for only a part of the object's life.
       altNames: row.AltNames.split(",").filter((name) => name && !name.includes(":")),
-      subtype: row.Type.charAt(3).replace(/[ -]/, "") || null,
+      subtype: /^...([A-Z])/.exec(row.Type)?.[1] ?? null,
       parentId: readNumber(row.Parent, /^S(\d{1,9})\b/),
       separationYear: readNumber(row.SDate, /^(\d{4})(?: |$)/),
       ownerCode: row.Owner.split("/")[0]!,

@@ -23,7 +23,7 @@ export const DATA_CREDITS: Credit[] = [
   },
   {
     name: "GCAT",
-    contribution: "Past launches, by Jonathan McDowell",
+    contribution: "Past launches and what each object is, by Jonathan McDowell",
     terms: "CC BY",
     url: "https://planet4589.org/space/gcat",
   },

@@ -57,6 +57,7 @@ const CARGO_SHIP: Purpose = ["Human spaceflight", "space station cargo ship"];
  * lacks. GCAT's owner goes before the operator given here.
  */
 const FAMILIES: [RegExp, Purpose, operator?: string][] = [
+  [/^(DUMMY|DUMSAT|MAQSAT|SIMSAT)\b/, ["Launch testing", "dummy satellite"]],
   [/^Starlink /, INTERNET, "SpaceX"],
   [/^OneWeb /, INTERNET, "Eutelsat OneWeb"],
   [/^Kuiper\b/, INTERNET, "Amazon"],
@@ -84,6 +85,7 @@ const FAMILIES: [RegExp, Purpose, operator?: string][] = [
   [/^Tiangong (Space Station|\w+ module)$/, MODULE, "China Manned Space Agency"],
   [/^(International Space Station|ISS \w+ module|Poisk)$/, MODULE],
   [/^Soyuz MS-/, CREW_SHIP, "Roscosmos"],
+  [/^STS \d/, ["Human spaceflight", "Space Shuttle"]],
   [/^Crew Dragon /, CREW_SHIP, "SpaceX"],
   [/^Shenzhou \d+$/, CREW_SHIP, "China Manned Space Agency"],
   [/^Shenzhou \d+ module$/, ["Human spaceflight", "module left in orbit by a crew spacecraft"]],

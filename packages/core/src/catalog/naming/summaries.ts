@@ -9,7 +9,7 @@ import { isSoviet, type Mission } from "./purposes";
 import { nameRocket } from "./rockets";
 
 const NAMES_THAT_TAKE_THE =
-  /^(?:Soviet|State|United|(?:Technical )?University|Netherlands|Philippines)\b| Bureau\b/;
+  /^(?:Soviet|State|United|(?:Technical )?University|Netherlands|Philippines)\b| Bureau\b|^ISS$/;
 const WORDS_THAT_TAKE_THE = new Set(
   `Academy Administration Agency Army Authority Bank Center Centre CNES Command Commission
   Corporation Council Delegation Department Directorate Establishment Force Forces Foundation
@@ -80,11 +80,11 @@ export function summarisePayload(object: SourceFacts, mission: Mission): string 
 
 export function summariseUnidentified(object: SourceFacts): string {
   const { gcat, type } = object;
-  const launch = `from a launch${inLaunchYear(object)}`;
-  if (type === "rocket_body" || gcat?.kind === "stage") return `A spent rocket stage ${launch}.`;
-  if (type === "debris") return `A piece of debris ${launch}.`;
-  if (gcat && gcat.kind !== "payload") return `Probably a piece of debris ${launch}.`;
-  return object.launchDate ? `An unidentified object ${launch}.` : "An unidentified object.";
+  const launch = object.launchDate ? ` from a launch${inLaunchYear(object)}` : "";
+  if (type === "rocket_body" || gcat?.kind === "stage") return `A spent rocket stage${launch}.`;
+  if (type === "debris") return `A piece of debris${launch}.`;
+  if (gcat && gcat.kind !== "payload") return `Probably a piece of debris${launch}.`;
+  return `An unidentified object${launch}.`;
 }
 
 /** "A spent stage of the rocket that launched Cosmos 1697 in 1985." */

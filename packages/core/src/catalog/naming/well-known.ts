@@ -37,6 +37,7 @@ export const WELL_KNOWN = new Map<string, Partial<DerivedFacts>>(
     },
     CXO: { displayName: "Chandra X-ray Observatory", shortName: "Chandra" },
     "FGRST (GLAST)": { displayName: "Fermi Gamma-ray Space Telescope", shortName: "Fermi" },
+    "SPUTNIK 1": { summary: "The first satellite, launched by the Soviet Union in 1957." },
     "VANGUARD 1": { summary: "The oldest satellite in orbit, launched for the US Navy in 1958." },
     "DFH 1": {
       displayName: "Dong Fang Hong 1",

@@ -21,11 +21,11 @@ interface ObjectRowProps {
 export function ObjectRow({ object, otherName, facts, onPress }: ObjectRowProps): ReactNode {
   const { noradId, displayName } = object;
   const type = toKnownType(object.type);
-  const allFacts = [TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ");
   return (
     <ListRow
       title={displayName}
-      facts={otherName ? `Also called ${otherName}\n${allFacts}` : allFacts}
+      subtitle={otherName ? `Also called ${otherName}` : undefined}
+      facts={[TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ")}
       leading={<TypeDot type={type} />}
       actions={<FavouriteButton noradId={noradId} name={displayName} />}
       onPress={onPress ?? (() => router.push(`/object/${noradId}`))}

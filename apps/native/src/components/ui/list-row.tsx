@@ -13,6 +13,7 @@ const ROW = "min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2.5";
 
 interface ListRowProps {
   title: string;
+  subtitle?: string;
   /** The muted line under the title. */
   facts?: string;
   leading?: ReactNode;
@@ -28,6 +29,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  subtitle,
   facts,
   leading,
   trailing,
@@ -43,6 +45,7 @@ export function ListRow({
         <Text variant="row" numberOfLines={1} className="font-medium">
           {title}
         </Text>
+        {Boolean(subtitle) && <Text numberOfLines={1}>{subtitle}</Text>}
         {Boolean(facts) && (
           <Text variant="muted" numberOfLines={2}>
             {facts}

@@ -62,14 +62,17 @@ function addToLine(lines: Lines, start: string, part: string): void {
 }
 
 function* joinLines(sections: Lines[]): Generator<void, string, void> {
-  const texts: string[] = [];
+  const sectionTexts: string[] = [];
   for (const lines of sections) {
+    const texts: string[] = [];
     for (const parts of lines.values()) {
       texts.push(parts.join(""));
       yield;
     }
+    sectionTexts.push(texts.join("\n"));
+    yield;
   }
-  return `\n${texts.join("\n")}\n`;
+  return ["", ...sectionTexts, ""].join("\n");
 }
 
 /** Yields after every small step, so that its caller can let other work through. */

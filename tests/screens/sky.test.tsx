@@ -25,12 +25,14 @@ const server = serverForFile({ jobs: ["catalog"] });
 
 /** The ISS is 40° up in the west-south-west. */
 const ISS_PASS = "2027-01-02T00:01:46Z";
+/** It is as high in the east, where no star's label takes the place of its own. */
+const ISS_CLEAR_OF_STARS = "2027-01-02T00:03:38Z";
 const ISS_LABEL = /^ISS, 4\d degrees up$/;
 const CREW_DRAGON = 100882;
 const GOES_18 = 51850;
 
 async function openOnIss(options) {
-  const app = await openSky(server, { now: ISS_PASS, ...options });
+  const app = await openSky(server, { now: ISS_CLEAR_OF_STARS, ...options });
   await lookTowards(app, locate(app, ISS));
   await screen.findByRole("button", { name: ISS_LABEL });
   await pointAt(app, locate(app, ISS));
@@ -115,7 +117,7 @@ test("an object that the Globe's filters leave out loses its label", async () =>
 
   await act(async () => app.services.filters.change({ types: ["debris"] }));
 
-  await waitFor(() => expect(screen.queryByText("International Space Station")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("ISS")).toBeNull());
   expect(screen.getByRole("button", { name: "Filters are on" })).toBeOnTheScreen();
 });
 

@@ -15,6 +15,7 @@ import { createViewport } from "@skyglint/astro/pointing/projection";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 import { axesOfPose } from "@skyglint/dev-app/stand-ins/motion";
 
+import { makeCatalog } from "../catalog/builders";
 import { DUSK_MS, HOME, makeFullCatalog, makeSky, runSkyTo } from "./builders";
 
 const catalog = makeFullCatalog();
@@ -243,7 +244,9 @@ test.each([
   ["the chart names", true],
   ["the camera view does not name", false],
 ])("%s constellations, or stars by day", (_, isChart) => {
-  const names = namesOf(choose({ azimuthDeg: 190, elevationDeg: 70 }, { isChart }, noonSky));
+  const sky = makeSky(makeCatalog([]), { nowMs: NOON_MS });
+
+  const names = namesOf(choose({ azimuthDeg: 190, elevationDeg: 70 }, { isChart }, sky));
 
   expect([names.includes("Vega"), names.includes("Vulpecula")]).toEqual([isChart, isChart]);
 });

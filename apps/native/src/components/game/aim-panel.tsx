@@ -7,6 +7,7 @@ import { Figure } from "@/components/ui/facts";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useApp } from "@/hooks/use-app";
+import { useInFront } from "@/hooks/use-focus";
 import { formatDegrees, formatNumber } from "@/lib/format";
 import { type AimSample, extendHold, type Hold, measureHold, STALL_S } from "@/lib/game/hold";
 import { haptics } from "@/lib/haptics";
@@ -39,6 +40,8 @@ function useAim(
   const [aim, setAim] = useState<Aim>({ sample: null, isHolding: false, isStalled: false });
   const finish = useEffectEvent(onHeld);
   const readTracked = useEffectEvent(() => tracked);
+  const inFront = useInFront();
+  const isInFront = useEffectEvent(() => inFront);
 
   useEffect(() => {
     let target = readTracked();
@@ -65,6 +68,7 @@ function useAim(
     });
 
     const stopReadout = clock.every(READOUT_INTERVAL_MS, () => {
+      if (!isInFront()) return;
       const isStalled = clock.nowMs() - readAtMs > STALL_S * SECOND_MS;
       if (isStalled) progress.set(0);
       setAim({ sample, isHolding: hold.length > 0, isStalled });

@@ -86,7 +86,7 @@ test("a launch's objects run on past the first page, to one that has decayed", a
   await openApp(server, { route: "/launch/2021-006" });
   await screen.findByRole("heading", { name: "60 objects" });
 
-  await scrollDownTo("RIDER 60");
+  await scrollDownTo("Rider 60");
 
   expect(screen.getByText("Payload · 47465 · 2021-006CH · Decayed")).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ test("offline after a restart, a launch that was only listed opens with its obje
 
   expect(await screen.findByText(/Only those still in orbit/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Designator: 2021-006")).toBeOnTheScreen();
-  expect(await scrollDownTo("RIDER 59")).toBeOnTheScreen();
+  expect(await scrollDownTo("Rider 59")).toBeOnTheScreen();
 });
 
 test("events that were never fetched say that there is no connection, and load when it is back", async () => {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { findCount } from "../support/app/globe";
-import { at, openAt, SO_50_PASS } from "../support/app/passes";
+import { at, ISS, openAt, SO_50_PASS } from "../support/app/passes";
 import { pressButtons } from "../support/app/press";
 import { serverForFile } from "../support/app/server";
 
@@ -80,6 +80,33 @@ test("Now returns to the present, and closes the control", async () => {
   expect(screen.queryByLabelText("Time shown")).toBeNull();
   expect(app.services.viewTime.timeMs()).toBe(NOW_MS);
 });
+
+test("the sheet's figures are those of the time shown, and Detail's those of the present", async () => {
+  const app = await openAt(server, "21:00:00", `/?focus=${ISS}&at=${NOW_MS + 20 * MINUTE_MS}`);
+  expect(await screen.findByLabelText("Altitude: 422 km")).toBeOnTheScreen();
+
+  await pressButtons(app, "Details");
+
+  expect(await screen.findByLabelText("Altitude: 433 km")).toBeOnTheScreen();
+});
+
+test("the time chosen on the Globe is the Sky's too", async () => {
+  const app = await openAt(server, "21:00:00", `/?focus=${ISS}&at=${NOW_MS + HOUR_MS}`);
+
+  await pressButtons(app, "Find in the sky");
+
+  await screen.findByLabelText("Sky options");
+  await expectShown("Today, 22:00 UTC");
+});
+
+test.each(["See in the sky", "See on the Globe"])(
+  "%j opens a pass at its own time",
+  async (name) => {
+    await pressButtons(await openAt(server, "15:00:00", SO_50_PASS), name);
+
+    await expectShown(/^Today, 18:0[0-3] UTC$/);
+  },
+);
 
 test("a pass that is up opens the Sky live", async () => {
   const app = await openAt(server, "18:00:00", `/?at=${NOW_MS}`);

@@ -1,5 +1,5 @@
 /** About a third of a frame, which leaves the rest to touches and drawing. */
-export const SLICE_MS = 6;
+const SLICE_MS = 6;
 
 /** Long work, as a generator that yields after every small step. The runner decides when to pause. */
 export type SlicedWork<Result = void> = Generator<void, Result, void>;

@@ -11,7 +11,7 @@ const MAX_AHEAD_MS = 3 * DAY_MS;
 /** Close approaches are predicted for a week. */
 const MAX_JUMP_AHEAD_MS = 8 * DAY_MS;
 
-export interface ViewTime {
+interface ViewTime {
   /** Whether the time shown is the clock's. */
   isLive: boolean;
   /** Seconds shown for each real second: 1 when live, and 0 when paused. */

@@ -8,7 +8,7 @@ import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useApp } from "@/hooks/use-app";
-import { useTimeFormat, useViewTime } from "@/hooks/use-clock";
+import { useIsLive, useTimeFormat, useViewTime } from "@/hooks/use-clock";
 import { haptics } from "@/lib/haptics";
 import { createIdentifyQuery } from "@/lib/sky/identify";
 import type { Sky } from "@/lib/sky/sky";
@@ -46,13 +46,13 @@ export function LookControls({
   sky: Sky;
   tracked: TrackedObject | null;
 }): ReactNode {
-  const { clock, pointing, skyMode, viewTime } = useApp();
+  const { clock, pointing, skyMode } = useApp();
+  const isLive = useIsLive();
 
   async function identify(): Promise<void> {
     haptics.tap();
     const { axes } = pointing.getState();
     if (!axes) return;
-    viewTime.goLive();
     // A sky that is still filling would lack the answer.
     await awaitSlices(catchUpSky(sky, clock.nowMs));
     skyMode.enter({
@@ -64,16 +64,19 @@ export function LookControls({
   return (
     <>
       {tracked && <TrackedObjectCard tracked={tracked} />}
-      <View className="flex-row gap-2">
-        <Button
-          label="SatSpot"
-          variant="secondary"
-          icon={IconFocus2}
-          onPress={() => skyMode.enter({ name: "spot", noradId: null })}
-          className="px-3"
-        />
-        <Button label="What's that light?" onPress={identify} className="flex-1 px-3" />
-      </View>
+      {/* Both need the real sky, and the time control takes their place. */}
+      {isLive && (
+        <View className="flex-row gap-2">
+          <Button
+            label="SatSpot"
+            variant="secondary"
+            icon={IconFocus2}
+            onPress={() => skyMode.enter({ name: "spot", noradId: null })}
+            className="px-3"
+          />
+          <Button label="What's that light?" onPress={identify} className="flex-1 px-3" />
+        </View>
+      )}
     </>
   );
 }

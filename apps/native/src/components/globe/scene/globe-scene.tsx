@@ -21,7 +21,7 @@ import { Atmosphere } from "./atmosphere";
 import { Dots } from "./dots";
 import { Earth } from "./earth";
 import { RingedDot } from "./ringed-dot";
-import { SelectedObject } from "./selected-object";
+import { CloseApproach, SelectedObject } from "./selected-object";
 import { useCameraRig } from "./use-camera-rig";
 
 /** A uniform's value that follows the Sun from frame to frame. */
@@ -81,6 +81,7 @@ export function GlobeScene({ camera, stationPoints }: GlobeSceneProps): ReactNod
         <Dots dots={dots} dimmed={Boolean(orbit)} sunDirection={sunDirection} colours={colours} />
       )}
       {orbit && <SelectedObject orbit={orbit} colour={colours.glint} />}
+      <CloseApproach colours={[colours.glint, colours.ink]} />
       {place && (
         <RingedDot
           colour={colours.ink}

@@ -1,13 +1,15 @@
 import { useThree } from "@react-three/fiber/native";
 import type { ReactNode } from "react";
 import { type Color, DoubleSide } from "three";
+import { useStore } from "zustand";
 
 import { OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
+import { useCatalogObject } from "@/hooks/use-catalog";
 import { focalLengthOf } from "@/lib/globe/camera-geometry";
 import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { scale, type Vector } from "@skyglint/astro/geometry/vectors";
-import { type Orbit, stateAt } from "@skyglint/astro/orbit/orbit";
+import { createOrbit, type Orbit, stateAt } from "@skyglint/astro/orbit/orbit";
 
 import { Footprint } from "./footprint";
 import { LAYERS, OCCLUSION_GLSL } from "./layers";
@@ -66,13 +68,14 @@ function DirectionArrow({ orbit, colour }: SelectedObjectProps): ReactNode {
   );
 }
 
+function findScenePosition(orbit: Orbit, timeMs: number): Vector | null {
+  const state = stateAt(orbit, timeMs);
+  return state && scale(state.positionKm, 1 / EARTH_RADIUS_KM);
+}
+
 /** The object with its direction, its orbit, its track over the ground and its footprint. */
 export function SelectedObject({ orbit, colour }: SelectedObjectProps): ReactNode {
-  function positionAt(timeMs: number): Vector | null {
-    const state = stateAt(orbit, timeMs);
-    return state && scale(state.positionKm, 1 / EARTH_RADIUS_KM);
-  }
-
+  const positionAt = (timeMs: number) => findScenePosition(orbit, timeMs);
   return (
     <>
       <Footprint colour={colour} positionAt={positionAt} />
@@ -81,4 +84,30 @@ export function SelectedObject({ orbit, colour }: SelectedObjectProps): ReactNod
       <RingedDot colour={colour} ringOpacity={1} positionAt={positionAt} />
     </>
   );
+}
+
+function ApproachingObject({ noradId, colour }: { noradId: number; colour: Color }): ReactNode {
+  const elements = useCatalogObject(noradId)?.elements;
+  if (!elements) return null;
+  const orbit = createOrbit(elements);
+  return (
+    <>
+      <OrbitLines orbit={orbit} colour={colour} />
+      <DirectionArrow orbit={orbit} colour={colour} />
+      <RingedDot
+        colour={colour}
+        ringOpacity={1}
+        positionAt={(timeMs) => findScenePosition(orbit, timeMs)}
+      />
+    </>
+  );
+}
+
+/** The two objects of a close approach, while the Globe is narrowed to them. */
+export function CloseApproach({ colours }: { colours: Color[] }): ReactNode {
+  const shown = useStore(useApp().globe, (state) => state.launch);
+  if (!shown?.isApproach) return null;
+  return shown.noradIds.map((noradId, index) => (
+    <ApproachingObject key={index} noradId={noradId} colour={colours[index]!} />
+  ));
 }

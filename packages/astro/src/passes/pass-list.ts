@@ -27,7 +27,7 @@ export type NextPass =
 function searchFromEnd(orbit: Orbit, observer: Observer, pass: Pass, maxPassMs: number): Pass {
   const { riseMs, setMs } = pass;
   if (riseMs !== null && setMs === null) {
-    return findPasses(orbit, observer, riseMs - SECOND_MS, riseMs + maxPassMs).at(-1) ?? pass;
+    return findPasses(orbit, observer, riseMs - SECOND_MS, riseMs + maxPassMs).pop() ?? pass;
   }
   if (riseMs === null && setMs !== null) {
     return findPasses(orbit, observer, setMs - maxPassMs, setMs + SECOND_MS)[0] ?? pass;

@@ -1,4 +1,4 @@
-import { deburr, range, sortBy } from "es-toolkit";
+import { deburr, range } from "es-toolkit";
 
 import type { Observer } from "@skyglint/astro/geometry/frames";
 
@@ -101,8 +101,11 @@ export function searchCities(table: CityTable, query: string): City[] {
     (region) => PENALTIES.region * rateRegion(region.words, words),
   );
 
-  const matches: { row: number; score: number }[] = [];
-  table.keys.forEach((keys, row) => {
+  // One letter matches most cities, so only the best are kept, and the rest never sorted.
+  const best: { row: number; score: number }[] = [];
+  let maxScore = Infinity;
+  for (let row = 0; row < table.keys.length && row + RANK_OFFSET < maxScore; row++) {
+    const keys = table.keys[row]!;
     const regionIndex = table.regionIndex[row]!;
     let penalty = regionPenalties[regionIndex]!;
     if (keys.includes(firstWord)) {
@@ -114,9 +117,11 @@ export function searchCities(table: CityTable, query: string): City[] {
         }
       }
     }
-    if (penalty < Infinity) matches.push({ row, score: (row + RANK_OFFSET) * penalty });
-  });
-  return sortBy(matches, ["score"])
-    .slice(0, MAX_RESULTS)
-    .map(({ row }) => cityAt(table, row));
+    const score = (row + RANK_OFFSET) * penalty;
+    if (score >= maxScore) continue;
+    best.splice(best.filter((match) => match.score <= score).length, 0, { row, score });
+    best.splice(MAX_RESULTS);
+    maxScore = best[MAX_RESULTS - 1]?.score ?? Infinity;
+  }
+  return best.map(({ row }) => cityAt(table, row));
 }

@@ -1,8 +1,8 @@
 import { afterAll, expect, test } from "vitest";
 
 import { factsAt, findObject, hasOrbit, textFieldsAt } from "@/lib/catalog/catalog";
+import { describeFate } from "@/lib/catalog/describe-object";
 import { listSearchItems, matchedNameAt, searchCatalog } from "@/lib/catalog/search";
-import { describeWhereabouts } from "@/lib/catalog/whereabouts";
 import { listNames } from "@skyglint/api/catalog/search/search-index";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 
@@ -128,10 +128,10 @@ test.each([
   ["voyager 1", /^Leaving the solar system/],
   ["tesla roadster", /^Orbiting the Sun/],
   ["cassini", /^Ended its flight at Saturn on .*2017/],
-])("%j says where it is", async (query, whereabouts) => {
+])("%j says where it is", async (query, fate) => {
   const [{ object }] = await search(query);
 
-  expect(describeWhereabouts(object)).toMatch(whereabouts);
+  expect(describeFate(object)).toMatch(fate);
 });
 
 test("NanoDragon is shown under that name, and not as OBJECT D", async () => {

@@ -16,6 +16,7 @@ import { useReachable } from "@/hooks/use-connection";
 import { useDebounced } from "@/hooks/use-form";
 import { useScrollProps } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
+import { describeFate } from "@/lib/catalog/describe-object";
 import { objectSearchQuery } from "@/lib/catalog/queries";
 import {
   listSearchItems,
@@ -24,7 +25,6 @@ import {
   searchCatalog,
   type SearchItem,
 } from "@/lib/catalog/search";
-import { describeWhereabouts } from "@/lib/catalog/whereabouts";
 import type { SearchIndex } from "@skyglint/api/catalog/search/search-index";
 
 import { CatalogRow } from "./catalog-list";
@@ -99,11 +99,7 @@ export function SearchResults({ catalog, index, query }: SearchResultsProps): Re
     }
     const { object } = item;
     return (
-      <ObjectRow
-        object={object}
-        otherName={object.matchedName}
-        facts={describeWhereabouts(object)}
-      />
+      <ObjectRow object={object} otherName={object.matchedName} facts={describeFate(object)} />
     );
   }
 

@@ -1,12 +1,48 @@
 import { lowerFirst } from "es-toolkit";
 
 import { formatDistance, formatNumber } from "@/lib/format";
-import { OBJECT_TYPES, type ObjectType } from "@skyglint/api/catalog/objects";
+import { UTC_FORMAT } from "@/lib/time-format";
+import { OBJECT_TYPES, type ObjectType, type SpaceObject } from "@skyglint/api/catalog/objects";
 import { isGeostationary, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { ObjectDetail } from "./object-detail";
-import { describeWhereabouts } from "./whereabouts";
+
+/** By CelesTrak's codes for an orbit's centre. */
+const BODIES: Record<string, string> = {
+  AS: "an asteroid",
+  CO: "a comet",
+  JU: "Jupiter",
+  MA: "Mars",
+  ME: "Mercury",
+  MO: "the Moon",
+  NE: "Neptune",
+  PL: "Pluto",
+  SA: "Saturn",
+  SU: "the Sun",
+  UR: "Uranus",
+  VE: "Venus",
+};
+
+const OTHER_PLACES: Record<string, string> = {
+  EL1: "Near L1, 1.5 million km towards the Sun",
+  EL2: "Near L2, 1.5 million km from Earth",
+  EM: "Orbiting both the Earth and the Moon",
+  SS: "Leaving the solar system",
+};
+
+/** Where an object is that is not in Earth orbit: "Orbiting Mars", "Came down on 23 Mar 2001". */
+export function describeFate({
+  decayedAt,
+  orbitCentre,
+}: Partial<Pick<SpaceObject, "decayedAt" | "orbitCentre">>): string {
+  const body = BODIES[orbitCentre ?? ""];
+  if (decayedAt) {
+    const day = UTC_FORMAT.date(Date.parse(decayedAt));
+    return body ? `Ended its flight at ${body} on ${day}` : `Came down on ${day}`;
+  }
+  return body ? `Orbiting ${body}` : (OTHER_PLACES[orbitCentre ?? ""] ?? "Beyond Earth orbit");
+}
 
 export const TYPE_LABELS: Record<ObjectType, string> = {
   payload: "Payload",
@@ -41,8 +77,8 @@ export function toKnownType(type: string): ObjectType {
 /** Why an object with no position cannot be tracked. */
 export function explainNoOrbit(object: ObjectDetail): string {
   const { decayedAt, inOrbit, orbitStatus } = object;
-  if (decayedAt) return `It ${lowerFirst(describeWhereabouts(object))}.`;
-  if (inOrbit === false) return `It is ${lowerFirst(describeWhereabouts(object))}.`;
+  if (decayedAt) return `It ${lowerFirst(describeFate(object))}.`;
+  if (inOrbit === false) return `It is ${lowerFirst(describeFate(object))}.`;
   if (orbitStatus === "probably-down") {
     return "It has probably come down, though its re-entry is not confirmed yet.";
   }

@@ -28,6 +28,13 @@ export const DATA_CREDITS: Credit[] = [
     url: "https://planet4589.org/space/gcat",
   },
   {
+    name: "IAU CPS SCORE",
+    contribution:
+      "Satellites’ measured brightness, from the IAU’s Centre for the Protection of the Dark and Quiet Sky and its observers",
+    terms: "CC BY 4.0",
+    url: "https://score.cps.iau.org",
+  },
+  {
     name: "Launch Library 2",
     contribution: "Upcoming launches, by The Space Devs",
     terms: "Free to use",

@@ -29,7 +29,7 @@ test("the server refuses an object that another phone has checked in during this
   const now = "2027-01-02T00:01:46Z";
   const send = jest.fn(nodeFetch);
   const { app, player } = await openSatSpot(server, { now, send });
-  await chooseTarget(ISS);
+  await chooseTarget(app, ISS);
   const { body: first } = await checkIn({ catalog: SAMPLE_CATALOG }, player, {
     at: now,
     place: HOME,

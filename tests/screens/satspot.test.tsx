@@ -90,7 +90,7 @@ test("an aim that rests 7° off shows its error and never checks in", async () =
 
 test("closing in at 3° a second wins full points", async () => {
   const { app } = await openSatSpot(server);
-  await chooseTarget(GEOSTATIONARY);
+  await chooseTarget(app, GEOSTATIONARY);
 
   for (let errorDeg = 12; errorDeg > 0; errorDeg -= 0.75) {
     await holdOn(app, GEOSTATIONARY, { errorDeg, durationMs: 250 });
@@ -251,7 +251,7 @@ test("an object can be won again on its next pass", async () => {
 
 test("closing an aim goes back to the targets", async () => {
   const { app } = await openSatSpot(server);
-  await chooseTarget(GEOSTATIONARY);
+  await chooseTarget(app, GEOSTATIONARY);
 
   await pressButton(app, "Close");
 

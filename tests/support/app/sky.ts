@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 import { Dimensions } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
+import { findObject } from "@/lib/catalog/catalog";
 import { MAX_FONT_SCALE } from "@/lib/fonts";
 import { measureTag } from "@/lib/sky/label-placement";
 import { lookAt } from "@skyglint/astro/orbit/look";
@@ -104,15 +105,16 @@ export async function holdOn(app, noradId, { errorDeg = 0, durationMs = 2000 } =
   }
 }
 
-export async function chooseTarget(noradId) {
+export async function chooseTarget(app, noradId) {
   const rows = await screen.findByLabelText("Targets");
-  fireEvent.press(await within(rows).findByText(findSample(noradId).name));
+  const { displayName } = findObject(app.services.catalog.getState().catalog, noradId);
+  fireEvent.press(await within(rows).findByText(displayName));
   await screen.findByText("Off target");
 }
 
 /** From SatSpot's list of targets to the end of the hold. */
 export async function spot(app, noradId, hold) {
-  await chooseTarget(noradId);
+  await chooseTarget(app, noradId);
   await holdOn(app, noradId, hold);
 }
 

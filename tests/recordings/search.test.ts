@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 
-import { factsAt, findObject, hasOrbit, textFieldsAt } from "@/lib/catalog/catalog";
+import { factsAt, findObject, hasOrbit, namesAt } from "@/lib/catalog/catalog";
 import { describeFate } from "@/lib/catalog/describe-object";
 import { listSearchItems, matchedNameAt, searchCatalog } from "@/lib/catalog/search";
 import { listNames } from "@skyglint/api/catalog/search/search-index";
@@ -28,7 +28,7 @@ const { index } = phone.catalog.searchIndex.getState();
 const rows = [...catalog.noradId.keys()];
 
 function namesAt(row) {
-  return listNames(textFieldsAt(catalog, row));
+  return listNames(namesAt(catalog, row));
 }
 
 /** What the screen lists once the server has answered. */

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { buildCatalog } from "@/lib/catalog/build";
-import { findLaunchRows, findObject, nameAt } from "@/lib/catalog/catalog";
+import { findLaunchRows, findObject, namesAt } from "@/lib/catalog/catalog";
 import { runToEnd } from "@/lib/slices";
 
 import { ISS_ELEMENTS, makeCatalog, toCatalogReply, toElementColumns } from "./builders";
@@ -33,7 +33,7 @@ function apply(objects, change) {
 }
 
 function listNames(catalog) {
-  return Array.from(catalog.noradId, (_, row) => nameAt(catalog, row));
+  return Array.from(catalog.noradId, (_, row) => namesAt(catalog, row).name);
 }
 
 test("an object comes back with every fact and element that went in", () => {
@@ -98,6 +98,15 @@ test("a type that this app has not heard of is unknown", () => {
   expect(findObject(makeCatalog([{ noradId: 1, type: "tether" }]), 1).type).toBe("unknown");
 });
 
+test.each(["1999-025A", "1999-025ZZZ", "1999-025ABCD", "UNKNOWN", ""])(
+  "the designator %j comes back as it went in",
+  (intlDesignator) => {
+    const catalog = makeCatalog([{ noradId: 1, intlDesignator }]);
+
+    expect(findObject(catalog, 1).intlDesignator).toBe(intlDesignator);
+  },
+);
+
 test("a launch's objects are found by their designators, not their names", () => {
   const catalog = makeCatalog([
     { noradId: 1, intlDesignator: "2021-006A" },
@@ -105,5 +114,5 @@ test("a launch's objects are found by their designators, not their names", () =>
     { noradId: 3, intlDesignator: "2021-006AB" },
   ]);
 
-  expect(findLaunchRows(catalog, "2021-006")).toEqual([0, 2]);
+  expect(findLaunchRows(catalog, findObject(catalog, 1))).toEqual([0, 2]);
 });

@@ -2,7 +2,15 @@ import type { SlicedWork } from "@/lib/slices";
 import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
-import { type Catalog, factsAt, type ObjectFacts, packText, SUMMARY_END } from "./catalog";
+import {
+  type Catalog,
+  ENTRY_END,
+  factsAt,
+  type ObjectFacts,
+  packLaunch,
+  packNames,
+  packPiece,
+} from "./catalog";
 import { type Columns, createColumns, ELEMENT_FIELDS } from "./columns";
 
 /** A newer server may know types that this app does not. */
@@ -64,27 +72,28 @@ function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
   const columns = createColumns(objects.length);
   const ownerIndexes = new Map<string, number>();
   const groupSetIndexes = new Map<string, number>();
-  const summaryStarts = new Map<string, number>();
-  const texts: string[] = [];
-  let textEnd = 0;
-  let summariesEnd = 0;
+  const entryStarts = new Map<string, number>();
+  let textLength = ENTRY_END.length;
+
+  function storeEntry(entry: string): number {
+    if (!entryStarts.has(entry)) {
+      entryStarts.set(entry, textLength);
+      textLength += entry.length + ENTRY_END.length;
+    }
+    return entryStarts.get(entry)!;
+  }
 
   for (let row = 0; row < objects.length; row++) {
     yield;
     const facts = objects[row]!;
-    const text = packText(facts);
     const type = OBJECT_TYPES.indexOf(facts.type);
-    if (!summaryStarts.has(facts.summary)) {
-      summaryStarts.set(facts.summary, summariesEnd);
-      summariesEnd += facts.summary.length + SUMMARY_END.length;
-    }
-    texts.push(text);
-    textEnd += text.length;
 
     columns.noradId[row] = facts.noradId;
-    columns.textEnd[row] = textEnd;
+    columns.namesStart[row] = storeEntry(packNames(facts));
+    columns.launchStart[row] = storeEntry(packLaunch(facts));
+    columns.summaryStart[row] = storeEntry(facts.summary);
+    columns.piece[row] = packPiece(facts);
     columns.type[row] = type < 0 ? UNKNOWN_TYPE : type;
-    columns.summaryStart[row] = summaryStarts.get(facts.summary)!;
     columns.groupSet[row] = intern(groupSetIndexes, facts.groups.join(" "));
     columns.standardMagnitude[row] = facts.standardMagnitude;
     columns.owner[row] = intern(ownerIndexes, facts.owner);
@@ -94,11 +103,10 @@ function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
     columns.bright[row] = facts.bright ? 1 : 0;
     columns.rcsM2[row] = facts.rcsM2 ?? NaN;
   }
-  texts.push([...summaryStarts.keys()].join(SUMMARY_END), SUMMARY_END);
   yield;
   return {
     ...columns,
-    text: texts.join(""),
+    text: ["", ...entryStarts.keys(), ""].join(ENTRY_END),
     owners: [...ownerIndexes.keys()],
     groupSets: [...groupSetIndexes.keys()].map((ids) => (ids ? ids.split(" ") : [])),
   };

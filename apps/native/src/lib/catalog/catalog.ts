@@ -12,7 +12,7 @@ import { type Columns, findFirstAtLeast } from "./columns";
  */
 export interface Catalog extends Columns {
   /**
-   * Each row's text fields, as `packText` joins them, and then each distinct summary. One string
+   * Each distinct set of names, launch and summary, with `ENTRY_END` on both sides. One string
    * weighs far less than 100,000.
    */
   text: string;
@@ -45,47 +45,50 @@ export interface CatalogObject extends ObjectFacts {
   elements: ElementSet | null;
 }
 
-type TextFields = Pick<
-  ObjectFacts,
-  "name" | "displayName" | "shortName" | "intlDesignator" | "launchDate" | "otherNames"
->;
+type Names = Pick<ObjectFacts, "name" | "displayName" | "shortName" | "otherNames">;
+type Launch = Pick<ObjectFacts, "intlDesignator" | "launchDate">;
 
 const SEPARATOR = "\u001f";
-export const SUMMARY_END = "\u001e";
+export const ENTRY_END = "\u001e";
+/** The letters that end a designator. As a number in base 36, they fit in 16 bits. */
+const PIECE = /[A-Z]{0,3}$/;
+const PIECE_RADIX = 36;
 
-export function packText(fields: TextFields): string {
-  const { name, displayName, shortName, intlDesignator, launchDate, otherNames } = fields;
-  return [
-    name,
-    displayName === name ? "" : displayName,
-    shortName ?? "",
-    intlDesignator,
-    launchDate ?? "",
-  ]
+export function packNames({ name, displayName, shortName, otherNames }: Names): string {
+  return [name, displayName === name ? "" : displayName, shortName ?? ""]
     .concat(otherNames)
     .join(SEPARATOR);
 }
 
-export function textFieldsAt({ text, textEnd }: Catalog, row: number): TextFields {
-  const parts = text.slice(row === 0 ? 0 : textEnd[row - 1], textEnd[row]).split(SEPARATOR);
+export function packLaunch({ intlDesignator, launchDate }: Launch): string {
+  return intlDesignator.replace(PIECE, "") + SEPARATOR + (launchDate ?? "");
+}
+
+export function packPiece({ intlDesignator }: Launch): number {
+  return Number.parseInt(PIECE.exec(intlDesignator)![0] || "0", PIECE_RADIX);
+}
+
+function readEntry({ text }: Catalog, start: number): string {
+  return text.slice(start, text.indexOf(ENTRY_END, start));
+}
+
+export function namesAt(catalog: Catalog, row: number): Names {
+  const parts = readEntry(catalog, catalog.namesStart[row]!).split(SEPARATOR);
   return {
     name: parts[0]!,
     displayName: parts[1] || parts[0]!,
     shortName: parts[2] || null,
-    intlDesignator: parts[3] ?? "",
-    launchDate: parts[4] || null,
-    otherNames: parts.slice(5),
+    otherNames: parts.slice(3),
   };
 }
 
-function summaryAt({ text, textEnd, size, summaryStart }: Catalog, row: number): string {
-  const start = textEnd[size - 1]! + summaryStart[row]!;
-  return text.slice(start, text.indexOf(SUMMARY_END, start));
-}
-
-export function nameAt({ text, textEnd }: Catalog, row: number): string {
-  const start = row === 0 ? 0 : textEnd[row - 1];
-  return text.slice(start, text.indexOf(SEPARATOR, start));
+export function launchAt(catalog: Catalog, row: number): Launch {
+  const parts = readEntry(catalog, catalog.launchStart[row]!).split(SEPARATOR);
+  const piece = catalog.piece[row];
+  return {
+    intlDesignator: parts[0]! + (piece ? piece.toString(PIECE_RADIX).toUpperCase() : ""),
+    launchDate: parts[1] || null,
+  };
 }
 
 /** The name to show where room is short. */
@@ -113,7 +116,7 @@ export function findRows(catalog: Catalog, noradIds: number[]): number[] {
   return noradIds.flatMap((noradId) => findRow(catalog, noradId) ?? []);
 }
 
-function findRowsWith(column: Uint8Array | Uint16Array, value: number): number[] {
+function findRowsWith(column: Uint8Array | Uint16Array | Uint32Array, value: number): number[] {
   const rows: number[] = [];
   for (let row = column.indexOf(value); row >= 0; row = column.indexOf(value, row + 1))
     rows.push(row);
@@ -128,30 +131,22 @@ export function findBrightRows({ bright, groupSet, groupSets }: Catalog): number
   return union(findRowsWith(bright, 1), members);
 }
 
-/** The rows whose designators start with a launch's, such as `2021-006`. */
-export function findLaunchRows(catalog: Catalog, designatorPrefix: string): number[] {
-  const needle = SEPARATOR + designatorPrefix;
-  const rows: number[] = [];
-  for (let at = catalog.text.indexOf(needle); at >= 0;) {
-    const row = findFirstAtLeast(catalog.textEnd, at + 1);
-    if (textFieldsAt(catalog, row).intlDesignator.startsWith(designatorPrefix)) rows.push(row);
-    at = catalog.text.indexOf(needle, catalog.textEnd[row]);
-  }
-  return rows;
+/** By date as well as designator, since what a station releases has the station's designator. */
+export function findLaunchRows({ text, launchStart }: Catalog, launch: Launch): number[] {
+  const at = text.indexOf(ENTRY_END + packLaunch(launch) + ENTRY_END);
+  return at < 0 ? [] : findRowsWith(launchStart, at + ENTRY_END.length);
 }
 
 export function factsAt(catalog: Catalog, row: number): ObjectFacts {
-  const { name, displayName, shortName, intlDesignator, launchDate, otherNames } = textFieldsAt(
-    catalog,
-    row,
-  );
+  const { name, displayName, shortName, otherNames } = namesAt(catalog, row);
+  const { intlDesignator, launchDate } = launchAt(catalog, row);
   const rcsM2 = catalog.rcsM2[row]!;
   return {
     noradId: catalog.noradId[row]!,
     name,
     displayName,
     shortName,
-    summary: summaryAt(catalog, row),
+    summary: readEntry(catalog, catalog.summaryStart[row]!),
     groups: catalog.groupSets[catalog.groupSet[row]!]!,
     standardMagnitude: catalog.standardMagnitude[row]!,
     otherNames,

@@ -13,26 +13,28 @@ export interface Columns {
   /** NaN when unknown. */
   rcsM2: Float64Array;
   standardMagnitude: Float32Array;
+  /** An index into `OBJECT_TYPES`. It is a float so that the shaders can take it as it is. */
+  type: Float32Array;
   /** Ascending. */
   noradId: Uint32Array;
   /** The station that it is docked to, or 0. */
   hostId: Uint32Array;
-  /** Where the row's part of the catalog's `text` ends. */
-  textEnd: Uint32Array;
-  /** Where the row's summary starts in the catalog's `text`, counted from the last row's end. */
+  /** These three are offsets into the catalog's `text`. */
+  namesStart: Uint32Array;
+  launchStart: Uint32Array;
   summaryStart: Uint32Array;
+  /** The letters of the designator, as `packPiece` gives them. */
+  piece: Uint16Array;
   /** An index into the catalog's `groupSets`. */
   groupSet: Uint16Array;
   /** An index into the catalog's `owners`. */
   owner: Uint16Array;
-  /** An index into `OBJECT_TYPES`. */
-  type: Uint8Array;
   active: Uint8Array;
   bright: Uint8Array;
 }
 
-/** What `viewColumns` takes for a row, rounded up so that the buffer is whole 32-bit words. */
-const BYTES_PER_ROW = 108;
+/** What `viewColumns` takes for a row. The checksum needs it to be whole 32-bit words. */
+const BYTES_PER_ROW = 116;
 
 type ColumnReader = <View extends ArrayBufferView>(
   Type: new (buffer: ArrayBuffer, offset: number, length: number) => View,
@@ -61,13 +63,15 @@ export function viewColumns(buffer: ArrayBuffer): Columns {
     addedAtMs: take(Float64Array),
     rcsM2: take(Float64Array),
     standardMagnitude: take(Float32Array),
+    type: take(Float32Array),
     noradId: take(Uint32Array),
     hostId: take(Uint32Array),
-    textEnd: take(Uint32Array),
+    namesStart: take(Uint32Array),
+    launchStart: take(Uint32Array),
     summaryStart: take(Uint32Array),
+    piece: take(Uint16Array),
     groupSet: take(Uint16Array),
     owner: take(Uint16Array),
-    type: take(Uint8Array),
     active: take(Uint8Array),
     bright: take(Uint8Array),
   };

@@ -2,7 +2,7 @@ import type { SpaceObject } from "@skyglint/api/catalog/objects";
 import type { LaunchObject } from "@skyglint/api/events/launches";
 import type { OrbitStatus } from "@skyglint/astro/orbit/decay";
 
-import { type Catalog, type CatalogObject, factsAt, findLaunchRows, textFieldsAt } from "./catalog";
+import { type Catalog, type CatalogObject, factsAt, findLaunchRows } from "./catalog";
 
 /** An object from the phone's catalog, with the server's extra fields once they are fetched. */
 export type ObjectDetail = Omit<CatalogObject, "addedAtMs"> &
@@ -41,16 +41,11 @@ export function findCachedLaunchObjects(
   object: ObjectDetail,
   count: number,
 ): LaunchObject[] {
-  const prefix = /^\d{4}-\d{3}/.exec(object.intlDesignator)?.[0];
-  if (!prefix || !object.launchDate) return [];
+  const { noradId, intlDesignator, launchDate } = object;
+  if (!/^\d{4}-\d{3}/.test(intlDesignator) || !launchDate) return [];
 
-  // What a station releases has the station's designator, but its own launch's date.
-  const rows = findLaunchRows(catalog, prefix).filter(
-    (row) =>
-      catalog.noradId[row] !== object.noradId &&
-      textFieldsAt(catalog, row).launchDate === object.launchDate,
-  );
-  return rows
+  return findLaunchRows(catalog, { intlDesignator, launchDate })
+    .filter((row) => catalog.noradId[row] !== noradId)
     .sort((a, b) => catalog.type[a]! - catalog.type[b]! || a - b)
     .slice(0, count)
     .map((row) => ({ ...factsAt(catalog, row), decayed: false }));

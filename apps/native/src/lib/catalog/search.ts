@@ -17,7 +17,7 @@ import {
   type SearchIndex,
 } from "@skyglint/api/catalog/search/search-index";
 
-import { type Catalog, findRow, textFieldsAt } from "./catalog";
+import { type Catalog, findRow, launchAt, namesAt } from "./catalog";
 import { findGroupSummary } from "./groups";
 
 export const MAX_SEARCH_RESULTS = 50;
@@ -56,11 +56,10 @@ const getGroupIndex = once(() =>
 
 function* listSearchables(catalog: Catalog): Generator<Searchable> {
   for (let row = 0; row < catalog.size; row++) {
-    const fields = textFieldsAt(catalog, row);
     yield {
       id: catalog.noradId[row]!,
-      names: listNames(fields),
-      intlDesignator: fields.intlDesignator,
+      names: listNames(namesAt(catalog, row)),
+      intlDesignator: launchAt(catalog, row).intlDesignator,
       // The bright objects are the famous ones.
       isProminent: catalog.bright[row] === 1,
     };
@@ -101,7 +100,7 @@ export function searchCatalog(catalog: Catalog, index: SearchIndex, query: strin
 }
 
 export function matchedNameAt(catalog: Catalog, row: number, words: string[]): string | null {
-  return findMatchedName(words, listNames(textFieldsAt(catalog, row)));
+  return findMatchedName(words, listNames(namesAt(catalog, row)));
 }
 
 /** Groups lead. What is out of orbit passes an object in orbit only if it matches two grades better. */

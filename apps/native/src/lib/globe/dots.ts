@@ -101,7 +101,7 @@ export function* createDots(
   const { matches, band } = createDotFilter(catalog, inputs, nowMs);
   const styles = {
     eligible: new Float32Array(catalog.size),
-    typeIndex: new Float32Array(catalog.type),
+    typeIndex: catalog.type,
     prominent: new Float32Array(catalog.size),
   };
   for (const row of findRows(catalog, [...inputs.favouriteIds, ...STATION_IDS])) {

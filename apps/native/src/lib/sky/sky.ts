@@ -99,7 +99,7 @@ export function createSky(catalog: Catalog, observer: Observer, timeMs: number):
   );
   const rowStyles = {
     shown: new Float32Array(catalog.size),
-    typeIndex: new Float32Array(catalog.type),
+    typeIndex: catalog.type,
     standardMagnitude: catalog.standardMagnitude,
   };
   const sky: Sky = {

@@ -11,7 +11,7 @@ import { startTestServer } from "@skyglint/tests/support/server";
 
 import { JOBS } from "../../src/jobs/list";
 import { createJobRunner } from "../../src/jobs/runner";
-import { HUBBLE, ISS, SO_50, startWithObjects } from "../support/catalog";
+import { HUBBLE, ISS, SO_50, SOYUZ, startWithObjects } from "../support/catalog";
 
 const SATCAT = "/celestrak/pub/satcat.csv";
 const SOCRATES = "/celestrak/SOCRATES/sort-minRange.csv";
@@ -28,8 +28,8 @@ function withLimits(feeds) {
 }
 
 /** A new server. Its schedules and limits go by the database's clock, so its rows are aged instead. */
-async function startSimulation() {
-  const server = await startWithObjects([HUBBLE, ISS, SO_50], {
+async function startSimulation(objects = [HUBBLE, ISS, SO_50]) {
+  const server = await startWithObjects(objects, {
     jobs: [],
     changeFeeds: withLimits,
   });
@@ -171,7 +171,8 @@ test("a first import that fails at its first year still gives the ISS", async ()
 });
 
 test.each([SATCAT, year(2002)])("a first 503 from %s stops no other provider", async (path) => {
-  const server = await startSimulation();
+  // With no six-digit number, one of GCAT's tables would be empty, which is a failure.
+  const server = await startSimulation([HUBBLE, ISS, SO_50, SOYUZ]);
   server.feeds.script({ path, status: 503 });
   await server.runDueJobs(JOBS);
   const succeeded = (await server.read("/health")).jobs.filter(({ ageS }) => ageS !== null);

@@ -120,8 +120,8 @@ export function createApp(services: Services): App {
   settings.subscribe(timeFormat.refresh);
   places.subscribe(timeFormat.refresh);
   favourites.subscribe(() => void invalidateConjunctions(queryClient));
-  // A launch on the Globe would hide a filter's effect.
-  filters.subscribe(() => globe.showLaunch(null));
+  // A subset on the Globe would hide a filter's effect.
+  filters.subscribe(() => globe.showSubset(null));
   // A result card belongs to the target that was aimed at.
   skyMode.subscribe(checkIns.closeResult);
 

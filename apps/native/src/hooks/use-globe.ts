@@ -41,18 +41,18 @@ export function useShownRows(): { catalog: Catalog; rows: number[] } | null {
 /** Why the Globe and its list would be empty, and the action that fills them again. */
 export function useEmptyReason(): EmptyReason {
   const { filters, globe } = useApp();
-  const launch = useStore(globe, (state) => state.launch);
+  const subset = useStore(globe, (state) => state.subset);
   const { favouritesOnly } = useFilters();
   const hasFavourites = useFavourites().length > 0;
   const action = {
     label: "Show all",
-    onPress: () => (launch ? globe.showLaunch(null) : filters.change(NO_FILTERS)),
+    onPress: () => (subset ? globe.showSubset(null) : filters.change(NO_FILTERS)),
   };
 
-  if (launch) {
+  if (subset) {
     return {
-      title: "Nothing to show from this launch",
-      message: "None of its objects has a known orbit.",
+      title: "Nothing to show",
+      message: "None of these objects has a known orbit.",
       action,
     };
   }

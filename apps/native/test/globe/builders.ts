@@ -4,8 +4,8 @@ import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";
 
-export function makeDots(objects, { filters, favouriteIds = [], launch = null } = {}) {
-  const inputs = { filters: { ...NO_FILTERS, ...filters }, favouriteIds, launch };
+export function makeDots(objects, { filters, favouriteIds = [], subset = null } = {}) {
+  const inputs = { filters: { ...NO_FILTERS, ...filters }, favouriteIds, subset };
   return runToEnd(createDots(makeCatalog(objects), inputs, NOW_MS, NOW_MS));
 }
 

@@ -56,7 +56,7 @@ test("a launch's objects are shown whatever the filters", () => {
   const objects = [{ noradId: 1 }, { noradId: 2, type: "debris" }];
 
   const dots = makeDots(objects, {
-    launch: { name: "2021-006", noradIds: [1] },
+    subset: { name: "2021-006", noradIds: [1] },
     filters: { types: ["debris"], altMinKm: 1000 },
   });
 

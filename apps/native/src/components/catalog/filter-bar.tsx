@@ -122,10 +122,10 @@ export function OwnerChips(): ReactNode {
   ));
 }
 
-/** A launch's objects are shown whatever the filters, so its chip then stands alone. */
+/** A subset is shown whatever the filters, so its chip then stands alone. */
 export function FilterBar(): ReactNode {
   const { filters, globe } = useApp();
-  const launch = useStore(globe, (state) => state.launch);
+  const subset = useStore(globe, (state) => state.subset);
   const bar = useRef<ScrollView>(null);
   useEffect(() => filters.subscribe(() => bar.current?.scrollTo({ x: 0 })), [filters]);
 
@@ -136,13 +136,13 @@ export function FilterBar(): ReactNode {
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="gap-2 px-4"
     >
-      {launch ? (
+      {subset ? (
         <Chip
           selected
           removable
-          icon={launch.isApproach ? IconArrowsCross : IconRocket}
-          label={launch.name}
-          onPress={() => globe.showLaunch(null)}
+          icon={subset.isApproach ? IconArrowsCross : IconRocket}
+          label={subset.name}
+          onPress={() => globe.showSubset(null)}
         />
       ) : (
         <QuickFilters />

@@ -14,7 +14,7 @@ import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalo
 import { findGroupSummary } from "@/lib/catalog/groups";
 import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { viewOfGroup, viewOfObject } from "@/lib/globe/camera-geometry";
-import type { ShownLaunch } from "@/lib/globe/dot-filter";
+import type { Subset } from "@/lib/globe/dot-filter";
 import { toast } from "@/lib/toast";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { GROUP_IDS } from "@skyglint/api/catalog/groups";
@@ -60,8 +60,8 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
     turnTo(row);
   });
 
-  const showLaunch = useEffectEvent((shown: ShownLaunch) => {
-    globe.showLaunch(shown);
+  const showSubset = useEffectEvent((shown: Subset) => {
+    globe.showSubset(shown);
     selection.setState({ noradId: null });
     turnTo(findRows(catalog, shown.noradIds).find((row) => hasOrbit(catalog, row)));
   });
@@ -69,7 +69,7 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
   const showGroup = useEffectEvent((id: string) => {
     // Any other filter could hide the whole group.
     filters.change({ ...NO_FILTERS, groups: [id] });
-    globe.showLaunch(null);
+    globe.showSubset(null);
     selection.setState({ noradId: null });
     const summary = findGroupSummary(catalog, id);
     if (!summary) return;
@@ -81,9 +81,9 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
     const groupId = GROUP_IDS.find((id) => id === group);
     if (groupId) showGroup(groupId);
     if (launch)
-      showLaunch({ name: `Launch ${launch}`, noradIds: String(objects).split(",").map(Number) });
+      showSubset({ name: `Launch ${launch}`, noradIds: String(objects).split(",").map(Number) });
     if (focus && other)
-      showLaunch({
+      showSubset({
         name: "Close approach",
         noradIds: [focus, other].map(Number),
         isApproach: true,

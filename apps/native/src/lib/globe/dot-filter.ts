@@ -5,10 +5,10 @@ import type { Filters } from "@skyglint/api/catalog/filters";
 /** Higher than any orbit. A shader need not understand Infinity. */
 const NO_LIMIT_KM = 1e9;
 
-export interface ShownLaunch {
+/** Objects that are shown alone: those of a launch, or the two of a close approach. */
+export interface Subset {
   /** For its chip: "Launch 2017-073". */
   name: string;
-  /** The two objects of a close approach are shown alone in the same way. */
   isApproach?: boolean;
   /** Listed, because what a station releases has the station's designator and not its launch's. */
   noradIds: number[];
@@ -18,7 +18,7 @@ export interface FilterInputs {
   filters: Filters;
   favouriteIds: number[];
   /** Its objects are shown alone, whatever the filters. */
-  launch: ShownLaunch | null;
+  subset: Subset | null;
 }
 
 export type AltitudeBand = [minKm: number, maxKm: number];
@@ -32,9 +32,9 @@ export interface DotFilter {
 export const ANY_ALTITUDE: AltitudeBand = [-NO_LIMIT_KM, NO_LIMIT_KM];
 
 export function createDotFilter(catalog: Catalog, inputs: FilterInputs, nowMs: number): DotFilter {
-  const { filters, favouriteIds, launch } = inputs;
-  if (launch) {
-    const rows = new Set(findRows(catalog, launch.noradIds));
+  const { filters, favouriteIds, subset } = inputs;
+  if (subset) {
+    const rows = new Set(findRows(catalog, subset.noradIds));
     return { matches: (row) => rows.has(row), band: ANY_ALTITUDE };
   }
 

@@ -12,7 +12,7 @@ import { coversTime } from "@skyglint/astro/orbit/ellipses";
 import { refitEllipses } from "@skyglint/astro/orbit/pack-ellipses";
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import type { FilterInputs, ShownLaunch } from "./dot-filter";
+import type { FilterInputs, Subset } from "./dot-filter";
 import { createDots, type GlobeDots, recountDots } from "./dots";
 
 /** Both are in the time shown. */
@@ -22,12 +22,12 @@ const REFIT_INTERVAL_MS = HOUR_MS;
 interface GlobeState {
   /** The one set that the scene, the count and the list all come from. It is replaced whole. */
   dots: GlobeDots | null;
-  launch: ShownLaunch | null;
+  subset: Subset | null;
 }
 
 export interface GlobeStore extends StoreApi<GlobeState> {
-  /** Narrows the Globe to the objects of one launch. Null ends that. */
-  showLaunch(launch: ShownLaunch | null): void;
+  /** Narrows the Globe to these objects. Null ends that. */
+  showSubset(subset: Subset | null): void;
   /**
    * Brings the dots up to date at once. Then it keeps them in step with the time shown, the catalog
    * and the filters, until it is stopped.
@@ -70,18 +70,18 @@ export function createGlobeStore(
   sources: Dependencies,
 ): GlobeStore {
   const { viewTime } = sources;
-  const store = createStore<GlobeState>(() => ({ dots: null, launch: null }));
+  const store = createStore<GlobeState>(() => ({ dots: null, subset: null }));
   let countedAtMs = -Infinity;
 
   function* update(): SlicedWork {
     const { catalog } = sources.catalog.getState();
     if (!catalog) return;
-    const { dots, launch } = store.getState();
+    const { dots, subset } = store.getState();
     const timeMs = viewTime.timeMs();
     const inputs: FilterInputs = {
       filters: sources.filters.getState(),
       favouriteIds: sources.favourites.getState().noradIds,
-      launch,
+      subset,
     };
     const isCurrent =
       dots?.catalog === catalog &&
@@ -122,11 +122,11 @@ export function createGlobeStore(
       sources.catalog.subscribe(updates.wake),
       sources.filters.subscribe(updates.wake),
       sources.favourites.subscribe(updates.wake),
-      onChangeOf(store, (state) => state.launch)(updates.wake),
+      onChangeOf(store, (state) => state.subset)(updates.wake),
       updates.stop,
       refits.stop,
     ]);
   }
 
-  return { ...store, showLaunch: (launch) => store.setState({ launch }), start };
+  return { ...store, showSubset: (subset) => store.setState({ subset }), start };
 }

@@ -105,7 +105,7 @@ function ApproachingObject({ noradId, colour }: { noradId: number; colour: Color
 
 /** The two objects of a close approach, while the Globe is narrowed to them. */
 export function CloseApproach({ colours }: { colours: Color[] }): ReactNode {
-  const shown = useStore(useApp().globe, (state) => state.launch);
+  const shown = useStore(useApp().globe, (state) => state.subset);
   if (!shown?.isApproach) return null;
   return shown.noradIds.map((noradId, index) => (
     <ApproachingObject key={index} noradId={noradId} colour={colours[index]!} />

@@ -19,6 +19,8 @@ const PENALTIES = {
 };
 /** Evens out the first few ranks, whose cities differ little in size. */
 const RANK_OFFSET = 50;
+/** GeoNames spells some cities one way and some the other, so either is a city's own name. */
+const SAINT = ["saint", "st"];
 
 export interface City {
   name: string;
@@ -93,10 +95,12 @@ export function searchCities(table: CityTable, query: string): City[] {
   const [firstWord] = words;
   if (!firstWord) return [];
 
-  const readings = words.map((_, index) => ({
-    name: words.slice(0, index + 1).join(""),
-    region: words.slice(index + 1),
-  }));
+  const readings = (SAINT.includes(firstWord) ? SAINT : [firstWord]).flatMap((start) =>
+    words.map((_, index) => ({
+      name: start + words.slice(1, index + 1).join(""),
+      region: words.slice(index + 1),
+    })),
+  );
   const regionPenalties = table.regions.map(
     (region) => PENALTIES.region * rateRegion(region.words, words),
   );

@@ -1,3 +1,5 @@
+import { gzipSync } from "node:zlib";
+
 import { afterAll, expect, test } from "vitest";
 
 import { factsAt, findObject, hasOrbit, namesAt } from "@/lib/catalog/catalog";
@@ -27,7 +29,7 @@ const { catalog } = phone.catalog.getState();
 const { index } = phone.catalog.searchIndex.getState();
 const rows = [...catalog.noradId.keys()];
 
-function namesAt(row) {
+function listNamesAt(row) {
   return listNames(namesAt(catalog, row));
 }
 
@@ -41,6 +43,15 @@ async function findFirst(query) {
   const [{ group, object, row }] = await search(query);
   return group?.id ?? object?.noradId ?? catalog.noradId[row];
 }
+
+test("the first download, with every source's names, is under 1.8 MB", async () => {
+  let bytes = 0;
+  for (const path of ["/catalog", "/elements"]) {
+    bytes += gzipSync(JSON.stringify((await server.api.get(path)).body)).length;
+  }
+
+  expect(bytes).toBeLessThan(1_800_000);
+});
 
 test("the phone holds all 35,511 objects, 32,535 of them with an orbit", () => {
   expect([catalog.size, rows.filter((row) => hasOrbit(catalog, row)).length]).toEqual([
@@ -154,9 +165,9 @@ test("the group that gps finds has 80 members", async () => {
 });
 
 test("every name in the catalog finds an object of that name", () => {
-  const missed = [...new Set(rows.flatMap(namesAt))].filter(
+  const missed = [...new Set(rows.flatMap(listNamesAt))].filter(
     (name) =>
-      !searchCatalog(catalog, index, name).hits.some(({ row }) => namesAt(row).includes(name)),
+      !searchCatalog(catalog, index, name).hits.some(({ row }) => listNamesAt(row).includes(name)),
   );
 
   expect(missed).toEqual([]);

@@ -55,8 +55,9 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-test("its reminder is listed", async () => {
+test("its reminder is listed, and is not called paused for want of a catalog", async () => {
   await openUpgraded("/reminders");
 
-  expect(await screen.findByText("SO-50")).toBeOnTheScreen();
+  expect(await screen.findByText("SAUDISAT 1C (SO-50)")).toBeOnTheScreen();
+  expect(screen.queryByText(/Paused/)).toBeNull();
 });

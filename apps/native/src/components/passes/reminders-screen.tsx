@@ -10,6 +10,7 @@ import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { PickerField } from "@/components/ui/picker-field";
 import { ScrollScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
+import { useCatalog } from "@/hooks/use-catalog";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";
 import { useObjectPass } from "@/hooks/use-passes";
@@ -32,13 +33,14 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const { reminders } = useApp();
   const pass = useObjectPass(reminder);
   const name = pass?.displayName ?? reminder.name;
-  const hasPlace = usePlace() !== null;
+  const place = usePlace();
+  const catalog = useCatalog();
   const timeMs = pass ? spanOfPass(pass).fromMs : reminder.peakMs;
   const when = useTimeFormat().dayAndTime(timeMs, useNow(MINUTE_MS));
   return (
     <ListRow
       title={name}
-      facts={hasPlace && !pass ? `${when} · Paused: it does not rise here then` : when}
+      facts={place && catalog && !pass ? `${when} · Paused: it does not rise here then` : when}
       leading={pass && <PassThumbnail pass={pass} />}
       onPress={() => router.push(routeOfPass(reminder))}
       actions={

@@ -124,14 +124,14 @@ test.each([
 });
 
 test("a favourite that has re-entered keeps its name in the list", async () => {
-  const { noradId, name } = SAMPLE_CATALOG.find((object) => object.decayDate);
+  const { noradId } = SAMPLE_CATALOG.find((object) => object.decayDate);
 
   await openApp(server, {
     route: "/profile/favourites",
     prepare: (services) => services.favourites.add(noradId),
   });
 
-  expect(await screen.findByText(name)).toBeOnTheScreen();
+  expect(await screen.findByText("Cosmos 103")).toBeOnTheScreen();
   expect(screen.getByText(/Has re-entered/)).toBeOnTheScreen();
 });
 

@@ -44,10 +44,8 @@ export interface SyncedCatalog {
 
 function addWords(sum: number, words: Int32Array): number {
   let total = sum;
-  for (let index = 0, count = words.length; index < count; index++) {
-    total = (total + words[index]!) | 0;
-  }
-  return total;
+  for (let index = 0, count = words.length; index < count; index++) total += words[index]!;
+  return total | 0;
 }
 
 function* computeChecksum(buffer: ArrayBuffer): SlicedWork<number> {

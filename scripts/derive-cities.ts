@@ -115,8 +115,8 @@ function toKeys(city: GeoName): string {
   ];
   const keys = uniq(names.map((text) => toSearchWords(text).join(""))).filter(Boolean);
   const words = toSearchWords(name);
-  const endings = words.slice(1).map((_, index) => ` ${words.slice(index + 1).join("")}`);
-  return `${keys.join("|")}|${endings.join("")}`;
+  const endings = words.slice(1).map((_, index) => `, ${words.slice(index + 1).join("")}`);
+  return ` ${keys.join("| ")}|${endings.join("")}`;
 }
 
 const countryNames = new Intl.DisplayNames("en", { type: "region" });

@@ -34,8 +34,8 @@ export interface City {
 export interface CityTable {
   name: string[];
   /**
-   * Every name as search words with no spaces: its own, then its others between bars, then its
-   * own from each later word on. As in "thehague|denhaag|lahaye| hague".
+   * Every name as a space and its search words run together: its own, then its others between bars,
+   * then its own from each later word on. As in " thehague| denhaag| lahaye|, hague".
    */
   keys: string[];
   latDeg: number[];
@@ -75,10 +75,11 @@ function cityAt(table: CityTable, row: number): City {
 }
 
 function rateName(keys: string, typed: string): number {
+  if (!keys.includes(typed)) return Infinity;
   if (keys.startsWith(`${typed}|`)) return PENALTIES.name;
   if (keys.includes(`|${typed}|`)) return PENALTIES.otherName;
   if (keys.startsWith(typed)) return PENALTIES.startOfName;
-  if (keys.includes(` ${typed}`)) return PENALTIES.laterWord;
+  if (keys.includes(`,${typed}`)) return PENALTIES.laterWord;
   return keys.includes(`|${typed}`) ? PENALTIES.startOfOtherName : Infinity;
 }
 
@@ -97,22 +98,24 @@ export function searchCities(table: CityTable, query: string): City[] {
 
   const readings = (SAINT.includes(firstWord) ? SAINT : [firstWord]).flatMap((start) =>
     words.map((_, index) => ({
-      name: start + words.slice(1, index + 1).join(""),
+      name: ` ${start}${words.slice(1, index + 1).join("")}`,
       region: words.slice(index + 1),
     })),
   );
-  const regionPenalties = table.regions.map(
-    (region) => PENALTIES.region * rateRegion(region.words, words),
+  const needle = ` ${firstWord}`;
+  const regionPenalties = table.regions.map((region) =>
+    region.words.includes(needle) ? PENALTIES.region * rateRegion(region.words, words) : Infinity,
   );
 
   // One letter matches most cities, so only the best are kept, and the rest never sorted.
   const best: { row: number; score: number }[] = [];
   let maxScore = Infinity;
-  for (let row = 0; row < table.keys.length && row + RANK_OFFSET < maxScore; row++) {
-    const keys = table.keys[row]!;
-    const regionIndex = table.regionIndex[row]!;
+  const { keys: keysByRow, regionIndex: regionIndexes } = table;
+  for (let row = 0, count = keysByRow.length; row < count && row + RANK_OFFSET < maxScore; row++) {
+    const keys = keysByRow[row]!;
+    const regionIndex = regionIndexes[row]!;
     let penalty = regionPenalties[regionIndex]!;
-    if (keys.includes(firstWord)) {
+    if (keys.includes(needle)) {
       const regionWords = table.regions[regionIndex]!.words;
       for (const { name, region } of readings) {
         const namePenalty = rateName(keys, name);

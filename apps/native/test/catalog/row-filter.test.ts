@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createRowFilter } from "@/lib/catalog/row-filter";
+import { createRowFilter, isInBand, toAltitudeBand } from "@/lib/catalog/row-filter";
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { DAY_MS } from "@skyglint/astro/time";
 
@@ -14,7 +14,9 @@ const catalog = makeCatalog([
 ]);
 
 function filterBy(change) {
-  return createRowFilter(catalog, { ...NO_FILTERS, ...change }, [4, 99], NOW_MS);
+  const filters = { ...NO_FILTERS, ...change };
+  const matches = createRowFilter(catalog, filters, [4, 99], NOW_MS);
+  return (row, altitudeKm) => matches(row) && isInBand(altitudeKm, toAltitudeBand(filters));
 }
 
 test.each([

@@ -1,9 +1,11 @@
 import { type Catalog, findRows } from "@/lib/catalog/catalog";
-import { createRowFilter } from "@/lib/catalog/row-filter";
+import {
+  type AltitudeBand,
+  ANY_ALTITUDE,
+  createRowFilter,
+  toAltitudeBand,
+} from "@/lib/catalog/row-filter";
 import type { Filters } from "@skyglint/api/catalog/filters";
-
-/** Higher than any orbit. A shader need not understand Infinity. */
-const NO_LIMIT_KM = 1e9;
 
 /** Objects that are shown alone: those of a launch, or the two of a close approach. */
 export interface Subset {
@@ -21,15 +23,11 @@ export interface FilterInputs {
   subset: Subset | null;
 }
 
-export type AltitudeBand = [minKm: number, maxKm: number];
-
 /** The part of the filters that an object passes at all times or none, and the part that it moves through. */
 export interface DotFilter {
   matches(row: number): boolean;
   band: AltitudeBand;
 }
-
-export const ANY_ALTITUDE: AltitudeBand = [-NO_LIMIT_KM, NO_LIMIT_KM];
 
 export function createDotFilter(catalog: Catalog, inputs: FilterInputs, nowMs: number): DotFilter {
   const { filters, favouriteIds, subset } = inputs;
@@ -38,11 +36,8 @@ export function createDotFilter(catalog: Catalog, inputs: FilterInputs, nowMs: n
     return { matches: (row) => rows.has(row), band: ANY_ALTITUDE };
   }
 
-  const { altMinKm, altMaxKm } = filters;
-  const isShown = createRowFilter(catalog, filters, favouriteIds, nowMs);
-  const minKm = altMinKm ?? -NO_LIMIT_KM;
   return {
-    matches: (row) => isShown(row, minKm),
-    band: altMinKm === null && altMaxKm === null ? ANY_ALTITUDE : [minKm, altMaxKm ?? NO_LIMIT_KM],
+    matches: createRowFilter(catalog, filters, favouriteIds, nowMs),
+    band: toAltitudeBand(filters),
   };
 }

@@ -5,6 +5,7 @@ import { chunk } from "es-toolkit";
 
 import { type Catalog, findBrightRows, findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { prepareEllipses } from "@/lib/catalog/ellipses";
+import { type AltitudeBand, ANY_ALTITUDE, isInBand } from "@/lib/catalog/row-filter";
 import type { SlicedWork } from "@/lib/slices";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
@@ -16,7 +17,7 @@ import {
   readEllipse,
 } from "@skyglint/astro/orbit/ellipses";
 
-import { type AltitudeBand, ANY_ALTITUDE, createDotFilter, type FilterInputs } from "./dot-filter";
+import { createDotFilter, type FilterInputs } from "./dot-filter";
 
 /** Even close up, a dot moves less than a pixel in this time, so more frames would show nothing. */
 export const IDLE_FRAME_MS = 200;
@@ -70,9 +71,7 @@ function markEligible(dots: GlobeDots, matches: (row: number) => boolean, fromRo
 export function readDot(dots: GlobeDots, row: number, timeS: number, temeKm: Vector): boolean {
   const { styles, ellipses, band } = dots;
   if (!styles.eligible[row] || !readEllipse(ellipses, row, timeS, temeKm)) return false;
-  if (band === ANY_ALTITUDE) return true;
-  const altitudeKm = altitudeKmOf(temeKm);
-  return altitudeKm >= band[0] && altitudeKm <= band[1];
+  return band === ANY_ALTITUDE || isInBand(altitudeKmOf(temeKm), band);
 }
 
 /** The dots as they stand at a time. It gives the same object if none has come or gone. */

@@ -3,7 +3,13 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type Catalog, elementsAt } from "@/lib/catalog/catalog";
 import { countFilters } from "@/lib/catalog/filters";
-import { createRowFilter } from "@/lib/catalog/row-filter";
+import {
+  type AltitudeBand,
+  ANY_ALTITUDE,
+  createRowFilter,
+  isInBand,
+  toAltitudeBand,
+} from "@/lib/catalog/row-filter";
 import type { Filters } from "@skyglint/api/catalog/filters";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
@@ -48,8 +54,7 @@ export interface Sky {
   catalog: Catalog;
   observer: Observer;
   tracker: SkyTracker;
-  /** Null if no filter limits it. */
-  altitudeRangeKm: [min: number, max: number] | null;
+  band: AltitudeBand;
   /** For the ellipses. */
   rowStyles: DotStyles;
   /** For the tracker's arcs. Larger arrays replace them when the tracker's grows. */
@@ -70,9 +75,6 @@ export interface SkySatellite extends SkyObject {
   /** If it is sunlit. */
   magnitude: number;
 }
-
-/** Finite, since a shader need not understand Infinity. */
-export const ANY_ALTITUDE_KM: [number, number] = [-1e9, 1e9];
 
 function styleSlot(sky: Sky, slot: number, row: number): void {
   const capacity = sky.tracker.slots.arcs.length / ARC_FLOATS;
@@ -106,7 +108,7 @@ export function createSky(catalog: Catalog, observer: Observer, timeMs: number):
     catalog,
     observer,
     tracker,
-    altitudeRangeKm: null,
+    band: ANY_ALTITUDE,
     rowStyles,
     slotStyles: mapValues(
       rowStyles,
@@ -128,20 +130,16 @@ export function applyFilters(
   favouriteIds: number[],
   nowMs: number,
 ): void {
-  const { altMinKm, altMaxKm } = filters;
-  const hasRange = altMinKm !== null || altMaxKm !== null;
-  sky.altitudeRangeKm = hasRange
-    ? [altMinKm ?? ANY_ALTITUDE_KM[0], altMaxKm ?? ANY_ALTITUDE_KM[1]]
-    : null;
+  sky.band = toAltitudeBand(filters);
 
   const { catalog } = sky;
   const { shown } = sky.rowStyles;
-  const others = { ...filters, altMinKm: null, altMaxKm: null };
-  const passes = countFilters(others) > 0 && createRowFilter(catalog, others, favouriteIds, nowMs);
+  const passes =
+    countFilters(filters) > 0 && createRowFilter(catalog, filters, favouriteIds, nowMs);
   const { hostId, size } = catalog;
   shown.fill(1);
   for (let row = 0; row < size; row++) {
-    if (hostId[row] || (passes && !passes(row, 0))) shown[row] = 0;
+    if (hostId[row] || (passes && !passes(row))) shown[row] = 0;
   }
   sky.rowRevision++;
 
@@ -152,11 +150,10 @@ export function applyFilters(
 /** For an object that is at this place in the sky. */
 export function passesFilters(sky: Sky, row: number, localKm: Vector): boolean {
   if (!sky.rowStyles.shown[row]) return false;
-  const rangeKm = sky.altitudeRangeKm;
-  if (!rangeKm) return true;
+  if (sky.band === ANY_ALTITUDE) return true;
   // The Earth's turn changes no altitude, so any time will do.
   const altitudeKm = altitudeKmOf(toTemeKm(sky.tracker.site, localKm, J2000_MS));
-  return altitudeKm >= rangeKm[0] && altitudeKm <= rangeKm[1];
+  return isInBand(altitudeKm, sky.band);
 }
 
 export function hasDot(sky: Sky, row: number, timeMs: number): boolean {

@@ -7,7 +7,8 @@ import { type SceneColours, useDisposal, useSceneFrame } from "@/components/gl/s
 import { DOT_FRAGMENT_SHADER, OFF_SCREEN, ShaderMaterial } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
 import { getEllipses } from "@/lib/catalog/ellipses";
-import { ANY_ALTITUDE_KM, type Sky } from "@/lib/sky/sky";
+import { ANY_ALTITUDE } from "@/lib/catalog/row-filter";
+import type { Sky } from "@/lib/sky/sky";
 import { measureLighting } from "@/lib/sky/visible-lights";
 import { EARTH_FLATTENING, EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import { toLocalDirection } from "@skyglint/astro/geometry/frames";
@@ -115,7 +116,7 @@ function Dots({
           earthCentreKm: site.earthCentreKm,
           pole: [0, site.cosLat, site.sinLat],
           pixelRatio: PixelRatio.get(),
-          altitudeRangeKm: ANY_ALTITUDE_KM,
+          altitudeRangeKm: ANY_ALTITUDE,
           equinox: [1, 0, 0],
           sunDirection: [0, 0, 1],
           faintestMagnitude: 0,
@@ -126,7 +127,7 @@ function Dots({
           const timeMs = viewTime.timeMs();
           return {
             ...measureLighting(sky, timeMs),
-            altitudeRangeKm: sky.altitudeRangeKm ?? ANY_ALTITUDE_KM,
+            altitudeRangeKm: sky.band,
             equinox: toLocalDirection(site, [1, 0, 0], timeMs),
             timeS: readTimeS(timeMs),
           };

@@ -3,7 +3,7 @@ import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustment
 import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconStar from "@tabler/icons-react-native/IconStar";
 import { router, Stack } from "expo-router";
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -25,7 +25,7 @@ import { useTimeFormat } from "@/hooks/use-clock";
 import { useScrollProps } from "@/hooks/use-insets";
 import { usePassQuery, usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
+import { useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { formatPassId } from "@/lib/passes/identity";
 import {
@@ -37,9 +37,8 @@ import {
   stageOfPass,
 } from "@/lib/passes/passes";
 import { searchTonight, type TonightKind } from "@/lib/passes/tonight";
-import { runInSlices } from "@/lib/slices";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { PassRow } from "./pass-row";
@@ -62,25 +61,6 @@ interface TonightListProps {
   catalog: Catalog;
   observer: Observer;
   kind: TonightKind;
-}
-
-/** Null until the first search ends. During a later one, the last answer stays. */
-function useTonight(
-  { catalog, observer, kind }: TonightListProps,
-  query: PassQuery,
-): ObjectPass[] | null {
-  const favouriteIds = useFavourites();
-  const [found, setFound] = useState<ObjectPass[] | null>(null);
-  const onError = useThrowToBoundary();
-  useEffect(
-    () =>
-      runInSlices(searchTonight(catalog, { ...query, kind, favouriteIds, observer }), {
-        onDone: setFound,
-        onError,
-      }),
-    [catalog, favouriteIds, kind, observer, onError, query],
-  );
-  return found;
 }
 
 function TonightEmpty(): ReactNode {
@@ -152,7 +132,11 @@ function Brightest({ among, nowMs }: { among: ObjectPass[]; nowMs: number }): Re
 function TonightList(props: TonightListProps): ReactNode {
   const scrollProps = useScrollProps();
   const times = useTimeFormat();
-  const found = useTonight(props, usePassQuery(DAY_MS));
+  const { catalog, observer, kind } = props;
+  const query = usePassQuery(DAY_MS);
+  const favouriteIds = useFavourites();
+  const request = { ...query, kind, favouriteIds, observer };
+  const found = useSlicedWork(searchTonight, [catalog, request]).result;
   const nowMs = usePassTime(found ?? []);
   const bright = useMemo(() => found?.filter(isBright) ?? [], [found]);
   const brightOnly = useStore(useApp().tonightView, (state) => state.brightOnly);

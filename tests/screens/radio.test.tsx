@@ -1,9 +1,17 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { routeOfPass } from "@/lib/passes/identity";
+import { routeOfRadio } from "@/lib/passes/identity";
 
 import { openApp } from "../support/app/open-app";
-import { at, findPassRows, ISS, openAt, readLabel, SO_50, SO_50_PASS } from "../support/app/passes";
+import {
+  at,
+  findPassRows,
+  ISS,
+  openAt,
+  readLabel,
+  SO_50,
+  SO_50_RADIO,
+} from "../support/app/passes";
 import { pickOption } from "../support/app/picker";
 import { serverForFile } from "../support/app/server";
 
@@ -11,7 +19,7 @@ import { serverForFile } from "../support/app/server";
 
 const HUBBLE = 20_580;
 const QO_100 = 43_700;
-const RS_44_PASS = routeOfPass({ noradId: 44_909, peakMs: at("07:07:24") });
+const RS_44_PASS = routeOfRadio({ noradId: 44_909, peakMs: at("07:07:24") });
 
 const server = serverForFile({ jobs: ["catalog", "transmitters"] });
 
@@ -77,13 +85,13 @@ test("a favourite can be tuned to offline without ever having been opened", asyn
   });
   await waitFor(() => expect(app.services.radio.find(SO_50)).toBeDefined());
 
-  await restartOffline(app, SO_50_PASS);
+  await restartOffline(app, SO_50_RADIO);
 
   await waitFor(() => expect(readDialMhz("Listen")).toBeCloseTo(436.80466, 4));
 });
 
 test("Doppler has you listen high and send low at the rise, and the reverse at the set", async () => {
-  const app = await openAt(server, "17:56:44", SO_50_PASS);
+  const app = await openAt(server, "17:56:44", SO_50_RADIO);
   await waitFor(() => expect(readDialMhz("Listen")).toBeCloseTo(436.80466, 4));
   expect(readDialMhz("Send")).toBeCloseTo(145.84677, 4);
 
@@ -94,7 +102,7 @@ test("Doppler has you listen high and send low at the rise, and the reverse at t
 });
 
 test("before a pass, the dials are set for its rise", async () => {
-  await openAt(server, "17:20:00", SO_50_PASS);
+  await openAt(server, "17:20:00", SO_50_RADIO);
 
   expect(await screen.findByText(/^Corrected for Doppler at the rise/)).toBeOnTheScreen();
   expect(readDialMhz("Listen")).toBeCloseTo(436.80466, 4);
@@ -134,7 +142,7 @@ test("sliding and nudging move both links, over what was typed", async () => {
 });
 
 test("a pass of the ISS starts tuned to its repeater, not to the crew's own channel", async () => {
-  await openAt(server, "21:00:00", routeOfPass({ noradId: ISS, peakMs: at("21:38:00") }));
+  await openAt(server, "21:00:00", routeOfRadio({ noradId: ISS, peakMs: at("21:38:00") }));
 
   expect(await screen.findByText(/^Voice repeater, tone 67\.0 Hz/)).toBeOnTheScreen();
 });

@@ -93,7 +93,7 @@ test("a reminder that has gone off does not go off again at the rise", async () 
   await app.advance(53 * MINUTE_MS);
   await app.restart(SO_50_PASS);
 
-  await screen.findByLabelText(/^Listen on/);
+  await screen.findByText("Work it by radio");
   expect(listLeadsS(app)).toEqual([300]);
 });
 

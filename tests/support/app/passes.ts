@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { routeOfPass } from "@/lib/passes/identity";
+import { routeOfPass, routeOfRadio } from "@/lib/passes/identity";
 
 import { openApp } from "./open-app";
 
@@ -12,6 +12,7 @@ export const at = (time) => Date.parse(`2027-01-02T${time}Z`);
 
 /** By Skyfield 1.54, from 52°N 5°E: 17:56:44 to 18:10:20, with a peak of 70.7°. */
 export const SO_50_PASS = routeOfPass({ noradId: SO_50, peakMs: at("18:03:30") });
+export const SO_50_RADIO = routeOfRadio({ noradId: SO_50, peakMs: at("18:03:30") });
 
 /** Opens the app at a time of that day, with times shown in UTC. */
 export function openAt(server, time, route, { settings, ...options } = {}) {

@@ -12,7 +12,7 @@ import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
 import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-location";
-import { PassRadio } from "@/components/radio/pass-radio";
+import { RadioRow } from "@/components/radio/radio-row";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { ViewButtons } from "@/components/time/view-buttons";
 import { Banner } from "@/components/ui/banner";
@@ -20,7 +20,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RowGroup } from "@/components/ui/list-row";
-import { FormScreen } from "@/components/ui/screen";
+import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useApp, useSetting } from "@/hooks/use-app";
@@ -199,9 +199,8 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
   useEffect(() => (isWatched ? system.keepAwake() : undefined), [isWatched, system]);
 
   return (
-    <FormScreen>
-      {/* On iOS, a swipe back from anywhere on the screen would take the drags that tune the radio. */}
-      <Stack.Screen options={{ title: toLabel(pass), fullScreenGestureEnabled: false }} />
+    <ScrollScreen>
+      <Stack.Screen options={{ title: toLabel(pass) }} />
       <View className="gap-3">
         {hasStaleOrbit && (
           <Banner
@@ -228,10 +227,10 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
           <ViewButtons noradId={pass.noradId} timeMs={findHighestMs(pass)} isUp />
         )}
       </View>
-      {stage !== "over" && <PassRadio pass={pass} />}
+      {stage !== "over" && <RadioRow passKey={pass} />}
       {isUp && <PassTimetable pass={pass} />}
       <PassLinks pass={pass} />
-    </FormScreen>
+    </ScrollScreen>
   );
 }
 

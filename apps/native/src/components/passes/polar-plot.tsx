@@ -8,11 +8,10 @@ import { useColours } from "@/hooks/use-colours";
 import { FONTS } from "@/lib/fonts";
 import { formatCompassPoint, formatDegrees, formatPoints } from "@/lib/format";
 import { describePass } from "@/lib/passes/format";
-import { lookAtObject, type ObjectPass, type ObservedObject } from "@/lib/passes/passes";
-import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
-import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
+import { lookAtObject, type ObjectPass } from "@/lib/passes/passes";
+import { toPolar, tracePolar } from "@/lib/passes/polar";
+import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
-import { sampleTimes, type Span } from "@skyglint/astro/passes/spans";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 const LAYER = {
@@ -26,24 +25,6 @@ const PLOT = { horizonRadius: 122, pointCount: 81 };
 const ARROW_INDEXES = [26, 54];
 
 const THUMBNAIL = { horizonRadius: 18, pointCount: 13 };
-
-/** Laid out like a compass: overhead at the origin, north up and east to the right. */
-function toPolar({ azimuthDeg, elevationDeg }: SkyPoint, horizonRadius: number): ScreenPoint {
-  const radius = horizonRadius * (1 - elevationDeg / 90);
-  const azimuthRad = azimuthDeg * RAD_PER_DEG;
-  return { x: radius * Math.sin(azimuthRad), y: -radius * Math.cos(azimuthRad) };
-}
-
-function tracePolar(
-  object: ObservedObject,
-  span: Span,
-  { horizonRadius, pointCount }: { horizonRadius: number; pointCount: number },
-): ScreenPoint[] {
-  const looks = sampleTimes(span, pointCount).flatMap(
-    (timeMs) => lookAtObject(object, timeMs) ?? [],
-  );
-  return looks.map((look) => toPolar(look, horizonRadius));
-}
 
 function locate(azimuthDeg: number, elevationDeg: number): ScreenPoint {
   return toPolar({ azimuthDeg, elevationDeg }, PLOT.horizonRadius);

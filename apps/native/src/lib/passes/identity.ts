@@ -5,9 +5,10 @@ import type { Observer } from "@skyglint/astro/geometry/frames";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { listPasses, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+
 // A pass is known by its object and the time of its peak. New elements or a new place move that
 // time a little, so a pass is found again by looking near it.
-import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 /** Two passes in low orbit are over an hour apart. */
 const TOLERANCE_MS = 20 * MINUTE_MS;
@@ -36,6 +37,11 @@ export const PassParams = z.object({
 
 export function routeOfPass(key: PassKey): `/pass/${string}` {
   return `/pass/${formatPassId(key)}`;
+}
+
+/** The operating screen. An object that is always up takes any time as its peak. */
+export function routeOfRadio(key: PassKey): `/radio/${string}` {
+  return `/radio/${formatPassId(key)}`;
 }
 
 export function isPassNear(pass: Pass, timeMs: number): boolean {

@@ -70,6 +70,21 @@ export function makeCatalog(objects) {
   return runToEnd(buildCatalog(null, toCatalogReply(objects), toElementColumns(objects)));
 }
 
+/** Starlinks launched three days ago, numbered from `firstId`, so many seconds behind the ISS. */
+export function makeBatch(secondsBehind, { firstId = 100_001, elements = {}, ...facts } = {}) {
+  const degPerSecond = (360 * ISS_ELEMENTS.meanMotion) / 86_400;
+  return secondsBehind.map((seconds, index) => ({
+    noradId: firstId + index,
+    name: `Starlink ${firstId + index}`,
+    intlDesignator: "2026-301A",
+    launchDate: "2026-12-30",
+    addedAtMs: NOW_MS,
+    standardMagnitude: 4.5,
+    elements: { meanAnomaly: ISS_ELEMENTS.meanAnomaly - seconds * degPerSecond, ...elements },
+    ...facts,
+  }));
+}
+
 /** As version 0.1.0 left it, with the ISS in its catalog. */
 export function createReleasedStorage(marks = {}) {
   const { header, numbers, text } = RELEASED_CACHE;

@@ -194,7 +194,7 @@ test("the screen stays awake only while the pass is up", async () => {
 test("an evening pass says when it is visible and when it enters shadow", async () => {
   await openAt(server, "17:00:00", SO_50_PASS);
 
-  expect(await screen.findByText(/^Visible from 17:56 UTC to 18:0\d UTC$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Visible from 17:59 UTC to 18:0\d UTC$/)).toBeOnTheScreen();
   expect(screen.getByText(/^Enters shadow at 18:0/)).toBeOnTheScreen();
 });
 

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import type { PassKey } from "@/lib/passes/identity";
 import { findObjectPass, type ObjectPass } from "@/lib/passes/passes";
 import { findReminder, type Reminder } from "@/lib/passes/reminders";
+import { LIMITING_MAGNITUDES } from "@/lib/passes/sightings";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
@@ -27,6 +28,11 @@ export function usePassQuery(lengthMs: number): PassQuery {
   const minPeakDeg = useSetting("leastPeakElevationDeg");
   const fromMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
   return { fromMs, toMs: fromMs + HOUR_MS + lengthMs, minPeakDeg };
+}
+
+/** The faintest sighting that is worth telling of, under the sky that the user has chosen. */
+export function useLimitingMagnitude(): number {
+  return LIMITING_MAGNITUDES[useSetting("skyDarkness")];
 }
 
 /** The time, moving on only as one of these passes rises or sets, and each quarter hour. */

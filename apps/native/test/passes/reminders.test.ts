@@ -145,6 +145,6 @@ test("a reminder says when its pass can be seen", async () => {
   await remind(phone, 1, RISE_MS);
 
   expect(listScheduled(phone)[0].body).toMatch(
-    / Visible from 6:56\sPM UTC\+1 to 7:0\d\sPM UTC\+1\.$/,
+    / Visible from 6:59\sPM UTC\+1 to 7:0\d\sPM UTC\+1\.$/,
   );
 });

@@ -57,13 +57,16 @@ export function findSunlitSpans(orbit: Orbit, span: Span): Span[] {
   return findOrbitSpans(orbit, shadowClearanceKm, span);
 }
 
+/** Spares a search of passes that can last weeks. The margin is wide, as the Moon moves such a perigee. */
+export function staysTooHigh({ elements }: Orbit): boolean {
+  return orbitShape(elements).perigeeKm > 5 * MAX_ALTITUDE_KM;
+}
+
 /** The parts of a span in which `isVisible` holds. */
 export function findVisibleSpans(orbit: Orbit, observer: Observer, span: Span): Span[] {
-  const { perigeeKm, apogeeKm } = orbitShape(orbit.elements);
-  // A high object's pass can last weeks. The margin is wide, as the Moon moves such a perigee.
-  if (perigeeKm > 5 * MAX_ALTITUDE_KM) return [];
+  if (staysTooHigh(orbit)) return [];
   const spans = findDarkSpans(observer, span).flatMap((dark) => findSunlitSpans(orbit, dark));
-  const staysLow = apogeeKm + APOGEE_MARGIN_KM < MAX_ALTITUDE_KM;
+  const staysLow = orbitShape(orbit.elements).apogeeKm + APOGEE_MARGIN_KM < MAX_ALTITUDE_KM;
   return staysLow
     ? spans
     : spans.flatMap((sunlit) => findOrbitSpans(orbit, altitudeMarginKm, sunlit));

@@ -12,9 +12,9 @@ import { NAKED_EYE_MAGNITUDE } from "@skyglint/astro/light/brightness";
 import { isSunlit } from "@skyglint/astro/light/sun";
 import { isDark } from "@skyglint/astro/light/visibility";
 import { stateAt } from "@skyglint/astro/orbit/orbit";
-import { findShadowTimes } from "@skyglint/astro/passes/pass-light";
 import type { NextPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
+import { findShadowTimes } from "@skyglint/astro/passes/sightings";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { BRIGHT_MAGNITUDE, estimateMagnitude, lookAtObject, type ObjectPass } from "./passes";

@@ -8,9 +8,9 @@ import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
 import { sunDirectionTeme } from "@skyglint/astro/light/sun";
 import { type Look, lookAt } from "@skyglint/astro/orbit/look";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
-import { findSighting, listVisiblePasses, type Sighting } from "@skyglint/astro/passes/pass-light";
 import { listPasses, type PassQuery } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
+import { findSightingsInPass, type Sighting } from "@skyglint/astro/passes/sightings";
 
 import { findPassNear, type PassKey } from "./identity";
 
@@ -36,7 +36,8 @@ export interface PassDay {
 }
 
 function toObjectPass(object: ObservedObject, pass: Pass): ObjectPass {
-  return { ...object, ...pass, sighting: findSighting(object.orbit, object.observer, pass) };
+  const [sighting = null] = findSightingsInPass(object.orbit, object.observer, pass);
+  return { ...object, ...pass, sighting };
 }
 
 function risesOrSets({ riseMs, setMs }: Pass): boolean {
@@ -69,8 +70,7 @@ export function predictPasses(object: ObservedObject, query: PassQuery): ObjectP
 }
 
 export function predictVisiblePasses(object: ObservedObject, query: PassQuery): ObjectPass[] {
-  const passes = listVisiblePasses(object.orbit, object.observer, query);
-  return passes.map((pass) => ({ ...object, ...pass }));
+  return predictPasses(object, query).filter(({ sighting }) => sighting);
 }
 
 /** Null if, from this place and by these elements, the object does not rise near that time. */

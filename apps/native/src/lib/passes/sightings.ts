@@ -1,0 +1,103 @@
+import { uniqBy } from "es-toolkit";
+
+import type { SkyDarkness } from "@/lib/settings";
+import type { SlicedWork } from "@/lib/slices";
+import { createSite, toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { type SkyPoint, toDirection } from "@skyglint/astro/geometry/vectors";
+import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
+import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { findSightings, type Sighting } from "@skyglint/astro/passes/sightings";
+import type { Span } from "@skyglint/astro/passes/spans";
+import { DAY_MS } from "@skyglint/astro/time";
+
+import type { PassKey } from "./identity";
+import { lookAtObject, type ObjectPass, type ObservedObject, type PassStage } from "./passes";
+
+/** How far ahead a sighting is foretold. */
+export const SIGHTING_WINDOW_MS = 14 * DAY_MS;
+/** Further from its elements' epoch, drag or a manoeuvre may have moved a sighting by minutes. */
+const MAX_EXACT_MS = 5 * DAY_MS;
+
+/** The faintest moving light that someone who looks for it will find. */
+export const LIMITING_MAGNITUDES: Record<SkyDarkness, number> = { town: 3, suburb: 4, dark: 5 };
+
+export interface SightedTrain {
+  name: string;
+  /** How many of its satellites are seen. */
+  count: number;
+  /** From when the first appears until the last is gone. */
+  durationMs: number;
+}
+
+/** A sighting of one object from one place. As a `PassKey`, it names the pass that it is part of. */
+export interface ObjectSighting extends Sighting, ObservedObject, PassKey {
+  start: SkyPoint;
+  highest: SkyPoint;
+  end: SkyPoint;
+  /** An estimate, for its highest point. */
+  magnitude: number;
+  /** Set if the object leads a train, for all of which the sighting then stands. */
+  train?: SightedTrain;
+}
+
+/** Null if the object has no position at either end. */
+export function toObjectSighting(
+  object: ObservedObject,
+  sighting: Sighting,
+): ObjectSighting | null {
+  const { fromMs, highestMs, toMs, pass } = sighting;
+  const start = lookAtObject(object, fromMs);
+  const highest = lookAtObject(object, highestMs);
+  const end = lookAtObject(object, toMs);
+  if (!start || !highest || !end) return null;
+
+  const sun = toLocalDirection(createSite(object.observer), sunDirectionTeme(highestMs), highestMs);
+  const position = { direction: toDirection(highest), rangeKm: highest.rangeKm };
+  const magnitude = estimateSatelliteMagnitude(object.standardMagnitude, position, sun);
+  return { ...object, ...sighting, peakMs: pass.peakMs, start, highest, end, magnitude };
+}
+
+export function sightingOfPass(pass: ObjectPass): ObjectSighting | null {
+  return pass.sighting && toObjectSighting(pass, pass.sighting);
+}
+
+export function passOfSighting(sighting: ObjectSighting): ObjectPass {
+  return { ...sighting, ...sighting.pass, sighting };
+}
+
+/** Those that touch the span, however faint: each whole, and one to a pass. */
+export function listSightings(object: ObservedObject, { fromMs, toMs }: Span): ObjectSighting[] {
+  const sightings = findSightings(object.orbit, object.observer, fromMs, toMs);
+  return uniqBy(sightings, ({ pass }) => pass).flatMap(
+    (sighting) => toObjectSighting(object, sighting) ?? [],
+  );
+}
+
+/** The first in 14 days that is no fainter than `maxMagnitude`. It may be under way. */
+export function* findNextSighting(
+  object: ObservedObject,
+  fromMs: number,
+  maxMagnitude: number,
+): SlicedWork<ObjectSighting | null> {
+  for (let dayMs = fromMs; dayMs < fromMs + SIGHTING_WINDOW_MS; dayMs += DAY_MS) {
+    const sightings = listSightings(object, { fromMs: dayMs, toMs: dayMs + DAY_MS });
+    const next = sightings.find(({ magnitude }) => magnitude <= maxMagnitude);
+    if (next) return next;
+    yield;
+  }
+  return null;
+}
+
+/** While there is something to see. A train's lasts until its last satellite is gone. */
+export function spanOfSighting({ fromMs, toMs, train }: ObjectSighting): Span {
+  return { fromMs, toMs: train ? fromMs + train.durationMs : toMs };
+}
+
+export function stageOfSighting(sighting: ObjectSighting, nowMs: number): PassStage {
+  if (nowMs < sighting.fromMs) return "coming";
+  return nowMs < spanOfSighting(sighting).toMs ? "up" : "over";
+}
+
+export function isApproximate({ fromMs, orbit }: ObjectSighting): boolean {
+  return fromMs - orbit.elements.epochMs > MAX_EXACT_MS;
+}

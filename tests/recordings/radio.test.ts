@@ -1,5 +1,8 @@
 import { afterAll, expect, test } from "vitest";
 
+import { formatMegahertz } from "@/lib/radio/format";
+import { countLeading, rankTransmitters } from "@/lib/radio/ranking";
+import { formatTone } from "@/lib/radio/tones";
 import { findModelUrl } from "@skyglint/core/catalog/models";
 import { readRecording } from "@skyglint/dev/feeds/source";
 import { parseSatelliteNames, parseTransmitters } from "@skyglint/feeds/satnogs";
@@ -16,6 +19,7 @@ const server = await startTestServer({
 afterAll(() => server.stop());
 
 const { objects } = (await server.api.get("/catalog")).body;
+const { satellites } = (await server.api.get("/transmitters")).body;
 
 function read(path) {
   return readRecording({ folder: RECORDINGS }, path);
@@ -50,6 +54,52 @@ test("AO-7's beacons are where they have been measured", async () => {
   expect((await listTransmitters(7530)).map(({ downlinkHz }) => downlinkHz)).toEqual(
     expect.arrayContaining([435_106_000, 145_973_000]),
   );
+});
+
+test.each([
+  ["ISS", /Voice Repeater/, "437.800 145.825 145.800 145.800 145.800"],
+  ["SO-50", /FM Voice/, "436.793 149.025"],
+  ["AO-91", /FM Voice/, "145.960 145.960"],
+  ["RS-44", /Transponder/, "435.610 435.605"],
+  ["AO-7", /\(B\) Lin/, "145.925 29.400 145.973 435.106 29.502"],
+  ["Meteor-M2-4", /LRPT.*72 kbps/, "137.900 137.100 137.9125 1700.000 1705.000"],
+  ["QO-100", /SSB Only/, "10489.650 10489.755 10489.850 10489.505 10489.540"],
+])("%s leads with %s", (name, description, downlinks) => {
+  const ranked = rankTransmitters(satellites.find((each) => each.name === name).transmitters);
+  const leading = ranked.slice(0, countLeading(ranked));
+  expect(ranked[0].description).toMatch(description);
+  expect(leading.map(({ downlinkHz }) => formatMegahertz(downlinkHz)).join(" ")).toBe(downlinks);
+});
+
+test("dead satellites are not among those to work, though SatNOGS calls them active", () => {
+  const names = satellites.map(({ name }) => name);
+  expect(names).toEqual(expect.arrayContaining(["FO-29", "PO-101", "TO-108", "RS95S"]));
+  expect(names.join()).not.toMatch(/NOAA|Metop-A|VO-96/i);
+});
+
+test("every recorded tone is read, and no other figure is taken for one", async () => {
+  const tones = JSON.parse(await read("satnogs/transmitters.json"))
+    .map(({ description, uplink_low }) => [
+      description,
+      formatTone({ description, uplinkHz: uplink_low }),
+    ])
+    .filter(([description, tone]) => tone !== null || /CTCSS|\bPL\b|\btone\b/i.test(description));
+  expect(Object.fromEntries(tones)).toEqual({
+    "Mode V/U FM - Voice Repeater CTCSS 67.0 Hz": "67.0 Hz",
+    "Mode V/U FM Voice CTCSS 67.0 Hz": "67.0 Hz",
+    "MODE U/V FM VOICE CTCSS 67.0Hz": "67.0 Hz",
+    "MODE L/V VOICE CTCSS 67.0Hz": "67.0 Hz",
+    "U/V FM CTCSS 67.0Hz": "67.0 Hz",
+    "V/U FM Transponder CTCSS 67.0 Hz": "67.0 Hz",
+    "V/U FM Transponder (67 Hz tone)": "67.0 Hz",
+    "Mode V/U FM 67.0 PL": "67.0 Hz",
+    "Mode V/U - FM Repeater (67 Hz)": "67.0 Hz",
+    "Mode L/U - FM Repeater (67 Hz)": "67.0 Hz",
+    "V/U FM Voice (PL 88.5Hz)": "88.5 Hz",
+    "SSDV (PL 88.5Hz)": "88.5 Hz",
+    "Mode U/V FM Voice (no CTCSS any longer)": "None",
+    "Mode V/U FM Transponder no CTCSS": "None",
+  });
 });
 
 test.each([

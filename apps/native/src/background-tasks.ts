@@ -68,6 +68,11 @@ function listTasks(app: App): Task[] {
       routes: ["/objects/{id}/transmitters"],
       triggers: [app.favourites.subscribe],
     },
+    {
+      run: () => app.radio.downloadSatellites().catch(noop),
+      isNeeded: app.radio.areSatellitesStale,
+      routes: ["/transmitters"],
+    },
     { run: () => uploadPushToken(app), routes: ["/push-token"], triggers: [session.subscribe] },
   ];
 }

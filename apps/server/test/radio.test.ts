@@ -30,6 +30,7 @@ test("a repeater has one frequency each way", async () => {
       invert: false,
       baud: null,
       status: "active",
+      unconfirmed: false,
     },
   ]);
 });
@@ -68,12 +69,28 @@ test.each([
   expect(await server.api.get(`/objects/${id}/transmitters`)).toMatchObject({ status });
 });
 
-test("before the first import, no object is said to have none", async () => {
+test("before the first import, no list is said to be empty", async () => {
   const fresh = await startOwnServer({ jobs: ["catalog"] });
-  expect(await fresh.api.get("/objects/25544/transmitters")).toMatchObject({
-    status: 503,
-    body: { code: "unavailable" },
+  for (const path of ["/objects/25544/transmitters", "/transmitters"]) {
+    expect(await fresh.api.get(path)).toMatchObject({ status: 503, body: { code: "unavailable" } });
+  }
+});
+
+test("one request gives the FM, linear and weather satellites, under their amateur names", async () => {
+  const { satellites } = (await server.api.get("/transmitters")).body;
+  expect(satellites.map(({ name }) => name).join()).toBe(
+    "AO-7,ISS,SO-50,AO-73,AO-91,QO-100,RS-44,Meteor-M2-3",
+  );
+  expect(satellites[1].transmitters).toEqual(await listTransmitters(25544));
+});
+
+test("that list may be cached, and is not sent again while it is unchanged", async () => {
+  const { headers } = await fetch(`${server.url}/transmitters`);
+  const again = await fetch(`${server.url}/transmitters`, {
+    headers: { "If-None-Match": headers.get("ETag") },
   });
+  expect(headers.get("Cache-Control")).toBe("public, max-age=3600");
+  expect(again.status).toBe(304);
 });
 
 test("a transmitter that SatNOGS gives to another object moves there", async () => {

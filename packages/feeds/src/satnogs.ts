@@ -44,6 +44,7 @@ const TransmitterRecord = Numbered.extend({
   invert: z.boolean().nullish(),
   baud: z.number().min(0).nullish(),
   status: z.enum(TRANSMITTER_STATUSES),
+  unconfirmed: z.boolean().nullish(),
 });
 
 const SatelliteRecord = Numbered.extend({ name: FeedText.nullish(), names: FeedText.nullish() });
@@ -86,6 +87,7 @@ function toTransmitter(record: z.infer<typeof TransmitterRecord>): Transmitter |
     invert: record.invert ?? false,
     baud: record.baud || null,
     status: record.status,
+    unconfirmed: record.unconfirmed ?? false,
   };
 }
 

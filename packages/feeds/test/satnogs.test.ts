@@ -32,6 +32,7 @@ test.each([
   ["no description is called after its mode", { description: null }, { description: "USB" }],
   ["neither of those is kept", { description: " ", mode: null }, { description: "Transmitter" }],
   ["no mode is kept", { mode: null }, { mode: null }],
+  ["no confirmation is marked", { unconfirmed: true }, { unconfirmed: true }],
   ["a NUL in its text loses it", { description: "Bea\0con" }, { description: "Beacon" }],
 ])("a transmitter with %s", (_, change, expected) => {
   expect(parseRecords(change).rows).toMatchObject([expected]);

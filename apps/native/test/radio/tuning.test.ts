@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { formatMegahertz, formatMode, parseMegahertz } from "@/lib/radio/format";
-import { orderForContacts, tuneTo, tuneToMiddle } from "@/lib/radio/tuning";
+import { tuneTo, tuneToMiddle } from "@/lib/radio/tuning";
 
 const TRANSPONDER = {
   uplinkHz: 145_850_000,
@@ -37,17 +37,6 @@ test("a single uplink stays put while a downlink band is tuned", () => {
   });
 });
 
-test("a repeater is listed before a simplex channel and a beacon, unless it is out of use", () => {
-  const repeater = { status: "active", downlinkHz: 437.8e6, uplinkHz: 145.99e6 };
-  const simplex = { status: "active", downlinkHz: 145.825e6, uplinkHz: 145.825e6 };
-  const beacon = { status: "active", downlinkHz: 121.1e6, uplinkHz: null };
-  const retired = { ...repeater, status: "inactive" };
-
-  const ordered = orderForContacts([retired, beacon, simplex, repeater]);
-
-  expect(ordered).toEqual([repeater, simplex, beacon, retired]);
-});
-
 test.each([
   [145_800_000, "145.800"],
   [137_912_500, "137.9125"],
@@ -72,6 +61,7 @@ test.each([
 test.each([
   [{ mode: "FM", uplinkMode: "FM" }, "FM"],
   [{ mode: "USB", uplinkMode: "LSB", invert: true }, "USB down, LSB up · Inverting"],
+  [{ ...TRANSPONDER, mode: "FM" }, "Linear"],
   [{ mode: "BPSK", baud: 400 }, "BPSK · 400 baud"],
   [{ mode: null, uplinkMode: null, baud: 0 }, "—"],
 ])("the mode of %j is %s", (transmitter, text) => {

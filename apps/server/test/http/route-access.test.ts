@@ -29,6 +29,7 @@ const PUBLIC_ROUTES = [
   "GET /objects/:id",
   "GET /objects/:id/transmitters",
   "GET /openapi.json",
+  "GET /transmitters",
 ];
 
 const routes = uniq(createApi().routes.map(({ method, path }) => `${method} ${path}`));

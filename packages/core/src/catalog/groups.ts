@@ -1,6 +1,6 @@
 import { GROUP_IDS, type GroupId } from "@skyglint/api/catalog/groups";
 import { hostOrOwnId } from "@skyglint/api/catalog/objects";
-import type { Transmitter } from "@skyglint/api/radio";
+import { findKind, type RadioKind, type Transmitter } from "@skyglint/api/radio";
 import { isGeostationary, orbitShape } from "@skyglint/astro/orbit/orbit";
 import type { SourceFacts } from "@skyglint/db/queries/catalog/derived-facts";
 
@@ -9,18 +9,6 @@ const STATION_IDS = [25544, 48274];
 
 const MAX_BRIGHTEST_MAGNITUDE = 4.1;
 const MAX_BRIGHTEST_APOGEE_KM = 1000;
-
-/** The bands in which amateur satellites work, from 15 metres to 3 centimetres. */
-const AMATEUR_BANDS_MHZ = [
-  [21, 21.45],
-  [28, 29.7],
-  [144, 148],
-  [430, 440],
-  [1260, 1270],
-  [2400, 2450],
-  [5650, 5850],
-  [10_450, 10_500],
-] as const;
 
 const WEATHER_SERIES =
   /^(arktika|elektro|fengyun|goes|himawari|meteor|meteosat|metop|mtg|noaa|tianmu|tomorrow|yunhai|yunyao)\b/i;
@@ -56,27 +44,10 @@ function isLargeAndLow({ standardMagnitude, elements, hostId }: Candidate): bool
   return orbitShape(elements).apogeeKm < MAX_BRIGHTEST_APOGEE_KM;
 }
 
-function findAmateurBand(frequencyHz: number | null): readonly number[] | undefined {
-  const mhz = (frequencyHz ?? 0) / 1e6;
-  return AMATEUR_BANDS_MHZ.find(([low, high]) => mhz >= low && mhz <= high);
-}
-
-/** A relay listens in one band and sends in another. A crew's radio keeps to one. */
-function listAmateurRelays({ transmitters, decayedAt }: Candidate): Transmitter[] {
-  if (decayedAt) return [];
-  return transmitters.filter(({ status, uplinkHz, downlinkHz }) => {
-    const [up, down] = [uplinkHz, downlinkHz].map(findAmateurBand);
-    return status === "active" && up && down && up !== down;
-  });
-}
-
-function isLinear({ uplinkHighHz, downlinkHighHz }: Transmitter): boolean {
-  return uplinkHighHz !== null && downlinkHighHz !== null;
-}
-
-/** SatNOGS gives some linear transponders the mode FM. */
-function isFm(transmitter: Transmitter): boolean {
-  return /^FMN?$/.test(transmitter.mode ?? "") && !isLinear(transmitter);
+function relaysOfKind(kind: RadioKind): Rule {
+  return ({ transmitters, decayedAt }) =>
+    !decayedAt &&
+    transmitters.some((relay) => relay.status === "active" && findKind(relay) === kind);
 }
 
 const RULES: Record<GroupId, Rule> = {
@@ -89,8 +60,8 @@ const RULES: Record<GroupId, Rule> = {
   science: payloadsFor(/\b(SCI|AST|EOSCI|GEOD|BIO|MGRAV)\b/, SCIENCE_SERIES),
   geostationary: ({ type, elements }) =>
     type === "payload" && elements !== null && isGeostationary(elements),
-  amateur_fm: (object) => listAmateurRelays(object).some(isFm),
-  amateur_linear: (object) => listAmateurRelays(object).some(isLinear),
+  amateur_fm: relaysOfKind("fm"),
+  amateur_linear: relaysOfKind("linear"),
   oneweb: payloadsNamed(/^oneweb\b/i),
   kuiper: payloadsNamed(/^kuiper\b/i),
   qianfan: payloadsNamed(/^qianfan\b/i),

@@ -26,6 +26,7 @@ export const transmitters = pgTable(
     invert: boolean().notNull(),
     baud: doublePrecision(),
     status: text({ enum: TRANSMITTER_STATUSES }).notNull(),
+    unconfirmed: boolean().notNull().default(false),
   },
   (table) => [index("transmitters_by_object").on(table.noradId)],
 );

@@ -16,9 +16,9 @@ import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { formatLink, formatMode } from "@/lib/radio/format";
 import { transmittersQuery } from "@/lib/radio/queries";
+import { countLeading } from "@/lib/radio/ranking";
+import { formatTone } from "@/lib/radio/tones";
 import { markInactive, type Transmitter } from "@skyglint/api/radio";
-
-const INITIAL_ROW_COUNT = 5;
 
 function Line({ label, value }: { label: string; value: string | null }): ReactNode {
   if (value === null) return null;
@@ -34,22 +34,30 @@ function Line({ label, value }: { label: string; value: string | null }): ReactN
   );
 }
 
+function StatusBadge({ transmitter }: { transmitter: Transmitter }): ReactNode {
+  const { status, unconfirmed } = transmitter;
+  if (status !== "active") return <Badge label={capitalize(status)} />;
+  return unconfirmed ? (
+    <Badge label="Unconfirmed" tone="warning" />
+  ) : (
+    <Badge label="Active" tone="good" />
+  );
+}
+
 function TransmitterRow({ transmitter }: { transmitter: Transmitter }): ReactNode {
-  const { description, status } = transmitter;
   return (
     <View accessible role="listitem" className="gap-1 px-4 py-3">
       <View className="flex-row items-start gap-3">
         <Text variant="row" className="flex-1 font-medium">
-          {description}
+          {transmitter.description}
         </Text>
-        <Badge
-          label={capitalize(status)}
-          tone={status === "active" ? "good" : "muted"}
-          className="mt-0.5"
-        />
+        <View className="mt-0.5">
+          <StatusBadge transmitter={transmitter} />
+        </View>
       </View>
       <Line label="Down" value={formatLink(transmitter, "downlink")} />
       <Line label="Up" value={formatLink(transmitter, "uplink")} />
+      <Line label="Tone" value={formatTone(transmitter)} />
       <Line label="Mode" value={formatMode(transmitter)} />
     </View>
   );
@@ -64,7 +72,7 @@ interface RadioSectionProps {
 function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
   const { radio } = useApp();
   const { data: transmitters, isError, refetch } = useQuery(transmittersQuery(radio, noradId));
-  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
+  const [isUnfolded, setIsUnfolded] = useState(false);
 
   if (!transmitters) {
     return isError ? <TransmittersMissing onRetry={refetch} /> : <SkeletonRows count={2} />;
@@ -80,6 +88,7 @@ function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
       </RowGroup>
     );
   }
+  const shownCount = isUnfolded ? transmitters.length : countLeading(transmitters);
   const note = isDown
     ? "It carried these while in orbit."
     : "Each pass shows these corrected for Doppler.";
@@ -94,7 +103,7 @@ function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
       {transmitters.length > shownCount && (
         <TextButton
           label={`Show all ${transmitters.length} transmitters`}
-          onPress={() => setShownCount(Infinity)}
+          onPress={() => setIsUnfolded(true)}
         />
       )}
     </SettingsSection>

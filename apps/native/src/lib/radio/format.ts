@@ -1,5 +1,5 @@
 import { formatNumber, UNKNOWN } from "@/lib/format";
-import type { Transmitter } from "@skyglint/api/radio";
+import { findKind, type Transmitter } from "@skyglint/api/radio";
 
 import { type Band, findBand, type Link } from "./tuning";
 
@@ -39,11 +39,22 @@ export function formatLink(transmitter: Transmitter, link: Link): string | null 
   return frequencyHz === null ? null : `${formatMegahertz(frequencyHz)} MHz`;
 }
 
-/** "AFSK · 1,200 baud", "USB down, LSB up · Inverting". */
-export function formatMode({ mode, uplinkMode, baud, invert }: Transmitter): string {
+function formatModulation(transmitter: Transmitter): string {
+  const { mode, uplinkMode } = transmitter;
+  // SatNOGS has FM for some linear transponders, on which FM must never be sent.
+  if (mode === "FM" && findKind(transmitter) === "linear") return "Linear";
   const differs = mode && uplinkMode && uplinkMode !== mode;
-  const modes = differs ? `${mode} down, ${uplinkMode} up` : (mode ?? uplinkMode ?? UNKNOWN);
-  return [modes, baud && `${formatNumber(baud)} baud`, invert && "Inverting"]
+  return differs ? `${mode} down, ${uplinkMode} up` : (mode ?? uplinkMode ?? UNKNOWN);
+}
+
+/** "AFSK · 1,200 baud", "USB down, LSB up · Inverting". */
+export function formatMode(transmitter: Transmitter): string {
+  const { baud, invert } = transmitter;
+  return [
+    formatModulation(transmitter),
+    baud && `${formatNumber(baud)} baud`,
+    invert && "Inverting",
+  ]
     .filter(Boolean)
     .join(" · ");
 }

@@ -2,8 +2,8 @@ import type { UseQueryOptions } from "@tanstack/react-query";
 
 import type { Transmitter } from "@skyglint/api/radio";
 
+import { rankTransmitters } from "./ranking";
 import type { RadioCache } from "./transmitters";
-import { orderForContacts } from "./tuning";
 
 /** The saved list at once, however old, and then the server's. */
 export function transmittersQuery(
@@ -15,7 +15,7 @@ export function transmittersQuery(
     queryFn: () => radio.download(noradId),
     initialData: () => radio.find(noradId)?.transmitters,
     initialDataUpdatedAt: 0,
-    select: orderForContacts,
+    select: rankTransmitters,
     meta: { stored: false },
   };
 }

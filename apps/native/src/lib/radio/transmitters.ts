@@ -1,3 +1,4 @@
+import { once } from "es-toolkit";
 import { z } from "zod";
 
 import type { FavouritesStore } from "@/lib/account/saved-items";
@@ -6,10 +7,12 @@ import { isRefusal, unwrap } from "@/lib/api-error";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
 import { NoradId } from "@skyglint/api/fields";
-import { Transmitter } from "@skyglint/api/radio";
+import { RadioSatellite, Transmitter } from "@skyglint/api/radio";
+import { HOUR_MS } from "@skyglint/astro/time";
 
 const MAX_SAVED_OBJECTS = 200;
 const MAX_PREFETCHED_FAVOURITES = 50;
+const MAX_SATELLITES_AGE_MS = 12 * HOUR_MS;
 
 const SavedRadio = z.object({
   noradId: NoradId,
@@ -26,6 +29,15 @@ export interface RadioCache {
   /** Fetches the latest favourites' frequencies, so that they are there offline without a visit. */
   downloadForFavourites(): Promise<void>;
   rememberChoice(transmitter: Transmitter): void;
+  /** The FM, linear and weather-picture satellites, or undefined before their first download. */
+  listSatellites(): RadioSatellite[] | undefined;
+  downloadSatellites(): Promise<RadioSatellite[]>;
+  areSatellitesStale(): boolean;
+}
+
+/** One with a status from a newer server would make a whole store unreadable at the next launch. */
+function keepReadable(transmitters: Transmitter[]): Transmitter[] {
+  return transmitters.filter((transmitter) => Transmitter.safeParse(transmitter).success);
 }
 
 export function createRadioCache(
@@ -34,12 +46,31 @@ export function createRadioCache(
 ): RadioCache {
   const store = createStoredState(services, {
     key: "radio",
-    schema: z.object({ latestFirst: z.array(SavedRadio) }),
-    initial: { latestFirst: [] },
+    schema: z.object({ latestFirst: z.array(SavedRadio), satellitesAtMs: z.number().default(0) }),
+    initial: { latestFirst: [], satellitesAtMs: 0 },
   });
+  // Hundreds of transmitters, so they are read when first needed and not at start-up.
+  const openSatellites = once(() =>
+    createStoredState(services, {
+      key: "radio-satellites",
+      schema: z.object({ satellites: z.array(RadioSatellite).optional() }),
+      initial: {},
+    }),
+  );
 
-  function find(noradId: number): SavedRadio | undefined {
+  function listSatellites(): RadioSatellite[] | undefined {
+    return openSatellites().getState().satellites;
+  }
+
+  function findSaved(noradId: number): SavedRadio | undefined {
     return store.getState().latestFirst.find((saved) => saved.noradId === noradId);
+  }
+
+  /** The list of satellites is kept fresh in the background, so its transmitters win. */
+  function find(noradId: number): SavedRadio | undefined {
+    const saved = findSaved(noradId);
+    const listed = listSatellites()?.find((satellite) => satellite.noradId === noradId);
+    return listed ? { ...saved, noradId, transmitters: listed.transmitters } : saved;
   }
 
   function save(radio: SavedRadio): void {
@@ -51,11 +82,7 @@ export function createRadioCache(
     const { transmitters } = await unwrap(
       api.GET("/objects/{id}/transmitters", { params: { path: { id: noradId } } }),
     );
-    // One with a status from a newer server would make the whole store unreadable at the next launch.
-    const readable = transmitters.filter(
-      (transmitter) => Transmitter.safeParse(transmitter).success,
-    );
-    save({ ...find(noradId), noradId, transmitters: readable });
+    save({ ...findSaved(noradId), noradId, transmitters: keepReadable(transmitters) });
     return transmitters;
   }
 
@@ -64,7 +91,7 @@ export function createRadioCache(
     download,
     async downloadForFavourites() {
       for (const noradId of favourites.getState().noradIds.slice(-MAX_PREFETCHED_FAVOURITES)) {
-        if (find(noradId)) continue;
+        if (findSaved(noradId)) continue;
         try {
           await download(noradId);
         } catch (error) {
@@ -77,5 +104,18 @@ export function createRadioCache(
       const saved = find(noradId);
       if (saved) save({ ...saved, chosenId: id });
     },
+    listSatellites,
+    async downloadSatellites() {
+      const reply = await unwrap(api.GET("/transmitters"));
+      const satellites = reply.satellites.map((satellite) => ({
+        ...satellite,
+        transmitters: keepReadable(satellite.transmitters),
+      }));
+      openSatellites().setState({ satellites });
+      store.setState({ satellitesAtMs: services.clock.nowMs() });
+      return satellites;
+    },
+    areSatellitesStale: () =>
+      Math.abs(services.clock.nowMs() - store.getState().satellitesAtMs) > MAX_SATELLITES_AGE_MS,
   };
 }

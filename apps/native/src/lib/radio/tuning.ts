@@ -1,10 +1,5 @@
-import { sortBy } from "es-toolkit";
-
 import type { Transmitter } from "@skyglint/api/radio";
 import { pairDownlinkHz, pairUplinkHz } from "@skyglint/astro/orbit/doppler";
-
-/** Two links this far apart are on different amateur bands. */
-const CROSS_BAND_HZ = 50e6;
 
 export type Link = "downlink" | "uplink";
 
@@ -69,14 +64,4 @@ export function tuneToMiddle(transmitter: Transmitter): Tuning {
 
 export function isTunable({ uplinkHz, downlinkHz }: Transmitter): boolean {
   return uplinkHz !== null || downlinkHz !== null;
-}
-
-function rankForContacts({ uplinkHz, downlinkHz }: Transmitter): number {
-  if (uplinkHz === null || downlinkHz === null) return 2;
-  return Math.abs(uplinkHz - downlinkHz) > CROSS_BAND_HZ ? 0 : 1;
-}
-
-/** The active ones lead: repeaters and transponders, then other two-way links, then beacons. */
-export function orderForContacts(transmitters: Transmitter[]): Transmitter[] {
-  return sortBy(transmitters, [({ status }) => status !== "active", rankForContacts]);
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "transmitters" ADD COLUMN "unconfirmed" boolean DEFAULT false NOT NULL;

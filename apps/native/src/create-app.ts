@@ -22,7 +22,8 @@ import { invalidateConjunctions } from "@/lib/events/queries";
 import { type CheckInQueue, createCheckInQueue } from "@/lib/game/check-ins";
 import { invalidateScores } from "@/lib/game/queries";
 import { createGlobeStore, type GlobeStore } from "@/lib/globe/store";
-import { createRemindersStore, type RemindersStore } from "@/lib/passes/reminders";
+import { createRemindersStore, type RemindersStore } from "@/lib/notifications/reminders";
+import { createScheduler, type Scheduler } from "@/lib/notifications/scheduler";
 import { createTonightViewStore, type TonightView } from "@/lib/passes/tonight";
 import { createPlacesStore, type PlacesStore } from "@/lib/places/place";
 import {
@@ -65,6 +66,7 @@ export interface App extends Services {
   skyOptions: StoreApi<SkyOptions>;
   pointing: PointingStore;
   tonightView: StoreApi<TonightView>;
+  scheduler: Scheduler;
   reminders: RemindersStore;
   radio: RadioCache;
   checkIns: CheckInQueue;
@@ -97,7 +99,8 @@ export function createApp(services: Services): App {
   const pointing = createPointingStore(services);
 
   const tonightView = createTonightViewStore(services);
-  const reminders = createRemindersStore(services, { catalog, places, timeFormat });
+  const scheduler: Scheduler = createScheduler(services, [() => reminders.plan()]);
+  const reminders = createRemindersStore(services, { api, catalog, places, timeFormat, scheduler });
   const radio = createRadioCache(services, { api, favourites });
   const checkIns = createCheckInQueue(services, {
     api,
@@ -147,6 +150,7 @@ export function createApp(services: Services): App {
     skyOptions,
     pointing,
     tonightView,
+    scheduler,
     reminders,
     radio,
     checkIns,

@@ -1,9 +1,15 @@
 import { useMutation, type UseMutationResult, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { useStore } from "zustand";
 
 import { unwrap } from "@/lib/api-error";
 import { isNotificationRoute, uploadPushToken } from "@/lib/notifications/push";
 import { invalidateInbox, unreadCountQuery } from "@/lib/notifications/queries";
+import {
+  findReminder,
+  type Reminder,
+  type ReminderSubject,
+} from "@/lib/notifications/reminder-kinds";
 import type { ReadMark } from "@skyglint/api/notifications/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
@@ -46,4 +52,8 @@ export function usePushPermission(): WatchedPermission {
   const app = useApp();
   const { state, request } = usePermission(app.notifications.permission);
   return { state, request: () => request().finally(() => void uploadPushToken(app)) };
+}
+
+export function useReminder(subject: ReminderSubject): Reminder | undefined {
+  return useStore(useApp().reminders, ({ reminders }) => findReminder(reminders, subject));
 }

@@ -1,14 +1,11 @@
-import { useStore } from "zustand";
-
 import type { PassKey } from "@/lib/passes/identity";
 import { findObjectPass, type ObjectPass } from "@/lib/passes/passes";
-import { findReminder, type Reminder } from "@/lib/passes/reminders";
 import { LIMITING_MAGNITUDES } from "@/lib/passes/sightings";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { useApp, useSetting } from "./use-app";
+import { useSetting } from "./use-app";
 import { useCatalog } from "./use-catalog";
 import { useClockValue } from "./use-clock";
 import { usePlace } from "./use-places";
@@ -41,8 +38,4 @@ export function usePassTime(passes: Pass[]): number {
   return useClockValue((nowMs) =>
     Math.max(nowMs - (nowMs % QUARTER_HOUR_MS), ...endsMs.filter((endMs) => endMs <= nowMs)),
   );
-}
-
-export function useReminder(pass: ObjectPass): Reminder | undefined {
-  return useStore(useApp().reminders, ({ reminders }) => findReminder(reminders, pass));
 }

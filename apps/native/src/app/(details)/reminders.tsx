@@ -1,1 +1,1 @@
-export { RemindersScreen as default } from "@/components/passes/reminders-screen";
+export { RemindersScreen as default } from "@/components/notifications/reminders-screen";

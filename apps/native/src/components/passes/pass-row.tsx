@@ -9,7 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-clock";
-import { useReminder } from "@/hooks/use-passes";
+import { useReminder } from "@/hooks/use-notifications";
 import { formatCompassPoint, formatDegrees, UNKNOWN } from "@/lib/format";
 import { describePass, formatEnds, formatPassLength, rateBrightness } from "@/lib/passes/format";
 import { routeOfPass } from "@/lib/passes/identity";
@@ -26,7 +26,7 @@ interface PassRowProps {
 
 export const PassRow = memo(function PassRow({ pass, isUp, named }: PassRowProps): ReactNode {
   const times = useTimeFormat();
-  const hasReminder = useReminder(pass) !== undefined;
+  const hasReminder = useReminder({ kind: "pass", pass }) !== undefined;
   const rating = rateBrightness(pass)?.word;
   const { rise, set } = formatEnds(pass, formatCompassPoint);
   const notes = [

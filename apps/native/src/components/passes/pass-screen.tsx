@@ -11,6 +11,7 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
+import { RemindButton, RemindersRow } from "@/components/notifications/reminder-controls";
 import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-location";
 import { RadioRow } from "@/components/radio/radio-row";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
@@ -54,7 +55,6 @@ import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { LivePointing } from "./live-pointing";
 import { PolarPlot } from "./polar-plot";
-import { RemindButton, RemindersRow } from "./reminder-controls";
 
 function CountdownText({ pass, nowMs }: { pass: Pass; nowMs: number }): ReactNode {
   const stage = stageOfPass(pass, nowMs);
@@ -212,7 +212,7 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
         <StalePlaceBanner />
         <PassCountdown pass={pass} />
         <PolarPlot pass={pass} isUp={isUp} />
-        {stage === "coming" && <RemindButton pass={pass} />}
+        {stage === "coming" && <RemindButton subject={{ kind: "pass", pass }} />}
         {stage === "over" && <NextPassButton object={pass} />}
         {isUp ? (
           <Card className="py-3">

@@ -4,6 +4,7 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { RemindersRow } from "@/components/notifications/reminder-controls";
 import { RowGroup } from "@/components/ui/list-row";
 import { PickerField } from "@/components/ui/picker-field";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -11,8 +12,6 @@ import { SettingsRow, SettingsSection, SwitchRow } from "@/components/ui/setting
 import { useApp, useSetting } from "@/hooks/use-app";
 import { usePlaceLabel } from "@/hooks/use-places";
 import { formatDegrees } from "@/lib/format";
-
-import { RemindersRow } from "./reminder-controls";
 
 const PEAK_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
   label: value === 0 ? "Every pass" : `${formatDegrees(value)} or higher`,

@@ -9,7 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
-import { useReminder } from "@/hooks/use-passes";
+import { useReminder } from "@/hooks/use-notifications";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatDegrees, formatNumber } from "@/lib/format";
 import {
@@ -39,7 +39,7 @@ export const SightingRow = memo(function SightingRow({ sighting }: SightingRowPr
   const { highest, magnitude, train } = sighting;
   const pass = passOfSighting(sighting);
   const times = useTimeFormat();
-  const hasReminder = useReminder(pass) !== undefined;
+  const hasReminder = useReminder({ kind: "pass", pass }) !== undefined;
   const isUp = useClockValue((nowMs) => stageOfSighting(sighting, nowMs) === "up");
   const facts = compact([
     train && formatCount(train.count, "light"),

@@ -21,14 +21,15 @@ export async function uploadPushToken(
   }
 }
 
-type NotificationRoute = `/${"conjunction" | "decay" | "launch" | "object" | "pass"}/${string}`;
+export type NotificationRoute =
+  `/${"conjunction" | "decay" | "launch" | "object" | "pass" | "radio"}/${string}`;
 
 const ROUTES = [
   /^\/conjunction\/[\w-]+$/,
   /^\/decay\/\d+$/,
   /^\/launch\/[\w-]+$/,
   /^\/object\/\d+$/,
-  /^\/pass\/[\d-]+$/,
+  /^\/(pass|radio)\/[\d-]+$/,
 ];
 
 /** A push's data comes from outside the app, and the router would follow any address in it. */

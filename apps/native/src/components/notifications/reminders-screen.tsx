@@ -1,52 +1,64 @@
 import IconAlarm from "@tabler/icons-react-native/IconAlarm";
+import IconAntenna from "@tabler/icons-react-native/IconAntenna";
 import IconBellOff from "@tabler/icons-react-native/IconBellOff";
+import IconRocket from "@tabler/icons-react-native/IconRocket";
+import IconSatellite from "@tabler/icons-react-native/IconSatellite";
+import { compact } from "es-toolkit";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useStore } from "zustand";
 
 import { IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { type Glyph, Icon } from "@/components/ui/icon";
 import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { PickerField } from "@/components/ui/picker-field";
 import { ScrollScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useNow, useTimeFormat } from "@/hooks/use-clock";
+import { useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";
-import { useObjectPass } from "@/hooks/use-passes";
+import { usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { formatCount } from "@/lib/format";
-import { formatPassId, routeOfPass } from "@/lib/passes/identity";
-import type { Reminder } from "@/lib/passes/reminders";
-import { spanOfPass } from "@skyglint/astro/passes/pass-list";
+import { forecastReminder } from "@/lib/notifications/reminder-forecast";
+import { formatReminderId, type Reminder } from "@/lib/notifications/reminder-kinds";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { PassThumbnail } from "./polar-plot";
 import { ExactAlarmBanner, NotificationsOffBanner } from "./reminder-controls";
 
 const LEAD_OPTIONS = [1, 2, 5, 10, 15, 30, 60].map((minutes) => ({
-  label: `${formatCount(minutes, "minute")} before the rise`,
+  label: `${formatCount(minutes, "minute")} before a pass`,
   value: minutes * MINUTE_MS,
 }));
 
-function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+const KINDS: Record<Reminder["kind"], { label: string; icon: Glyph }> = {
+  pass: { label: "Pass", icon: IconSatellite },
+  radio: { label: "Radio pass", icon: IconAntenna },
+  launch: { label: "Launch", icon: IconRocket },
+};
+
+function ReminderRow({ reminder, leadMs }: { reminder: Reminder; leadMs: number }): ReactNode {
   const { reminders } = useApp();
-  const pass = useObjectPass(reminder);
-  const name = pass?.displayName ?? reminder.name;
-  const place = usePlace();
-  const catalog = useCatalog();
-  const timeMs = pass ? spanOfPass(pass).fromMs : reminder.peakMs;
-  const when = useTimeFormat().dayAndTime(timeMs, useNow(MINUTE_MS));
+  const { label, icon } = KINDS[reminder.kind];
+  const { url, when, problem } = forecastReminder(reminder, {
+    catalog: useCatalog(),
+    observer: usePlace()?.observer,
+    times: useTimeFormat(),
+    leadMs,
+    nowMs: usePassTime([]),
+  });
   return (
     <ListRow
-      title={name}
-      facts={place && catalog && !pass ? `${when} · Paused: it does not rise here then` : when}
-      leading={pass && <PassThumbnail pass={pass} />}
-      onPress={() => router.push(routeOfPass(reminder))}
+      title={reminder.name}
+      subtitle={when}
+      facts={compact([label, problem]).join(" · ")}
+      leading={<Icon icon={icon} colour="muted" />}
+      onPress={() => router.push(url)}
       actions={
         <IconButton
           icon={IconBellOff}
-          label={`Cancel the reminder for ${name}, ${when}`}
+          label={`Cancel the reminder for ${reminder.name}, ${when}`}
           colour="muted"
           onPress={() => reminders.remove(reminder)}
         />
@@ -63,17 +75,17 @@ export function RemindersScreen(): ReactNode {
 
   // Clears away what is over, and schedules the rest if notifications have just been allowed.
   useEffect(() => {
-    if (permission.state) void app.reminders.refresh();
+    if (permission.state) void app.scheduler.refresh();
   }, [permission.state, app]);
 
   return (
     <ScrollScreen>
-      <Stack.Screen options={{ title: "Pass reminders" }} />
+      <Stack.Screen options={{ title: "Reminders" }} />
       {reminders.length === 0 ? (
         <EmptyState
           icon={IconAlarm}
           title="No reminders"
-          message="Open a pass and choose “Remind me”."
+          message="Open a pass or a launch and choose “Remind me”."
           action={{ label: "See tonight's passes", onPress: () => router.push("/tonight") }}
         />
       ) : (
@@ -81,7 +93,7 @@ export function RemindersScreen(): ReactNode {
           <NotificationsOffBanner permission={permission} />
           <RowGroup>
             {reminders.map((reminder) => (
-              <ReminderRow key={formatPassId(reminder)} reminder={reminder} />
+              <ReminderRow key={formatReminderId(reminder)} reminder={reminder} leadMs={leadMs} />
             ))}
           </RowGroup>
         </>

@@ -5,6 +5,9 @@ import { ObjectDescription } from "./descriptions";
 
 export const OBJECT_TYPES = ["payload", "rocket_body", "debris", "unknown"] as const;
 
+/** From here on, CelesTrak numbers satellites for the few days until they are catalogued. */
+export const FIRST_TEMPORARY_ID = 799_500_000;
+
 export const ObjectType = z.enum(OBJECT_TYPES).meta({ id: "ObjectType" });
 export type ObjectType = z.infer<typeof ObjectType>;
 
@@ -78,4 +81,12 @@ export type SpaceObject = z.infer<typeof SpaceObject>;
 /** A docked craft counts as its host. */
 export function hostOrOwnId({ noradId, hostId }: Pick<SpaceObject, "noradId" | "hostId">): number {
   return hostId ?? noradId;
+}
+
+/**
+ * Whether a number will always mean this object, to everyone. Only such a one may be a favourite, or
+ * be checked in or subscribed to. The app numbers a user's own objects in the temporary range too.
+ */
+export function isCatalogued(noradId: number): boolean {
+  return noradId < FIRST_TEMPORARY_ID;
 }

@@ -7,6 +7,7 @@ import { Hono } from "hono";
 import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
 
 import { listPastLaunches, type PastLaunch } from "../sample/launches/past";
+import { SITE_COORDINATES } from "../sample/launches/sites";
 import { listObjectFacts, type ObjectFacts, ORGANISATIONS } from "../sample/object-facts";
 import { createWellKnownObjects } from "../sample/objects/well-known";
 import { type FeedSource, readRecording } from "./source";
@@ -41,8 +42,11 @@ export function formatLaunchLog(launches: PastLaunch[]): string {
 }
 
 function formatSites(codes: string[]): string {
-  const rows = codes.map((code) => [code, code, "-", nameLaunchSite(code), "-", "-"]);
-  return formatTable("Site UCode ShortName Name Location EName", rows);
+  const rows = codes.map((code) => {
+    const { lonDeg, latDeg } = SITE_COORDINATES[code] ?? {};
+    return [code, code, "-", nameLaunchSite(code), "-", lonDeg, latDeg, "-"];
+  });
+  return formatTable("Site UCode ShortName Name Location Longitude Latitude EName", rows);
 }
 
 export function formatObjects(objects: ObjectFacts[]): string {

@@ -29,6 +29,8 @@ function toResult(launch: ScheduledLaunch): { id: string } & Record<string, unkn
       : null,
     pad: {
       name: launch.pad ?? "Unknown Pad",
+      latitude: launch.coordinates?.latDeg ?? null,
+      longitude: launch.coordinates?.lonDeg ?? null,
       location: { name: launch.site ?? "Cape Canaveral SFS, FL, USA" },
     },
     image: null,

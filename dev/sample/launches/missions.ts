@@ -1,49 +1,59 @@
+import { SITE_COORDINATES } from "./sites";
+
 const CANAVERAL = {
   vehicle: "Falcon 9",
   provider: "SpaceX",
   site: "Cape Canaveral SFS, FL, USA",
   pad: "Space Launch Complex 40",
+  coordinates: SITE_COORDINATES.AFETR,
 };
 const VANDENBERG = {
   ...CANAVERAL,
   site: "Vandenberg SFB, CA, USA",
   pad: "Space Launch Complex 4E",
+  coordinates: SITE_COORDINATES.AFWTR,
 };
 const MAHIA = {
   vehicle: "Electron",
   provider: "Rocket Lab",
   site: "Mahia Peninsula, New Zealand",
   pad: "Launch Complex 1B",
+  coordinates: SITE_COORDINATES.RLLB,
 };
 const KOUROU = {
   vehicle: "Ariane 64",
   provider: "Arianespace",
   site: "Guiana Space Centre, French Guiana",
   pad: "Ariane Launch Area 4",
+  coordinates: SITE_COORDINATES.FRGUI,
 };
 const WENCHANG = {
   vehicle: "Long March 8A",
   provider: "China Aerospace Science and Technology Corporation",
   site: "Wenchang Space Launch Site, People's Republic of China",
   pad: "Commercial LC-1",
+  coordinates: SITE_COORDINATES.WSC,
 };
 const BAIKONUR = {
   vehicle: "Soyuz 2.1a",
   provider: "Roscosmos",
   site: "Baikonur Cosmodrome, Republic of Kazakhstan",
   pad: "31/6",
+  coordinates: SITE_COORDINATES.TYMSC,
 };
 const TANEGASHIMA = {
   vehicle: "H3-22",
   provider: "Mitsubishi Heavy Industries",
   site: "Tanegashima Space Center, Japan",
   pad: "Yoshinobu Launch Complex LP-2",
+  coordinates: SITE_COORDINATES.TANSC,
 };
 const SAXAVORD = {
   vehicle: "Skua 1",
   provider: "Northlight Launch",
   site: "SaxaVord Spaceport",
   pad: "Pad 2",
+  coordinates: { latDeg: 60.82, lonDeg: -0.77 },
 };
 
 const LOW = "Low Earth Orbit";

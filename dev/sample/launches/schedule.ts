@@ -7,6 +7,7 @@ import type { LibraryLaunch } from "@skyglint/feeds/launch-library";
 
 import { type MissionName, MISSIONS } from "./missions";
 import type { PastLaunch } from "./past";
+import { SITE_COORDINATES } from "./sites";
 
 export type ScheduledLaunch = Pick<LibraryLaunch, "name" | "date"> & Partial<LibraryLaunch>;
 
@@ -78,6 +79,7 @@ function toFlown({ tag, date, vehicle, siteCode, payloads }: PastLaunch): Schedu
     status: "success",
     vehicle: vehicle.replace("Chang Zheng", "Long March"),
     site: nameLaunchSite(siteCode),
+    coordinates: SITE_COORDINATES[siteCode],
     description: "The launch reached its planned orbit, and ground stations made contact that day.",
   };
 }

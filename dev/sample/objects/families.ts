@@ -147,8 +147,15 @@ export const FAMILIES = [
   ...toFamilies("unknown", UNIDENTIFIED),
 ];
 
-/** They fill their groups, and show nothing else that the small sample lacks. */
-export const FULL_SAMPLE_FAMILIES = toFamilies("payload", [
-  ["HULIANWANG DIGUI-#", 180, 9, [2024, 2026], CZ_6A, shell(1150, 50, 20)],
-  ["GLOBALSTAR M#", 48, 6, [2007, 2013], { ...SOYUZ, owner: "GLOB" }, shell(1410, 52, 8)],
-]);
+export const FULL_SAMPLE_FAMILIES = [
+  // These fill their groups.
+  ...toFamilies("payload", [
+    ["HULIANWANG DIGUI-#", 180, 9, [2024, 2026], CZ_6A, shell(1150, 50, 20)],
+    ["GLOBALSTAR M#", 48, 6, [2007, 2013], { ...SOYUZ, owner: "GLOB" }, shell(1410, 52, 8)],
+  ]),
+  // Two large re-entries: one soon, which crosses every latitude, and one that keeps to the tropics.
+  ...toFamilies("rocket_body", [
+    ["CZ-4B R/B", 1, 1, [2008, 2008], CZ_4B, { perigeeKm: 200, inclinationDeg: 97.4 }],
+    ["ARIANE 5 R/B", 1, 1, [2004, 2004], ARIANE, { perigeeKm: 240, inclinationDeg: 6 }],
+  ]),
+];

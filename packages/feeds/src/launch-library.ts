@@ -1,6 +1,10 @@
 import { z } from "zod";
 
-import type { DatePrecision, LaunchStatus } from "@skyglint/api/events/launches";
+import {
+  type DatePrecision,
+  type LaunchStatus,
+  SiteCoordinates,
+} from "@skyglint/api/events/launches";
 
 import { downloadText, MEGABYTE } from "./download";
 import { PRECISION_BY_ID, STATUS_BY_ID } from "./launch-library-ids";
@@ -22,6 +26,7 @@ export const LAUNCHES_PER_PAGE = 100;
 
 export interface LibraryLaunch extends LaunchFacts {
   site: string;
+  coordinates: SiteCoordinates | null;
   provider: string | null;
   pad: string | null;
   orbit: string | null;
@@ -50,7 +55,14 @@ const Result = z.object({
   launch_service_provider: Named,
   rocket: z.object({ configuration: Named }).nullish(),
   mission: z.object({ description: FeedText.nullish(), orbit: Named }).nullish(),
-  pad: z.object({ name: Name.nullish(), location: Named }).nullish(),
+  pad: z
+    .object({
+      name: Name.nullish(),
+      location: Named,
+      latitude: z.unknown().optional(),
+      longitude: z.unknown().optional(),
+    })
+    .nullish(),
 });
 type Result = z.infer<typeof Result>;
 
@@ -64,6 +76,11 @@ function readKnown(text: string | null | undefined): string | null {
   return text && !/^(?:Unknown(?: Pad)?|N\/A|Details TBD\.?)$/.test(text) ? text : null;
 }
 
+/** A launch is worth listing without them. */
+function readCoordinates({ pad }: Result): SiteCoordinates | null {
+  return SiteCoordinates.safeParse({ latDeg: pad?.latitude, lonDeg: pad?.longitude }).data ?? null;
+}
+
 const LaunchResult = Result.transform((result): LibraryLaunch => ({
   id: result.id,
   designatorPrefix: readDesignator(result),
@@ -75,6 +92,7 @@ const LaunchResult = Result.transform((result): LibraryLaunch => ({
   status: STATUS_BY_ID[result.status.id]!,
   vehicle: result.rocket?.configuration?.name || "Unknown vehicle",
   site: result.pad?.location?.name || "Unknown site",
+  coordinates: readCoordinates(result),
   provider: readKnown(result.launch_service_provider?.name),
   pad: readKnown(result.pad?.name),
   orbit: readKnown(result.mission?.orbit?.name),

@@ -15,6 +15,22 @@ const PAYLOAD = {
   Launch_Code: "OS  ",
 };
 
+const SITE = {
+  Site: "FJ",
+  UCode: "FJ",
+  ShortName: "Fjord",
+  Name: "Fjord romhavn",
+  Location: "Norge",
+  Longitude: "   -15.6000 ",
+  Latitude: "   69.1000 ",
+  EName: "Fjord Spaceport",
+};
+
+async function readSite(change) {
+  const line = Object.values({ ...SITE, ...change }).join("\t");
+  return (await parseSites(`#${Object.keys(SITE).join("\t")}\n${line}`)).rows[0];
+}
+
 function formatLog(...changes) {
   const lines = changes.map((change) => Object.values({ ...PAYLOAD, ...change }).join("\t"));
   return [`#${Object.keys(PAYLOAD).join("\t")}`, "# Updated today", ...lines, ""].join("\n");
@@ -120,22 +136,19 @@ test("CRLF line ends change nothing", async () => {
 });
 
 test("a site has its usual name, or else the table's", async () => {
-  const { rows } = await parseSites(
-    [
-      "#Site\tUCode\tShortName\tName\tLocation\tEName",
-      "NIIP-5\tGIK-5\tBaykonur\tTest Range 5\t-\t-",
-      "FJ\tFJ\tFjord\tFjord romhavn\tNorge\tFjord Spaceport",
-    ].join("\n"),
-  );
-  expect(rows.map(({ name }) => name)).toEqual([
-    "Baikonur Cosmodrome, Kazakhstan",
-    "Fjord Spaceport",
-  ]);
+  expect((await readSite({ UCode: "GIK-5" })).name).toBe("Baikonur Cosmodrome, Kazakhstan");
+  expect((await readSite({})).name).toBe("Fjord Spaceport");
 });
 
 test("a site with no name goes by its code", async () => {
-  const table = "#Site\tUCode\tShortName\tName\tLocation\tEName\nFJ\tFJ\t-\t-\t-\t-";
-  expect((await parseSites(table)).rows).toMatchObject([{ name: "FJ" }]);
+  expect((await readSite({ Name: "-", EName: "-" })).name).toBe("FJ");
+});
+
+test.each([
+  [{}, { latDeg: 69.1, lonDeg: -15.6 }],
+  [{ Longitude: "-", Latitude: "-" }, null],
+])("a site with %j is at %j", async (change, coordinates) => {
+  expect((await readSite(change)).coordinates).toEqual(coordinates);
 });
 
 test("a launch with no vehicle is kept", async () => {

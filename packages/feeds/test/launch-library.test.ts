@@ -12,7 +12,12 @@ const RESULT = {
   launch_service_provider: { name: "SpaceX" },
   rocket: { configuration: { name: "Falcon 9", full_name: "Falcon 9 Block 5" } },
   mission: { description: "A weather satellite.", orbit: { name: "Polar Orbit" } },
-  pad: { name: "Pad 4", location: { name: "Vandenberg SFB, CA, USA" } },
+  pad: {
+    name: "Pad 4",
+    latitude: 34.6,
+    longitude: -120.6,
+    location: { name: "Vandenberg SFB, CA, USA" },
+  },
   image: null,
 };
 
@@ -33,6 +38,7 @@ test("a result becomes a launch", () => {
     status: "go",
     vehicle: "Falcon 9",
     site: "Vandenberg SFB, CA, USA",
+    coordinates: { latDeg: 34.6, lonDeg: -120.6 },
     provider: "SpaceX",
     pad: "Pad 4",
     orbit: "Polar Orbit",
@@ -86,6 +92,8 @@ test.each([
   [{ mission: { orbit: { name: null } } }, { orbit: null }],
   [{ launch_service_provider: { name: "" } }, { provider: null }],
   [{ pad: { name: null, location: null } }, { pad: null, site: "Unknown site" }],
+  [{ pad: { latitude: null, longitude: null } }, { coordinates: null }],
+  [{ pad: { latitude: 134.6, longitude: 20 } }, { coordinates: null }],
   [{ rocket: null }, { vehicle: "Unknown vehicle" }],
 ])("a launch with %j is kept", (change, expected) => {
   expect(readLaunch(change)).toMatchObject(expected);

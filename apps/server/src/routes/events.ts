@@ -1,8 +1,12 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { Conjunction, ConjunctionParams } from "@skyglint/api/events/conjunctions";
+import {
+  Conjunction,
+  ConjunctionHighlights,
+  ConjunctionParams,
+} from "@skyglint/api/events/conjunctions";
 import { DecayPrediction } from "@skyglint/api/events/decays";
-import { Events, EventsQuery } from "@skyglint/api/events/events";
+import { Events, EventsQuery, FavouritesQuery } from "@skyglint/api/events/events";
 import {
   LaunchDetail,
   LaunchParams,
@@ -10,7 +14,7 @@ import {
   LaunchSearch,
 } from "@skyglint/api/events/launches";
 import { ObjectParams, PageQuery } from "@skyglint/api/fields";
-import { getConjunction } from "@skyglint/core/events/conjunctions";
+import { getConjunction, getConjunctionHighlights } from "@skyglint/core/events/conjunctions";
 import { getDecay } from "@skyglint/core/events/decays";
 import { getLaunch } from "@skyglint/core/events/launches/read";
 import { searchLaunches } from "@skyglint/core/events/launches/search";
@@ -26,6 +30,15 @@ const readEvents = createRoute({
   summary: "Launches, expected re-entries and close approaches.",
   request: { query: queryParams(EventsQuery) },
   responses: jsonReply(Events),
+});
+
+const readConjunctionHighlights = createRoute({
+  ...MAYBE_SIGNED_IN,
+  method: "get",
+  path: "/conjunctions",
+  summary: "The favourites' next close approaches, and the week's closest.",
+  request: { query: queryParams(FavouritesQuery) },
+  responses: jsonReply(ConjunctionHighlights),
 });
 
 const readConjunction = createRoute({
@@ -66,6 +79,10 @@ export function eventsRoutes(): Router {
   router.openapi(readEvents, async (c) =>
     c.json(await listEvents(c.var.context, c.var.userId, c.req.valid("query")), 200),
   );
+  router.openapi(readConjunctionHighlights, async (c) => {
+    const viewer = { userId: c.var.userId, ...c.req.valid("query") };
+    return c.json(await getConjunctionHighlights(c.var.context, viewer), 200);
+  });
   router.openapi(readConjunction, async (c) =>
     c.json(await getConjunction(c.var.context, c.req.valid("param").id), 200),
   );

@@ -167,3 +167,33 @@ test("favourites stay first across pages", async () => {
   expect([...first.conjunctions, ...second.conjunctions]).toMatchObject(FAVOURITE_FIRST);
   expect(second.nextOffset).toBeNull();
 });
+
+test("the highlights have a favourite's approach once, and the closest of the rest", async () => {
+  const server = await startScreening();
+  const others = [6, 2, 5, 3, 7, 4].map((tenths, hour) => ({
+    ...SOONER,
+    tca: `2027-01-04T0${hour}:00:00Z`,
+    missKm: tenths / 10,
+  }));
+  await server.screen({ ...LATER, missKm: 0.1 }, ...others);
+  expect(await server.read("/conjunctions?favourites=25544")).toMatchObject({
+    favourites: [{ missKm: 0.1 }],
+    closest: [0.2, 0.3, 0.4, 0.5, 0.6].map((missKm) => ({ missKm })),
+    favouriteCount: 1,
+    total: 7,
+  });
+});
+
+test("the week's closest leave out what is further off", async () => {
+  const server = await startScreening();
+  await server.screen(SOONER, { ...LATER, tca: "2027-01-10T00:00:00Z" });
+  expect((await server.read("/conjunctions")).closest).toMatchObject([{ missKm: 0.5 }]);
+});
+
+test("the highlights know a player's favourites", async () => {
+  const server = await startScreening();
+  await server.screen(SOONER, LATER);
+  const { api } = await createPlayer(server);
+  await api.put("/me/favourites/25544");
+  expect((await api.get("/conjunctions")).body.favourites).toMatchObject([{ missKm: 0.2 }]);
+});

@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { formatObjects } from "@skyglint/dev/feeds/gcat";
+
 import { HUBBLE, ISS, SO_50, startWithObjects, withElements } from "../support/catalog";
 
 const LOW = {
@@ -11,8 +13,8 @@ const LOW = {
 const FALLING = withElements(SO_50, LOW);
 const NEXT_DAY_MS = Date.parse("2027-01-03");
 
-async function listIds(server) {
-  return (await server.read("/events?kind=decays")).decays.map((decay) => decay.noradId);
+async function listIds(server, query = "") {
+  return (await server.read(`/events?kind=decays${query}`)).decays.map((decay) => decay.noradId);
 }
 
 test("an import estimates when a falling object will re-enter", async () => {
@@ -22,6 +24,9 @@ test("an import estimates when a falling object will re-enter", async () => {
     name: "SAUDISAT 1C (SO-50)",
     displayName: "SO-50",
     type: "payload",
+    massKg: null,
+    spanM: null,
+    large: false,
     predictedAt: expect.stringMatching(/^2027-01-14T0[56]/),
     windowHours: 101,
     perigeeKm: 252,
@@ -34,6 +39,29 @@ test("an import estimates when a falling object will re-enter", async () => {
 test("only falling objects are listed, soonest first", async () => {
   const slower = withElements(HUBBLE, { ...LOW, meanMotionDot: 0.003 });
   expect(await listIds(await startWithObjects([slower, ISS, FALLING]))).toEqual([27607, 20580]);
+});
+
+test("large objects come first on request, though they fall later", async () => {
+  const slower = withElements(HUBBLE, { ...LOW, meanMotionDot: 0.003 });
+  const server = await startWithObjects([slower, FALLING]);
+  expect(await listIds(server, "&order=large_first")).toEqual([20580, 27607]);
+});
+
+test("a stage of unknown mass counts as large", async () => {
+  const server = await startWithObjects([{ ...FALLING, type: "rocket_body" }]);
+  expect(await server.read("/decays/27607")).toMatchObject({ massKg: null, large: true });
+});
+
+test("a Starlink is routine, whatever it weighs", async () => {
+  const server = await startWithObjects([{ ...FALLING, name: "STARLINK-40001" }]);
+  const facts = { noradId: 27607, type: "P", name: "Starlink 40001", massKg: 1900, spanM: 60 };
+  server.feeds.script({ path: "/gcat/cat/satcat.tsv", body: formatObjects([facts]) });
+  await server.runJob("object-facts");
+  expect(await server.read("/decays/27607")).toMatchObject({
+    massKg: 1900,
+    spanM: 60,
+    large: false,
+  });
 });
 
 test("newer elements move the estimate", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { isEqual, uniqWith } from "es-toolkit";
 import { afterAll, expect, test } from "vitest";
 
 import { Events } from "@skyglint/api/events/events";
@@ -30,6 +31,17 @@ test.each([
 ])("%s", async (_, when, toCome) => {
   const { launches } = (await server.api.get(`/events?kind=launches${when}`)).body;
   expect(new Set(launches.map(({ date }) => date > TEST_NOW))).toEqual(new Set([toCome]));
+});
+
+test.each(["upcoming", "recent"])("%s launches have their site's coordinates", async (when) => {
+  const { launches } = (await server.api.get(`/events?kind=launches&when=${when}`)).body;
+  const fromFlorida = launches.filter(({ site }) => site.startsWith("Cape Canaveral"));
+  expect(
+    uniqWith(
+      fromFlorida.map(({ coordinates }) => coordinates),
+      isEqual,
+    ),
+  ).toEqual([{ latDeg: 28.56, lonDeg: -80.58 }]);
 });
 
 test.each([

@@ -11,6 +11,7 @@ const PUBLIC_ROUTES = [
   "POST /auth/code",
   "POST /auth/verify",
   "GET /catalog",
+  "GET /conjunctions",
   "GET /conjunctions/:id",
   "GET /decays/:id",
   "GET /delete-account",

@@ -35,3 +35,13 @@ export const ListedConjunction = z
   })
   .meta({ id: "ListedConjunction" });
 export type ListedConjunction = z.infer<typeof ListedConjunction>;
+
+export const ConjunctionHighlights = z
+  .object({
+    favourites: z.array(Conjunction).describe("The next few of the favourites', soonest first."),
+    closest: z.array(Conjunction).describe("The next seven days' closest few, apart from those."),
+    favouriteCount: z.int().describe("All of the favourites' that are to come."),
+    total: z.int().describe("All that are to come."),
+  })
+  .meta({ id: "ConjunctionHighlights" });
+export type ConjunctionHighlights = z.infer<typeof ConjunctionHighlights>;

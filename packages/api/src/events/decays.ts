@@ -1,11 +1,18 @@
 import { z } from "zod";
 
-import { ObjectSummary } from "../catalog/objects";
+import { ObjectSummary, SpaceObject } from "../catalog/objects";
 import { Instant } from "../fields";
+
+export const DecayOrder = z.enum(["soonest", "large_first"]);
+export type DecayOrder = z.infer<typeof DecayOrder>;
 
 export const DecayPrediction = z
   .object({
     ...ObjectSummary.shape,
+    ...SpaceObject.pick({ massKg: true, spanM: true }).shape,
+    large: z
+      .boolean()
+      .describe("A tonne or more, or a rocket stage of unknown mass. A Starlink never is."),
     predictedAt: Instant.describe("An estimate from the object's elements."),
     windowHours: z.int().describe("How far to either side of `predictedAt` it may fall."),
     perigeeKm: z.int(),

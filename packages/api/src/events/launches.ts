@@ -64,9 +64,16 @@ export const LaunchSummary = z
   .meta({ id: "LaunchSummary" });
 export type LaunchSummary = z.infer<typeof LaunchSummary>;
 
+export const SiteCoordinates = z.object({
+  latDeg: z.number().min(-90).max(90),
+  lonDeg: z.number().min(-180).max(180),
+});
+export type SiteCoordinates = z.infer<typeof SiteCoordinates>;
+
 export const Launch = z
   .object({
     ...LaunchSummary.shape,
+    coordinates: SiteCoordinates.nullable().describe("Of the pad, or else of the site."),
     objectIds: z.array(z.int()).describe("Every object from the launch, decayed ones too."),
   })
   .meta({ id: "Launch" });

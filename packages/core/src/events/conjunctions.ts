@@ -1,19 +1,27 @@
 import { randomUUID } from "node:crypto";
 
-import { subMilliseconds } from "date-fns";
-import { groupBy, omit, sortBy, uniq, uniqBy } from "es-toolkit";
+import { addMilliseconds, subMilliseconds } from "date-fns";
+import { differenceBy, groupBy, omit, sortBy, uniq, uniqBy } from "es-toolkit";
 
-import type { Conjunction, ListedConjunction } from "@skyglint/api/events/conjunctions";
+import type {
+  Conjunction,
+  ConjunctionHighlights,
+  ListedConjunction,
+} from "@skyglint/api/events/conjunctions";
 import type { PageQuery } from "@skyglint/api/fields";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { selectFavourites } from "@skyglint/db/queries/account/saved-items";
 import { selectHostIds } from "@skyglint/db/queries/catalog/objects";
 import {
   type ConjunctionKey,
   type ConjunctionRow,
+  countUpcomingConjunctions,
   deleteConjunctionsBefore,
   replaceUpcomingConjunctions,
+  selectClosestConjunctions,
   selectConjunction,
   selectConjunctionKeysAfter,
+  selectNextConjunctionsOf,
   selectUpcomingConjunctions,
 } from "@skyglint/db/queries/events/conjunctions";
 import { type Approach, APPROACHES_REQUEST } from "@skyglint/feeds/celestrak/socrates";
@@ -32,6 +40,15 @@ const SAME_EVENT_MS = 10 * MINUTE_MS;
 
 /** So that a link from an old notification still opens. */
 const RETENTION_MS = 90 * DAY_MS;
+
+const MAX_HIGHLIGHTS = 5;
+const WEEK_MS = 7 * DAY_MS;
+
+/** Whose favourites count: a player's saved ones, and any that the request lists. */
+interface Viewer {
+  userId: string | null;
+  favourites?: number[];
+}
 
 /** Puts a station in place of a craft docked to it, and drops pairs with an unknown object. */
 async function resolveHosts({ db }: Context, approaches: Approach[]): Promise<Approach[]> {
@@ -104,18 +121,48 @@ function toConjunction(row: ConjunctionRow, now: Date): Conjunction {
   };
 }
 
-/** The upcoming ones, those of the favourites first. A docked favourite counts as its host. */
+/** A docked favourite counts as its host. */
+async function findFavouriteIds(
+  { db }: Context,
+  { userId, favourites = [] }: Viewer,
+): Promise<number[]> {
+  const saved = userId ? await selectFavourites(db, userId) : [];
+  return [...(await selectHostIds(db, [...saved, ...favourites])).values()];
+}
+
+/** The upcoming ones, those of the favourites first. */
 export async function listConjunctions(
-  { db, clock }: Context,
-  favouriteIds: number[],
+  context: Context,
+  viewer: Viewer,
   page: PageQuery,
 ): Promise<Page<ListedConjunction>> {
-  const now = clock.now();
-  const hostIds = await selectHostIds(db, favouriteIds);
+  const now = context.clock.now();
+  const favouriteIds = await findFavouriteIds(context, viewer);
   return readPage(page, async (range) => {
-    const rows = await selectUpcomingConjunctions(db, now, [...hostIds.values()], range);
+    const rows = await selectUpcomingConjunctions(context.db, now, favouriteIds, range);
     return rows.map((row) => ({ ...toConjunction(row, now), favourite: row.favourite }));
   });
+}
+
+export async function getConjunctionHighlights(
+  context: Context,
+  viewer: Viewer,
+): Promise<ConjunctionHighlights> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const favouriteIds = await findFavouriteIds(context, viewer);
+  const [favourites, closest, counts] = await Promise.all([
+    selectNextConjunctionsOf(db, now, favouriteIds, MAX_HIGHLIGHTS),
+    // Twice as many, since those of the favourites may be among them.
+    selectClosestConjunctions(db, now, addMilliseconds(now, WEEK_MS), 2 * MAX_HIGHLIGHTS),
+    countUpcomingConjunctions(db, now, favouriteIds),
+  ]);
+  const others = differenceBy(closest, favourites, ({ id }) => id).slice(0, MAX_HIGHLIGHTS);
+  return {
+    favourites: favourites.map((row) => toConjunction(row, now)),
+    closest: others.map((row) => toConjunction(row, now)),
+    ...counts,
+  };
 }
 
 export async function getConjunction({ db, clock }: Context, id: string): Promise<Conjunction> {

@@ -1,7 +1,7 @@
 import { addHours } from "date-fns";
-import { pick } from "es-toolkit";
+import { omit } from "es-toolkit";
 
-import type { DecayPrediction } from "@skyglint/api/events/decays";
+import type { DecayOrder, DecayPrediction } from "@skyglint/api/events/decays";
 import type { PageQuery } from "@skyglint/api/fields";
 import { estimateDecay } from "@skyglint/astro/orbit/decay";
 import type { ElementSetRow } from "@skyglint/db/queries/catalog/element-sets";
@@ -48,7 +48,7 @@ function getStatus(row: DecayRow, now: Date): DecayPrediction["status"] {
 
 function toDecayPrediction(row: DecayRow, now: Date): DecayPrediction {
   return {
-    ...pick(row, ["noradId", "name", "displayName", "type", "windowHours", "perigeeKm"]),
+    ...omit(row, ["withdrawnAt"]),
     predictedAt: row.predictedAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
     decayedAt: row.decayedAt?.toISOString() ?? null,
@@ -58,11 +58,13 @@ function toDecayPrediction(row: DecayRow, now: Date): DecayPrediction {
 
 export function listDecays(
   { db, clock }: Context,
+  order: DecayOrder,
   page: PageQuery,
 ): Promise<Page<DecayPrediction>> {
   const now = clock.now();
   return readPage(page, async (range) => {
-    return (await selectUpcomingDecays(db, now, range)).map((row) => toDecayPrediction(row, now));
+    const rows = await selectUpcomingDecays(db, now, order, range);
+    return rows.map((row) => toDecayPrediction(row, now));
   });
 }
 

@@ -1,6 +1,10 @@
-import { doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { doublePrecision, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import { DATE_PRECISIONS, LAUNCH_STATUSES } from "@skyglint/api/events/launches";
+import {
+  DATE_PRECISIONS,
+  LAUNCH_STATUSES,
+  type SiteCoordinates,
+} from "@skyglint/api/events/launches";
 
 import { instant } from "../sql";
 import { objects } from "./catalog";
@@ -21,6 +25,7 @@ export const launches = pgTable(
     status: text({ enum: LAUNCH_STATUSES }).notNull(),
     vehicle: text().notNull(),
     site: text().notNull(),
+    coordinates: jsonb().$type<SiteCoordinates>(),
     provider: text(),
     pad: text(),
     orbit: text(),

@@ -1,6 +1,8 @@
 import { compact } from "es-toolkit";
 import { z } from "zod";
 
+import { SiteCoordinates } from "@skyglint/api/events/launches";
+
 import { downloadText, MEGABYTE } from "../download";
 import type { Parsed } from "../parse";
 import type { FeedContext } from "../settings";
@@ -10,6 +12,7 @@ export interface LaunchSite {
   code: string;
   name: string;
   otherNames: string[];
+  coordinates: SiteCoordinates | null;
 }
 
 /**
@@ -43,6 +46,9 @@ const USUAL_NAMES = new Map([
   ["YAS", "Yasny, Russia"],
 ]);
 
+/** An empty cell is NaN, where `Number` would put the site at 0° N, 0° E. */
+const Degrees = Cell.transform(Number.parseFloat);
+
 const SiteRow = z
   .object({
     Site: Cell.min(1),
@@ -50,12 +56,16 @@ const SiteRow = z
     ShortName: Cell,
     Name: Cell,
     Location: Cell,
+    Longitude: Degrees,
+    Latitude: Degrees,
     EName: Cell,
   })
   .transform((row): LaunchSite => ({
     code: row.Site,
     name: USUAL_NAMES.get(row.UCode) ?? (row.EName || row.Name || row.Site),
     otherNames: compact([row.Site, row.ShortName, row.Name, row.Location]),
+    coordinates:
+      SiteCoordinates.safeParse({ latDeg: row.Latitude, lonDeg: row.Longitude }).data ?? null,
   }));
 
 export function parseSites(text: string): Promise<Parsed<LaunchSite>> {

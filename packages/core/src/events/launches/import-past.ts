@@ -24,7 +24,11 @@ function toRows(launches: LoggedLaunch[], sites: LaunchSite[]): NewLaunch[] {
   const describeSite = memoize((code: string) => {
     const site = sites.find((candidate) => candidate.code === code);
     const name = site?.name ?? (code || "Unknown site");
-    return { site: name, siteTerms: toStoredTerms([name, ...(site?.otherNames ?? [])]) };
+    return {
+      site: name,
+      coordinates: site?.coordinates ?? null,
+      siteTerms: toStoredTerms([name, ...(site?.otherNames ?? [])]),
+    };
   });
   return launches.map((launch) => ({
     source: "gcat",

@@ -37,6 +37,7 @@ async function addObjectIds({ db }: Context, rows: LaunchRow[]): Promise<Launch[
   const idsByPrefix = await selectObjectIdsByPrefix(db, prefixes);
   return rows.map((row) => ({
     ...toLaunchSummary(row),
+    coordinates: row.coordinates,
     objectIds: idsByPrefix.get(row.designatorPrefix ?? "") ?? [],
   }));
 }

@@ -67,7 +67,7 @@ function chooseNotice(decay: DecayRow, earlier: StoredNotice[], nowMs: number): 
 
 export async function updateDecayNotices({ db, clock }: Context): Promise<void> {
   const now = clock.now();
-  const decays = await selectUpcomingDecays(db, now, ALL_DECAYS);
+  const decays = await selectUpcomingDecays(db, now, "soonest", ALL_DECAYS);
   const events = decays.map(({ noradId }) => String(noradId));
   const earlier = groupBy(await selectNotices(db, "decay", events), ({ event }) => event);
 

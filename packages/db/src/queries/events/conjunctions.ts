@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { pick } from "es-toolkit";
 
@@ -17,6 +17,12 @@ export interface ConjunctionRow extends StoredConjunction {
   primary: ObjectSummary;
   secondary: ObjectSummary;
   favourite: boolean;
+}
+
+interface Selection {
+  where: SQL | undefined;
+  orderBy?: "tca" | "missKm";
+  favouriteIds?: number[];
 }
 
 /** Withdrawn ones too. */
@@ -48,21 +54,28 @@ export async function replaceUpcomingConjunctions(
   });
 }
 
+function isUpcoming(now: Date): SQL | undefined {
+  return and(isNull(conjunctions.withdrawnAt), gt(conjunctions.tca, now));
+}
+
+function involves(noradIds: number[]): SQL<boolean> {
+  const { primaryId, secondaryId } = conjunctions;
+  return sql`(${isAmong(primaryId, noradIds)} or ${isAmong(secondaryId, noradIds)})`;
+}
+
+/** Those of the favourites come first. */
 function selectConjunctions(
   db: Executor,
-  where: SQL | undefined,
-  favouriteIds: number[],
+  { where, orderBy = "tca", favouriteIds = [] }: Selection,
   { limit, offset }: PageQuery,
 ): Promise<ConjunctionRow[]> {
-  const { primaryId, secondaryId } = conjunctions;
-  const hasFavourite = sql<boolean>`${isAmong(primaryId, favouriteIds)} or ${isAmong(secondaryId, favouriteIds)}`;
-  const favourite = hasFavourite.as("favourite");
+  const favourite = involves(favouriteIds).as("favourite");
   // The page is cut before the join, so that only its rows look up their objects.
   const page = db
     .select({ ...getTableColumns(conjunctions), favourite })
     .from(conjunctions)
     .where(where)
-    .orderBy(desc(favourite), conjunctions.tca, conjunctions.id)
+    .orderBy(desc(favourite), conjunctions[orderBy], conjunctions.id)
     .limit(limit)
     .offset(offset)
     .as("page");
@@ -85,7 +98,7 @@ function selectConjunctions(
     .from(page)
     .innerJoin(first, eq(first.noradId, page.primaryId))
     .innerJoin(second, eq(second.noradId, page.secondaryId))
-    .orderBy(desc(page.favourite), page.tca, page.id);
+    .orderBy(desc(page.favourite), page[orderBy], page.id);
 }
 
 /** Those of the favourites first, and then the rest, each soonest first. */
@@ -95,15 +108,48 @@ export function selectUpcomingConjunctions(
   favouriteIds: number[],
   page: PageQuery,
 ): Promise<ConjunctionRow[]> {
-  const upcoming = and(isNull(conjunctions.withdrawnAt), gt(conjunctions.tca, now));
-  return selectConjunctions(db, upcoming, favouriteIds, page);
+  return selectConjunctions(db, { where: isUpcoming(now), favouriteIds }, page);
+}
+
+export function selectNextConjunctionsOf(
+  db: Executor,
+  now: Date,
+  noradIds: number[],
+  limit: number,
+): Promise<ConjunctionRow[]> {
+  const where = and(isUpcoming(now), involves(noradIds));
+  return selectConjunctions(db, { where }, { limit, offset: 0 });
+}
+
+export function selectClosestConjunctions(
+  db: Executor,
+  now: Date,
+  until: Date,
+  limit: number,
+): Promise<ConjunctionRow[]> {
+  const where = and(isUpcoming(now), lt(conjunctions.tca, until));
+  return selectConjunctions(db, { where, orderBy: "missKm" }, { limit, offset: 0 });
+}
+
+export async function countUpcomingConjunctions(
+  db: Executor,
+  now: Date,
+  favouriteIds: number[],
+): Promise<{ total: number; favouriteCount: number }> {
+  const favouriteCount = sql`count(*) filter (where ${involves(favouriteIds)})`.mapWith(Number);
+  const [counts] = await db
+    .select({ total: count(), favouriteCount })
+    .from(conjunctions)
+    .where(isUpcoming(now));
+  return counts!;
 }
 
 export async function selectConjunction(
   db: Executor,
   id: string,
 ): Promise<ConjunctionRow | undefined> {
-  const [row] = await selectConjunctions(db, eq(conjunctions.id, id), [], { limit: 1, offset: 0 });
+  const where = eq(conjunctions.id, id);
+  const [row] = await selectConjunctions(db, { where }, { limit: 1, offset: 0 });
   return row;
 }
 

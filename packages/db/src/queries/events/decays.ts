@@ -1,5 +1,19 @@
-import { and, eq, getTableColumns, gt, gte, isNull, notInArray, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  arrayContains,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  isNull,
+  notInArray,
+  sql,
+  type SQL,
+} from "drizzle-orm";
+import { pick } from "es-toolkit";
 
+import type { DecayOrder } from "@skyglint/api/events/decays";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import { type Database, type Executor, withTransaction } from "../../client";
@@ -11,7 +25,19 @@ import type { ObjectRow } from "../catalog/objects";
 
 type Prediction = typeof predictions.$inferSelect;
 export type NewPrediction = Omit<Prediction, "updatedAt" | "withdrawnAt">;
-export type DecayRow = Prediction & Pick<ObjectRow, "name" | "displayName" | "type" | "decayedAt">;
+export type DecayRow = Prediction &
+  Pick<ObjectRow, (typeof OBJECT_FIELDS)[number]> & { large: boolean };
+
+const OBJECT_FIELDS = ["name", "displayName", "type", "massKg", "spanM", "decayedAt"] as const;
+const MIN_LARGE_MASS_KG = 1000;
+
+/**
+ * A new stage can fall before its mass is published, and most stages are large. Starlinks fall
+ * every day, so they are routine whatever they weigh.
+ */
+const isLarge = sql<boolean>`(
+  coalesce(${gte(objects.massKg, MIN_LARGE_MASS_KG)}, ${eq(objects.type, "rocket_body")})
+  and not ${arrayContains(objects.groups, ["starlink"])})`;
 
 /** The elements of the free-flying objects whose orbits shrink faster than this. */
 export function selectDecayingElementSets(
@@ -61,33 +87,43 @@ export async function replacePredictions(
   });
 }
 
-function selectDecays(db: Executor, where: SQL | undefined, page: PageQuery): Promise<DecayRow[]> {
-  const { name, displayName, type, decayedAt } = objects;
+function selectDecays(
+  db: Executor,
+  where: SQL | undefined,
+  order: DecayOrder,
+  page: PageQuery,
+): Promise<DecayRow[]> {
+  const soonest = [predictions.predictedAt, predictions.noradId];
   return db
-    .select({ ...getTableColumns(predictions), name, displayName, type, decayedAt })
+    .select({ ...getTableColumns(predictions), ...pick(objects, OBJECT_FIELDS), large: isLarge })
     .from(predictions)
     .innerJoin(objects, eq(objects.noradId, predictions.noradId))
     .where(where)
-    .orderBy(predictions.predictedAt, predictions.noradId)
+    .orderBy(...(order === "large_first" ? [desc(isLarge), ...soonest] : soonest))
     .limit(page.limit)
     .offset(page.offset);
 }
 
-/** The predictions whose window is still open, soonest first. */
+/** The predictions whose window is still open. */
 export function selectUpcomingDecays(
   db: Executor,
   now: Date,
+  order: DecayOrder,
   page: PageQuery,
 ): Promise<DecayRow[]> {
   const windowEnd = sql`${predictions.predictedAt} + ${predictions.windowHours} * interval '1 hour'`;
   return selectDecays(
     db,
     and(isNull(predictions.withdrawnAt), eq(objects.inOrbit, true), gte(windowEnd, now)),
+    order,
     page,
   );
 }
 
 export async function selectDecay(db: Executor, noradId: number): Promise<DecayRow | undefined> {
-  const [row] = await selectDecays(db, eq(predictions.noradId, noradId), { limit: 1, offset: 0 });
+  const [row] = await selectDecays(db, eq(predictions.noradId, noradId), "soonest", {
+    limit: 1,
+    offset: 0,
+  });
   return row;
 }

@@ -31,6 +31,7 @@ export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<v
     "status",
     "vehicle",
     "site",
+    "coordinates",
     "provider",
     "pad",
     "orbit",

@@ -16,7 +16,11 @@ import {
 } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
-import { FLOWN_STATUSES, PLANNED_STATUSES } from "@skyglint/api/events/launches";
+import {
+  FLOWN_STATUSES,
+  PLANNED_STATUSES,
+  type SiteCoordinates,
+} from "@skyglint/api/events/launches";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import type { Executor } from "../../client";
@@ -55,6 +59,7 @@ const mergedColumns = {
   vehicle: launches.vehicle,
   site: launches.site,
   name: sql<string>`coalesce(${duplicates.name}, ${launches.name})`,
+  coordinates: sql<SiteCoordinates | null>`coalesce(${duplicates.coordinates}, ${launches.coordinates})`,
   provider: sql<string | null>`coalesce(${duplicates.provider}, ${launches.provider})`,
   pad: sql<string | null>`coalesce(${duplicates.pad}, ${launches.pad})`,
   orbit: sql<string | null>`coalesce(${duplicates.orbit}, ${launches.orbit})`,

@@ -3,8 +3,9 @@ import { expect, test } from "vitest";
 import { near, nearPasses } from "@skyglint/tests/support/near";
 
 import { lookAt } from "../src/orbit/look";
-import { createOrbit, stateAt } from "../src/orbit/orbit";
+import { createOrbit, groundPositionAt, stateAt } from "../src/orbit/orbit";
 import { findPasses, staysUp } from "../src/passes/passes";
+import { sampleTimes } from "../src/passes/spans";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../src/time";
 import {
   at,
@@ -88,4 +89,23 @@ test("an object has set between one pass and the next, whichever comes first", (
 test("a geostationary object stays up all day", () => {
   const { fromMs } = MADE_UP_DAY;
   expect(staysUp(madeUpOrbit("geostationary"), PASTO, fromMs, fromMs + 23 * HOUR_MS)).toBe(true);
+});
+
+test.each([
+  ["held in place", { inclination: 0.1 }],
+  ["inclined", { inclination: 14 }],
+  ["drifting", { meanMotion: 0.98, eccentricity: 0.04, inclination: 5 }],
+])("a belt object at the horizon, %s, is up in its passes and at no other time", (_, changes) => {
+  const orbit = createOrbit({ ...madeUpOrbit("geostationary").elements, ...changes });
+  const span = { fromMs: MADE_UP_DAY.fromMs, toMs: MADE_UP_DAY.fromMs + 3 * DAY_MS };
+  const observer = { ...groundPositionAt(orbit, span.fromMs), latDeg: 81.33, heightM: 0 };
+  const passes = findPasses(orbit, observer, span.fromMs, span.toMs);
+  const isInPass = (ms) =>
+    passes.some(({ riseMs, setMs }) => (riseMs ?? ms) <= ms && ms <= (setMs ?? ms));
+  const times = sampleTimes(span, 500);
+
+  expect(passes.length).toBeGreaterThan(2);
+  expect(times.filter(isInPass)).toEqual(
+    times.filter((ms) => lookAt(orbit, observer, ms).elevationDeg > 0),
+  );
 });

@@ -43,10 +43,10 @@ test("a pass at midnight in winter has no sighting", () => {
 });
 
 test("a glimpse of under 30 seconds is no sighting", () => {
-  // From further and further east, the object enters the shadow ever sooner after reaching 10°.
+  // From further and further east, the object spends ever less time above 10°.
   const lengthsS = Array.from({ length: 100 }, (_, step) => ({
     ...UTRECHT,
-    lonDeg: 40 + step / 10,
+    lonDeg: 31 + step / 100,
   }))
     .flatMap((observer) => findSightings(SO_50, observer, at("17:50"), at("18:20")))
     .map(({ fromMs, toMs }) => (toMs - fromMs) / SECOND_MS);

@@ -3,10 +3,13 @@
 import { createSite, type Observer, type Site, type State } from "../geometry/frames";
 import { localStateAt } from "../orbit/look";
 import { createMeanOrbit, type MeanOrbit } from "../orbit/mean-orbit";
-import type { Orbit } from "../orbit/orbit";
-import { MINUTE_MS, SECOND_MS } from "../time";
-import { maxAccelerationKmS2, minTimeToHorizonMs } from "./horizon-bound";
+import type { Orbit, OrbitElements } from "../orbit/orbit";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
+import { maxAccelerationKmS2, maxBeltAccelerationKmS2, minTimeToHorizonMs } from "./horizon-bound";
 import { minTimeToRiseMs } from "./rise-bound";
+
+/** A high object can peak twice a day, and a longer step might pass over a peak. */
+const MAX_STEP_MS = 3 * HOUR_MS;
 
 export interface HorizonSearch {
   orbit: Orbit;
@@ -21,10 +24,15 @@ export interface Sample {
   isUp: boolean;
 }
 
+function isNearBelt({ meanMotion, eccentricity, inclination }: OrbitElements): boolean {
+  return Math.abs(meanMotion - 1) < 0.1 && eccentricity < 0.05 && inclination < 20;
+}
+
 export function createHorizonSearch(orbit: Orbit, observer: Observer): HorizonSearch {
   const site = createSite(observer);
   const meanOrbit = createMeanOrbit(orbit.elements);
-  return { orbit, site, meanOrbit, maxKmS2: maxAccelerationKmS2(orbit.elements, site) };
+  const bound = isNearBelt(orbit.elements) ? maxBeltAccelerationKmS2 : maxAccelerationKmS2;
+  return { orbit, site, meanOrbit, maxKmS2: bound(orbit.elements, site) };
 }
 
 export function sampleAt({ orbit, site }: HorizonSearch, timeMs: number): Sample | null {
@@ -48,7 +56,8 @@ export function stepToward(
     sign * local.velocityKmS[2],
     search.maxKmS2,
   );
-  return sign * Math.min(nextSecondMs(sign * timeMs + safeMs), sign * limitMs);
+  const stepMs = Math.min(safeMs, MAX_STEP_MS);
+  return sign * Math.min(nextSecondMs(sign * timeMs + stepMs), sign * limitMs);
 }
 
 /** Null if the object stays down until `toMs`, or decays first. */

@@ -137,6 +137,14 @@ const OWNER_NAMES: Record<string, string> = {
   ZWE: "Zimbabwe",
 };
 
+/** Companies, agencies and partnerships. */
+const NOT_COUNTRIES =
+  /^(AB|ABS|AC|CHBZ|CHTU|ESA|ESRO|EUME|EUTE|FGER|FRIT|GLOB|GRSA|IM|IRID|ISRO|ISS|ITSO|NATO|NICO|O3B|ORB|PRES|RASC|SEAL|SES|SGJP|STCT|TBD|TMMC|UNK|USBZ)$/;
+
+export function isCountry(code: string): boolean {
+  return code in OWNER_NAMES && !NOT_COUNTRIES.test(code);
+}
+
 /** The country or operator behind one of CelesTrak's codes. A new code is shown as it is. */
 export function nameOwner(code: string): string {
   return OWNER_NAMES[code] ?? code;

@@ -50,15 +50,25 @@ export function estimateDecay(elements: DecayElements): DecayEstimate | null {
   };
 }
 
+/** The phone's elements lack the published rate, which follows from SGP4's leading drag term. */
+function estimateDecayFromDrag({ elements, satrec }: Orbit): DecayEstimate | null {
+  const { epochMs, meanMotion, eccentricity } = elements;
+  const meanMotionDot = 1.5 * satrec.cc1 * (DAY_MS / MINUTE_MS) * meanMotion;
+  return estimateDecay({ epochMs, meanMotion, eccentricity, meanMotionDot });
+}
+
+/** Null if that is not soon. It is quick enough to ask of the whole catalog. */
+export function predictReentryMs(elements: OrbitElements): number | null {
+  if (orbitShape(elements).perigeeKm >= MAX_PERIGEE_KM) return null;
+  return estimateDecayFromDrag(createOrbit(elements))?.predictedAtMs ?? null;
+}
+
 /** An orbit that ends as the window of its re-entry closes, or as it sinks into the dense air. */
 export function createOrbitUntilDecay(elements: OrbitElements): Orbit {
-  const { satrec } = createOrbit(elements);
-  const { epochMs, meanMotion, eccentricity } = elements;
-  // The phone's elements lack the published rate, which follows from SGP4's leading drag term.
-  const meanMotionDot = 1.5 * satrec.cc1 * (DAY_MS / MINUTE_MS) * meanMotion;
-  const decay = estimateDecay({ epochMs, meanMotion, eccentricity, meanMotionDot });
+  const orbit = createOrbit(elements);
+  const decay = estimateDecayFromDrag(orbit);
   const endMs = decay ? decay.predictedAtMs + decay.windowHours * HOUR_MS : Infinity;
-  return { elements, satrec, endMs, minPerigeeKm: REENTRY_HEIGHT_KM };
+  return { elements, satrec: orbit.satrec, endMs, minPerigeeKm: REENTRY_HEIGHT_KM };
 }
 
 export type OrbitStatus = "in-orbit" | "probably-down" | "no-position";

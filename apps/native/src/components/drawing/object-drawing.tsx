@@ -5,6 +5,8 @@ import { G, Path, Svg } from "react-native-svg";
 import { type ColourName, useColours } from "@/hooks/use-colours";
 import type { SpaceObject } from "@skyglint/api/catalog/objects";
 
+import { box, disc } from "./paths";
+
 const HUBBLE_ID = 20580;
 /** Until about then, a satellite was a ball or a drum with whip aerials. */
 const FIRST_WINGED_DATE = "1966";
@@ -22,15 +24,6 @@ interface Drawing {
   hull: string;
   foil: string;
   shade: string;
-}
-
-function box(x: number, y: number, width: number, height: number): string {
-  return `M${x} ${y}h${width}v${height}h${-width}z`;
-}
-
-function disc(x: number, y: number, radius: number): string {
-  const half = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0z`;
 }
 
 /** A solar panel of square cells, centred on a point. */

@@ -1,7 +1,11 @@
 import { createRoute } from "@hono/zod-openapi";
 
-import { PageQuery } from "@skyglint/api/fields";
-import { DeviceToken, Inbox, ReadMark } from "@skyglint/api/notifications/notifications";
+import {
+  DeviceToken,
+  Inbox,
+  InboxQuery,
+  ReadMark,
+} from "@skyglint/api/notifications/notifications";
 import { SubscriptionChanges, SubscriptionList } from "@skyglint/api/notifications/subscriptions";
 import { listInbox, markAsRead } from "@skyglint/core/notifications/inbox";
 import { changeSubscriptions, listSubscriptions } from "@skyglint/core/notifications/subscriptions";
@@ -45,7 +49,7 @@ const readInbox = createRoute({
   method: "get",
   path: "/inbox",
   summary: "Your notifications, whether or not they were pushed.",
-  request: { query: queryParams(PageQuery) },
+  request: { query: queryParams(InboxQuery) },
   responses: jsonReply(Inbox),
 });
 

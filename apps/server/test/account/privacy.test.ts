@@ -79,6 +79,7 @@ test("after deletion no table holds the player's id, handle or address", async (
       "scores",
       "cheers",
       "friendships",
+      "friend_notices",
       "blocks",
     ]),
   );

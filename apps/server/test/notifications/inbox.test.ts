@@ -28,6 +28,18 @@ test("the inbox is paged, latest first, and counts all that is unread", async ()
   });
 });
 
+test("friends' notices take their place among the alerts, on any page", async () => {
+  const server = await startWithInbox();
+  server.clock.holdAt(new Date("2027-01-02T21:30:00Z"));
+  await (await createPlayer(server)).api.post("/orbit/requests", { playerId: server.player.id });
+
+  expect(await server.readInbox("?friends=true&limit=1&offset=1")).toMatchObject({
+    notifications: [{ kind: "friend_request" }],
+    unread: 3,
+    nextOffset: 2,
+  });
+});
+
 test("marking one event as read leaves the others unread", async () => {
   const server = await startWithInbox();
   const [{ url }] = (await server.readInbox()).notifications;

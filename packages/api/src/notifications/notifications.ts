@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { Instant, NextOffset, typedText } from "../fields";
-import { AlertKind } from "./subscriptions";
+import { Instant, NextOffset, PageQuery, typedText } from "../fields";
+import { ALERT_KINDS } from "./subscriptions";
 
 export const MAX_PUSHES_PER_DAY = 5;
 
@@ -13,10 +13,13 @@ export const DeviceToken = z.object({
 });
 export type DeviceToken = z.infer<typeof DeviceToken>;
 
+export const FRIEND_NOTICE_KINDS = ["friend_request", "request_accepted", "cheer"] as const;
+export type FriendNoticeKind = (typeof FRIEND_NOTICE_KINDS)[number];
+
 export const Notification = z
   .object({
-    id: z.int(),
-    kind: AlertKind,
+    id: z.int().describe("No two of one kind have the same."),
+    kind: z.enum([...ALERT_KINDS, ...FRIEND_NOTICE_KINDS]),
     title: z.string(),
     body: z.string(),
     url: z.string().describe("The app's route for the event."),
@@ -26,10 +29,17 @@ export const Notification = z
   .meta({ id: "Notification" });
 export type Notification = z.infer<typeof Notification>;
 
+export const InboxQuery = PageQuery.extend({
+  // They have to be asked for, since the app of 0.1.0 fails on a kind that it does not know.
+  friends: z.stringbool().optional().describe("Includes friend requests, acceptances and cheers."),
+});
+export type InboxQuery = z.infer<typeof InboxQuery>;
+
 export const Inbox = z
   .object({
     notifications: z.array(Notification).describe("Latest first."),
     unread: z.int().describe("In the whole inbox."),
+    unreadFromFriends: z.int().describe("How many of those are requests, acceptances or cheers."),
     nextOffset: NextOffset,
   })
   .meta({ id: "Inbox" });

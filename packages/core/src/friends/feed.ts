@@ -14,6 +14,7 @@ import { withPlayersLocked } from "../account/lock";
 import type { Context } from "../context";
 import { readPage } from "../paging";
 import { Refusal } from "../refusal";
+import { notifyPlayer } from "./notices";
 
 const FEED_DAYS = 7;
 
@@ -30,10 +31,21 @@ export async function getFriendFeed(
   return { checkIns: rows, nextOffset };
 }
 
-export async function addCheer({ db }: Context, userId: string, checkInId: string): Promise<void> {
+export async function addCheer(
+  { db, clock }: Context,
+  userId: string,
+  checkInId: string,
+): Promise<void> {
   const friendId = await selectFriendOfCheckIn(db, userId, checkInId);
   if (!friendId) throw new Refusal("not_found", "You can only cheer a friend's check-in.");
-  await withPlayersLocked(db, [userId, friendId], (tx) => insertCheer(tx, userId, checkInId));
+  await withPlayersLocked(db, [userId, friendId], async (tx) => {
+    const noticeId = await notifyPlayer(
+      tx,
+      { userId: friendId, fromId: userId, kind: "cheer" },
+      clock.now(),
+    );
+    await insertCheer(tx, { userId, checkInId, noticeId });
+  });
 }
 
 export function removeCheer({ db }: Context, userId: string, checkInId: string): Promise<void> {

@@ -5,6 +5,7 @@ import {
   countFriends,
   deleteFriendship,
   deleteRequestsUpTo,
+  type Direction,
   type Friendship,
   isEitherBlocked,
   upsertFriendship,
@@ -13,6 +14,7 @@ import {
 import type { Context } from "../context";
 import { enforceRateLimit, type RateLimit } from "../rate-limits";
 import { noSuchPlayer, Refusal } from "../refusal";
+import { notifyPlayer } from "./notices";
 import { endFriendship, getRequestCutoff, type Pair, withPairLocked } from "./pair";
 
 const FRIEND_REQUESTS: RateLimit = { name: "friend requests", uses: 250, windowMs: DAY_MS };
@@ -29,13 +31,30 @@ async function checkFriendLimit(tx: Executor, userId: string): Promise<void> {
   );
 }
 
-async function acceptFriendship(tx: Executor, received: Friendship): Promise<void> {
+async function openRequest(tx: Executor, { fromId, toId }: Direction, now: Date): Promise<void> {
+  const noticeId = await notifyPlayer(tx, { userId: toId, fromId, kind: "friend_request" }, now);
+  await upsertFriendship(tx, {
+    fromId,
+    toId,
+    state: "pending",
+    requestedAt: now,
+    cancelled: false,
+    noticeId,
+  });
+}
+
+async function acceptFriendship(tx: Executor, received: Friendship, now: Date): Promise<void> {
   const { fromId, toId } = received;
   await checkFriendLimit(tx, toId);
   if ((await countFriends(tx, fromId)) >= MAX_FRIENDS) {
     throw new Refusal("limit_reached", `That player's Orbit is full, at ${MAX_FRIENDS} friends.`);
   }
-  await upsertFriendship(tx, { ...received, state: "accepted" });
+  const noticeId = await notifyPlayer(
+    tx,
+    { userId: fromId, fromId: toId, kind: "request_accepted" },
+    now,
+  );
+  await upsertFriendship(tx, { ...received, state: "accepted", noticeId });
   // An older request may run the other way.
   await deleteFriendship(tx, { fromId: toId, toId: fromId });
 }
@@ -52,7 +71,7 @@ export async function sendRequest(
       throw new Refusal("already_exists", "That player is already in your Orbit.");
     }
     if (received && !received.cancelled) {
-      await acceptFriendship(tx, received);
+      await acceptFriendship(tx, received, context.clock.now());
       return { relation: "friend" };
     }
     if (sent && !sent.cancelled) {
@@ -61,13 +80,8 @@ export async function sendRequest(
 
     await checkFriendLimit(tx, userId);
     // A request that was declined and then cancelled comes back as it was: declined.
-    const request = sent ?? {
-      fromId: userId,
-      toId: otherId,
-      state: "pending",
-      requestedAt: context.clock.now(),
-    };
-    await upsertFriendship(tx, { ...request, cancelled: false });
+    if (sent) await upsertFriendship(tx, { ...sent, cancelled: false });
+    else await openRequest(tx, { fromId: userId, toId: otherId }, context.clock.now());
     return { relation: "outgoing" };
   });
 }
@@ -84,7 +98,7 @@ export function acceptRequest(context: Context, userId: string, otherId: string)
     if (pair.received?.state !== "pending") {
       throw new Refusal("not_found", "That request is no longer open.");
     }
-    await acceptFriendship(tx, pair.received);
+    await acceptFriendship(tx, pair.received, context.clock.now());
   });
 }
 

@@ -1,4 +1,5 @@
 import {
+  bigint,
   doublePrecision,
   index,
   integer,
@@ -12,6 +13,7 @@ import {
 import { instant } from "../sql";
 import { userReference } from "./account";
 import { objects } from "./catalog";
+import { friendNotices } from "./friends";
 
 export const checkIns = pgTable(
   "check_ins",
@@ -45,10 +47,14 @@ export const cheers = pgTable(
       .notNull()
       .references(() => checkIns.id, { onDelete: "cascade" }),
     userId: userReference(),
+    noticeId: bigint({ mode: "number" }).references(() => friendNotices.id, {
+      onDelete: "set null",
+    }),
   },
   (table) => [
     primaryKey({ columns: [table.checkInId, table.userId] }),
     index("cheers_user").on(table.userId),
+    index("cheers_notice").on(table.noticeId),
   ],
 );
 

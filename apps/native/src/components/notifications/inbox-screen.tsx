@@ -1,5 +1,8 @@
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconBell from "@tabler/icons-react-native/IconBell";
+import IconConfetti from "@tabler/icons-react-native/IconConfetti";
+import IconUserCheck from "@tabler/icons-react-native/IconUserCheck";
+import IconUserPlus from "@tabler/icons-react-native/IconUserPlus";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
@@ -8,7 +11,7 @@ import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { IconButton, TextButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Icon } from "@/components/ui/icon";
+import { type Glyph, Icon } from "@/components/ui/icon";
 import { PagedList } from "@/components/ui/paged-list";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
@@ -25,6 +28,13 @@ import { MINUTE_MS } from "@skyglint/astro/time";
 import { AlertsSignIn, PermissionBanner } from "./prompts";
 import { KIND_ICONS } from "./subscriptions";
 
+const ICONS: Record<Notification["kind"], Glyph> = {
+  ...KIND_ICONS,
+  friend_request: IconUserPlus,
+  request_accepted: IconUserCheck,
+  cheer: IconConfetti,
+};
+
 interface NotificationRowProps {
   notification: Notification;
   onPress(): void;
@@ -36,7 +46,7 @@ function NotificationRow({ notification, onPress }: NotificationRowProps): React
   // The phone's clock may run behind the server's.
   const age = formatRelative(Math.min(Date.parse(createdAt), nowMs), nowMs);
   // A newer server may have more kinds.
-  const icon = KIND_ICONS[kind] ?? IconBell;
+  const icon = ICONS[kind] ?? IconBell;
   return (
     <Pressable
       role="button"
@@ -99,7 +109,7 @@ function InboxList(): ReactNode {
     <PagedList
       query={inbox}
       rowsOf={(page) => page.notifications}
-      keyOf={({ id }) => String(id)}
+      keyOf={({ kind, id }) => `${kind} ${id}`}
       renderItem={({ item }) => (
         <NotificationRow notification={item} onPress={() => open(item.url)} />
       )}

@@ -57,8 +57,8 @@ export async function selectFriendOfCheckIn(
   return checkIn?.userId;
 }
 
-export async function insertCheer(db: Executor, userId: string, checkInId: string): Promise<void> {
-  await db.insert(cheers).values({ userId, checkInId }).onConflictDoNothing();
+export async function insertCheer(db: Executor, cheer: typeof cheers.$inferSelect): Promise<void> {
+  await db.insert(cheers).values(cheer).onConflictDoNothing();
 }
 
 export async function deleteCheer(db: Executor, userId: string, checkInId: string): Promise<void> {

@@ -1,6 +1,5 @@
 import { and, desc, eq, not, sql, type SQL } from "drizzle-orm";
 
-import type { PageQuery } from "@skyglint/api/fields";
 import type { Notification, ReadMark } from "@skyglint/api/notifications/notifications";
 
 import { acquireAdvisoryLock, type Database, type Executor, withTransaction } from "../../client";
@@ -39,7 +38,8 @@ export async function insertNotifications(
   });
 }
 
-export function selectInbox(db: Executor, userId: string, page: PageQuery): Promise<InboxRow[]> {
+/** The latest first. */
+export function selectAlerts(db: Executor, userId: string, limit: number): Promise<InboxRow[]> {
   const { id, kind, title, body, url } = notices;
   const { createdAt, read } = notifications;
   return db
@@ -48,8 +48,7 @@ export function selectInbox(db: Executor, userId: string, page: PageQuery): Prom
     .innerJoin(notices, eq(id, notifications.noticeId))
     .where(eq(notifications.userId, userId))
     .orderBy(desc(createdAt), desc(notifications.followed), notices.usefulUntil, id)
-    .limit(page.limit)
-    .offset(page.offset);
+    .limit(limit);
 }
 
 function isUnreadBy(userId: string): SQL | undefined {

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
+import { searchTrains } from "@/lib/catalog/search";
 import { findTrainOf, findTrains } from "@/lib/catalog/trains";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
@@ -70,4 +71,19 @@ test.each([
 ])("%s is the name for %j", (name, names) => {
   const objects = makeBatch(FIVE).map((object, index) => ({ ...object, name: names[index] }));
   expect(findTrains(makeCatalog(objects), NOW_MS)[0].name).toBe(name);
+});
+
+test.each([
+  ["train", ["Starlink train", "Kuiper train"]],
+  ["a line of lights", ["Starlink train", "Kuiper train"]],
+  ["starl", ["Starlink train"]],
+  ["Kuiper trains", ["Kuiper train"]],
+  ["starlink 1008", []],
+  ["lightsail", []],
+])("a search for %j finds %j, each launch once", (query, names) => {
+  const catalog = makeCatalog([
+    ...makeBatch(FIVE, { name: "Kuiper 1", intlDesignator: "2026-300A", standardMagnitude: 7 }),
+    ...makeBatch([...FIVE, 900, 910, 920, 930, 940], { firstId: 100_101 }),
+  ]);
+  expect(searchTrains(catalog, query, NOW_MS).map(({ name }) => name)).toEqual(names);
 });

@@ -7,13 +7,13 @@ import { sunElevationDeg } from "@skyglint/astro/light/sun";
 import { groundPositionAt } from "@skyglint/astro/orbit/orbit";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { makeCatalog } from "../catalog/builders";
+import { makeBatch, makeCatalog } from "../catalog/builders";
 import { DUSK_MS, makeSky } from "./builders";
 
 const ISS = { noradId: 25544, standardMagnitude: -1.3 };
 const SMALL_SATELLITE = { noradId: 44714, standardMagnitude: 6.2 };
 
-/** The sky from right below the catalog's one object, when the Sun there is at this height. */
+/** The sky from right below the catalog's first object, when the Sun there is at this height. */
 function standBelow(catalog, sunDeg) {
   for (let nowMs = DUSK_MS; ; nowMs += SECOND_MS) {
     const observer = { ...groundPositionAt(orbitAt(catalog, 0), nowMs), heightM: 0 };
@@ -34,4 +34,14 @@ test.each([
 
   expect(findSatellite(sky, 0, nowMs).sunlit).toBe(true);
   expect(candidates.some(({ id }) => id === object.noradId)).toBe(isNamed);
+});
+
+test("a train is one answer, in place of its members", () => {
+  const { sky, nowMs } = standBelow(makeCatalog(makeBatch([0, 2, 4, 6, 8])), -14);
+
+  const { candidates } = createIdentifyQuery(sky, [0, 0, 1], nowMs);
+
+  expect(candidates.filter(({ id }) => typeof id === "number")).toMatchObject([
+    { name: "Starlink train", description: expect.stringMatching(/^5 satellites in a line/) },
+  ]);
 });

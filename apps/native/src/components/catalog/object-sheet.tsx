@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { NextPass } from "@/components/passes/next-pass";
+import { TrainLink } from "@/components/passes/train-row";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { TimeControl } from "@/components/time/time-control";
 import { Button, IconButton } from "@/components/ui/button";
@@ -60,6 +61,7 @@ function Description({ object }: { object: CatalogObject }): ReactNode {
         {elements && <StaleBadge epochMs={elements.epochMs} />}
       </View>
       {summary ? <Text className="mt-2">{summary}</Text> : null}
+      <TrainLink noradId={object.noradId} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 
+import { TrainRow } from "@/components/passes/train-row";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Hairline } from "@/components/ui/list-row";
@@ -12,6 +13,7 @@ import { Spinner } from "@/components/ui/loading";
 import { Text } from "@/components/ui/text";
 import { useRetryAction } from "@/hooks/use-action";
 import { useApp } from "@/hooks/use-app";
+import { useNow } from "@/hooks/use-clock";
 import { useReachable } from "@/hooks/use-connection";
 import { useDebounced } from "@/hooks/use-form";
 import { useScrollProps } from "@/hooks/use-insets";
@@ -24,8 +26,10 @@ import {
   MAX_SEARCH_RESULTS,
   searchCatalog,
   type SearchItem,
+  searchTrains,
 } from "@/lib/catalog/search";
 import type { SearchIndex } from "@skyglint/api/catalog/search/search-index";
+import { HOUR_MS } from "@skyglint/astro/time";
 
 import { CatalogRow } from "./catalog-list";
 import { GroupRow } from "./group-tiles";
@@ -53,6 +57,7 @@ interface SearchResultsProps {
 
 function keyOf(item: SearchItem): string {
   if (item.kind === "group") return item.group.id;
+  if (item.kind === "train") return `train ${item.train.leaderId}`;
   return item.kind === "in-orbit" ? `row ${item.row}` : `object ${item.object.noradId}`;
 }
 
@@ -90,9 +95,11 @@ export function SearchResults({ catalog, index, query }: SearchResultsProps): Re
   const isWaiting = !outOfOrbit && !hasFailed;
 
   const matches = searchCatalog(catalog, index, query);
+  const trains = searchTrains(catalog, query, useNow(HOUR_MS));
 
   function renderItem({ item }: { item: SearchItem }): ReactElement {
     if (item.kind === "group") return <GroupRow catalog={catalog} group={item.group} />;
+    if (item.kind === "train") return <TrainRow train={item.train} />;
     if (item.kind === "in-orbit") {
       const otherName = matchedNameAt(catalog, item.row, matches.words);
       return <CatalogRow catalog={catalog} row={item.row} otherName={otherName} />;
@@ -107,7 +114,7 @@ export function SearchResults({ catalog, index, query }: SearchResultsProps): Re
     <FlashList
       {...scrollProps}
       ref={list}
-      data={listSearchItems(matches, outOfOrbit ?? [])}
+      data={listSearchItems(matches, outOfOrbit ?? [], trains)}
       keyExtractor={keyOf}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}

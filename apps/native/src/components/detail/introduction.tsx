@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { StaleBadge, TypeDot } from "@/components/catalog/object-status";
+import { TrainLink } from "@/components/passes/train-row";
 import { Badge } from "@/components/ui/badge";
 import { TextButton } from "@/components/ui/button";
 import { Picture, usePictureUrl } from "@/components/ui/picture";
@@ -97,6 +98,7 @@ export function Hero({ object, orbit }: { object: ObjectDetail; orbit: Orbit | n
         </Text>
         {summary ? <Text variant="row">{summary}</Text> : null}
         <StatusLine object={object} />
+        <TrainLink noradId={object.noradId} />
         {url !== null && <CreditLink credit={`Picture: ${credit}`} url={imagePageUrl ?? url} />}
       </View>
     </View>

@@ -12,6 +12,7 @@ import { useRunningDots } from "@/hooks/use-globe";
 import { useBottomInset } from "@/hooks/use-insets";
 import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
 import { findGroupSummary } from "@/lib/catalog/groups";
+import { findTrainOf } from "@/lib/catalog/trains";
 import { glideTo, type GlobeCamera } from "@/lib/globe/camera";
 import { viewOfGroup, viewOfObject } from "@/lib/globe/camera-geometry";
 import type { Subset } from "@/lib/globe/dot-filter";
@@ -31,17 +32,18 @@ type GlobeParams = {
   group?: string;
   launch?: string;
   objects?: string;
+  train?: string;
   with?: string;
 };
 
 /**
- * Acts on `?focus=25544`, `?focus=20580&with=12767`, `?group=gps` and
+ * Acts on `?focus=25544`, `?focus=20580&with=12767`, `?group=gps`, `?train=101806` and
  * `?launch=2017-073&objects=43013,43017`, then clears them so that the same link works again.
  */
 function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
   const { filters, globe, selection, viewTime } = useApp();
   const navigation = useNavigation<{ setParams(params: GlobeParams): void }>();
-  const { focus, group, launch, objects, with: other } = useLocalSearchParams<GlobeParams>();
+  const { focus, group, launch, objects, train, with: other } = useLocalSearchParams<GlobeParams>();
 
   function locate(row: number | undefined): GroundPosition | null {
     const orbit = row === undefined ? null : orbitAt(catalog, row);
@@ -66,6 +68,11 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
     turnTo(findRows(catalog, shown.noradIds).find((row) => hasOrbit(catalog, row)));
   });
 
+  const findTrain = useEffectEvent((noradId: number): Subset | undefined => {
+    const found = findTrainOf(catalog, noradId, viewTime.timeMs());
+    return found && { name: found.name, noradIds: found.rows.map((row) => catalog.noradId[row]!) };
+  });
+
   const showGroup = useEffectEvent((id: string) => {
     // Any other filter could hide the whole group.
     filters.change({ ...NO_FILTERS, groups: [id] });
@@ -80,6 +87,8 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
   useEffect(() => {
     const groupId = GROUP_IDS.find((id) => id === group);
     if (groupId) showGroup(groupId);
+    const members = train && findTrain(Number(train));
+    if (members) showSubset(members);
     if (launch)
       showSubset({ name: `Launch ${launch}`, noradIds: String(objects).split(",").map(Number) });
     if (focus && other)
@@ -89,15 +98,16 @@ function useGlobeLinks(catalog: Catalog, camera: GlobeCamera): void {
         isApproach: true,
       });
     else if (focus) focusOn(Number(focus));
-    if (group || launch || focus)
+    if (group || train || launch || focus)
       navigation.setParams({
         focus: undefined,
         group: undefined,
         launch: undefined,
         objects: undefined,
+        train: undefined,
         with: undefined,
       });
-  }, [focus, group, launch, navigation, objects, other]);
+  }, [focus, group, launch, navigation, objects, other, train]);
 }
 
 /** The part of the screen between the status bar and the tab bar. Touches fall through it. */

@@ -1,3 +1,4 @@
+import IconLineDotted from "@tabler/icons-react-native/IconLineDotted";
 import IconMoon from "@tabler/icons-react-native/IconMoon";
 import IconPlane from "@tabler/icons-react-native/IconPlane";
 import IconPlanet from "@tabler/icons-react-native/IconPlanet";
@@ -6,6 +7,7 @@ import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import IconSun from "@tabler/icons-react-native/IconSun";
 import { useQuery } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
+import { router } from "expo-router";
 import { Fragment, type ReactNode, useEffect } from "react";
 
 import { type Glyph, Icon } from "@/components/ui/icon";
@@ -28,6 +30,7 @@ const AGE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
 const ICONS: Record<Answer["kind"], Glyph> = {
   satellite: IconSatellite,
+  train: IconLineDotted,
   aircraft: IconPlane,
   sun: IconSun,
   moon: IconMoon,
@@ -41,7 +44,7 @@ const NO_MATCH_BY_DAY =
   "The sky is too bright for most satellites to show, and nothing else that Skyglint knows is there.";
 
 function isMoving({ kind }: Answer): boolean {
-  return kind === "satellite" || kind === "aircraft";
+  return kind === "satellite" || kind === "train" || kind === "aircraft";
 }
 
 interface AnswerRowProps {
@@ -55,13 +58,15 @@ interface AnswerRowProps {
 function AnswerRow({ answer, title, lead, isBest }: AnswerRowProps): ReactNode {
   const { skyMode } = useApp();
   const { id, kind, name, description } = answer;
+  const open = (noradId: number): void =>
+    kind === "train" ? router.push(`/train/${noradId}`) : skyMode.pick(noradId);
   return (
     <ListRow
       title={title}
       facts={description}
       accessibilityLabel={`${lead}: ${name}. ${description}`}
       leading={<Icon icon={ICONS[kind]} colour={isBest ? "glint" : "muted"} />}
-      onPress={typeof id === "number" ? () => skyMode.pick(id) : undefined}
+      onPress={typeof id === "number" ? () => open(id) : undefined}
     />
   );
 }

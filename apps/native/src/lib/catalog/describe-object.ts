@@ -1,12 +1,13 @@
 import { lowerFirst } from "es-toolkit";
 
-import { formatDistance, formatNumber } from "@/lib/format";
+import { formatCount, formatDistance, formatNumber } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { OBJECT_TYPES, type ObjectType, type SpaceObject } from "@skyglint/api/catalog/objects";
 import { isGeostationary, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { ObjectDetail } from "./object-detail";
+import type { Train } from "./trains";
 
 /** By CelesTrak's codes for an orbit's centre. */
 const BODIES: Record<string, string> = {
@@ -67,6 +68,16 @@ export function describeOrbit(elements: OrbitElements): string {
       ? `${formatNumber(periodMs / MINUTE_MS)} minutes`
       : `${formatNumber(periodMs / HOUR_MS)} hours`;
   return `It circles the Earth every ${period}, ${height}.`;
+}
+
+export function describeTrain({ rows, launchDate }: Train): string {
+  return `${rows.length} satellites in a line, launched on ${UTC_FORMAT.date(Date.parse(launchDate))}`;
+}
+
+export function describeSpread({ lengthMs }: Train): string {
+  const minutes = Math.round(lengthMs / MINUTE_MS);
+  const lag = minutes > 0 ? formatCount(minutes, "minute") : "only seconds";
+  return `The last comes ${lag} after the first. They drift apart day by day.`;
 }
 
 /** A newer server may have types that this build lacks. */

@@ -16,13 +16,17 @@ import {
   type Searchable,
   type SearchIndex,
 } from "@skyglint/api/catalog/search/search-index";
+import { orbitShape } from "@skyglint/astro/orbit/orbit";
 
-import { type Catalog, findRow, launchAt, namesAt } from "./catalog";
+import { type Catalog, elementsAt, findRow, launchAt, namesAt } from "./catalog";
 import { findGroupSummary } from "./groups";
+import { findBatches, findLongestTrain, type Train } from "./trains";
 
 export const MAX_SEARCH_RESULTS = 50;
 /** With fewer letters, the starts of the groups' many keywords would bury the objects. */
 const MIN_GROUP_START_LENGTH = 3;
+/** What people call a train when they do not know whose it is. */
+const TRAIN_WORDS = /\b(?:trains?|lights|(?:line|string|row|chain|trail) of)\b/;
 
 interface CatalogHit {
   row: number;
@@ -38,6 +42,7 @@ export interface CatalogMatches {
 
 export type SearchItem =
   | { kind: "group"; group: Group }
+  | { kind: "train"; train: Train }
   | { kind: "in-orbit"; row: number }
   | { kind: "out-of-orbit"; object: FoundObject };
 
@@ -99,19 +104,38 @@ export function searchCatalog(catalog: Catalog, index: SearchIndex, query: strin
   return { groups, hits, words: found.words };
 }
 
+/** One for each launch, the brightest first: "train", "starl", "starlink train", "line of lights". */
+export function searchTrains(catalog: Catalog, query: string, nowMs: number): Train[] {
+  const typed = query.toLowerCase();
+  const meansAny = TRAIN_WORDS.test(typed);
+  const batches = typed.length < MIN_GROUP_START_LENGTH ? [] : findBatches(catalog, nowMs);
+  const named = batches.filter((batch) => {
+    const name = batch.name.toLowerCase();
+    const family = name.split(" ")[0]!;
+    return family !== "satellite" && (meansAny ? typed.includes(family) : name.startsWith(typed));
+  });
+  const trains = (meansAny && named.length === 0 ? batches : named).flatMap(
+    (batch) => findLongestTrain(catalog, batch, nowMs) ?? [],
+  );
+  const overheadMagnitude = ({ standardMagnitude, rows }: Train): number =>
+    standardMagnitude + 5 * Math.log10(orbitShape(elementsAt(catalog, rows[0]!)!).perigeeKm / 1000);
+  return sortBy(trains, [overheadMagnitude]);
+}
+
 export function matchedNameAt(catalog: Catalog, row: number, words: string[]): string | null {
   return findMatchedName(words, listNames(namesAt(catalog, row)));
 }
 
-/** Groups lead. What is out of orbit passes an object in orbit only if it matches two grades better. */
+/** Groups and trains lead. What is out of orbit passes an object in orbit only if it matches two grades better. */
 export function listSearchItems(
   { groups, hits }: CatalogMatches,
   outOfOrbit: FoundObject[],
+  trains: Train[] = [],
 ): SearchItem[] {
   // The server respells whatever it cannot find, though the phone may have found it as typed.
-  const wasFound = groups.length > 0 || hits.some(isAsTyped);
+  const wasFound = groups.length > 0 || trains.length > 0 || hits.some(isAsTyped);
   const objects = [
-    ...hits.map(({ row, match }) => ({
+    ...(trains.length > 0 ? hits.filter(isAsTyped) : hits).map(({ row, match }) => ({
       item: { kind: "in-orbit", row } as const,
       rank: MATCH_GRADES.indexOf(match),
     })),
@@ -122,6 +146,7 @@ export function listSearchItems(
   ];
   return [
     ...groups.map((group) => ({ kind: "group", group }) as const),
+    ...trains.map((train) => ({ kind: "train", train }) as const),
     ...sortBy(objects, ["rank"]).map(({ item }) => item),
   ];
 }

@@ -33,7 +33,10 @@ export interface Batch {
 
 /** Its `rows` are in the order in which they fly. */
 export interface Train extends Batch {
-  /** How long after the first member the last one comes. */
+  leaderId: number;
+  /** How long after the leader each member comes. */
+  behindMs: number[];
+  /** The same for the last one. */
   lengthMs: number;
 }
 
@@ -132,11 +135,21 @@ function lineUp(catalog: Catalog, rows: number[], timeMs: number): Follower[] {
 
 function splitIntoTrains(catalog: Catalog, batch: Batch, timeMs: number): Train[] {
   const line = lineUp(catalog, batch.rows, timeMs);
-  return splitAtGaps(line, ({ behindMs }) => behindMs, MAX_TRAIN_GAP_MS).map((members) => ({
-    ...batch,
-    rows: members.map(({ row }) => row),
-    lengthMs: members[members.length - 1]!.behindMs - members[0]!.behindMs,
-  }));
+  return splitAtGaps(line, ({ behindMs }) => behindMs, MAX_TRAIN_GAP_MS).map((members) => {
+    const rows = members.map(({ row }) => row);
+    const behindMs = members.map((member) => member.behindMs - members[0]!.behindMs);
+    const leaderId = catalog.noradId[rows[0]!]!;
+    return { ...batch, rows, leaderId, behindMs, lengthMs: Math.max(...behindMs) };
+  });
+}
+
+/** The one with most members, which stands for a batch that has split. */
+export function findLongestTrain(
+  catalog: Catalog,
+  batch: Batch,
+  timeMs: number,
+): Train | undefined {
+  return maxBy(splitIntoTrains(catalog, batch, timeMs), ({ rows }) => rows.length);
 }
 
 /** It costs one position for each satellite of the month's batches. */

@@ -17,6 +17,7 @@ import {
 
 /** A train cannot be longer than its orbit. */
 const MAX_TRAIN_MS = 2 * HOUR_MS;
+const MIN_LISTED_SIGHTINGS = 5;
 
 export interface TrainQuery extends Span {
   observer: Observer;
@@ -128,4 +129,24 @@ export function* findNextTrainSighting(
     if (next) return next;
   }
   return null;
+}
+
+/** The first few in 14 days. It yields what it has found after each, to be shown at once. */
+export function* listNextTrainSightings(
+  catalog: Catalog,
+  batch: Batch,
+  query: Omit<TrainQuery, "toMs">,
+): Generator<ObjectSighting[] | void, ObjectSighting[], void> {
+  let found: ObjectSighting[] = [];
+  for (let fromMs = query.fromMs; fromMs < query.fromMs + SIGHTING_WINDOW_MS; fromMs += DAY_MS) {
+    const day = yield* listTrainSightings(catalog, batch, {
+      ...query,
+      fromMs,
+      toMs: fromMs + DAY_MS,
+    });
+    found = uniqBy([...found, ...day], (sighting) => sighting.fromMs);
+    if (found.length >= MIN_LISTED_SIGHTINGS) break;
+    if (day.length > 0) yield found;
+  }
+  return found;
 }

@@ -1,4 +1,8 @@
+import { partition } from "es-toolkit";
+
 import { factsAt } from "@/lib/catalog/catalog";
+import { describeTrain } from "@/lib/catalog/describe-object";
+import { findTrains } from "@/lib/catalog/trains";
 import { formatDistance } from "@/lib/format";
 import type { Aircraft } from "@skyglint/api/sky";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
@@ -15,9 +19,9 @@ import { listRowsNear, findSatellite, type Sky } from "./sky";
 import { describeLight, findSun, listVisibleLights } from "./visible-lights";
 
 export interface Answer extends Light {
-  /** For a satellite, its catalog number. */
+  /** For a satellite, its catalog number, and for a train that of the likeliest member. */
   id: number | string;
-  kind: "satellite" | "aircraft" | "sun" | NaturalLight["kind"];
+  kind: "satellite" | "train" | "aircraft" | "sun" | NaturalLight["kind"];
   name: string;
   description: string;
 }
@@ -60,17 +64,29 @@ function listSatellites(sky: Sky, aim: Vector, atMs: number): Answer[] {
     });
 }
 
+/** One answer takes the place of a train's members, which would crowd out every other. */
+function mergeTrains({ catalog }: Sky, satellites: Answer[], aim: Vector, atMs: number): Answer[] {
+  return findTrains(catalog, atMs).reduce((answers, train) => {
+    const [members, others] = partition(answers, ({ id }) =>
+      train.rows.some((row) => catalog.noradId[row] === id),
+    );
+    const [best] = rankLights(members, aim);
+    if (!best) return others;
+    return [
+      ...others,
+      { ...best, kind: "train", name: train.name, description: describeTrain(train) },
+    ];
+  }, satellites);
+}
+
 export function createIdentifyQuery(sky: Sky, aim: Vector, atMs: number): IdentifyQuery {
   const lights = listVisibleLights(sky, atMs).map((light) => ({
     ...light,
     id: light.name,
     description: describeLight(light),
   }));
-  return {
-    aim,
-    atMs,
-    candidates: [...listSatellites(sky, aim, atMs), ...lights, ...listSun(sky, atMs)],
-  };
+  const satellites = mergeTrains(sky, listSatellites(sky, aim, atMs), aim, atMs);
+  return { aim, atMs, candidates: [...satellites, ...lights, ...listSun(sky, atMs)] };
 }
 
 /** The three likeliest, best first, or fewer if no more are plausible. */

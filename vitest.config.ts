@@ -9,6 +9,9 @@ export default defineConfig({
   resolve: { alias: { "@": new URL("apps/native/src", import.meta.url).pathname } },
   test: {
     include: ["{apps,packages}/*/test/**/*.test.ts", "dev/test/**/*.test.ts"],
+    // Otherwise every file would load the server's modules afresh.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -59,6 +59,8 @@ function createProject(platform, screens) {
     resolver: "<rootDir>/tests/support/app/resolver.cjs",
     setupFiles: [...setupFiles, "<rootDir>/tests/support/app/native-edges.ts"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/app/set-up.ts"],
+    // A global is slow to look up in Jest's sandbox, unless it is handed to each module.
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object", "Reflect", "Symbol"],
     modulePaths: ["<rootDir>/apps/native/node_modules"],
     haste,
     moduleFileExtensions,
@@ -101,8 +103,9 @@ module.exports = {
     createAdapterProject("ios"),
     createAdapterProject("android"),
   ],
-  // A worker often waits for its server, so Jest's spare core would go unused.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  globalSetup: `${__dirname}/support/app/start-server-process.cjs`,
+  // A worker spends a third of its time waiting for its server or a timer.
+  maxWorkers: Math.min(Math.ceil(1.5 * availableParallelism()), 6),
   // Each file leaves about 250 MB behind, which would soon exhaust a worker that lived on.
   workerIdleMemoryLimit: "1GB",
   testTimeout: 120_000,

@@ -1,6 +1,4 @@
-import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 
 import { createHttpClient } from "../http";
 import { TEST_NOW } from "../now";
@@ -10,20 +8,14 @@ function demandSuccess({ status, body }) {
   return body;
 }
 
-function awaitAddresses(child) {
-  return new Promise((resolve, reject) => {
-    child.once("message", resolve);
-    child.once("exit", () => reject(new Error("The test server did not start.")));
-  });
-}
-
 /**
- * The real server, in a process of its own, for all the tests of a file. It takes the options of
+ * The real server, in another process, for all the tests of a file. It takes the options of
  * `startTestServer`. Its clock goes back to the start after each test; its data does not.
  */
 export function serverForFile(options = {}) {
   const startMs = Date.parse(options.now ?? TEST_NOW);
-  let child;
+  const serverProcess = createHttpClient(process.env.SERVER_PROCESS_URL, {}, nodeFetch);
+  const path = `/${randomUUID()}`;
   let devConsole;
   let playerCount = 0;
 
@@ -58,21 +50,14 @@ export function serverForFile(options = {}) {
   };
 
   beforeAll(async () => {
-    child = fork(require.resolve("../server-process"), [JSON.stringify(options)], {
-      execArgv: ["--import", "tsx"],
-    });
-    const { url, consoleUrl } = await awaitAddresses(child);
+    const { url, consoleUrl } = demandSuccess(await serverProcess.put(path, options));
     Object.assign(server, { url, api: createHttpClient(url, {}, nodeFetch) });
     devConsole = createHttpClient(consoleUrl, {}, nodeFetch);
   });
 
   afterEach(() => server.setClock(startMs));
 
-  afterAll(async () => {
-    if (!child.connected) return;
-    child.disconnect();
-    await once(child, "exit");
-  });
+  afterAll(async () => demandSuccess(await serverProcess.delete(path)));
 
   return server;
 }

@@ -1,9 +1,9 @@
-// Generates both native projects for each kind of build, and looks for faults that would otherwise
-// show only in Xcode, in Gradle or on a phone.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
+// Generates both native projects for each kind of build, and looks for faults that would otherwise
+// show only in Xcode, in Gradle or on a phone.
 import { join, relative } from "node:path";
 
 import { APP_FOLDER, runExpo } from "./run-expo";
@@ -12,15 +12,20 @@ interface Build {
   name: string;
   /** What its developer adds to the app's folder. */
   files: Record<string, string>;
-  hasPushEntitlement: boolean;
+  hasPaidEntitlements: boolean;
   hasFirebase: boolean;
 }
 
 const API_SETTING = "EXPO_PUBLIC_API_URL=https://api.skyglint.test";
 
 const BUILDS: Build[] = [
-  { name: "development", files: {}, hasPushEntitlement: false, hasFirebase: false },
-  { name: "release", files: { ".env": API_SETTING }, hasPushEntitlement: true, hasFirebase: false },
+  { name: "development", files: {}, hasPaidEntitlements: false, hasFirebase: false },
+  {
+    name: "release",
+    files: { ".env": API_SETTING },
+    hasPaidEntitlements: true,
+    hasFirebase: false,
+  },
   {
     name: "release with Firebase",
     files: {
@@ -32,7 +37,7 @@ const BUILDS: Build[] = [
       "google-services.json": "{}",
       "GoogleService-Info.plist": '<plist version="1.0"><dict></dict></plist>',
     },
-    hasPushEntitlement: true,
+    hasPaidEntitlements: true,
     hasFirebase: true,
   },
 ];
@@ -58,7 +63,7 @@ function listLinkedPackages(app: string, platform: string): string[] {
   return Object.keys(JSON.parse(json).dependencies);
 }
 
-function checkProjects(app: string, { name, hasPushEntitlement, hasFirebase }: Build): void {
+function checkProjects(app: string, { name, hasPaidEntitlements, hasFirebase }: Build): void {
   function expectIn(file: string, text: string, isExpected = true): void {
     const isFound = readFileSync(join(app, file), "utf8").includes(text);
     assert.equal(isFound, isExpected, `${name}: ${file} ${isFound ? "holds" : "lacks"} ${text}`);
@@ -66,7 +71,12 @@ function checkProjects(app: string, { name, hasPushEntitlement, hasFirebase }: B
 
   expectIn("ios/Skyglint/Info.plist", "<key>UIApplicationSceneManifest</key>");
   expectIn("ios/Skyglint/AppDelegate.swift", "ExpoReactNativeFactoryProvider");
-  expectIn("ios/Skyglint/Skyglint.entitlements", "aps-environment", hasPushEntitlement);
+  expectIn("ios/Skyglint/Skyglint.entitlements", "aps-environment", hasPaidEntitlements);
+  expectIn(
+    "ios/Skyglint/Skyglint.entitlements",
+    "usernotifications.time-sensitive",
+    hasPaidEntitlements,
+  );
   expectIn(
     "android/app/src/main/res/values/strings.xml",
     'supportsRTL" translatable="false">false',

@@ -1,5 +1,5 @@
-// Libraries add permissions of their own accord. This fails if the app asks for one that it does not use.
 import assert from "node:assert/strict";
+// Libraries add permissions of their own accord. This fails if the app asks for one that it does not use.
 import { existsSync, readFileSync } from "node:fs";
 
 import { dependencies } from "@skyglint/native/package.json";
@@ -60,4 +60,9 @@ const askedOnAndroid = mergePermissions(android.manifest.manifest["uses-permissi
 
 assert.deepEqual(askedOnIos.sort(), USED_ON_IOS);
 assert.deepEqual(askedOnAndroid.sort(), USED_ON_ANDROID);
+// For refreshing alerts. Any other mode, such as location, would need Apple's approval.
+assert.deepEqual(ios.infoPlist.UIBackgroundModes.sort(), ["fetch", "processing"]);
+assert.deepEqual(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers, [
+  "com.expo.modules.backgroundtask.processing",
+]);
 console.log("The app asks only for the permissions that it uses.");

@@ -9,10 +9,14 @@ const ground = readColour("ground");
 const firebaseFiles = findFirebaseFiles();
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
-/** A free Apple account cannot sign a build that has it, and expo-notifications always adds it. */
-const withoutPushEntitlement: ConfigPlugin = (app) =>
+/** With it, a reminder or sighting alert gets through a Focus. */
+const TIME_SENSITIVE = "com.apple.developer.usernotifications.time-sensitive";
+
+/** A free Apple account cannot sign a build that has either. expo-notifications adds the first. */
+const withoutPaidEntitlements: ConfigPlugin = (app) =>
   withEntitlementsPlist(app, (mod) => {
     delete mod.modResults["aps-environment"];
+    delete mod.modResults[TIME_SENSITIVE];
     return mod;
   });
 
@@ -31,6 +35,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     googleServicesFile: firebaseFiles?.ios,
     config: { usesNonExemptEncryption: false },
+    entitlements: { [TIME_SENSITIVE]: true },
   },
   android: {
     package: APP_ID,
@@ -87,6 +92,7 @@ const config: ExpoConfig = {
       "expo-notifications",
       { defaultChannel: "events", icon: "./assets/images/notification-icon.png" },
     ],
+    "expo-background-task",
     ["expo-secure-store", { faceIDPermission: false }],
     // A right-to-left phone would mirror the labels, but not the sky under them.
     ["expo-localization", { supportsRTL: false }],
@@ -103,4 +109,4 @@ const config: ExpoConfig = {
 };
 
 // A build that names no server is for `npm run dev`, which sends nothing through Apple.
-export default apiUrl ? config : withoutPushEntitlement(config);
+export default apiUrl ? config : withoutPaidEntitlements(config);

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
+import { refreshWhileClosed } from "@/background-tasks";
 import { createApp } from "@/create-app";
 import { Root } from "@/root";
 import { routes } from "@/routes";
@@ -20,6 +21,7 @@ const app = createApp({
   notifications: keepOnRealTime(device.notifications, CLOCK_OFFSET_MS),
   clock: createShiftedClock(CLOCK_OFFSET_MS),
 });
+app.backgroundRefresh.onWake(() => refreshWhileClosed(app));
 
 export function PhoneApp(): ReactNode {
   return (

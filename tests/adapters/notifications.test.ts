@@ -181,6 +181,15 @@ describe("a reminder", () => {
     });
   });
 
+  test.each([
+    [undefined, "timeSensitive"],
+    [true, "active"],
+  ])("whose canWait is %s has the level %s", async (canWait, interruptionLevel) => {
+    await start().schedule({ ...REMINDER, canWait });
+
+    expect(waiting.get(REMINDER.id).content).toMatchObject({ interruptionLevel });
+  });
+
   test("is listed until it is cancelled", async () => {
     const notifications = start();
     await notifications.schedule(REMINDER);

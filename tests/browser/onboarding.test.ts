@@ -14,7 +14,7 @@ test("a fresh install goes through onboarding to the Globe", async () => {
   const page = await openFreshInstall();
 
   for (const [title, button] of [
-    ["The sky is busy", "Next"],
+    ["Know when to look", "Next"],
     ["What’s that light?", "Next"],
     ["Aim, hold, score", "Get started"],
     ["Find your sky", "Allow location"],
@@ -32,7 +32,7 @@ test("a fresh install goes through onboarding to the Globe", async () => {
 
 test("the dots follow a swipe", async () => {
   const page = await openFreshInstall();
-  await page.getByRole("heading", { name: "The sky is busy" }).hover();
+  await page.getByRole("heading", { name: "Know when to look" }).hover();
 
   await page.mouse.wheel(page.viewportSize().width, 0);
 

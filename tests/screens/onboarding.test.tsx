@@ -30,13 +30,14 @@ test("three cards come before the question of location", async () => {
   expect(await screen.findByText("Find your sky")).toBeOnTheScreen();
 });
 
-test("allowing both permissions prompts once for each, and leads to the Globe", async () => {
+test("allowing both permissions prompts once for each, and leads to the Globe with alerts on", async () => {
   const app = await install();
 
   await pressButtons(app, "Skip", "Allow location", "Allow notifications");
 
   expect(await screen.findByText(GLOBE_COUNT)).toBeOnTheScreen();
   expect(countPrompts(app)).toEqual([1, 1]);
+  expect(app.services.sightingAlerts.getState().isOn).toBe(true);
 });
 
 test("skipping both permissions prompts for neither, and leads to the Globe", async () => {
@@ -46,6 +47,7 @@ test("skipping both permissions prompts for neither, and leads to the Globe", as
 
   expect(await screen.findByText(GLOBE_COUNT)).toBeOnTheScreen();
   expect(countPrompts(app)).toEqual([0, 0]);
+  expect(app.services.sightingAlerts.getState().isOn).toBe(false);
 });
 
 test("refusing notifications still leads to the Globe", async () => {

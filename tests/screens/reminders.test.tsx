@@ -131,7 +131,9 @@ test("a reminder is cancelled from the list", async () => {
   const app = await openWithReminder();
   await app.go("/reminders");
 
-  await app.user.press(screen.getByLabelText("Cancel the reminder for SO-50, Today, 17:59 UTC"));
+  await app.user.press(
+    await screen.findByLabelText("Cancel the reminder for SO-50, Today, 17:59 UTC"),
+  );
 
   expect(await screen.findByText("No reminders")).toBeOnTheScreen();
   await waitFor(() => expect(listScheduled(app)).toEqual([]));

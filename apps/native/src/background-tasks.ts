@@ -4,17 +4,30 @@ import { noop } from "es-toolkit";
 import { ACCOUNT_SYNC_ROUTES } from "@/lib/account/sync";
 import type { Route } from "@/lib/backoff";
 import { uploadPushToken } from "@/lib/notifications/push";
+import { wantsAlerts } from "@/lib/notifications/sighting-alerts";
 import { selectPlace } from "@/lib/places/place";
 import { combineStops, onChangeOf, startTask, type Task } from "@/lib/tasks";
-import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { App } from "./create-app";
 
 const CATALOG_ROUTES: Route[] = ["/catalog", "/elements"];
+/** A sync can take a megabyte of mobile data, which a closed app should spend sparingly. */
+const MIN_CLOSED_SYNC_INTERVAL_MS = 20 * HOUR_MS;
+
+function hasPlans({ reminders, sightingAlerts }: App): boolean {
+  return reminders.getState().reminders.length > 0 || wantsAlerts(sightingAlerts.getState());
+}
 
 /** Everything that runs for as long as the app does, whichever screen is open. */
 function listTasks(app: App): Task[] {
   const { accountSync, api, catalog, lifecycle, network, outbox, places, session } = app;
+  const { reminders, sightingAlerts } = app;
+  const onChangeOfSky = [
+    app.timeFormat.subscribe,
+    onChangeOf(places, selectPlace),
+    onChangeOf(app.settings, ({ skyDarkness }) => skyDarkness),
+  ];
   return [
     { run: places.refresh, intervalMs: 5 * MINUTE_MS },
     // The zone can change with the app open, as the phone finds a network after a flight.
@@ -56,11 +69,21 @@ function listTasks(app: App): Task[] {
       triggers: [outbox.subscribe],
     },
     {
-      run: app.reminders.refresh,
+      run: app.scheduler.refresh,
+      triggers: [...onChangeOfSky, onChangeOf(catalog, (state) => state.catalog)],
+    },
+    { run: reminders.refresh, routes: ["/launches/{id}"], intervalMs: 5 * MINUTE_MS },
+    {
+      run: sightingAlerts.refresh,
+      // The app starts with a sync, so the search neither delays the Globe nor runs twice.
+      isNeeded: () => catalog.getState().step === null,
+      triggers: [...onChangeOfSky, onChangeOf(catalog, ({ step }) => step)],
+    },
+    {
+      run: () => app.backgroundRefresh.setEnabled(hasPlans(app)).catch(app.crashReporter.report),
       triggers: [
-        app.timeFormat.subscribe,
-        onChangeOf(places, selectPlace),
-        onChangeOf(catalog, (state) => state.catalog),
+        onChangeOf(reminders, (state) => state.reminders.length > 0),
+        onChangeOf(sightingAlerts, wantsAlerts),
       ],
     },
     {
@@ -91,4 +114,15 @@ export function startBackgroundTasks(app: App): () => void {
     // Asking for the token calls this listener, so the listener must not ask for it.
     notifications.onPushToken((token) => void uploadPushToken(app, token)),
   ]);
+}
+
+/** What the system wakes the app for. The phone may be locked, so it needs no token and no fix. */
+export async function refreshWhileClosed(app: App): Promise<void> {
+  const { catalog, clock } = app;
+  app.timeFormat.refresh();
+  await app.reminders.refresh();
+  const sinceSyncMs = clock.nowMs() - (catalog.getState().marks?.syncedAtMs ?? 0);
+  if (sinceSyncMs >= MIN_CLOSED_SYNC_INTERVAL_MS) await catalog.sync();
+  await app.sightingAlerts.refresh();
+  await app.scheduler.refresh();
 }

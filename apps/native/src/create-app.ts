@@ -24,6 +24,10 @@ import { invalidateScores } from "@/lib/game/queries";
 import { createGlobeStore, type GlobeStore } from "@/lib/globe/store";
 import { createRemindersStore, type RemindersStore } from "@/lib/notifications/reminders";
 import { createScheduler, type Scheduler } from "@/lib/notifications/scheduler";
+import {
+  createSightingAlertsStore,
+  type SightingAlertsStore,
+} from "@/lib/notifications/sighting-alerts";
 import { createTonightViewStore, type TonightView } from "@/lib/passes/tonight";
 import { createPlacesStore, type PlacesStore } from "@/lib/places/place";
 import {
@@ -68,6 +72,7 @@ export interface App extends Services {
   tonightView: StoreApi<TonightView>;
   scheduler: Scheduler;
   reminders: RemindersStore;
+  sightingAlerts: SightingAlertsStore;
   radio: RadioCache;
   checkIns: CheckInQueue;
 }
@@ -99,8 +104,14 @@ export function createApp(services: Services): App {
   const pointing = createPointingStore(services);
 
   const tonightView = createTonightViewStore(services);
-  const scheduler: Scheduler = createScheduler(services, [() => reminders.plan()]);
-  const reminders = createRemindersStore(services, { api, catalog, places, timeFormat, scheduler });
+  // In order of their claim on the phone's slots.
+  const scheduler: Scheduler = createScheduler(services, [
+    () => reminders.plan(),
+    (freeSlots) => sightingAlerts.plan(freeSlots),
+  ]);
+  const forPlanning = { catalog, places, settings, timeFormat, scheduler };
+  const reminders = createRemindersStore(services, { ...forPlanning, api });
+  const sightingAlerts = createSightingAlertsStore(services, { ...forPlanning, reminders });
   const radio = createRadioCache(services, { api, favourites });
   const checkIns = createCheckInQueue(services, {
     api,
@@ -152,6 +163,7 @@ export function createApp(services: Services): App {
     tonightView,
     scheduler,
     reminders,
+    sightingAlerts,
     radio,
     checkIns,
   };

@@ -3,6 +3,10 @@ import type { Clock } from "@/services/clock";
 import type { Motion } from "@/services/motion";
 import type { PermissionState } from "@/services/permission";
 
+import {
+  createStandInBackgroundRefresh,
+  type StandInBackgroundRefresh,
+} from "./background-refresh";
 import { createStandInCameraView } from "./camera";
 import { createStandInDialogs, type StandInDialogs } from "./dialogs";
 import { createStandInLifecycle, type StandInLifecycle } from "./lifecycle";
@@ -13,6 +17,7 @@ import { createStandInNotifications, type StandInNotifications } from "./notific
 import { createStandInPermission, type StandInPermission } from "./permission";
 
 export interface StandInPhone {
+  backgroundRefresh: StandInBackgroundRefresh;
   camera: Camera & { permission: StandInPermission };
   dialogs: StandInDialogs;
   lifecycle: StandInLifecycle;
@@ -26,6 +31,7 @@ export interface StandInPhone {
 export function createStandInPhone(platform: Motion["platform"], clock: Clock): StandInPhone {
   const motion = createStandInMotion(platform, clock);
   return {
+    backgroundRefresh: createStandInBackgroundRefresh(),
     camera: {
       permission: createStandInPermission("askable"),
       View: createStandInCameraView(motion),

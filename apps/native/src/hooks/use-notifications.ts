@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useStore } from "zustand";
 
 import { unwrap } from "@/lib/api-error";
-import { isNotificationRoute, uploadPushToken } from "@/lib/notifications/push";
+import { isInboxRoute, isNotificationRoute, uploadPushToken } from "@/lib/notifications/push";
 import { invalidateInbox, unreadCountQuery } from "@/lib/notifications/queries";
 import {
   findReminder,
@@ -43,7 +43,7 @@ export function useOpenNotification(): (url: string) => void {
   return (url) => {
     if (!isNotificationRoute(url)) return;
     router.navigate(url);
-    if (session.isSignedIn()) markAsRead({ url });
+    if (session.isSignedIn() && isInboxRoute(url)) markAsRead({ url });
   };
 }
 

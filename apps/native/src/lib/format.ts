@@ -119,9 +119,12 @@ export function formatCompassName(azimuthDeg: number): string {
 }
 
 /** "52.37° N, 4.90° E". */
-export function formatCoordinates({ latDeg, lonDeg }: { latDeg: number; lonDeg: number }): string {
-  const latitude = `${formatDegrees(Math.abs(latDeg), 2)} ${latDeg < 0 ? "S" : "N"}`;
-  const longitude = `${formatDegrees(Math.abs(lonDeg), 2)} ${lonDeg < 0 ? "W" : "E"}`;
+export function formatCoordinates(
+  { latDeg, lonDeg }: { latDeg: number; lonDeg: number },
+  decimals: Decimals = 2,
+): string {
+  const latitude = `${formatDegrees(Math.abs(latDeg), decimals)} ${latDeg < 0 ? "S" : "N"}`;
+  const longitude = `${formatDegrees(Math.abs(lonDeg), decimals)} ${lonDeg < 0 ? "W" : "E"}`;
   return `${latitude}, ${longitude}`;
 }
 

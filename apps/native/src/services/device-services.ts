@@ -1,3 +1,4 @@
+import { deviceBackgroundRefresh } from "./background-refresh";
 import { deviceCamera } from "./camera";
 import { deviceClock } from "./clock";
 import { startCrashReporter } from "./crash-reporter";
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
   const storage = openStorage("app");
   return {
     apiUrl,
+    backgroundRefresh: deviceBackgroundRefresh,
     camera: deviceCamera,
     catalogStorage: openStorage("catalog"),
     clock: deviceClock,

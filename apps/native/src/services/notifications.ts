@@ -29,6 +29,8 @@ export interface LocalNotification {
   /** The route that a tap opens. */
   url: string;
   atMs: number;
+  /** Any other is time-sensitive, and so gets through a Focus on iOS. */
+  canWait?: boolean;
 }
 
 export interface Notifications {
@@ -47,7 +49,10 @@ export interface Notifications {
 async function createChannels(): Promise<void> {
   const importance = Expo.AndroidImportance.HIGH;
   await Expo.setNotificationChannelAsync(EVENTS_CHANNEL, { name: "Space events", importance });
-  await Expo.setNotificationChannelAsync(REMINDERS_CHANNEL, { name: "Pass reminders", importance });
+  await Expo.setNotificationChannelAsync(REMINDERS_CHANNEL, {
+    name: "Sightings and reminders",
+    importance,
+  });
 }
 
 function toPushToken({ type, data }: Expo.DevicePushToken): PushToken {
@@ -58,10 +63,11 @@ function awaitPushToken(): Promise<PushToken | null> {
   return withTimeout(Expo.getDevicePushTokenAsync, TOKEN_TIMEOUT_MS).then(toPushToken, () => null);
 }
 
-async function schedule({ id, title, body, url, atMs }: LocalNotification): Promise<void> {
+async function schedule({ id, title, body, url, atMs, canWait }: LocalNotification): Promise<void> {
+  const interruptionLevel = canWait ? "active" : "timeSensitive";
   await Expo.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { url }, sound: true },
+    content: { title, body, data: { url }, sound: true, interruptionLevel },
     trigger: {
       type: Expo.SchedulableTriggerInputTypes.DATE,
       date: atMs,

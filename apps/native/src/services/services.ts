@@ -1,3 +1,4 @@
+import type { BackgroundRefresh } from "./background-refresh";
 import type { Camera } from "./camera";
 import type { Clock } from "./clock";
 import type { CrashReporter } from "./crash-reporter";
@@ -15,6 +16,7 @@ import type { System } from "./system";
 /** Everything outside the app that it depends on. The entry point hands these to `createApp`. */
 export interface Services {
   apiUrl: string;
+  backgroundRefresh: BackgroundRefresh;
   camera: Camera;
   /** Megabytes that are replaced daily, kept apart so that they do not inflate `storage`. */
   catalogStorage: Storage;

@@ -83,6 +83,9 @@ export function hostOrOwnId({ noradId, hostId }: Pick<SpaceObject, "noradId" | "
   return hostId ?? noradId;
 }
 
+/** The crewed ones: the ISS and Tiangong. */
+export const STATION_IDS = [25_544, 48_274];
+
 /**
  * Whether a number will always mean this object, to everyone. Only such a one may be a favourite, or
  * be checked in or subscribed to. The app numbers a user's own objects in the temporary range too.

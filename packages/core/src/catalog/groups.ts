@@ -1,11 +1,10 @@
 import { GROUP_IDS, type GroupId } from "@skyglint/api/catalog/groups";
-import { hostOrOwnId } from "@skyglint/api/catalog/objects";
+import { hostOrOwnId, STATION_IDS } from "@skyglint/api/catalog/objects";
 import { findKind, type RadioKind, type Transmitter } from "@skyglint/api/radio";
 import { isGeostationary, orbitShape } from "@skyglint/astro/orbit/orbit";
 import type { SourceFacts } from "@skyglint/db/queries/catalog/derived-facts";
 
 /** The ISS and Tiangong. Having a craft docked makes no station: servicing craft dock too. */
-const STATION_IDS = [25544, 48274];
 
 const MAX_BRIGHTEST_MAGNITUDE = 4.1;
 const MAX_BRIGHTEST_APOGEE_KM = 1000;

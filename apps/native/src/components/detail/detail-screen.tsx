@@ -4,8 +4,9 @@ import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { FavouriteButton } from "@/components/catalog/favourite-button";
+import { TransitsSection } from "@/components/events/transits-section";
 import { RelatedNews } from "@/components/news/related-news";
-import { SubscribeToggle } from "@/components/notifications/subscriptions";
+import { ObjectAlerts } from "@/components/notifications/object-alerts";
 import { PassesSection } from "@/components/passes/passes-section";
 import { RadioSection } from "@/components/radio/radio-section";
 import { Fact, FactGrid } from "@/components/ui/facts";
@@ -27,7 +28,7 @@ import { formatNumber, UNKNOWN } from "@/lib/format";
 import { refetchDelayMs } from "@/lib/query-client";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
-import type { SpaceObject } from "@skyglint/api/catalog/objects";
+import { type SpaceObject, STATION_IDS } from "@skyglint/api/catalog/objects";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import { Description, Hero, HERO_HEIGHT } from "./introduction";
@@ -167,8 +168,9 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
         <TrackingSection object={object} orbit={orbit} />
         <Description object={object} />
         <KnownFacts object={object} />
-        {inOrbit !== false && <SubscribeToggle noradId={noradId} />}
+        {inOrbit !== false && <ObjectAlerts noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
+        {STATION_IDS.includes(noradId) && <TransitsSection noradId={noradId} />}
         <RadioSection noradId={noradId} isDown={isDown(object)} />
         {modelUrl ? <ModelSection modelUrl={modelUrl} name={displayName} /> : null}
         {elements && <OrbitSection elements={elements} />}

@@ -1,19 +1,18 @@
-import IconBell from "@tabler/icons-react-native/IconBell";
-import IconBellOff from "@tabler/icons-react-native/IconBellOff";
-import IconX from "@tabler/icons-react-native/IconX";
-import { router, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
+import { SIGN_IN } from "@/components/account/players-only";
 import { Banner } from "@/components/ui/banner";
-import { IconButton } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/list-row";
 import { QueryView, SavedCopyBanner } from "@/components/ui/query-view";
 import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow, SettingsSection, SwitchRow } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
-import { useCatalogObject } from "@/hooks/use-catalog";
+import { useSession } from "@/hooks/use-account";
+import { useApp } from "@/hooks/use-app";
 import { usePushPermission } from "@/hooks/use-notifications";
+import { wantsAlerts } from "@/lib/notifications/sighting-alerts";
 import {
   findChoice,
   isFollowed,
@@ -26,7 +25,10 @@ import {
   type Subscription,
 } from "@skyglint/api/notifications/subscriptions";
 
-import { AlertsSignIn, PermissionBanner } from "./prompts";
+import { ObjectChoice } from "./object-alerts";
+import { ACCOUNT_ALERTS, PermissionBanner } from "./prompts";
+import { DeliveryWarnings, RemindersRow } from "./reminder-controls";
+import { SightingSettings } from "./sighting-settings";
 import { KIND_ICONS, useSubscriptions } from "./subscriptions";
 
 const SECTIONS = {
@@ -57,27 +59,6 @@ const SECTIONS = {
   ],
 };
 
-interface ObjectChoiceProps {
-  noradId: number;
-  enabled: boolean;
-  onRemove(): void;
-}
-
-function ObjectChoice({ noradId, enabled, onRemove }: ObjectChoiceProps): ReactNode {
-  const name = useCatalogObject(noradId)?.displayName ?? `Object ${noradId}`;
-  return (
-    <ListRow
-      title={name}
-      facts={enabled ? "Alerts on" : "Muted"}
-      leading={<Icon icon={enabled ? IconBell : IconBellOff} colour="muted" />}
-      actions={
-        <IconButton icon={IconX} label={`Remove ${name}`} colour="muted" onPress={onRemove} />
-      }
-      onPress={() => router.push(`/object/${noradId}`)}
-    />
-  );
-}
-
 interface ObjectChoicesProps {
   subscriptions: Subscription[];
   onRemove(noradId: number): void;
@@ -85,18 +66,12 @@ interface ObjectChoicesProps {
 
 function ObjectChoices({ subscriptions, onRemove }: ObjectChoicesProps): ReactNode {
   const noradIds = listChosenObjects(subscriptions);
+  if (noradIds.length === 0) return null;
   return (
     <SettingsSection
       title="Single objects"
-      footnote="A choice for one object overrides the switches above."
+      footnote="For close approaches and re-entries, a choice for one object overrides the switches above."
     >
-      {noradIds.length === 0 && (
-        <SettingsRow
-          icon={IconBell}
-          label="None yet"
-          description="Open any object’s details to turn its alerts on or off."
-        />
-      )}
       {noradIds.map((noradId) => (
         <ObjectChoice
           key={noradId}
@@ -109,16 +84,10 @@ function ObjectChoices({ subscriptions, onRemove }: ObjectChoicesProps): ReactNo
   );
 }
 
-function Settings(): ReactNode {
-  const permission = usePushPermission();
+function EventSettings(): ReactNode {
   const { query, change, failure } = useSubscriptions();
   return (
-    <ScrollScreen onRefresh={query.refetch}>
-      <Text variant="muted">
-        Every alert goes to your inbox. At most {MAX_PUSHES_PER_DAY} a day also appear on your
-        phone, favourites first.
-      </Text>
-      <PermissionBanner permission={permission} />
+    <>
       {failure ? (
         <Banner tone="danger" message={failure} />
       ) : (
@@ -147,17 +116,42 @@ function Settings(): ReactNode {
           </>
         )}
       </QueryView>
-    </ScrollScreen>
+      <Text variant="caption" className="px-1">
+        Every alert about an event goes to your inbox. At most {MAX_PUSHES_PER_DAY} a day also
+        appear on your phone, favourites first.
+      </Text>
+    </>
   );
 }
 
 export function NotificationSettingsScreen(): ReactNode {
+  const permission = usePushPermission();
+  const isSignedIn = useSession().status === "signed-in";
+  const hasSightingAlerts = useStore(useApp().sightingAlerts, wantsAlerts);
   return (
-    <>
+    <ScrollScreen>
       <Stack.Screen options={{ title: "Notifications" }} />
-      <AlertsSignIn>
-        <Settings />
-      </AlertsSignIn>
-    </>
+      {hasSightingAlerts ? (
+        <DeliveryWarnings permission={permission} />
+      ) : (
+        isSignedIn && <PermissionBanner permission={permission} />
+      )}
+      <SightingSettings permission={permission} />
+      <RowGroup>
+        <RemindersRow />
+      </RowGroup>
+      {isSignedIn ? (
+        <EventSettings />
+      ) : (
+        <RowGroup>
+          <SettingsRow
+            icon={KIND_ICONS.launch}
+            label="Sign in for more"
+            description={ACCOUNT_ALERTS}
+            onPress={SIGN_IN.onPress}
+          />
+        </RowGroup>
+      )}
+    </ScrollScreen>
   );
 }

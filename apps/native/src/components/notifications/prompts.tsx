@@ -7,16 +7,14 @@ import { Banner } from "@/components/ui/banner";
 import { useApp } from "@/hooks/use-app";
 import type { WatchedPermission } from "@/hooks/use-permission";
 
+export const ACCOUNT_ALERTS =
+  "Hear of launches, new satellites, and the close approaches and re-entries of your favourites.";
 const NO_PUSHES = "Notifications are off on this phone, so alerts only reach your inbox.";
 
 /** Shows its children to a player, and to a guest what an account's alerts are. */
 export function AlertsSignIn({ children }: { children: ReactNode }): ReactNode {
   return (
-    <PlayersOnly
-      icon={IconBell}
-      title="Sign in for alerts"
-      message="Hear of launches, new satellites, and the close approaches and re-entries of your favourites."
-    >
+    <PlayersOnly icon={IconBell} title="Sign in for alerts" message={ACCOUNT_ALERTS}>
       {children}
     </PlayersOnly>
   );

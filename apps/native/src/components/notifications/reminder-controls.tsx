@@ -44,10 +44,17 @@ export function ExactAlarmBanner(): ReactNode {
   return (
     <Banner
       icon={IconAlarm}
-      message="Android can deliver reminders late unless you allow “Alarms & reminders” for Skyglint."
+      message="Android can deliver alerts and reminders late unless you allow “Alarms & reminders” for Skyglint."
       action={{ label: "Allow", onPress: openSettings }}
     />
   );
+}
+
+/** Whatever would keep a notification from arriving on time. */
+export function DeliveryWarnings({ permission }: { permission: WatchedPermission }): ReactNode {
+  const mayBeLate = useStore(useApp().reminders, (state) => !state.hasOpenedAlarmSettings);
+  if (permission.state !== "granted") return <NotificationsOffBanner permission={permission} />;
+  return mayBeLate && <ExactAlarmBanner />;
 }
 
 export function RemindersRow(): ReactNode {
@@ -86,7 +93,6 @@ export function RemindButton({ subject, variant }: RemindButtonProps): ReactNode
   const times = useTimeFormat();
   const permission = usePushPermission();
   const reminder = useReminder(subject);
-  const mayBeLate = useStore(reminders, (state) => !state.hasOpenedAlarmSettings);
   const [wasRefused, setWasRefused] = useState(false);
 
   return (
@@ -108,8 +114,7 @@ export function RemindButton({ subject, variant }: RemindButtonProps): ReactNode
           onPress={async () => setWasRefused(!(await remind(reminders, permission, subject)))}
         />
       )}
-      {(reminder || wasRefused) && <NotificationsOffBanner permission={permission} />}
-      {reminder && mayBeLate && <ExactAlarmBanner />}
+      {(reminder || wasRefused) && <DeliveryWarnings permission={permission} />}
     </>
   );
 }

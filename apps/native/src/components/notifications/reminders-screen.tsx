@@ -3,6 +3,7 @@ import IconAntenna from "@tabler/icons-react-native/IconAntenna";
 import IconBellOff from "@tabler/icons-react-native/IconBellOff";
 import IconRocket from "@tabler/icons-react-native/IconRocket";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
+import IconSunMoon from "@tabler/icons-react-native/IconSunMoon";
 import { compact } from "es-toolkit";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
@@ -18,9 +19,10 @@ import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";
-import { usePassTime } from "@/hooks/use-passes";
+import { useLimitingMagnitude, usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { formatCount } from "@/lib/format";
+import { useSlicedWork } from "@/hooks/use-sliced-work";
+import { formatCount, UNKNOWN } from "@/lib/format";
 import { forecastReminder } from "@/lib/notifications/reminder-forecast";
 import { formatReminderId, type Reminder } from "@/lib/notifications/reminder-kinds";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -36,29 +38,37 @@ const KINDS: Record<Reminder["kind"], { label: string; icon: Glyph }> = {
   pass: { label: "Pass", icon: IconSatellite },
   radio: { label: "Radio pass", icon: IconAntenna },
   launch: { label: "Launch", icon: IconRocket },
+  transit: { label: "Transit", icon: IconSunMoon },
 };
 
 function ReminderRow({ reminder, leadMs }: { reminder: Reminder; leadMs: number }): ReactNode {
   const { reminders } = useApp();
   const { label, icon } = KINDS[reminder.kind];
-  const { url, when, problem } = forecastReminder(reminder, {
+  const inputs = {
     catalog: useCatalog(),
     observer: usePlace()?.observer,
     times: useTimeFormat(),
+    maxMagnitude: useLimitingMagnitude(),
     leadMs,
     nowMs: usePassTime([]),
-  });
+  };
+  const { result } = useSlicedWork(forecastReminder, [reminder, inputs]);
+  const leading = <Icon icon={icon} colour="muted" />;
+  if (!result)
+    return <ListRow title={reminder.name} subtitle={UNKNOWN} facts={label} leading={leading} />;
+
+  const { name, url, when, problem } = result;
   return (
     <ListRow
-      title={reminder.name}
+      title={name}
       subtitle={when}
       facts={compact([label, problem]).join(" · ")}
-      leading={<Icon icon={icon} colour="muted" />}
+      leading={leading}
       onPress={() => router.push(url)}
       actions={
         <IconButton
           icon={IconBellOff}
-          label={`Cancel the reminder for ${reminder.name}, ${when}`}
+          label={`Cancel the reminder for ${name}, ${when}`}
           colour="muted"
           onPress={() => reminders.remove(reminder)}
         />

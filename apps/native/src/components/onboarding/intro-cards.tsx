@@ -14,18 +14,18 @@ import { BackButtonHandler, SlidePicture, SlideText, SlideTitle } from "./slide"
 const CARDS = [
   {
     picture: <GlobePicture />,
-    title: "The sky is busy",
-    text: "Watch some 30,000 satellites, spent rockets and pieces of debris circle the Earth, each where it is right now.",
+    title: "Know when to look",
+    text: "Some 30,000 objects circle the Earth. Learn when the Space Station or a train of satellites comes over you.",
   },
   {
     picture: <ViewfinderPicture />,
     title: "What’s that light?",
-    text: "Hold your phone up to the sky to name whatever is passing over, and learn when the Space Station is due.",
+    text: "Hold your phone up to the sky to name whatever is passing over, or ask about something that you saw earlier.",
   },
   {
     picture: <TargetPicture />,
     title: "Aim, hold, score",
-    text: "Catch a satellite in your crosshair to check in. The truer your aim, the higher you climb among your friends.",
+    text: "Catch satellites in your crosshair to collect them. The truer your aim, the higher you climb among your friends.",
   },
 ];
 

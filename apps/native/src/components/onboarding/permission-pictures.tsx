@@ -97,7 +97,7 @@ export function ReminderPicture(): ReactNode {
         y={116}
         width={284}
         title="The Space Station passes over"
-        detail="Look west at 21:42"
+        detail="21:42, high in the west, four minutes"
       />
     </Frame>
   );

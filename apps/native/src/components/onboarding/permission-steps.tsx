@@ -1,13 +1,17 @@
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 
+import { SIGHTING_ALERTS_LABEL } from "@/components/notifications/sighting-alerts";
 import { LocationProblem, useLocateDevice } from "@/components/places/device-location";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/list-row";
+import { SwitchRow } from "@/components/ui/settings";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useApp } from "@/hooks/use-app";
 import { usePushPermission } from "@/hooks/use-notifications";
 import { usePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
@@ -85,14 +89,23 @@ export function LocationStep({ onDone }: { onDone(): void }): ReactNode {
 }
 
 export function NotificationsStep({ onDone }: { onDone(): void }): ReactNode {
+  const { sightingAlerts } = useApp();
   const { request } = usePushPermission();
-  const { mutate, isPending } = useMutation({ mutationFn: request, onSettled: onDone });
+  const [wantsSightings, setWantsSightings] = useState(true);
+  const { mutate, isPending } = useMutation({
+    mutationFn: request,
+    onSuccess: (answer) => void sightingAlerts.setOn(wantsSightings && answer === "granted"),
+    onSettled: onDone,
+  });
   return (
     <PermissionStep
       picture={<ReminderPicture />}
       title="Never miss a pass"
-      text="Get a reminder before any pass that you pick. Sign in, and you can hear of launches and falling satellites too."
+      text="Get a nudge just before something good comes over. It needs no account, and keeps quiet late at night."
     >
+      <RowGroup>
+        <SwitchRow {...SIGHTING_ALERTS_LABEL} value={wantsSightings} onChange={setWantsSightings} />
+      </RowGroup>
       <Button label="Allow notifications" busy={isPending} onPress={() => mutate()} />
       <Button variant="plain" label="Not now" onPress={onDone} />
     </PermissionStep>

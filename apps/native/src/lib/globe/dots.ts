@@ -7,6 +7,7 @@ import { type Catalog, findBrightRows, findRows, hasOrbit } from "@/lib/catalog/
 import { prepareEllipses } from "@/lib/catalog/ellipses";
 import { type AltitudeBand, ANY_ALTITUDE, isInBand } from "@/lib/catalog/row-filter";
 import type { SlicedWork } from "@/lib/slices";
+import { STATION_IDS } from "@skyglint/api/catalog/objects";
 import { altitudeKmOf } from "@skyglint/astro/geometry/earth";
 import type { Vector } from "@skyglint/astro/geometry/vectors";
 import {
@@ -28,7 +29,6 @@ export const STATIONS = [
   { noradId: 25_544, label: "ISS", width: 44 },
   { noradId: 48_274, label: "Tiangong", width: 72 },
 ];
-const STATION_IDS = STATIONS.map(({ noradId }) => noradId);
 
 /** It never changes: another catalog, filter or count makes a new one. */
 export interface GlobeDots {

@@ -22,17 +22,18 @@ export async function uploadPushToken(
 }
 
 export type NotificationRoute =
-  `/${"conjunction" | "decay" | "launch" | "object" | "pass" | "radio"}/${string}`;
+  | `/${"conjunction" | "decay" | "launch" | "object" | "pass" | "radio" | "transit"}/${string}`
+  | "/tonight";
 
-const ROUTES = [
-  /^\/conjunction\/[\w-]+$/,
-  /^\/decay\/\d+$/,
-  /^\/launch\/[\w-]+$/,
-  /^\/object\/\d+$/,
-  /^\/(pass|radio)\/[\d-]+$/,
-];
+const INBOX_ROUTE = /^\/((conjunction|launch)\/[\w-]+|(decay|object)\/\d+)$/;
+const LOCAL_ROUTE = /^\/((pass|radio)\/[\d-]+|transit\/[\w-]+|tonight)$/;
+
+/** The server hears of no other, since the time of a pass gives the user's place away. */
+export function isInboxRoute(url: string): boolean {
+  return INBOX_ROUTE.test(url);
+}
 
 /** A push's data comes from outside the app, and the router would follow any address in it. */
 export function isNotificationRoute(url: string): url is NotificationRoute {
-  return ROUTES.some((route) => route.test(url));
+  return isInboxRoute(url) || LOCAL_ROUTE.test(url);
 }

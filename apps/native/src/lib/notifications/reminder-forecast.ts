@@ -1,12 +1,16 @@
-import { upperFirst } from "es-toolkit";
+import { compact, upperFirst } from "es-toolkit";
 
-import { type Catalog, findRow } from "@/lib/catalog/catalog";
+import type { Catalog } from "@/lib/catalog/catalog";
+import { describeViewpoint, formatTransitTime, warnOfSun } from "@/lib/events/describe-transit";
 import { formatLaunchDate } from "@/lib/events/launches";
+import { findObjectTransit, routeOfTransit } from "@/lib/events/transits";
 import { describeSighting, nameOfSighting } from "@/lib/passes/describe-sighting";
 import { describePass } from "@/lib/passes/format";
 import { routeOfPass, routeOfRadio } from "@/lib/passes/identity";
 import { findObjectPass, type ObjectPass } from "@/lib/passes/passes";
 import { type ObjectSighting, sightingOfPass } from "@/lib/passes/sightings";
+import { addFollowers } from "@/lib/passes/train-sightings";
+import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
 import { FLOWN_STATUSES, isGoodToTheHour } from "@skyglint/api/events/launches";
 import type { Observer } from "@skyglint/astro/geometry/frames";
@@ -14,7 +18,13 @@ import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import type { NotificationRoute } from "./push";
-import type { LaunchReminder, PassReminder, Reminder } from "./reminder-kinds";
+import {
+  hasLeftCatalog,
+  type LaunchReminder,
+  type PassReminder,
+  type Reminder,
+  type TransitReminder,
+} from "./reminder-kinds";
 
 /** Webcasts begin about then. */
 export const LAUNCH_LEAD_MS = 15 * MINUTE_MS;
@@ -22,17 +32,22 @@ export const LAUNCH_LEAD_MS = 15 * MINUTE_MS;
 const MAX_LAUNCH_OVERDUE_MS = 30 * DAY_MS;
 /** From the rise to the peak, in low orbit. */
 const HALF_PASS_MS = 5 * MINUTE_MS;
+/** A transit needs a camera set up, after a drive on roads that wind. */
+const SET_UP_MS = 30 * MINUTE_MS;
+const TRAVEL_MS_PER_KM = 1.5 * MINUTE_MS;
 
-export interface ForecastInputs {
+interface ForecastInputs {
   catalog: Catalog | null;
   observer: Observer | undefined;
   times: TimeFormat;
+  /** A train's fainter satellites are not counted. */
+  maxMagnitude: number;
   /** The user's choice, for passes. */
   leadMs: number;
   nowMs: number;
 }
 
-export interface Announcement {
+interface Announcement {
   title: string;
   body: string;
   startMs: number;
@@ -41,6 +56,7 @@ export interface Announcement {
 
 /** What a reminder's subject comes to, by the latest elements, place and news. */
 export interface Forecast {
+  name: string;
   url: NotificationRoute;
   /** "Today, 21:04". */
   when: string;
@@ -62,40 +78,78 @@ export function announceSighting(
   };
 }
 
-function announcePass(
-  { kind, countsFromRise }: PassReminder,
-  pass: ObjectPass,
-  { times, leadMs }: ForecastInputs,
-): Announcement | null {
-  const sighting = kind === "pass" ? sightingOfPass(pass) : null;
-  const startMs = sighting && !countsFromRise ? sighting.fromMs : pass.riseMs;
-  if (startMs === null) return null;
-  if (sighting) return { ...announceSighting(sighting, times), startMs, leadMs };
-  const path = describePass(pass, times);
-  const body = kind === "radio" ? path : `It cannot be seen this time. ${path}`;
-  return { title: `${pass.displayName} passes over`, body, startMs, leadMs };
+/** When it is too late for the whole lead, a notification keeps its time, or goes off at the start. */
+export function chooseDueMs(
+  previousMs: number | null,
+  { startMs, leadMs }: Pick<Announcement, "startMs" | "leadMs">,
+  nowMs: number,
+): number | null {
+  const choicesMs = [startMs - leadMs, Math.min(previousMs ?? startMs, startMs)];
+  return choicesMs.find((timeMs) => timeMs > nowMs) ?? null;
 }
 
-function forecastPass(reminder: PassReminder, inputs: ForecastInputs): Forecast {
-  const { kind, name, noradId, peakMs } = reminder;
-  const { catalog, observer, times, leadMs, nowMs } = inputs;
+function announceUnseenPass(
+  { kind }: PassReminder,
+  pass: ObjectPass,
+  times: TimeFormat,
+): Pick<Announcement, "title" | "body"> {
+  const path = describePass(pass, times);
+  return {
+    title: `${pass.displayName} passes over`,
+    body: kind === "radio" ? path : `It cannot be seen this time. ${path}`,
+  };
+}
+
+function* forecastPass(reminder: PassReminder, inputs: ForecastInputs): SlicedWork<Forecast> {
+  const { kind, name, peakMs, countsFromRise } = reminder;
+  const { catalog, observer, times, maxMagnitude, leadMs, nowMs } = inputs;
   const url = kind === "radio" ? routeOfRadio(reminder) : routeOfPass(reminder);
-  const asSet = { url, when: times.dayAndTime(peakMs, nowMs), endMs: peakMs };
+  const asSet = { name, url, when: times.dayAndTime(peakMs, nowMs), endMs: peakMs };
   if (!catalog || !observer) return { ...asSet, announcement: "unknown" };
 
-  if (findRow(catalog, noradId) === undefined) {
+  if (hasLeftCatalog(reminder, catalog)) {
     const title = `${name} may pass over`;
     const body = `It was due at about ${times.time(peakMs)}, but Skyglint no longer has its orbit.`;
     const announcement = { title, body, startMs: peakMs - HALF_PASS_MS, leadMs };
-    return { ...asSet, announcement, problem: "Unsure: its orbit has left the catalog" };
+    return { ...asSet, url: "/tonight", announcement, problem: "Its orbit is no longer known" };
   }
 
   const pass = findObjectPass(catalog, reminder, observer);
   if (!pass) return { ...asSet, announcement: null, problem: "Paused: it does not rise here then" };
-  const { fromMs, toMs } = spanOfPass(pass);
-  const announcement = announcePass(reminder, pass, inputs);
-  const when = times.dayAndTime(announcement?.startMs ?? fromMs, nowMs);
-  return { url, when, endMs: toMs, announcement };
+  const alone = kind === "pass" ? sightingOfPass(pass) : null;
+  const sighting = alone && (yield* addFollowers(catalog, alone, maxMagnitude));
+  const words = sighting
+    ? announceSighting(sighting, times)
+    : announceUnseenPass(reminder, pass, times);
+  const startMs = sighting && !countsFromRise ? sighting.fromMs : spanOfPass(pass).fromMs;
+  return {
+    name: sighting ? nameOfSighting(sighting) : pass.displayName,
+    url,
+    when: times.dayAndTime(startMs, nowMs),
+    endMs: spanOfPass(pass).toMs,
+    announcement: pass.riseMs === null ? null : { ...words, startMs, leadMs },
+  };
+}
+
+function forecastTransit(reminder: TransitReminder, inputs: ForecastInputs): Forecast {
+  const { catalog, observer, times, nowMs } = inputs;
+  const transit = catalog && observer && findObjectTransit(catalog, reminder, observer);
+  const { atMs } = transit ?? reminder;
+  const { name } = reminder;
+  const listed = {
+    name,
+    url: routeOfTransit(reminder),
+    when: times.dayAndTime(atMs, nowMs),
+    endMs: atMs,
+  };
+  if (!catalog || !observer) return { ...listed, announcement: "unknown" };
+  if (!transit)
+    return { ...listed, announcement: null, problem: "Paused: not seen from near here" };
+
+  const where = `At ${formatTransitTime(transit, times)}, from ${describeViewpoint(transit)}.`;
+  const body = compact([where, warnOfSun(transit)]).join(" ");
+  const leadMs = SET_UP_MS + Math.ceil(transit.distanceKm) * TRAVEL_MS_PER_KM;
+  return { ...listed, announcement: { title: name, body, startMs: atMs, leadMs } };
 }
 
 function findLaunchProblem({ status, precision }: LaunchReminder): string | undefined {
@@ -113,6 +167,7 @@ function forecastLaunch(launch: LaunchReminder, { times, nowMs }: ForecastInputs
   const liftoff = `${precision === "hour" ? "around" : "at"} ${times.time(startMs)}`;
   const body = `Its ${vehicle} is due to lift off ${liftoff}. Launches often slip, so tap for the latest.`;
   return {
+    name,
     url: `/launch/${id}`,
     when: formatLaunchDate(launch, times),
     endMs: hasFlown ? nowMs : startMs + MAX_LAUNCH_OVERDUE_MS,
@@ -123,7 +178,11 @@ function forecastLaunch(launch: LaunchReminder, { times, nowMs }: ForecastInputs
   };
 }
 
-export function forecastReminder(reminder: Reminder, inputs: ForecastInputs): Forecast {
+export function* forecastReminder(
+  reminder: Reminder,
+  inputs: ForecastInputs,
+): SlicedWork<Forecast> {
   if (reminder.kind === "launch") return forecastLaunch(reminder, inputs);
-  return forecastPass(reminder, inputs);
+  if (reminder.kind === "transit") return forecastTransit(reminder, inputs);
+  return yield* forecastPass(reminder, inputs);
 }

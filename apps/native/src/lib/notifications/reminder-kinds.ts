@@ -1,11 +1,16 @@
 import { pick } from "es-toolkit";
 import { z } from "zod";
 
+import { type Catalog, factsAt, findObject } from "@/lib/catalog/catalog";
+import { findTrains } from "@/lib/catalog/trains";
+import { nameTransit } from "@/lib/events/describe-transit";
+import { formatTransitId, isSameTransit, type ObjectTransit } from "@/lib/events/transits";
 import { formatPassId, isPassNear } from "@/lib/passes/identity";
 import type { ObjectPass } from "@/lib/passes/passes";
-import { hostOrOwnId } from "@skyglint/api/catalog/objects";
+import { hostOrOwnId, isCatalogued } from "@skyglint/api/catalog/objects";
 import { DatePrecision, LaunchStatus, type LaunchSummary } from "@skyglint/api/events/launches";
 import { NoradId } from "@skyglint/api/fields";
+import { TRANSIT_BODIES } from "@skyglint/astro/passes/transits";
 
 const AnyReminder = z.object({
   name: z.string(),
@@ -21,6 +26,8 @@ const PassReminder = AnyReminder.extend({
   carrierId: NoradId,
   /** As predicted when the reminder was set. It never changes, being part of the notification's id. */
   peakMs: z.number(),
+  /** By which an early orbit is found again once it has been catalogued. */
+  launchDate: z.string().nullable().default(null),
   /** Otherwise from the sighting. One stored without a kind may be for radio, and must not be late. */
   countsFromRise: z.boolean().default(true),
 });
@@ -37,18 +44,32 @@ const LaunchReminder = AnyReminder.extend({
 });
 export type LaunchReminder = z.infer<typeof LaunchReminder>;
 
-export const Reminder = z.union([PassReminder, LaunchReminder]);
+const TransitReminder = AnyReminder.extend({
+  kind: z.literal("transit"),
+  noradId: NoradId,
+  body: z.enum(TRANSIT_BODIES),
+  /** As predicted when the reminder was set. */
+  atMs: z.number(),
+});
+export type TransitReminder = z.infer<typeof TransitReminder>;
+
+export const Reminder = z.union([PassReminder, LaunchReminder, TransitReminder]);
 export type Reminder = z.infer<typeof Reminder>;
 
 /** What a screen can offer a reminder of. */
 export type ReminderSubject =
   | { kind: PassReminder["kind"]; pass: ObjectPass }
-  | { kind: "launch"; launch: LaunchSummary };
+  | { kind: "launch"; launch: LaunchSummary }
+  | { kind: "transit"; transit: ObjectTransit };
 
 export function createReminder(subject: ReminderSubject): Reminder {
   if (subject.kind === "launch") {
     const facts = pick(subject.launch, ["id", "name", "date", "precision", "status", "vehicle"]);
     return LaunchReminder.parse({ kind: "launch", ...facts, dueMs: null });
+  }
+  if (subject.kind === "transit") {
+    const key = pick(subject.transit, ["noradId", "body", "atMs"]);
+    return { kind: "transit", name: nameTransit(subject.transit), ...key, dueMs: null };
   }
   const { kind, pass } = subject;
   return {
@@ -57,6 +78,7 @@ export function createReminder(subject: ReminderSubject): Reminder {
     noradId: pass.noradId,
     carrierId: hostOrOwnId(pass),
     peakMs: pass.peakMs,
+    launchDate: pass.launchDate,
     countsFromRise: kind === "radio",
     dueMs: null,
   };
@@ -65,6 +87,8 @@ export function createReminder(subject: ReminderSubject): Reminder {
 function isReminderOf(reminder: Reminder, subject: ReminderSubject): boolean {
   if (subject.kind === "launch")
     return reminder.kind === "launch" && reminder.id === subject.launch.id;
+  if (subject.kind === "transit")
+    return reminder.kind === "transit" && isSameTransit(reminder, subject.transit);
   return (
     reminder.kind === subject.kind &&
     reminder.carrierId === hostOrOwnId(subject.pass) &&
@@ -88,5 +112,35 @@ export function formatReminderId(reminder: Reminder): string {
       return `radio-${formatPassId(reminder)}`;
     case "launch":
       return `launch-${reminder.id}`;
+    case "transit":
+      return `transit-${formatTransitId(reminder)}`;
   }
+}
+
+export function timeMsOfReminder(reminder: Reminder): number {
+  if (reminder.kind === "launch") return Date.parse(reminder.date);
+  return reminder.kind === "transit" ? reminder.atMs : reminder.peakMs;
+}
+
+/** A temporary number may since have been given to another object. */
+export function hasLeftCatalog({ noradId, name }: PassReminder, catalog: Catalog): boolean {
+  const object = findObject(catalog, noradId);
+  return !object?.elements || (!isCatalogued(noradId) && object.displayName !== name);
+}
+
+/** Moves a reminder from an early orbit to the same satellite, or else to the head of its train. */
+export function followRenumbering(reminder: Reminder, catalog: Catalog): Reminder {
+  if (!("carrierId" in reminder) || isCatalogued(reminder.noradId)) return reminder;
+  if (!hasLeftCatalog(reminder, catalog)) return reminder;
+  const members = findTrains(catalog, reminder.peakMs)
+    .filter(({ launchDate }) => launchDate === reminder.launchDate)
+    .flatMap(({ rows }) => rows.map((row) => factsAt(catalog, row)));
+  const member = members.find(({ displayName }) => displayName === reminder.name) ?? members[0];
+  if (!member) return reminder;
+  return {
+    ...reminder,
+    noradId: member.noradId,
+    carrierId: member.noradId,
+    name: member.displayName,
+  };
 }

@@ -5,7 +5,9 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Api } from "@/lib/api";
 import { reportUnexpected, unwrap } from "@/lib/api-error";
 import type { CatalogStore } from "@/lib/catalog/store";
+import { LIMITING_MAGNITUDES } from "@/lib/passes/sightings";
 import { type PlacesStore, selectPlace } from "@/lib/places/place";
+import type { Settings } from "@/lib/settings";
 import { awaitSlices, type SlicedWork } from "@/lib/slices";
 import type { TimeFormatStore } from "@/lib/time-format";
 import type { Services } from "@/services/services";
@@ -13,13 +15,15 @@ import { createStoredState } from "@/services/stored-state";
 import type { LaunchSummary } from "@skyglint/api/events/launches";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { type Announcement, forecastReminder, LAUNCH_LEAD_MS } from "./reminder-forecast";
+import { chooseDueMs, type Forecast, forecastReminder, LAUNCH_LEAD_MS } from "./reminder-forecast";
 import {
   createReminder,
   findReminder,
+  followRenumbering,
   formatReminderId,
   Reminder,
   type ReminderSubject,
+  timeMsOfReminder,
 } from "./reminder-kinds";
 import type { Planned, Scheduler } from "./scheduler";
 
@@ -31,7 +35,7 @@ const MAX_SLIP_MS = HOUR_MS;
 const RemindersState = z.object({
   /** Soonest first. */
   reminders: z.array(Reminder),
-  /** How long before a pass its reminder or alert goes off. */
+  /** How long before a pass its reminder goes off. */
   leadMs: z.number().min(0),
   /** Android does not tell us whether exact alarms were then allowed. */
   hasOpenedAlarmSettings: z.boolean(),
@@ -42,7 +46,7 @@ export interface RemindersStore extends StoreApi<z.infer<typeof RemindersState>>
   add(subject: ReminderSubject): Promise<"set" | "too-many" | "failed">;
   remove(reminder: Reminder): Promise<unknown>;
   setLead(leadMs: number): Promise<unknown>;
-  /** Reschedules, and asks the server about each launch. Offline, launches stay as they are. */
+  /** Asks the server about each launch, and reschedules if it has changed. */
   refresh(): Promise<void>;
   /** For the scheduler. It also drops the reminders of what is over. */
   plan(): Promise<Planned[]>;
@@ -52,27 +56,14 @@ interface Dependencies {
   api: Api;
   catalog: CatalogStore;
   places: PlacesStore;
+  settings: StoreApi<Settings>;
   timeFormat: TimeFormatStore;
   scheduler: Scheduler;
 }
 
-function timeMsOf(reminder: Reminder): number {
-  return reminder.kind === "launch" ? Date.parse(reminder.date) : reminder.peakMs;
-}
-
-/** When it is too late for the whole lead, a reminder keeps its time, or goes off at the start. */
-function chooseDueMs(
-  { dueMs }: Reminder,
-  { startMs, leadMs }: Announcement,
-  nowMs: number,
-): number | null {
-  const choicesMs = [startMs - leadMs, Math.min(dueMs ?? startMs, startMs)];
-  return choicesMs.find((timeMs) => timeMs > nowMs) ?? null;
-}
-
 export function createRemindersStore(
   services: Services,
-  { api, catalog, places, timeFormat, scheduler }: Dependencies,
+  { api, catalog, places, settings, timeFormat, scheduler }: Dependencies,
 ): RemindersStore {
   const { clock, crashReporter } = services;
   const store = createStoredState(services, {
@@ -82,7 +73,7 @@ export function createRemindersStore(
   });
 
   function save(reminders: Reminder[]): void {
-    store.setState({ reminders: sortBy(uniqBy(reminders, formatReminderId), [timeMsOf]) });
+    store.setState({ reminders: sortBy(uniqBy(reminders, formatReminderId), [timeMsOfReminder]) });
   }
 
   function findById(id: string): Reminder | undefined {
@@ -94,15 +85,11 @@ export function createRemindersStore(
     save(compact(reminders.map((old) => (formatReminderId(old) === id ? replacement : old))));
   }
 
-  function planOne(id: string, reminder: Reminder): Planned | null {
+  function planOne(id: string, { url, endMs, announcement }: Forecast): Planned | null {
     const nowMs = clock.nowMs();
-    const { url, endMs, announcement } = forecastReminder(reminder, {
-      catalog: catalog.getState().catalog,
-      observer: selectPlace(places.getState())?.observer,
-      times: timeFormat.getState().chosen,
-      leadMs: store.getState().leadMs,
-      nowMs,
-    });
+    // It may have been removed between slices.
+    const reminder = findById(id);
+    if (!reminder) return null;
     if (endMs <= nowMs) {
       replace(id, null);
       return null;
@@ -111,22 +98,29 @@ export function createRemindersStore(
     const isDue = reminder.dueMs !== null && reminder.dueMs <= nowMs;
     if (isDue || announcement === "unknown") return { id };
 
-    const dueMs = announcement && chooseDueMs(reminder, announcement, nowMs);
+    const dueMs = announcement && chooseDueMs(reminder.dueMs, announcement, nowMs);
     if (dueMs !== reminder.dueMs) replace(id, { ...reminder, dueMs });
     if (!announcement || dueMs === null) return null;
     return { id, title: announcement.title, body: announcement.body, url, atMs: dueMs };
   }
 
   function* planAll(): SlicedWork<Planned[]> {
-    const plan: Planned[] = [];
-    for (const id of store.getState().reminders.map(formatReminderId)) {
-      // It may have been changed or removed between slices.
-      const reminder = findById(id);
-      const planned = reminder && planOne(id, reminder);
-      if (planned) plan.push(planned);
+    const inputs = {
+      catalog: catalog.getState().catalog,
+      observer: selectPlace(places.getState())?.observer,
+      times: timeFormat.getState().chosen,
+      maxMagnitude: LIMITING_MAGNITUDES[settings.getState().skyDarkness],
+      leadMs: store.getState().leadMs,
+      nowMs: clock.nowMs(),
+    };
+    const plan: (Planned | null)[] = [];
+    for (const stored of store.getState().reminders) {
+      const reminder = inputs.catalog ? followRenumbering(stored, inputs.catalog) : stored;
+      if (reminder !== stored) replace(formatReminderId(stored), reminder);
+      plan.push(planOne(formatReminderId(reminder), yield* forecastReminder(reminder, inputs)));
       yield;
     }
-    return plan;
+    return compact(plan);
   }
 
   /** The launch has a new id if the server has merged it with another. */
@@ -134,7 +128,7 @@ export function createRemindersStore(
     const latest = createReminder({ kind: "launch", launch });
     const old = findById(id);
     if (!old || isEqual(latest, { ...old, dueMs: null })) return;
-    const isNewAttempt = timeMsOf(latest) - LAUNCH_LEAD_MS > (old.dueMs ?? 0) + MAX_SLIP_MS;
+    const isNewAttempt = timeMsOfReminder(latest) - LAUNCH_LEAD_MS > (old.dueMs ?? 0) + MAX_SLIP_MS;
     replace(id, isNewAttempt ? latest : { ...latest, dueMs: old.dueMs });
     await scheduler.refresh();
   }
@@ -164,7 +158,6 @@ export function createRemindersStore(
       return scheduler.refresh();
     },
     async refresh() {
-      await scheduler.refresh();
       for (const reminder of store.getState().reminders) {
         if (reminder.kind !== "launch") continue;
         const params = { path: { id: reminder.id }, query: { limit: 1 } };

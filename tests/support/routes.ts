@@ -88,6 +88,7 @@ const EXAMPLES = {
   "POST /orbit/requests/{playerId}/accept": aboutOther((player, other) => ask(other, player)),
   "POST /orbit/requests/{playerId}/decline": aboutOther((player, other) => ask(other, player)),
   "DELETE /orbit/requests/{playerId}": aboutOther(ask),
+  "GET /orbit/friends/{playerId}/badges": aboutOther(makeFriends),
   "DELETE /orbit/friends/{playerId}": aboutOther(makeFriends),
   "PUT /orbit/blocks/{playerId}": aboutOther(makeFriends),
   "DELETE /orbit/blocks/{playerId}": aboutOther(({ api }, { id }) =>

@@ -1,9 +1,12 @@
 import { createRoute } from "@hono/zod-openapi";
 
 import { PageQuery } from "@skyglint/api/fields";
+import { PlayerChoice } from "@skyglint/api/friends";
 import { CheckInClaim, CheckInHistory, CheckInResult } from "@skyglint/api/game/check-ins";
+import { Badges, Collection } from "@skyglint/api/game/collection";
 import { Leaderboard, LeaderboardQuery } from "@skyglint/api/game/leaderboards";
 import { listCheckIns, recordCheckIn } from "@skyglint/core/game/check-ins";
+import { getCollection, getFriendBadges } from "@skyglint/core/game/collection";
 import { getLeaderboard } from "@skyglint/core/game/leaderboards";
 
 import { createRouter, jsonBody, jsonReply, queryParams, type Router } from "../http/router";
@@ -27,6 +30,23 @@ const readHistory = createRoute({
   responses: jsonReply(CheckInHistory),
 });
 
+const readCollection = createRoute({
+  ...SIGNED_IN,
+  method: "get",
+  path: "/me/collection",
+  summary: "What your check-ins add up to: objects, sets, badges and days played.",
+  responses: jsonReply(Collection),
+});
+
+const readFriendBadges = createRoute({
+  ...SIGNED_IN,
+  method: "get",
+  path: "/orbit/friends/{playerId}/badges",
+  summary: "The badges that a friend has won.",
+  request: { params: PlayerChoice },
+  responses: jsonReply(Badges),
+});
+
 const readLeaderboard = createRoute({
   ...MAYBE_SIGNED_IN,
   method: "get",
@@ -44,6 +64,13 @@ export function gameRoutes(): Router {
   );
   router.openapi(readHistory, async (c) =>
     c.json(await listCheckIns(c.var.context, c.var.userId, c.req.valid("query")), 200),
+  );
+
+  router.openapi(readCollection, async (c) =>
+    c.json(await getCollection(c.var.context, c.var.userId), 200),
+  );
+  router.openapi(readFriendBadges, async (c) =>
+    c.json(await getFriendBadges(c.var.context, c.var.userId, c.req.valid("param").playerId), 200),
   );
 
   router.openapi(readLeaderboard, async (c) =>

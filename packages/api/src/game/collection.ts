@@ -1,4 +1,4 @@
-import { union } from "es-toolkit";
+import { orderBy, union } from "es-toolkit";
 import { z } from "zod";
 
 import { type Catch, toPlayerDay } from "./catches";
@@ -23,7 +23,7 @@ export type Badges = z.infer<typeof Badges>;
 export const Collection = z
   .object({
     objectCount: z.int().describe("How many different objects you have checked in with."),
-    noradIds: z.array(z.int()).describe("Those objects, the latest find last."),
+    noradIds: z.array(z.int()).describe("Those objects, the latest first."),
     pieces: z.record(z.string(), z.array(Piece)).describe("What each set holds, by its id."),
     ...Badges.shape,
     playedDays: z
@@ -73,8 +73,8 @@ function fillSet(collection: Collection, set: CollectionSet, catches: Catch[]): 
 /** It only ever adds, and a catch that is added twice counts once. */
 export function addCatches(collection: Collection, catches: Catch[]): Collection {
   if (catches.length === 0) return collection;
-  const caughtIds = catches.map(({ object }) => object.noradId);
-  const noradIds = union(collection.noradIds, caughtIds);
+  const caughtIds = orderBy(catches, ["atMs"], ["desc"]).map(({ object }) => object.noradId);
+  const noradIds = union(caughtIds, collection.noradIds);
   const pieces = Object.fromEntries(SETS.map((set) => [set.id, fillSet(collection, set, catches)]));
   const badges = SETS.filter(({ id, size }) => pieces[id]!.length >= size).map(({ id }) => id);
   const answers = catches.filter((caught) => meetsOpenChallenge(collection, caught));

@@ -18,6 +18,7 @@ import type { Context } from "../context";
 import { readPage } from "../paging";
 import { enforceRateLimit, type RateLimit } from "../rate-limits";
 import { validateClaim } from "./check-in-rules";
+import { collectCheckIns } from "./collection";
 import { awardPoints } from "./scores";
 
 const CHECK_IN_TRIES: RateLimit = { name: "check-in tries", uses: 120, windowMs: MINUTE_MS };
@@ -34,6 +35,7 @@ function saveIdempotently(
 
     const earned = await validateClaim(tx, userId, claim, clock.now());
     const checkIn = await insertCheckIn(tx, earned);
+    await collectCheckIns(tx, userId);
     await awardPoints(tx, earned);
     return checkIn;
   });

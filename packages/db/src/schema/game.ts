@@ -1,14 +1,19 @@
+import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   doublePrecision,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
+
+import type { Collection } from "@skyglint/api/game/collection";
 
 import { instant } from "../sql";
 import { userReference } from "./account";
@@ -33,10 +38,15 @@ export const checkIns = pgTable(
     /** With the bonus. */
     points: integer().notNull(),
     bonusPoints: integer().notNull(),
+    /** Whether the player's collection holds it. */
+    collected: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex("check_ins_user_client_id").on(table.userId, table.clientId),
     index("check_ins_user_at").on(table.userId, table.at),
+    index("check_ins_uncollected")
+      .on(table.userId)
+      .where(sql`not ${table.collected}`),
   ],
 );
 
@@ -57,6 +67,12 @@ export const cheers = pgTable(
     index("cheers_notice").on(table.noticeId),
   ],
 );
+
+/** What a player's check-ins add up to. It is kept, since their objects change and come down. */
+export const collections = pgTable("collections", {
+  userId: userReference().primaryKey(),
+  contents: json().$type<Collection>().notNull(),
+});
 
 /** The board of all time. Each week has a board too, named for its Monday: "2027-01-04". */
 export const GLOBAL_BOARD = "global";

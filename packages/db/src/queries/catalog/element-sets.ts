@@ -9,7 +9,7 @@ import { asRecordset, excludedValues, inBatches } from "../../sql";
 
 export type ElementSetRow = typeof elementSets.$inferSelect;
 
-function toElementSet(row: ElementSetRow): ElementSet {
+export function toElementSet(row: ElementSetRow): ElementSet {
   return { noradId: row.noradId, epochMs: row.epoch.getTime(), ...pick(row, ORBIT_FIELDS) };
 }
 

@@ -32,6 +32,14 @@ export function countFriends(db: Executor, userId: string): Promise<number> {
   return db.$count(friendships, and(ACCEPTED, or(eq(fromId, userId), eq(toId, userId))));
 }
 
+export async function areFriends(db: Executor, oneId: string, otherId: string): Promise<boolean> {
+  const between = or(
+    matchDirection({ fromId: oneId, toId: otherId }),
+    matchDirection({ fromId: otherId, toId: oneId }),
+  );
+  return (await db.$count(friendships, and(ACCEPTED, between))) > 0;
+}
+
 /** A request that was not accepted counts only if it was made after `since`. */
 export async function selectFriendship(
   db: Executor,

@@ -3,7 +3,7 @@ import type { Context } from "@skyglint/core/context";
 import { acceptRequest, sendRequest } from "@skyglint/core/friends/requests";
 import { claimHandle, selectUserByEmail, upsertUser } from "@skyglint/db/queries/account/users";
 
-import { type CheckInPlan, seedCheckIns } from "./sample/check-ins";
+import { type CheckInPlan, listCatchable, seedCheckIns } from "./sample/check-ins";
 
 export const TEST_CODE = "424242";
 
@@ -25,12 +25,14 @@ export const TEST_LOGINS: TestLogin[] = [
     handle: "VeraLooksUp",
     place: { latDeg: 52.37, lonDeg: 4.9 },
     noradIds: [25544, 27607, 27386],
+    setIds: ["navigation", "break_ups", "decades", "countries", "rockets"],
   },
   {
     email: "kenji@skyglint.test",
     handle: "kenji_73",
     place: { latDeg: 35.68, lonDeg: 139.69 },
     noradIds: [25544, 44909, 48274, 7530],
+    setIds: ["landmarks", "purposes"],
     relation: "friend",
   },
   {
@@ -38,6 +40,7 @@ export const TEST_LOGINS: TestLogin[] = [
     handle: "AmaraZenith",
     place: { latDeg: -1.29, lonDeg: 36.82 },
     noradIds: [20580, 48274],
+    setIds: ["kinds", "landmarks"],
     relation: "friend",
   },
   {
@@ -45,6 +48,7 @@ export const TEST_LOGINS: TestLogin[] = [
     handle: "CruzDelSur",
     place: { latDeg: -33.45, lonDeg: -70.67 },
     noradIds: [25544, 16908],
+    setIds: ["landmarks"],
     relation: "incoming",
   },
   {
@@ -52,6 +56,7 @@ export const TEST_LOGINS: TestLogin[] = [
     handle: "polar_ingrid",
     place: { latDeg: 69.65, lonDeg: 18.96 },
     noradIds: [57166],
+    setIds: ["break_ups"],
   },
 ];
 
@@ -69,6 +74,7 @@ async function ensureAccount(context: Context, { email, handle }: TestLogin): Pr
 
 /** Adds what is missing, and leaves the handles and friends that a developer has changed. */
 export async function seedPlayers(context: Context): Promise<void> {
+  const catchable = await listCatchable(context);
   let first: Account | undefined;
   for (const login of TEST_LOGINS) {
     const account = await ensureAccount(context, login);
@@ -77,6 +83,6 @@ export async function seedPlayers(context: Context): Promise<void> {
       await sendRequest(context, account.id, first.id);
       if (login.relation === "friend") await acceptRequest(context, first.id, account.id);
     }
-    await seedCheckIns(context, account.id, login);
+    await seedCheckIns(context, account.id, login, catchable);
   }
 }

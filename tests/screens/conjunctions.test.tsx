@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
@@ -18,11 +17,15 @@ beforeEach(async () => {
   await server.runJob("conjunctions");
 });
 
-async function openConjunctions(options) {
-  const app = await openApp(server, { route: "/events", ...options });
+async function openConjunctions() {
+  const app = await openApp(server, { route: "/events" });
   await app.user.press(await screen.findByText("Conjunctions"));
-  await screen.findAllByText(/ apart, at /);
+  await screen.findAllByText("apart");
   return app;
+}
+
+function getFirstRow() {
+  return screen.getAllByRole("button", { name: "apart" })[0];
 }
 
 async function fetchFirstRoute() {
@@ -47,28 +50,20 @@ test("a conjunction's detail pictures where it happens", async () => {
   expect(screen.getByText(/^4[67]\d km above /)).toBeOnTheScreen();
 });
 
-test("a guest's favourite comes first, though it is the last to happen", async () => {
-  await openConjunctions({ prepare: (services) => services.favourites.add(LANDSAT_9) });
-  const [firstRow] = screen.getAllByRole("button", { name: / apart, at / });
-  expect(firstRow).toHaveTextContent(/Favourite.*Landsat 9/);
-});
-
-test("a favourite chosen in a detail has moved up on going back", async () => {
+test("a guest's new favourite has moved above the closest on going back", async () => {
   const app = await openConjunctions();
+  expect(getFirstRow()).toHaveTextContent(/Landsat 9/);
 
-  await pressButton(app, "Landsat 9");
-  await pressButton(app, "Add Landsat 9 to favourites");
+  await pressButton(app, "Hubble Space Telescope");
+  await pressButton(app, "Add Hubble Space Telescope to favourites");
   await pressButton(app, "Close");
 
-  // The list moves its rows without reordering their views, so only its data shows the order.
-  await waitFor(() =>
-    expect(screen.UNSAFE_getByType(FlashList.type).props.data[0].primaryId).toBe(LANDSAT_9),
-  );
+  await waitFor(() => expect(getFirstRow()).toHaveTextContent(/Hubble/));
 });
 
-test("the list runs on past the first page", async () => {
+test("the whole list is one tap further, and runs on past its first page", async () => {
   await predictApproaches(server, ...range(1, 61));
-  await openConjunctions();
+  await pressButton(await openConjunctions(), "All 60 close approaches");
   expect(await scrollDownTo("Tue, Jan 5, 4:00 AM")).toBeOnTheScreen();
 });
 

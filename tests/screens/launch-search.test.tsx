@@ -70,7 +70,7 @@ test("a result is dated in UTC, like the day that found it", async () => {
   const app = await openCalendar();
   await tapDay(app, "Dec", 23, 2026);
   await screen.findByText("1 launch");
-  expect(screen.getByText("Dec 23, 2026, 01:12 UTC")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Dec 23, 2026, 01:12 UTC")).toBeOnTheScreen();
 });
 
 test("text that is no designator is explained beside its field, and finds nothing", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 import { formatLibraryPage } from "@skyglint/dev/feeds/launch-library";
@@ -59,7 +59,7 @@ test("a placeholder date shows only its month, with no countdown, in the list an
     { name: "Someday 1", date: new Date("2027-03-31T00:00Z"), precision: "month", status: "go" },
   ]);
   const app = await openApp(server, { route: "/events" });
-  expect((await findRow("Someday 1")).getByText("March 2027")).toBeOnTheScreen();
+  expect((await findRow("Someday 1")).getByLabelText("March 2027")).toBeOnTheScreen();
   expect(screen.queryByRole("timer")).toBeNull();
 
   await pressButton(app, "Someday 1");
@@ -98,10 +98,30 @@ test("a launch's objects can be shown on the Globe", async () => {
   expect(await findCount(59)).toBeOnTheScreen();
 });
 
-test("a launch that has not flown offers no Globe, and says when its objects will come", async () => {
-  await openApp(server, { route: `/launch/${toLaunchId("Crew-16")}` });
-  expect(await screen.findByText(/once it has flown/)).toBeOnTheScreen();
-  expect(screen.queryByText("Show on the Globe")).toBeNull();
+test("a launch that has not flown shows its site, and takes a guest's reminder", async () => {
+  const app = await openApp(server, { route: `/launch/${toLaunchId("Crew-16")}` });
+  await pressButton(app, "Remind me");
+  await screen.findByRole("button", { name: /^Cancel .*reminder$/ });
+
+  expect(app.phone.notifications.scheduled.size).toBe(1);
+  expect(screen.getByLabelText("The launch site on the Earth")).toBeOnTheScreen();
+  expect(screen.queryByText("When can I see it?")).toBeNull();
+});
+
+test("a reminder moves as soon as its open page hears of a slip", async () => {
+  const app = await openApp(server, { route: `/launch/${toLaunchId("Crew-16")}` });
+  await pressButton(app, "Remind me");
+  await publishSchedule([{ name: "Crew-16", date: new Date("2027-01-20T15:00Z") }]);
+
+  await act(() => app.services.queryClient.invalidateQueries());
+
+  expect(await screen.findByText("Cancel 9:45 AM reminder")).toBeOnTheScreen();
+});
+
+test("a flown launch answers when it can be seen, and takes no reminder", async () => {
+  await openApp(server, { route: "/launch/2021-006" });
+  expect(await screen.findByText("Not in the next two weeks")).toBeOnTheScreen();
+  expect(screen.queryByText("Remind me")).toBeNull();
 });
 
 test("a launch shows its own news", async () => {

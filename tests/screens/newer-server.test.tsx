@@ -80,7 +80,7 @@ test.each([
 test("a launch date of a new precision is given roughly", async () => {
   await openApp(server, { route: "/events", send: sendToNewerServer });
 
-  expect(await screen.findAllByText("Around January 2027")).not.toHaveLength(0);
+  expect(await screen.findAllByLabelText("Around January 2027")).not.toHaveLength(0);
 });
 
 test("an object of a new type is listed as unknown", async () => {

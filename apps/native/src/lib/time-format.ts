@@ -25,6 +25,8 @@ export interface TimeFormat {
   date(timeMs: number): string;
   /** "January 2027". */
   month(timeMs: number): string;
+  /** "Jan". */
+  shortMonth(timeMs: number): string;
   /** "2 Jan 2027, 21:04". */
   dateAndTime(timeMs: number): string;
   /** "Today", "Tomorrow", "Yesterday" or "Tue 5 Jan". */
@@ -101,6 +103,7 @@ export function createTimeFormat(
     exactTime: prepareClock({ minute: "2-digit", second: "2-digit" }),
     date,
     month: prepare({ month: "long", year: "numeric" }),
+    shortMonth: prepare({ month: "short" }),
     dateAndTime: (timeMs) => `${date(timeMs)}, ${time(timeMs)}`,
     day,
     dayAndTime: (timeMs, nowMs) => `${day(timeMs, nowMs)}, ${time(timeMs)}`,

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { describeLatitudeRange, formatOutlook } from "@/lib/events/decays";
+import { formatOutlook, formatSizeOrType } from "@/lib/events/decays";
 
 const DECAY = {
   predictedAt: "2027-01-10T12:00Z",
@@ -12,7 +12,7 @@ const DECAY = {
 test.each([
   ["2027-01-05T00:00Z", "In about 6 days"],
   ["2027-01-09T06:00Z", "In about 30 hours"],
-  ["2027-01-09T13:00Z", "Any time now"],
+  ["2027-01-09T13:00Z", "In about 23 hours"],
   ["2027-01-11T11:00Z", "Any time now"],
   ["2027-01-11T13:00Z", "Probably down"],
 ])("at %s, a re-entry due at noon on the 10th reads %s", (now, expected) => {
@@ -26,6 +26,11 @@ test.each([
   expect(formatOutlook({ ...DECAY, status, decayedAt }, Date.parse("2027-01-10"))).toBe(expected);
 });
 
-test("a retrograde orbit reaches as far from the equator as its mirror image", () => {
-  expect(describeLatitudeRange(98)).toContain("from 82° north to 82° south");
+test.each([
+  [1750, 13.1, "1.8 tonnes · 13 m across"],
+  [730, null, "730 kg"],
+  [3, 0.3, "3 kg · 0.3 m across"],
+  [null, null, "Debris · size not known"],
+])("an object of %s kg and %s m reads %s", (massKg, spanM, expected) => {
+  expect(formatSizeOrType({ type: "debris", massKg, spanM }).replace(/\s/g, " ")).toBe(expected);
 });

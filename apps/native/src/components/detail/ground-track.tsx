@@ -1,38 +1,18 @@
-import { type ReactNode, useId } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
+import { Path, Svg } from "react-native-svg";
 
+import { WorldMap } from "@/components/drawing/earth";
 import { Sparkle } from "@/components/drawing/stars";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
-import { drawGroundTrack, drawWorld, MAP_HEIGHT, MAP_WIDTH } from "@/lib/catalog/ground-track";
+import { drawGroundTrack, MAP_HEIGHT, MAP_WIDTH } from "@/lib/catalog/ground-track";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 /** The fastest objects cross one point of the map in this time. */
 const REDRAW_MS = 15 * SECOND_MS;
-
-function World(): ReactNode {
-  const { payload, ink } = useColours();
-  const { outline, grid, land } = drawWorld();
-  const id = useId();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={id} x2={0} y2={1}>
-          <Stop offset={0} stopColor={ink} />
-          <Stop offset={0.2} stopColor={payload} />
-          <Stop offset={0.8} stopColor={payload} />
-          <Stop offset={1} stopColor={ink} />
-        </LinearGradient>
-      </Defs>
-      <Path d={outline} fill={payload} fillOpacity={0.16} stroke={payload} strokeOpacity={0.3} />
-      <Path d={grid} fill="none" stroke={payload} strokeOpacity={0.14} strokeWidth={0.6} />
-      <Path d={land} fill={`url(#${id})`} opacity={0.5} />
-    </>
-  );
-}
 
 function Track({ orbit }: { orbit: Orbit }): ReactNode {
   const { ground, glint } = useColours();
@@ -54,7 +34,7 @@ export function GroundTrack({ orbit }: { orbit: Orbit | null }): ReactNode {
     <View className="flex-1 px-4 pb-3">
       <View aria-hidden className="flex-1">
         <Svg viewBox={`0 0 ${MAP_WIDTH} ${MAP_HEIGHT}`} width="100%" height="100%">
-          <World />
+          <WorldMap />
           {orbit && <Track orbit={orbit} />}
         </Svg>
       </View>

@@ -1,7 +1,17 @@
 import { type ReactNode, useId } from "react";
-import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from "react-native-svg";
+import {
+  Circle,
+  Defs,
+  Ellipse,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+} from "react-native-svg";
 
 import { useColours } from "@/hooks/use-colours";
+import { drawWorld } from "@/lib/catalog/ground-track";
 import { viewEarthAbove } from "@/lib/globe/earth-view";
 import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 
@@ -48,6 +58,28 @@ export function EarthMap({ centre, radius }: { centre: GroundPoint; radius: numb
       <Sphere radius={radius} />
       <Path d={grid} fill="none" stroke={payload} strokeOpacity={0.16} strokeWidth={0.6} />
       <Path d={land} fill={`url(#${id})`} />
+    </>
+  );
+}
+
+/** The whole Earth laid flat, `MAP_WIDTH` by `MAP_HEIGHT`. */
+export function WorldMap(): ReactNode {
+  const { payload, ink } = useColours();
+  const { outline, grid, land } = drawWorld();
+  const id = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} x2={0} y2={1}>
+          <Stop offset={0} stopColor={ink} />
+          <Stop offset={0.2} stopColor={payload} />
+          <Stop offset={0.8} stopColor={payload} />
+          <Stop offset={1} stopColor={ink} />
+        </LinearGradient>
+      </Defs>
+      <Path d={outline} fill={payload} fillOpacity={0.16} stroke={payload} strokeOpacity={0.3} />
+      <Path d={grid} fill="none" stroke={payload} strokeOpacity={0.14} strokeWidth={0.6} />
+      <Path d={land} fill={`url(#${id})`} opacity={0.5} />
     </>
   );
 }

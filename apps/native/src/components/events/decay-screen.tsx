@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { type DimensionValue, View } from "react-native";
 
 import { ObjectRow } from "@/components/catalog/object-row";
-import { Banner } from "@/components/ui/banner";
 import { Fact, FactGrid } from "@/components/ui/facts";
 import { RowGroup } from "@/components/ui/list-row";
 import { QueryView, SavedCopyBanner } from "@/components/ui/query-view";
@@ -11,21 +10,23 @@ import { ScrollScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
-import { useCatalogObject } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import {
   decayStatusAt,
   describeDecay,
-  describeLatitudeRange,
+  formatLeeway,
   formatOutlook,
+  formatSize,
+  roundTimeMs,
   spanOfWindow,
 } from "@/lib/events/decays";
 import { decayQuery } from "@/lib/events/queries";
-import { formatDistance, formatDuration } from "@/lib/format";
+import { formatDistance } from "@/lib/format";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
+import { DecayPathSection } from "./decay-path";
 import { EventHeading, type StatusBadge, toStatusBadge } from "./event-status";
 
 const BADGES: Record<DecayPrediction["status"], StatusBadge> = {
@@ -35,7 +36,7 @@ const BADGES: Record<DecayPrediction["status"], StatusBadge> = {
   withdrawn: { label: "Withdrawn", tone: "muted" },
 };
 
-/** The window as a band on a line of time, brightest around the best estimate at its middle. */
+/** The window as a band on a line of time, brightest at its middle. */
 function Timeline({ fromMs, toMs, nowMs }: Span & { nowMs: number }): ReactNode {
   const startMs = Math.min(fromMs, nowMs);
   const lengthMs = Math.max(toMs, nowMs) - startMs;
@@ -52,7 +53,7 @@ function Timeline({ fromMs, toMs, nowMs }: Span & { nowMs: number }): ReactNode 
             <View className="bg-glint size-3 rounded-full" />
           </View>
           <Text variant="caption" className="text-glint absolute top-7 font-medium">
-            Best estimate
+            Most likely
           </Text>
         </View>
         <View
@@ -73,18 +74,15 @@ function DecayWindow({ decay }: { decay: DecayPrediction }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   const format = useTimeFormat();
   const span = spanOfWindow(decay);
-  // Rounded to the hour, since minutes would be false precision.
-  function formatHour(timeMs: number): string {
-    const offsetMs = format.utcOffsetMs(timeMs);
-    return format.dayAndTime(Math.round((timeMs + offsetMs) / HOUR_MS) * HOUR_MS - offsetMs, nowMs);
-  }
+  const formatHour = (timeMs: number): string =>
+    format.dayAndTime(roundTimeMs(timeMs, HOUR_MS, format), nowMs);
   return (
     <FactGrid>
       <Timeline {...span} nowMs={nowMs} />
       <Fact label="Earliest" value={formatHour(span.fromMs)} />
       <Fact label="Latest" value={formatHour(span.toMs)} />
       <Fact
-        label={`Best estimate, give or take ${formatDuration(decay.windowHours * HOUR_MS)}`}
+        label={`Most likely, give or take ${formatLeeway(decay)}`}
         value={formatHour(Date.parse(decay.predictedAt))}
         className="w-full"
       />
@@ -103,28 +101,20 @@ function Heading({ decay }: { decay: DecayPrediction }): ReactNode {
   );
 }
 
-function Estimate({ decay }: { decay: DecayPrediction }): ReactNode {
+function Forecast({ decay }: { decay: DecayPrediction }): ReactNode {
   const format = useTimeFormat();
-  const elements = useCatalogObject(decay.noradId)?.elements;
   const isAwaited = useClockValue((nowMs) => decayStatusAt(decay, nowMs) === "predicted");
   return (
     <>
-      <Section title="When">
+      {isAwaited && <DecayPathSection decay={decay} />}
+      <Section title="When it comes down">
         <DecayWindow decay={decay} />
-        <Banner message="This is an estimate. The upper air changes with the Sun, so the window moves, and narrows as the day nears." />
+        <Text variant="muted">
+          The upper air changes with the Sun, so these times move, and draw together as the day
+          nears. Skyglint worked them out on {format.dateAndTime(Date.parse(decay.updatedAt))}, when
+          the orbit’s lowest point was {formatDistance(decay.perigeeKm)} up.
+        </Text>
       </Section>
-      {isAwaited && elements && (
-        <Section title="Where">
-          <Text variant="muted">
-            {describeLatitudeRange(elements.inclination)} Most objects burn up completely, and most
-            of what survives falls into the sea.
-          </Text>
-        </Section>
-      )}
-      <Text variant="caption">
-        Estimated by Skyglint on {format.dateAndTime(Date.parse(decay.updatedAt))}, when the
-        perigee, the orbit’s lowest point, was {formatDistance(decay.perigeeKm)} up.
-      </Text>
     </>
   );
 }
@@ -138,10 +128,10 @@ export function DecayScreen({ noradId }: { noradId: number }): ReactNode {
           <SavedCopyBanner query={query} />
           <Heading decay={decay} />
           <RowGroup>
-            <ObjectRow object={decay} />
+            <ObjectRow object={decay} facts={formatSize(decay)} />
           </RowGroup>
           {(decay.status === "predicted" || decay.status === "unconfirmed") && (
-            <Estimate decay={decay} />
+            <Forecast decay={decay} />
           )}
         </ScrollScreen>
       )}

@@ -1,11 +1,11 @@
 import IconWorld from "@tabler/icons-react-native/IconWorld";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { ObjectRow } from "@/components/catalog/object-row";
-import { Horizon } from "@/components/drawing/horizon";
 import { RelatedNews } from "@/components/news/related-news";
+import { RemindButton } from "@/components/notifications/reminder-controls";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Fact, FactGrid } from "@/components/ui/facts";
@@ -17,18 +17,23 @@ import { useApp, useSetting } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useTimeFormat } from "@/hooks/use-clock";
 import { useOpenTab } from "@/hooks/use-navigation";
+import { useReminder } from "@/hooks/use-notifications";
 import { findRows, hasOrbit } from "@/lib/catalog/catalog";
-import { explainNoObjects, formatLaunchDate, isFirm } from "@/lib/events/launches";
+import { formatLaunchDate, hasFlown, isFirm, mayBeInOrbit } from "@/lib/events/launches";
 import { launchQuery } from "@/lib/events/queries";
 import { formatCount } from "@/lib/format";
+import { LAUNCH_LEAD_MS } from "@/lib/notifications/reminder-forecast";
 import { UTC_FORMAT } from "@/lib/time-format";
 import {
   isGoodToTheHour,
   type LaunchDetail,
   type LaunchObject,
 } from "@skyglint/api/events/launches";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { Countdown, EventHeading, LAUNCH_BADGES, toStatusBadge } from "./event-status";
+import { LaunchSightingSection } from "./launch-sighting";
+import { LaunchSite } from "./launch-site";
 
 function GlobeButton({ launch }: { launch: LaunchDetail }): ReactNode {
   const catalog = useCatalog();
@@ -48,7 +53,7 @@ function GlobeButton({ launch }: { launch: LaunchDetail }): ReactNode {
 }
 
 function Facts({ launch }: { launch: LaunchDetail }): ReactNode {
-  const { vehicle, provider, site, pad, orbit, designatorPrefix } = launch;
+  const { vehicle, provider, orbit, designatorPrefix } = launch;
   const isTimeLocal = !useSetting("utcTimes") && isGoodToTheHour(launch.precision);
   return (
     <FactGrid>
@@ -56,11 +61,34 @@ function Facts({ launch }: { launch: LaunchDetail }): ReactNode {
       {designatorPrefix !== null && <Fact label="Designator" value={designatorPrefix} mono />}
       {orbit !== null && <Fact label="Bound for" value={orbit} />}
       {provider !== null && <Fact label="Launch provider" value={provider} className="w-full" />}
-      <Fact label="Site" value={pad ? `${site} (${pad})` : site} className="w-full" />
       {isTimeLocal && (
         <Fact label="Time in UTC" value={formatLaunchDate(launch, UTC_FORMAT)} className="w-full" />
       )}
     </FactGrid>
+  );
+}
+
+function LaunchReminder({ launch }: { launch: LaunchDetail }): ReactNode {
+  const { reminders } = useApp();
+  const subject = { kind: "launch", launch } as const;
+  const reminder = useReminder(subject);
+  const isBehind =
+    reminder?.kind === "launch" &&
+    (reminder.date !== launch.date || reminder.status !== launch.status);
+
+  // The page may hear of a change before the reminder does.
+  useEffect(() => {
+    if (isBehind) void reminders.refresh();
+  }, [isBehind, reminders]);
+
+  return (
+    <>
+      <RemindButton subject={subject} />
+      <Text variant="caption" className="-mt-1 text-center">
+        {formatCount(LAUNCH_LEAD_MS / MINUTE_MS, "minute")} before liftoff, whenever that turns out
+        to be.
+      </Text>
+    </>
   );
 }
 
@@ -73,20 +101,24 @@ function LaunchOverview({ launch }: { launch: LaunchDetail }): ReactNode {
         title={launch.name}
         summary={formatLaunchDate(launch, format)}
       />
-      {isFirm(launch) && (
+      <View className="gap-3">
         <Card className="p-0">
-          <View className="px-4 pt-4">
-            <Text variant="caption">Countdown to liftoff</Text>
-            <Countdown date={launch.date} variant="figure" />
-          </View>
-          <Horizon trail="ascent" />
+          {isFirm(launch) && (
+            <View className="items-center px-4 pt-4">
+              <Text variant="caption">Countdown to liftoff</Text>
+              <Countdown date={launch.date} variant="figure" />
+            </View>
+          )}
+          <LaunchSite launch={launch} />
         </Card>
-      )}
-      {launch.description !== null && <Text variant="row">{launch.description}</Text>}
+        {!hasFlown(launch) && <LaunchReminder launch={launch} />}
+      </View>
+      {mayBeInOrbit(launch) && <LaunchSightingSection launch={launch} />}
       <View className="gap-3">
         <Facts launch={launch} />
         <GlobeButton launch={launch} />
       </View>
+      {launch.description !== null && <Text variant="row">{launch.description}</Text>}
       <RelatedNews launchId={launch.id} />
     </>
   );
@@ -117,13 +149,14 @@ export function LaunchScreen({ id }: { id: string }): ReactNode {
   const header = launch && (
     <View className="gap-6 px-4 pt-4 pb-1">
       <LaunchOverview launch={launch} />
-      <View className="gap-1">
-        <SectionHeader title={count > 0 ? formatCount(count, "object") : "Objects"} />
-        {count === 0 && <Text variant="muted">{explainNoObjects(launch)}</Text>}
-        {isPartial && query.isError && (
-          <Text variant="muted">Only those still in orbit can be listed without the server.</Text>
-        )}
-      </View>
+      {count > 0 && (
+        <View className="gap-1">
+          <SectionHeader title={formatCount(count, "object")} />
+          {isPartial && query.isError && (
+            <Text variant="muted">Only those still in orbit can be listed without the server.</Text>
+          )}
+        </View>
+      )}
     </View>
   );
 

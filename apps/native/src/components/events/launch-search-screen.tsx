@@ -19,7 +19,7 @@ import { UTC_FORMAT } from "@/lib/time-format";
 import { type Launch, type LaunchResults, LaunchSearch } from "@skyglint/api/events/launches";
 
 import { DatesField } from "./dates-field";
-import { LaunchRow } from "./event-rows";
+import { LaunchRow } from "./launch-list";
 
 type TypedField = "vehicle" | "site" | "designator";
 type Form = Record<TypedField, string> & { range: DayRange | null };

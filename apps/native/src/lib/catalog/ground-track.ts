@@ -1,7 +1,9 @@
 import { geoNaturalEarth1, geoPath } from "d3-geo";
-import { once } from "es-toolkit";
+import { once, range } from "es-toolkit";
 
+import { formatPoints } from "@/lib/format";
 import { drawLandAndGrid, outlineNight, toLonLat } from "@/lib/globe/earth-view";
+import type { GroundPoint } from "@skyglint/astro/geometry/ground";
 import { groundPositionAt, type Orbit, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { traceGroundTrack } from "@skyglint/astro/orbit/tracks";
 import type { Span } from "@skyglint/astro/passes/spans";
@@ -10,6 +12,7 @@ import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 export const MAP_WIDTH = 360;
 export const MAP_HEIGHT = 200;
 const ORBITS_BEHIND = 0.25;
+const BAND_STEPS = 15;
 
 const SPHERE = { type: "Sphere" } as const;
 const project = geoNaturalEarth1().fitExtent(
@@ -33,7 +36,24 @@ interface GroundTrackDrawing {
 /** SVG paths. The coasts have thousands of points, so they are projected only once. */
 export const drawWorld = once(() => ({ ...drawLandAndGrid(draw), outline: draw(SPHERE) ?? "" }));
 
-function drawSpan(orbit: Orbit, span: Span): string {
+export function locateOnMap(place: GroundPoint): ScreenPoint {
+  const [x, y] = project(toLonLat(place))!;
+  return { x, y };
+}
+
+/** An SVG path round all that lies within a latitude of the equator. */
+export function drawBand(maxLatDeg: number): string {
+  const latitudes = range(-BAND_STEPS, BAND_STEPS + 1).map(
+    (step) => (maxLatDeg * step) / BAND_STEPS,
+  );
+  // The map's parallels are straight, so only its two edges need tracing.
+  const west = latitudes.map((latDeg) => locateOnMap({ latDeg, lonDeg: -180 }));
+  const east = latitudes.map((latDeg) => locateOnMap({ latDeg: -latDeg, lonDeg: 180 }));
+  return `M${formatPoints([...west, ...east])}Z`;
+}
+
+/** An SVG path of the ground track. It is smooth for up to a few orbits. */
+export function drawSpan(orbit: Orbit, span: Span): string {
   const coordinates = traceGroundTrack(orbit, span).map(toLonLat);
   return draw({ type: "LineString", coordinates }) ?? "";
 }
@@ -44,9 +64,8 @@ export function drawGroundTrack(orbit: Orbit, timeMs: number): GroundTrackDrawin
   if (!place) return null;
 
   const { periodMs } = orbitShape(orbit.elements);
-  const [x, y] = project(toLonLat(place))!;
   return {
-    position: { x, y },
+    position: locateOnMap(place),
     behind: drawSpan(orbit, { fromMs: timeMs - ORBITS_BEHIND * periodMs, toMs: timeMs }),
     ahead: drawSpan(orbit, { fromMs: timeMs, toMs: timeMs + periodMs }),
     night: draw(outlineNight(timeMs)) ?? "",

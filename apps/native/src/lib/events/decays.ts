@@ -1,8 +1,13 @@
-import { formatCount, formatDegrees } from "@/lib/format";
-import { UTC_FORMAT } from "@/lib/time-format";
+import { compact } from "es-toolkit";
+
+import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
+import { formatCount, formatNumber } from "@/lib/format";
+import { type TimeFormat, UTC_FORMAT } from "@/lib/time-format";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
+
+const KG_PER_TONNE = 1000;
 
 export function spanOfWindow({ predictedAt, windowHours }: DecayPrediction): Span {
   const predictedMs = Date.parse(predictedAt);
@@ -16,10 +21,22 @@ export function decayStatusAt(decay: DecayPrediction, nowMs: number): DecayPredi
     : decay.status;
 }
 
-function formatTimeLeft(leftMs: number): string {
-  return leftMs < 2 * DAY_MS
-    ? `In about ${formatCount(Math.round(leftMs / HOUR_MS), "hour")}`
-    : `In about ${formatCount(Math.round(leftMs / DAY_MS), "day")}`;
+/** "30 hours", "6 days". */
+function formatRoughly(durationMs: number): string {
+  return durationMs < 2 * DAY_MS
+    ? formatCount(Math.round(durationMs / HOUR_MS), "hour")
+    : formatCount(Math.round(durationMs / DAY_MS), "day");
+}
+
+/** How far to either side of its most likely time the re-entry may fall. */
+export function formatLeeway({ windowHours }: DecayPrediction): string {
+  return formatRoughly(windowHours * HOUR_MS);
+}
+
+/** To the nearest step of the user's clock, since more would be false precision. */
+export function roundTimeMs(timeMs: number, stepMs: number, format: TimeFormat): number {
+  const offsetMs = format.utcOffsetMs(timeMs);
+  return Math.round((timeMs + offsetMs) / stepMs) * stepMs - offsetMs;
 }
 
 /** "In about 3 days", or what became of the prediction. */
@@ -27,14 +44,14 @@ export function formatOutlook(decay: DecayPrediction, nowMs: number): string {
   if (decay.decayedAt) return `Came down on ${UTC_FORMAT.date(Date.parse(decay.decayedAt))}`;
   if (decay.status === "withdrawn") return "No longer predicted";
   if (decayStatusAt(decay, nowMs) === "unconfirmed") return "Probably down";
-  if (spanOfWindow(decay).fromMs <= nowMs) return "Any time now";
-  return formatTimeLeft(Date.parse(decay.predictedAt) - nowMs);
+  const leftMs = Date.parse(decay.predictedAt) - nowMs;
+  return leftMs < HOUR_MS ? "Any time now" : `In about ${formatRoughly(leftMs)}`;
 }
 
 export function describeDecay(decay: DecayPrediction, nowMs: number): string {
   switch (decayStatusAt(decay, nowMs)) {
     case "predicted":
-      return `The upper air is slowing ${decay.displayName}, which will soon fall out of orbit.`;
+      return `${decay.displayName} is sinking into the upper air. Objects do so every day: most burn up, and what is left nearly always lands at sea or on empty ground.`;
     case "unconfirmed":
       return `The window has closed, but the re-entry of ${decay.displayName} is not confirmed yet.`;
     case "decayed":
@@ -44,7 +61,23 @@ export function describeDecay(decay: DecayPrediction, nowMs: number): string {
   }
 }
 
-export function describeLatitudeRange(inclinationDeg: number): string {
-  const latitude = formatDegrees(Math.min(inclinationDeg, 180 - inclinationDeg));
-  return `It laps the Earth every 90 minutes, so it could come down anywhere from ${latitude} north to ${latitude} south.`;
+/** A decimal only where it says something: "4.3", but "3" and "29". */
+function formatFigure(value: number): string {
+  return formatNumber(value, value < 10 && !Number.isInteger(value) ? 1 : 0);
+}
+
+function formatMass(massKg: number): string {
+  return massKg > KG_PER_TONNE
+    ? `${formatFigure(massKg / KG_PER_TONNE)}\u00a0tonnes`
+    : `${formatFigure(massKg)}\u00a0kg`;
+}
+
+/** "1.8 tonnes · 13 m across". Empty if neither is known. */
+export function formatSize({ massKg, spanM }: DecayPrediction): string {
+  const span = spanM && `${formatFigure(spanM)}\u00a0m\u00a0across`;
+  return compact([massKg && formatMass(massKg), span]).join(" · ");
+}
+
+export function formatSizeOrType(decay: DecayPrediction): string {
+  return formatSize(decay) || `${TYPE_LABELS[toKnownType(decay.type)]} · size not known`;
 }

@@ -1,14 +1,37 @@
+import { compact, upperFirst } from "es-toolkit";
+
 import { type TimeFormat, UTC_FORMAT } from "@/lib/time-format";
 import {
+  type DatePrecision,
+  FLOWN_STATUSES,
   isGoodToTheHour,
+  type Launch,
   type LaunchSummary,
-  PLANNED_STATUSES,
 } from "@skyglint/api/events/launches";
+import { DAY_MS } from "@skyglint/astro/time";
 
 const ORDINALS = ["First", "Second", "Third", "Fourth"];
+/** Nearer than this, a day and month leave no doubt of the year. */
+const MAX_YEARLESS_MS = 180 * DAY_MS;
 
-function isPlanned({ status }: Pick<LaunchSummary, "status">): boolean {
-  return PLANNED_STATUSES.some((planned) => planned === status);
+/** A leaf of a calendar: a small line over a large one. */
+interface DateBlock {
+  caption: string;
+  figure: string;
+  /** Whether the day is known. */
+  isDay: boolean;
+}
+
+export function hasFlown({ status }: Pick<LaunchSummary, "status">): boolean {
+  return FLOWN_STATUSES.some((flown) => flown === status);
+}
+
+export function mayBeInOrbit(launch: Launch): boolean {
+  return launch.objectIds.length > 0 || (hasFlown(launch) && launch.status !== "failure");
+}
+
+function isGoodToTheDay(precision: DatePrecision): boolean {
+  return isGoodToTheHour(precision) || precision === "day";
 }
 
 /** Only a firm launch gets a countdown. */
@@ -17,6 +40,16 @@ export function isFirm({
   precision,
 }: Pick<LaunchSummary, "status" | "precision">): boolean {
   return status === "go" && isGoodToTheHour(precision);
+}
+
+/** Nearly every launch succeeds, a countdown means Go, and a vague date is plainly tentative. */
+export function hasUsualStatus(launch: Pick<LaunchSummary, "status" | "precision">): boolean {
+  const { status, precision } = launch;
+  return (
+    status === "success" ||
+    isFirm(launch) ||
+    (status === "to_be_determined" && !isGoodToTheDay(precision))
+  );
 }
 
 /** Only as precise as the date is. One with no time is midnight in UTC, so it is shown in UTC. */
@@ -55,10 +88,57 @@ export function formatLaunchDate(
   }
 }
 
-export function explainNoObjects(launch: Pick<LaunchSummary, "status">): string {
-  if (launch.status === "failure") return "Nothing from this launch was catalogued in orbit.";
-  if (launch.status === "withdrawn" || isPlanned(launch)) {
-    return "Its objects will be listed here once it has flown.";
+function toDayBlock(timeMs: number, format: TimeFormat): DateBlock {
+  const day = new Date(timeMs + format.utcOffsetMs(timeMs)).getUTCDate();
+  return { caption: format.shortMonth(timeMs), figure: String(day), isDay: true };
+}
+
+function toPeriodBlock(caption: string, figure: string): DateBlock {
+  return { caption, figure, isDay: false };
+}
+
+/** Like `formatLaunchDate`, it shows no more of the date than is known. */
+export function toDateBlock(
+  { date, precision }: Pick<LaunchSummary, "date" | "precision">,
+  format: TimeFormat,
+): DateBlock {
+  const timeMs = Date.parse(date);
+  if (isGoodToTheHour(precision)) return toDayBlock(timeMs, format);
+
+  const day = toDayBlock(timeMs, UTC_FORMAT);
+  const year = date.slice(0, 4);
+  const month = new Date(timeMs).getUTCMonth();
+  switch (precision) {
+    case "day":
+      return day;
+    case "week":
+      return toPeriodBlock(day.caption, `~${day.figure}`);
+    case "quarter":
+      return toPeriodBlock(year, `Q${Math.floor(month / 3) + 1}`);
+    case "half_year":
+      return toPeriodBlock(year, `H${Math.floor(month / 6) + 1}`);
+    case "year":
+      return toPeriodBlock("In", year);
+    case "fiscal_year":
+      return toPeriodBlock("Fiscal", year);
+    case "decade":
+      return toPeriodBlock("In the", `’${year[2]}0s`);
+    default:
+      return toPeriodBlock(year, day.caption);
   }
-  return "None has been catalogued. New objects usually appear about five days after liftoff.";
+}
+
+/** What the block of a known day leaves out: the time, and the year if that is in doubt. */
+export function formatBesideBlock(
+  { date, precision }: Pick<LaunchSummary, "date" | "precision">,
+  format: TimeFormat,
+  nowMs: number,
+): string {
+  if (!isGoodToTheDay(precision)) return "";
+  const timeMs = Date.parse(date);
+  const isTimed = isGoodToTheHour(precision);
+  const year = new Date(timeMs + (isTimed ? format.utcOffsetMs(timeMs) : 0)).getUTCFullYear();
+  const time = `${precision === "hour" ? "around " : ""}${format.time(timeMs)}`;
+  const parts = [Math.abs(timeMs - nowMs) > MAX_YEARLESS_MS && year, isTimed && time];
+  return upperFirst(compact(parts).join(", "));
 }

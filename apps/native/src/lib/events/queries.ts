@@ -10,9 +10,9 @@ import { unwrap } from "@/lib/api-error";
 import { type Catalog, findObject } from "@/lib/catalog/catalog";
 import type { CatalogStore } from "@/lib/catalog/store";
 import { BY_OFFSET, type PagedQueryOptions, readCachedPages } from "@/lib/query-client";
-import type { Conjunction } from "@skyglint/api/events/conjunctions";
+import type { Conjunction, ConjunctionHighlights } from "@skyglint/api/events/conjunctions";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
-import type { EventKind, Events, EventsQuery } from "@skyglint/api/events/events";
+import type { Events, EventsQuery } from "@skyglint/api/events/events";
 import type {
   Launch,
   LaunchDetail,
@@ -20,10 +20,14 @@ import type {
   LaunchResults,
   LaunchSearch,
 } from "@skyglint/api/events/launches";
+import type { paths } from "@skyglint/api/openapi.generated";
 
 const EVENTS_KEY = "events";
+const HIGHLIGHTS_KEY = "conjunction-highlights";
 const LAUNCH_SEARCH_KEY = "launch-search";
 const NO_RESULTS: LaunchResults = { launches: [], total: 0, nextOffset: null };
+
+type EventsRequest = paths["/events"]["get"]["parameters"]["query"];
 
 interface Dependencies {
   api: Api;
@@ -51,26 +55,66 @@ export function findListedLaunch(client: QueryClient, id: string): Launch | unde
     .find((launch) => launch.id === id);
 }
 
-/** `when` chooses among launches only. */
-export function eventsQuery(
-  { api, favourites }: Dependencies,
-  kind: EventKind,
+function fetchEvents(api: Api, query: EventsRequest, signal: AbortSignal): Promise<Events> {
+  return unwrap(api.GET("/events", { params: { query }, signal }));
+}
+
+export function launchesQuery(
+  { api }: Dependencies,
   when: EventsQuery["when"],
 ): PagedQueryOptions<Events> {
   return {
-    // Favourites stay out of the key: a change to them while offline would lose the saved list.
-    queryKey: kind === "launches" ? [EVENTS_KEY, kind, when] : [EVENTS_KEY, kind],
-    queryFn({ pageParam: offset, signal }) {
-      const ids = kind === "conjunctions" ? favourites.getState().noradIds.join() : undefined;
-      const query = { kind, when, favourites: ids, offset };
-      return unwrap(api.GET("/events", { params: { query }, signal }));
-    },
+    queryKey: [EVENTS_KEY, "launches", when],
+    queryFn: ({ pageParam: offset, signal }) =>
+      fetchEvents(api, { kind: "launches", when, offset }, signal),
     ...BY_OFFSET,
   };
 }
 
-export function invalidateConjunctions(client: QueryClient): Promise<void> {
-  return client.invalidateQueries({ queryKey: [EVENTS_KEY, "conjunctions"] });
+export function decaysQuery({ api }: Dependencies): PagedQueryOptions<Events> {
+  return {
+    queryKey: [EVENTS_KEY, "decays"],
+    queryFn: ({ pageParam: offset, signal }) =>
+      fetchEvents(api, { kind: "decays", order: "large_first", offset }, signal),
+    ...BY_OFFSET,
+  };
+}
+
+/** They stay out of a query's key: a change to them while offline would lose the saved list. */
+function listFavourites(favourites: FavouritesStore): { favourites: string } {
+  return { favourites: favourites.getState().noradIds.join() };
+}
+
+export function conjunctionsQuery({ api, favourites }: Dependencies): PagedQueryOptions<Events> {
+  return {
+    queryKey: [EVENTS_KEY, "conjunctions"],
+    queryFn: ({ pageParam: offset, signal }) =>
+      fetchEvents(api, { kind: "conjunctions", offset, ...listFavourites(favourites) }, signal),
+    ...BY_OFFSET,
+  };
+}
+
+export function conjunctionHighlightsQuery({
+  api,
+  favourites,
+}: Dependencies): UseQueryOptions<ConjunctionHighlights> {
+  return {
+    queryKey: [HIGHLIGHTS_KEY],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/conjunctions", { params: { query: listFavourites(favourites) }, signal })),
+  };
+}
+
+export function invalidateConjunctions(client: QueryClient): Promise<unknown> {
+  const keys = [[EVENTS_KEY, "conjunctions"], [HIGHLIGHTS_KEY]];
+  return Promise.all(keys.map((queryKey) => client.invalidateQueries({ queryKey })));
+}
+
+function findListedConjunction(client: QueryClient, id: string): Conjunction | undefined {
+  const { favourites = [], closest = [] } =
+    client.getQueryData<ConjunctionHighlights>([HIGHLIGHTS_KEY]) ?? {};
+  const paged = readCachedPages<Events>(client, EVENTS_KEY).flatMap((page) => page.conjunctions);
+  return [...favourites, ...closest, ...paged].find((conjunction) => conjunction.id === id);
 }
 
 export function decayQuery(
@@ -96,10 +140,7 @@ export function conjunctionQuery(
     queryKey: ["conjunction", id],
     queryFn: ({ signal }) =>
       unwrap(api.GET("/conjunctions/{id}", { params: { path: { id } }, signal })),
-    initialData: () =>
-      readCachedPages<Events>(queryClient, EVENTS_KEY)
-        .flatMap((page) => page.conjunctions)
-        .find((conjunction) => conjunction.id === id),
+    initialData: () => findListedConjunction(queryClient, id),
     initialDataUpdatedAt: 0,
   };
 }

@@ -1,0 +1,1 @@
+export { ConjunctionsScreen as default } from "@/components/events/conjunction-lists";

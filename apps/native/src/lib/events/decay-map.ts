@@ -1,0 +1,50 @@
+import { drawBand, drawSpan } from "@/lib/catalog/ground-track";
+import { formatDegrees } from "@/lib/format";
+import type { SlicedWork } from "@/lib/slices";
+import { type OrbitElements, stateAt } from "@skyglint/astro/orbit/orbit";
+import { spanOfPass } from "@skyglint/astro/passes/pass-list";
+import type { Pass } from "@skyglint/astro/passes/passes";
+import type { Span } from "@skyglint/astro/passes/spans";
+import { HOUR_MS } from "@skyglint/astro/time";
+
+import { createFallingOrbit, maxLatitudeDeg } from "./decay-passes";
+
+const TRACK_STEP_MS = 2 * HOUR_MS;
+
+/** All but the caption are SVG paths on the map of the world, and may be empty. */
+interface DecayDrawing {
+  track: string;
+  passes: string;
+  /** Every latitude that the object reaches. It stands for whatever laps have no track. */
+  band: string;
+  caption: string;
+}
+
+export function* drawDecay(
+  elements: OrbitElements,
+  window: Span,
+  passes: Pass[],
+): SlicedWork<DecayDrawing> {
+  const orbit = createFallingOrbit(elements, window);
+  const latDeg = maxLatitudeDeg(elements);
+  const band = drawBand(latDeg);
+  if (!orbit || !stateAt(orbit, Math.max(window.fromMs, elements.epochMs))) {
+    const caption = `Its last laps can lie anywhere within ${formatDegrees(latDeg)} of the equator.`;
+    return { track: "", passes: "", band, caption };
+  }
+
+  let track = "";
+  for (let fromMs = window.fromMs; fromMs < window.toMs; fromMs += TRACK_STEP_MS) {
+    track += drawSpan(orbit, { fromMs, toMs: Math.min(fromMs + TRACK_STEP_MS, window.toMs) });
+    yield;
+  }
+  let highlights = "";
+  for (const pass of passes) {
+    highlights += drawSpan(orbit, spanOfPass(pass));
+    yield;
+  }
+  const rest = stateAt(orbit, window.toMs)
+    ? { band: "", caption: "It should come down somewhere along this line." }
+    : { band, caption: "After the line ends, it can be anywhere in the band." };
+  return { track, passes: highlights, ...rest };
+}

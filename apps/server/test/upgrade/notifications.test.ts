@@ -1,12 +1,9 @@
-import { readFile } from "node:fs/promises";
-
 import { expect, onTestFinished, test } from "vitest";
 
-import { withConnection } from "@skyglint/db/client";
-import { MIGRATIONS_FOLDER } from "@skyglint/db/migrate";
-import { createTestDatabase } from "@skyglint/tests/support/database";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { createPlayer } from "@skyglint/tests/support/players";
+
+import { createReleasedDatabase } from "../support/released-database";
 
 /**
  * A player follows five objects, which each pass a sixth at 500 m. The third approach has been
@@ -41,15 +38,8 @@ const STORED_BY_0_1_0 = `
 
 /** Starts on those rows, after `change`, and runs the job once. */
 async function startAfterUpgrade(change = "") {
-  const database = await createTestDatabase();
+  const database = await createReleasedDatabase(STORED_BY_0_1_0 + change);
   onTestFinished(database.drop);
-  const schema = await readFile(`${MIGRATIONS_FOLDER}/0000_initial.sql`, "utf8");
-  await withConnection(database.url, (client) =>
-    client.query(`
-      drop schema public cascade; create schema public;
-      delete from drizzle.__drizzle_migrations where id > 1;
-      ${schema}; ${STORED_BY_0_1_0} ${change}`),
-  );
   return startOwnServer({ databaseUrl: database.url, jobs: ["events"] });
 }
 

@@ -32,13 +32,9 @@ function deriveFacts(
 ): DerivedFacts {
   const names = nameObject(object, mainPayload);
   const standardMagnitude = estimateStandardMagnitude(object);
-  const groups = findGroups({
-    ...object,
-    displayName: names.displayName,
-    standardMagnitude,
-    transmitters,
-  });
-  return { ...names, standardMagnitude, groups };
+  const { displayName } = names;
+  const groups = findGroups(object, { displayName, standardMagnitude, transmitters });
+  return { standardMagnitude, groups, ...names };
 }
 
 /** Derives the facts of every object, and stamps with `revision` those whose facts have changed. */
@@ -47,10 +43,10 @@ export async function deriveObjects(tx: Executor, revision: number): Promise<voi
   const transmitters = groupBy(await selectTransmittersWithUplink(tx), ({ noradId }) => noradId);
   let batch = await selectSourceFacts(tx, 0, OBJECTS_PER_BATCH);
   while (batch.length > 0) {
-    const changed = batch.flatMap(({ derived, ...object }) => {
+    const changed = batch.flatMap((object) => {
       const mainPayload = mainPayloads.get(toLaunchKey(object));
       const facts = deriveFacts(object, mainPayload, transmitters[object.noradId]);
-      return isEqual(facts, derived) ? [] : { noradId: object.noradId, ...facts };
+      return isEqual(facts, object.derived) ? [] : { noradId: object.noradId, ...facts };
     });
     if (changed.length > 0) await updateDerivedFacts(tx, changed, revision);
     batch = await selectSourceFacts(tx, batch.at(-1)!.noradId, OBJECTS_PER_BATCH);

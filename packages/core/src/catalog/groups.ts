@@ -15,43 +15,47 @@ const IMAGING_SERIES =
   /^(capella|cartosat|flock|gaofen|global-\d+|grus|iceye|iride|jilin|kanopus|landsat|legion|neonsat|nusat|pelican|piesat|qps|sentinel[- ][123][a-z]|skysat|strix|superview|taijing|tianhui|umbra|ziyuan)\b/i;
 const SCIENCE_SERIES = /^(ghgsat|gosat|grace|haiyang|hst|ionosfera|lageos|tanager)\b/i;
 
-interface Candidate extends SourceFacts {
+/** What is known of an object besides its sources' rows. */
+interface OtherFacts {
   /** It tells what an "OBJECT D" is. */
   displayName: string;
   standardMagnitude: number;
   transmitters: Transmitter[];
 }
 
-type Rule = (object: Candidate) => boolean;
+type Rule = (object: SourceFacts, other: OtherFacts) => boolean;
 
 function payloadsNamed(pattern: RegExp): Rule {
-  return ({ type, name, displayName }) =>
+  return ({ type, name }, { displayName }) =>
     type === "payload" && (pattern.test(name) || pattern.test(displayName));
 }
 
 /** GCAT takes weeks or months to list a satellite. Until then, the name of its series decides. */
 function payloadsFor(categories: RegExp, series: RegExp): Rule {
   const isInSeries = payloadsNamed(series);
-  return (object) =>
+  return (object, other) =>
     object.type === "payload" &&
-    (object.gcat?.category ? categories.test(object.gcat.category) : isInSeries(object));
+    (object.gcat?.category ? categories.test(object.gcat.category) : isInSeries(object, other));
 }
 
 /** CelesTrak's list misses some, BlueWalker 3 among them. A docked craft is no light of its own. */
-function isLargeAndLow({ standardMagnitude, elements, hostId }: Candidate): boolean {
+function isLargeAndLow(
+  { elements, hostId }: SourceFacts,
+  { standardMagnitude }: OtherFacts,
+): boolean {
   if (!elements || hostId !== null || standardMagnitude > MAX_BRIGHTEST_MAGNITUDE) return false;
   return orbitShape(elements).apogeeKm < MAX_BRIGHTEST_APOGEE_KM;
 }
 
 function relaysOfKind(kind: RadioKind): Rule {
-  return ({ transmitters, decayedAt }) =>
+  return ({ decayedAt }, { transmitters }) =>
     !decayedAt &&
     transmitters.some((relay) => relay.status === "active" && findKind(relay) === kind);
 }
 
 const RULES: Record<GroupId, Rule> = {
   stations: (object) => STATION_IDS.includes(hostOrOwnId(object)),
-  brightest: (object) => object.bright || isLargeAndLow(object),
+  brightest: (object, other) => object.bright || isLargeAndLow(object, other),
   starlink: payloadsNamed(/^starlink[- ](g|group )?\d/i),
   gps: payloadsNamed(/^(navstar|gps)\b/i),
   weather: payloadsFor(/\bMET\b/, WEATHER_SERIES),
@@ -76,6 +80,6 @@ const RULES: Record<GroupId, Rule> = {
   long_march_6a_debris: ({ name }) => name.startsWith("CZ-6A DEB"),
 };
 
-export function findGroups(object: Candidate): GroupId[] {
-  return GROUP_IDS.filter((id) => RULES[id](object));
+export function findGroups(object: SourceFacts, other: OtherFacts): GroupId[] {
+  return GROUP_IDS.filter((id) => RULES[id](object, other));
 }

@@ -9,9 +9,9 @@ import {
   type SourcedNames,
   updateOtherNames,
 } from "@skyglint/db/queries/catalog/names";
+import { withRevisionIfImported } from "@skyglint/db/queries/catalog/objects";
 
 import type { Context } from "../context";
-import { reviseObjects } from "./derive";
 
 /** A name's words, less their case, accents and punctuation. */
 export function splitName(name: string): string[] {
@@ -40,10 +40,10 @@ export async function mergeOtherNames(tx: Executor, revision: number): Promise<v
 
 /** Takes all that one source calls the objects, whether or not they are catalogued yet. */
 export async function replaceOtherNames(
-  context: Context,
+  { db }: Context,
   source: NameSource,
   namesById: NamesById,
 ): Promise<void> {
-  await withTransaction(context.db, (tx) => replaceSourcedNames(tx, source, namesById));
-  await reviseObjects(context, mergeOtherNames);
+  await withTransaction(db, (tx) => replaceSourcedNames(tx, source, namesById));
+  await withRevisionIfImported(db, mergeOtherNames);
 }

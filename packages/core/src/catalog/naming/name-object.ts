@@ -59,10 +59,10 @@ export function nameObject(sources: SourceFacts, mainPayload?: MainPayload): Nam
   const origin = findOrigin(object, mainPayload);
   const wording = origin ? describePart(object, origin, mainPayload) : describePayload(object);
   return {
-    ...wording,
     shortName: shortenName(wording.displayName),
     massKg: object.gcat?.massKg ?? null,
     spanM: object.gcat?.spanM ?? null,
+    ...wording,
     ...WELL_KNOWN.get(object.name),
   };
 }

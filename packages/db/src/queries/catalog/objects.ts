@@ -94,7 +94,7 @@ export async function upsertObjects(
   for (const batch of inBatches(entries)) {
     // PostgreSQL refuses an upsert that has one key twice.
     const unique = uniqBy(batch, (entry) => entry.noradId);
-    const rows = unique.map((entry) => ({ ...entry, ...defaults, addedAt: addedAt(entry) }));
+    const rows = unique.map((entry) => ({ addedAt: addedAt(entry), ...entry, ...defaults }));
     await db
       .insert(objects)
       .select(asRecordset(objects, rows))

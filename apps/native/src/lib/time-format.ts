@@ -19,6 +19,8 @@ const HOURS_12 = { hour: "numeric", hourCycle: "h12" } as const;
 export interface TimeFormat {
   /** "21:04". */
   time(timeMs: number): string;
+  /** The same without its zone, for a mark on a chart. */
+  shortTime(timeMs: number): string;
   /** "21:04:09". */
   exactTime(timeMs: number): string;
   /** "2 Jan 2027". */
@@ -71,8 +73,7 @@ export function createTimeFormat(
     };
   }
 
-  function prepareClock(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
-    const format = prepare({ ...options, ...(settings.uses24HourClock ? HOURS_24 : HOURS_12) });
+  function addZone(format: (timeMs: number) => string): (timeMs: number) => string {
     return (timeMs) => compact([format(timeMs), zoneLabel(timeMs)]).join(" ");
   }
 
@@ -90,7 +91,9 @@ export function createTimeFormat(
     return Math.floor((timeMs + utcOffsetMs(timeMs)) / DAY_MS);
   }
 
-  const time = prepareClock({ minute: "2-digit" });
+  const hours = settings.uses24HourClock ? HOURS_24 : HOURS_12;
+  const shortTime = prepare({ ...hours, minute: "2-digit" });
+  const time = addZone(shortTime);
   const date = prepare({ day: "numeric", month: "short", year: "numeric" });
   const weekday = prepare({ weekday: "short", day: "numeric", month: "short" });
 
@@ -100,7 +103,8 @@ export function createTimeFormat(
 
   return {
     time,
-    exactTime: prepareClock({ minute: "2-digit", second: "2-digit" }),
+    shortTime,
+    exactTime: addZone(prepare({ ...hours, minute: "2-digit", second: "2-digit" })),
     date,
     month: prepare({ month: "long", year: "numeric" }),
     shortMonth: prepare({ month: "short" }),

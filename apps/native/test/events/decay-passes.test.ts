@@ -10,10 +10,10 @@ import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { ISS_ELEMENTS, NOW_MS } from "../catalog/builders";
 import { UTRECHT } from "../passes/builders";
 
-/** About 200 km up. */
-const FALLING = { ...ISS_ELEMENTS, epochMs: NOW_MS, meanMotion: 16.27, bstar: 1e-4 };
-/** SGP4 brings it down within the hour. */
-const PLUNGING = { ...FALLING, bstar: 0.1 };
+/** About 200 km up, and first over Utrecht in nine hours. */
+const FALLING = { ...ISS_ELEMENTS, epochMs: NOW_MS, meanMotion: 16.27, raan: 150, bstar: 1e-4 };
+/** SGP4 brings it down in about three hours. */
+const PLUNGING = { ...FALLING, bstar: 0.05 };
 
 const hours = (from, to) => ({ fromMs: NOW_MS + from * HOUR_MS, toMs: NOW_MS + to * HOUR_MS });
 const ALL_PASSES = findPasses(createOrbit(FALLING), UTRECHT, NOW_MS, hours(0, 36).toMs);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createCamera } from "@/lib/globe/camera";
-import { locateStations, pickLabel, pickObject } from "@/lib/globe/pick";
+import { locateLabels, pickLabel, pickObject } from "@/lib/globe/pick";
 import { runToEnd } from "@/lib/slices";
 import { createOrbit, groundPositionAt } from "@skyglint/astro/orbit/orbit";
 
@@ -58,13 +58,27 @@ test("a favourite is picked out of a crowd", () => {
 });
 
 test("a tap on a station's label picks the station", () => {
-  const points = locateStations(makeDots([{ noradId: 48_274 }]), lookFrom(underStation), NOW_MS);
+  const dots = makeDots([{ noradId: 48_274 }]);
+  const points = locateLabels(dots, lookFrom(underStation), NOW_MS);
 
-  expect(pickLabel(points, { x: MIDDLE.x + 30, y: MIDDLE.y - 15 })).toBe(48_274);
+  expect(pickLabel(dots.labels, points, { x: MIDDLE.x + 30, y: MIDDLE.y - 15 })).toBe(48_274);
 });
 
 test("a station that the filters hide has no label", () => {
   const dots = makeDots([{ noradId: 25_544 }], { filters: { altMinKm: 1000 } });
 
-  expect(locateStations(dots, lookFrom(underStation), NOW_MS)).toEqual([null, null]);
+  expect(locateLabels(dots, lookFrom(underStation), NOW_MS)).toEqual([null, null]);
+});
+
+test("where the two objects of a close approach meet, one is named above and one below", () => {
+  const objects = [
+    { noradId: 10, name: "Lark" },
+    { noradId: 11, name: "Wren" },
+  ];
+  const dots = makeDots(objects, { subset: { noradIds: [10, 11], isApproach: true } });
+  const points = locateLabels(dots, lookFrom(underStation), NOW_MS);
+  const pickAt = (down) => pickLabel(dots.labels, points, { ...MIDDLE, y: MIDDLE.y + down });
+
+  expect(dots.labels.map(({ text }) => text)).toEqual(["Lark", "Wren"]);
+  expect([-30, 30].map(pickAt)).toEqual([10, 11]);
 });

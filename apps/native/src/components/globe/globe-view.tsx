@@ -24,8 +24,8 @@ import { pickLabel, pickObject } from "@/lib/globe/pick";
 import { haptics } from "@/lib/haptics";
 import { awaitSlices } from "@/lib/slices";
 
+import { DotLabels, type LabelPoints } from "./dot-labels";
 import { GlobeScene } from "./scene/globe-scene";
-import { StationLabels, type StationPoints } from "./station-labels";
 
 /** Centres the Earth in the space above the object sheet. */
 const LIFT_OVER_SHEET = 0.14;
@@ -46,24 +46,20 @@ export interface CameraControls {
 async function selectDotAt(
   app: App,
   camera: GlobeCamera,
-  stationPoints: StationPoints,
+  labelPoints: LabelPoints,
   tap: Point,
 ): Promise<void> {
   const { dots } = app.globe.getState();
   if (!dots) return;
   const noradId =
-    pickLabel(stationPoints.get(), tap) ??
+    pickLabel(dots.labels, labelPoints.get(), tap) ??
     (await awaitSlices(pickObject(dots, camera, tap, app.viewTime.timeMs())));
   if (noradId !== null) haptics.tap();
   app.selection.setState({ noradId });
 }
 
 // These run on the JavaScript thread because the scene is drawn from there.
-function createGestures(
-  app: App,
-  camera: GlobeCamera,
-  stationPoints: StationPoints,
-): ComposedGesture {
+function createGestures(app: App, camera: GlobeCamera, labelPoints: LabelPoints): ComposedGesture {
   const turning = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
@@ -76,7 +72,7 @@ function createGestures(
   const tapping = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
-    .onStart(({ x, y }) => void selectDotAt(app, camera, stationPoints, { x, y }));
+    .onStart(({ x, y }) => void selectDotAt(app, camera, labelPoints, { x, y }));
   return Gesture.Race(Gesture.Simultaneous(turning, pinching), tapping);
 }
 
@@ -105,8 +101,8 @@ export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
 
 export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
   const app = useApp();
-  const stationPoints = useSharedValue<(Point | null)[]>([]);
-  const gestures = createGestures(app, camera, stationPoints);
+  const labelPoints = useSharedValue<(Point | null)[]>([]);
+  const gestures = createGestures(app, camera, labelPoints);
   return (
     <GestureDetector gesture={gestures}>
       <View
@@ -119,9 +115,9 @@ export function GlobeView({ camera }: { camera: GlobeCamera }): ReactNode {
         className="absolute inset-0"
       >
         <SceneCanvas fallback={CANNOT_DRAW}>
-          <GlobeScene camera={camera} stationPoints={stationPoints} />
+          <GlobeScene camera={camera} labelPoints={labelPoints} />
         </SceneCanvas>
-        <StationLabels points={stationPoints} />
+        <DotLabels points={labelPoints} />
       </View>
     </GestureDetector>
   );

@@ -19,16 +19,11 @@ import {
 } from "@skyglint/astro/orbit/ellipses";
 
 import { createDotFilter, type FilterInputs } from "./dot-filter";
+import { chooseLabels, type DotLabel } from "./labels";
 
 /** Even close up, a dot moves less than a pixel in this time, so more frames would show nothing. */
 export const IDLE_FRAME_MS = 200;
 const ROWS_PER_STEP = 1024;
-
-/** The crewed ones, each with its label and that label's width in points. */
-export const STATIONS = [
-  { noradId: 25_544, label: "ISS", width: 44 },
-  { noradId: 48_274, label: "Tiangong", width: 72 },
-];
 
 /** It never changes: another catalog, filter or count makes a new one. */
 export interface GlobeDots {
@@ -40,6 +35,7 @@ export interface GlobeDots {
   band: AltitudeBand;
   /** Vertex attributes, by row. A flag is 0 or 1. Favourites and stations are `prominent`. */
   styles: Record<"eligible" | "typeIndex" | "prominent", Float32Array>;
+  labels: DotLabel[];
   /** An eligible row has a dot whenever it has a position in the band. */
   eligibleCount: number;
   /** The eligible rows that may cross an edge of the band, or come down. */
@@ -114,6 +110,7 @@ export function* createDots(
     fittedAtMs: ellipses.fittedAtMs,
     band,
     styles,
+    labels: chooseLabels(catalog, inputs.subset),
     eligibleCount: 0,
     borderlineRows: [],
     hiddenRows: [],

@@ -10,10 +10,8 @@ import { ellipseTimeS } from "@skyglint/astro/orbit/ellipses";
 
 import type { GlobeCamera, Point } from "./camera";
 import { focalLengthOf, cameraFrameAt } from "./camera-geometry";
-import { type GlobeDots, readDot, STATIONS } from "./dots";
-
-/** A label is centred over its dot, and reaches this many points above it. */
-export const LABEL_RISE = 23;
+import { type GlobeDots, readDot } from "./dots";
+import { type DotLabel, LABEL_HEIGHT } from "./labels";
 
 /** Half of a 44-point target. */
 const HIT_RADIUS = 22;
@@ -47,24 +45,30 @@ function createDotLocator(
   };
 }
 
-/** The dots of `STATIONS`, in the same order. */
-export function locateStations(
+/** The dot of each of `dots.labels`. */
+export function locateLabels(
   dots: GlobeDots,
   camera: GlobeCamera,
   timeMs: number,
 ): (Point | null)[] {
   const locate = createDotLocator(dots, camera, timeMs);
-  return STATIONS.map(({ noradId }) => {
+  return dots.labels.map(({ noradId }) => {
     const row = findRow(dots.catalog, noradId);
     return row === undefined ? null : locate(row);
   });
 }
 
-/** The catalog number of the station whose label is under a tap. */
-export function pickLabel(stationPoints: (Point | null)[], tap: Point): number | undefined {
-  return STATIONS.find(({ width }, index) => {
-    const point = stationPoints[index];
-    return point && Math.abs(tap.x - point.x) < width / 2 && inRange(point.y - tap.y, LABEL_RISE);
+/** The catalog number of the object whose label is under a tap. */
+export function pickLabel(
+  labels: DotLabel[],
+  points: (Point | null)[],
+  tap: Point,
+): number | undefined {
+  return labels.find(({ width, top }, index) => {
+    const point = points[index];
+    return (
+      point && Math.abs(tap.x - point.x) < width / 2 && inRange(tap.y - point.y - top, LABEL_HEIGHT)
+    );
   })?.noradId;
 }
 

@@ -4,7 +4,7 @@ import { Vector3 } from "three";
 import { useStore } from "zustand";
 
 import { useSceneColours, useSceneFrame } from "@/components/gl/scene-hooks";
-import type { StationPoints } from "@/components/globe/station-labels";
+import type { LabelPoints } from "@/components/globe/dot-labels";
 import { useApp } from "@/hooks/use-app";
 import { useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
 import { useColour } from "@/hooks/use-colours";
@@ -12,7 +12,7 @@ import { usePlace } from "@/hooks/use-places";
 import type { GlobeCamera } from "@/lib/globe/camera";
 import { toScenePosition } from "@/lib/globe/camera-geometry";
 import { IDLE_FRAME_MS } from "@/lib/globe/dots";
-import { locateStations } from "@/lib/globe/pick";
+import { locateLabels } from "@/lib/globe/pick";
 import { combineStops } from "@/lib/tasks";
 import { sunDirectionTeme } from "@skyglint/astro/light/sun";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
@@ -51,10 +51,10 @@ function useFrameRequests(): void {
 
 interface GlobeSceneProps {
   camera: GlobeCamera;
-  stationPoints: StationPoints;
+  labelPoints: LabelPoints;
 }
 
-export function GlobeScene({ camera, stationPoints }: GlobeSceneProps): ReactNode {
+export function GlobeScene({ camera, labelPoints }: GlobeSceneProps): ReactNode {
   const { globe, viewTime } = useApp();
   const ground = useColour("ground");
   const colours = useSceneColours();
@@ -66,11 +66,11 @@ export function GlobeScene({ camera, stationPoints }: GlobeSceneProps): ReactNod
 
   useCameraRig(camera);
   useFrameRequests();
-  // Beside a selected object, a station's label would be taken for its name.
+  // Beside a selected object, another's label would be taken for its name.
   useSceneFrame(() =>
-    stationPoints.set(dots && !orbit ? locateStations(dots, camera, viewTime.timeMs()) : []),
+    labelPoints.set(dots && !orbit ? locateLabels(dots, camera, viewTime.timeMs()) : []),
   );
-  useEffect(() => () => stationPoints.set([]), [stationPoints]);
+  useEffect(() => () => labelPoints.set([]), [labelPoints]);
 
   return (
     <>

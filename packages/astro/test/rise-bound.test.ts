@@ -5,6 +5,7 @@ import { createSite } from "../src/geometry/frames";
 import { lookAt } from "../src/orbit/look";
 import { createMeanOrbit } from "../src/orbit/mean-orbit";
 import { createOrbit, semiMajorAxisKm } from "../src/orbit/orbit";
+import { findPasses } from "../src/passes/passes";
 import { minTimeToRiseMs } from "../src/passes/rise-bound";
 import { sampleTimes } from "../src/passes/spans";
 import { DAY_MS, HOUR_MS } from "../src/time";
@@ -55,4 +56,29 @@ test("no object rises sooner than its bound", () => {
 
 test("an orbit whose plane is far from the observer cannot rise for hours", () => {
   expect(waitMs(ISS.elements, UTRECHT, at("12:00"))).toBeGreaterThan(3 * HOUR_MS);
+});
+
+test("stepping over low passes changes none that is high enough", () => {
+  const nearlyCircular = anyElements.map((elements) => ({
+    ...elements,
+    meanMotion: 12 + elements.meanMotion / 4,
+    eccentricity: elements.eccentricity / 100,
+    bstar: elements.bstar / 5,
+  }));
+  const losesNone = fc.property(
+    fc.oneof(anyElements, nearlyCircular),
+    anyObserver,
+    between(-5, 20),
+    between(1, 70),
+    (elements, observer, days, minPeakDeg) => {
+      const fromMs = Math.round(elements.epochMs + days * DAY_MS);
+      const [quick, whole] = [minPeakDeg, 0].map((skippedDeg) =>
+        findPasses(createOrbit(elements), observer, fromMs, fromMs + DAY_MS, skippedDeg).filter(
+          ({ peakElevationDeg }) => peakElevationDeg >= minPeakDeg,
+        ),
+      );
+      expect(quick).toEqual(whole);
+    },
+  );
+  fc.assert(losesNone, { seed: 1, numRuns: 500 });
 });

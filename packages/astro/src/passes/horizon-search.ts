@@ -65,10 +65,8 @@ export function findFirstUp(search: HorizonSearch, fromMs: number, toMs: number)
   let timeMs = fromMs;
   while (timeMs <= toMs) {
     const waitMs = minTimeToRiseMs(search.meanOrbit, search.site, timeMs);
-    if (waitMs > MINUTE_MS) {
-      timeMs = nextSecondMs(timeMs + waitMs);
-      continue;
-    }
+    if (waitMs > 0) timeMs = nextSecondMs(timeMs + waitMs);
+    if (waitMs > MINUTE_MS || timeMs > toMs) continue;
     const sample = sampleAt(search, timeMs);
     if (!sample || sample.isUp) return sample;
     if (timeMs === toMs) break;

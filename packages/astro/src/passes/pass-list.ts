@@ -44,7 +44,7 @@ export function listPasses(orbit: Orbit, observer: Observer, query: PassQuery): 
   const maxPassMs = isGeosynchronous(orbit.elements) ? PASS_WINDOW_MS : MAX_PASS_MS;
   const fromMs = findFirstDownMs(search, query.fromMs, query.fromMs - maxPassMs) ?? query.fromMs;
   const toMs = findFirstDownMs(search, query.toMs, query.toMs + maxPassMs) ?? query.toMs;
-  return findPasses(orbit, observer, fromMs, toMs)
+  return findPasses(orbit, observer, fromMs, toMs, query.minPeakDeg)
     .map((pass) => searchFromEnd(orbit, observer, pass, maxPassMs))
     .filter((pass) => pass.peakElevationDeg >= query.minPeakDeg);
 }

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM } from "../geometry/earth";
 import type { Observer } from "../geometry/frames";
-import { dot, elevationDegOf } from "../geometry/vectors";
+import { combine, dot, elevationDegOf } from "../geometry/vectors";
 import type { Orbit } from "../orbit/orbit";
 import { SECOND_MS } from "../time";
 import {
@@ -12,6 +12,7 @@ import {
   type Sample,
   type HorizonSearch,
 } from "./horizon-search";
+import { skipLowPasses } from "./low-passes";
 import { findRootMs } from "./spans";
 
 /** From horizon to horizon. A rise or set outside the time that was searched is null. */
@@ -36,17 +37,27 @@ function elevationRate({ local: { positionKm, velocityKmS } }: Sample): number {
   return rate / (rangeSquared + EARTH_RADIUS_KM * upKm);
 }
 
+/** Over a fraction of a second, a straight line is as good as SGP4. */
+function coastTo({ timeMs, local, isUp }: Sample, toMs: number): Sample {
+  const { velocityKmS } = local;
+  const positionKm = combine(local.positionKm, 1, velocityKmS, (toMs - timeMs) / SECOND_MS);
+  return { timeMs: toMs, local: { positionKm, velocityKmS }, isUp };
+}
+
 function findPeakBetween(search: HorizonSearch, before: Sample, after: Sample): Sample | null {
   const rateBefore = elevationRate(before);
   const rateAfter = elevationRate(after);
   if (rateBefore <= 0 || rateAfter > 0) return null;
 
+  let latest = after;
   function rateAt(timeMs: number): number {
     const sample = sampleAt(search, timeMs);
+    latest = sample ?? latest;
     return sample ? elevationRate(sample) : 0;
   }
   const step = { fromMs: before.timeMs, toMs: after.timeMs };
-  return sampleAt(search, findRootMs(rateAt, step, rateBefore, rateAfter));
+  const peakMs = findRootMs(rateAt, step, rateBefore, rateAfter);
+  return Math.abs(peakMs - latest.timeMs) < SECOND_MS ? coastTo(latest, peakMs) : null;
 }
 
 /** Follows a pass from its first sample. A high orbit can peak several times before it sets. */
@@ -71,11 +82,22 @@ function higher(a: Sample, b: Sample): Sample {
   return elevationDegOf(a.local.positionKm) > elevationDegOf(b.local.positionKm) ? a : b;
 }
 
-/** Every span above 0° that lasts a second or more. A decay ends the pass, and the search. */
-export function findPasses(orbit: Orbit, observer: Observer, fromMs: number, toMs: number): Pass[] {
+/**
+ * Every span above 0° that lasts a second or more. A decay ends the pass, and the search. Passes that
+ * are plainly under `minPeakDeg` are left out, but some of the rest may be under it too.
+ */
+export function findPasses(
+  orbit: Orbit,
+  observer: Observer,
+  fromMs: number,
+  toMs: number,
+  minPeakDeg: number = 0,
+): Pass[] {
   const search = createHorizonSearch(orbit, observer);
+  const findNextUp = (timeMs: number): Sample | null =>
+    findFirstUp(search, skipLowPasses(search, { fromMs: timeMs, toMs }, minPeakDeg), toMs);
   const passes: Pass[] = [];
-  let first = findFirstUp(search, fromMs, toMs);
+  let first = findNextUp(fromMs);
   while (first) {
     const { peak, last } = followPass(search, first, toMs);
     const isCut = last.isUp && last.timeMs === toMs;
@@ -86,7 +108,7 @@ export function findPasses(orbit: Orbit, observer: Observer, fromMs: number, toM
       setMs: isCut ? null : endMs,
       peakElevationDeg: elevationDegOf(peak.local.positionKm),
     });
-    first = last.isUp ? null : findFirstUp(search, stepToward(search, last, toMs), toMs);
+    first = last.isUp ? null : findNextUp(stepToward(search, last, toMs));
   }
   return passes;
 }

@@ -1,0 +1,45 @@
+// Steps over the passes that stay under some elevation, from the mean orbit alone.
+//
+// An object at radius r and elevation ε, seen from d above the Earth's centre, is at the range
+// √(r² − d²cos²ε) − d sin ε, and so that times sin ε above the horizon plane. This is least at perigee.
+// To reach ε, then, it must rise for an observer who is that much higher, and the rise bound applies.
+import { RAD_PER_DEG } from "../geometry/angles";
+import type { Site } from "../geometry/frames";
+import type { MeanOrbit } from "../orbit/mean-orbit";
+import { MINUTE_MS, SECOND_MS } from "../time";
+import type { HorizonSearch } from "./horizon-search";
+import { minTimeToRiseMs } from "./rise-bound";
+import type { Span } from "./spans";
+
+/** The Earth's centre is up to 21 km from straight down. */
+const BULGE_MARGIN_KM = 25;
+/** Most objects in low orbit take less than this from their rise to their peak. */
+const CLIMB_MS = 10 * MINUTE_MS;
+
+function raiseSite(site: Site, { semiMajorKm, elements }: MeanOrbit, elevationDeg: number): Site {
+  const sinElevation = Math.sin(elevationDeg * RAD_PER_DEG);
+  const perigeeKm = semiMajorKm * (1 - elements.eccentricity) - BULGE_MARGIN_KM;
+  const groundKm = -site.earthCentreKm[2];
+  const rangeKm =
+    Math.sqrt(perigeeKm ** 2 - groundKm ** 2 * (1 - sinElevation ** 2)) - groundKm * sinElevation;
+  const raisedKm = groundKm + rangeKm * sinElevation;
+  return { ...site, earthCentreKm: [0, site.earthCentreKm[1], -raisedKm] };
+}
+
+/** When to begin searching a span, so that no pass that peaks at `minPeakDeg` is missed or cut. */
+export function skipLowPasses(
+  { meanOrbit, site }: HorizonSearch,
+  { fromMs, toMs }: Span,
+  minPeakDeg: number,
+): number {
+  const isSurelyDown = (timeMs: number): boolean => minTimeToRiseMs(meanOrbit, site, timeMs) > 0;
+  if (minPeakDeg <= 0 || !meanOrbit || !isSurelyDown(fromMs)) return fromMs;
+
+  const raised = raiseSite(site, meanOrbit, minPeakDeg);
+  let lowUntilMs = fromMs;
+  for (let waitMs = Infinity; waitMs > MINUTE_MS && lowUntilMs < toMs; lowUntilMs += waitMs) {
+    waitMs = minTimeToRiseMs(meanOrbit, raised, lowUntilMs);
+  }
+  const startMs = Math.floor((Math.min(lowUntilMs, toMs) - CLIMB_MS) / SECOND_MS) * SECOND_MS;
+  return startMs > fromMs && isSurelyDown(startMs) ? startMs : fromMs;
+}

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useForm } from "@/hooks/use-form";
 import { useChoosePlace } from "@/hooks/use-places";
 import { formatCoordinates } from "@/lib/format";
+import { placeOfLocator } from "@/lib/places/search";
 import { TypedLocator } from "@/lib/places/typed-locator";
 import { centreOfLocator } from "@skyglint/astro/geometry/locator";
 
@@ -18,8 +19,7 @@ export function LocatorScreen(): ReactNode {
   const form = useForm({
     initial: { locator: "" },
     schema: z.object({ locator: TypedLocator }),
-    onSuccess: ({ locator }) =>
-      choosePlace({ observer: { ...centreOfLocator(locator), heightM: 0 }, label: locator }),
+    onSuccess: ({ locator }) => choosePlace(placeOfLocator(locator)),
   });
   const parsed = TypedLocator.safeParse(form.texts.locator);
 

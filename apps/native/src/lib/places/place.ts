@@ -15,7 +15,7 @@ const MIN_MOVE_DEG = 0.002;
 const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
 const MAX_RECENT = 5;
 
-const Place = z.object({
+export const Place = z.object({
   observer: z.object({
     latDeg: z.number().min(-90).max(90),
     lonDeg: z.number().min(-180).max(180),

@@ -35,6 +35,7 @@ import {
   createQueryPersistence,
   type QueryPersistence,
 } from "@/lib/query-client";
+import { createPlannerStore, type PlannerFilters } from "@/lib/radio/planner";
 import { createRadioCache, type RadioCache } from "@/lib/radio/transmitters";
 import { createSettingsStore, type Settings } from "@/lib/settings";
 import {
@@ -74,6 +75,7 @@ export interface App extends Services {
   reminders: RemindersStore;
   sightingAlerts: SightingAlertsStore;
   radio: RadioCache;
+  planner: StoreApi<PlannerFilters>;
   checkIns: CheckInQueue;
 }
 
@@ -113,6 +115,7 @@ export function createApp(services: Services): App {
   const reminders = createRemindersStore(services, { ...forPlanning, api });
   const sightingAlerts = createSightingAlertsStore(services, { ...forPlanning, reminders });
   const radio = createRadioCache(services, { api, favourites });
+  const planner = createPlannerStore(services);
   const checkIns = createCheckInQueue(services, {
     api,
     session,
@@ -165,6 +168,7 @@ export function createApp(services: Services): App {
     reminders,
     sightingAlerts,
     radio,
+    planner,
     checkIns,
   };
 }

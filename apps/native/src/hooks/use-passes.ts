@@ -3,6 +3,7 @@ import { findObjectPass, type ObjectPass } from "@/lib/passes/passes";
 import { LIMITING_MAGNITUDES } from "@/lib/passes/sightings";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
+import type { Span } from "@skyglint/astro/passes/spans";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { useSetting } from "./use-app";
@@ -32,10 +33,14 @@ export function useLimitingMagnitude(): number {
   return LIMITING_MAGNITUDES[useSetting("skyDarkness")];
 }
 
-/** The time, moving on only as one of these passes rises or sets, and each quarter hour. */
-export function usePassTime(passes: Pass[]): number {
-  const endsMs = passes.map(spanOfPass).flatMap(({ fromMs, toMs }) => [fromMs, toMs]);
+/** The time, moving on only as one of these spans starts or ends, and each quarter hour. */
+export function useSpanTime(spans: Span[]): number {
+  const endsMs = spans.flatMap(({ fromMs, toMs }) => [fromMs, toMs]);
   return useClockValue((nowMs) =>
     Math.max(nowMs - (nowMs % QUARTER_HOUR_MS), ...endsMs.filter((endMs) => endMs <= nowMs)),
   );
+}
+
+export function usePassTime(passes: Pass[]): number {
+  return useSpanTime(passes.map(spanOfPass));
 }

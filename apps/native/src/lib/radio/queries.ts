@@ -1,6 +1,6 @@
 import type { UseQueryOptions } from "@tanstack/react-query";
 
-import type { Transmitter } from "@skyglint/api/radio";
+import type { RadioSatellite, Transmitter } from "@skyglint/api/radio";
 
 import { rankTransmitters } from "./ranking";
 import type { RadioCache } from "./transmitters";
@@ -16,6 +16,17 @@ export function transmittersQuery(
     initialData: () => radio.find(noradId)?.transmitters,
     initialDataUpdatedAt: 0,
     select: rankTransmitters,
+    meta: { stored: false },
+  };
+}
+
+/** Likewise. */
+export function radioSatellitesQuery(radio: RadioCache): UseQueryOptions<RadioSatellite[]> {
+  return {
+    queryKey: ["radio-satellites"],
+    queryFn: radio.downloadSatellites,
+    initialData: radio.listSatellites,
+    initialDataUpdatedAt: 0,
     meta: { stored: false },
   };
 }

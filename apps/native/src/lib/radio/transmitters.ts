@@ -1,5 +1,6 @@
 import { once } from "es-toolkit";
 import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
 
 import type { FavouritesStore } from "@/lib/account/saved-items";
 import type { Api } from "@/lib/api";
@@ -20,10 +21,15 @@ const SavedRadio = z.object({
   /** The transmitter last tuned to. */
   chosenId: z.string().optional(),
 });
-type SavedRadio = z.infer<typeof SavedRadio>;
+export type SavedRadio = z.infer<typeof SavedRadio>;
+
+const RadioState = z.object({
+  latestFirst: z.array(SavedRadio),
+  satellitesAtMs: z.number().default(0),
+});
 
 /** The query cache expires, and is dropped by an update. A field trip must not depend on it. */
-export interface RadioCache {
+export interface RadioCache extends StoreApi<z.infer<typeof RadioState>> {
   find(noradId: number): SavedRadio | undefined;
   download(noradId: number): Promise<Transmitter[]>;
   /** Fetches the latest favourites' frequencies, so that they are there offline without a visit. */
@@ -46,7 +52,7 @@ export function createRadioCache(
 ): RadioCache {
   const store = createStoredState(services, {
     key: "radio",
-    schema: z.object({ latestFirst: z.array(SavedRadio), satellitesAtMs: z.number().default(0) }),
+    schema: RadioState,
     initial: { latestFirst: [], satellitesAtMs: 0 },
   });
   // Hundreds of transmitters, so they are read when first needed and not at start-up.
@@ -87,6 +93,7 @@ export function createRadioCache(
   }
 
   return {
+    ...store,
     find,
     download,
     async downloadForFavourites() {

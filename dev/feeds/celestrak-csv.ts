@@ -64,9 +64,8 @@ function dropLeadingZero(value: number): string {
     .toUpperCase();
 }
 
-/** The body of `/celestrak/NORAD/elements/gp.php`. Objects without elements are left out. */
-export function formatElements(objects: SampleObject[]): string {
-  const rows = objects.flatMap(({ elements, ...object }) => {
+function toElementRows(objects: SampleObject[]): Record<string, Cell>[] {
+  return objects.flatMap(({ elements, ...object }) => {
     if (!elements) return [];
     return {
       OBJECT_NAME: object.name,
@@ -84,7 +83,22 @@ export function formatElements(objects: SampleObject[]): string {
       MEAN_MOTION_DDOT: 0,
     };
   });
-  return formatCsv(ELEMENTS_HEADER, rows);
+}
+
+/** The body of `/celestrak/NORAD/elements/gp.php`. Objects without elements are left out. */
+export function formatElements(objects: SampleObject[]): string {
+  return formatCsv(ELEMENTS_HEADER, toElementRows(objects));
+}
+
+/** The body of `/celestrak/NORAD/elements/supplemental/sup-gp.php`. */
+export function formatSupplemental(objects: SampleObject[]): string {
+  const rows = toElementRows(
+    objects.map((object) => ({ ...object, noradId: object.temporaryId ?? object.noradId })),
+  );
+  return formatCsv(
+    `${ELEMENTS_HEADER},RMS,DATA_SOURCE`,
+    rows.map((row) => ({ ...row, RMS: 0.2, DATA_SOURCE: "SpaceX-E" })),
+  );
 }
 
 /** The body of `/celestrak/SOCRATES/sort-minRange.csv`. */

@@ -1,8 +1,14 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+
 import { once } from "es-toolkit";
 import { Hono } from "hono";
 
-import { formatElements, formatSatcat } from "./celestrak-csv";
+import type { SampleObject } from "../sample/objects/types";
+import { formatElements, formatSatcat, formatSupplemental } from "./celestrak-csv";
 import { type FeedSource, readRecording, type RecordedSource, type SampleSource } from "./source";
+
+const SUPPLEMENTAL_FILE = "celestrak/supplemental-starlink.csv";
 
 type Csv = string | Promise<string>;
 
@@ -10,14 +16,18 @@ interface Files {
   satcat(): Csv;
   brightest(): Csv;
   launchedIn(year: string): Csv;
+  supplemental(): Csv;
 }
 
 function sampleFiles({ catalog }: SampleSource): Files {
+  const catalogued = (): SampleObject[] => catalog.filter(({ temporaryId }) => !temporaryId);
   return {
-    satcat: () => formatSatcat(catalog),
-    brightest: () => formatElements(catalog.filter(({ bright }) => bright)),
+    satcat: () => formatSatcat(catalogued()),
+    brightest: () => formatElements(catalogued().filter(({ bright }) => bright)),
     launchedIn: (year) =>
-      formatElements(catalog.filter(({ intlDesignator }) => intlDesignator.startsWith(year))),
+      formatElements(catalogued().filter(({ intlDesignator }) => intlDesignator.startsWith(year))),
+    supplemental: () =>
+      formatSupplemental(catalog.filter(({ name }) => name.startsWith("STARLINK"))),
   };
 }
 
@@ -32,7 +42,15 @@ function recordedFiles(source: RecordedSource): Files {
       const lines = await readLines();
       return lines.filter((line, index) => index === 0 || designator.test(line)).join("\r\n");
     },
+    supplemental: () =>
+      existsSync(join(source.folder, SUPPLEMENTAL_FILE))
+        ? readRecording(source, SUPPLEMENTAL_FILE)
+        : "",
   };
+}
+
+function hasRows(csv: string): boolean {
+  return csv.trim().includes("\n");
 }
 
 export function celestrakStandIn(source: FeedSource): Hono {
@@ -43,6 +61,10 @@ export function celestrakStandIn(source: FeedSource): Hono {
       const { INTDES: year, GROUP: group } = c.req.query();
       if (!year && group !== "visual") return c.text(`Invalid query: "GROUP=${group}"`);
       const csv = await (year ? files.launchedIn(year) : files.brightest());
-      return csv.trim().includes("\n") ? c.text(csv) : c.text("No GP data found", 404);
+      return hasRows(csv) ? c.text(csv) : c.text("No GP data found", 404);
+    })
+    .get("/NORAD/elements/supplemental/sup-gp.php", async (c) => {
+      const csv = c.req.query("FILE") === "starlink" ? await files.supplemental() : "";
+      return hasRows(csv) ? c.text(csv) : c.text("No SupGP data found", 404);
     });
 }

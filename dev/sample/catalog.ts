@@ -1,8 +1,9 @@
-import { range, sortBy } from "es-toolkit";
+import { partition, range, sortBy } from "es-toolkit";
 
+import { FIRST_TEMPORARY_ID } from "@skyglint/api/catalog/objects";
 import { DAY_MS } from "@skyglint/astro/time";
 
-import { arrangeEncounters } from "./objects/encounters";
+import { arrangeEncounters, steerOverPreviewPlace } from "./objects/encounters";
 import { FAMILIES, FULL_SAMPLE_FAMILIES } from "./objects/families";
 import { drawLaunches, drawTrain } from "./objects/launches";
 import { DRAWN_AT_MS, EARTH_TURN_MS } from "./objects/orbits";
@@ -59,11 +60,24 @@ function bringUpToDate(objects: SampleObject[], now: Date): SampleObject[] {
   }));
 }
 
+/** The newest train is not catalogued yet, and can be seen from the preview's place within two days. */
+function featureNewestTrain(objects: SampleObject[]): SampleObject[] {
+  const { launchDate } = objects.at(-1)!;
+  const [newest, older] = partition(objects, (object) => object.launchDate === launchDate);
+  const train = newest.map((object) => ({
+    ...object,
+    temporaryId: FIRST_TEMPORARY_ID + object.noradId,
+  }));
+  // From the epoch and not from now, since the server keeps the first elements that it gets for one.
+  return [...older, ...steerOverPreviewPlace(train, train[0]!.elements!.epochMs + 1.3 * DAY_MS)];
+}
+
 /** A made-up catalog with the real one's shape. A number means the same object on any day. */
 export function createSampleCatalog(now: Date, size: SampleSize): SampleObject[] {
   const wellKnown = createWellKnownObjects().concat(size === "full" ? WEBB_TELESCOPE : []);
   const register = createRegistry(wellKnown);
   const settled = arrangeEncounters([...wellKnown, ...launchFamilies(register, size)]);
   const recent = launchRecentTrains(register, size, now);
-  return bringUpToDate(sortBy([...settled, ...recent], ["noradId"]), now);
+  const objects = bringUpToDate(sortBy([...settled, ...recent], ["noradId"]), now);
+  return size === "full" ? featureNewestTrain(objects) : objects;
 }

@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { length, subtract } from "@skyglint/astro/geometry/vectors";
 import { estimateDecay } from "@skyglint/astro/orbit/decay";
 import { createOrbit, groundPositionAt, isStale, stateAt } from "@skyglint/astro/orbit/orbit";
+import { findSightings } from "@skyglint/astro/passes/sightings";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { createSampleCatalog } from "../sample/catalog";
@@ -63,6 +64,18 @@ test("a week later there are new objects, and every old number means the same", 
   expect(known.length).toBeLessThan(later.length);
   expect(known.map(toIdentity)).toEqual(known.map(({ noradId }) => toIdentity(byId[noradId])));
 });
+
+test.each(["2027-06-21T23:00:00Z", "2029-12-24T12:00:00Z"])(
+  "at %s, a train that is not yet catalogued will pass high over 52°N 5°E within two days",
+  (now) => {
+    const catalog = createSampleCatalog(new Date(now), "full");
+    const { elements } = catalog.find(({ temporaryId }) => temporaryId);
+    const place = { latDeg: 52, lonDeg: 5, heightM: 0 };
+    const nowMs = Date.parse(now);
+    const sightings = findSightings(createOrbit(elements), place, nowMs, nowMs + 2 * DAY_MS);
+    expect(Math.max(...sightings.map(({ pass }) => pass.peakElevationDeg))).toBeGreaterThan(80);
+  },
+);
 
 test("QO-100 stands over its real longitude on any day", () => {
   expect(groundPositionAt(createOrbit(byId[43700].elements), NOW_MS).lonDeg).toBeCloseTo(25.9, 0);

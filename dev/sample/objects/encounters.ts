@@ -1,7 +1,7 @@
 import { round } from "es-toolkit";
 
 import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
-import type { State } from "@skyglint/astro/geometry/frames";
+import { createSite, type State, toTemeKm } from "@skyglint/astro/geometry/frames";
 import {
   cross,
   dot,
@@ -10,8 +10,9 @@ import {
   scale,
   type Vector,
 } from "@skyglint/astro/geometry/vectors";
+import { findDarkSpans } from "@skyglint/astro/light/visibility";
 import { createOrbit, stateAt } from "@skyglint/astro/orbit/orbit";
-import { DAY_MS } from "@skyglint/astro/time";
+import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { DRAWN_AT_MS, toPublishedAngle } from "./orbits";
 import { createRandom } from "./random";
@@ -19,6 +20,11 @@ import type { SampleElements, SampleObject } from "./types";
 
 const WELL_KNOWN_TARGETS = new Set([20580, 27386, 27607, 43017, 49260]);
 const OTHER_TARGETS_ONE_IN = 90;
+
+/** Where the browser preview says that the phone is. */
+const PREVIEW_PLACE = { latDeg: 52, lonDeg: 5, heightM: 0 };
+/** Dark enough on the ground, and still sunlit overhead. */
+const AFTER_DUSK_MS = 45 * MINUTE_MS;
 
 /** How far an orbit's plane must turn, and the object move along it, to pass over a point going north. */
 function measureOffsetsDeg(state: State, pointKm: Vector): { raanDeg: number; alongDeg: number } {
@@ -88,4 +94,22 @@ export function arrangeEncounters(objects: SampleObject[]): SampleObject[] {
     const target = targetOf.get(object);
     return target ? aimAt(target, object) : object;
   });
+}
+
+/** Turns a train's orbit so that it flies over the preview's place at the first dusk after a time. */
+export function steerOverPreviewPlace(train: SampleObject[], afterMs: number): SampleObject[] {
+  const nights = findDarkSpans(PREVIEW_PLACE, { fromMs: afterMs, toMs: afterMs + 2 * DAY_MS });
+  const timeMs = nights.find(({ fromMs }) => fromMs > afterMs)!.fromMs + AFTER_DUSK_MS;
+  const { raanDeg, alongDeg } = measureOffsetsDeg(
+    stateAt(createOrbit(train[0]!.elements!), timeMs)!,
+    toTemeKm(createSite(PREVIEW_PLACE), [0, 0, 0], timeMs),
+  );
+  return train.map(({ elements, ...object }) => ({
+    ...object,
+    elements: elements && {
+      ...elements,
+      raan: toPublishedAngle(elements.raan + raanDeg),
+      meanAnomaly: toPublishedAngle(elements.meanAnomaly + alongDeg),
+    },
+  }));
 }

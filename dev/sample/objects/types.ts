@@ -7,6 +7,8 @@ export interface SampleElements extends OrbitElements {
 
 export interface SampleObject {
   noradId: number;
+  /** Set until its launch is catalogued. Only CelesTrak's supplemental file has it, by this number. */
+  temporaryId?: number;
   name: string;
   intlDesignator: string;
   type: ObjectType;

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 import { importDescriptions } from "@skyglint/core/catalog/descriptions";
+import { importEarlyOrbits } from "@skyglint/core/catalog/early-orbits";
 import { importCatalog } from "@skyglint/core/catalog/import";
 import { importObjectFacts } from "@skyglint/core/catalog/import-gcat";
 import type { Context } from "@skyglint/core/context";
@@ -28,8 +29,8 @@ async function refreshCatalog(context: Context): Promise<void> {
   }
 }
 
-/** A failure of SOCRATES pauses all of CelesTrak, so the catalog import goes first. */
-async function areConjunctionsReady({ db }: Context): Promise<boolean> {
+/** A failure of any file pauses all of CelesTrak, so the catalog import goes first. */
+async function isCatalogCurrent({ db }: Context): Promise<boolean> {
   return (await hasObjects(db)) && !(await isJobDue(db, "catalog"));
 }
 
@@ -44,7 +45,7 @@ export const JOBS: Job[] = [
   {
     name: "conjunctions",
     everyMs: 8 * HOUR_MS,
-    isReady: areConjunctionsReady,
+    isReady: isCatalogCurrent,
     run: importConjunctions,
   },
   { name: "transmitters", everyMs: DAY_MS, run: importTransmitters },
@@ -53,6 +54,7 @@ export const JOBS: Job[] = [
   { name: "past-launches", everyMs: DAY_MS, run: importPastLaunches },
   { name: "upcoming-launches", everyMs: 15 * MINUTE_MS, run: importUpcomingLaunches },
   { name: "launch-schedule", everyMs: DAY_MS, run: importLaunchSchedule },
+  { name: "early-orbits", everyMs: 4 * HOUR_MS, isReady: isCatalogCurrent, run: importEarlyOrbits },
   { name: "news", everyMs: HOUR_MS, isReady: isNewsReady, run: importNews },
   { name: "events", everyMs: MINUTE_MS, run: announceEvents },
   { name: "housekeeping", everyMs: HOUR_MS, run: deleteExpiredRows },

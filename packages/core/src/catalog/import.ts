@@ -30,6 +30,7 @@ import type { Context } from "../context";
 import { importFromCelestrak } from "./celestrak";
 import { PathBackoffError, wasAnswered } from "./celestrak-limits";
 import { deriveObjects, reviseObjects } from "./derive";
+import { retireEarlyOrbits } from "./early-orbits";
 import { mergeOtherNames } from "./names";
 
 const BRIGHTEST_QUERY = "GROUP=visual";
@@ -55,17 +56,19 @@ async function storeObjects(context: Context, rows: SatcatRow[]): Promise<void> 
     await mergeOtherNames(tx, revision);
     await deriveObjects(tx, revision);
   });
+  await retireEarlyOrbits(context);
 }
 
-async function storeElements({ db, clock }: Context, rows: ElementRow[]): Promise<void> {
-  const now = clock.now();
+async function storeElements(context: Context, rows: ElementRow[]): Promise<void> {
+  const now = context.clock.now();
   const credible = rows.filter(({ epoch }) => epoch.getTime() < now.getTime() + MAX_EPOCH_LEAD_MS);
   const newestFirst = orderBy(credible, [({ epoch }) => epoch.getTime()], ["desc"]);
   await mergeElementSets(
-    db,
+    context.db,
     uniqBy(newestFirst, (row) => row.noradId),
     now,
   );
+  await retireEarlyOrbits(context);
 }
 
 async function storeBrightest(context: Context, rows: ElementRow[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { utc } from "@date-fns/utc";
 import { addDays, formatDistanceStrict, startOfDay } from "date-fns";
 
-import { hostOrOwnId } from "@skyglint/api/catalog/objects";
+import { hostOrOwnId, isCatalogued } from "@skyglint/api/catalog/objects";
 import {
   type CheckInClaim,
   MAX_CHECK_INS_PER_DAY,
@@ -57,6 +57,9 @@ function checkClock({ at, queuedMs }: CheckInClaim, now: Date): void {
 }
 
 async function findTarget(db: Executor, claim: CheckInClaim): Promise<Target> {
+  if (!isCatalogued(claim.noradId)) {
+    throw new Refusal("not_found", "That satellite is not catalogued yet. Try it in a few days.");
+  }
   const object = await selectObject(db, claim.noradId);
   const elements =
     object?.inOrbit &&

@@ -5,7 +5,7 @@ import { type ObjectSummary, SUMMARY_FIELDS } from "@skyglint/api/catalog/object
 import type { PageQuery } from "@skyglint/api/fields";
 
 import type { Executor } from "../client";
-import { objects } from "../schema/catalog";
+import { hasCatalogNumber, objects } from "../schema/catalog";
 import { launches } from "../schema/events";
 import { articles } from "../schema/news";
 import { asRecordset, excludedValues, inBatches } from "../sql";
@@ -82,7 +82,7 @@ export function selectPayloadNames(
   return db
     .select({ noradId, name, otherNames })
     .from(objects)
-    .where(and(eq(objects.type, "payload"), gt(noradId, afterNoradId)))
+    .where(and(eq(objects.type, "payload"), hasCatalogNumber, gt(noradId, afterNoradId)))
     .orderBy(noradId)
     .limit(limit);
 }

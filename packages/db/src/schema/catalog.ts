@@ -1,4 +1,4 @@
-import { sql, type SQL } from "drizzle-orm";
+import { lt, sql, type SQL } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
@@ -11,7 +11,7 @@ import {
   text,
 } from "drizzle-orm/pg-core";
 
-import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
+import { FIRST_TEMPORARY_ID, OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
 import { instant } from "../sql";
 
@@ -31,7 +31,7 @@ export function hostOrOwnIdSql(table: Record<"noradId" | "hostId", AnyPgColumn>)
   return sql`coalesce(${table.hostId}, ${table.noradId})`;
 }
 
-/** Everything that was ever catalogued. A row is never deleted. */
+/** Everything that was ever catalogued, whose rows are never deleted, and the early orbits. */
 export const objects = pgTable(
   "objects",
   {
@@ -79,6 +79,12 @@ export const objects = pgTable(
     index("objects_host_or_self").on(hostOrOwnIdSql(table)),
   ],
 );
+
+/** As `isCatalogued` tells it. */
+export const hasCatalogNumber = lt(objects.noradId, FIRST_TEMPORARY_ID);
+
+/** A temporary number that is retired stays only to tell the phones that it has gone. */
+export const isNotRetired = sql`(${hasCatalogNumber} or ${objects.inOrbit})`;
 
 /** What each source calls an object. `objects.otherNames` is these, merged. */
 export const sourcedNames = pgTable(

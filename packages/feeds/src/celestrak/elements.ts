@@ -9,7 +9,7 @@ import type { CelestrakRequest } from "./request";
 
 const Angle = numberCell(z.number().min(0).max(360));
 
-const ElementRow = z
+export const ElementRow = z
   .object({
     NORAD_CAT_ID: numberCell(NoradId),
     EPOCH: TimeCell,

@@ -30,8 +30,8 @@ export async function readCelestrakReply<Row>(
   reply: Reply,
 ): Promise<Parsed<Row> | null> {
   const { status, text } = reply;
-  if (status === 403 && text.startsWith("GP data has not updated")) return null;
-  if ([200, 404].includes(status) && text.startsWith("No GP data found")) {
+  if (status === 403 && /^(Sup)?GP data has not updated/.test(text)) return null;
+  if ([200, 404].includes(status) && /^No (Sup)?GP data found/.test(text)) {
     return { rows: [], skipped: 0 };
   }
   if ([200, 206].includes(status) && !text.startsWith("Invalid query")) return request.parse(text);

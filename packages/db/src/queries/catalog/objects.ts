@@ -5,7 +5,7 @@ import { pick, uniqBy } from "es-toolkit";
 import { hostOrOwnId, type ObjectSummary } from "@skyglint/api/catalog/objects";
 
 import type { Database, Executor } from "../../client";
-import { elementSets, objects } from "../../schema/catalog";
+import { elementSets, hasCatalogNumber, isNotRetired, objects } from "../../schema/catalog";
 import { asRecordset, excludedValues, inBatches, isAmong } from "../../sql";
 import { NO_DERIVED_FACTS } from "./derived-facts";
 import { withObjectRevision } from "./revisions";
@@ -115,7 +115,10 @@ export async function replaceBrightObjects(db: Database, noradIds: number[]): Pr
 }
 
 export async function selectObject(db: Executor, noradId: number): Promise<ObjectRow | undefined> {
-  const [object] = await db.select().from(objects).where(eq(objects.noradId, noradId));
+  const [object] = await db
+    .select()
+    .from(objects)
+    .where(and(eq(objects.noradId, noradId), isNotRetired));
   return object;
 }
 
@@ -127,7 +130,13 @@ export function selectObjectsOutOfOrbit(
   return db
     .select(pick(objects, SEARCH_FIELDS))
     .from(objects)
-    .where(and(eq(objects.inOrbit, false), noradIds && isAmong(objects.noradId, noradIds)))
+    .where(
+      and(
+        eq(objects.inOrbit, false),
+        hasCatalogNumber,
+        noradIds && isAmong(objects.noradId, noradIds),
+      ),
+    )
     .orderBy(objects.noradId);
 }
 
@@ -135,7 +144,7 @@ export async function selectCataloguedIds(db: Executor, noradIds: number[]): Pro
   const rows = await db
     .select({ noradId: objects.noradId })
     .from(objects)
-    .where(inArray(objects.noradId, noradIds));
+    .where(and(inArray(objects.noradId, noradIds), hasCatalogNumber));
   return rows.map((row) => row.noradId);
 }
 

@@ -17,7 +17,7 @@ import type { DecayOrder } from "@skyglint/api/events/decays";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import { type Database, type Executor, withTransaction } from "../../client";
-import { elementSets, objects } from "../../schema/catalog";
+import { elementSets, hasCatalogNumber, objects } from "../../schema/catalog";
 import { decayPredictions as predictions } from "../../schema/events";
 import { asRecordset, excludedValues } from "../../sql";
 import type { ElementSetRow } from "../catalog/element-sets";
@@ -39,7 +39,7 @@ const isLarge = sql<boolean>`(
   coalesce(${gte(objects.massKg, MIN_LARGE_MASS_KG)}, ${eq(objects.type, "rocket_body")})
   and not ${arrayContains(objects.groups, ["starlink"])})`;
 
-/** The elements of the free-flying objects whose orbits shrink faster than this. */
+/** The elements of the catalogued, free-flying objects whose orbits shrink faster than this. */
 export function selectDecayingElementSets(
   db: Executor,
   minMeanMotionDot: number,
@@ -51,6 +51,7 @@ export function selectDecayingElementSets(
     .where(
       and(
         eq(objects.inOrbit, true),
+        hasCatalogNumber,
         isNull(objects.hostId),
         gt(elementSets.meanMotionDot, minMeanMotionDot),
       ),

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, isNotNull, lt, ne, not, or } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, isNotNull, lt, ne, not, or, sql } from "drizzle-orm";
 
 import { FLOWN_STATUSES, type LaunchStatus } from "@skyglint/api/events/launches";
 
@@ -23,8 +23,9 @@ export function lockLaunches(tx: Executor): Promise<void> {
 }
 
 export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<void> {
+  // A provider that has no designator yet leaves the one that the early orbits gave.
+  const designatorPrefix = sql`coalesce(excluded.designator_prefix, ${launches.designatorPrefix})`;
   const set = excludedValues([
-    "designatorPrefix",
     "name",
     "date",
     "precision",
@@ -43,7 +44,7 @@ export async function upsertLaunches(db: Executor, rows: NewLaunch[]): Promise<v
     await db
       .insert(launches)
       .select(asRecordset(launches, batch))
-      .onConflictDoUpdate({ target: launches.id, set });
+      .onConflictDoUpdate({ target: launches.id, set: { ...set, designatorPrefix } });
   }
 }
 

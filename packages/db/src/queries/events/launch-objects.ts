@@ -6,7 +6,7 @@ import type { LaunchObject } from "@skyglint/api/events/launches";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import type { Executor } from "../../client";
-import { objects } from "../../schema/catalog";
+import { isNotRetired, objects } from "../../schema/catalog";
 import { launches, launchPayloads } from "../../schema/events";
 
 /** The ISS and Tiangong. */
@@ -39,7 +39,7 @@ const byDesignator = query
   })
   .from(objects)
   .leftJoin(launchPayloads, isSameObject)
-  .where(and(isNull(launchPayloads.noradId), not(isFromStation)));
+  .where(and(isNull(launchPayloads.noradId), not(isFromStation), isNotRetired));
 
 /**
  * Each object with the designator of its true launch. GCAT takes precedence, and a satellite

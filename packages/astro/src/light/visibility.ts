@@ -7,7 +7,7 @@ import { findPositiveSpans, type Span } from "../passes/spans";
 import { MINUTE_MS } from "../time";
 import { isSunlit, shadowClearanceKm, sunElevationDeg } from "./sun";
 
-const MAX_ALTITUDE_KM = 2000;
+export const MAX_ALTITUDE_KM = 2000;
 export const MAX_SUN_ELEVATION_DEG = -6;
 /** An object strays less than this above the apogee of its mean elements. */
 const APOGEE_MARGIN_KM = 100;
@@ -58,7 +58,7 @@ export function findSunlitSpans(orbit: Orbit, span: Span): Span[] {
 }
 
 /** Spares a search of passes that can last weeks. The margin is wide, as the Moon moves such a perigee. */
-export function staysTooHigh({ elements }: Orbit): boolean {
+export function staysTooHigh({ elements }: Pick<Orbit, "elements">): boolean {
   return orbitShape(elements).perigeeKm > 5 * MAX_ALTITUDE_KM;
 }
 

@@ -127,3 +127,26 @@ export function minTimeToRiseMs(orbit: MeanOrbit | null, site: Site, timeMs: num
   const waitDays = coarseDays > MIN_WAIT_DAYS ? coarseDays : daysToFootprint(orbit, geometry, days);
   return waitDays > MIN_WAIT_DAYS ? Math.min(waitDays, MAX_WAIT_DAYS) * DAY_MS : 0;
 }
+
+/** For how long the mean orbit is sure to keep the object over this far from the Earth's centre. */
+export function minTimeToDescendMs(
+  orbit: MeanOrbit | null,
+  radiusKm: number,
+  timeMs: number,
+): number {
+  if (!orbit) return 0;
+  const { eccentricity, meanAnomaly, epochMs } = orbit.elements;
+  const cosAnomaly = (1 - radiusKm / orbit.semiMajorKm) / eccentricity;
+  const days = (timeMs - epochMs) / DAY_MS;
+  if (cosAnomaly <= -1 || Math.abs(days) > MAX_AGE_DAYS) return 0;
+
+  const anomalyRad = Math.acos(Math.min(cosAnomaly, 1));
+  const ageDays = Math.abs(days) + MAX_WAIT_DAYS;
+  const errorRad =
+    PERIODIC_ERROR_RAD + (SECULAR_ERROR_RAD_DAY + orbit.dragRadDay2 * ageDays) * ageDays;
+  // It is low enough within this mean anomaly of its perigee.
+  const zoneRad = anomalyRad - eccentricity * Math.sin(anomalyRad) + errorRad;
+  const toGoRad = wrapTwoPi(-meanAnomaly * RAD_PER_DEG - orbit.motionRadDay * days);
+  if (toGoRad < zoneRad || toGoRad > TWO_PI - zoneRad) return 0;
+  return Math.min((toGoRad - zoneRad) / orbit.motionRadDay, MAX_WAIT_DAYS) * DAY_MS;
+}

@@ -22,6 +22,7 @@ import type { Sky } from "@/lib/sky/sky";
 import { isDark } from "@skyglint/astro/light/visibility";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
+import { EarlierRow } from "./earlier-screen";
 import { PanelBody, SkyPanel } from "./sky-panel";
 
 /** By then a satellite or an aircraft is in another part of the sky. */
@@ -143,6 +144,8 @@ export function AnswersPanel({ sky, query }: { sky: Sky; query: IdentifyQuery })
           <Text variant="caption">Aircraft could not be checked. A light that blinks is one.</Text>
         </PanelBody>
       )}
+      <Hairline />
+      <EarlierRow />
     </SkyPanel>
   );
 }

@@ -1,0 +1,1 @@
+export { EarlierScreen as default } from "@/components/sky/earlier-screen";

@@ -26,8 +26,8 @@ async function readSummary(noradId) {
 }
 
 async function openDetailOffline(noradId) {
-  const app = await openApp(server, { route: "/tonight" });
-  await findPassRows();
+  const app = await openApp(server, { route: "/search" });
+  await screen.findByText("Suggestions");
   await app.setOnline(false);
   await app.restart(`/object/${noradId}`);
   await screen.findByText("Offline. Showing a saved copy.");

@@ -156,7 +156,7 @@ if (Platform.OS === "android") {
 
 test("the Globe draws no frames while the app is inactive", async () => {
   const app = await openApp(server);
-  await screen.findByText("Tonight");
+  await screen.findByLabelText("Search the catalog");
 
   await app.setActive(false);
 
@@ -165,7 +165,7 @@ test("the Globe draws no frames while the app is inactive", async () => {
 
 test("the Globe gives up its GL view while another tab is in front", async () => {
   const app = await openApp(server);
-  await screen.findByText("Tonight");
+  await screen.findByLabelText("Search the catalog");
 
   await app.go("/news");
 
@@ -183,7 +183,7 @@ test("beneath a modal, the Globe keeps a still GL view on iOS and none on Androi
 if (Platform.OS === "ios") {
   test("the Globe carries on with the same GL view after a search", async () => {
     const app = await openApp(server);
-    await screen.findByText("Tonight");
+    await screen.findByLabelText("Search the catalog");
     const canvas = screen.UNSAFE_getByType(Canvas);
 
     await pressButton(app, "Search the catalog");

@@ -1,81 +1,67 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
-import { findPassRows, ISS, openAt, readLabel, SO_50 } from "../support/app/passes";
+import { pressButton } from "../support/app/globe";
+import { at, openAt } from "../support/app/passes";
+import { pickOption } from "../support/app/picker";
 import { serverForFile } from "../support/app/server";
+import { locate, pointAt } from "../support/app/sky";
 
-const server = serverForFile({ jobs: ["catalog", "transmitters"] });
+const server = serverForFile({ jobs: ["catalog"] });
 
-const WITH_FAVOURITES = {
-  prepare: (services) => services.favourites.setState({ noradIds: [ISS, SO_50] }),
-};
-const FROM_NEW_ZEALAND = {
-  prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -45, lonDeg: 170 }),
-};
+const ENVISAT = 27_386;
 
-test("one tap from the Globe lists the passes that can be seen", async () => {
-  const { user } = await openAt(server, "17:50:00", "/", WITH_FAVOURITES);
+function from(latDeg, lonDeg) {
+  return { prepare: ({ location }) => (location.fix = { ...location.fix, latDeg, lonDeg }) };
+}
 
-  await user.press(await screen.findByText("Tonight"));
+test("the Globe names the next thing to see, and Tonight opens on it", async () => {
+  const { user } = await openAt(server, "13:00:00", "/", from(-45, 170));
 
-  const labels = (await findPassRows()).map(readLabel);
-  expect(labels).toContainEqual(expect.stringMatching(/SO-50.*Rises at 17:56 UTC/));
-  expect(labels).toContainEqual(expect.stringMatching(/^Envisat/));
-  expect(labels.filter((label) => !/Bright|Visible|Faint/i.test(label))).toEqual([]);
+  await user.press(await screen.findByText("See BlueWalker 3"));
+
+  expect(await screen.findByRole("button", { name: /Best of the night/ })).toHaveTextContent(
+    /In 21 minutes.*13:21 UTC.*BlueWalker 3.*High in the east/,
+  );
 });
 
-test("the favourites' list also has their passes that cannot be seen", async () => {
-  const { user } = await openAt(server, "20:00:00", "/tonight", WITH_FAVOURITES);
+test("a night with nothing bright leads to the next good one", async () => {
+  const { user } = await openAt(server, "21:00:00", "/tonight");
+  await screen.findByText("Nothing bright tonight");
 
-  await user.press(await screen.findByRole("tab", { name: "Favourites" }));
+  await user.press(await screen.findByText(/^Next good night/));
 
-  const labels = (await findPassRows()).map(readLabel);
-  expect(labels[0]).toMatch(/^International Space Station\. Rises at 21:33 UTC/);
-  expect(labels.filter((label) => !/^(International|SO-50)/.test(label))).toEqual([]);
+  expect(await screen.findByText("Best of the night")).toBeOnTheScreen();
 });
 
-test("the faint passes can be left out", async () => {
-  const { user } = await openAt(server, "07:00:00", "/tonight", FROM_NEW_ZEALAND);
-  const all = (await findPassRows()).map(readLabel);
+test("a darker sky adds fainter sightings, which wait behind a button", async () => {
+  const app = await openAt(server, "15:00:00", "/tonight", { settings: { skyDarkness: "town" } });
+  await screen.findByText(/^\d+ sightings?$/);
+  expect(screen.queryByText(/faint/i)).toBeNull();
+  await app.user.press(screen.getByText("Dark sky"));
 
-  await user.press(screen.getByText("Bright only"));
+  await pressButton(app, /^\d+ fainter in the evening$/);
 
-  const bright = (await findPassRows()).map(readLabel);
-  expect(all).toContainEqual(expect.stringMatching(/faint/i));
-  expect(bright.filter((label) => !label.includes("Bright"))).toEqual([]);
+  expect(await screen.findAllByText("Very faint")).not.toEqual([]);
 });
 
-test("the brightest pass leads the list, ahead of fainter ones that come sooner", async () => {
-  await openAt(server, "07:00:00", "/tonight", FROM_NEW_ZEALAND);
+test("later nights are reached by a swipe or by a button", async () => {
+  const app = await openAt(server, "21:00:00", "/tonight");
+  await screen.findByText("Nothing bright tonight");
 
-  const [lead, soonest] = (await findPassRows()).map(readLabel);
-
-  expect(lead).toMatch(/^BlueWalker 3\. Bright\. Rises at 13:15/);
-  expect(soonest).not.toContain("Bright");
-});
-
-test("Tonight opens on the list that was chosen last time", async () => {
-  const app = await openAt(server, "20:00:00", "/tonight");
-  await app.user.press(await screen.findByRole("tab", { name: "Favourites" }));
-
-  await app.restart("/tonight");
-
-  expect(await screen.findByRole("tab", { name: "Favourites" })).toBeSelected();
-});
-
-test("with no favourites, their list says how to get some", async () => {
-  const { user } = await openAt(server, "18:00:00", "/tonight");
-
-  await user.press(await screen.findByRole("tab", { name: "Favourites" }));
-
-  expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
-});
-
-test("under the midnight sun there is nothing to see", async () => {
-  await openAt(server, "18:00:00", "/tonight", {
-    prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -78 }),
+  fireEvent.scroll(screen.UNSAFE_getAllByProps({ pagingEnabled: true })[0], {
+    nativeEvent: { contentOffset: { x: Dimensions.get("window").width } },
   });
+  expect(screen.queryByText("Nothing bright tonight")).toBeNull();
+  await pressButton(app, "Previous night");
 
-  expect(await screen.findByText("Nothing to see tonight")).toBeOnTheScreen();
+  expect(screen.getByText("Nothing bright tonight")).toBeOnTheScreen();
+});
+
+test("under the midnight sun, Tonight says that it does not get dark", async () => {
+  await openAt(server, "18:00:00", "/tonight", from(-78, 5));
+
+  expect(await screen.findByText("It does not get dark")).toBeOnTheScreen();
 });
 
 test("Tonight asks for a place when none is set", async () => {
@@ -88,4 +74,28 @@ test("Tonight waits for the catalog on a first run offline", async () => {
   await openAt(server, "18:00:00", "/tonight", { offline: true });
 
   expect(await screen.findByText("Catalog not yet downloaded")).toBeOnTheScreen();
+});
+
+test("a light seen earlier is named from where the phone points, and replayed in the Sky", async () => {
+  const app = await openAt(server, "21:00:00", "/earlier", { settings: { skyDarkness: "dark" } });
+  await pressButton(app, "Point");
+  await pointAt(app, locate(app, ENVISAT, at("17:56:00")));
+  await pressButton(app, "It was there");
+  pickOption("When", "Today, about 18:00 UTC");
+  await screen.findByText("Envisat");
+
+  await pressButton(app, "Replay in the Sky");
+
+  await screen.findByLabelText("Stop following Envisat");
+  expect(app.services.viewTime.timeMs()).toBeCloseTo(at("17:56:00"), -5);
+});
+
+test("a phone with no motion sensors can ask about an earlier light from Tonight", async () => {
+  const app = await openAt(server, "23:30:00", "/tonight", { hasMotion: false });
+  await app.user.press(await screen.findByText("I saw something earlier"));
+
+  await waitFor(() => pickOption("When", "In the last ten minutes"));
+
+  expect(await screen.findByText("Nothing fits")).toBeOnTheScreen();
+  expect(screen.queryByText("Point")).toBeNull();
 });

@@ -20,7 +20,6 @@ test.each([
   ["reminders", "reminders"],
   ["settings", "settings"],
   ["sky-options", "skyOptions"],
-  ["tonight-view", "tonightView"],
 ])("what release 0.1.0 stored as %s opens whole", (key, store) => {
   expect(openUpgraded()[store].getState()).toMatchObject(stored.storage[key]);
 });

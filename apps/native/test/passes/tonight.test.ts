@@ -1,55 +1,98 @@
-import { range, uniq } from "es-toolkit";
+import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { searchTonight } from "@/lib/passes/tonight";
+import { findFirstNoonMs } from "@/lib/passes/nights";
+import {
+  chooseBest,
+  findHighlights,
+  findLaterIssSighting,
+  findNextBrightNight,
+  searchNight,
+} from "@/lib/passes/tonight";
 import { runToEnd } from "@/lib/slices";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { DAY_MS } from "@skyglint/astro/time";
 
-import { makeCatalog } from "../catalog/builders";
-import { RISE_MS, riseAt, SO_50_ELEMENTS as elements, UTRECHT } from "./builders";
+import { makeBatch, makeCatalog, NOW_MS } from "../catalog/builders";
+import { UTRECHT } from "./builders";
 
-function search(objects, kind, favouriteIds = []) {
-  const query = { fromMs: RISE_MS - HOUR_MS, toMs: RISE_MS + DAY_MS, minPeakDeg: 10 };
-  return searchTonight(makeCatalog(objects), { ...query, kind, favouriteIds, observer: UTRECHT });
+function nightOf(day, maxMagnitude = 4) {
+  const noonMs = findFirstNoonMs(UTRECHT, Date.parse(`2027-01-${day}T15:00Z`));
+  return { observer: UTRECHT, noonMs, maxMagnitude };
 }
 
-function listIds(work) {
-  return uniq(runToEnd(work).map(({ noradId }) => noradId));
+/** From Utrecht, the ISS's orbit is first seen on 12 January, and twice on the evening of the 15th. */
+const NIGHT = nightOf("15");
+const ISS = { noradId: 25544, standardMagnitude: -1.3 };
+
+function listIds(search, objects, query = NIGHT) {
+  return runToEnd(search(makeCatalog(objects), query)).map(({ noradId }) => noradId);
 }
 
-test("visible passes are those of the bright objects and the favourites, in order of rising", () => {
-  const objects = [
-    { noradId: 1, bright: true, elements },
-    { noradId: 2, elements },
-    { noradId: 3, elements: riseAt(RISE_MS + 5 * MINUTE_MS) },
-    { noradId: 4, groups: ["brightest"], elements: riseAt(RISE_MS - 5 * MINUTE_MS) },
-  ];
+test("any object is listed if it is bright enough for the sky", () => {
+  const objects = [{ noradId: 1, standardMagnitude: 4 }];
 
-  expect(listIds(search(objects, "visible", [3]))).toEqual([4, 1, 3]);
+  expect(listIds(searchNight, objects, nightOf("15", 3))).toEqual([]);
+  expect(listIds(searchNight, objects, nightOf("15", 5))).toEqual([1]);
 });
 
-test("a station and the craft docked to it make one pass, under the station's name", () => {
-  const objects = [
-    { noradId: 1, elements },
-    ...[2, 3].map((noradId) => ({ noradId, hostId: 1, elements })),
-  ];
+test("a station and the craft docked to it are one sighting, under the station's name", () => {
+  const objects = [ISS, { noradId: 60_000, hostId: 25544, standardMagnitude: 2 }];
 
-  expect(runToEnd(search(objects, "favourites", [2, 3]))).toEqual(
-    runToEnd(search(objects, "favourites", [1])),
-  );
+  expect(listIds(searchNight, objects)).toEqual([25544, 25544]);
 });
 
-test("favourites that have decayed or have no orbit are passed over", () => {
-  const objects = [
-    { noradId: 1, elements },
-    { noradId: 2, elements: null },
+test("an object with no orbit is passed over", () => {
+  expect(listIds(searchNight, [{ ...ISS, elements: null }])).toEqual([]);
+});
+
+test("a train is a highlight, though one of its satellites alone is too faint for that", () => {
+  const catalog = makeCatalog(makeBatch([0, 10, 20, 30, 40, 500], { standardMagnitude: 3 }));
+
+  const highlights = runToEnd(findHighlights(catalog, NIGHT));
+
+  expect(highlights.map(({ train }) => train?.count)).toEqual([5]);
+});
+
+test("a night's highlights are searched for only once", () => {
+  const catalog = makeCatalog([ISS]);
+  const highlights = runToEnd(findHighlights(catalog, NIGHT));
+
+  expect(findHighlights(catalog, nightOf("15")).next().value).toBe(highlights);
+});
+
+test("the next good night is the first with a highlight, up to the last that is asked for", () => {
+  const findUntil = (day) =>
+    runToEnd(findNextBrightNight(makeCatalog([ISS]), nightOf("02"), nightOf(day).noonMs));
+
+  expect(findUntil("15").noonMs).toBe(nightOf("12").noonMs);
+  expect(findUntil("11")).toBeNull();
+});
+
+test("the ISS's next sighting is given only if it is after the night", () => {
+  const findAfter = (day) =>
+    runToEnd(findLaterIssSighting(makeCatalog([ISS]), { ...nightOf(day), fromMs: NOW_MS }));
+
+  expect(findAfter("11").fromMs - nightOf("12").noonMs).toBeLessThan(DAY_MS / 2);
+  expect(findAfter("12")).toBeNull();
+});
+
+test("the best three favour a station, and the evening, over what is a little brighter", () => {
+  const highlights = [
+    { name: "faintest", magnitude: 1.4, fromMs: 5 },
+    { name: "brightest", magnitude: 0.5, fromMs: 5 },
+    { name: "evening", magnitude: 1, fromMs: -5 },
+    { name: "station", magnitude: 1.2, fromMs: 5, noradId: 25544 },
   ];
 
-  expect(listIds(search(objects, "favourites", [99, 2, 1]))).toEqual([1]);
+  expect(chooseBest(highlights, 0).map(({ name }) => name)).toEqual([
+    "station",
+    "evening",
+    "brightest",
+  ]);
 });
 
 test("the search pauses after every few objects", () => {
-  const objects = range(1, 41).map((noradId) => ({ noradId, bright: true }));
+  const catalog = makeCatalog(range(1, 81).map((noradId) => ({ noradId })));
 
-  expect([...search(objects, "visible")].length).toBeGreaterThanOrEqual(10);
+  expect([...searchNight(catalog, NIGHT)].length).toBeGreaterThanOrEqual(10);
 });

@@ -3,18 +3,18 @@ import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation"
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconMinus from "@tabler/icons-react-native/IconMinus";
-import IconMoonStars from "@tabler/icons-react-native/IconMoonStars";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-status";
 import { OVER_SCENE } from "@/components/gl/scene-canvas";
+import { TonightCard } from "@/components/passes/tonight-card";
 import { TimeButton, TimeControl } from "@/components/time/time-control";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
@@ -36,7 +36,10 @@ const TOP_SCRIM_HEIGHT = 130;
 const BOTTOM_SCRIM_HEIGHT = 145;
 
 const PILL =
-  "min-h-12 flex-row items-center gap-2 rounded-full border border-line bg-surface/90 px-4 active:opacity-70";
+  "min-h-12 flex-row items-center gap-2 rounded-full border border-line bg-surface/90 active:opacity-70";
+
+/** On a narrower phone, the card beside it needs the room. */
+const MIN_WIDTH_FOR_SEARCH_LABEL = 375;
 
 const ZOOM_STEP = 2;
 
@@ -84,27 +87,31 @@ export function Scrim(): ReactNode {
   );
 }
 
+function SearchButton(): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Pressable
+      role="button"
+      aria-label="Search the catalog"
+      onPress={() => router.push("/search")}
+      className={twMerge(PILL, "px-3.5")}
+    >
+      <Icon icon={IconSearch} size={18} colour="muted" />
+      {width / fontScale >= MIN_WIDTH_FOR_SEARCH_LABEL && (
+        <Text variant="row" className="text-muted">
+          Search
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
 export function GlobeHeader(): ReactNode {
   return (
     <View className={twMerge("gap-1.5 pt-2", OVER_SCENE)}>
       <View className="flex-row gap-2 px-4">
-        <Pressable
-          role="button"
-          aria-label="Search the catalog"
-          onPress={() => router.push("/search")}
-          className={twMerge(PILL, "flex-1")}
-        >
-          <Icon icon={IconSearch} size={18} colour="muted" />
-          <Text variant="row" numberOfLines={1} className="text-muted flex-1">
-            Search
-          </Text>
-        </Pressable>
-        <Pressable role="button" onPress={() => router.push("/tonight")} className={PILL}>
-          <Icon icon={IconMoonStars} size={18} colour="glint" />
-          <Text variant="row" className="text-glint font-medium">
-            Tonight
-          </Text>
-        </Pressable>
+        <SearchButton />
+        <TonightCard className={twMerge(PILL, "flex-1 px-3")} />
       </View>
       <FilterBar />
       <SyncBanner className="mx-4" />

@@ -1,0 +1,65 @@
+import { useState } from "react";
+
+import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
+import { useSlicedWork } from "@/hooks/use-sliced-work";
+import type { Catalog } from "@/lib/catalog/catalog";
+import { findFirstNoonMs, findMidnightMs, listNoonsMs } from "@/lib/passes/nights";
+import type { ObjectSighting } from "@/lib/passes/sightings";
+import {
+  chooseBest,
+  dropOver,
+  findHighlights,
+  findNextBrightNight,
+  type NightQuery,
+} from "@/lib/passes/tonight";
+import type { Observer } from "@skyglint/astro/geometry/frames";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+export interface Verdict {
+  /** The best few that are still to come, best first. Undefined during the search. */
+  best: ObjectSighting[] | undefined;
+  /** If there are none, the next night that has some. Undefined during that search, and null without one. */
+  next: { noonMs: number; best: ObjectSighting[] } | null | undefined;
+}
+
+export function useFirstNoonMs(observer: Observer): number {
+  return useClockValue((nowMs) => findFirstNoonMs(observer, nowMs));
+}
+
+export function useMinuteMs(): number {
+  return useClockValue((nowMs) => nowMs - (nowMs % MINUTE_MS));
+}
+
+/** While new elements or another sky are searched, the last answer for that night and place stays. */
+export function useNightSearch(
+  search: typeof findHighlights,
+  catalog: Catalog | null,
+  query: NightQuery,
+): { sightings: ObjectSighting[] | undefined; isDone: boolean } {
+  const { result, isDone } = useSlicedWork(search, catalog && [catalog, query]);
+  const [last, setLast] = useState({ result, query });
+  if (result && result !== last.result) setLast({ result, query });
+  const isSameNight = last.query.noonMs === query.noonMs && last.query.observer === query.observer;
+  return { sightings: result ?? (isSameNight ? last.result : undefined), isDone };
+}
+
+/** Nothing is searched without a catalog. */
+export function useVerdict(catalog: Catalog | null, query: NightQuery): Verdict {
+  const times = useTimeFormat();
+  const nowMs = useMinuteMs();
+  const lastNoonMs = Math.max(...listNoonsMs(useFirstNoonMs(query.observer)));
+  const { sightings } = useNightSearch(findHighlights, catalog, query);
+  const best =
+    sightings && chooseBest(dropOver(sightings, nowMs), findMidnightMs(query.noonMs, times));
+  const { result: next } = useSlicedWork(
+    findNextBrightNight,
+    catalog && best?.length === 0 ? [catalog, query, lastNoonMs] : null,
+  );
+  return {
+    best,
+    next: next && {
+      noonMs: next.noonMs,
+      best: chooseBest(next.highlights, findMidnightMs(next.noonMs, times)),
+    },
+  };
+}

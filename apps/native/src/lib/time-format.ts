@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { TimeSettings } from "@/services/localization";
 import type { Services } from "@/services/services";
-import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { type PlacesStore, selectPlace, timeZoneOf } from "./places/place";
 import type { Settings } from "./settings";
@@ -21,10 +21,14 @@ export interface TimeFormat {
   time(timeMs: number): string;
   /** The same without its zone, for a mark on a chart. */
   shortTime(timeMs: number): string;
+  /** "21:00" for 21. */
+  hourOfDay(hour: number): string;
   /** "21:04:09". */
   exactTime(timeMs: number): string;
   /** "2 Jan 2027". */
   date(timeMs: number): string;
+  /** "Tue". */
+  weekday(timeMs: number): string;
   /** "January 2027". */
   month(timeMs: number): string;
   /** "Jan". */
@@ -68,7 +72,7 @@ export function createTimeFormat(
   function prepare(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
     let format: Intl.DateTimeFormat | undefined;
     return (timeMs) => {
-      format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone });
+      format ??= new Intl.DateTimeFormat(undefined, { timeZone, ...options });
       return format.format(timeMs);
     };
   }
@@ -93,19 +97,22 @@ export function createTimeFormat(
 
   const hours = settings.uses24HourClock ? HOURS_24 : HOURS_12;
   const shortTime = prepare({ ...hours, minute: "2-digit" });
+  const utcTime = prepare({ ...hours, minute: "2-digit", timeZone: "UTC" });
   const time = addZone(shortTime);
   const date = prepare({ day: "numeric", month: "short", year: "numeric" });
-  const weekday = prepare({ weekday: "short", day: "numeric", month: "short" });
+  const weekdayAndDate = prepare({ weekday: "short", day: "numeric", month: "short" });
 
   function day(timeMs: number, nowMs: number): string {
-    return NEAR_DAYS[dayNumber(timeMs) - dayNumber(nowMs)] ?? weekday(timeMs);
+    return NEAR_DAYS[dayNumber(timeMs) - dayNumber(nowMs)] ?? weekdayAndDate(timeMs);
   }
 
   return {
     time,
     shortTime,
+    hourOfDay: (hour) => utcTime(hour * HOUR_MS),
     exactTime: addZone(prepare({ ...hours, minute: "2-digit", second: "2-digit" })),
     date,
+    weekday: prepare({ weekday: "short" }),
     month: prepare({ month: "long", year: "numeric" }),
     shortMonth: prepare({ month: "short" }),
     dateAndTime: (timeMs) => `${date(timeMs)}, ${time(timeMs)}`,

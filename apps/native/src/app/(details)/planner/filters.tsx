@@ -1,0 +1,1 @@
+export { PlannerFiltersScreen as default } from "@/components/radio/planner-filters";

@@ -1,0 +1,1 @@
+export { PlannerScreen as default } from "@/components/radio/planner-screen";

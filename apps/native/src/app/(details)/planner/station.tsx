@@ -1,0 +1,1 @@
+export { StationScreen as default } from "@/components/radio/station-screen";

@@ -7,6 +7,8 @@ import { dependencies } from "@skyglint/native/package.json";
 import { runExpo } from "./run-expo";
 
 const USED_ON_IOS = [
+  // iOS 16 asks for it before it shows the event editor.
+  "NSCalendarsUsageDescription",
   "NSCameraUsageDescription",
   // The development client's, which takes it out of release builds.
   "NSLocalNetworkUsageDescription",

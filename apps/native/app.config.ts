@@ -53,9 +53,11 @@ const config: ExpoConfig = {
     ],
     blockedPermissions: [
       "android.permission.ACTIVITY_RECOGNITION",
+      "android.permission.READ_CALENDAR",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_CALENDAR",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
@@ -93,6 +95,16 @@ const config: ExpoConfig = {
       { defaultChannel: "events", icon: "./assets/images/notification-icon.png" },
     ],
     "expo-background-task",
+    // Only iOS 16 asks before it shows the event editor. The other three options drop every other prompt.
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Skyglint adds the passes that you choose to your calendar.",
+        remindersPermission: false,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     // A right-to-left phone would mirror the labels, but not the sky under them.
     ["expo-localization", { supportsRTL: false }],

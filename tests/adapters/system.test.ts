@@ -3,12 +3,14 @@ import { randomUUID } from "node:crypto";
 import { delay } from "es-toolkit";
 import { requireNativeModule } from "expo";
 import { File, Paths } from "expo-file-system";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { deviceSystem } from "@/services/system";
 
-const CALENDAR = { name: "SL-16 R/B.ics", mimeType: "text/calendar", text: "BEGIN:VCALENDAR" };
+const PICTURE = Buffer.from("pixels").toString("base64");
+const EVENT = { title: "Look up", notes: "Low in the west", fromMs: 0, toMs: 60_000 };
 
+const calendar = requireNativeModule("ExpoCalendar");
 const keepAwake = requireNativeModule("ExpoKeepAwake");
 const sharing = requireNativeModule("ExpoSharing");
 requireNativeModule("ExpoCrypto").randomUUID = randomUUID;
@@ -21,20 +23,54 @@ function watchWakeLocks() {
   return tags;
 }
 
-test("a shared file is written to the cache, though its name has a slash", async () => {
+/** Gives the native function that shows the editor. The user refuses any permission. */
+function installCalendar(os, version) {
+  jest.replaceProperty(Platform, "OS", os);
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+  calendar.requestCalendarPermissionsAsync = async () => ({ granted: false });
+  calendar.createEventInCalendarAsync = jest.fn(async () => ({ action: "done" }));
+  return calendar.createEventInCalendarAsync;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ["ios", "17.0"],
+  ["android", 34],
+])("on %s %s, the event editor opens with no permission", async (os, version) => {
+  const showEditor = installCalendar(os, version);
+
+  await deviceSystem.editCalendarEvent(EVENT);
+
+  expect(showEditor).toHaveBeenCalledWith({
+    title: "Look up",
+    notes: "Low in the west",
+    startDate: "1970-01-01T00:00:00.000Z",
+    endDate: "1970-01-01T00:01:00.000Z",
+  });
+});
+
+test("on iOS 16, the event editor stays shut if calendar access is refused", async () => {
+  const showEditor = installCalendar("ios", "16.7");
+
+  expect(await deviceSystem.editCalendarEvent(EVENT)).toBe(false);
+  expect(showEditor).not.toHaveBeenCalled();
+});
+
+test("a shared picture is written to the cache, though its name has a slash", async () => {
   sharing.shareAsync = jest.fn();
 
-  await deviceSystem.shareFile(CALENDAR);
+  await deviceSystem.sharePicture("SL-16 R/B", PICTURE);
 
-  const file = new File(Paths.cache, "SL-16-R-B.ics");
-  expect(sharing.shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: "text/calendar" });
-  expect(await file.text()).toBe(CALENDAR.text);
+  const file = new File(Paths.cache, "SL-16-R-B.png");
+  expect(sharing.shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: "image/png" });
+  expect(await file.text()).toBe("pixels");
 });
 
 test("a share that the system refuses rejects", async () => {
   sharing.shareAsync = () => Promise.reject(new Error("Another share request is being processed"));
 
-  await expect(deviceSystem.shareFile(CALENDAR)).rejects.toThrow("Another share request");
+  await expect(deviceSystem.sharePicture("ISS", PICTURE)).rejects.toThrow("Another share request");
 });
 
 test("a link that no app can open rejects", async () => {

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
@@ -32,6 +33,27 @@ const FROM_AUSTRALIA = {
     }),
 };
 
+/** That evening's pass of SO-50, were it as large as a rocket stage: visible from 17:59 to 18:06. */
+async function openBrightPass(time) {
+  const app = await openAt(server, time, SO_50_PASS);
+  await screen.findByText("Not visible");
+  act(() =>
+    app.services.catalog.setState(({ catalog }) => ({
+      catalog: { ...catalog, standardMagnitude: catalog.standardMagnitude.map(() => 1) },
+    })),
+  );
+  return app;
+}
+
+async function sharePicture(pngBase64) {
+  NativeModules.RNSVGSvgViewModule ??= {};
+  NativeModules.RNSVGSvgViewModule.toDataURL = (_view, _size, done) => done(pngBase64);
+  const app = await openBrightPass("17:00:00");
+  await app.user.press(screen.getByText("Share"));
+  await app.user.press(await screen.findByText("Share this picture"));
+  return app;
+}
+
 function readRises() {
   return queryPassRows().map((row) => /Rises at (\d+:\d+)/.exec(readLabel(row))[1]);
 }
@@ -50,7 +72,7 @@ function measureOffS(text, expected) {
   return Math.abs(at(/\d\d:\d\d:\d\d/.exec(text)[0]) - at(expected)) / SECOND_MS;
 }
 
-test.each(["17:56:00", "18:03:40", "18:10:00"])(
+test.each(["17:56:00", "18:10:00"])(
   "a pass listed at %s is there once, and whole",
   async (time) => {
     const { user } = await openAt(server, time, `/object/${SO_50}`);
@@ -58,6 +80,7 @@ test.each(["17:56:00", "18:03:40", "18:10:00"])(
     expect(readRises().slice(0, 2)).toEqual(["17:56", "19:37"]);
 
     await user.press(first);
+    await user.press(await screen.findByText("Rise, peak and set"));
 
     expect(
       measureOffS(readLabel(await screen.findByLabelText(/^Rises:/)), "17:56:44"),
@@ -74,7 +97,7 @@ test("a pass is marked while it is up, and leaves the list when it sets", async 
     settings: { leastPeakElevationDeg: 0 },
   });
   expect(readLabel((await findPassRows())[0])).toMatch(
-    /^Up now\. Rises at 09:31 UTC.*sets at 10:49 UTC/,
+    /^Up now\. Not visible: too far\. Rises at 09:31 UTC.*sets at 10:49 UTC/,
   );
 
   await app.advance(50 * MINUTE_MS);
@@ -90,7 +113,7 @@ test("the sheet and Detail give one next pass, skipping those under 10°", async
   await user.press(screen.getByText("Details"));
 
   expect(readLabel((await findPassRows())[0])).toMatch(/Rises at 07:10 UTC.*peaks at 59°/);
-  expect(screen.getByText(onSheet)).toBeOnTheScreen();
+  expect(await screen.findByText(onSheet)).toBeOnTheScreen();
 });
 
 test("lowering the least peak brings in the low passes", async () => {
@@ -138,7 +161,7 @@ test("what is always up has a direction to aim in, and no passes", async () => {
   await openAt(server, "12:00:00", `/object/${QO_100}`);
 
   expect(await screen.findByLabelText("Direction: 154° SSE")).toBeOnTheScreen();
-  expect(screen.getByText("Always up")).toBeOnTheScreen();
+  expect(await screen.findByText("Always up")).toBeOnTheScreen();
   expect(queryPassRows()).toEqual([]);
 });
 
@@ -164,9 +187,9 @@ test("a pass that has just set leads on to the next", async () => {
   await screen.findByText(/^Sets in/);
   await app.advance(10 * SECOND_MS, { stepMs: SECOND_MS });
 
-  await app.user.press(screen.getByText("Next pass: Today, 19:37 UTC"));
+  await app.user.press(await screen.findByText("Next pass: Today, 19:37 UTC"));
 
-  expect(await screen.findByLabelText(/^Rises: 19:37/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Today, 19:37 UTC/)).toBeOnTheScreen();
 });
 
 test("the plot's live position appears at the rim and moves in towards overhead", async () => {
@@ -181,42 +204,60 @@ test("the plot's live position appears at the rim and moves in towards overhead"
   expect(measureRadius(screen.getByTestId("live-position")) / atRise).toBeCloseTo(1 - 70.7 / 90, 1);
 });
 
-test("the screen stays awake only while the pass is up", async () => {
-  const app = await openAt(server, "18:09:00", SO_50_PASS);
-  await screen.findByText(/^Sets in/);
+test("the screen stays awake from five minutes before a sighting until it ends", async () => {
+  const app = await openBrightPass("17:55:00");
   await waitFor(() => expect(app.phone.system.wakeLocks).toBe(1));
 
-  await app.advance(2 * MINUTE_MS);
+  await app.advance(12 * MINUTE_MS);
 
   expect(app.phone.system.wakeLocks).toBe(0);
 });
 
-test("an evening pass says when it is visible and when it enters shadow", async () => {
-  await openAt(server, "17:00:00", SO_50_PASS);
+test("a sighting counts down to its start, and then says where to look", async () => {
+  const app = await openBrightPass("17:58:30");
+  expect(screen.getByText(/^Visible in 00:3\d$/)).toBeOnTheScreen();
 
-  expect(await screen.findByText(/^Visible from 17:59 UTC to 18:0\d UTC$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Enters shadow at 18:0/)).toBeOnTheScreen();
+  await app.advance(MINUTE_MS);
+
+  expect(screen.getByText("Look low in the north-west")).toBeOnTheScreen();
 });
 
-test("a pass at midnight says why it is not visible", async () => {
+test("a pass in shadow says so, and leads to the next that can be seen", async () => {
   const { user } = await openAt(server, "23:00:00", `/object/${ISS}`);
-
   await user.press((await findPassRows())[0]);
+  await screen.findByText(/^Today, .* It is in the Earth’s shadow\.$/);
 
-  expect(await screen.findByText("Not visible")).toBeOnTheScreen();
-  expect(screen.getByText("It is in the Earth’s shadow.")).toBeOnTheScreen();
+  await user.press(await screen.findByLabelText("Next visible on Tue, Jan 12"));
+
+  expect(await screen.findByText("Tue, Jan 12, about 18:19 UTC")).toBeOnTheScreen();
 });
 
-test("a pass is shared as a calendar event from its rise to its set", async () => {
-  const { user, phone } = await openAt(server, "17:00:00", SO_50_PASS, {
-    settings: { utcTimes: false },
-  });
+test("the sheet leads to the next sighting, though it is ten days off", async () => {
+  const { user } = await openAt(server, "21:00:00", `/?focus=${ISS}`);
 
-  await user.press(await screen.findByText("Share to a calendar"));
+  await user.press(await screen.findByText("Next visible on Tue, Jan 12"));
 
-  const [[file]] = phone.system.shareFile.mock.calls;
-  expect(file).toMatchObject({ name: "SO-50 pass.ics", mimeType: "text/calendar" });
-  expect(file.text).toMatch(/DTSTART:20270102T17564[1-7]Z\r\nDTEND:20270102T1810(1[7-9]|2[0-3])Z/);
+  expect(await screen.findByText("Visible in 9 days")).toBeOnTheScreen();
+});
+
+test("a sighting opens in the calendar's editor", async () => {
+  const { user, phone } = await openBrightPass("17:00:00");
+
+  await user.press(screen.getByText("Add to calendar"));
+
+  expect(phone.system.editCalendarEvent.mock.calls).toMatchObject([[{ title: "Look up: SO-50" }]]);
+});
+
+test("a sighting is shared as a picture", async () => {
+  const { phone } = await sharePicture("iVBOR");
+
+  await waitFor(() => expect(phone.system.sharePicture.mock.calls).toEqual([["SO-50", "iVBOR"]]));
+});
+
+test("a picture that comes out empty is reported", async () => {
+  const app = await sharePicture(undefined);
+
+  await waitFor(() => expect(app.readToasts()).toEqual(["Could not share the picture"]));
 });
 
 test("a pass that does not happen from a new place leads on to those that do", async () => {

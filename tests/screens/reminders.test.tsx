@@ -156,7 +156,7 @@ test("tapping a reminder opens its pass, though the app was closed and is offlin
   await app.tapNotification(listScheduled(app)[0].url);
   await app.restart();
 
-  expect(await screen.findByText("Peaks at 70.7°")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Today, 17:56 UTC/)).toBeOnTheScreen();
 });
 
 test("a refused permission is explained, with the way to Settings", async () => {

@@ -149,7 +149,9 @@ test("finding an object that is below the horizon says when and where it rises",
   await openSky(server, { route: `/sky?find=${ISS}` });
 
   expect(
-    await screen.findByText(/^Rises in the south in 33 minutes, at 4:33.PM\.$/),
+    await screen.findByText(
+      /^Rises in the south in 33 minutes, at 4:33.PM\. Not visible: in shadow\.$/,
+    ),
   ).toBeOnTheScreen();
   expect(await screen.findByText("Rises here")).toBeOnTheScreen();
 });

@@ -74,7 +74,8 @@ test.each([
 test("a listed pass of 17 days opens, with the dates of its rise and set", async () => {
   const { user } = await openWith(DRIFTER, DETAIL);
 
-  await user.press(await screen.findByLabelText(/^Up now\. Rises on/));
+  await user.press(await screen.findByLabelText(/^Up now\. .*Rises on/));
+  await user.press(await screen.findByText("Rise, peak and set"));
 
   expect(await screen.findByLabelText(/^Rises: Dec 21, 2026, /)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Sets: Jan 7, 2027, /)).toBeOnTheScreen();

@@ -6,11 +6,15 @@ export function createBrowserSystem(openPanel: () => void): System {
   return {
     openSettings: async () => openPanel(),
     openUrl: async (url) => window.open(url, "_blank", "noopener"),
-    async shareFile({ name, mimeType, text }) {
+    async sharePicture(name, pngBase64) {
       const link = document.createElement("a");
-      link.href = `data:${mimeType},${encodeURIComponent(text)}`;
-      link.download = name;
+      link.href = `data:image/png;base64,${pngBase64}`;
+      link.download = `${name}.png`;
       link.click();
+    },
+    async editCalendarEvent({ title, notes, fromMs }) {
+      window.alert(`New event: ${title}\n${new Date(fromMs).toLocaleString()}\n${notes}`);
+      return true;
     },
     keepAwake: () => () => {},
     randomUuid: randomUUID,

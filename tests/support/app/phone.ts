@@ -13,7 +13,8 @@ function createTestSystem() {
     wakeLocks: 0,
     openSettings: jest.fn(async () => {}),
     openUrl: jest.fn(async () => {}),
-    shareFile: jest.fn(async () => {}),
+    sharePicture: jest.fn(async () => {}),
+    editCalendarEvent: jest.fn(async () => true),
     keepAwake() {
       system.wakeLocks += 1;
       return () => void (system.wakeLocks -= 1);

@@ -1,13 +1,20 @@
+// The newer interface needs access to the calendar even to show the editor.
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings, openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
-export interface SharedFile {
-  name: string;
-  mimeType: string;
-  text: string;
+/** From this version, as on Android, the event editor needs no permission. */
+const MIN_IOS_WITH_FREE_EDITOR = 17;
+
+export interface CalendarEvent {
+  title: string;
+  notes: string;
+  fromMs: number;
+  toMs: number;
 }
 
 export interface System {
@@ -15,7 +22,9 @@ export interface System {
   openSettings(): Promise<void>;
   /** Screens use `useOpenLink`, which checks the address first. */
   openUrl(url: string): Promise<unknown>;
-  shareFile(file: SharedFile): Promise<void>;
+  sharePicture(name: string, pngBase64: string): Promise<void>;
+  /** Opens the system's editor on a new event. Gives false if the user does not allow that. */
+  editCalendarEvent(event: CalendarEvent): Promise<boolean>;
   /** Keeps the display on until the returned function is called. */
   keepAwake(): () => void;
   randomUuid(): string;
@@ -24,11 +33,19 @@ export interface System {
 export const deviceSystem: System = {
   openSettings,
   openUrl: openURL,
-  async shareFile({ name, mimeType, text }) {
+  async sharePicture(name, pngBase64) {
     // Names such as "SL-16 R/B" would otherwise be read as paths.
-    const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, "-"));
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
+    const file = new File(Paths.cache, `${name.replace(/[^\w-]+/g, "-")}.png`);
+    file.write(pngBase64, { encoding: "base64" });
+    await shareAsync(file.uri, { mimeType: "image/png" });
+  },
+  async editCalendarEvent({ title, notes, fromMs, toMs }) {
+    const mustAsk =
+      Platform.OS === "ios" && Number.parseInt(Platform.Version, 10) < MIN_IOS_WITH_FREE_EDITOR;
+    if (mustAsk && !(await requestCalendarPermissionsAsync()).granted) return false;
+    const dates = { startDate: new Date(fromMs), endDate: new Date(toMs) };
+    await createEventInCalendarAsync({ title, notes, ...dates });
+    return true;
   },
   keepAwake() {
     const tag = randomUUID();

@@ -1,5 +1,9 @@
+import { findObjectPass } from "@/lib/passes/passes";
+import { nakedEyeSightingOf } from "@/lib/passes/sightings";
 import { wrap360 } from "@skyglint/astro/geometry/angles";
 import { DAY_MS } from "@skyglint/astro/time";
+
+import { makeCatalog } from "../catalog/builders";
 
 export const UTRECHT = { latDeg: 52, lonDeg: 5, heightM: 0 };
 
@@ -21,4 +25,11 @@ export function riseAt(timeMs) {
   const laterMs = timeMs - RISE_MS;
   const raan = wrap360(SO_50_ELEMENTS.raan + (laterMs / DAY_MS) * 360.98564737);
   return { ...SO_50_ELEMENTS, epochMs: SO_50_ELEMENTS.epochMs + laterMs, raan };
+}
+
+/** That pass, by an object that is bright unless `facts` say otherwise. It ends in the shadow. */
+export function watchEveningPass(facts = {}, observer = UTRECHT) {
+  const object = { noradId: 1, elements: SO_50_ELEMENTS, standardMagnitude: 1, ...facts };
+  const pass = findObjectPass(makeCatalog([object]), { noradId: 1, peakMs: RISE_MS }, observer);
+  return { pass, sighting: nakedEyeSightingOf(pass) };
 }

@@ -67,6 +67,15 @@ export function isInside({ x, y }: ScreenPoint, box: ScreenBox): boolean {
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 }
 
+export function areWithin(gap: number, a: ScreenBox, b: ScreenBox): boolean {
+  return (
+    a.top < b.bottom + gap &&
+    b.top < a.bottom + gap &&
+    a.left < b.right + gap &&
+    b.left < a.right + gap
+  );
+}
+
 function distanceToEdge(from: number, step: number, low: number, high: number): number {
   return step === 0 ? Infinity : ((step > 0 ? high : low) - from) / step;
 }

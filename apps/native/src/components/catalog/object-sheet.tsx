@@ -81,7 +81,7 @@ function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
       {orbit ? (
         <>
           <ViewTimeFigures orbit={orbit} />
-          {isLive && <NextPass noradId={noradId} orbit={orbit} />}
+          {isLive && <NextPass noradId={noradId} />}
         </>
       ) : (
         <Text variant="muted">{explainNoOrbit({ ...object, orbitStatus: status })}</Text>

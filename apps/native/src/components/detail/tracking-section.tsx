@@ -22,7 +22,7 @@ function Tracking({ noradId, orbit }: { noradId: number; orbit: Orbit }): ReactN
     <>
       <LiveFigures orbit={orbit} />
       <Card className="mt-1">
-        <NextPass noradId={noradId} orbit={orbit} />
+        <NextPass noradId={noradId} />
       </Card>
       <View className="flex-row flex-wrap gap-3">
         <Button

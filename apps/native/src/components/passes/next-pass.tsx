@@ -1,66 +1,132 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
+import IconClock from "@tabler/icons-react-native/IconClock";
+import IconEye from "@tabler/icons-react-native/IconEye";
+import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import { router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { TextButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
+import { Skeleton, SkeletonBlock } from "@/components/ui/loading";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
+import { useSetting } from "@/hooks/use-app";
+import { useCatalog } from "@/hooks/use-catalog";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
-import { usePassQuery } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
+import { findHostOrOwnRow } from "@/lib/catalog/catalog";
 import { twMerge } from "@/lib/classes";
 import { formatNextPass } from "@/lib/passes/format";
-import { routeOfPass } from "@/lib/passes/identity";
-import type { Observer } from "@skyglint/astro/geometry/frames";
-import type { Orbit } from "@skyglint/astro/orbit/orbit";
-import { chooseNextPass, listPasses, PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
+import { type PassKey, routeOfPass } from "@/lib/passes/identity";
+import { describeOutlook, explainNextPass, type Outlook } from "@/lib/passes/outlook";
+import { type ObservedObject, observedObjectAt } from "@/lib/passes/passes";
+import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-interface NextPassProps {
-  noradId: number;
-  orbit: Orbit;
+import { useComingPasses, useOutlook } from "./use-predictions";
+
+/** On a narrower phone, the whole sentence would make the sheet cover the Globe. */
+const MIN_FULL_WIDTH = 360;
+
+const SKELETON = (
+  <Skeleton className="min-h-11 justify-center gap-2">
+    <SkeletonBlock className="h-4 w-3/5" />
+    <SkeletonBlock className="h-3 w-4/5" />
+  </Skeleton>
+);
+
+interface AnswerProps {
+  icon: ReactNode;
+  detail: string;
+  /** The pass that a tap opens. */
+  opens: PassKey | undefined;
+  children: ReactNode;
 }
 
-function NextPassFrom({
-  noradId,
-  orbit,
-  observer,
-}: NextPassProps & { observer: Observer }): ReactNode {
-  const nowMs = useNow(5 * SECOND_MS);
-  const query = usePassQuery(PASS_WINDOW_MS);
-  // Left to itself, the React Compiler would repeat this search whenever `nowMs` changes.
-  const passes = useMemo(
-    () => listPasses(orbit, observer, { ...query, minPeakDeg: 0 }),
-    [observer, orbit, query],
-  );
-  const next = chooseNextPass(passes, nowMs, query.minPeakDeg);
-  const { headline, detail } = formatNextPass(next, useTimeFormat(), nowMs);
-  const open =
-    "pass" in next && (() => router.push(routeOfPass({ noradId, peakMs: next.pass.peakMs })));
-
+function Answer({ icon, detail, opens, children }: AnswerProps): ReactNode {
+  const open = opens && (() => router.push(routeOfPass(opens)));
   return (
     <Pressable
       {...(open && { role: "button", accessibilityHint: "Opens this pass.", onPress: open })}
       className={twMerge("flex-row items-center gap-3", open && "active:opacity-70")}
     >
-      <View className="flex-1 gap-0.5">
-        <Text variant="caption">Next pass</Text>
-        <Text variant="row" className="font-medium">
-          {headline}
-        </Text>
-        <Text variant="muted">{detail}</Text>
+      {icon}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">{children}</View>
+        {detail !== "" && <Text variant="muted">{detail}</Text>}
       </View>
-      {open && <Icon icon={IconChevronRight} colour="muted" />}
+      {open && <Icon icon={IconChevronRight} size={16} colour="muted" />}
     </Pressable>
   );
 }
 
-/** When an object next crosses the user's sky, in words. A tap opens that pass. */
-export function NextPass(props: NextPassProps): ReactNode {
+function SightingAnswer({ outlook }: { outlook: Outlook }): ReactNode {
+  const nowMs = useNow(5 * SECOND_MS);
+  const { headline, detail, brief } = describeOutlook(outlook, useTimeFormat(), nowMs);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_WIDTH;
+  const sighting = typeof outlook === "string" ? undefined : outlook;
+  return (
+    <Answer
+      icon={<Icon icon={sighting ? IconEye : IconEyeOff} colour={sighting ? "glint" : "muted"} />}
+      detail={isNarrow ? brief : detail}
+      opens={sighting}
+    >
+      <Text variant="row" className={sighting ? "font-medium" : "text-muted"}>
+        {headline}
+      </Text>
+    </Answer>
+  );
+}
+
+function PassAnswer({ object, outlook }: { object: ObservedObject; outlook?: Outlook }): ReactNode {
+  const nowMs = useNow(5 * SECOND_MS);
+  const times = useTimeFormat();
+  const minPeakDeg = useSetting("leastPeakElevationDeg");
+  const passes = useComingPasses(object);
+  if (!passes) return SKELETON;
+
+  const next = chooseNextPass(passes, nowMs, minPeakDeg);
+  const pass = passes.find(({ peakMs }) => "pass" in next && peakMs === next.pass.peakMs);
+  const { headline, detail } = formatNextPass(next, times, nowMs);
+  const whyUnseen = pass && outlook && explainNextPass(pass, outlook);
+  return (
+    <Answer
+      icon={<Icon icon={IconClock} colour="muted" />}
+      detail={whyUnseen ? `${detail} ${whyUnseen}` : detail}
+      opens={pass}
+    >
+      {(next.kind === "upcoming" || next.kind === "stays-low") && (
+        <Text variant="row">Next pass</Text>
+      )}
+      <Text variant="row" className="font-medium">
+        {headline}
+      </Text>
+    </Answer>
+  );
+}
+
+function Answers({ object }: { object: ObservedObject }): ReactNode {
+  const outlook = useOutlook(object);
+  return (
+    <View className="gap-3">
+      {outlook ? <SightingAnswer outlook={outlook} /> : SKELETON}
+      <PassAnswer object={object} outlook={outlook} />
+    </View>
+  );
+}
+
+/** When an object can next be seen, and when it next crosses the user's sky. A tap opens that pass. */
+export function NextPass({ noradId }: { noradId: number }): ReactNode {
+  const catalog = useCatalog();
   const place = usePlace();
-  if (place) return <NextPassFrom {...props} observer={place.observer} />;
+  const object =
+    catalog &&
+    place &&
+    observedObjectAt(catalog, findHostOrOwnRow(catalog, noradId), place.observer);
+  if (object) return <Answers key={noradId} object={object} />;
+  if (place)
+    return <Text variant="muted">Its passes will show once the catalog is up to date.</Text>;
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="muted" className="flex-1">

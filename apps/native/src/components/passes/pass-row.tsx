@@ -1,5 +1,6 @@
 import IconBellFilled from "@tabler/icons-react-native/IconBellFilled";
 import IconEye from "@tabler/icons-react-native/IconEye";
+import { compact, upperFirst } from "es-toolkit";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
@@ -8,59 +9,74 @@ import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useTimeFormat } from "@/hooks/use-clock";
+import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
 import { useReminder } from "@/hooks/use-notifications";
 import { formatCompassPoint, formatDegrees, UNKNOWN } from "@/lib/format";
-import { describePass, formatEnds, formatPassLength, rateBrightness } from "@/lib/passes/format";
+import {
+  countMinutes,
+  describeSighting,
+  describeSkyPoint,
+  explainUnseen,
+  rateMagnitude,
+} from "@/lib/passes/describe-sighting";
+import { describePass, formatEnds, formatPassLength } from "@/lib/passes/format";
 import { routeOfPass } from "@/lib/passes/identity";
+import { stageOfWatch, type WatchedPass } from "@/lib/passes/pass-status";
 import type { ObjectPass } from "@/lib/passes/passes";
+import { nakedEyeSightingOf } from "@/lib/passes/sightings";
 
-import { PassThumbnail } from "./polar-plot";
+import { PassThumbnail } from "./pass-thumbnail";
 
-interface PassRowProps {
-  pass: ObjectPass;
-  isUp: boolean;
-  /** For a list that holds more than one object. */
-  named?: boolean;
+function listFacts({ pass, sighting }: WatchedPass): string[] {
+  if (sighting)
+    return [upperFirst(describeSkyPoint(sighting.highest)), `${countMinutes(sighting)} min`];
+  const { rise, set } = formatEnds(pass, formatCompassPoint);
+  return [explainUnseen(pass).word, `${rise} to ${set}`, formatPassLength(pass)];
 }
 
-export const PassRow = memo(function PassRow({ pass, isUp, named }: PassRowProps): ReactNode {
+/** One of an object's passes. If it can be seen, the time, place and height are those of the sighting. */
+export const PassRow = memo(function PassRow({ pass }: { pass: ObjectPass }): ReactNode {
   const times = useTimeFormat();
+  const sighting = nakedEyeSightingOf(pass);
+  const isUp = useClockValue((nowMs) => stageOfWatch({ pass, sighting }, nowMs) === "up");
   const hasReminder = useReminder({ kind: "pass", pass }) !== undefined;
-  const rating = rateBrightness(pass)?.word;
-  const { rise, set } = formatEnds(pass, formatCompassPoint);
-  const notes = [
-    named && pass.displayName,
-    isUp && "Up now",
-    rating,
+  const startMs = sighting?.fromMs ?? pass.riseMs;
+  const upLabel = sighting ? "Visible now" : "Up now";
+  const spoken = compact([
+    isUp && upLabel,
     hasReminder && "Reminder set",
-  ];
+    sighting
+      ? `Visible at ${describeSighting(sighting, times)}`
+      : `Not visible: ${explainUnseen(pass).word.toLowerCase()}`,
+    describePass(pass, times),
+  ]);
 
   return (
     <Pressable
       role="button"
-      aria-label={[...notes.filter(Boolean), describePass(pass, times)].join(". ")}
+      aria-label={spoken.join(". ")}
       onPress={() => router.push(routeOfPass(pass))}
       className="active:bg-raised flex-row items-center gap-3 px-4 py-2.5"
     >
-      <PassThumbnail pass={pass} />
+      <PassThumbnail pass={{ ...pass, sighting }} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="row" className="font-medium">
-            {pass.riseMs === null ? UNKNOWN : times.time(pass.riseMs)}
+            {startMs === null ? UNKNOWN : times.time(startMs)}
           </Text>
-          {isUp && <Badge label="Up now" tone="good" />}
-          {rating && (
-            <Badge label={rating} icon={IconEye} tone={rating === "Bright" ? "glint" : "muted"} />
+          {isUp && <Badge label={upLabel} tone={sighting ? "good" : "muted"} />}
+          {sighting && (
+            <Badge label={rateMagnitude(sighting.magnitude).word} icon={IconEye} tone="glint" />
           )}
           {hasReminder && <Icon icon={IconBellFilled} size={14} colour="glint" />}
         </View>
-        {named && <Text numberOfLines={1}>{pass.displayName}</Text>}
-        <Text variant="muted">{`${rise} to ${set} · ${formatPassLength(pass)}`}</Text>
+        <Text variant="muted">{listFacts({ pass, sighting }).join(" · ")}</Text>
       </View>
       <View className="items-end">
-        <Text variant="section">{formatDegrees(pass.peakElevationDeg)}</Text>
-        <Text variant="caption">peak</Text>
+        <Text variant="section">
+          {formatDegrees(sighting?.highest.elevationDeg ?? pass.peakElevationDeg)}
+        </Text>
+        <Text variant="caption">high</Text>
       </View>
     </Pressable>
   );

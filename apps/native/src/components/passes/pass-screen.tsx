@@ -1,13 +1,11 @@
 import IconCalendarPlus from "@tabler/icons-react-native/IconCalendarPlus";
 import IconClockExclamation from "@tabler/icons-react-native/IconClockExclamation";
-import IconEye from "@tabler/icons-react-native/IconEye";
-import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
-import IconShadow from "@tabler/icons-react-native/IconShadow";
+import IconShare2 from "@tabler/icons-react-native/IconShare2";
 import { clamp } from "es-toolkit";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
@@ -18,190 +16,133 @@ import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { ViewButtons } from "@/components/time/view-buttons";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RowGroup } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings";
-import { Text } from "@/components/ui/text";
 import { useApp, useSetting } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
-import { useObjectPass, usePassTime } from "@/hooks/use-passes";
+import { useLimitingMagnitude, useObjectPass } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { toLabel } from "@/lib/catalog/catalog";
-import { formatCountdown, formatDegrees, formatRelative, UNKNOWN } from "@/lib/format";
-import { createCalendarFile } from "@/lib/passes/calendar";
-import {
-  describeShadow,
-  describeVisibility,
-  formatBearing,
-  formatPassLength,
-  needsDates,
-} from "@/lib/passes/format";
+import { useSlicedWork } from "@/hooks/use-sliced-work";
+import { type Catalog, toLabel } from "@/lib/catalog/catalog";
 import { type PassKey, routeOfPass } from "@/lib/passes/identity";
+import { describeOutlook } from "@/lib/passes/outlook";
 import {
-  lookAtObject,
-  type ObjectPass,
-  type ObservedObject,
-  stageOfPass,
-} from "@/lib/passes/passes";
+  describeSteps,
+  needsScreenAwake,
+  stageOfWatch,
+  type WatchedPass,
+} from "@/lib/passes/pass-status";
+import { type ObjectPass, type ObservedObject } from "@/lib/passes/passes";
+import { createCalendarEvent } from "@/lib/passes/share";
+import { type ObjectSighting, nakedEyeSightingOf } from "@/lib/passes/sightings";
+import { addFollowers } from "@/lib/passes/train-sightings";
 import { toast } from "@/lib/toast";
 import { isStale } from "@skyglint/astro/orbit/orbit";
-import { findNextPass, spanOfPass } from "@skyglint/astro/passes/pass-list";
-import type { Pass } from "@skyglint/astro/passes/passes";
+import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import { LivePointing } from "./live-pointing";
-import { PolarPlot } from "./polar-plot";
+import { PassChart } from "./pass-chart";
+import { PassFigures } from "./pass-figures";
+import { PassHeader } from "./pass-header";
+import { ShareSheet } from "./share-sheet";
+import { useComingPasses, useOutlook } from "./use-predictions";
 
-function CountdownText({ pass, nowMs }: { pass: Pass; nowMs: number }): ReactNode {
-  const stage = stageOfPass(pass, nowMs);
-  const endMs = stage === "coming" ? pass.riseMs : pass.setMs;
-  if (endMs === null) return "Stays up for days";
-  if (stage === "over") return `Ended ${formatRelative(endMs, nowMs)}`;
-  return (
-    <>
-      {stage === "up" ? "Sets in " : "Rises in "}
-      <Text variant="figure" className="font-mono">
-        {formatCountdown(endMs - nowMs)}
-      </Text>
-    </>
-  );
+/** What the eye can see of a pass. If the object leads a train, that is the whole train. */
+function useSighting(catalog: Catalog, pass: ObjectPass): ObjectSighting | null {
+  const own = nakedEyeSightingOf(pass);
+  const maxMagnitude = useLimitingMagnitude();
+  return useSlicedWork(addFollowers, own && [catalog, own, maxMagnitude]).result ?? own;
 }
 
-function PassCountdown({ pass }: { pass: Pass }): ReactNode {
-  const nowMs = useNow();
-  const times = useTimeFormat();
-  const isUp = stageOfPass(pass, nowMs) === "up";
-  const when = isUp ? "Up now" : times.dayAndTime(pass.riseMs ?? pass.peakMs, nowMs);
-
-  return (
-    <View accessible role="timer" className="items-center gap-1">
-      <Text variant="figure" className="text-center">
-        <CountdownText pass={pass} nowMs={nowMs} />
-      </Text>
-      <Text variant="muted" className="text-center">
-        {when} · {formatPassLength(pass)} in all
-      </Text>
-    </View>
-  );
-}
-
-/** Shows nothing if there is no pass in the next three days. */
+/** Shows nothing if no pass starts in the next three days. */
 function NextPassButton({ object }: { object: ObservedObject }): ReactNode {
-  const { noradId, orbit, observer } = object;
+  const { noradId } = object;
   const nowMs = useNow(MINUTE_MS);
   const times = useTimeFormat();
-  const next = findNextPass(orbit, observer, nowMs, useSetting("leastPeakElevationDeg"));
-  if (!("pass" in next)) return null;
+  const passes = useComingPasses(object) ?? [];
+  const next = chooseNextPass(passes, nowMs, useSetting("leastPeakElevationDeg"));
+  if (next.kind !== "upcoming") return null;
   return (
     <Button
-      label={`Next pass: ${times.dayAndTime(spanOfPass(next.pass).fromMs, nowMs)}`}
+      label={`Next pass: ${times.dayAndTime(next.pass.riseMs, nowMs)}`}
       onPress={() => router.replace(routeOfPass({ noradId, peakMs: next.pass.peakMs }))}
     />
   );
 }
 
-interface PassEventProps {
-  label: string;
-  pass: ObjectPass;
-  /** Null for an end that is days away. */
-  timeMs: number | null;
-}
-
-function PassEvent({ label, pass, timeMs }: PassEventProps): ReactNode {
+/** Leads on from a pass that has nothing, or nothing more, to see. */
+function NextButton({ object, isOver }: { object: ObservedObject; isOver: boolean }): ReactNode {
+  const outlook = useOutlook(object);
+  const nowMs = useNow(MINUTE_MS);
   const times = useTimeFormat();
-  const time = timeMs === null ? UNKNOWN : times.exactTime(timeMs);
-  const date = timeMs !== null && needsDates(pass) ? times.date(timeMs) : null;
-  const look = timeMs === null ? null : lookAtObject(pass, timeMs);
-  const bearing = formatBearing(look?.azimuthDeg);
+  if (!outlook) return null;
+  if (typeof outlook === "string") return isOver && <NextPassButton object={object} />;
   return (
-    <View
-      accessible
-      aria-label={`${label}: ${[date, time, bearing].filter(Boolean).join(", ")}`}
-      className="flex-1 items-center gap-0.5"
-    >
-      <Text variant="caption">{label}</Text>
-      {date !== null && <Text className="text-center font-medium">{date}</Text>}
-      <Text className="text-center font-medium">{time}</Text>
-      <Text variant="muted" className="text-center">
-        {bearing}
-      </Text>
-    </View>
+    <Button
+      label={describeOutlook(outlook, times, nowMs).headline}
+      onPress={() => router.replace(routeOfPass(outlook))}
+    />
   );
 }
 
-function PassTimetable({ pass }: { pass: ObjectPass }): ReactNode {
-  const times = useTimeFormat();
-  const { riseMs, peakMs, setMs, peakElevationDeg, sighting } = pass;
-  const visibility = describeVisibility(pass, times);
+function Steps({ sighting }: { sighting: ObjectSighting }): ReactNode {
   return (
     <RowGroup>
-      <View className="flex-row gap-1 px-1 py-3">
-        <PassEvent label="Rises" pass={pass} timeMs={riseMs} />
-        <PassEvent
-          label={`Peaks at ${formatDegrees(peakElevationDeg, 1)}`}
-          pass={pass}
-          timeMs={peakMs}
-        />
-        <PassEvent label="Sets" pass={pass} timeMs={setMs} />
-      </View>
-      <SettingsRow
-        icon={sighting ? IconEye : IconEyeOff}
-        label={visibility.headline}
-        description={visibility.detail}
-      />
-      {describeShadow(pass, times).map(({ headline, detail }) => (
-        <SettingsRow key={headline} icon={IconShadow} label={headline} description={detail} />
+      {describeSteps(sighting, useTimeFormat()).map(({ headline, detail }) => (
+        <SettingsRow key={headline} label={headline} description={detail} />
       ))}
     </RowGroup>
   );
 }
 
-function PassLinks({ pass }: { pass: ObjectPass }): ReactNode {
-  const { clock, system } = useApp();
+function CalendarRow(watched: WatchedPass): ReactNode {
+  const { system } = useApp();
   const times = useTimeFormat();
 
-  function share(): void {
-    const file = createCalendarFile(pass, times, clock.nowMs());
-    system.shareFile(file).catch(() => toast.error("Could not share this pass"));
+  async function addToCalendar(): Promise<void> {
+    const isAllowed = await system.editCalendarEvent(createCalendarEvent(watched, times));
+    if (isAllowed) return;
+    toast.info("Calendar access is off", { label: "Settings", onPress: system.openSettings });
   }
 
   return (
-    <RowGroup>
-      {pass.riseMs !== null && pass.setMs !== null && (
-        <SettingsRow icon={IconCalendarPlus} label="Share to a calendar" onPress={share} />
-      )}
-      <SettingsRow
-        icon={IconSatellite}
-        label={`About ${toLabel(pass)}`}
-        onPress={() => router.push(`/object/${pass.noradId}`)}
-      />
-      <RemindersRow />
-    </RowGroup>
+    <SettingsRow
+      icon={IconCalendarPlus}
+      label="Add to calendar"
+      onPress={() => addToCalendar().catch(() => toast.error("Could not open your calendar"))}
+    />
   );
 }
 
-/** When it is highest while it can be seen, or else its peak. */
-function findHighestMs({ peakMs, sighting }: ObjectPass): number {
-  return sighting ? clamp(peakMs, sighting.fromMs + SECOND_MS, sighting.toMs - SECOND_MS) : peakMs;
+/** A moment that is surely within the sighting, as near as can be to its highest. */
+function findBestMs({ peakMs, sighting }: ObjectPass): number {
+  if (!sighting) return peakMs;
+  return clamp(sighting.highestMs, sighting.fromMs + SECOND_MS, sighting.toMs - SECOND_MS);
 }
 
-function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
+function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass }): ReactNode {
+  const { noradId } = pass;
   const { system } = useApp();
-  const stage = stageOfPass(pass, usePassTime([pass]));
-  const isUp = stage === "up";
+  const sighting = useSighting(catalog, pass);
+  const watched = { pass, sighting };
+  const stage = useClockValue((nowMs) => stageOfWatch(watched, nowMs));
   const hasStaleOrbit = useClockValue((nowMs) => isStale(pass.orbit.elements.epochMs, nowMs));
-  const isWatched = useInFront() && isUp;
-  // Someone who holds a radio and an antenna has no hand free to wake the screen.
-  useEffect(() => (isWatched ? system.keepAwake() : undefined), [isWatched, system]);
+  const [isSharing, setIsSharing] = useState(false);
+  const variant = sighting ? "primary" : "secondary";
+
+  const isNear = useClockValue((nowMs) => needsScreenAwake(watched, nowMs));
+  const staysAwake = useInFront() && isNear;
+  useEffect(() => (staysAwake ? system.keepAwake() : undefined), [staysAwake, system]);
 
   return (
-    <ScrollScreen>
-      <Stack.Screen options={{ title: toLabel(pass) }} />
-      <View className="gap-3">
+    <View className="flex-1">
+      <Stack.Screen options={{ title: sighting?.train?.name ?? toLabel(pass) }} />
+      <PassHeader {...watched} />
+      <ScrollScreen className="gap-3 pt-2">
         {hasStaleOrbit && (
           <Banner
             icon={IconClockExclamation}
@@ -210,27 +151,31 @@ function PassSections({ pass }: { pass: ObjectPass }): ReactNode {
           />
         )}
         <StalePlaceBanner />
-        <PassCountdown pass={pass} />
-        <PolarPlot pass={pass} isUp={isUp} />
-        {stage === "coming" && <RemindButton subject={{ kind: "pass", pass }} />}
-        {stage === "over" && <NextPassButton object={pass} />}
-        {isUp ? (
-          <Card className="py-3">
-            <LivePointing object={pass} />
-          </Card>
-        ) : (
-          <PassTimetable pass={pass} />
-        )}
-        {isUp ? (
-          <FindInSkyButton noradId={pass.noradId} variant="primary" />
-        ) : (
-          <ViewButtons noradId={pass.noradId} timeMs={findHighestMs(pass)} isUp />
-        )}
-      </View>
-      {stage !== "over" && <RadioRow passKey={pass} />}
-      {isUp && <PassTimetable pass={pass} />}
-      <PassLinks pass={pass} />
-    </ScrollScreen>
+        <PassChart {...watched} isLive={stage === "up"} />
+        {(!sighting || stage === "over") && <NextButton object={pass} isOver={stage === "over"} />}
+        {stage === "coming" && <RemindButton subject={{ kind: "pass", pass }} variant={variant} />}
+        {stage === "up" && <FindInSkyButton noradId={noradId} variant={variant} />}
+        {sighting && <Steps sighting={sighting} />}
+        {stage !== "up" && <ViewButtons noradId={noradId} timeMs={findBestMs(pass)} isUp />}
+        <RowGroup>
+          {sighting && (
+            <SettingsRow icon={IconShare2} label="Share" onPress={() => setIsSharing(true)} />
+          )}
+          {stage === "coming" && pass.setMs !== null && <CalendarRow {...watched} />}
+          <SettingsRow
+            icon={IconSatellite}
+            label={`About ${toLabel(pass)}`}
+            onPress={() => router.push(`/object/${noradId}`)}
+          />
+          <RemindersRow />
+        </RowGroup>
+        <PassFigures pass={pass} />
+        {stage !== "over" && <RadioRow passKey={pass} />}
+      </ScrollScreen>
+      {sighting && isSharing && (
+        <ShareSheet sighting={sighting} onClose={() => setIsSharing(false)} />
+      )}
+    </View>
   );
 }
 
@@ -239,9 +184,9 @@ export function PassScreen({ passKey }: { passKey: PassKey }): ReactNode {
   const place = usePlace();
   const pass = useObjectPass(passKey);
 
-  if (pass) return <PassSections pass={pass} />;
   if (!catalog) return <CatalogMissing />;
   if (!place) return <PlaceNeeded />;
+  if (pass) return <PassSections catalog={catalog} pass={pass} />;
   return (
     <EmptyState
       icon={IconSatelliteOff}

@@ -6,9 +6,10 @@ import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
+import { useSetting } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useTimeFormat } from "@/hooks/use-clock";
-import { usePassQuery, usePassTime } from "@/hooks/use-passes";
+import { usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { formatDegrees } from "@/lib/format";
 import {
@@ -17,14 +18,14 @@ import {
   groupByDay,
   type ObjectPass,
   type ObservedObject,
-  predictPasses,
-  stageOfPass,
+  risesOrSets,
 } from "@/lib/passes/passes";
-import { findNextPass, PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
+import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
 
 import { LivePointing } from "./live-pointing";
 import { PassRow } from "./pass-row";
 import { PlaceLine } from "./place-line";
+import { useComingPasses } from "./use-predictions";
 
 const INITIAL_ROW_COUNT = 5;
 const SETTINGS = { label: "Settings", onPress: () => router.push("/pass-settings") };
@@ -38,7 +39,7 @@ function PassDays({ passes, nowMs }: { passes: ObjectPass[]; nowMs: number }): R
       {groupByDay(passes.slice(0, shownCount), times, nowMs).map((day) => (
         <SettingsSection key={day.heading} title={day.heading}>
           {day.passes.map((pass) => (
-            <PassRow key={pass.peakMs} pass={pass} isUp={stageOfPass(pass, nowMs) === "up"} />
+            <PassRow key={pass.peakMs} pass={pass} />
           ))}
         </SettingsSection>
       ))}
@@ -54,14 +55,16 @@ function PassDays({ passes, nowMs }: { passes: ObjectPass[]; nowMs: number }): R
 }
 
 function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
-  const query = usePassQuery(PASS_WINDOW_MS);
-  const found = predictPasses(object, query);
+  const minPeakDeg = useSetting("leastPeakElevationDeg");
+  const found = useComingPasses(object) ?? [];
   const nowMs = usePassTime(found);
-  const passes = dropEnded(found, nowMs);
+  const passes = dropEnded(found, nowMs).filter(
+    (pass) => risesOrSets(pass) && pass.peakElevationDeg >= minPeakDeg,
+  );
   if (passes.length > 0) return <PassDays passes={passes} nowMs={nowMs} />;
 
   // The card above has said why there are none. Only two of the reasons leave something to do.
-  const { kind } = findNextPass(object.orbit, object.observer, nowMs, query.minPeakDeg);
+  const { kind } = chooseNextPass(found, nowMs, minPeakDeg);
   if (kind === "always-up") {
     return (
       <Section title="Where to aim">
@@ -75,7 +78,7 @@ function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
   return (
     <Section title="Passes" action={SETTINGS}>
       <Text variant="muted">
-        None reaches {formatDegrees(query.minPeakDeg)} in the next three days. Lower the least peak
+        None reaches {formatDegrees(minPeakDeg)} in the next three days. Lower the least peak
         elevation to see the rest.
       </Text>
     </Section>

@@ -28,7 +28,7 @@ import {
   stageOfSighting,
 } from "@/lib/passes/sightings";
 
-import { PassThumbnail } from "./polar-plot";
+import { PassThumbnail } from "./pass-thumbnail";
 
 interface SightingRowProps {
   sighting: ObjectSighting;

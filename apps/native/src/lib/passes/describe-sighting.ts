@@ -1,11 +1,15 @@
 import { formatCompassName, formatNumber } from "@/lib/format";
 import type { TimeFormat } from "@/lib/time-format";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
-import { NAKED_EYE_MAGNITUDE } from "@skyglint/astro/light/brightness";
+import { isDark, isVisibleAt } from "@skyglint/astro/light/visibility";
+import { MIN_SIGHTING_ELEVATION_DEG } from "@skyglint/astro/passes/sightings";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
+import type { ObjectPass } from "./passes";
 import {
   isApproximate,
+  isInShadow,
+  isTooFar,
   LIMITING_MAGNITUDES,
   type ObjectSighting,
   spanOfSighting,
@@ -17,9 +21,18 @@ const RATINGS = [
   { faintest: 1.5, word: "Bright", phrase: "like a bright star" },
   { faintest: LIMITING_MAGNITUDES.town, word: "Fair", phrase: "like an ordinary star" },
   { faintest: LIMITING_MAGNITUDES.suburb, word: "Faint", phrase: "like a faint star" },
-  { faintest: NAKED_EYE_MAGNITUDE, word: "Very faint", phrase: "only seen in a dark sky" },
+  { faintest: LIMITING_MAGNITUDES.dark, word: "Very faint", phrase: "only seen in a dark sky" },
 ];
 const TOO_FAINT = { word: "Too faint", phrase: "too faint for the eye" };
+
+const UNSEEN = {
+  far: { word: "Too far", sentence: "It is too far away to see by eye." },
+  faint: { word: "Too faint", sentence: "It is sunlit, but too faint to see by eye." },
+  daylight: { word: "Daylight", sentence: "The sky is too bright." },
+  shadow: { word: "In shadow", sentence: "It is in the Earth’s shadow." },
+  low: { word: "Too low", sentence: "It stays too low, in the haze." },
+  brief: { word: "Too brief", sentence: "It shows for only a few seconds." },
+};
 
 const SMALL_NUMBERS = "zero one two three four five six seven eight nine ten".split(" ");
 
@@ -36,7 +49,7 @@ export function nameOfSighting({ train, displayName }: ObjectSighting): string {
 export function describeSkyPoint({ azimuthDeg, elevationDeg }: SkyPoint): string {
   const direction = formatCompassName(azimuthDeg);
   if (elevationDeg < 30) return `low in the ${direction}`;
-  if (elevationDeg < 50) return `well up in the ${direction}`;
+  if (elevationDeg < 55) return `halfway up in the ${direction}`;
   return elevationDeg < 75 ? `high in the ${direction}` : "overhead";
 }
 
@@ -54,19 +67,31 @@ export function countMinutes(sighting: ObjectSighting): number {
   return Math.max(1, Math.round((toMs - fromMs) / MINUTE_MS));
 }
 
+function describeLength(sighting: ObjectSighting): string {
+  const minutes = countMinutes(sighting);
+  if (minutes > 1) return `${SMALL_NUMBERS[minutes] ?? minutes} minutes`;
+  const { fromMs, toMs } = spanOfSighting(sighting);
+  return toMs - fromMs < MINUTE_MS ? "under a minute" : "one minute";
+}
+
 /** "19:20", or "about 19:20" if it is far ahead. */
 export function formatSightingTime(sighting: ObjectSighting, times: TimeFormat): string {
   return `${isApproximate(sighting) ? "about " : ""}${times.time(sighting.fromMs)}`;
 }
 
+/** "brighter than any star", or "22 lights in a line, each like a bright star". */
+export function describeLights({ train, magnitude }: ObjectSighting): string {
+  const { phrase } = rateMagnitude(magnitude);
+  return train ? `${formatNumber(train.count)} lights in a line, each ${phrase}` : phrase;
+}
+
 /** "low in the west, four minutes, brighter than any star", for where the time stands beside it. */
 export function describeAppearance(sighting: ObjectSighting): string {
   const { train, magnitude } = sighting;
-  const minutes = countMinutes(sighting);
   return [
     ...(train ? [`${formatNumber(train.count)} lights in a line`] : []),
     describeWhere(sighting),
-    `${SMALL_NUMBERS[minutes] ?? minutes} ${minutes === 1 ? "minute" : "minutes"}`,
+    describeLength(sighting),
     rateMagnitude(magnitude).phrase,
   ].join(", ");
 }
@@ -74,4 +99,18 @@ export function describeAppearance(sighting: ObjectSighting): string {
 /** "19:20, low in the west, four minutes, brighter than any star". */
 export function describeSighting(sighting: ObjectSighting, times: TimeFormat): string {
   return `${formatSightingTime(sighting, times)}, ${describeAppearance(sighting)}`;
+}
+
+/** Why the eye gets no sighting from a pass, in a word and in a sentence. */
+export function explainUnseen(pass: ObjectPass): {
+  word: string;
+  sentence: string;
+} {
+  const { orbit, observer, peakMs, peakElevationDeg, sighting } = pass;
+  if (sighting) return UNSEEN.faint;
+  if (isTooFar(pass)) return UNSEEN.far;
+  if (!isDark(observer, peakMs)) return UNSEEN.daylight;
+  if (isInShadow(orbit, peakMs)) return UNSEEN.shadow;
+  if (!isVisibleAt(orbit, observer, peakMs)) return UNSEEN.far;
+  return peakElevationDeg <= MIN_SIGHTING_ELEVATION_DEG ? UNSEEN.low : UNSEEN.brief;
 }

@@ -1,6 +1,7 @@
-import { clamp, groupBy, minBy } from "es-toolkit";
+import { clamp, groupBy, minBy, range } from "es-toolkit";
 
 import { type Catalog, factsAt, findRow, type ObjectFacts, orbitAt } from "@/lib/catalog/catalog";
+import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
 import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { toDirection } from "@skyglint/astro/geometry/vectors";
@@ -11,11 +12,17 @@ import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { listPasses, type PassQuery } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import { findSightingsInPass, type Sighting } from "@skyglint/astro/passes/sightings";
+import type { Span } from "@skyglint/astro/passes/spans";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { findPassNear, type PassKey } from "./identity";
 
 /** About as bright as the stars of the Plough, which show from a town. */
-export const BRIGHT_MAGNITUDE = 2.5;
+const BRIGHT_MAGNITUDE = 2.5;
+
+/** A long pass is marked at the shortest of these intervals that gives no more marks than this. */
+const MARK_INTERVALS_MS = [1, 5, 15, 60].map((minutes) => minutes * MINUTE_MS);
+const MAX_MINUTE_MARKS = 20;
 
 /** An object with an orbit, seen from one place. */
 export interface ObservedObject extends ObjectFacts {
@@ -35,12 +42,12 @@ export interface PassDay {
   passes: ObjectPass[];
 }
 
-function toObjectPass(object: ObservedObject, pass: Pass): ObjectPass {
+export function toObjectPass(object: ObservedObject, pass: Pass): ObjectPass {
   const [sighting = null] = findSightingsInPass(object.orbit, object.observer, pass);
   return { ...object, ...pass, sighting };
 }
 
-function risesOrSets({ riseMs, setMs }: Pass): boolean {
+export function risesOrSets({ riseMs, setMs }: Pass): boolean {
   return riseMs !== null || setMs !== null;
 }
 
@@ -61,6 +68,13 @@ export function findObservedObject(
   observer: Observer,
 ): ObservedObject | null {
   return observedObjectAt(catalog, findRow(catalog, noradId), observer);
+}
+
+/** However low they are. An object that is always up has one, with neither rise nor set. */
+export function* searchPasses(object: ObservedObject, span: Span): SlicedWork<ObjectPass[]> {
+  const passes = listPasses(object.orbit, object.observer, { ...span, minPeakDeg: 0 });
+  yield;
+  return passes.map((pass) => toObjectPass(object, pass));
 }
 
 /** An object that is always up has no passes. */
@@ -106,6 +120,12 @@ export function isBright(pass: ObjectPass): boolean {
 
 export function findBrightest(passes: ObjectPass[]): ObjectPass | undefined {
   return minBy(passes, (pass) => estimateMagnitude(pass) ?? Infinity);
+}
+
+/** The whole minutes of the clock at which to mark a track. */
+export function listMarkTimes({ fromMs, toMs }: Span): number[] {
+  const intervalMs = MARK_INTERVALS_MS.find((ms) => toMs - fromMs <= MAX_MINUTE_MARKS * ms);
+  return intervalMs ? range(Math.ceil(fromMs / intervalMs) * intervalMs, toMs, intervalMs) : [];
 }
 
 export function stageOfPass({ riseMs, setMs }: Pass, nowMs: number): PassStage {

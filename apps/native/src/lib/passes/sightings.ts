@@ -5,10 +5,12 @@ import type { SlicedWork } from "@/lib/slices";
 import { createSite, toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { type SkyPoint, toDirection } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
-import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { isSunlit, sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { MAX_ALTITUDE_KM } from "@skyglint/astro/light/visibility";
+import { type Orbit, orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
 import { findSightings, type Sighting } from "@skyglint/astro/passes/sightings";
 import type { Span } from "@skyglint/astro/passes/spans";
-import { DAY_MS } from "@skyglint/astro/time";
+import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { PassKey } from "./identity";
 import { lookAtObject, type ObjectPass, type ObservedObject, type PassStage } from "./passes";
@@ -61,6 +63,22 @@ export function sightingOfPass(pass: ObjectPass): ObjectSighting | null {
   return pass.sighting && toObjectSighting(pass, pass.sighting);
 }
 
+/** Null also if the object is too faint for the eye. */
+export function nakedEyeSightingOf(pass: ObjectPass): ObjectSighting | null {
+  const sighting = sightingOfPass(pass);
+  return sighting && showsToEye(sighting) ? sighting : null;
+}
+
+/** It is never low enough to be visible. */
+export function isTooFar({ orbit }: ObservedObject): boolean {
+  return orbitShape(orbit.elements).perigeeKm > MAX_ALTITUDE_KM;
+}
+
+/** Under the darkest sky. */
+export function showsToEye({ magnitude }: ObjectSighting): boolean {
+  return magnitude <= LIMITING_MAGNITUDES.dark;
+}
+
 export function passOfSighting(sighting: ObjectSighting): ObjectPass {
   return { ...sighting, ...sighting.pass, sighting };
 }
@@ -100,4 +118,17 @@ export function stageOfSighting(sighting: ObjectSighting, nowMs: number): PassSt
 
 export function isApproximate({ fromMs, orbit }: ObjectSighting): boolean {
   return fromMs - orbit.elements.epochMs > MAX_EXACT_MS;
+}
+
+export function isInShadow(orbit: Orbit, timeMs: number): boolean {
+  const state = stateAt(orbit, timeMs);
+  return state !== null && !isSunlit(state.positionKm, timeMs);
+}
+
+export function startsInShadow(orbit: Orbit, { fromMs }: Sighting): boolean {
+  return isInShadow(orbit, fromMs - SECOND_MS);
+}
+
+export function endsInShadow(orbit: Orbit, { toMs }: Sighting): boolean {
+  return isInShadow(orbit, toMs + SECOND_MS);
 }

@@ -1,7 +1,7 @@
 import { findRows } from "@/lib/catalog/catalog";
 import { elevationDegOf, type Vector } from "@skyglint/astro/geometry/vectors";
 import { isDark } from "@skyglint/astro/light/visibility";
-import { isInside, type ScreenBox } from "@skyglint/astro/pointing/projection";
+import { areWithin, isInside, type ScreenBox } from "@skyglint/astro/pointing/projection";
 
 import {
   type CameraView,
@@ -122,15 +122,6 @@ function toCandidate(marker: Marker, shown: Label | undefined, view: CameraView)
     tier: marker.kind === "nearby" && isByCrosshair ? AIMED_TIER : TIERS[marker.kind],
     rank: rankInTier(marker, placement, shown, view),
   };
-}
-
-function areWithin(gap: number, a: ScreenBox, b: ScreenBox): boolean {
-  return (
-    a.top < b.bottom + gap &&
-    b.top < a.bottom + gap &&
-    a.left < b.right + gap &&
-    b.left < a.right + gap
-  );
 }
 
 function collides(candidate: Candidate, other: Candidate): boolean {

@@ -1,9 +1,15 @@
-import { range } from "es-toolkit";
-
 import { type Catalog, findHostOrOwnRow, toLabel } from "@/lib/catalog/catalog";
 import { formatCompassName, formatDegrees, formatRelative } from "@/lib/format";
+import { explainUnseen } from "@/lib/passes/describe-sighting";
 import { formatNextPass } from "@/lib/passes/format";
-import { type ObservedObject, observedObjectAt } from "@/lib/passes/passes";
+import {
+  listMarkTimes,
+  type ObjectPass,
+  type ObservedObject,
+  observedObjectAt,
+  toObjectPass,
+} from "@/lib/passes/passes";
+import { nakedEyeSightingOf } from "@/lib/passes/sightings";
 import type { TimeFormat } from "@/lib/time-format";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { toDirection, type Vector } from "@skyglint/astro/geometry/vectors";
@@ -12,13 +18,9 @@ import { lookAt } from "@skyglint/astro/orbit/look";
 import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/orbit/tracks";
 import { findNextPass, type NextPass } from "@skyglint/astro/passes/pass-list";
 import { findPasses } from "@skyglint/astro/passes/passes";
-import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { HOUR_MS } from "@skyglint/astro/time";
 
 import type { Marker } from "./markers";
-
-/** A long pass is marked at the shortest of these intervals that gives no more marks than this. */
-const MARK_INTERVALS_MS = [1, 5, 15, 60].map((minutes) => minutes * MINUTE_MS);
-const MAX_MINUTE_MARKS = 20;
 
 type MinuteMark = Pick<TrackPoint, "timeMs" | "direction">;
 
@@ -26,6 +28,8 @@ type MinuteMark = Pick<TrackPoint, "timeMs" | "direction">;
 export interface TrackedObject extends ObservedObject {
   /** The pass under way, or else the next. */
   next: NextPass;
+  /** The same pass, with its sighting. */
+  pass: ObjectPass | null;
   /** From rise to set. Empty if there is no pass. */
   track: TrackPoint[];
   /** Where it is on the track at whole minutes of the clock. */
@@ -42,12 +46,8 @@ interface TrackRequest {
 
 function listMinuteMarks({ orbit, observer }: ObservedObject, track: TrackPoint[]): MinuteMark[] {
   if (track.length === 0) return [];
-  const riseMs = track[0]!.timeMs;
-  const setMs = track[track.length - 1]!.timeMs;
-  const intervalMs = MARK_INTERVALS_MS.find((ms) => setMs - riseMs <= MAX_MINUTE_MARKS * ms);
-  if (!intervalMs) return [];
-
-  return range(Math.ceil(riseMs / intervalMs) * intervalMs, setMs, intervalMs).flatMap((timeMs) => {
+  const span = { fromMs: track[0]!.timeMs, toMs: track[track.length - 1]!.timeMs };
+  return listMarkTimes(span).flatMap((timeMs) => {
     const look = lookAt(orbit, observer, timeMs);
     return look ? { timeMs, direction: toDirection(look) } : [];
   });
@@ -68,10 +68,12 @@ export function trackObject(
   const isUp = soonest?.riseMs === null;
   // A pass too low to wait for is still followed while it is under way.
   const next = findNextPass(orbit, observer, nowMs, isUp ? 0 : minPeakDeg);
-  const track = "pass" in next ? traceSkyTrack(orbit, observer, next.pass) : [];
+  const pass = "pass" in next ? toObjectPass(object, next.pass) : null;
+  const track = pass ? traceSkyTrack(orbit, observer, pass) : [];
   return {
     ...object,
     next,
+    pass,
     track,
     minuteMarks: listMinuteMarks(object, track),
     untilMs: soonest?.riseMs ?? soonest?.setMs ?? nowMs + HOUR_MS,
@@ -106,16 +108,22 @@ export function markMinutes({ minuteMarks }: TrackedObject, times: TimeFormat): 
   }));
 }
 
+function foretellVisibility(pass: ObjectPass, times: TimeFormat): string {
+  const sighting = nakedEyeSightingOf(pass);
+  if (sighting) return `Visible from ${times.time(sighting.fromMs)}.`;
+  return `Not visible: ${explainUnseen(pass).word.toLowerCase()}.`;
+}
+
 /** Where to look for the object, or when and where it will rise. */
 export function describeTrackedObject(
-  { orbit, observer, next, track }: TrackedObject,
+  { orbit, observer, next, pass, track }: TrackedObject,
   times: TimeFormat,
   nowMs: number,
 ): string {
   const rise = next.kind === "upcoming" && track[0];
-  if (rise) {
+  if (rise && pass) {
     const when = `${formatRelative(rise.timeMs, nowMs)}, at ${times.time(rise.timeMs)}`;
-    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}.`;
+    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}. ${foretellVisibility(pass, times)}`;
   }
   const { detail } = formatNextPass(next, times, nowMs);
   const look = lookAt(orbit, observer, nowMs);

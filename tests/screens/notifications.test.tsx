@@ -110,9 +110,9 @@ test("the inbox asks a guest to sign in", async () => {
 test("a guest's one switch schedules sightings, names the next, and has the closed app woken", async () => {
   const app = await openApp(server, { route: SETTINGS, permissions: { notifications: "askable" } });
 
-  await app.user.press(await findSwitch("Tell me when to look up", false));
+  await app.user.press(await findSwitch("Tell me when to look", false));
 
-  expect(await screen.findByText(/^Next: /)).toBeOnTheScreen();
+  expect(await screen.findByText(/Next: /)).toBeOnTheScreen();
   await waitFor(() => expect(app.phone.notifications.scheduled.size).toBeGreaterThan(1));
   expect(app.phone.backgroundRefresh.isEnabled).toBe(true);
 });

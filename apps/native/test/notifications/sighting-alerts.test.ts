@@ -230,10 +230,12 @@ function makeTrain(firstId) {
   return makeBatch([0, 10, 20, 30, 40], { firstId, standardMagnitude: 2 });
 }
 
-test("a train gets one alert for all its satellites", async () => {
-  const alerts = listAlerts(await turnOn(makeTrain(100_001)));
+test("a train gets one alert, though one of its satellites is watched too", async () => {
+  const phone = await turnOn(makeTrain(100_001));
 
-  expect(alerts.filter(({ atMs }) => atMs < FIRST_MS)).toMatchObject([
+  await phone.sightingAlerts.setObject(100_003, true);
+
+  expect(listAlerts(phone).filter(({ atMs }) => atMs < FIRST_MS)).toMatchObject([
     { title: "Starlink train passes over", body: expect.stringContaining("5 lights") },
   ]);
 });

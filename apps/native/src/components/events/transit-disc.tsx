@@ -53,7 +53,7 @@ export function TransitThumbnail({ transit }: { transit: ObjectTransit }): React
 
 /** The disc the right way up, and the path across it from the centre line and from the observer. */
 export function TransitPicture({ transit }: { transit: ObjectTransit }): ReactNode {
-  const { glint, ink, ground, muted, payload } = useColours();
+  const { glint, ink, ground, muted } = useColours();
   const id = useId();
   const { body, headingDeg, offsetRadii } = transit;
   const glow =
@@ -89,7 +89,7 @@ export function TransitPicture({ transit }: { transit: ObjectTransit }): ReactNo
           {isInStrip(transit) && (
             <Path
               d={`M${(offsetRadii * RADIUS).toFixed(1)} ${RADIUS}V${-RADIUS}`}
-              stroke={payload}
+              stroke={ground}
               strokeDasharray="5 7"
             />
           )}

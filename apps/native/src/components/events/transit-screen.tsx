@@ -20,7 +20,6 @@ import { useCatalog } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
 import { usePlace } from "@/hooks/use-places";
-import { toLabel } from "@/lib/catalog/catalog";
 import {
   BODY_NAMES,
   describeViewpoint,
@@ -61,7 +60,7 @@ function TransitTime({ transit }: { transit: ObjectTransit }): ReactNode {
         {formatTransitTime(transit, times)}
       </Text>
       <Text variant="muted" className="text-center">
-        {`${times.day(transit.atMs, nowMs)}, for ${formatTransitLength(transit)}, from ${describeViewpoint(transit)}`}
+        {`${times.day(transit.atMs, nowMs)}, for ${formatTransitLength(transit)}\nSeen from ${describeViewpoint(transit)}`}
       </Text>
       {leftMs <= 0 && <Text>{`Ended ${formatRelative(transit.atMs, nowMs)}`}</Text>}
       {leftMs > 0 && leftMs < HOUR_MS && (
@@ -85,7 +84,7 @@ function ViewpointSection({ transit }: { transit: ObjectTransit }): ReactNode {
   return (
     <Section title="Where to stand">
       <Text>
-        {`It shows only from a strip of ground ${formatDistance(stripWidthKm)} wide, and best from its centre line. Each new orbit can shift that line by kilometres, and a manoeuvre by far more, so look again on the last day.`}
+        {`It shows only from a strip of ground ${formatDistance(stripWidthKm)} wide, and best from its centre line. That line can shift by kilometres from day to day, and by far more if the station fires its engines, so look again on the last day.`}
       </Text>
       <FactGrid>
         <Fact label="To the centre line" value={formatDistance(distanceKm)} />
@@ -122,7 +121,7 @@ function TransitSections({ transit }: { transit: ObjectTransit }): ReactNode {
           <Fact label={`Height of the ${BODY_NAMES[body]}`} value={formatDegrees(elevationDeg)} />
           <Fact label="Direction" value={formatBearing(azimuthDeg)} />
           <Fact
-            label={`Distance to ${toLabel(transit)}: the nearer, the larger it looks`}
+            label="Distance to the station"
             value={formatDistance(rangeKm)}
             className="w-full"
           />

@@ -1,5 +1,6 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconEye from "@tabler/icons-react-native/IconEye";
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -19,8 +20,8 @@ import { DeliveryWarnings } from "./reminder-controls";
 
 export const SIGHTING_ALERTS_LABEL = {
   icon: IconBell,
-  label: "Tell me when to look up",
-  description: "For the space stations and satellite trains",
+  label: "Tell me when to look",
+  description: "Space stations and satellite trains",
 };
 
 /** What comes of the alerts for one object, or for all. Undefined while that is being worked out. */
@@ -56,7 +57,7 @@ export function SightingAlertsSwitch({ permission }: SwitchProps): ReactNode {
   return (
     <SwitchRow
       {...SIGHTING_ALERTS_LABEL}
-      description={isOn && next ? next : SIGHTING_ALERTS_LABEL.description}
+      description={compact([SIGHTING_ALERTS_LABEL.description, isOn && next]).join("\n")}
       value={isOn}
       onChange={change}
     />

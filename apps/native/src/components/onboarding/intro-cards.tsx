@@ -15,7 +15,7 @@ const CARDS = [
   {
     picture: <GlobePicture />,
     title: "Know when to look",
-    text: "Some 30,000 objects circle the Earth. Learn when the Space Station or a train of satellites comes over you.",
+    text: "Some 30,000 objects circle the Earth. See which come over you tonight, and where.",
   },
   {
     picture: <ViewfinderPicture />,

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from "es-toolkit";
+import { groupBy, sortBy, uniqWith } from "es-toolkit";
 
 import { formatPassId, routeOfPass } from "@/lib/passes/identity";
 import type { TimeFormat } from "@/lib/time-format";
@@ -66,7 +66,8 @@ export function mergeAlerts(
   nowMs: number,
 ): SightingAlert[] {
   const past = old.filter((alert) => hasGoneOff(alert, nowMs) && alert.dueMs > nowMs - DAY_MS);
-  const coming = found
+  // A watched satellite may also be in a train.
+  const coming = uniqWith(sortBy(found, [({ isTrain }) => !isTrain, "magnitude"]), isSamePass)
     .filter((alert) => !past.some((other) => isSamePass(alert, other)))
     .map((alert) => ({
       ...alert,

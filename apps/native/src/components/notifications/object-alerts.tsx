@@ -18,6 +18,8 @@ import { usePushPermission } from "@/hooks/use-notifications";
 import { isFollowed, toObjectChanges } from "@/lib/notifications/subscriptions";
 import { hostOrOwnId } from "@skyglint/api/catalog/objects";
 import { DEFAULT_SUBSCRIPTIONS } from "@skyglint/api/notifications/subscriptions";
+import { MAX_ALTITUDE_KM } from "@skyglint/astro/light/visibility";
+import { orbitShape } from "@skyglint/astro/orbit/orbit";
 
 import { PermissionBanner } from "./prompts";
 import { DeliveryWarnings } from "./reminder-controls";
@@ -31,7 +33,7 @@ export function ObjectAlerts({ noradId }: { noradId: number }): ReactNode {
 
   const object = useCatalogObject(noradId);
   const carrierId = object ? hostOrOwnId(object) : noradId;
-  const canBeSeen = object?.elements;
+  const canBeSeen = object?.elements && orbitShape(object.elements).perigeeKm < MAX_ALTITUDE_KM;
   const isWatched = useIsWatched(carrierId);
 
   const signedIn = useSession().status === "signed-in";

@@ -13,13 +13,13 @@ async function readRows() {
   return (await screen.findAllByLabelText(/° high/)).map(readLabel);
 }
 
-test("offline, and never opened before, the planner leads to a pass's dials", async () => {
-  const app = await openAt(server, "17:50:00", "/about");
+test("offline, and never opened before, the planner leads from the Globe to a pass's dials", async () => {
+  const app = await openAt(server, "17:50:00", "/");
+  const button = await screen.findByLabelText("Radio planner");
   await waitFor(() => expect(app.services.radio.listSatellites()).toBeDefined());
-  await waitFor(() => expect(app.services.catalog.getState().catalog).not.toBeNull());
   await app.setOnline(false);
 
-  await app.go("/planner");
+  await app.user.press(button);
   await app.user.press(await screen.findByLabelText(SO_50_ROW));
 
   expect(await screen.findByLabelText(/^Listen on/)).toBeOnTheScreen();

@@ -28,6 +28,10 @@ test("the transmitter chosen in release 0.1.0 is still chosen", () => {
   expect(openUpgraded().radio.find(27607).chosenId).toBe("so50-fm");
 });
 
+test("whoever listed their favourites' passes in release 0.1.0 finds them in the planner", () => {
+  expect(openUpgraded().planner.getState().favouritesOnly).toBe(true);
+});
+
 test("a preset of release 0.1.0 ends the group that is on, as it does any other filter", () => {
   const { filters, presets } = openUpgraded();
   filters.change({ groups: ["starlink"] });

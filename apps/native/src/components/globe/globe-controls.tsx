@@ -1,3 +1,4 @@
+import IconAntenna from "@tabler/icons-react-native/IconAntenna";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconCurrentLocation from "@tabler/icons-react-native/IconCurrentLocation";
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
@@ -112,6 +113,14 @@ export function GlobeHeader(): ReactNode {
       <View className="flex-row gap-2 px-4">
         <SearchButton />
         <TonightCard className={twMerge(PILL, "flex-1 px-3")} />
+        <IconButton
+          variant="floating"
+          icon={IconAntenna}
+          label="Radio planner"
+          colour="muted"
+          onPress={() => router.push("/planner")}
+          className="size-12"
+        />
       </View>
       <FilterBar />
       <SyncBanner className="mx-4" />

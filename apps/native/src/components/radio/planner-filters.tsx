@@ -10,6 +10,7 @@ import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
 import { PassSettings } from "@/components/passes/pass-settings-screen";
+import { Banner } from "@/components/ui/banner";
 import { Chip } from "@/components/ui/chip";
 import { PickerField } from "@/components/ui/picker-field";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -142,9 +143,13 @@ function SatelliteSwitches({ kind }: { kind: RadioKind }): ReactNode {
 }
 
 export function PlannerFiltersScreen(): ReactNode {
+  const station = useStore(useApp().planner, (filters) => filters.station);
   return (
     <ScrollScreen>
       <Stack.Screen options={{ title: "Planner filters" }} />
+      {station && (
+        <Banner message={`Passes shared with ${station.label} are listed however low they are.`} />
+      )}
       <PassSettings />
       <HoursSection />
       {RADIO_KINDS.map((kind) => (

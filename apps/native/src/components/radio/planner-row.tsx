@@ -10,7 +10,8 @@ import { Text } from "@/components/ui/text";
 import { useTimeFormat } from "@/hooks/use-clock";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatDegrees } from "@/lib/format";
-import { routeOfPass, routeOfRadio } from "@/lib/passes/identity";
+import { routeOfRadio } from "@/lib/passes/identity";
+import { stageOfPass } from "@/lib/passes/passes";
 import { formatMegahertz } from "@/lib/radio/format";
 import { KIND_LABELS } from "@/lib/radio/planner";
 import { tuneToMiddle } from "@/lib/radio/tuning";
@@ -18,6 +19,11 @@ import type { RadioWindow, Slot } from "@/lib/radio/week";
 import type { TimeFormat } from "@/lib/time-format";
 import { findKind, type Transmitter } from "@skyglint/api/radio";
 import { DAY_MS } from "@skyglint/astro/time";
+
+interface PlannerRowProps {
+  slot: Slot;
+  nowMs: number;
+}
 
 function nameMode(transmitter: Transmitter): string | null {
   const kind = findKind(transmitter);
@@ -32,7 +38,7 @@ function formatFrequency(transmitter: Transmitter): string | null {
 
 function formatOverlaps(names: string[]): string | null {
   if (names.length === 0) return null;
-  return `Overlaps ${names.length === 1 ? names[0] : `${names.length} others`}`;
+  return names.length === 1 ? `Overlaps ${names[0]}` : `${names.length} overlaps`;
 }
 
 /** A time of day would mislead at the end of a pass that lasts for days. */
@@ -41,16 +47,12 @@ function formatEnd({ fromMs, toMs }: RadioWindow, times: TimeFormat): string {
   return days > 0 ? formatCount(days, "day") : times.shortTime(toMs);
 }
 
-export const PlannerRow = memo(function PlannerRow({
-  slot: { window, satellite, overlaps },
-  isUp,
-}: {
-  slot: Slot;
-  isUp: boolean;
-}): ReactNode {
+export const PlannerRow = memo(function PlannerRow({ slot, nowMs }: PlannerRowProps): ReactNode {
   const times = useTimeFormat();
+  const { window, satellite, overlaps } = slot;
   const { name, transmitter } = satellite;
   const pass = { ...window.object, ...window.pass, sighting: null };
+  const isUp = window.fromMs <= nowMs;
   const mode = transmitter && nameMode(transmitter);
   const frequency = transmitter && formatFrequency(transmitter);
   const overlap = formatOverlaps(overlaps);
@@ -72,7 +74,7 @@ export const PlannerRow = memo(function PlannerRow({
       <Pressable
         role="button"
         aria-label={compact([...spoken, otherPeak, overlap]).join(", ")}
-        onPress={() => router.push(transmitter ? routeOfRadio(pass) : routeOfPass(pass))}
+        onPress={() => router.push(routeOfRadio(pass))}
         className="active:bg-raised min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pr-1 pl-4"
       >
         <View className="min-w-12 gap-0.5">
@@ -108,7 +110,11 @@ export const PlannerRow = memo(function PlannerRow({
           {otherPeak !== null && <Text variant="caption">{otherPeak}</Text>}
         </View>
       </Pressable>
-      <View className="w-11">{!isUp && <ReminderBell subject={{ kind: "radio", pass }} />}</View>
+      <View className="w-11">
+        {stageOfPass(pass, nowMs) === "coming" && (
+          <ReminderBell subject={{ kind: "radio", pass }} />
+        )}
+      </View>
     </View>
   );
 });

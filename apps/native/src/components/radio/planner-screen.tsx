@@ -81,12 +81,6 @@ function AlwaysUp({ slots }: { slots: Slot[] }): ReactNode {
   const { clock } = useApp();
   if (slots.length === 0) return null;
 
-  function open({ satellite: { noradId, transmitter } }: Slot): void {
-    router.push(
-      transmitter ? routeOfRadio({ noradId, peakMs: clock.nowMs() }) : `/object/${noradId}`,
-    );
-  }
-
   return (
     <ScrollView
       horizontal
@@ -94,14 +88,13 @@ function AlwaysUp({ slots }: { slots: Slot[] }): ReactNode {
       contentContainerClassName="items-center gap-2 px-4"
     >
       <Text variant="muted">Always up</Text>
-      {slots.map((slot) => {
-        const { peakDeg, otherPeakDeg } = slot.window;
+      {slots.map(({ satellite: { noradId, name }, window: { peakDeg, otherPeakDeg } }) => {
         const there = otherPeakDeg === null ? "" : `, ${formatDegrees(otherPeakDeg)} there`;
         return (
           <Chip
-            key={slot.satellite.noradId}
-            label={`${slot.satellite.name} · ${formatDegrees(peakDeg)}${there}`}
-            onPress={() => open(slot)}
+            key={noradId}
+            label={`${name} · ${formatDegrees(peakDeg)}${there}`}
+            onPress={() => router.push(routeOfRadio({ noradId, peakMs: clock.nowMs() }))}
           />
         );
       })}
@@ -148,7 +141,7 @@ function Planner({ catalog, observer, listed }: PlannerProps): ReactNode {
       }
       footer={
         <Text variant="caption" className="px-4 pt-4">
-          Downlinks in MHz, from SatNOGS DB, CC BY-SA 4.0.
+          {days.length > 0 && "Downlinks in MHz, from SatNOGS DB, CC BY-SA 4.0."}
         </Text>
       }
       empty={isDone ? <NoPasses /> : <SkeletonRows />}

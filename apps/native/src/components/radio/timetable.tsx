@@ -26,6 +26,7 @@ interface Line {
 
 interface DayTabsProps {
   days: Timetable["days"];
+  nowMs: number;
   selectedIndex: number;
   onSelect(index: number): void;
 }
@@ -38,7 +39,7 @@ interface TimetableListProps {
   empty: ReactElement;
 }
 
-function DayTabs({ days, selectedIndex, onSelect }: DayTabsProps): ReactNode {
+function DayTabs({ days, nowMs, selectedIndex, onSelect }: DayTabsProps): ReactNode {
   const times = useTimeFormat();
   return (
     <View role="tablist" className="border-line border-b">
@@ -49,11 +50,12 @@ function DayTabs({ days, selectedIndex, onSelect }: DayTabsProps): ReactNode {
       >
         {days.map(({ startMs }, index) => {
           const selected = index === selectedIndex;
+          const isToday = times.dayNumber(startMs) === times.dayNumber(nowMs);
           return (
             <Pressable
               key={index}
               role="tab"
-              aria-label={`${times.weekday(startMs)}, ${times.date(startMs)}`}
+              aria-label={times.day(startMs, nowMs)}
               aria-selected={selected}
               onPress={() => onSelect(index)}
               className={twMerge(
@@ -62,7 +64,7 @@ function DayTabs({ days, selectedIndex, onSelect }: DayTabsProps): ReactNode {
               )}
             >
               <Text className={twMerge("font-medium", selected ? "text-glint" : "text-muted")}>
-                {times.weekday(startMs)}
+                {isToday ? "Today" : times.weekday(startMs)}
               </Text>
             </Pressable>
           );
@@ -116,14 +118,16 @@ export function TimetableList({
     return (
       <>
         <Hairline />
-        <PlannerRow slot={slot} isUp={slot.window.fromMs <= nowMs} />
+        <PlannerRow slot={slot} nowMs={nowMs} />
       </>
     );
   }
 
   return (
     <>
-      {days.length > 0 && <DayTabs days={days} selectedIndex={topDayIndex} onSelect={jumpTo} />}
+      {days.length > 0 && (
+        <DayTabs days={days} nowMs={nowMs} selectedIndex={topDayIndex} onSelect={jumpTo} />
+      )}
       <FlashList
         {...scrollProps}
         ref={list}

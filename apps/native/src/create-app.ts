@@ -37,6 +37,7 @@ import {
 } from "@/lib/query-client";
 import { createPlannerStore, type PlannerFilters } from "@/lib/radio/planner";
 import { createRadioCache, type RadioCache } from "@/lib/radio/transmitters";
+import { createTunerStore, type TunerStore } from "@/lib/radio/tuner";
 import { createSettingsStore, type Settings } from "@/lib/settings";
 import {
   createSkyModeStore,
@@ -75,6 +76,7 @@ export interface App extends Services {
   reminders: RemindersStore;
   sightingAlerts: SightingAlertsStore;
   radio: RadioCache;
+  tuner: TunerStore;
   planner: StoreApi<PlannerFilters>;
   checkIns: CheckInQueue;
 }
@@ -116,6 +118,7 @@ export function createApp(services: Services): App {
   const sightingAlerts = createSightingAlertsStore(services, { ...forPlanning, reminders });
   const radio = createRadioCache(services, { api, favourites });
   const planner = createPlannerStore(services);
+  const tuner = createTunerStore(services);
   const checkIns = createCheckInQueue(services, {
     api,
     session,
@@ -169,6 +172,7 @@ export function createApp(services: Services): App {
     sightingAlerts,
     radio,
     planner,
+    tuner,
     checkIns,
   };
 }

@@ -15,6 +15,7 @@ import { createStandInLocation, type StandInLocation } from "./location";
 import { createStandInMotion, type StandInMotion } from "./motion";
 import { createStandInNotifications, type StandInNotifications } from "./notifications";
 import { createStandInPermission, type StandInPermission } from "./permission";
+import { createStandInSpeech, type StandInSpeech } from "./speech";
 
 export interface StandInPhone {
   backgroundRefresh: StandInBackgroundRefresh;
@@ -25,6 +26,7 @@ export interface StandInPhone {
   location: StandInLocation;
   motion: StandInMotion;
   notifications: StandInNotifications;
+  speech: StandInSpeech;
 }
 
 /** The services that the browser preview and the screen tests have in common. */
@@ -42,6 +44,7 @@ export function createStandInPhone(platform: Motion["platform"], clock: Clock): 
     location: createStandInLocation(),
     motion,
     notifications: createStandInNotifications(platform),
+    speech: createStandInSpeech(),
   };
 }
 

@@ -11,6 +11,7 @@ import { deviceNetwork } from "./network";
 import { startNotifications } from "./notifications";
 import { deviceSecrets } from "./secrets";
 import type { Services } from "./services";
+import { deviceSpeech } from "./speech";
 import { openStorage } from "./storage";
 import { deviceSystem } from "./system";
 
@@ -32,6 +33,7 @@ export function createDeviceServices(apiUrl: string): Services {
     network: deviceNetwork,
     notifications: startNotifications(storage, crashReporter),
     secrets: deviceSecrets,
+    speech: deviceSpeech,
     storage,
     system: deviceSystem,
   };

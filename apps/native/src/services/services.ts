@@ -10,6 +10,7 @@ import type { Motion } from "./motion";
 import type { Network } from "./network";
 import type { Notifications } from "./notifications";
 import type { Secrets } from "./secrets";
+import type { Speech } from "./speech";
 import type { Storage } from "./storage";
 import type { System } from "./system";
 
@@ -30,6 +31,7 @@ export interface Services {
   network: Network;
   notifications: Notifications;
   secrets: Secrets;
+  speech: Speech;
   storage: Storage;
   system: System;
 }

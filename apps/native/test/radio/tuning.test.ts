@@ -1,6 +1,12 @@
 import { expect, test } from "vitest";
 
-import { formatMegahertz, formatMode, parseMegahertz } from "@/lib/radio/format";
+import {
+  formatMegahertz,
+  formatMode,
+  parseCorrection,
+  parseFrequencyIn,
+  parseMegahertz,
+} from "@/lib/radio/format";
 import { tuneTo, tuneToMiddle } from "@/lib/radio/tuning";
 
 const TRANSPONDER = {
@@ -49,6 +55,7 @@ test.each([
 test.each([
   ["145.95", 145_950_000],
   [" 145,950 MHz ", 145_950_000],
+  ["10\u00a0489,750", 10_489_750_000],
   ["2400.", 2_400_000_000],
   ["", null],
   [".", null],
@@ -56,6 +63,25 @@ test.each([
   ["1e3", null],
 ])("%j is read as %s Hz", (typed, frequencyHz) => {
   expect(parseMegahertz(typed)).toBe(frequencyHz);
+});
+
+test.each(["145.950", "145,95", "145, 950", "145.950 000", "145 950", "145 950 000"])(
+  "in a band at 2 metres, %j is 145.950 MHz",
+  (typed) => {
+    expect(parseFrequencyIn({ lowHz: 145_935_000, highHz: 145_995_000 }, typed)).toBe(145_950_000);
+  },
+);
+
+test.each([
+  ["-1.5", -1500],
+  [" − 1,5 kHz", -1500],
+  ["+,3", 300],
+  ["", 0],
+  ["-", null],
+  ["1200", null],
+  ["1e2", null],
+])("a correction of %j is read as %s Hz", (typed, correctionHz) => {
+  expect(parseCorrection(typed)).toBe(correctionHz);
 });
 
 test.each([

@@ -20,6 +20,8 @@ import { countLeading } from "@/lib/radio/ranking";
 import { formatTone } from "@/lib/radio/tones";
 import { markInactive, type Transmitter } from "@skyglint/api/radio";
 
+import { AlwaysUpRadioRow } from "./radio-row";
+
 function Line({ label, value }: { label: string; value: string | null }): ReactNode {
   if (value === null) return null;
   return (
@@ -34,7 +36,7 @@ function Line({ label, value }: { label: string; value: string | null }): ReactN
   );
 }
 
-function StatusBadge({ transmitter }: { transmitter: Transmitter }): ReactNode {
+export function StatusBadge({ transmitter }: { transmitter: Transmitter }): ReactNode {
   const { status, unconfirmed } = transmitter;
   if (status !== "active") return <Badge label={capitalize(status)} />;
   return unconfirmed ? (
@@ -125,6 +127,7 @@ export function TransmittersMissing({ onRetry }: { onRetry(): void }): ReactNode
 export function RadioSection(props: RadioSectionProps): ReactNode {
   return (
     <Section title="Radio">
+      <AlwaysUpRadioRow noradId={props.noradId} />
       <Transmitters {...props} />
     </Section>
   );

@@ -1,9 +1,13 @@
 import { formatNumber, UNKNOWN } from "@/lib/format";
 import { findKind, type Transmitter } from "@skyglint/api/radio";
 
-import { type Band, findBand, type Link } from "./tuning";
+import { formatTone } from "./tones";
+import { type Band, findBand, isInBand, type Link, MAX_CORRECTION_HZ } from "./tuning";
 
+const HZ_PER_KHZ = 1000;
 const HZ_PER_MHZ = 1e6;
+
+export const DIAL_LABELS: Record<Link, string> = { downlink: "Listen on", uplink: "Send on" };
 
 /** "145.800", "10489.7505": as on a radio's dial in any country, and with no digit lost. */
 export function formatMegahertz(frequencyHz: number): string {
@@ -15,15 +19,39 @@ export function formatDial(frequencyHz: number): string {
   return (frequencyHz / HZ_PER_MHZ).toFixed(5);
 }
 
-/** Gives hertz, or null. It takes a decimal comma, and the unit. */
+/** "-1.25", as it is typed. */
+export function formatKilohertz(frequencyHz: number): string {
+  return String(frequencyHz / HZ_PER_KHZ);
+}
+
+function normaliseNumber(typed: string): string {
+  return typed.replace(/\s/g, "").replace(",", ".").replace(/[−–]/, "-");
+}
+
+/** Gives hertz, or null. It takes a decimal comma, spaces and the unit. */
 export function parseMegahertz(typed: string): number | null {
-  const digits = /^\s*(\d+[.,]?\d*)\s*(?:mhz)?\s*$/i.exec(typed)?.[1];
-  return digits ? Math.round(Number(digits.replace(",", ".")) * HZ_PER_MHZ) : null;
+  const digits = /^(\d+\.?\d*)(?:mhz)?$/i.exec(normaliseNumber(typed))?.[1];
+  return digits ? Math.round(Number(digits) * HZ_PER_MHZ) : null;
+}
+
+/** Null outside the band, which also tells that "145 950" is in kilohertz. */
+export function parseFrequencyIn(band: Band, typed: string): number | null {
+  const typedHz = parseMegahertz(typed);
+  if (typedHz === null) return null;
+  const readingsHz = [typedHz, typedHz / HZ_PER_KHZ, typedHz / HZ_PER_MHZ].map(Math.round);
+  return readingsHz.find((frequencyHz) => isInBand(band, frequencyHz)) ?? null;
+}
+
+/** Reads kilohertz, and gives hertz or null. An empty field is no correction. */
+export function parseCorrection(typed: string): number | null {
+  const digits = /^([+-]?\d*\.?\d*)(?:khz)?$/i.exec(normaliseNumber(typed))?.[1];
+  const correctionHz = Math.round(Number(digits) * HZ_PER_KHZ);
+  return Math.abs(correctionHz) <= MAX_CORRECTION_HZ ? correctionHz : null;
 }
 
 /** "+9.66 kHz". */
 export function formatShift(shiftHz: number): string {
-  return `${shiftHz > 0 ? "+" : ""}${formatNumber(shiftHz / 1000, 2)} kHz`;
+  return `${shiftHz > 0 ? "+" : ""}${formatNumber(shiftHz / HZ_PER_KHZ, 2)} kHz`;
 }
 
 /** "435.610–435.670 MHz". */
@@ -59,13 +87,14 @@ export function formatMode(transmitter: Transmitter): string {
     .join(" · ");
 }
 
-/** "145.800 Crew voice". The frequency comes first, since many descriptions are alike. */
-export function formatChoice({ downlinkHz, uplinkHz, description, status }: Transmitter): string {
-  const frequencyHz = downlinkHz ?? uplinkHz;
-  const parts = [
-    frequencyHz && formatMegahertz(frequencyHz),
-    description,
-    status !== "active" && `(${status})`,
-  ];
-  return parts.filter(Boolean).join(" ");
+/** "FM · Tone 67.0 Hz · Corrected by +1.20 kHz". A repeater's tone is never left to a guess. */
+export function formatSettings(transmitter: Transmitter, correctionHz: number): string {
+  const tone = formatTone(transmitter) ?? (findKind(transmitter) === "fm" ? "not listed" : null);
+  return [
+    formatMode(transmitter),
+    tone && (tone === "None" ? "No tone" : `Tone ${tone}`),
+    correctionHz !== 0 && `Corrected by ${formatShift(correctionHz)}`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }

@@ -1,7 +1,11 @@
 import type { Transmitter } from "@skyglint/api/radio";
 import { pairDownlinkHz, pairUplinkHz } from "@skyglint/astro/orbit/doppler";
 
-export type Link = "downlink" | "uplink";
+/** A receiver for 10 GHz can be a few hundred kilohertz out. */
+export const MAX_CORRECTION_HZ = 999_000;
+
+export const LINKS = ["downlink", "uplink"] as const;
+export type Link = (typeof LINKS)[number];
 
 export interface Band {
   lowHz: number;
@@ -49,7 +53,7 @@ export function tuneTo(transmitter: Transmitter, link: Link, frequencyHz: number
 
 /** The links that are bands, the downlink first. */
 export function listBands(transmitter: Transmitter): (Band & { link: Link })[] {
-  return (["downlink", "uplink"] as const).flatMap((link) => {
+  return LINKS.flatMap((link) => {
     const band = findBand(transmitter, link);
     return band ? { ...band, link } : [];
   });

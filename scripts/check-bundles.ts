@@ -1,10 +1,11 @@
-// Builds both release bundles, and looks for faults that neither Jest nor a browser would show.
 import assert from "node:assert/strict";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { runExpo } from "./run-expo";
+
+// Builds both release bundles, and looks for faults that neither Jest nor a browser would show.
 
 const PLATFORMS = ["ios", "android"];
 const HERMES_MAGIC = "c61fbc03c103191f";

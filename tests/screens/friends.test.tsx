@@ -1,5 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { UNDO_WINDOW_MS } from "@/lib/friends/declines";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
 import {
   askToBeFriends,
   befriend,
@@ -85,13 +88,42 @@ test("a request can be cancelled", async () => {
   expect(await readLists(other)).toEqual(NOBODY);
 });
 
-test("a declined request leaves the list, and makes no friend", async () => {
+test("a declined request leaves the list at once, and the server soon after", async () => {
   const { app, me, other } = await openFriends(beAsked);
 
   await pressButton(app, `Decline ${other.handle}`);
-
   await screen.findByText("Add friends to build your Orbit");
-  expect(await readLists(me)).toEqual(NOBODY);
+  await app.advance(UNDO_WINDOW_MS);
+
+  await waitFor(async () => expect(await readLists(me)).toEqual(NOBODY));
+});
+
+test("a decline can be undone with no connection, and from another screen", async () => {
+  const { app, other } = await openFriends(beAsked);
+  await pressButton(app, `Decline ${other.handle}`);
+  await screen.findByText("Add friends to build your Orbit");
+  await app.setOnline(false);
+  await app.go("/profile/presets");
+
+  await pressButton(app, "Undo");
+
+  await app.go("/profile/orbit");
+  expect(await screen.findByLabelText(`Accept ${other.handle}`)).toBeOnTheScreen();
+});
+
+test("a request marks the Profile tab, and its notice leads from the inbox to the request", async () => {
+  const [me, other] = [await server.createPlayer(), await server.createPlayer()];
+  const app = await openApp(server, { route: "/news", player: me });
+  await waitFor(() => expect(app.services.queryClient.isFetching()).toBe(0));
+  await beAsked(me, other);
+  await app.advance(MINUTE_MS);
+
+  await app.user.press(await screen.findByLabelText("Profile, 1 unread"));
+  await pressButton(app, "Inbox, 1 unread");
+  await pressButton(app, /would like to join your Orbit/);
+
+  await screen.findByLabelText(`Accept ${other.handle}`);
+  await waitFor(() => expect(screen.queryByLabelText(/1 unread/)).toBeNull());
 });
 
 test("accepting a request that was just cancelled says so, and the request goes", async () => {

@@ -3,6 +3,7 @@ import { noop } from "es-toolkit";
 
 import { ACCOUNT_SYNC_ROUTES } from "@/lib/account/sync";
 import type { Route } from "@/lib/backoff";
+import { UNDO_WINDOW_MS } from "@/lib/friends/declines";
 import { uploadPushToken } from "@/lib/notifications/push";
 import { wantsAlerts } from "@/lib/notifications/sighting-alerts";
 import { selectPlace } from "@/lib/places/place";
@@ -59,6 +60,11 @@ function listTasks(app: App): Task[] {
       routes: ["/checkins"],
       intervalMs: 30 * SECOND_MS,
       triggers: [session.subscribe],
+    },
+    {
+      run: app.declines.flush,
+      routes: ["/orbit/requests/{playerId}/decline"],
+      intervalMs: UNDO_WINDOW_MS,
     },
     { run: accountSync.run, routes: ACCOUNT_SYNC_ROUTES, triggers: [session.subscribe] },
     {

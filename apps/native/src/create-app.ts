@@ -19,9 +19,12 @@ import {
   type SelectionStore,
 } from "@/lib/catalog/store";
 import { invalidateConjunctions } from "@/lib/events/queries";
+import { createDeclineQueue, type DeclineQueue } from "@/lib/friends/declines";
+import { forgetRequest, invalidateFriends } from "@/lib/friends/queries";
 import { type CheckInQueue, createCheckInQueue } from "@/lib/game/check-ins";
 import { invalidateScores } from "@/lib/game/queries";
 import { createGlobeStore, type GlobeStore } from "@/lib/globe/store";
+import { invalidateInbox } from "@/lib/notifications/queries";
 import { createRemindersStore, type RemindersStore } from "@/lib/notifications/reminders";
 import { createScheduler, type Scheduler } from "@/lib/notifications/scheduler";
 import {
@@ -79,6 +82,7 @@ export interface App extends Services {
   tuner: TunerStore;
   planner: StoreApi<PlannerFilters>;
   checkIns: CheckInQueue;
+  declines: DeclineQueue;
 }
 
 /** Builds the API client and every store, and links them. Timers start in `background-tasks.ts`. */
@@ -125,6 +129,15 @@ export function createApp(services: Services): App {
     // A refusal, too, may mean that another phone has checked in.
     onSettled: () => invalidateScores(queryClient),
   });
+  const declines = createDeclineQueue(services, {
+    api,
+    session,
+    onSent(playerId) {
+      forgetRequest(queryClient, playerId);
+      void invalidateFriends(queryClient);
+      void invalidateInbox(queryClient);
+    },
+  });
 
   session.subscribe(({ status, user }, previous) => {
     // An account's data leaves the phone when it signs out, or when another signs in.
@@ -132,6 +145,7 @@ export function createApp(services: Services): App {
       queryPersistence.clear();
       accountSync.clear();
       checkIns.clear();
+      declines.clear();
       skyMode.enter({ name: "look" });
     }
     if (previous.status === "guest") accountSync.mergeGuestItems();
@@ -174,5 +188,6 @@ export function createApp(services: Services): App {
     planner,
     tuner,
     checkIns,
+    declines,
   };
 }

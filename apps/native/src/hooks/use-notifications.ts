@@ -3,14 +3,19 @@ import { router } from "expo-router";
 import { useStore } from "zustand";
 
 import { unwrap } from "@/lib/api-error";
-import { isInboxRoute, isNotificationRoute, uploadPushToken } from "@/lib/notifications/push";
+import {
+  isFriendNoticeRoute,
+  isInboxRoute,
+  isNotificationRoute,
+  uploadPushToken,
+} from "@/lib/notifications/push";
 import { invalidateInbox, unreadCountQuery } from "@/lib/notifications/queries";
 import {
   findReminder,
   type Reminder,
   type ReminderSubject,
 } from "@/lib/notifications/reminder-kinds";
-import type { ReadMark } from "@skyglint/api/notifications/notifications";
+import type { Inbox, ReadMark } from "@skyglint/api/notifications/notifications";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useSession } from "./use-account";
@@ -19,13 +24,16 @@ import { usePolling } from "./use-connection";
 import { useInFront } from "./use-focus";
 import { usePermission, type WatchedPermission } from "./use-permission";
 
-/** Kept up to date for as long as the screen is in front. */
-export function useUnreadCount(): number {
+/** Fetched when the screen comes into view. The tab bar polls them, for every screen above it. */
+export function useUnreadCounts({ polled = false } = {}): Pick<
+  Inbox,
+  "unread" | "unreadFromFriends"
+> {
   const signedIn = useSession().status === "signed-in";
   const enabled = useInFront() && signedIn;
   const { data, refetch } = useQuery({ ...unreadCountQuery(useApp().api), enabled });
-  usePolling(refetch, { route: "/inbox", intervalMs: MINUTE_MS, enabled });
-  return signedIn && data ? data.unread : 0;
+  usePolling(refetch, { route: "/inbox", intervalMs: MINUTE_MS, enabled: enabled && polled });
+  return signedIn && data ? data : { unread: 0, unreadFromFriends: 0 };
 }
 
 export function useMarkAsRead(): UseMutationResult<unknown, Error, ReadMark> {
@@ -41,8 +49,10 @@ export function useOpenNotification(): (url: string) => void {
   const { session } = useApp();
   const { mutate: markAsRead } = useMarkAsRead();
   return (url) => {
-    if (!isNotificationRoute(url)) return;
-    router.navigate(url);
+    // Friends' notices are opened from the inbox, and lead to the tabs that lie under it.
+    if (isFriendNoticeRoute(url)) router.dismissTo(url, { withAnchor: true });
+    else if (isNotificationRoute(url)) router.navigate(url);
+    else return;
     if (session.isSignedIn() && isInboxRoute(url)) markAsRead({ url });
   };
 }

@@ -1,12 +1,13 @@
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { Stack } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
 import { PlayersOnly } from "@/components/account/players-only";
 import { SearchField } from "@/components/ui/field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useDebounced } from "@/hooks/use-form";
+import { useMarkAsRead, useUnreadCounts } from "@/hooks/use-notifications";
 import { MAX_HANDLE_LENGTH, normaliseHandle } from "@skyglint/api/account/account";
 import type { Player } from "@skyglint/api/friends";
 
@@ -22,12 +23,23 @@ const SEGMENTS = [
 /** With room for an @ and stray spaces. */
 const MAX_SEARCH_LENGTH = 2 * MAX_HANDLE_LENGTH;
 
+/** This screen shows every request and new friend, which makes their notices read. */
+function useMarkNoticesAsRead(): void {
+  const { unreadFromFriends } = useUnreadCounts();
+  const { mutate: markAsRead } = useMarkAsRead();
+  const [hadUnread] = useState(unreadFromFriends > 0);
+  useEffect(() => {
+    if (hadUnread) markAsRead({ url: "/profile/orbit" });
+  }, [hadUnread, markAsRead]);
+}
+
 function FriendsView({ onOpen }: { onOpen(player: Player): void }): ReactNode {
   const searchField = useRef<TextInput>(null);
   const [segment, setSegment] = useState<"friends" | "feed">("friends");
   const [typed, setTyped] = useState("");
   const handle = useDebounced(normaliseHandle(typed));
   const shown = typed && handle ? "matches" : segment;
+  useMarkNoticesAsRead();
 
   return (
     <>

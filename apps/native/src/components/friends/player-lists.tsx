@@ -20,7 +20,7 @@ import { SectionHeader } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import type { ColourName } from "@/hooks/use-colours";
-import { useFriendAction, useFriendLists } from "@/hooks/use-friends";
+import { useDeclinedIds, useFriendAction, useFriendLists } from "@/hooks/use-friends";
 import { useScrollProps } from "@/hooks/use-insets";
 import { describeError } from "@/lib/api-error";
 import { formatCount } from "@/lib/format";
@@ -177,6 +177,18 @@ interface PlayerSearchProps {
 export function PlayerSearch({ handle, onOpen }: PlayerSearchProps): ReactNode {
   const { api } = useApp();
   const query = useQuery(playerSearchQuery(api, handle));
+  const declinedIds = useDeclinedIds();
+
+  function renderMatch(match: PlayerMatches["players"][number], index: number): ReactNode {
+    const isDeclined = match.relation === "incoming" && declinedIds.includes(match.id);
+    const relation = isDeclined ? "none" : match.relation;
+    return (
+      <Fragment key={match.id}>
+        {index > 0 && <Hairline />}
+        <PlayerRow player={match} relation={relation} note={NOTES[relation]} onOpen={onOpen} />
+      </Fragment>
+    );
+  }
 
   function renderMatches({ players }: PlayerMatches): ReactNode {
     if (players.length === 0) {
@@ -193,12 +205,7 @@ export function PlayerSearch({ handle, onOpen }: PlayerSearchProps): ReactNode {
         <Text variant="muted" className="px-4 py-1">
           {WHAT_FRIENDS_SEE}
         </Text>
-        {players.map(({ relation, ...player }, index) => (
-          <Fragment key={player.id}>
-            {index > 0 && <Hairline />}
-            <PlayerRow player={player} relation={relation} note={NOTES[relation]} onOpen={onOpen} />
-          </Fragment>
-        ))}
+        {players.map(renderMatch)}
       </>
     );
   }

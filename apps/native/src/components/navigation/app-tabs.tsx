@@ -10,14 +10,21 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Glyph } from "@/components/ui/icon";
-import { useColour } from "@/hooks/use-colours";
+import { useColours } from "@/hooks/use-colours";
 import { TAB_BAR_HEIGHT } from "@/hooks/use-insets";
+import { useUnreadCounts } from "@/hooks/use-notifications";
 import { useHasMotion } from "@/hooks/use-sky";
 import { haptics } from "@/lib/haptics";
 
-function describeTab(title: string, Drawing: Glyph): BottomTabNavigationOptions {
+const MAX_BADGE_COUNT = 9;
+
+function describeTab(title: string, Drawing: Glyph, unread = 0): BottomTabNavigationOptions {
   return {
     title,
+    ...(unread > 0 && {
+      tabBarBadge: unread > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unread,
+      tabBarAccessibilityLabel: `${title}, ${unread} unread`,
+    }),
     tabBarIcon: ({ color, focused }) => <Drawing color={color} strokeWidth={focused ? 2 : 1.5} />,
   };
 }
@@ -32,7 +39,8 @@ function renderBackground(): ReactNode {
 
 export function AppTabs(): ReactNode {
   const hasMotion = useHasMotion();
-  const muted = useColour("muted");
+  const colours = useColours();
+  const { unreadFromFriends } = useUnreadCounts({ polled: true });
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
@@ -40,7 +48,12 @@ export function AppTabs(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarBackground: renderBackground,
-        tabBarInactiveTintColor: muted,
+        tabBarInactiveTintColor: colours.muted,
+        tabBarBadgeStyle: {
+          backgroundColor: colours.glint,
+          color: colours["on-glint"],
+          fontSize: 12,
+        },
         // Five labels have no room to grow. iOS shows a large one on a long press instead.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
@@ -53,7 +66,11 @@ export function AppTabs(): ReactNode {
       </Tabs.Protected>
       <Tabs.Screen name="events" options={describeTab("Events", IconRocket)} />
       <Tabs.Screen name="news" options={describeTab("News", IconNews)} />
-      <Tabs.Screen name="profile" options={describeTab("Profile", IconUserCircle)} />
+      {/* Profile has both the inbox and the Orbit, so its mark leads to the notice and to its subject. */}
+      <Tabs.Screen
+        name="profile"
+        options={describeTab("Profile", IconUserCircle, unreadFromFriends)}
+      />
     </Tabs>
   );
 }

@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
-import { useUnreadCount } from "@/hooks/use-notifications";
+import { useUnreadCounts } from "@/hooks/use-notifications";
 import { formatNumber } from "@/lib/format";
 
 export function InboxButton(): ReactNode {
-  const unread = useUnreadCount();
+  const { unread } = useUnreadCounts();
   return (
     <View>
       <IconButton

@@ -118,7 +118,7 @@ function InboxList(): ReactNode {
         <EmptyState
           icon={IconBell}
           title="No alerts yet"
-          message="When a favourite has a close approach or is coming down, you will read it here."
+          message="When a favourite has a close approach or is coming down, or a friend cheers you, you will read it here."
           action={{ label: "Choose alerts", onPress: openSettings }}
         />
       }

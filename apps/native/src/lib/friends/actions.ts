@@ -3,6 +3,8 @@ import { unwrap } from "@/lib/api-error";
 import type { ConfirmOptions, Dialogs } from "@/services/dialogs";
 import type { Player, Relation } from "@skyglint/api/friends";
 
+import type { DeclineQueue } from "./declines";
+
 /** Shown wherever a friend request is sent or accepted. */
 export const WHAT_FRIENDS_SEE =
   "Friends see your check-ins, and could work out your region from them.";
@@ -29,7 +31,11 @@ export type FriendAction =
   | "unblock";
 export type RelationOrBlocked = Relation | "blocked";
 
-function send(api: Api, action: FriendAction, playerId: string): Promise<unknown> {
+function send(
+  api: Api,
+  action: Exclude<FriendAction, "decline">,
+  playerId: string,
+): Promise<unknown> {
   const params = { path: { playerId } };
   switch (action) {
     case "request":
@@ -38,8 +44,6 @@ function send(api: Api, action: FriendAction, playerId: string): Promise<unknown
       return unwrap(api.DELETE("/orbit/requests/{playerId}", { params }));
     case "accept":
       return unwrap(api.POST("/orbit/requests/{playerId}/accept", { params }));
-    case "decline":
-      return unwrap(api.POST("/orbit/requests/{playerId}/decline", { params }));
     case "remove":
       return unwrap(api.DELETE("/orbit/friends/{playerId}", { params }));
     case "block":
@@ -51,14 +55,15 @@ function send(api: Api, action: FriendAction, playerId: string): Promise<unknown
 
 /** It asks first if the action would end a friendship. */
 export async function runFriendAction(
-  { api, dialogs }: { api: Api; dialogs: Dialogs },
+  { api, declines, dialogs }: { api: Api; declines: DeclineQueue; dialogs: Dialogs },
   action: FriendAction,
-  { id, handle }: Player,
+  player: Player,
 ): Promise<void> {
   const warning = WARNINGS[action];
   if (warning) {
-    const title = `${warning.action} ${handle}?`;
+    const title = `${warning.action} ${player.handle}?`;
     if (!(await dialogs.confirm({ ...warning, title, destructive: true }))) return;
   }
-  await send(api, action, id);
+  if (action === "decline") declines.add(player);
+  else await send(api, action, player.id);
 }

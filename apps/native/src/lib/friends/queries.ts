@@ -6,11 +6,12 @@ import { BY_OFFSET, type PagedQueryOptions } from "@/lib/query-client";
 import type { FriendFeed, FriendLists, PlayerMatches } from "@skyglint/api/friends";
 
 const FRIENDS_KEY = "friends";
+const LISTS_KEY = [FRIENDS_KEY, "lists"];
 const FEED_KEY = [FRIENDS_KEY, "feed"];
 
 export function friendListsQuery(api: Api): UseQueryOptions<FriendLists> {
   return {
-    queryKey: [FRIENDS_KEY, "lists"],
+    queryKey: LISTS_KEY,
     queryFn: ({ signal }) => unwrap(api.GET("/orbit", { signal })),
     staleTime: 0,
   };
@@ -34,6 +35,18 @@ export function playerSearchQuery(api: Api, handle: string): UseQueryOptions<Pla
     gcTime: 0,
     meta: { stored: false },
   };
+}
+
+export function withoutRequestsFrom(lists: FriendLists, playerIds: string[]): FriendLists {
+  return { ...lists, incoming: lists.incoming.filter(({ id }) => !playerIds.includes(id)) };
+}
+
+/** Takes a request out of the saved lists, which may be shown again before they are next fetched. */
+export function forgetRequest(client: QueryClient, playerId: string): void {
+  client.setQueryData<FriendLists>(
+    LISTS_KEY,
+    (lists) => lists && withoutRequestsFrom(lists, [playerId]),
+  );
 }
 
 export function invalidateFriendFeed(client: QueryClient): Promise<void> {

@@ -37,3 +37,7 @@ export function isInboxRoute(url: string): boolean {
 export function isNotificationRoute(url: string): url is NotificationRoute {
   return isInboxRoute(url) || LOCAL_ROUTE.test(url);
 }
+
+export function isFriendNoticeRoute(url: string): url is "/profile/orbit" | "/profile/check-ins" {
+  return url === "/profile/orbit" || url === "/profile/check-ins";
+}

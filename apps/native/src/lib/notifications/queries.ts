@@ -12,7 +12,7 @@ export function inboxQuery(api: Api): PagedQueryOptions<Inbox> {
   return {
     queryKey: [INBOX_KEY, "list"],
     queryFn: ({ pageParam: offset, signal }) =>
-      unwrap(api.GET("/inbox", { params: { query: { offset } }, signal })),
+      unwrap(api.GET("/inbox", { params: { query: { offset, friends: "true" } }, signal })),
     staleTime: 0,
     ...BY_OFFSET,
   };
@@ -21,7 +21,8 @@ export function inboxQuery(api: Api): PagedQueryOptions<Inbox> {
 export function unreadCountQuery(api: Api): UseQueryOptions<Inbox> {
   return {
     queryKey: [INBOX_KEY, "unread"],
-    queryFn: ({ signal }) => unwrap(api.GET("/inbox", { params: { query: { limit: 1 } }, signal })),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/inbox", { params: { query: { limit: 1, friends: "true" } }, signal })),
     staleTime: 0,
     // It is polled, which retries it too.
     refetchInterval: false,

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -8,6 +8,7 @@ import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColour } from "@/hooks/use-colours";
 import { useOpenLink } from "@/hooks/use-navigation";
 import { usePlace } from "@/hooks/use-places";
+import { useSlicedWork } from "@/hooks/use-sliced-work";
 import { toast } from "@/lib/toast";
 import { readColour } from "@skyglint/native/build-settings";
 
@@ -152,4 +153,32 @@ describe("a toast", () => {
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText("Removed")).toBeNull();
   });
+});
+
+test("a sliced search shows its first part early, and never another input's answer", async () => {
+  function* search({ name }) {
+    yield `Part of ${name}`;
+    for (;;) yield;
+  }
+  const hook = renderHook((name) => useSlicedWork(search, [{ name }]), { initialProps: "one" });
+  await waitFor(() =>
+    expect(hook.result.current).toEqual({ result: "Part of one", isDone: false }),
+  );
+
+  hook.rerender("two");
+
+  expect(hook.result.current.result).toBeUndefined();
+});
+
+test("a sliced search is not repeated when its component renders again", async () => {
+  const search = jest.fn(function* () {
+    yield;
+    return "Found";
+  });
+  const hook = renderHook(() => useSlicedWork(search, [{ name: "one" }]));
+  await waitFor(() => expect(hook.result.current.isDone).toBe(true));
+
+  hook.rerender();
+
+  expect(search).toHaveBeenCalledTimes(1);
 });

@@ -4,13 +4,14 @@ import { expect, test } from "vitest";
 import { findFirstNoonMs } from "@/lib/passes/nights";
 import {
   chooseBest,
+  chooseNext,
   findHighlights,
   findLaterIssSighting,
   findNextBrightNight,
   searchNight,
 } from "@/lib/passes/tonight";
 import { runToEnd } from "@/lib/slices";
-import { DAY_MS } from "@skyglint/astro/time";
+import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 
 import { makeBatch, makeCatalog, NOW_MS } from "../catalog/builders";
 import { UTRECHT } from "./builders";
@@ -89,6 +90,12 @@ test("the best three favour a station, and the evening, over what is a little br
     "evening",
     "brightest",
   ]);
+});
+
+test("the next thing to see is the best of those that come soon, not the best of the night", () => {
+  const best = [11, 1, 0].map((hours) => ({ fromMs: hours * HOUR_MS }));
+
+  expect(chooseNext(best)).toBe(best[1]);
 });
 
 test("the search pauses after every few objects", () => {

@@ -16,11 +16,11 @@ import { MINUTE_MS, SECOND_MS } from "../time";
 import {
   type BrightQuery,
   type BrightZone,
-  COS_MIN_ELEVATION,
   findBrightZone,
   SIN_MIN_ELEVATION,
 } from "./bright-zone";
 import { minTimeToHorizonMs } from "./horizon-bound";
+import { raiseSite } from "./low-passes";
 import { listPasses, spanOfPass } from "./pass-list";
 import type { Pass } from "./passes";
 import { minTimeToDescendMs, minTimeToRiseMs } from "./rise-bound";
@@ -35,6 +35,7 @@ const MAX_ACCELERATION_KM_S2 = 0.012;
 /** Nearly every low pass lies within this of any time in it, so that it is followed only once. */
 const PASS_REACH_MS = 15 * MINUTE_MS;
 const SUN_STEP_MS = 30 * MINUTE_MS;
+const COS_MIN_ELEVATION = Math.sqrt(1 - SIN_MIN_ELEVATION ** 2);
 
 /** What the searches of all objects share. */
 export interface BrightSearch extends BrightQuery {
@@ -117,13 +118,12 @@ export function findBrightPasses(
   elements: OrbitElements,
   standardMagnitude: number,
 ): { orbit: Orbit; passes: Pass[] } | null {
-  const { site, observer } = search;
+  const { site } = search;
   const zone = findBrightZone(elements, standardMagnitude, site, search);
   if (!zone) return null;
 
   // The zone's floor is the horizon plane of someone that much higher.
-  const { latDeg, lonDeg, heightM } = observer;
-  const floor = createSite({ latDeg, lonDeg, heightM: heightM + zone.floorKm * 1000 });
+  const floor = raiseSite(site, zone.floorKm);
   const passes: Pass[] = [];
   let orbit: Orbit | undefined;
   let timeMs = search.fromMs;

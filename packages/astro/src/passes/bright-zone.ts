@@ -11,11 +11,11 @@ import { MAX_ALTITUDE_KM, staysTooHigh } from "../light/visibility";
 import { createMeanOrbit, type MeanOrbit } from "../orbit/mean-orbit";
 import type { OrbitElements } from "../orbit/orbit";
 import { DAY_MS } from "../time";
+import { slantRangeKm } from "./low-passes";
 import { MIN_SIGHTING_ELEVATION_DEG } from "./sightings";
 import type { Span } from "./spans";
 
 export const SIN_MIN_ELEVATION = Math.sin(MIN_SIGHTING_ELEVATION_DEG * RAD_PER_DEG);
-export const COS_MIN_ELEVATION = Math.cos(MIN_SIGHTING_ELEVATION_DEG * RAD_PER_DEG);
 /** In units of the range at which the object is just bright enough when half lit. */
 const SPHERE_RADIUS = 1.21;
 const SPHERE_OFFSET = 0.6;
@@ -81,9 +81,7 @@ export function findBrightZone(
   const lowestKm = Math.max(perigeeKm - errorKm, groundKm);
   const highestKm = Math.min(apogeeKm + errorKm, topKm);
 
-  const slantKm =
-    Math.sqrt(lowestKm ** 2 - (groundKm * COS_MIN_ELEVATION) ** 2) - groundKm * SIN_MIN_ELEVATION;
-  const rangeKm = Math.min(reachKm, slantKm);
+  const rangeKm = Math.min(reachKm, slantRangeKm(site, lowestKm, SIN_MIN_ELEVATION));
   const floorKm = (lowestKm ** 2 - groundKm ** 2 - rangeKm ** 2) / (2 * groundKm) - MARGIN_KM;
   const footprintDeg = Math.acos((groundKm + floorKm) / highestKm) * DEG_PER_RAD + MARGIN_DEG;
   const maxLatDeg =

@@ -16,14 +16,16 @@ const BULGE_MARGIN_KM = 25;
 /** Most objects in low orbit take less than this from their rise to their peak. */
 const CLIMB_MS = 10 * MINUTE_MS;
 
-function raiseSite(site: Site, { semiMajorKm, elements }: MeanOrbit, elevationDeg: number): Site {
-  const sinElevation = Math.sin(elevationDeg * RAD_PER_DEG);
-  const perigeeKm = semiMajorKm * (1 - elements.eccentricity) - BULGE_MARGIN_KM;
+/** To an object at this elevation, and this far from the Earth's centre. */
+export function slantRangeKm(site: Site, radiusKm: number, sinElevation: number): number {
   const groundKm = -site.earthCentreKm[2];
-  const rangeKm =
-    Math.sqrt(perigeeKm ** 2 - groundKm ** 2 * (1 - sinElevation ** 2)) - groundKm * sinElevation;
-  const raisedKm = groundKm + rangeKm * sinElevation;
-  return { ...site, earthCentreKm: [0, site.earthCentreKm[1], -raisedKm] };
+  return (
+    Math.sqrt(radiusKm ** 2 - groundKm ** 2 * (1 - sinElevation ** 2)) - groundKm * sinElevation
+  );
+}
+
+export function raiseSite(site: Site, heightKm: number): Site {
+  return { ...site, earthCentreKm: [0, site.earthCentreKm[1], site.earthCentreKm[2] - heightKm] };
 }
 
 /** When to begin searching a span, so that no pass that peaks at `minPeakDeg` is missed or cut. */
@@ -35,7 +37,9 @@ export function skipLowPasses(
   const isSurelyDown = (timeMs: number): boolean => minTimeToRiseMs(meanOrbit, site, timeMs) > 0;
   if (minPeakDeg <= 0 || !meanOrbit || !isSurelyDown(fromMs)) return fromMs;
 
-  const raised = raiseSite(site, meanOrbit, minPeakDeg);
+  const sinElevation = Math.sin(minPeakDeg * RAD_PER_DEG);
+  const perigeeKm = meanOrbit.semiMajorKm * (1 - meanOrbit.elements.eccentricity) - BULGE_MARGIN_KM;
+  const raised = raiseSite(site, slantRangeKm(site, perigeeKm, sinElevation) * sinElevation);
   let lowUntilMs = fromMs;
   for (let waitMs = Infinity; waitMs > MINUTE_MS && lowUntilMs < toMs; lowUntilMs += waitMs) {
     waitMs = minTimeToRiseMs(meanOrbit, raised, lowUntilMs);

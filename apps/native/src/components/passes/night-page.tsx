@@ -166,6 +166,7 @@ function DarkNight({ catalog, query, isInView, onShowNight }: NightPageProps): R
     <FlashList<ListItem>
       {...scrollProps}
       data={[...listHalf("Evening", evening, unfolded), ...listHalf("Morning", morning, unfolded)]}
+      scrollsToTop={isInView}
       keyExtractor={keyOf}
       getItemType={({ type }) => type}
       renderItem={renderItem}

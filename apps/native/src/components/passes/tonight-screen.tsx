@@ -78,7 +78,7 @@ function Nights({ catalog, observer }: { catalog: Catalog; observer: Observer })
         }
       >
         {noonsMs.map((noonMs, index) => (
-          <View key={noonMs} aria-hidden={index !== page} className="h-full" style={{ width }}>
+          <View key={noonMs} aria-hidden={index !== page} style={{ width }}>
             {Math.abs(index - page) <= 1 && (
               <NightPage
                 catalog={catalog}

@@ -33,8 +33,8 @@ function explainNoMatch(memory: Memory): string {
     : "No satellite was bright enough there and then. A light that blinked was an aircraft, and one that was gone in a second was a meteor.";
 }
 
-function openDetail({ noradId }: Match): void {
-  router.push(`/object/${noradId}`);
+function openDetail({ noradId, isTrain }: Match): void {
+  router.push(isTrain ? `/train/${noradId}` : `/object/${noradId}`);
 }
 
 function Matches({ best, others }: { best: Match; others: Match[] }): ReactNode {

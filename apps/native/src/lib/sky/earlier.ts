@@ -44,6 +44,8 @@ const JUST_NOW_MS = 10 * MINUTE_MS;
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 /** The Sky replays up to a day back. */
 const MAX_AGE_MS = 23 * HOUR_MS;
+/** How far outside the remembered time a pass is followed. A high object's lasts for hours. */
+const MAX_OVERRUN_MS = 10 * MINUTE_MS;
 const STEP_MS = 10 * SECOND_MS;
 /** Enough for the eight points of the compass and "overhead" to cover the sky between them. */
 const MAX_OFF_DEG = 32;
@@ -79,6 +81,7 @@ export interface Match extends Span {
   noradId: number;
   name: string;
   summary: string;
+  isTrain: boolean;
   /** Where it fits the memory best. */
   best: Glimpse;
   /** Less is likelier. */
@@ -131,11 +134,10 @@ function measureMisfit({ timeMs, direction, magnitude }: Glimpse, memory: Memory
 }
 
 function matchPass(object: ObservedObject, pass: Pass, memory: Memory): Match | null {
-  // A high object's pass lasts for hours.
   const { fromMs, toMs } = spanOfPass(pass);
   const glimpses = range(
-    Math.max(fromMs, memory.fromMs - JUST_NOW_MS),
-    Math.min(toMs, memory.toMs + JUST_NOW_MS),
+    Math.max(fromMs, memory.fromMs - MAX_OVERRUN_MS),
+    Math.min(toMs, memory.toMs + MAX_OVERRUN_MS),
     STEP_MS,
   ).flatMap((timeMs) => glimpseAt(object, timeMs, memory.maxMagnitude) ?? []);
   const best = minBy(glimpses, (glimpse) => measureMisfit(glimpse, memory));
@@ -145,6 +147,7 @@ function matchPass(object: ObservedObject, pass: Pass, memory: Memory): Match | 
     noradId: object.noradId,
     name: object.displayName,
     summary: object.summary,
+    isTrain: false,
     fromMs: glimpses[0]!.timeMs,
     toMs: glimpses[glimpses.length - 1]!.timeMs,
     best,
@@ -158,6 +161,7 @@ function toTrainMatch({ name, rows }: Train, members: Match[]): Match {
     ...members[0]!,
     name,
     summary: `${rows.length} newly launched satellites, one behind another.`,
+    isTrain: true,
     fromMs: Math.min(...members.map(({ fromMs }) => fromMs)),
     toMs: Math.max(...members.map(({ toMs }) => toMs)),
   };

@@ -155,12 +155,15 @@ describe("a toast", () => {
   });
 });
 
+function* searchForever({ name }) {
+  yield `Part of ${name}`;
+  for (;;) yield;
+}
+
 test("a sliced search shows its first part early, and never another input's answer", async () => {
-  function* search({ name }) {
-    yield `Part of ${name}`;
-    for (;;) yield;
-  }
-  const hook = renderHook((name) => useSlicedWork(search, [{ name }]), { initialProps: "one" });
+  const hook = renderHook((name) => useSlicedWork(searchForever, [{ name }]), {
+    initialProps: "one",
+  });
   await waitFor(() =>
     expect(hook.result.current).toEqual({ result: "Part of one", isDone: false }),
   );

@@ -5,7 +5,6 @@
 // To reach ε, then, it must rise for an observer who is that much higher, and the rise bound applies.
 import { RAD_PER_DEG } from "../geometry/angles";
 import type { Site } from "../geometry/frames";
-import type { MeanOrbit } from "../orbit/mean-orbit";
 import { MINUTE_MS, SECOND_MS } from "../time";
 import type { HorizonSearch } from "./horizon-search";
 import { minTimeToRiseMs } from "./rise-bound";

@@ -26,6 +26,8 @@ const SCROLL_INTERVAL_MS = 16;
 /** A page for each night, side by side. Only the one in view and its neighbours are filled. */
 function Nights({ catalog, observer }: { catalog: Catalog; observer: Observer }): ReactNode {
   const { width } = useWindowDimensions();
+  // Without a height of its own, a page would grow to fit its list, which could then not scroll.
+  const [height, setHeight] = useState<number>();
   const maxMagnitude = useLimitingMagnitude();
   const noonsMs = listNoonsMs(useFirstNoonMs(observer));
   const lastPage = noonsMs.length - 1;
@@ -70,6 +72,8 @@ function Nights({ catalog, observer }: { catalog: Catalog; observer: Observer })
         ref={pager}
         horizontal
         pagingEnabled
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        className="flex-1"
         scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_INTERVAL_MS}
@@ -78,7 +82,7 @@ function Nights({ catalog, observer }: { catalog: Catalog; observer: Observer })
         }
       >
         {noonsMs.map((noonMs, index) => (
-          <View key={noonMs} aria-hidden={index !== page} style={{ width }}>
+          <View key={noonMs} aria-hidden={index !== page} style={{ width, height }}>
             {Math.abs(index - page) <= 1 && (
               <NightPage
                 catalog={catalog}

@@ -89,7 +89,7 @@ test("the sheet's next pass skips those that stay under 10°", async () => {
 
   expect(await screen.findByText(/^Today, 07:10:0[1-7] UTC$/)).toBeOnTheScreen();
   expect(
-    screen.getByText("Rises in 6 hours and peaks at 59°. The sky is too bright."),
+    await screen.findByText("Rises in 6 hours and peaks at 59°. The sky is too bright."),
   ).toBeOnTheScreen();
 });
 

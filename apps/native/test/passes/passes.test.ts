@@ -5,9 +5,11 @@ import { describePass, formatNextPass, formatPassLength } from "@/lib/passes/for
 import {
   findObjectPass,
   findObservedObject,
-  predictPasses,
+  risesOrSets,
+  searchPasses,
   stageOfPass,
 } from "@/lib/passes/passes";
+import { runToEnd } from "@/lib/slices";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { DAY_MS } from "@skyglint/astro/time";
 
@@ -20,8 +22,9 @@ const SLOW_DRIFTER = { ...BELT, meanMotion: 1, meanAnomaly: 141 };
 
 function listFrom(elements, fromMs = NOW_MS) {
   const catalog = makeCatalog([{ noradId: 1, elements }]);
-  const query = { fromMs, toMs: fromMs + 3 * DAY_MS, minPeakDeg: 0 };
-  return { catalog, listed: predictPasses(findObservedObject(catalog, 1, UTRECHT), query) };
+  const object = findObservedObject(catalog, 1, UTRECHT);
+  const passes = runToEnd(searchPasses(object, { fromMs, toMs: fromMs + 3 * DAY_MS }));
+  return { catalog, listed: passes.filter(risesOrSets) };
 }
 
 test.each([0.953, 0.978, 1])(

@@ -114,6 +114,12 @@ test("a train is visible after its leader has gone", () => {
   });
 });
 
+test("a train that has spread out is not called a line", () => {
+  const spread = { ...TRAIN, train: { ...TRAIN.train, durationMs: 36 * MINUTE_MS } };
+
+  expect(describeSighting(spread, UTC_FORMAT)).toContain("22 lights one after another");
+});
+
 test("the last step says where it fades into the shadow", () => {
   expect(describeSteps(EVENING.sighting, UTC_FORMAT).at(-1)).toEqual({
     headline: expect.stringMatching(/^Fades at 18:06:3\d UTC$/),

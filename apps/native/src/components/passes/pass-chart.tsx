@@ -61,8 +61,8 @@ function LiveTrain({
       points={formatPoints(traceOnChart(pass, view, TRAIN_POINT_COUNT, stretch))}
       fill="none"
       stroke={good}
-      strokeWidth={7}
-      strokeDasharray="0.1 10"
+      strokeWidth={14}
+      strokeOpacity={0.4}
       strokeLinecap="round"
     />
   );

@@ -131,7 +131,9 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
   const watched = { pass, sighting };
   const stage = useClockValue((nowMs) => stageOfWatch(watched, nowMs));
   const hasStaleOrbit = useClockValue((nowMs) => isStale(pass.orbit.elements.epochMs, nowMs));
+  const hasLeaderGone = useClockValue((nowMs) => sighting !== null && nowMs >= sighting.toMs);
   const [isSharing, setIsSharing] = useState(false);
+  const name = sighting?.train?.name ?? toLabel(pass);
   const variant = sighting ? "primary" : "secondary";
 
   const isNear = useClockValue((nowMs) => needsScreenAwake(watched, nowMs));
@@ -140,7 +142,7 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
 
   return (
     <View className="flex-1">
-      <Stack.Screen options={{ title: sighting?.train?.name ?? toLabel(pass) }} />
+      <Stack.Screen options={{ title: name }} />
       <PassHeader {...watched} />
       <ScrollScreen className="gap-3 pt-2">
         {hasStaleOrbit && (
@@ -154,7 +156,9 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
         <PassChart {...watched} isLive={stage === "up"} />
         {(!sighting || stage === "over") && <NextButton object={pass} isOver={stage === "over"} />}
         {stage === "coming" && <RemindButton subject={{ kind: "pass", pass }} variant={variant} />}
-        {stage === "up" && <FindInSkyButton noradId={noradId} variant={variant} />}
+        {stage === "up" && !hasLeaderGone && (
+          <FindInSkyButton noradId={noradId} variant={variant} />
+        )}
         {sighting && <Steps sighting={sighting} />}
         {stage !== "up" && <ViewButtons noradId={noradId} timeMs={findBestMs(pass)} isUp />}
         <RowGroup>
@@ -164,8 +168,10 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
           {stage === "coming" && pass.setMs !== null && <CalendarRow {...watched} />}
           <SettingsRow
             icon={IconSatellite}
-            label={`About ${toLabel(pass)}`}
-            onPress={() => router.push(`/object/${noradId}`)}
+            label={sighting?.train ? "About this train" : `About ${name}`}
+            onPress={() =>
+              router.push(sighting?.train ? `/train/${noradId}` : `/object/${noradId}`)
+            }
           />
           <RemindersRow />
         </RowGroup>

@@ -25,7 +25,7 @@ const MARGIN = 20;
 /** A longer name is set smaller, to fit on its line. */
 const MAX_TITLE_LETTERS = 26;
 /** SVG text does not wrap. */
-const LINE_OF_WORDS = /\S.{0,47}(?=\s|$)/g;
+const LINE_OF_WORDS = /\S.{0,50}(?=\s|$)/g;
 /** What the header, the sheet's margins and the button take of the screen. */
 const SURROUND = { width: 34, height: 220 };
 const CAPTURE_TIMEOUT_MS = 5 * SECOND_MS;
@@ -63,7 +63,7 @@ function Picture({ picture, ref }: { picture: SightingPicture; ref: Ref<Svg> }):
           y={86 + 18 * index}
           fill={ink}
           fontFamily={FONTS.sans}
-          fontSize={14}
+          fontSize={13}
         >
           {line}
         </Text>

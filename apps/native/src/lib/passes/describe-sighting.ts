@@ -1,9 +1,11 @@
+import { compact } from "es-toolkit";
+
 import { formatCompassName, formatNumber } from "@/lib/format";
 import type { TimeFormat } from "@/lib/time-format";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { isDark, isVisibleAt } from "@skyglint/astro/light/visibility";
 import { MIN_SIGHTING_ELEVATION_DEG } from "@skyglint/astro/passes/sightings";
-import { MINUTE_MS } from "@skyglint/astro/time";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { ObjectPass } from "./passes";
 import {
@@ -33,6 +35,9 @@ const UNSEEN = {
   low: { word: "Too low", sentence: "It stays too low, in the haze." },
   brief: { word: "Too brief", sentence: "It shows for only a few seconds." },
 };
+
+/** Satellites that are further apart than this do not strike the eye as a line. */
+const MAX_LINE_GAP_MS = 20 * SECOND_MS;
 
 const SMALL_NUMBERS = "zero one two three four five six seven eight nine ten".split(" ");
 
@@ -79,21 +84,28 @@ export function formatSightingTime(sighting: ObjectSighting, times: TimeFormat):
   return `${isApproximate(sighting) ? "about " : ""}${times.time(sighting.fromMs)}`;
 }
 
+/** "22 lights in a line". Null for a single object. */
+function describeTrain({ train, fromMs, toMs }: ObjectSighting): string | null {
+  if (!train) return null;
+  const gapMs = (train.durationMs - (toMs - fromMs)) / (train.count - 1);
+  return `${formatNumber(train.count)} lights ${gapMs <= MAX_LINE_GAP_MS ? "in a line" : "one after another"}`;
+}
+
 /** "brighter than any star", or "22 lights in a line, each like a bright star". */
-export function describeLights({ train, magnitude }: ObjectSighting): string {
-  const { phrase } = rateMagnitude(magnitude);
-  return train ? `${formatNumber(train.count)} lights in a line, each ${phrase}` : phrase;
+export function describeLights(sighting: ObjectSighting): string {
+  return compact([describeTrain(sighting), rateMagnitude(sighting.magnitude).phrase]).join(
+    ", each ",
+  );
 }
 
 /** "low in the west, four minutes, brighter than any star", for where the time stands beside it. */
 export function describeAppearance(sighting: ObjectSighting): string {
-  const { train, magnitude } = sighting;
-  return [
-    ...(train ? [`${formatNumber(train.count)} lights in a line`] : []),
+  return compact([
+    describeTrain(sighting),
     describeWhere(sighting),
     describeLength(sighting),
-    rateMagnitude(magnitude).phrase,
-  ].join(", ");
+    rateMagnitude(sighting.magnitude).phrase,
+  ]).join(", ");
 }
 
 /** "19:20, low in the west, four minutes, brighter than any star". */

@@ -1,24 +1,18 @@
-import { clamp, groupBy, minBy, range } from "es-toolkit";
+import { groupBy, range } from "es-toolkit";
 
 import { type Catalog, factsAt, findRow, type ObjectFacts, orbitAt } from "@/lib/catalog/catalog";
 import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
-import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
-import { toDirection } from "@skyglint/astro/geometry/vectors";
-import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
-import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type Look, lookAt } from "@skyglint/astro/orbit/look";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
-import { listPasses, type PassQuery } from "@skyglint/astro/passes/pass-list";
+import { listPasses } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import { findSightingsInPass, type Sighting } from "@skyglint/astro/passes/sightings";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { findPassNear, type PassKey } from "./identity";
-
-/** About as bright as the stars of the Plough, which show from a town. */
-const BRIGHT_MAGNITUDE = 2.5;
 
 /** A long pass is marked at the shortest of these intervals that gives no more marks than this. */
 const MARK_INTERVALS_MS = [1, 5, 15, 60].map((minutes) => minutes * MINUTE_MS);
@@ -77,16 +71,6 @@ export function* searchPasses(object: ObservedObject, span: Span): SlicedWork<Ob
   return passes.map((pass) => toObjectPass(object, pass));
 }
 
-/** An object that is always up has no passes. */
-export function predictPasses(object: ObservedObject, query: PassQuery): ObjectPass[] {
-  const passes = listPasses(object.orbit, object.observer, query).filter(risesOrSets);
-  return passes.map((pass) => toObjectPass(object, pass));
-}
-
-export function predictVisiblePasses(object: ObservedObject, query: PassQuery): ObjectPass[] {
-  return predictPasses(object, query).filter(({ sighting }) => sighting);
-}
-
 /** Null if, from this place and by these elements, the object does not rise near that time. */
 export function findObjectPass(
   catalog: Catalog,
@@ -100,26 +84,6 @@ export function findObjectPass(
 
 export function lookAtObject({ orbit, observer }: ObservedObject, timeMs: number): Look | null {
   return lookAt(orbit, observer, timeMs);
-}
-
-/** At the highest point at which it is visible. Null if it never is. */
-export function estimateMagnitude(pass: ObjectPass): number | null {
-  const { sighting, peakMs, observer, standardMagnitude } = pass;
-  if (!sighting) return null;
-  const timeMs = clamp(peakMs, sighting.fromMs, sighting.toMs);
-  const look = lookAtObject(pass, timeMs);
-  if (!look) return null;
-  const sun = toLocalDirection(createSite(observer), sunDirectionTeme(timeMs), timeMs);
-  const position = { direction: toDirection(look), rangeKm: look.rangeKm };
-  return estimateSatelliteMagnitude(standardMagnitude, position, sun);
-}
-
-export function isBright(pass: ObjectPass): boolean {
-  return (estimateMagnitude(pass) ?? Infinity) <= BRIGHT_MAGNITUDE;
-}
-
-export function findBrightest(passes: ObjectPass[]): ObjectPass | undefined {
-  return minBy(passes, (pass) => estimateMagnitude(pass) ?? Infinity);
 }
 
 /** The whole minutes of the clock at which to mark a track. */

@@ -73,6 +73,23 @@ test("a share that the system refuses rejects", async () => {
   await expect(deviceSystem.sharePicture("ISS", PICTURE)).rejects.toThrow("Another share request");
 });
 
+test("a picked file tells its name and size before it is read", async () => {
+  const file = new File(Paths.cache, "keps.tle");
+  file.write("1 98765U");
+  requireNativeModule("FileSystem").pickFileAsync = async () => ({ uri: file.uri });
+
+  const picked = await deviceSystem.pickFile();
+
+  expect(picked).toMatchObject({ name: "keps.tle", size: 8 });
+  expect(await picked.text()).toBe("1 98765U");
+});
+
+test("a picker that is closed gives no file", async () => {
+  requireNativeModule("FileSystem").pickFileAsync = () => Promise.reject(new Error("Cancelled"));
+
+  expect(await deviceSystem.pickFile()).toBeNull();
+});
+
 test("a link that no app can open rejects", async () => {
   Linking.openURL.mockRejectedValue(new Error("No Activity found to handle Intent"));
 

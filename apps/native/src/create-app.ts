@@ -12,6 +12,7 @@ import { createSessionStore, type SessionStore } from "@/lib/account/session";
 import { type AccountSync, createAccountSync } from "@/lib/account/sync";
 import { type Api, createApi } from "@/lib/api";
 import { createFiltersStore, type FiltersStore } from "@/lib/catalog/filters";
+import { createOwnElementsStore, type OwnElementsStore } from "@/lib/catalog/own-elements";
 import {
   type CatalogStore,
   createCatalogStore,
@@ -38,7 +39,9 @@ import {
   createQueryPersistence,
   type QueryPersistence,
 } from "@/lib/query-client";
+import { withOwnTransmitters } from "@/lib/radio/own-transmitters";
 import { createPlannerStore, type PlannerFilters } from "@/lib/radio/planner";
+import { rereadTransmitters } from "@/lib/radio/queries";
 import { createRadioCache, type RadioCache } from "@/lib/radio/transmitters";
 import { createTunerStore, type TunerStore } from "@/lib/radio/tuner";
 import { createSettingsStore, type Settings } from "@/lib/settings";
@@ -67,6 +70,7 @@ export interface App extends Services {
   favourites: FavouritesStore;
   presets: PresetsStore;
   accountSync: AccountSync;
+  ownElements: OwnElementsStore;
   catalog: CatalogStore;
   filters: FiltersStore;
   selection: SelectionStore;
@@ -103,7 +107,8 @@ export function createApp(services: Services): App {
   const presets = createPresetsStore(services, outbox);
   const accountSync = createAccountSync(services, { api, session, outbox, favourites, presets });
 
-  const catalog = createCatalogStore(services, api);
+  const ownElements = createOwnElementsStore(services);
+  const catalog = createCatalogStore(services, { api, ownElements });
   const filters = createFiltersStore(services);
   const selection = createSelectionStore();
   const globe = createGlobeStore(services, { catalog, filters, favourites, viewTime });
@@ -120,7 +125,10 @@ export function createApp(services: Services): App {
   const forPlanning = { catalog, places, settings, timeFormat, scheduler };
   const reminders = createRemindersStore(services, { ...forPlanning, api });
   const sightingAlerts = createSightingAlertsStore(services, { ...forPlanning, reminders });
-  const radio = createRadioCache(services, { api, favourites });
+  const radio = withOwnTransmitters(createRadioCache(services, { api, favourites }), {
+    catalog,
+    ownElements,
+  });
   const planner = createPlannerStore(services);
   const tuner = createTunerStore(services);
   const checkIns = createCheckInQueue(services, {
@@ -154,6 +162,7 @@ export function createApp(services: Services): App {
   settings.subscribe(timeFormat.refresh);
   places.subscribe(timeFormat.refresh);
   favourites.subscribe(() => void invalidateConjunctions(queryClient));
+  ownElements.subscribe(() => rereadTransmitters(queryClient, radio));
   // A subset on the Globe would hide a filter's effect.
   filters.subscribe(() => globe.showSubset(null));
   // A result card belongs to the target that was aimed at.
@@ -173,6 +182,7 @@ export function createApp(services: Services): App {
     favourites,
     presets,
     accountSync,
+    ownElements,
     catalog,
     filters,
     selection,

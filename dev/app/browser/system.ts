@@ -16,6 +16,13 @@ export function createBrowserSystem(openPanel: () => void): System {
       window.alert(`New event: ${title}\n${new Date(fromMs).toLocaleString()}\n${notes}`);
       return true;
     },
+    pickFile: () =>
+      new Promise((resolve) => {
+        const input = Object.assign(document.createElement("input"), { type: "file" });
+        input.addEventListener("change", () => resolve(input.files?.[0] ?? null));
+        input.addEventListener("cancel", () => resolve(null));
+        input.click();
+      }),
     keepAwake: () => () => {},
     randomUuid: randomUUID,
   };

@@ -15,6 +15,7 @@ function createTestSystem() {
     openUrl: jest.fn(async () => {}),
     sharePicture: jest.fn(async () => {}),
     editCalendarEvent: jest.fn(async () => true),
+    pickFile: jest.fn(async () => null),
     keepAwake() {
       system.wakeLocks += 1;
       return () => void (system.wakeLocks -= 1);

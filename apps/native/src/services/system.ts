@@ -17,6 +17,13 @@ export interface CalendarEvent {
   toMs: number;
 }
 
+export interface PickedFile {
+  name: string;
+  /** In bytes, so that a huge one can be refused unread. */
+  size: number;
+  text(): Promise<string>;
+}
+
 export interface System {
   /** Opens this app's page in the phone's Settings. */
   openSettings(): Promise<void>;
@@ -25,6 +32,8 @@ export interface System {
   sharePicture(name: string, pngBase64: string): Promise<void>;
   /** Opens the system's editor on a new event. Gives false if the user does not allow that. */
   editCalendarEvent(event: CalendarEvent): Promise<boolean>;
+  /** Null if the user chooses none. */
+  pickFile(): Promise<PickedFile | null>;
   /** Keeps the display on until the returned function is called. */
   keepAwake(): () => void;
   randomUuid(): string;
@@ -46,6 +55,14 @@ export const deviceSystem: System = {
     const dates = { startDate: new Date(fromMs), endDate: new Date(toMs) };
     await createEventInCalendarAsync({ title, notes, ...dates });
     return true;
+  },
+  async pickFile() {
+    // Of any type, since the systems know none for ".tle".
+    const { result: file } = await File.pickFileAsync();
+    // On Android the name is a document's id, which may be just a number, after "primary:" or the like.
+    return (
+      file && { name: file.name.replace(/^.*[:/]/, ""), size: file.size, text: () => file.text() }
+    );
   },
   keepAwake() {
     const tag = randomUUID();

@@ -2,6 +2,8 @@ import type { OrbitElements } from "../orbit/orbit";
 
 const FIRST_LAUNCH_MS = Date.UTC(1957, 0);
 
+export const MAX_NAME_LENGTH = 40;
+
 const LIMITS: [field: keyof OrbitElements, label: string, min: number, max: number][] = [
   ["epochMs", "epoch", FIRST_LAUNCH_MS, Infinity],
   ["meanMotion", "mean motion", 0.01, 20],
@@ -37,7 +39,15 @@ export function completeSet(set: ParsedElementSet, lineNumber: number): ParsedEl
       throw new ElementsError(`The elements on line ${lineNumber} have an impossible ${label}.`);
     }
   }
-  return { ...set, name: set.name.replace(/\s+/g, " ").trim() || nameByNumber(set.noradId) };
+  // Control characters go with the white space.
+  return {
+    ...set,
+    name:
+      set.name
+        .replace(/[^!-~\u00a1-\uffff]+/g, " ")
+        .trim()
+        .slice(0, MAX_NAME_LENGTH) || nameByNumber(set.noradId),
+  };
 }
 
 /** Gives the number of the line at an index of the text. The indexes must come in order. */

@@ -83,7 +83,7 @@ export function readJson(text: string): ParsedElementSet[] {
 }
 
 /** Quote marks around the whole line, or left over from around the whole text, belong to no cell. */
-function splitCells(line: string, delimiter: string | undefined): string[] {
+function splitCells(line: string, delimiter: string): string[] {
   const split = (text: string): string[] => Papa.parse<string[]>(text, { delimiter }).data[0] ?? [];
   const cells = split(line);
   const isUnpaired = line.split('"').length % 2 === 0;
@@ -103,12 +103,13 @@ export function readCsv(lines: string[]): ParsedElementSet[] {
   let header: string[] = [];
   let delimiter: string | undefined;
   lines.forEach((line, index) => {
-    const ownDelimiter = KEYWORD.test(line) ? DELIMITER.exec(line)?.[0] : undefined;
-    if (!delimiter && !ownDelimiter) return;
-    const cells = splitCells(line, ownDelimiter ?? delimiter);
-    if (ownDelimiter && cells.map(toKeyword).includes("EPOCH")) {
+    const mayBeHeader = KEYWORD.test(line);
+    const lineDelimiter = mayBeHeader ? DELIMITER.exec(line)?.[0] : delimiter;
+    if (!lineDelimiter || !line.includes(lineDelimiter)) return;
+    const cells = splitCells(line, lineDelimiter);
+    if (mayBeHeader && cells.map(toKeyword).includes("EPOCH")) {
       header = cells;
-      delimiter = ownDelimiter;
+      delimiter = lineDelimiter;
     } else if (delimiter && isRow(cells)) {
       if (header.slice(cells.length).some(Boolean) || cells.slice(header.length).some(Boolean)) {
         throw new ElementsError(

@@ -5,6 +5,7 @@ import {
   completeSet,
   createLineCounter,
   ElementsError,
+  MAX_NAME_LENGTH,
   type ParsedElementSet,
 } from "./element-set";
 
@@ -49,7 +50,6 @@ const LINE_START =
 /** A line has 69 characters, and may have been wrapped. */
 const MAX_LINE_LENGTH = 80;
 
-const MAX_NAME_LENGTH = 40;
 const PROSE_MARKS = /[:;,!?@=]|\.$|\b[a-z]+ [a-z]+\b/;
 const PROSE_WORDS =
   /^(?:hi|hello|thanks|regards|cheers|73|quote|code|text)\b|\b(?:these|this|here|below|tles?|keps|elements)\b/i;

@@ -8,10 +8,12 @@ import { useApp } from "@/hooks/use-app";
 import { formatNumber } from "@/lib/format";
 import { toast } from "@/lib/toast";
 import { MAX_FAVOURITES } from "@skyglint/api/account/saved-items";
+import { isCatalogued } from "@skyglint/api/catalog/objects";
 
 export function FavouriteButton({ noradId, name }: { noradId: number; name: string }): ReactNode {
   const { favourites } = useApp();
   const isFavourite = useIsFavourite(noradId);
+  if (!isCatalogued(noradId) && !isFavourite) return null;
 
   function add(): void {
     if (favourites.hasRoom()) favourites.add(noradId);

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
 import { toKnownType, TYPE_LABELS } from "@/lib/catalog/describe-object";
-import type { ObjectSummary } from "@skyglint/api/catalog/objects";
+import { isOwnObject } from "@/lib/catalog/own-elements";
+import { isCatalogued, type ObjectSummary } from "@skyglint/api/catalog/objects";
 
 import { FavouriteButton } from "./favourite-button";
 import { TypeDot } from "./object-status";
@@ -25,7 +26,14 @@ export function ObjectRow({ object, otherName, facts, onPress }: ObjectRowProps)
     <ListRow
       title={displayName}
       subtitle={otherName ? `Also called ${otherName}` : undefined}
-      facts={[TYPE_LABELS[type], noradId, facts].filter(Boolean).join(" · ")}
+      facts={[
+        TYPE_LABELS[type],
+        isCatalogued(noradId) && noradId,
+        isOwnObject(noradId) && "Your elements",
+        facts,
+      ]
+        .filter(Boolean)
+        .join(" · ")}
       leading={<TypeDot type={type} />}
       actions={<FavouriteButton noradId={noradId} name={displayName} />}
       onPress={onPress ?? (() => router.push(`/object/${noradId}`))}

@@ -17,7 +17,7 @@ import { explainNoOrbit, TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
 import { FavouriteButton } from "./favourite-button";
-import { StaleBadge, TypeDot, ViewTimeFigures } from "./object-status";
+import { OwnBadge, StaleBadge, TypeDot, ViewTimeFigures } from "./object-status";
 
 /** A longer name is set smaller, since a second line would hide more of the scene. */
 const LONG_NAME_LENGTH = 22;
@@ -58,6 +58,7 @@ function Description({ object }: { object: CatalogObject }): ReactNode {
         <Text variant="muted" numberOfLines={1} className="shrink">
           {nameOwner(owner)}
         </Text>
+        <OwnBadge noradId={object.noradId} />
         {elements && <StaleBadge epochMs={elements.epochMs} />}
       </View>
       {summary ? <Text className="mt-2">{summary}</Text> : null}

@@ -4,7 +4,9 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Figure } from "@/components/ui/facts";
+import { useCatalog } from "@/hooks/use-catalog";
 import { useNow, useViewTime } from "@/hooks/use-clock";
+import { hasOwnElements } from "@/lib/catalog/own-catalog";
 import { twMerge } from "@/lib/classes";
 import { formatDistance, formatSpeed } from "@/lib/format";
 import type { ObjectType } from "@skyglint/api/catalog/objects";
@@ -27,6 +29,11 @@ export function StaleBadge({ epochMs }: { epochMs: number }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   if (!isStale(epochMs, nowMs)) return null;
   return <Badge label="Stale" tone="warning" icon={IconClockExclamation} />;
+}
+
+/** Shows only for an object that is tracked from the user's own elements. */
+export function OwnBadge({ noradId }: { noradId: number }): ReactNode {
+  return hasOwnElements(useCatalog(), noradId) && <Badge label="Your elements" tone="glint" />;
 }
 
 function Figures({ orbit, timeMs }: { orbit: Orbit; timeMs: number }): ReactNode {

@@ -19,6 +19,7 @@ import { useDebounced } from "@/hooks/use-form";
 import { useScrollProps } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { describeFate } from "@/lib/catalog/describe-object";
+import { isOwnObject } from "@/lib/catalog/own-elements";
 import { objectSearchQuery } from "@/lib/catalog/queries";
 import {
   listSearchItems,
@@ -87,15 +88,18 @@ export function SearchResults({ catalog, index, query }: SearchResultsProps): Re
     if (query) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const sentQuery = useDebounced(query);
-  const server = useQuery(objectSearchQuery(api, sentQuery));
-  const outOfOrbit = sentQuery === query ? server.data : undefined;
-  const reachable = useReachable();
-  const hasFailed = !outOfOrbit && (server.isError || !reachable);
-  const isWaiting = !outOfOrbit && !hasFailed;
-
   const matches = searchCatalog(catalog, index, query);
   const trains = searchTrains(catalog, query, useNow(HOUR_MS));
+
+  // The name and number of one of the user's own objects stay on the phone.
+  const isOwn = matches.hits.length > 0 && isOwnObject(catalog.noradId[matches.hits[0]!.row]!);
+  const sentQuery = useDebounced(query);
+  const isSent = sentQuery === query && !isOwn;
+  const server = useQuery({ ...objectSearchQuery(api, sentQuery), enabled: isSent });
+  const outOfOrbit = isSent ? server.data : undefined;
+  const reachable = useReachable();
+  const hasFailed = !outOfOrbit && !isOwn && (server.isError || !reachable);
+  const isWaiting = !outOfOrbit && !isOwn && !hasFailed;
 
   function renderItem({ item }: { item: SearchItem }): ReactElement {
     if (item.kind === "group") return <GroupRow catalog={catalog} group={item.group} />;

@@ -4,12 +4,15 @@ import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { FavouriteButton } from "@/components/catalog/favourite-button";
+import { OwnElementsRow, OwnFrequencyRow } from "@/components/catalog/own-elements-screen";
 import { TransitsSection } from "@/components/events/transits-section";
+import { NotFoundScreen } from "@/components/navigation/error-screens";
 import { RelatedNews } from "@/components/news/related-news";
 import { ObjectAlerts } from "@/components/notifications/object-alerts";
 import { PassesSection } from "@/components/passes/passes-section";
 import { RadioSection } from "@/components/radio/radio-section";
 import { Fact, FactGrid } from "@/components/ui/facts";
+import { RowGroup } from "@/components/ui/list-row";
 import { Skeleton, SkeletonBlock } from "@/components/ui/loading";
 import { QueryFailure, SavedCopyBanner } from "@/components/ui/query-view";
 import { Section } from "@/components/ui/section";
@@ -23,12 +26,13 @@ import {
   mergeObjectDetail,
   type ObjectDetail,
 } from "@/lib/catalog/object-detail";
+import { isOwnObject } from "@/lib/catalog/own-elements";
 import { objectQuery } from "@/lib/catalog/queries";
 import { formatNumber, UNKNOWN } from "@/lib/format";
 import { refetchDelayMs } from "@/lib/query-client";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { nameLaunchSite } from "@skyglint/api/catalog/launch-sites";
-import { type SpaceObject, STATION_IDS } from "@skyglint/api/catalog/objects";
+import { isCatalogued, type SpaceObject, STATION_IDS } from "@skyglint/api/catalog/objects";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 import { Description, Hero, HERO_HEIGHT } from "./introduction";
@@ -102,7 +106,11 @@ function CatalogSection({ object }: { object: ObjectDetail }): ReactNode {
     <Section title="In the catalog">
       <FactGrid>
         <Fact label="Catalog name" value={name} className="w-full" />
-        <Fact label="Catalog number" value={String(noradId)} mono />
+        <Fact
+          label={isCatalogued(noradId) ? "Catalog number" : "Temporary number"}
+          value={String(noradId)}
+          mono
+        />
         <Fact label="Designator" value={intlDesignator || UNKNOWN} mono />
         <Fact
           label="Launched"
@@ -153,7 +161,7 @@ function TitledScroll({
   );
 }
 
-export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
+function PublishedDetail({ noradId }: { noradId: number }): ReactNode {
   const { object: detail, query } = useObjectDetail(noradId);
   const { orbit, status } = useOrbit(detail?.elements ?? null);
   if (!detail) return query.isError ? <QueryFailure query={query} /> : SKELETON;
@@ -168,7 +176,7 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
         <TrackingSection object={object} orbit={orbit} />
         <Description object={object} />
         <KnownFacts object={object} />
-        {inOrbit !== false && <ObjectAlerts noradId={noradId} />}
+        {inOrbit !== false && isCatalogued(noradId) && <ObjectAlerts noradId={noradId} />}
         {elements && <PassesSection noradId={noradId} />}
         {STATION_IDS.includes(noradId) && <TransitsSection noradId={noradId} />}
         <RadioSection noradId={noradId} isDown={isDown(object)} />
@@ -179,5 +187,36 @@ export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
         <RelatedNews noradId={noradId} />
       </View>
     </TitledScroll>
+  );
+}
+
+/** It asks the server nothing. */
+function OwnDetail({ noradId }: { noradId: number }): ReactNode {
+  const cached = useCatalogObject(noradId);
+  const { orbit, status } = useOrbit(cached?.elements ?? null);
+  if (!cached) return <NotFoundScreen />;
+
+  const object = applyOrbitStatus(cached, status);
+  return (
+    <TitledScroll object={object}>
+      <Hero object={object} orbit={orbit} />
+      <View className="gap-6 px-4 pt-5">
+        <TrackingSection object={object} orbit={orbit} />
+        <RowGroup>
+          <OwnFrequencyRow ownId={noradId} />
+          <OwnElementsRow />
+        </RowGroup>
+        {object.elements && <PassesSection noradId={noradId} />}
+        {object.elements && <OrbitSection elements={object.elements} />}
+      </View>
+    </TitledScroll>
+  );
+}
+
+export function DetailScreen({ noradId }: { noradId: number }): ReactNode {
+  return isOwnObject(noradId) ? (
+    <OwnDetail noradId={noradId} />
+  ) : (
+    <PublishedDetail noradId={noradId} />
   );
 }

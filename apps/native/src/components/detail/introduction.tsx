@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StaleBadge, TypeDot } from "@/components/catalog/object-status";
+import { OwnBadge, StaleBadge, TypeDot } from "@/components/catalog/object-status";
 import { TrainLink } from "@/components/passes/train-row";
 import { Badge } from "@/components/ui/badge";
 import { TextButton } from "@/components/ui/button";
@@ -13,6 +13,7 @@ import { useColour } from "@/hooks/use-colours";
 import { useOpenLink } from "@/hooks/use-navigation";
 import { TYPE_LABELS } from "@/lib/catalog/describe-object";
 import type { ObjectDetail } from "@/lib/catalog/object-detail";
+import { isOwnObject } from "@/lib/catalog/own-elements";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 
@@ -54,7 +55,8 @@ function Fade(): ReactNode {
 }
 
 function StatusLine({ object }: { object: ObjectDetail }): ReactNode {
-  const { type, owner, active, decayedAt, orbitStatus, elements } = object;
+  const { noradId, type, owner, decayedAt, orbitStatus, elements } = object;
+  const isInService = object.active && !isOwnObject(noradId);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <TypeDot type={type} />
@@ -62,8 +64,13 @@ function StatusLine({ object }: { object: ObjectDetail }): ReactNode {
       <Text variant="muted" className="shrink">
         {nameOwner(owner)}
       </Text>
-      {decayedAt ? <Badge label="Decayed" /> : active && <Badge label="In service" tone="good" />}
+      {decayedAt ? (
+        <Badge label="Decayed" />
+      ) : (
+        isInService && <Badge label="In service" tone="good" />
+      )}
       {orbitStatus === "probably-down" && <Badge label="Probably down" />}
+      <OwnBadge noradId={noradId} />
       {elements && <StaleBadge epochMs={elements.epochMs} />}
     </View>
   );

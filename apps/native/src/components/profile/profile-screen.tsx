@@ -18,6 +18,7 @@ import { View } from "react-native";
 
 import { SIGN_IN } from "@/components/account/players-only";
 import { SyncNotices } from "@/components/account/sync-status";
+import { OwnElementsRow } from "@/components/catalog/own-elements-screen";
 import { PendingCheckIns } from "@/components/game/pending-check-ins";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { RemindersRow } from "@/components/notifications/reminder-controls";
@@ -125,6 +126,7 @@ function PreferencesSection(): ReactNode {
         value={isNight}
         onChange={(nightMode) => settings.setState({ nightMode })}
       />
+      <OwnElementsRow />
     </SettingsSection>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
+import { OwnElementsRow } from "@/components/catalog/own-elements-screen";
 import { PassSettings } from "@/components/passes/pass-settings-screen";
 import { Banner } from "@/components/ui/banner";
 import { Chip } from "@/components/ui/chip";
@@ -152,6 +153,9 @@ export function PlannerFiltersScreen(): ReactNode {
       )}
       <PassSettings />
       <HoursSection />
+      <SettingsSection>
+        <OwnElementsRow />
+      </SettingsSection>
       {RADIO_KINDS.map((kind) => (
         <SatelliteSwitches key={kind} kind={kind} />
       ))}

@@ -26,6 +26,7 @@ import { useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { formatDegrees } from "@/lib/format";
 import { routeOfRadio } from "@/lib/passes/identity";
+import { listOwnTransmitters } from "@/lib/radio/own-transmitters";
 import { chooseSatellites, filterSatellites } from "@/lib/radio/planner";
 import { radioSatellitesQuery } from "@/lib/radio/queries";
 import { arrangeWeek, searchWeek, type Slot } from "@/lib/radio/week";
@@ -110,13 +111,14 @@ function useWeekStart(): number {
 }
 
 function Planner({ catalog, observer, listed }: PlannerProps): ReactNode {
-  const { planner, radio } = useApp();
+  const { ownElements, planner, radio } = useApp();
   const times = useTimeFormat();
   const filters = useStore(planner);
   const saved = useStore(radio, ({ latestFirst }) => latestFirst);
   const favourites = useFavourites();
   const favouriteIds = filters.favouritesOnly ? favourites : null;
-  const satellites = chooseSatellites(catalog, { listed, saved, favouriteIds });
+  const own = listOwnTransmitters(catalog, useStore(ownElements));
+  const satellites = chooseSatellites(catalog, { listed, saved, own, favouriteIds });
 
   // Every satellite is searched, so that a change of mode or hours needs no new search.
   const noradIds = satellites.map(({ noradId }) => noradId);

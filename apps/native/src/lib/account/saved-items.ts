@@ -13,6 +13,7 @@ import {
   MAX_PRESETS,
   PresetName,
 } from "@skyglint/api/catalog/filters";
+import { isCatalogued } from "@skyglint/api/catalog/objects";
 import { NoradId } from "@skyglint/api/fields";
 
 import type { Outbox } from "./outbox";
@@ -39,6 +40,7 @@ export function createFavouritesStore(services: Services, outbox: Outbox): Favou
     ...store,
     hasRoom: () => store.getState().noradIds.length < MAX_FAVOURITES,
     add(id) {
+      if (!isCatalogued(id)) return;
       store.setState(({ noradIds }) => ({ noradIds: [...without(noradIds, id), id] }));
       outbox.add({ kind: "add-favourite", id });
     },

@@ -1,4 +1,4 @@
-import type { SlicedWork } from "@/lib/slices";
+import { runToEnd, type SlicedWork } from "@/lib/slices";
 import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 
@@ -11,10 +11,12 @@ import {
   packNames,
   packPiece,
 } from "./catalog";
-import { type Columns, createColumns, ELEMENT_FIELDS } from "./columns";
+import { type Columns, createColumns, ELEMENT_FIELDS, extendColumns } from "./columns";
 
 /** A newer server may know types that this app does not. */
 const UNKNOWN_TYPE = OBJECT_TYPES.indexOf("unknown");
+
+const EMPTY: Catalog = { ...createColumns(0), text: ENTRY_END, owners: [], groupSets: [] };
 
 type Change = Omit<CatalogReply, "cursor">;
 
@@ -68,12 +70,13 @@ function intern(indexes: Map<string, number>, value: string): number {
   return indexes.get(value)!;
 }
 
-function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
-  const columns = createColumns(objects.length);
-  const ownerIndexes = new Map<string, number>();
-  const groupSetIndexes = new Map<string, number>();
+/** A new catalog with the rows of `head`, and then the objects, which have no elements yet. */
+function* packFacts(head: Catalog, objects: ObjectFacts[]): SlicedWork<Catalog> {
+  const columns = extendColumns(head, objects.length);
+  const ownerIndexes = new Map(head.owners.map((owner, index) => [owner, index]));
+  const groupSetIndexes = new Map(head.groupSets.map((ids, index) => [ids.join(" "), index]));
   const entryStarts = new Map<string, number>();
-  let textLength = ENTRY_END.length;
+  let textLength = head.text.length;
 
   function storeEntry(entry: string): number {
     if (!entryStarts.has(entry)) {
@@ -83,9 +86,9 @@ function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
     return entryStarts.get(entry)!;
   }
 
-  for (let row = 0; row < objects.length; row++) {
+  for (let row = head.size; row < columns.size; row++) {
     yield;
-    const facts = objects[row]!;
+    const facts = objects[row - head.size]!;
     const type = OBJECT_TYPES.indexOf(facts.type);
 
     columns.noradId[row] = facts.noradId;
@@ -106,7 +109,7 @@ function* packFacts(objects: ObjectFacts[]): SlicedWork<Catalog> {
   yield;
   return {
     ...columns,
-    text: ["", ...entryStarts.keys(), ""].join(ENTRY_END),
+    text: [head.text.slice(0, -ENTRY_END.length), ...entryStarts.keys(), ""].join(ENTRY_END),
     owners: [...ownerIndexes.keys()],
     groupSets: [...groupSetIndexes.keys()].map((ids) => (ids ? ids.split(" ") : [])),
   };
@@ -140,8 +143,13 @@ export function* buildCatalog(
   change: Change,
   elements: ElementColumns,
 ): SlicedWork<Catalog> {
-  const catalog = yield* packFacts(yield* mergeFacts(previous, change));
+  const catalog = yield* packFacts(EMPTY, yield* mergeFacts(previous, change));
   yield;
   yield* copyElements(catalog, elements);
   return catalog;
+}
+
+/** The objects' numbers must ascend, and be higher than any in the catalog. */
+export function appendObjects(catalog: Catalog, objects: ObjectFacts[]): Catalog {
+  return runToEnd(packFacts(catalog, objects));
 }

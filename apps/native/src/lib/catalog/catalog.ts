@@ -5,6 +5,7 @@ import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 
 import { type Columns, findFirstAtLeast } from "./columns";
+import type { OwnSet } from "./own-elements";
 
 /**
  * Every object in Earth orbit, one to a row, in order of catalog number. It never changes: a sync
@@ -20,6 +21,8 @@ export interface Catalog extends Columns {
   owners: string[];
   /** Each distinct list of group ids. */
   groupSets: string[][];
+  /** Set if the user has elements of their own: the catalog without them, and the rows that use them. */
+  own?: { published: Catalog; sets: OwnSet[]; rows: number[] };
 }
 
 export interface ObjectFacts extends ObjectSummary {

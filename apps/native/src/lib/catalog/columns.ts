@@ -83,6 +83,18 @@ export function createColumns(size: number): Columns {
   return columns;
 }
 
+function listViews({ elements, ...others }: Columns): Float64Array[] {
+  return Object.values({ ...others, ...elements }).filter(ArrayBuffer.isView) as Float64Array[];
+}
+
+/** A copy with empty rows at its end. */
+export function extendColumns(columns: Columns, addedCount: number): Columns {
+  const extended = createColumns(columns.size + addedCount);
+  const sources = listViews(columns);
+  listViews(extended).forEach((view, index) => view.set(sources[index]!));
+  return extended;
+}
+
 /** The first index of ascending `values` that holds `target` or more; the length if none does. */
 export function findFirstAtLeast(values: ArrayLike<number>, target: number): number {
   let low = 0;

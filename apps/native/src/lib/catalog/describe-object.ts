@@ -1,12 +1,15 @@
 import { lowerFirst } from "es-toolkit";
 
-import { formatCount, formatDistance, formatNumber } from "@/lib/format";
+import { formatCount, formatDistance, formatNumber, formatRelative } from "@/lib/format";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { OBJECT_TYPES, type ObjectType, type SpaceObject } from "@skyglint/api/catalog/objects";
 import { isGeostationary, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
+import { type Catalog, findObject, toLabel } from "./catalog";
 import type { ObjectDetail } from "./object-detail";
+import { findIdOfSet, hasOwnElements } from "./own-catalog";
+import type { OwnSet } from "./own-elements";
 import type { Train } from "./trains";
 
 /** By CelesTrak's codes for an orbit's centre. */
@@ -78,6 +81,17 @@ export function describeSpread({ lengthMs }: Train): string {
   const minutes = Math.round(lengthMs / MINUTE_MS);
   const lag = minutes > 0 ? formatCount(minutes, "minute") : "only seconds";
   return `The last comes ${lag} after the first. They drift apart day by day.`;
+}
+
+/** How old a set of the user's is, and whether it is in use. */
+export function describeOwnSet(catalog: Catalog | null, set: OwnSet, nowMs: number): string {
+  const epoch = `Epoch ${formatRelative(set.elements.epochMs, nowMs)}`;
+  if (!catalog) return `${epoch} · Waiting for the catalog`;
+  if (findIdOfSet(catalog, set) === set.ownId) return `${epoch} · Not in the catalog`;
+  const name = toLabel(findObject(catalog, set.noradId)!);
+  return hasOwnElements(catalog, set.noradId)
+    ? `${epoch} · In use for ${name}`
+    : `Not in use: the catalog's orbit for ${name} is as new or newer`;
 }
 
 /** A newer server may have types that this build lacks. */

@@ -20,6 +20,7 @@ import { orbitShape } from "@skyglint/astro/orbit/orbit";
 
 import { type Catalog, elementsAt, findRow, launchAt, namesAt } from "./catalog";
 import { findGroupSummary } from "./groups";
+import { withoutOwnElements } from "./own-catalog";
 import { findBatches, findLongestTrain, type Train } from "./trains";
 
 export const MAX_SEARCH_RESULTS = 50;
@@ -46,6 +47,8 @@ export type SearchItem =
   | { kind: "in-orbit"; row: number }
   | { kind: "out-of-orbit"; object: FoundObject };
 
+const ownIndexes = new WeakMap<Catalog, SearchIndex>();
+
 const getGroupIndex = once(() =>
   runToEnd(
     buildIndex(
@@ -59,8 +62,8 @@ const getGroupIndex = once(() =>
   ),
 );
 
-function* listSearchables(catalog: Catalog): Generator<Searchable> {
-  for (let row = 0; row < catalog.size; row++) {
+function* listSearchables(catalog: Catalog, firstRow: number): Generator<Searchable> {
+  for (let row = firstRow; row < catalog.size; row++) {
     yield {
       id: catalog.noradId[row]!,
       names: listNames(namesAt(catalog, row)),
@@ -72,7 +75,17 @@ function* listSearchables(catalog: Catalog): Generator<Searchable> {
 }
 
 export function buildSearchIndex(catalog: Catalog): SlicedWork<SearchIndex> {
-  return buildIndex(listSearchables(catalog));
+  return buildIndex(listSearchables(catalog, 0));
+}
+
+/** The user's own objects are the last rows. They have an index to themselves, which is never stored. */
+function searchOwnObjects(catalog: Catalog, query: string): { id: number; match: MatchGrade }[] {
+  if (!catalog.own) return [];
+  if (!ownIndexes.has(catalog)) {
+    const searchables = listSearchables(catalog, withoutOwnElements(catalog).size);
+    ownIndexes.set(catalog, runToEnd(buildIndex(searchables)));
+  }
+  return search(ownIndexes.get(catalog)!, query, MAX_SEARCH_RESULTS).hits.filter(isAsTyped);
 }
 
 function isAsTyped({ match }: { match: MatchGrade }): boolean {
@@ -94,7 +107,12 @@ function searchGroups(query: string, mayRespell: boolean): Group[] {
 /** The groups and the objects in orbit that match, best first. The index may be an older catalog's. */
 export function searchCatalog(catalog: Catalog, index: SearchIndex, query: string): CatalogMatches {
   const found = search(index, query, MAX_SEARCH_RESULTS);
-  const hits = found.hits.flatMap(({ id, match }) => {
+  const own = searchOwnObjects(catalog, query);
+  const bestFirst =
+    own.length === 0
+      ? found.hits
+      : sortBy([...own, ...found.hits], [({ match }) => MATCH_GRADES.indexOf(match)]);
+  const hits = bestFirst.flatMap(({ id, match }) => {
     const row = findRow(catalog, id);
     return row === undefined ? [] : { row, match };
   });

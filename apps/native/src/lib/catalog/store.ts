@@ -19,6 +19,8 @@ import {
 } from "./cache";
 import type { Catalog } from "./catalog";
 import { downloadElements, downloadObjects } from "./download";
+import { withoutOwnElements, withOwnElements } from "./own-catalog";
+import type { OwnElementsStore } from "./own-elements";
 import { createSearchIndexStore, type SearchIndexStore } from "./search-store";
 
 const SLOW_AFTER_MS = 8 * SECOND_MS;
@@ -28,6 +30,7 @@ export const SYNC_STEPS = ["objects", "elements", "preparing"] as const;
 export type SyncStep = (typeof SYNC_STEPS)[number];
 
 export interface CatalogState {
+  /** With the user's own elements, which the cache and a sync never see. */
   catalog: Catalog | null;
   /** Where the latest sync left off, so that the next asks only for changes. */
   marks: SyncMarks | null;
@@ -56,21 +59,40 @@ function hasChanges({ objects, removedIds }: CatalogReply): boolean {
   return objects.noradId.length > 0 || removedIds.length > 0;
 }
 
-export function createCatalogStore(services: Services, api: Api): CatalogStore {
+export function createCatalogStore(
+  services: Services,
+  { api, ownElements }: { api: Api; ownElements: OwnElementsStore },
+): CatalogStore {
   const { catalogStorage, clock, crashReporter } = services;
   const cache = readCache(catalogStorage);
   if (cache === "damaged") discardCache(catalogStorage);
   const store = createStore<CatalogState>(() => ({
-    ...(typeof cache === "string" ? { catalog: null, marks: null } : cache),
+    ...(typeof cache === "string"
+      ? { catalog: null, marks: null }
+      : { ...cache, catalog: addOwnElements(cache.catalog) }),
     step: null,
     isSlow: false,
     failure: null,
     wasCacheDamaged: cache === "damaged",
   }));
 
+  function readPublished(): Pick<CatalogState, "catalog" | "marks"> {
+    const { catalog, marks } = store.getState();
+    return { catalog: catalog && withoutOwnElements(catalog), marks };
+  }
+
+  function addOwnElements(catalog: Catalog | null): Catalog | null {
+    return catalog && withOwnElements(catalog, ownElements.getState().sets);
+  }
+
+  ownElements.subscribe(({ sets }, previous) => {
+    if (sets !== previous.sets)
+      store.setState(({ catalog }) => ({ catalog: addOwnElements(catalog) }));
+  });
+
   // Too slow to hold up the launch, so it runs in slices before the first sync builds on the text.
   const verifyCachedText = once(async () => {
-    const { catalog } = store.getState();
+    const { catalog } = readPublished();
     if (!catalog || (await awaitSlices(isCachedTextIntact(catalogStorage, catalog)))) return;
     discardCache(catalogStorage);
     store.setState({ catalog: null, marks: null, wasCacheDamaged: true });
@@ -79,7 +101,7 @@ export function createCatalogStore(services: Services, api: Api): CatalogStore {
   async function download(): Promise<SyncedCatalog> {
     store.setState({ step: "objects" });
     await verifyCachedText();
-    const { catalog: previous, marks } = store.getState();
+    const { catalog: previous, marks } = readPublished();
     const reply = await downloadObjects(api, marks?.cursor);
 
     // An import between the last sync's two requests gave elements for objects that only arrive
@@ -110,7 +132,9 @@ export function createCatalogStore(services: Services, api: Api): CatalogStore {
       const synced = await download();
       // A full phone costs only the cache: the catalog is still good for this run.
       await awaitSlices(writeCache(catalogStorage, synced)).catch(crashReporter.report);
-      store.setState({ ...synced, failure: null });
+      const isUnchanged = synced.catalog === readPublished().catalog;
+      const catalog = isUnchanged ? store.getState().catalog : addOwnElements(synced.catalog);
+      store.setState({ catalog, marks: synced.marks, failure: null });
     } catch (error) {
       reportUnexpected(crashReporter, error);
       store.setState({ failure: error instanceof ApiError ? error.message : MALFORMED });
@@ -120,5 +144,5 @@ export function createCatalogStore(services: Services, api: Api): CatalogStore {
     }
   }
 
-  return { ...store, sync, searchIndex: createSearchIndexStore(services, store.getState) };
+  return { ...store, sync, searchIndex: createSearchIndexStore(services, readPublished) };
 }

@@ -1,7 +1,7 @@
 import { pick } from "es-toolkit";
 import { z } from "zod";
 
-import { type Catalog, factsAt, findObject } from "@/lib/catalog/catalog";
+import { type Catalog, factsAt, findObject, type ObjectFacts } from "@/lib/catalog/catalog";
 import { findTrains } from "@/lib/catalog/trains";
 import { nameTransit } from "@/lib/events/describe-transit";
 import { formatTransitId, isSameTransit, type ObjectTransit } from "@/lib/events/transits";
@@ -128,19 +128,22 @@ export function hasLeftCatalog({ noradId, name }: PassReminder, catalog: Catalog
   return !object?.elements || (!isCatalogued(noradId) && object.displayName !== name);
 }
 
-/** Moves a reminder from an early orbit to the same satellite, or else to the head of its train. */
-export function followRenumbering(reminder: Reminder, catalog: Catalog): Reminder {
-  if (!("carrierId" in reminder) || isCatalogued(reminder.noradId)) return reminder;
-  if (!hasLeftCatalog(reminder, catalog)) return reminder;
+/** The same satellite, or else the head of its train. */
+function findSuccessor(reminder: PassReminder, catalog: Catalog): ObjectFacts | undefined {
+  const ownSet = catalog.own?.sets.find(({ ownId }) => ownId === reminder.noradId);
+  if (ownSet) return findObject(catalog, ownSet.noradId);
   const members = findTrains(catalog, reminder.peakMs)
     .filter(({ launchDate }) => launchDate === reminder.launchDate)
     .flatMap(({ rows }) => rows.map((row) => factsAt(catalog, row)));
-  const member = members.find(({ displayName }) => displayName === reminder.name) ?? members[0];
-  if (!member) return reminder;
-  return {
-    ...reminder,
-    noradId: member.noradId,
-    carrierId: member.noradId,
-    name: member.displayName,
-  };
+  return members.find(({ displayName }) => displayName === reminder.name) ?? members[0];
+}
+
+/** Keeps a reminder for an early orbit, or for one of the user's own objects, once that is catalogued. */
+export function followRenumbering(reminder: Reminder, catalog: Catalog): Reminder {
+  if (!("carrierId" in reminder) || isCatalogued(reminder.noradId)) return reminder;
+  if (!hasLeftCatalog(reminder, catalog)) return reminder;
+  const successor = findSuccessor(reminder, catalog);
+  if (!successor) return reminder;
+  const { noradId, displayName } = successor;
+  return { ...reminder, noradId, carrierId: noradId, name: displayName };
 }

@@ -52,6 +52,8 @@ export interface PlannerSatellite {
 interface SatelliteSources {
   listed: RadioSatellite[];
   saved: SavedRadio[];
+  /** The frequencies that the user has typed. Their satellites are always listed. */
+  own?: Transmitter[];
   /** In place of the listed satellites, unless null. */
   favouriteIds: number[] | null;
 }
@@ -79,19 +81,25 @@ function describeSatellite(
   const noradId = catalog.noradId[row]!;
   const listed = sources.listed.find((satellite) => satellite.noradId === noradId);
   const saved = sources.saved.find((satellite) => satellite.noradId === noradId);
-  const transmitters = (listed ?? saved)?.transmitters ?? [];
+  const own = sources.own?.filter((transmitter) => transmitter.noradId === noradId) ?? [];
+  const transmitters = [...own, ...((listed ?? saved)?.transmitters ?? [])];
   const active = transmitters.filter(({ status }) => status === "active");
   return {
     noradId,
     name: listed?.name ?? toLabel(namesAt(catalog, row)),
-    kinds: listKinds(active),
+    // A frequency alone does not tell, so no filter by kind hides it.
+    kinds: own.length > 0 ? [...RADIO_KINDS] : listKinds(active),
     transmitter:
       transmitters.find(({ id }) => id === saved?.chosenId) ?? rankTransmitters(active)[0],
   };
 }
 
 export function chooseSatellites(catalog: Catalog, sources: SatelliteSources): PlannerSatellite[] {
-  const noradIds = sources.favouriteIds ?? sources.listed.map(({ noradId }) => noradId);
+  const { favouriteIds, listed, own = [] } = sources;
+  const noradIds = [
+    ...(favouriteIds ?? listed.map(({ noradId }) => noradId)),
+    ...own.map(({ noradId }) => noradId),
+  ];
   const rows = uniq(noradIds.flatMap((noradId) => findHostOrOwnRow(catalog, noradId) ?? []));
   return rows.map((row) => describeSatellite(catalog, row, sources));
 }

@@ -1,4 +1,4 @@
-import type { UseQueryOptions } from "@tanstack/react-query";
+import type { QueryClient, UseQueryOptions } from "@tanstack/react-query";
 
 import type { RadioSatellite, Transmitter } from "@skyglint/api/radio";
 
@@ -29,4 +29,12 @@ export function radioSatellitesQuery(radio: RadioCache): UseQueryOptions<RadioSa
     initialDataUpdatedAt: 0,
     meta: { stored: false },
   };
+}
+
+/** For when a list has changed on the phone, which needs no request. */
+export function rereadTransmitters(queryClient: QueryClient, radio: RadioCache): void {
+  for (const [key, data] of queryClient.getQueriesData({ queryKey: ["transmitters"] })) {
+    const transmitters = radio.find(Number(key[1]))?.transmitters;
+    if (data || transmitters) queryClient.setQueryData(key, transmitters ?? []);
+  }
 }

@@ -4,6 +4,8 @@ import { clamp, difference, sortBy, uniqBy } from "es-toolkit";
 
 import { findAmateurBand, findKind, type Transmitter } from "@skyglint/api/radio";
 
+import { isOwnTransmitter } from "./own-transmitters";
+
 const MIN_LEADING = 2;
 const MAX_LEADING = 5;
 
@@ -53,6 +55,7 @@ function isInactive({ status }: Transmitter): boolean {
 /** The ones that people work come first, and an entry that repeats another's frequencies later. */
 export function rankTransmitters(transmitters: Transmitter[]): Transmitter[] {
   const byUse = sortBy(transmitters, [
+    (transmitter) => !isOwnTransmitter(transmitter),
     isInactive,
     "unconfirmed",
     (transmitter) => USES.indexOf(findUse(transmitter)),

@@ -1,0 +1,1 @@
+export { AddElementsScreen as default } from "@/components/catalog/own-elements-forms";

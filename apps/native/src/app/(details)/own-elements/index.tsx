@@ -1,0 +1,1 @@
+export { OwnElementsScreen as default } from "@/components/catalog/own-elements-screen";

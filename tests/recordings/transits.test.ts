@@ -72,7 +72,7 @@ test.each([
   [25544, -23, -67.8, 5000, 100],
   [48274, 30, 31.2, 20, 500],
   [20580, 21.3, -157.9, 0, 100],
-  [37849, -77.8, 166.7, 0, 100],
+  [43013, -77.8, 166.7, 0, 100],
 ])(
   "object %i from %d°, %d° has the transits of a scan every ten seconds",
   (noradId, latDeg, lonDeg, heightM, withinKm) => {

@@ -20,7 +20,7 @@ import { pickOption } from "../support/app/picker";
 import { serverForFile } from "../support/app/server";
 
 const CREW_DRAGON = 100_882;
-const SIGHTING_MS = at("17:59:03");
+const RISE_MS = at("17:56:44");
 const SILENCED = "Notifications are off for Skyglint, so it cannot remind you.";
 
 const server = serverForFile({ jobs: ["catalog", "transmitters"] });
@@ -29,10 +29,10 @@ function listScheduled({ phone }) {
   return [...phone.notifications.scheduled.values()];
 }
 
-/** How long before the sighting each notification is due, to the nearest five seconds. */
+/** How long before the rise each notification is due, to the nearest five seconds. */
 function listLeadsS(app) {
   return listScheduled(app).map(({ atMs }) =>
-    Math.abs(5 * Math.round((SIGHTING_MS - atMs) / (5 * SECOND_MS))),
+    Math.abs(5 * Math.round((RISE_MS - atMs) / (5 * SECOND_MS))),
   );
 }
 
@@ -48,15 +48,15 @@ async function openWithReminder(options) {
   return app;
 }
 
-test("a guest is reminded five minutes before the sighting, with the time of day in the text", async () => {
+test("a guest is reminded five minutes before a faint pass rises, with the time of day in the text", async () => {
   const app = await openWithReminder();
 
   expect(listLeadsS(app)).toEqual([300]);
   expect(listScheduled(app)[0]).toMatchObject({
     title: "SO-50 passes over",
-    body: expect.stringMatching(/^17:59 UTC, /),
+    body: expect.stringMatching(/too faint to see by eye\. Rises at 17:56 UTC /),
   });
-  expect(screen.getByText("Cancel 17:54 UTC reminder")).toBeOnTheScreen();
+  expect(screen.getByText("Cancel 17:51 UTC reminder")).toBeOnTheScreen();
 });
 
 test("a pass keeps its one reminder before, during and at the end of it", async () => {
@@ -132,7 +132,7 @@ test("a reminder is cancelled from the list", async () => {
   await app.go("/reminders");
 
   await app.user.press(
-    await screen.findByLabelText("Cancel the reminder for SO-50, Today, 17:59 UTC"),
+    await screen.findByLabelText("Cancel the reminder for SO-50, Today, 17:56 UTC"),
   );
 
   expect(await screen.findByText("No reminders")).toBeOnTheScreen();
@@ -203,7 +203,7 @@ test("no more reminders are taken than a phone will keep", async () => {
     noradId: ISS,
     carrierId: ISS,
     name: "ISS",
-    peakMs: SIGHTING_MS + day * DAY_MS,
+    peakMs: RISE_MS + day * DAY_MS,
     dueMs: null,
   }));
 
@@ -220,16 +220,16 @@ test("on a clock set back to replay recordings, the reminder is due in real time
       Object.assign(notifications, keepOnRealTime({ ...notifications }, -5 * DAY_MS)),
   });
 
-  expect(new Date(listScheduled(app)[0].atMs).toISOString()).toMatch(/^2027-01-07T17:54:0/);
+  expect(new Date(listScheduled(app)[0].atMs).toISOString()).toMatch(/^2027-01-07T17:51:4/);
 });
 
 test("a waiting reminder is reworded for the phone's new zone and clock", async () => {
   const app = await openWithReminder({ settings: { utcTimes: false } });
-  expect(listScheduled(app)[0].body).toMatch(/^12:59\sPM/);
+  expect(listScheduled(app)[0].body).toMatch(/Rises at 12:56\sPM/);
 
   await app.setActive(false);
   app.phone.localization.timeSettings = { timeZone: "Europe/Amsterdam", uses24HourClock: true };
   await app.setActive(true);
 
-  await waitFor(() => expect(listScheduled(app)[0].body).toMatch(/^18:59, /));
+  await waitFor(() => expect(listScheduled(app)[0].body).toMatch(/Rises at 18:56 in/));
 });

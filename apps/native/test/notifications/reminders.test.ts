@@ -12,6 +12,7 @@ import { RISE_MS, riseAt, UTRECHT } from "../passes/builders";
 function loadRises(phone, risesMs) {
   const objects = risesMs.map((riseMs, index) => ({
     noradId: index + 1,
+    standardMagnitude: 2,
     elements: riseAt(riseMs),
   }));
   phone.catalog.setState({ catalog: makeCatalog(objects) });
@@ -171,7 +172,7 @@ test("a watcher's reminder of a pass in daylight says that it cannot be seen", a
 
   await remind(phone, 1, noonMs, "pass");
 
-  expect(listScheduled(phone)[0].body).toMatch(/^It cannot be seen this time\. Rises at/);
+  expect(listScheduled(phone)[0].body).toMatch(/^Not visible\. The sky is too bright\. Rises at/);
 });
 
 test("one pass can have a radio reminder beside a watcher's, and each opens its own screen", async () => {

@@ -13,13 +13,12 @@ import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/settings";
 import { useIsFavourite, useSession } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
-import { useCatalogObject } from "@/hooks/use-catalog";
+import { useCatalogObject, useOrbit } from "@/hooks/use-catalog";
 import { usePushPermission } from "@/hooks/use-notifications";
 import { isFollowed, toObjectChanges } from "@/lib/notifications/subscriptions";
+import { isTooFar } from "@/lib/passes/sightings";
 import { hostOrOwnId } from "@skyglint/api/catalog/objects";
 import { DEFAULT_SUBSCRIPTIONS } from "@skyglint/api/notifications/subscriptions";
-import { MAX_ALTITUDE_KM } from "@skyglint/astro/light/visibility";
-import { orbitShape } from "@skyglint/astro/orbit/orbit";
 
 import { PermissionBanner } from "./prompts";
 import { DeliveryWarnings } from "./reminder-controls";
@@ -33,7 +32,8 @@ export function ObjectAlerts({ noradId }: { noradId: number }): ReactNode {
 
   const object = useCatalogObject(noradId);
   const carrierId = object ? hostOrOwnId(object) : noradId;
-  const canBeSeen = object?.elements && orbitShape(object.elements).perigeeKm < MAX_ALTITUDE_KM;
+  const { orbit } = useOrbit(object?.elements ?? null);
+  const canBeSeen = orbit !== null && !isTooFar({ orbit });
   const isWatched = useIsWatched(carrierId);
 
   const signedIn = useSession().status === "signed-in";

@@ -4,11 +4,11 @@ import type { Catalog } from "@/lib/catalog/catalog";
 import { describeViewpoint, formatTransitTime, warnOfSun } from "@/lib/events/describe-transit";
 import { formatLaunchDate } from "@/lib/events/launches";
 import { findObjectTransit, routeOfTransit } from "@/lib/events/transits";
-import { describeSighting, nameOfSighting } from "@/lib/passes/describe-sighting";
+import { describeSighting, explainUnseen, nameOfSighting } from "@/lib/passes/describe-sighting";
 import { describePass } from "@/lib/passes/format";
 import { routeOfPass, routeOfRadio } from "@/lib/passes/identity";
 import { findObjectPass, type ObjectPass } from "@/lib/passes/passes";
-import { type ObjectSighting, sightingOfPass } from "@/lib/passes/sightings";
+import { nakedEyeSightingOf, type ObjectSighting } from "@/lib/passes/sightings";
 import { addFollowers } from "@/lib/passes/train-sightings";
 import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
@@ -88,7 +88,7 @@ export function chooseDueMs(
   return choicesMs.find((timeMs) => timeMs > nowMs) ?? null;
 }
 
-function announceUnseenPass(
+function announceRise(
   { kind }: PassReminder,
   pass: ObjectPass,
   times: TimeFormat,
@@ -96,7 +96,7 @@ function announceUnseenPass(
   const path = describePass(pass, times);
   return {
     title: `${pass.displayName} passes over`,
-    body: kind === "radio" ? path : `It cannot be seen this time. ${path}`,
+    body: kind === "radio" ? path : `Not visible. ${explainUnseen(pass).sentence} ${path}`,
   };
 }
 
@@ -116,11 +116,9 @@ function* forecastPass(reminder: PassReminder, inputs: ForecastInputs): SlicedWo
 
   const pass = findObjectPass(catalog, reminder, observer);
   if (!pass) return { ...asSet, announcement: null, problem: "Paused: it does not rise here then" };
-  const alone = kind === "pass" ? sightingOfPass(pass) : null;
+  const alone = kind === "pass" ? nakedEyeSightingOf(pass) : null;
   const sighting = alone && (yield* addFollowers(catalog, alone, maxMagnitude));
-  const words = sighting
-    ? announceSighting(sighting, times)
-    : announceUnseenPass(reminder, pass, times);
+  const words = sighting ? announceSighting(sighting, times) : announceRise(reminder, pass, times);
   const startMs = sighting && !countsFromRise ? sighting.fromMs : spanOfPass(pass).fromMs;
   return {
     name: sighting ? nameOfSighting(sighting) : pass.displayName,

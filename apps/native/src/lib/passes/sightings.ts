@@ -70,7 +70,7 @@ export function nakedEyeSightingOf(pass: ObjectPass): ObjectSighting | null {
 }
 
 /** It is never low enough to be visible. */
-export function isTooFar({ orbit }: ObservedObject): boolean {
+export function isTooFar({ orbit }: Pick<ObservedObject, "orbit">): boolean {
   return orbitShape(orbit.elements).perigeeKm > MAX_ALTITUDE_KM;
 }
 

@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "vitest/config";
 
 // A time with no zone is read as local, a mistake that a machine on UTC would hide.
@@ -12,6 +14,8 @@ export default defineConfig({
     // Otherwise every file would load the server's modules afresh.
     isolate: false,
     restoreMocks: true,
+    // A worker often waits for PostgreSQL or a timeout. More would use up its 100 connections.
+    maxWorkers: Math.min(Math.ceil(1.5 * availableParallelism()), 6),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

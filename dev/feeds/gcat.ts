@@ -50,12 +50,11 @@ function formatSites(codes: string[]): string {
 }
 
 export function formatObjects(objects: ObjectFacts[]): string {
-  const rows = objects.map(({ noradId, isIdentified = true, parentId, massKg = 0, ...facts }) => [
+  const rows = objects.map(({ noradId, isIdentified = true, massKg = 0, ...facts }) => [
     toJcat(noradId),
     isIdentified ? noradId : "NNA",
     facts.type,
     facts.name,
-    toJcat(parentId),
     facts.separationYear,
     facts.ownerCode,
     massKg,
@@ -63,19 +62,14 @@ export function formatObjects(objects: ObjectFacts[]): string {
     facts.spanM ?? 0,
     facts.altNames,
   ]);
-  return formatTable("JCAT Satcat Type Name Parent SDate Owner Mass DryMass Span AltNames", rows);
+  return formatTable("JCAT Satcat Type Name SDate Owner Mass DryMass Span AltNames", rows);
 }
 
 function formatPayloads(objects: ObjectFacts[]): string {
-  const classes = new Map(ORGANISATIONS.map(([code, , ownerClass]) => [code, ownerClass]));
   const rows = objects
     .filter((facts) => facts.category)
-    .map(({ noradId, ownerCode = "", category }) => [
-      toJcat(noradId),
-      classes.get(ownerCode),
-      category,
-    ]);
-  return formatTable("JCAT Class Category", rows);
+    .map(({ noradId, category }) => [toJcat(noradId), category]);
+  return formatTable("JCAT Category", rows);
 }
 
 function formatOrganisations(): string {

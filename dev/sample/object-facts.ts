@@ -14,7 +14,6 @@ export interface ObjectFacts {
   ownerCode?: string;
   massKg?: number;
   spanM?: number;
-  parentId?: number;
   separationYear?: number;
 }
 
@@ -93,10 +92,10 @@ const PAYLOADS: [RegExp, category: string, ownerCode: string, massKg: number, sp
   [/^RS-44/, "COM", "NPOPM", 50, 1],
 ];
 
-const BREAKUPS: Record<string, Pick<ObjectFacts, "type" | "parentId" | "separationYear">> = {
-  "FENGYUN 1C DEB": { type: "D  W", parentId: 25730, separationYear: 2007 },
-  "COSMOS 2251 DEB": { type: "D  I", parentId: 22675, separationYear: 2009 },
-  "IRIDIUM 33 DEB": { type: "D  I", parentId: 24946, separationYear: 2009 },
+const BREAKUPS: Record<string, Pick<ObjectFacts, "type" | "separationYear">> = {
+  "FENGYUN 1C DEB": { type: "D  W", separationYear: 2007 },
+  "COSMOS 2251 DEB": { type: "D  I", separationYear: 2009 },
+  "IRIDIUM 33 DEB": { type: "D  I", separationYear: 2009 },
 };
 
 function describeObject({ noradId, name, type }: SampleObject): ObjectFacts[] {

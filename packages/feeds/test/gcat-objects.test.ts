@@ -62,9 +62,8 @@ test("a mass or a span of 0 is unknown", async () => {
   expect(await readObject({ Mass: "0", Span: "0.0" })).toMatchObject({ massKg: null, spanM: null });
 });
 
-test("a fragment has its parent, cause and year", async () => {
-  expect(await readObject({ Type: "D  I", Parent: "S00123* AL" })).toMatchObject({
-    parentId: 123,
+test("a fragment has its cause and year", async () => {
+  expect(await readObject({ Type: "D  I" })).toMatchObject({
     subtype: "I",
     separationYear: 2020,
   });

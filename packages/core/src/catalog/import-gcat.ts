@@ -55,7 +55,6 @@ async function importGcatCatalog(
     return {
       ...row,
       category: payload?.category ?? null,
-      ownerClass: payload?.ownerClass ?? null,
       ownerName: owner?.name ?? null,
       isOwnerDefunct: owner?.isDefunct ?? false,
     };

@@ -107,13 +107,9 @@ export const gcatObjects = pgTable("gcat_objects", {
   kind: text({ enum: ["payload", "stage", "part", "fragment"] }),
   /** GCAT's letter for what a part is, or for what made a fragment. */
   subtype: text(),
-  /** The catalogued object that it came from. */
-  parentId: integer(),
   separationYear: integer(),
   /** A payload's purposes, such as `COM/MET-RO`. A `?` or `*` may follow each. */
   category: text(),
-  /** A for amateur or academic, B business, C civil, D defence, or several of them. */
-  ownerClass: text(),
   /** Who it was launched for. */
   ownerName: text(),
   isOwnerDefunct: boolean().notNull(),

@@ -16,14 +16,9 @@ const KIND_BY_LETTER: Record<string, "payload" | "stage" | "part" | "fragment"> 
   D: "fragment",
 };
 
+const Measure = z.number().positive().nullable().catch(null);
 /** 0 stands for unknown. */
-const MeasureCell = Cell.transform(
-  (text) => z.number().positive().safeParse(Number(text)).data ?? null,
-);
-
-function readNumber(text: string, pattern: RegExp): number | null {
-  return Number(pattern.exec(text)?.[1]) || null;
-}
+const MeasureCell = Cell.transform((text) => Measure.parse(Number(text) || null));
 
 const ObjectRow = z
   .object({
@@ -32,7 +27,6 @@ const ObjectRow = z
     /** A letter for each property, by its place. */
     Type: Cell,
     Name: Cell.min(1),
-    Parent: Cell,
     SDate: Cell,
     Owner: Cell,
     Mass: MeasureCell,
@@ -53,8 +47,7 @@ const ObjectRow = z
       // A name with a colon is a serial number, or holds for only a part of the object's life.
       altNames: row.AltNames.split(",").filter((name) => name && !name.includes(":")),
       subtype: /^...([A-Z])/.exec(row.Type)?.[1] ?? null,
-      parentId: readNumber(row.Parent, /^S(\d{1,9})\b/),
-      separationYear: readNumber(row.SDate, /^(\d{4})(?: |$)/),
+      separationYear: Number(/^\d{4}(?= |$)/.exec(row.SDate)?.[0]) || null,
       ownerCode: row.Owner.split("/")[0]!,
       // A stage's `Mass` includes propellant that it went on to burn.
       massKg: kind === "payload" ? row.Mass : row.DryMass,
@@ -63,13 +56,10 @@ const ObjectRow = z
   });
 export type GcatObjectRow = z.infer<typeof ObjectRow>;
 
-const PayloadRow = z
-  .object({ JCAT: Cell.min(1), Class: Cell, Category: Cell })
-  .transform((row) => ({
-    jcat: row.JCAT,
-    ownerClass: row.Class || null,
-    category: row.Category || null,
-  }));
+const PayloadRow = z.object({ JCAT: Cell.min(1), Category: Cell }).transform((row) => ({
+  jcat: row.JCAT,
+  category: row.Category || null,
+}));
 type GcatPayloadRow = z.infer<typeof PayloadRow>;
 
 export function parseObjects(text: string): Promise<Parsed<GcatObjectRow>> {

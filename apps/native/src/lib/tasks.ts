@@ -10,7 +10,7 @@ import type { Api } from "./api";
 import type { Route } from "./backoff";
 
 type Subscribe = (listener: () => void) => () => void;
-type TaskServices = Pick<Services, "clock" | "lifecycle"> & { api: Api };
+type TaskServices = Pick<Services, "clock" | "crashReporter" | "lifecycle"> & { api: Api };
 
 export interface Task {
   run(): unknown;
@@ -37,14 +37,23 @@ export function onChangeOf<State>(
     });
 }
 
+/** An error here would reach a native event's handler, and end a release build. */
+function runIfNeeded({ crashReporter }: TaskServices, { run, isNeeded = () => true }: Task): void {
+  try {
+    if (isNeeded()) run();
+  } catch (error) {
+    crashReporter.report(error);
+  }
+}
+
 /** While the app is in front, runs the task at each interval outside a backoff, and when one ends. */
-export function startPolling(
-  { api, clock, lifecycle }: TaskServices,
-  { run, isNeeded = () => true, routes = [], intervalMs }: Task,
-): () => void {
+export function startPolling(services: TaskServices, task: Task): () => void {
+  const { api, clock, lifecycle } = services;
+  const { routes = [], intervalMs } = task;
+
   function poll(): void {
     const isWaiting = routes.some((route) => api.backoffs.getState()[route]?.isWaiting);
-    if (lifecycle.isActive() && !isWaiting && isNeeded()) run();
+    if (lifecycle.isActive() && !isWaiting) runIfNeeded(services, task);
   }
 
   return combineStops([
@@ -63,11 +72,12 @@ export function startPolling(
  */
 export function startTask(services: TaskServices, task: Task): () => void {
   const { api, lifecycle } = services;
-  const { run, isNeeded = () => true, routes = [], triggers = [] } = task;
+  const { routes = [], triggers = [] } = task;
 
   function runUnlessRefused(): void {
     const backoffs = routes.map((route) => api.backoffs.getState()[route]);
-    if (isNeeded() && !backoffs.some((backoff) => backoff?.isWaiting && backoff.wasRefused)) run();
+    const isRefused = backoffs.some((backoff) => backoff?.isWaiting && backoff.wasRefused);
+    if (!isRefused) runIfNeeded(services, task);
   }
 
   runUnlessRefused();

@@ -104,6 +104,15 @@ test("a web link in a body opens in the browser", async () => {
   expect(app.phone.system.openUrl).toHaveBeenCalledWith("https://example.org/station/schedule");
 });
 
+test("a double tap on a link in a body opens it once", async () => {
+  const app = await openArticle(REBOOST);
+  const link = screen.getByRole("link", { name: "flight schedule" });
+  for (const timestamp of [0, 200]) {
+    fireEvent.press(link, { nativeEvent: { pageX: 200, pageY: 300, timestamp } });
+  }
+  expect(app.phone.system.openUrl).toHaveBeenCalledTimes(1);
+});
+
 test.each(["tel:5550100", "skyglint://profile", "intent://scan", "/relative"])(
   "a link to %s does not open",
   async (url) => {

@@ -5,6 +5,7 @@ import MarkdownView, { type ASTNode, type RenderRules } from "react-native-markd
 
 import { Banner } from "@/components/ui/banner";
 import { Picture } from "@/components/ui/picture";
+import { InlineLink } from "@/components/ui/pressable";
 import { type Colours, useColours } from "@/hooks/use-colours";
 import { useOpenLink } from "@/hooks/use-navigation";
 import { FONTS, MAX_FONT_SCALE } from "@/lib/fonts";
@@ -118,11 +119,7 @@ function ArticlePicture({ url, label }: { url: string; label?: string }): ReactN
 /** The library's own links would open any scheme. */
 function BodyLink({ url, children }: { url: string; children: ReactNode }): ReactNode {
   const openLink = useOpenLink();
-  return (
-    <Text role="link" onPress={() => openLink(url)}>
-      {children}
-    </Text>
-  );
+  return <InlineLink onPress={() => openLink(url)}>{children}</InlineLink>;
 }
 
 function renderLink({ key, attributes }: ASTNode, children: ReactNode): ReactNode {

@@ -4,6 +4,7 @@ import {
   // oxlint-disable-next-line no-restricted-imports
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
+  Text,
 } from "react-native";
 
 const MAX_DOUBLE_TAP_MS = 500;
@@ -43,5 +44,20 @@ export function Pressable({ repeatable, onPress, ...props }: PressableProps): Re
         if (repeatable || acceptTap(event)) onPress?.(event);
       }}
     />
+  );
+}
+
+/** The same for a link within running text, which only a `Text` can be. */
+export function InlineLink({
+  onPress,
+  children,
+}: {
+  onPress(): void;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Text role="link" onPress={(event) => acceptTap(event) && onPress()}>
+      {children}
+    </Text>
   );
 }

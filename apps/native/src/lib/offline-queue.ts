@@ -1,6 +1,9 @@
-import { without } from "es-toolkit";
+import { sortBy, without } from "es-toolkit";
 
-import { isFinalRefusal } from "./api-error";
+import { ApiError, isFinalRefusal } from "./api-error";
+
+/** An item that gets this many 500s may be their cause, so the items behind it have a turn. */
+const MAX_FAULTS_PER_TURN = 3;
 
 /** How an item left the queue. */
 export type Outcome<Result> =
@@ -12,6 +15,8 @@ interface OfflineQueueOptions<Item, Result> {
   read(): Item[];
   write(items: Item[]): void;
   canSend(): boolean;
+  /** Whether an item would come out differently if it overtook an earlier one. */
+  dependsOn?(item: Item, earlier: Item): boolean;
   send(item: Item): Promise<Result>;
   onSettled(item: Item, outcome: Outcome<Result>): void;
 }
@@ -24,17 +29,25 @@ interface OfflineQueue<Item> {
 }
 
 /** Requests that stay on the phone until the server has accepted them, or refused them for good. */
-export function createOfflineQueue<Item, Result>({
+export function createOfflineQueue<Item extends object, Result>({
   read,
   write,
   canSend,
+  dependsOn = () => false,
   send,
   onSettled,
 }: OfflineQueueOptions<Item, Result>): OfflineQueue<Item> {
   let running: Promise<void> | undefined;
+  const faults = new WeakMap<Item, number>();
+  const countFaults = (item: Item): number => faults.get(item) ?? 0;
 
+  /** The oldest of those that have had the fewest turns, and that wait for no other. */
   function peek(): Item | undefined {
-    return canSend() ? read()[0] : undefined;
+    const items = canSend() ? read() : [];
+    const countTurns = (item: Item): number => Math.floor(countFaults(item) / MAX_FAULTS_PER_TURN);
+    return sortBy(items, [countTurns]).find(
+      (item) => !items.slice(0, items.indexOf(item)).some((earlier) => dependsOn(item, earlier)),
+    );
   }
 
   function settle(item: Item, outcome: Outcome<Result>): void {
@@ -48,8 +61,10 @@ export function createOfflineQueue<Item, Result>({
     try {
       return { kind: "accepted", result: await send(item) };
     } catch (error) {
-      if (!isFinalRefusal(error)) throw error;
-      return { kind: "refused", message: error.message };
+      if (isFinalRefusal(error)) return { kind: "refused", message: error.message };
+      const isFault = error instanceof ApiError && error.refusal?.status === 500;
+      if (isFault) faults.set(item, countFaults(item) + 1);
+      throw error;
     }
   }
 

@@ -64,6 +64,14 @@ function sendChange(api: Api, change: Change): Promise<{ leftOut: number } | und
   }
 }
 
+function dependsOn(change: Change, earlier: Change): boolean {
+  // A new preset may need the room, or the name, of the deleted one.
+  if (earlier.kind === "delete-preset") return change.kind === "save-preset";
+  if (earlier.kind !== "merge") return false;
+  const { favourites, presets } = earlier.items;
+  return [...favourites, ...presets.map(({ id }) => id)].includes(change.id);
+}
+
 export function createOutbox(
   services: Services,
   { api, session }: { api: Api; session: SessionStore },
@@ -79,6 +87,7 @@ export function createOutbox(
     read: () => store.getState().changes,
     write: (changes) => store.setState({ changes }),
     canSend: session.isSignedIn,
+    dependsOn,
     send: (change) => sendChange(api, change),
     onSettled(_change, outcome) {
       if (outcome.kind === "refused") addNotice(`A change was not saved. ${outcome.message}`);

@@ -47,11 +47,6 @@ test("large objects come first on request, though they fall later", async () => 
   expect(await listIds(server, "&order=large_first")).toEqual([20580, 27607]);
 });
 
-test("a stage of unknown mass counts as large", async () => {
-  const server = await startWithObjects([{ ...FALLING, type: "rocket_body" }]);
-  expect(await server.read("/decays/27607")).toMatchObject({ massKg: null, large: true });
-});
-
 test("a Starlink is routine, whatever it weighs", async () => {
   const server = await startWithObjects([{ ...FALLING, name: "STARLINK-40001" }]);
   const facts = { noradId: 27607, type: "P", name: "Starlink 40001", massKg: 1900, spanM: 60 };

@@ -10,9 +10,7 @@ export const DecayPrediction = z
   .object({
     ...ObjectSummary.shape,
     ...SpaceObject.pick({ massKg: true, spanM: true }).shape,
-    large: z
-      .boolean()
-      .describe("A tonne or more, or a rocket stage of unknown mass. A Starlink never is."),
+    large: z.boolean().describe("Known to weigh a tonne or more, and not a Starlink."),
     predictedAt: Instant.describe("An estimate from the object's elements."),
     windowHours: z.int().describe("How far to either side of `predictedAt` it may fall."),
     perigeeKm: z.int(),

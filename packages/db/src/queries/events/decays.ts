@@ -31,12 +31,8 @@ export type DecayRow = Prediction &
 const OBJECT_FIELDS = ["name", "displayName", "type", "massKg", "spanM", "decayedAt"] as const;
 const MIN_LARGE_MASS_KG = 1000;
 
-/**
- * A new stage can fall before its mass is published, and most stages are large. Starlinks fall
- * every day, so they are routine whatever they weigh.
- */
-const isLarge = sql<boolean>`(
-  coalesce(${gte(objects.massKg, MIN_LARGE_MASS_KG)}, ${eq(objects.type, "rocket_body")})
+/** Starlinks fall every day, so they are routine whatever they weigh. */
+const isLarge = sql<boolean>`(coalesce(${objects.massKg}, 0) >= ${MIN_LARGE_MASS_KG}
   and not ${arrayContains(objects.groups, ["starlink"])})`;
 
 /** The elements of the catalogued, free-flying objects whose orbits shrink faster than this. */

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { explainNoOrbits, findLaunchSighting } from "@/lib/events/launch-sighting";
@@ -9,7 +10,9 @@ import { UTRECHT } from "../passes/builders";
 function findFor(objects, others = []) {
   const noradIds = objects.map(({ noradId }) => noradId);
   const query = { observer: UTRECHT, fromMs: NOW_MS, maxMagnitude: 4 };
-  return runToEnd(findLaunchSighting(makeCatalog([...objects, ...others]), noradIds, query));
+  return runToEnd(
+    findLaunchSighting(makeCatalog(sortBy([...objects, ...others], ["noradId"])), noradIds, query),
+  );
 }
 
 test("a launch that left a train is answered with the train", () => {
@@ -22,6 +25,11 @@ test("any other launch is answered with the first of its objects that is bright 
   expect(findFor([{ ...first, standardMagnitude: 12 }, second, third]).noradId).toBe(
     second.noradId,
   );
+});
+
+test("a craft that has docked is seen as its station", () => {
+  const craft = { noradId: 2, hostId: 1 };
+  expect(findFor([craft], [{ noradId: 1, standardMagnitude: -1 }]).noradId).toBe(1);
 });
 
 test("faint objects have no sighting, whatever another launch's train does", () => {

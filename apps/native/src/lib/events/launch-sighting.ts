@@ -1,15 +1,18 @@
 // "When can I see it?", asked of a launch that has flown.
 
-import { minBy } from "es-toolkit";
+import { minBy, uniq } from "es-toolkit";
 
-import { type Catalog, findRows, hasOrbit } from "@/lib/catalog/catalog";
+import { type Catalog, findHostOrOwnRow, findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
-import { observedObjectAt } from "@/lib/passes/passes";
-import { listSightings, type ObjectSighting, SIGHTING_WINDOW_MS } from "@/lib/passes/sightings";
+import { searchBrightPasses } from "@/lib/passes/bright-passes";
+import type { ObservedObject } from "@/lib/passes/passes";
+import { type ObjectSighting, SIGHTING_WINDOW_MS, toObjectSighting } from "@/lib/passes/sightings";
 import { findNextTrainSighting } from "@/lib/passes/train-sightings";
 import type { SlicedWork } from "@/lib/slices";
 import type { Launch } from "@skyglint/api/events/launches";
 import type { Observer } from "@skyglint/astro/geometry/frames";
+import type { Pass } from "@skyglint/astro/passes/passes";
+import { findSightingsInPass } from "@skyglint/astro/passes/sightings";
 import { DAY_MS } from "@skyglint/astro/time";
 
 interface SightingQuery {
@@ -46,6 +49,7 @@ export function explainNoOrbits(catalog: Catalog, launch: Launch, nowMs: number)
   const rows = findRows(catalog, launch.objectIds);
   if (rows.some((row) => hasOrbit(catalog, row))) return null;
   if (rows.length > 0) return NO_ORBITS;
+  // A stage that came straight down can be catalogued before the satellites are.
   const isNew = nowMs - Date.parse(launch.date) < MAX_CATALOGUING_MS;
   return isNew ? NOT_CATALOGUED : NOTHING_IN_ORBIT;
 }
@@ -56,15 +60,16 @@ function* findFirstSighting(
   rows: number[],
   { observer, fromMs, maxMagnitude }: SightingQuery,
 ): SlicedWork<ObjectSighting | null> {
+  function readSighting(object: ObservedObject, pass: Pass): ObjectSighting | null {
+    const [part] = findSightingsInPass(object.orbit, observer, pass);
+    const sighting = part && part.toMs > fromMs && toObjectSighting(object, part);
+    return sighting && sighting.magnitude <= maxMagnitude ? sighting : null;
+  }
+
   for (let dayMs = fromMs; dayMs < fromMs + SIGHTING_WINDOW_MS; dayMs += DAY_MS) {
-    const sightings: ObjectSighting[] = [];
-    for (const row of rows) {
-      const object = observedObjectAt(catalog, row, observer);
-      if (object) sightings.push(...listSightings(object, { fromMs: dayMs, toMs: dayMs + DAY_MS }));
-      yield;
-    }
-    const bright = sightings.filter(({ magnitude }) => magnitude <= maxMagnitude);
-    const first = minBy(bright, (sighting) => sighting.fromMs);
+    const day = { rows, observer, maxMagnitude, fromMs: dayMs, toMs: dayMs + DAY_MS };
+    const sightings = yield* searchBrightPasses(catalog, day, readSighting);
+    const first = minBy(sightings, (sighting) => sighting.fromMs);
     if (first) return first;
   }
   return null;
@@ -79,5 +84,7 @@ export function* findLaunchSighting(
   const rows = findRows(catalog, noradIds);
   const batch = findBatches(catalog, query.fromMs).find((other) => rows.includes(other.rows[0]!));
   const train = batch && (yield* findNextTrainSighting(catalog, batch, query));
-  return train ?? (yield* findFirstSighting(catalog, rows, query));
+  if (train) return train;
+  const lights = uniq(noradIds.flatMap((noradId) => findHostOrOwnRow(catalog, noradId) ?? []));
+  return yield* findFirstSighting(catalog, lights, query);
 }

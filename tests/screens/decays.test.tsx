@@ -25,7 +25,7 @@ test("a listed decay gives its size, its day, and whether it comes over the user
 
 test("a decay's detail shows the window and its passes, and says once that it is an estimate", async () => {
   await openApp(server, { route: "/decay/44782" });
-  expect(await screen.findByText(/^Yes, on \d+ laps$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Yes, \d+ times$/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Its path over the Earth")).toBeOnTheScreen();
   expect(screen.getByLabelText("Earliest: Tomorrow, 8:00 PM")).toBeOnTheScreen();
   expect(screen.getByLabelText("Latest: Wed, Jan 6, 6:00 PM")).toBeOnTheScreen();

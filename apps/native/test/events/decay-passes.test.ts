@@ -42,7 +42,7 @@ test("a window in which the object never rises gets a no", () => {
 
 test("a pass just after the window could come early, so that is not a no", () => {
   const window = { fromMs: NOW_MS, toMs: ALL_PASSES[0].peakMs - 10 * MINUTE_MS };
-  expect(answer(FALLING, window)).toMatchObject({ verdict: "maybe", headline: "Probably not" });
+  expect(answer(FALLING, window)).toMatchObject({ verdict: "unlikely", passes: [] });
 });
 
 test("laps that SGP4 cannot follow are not a no", () => {
@@ -74,10 +74,12 @@ test.each([
 );
 
 test.each([
-  ["a near window as a track", FALLING, hours(0, 36), { track: true, band: false }],
-  ["a far one as a band", FALLING, hours(70, 168), { track: false, band: true }],
-  ["one that SGP4 cuts short as both", PLUNGING, hours(0, 36), { track: true, band: true }],
-])("the map draws %s", (_, elements, window, expected) => {
-  const { track, band } = runToEnd(drawDecay(elements, window, []));
-  expect({ track: track !== "", band: band !== "" }).toEqual(expected);
+  ["is near", FALLING, hours(0, 12), /^The path of its last laps/, false],
+  ["is far off", FALLING, hours(70, 168), /like these, within 52° of the equator/, true],
+  ["outlasts SGP4", PLUNGING, hours(0, 12), /^Any later laps/, true],
+])("the map of a window that %s says what its track is", (_, elements, window, words, hasBand) => {
+  const { track, band, caption } = runToEnd(drawDecay(elements, window, []));
+  expect(track).toMatch(/^M/);
+  expect(caption).toMatch(words);
+  expect(band !== "").toBe(hasBand);
 });

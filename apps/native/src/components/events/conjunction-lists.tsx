@@ -1,6 +1,6 @@
 import IconArrowsCross from "@tabler/icons-react-native/IconArrowsCross";
 import IconStar from "@tabler/icons-react-native/IconStar";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -10,8 +10,6 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
-import { QueryView, SavedCopyBanner } from "@/components/ui/query-view";
-import { ScrollScreen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFavourites } from "@/hooks/use-account";
@@ -27,7 +25,7 @@ import type {
 } from "@skyglint/api/events/conjunctions";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { EventName, EventRow, NoEvents } from "./list-parts";
+import { EventName, EventRow, NoEvents, type SegmentOptions } from "./list-parts";
 
 const NONE = { icon: IconArrowsCross, title: "No close approaches" };
 
@@ -84,7 +82,7 @@ function Highlights({
   const hasFavourites = useFavourites().length > 0;
   const seeAll = { label: `See all ${formatNumber(favouriteCount)}`, onPress: openAll };
   return (
-    <>
+    <View className="gap-6 px-4 pt-4">
       <Section
         title="Your favourites"
         action={favouriteCount > favourites.length ? seeAll : undefined}
@@ -111,31 +109,28 @@ function Highlights({
           onPress={openAll}
         />
       )}
-    </>
+    </View>
   );
 }
 
-export function ConjunctionHighlightList({ header }: { header: ReactNode }): ReactNode {
-  const query = useQuery(conjunctionHighlightsQuery(useApp()));
+export function useConjunctionList({ header, isShown }: SegmentOptions): ReactElement {
+  const query = useInfiniteQuery({ ...conjunctionHighlightsQuery(useApp()), enabled: isShown });
   return (
-    <ScrollScreen onRefresh={query.refetch} className="gap-0 px-0 pt-0">
-      {header}
-      <Text variant="muted" className="px-4 pt-1">
-        Objects pass close to one another all day, and almost never collide.
-      </Text>
-      <QueryView query={query}>
-        {(highlights) => (
-          <View className="gap-6 px-4 pt-4">
-            <SavedCopyBanner query={query} />
-            {highlights.total > 0 ? (
-              <Highlights {...highlights} />
-            ) : (
-              <NoEvents {...NONE} query={query} />
-            )}
-          </View>
-        )}
-      </QueryView>
-    </ScrollScreen>
+    <PagedList
+      query={query}
+      rowsOf={(highlights) => (highlights.total > 0 ? [highlights] : [])}
+      keyOf={() => "highlights"}
+      renderItem={({ item }) => <Highlights {...item} />}
+      header={
+        <>
+          {header}
+          <Text variant="muted" className="px-4 pt-1">
+            Objects pass close to one another all day, and almost never collide.
+          </Text>
+        </>
+      }
+      empty={<NoEvents {...NONE} query={query} />}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
+import { usePlace } from "@/hooks/use-places";
 import { answerDecayPath, type DecayPath } from "@/lib/events/decay-passes";
 import { formatLeeway, formatSizeOrType } from "@/lib/events/decays";
 import { decaysQuery } from "@/lib/events/queries";
@@ -19,11 +20,12 @@ import type { Events } from "@skyglint/api/events/events";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { useDecayPaths } from "./decay-path";
-import { EventName, EventRow, NoEvents } from "./list-parts";
+import { EventName, EventRow, NoEvents, type SegmentOptions } from "./list-parts";
 
 const VERDICTS = {
   yes: { label: "Passes over you", className: "text-glint font-medium" },
   maybe: { label: "May pass over you", className: "text-ink" },
+  unlikely: { label: "Probably not over you", className: "text-muted" },
   no: { label: "Not over you", className: "text-muted" },
 };
 
@@ -32,13 +34,14 @@ function DecayRow({ decay, path }: { decay: DecayPrediction; path?: DecayPath })
   const format = useTimeFormat();
   const object = useCatalogObject(decay.noradId) ?? decay;
   const verdict = path && VERDICTS[answerDecayPath(path, nowMs).verdict];
+  const hasPlace = usePlace() !== null;
   const leeway = formatLeeway(decay);
   return (
     <EventRow
       href={`/decay/${decay.noradId}`}
       leading={
         <View className="w-12 items-center">
-          <ObjectDrawing object={object} size={decay.large ? 56 : 32} />
+          <ObjectDrawing object={object} size={decay.large ? 52 : 32} />
         </View>
       }
       trailing={
@@ -52,9 +55,10 @@ function DecayRow({ decay, path }: { decay: DecayPrediction; path?: DecayPath })
     >
       <EventName name={decay.displayName} />
       <Text variant="muted">{formatSizeOrType(decay)}</Text>
-      {verdict && (
-        <Text variant="caption" className={verdict.className}>
-          {verdict.label}
+      {hasPlace && (
+        <Text variant="caption" className={verdict?.className}>
+          {/* The space keeps the row's height during a search. */}
+          {verdict?.label ?? "\u00a0"}
         </Text>
       )}
     </EventRow>
@@ -65,10 +69,10 @@ function listDecays({ decays }: Events): DecayPrediction[] {
   return decays;
 }
 
-export function DecayList({ header }: { header: ReactNode }): ReactNode {
-  const query = useInfiniteQuery(decaysQuery(useApp()));
+export function useDecayList({ header, isShown }: SegmentOptions): ReactElement {
+  const query = useInfiniteQuery({ ...decaysQuery(useApp()), enabled: isShown });
   const decays = query.data?.pages.flatMap(listDecays) ?? [];
-  const paths = useDecayPaths(decays);
+  const paths = useDecayPaths(isShown ? decays : []);
   const firstIds = uniqBy(decays, ({ large }) => large).map(({ noradId }) => noradId);
 
   function renderDecay({ item }: { item: DecayPrediction }): ReactElement {
@@ -76,7 +80,7 @@ export function DecayList({ header }: { header: ReactNode }): ReactNode {
       <>
         {firstIds.includes(item.noradId) && (
           <SectionHeader
-            title={item.large ? "Large objects" : "Routine"}
+            title={item.large ? "Large objects" : "All the others"}
             className="px-4 pt-4 pb-1"
           />
         )}

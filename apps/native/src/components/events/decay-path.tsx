@@ -65,11 +65,11 @@ function DecayMap({ decay, elements, passes }: DecayMapProps): ReactNode {
               <Path
                 d={drawing.band}
                 fill={glint}
-                fillOpacity={0.16}
+                fillOpacity={0.08}
                 strokeOpacity={0.4}
                 strokeWidth={0.6}
               />
-              <Path d={drawing.track} strokeOpacity={0.4} strokeWidth={0.5} />
+              <Path d={drawing.track} strokeOpacity={0.5} strokeWidth={0.6} />
               <Path d={drawing.passes} strokeWidth={1.6} strokeLinecap="round" />
             </G>
           )}

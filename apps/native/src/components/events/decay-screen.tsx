@@ -42,7 +42,7 @@ function Timeline({ fromMs, toMs, nowMs }: Span & { nowMs: number }): ReactNode 
   const lengthMs = Math.max(toMs, nowMs) - startMs;
   const toShare = (durationMs: number): DimensionValue => `${(100 * durationMs) / lengthMs}%`;
   return (
-    <View aria-hidden className="w-full pt-6 pr-6 pb-5 pl-3">
+    <View aria-hidden className="w-full pt-6 pr-6 pl-3">
       <View className="h-6 justify-center">
         <View className="bg-line h-0.5" />
         <View
@@ -52,9 +52,6 @@ function Timeline({ fromMs, toMs, nowMs }: Span & { nowMs: number }): ReactNode 
           <View className="bg-glint/15 h-full w-1/2 items-center justify-center rounded-full">
             <View className="bg-glint size-3 rounded-full" />
           </View>
-          <Text variant="caption" className="text-glint absolute top-7 font-medium">
-            Most likely
-          </Text>
         </View>
         <View
           className="absolute bottom-0 -ml-8 w-16 items-center"

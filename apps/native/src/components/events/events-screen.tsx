@@ -8,17 +8,15 @@ import { IconButton } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { EventKind } from "@skyglint/api/events/events";
 
-import { ConjunctionHighlightList } from "./conjunction-lists";
-import { DecayList } from "./decay-list";
-import { LaunchList } from "./launch-list";
+import { useConjunctionList } from "./conjunction-lists";
+import { useDecayList } from "./decay-list";
+import { useLaunchList } from "./launch-list";
 
 const SEGMENTS = [
   { label: "Launches", value: "launches" },
   { label: "Decays", value: "decays" },
   { label: "Conjunctions", value: "conjunctions" },
 ] as const;
-
-const LISTS = { launches: LaunchList, decays: DecayList, conjunctions: ConjunctionHighlightList };
 
 function renderHeaderButtons(): ReactNode {
   return (
@@ -35,20 +33,20 @@ function renderHeaderButtons(): ReactNode {
 
 export function EventsScreen(): ReactNode {
   const [kind, setKind] = useState<EventKind>("launches");
-  const List = LISTS[kind];
+  const header = (
+    <SegmentedControl options={SEGMENTS} value={kind} onChange={setKind} className="mx-4 my-2" />
+  );
+  // Each gives a `PagedList`, so React keeps the one scroll view, which iOS's large title follows.
+  // Three components would also take a screen reader's focus off the control at every change.
+  const lists = {
+    launches: useLaunchList({ header, isShown: kind === "launches" }),
+    decays: useDecayList({ header, isShown: kind === "decays" }),
+    conjunctions: useConjunctionList({ header, isShown: kind === "conjunctions" }),
+  };
   return (
     <>
       <Stack.Screen options={{ headerRight: renderHeaderButtons }} />
-      <List
-        header={
-          <SegmentedControl
-            options={SEGMENTS}
-            value={kind}
-            onChange={setKind}
-            className="mx-4 my-2"
-          />
-        }
-      />
+      {lists[kind]}
     </>
   );
 }

@@ -30,7 +30,7 @@ import type { Launch } from "@skyglint/api/events/launches";
 import { HOUR_MS } from "@skyglint/astro/time";
 
 import { Countdown, LAUNCH_BADGES, toStatusBadge } from "./event-status";
-import { EventName, EventRow, NoEvents } from "./list-parts";
+import { EventName, EventRow, NoEvents, type SegmentOptions } from "./list-parts";
 
 interface LaunchRowProps {
   launch: Launch;
@@ -110,9 +110,9 @@ function renderLaunch({ item, index }: ListRenderItemInfo<Launch>): ReactElement
   );
 }
 
-export function LaunchList({ header }: { header: ReactNode }): ReactNode {
+export function useLaunchList({ header, isShown }: SegmentOptions): ReactElement {
   const [when, setWhen] = useState<EventsQuery["when"]>("upcoming");
-  const query = useInfiniteQuery(launchesQuery(useApp(), when));
+  const query = useInfiniteQuery({ ...launchesQuery(useApp(), when), enabled: isShown });
   return (
     <PagedList
       query={query}

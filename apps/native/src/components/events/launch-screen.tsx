@@ -85,8 +85,7 @@ function LaunchReminder({ launch }: { launch: LaunchDetail }): ReactNode {
     <>
       <RemindButton subject={subject} />
       <Text variant="caption" className="-mt-1 text-center">
-        {formatCount(LAUNCH_LEAD_MS / MINUTE_MS, "minute")} before liftoff, whenever that turns out
-        to be.
+        {formatCount(LAUNCH_LEAD_MS / MINUTE_MS, "minute")} before liftoff, even if it moves.
       </Text>
     </>
   );

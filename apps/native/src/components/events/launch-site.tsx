@@ -13,10 +13,10 @@ import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import { type GroundPoint, measureGroundDistanceKm } from "@skyglint/astro/geometry/ground";
 
 const WIDTH = 360;
-const HEIGHT = 160;
+const HEIGHT = 172;
 const EARTH_RADIUS = 190;
 /** How far below the top of the picture the Earth's centre is. */
-const EARTH_DEPTH = 215;
+const EARTH_DEPTH = 230;
 /** The Earth is seen from this far south of the site, which lifts the site into the picture. */
 const TILT_DEG = 35;
 

@@ -8,6 +8,13 @@ import { type Glyph, Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 
+export interface SegmentOptions {
+  /** The control that chooses a segment. */
+  header: ReactNode;
+  /** Nothing is fetched or searched for a segment that is not shown. */
+  isShown: boolean;
+}
+
 interface EventRowProps {
   href: Href;
   leading?: ReactNode;

@@ -4,7 +4,6 @@
 import { inRange } from "es-toolkit";
 
 import { type Catalog, findObject } from "@/lib/catalog/catalog";
-import { formatCount } from "@/lib/format";
 import type { SlicedWork } from "@/lib/slices";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
 import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
@@ -25,8 +24,8 @@ import { spanOfWindow } from "./decays";
 const MIN_PEAK_DEG = 10;
 /** Further from its elements' epoch, a falling object could be anywhere along its orbit. */
 const MAX_TRACKED_MS = 5 * DAY_MS;
-/** How early or late it may be until then. That cannot lift a pass from the horizon to 10°. */
-const MAX_TIMING_ERROR_MS = 20 * MINUTE_MS;
+/** Half a lap: how early or late it is by then, if its drag is 50% off. */
+const MAX_TIMING_ERROR_MS = 45 * MINUTE_MS;
 /** For the Earth's flattening, and the real orbit's swing about the mean one. */
 const HEIGHT_MARGIN_KM = 40;
 const SEARCH_STEP_MS = 6 * HOUR_MS;
@@ -47,7 +46,7 @@ export type DecayPath =
     };
 
 export interface DecayAnswer {
-  verdict: "yes" | "maybe" | "no";
+  verdict: "yes" | "maybe" | "unlikely" | "no";
   headline: string;
   detail: string;
   /** Those that are still to come over the user. */
@@ -77,7 +76,7 @@ const ANSWERS = {
     detail: "It is sinking too fast for its last laps to be worked out.",
   },
   "near-miss": {
-    verdict: "maybe",
+    verdict: "unlikely",
     headline: "Probably not",
     detail: "It comes near, but none of the laps that are left should take it over you.",
   },
@@ -161,14 +160,15 @@ export function answerDecayPath(path: DecayPath, nowMs: number): DecayAnswer {
       peakMs < window.toMs,
   );
   if (passes.length === 0) {
+    // The Earth turns under a late object, so any pass above the horizon could become a high one.
     const miss = possible.length > 0 ? "near-miss" : "miss";
     return { ...ANSWERS[isWhole ? miss : "cut-short"], passes };
   }
   return {
     verdict: "yes",
-    headline: `Yes, on ${formatCount(passes.length, "lap")}`,
+    headline: `Yes, ${["once", "twice"][passes.length - 1] ?? `${passes.length} times`}`,
     detail: isWhole
-      ? "That is, if it has not come down by then."
+      ? "It crosses your sky at these times, if it is still in orbit."
       : "There may be more, as its last laps cannot be worked out.",
     passes,
   };

@@ -51,7 +51,7 @@ export function formatOutlook(decay: DecayPrediction, nowMs: number): string {
 export function describeDecay(decay: DecayPrediction, nowMs: number): string {
   switch (decayStatusAt(decay, nowMs)) {
     case "predicted":
-      return `${decay.displayName} is sinking into the upper air. Objects do so every day: most burn up, and what is left nearly always lands at sea or on empty ground.`;
+      return `${decay.displayName} is falling out of orbit, as objects do every day. Most burn up, and most of what is left lands in the sea.`;
     case "unconfirmed":
       return `The window has closed, but the re-entry of ${decay.displayName} is not confirmed yet.`;
     case "decayed":

@@ -94,14 +94,17 @@ export function conjunctionsQuery({ api, favourites }: Dependencies): PagedQuery
   };
 }
 
+/** A single page, for the list that the segments of Events share. */
 export function conjunctionHighlightsQuery({
   api,
   favourites,
-}: Dependencies): UseQueryOptions<ConjunctionHighlights> {
+}: Dependencies): PagedQueryOptions<ConjunctionHighlights> {
   return {
     queryKey: [HIGHLIGHTS_KEY],
     queryFn: ({ signal }) =>
       unwrap(api.GET("/conjunctions", { params: { query: listFavourites(favourites) }, signal })),
+    initialPageParam: 0,
+    getNextPageParam: () => null,
   };
 }
 
@@ -111,10 +114,11 @@ export function invalidateConjunctions(client: QueryClient): Promise<unknown> {
 }
 
 function findListedConjunction(client: QueryClient, id: string): Conjunction | undefined {
-  const { favourites = [], closest = [] } =
-    client.getQueryData<ConjunctionHighlights>([HIGHLIGHTS_KEY]) ?? {};
-  const paged = readCachedPages<Events>(client, EVENTS_KEY).flatMap((page) => page.conjunctions);
-  return [...favourites, ...closest, ...paged].find((conjunction) => conjunction.id === id);
+  const highlights = readCachedPages<ConjunctionHighlights>(client, HIGHLIGHTS_KEY);
+  return [
+    ...highlights.flatMap(({ favourites, closest }) => [...favourites, ...closest]),
+    ...readCachedPages<Events>(client, EVENTS_KEY).flatMap((page) => page.conjunctions),
+  ].find((conjunction) => conjunction.id === id);
 }
 
 export function decayQuery(

@@ -1,4 +1,4 @@
-import { mapValues, range, uniqBy } from "es-toolkit";
+import { groupBy, mapValues, range } from "es-toolkit";
 
 import type { ElementSet } from "@skyglint/api/catalog/objects";
 import { Catch } from "@skyglint/api/game/catches";
@@ -67,6 +67,18 @@ async function listClaims(
   return elements ? claimEachDay(elements, place, clock.now().getTime()) : [];
 }
 
+async function claimFirstInReach(
+  context: Context,
+  candidates: Catch[],
+  place: GroundPoint,
+): Promise<CheckInClaim | null> {
+  for (const { object } of candidates) {
+    const [claim] = await listClaims(context, object.noradId, place);
+    if (claim) return { ...claim, id: `seed-piece-${object.noradId}` };
+  }
+  return null;
+}
+
 async function play(context: Context, userId: string, claim: CheckInClaim): Promise<void> {
   const then = { ...context, clock: { now: () => new Date(claim.at) } };
   await recordCheckIn(then, userId, claim).catch((error) => {
@@ -98,9 +110,10 @@ export async function seedCheckIns(
       await play(context, userId, claim);
   }
   for (const { findPiece, size } of SETS.filter(({ id }) => setIds.includes(id))) {
-    for (const { object } of uniqBy(catchable.filter(findPiece), findPiece).slice(0, size)) {
-      const [claim] = await listClaims(context, object.noradId, place);
-      if (claim) await play(context, userId, { ...claim, id: `seed-piece-${object.noradId}` });
+    const byPiece = groupBy(catchable.filter(findPiece), (caught) => findPiece(caught)!);
+    for (const candidates of Object.values(byPiece).slice(0, size)) {
+      const claim = await claimFirstInReach(context, candidates, place);
+      if (claim) await play(context, userId, claim);
     }
   }
 }

@@ -38,12 +38,18 @@ function setClockOff(minutes) {
   return ({ clock }) => clock.moveTo(clock.nowMs() + minutes * MINUTE_MS);
 }
 
-test("a guest is asked to sign in", async () => {
-  const app = await openSky(server);
-
+test("a guest sees what they would have scored and is asked to sign in, and nothing is kept", async () => {
+  const send = jest.fn(nodeFetch);
+  const app = await openSky(server, { send });
   await pressButton(app, "SatSpot");
-  await pressButton(app, "Sign in");
 
+  await spot(app, GEOSTATIONARY, { errorDeg: 2 });
+
+  await screen.findByText("You would have scored");
+  expect(screen.getByText("80 points")).toBeOnTheScreen();
+  expect(send.mock.calls.map(([{ url }]) => url).join()).not.toContain("checkins");
+  expect(app.services.checkIns.getState().pending).toEqual([]);
+  await pressButton(app, "Sign in");
   expect(await screen.findByLabelText("Email address")).toBeOnTheScreen();
 });
 
@@ -61,8 +67,8 @@ test("with a location entered by hand, check-ins are off and the screen says why
   expect(screen.queryByLabelText("Targets")).toBeNull();
 });
 
-test("with nothing visible, the highest target comes first and none is under 10°", async () => {
-  await openSatSpot(server);
+test("with nothing visible, a guest's first target is the highest, and none is under 10°", async () => {
+  await openSatSpot(server, { player: undefined });
 
   expect(readTargets()[0]).toHaveTextContent(/^Galileo 10269° up, north-east/);
   expect(screen.queryByText(/^\d° up,/)).toBeNull();

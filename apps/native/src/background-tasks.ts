@@ -4,6 +4,7 @@ import { noop } from "es-toolkit";
 import { ACCOUNT_SYNC_ROUTES } from "@/lib/account/sync";
 import type { Route } from "@/lib/backoff";
 import { UNDO_WINDOW_MS } from "@/lib/friends/declines";
+import { collectionQuery } from "@/lib/game/queries";
 import { uploadPushToken } from "@/lib/notifications/push";
 import { wantsAlerts } from "@/lib/notifications/sighting-alerts";
 import { selectPlace } from "@/lib/places/place";
@@ -65,6 +66,13 @@ function listTasks(app: App): Task[] {
       run: app.declines.flush,
       routes: ["/orbit/requests/{playerId}/decline"],
       intervalMs: UNDO_WINDOW_MS,
+    },
+    // So that it is there offline without a visit. The screens that show it keep it up to date.
+    {
+      run: () => app.queryClient.prefetchQuery(collectionQuery(app.collection)),
+      isNeeded: () => session.isSignedIn() && app.collection.getState().saved === null,
+      routes: ["/me/collection"],
+      triggers: [session.subscribe],
     },
     { run: accountSync.run, routes: ACCOUNT_SYNC_ROUTES, triggers: [session.subscribe] },
     {

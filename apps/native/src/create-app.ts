@@ -23,6 +23,7 @@ import { invalidateConjunctions } from "@/lib/events/queries";
 import { createDeclineQueue, type DeclineQueue } from "@/lib/friends/declines";
 import { forgetRequest, invalidateFriends } from "@/lib/friends/queries";
 import { type CheckInQueue, createCheckInQueue } from "@/lib/game/check-ins";
+import { type CollectionStore, createCollectionStore } from "@/lib/game/collection";
 import { invalidateScores } from "@/lib/game/queries";
 import { createGlobeStore, type GlobeStore } from "@/lib/globe/store";
 import { invalidateInbox } from "@/lib/notifications/queries";
@@ -85,6 +86,7 @@ export interface App extends Services {
   radio: RadioCache;
   tuner: TunerStore;
   planner: StoreApi<PlannerFilters>;
+  collection: CollectionStore;
   checkIns: CheckInQueue;
   declines: DeclineQueue;
 }
@@ -131,9 +133,11 @@ export function createApp(services: Services): App {
   });
   const planner = createPlannerStore(services);
   const tuner = createTunerStore(services);
+  const collection = createCollectionStore(services, { api, session });
   const checkIns = createCheckInQueue(services, {
     api,
     session,
+    collection,
     // A refusal, too, may mean that another phone has checked in.
     onSettled: () => invalidateScores(queryClient),
   });
@@ -154,9 +158,14 @@ export function createApp(services: Services): App {
       accountSync.clear();
       checkIns.clear();
       declines.clear();
+      collection.clear();
       skyMode.enter({ name: "look" });
     }
-    if (previous.status === "guest") accountSync.mergeGuestItems();
+    if (previous.status === "guest") {
+      accountSync.mergeGuestItems();
+      // A trial gives way to the same aim, which then counts.
+      checkIns.closeResult();
+    }
     if (status === "signed-in" && previous.status !== status) void queryClient.invalidateQueries();
   });
   settings.subscribe(timeFormat.refresh);
@@ -197,6 +206,7 @@ export function createApp(services: Services): App {
     radio,
     planner,
     tuner,
+    collection,
     checkIns,
     declines,
   };

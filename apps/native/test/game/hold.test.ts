@@ -2,8 +2,10 @@ import { clamp } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { extendHold, measureHold, toCheckIn } from "@/lib/game/hold";
+import { findObservedObject } from "@/lib/passes/passes";
 import { pickMedianSample, pointsFor } from "@skyglint/astro/pointing/scoring";
 
+import { makeCatalog } from "../catalog/builders";
 import { DUSK_MS, HOME } from "../sky/builders";
 
 function sampleAt(timestampS, errorDeg = 1, overhead = true) {
@@ -79,16 +81,13 @@ test("a hold stands for its median sample, with that sample's own time and aim",
     sampleAt(1.5, 3),
     sampleAt(2, 1),
   );
-  const object = {
-    noradId: 101840,
-    displayName: "OBJECT F",
-    observer: HOME,
-    orbit: { elements: { epochMs: 7 } },
-  };
+  const catalog = makeCatalog([{ noradId: 101840, name: "OBJECT F", elements: { epochMs: 7 } }]);
+  const object = findObservedObject(catalog, 101840, HOME);
 
-  expect(toCheckIn(hold, object, "first")).toEqual({
+  expect(toCheckIn(hold, object, catalog, "first")).toEqual({
     name: "OBJECT F",
     points: 80,
+    caught: expect.objectContaining({ atMs: DUSK_MS + 500, lonDeg: 5 }),
     claim: {
       id: "first",
       noradId: 101840,

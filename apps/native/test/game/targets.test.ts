@@ -2,6 +2,9 @@ import { expect, test } from "vitest";
 
 import { listTargets } from "@/lib/game/targets";
 import { runToEnd } from "@/lib/slices";
+import { toPlayerDay } from "@skyglint/api/game/catches";
+import { EMPTY_COLLECTION } from "@skyglint/api/game/collection";
+import { SETS } from "@skyglint/api/game/sets";
 import { angleBetweenDeg } from "@skyglint/astro/geometry/vectors";
 import { localSunDirection } from "@skyglint/astro/sky/sky-queries";
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -11,8 +14,17 @@ import { DUSK_MS, makeFullCatalog, makeSky } from "../sky/builders";
 
 const catalog = makeFullCatalog();
 
-function list(sky, nowMs, { checkIns = [], showing } = {}) {
-  return runToEnd(listTargets(sky, [], checkIns, () => nowMs, showing));
+/** Every badge is won, and the day's challenge is done. */
+const FINISHED = {
+  ...EMPTY_COLLECTION,
+  pieces: Object.fromEntries(
+    SETS.map(({ id, size }) => [id, Array.from({ length: size }, () => ({}))]),
+  ),
+  challengeDays: [toPlayerDay({ atMs: DUSK_MS, lonDeg: 5 })],
+};
+
+function list(sky, nowMs, { checkIns = [], collection = null, showing } = {}) {
+  return runToEnd(listTargets(sky, { pinnedRows: [], checkIns, collection }, () => nowMs, showing));
 }
 
 const idsOf = (targets) => targets.map(({ object }) => object.noradId);
@@ -73,4 +85,33 @@ test("with the Sun overhead there are thirty targets, and none is within 15° of
 
   expect(fromSunDeg).toHaveLength(30);
   expect(Math.min(...fromSunDeg)).toBeGreaterThanOrEqual(15);
+});
+
+test("the two brightest lead, and the day's challenge comes next", () => {
+  const debrisDayMs = DUSK_MS - 48 * HOUR_MS;
+  const sky = makeSky(catalog, { nowMs: debrisDayMs });
+
+  const targets = list(sky, debrisDayMs, { collection: EMPTY_COLLECTION });
+
+  expect(idsOf(targets).slice(0, 2)).toEqual(idsOf(list(sky, debrisDayMs)).slice(0, 2));
+  expect(targets[2]).toMatchObject({ object: { type: "debris" }, reason: "Today's challenge" });
+});
+
+test("a faint object that would win a badge goes ahead of most that are visible, and says so", () => {
+  const kinds = [{ id: "payload" }, { id: "rocket_body" }];
+  const collection = { ...FINISHED, pieces: { ...FINISHED.pieces, kinds } };
+
+  expect(list(makeSky(catalog), DUSK_MS, { collection })[2]).toMatchObject({
+    object: { type: "debris" },
+    reason: "Wins the badge “Hat trick”",
+  });
+});
+
+test("what is new to the player goes ahead of what they have caught", () => {
+  const sky = makeSky(catalog);
+  const [, , caughtId, nextId] = idsOf(list(sky, DUSK_MS));
+
+  const targets = list(sky, DUSK_MS, { collection: { ...FINISHED, noradIds: [caughtId] } });
+
+  expect(targets[2]).toMatchObject({ object: { noradId: nextId }, reason: "New to you" });
 });

@@ -1,9 +1,10 @@
 import { range } from "es-toolkit";
 
-// The server and the phone both go by these rules. The ids of sets and pieces are stored.
 import { type GroupId, nameGroup } from "../catalog/groups";
 import { isCountry, nameOwner } from "../catalog/owners";
 import { type Catch, isInLastWeek, isLaunchAnniversary, isMorning, toPlayerDay } from "./catches";
+
+// The server and the phone both go by these rules. The ids of sets and pieces are stored.
 
 const MIN_TRAIN_SIZE = 5;
 const MAX_LOW_ORBIT_KM = 2000;
@@ -109,7 +110,7 @@ const DEFINITIONS = {
     ),
   },
   decades: {
-    name: "Time machine",
+    name: "Time warp",
     goal: "Catch something launched in every decade of the space age.",
     ...oneOfEach(
       Object.fromEntries(range(1950, 2030, 10).map((year) => [year, `The ${year}s`])),
@@ -128,7 +129,7 @@ const DEFINITIONS = {
     ...anyObjects(5, isRetired),
   },
   rockets: {
-    name: "Rocket garden",
+    name: "Rocketeer",
     goal: "Catch a rocket body left in orbit by each of five space powers.",
     ...oneOfEach(
       { US: "American", CIS: "Russian or Soviet", PRC: "Chinese", JPN: "Japanese", IND: "Indian" },
@@ -194,7 +195,11 @@ const DEFINITIONS = {
     name: "The big three",
     goal: "Catch both space stations and the Hubble telescope.",
     ...oneOfEach(
-      { 20580: "Hubble", 25544: "International Space Station", 48274: "Tiangong" },
+      {
+        20580: "Hubble Space Telescope",
+        25544: "International Space Station",
+        48274: "Tiangong Space Station",
+      },
       ({ object }) => `${object.noradId}`,
     ),
   },

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { SIGN_IN } from "@/components/account/players-only";
+import { FriendBadges } from "@/components/game/friend-badges";
 import { Banner } from "@/components/ui/banner";
 import { Button, IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
@@ -79,6 +80,7 @@ function PlayerActions({ player, relation, onReport }: PlayerActionsProps): Reac
       <Text variant="muted" aria-live="polite">
         {summary}
       </Text>
+      {relation === "friend" && <FriendBadges playerId={player.id} />}
       {error && <Banner tone="danger" message={describeError(error)} />}
       {choices.map(({ action, ...props }) => (
         <Button key={action} {...props} {...bind(action)} />

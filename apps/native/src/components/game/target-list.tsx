@@ -2,7 +2,7 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
-import { TypeDot } from "@/components/catalog/object-status";
+import { ObjectDrawing } from "@/components/drawing/object-drawing";
 import { PanelBody } from "@/components/sky/sky-panel";
 import { Badge } from "@/components/ui/badge";
 import { Hairline, ListRow } from "@/components/ui/list-row";
@@ -18,16 +18,18 @@ import type { PastCheckIn } from "@/lib/game/check-ins";
 import { listTargets, type SpotTarget } from "@/lib/game/targets";
 import type { Sky } from "@/lib/sky/sky";
 import { runInSlices } from "@/lib/slices";
+import type { Collection } from "@skyglint/api/game/collection";
 import { toSkyPoint } from "@skyglint/astro/geometry/vectors";
 import { OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
 
 interface TargetListProps {
   sky: Sky;
   checkIns: PastCheckIn[];
+  collection: Collection | null;
 }
 
 /** Null at first. It is brought up to date after each snapshot of the sky. */
-function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
+function useTargets({ sky, checkIns, collection }: TargetListProps): SpotTarget[] | null {
   const { clock } = useApp();
   const favouriteRows = useFavouriteRows(sky.catalog);
   const selectedId = useSelectedId();
@@ -37,9 +39,9 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
 
   useEffect(() => {
     const selectedRow = selectedId === null ? undefined : findHostOrOwnRow(sky.catalog, selectedId);
-    const pinnedRows = favouriteRows.concat(selectedRow ?? []);
+    const spotter = { pinnedRows: favouriteRows.concat(selectedRow ?? []), checkIns, collection };
     const list = (): (() => void) =>
-      runInSlices(listTargets(sky, pinnedRows, checkIns, clock.nowMs, showing.current), {
+      runInSlices(listTargets(sky, spotter, clock.nowMs, showing.current), {
         onDone(listed) {
           showing.current = listed;
           setTargets(listed);
@@ -55,20 +57,20 @@ function useTargets({ sky, checkIns }: TargetListProps): SpotTarget[] | null {
       unsubscribe();
       cancel();
     };
-  }, [checkIns, clock, favouriteRows, onError, selectedId, sky]);
+  }, [checkIns, clock, collection, favouriteRows, onError, selectedId, sky]);
 
   return targets;
 }
 
 function TargetRow({
-  target: { object, direction, visible, done, gone },
+  target: { object, direction, visible, reason, done, gone },
 }: {
   target: SpotTarget;
 }): ReactNode {
   const { skyMode } = useApp();
-  const dot = <TypeDot type={object.type} />;
+  const drawing = <ObjectDrawing object={object} size={36} />;
   if (gone && !done)
-    return <ListRow title={object.displayName} facts="Out of reach" leading={dot} />;
+    return <ListRow title={object.displayName} facts="Out of reach" leading={drawing} />;
 
   const { azimuthDeg, elevationDeg } = toSkyPoint(direction);
   const where = `${formatDegrees(elevationDeg)} up, ${formatCompassName(azimuthDeg)}`;
@@ -76,8 +78,9 @@ function TargetRow({
   return (
     <ListRow
       title={object.displayName}
+      subtitle={done ? undefined : reason}
       facts={done ? "Checked in this pass" : where}
-      leading={dot}
+      leading={drawing}
       trailing={done ? <Badge label="Done" icon={IconCheck} tone="good" /> : bonus}
       onPress={() => skyMode.pick(object.noradId)}
     />

@@ -2,7 +2,6 @@ import IconAt from "@tabler/icons-react-native/IconAt";
 import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import IconFocus2 from "@tabler/icons-react-native/IconFocus2";
 import IconLock from "@tabler/icons-react-native/IconLock";
-import IconUser from "@tabler/icons-react-native/IconUser";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -12,26 +11,22 @@ import { Avatar } from "@/components/friends/avatar";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Figure } from "@/components/ui/facts";
 import { SavedCopyBanner } from "@/components/ui/query-view";
 import { Text } from "@/components/ui/text";
 import { useMe, useSession } from "@/hooks/use-account";
 import { usePlayAction } from "@/hooks/use-game";
-import { useHasMotion } from "@/hooks/use-sky";
 import type { SessionUser } from "@/lib/account/session";
 import { formatCount, formatNumber, UNKNOWN } from "@/lib/format";
 import { measureClimb } from "@/lib/game/milestones";
 
 const TO_PLAY = {
-  icon: IconFocus2,
   title: "Aim at satellites, win points",
   message:
-    "A free account lets you play SatSpot, race friends, get alerts and keep your favourites on every phone.",
+    "A free account keeps what you catch. It also brings friends, alerts and your favourites on every phone.",
 };
 
 const TO_SYNC = {
-  icon: IconUser,
   title: "Make Skyglint yours",
   message:
     "A free account lets you get alerts, follow friends and keep your favourites on every phone.",
@@ -90,10 +85,20 @@ export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
 }
 
 export function GuestCard(): ReactNode {
-  const invitation = useHasMotion() ? TO_PLAY : TO_SYNC;
+  const play = usePlayAction();
+  const { title, message } = play ? TO_PLAY : TO_SYNC;
   return (
-    <Card>
-      <EmptyState {...invitation} action={SIGN_IN} className="px-0 py-1" />
+    <Card className="gap-1">
+      <Text variant="section" role="heading">
+        {title}
+      </Text>
+      <Text variant="muted">{message}</Text>
+      <View className="mt-3 flex-row gap-2">
+        {play && (
+          <Button {...play} label="Try SatSpot" variant="secondary" className="flex-1 px-3" />
+        )}
+        <Button {...SIGN_IN} className="flex-1 px-3" />
+      </View>
     </Card>
   );
 }

@@ -18,6 +18,8 @@ interface SkyPanelProps {
   onClose(): void;
   /** For a panel that is read with the phone lowered. */
   mayCoverCrosshair?: boolean;
+  /** In a row at its foot, where they stay while the rest scrolls. */
+  buttons?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function SkyPanel({
   aside,
   onClose,
   mayCoverCrosshair,
+  buttons,
   children,
 }: SkyPanelProps): ReactNode {
   const maxHeight = use(PanelHeightContext);
@@ -43,6 +46,7 @@ export function SkyPanel({
         <IconButton icon={IconX} label="Close" colour="muted" onPress={onClose} />
       </View>
       <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+      {buttons && <View className="border-line flex-row gap-2 border-t px-4 py-3">{buttons}</View>}
     </Card>
   );
 }

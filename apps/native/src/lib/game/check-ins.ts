@@ -9,25 +9,35 @@ import { createOfflineQueue, type Outcome } from "@/lib/offline-queue";
 import { toast } from "@/lib/toast";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
+import { Catch } from "@skyglint/api/game/catches";
 import { CheckInClaim, type CheckInResult, MAX_QUEUED_HOURS } from "@skyglint/api/game/check-ins";
+import { addCatches, type Collection, EMPTY_COLLECTION } from "@skyglint/api/game/collection";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
+
+import type { CollectionStore } from "./collection";
 
 const PendingCheckIn = z.object({
   claim: CheckInClaim.omit({ queuedMs: true }),
   name: z.string(),
   /** As scored on the phone. The server scores it again. */
   points: z.number(),
+  /** Missing from those that an earlier release queued. */
+  caught: Catch.optional(),
 });
 export type PendingCheckIn = z.infer<typeof PendingCheckIn>;
+export type NewCheckIn = Required<PendingCheckIn>;
 
 const PastCheckIn = z.object({ id: z.string(), noradId: z.number(), atMs: z.number() });
 export type PastCheckIn = z.infer<typeof PastCheckIn>;
 
-export type CheckInOutcome = Outcome<CheckInResult> | { kind: "queued" };
+/** A guest's is a "trial", which is neither saved nor sent. */
+export type CheckInOutcome = Outcome<CheckInResult> | { kind: "queued" | "trial" };
 
 /** The check-in that ended an aim, as its result card shows it. */
 export interface Submission {
-  checkIn: PendingCheckIn;
+  checkIn: NewCheckIn;
+  /** The collection without it. Null if the phone has yet to download one. */
+  before: Collection | null;
   /** Null during the first try. */
   outcome: CheckInOutcome | null;
 }
@@ -44,6 +54,7 @@ const QueueState = z.object({
 type QueueState = z.infer<typeof QueueState>;
 
 const EMPTY: QueueState = { userId: null, pending: [], accepted: [], notices: [] };
+const TRIAL: CheckInOutcome = { kind: "trial" };
 const REPEATED: CheckInOutcome = { kind: "refused", message: "Already checked in this pass" };
 const EXPIRED_MESSAGE = `It could not be sent within ${MAX_QUEUED_HOURS} hours.`;
 
@@ -51,7 +62,7 @@ export interface CheckInQueue extends StoreApi<QueueState> {
   /** Kept here until it is closed, so that no remount starts the aim again. */
   result: StoreApi<{ submission: Submission | null }>;
   /** Sends a new check-in, unless the phone can tell that it would be refused as a repeat. */
-  submit(checkIn: PendingCheckIn, options: { isRepeat: boolean }): Promise<void>;
+  submit(checkIn: NewCheckIn, options: { isRepeat: boolean }): Promise<void>;
   /** Sends the queue in order, and stops at the first that must be retried. */
   flush(): Promise<void>;
   closeResult(): void;
@@ -62,6 +73,7 @@ export interface CheckInQueue extends StoreApi<QueueState> {
 interface Dependencies {
   api: Api;
   session: SessionStore;
+  collection: CollectionStore;
   /** Called when the server has accepted or refused one. */
   onSettled(): unknown;
 }
@@ -70,9 +82,18 @@ export function toPastCheckIn({ claim }: PendingCheckIn): PastCheckIn {
   return { id: claim.id, noradId: claim.noradId, atMs: Date.parse(claim.at) };
 }
 
+/** The collection as the player sees it, with the catches that have yet to be sent. */
+export function includePending(
+  saved: Collection | null,
+  pending: PendingCheckIn[],
+): Collection | null {
+  const catches = pending.flatMap(({ caught }) => caught ?? []);
+  return saved && addCatches(saved, catches);
+}
+
 export function createCheckInQueue(
   services: Services,
-  { api, session, onSettled }: Dependencies,
+  { api, session, collection, onSettled }: Dependencies,
 ): CheckInQueue {
   const { clock } = services;
   const store = createStoredState(services, {
@@ -92,8 +113,9 @@ export function createCheckInQueue(
 
   /** Gives false if the check-in's result has been closed. */
   function updateResult(checkIn: PendingCheckIn, outcome: CheckInOutcome): boolean {
-    const isOpen = result.getState().submission?.checkIn === checkIn;
-    if (isOpen) result.setState({ submission: { checkIn, outcome } });
+    const { submission } = result.getState();
+    const isOpen = submission?.checkIn === checkIn;
+    if (isOpen) result.setState({ submission: { ...submission, outcome } });
     return isOpen;
   }
 
@@ -102,6 +124,7 @@ export function createCheckInQueue(
     store.setState(({ accepted }) => ({
       accepted: [...accepted.filter(({ atMs }) => atMs >= oldestMs), toPastCheckIn(checkIn)],
     }));
+    if (checkIn.caught) collection.add(checkIn.caught);
   }
 
   function addNotice({ claim, name }: PendingCheckIn, reason: string): void {
@@ -143,7 +166,13 @@ export function createCheckInQueue(
     ...store,
     result,
     async submit(checkIn, { isRepeat }) {
-      result.setState({ submission: { checkIn, outcome: isRepeat ? REPEATED : null } });
+      if (readUserId() === null) {
+        return result.setState({
+          submission: { checkIn, before: EMPTY_COLLECTION, outcome: TRIAL },
+        });
+      }
+      const before = includePending(collection.getState().saved, store.getState().pending);
+      result.setState({ submission: { checkIn, before, outcome: isRepeat ? REPEATED : null } });
       if (isRepeat) return;
       // Queued first, so that it is not lost if the app is closed before the server answers.
       store.setState(({ pending }) => ({ userId: readUserId(), pending: [...pending, checkIn] }));

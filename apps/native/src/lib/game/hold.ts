@@ -1,10 +1,12 @@
 import { median, partition, round } from "es-toolkit";
 
+import type { Catalog } from "@/lib/catalog/catalog";
 import type { ObservedObject } from "@/lib/passes/passes";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { pickMedianSample, type Score } from "@skyglint/astro/pointing/scoring";
 
-import type { PendingCheckIn } from "./check-ins";
+import { toCatch } from "./catches";
+import type { NewCheckIn } from "./check-ins";
 
 const HOLD_S = 2;
 /** A check-in uses up the pass, so an aim that is merely in scoring range must not make one. */
@@ -60,13 +62,17 @@ export function measureHold(hold: Hold): number {
 /** A full hold's median sample. The observer must be the `scoringObserver`, as on the server. */
 export function toCheckIn(
   hold: Hold,
-  { noradId, displayName, orbit, observer }: ObservedObject,
+  target: ObservedObject,
+  catalog: Catalog,
   id: string,
-): PendingCheckIn {
-  const { aim, atMs, errorDeg, points } = pickMedianSample(hold)!;
+): NewCheckIn {
+  const { noradId, displayName, orbit, observer } = target;
+  const { aim, atMs, errorDeg, elevationDeg, visible, points } = pickMedianSample(hold)!;
+  const circumstances = { atMs, lonDeg: observer.lonDeg, elevationDeg, visible };
   return {
     name: displayName,
     points,
+    caught: toCatch(catalog, target, orbit.elements, circumstances),
     claim: {
       id,
       noradId,

@@ -1,4 +1,4 @@
-import type { QueryClient } from "@tanstack/react-query";
+import type { QueryClient, UseQueryOptions } from "@tanstack/react-query";
 
 import { invalidateMe } from "@/lib/account/queries";
 import type { Session } from "@/lib/account/session";
@@ -6,9 +6,13 @@ import type { Api } from "@/lib/api";
 import { unwrap } from "@/lib/api-error";
 import { BY_OFFSET, type PagedQueryOptions } from "@/lib/query-client";
 import { type CheckInHistory, MAX_CHECK_INS_PER_DAY } from "@skyglint/api/game/check-ins";
+import type { Badges, Collection } from "@skyglint/api/game/collection";
 import type { Leaderboard, LeaderboardScope } from "@skyglint/api/game/leaderboards";
 
+import type { CollectionStore } from "./collection";
+
 const CHECK_INS_KEY = "check-ins";
+const COLLECTION_KEY = "collection";
 const LEADERBOARDS_KEY = "leaderboards";
 /** A pass lasts a day at most, so it touches two days' allowances. */
 const CHECK_INS_PER_PAGE = 2 * MAX_CHECK_INS_PER_DAY;
@@ -22,6 +26,24 @@ export function ownCheckInsQuery(api: Api): PagedQueryOptions<CheckInHistory> {
       return unwrap(api.GET("/me/checkins", { params: { query }, signal }));
     },
     ...BY_OFFSET,
+  };
+}
+
+/** Brings the store up to date, which keeps the reply itself. */
+export function collectionQuery(store: CollectionStore): UseQueryOptions<Collection> {
+  return {
+    queryKey: [COLLECTION_KEY],
+    queryFn: ({ signal }) => store.download(signal),
+    meta: { stored: false },
+  };
+}
+
+export function friendBadgesQuery(api: Api, playerId: string): UseQueryOptions<Badges> {
+  const params = { path: { playerId } };
+  return {
+    queryKey: ["friend-badges", playerId],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/orbit/friends/{playerId}/badges", { params, signal })),
   };
 }
 
@@ -45,11 +67,12 @@ export function invalidateLeaderboards(client: QueryClient): Promise<void> {
   return client.invalidateQueries({ queryKey: [LEADERBOARDS_KEY] });
 }
 
-/** Everything that shows the player's points. */
+/** Everything that a check-in changes. */
 export async function invalidateScores(client: QueryClient): Promise<void> {
   await Promise.all([
     invalidateMe(client),
     client.invalidateQueries({ queryKey: [CHECK_INS_KEY] }),
+    client.invalidateQueries({ queryKey: [COLLECTION_KEY] }),
     invalidateLeaderboards(client),
   ]);
 }

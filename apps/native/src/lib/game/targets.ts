@@ -1,28 +1,44 @@
-import { difference, differenceBy, partition, union } from "es-toolkit";
+import { difference, differenceBy, intersection, orderBy, partition, union } from "es-toolkit";
 
-import { findRows, type ObjectFacts } from "@/lib/catalog/catalog";
+import { elementsAt, factsAt, findRows, type ObjectFacts } from "@/lib/catalog/catalog";
 import { type ObservedObject, observedObjectAt } from "@/lib/passes/passes";
 import { findSatellite, listRowsNear, type Sky, type SkySatellite } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/snapshot";
 import { findSun, MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
 import type { SlicedWork } from "@/lib/slices";
+import { isCatalogued } from "@skyglint/api/catalog/objects";
+import type { Collection } from "@skyglint/api/game/collection";
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { staysUp } from "@skyglint/astro/passes/passes";
 import { isOverhead, OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
+import { toCatch } from "./catches";
 import type { PastCheckIn } from "./check-ins";
+import { findNeed, type Need } from "./progress";
 
 const MAX_TARGETS = 30;
 /** The list keeps its order until this share of its rows has gone. Then it is sorted again. */
 const MAX_GONE_SHARE = 1 / 3;
 /** Time enough to choose a target, find it and hold. */
 const MIN_TIME_LEFT_MS = 20 * SECOND_MS;
+/** At dusk there are dozens, which would otherwise bury what the collection needs. */
+const MAX_LEADING_LIGHTS = 2;
+const MAX_LEADING_NEEDS = 6;
+
+/** What makes one player's list differ from another's. */
+interface Spotter {
+  /** Favourites and the selected object, which are listed first. */
+  pinnedRows: number[];
+  checkIns: PastCheckIn[];
+  /** Null for a guest, and until the phone has it. */
+  collection: Collection | null;
+}
 
 export interface SpotTarget extends SkySatellite {
   object: ObjectFacts;
-  /** A favourite or the selected object, which is listed first. */
-  pinned: boolean;
+  /** What the collection would gain by it, in words. */
+  reason: string | undefined;
   /** Already checked in during this pass. */
   done: boolean;
   /** It has sunk, or come near the Sun, since it was listed. */
@@ -39,24 +55,79 @@ export function isDoneThisPass(
     .some(({ atMs }) => nowMs - atMs < DAY_MS && staysUp(orbit, observer, atMs, nowMs));
 }
 
-/** Pinned, then visible (for the bonus) by brightness, then on the bright list, then highest. */
+/** Visible (for the bonus), then new to the collection, then brightest, then highest. */
 function compareTargets(a: SpotTarget, b: SpotTarget): number {
   return (
-    Number(b.pinned) - Number(a.pinned) ||
     Number(b.visible) - Number(a.visible) ||
+    Number(Boolean(b.reason)) - Number(Boolean(a.reason)) ||
     (a.visible ? a.magnitude - b.magnitude : Number(b.object.bright) - Number(a.object.bright)) ||
     b.elevationDeg - a.elevationDeg
   );
 }
 
-/** A few dozen of the thousands overhead, since running SGP4 on all would drop frames. */
-function shortlistRows(sky: Sky, excludedRows: number[], nowMs: number): number[] {
-  const brightest = sky.snapshot.getState().brightest.slice(0, MAX_TARGETS);
-  const overhead = listRowsNear(sky, [0, 0, 1], 90 - OVERHEAD_DEG, nowMs);
-  const highestOrBright = difference(overhead, excludedRows).filter(
-    (row, rank) => rank < MAX_TARGETS || sky.catalog.bright[row],
+function findNeedOf(
+  sky: Sky,
+  satellite: SkySatellite,
+  collection: Collection,
+  atMs: number,
+): Need | undefined {
+  const { catalog, observer } = sky;
+  const { row, elevationDeg, visible } = satellite;
+  const now = { atMs, lonDeg: observer.lonDeg, elevationDeg, visible };
+  return findNeed(
+    collection,
+    toCatch(catalog, factsAt(catalog, row), elementsAt(catalog, row)!, now),
   );
-  return [...brightest.map(({ row }) => row), ...highestOrBright];
+}
+
+function explainTarget(
+  sky: Sky,
+  satellite: SkySatellite,
+  collection: Collection,
+  nowMs: number,
+): string | undefined {
+  const need = findNeedOf(sky, satellite, collection, nowMs);
+  if (need) return need.reason;
+  return collection.noradIds.includes(sky.catalog.noradId[satellite.row]!)
+    ? undefined
+    : "New to you";
+}
+
+/** Null unless it can be checked in now, and for a little longer. */
+function toTarget(sky: Sky, row: number, spotter: Spotter, nowMs: number): SpotTarget | null {
+  const satellite = findSatellite(sky, row, nowMs);
+  if (!satellite || !isOverhead(satellite.elevationDeg)) return null;
+  const object = observedObjectAt(sky.catalog, row, sky.observer)!;
+  const later = lookAt(object.orbit, sky.observer, nowMs + MIN_TIME_LEFT_MS);
+  if (!later || !isOverhead(later.elevationDeg) || !isCatalogued(object.noradId)) return null;
+
+  const { checkIns, collection } = spotter;
+  const reason = collection ? explainTarget(sky, satellite, collection, nowMs) : undefined;
+  const done = isDoneThisPass(object, checkIns, nowMs);
+  return { ...satellite, object, reason, done, gone: false };
+}
+
+/** The first of these rows to meet each of the collection's most pressing needs. */
+function* findNeededRows(
+  sky: Sky,
+  rows: number[],
+  spotter: Spotter,
+  readClock: () => number,
+): SlicedWork<number[]> {
+  const { collection } = spotter;
+  if (!collection) return [];
+  const byReason = new Map<string, Need & { row: number }>();
+  for (const row of rows) {
+    yield;
+    const nowMs = readClock();
+    const satellite = findSatellite(sky, row, nowMs);
+    const need = satellite && findNeedOf(sky, satellite, collection, nowMs);
+    if (!need || byReason.has(need.reason)) continue;
+    if (toTarget(sky, row, spotter, nowMs)?.done === false)
+      byReason.set(need.reason, { ...need, row });
+  }
+  const needs = orderBy([...byReason.values()], ["priority"], ["desc"]);
+  return needs.slice(0, MAX_LEADING_NEEDS).map(({ row }) => row);
 }
 
 function idOf({ object }: SpotTarget): number {
@@ -77,35 +148,36 @@ function arrangeTargets(ranked: SpotTarget[], showing: SpotTarget[]): SpotTarget
   return [...open.slice(0, rowCount), ...done];
 }
 
-/** The best objects overhead. A new list has the best first, led by `pinnedRows`, such as favourites. */
+/** The best objects overhead. A new list leads with the pinned, the brightest and the most needed. */
 export function* listTargets(
   sky: Sky,
-  pinnedRows: number[],
-  checkIns: PastCheckIn[],
+  spotter: Spotter,
   readClock: () => number,
   showing: SpotTarget[] = [],
 ): SlicedWork<SpotTarget[]> {
   yield* catchUpSky(sky, readClock);
   yield;
-  const { catalog, observer } = sky;
+  const { catalog } = sky;
+  const sun = findSun(sky, readClock());
+  const nearSun = sun ? listRowsNear(sky, sun, MIN_FROM_SUN_DEG, readClock()) : [];
+  yield;
+  const lights = sky.snapshot.getState().brightest.map(({ row }) => row);
+  const overhead = difference(
+    listRowsNear(sky, [0, 0, 1], 90 - OVERHEAD_DEG, readClock()),
+    nearSun,
+  );
+  const brightest = intersection(lights, overhead).slice(0, MAX_TARGETS);
+  yield;
+  const needed = yield* findNeededRows(sky, union(brightest, overhead), spotter, readClock);
+
+  // A few dozen of the thousands overhead, since running SGP4 on all would drop frames.
+  const highestOrBright = overhead.filter((row, rank) => rank < MAX_TARGETS || catalog.bright[row]);
+  const shortlist = union(findRows(catalog, showing.map(idOf)), [...brightest, ...highestOrBright]);
+  const leading = union(spotter.pinnedRows, [...brightest.slice(0, MAX_LEADING_LIGHTS), ...needed]);
+  yield;
   const nowMs = readClock();
-  const sun = findSun(sky, nowMs);
-  const rowsNearSun = sun ? listRowsNear(sky, sun, MIN_FROM_SUN_DEG, nowMs) : [];
-  yield;
-  const shownRows = findRows(catalog, showing.map(idOf));
-  const shortlist = shortlistRows(sky, rowsNearSun, nowMs);
-  const rows = difference(union([...pinnedRows, ...shownRows], shortlist), rowsNearSun);
-  yield;
-
-  const targets = rows.flatMap((row) => {
-    const satellite = findSatellite(sky, row, nowMs);
-    if (!satellite || !isOverhead(satellite.elevationDeg)) return [];
-    const object = observedObjectAt(catalog, row, observer)!;
-    const later = lookAt(object.orbit, observer, nowMs + MIN_TIME_LEFT_MS);
-    if (!later || !isOverhead(later.elevationDeg)) return [];
-
-    const done = isDoneThisPass(object, checkIns, nowMs);
-    return [{ ...satellite, object, pinned: pinnedRows.includes(row), done, gone: false }];
-  });
-  return arrangeTargets(targets.sort(compareTargets), showing);
+  const toTargets = (rows: number[]): SpotTarget[] =>
+    difference(rows, nearSun).flatMap((row) => toTarget(sky, row, spotter, nowMs) ?? []);
+  const rest = toTargets(difference(shortlist, leading)).sort(compareTargets);
+  return arrangeTargets([...toTargets(leading), ...rest], showing);
 }

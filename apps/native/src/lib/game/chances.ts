@@ -1,0 +1,154 @@
+import { range } from "es-toolkit";
+
+import { type Catalog, findBrightRows, objectAt } from "@/lib/catalog/catalog";
+import { MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
+import type { SlicedWork } from "@/lib/slices";
+import type { TimeFormat } from "@/lib/time-format";
+import { isCatalogued, type ObjectSummary } from "@skyglint/api/catalog/objects";
+import { findNewPiece, type Piece } from "@skyglint/api/game/collection";
+import type { CollectionSet } from "@skyglint/api/game/sets";
+import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
+import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
+import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
+import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
+import { lookAt } from "@skyglint/astro/orbit/look";
+import { type Orbit, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
+import { PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
+import { findPasses } from "@skyglint/astro/passes/passes";
+import { findSightings } from "@skyglint/astro/passes/sightings";
+import { findPositiveSpans, type Span } from "@skyglint/astro/passes/spans";
+import { isOverhead, OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+import { toCatch } from "./catches";
+
+// When each piece that a set lacks can next be caught from a place.
+
+/** Time enough to open the Sky, find the object and hold. */
+const MIN_CHANCE_MS = MINUTE_MS;
+/** A search goes this far past the best start so far, so that an earlier chance is not cut short. */
+const LOOK_PAST_MS = 15 * MINUTE_MS;
+const STEPS_PER_PASS = 16;
+/** Stands for the next piece of a set that takes any different ones. */
+const ANY_PIECE = "any";
+
+export interface Chance extends Span {
+  object: ObjectSummary;
+}
+
+export interface MissingPiece {
+  id: string;
+  name: string;
+}
+
+export interface Outlook {
+  chance: Chance | null;
+  /** What to say if there is no chance. */
+  obstacle: keyof typeof OBSTACLES;
+}
+
+const OBSTACLES = {
+  "none-in-orbit": "There is none in orbit just now.",
+  "out-of-reach": "None rises high enough where you are.",
+  "none-overhead": "None is overhead here in the next three days.",
+  "none-visible": "Nothing bright is visible here in the next three days.",
+};
+
+export function listMissingPieces(set: CollectionSet, held: Piece[]): MissingPiece[] {
+  if (held.length >= set.size) return [];
+  const named = Object.entries(set.namedPieces).map(([id, name]) => ({ id, name }));
+  if (named.length === 0) return [{ id: ANY_PIECE, name: "Your next chance" }];
+  return named.filter(({ id }) => !held.some((piece) => piece.id === id));
+}
+
+/** Whether the orbit ever comes far enough from the equator to be overhead at this latitude. */
+function isInReach(elements: OrbitElements, { latDeg }: Observer): boolean {
+  const radiusKm = EARTH_RADIUS_KM + orbitShape(elements).apogeeKm;
+  const cosine = (EARTH_RADIUS_KM * Math.cos(OVERHEAD_DEG * RAD_PER_DEG)) / radiusKm;
+  const footprintDeg = Math.acos(cosine) * DEG_PER_RAD - OVERHEAD_DEG;
+  return Math.abs(latDeg) <= 90 - Math.abs(90 - elements.inclination) + footprintDeg;
+}
+
+/** When it is high enough for a check-in, and clear of the Sun. */
+function findTargetSpans(orbit: Orbit, observer: Observer, fromMs: number, toMs: number): Span[] {
+  const site = createSite(observer);
+
+  function marginDeg(timeMs: number): number {
+    const look = lookAt(orbit, observer, timeMs);
+    if (!look) return -OVERHEAD_DEG;
+    const sun = toLocalDirection(site, sunDirectionTeme(timeMs), timeMs);
+    const fromSunDeg = angleBetweenDeg(toDirection(look), sun);
+    return Math.min(look.elevationDeg - OVERHEAD_DEG, fromSunDeg - MIN_FROM_SUN_DEG);
+  }
+
+  return findPasses(orbit, observer, fromMs, toMs)
+    .filter(({ peakElevationDeg }) => isOverhead(peakElevationDeg))
+    .flatMap(({ riseMs, setMs }) => {
+      const up = { fromMs: riseMs ?? fromMs, toMs: setMs ?? toMs };
+      return findPositiveSpans(marginDeg, up, (up.toMs - up.fromMs) / STEPS_PER_PASS);
+    });
+}
+
+/** By the id of each missing piece. For what must be visible, it offers only what is bright. */
+export function* findOutlooks(
+  catalog: Catalog,
+  observer: Observer,
+  set: CollectionSet,
+  held: Piece[],
+  nowMs: number,
+): SlicedWork<Record<string, Outlook>> {
+  const outlooks: Record<string, Outlook> = {};
+  for (const { id } of listMissingPieces(set, held)) {
+    outlooks[id] = { chance: null, obstacle: set.visibleOnly ? "none-visible" : "none-in-orbit" };
+  }
+
+  function consider(row: number): void {
+    const object = objectAt(catalog, row);
+    const { elements } = object;
+    if (!elements || object.hostId || !isCatalogued(object.noradId)) return;
+
+    const findOutlookAt = (atMs: number): Outlook | undefined => {
+      const atBest = { atMs, lonDeg: observer.lonDeg, elevationDeg: 90, visible: true };
+      const id = findNewPiece(set, held, toCatch(catalog, object, elements, atBest));
+      return id ? (outlooks[id] ?? outlooks[ANY_PIECE]) : undefined;
+    };
+
+    let toMs = nowMs + PASS_WINDOW_MS;
+    if (!set.visibleOnly) {
+      const outlook = findOutlookAt(nowMs);
+      if (!outlook || outlook.chance?.fromMs === nowMs) return;
+      if (outlook.obstacle === "none-in-orbit") outlook.obstacle = "out-of-reach";
+      if (!isInReach(elements, observer)) return;
+      outlook.obstacle = "none-overhead";
+      if (outlook.chance) toMs = outlook.chance.fromMs + LOOK_PAST_MS;
+    }
+
+    const findSpans = set.visibleOnly ? findSightings : findTargetSpans;
+    for (const span of findSpans(createOrbitUntilDecay(elements), observer, nowMs, toMs)) {
+      const fromMs = Math.max(span.fromMs, nowMs);
+      const outlook = span.toMs - fromMs >= MIN_CHANCE_MS && findOutlookAt(fromMs);
+      if (outlook && fromMs < (outlook.chance?.fromMs ?? Infinity)) {
+        outlook.chance = { object, fromMs, toMs: span.toMs };
+      }
+    }
+  }
+
+  const all = Object.values(outlooks);
+  for (const row of set.visibleOnly ? findBrightRows(catalog) : range(catalog.size)) {
+    if (all.every(({ chance }) => chance?.fromMs === nowMs)) break;
+    consider(row);
+    yield;
+  }
+  return outlooks;
+}
+
+export function describeOutlook(
+  { chance, obstacle }: Outlook,
+  times: TimeFormat,
+  nowMs: number,
+): string {
+  if (!chance) return OBSTACLES[obstacle];
+  return chance.fromMs <= nowMs ? "Overhead now" : times.dayAndTime(chance.fromMs, nowMs);
+}

@@ -29,9 +29,9 @@ const PRIVACY_STATEMENT = [
   {
     title: "With an account",
     paragraphs: [
-      "We keep your email address, which we use only to send you codes, and your handle, points, favourites, presets, friends, blocks, cheers, alert choices and inbox. Each check-in holds its object, time, place and accuracy. If you allow notifications, we keep your phone’s push token.",
+      "We keep your email address, which we use only to send you codes, and your handle, points, collection, favourites, presets, friends, blocks, cheers, alert choices and inbox. Each check-in holds its object, time, place and accuracy. If you allow notifications, we keep your phone’s push token.",
       "Anyone can see your handle, points and rank, and so can tell when you score. If you report a player, their handle, the reason and both accounts’ ids are emailed to us.",
-      "Friends also see each recent check-in’s object, points and day. They are not shown its place. But the object was over you, and a friend who keeps watching can tell when. From about ten check-ins they could work out where you are to roughly 150 km, so add only people whom you trust with that.",
+      "Friends also see your badges, and each recent check-in’s object, points and day. They are not shown its place. But the object was over you, and a friend who keeps watching can tell when. From about ten check-ins they could work out where you are to roughly 150 km, so add only people whom you trust with that.",
     ],
   },
   {

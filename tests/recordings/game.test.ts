@@ -67,7 +67,8 @@ test.each([[-90, 0], ...GRID, [90, 0]])(
 
 test.each(SETS)("from Miami, every piece of $name comes within three days", (set) => {
   const miami = { latDeg: 25.8, lonDeg: -80.2, heightM: 0 };
-  const outlooks = runToEnd(findOutlooks(catalog, miami, set, [], nowMs));
+  // From the next day, since nothing in orbit has its birthday on 2 January.
+  const outlooks = runToEnd(findOutlooks(catalog, miami, set, [], nowMs + DAY_MS));
   expect(Object.entries(outlooks).filter(([, { chance }]) => !chance)).toEqual([]);
 });
 

@@ -47,9 +47,8 @@ function useOpenChance(): (chance: Chance) => void {
   const openTab = useOpenTab();
   const canPlay = useHasMotion();
   return ({ object: { noradId }, fromMs }) => {
-    if (!canPlay || fromMs > clock.nowMs()) {
-      return router.push(routeOfPass({ noradId, peakMs: fromMs }));
-    }
+    if (fromMs > clock.nowMs()) return router.push(routeOfPass({ noradId, peakMs: fromMs }));
+    if (!canPlay) return router.push(`/object/${noradId}`);
     skyMode.enter({ name: "spot", noradId });
     openTab("/sky");
   };

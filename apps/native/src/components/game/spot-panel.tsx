@@ -12,6 +12,7 @@ import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
 import { useCollection, useOwnCheckIns, usePendingCheckIns, usePlayerDay } from "@/hooks/use-game";
 import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
+import { isScorable } from "@/lib/catalog/own-catalog";
 import { formatRelative } from "@/lib/format";
 import { type PastCheckIn, toPastCheckIn } from "@/lib/game/check-ins";
 import { type Hold, toCheckIn } from "@/lib/game/hold";
@@ -116,6 +117,18 @@ function Game({ sky, tracked, holdProgress }: GameProps): ReactNode {
         <PanelBody>
           <Text variant="muted">{`You have made today's ${MAX_CHECK_INS_PER_DAY} check-ins. A new day starts ${wait}, at 00:00 UTC.`}</Text>
           <PendingCheckIns />
+        </PanelBody>
+      </SkyPanel>
+    );
+  }
+
+  if (tracked && !isScorable(sky.catalog, tracked.noradId)) {
+    return (
+      <SkyPanel title={tracked.displayName} onClose={showTargets}>
+        <PanelBody>
+          <Text variant="muted">
+            Its orbit is not from the public catalog, so it cannot be checked in.
+          </Text>
         </PanelBody>
       </SkyPanel>
     );

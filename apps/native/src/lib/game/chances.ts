@@ -1,10 +1,11 @@
 import { range } from "es-toolkit";
 
 import { type Catalog, findBrightRows, objectAt } from "@/lib/catalog/catalog";
+import { isScorable } from "@/lib/catalog/own-catalog";
 import { MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
 import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
-import { isCatalogued, type ObjectSummary } from "@skyglint/api/catalog/objects";
+import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 import { findNewPiece, type Piece } from "@skyglint/api/game/collection";
 import type { CollectionSet } from "@skyglint/api/game/sets";
 import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
@@ -107,7 +108,7 @@ export function* findOutlooks(
   function consider(row: number): void {
     const object = objectAt(catalog, row);
     const { elements } = object;
-    if (!elements || object.hostId || !isCatalogued(object.noradId)) return;
+    if (!elements || object.hostId || !isScorable(catalog, object.noradId)) return;
 
     const findOutlookAt = (atMs: number): Outlook | undefined => {
       const atBest = { atMs, lonDeg: observer.lonDeg, elevationDeg: 90, visible: true };

@@ -1,12 +1,12 @@
 import { difference, differenceBy, intersection, orderBy, partition, union } from "es-toolkit";
 
 import { elementsAt, factsAt, findRows, type ObjectFacts } from "@/lib/catalog/catalog";
+import { isScorable } from "@/lib/catalog/own-catalog";
 import { type ObservedObject, observedObjectAt } from "@/lib/passes/passes";
 import { findSatellite, listRowsNear, type Sky, type SkySatellite } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/snapshot";
 import { findSun, MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
 import type { SlicedWork } from "@/lib/slices";
-import { isCatalogued } from "@skyglint/api/catalog/objects";
 import type { Collection } from "@skyglint/api/game/collection";
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { staysUp } from "@skyglint/astro/passes/passes";
@@ -98,8 +98,9 @@ function toTarget(sky: Sky, row: number, spotter: Spotter, nowMs: number): SpotT
   const satellite = findSatellite(sky, row, nowMs);
   if (!satellite || !isOverhead(satellite.elevationDeg)) return null;
   const object = observedObjectAt(sky.catalog, row, sky.observer)!;
+  if (!isScorable(sky.catalog, object.noradId)) return null;
   const later = lookAt(object.orbit, sky.observer, nowMs + MIN_TIME_LEFT_MS);
-  if (!later || !isOverhead(later.elevationDeg) || !isCatalogued(object.noradId)) return null;
+  if (!later || !isOverhead(later.elevationDeg)) return null;
 
   const { checkIns, collection } = spotter;
   const reason = collection ? explainTarget(sky, satellite, collection, nowMs) : undefined;

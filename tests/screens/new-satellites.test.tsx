@@ -67,7 +67,7 @@ test("pasted elements work in Search, Detail, the planner and by radio, unknown 
   expect(await screen.findByText(/Your elements/)).toBeOnTheScreen();
   await app.go("/planner");
   await app.user.press((await screen.findAllByRole("button", { name: /^TERN/ }))[0]);
-  expect(await screen.findByText("Listen on")).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Listen on 437\.2/)).toBeOnTheScreen();
 
   expect(urls.filter((url) => /98765|999000/.test(url))).toEqual([]);
 });

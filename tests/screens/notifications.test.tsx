@@ -15,7 +15,7 @@ const TOGGLE = {
   route: "/toggle",
   extraRoutes: { "(details)/toggle": () => <ObjectAlerts noradId={25544} /> },
 };
-const BELL = { route: "/bell", extraRoutes: { "(details)/bell": InboxButton } };
+const BELL = { route: "/news", extraRoutes: { "(tabs)/news/index": InboxButton } };
 const EVENTS_SWITCH = "Close approaches and re-entry";
 const PERMISSION_OFF = /Notifications are off on this phone/;
 

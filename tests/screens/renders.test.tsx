@@ -56,6 +56,6 @@ test("during a pass, the clock renders the countdown and the dials, not the rest
 
   const rendered = readRenderedByTicks(app);
 
-  expect(rendered).toMatch(/Sets at.*Listen on/);
+  expect(rendered).toMatch(/Until it sets.*Listen on/);
   expect(rendered).not.toMatch(/Voice repeater|JO22/);
 });

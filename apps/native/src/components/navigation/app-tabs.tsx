@@ -53,6 +53,7 @@ export function AppTabs(): ReactNode {
           backgroundColor: colours.glint,
           color: colours["on-glint"],
           fontSize: 12,
+          end: -10,
         },
         // Five labels have no room to grow. iOS shows a large one on a long press instead.
         tabBarAllowFontScaling: false,

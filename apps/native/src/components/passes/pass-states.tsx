@@ -2,18 +2,25 @@
 
 import IconClockExclamation from "@tabler/icons-react-native/IconClockExclamation";
 import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
 import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-location";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { useSetting } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useClockValue } from "@/hooks/use-clock";
+import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePlace } from "@/hooks/use-places";
+import type { PassKey } from "@/lib/passes/identity";
 import type { ObservedObject } from "@/lib/passes/passes";
 import { isStale } from "@skyglint/astro/orbit/orbit";
+import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
+import { MINUTE_MS } from "@skyglint/astro/time";
+
+import { useComingPasses } from "./use-predictions";
 
 export function StaleBanners({ object }: { object: ObservedObject }): ReactNode {
   const hasStaleOrbit = useClockValue((nowMs) => isStale(object.orbit.elements.epochMs, nowMs));
@@ -28,6 +35,27 @@ export function StaleBanners({ object }: { object: ObservedObject }): ReactNode 
       )}
       <StalePlaceBanner />
     </>
+  );
+}
+
+interface NextPassButtonProps {
+  object: ObservedObject;
+  routeOf(key: PassKey): Href;
+}
+
+/** Shows nothing if no pass starts in the next three days. */
+export function NextPassButton({ object, routeOf }: NextPassButtonProps): ReactNode {
+  const { noradId } = object;
+  const nowMs = useNow(MINUTE_MS);
+  const times = useTimeFormat();
+  const passes = useComingPasses(object) ?? [];
+  const next = chooseNextPass(passes, nowMs, useSetting("leastPeakElevationDeg"));
+  if (next.kind !== "upcoming") return null;
+  return (
+    <Button
+      label={`Next pass: ${times.dayAndTime(next.pass.riseMs, nowMs)}`}
+      onPress={() => router.replace(routeOf({ noradId, peakMs: next.pass.peakMs }))}
+    />
   );
 }
 

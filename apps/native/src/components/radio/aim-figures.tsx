@@ -38,10 +38,10 @@ export function AimFigures({ pass }: { pass: ObjectPass }): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-4">
       {endMs === null ? (
-        <Figure label="It never sets here" value="Always up" />
+        <Figure label="From where you are" value={riseMs === null ? "Always up" : "Up for days"} />
       ) : (
         <Countdown
-          label={`${isComing ? "Rises" : "Sets"} at ${times.time(endMs)}`}
+          label={isComing ? `Until it rises at ${times.time(endMs)}` : "Until it sets"}
           remainingMs={endMs - nowMs}
         />
       )}

@@ -1,4 +1,5 @@
 import { range } from "es-toolkit";
+import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
@@ -8,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { Circle, G, Line, Path, Polyline, Svg, Text as SvgText } from "react-native-svg";
 
+import { TextButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
@@ -16,15 +18,17 @@ import { useInFront } from "@/hooks/use-focus";
 import { useHasMotion, useIsPointing } from "@/hooks/use-sky";
 import { FONTS } from "@/lib/fonts";
 import { formatCompassPoint, formatDegrees, formatPoints } from "@/lib/format";
-import { lookAtObject, type ObjectPass, stageOfPass } from "@/lib/passes/passes";
+import { lookAtObject, type ObjectPass, type PassStage, stageOfPass } from "@/lib/passes/passes";
 import { toPolar, tracePolar } from "@/lib/passes/polar";
 import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import type { Observer } from "@skyglint/astro/geometry/frames";
+import { toLocator } from "@skyglint/astro/geometry/locator";
 import { type SkyPoint, toSkyPoint } from "@skyglint/astro/geometry/vectors";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 
 /** Room outside the horizon for the points of the compass. */
 const RIM = 22;
+const MIN_LABELLED_RADIUS = 90;
 const POINT_COUNT = 61;
 /** The points of the path that get an arrowhead. */
 const ARROW_INDEXES = [15, 45];
@@ -42,10 +46,9 @@ type Aim = SharedValue<SkyPoint>;
  * Where the phone's top edge points. A phone lies along a boom, and that edge keeps its aim while
  * the antenna is twisted to match the signal's polarisation.
  */
-function useBoomAim(observer: Observer): Aim {
+function useBoomAim(observer: Observer, isAimed: boolean): Aim {
   const { pointing } = useApp();
-  const inFront = useInFront();
-  const hasMotion = useHasMotion();
+  const isSensing = useInFront() && isAimed;
   const aim = useSharedValue<SkyPoint>({ azimuthDeg: 0, elevationDeg: 0 });
 
   useEffect(
@@ -53,8 +56,8 @@ function useBoomAim(observer: Observer): Aim {
     [aim, pointing],
   );
   useEffect(
-    () => (inFront && hasMotion ? pointing.start(observer) : undefined),
-    [hasMotion, inFront, observer, pointing],
+    () => (isSensing ? pointing.start(observer) : undefined),
+    [isSensing, observer, pointing],
   );
   return aim;
 }
@@ -84,9 +87,11 @@ function HeightRings({ radius }: LayerProps): ReactNode {
         return (
           <G key={elevationDeg} fontFamily={FONTS.medium} fontSize={12}>
             <Circle r={y} fill="none" stroke={line} />
-            <SvgText x={4} y={y - 4} fill={muted}>
-              {formatDegrees(elevationDeg)}
-            </SvgText>
+            {radius >= MIN_LABELLED_RADIUS && (
+              <SvgText x={4} y={y - 4} fill={muted}>
+                {formatDegrees(elevationDeg)}
+              </SvgText>
+            )}
           </G>
         );
       })}
@@ -202,10 +207,10 @@ function Boom({ radius, aim }: LayerProps & { aim: Aim }): ReactNode {
  * The sky as a compass card, as large as there is room for. It turns to keep what is ahead at the
  * top, so that left and right are the operator's own. With no sensors, north stays at the top.
  */
-export function AntennaPlot({ pass }: { pass: ObjectPass }): ReactNode {
+function CompassCard({ pass, isAimed }: { pass: ObjectPass; isAimed: boolean }): ReactNode {
   const [size, setSize] = useState(2 * RIM);
   const radius = size / 2 - RIM;
-  const aim = useBoomAim(pass.observer);
+  const aim = useBoomAim(pass.observer, isAimed);
   const isPointing = useIsPointing();
   const turned = useAnimatedStyle(() => ({
     transform: [{ rotate: `${(-aim.get().azimuthDeg).toFixed(1)}deg` }],
@@ -218,7 +223,7 @@ export function AntennaPlot({ pass }: { pass: ObjectPass }): ReactNode {
       onLayout={({ nativeEvent: { layout } }) =>
         setSize(Math.max(Math.min(layout.width, layout.height), 2 * RIM))
       }
-      className="pointer-events-none min-h-48 grow items-center justify-center overflow-hidden"
+      className="pointer-events-none min-h-40 grow items-center justify-center overflow-hidden"
     >
       <View className="absolute" style={{ width: size, height: size }}>
         <HeightRings radius={radius} />
@@ -233,6 +238,32 @@ export function AntennaPlot({ pass }: { pass: ObjectPass }): ReactNode {
           <Satellite pass={pass} radius={radius} />
         </Animated.View>
         {isPointing && <Boom radius={radius} aim={aim} />}
+      </View>
+    </View>
+  );
+}
+
+/** The compass card, with a note in each of the corners that it leaves free at its foot. */
+export function AntennaPlot({ pass, stage }: { pass: ObjectPass; stage: PassStage }): ReactNode {
+  const isAimed = useHasMotion() && stage !== "over";
+  return (
+    <View className="grow">
+      <CompassCard pass={pass} isAimed={isAimed} />
+      <View className="-mt-9 -mb-2 flex-row items-center justify-end gap-1.5">
+        {isAimed && (
+          <>
+            <View className="border-good size-3.5 rounded-full border-2" />
+            <Text variant="caption" className="grow">
+              {"Phone’s\ntop edge"}
+            </Text>
+          </>
+        )}
+        {/* Stations swap locators in every contact, and someone out on a hill may not know theirs. */}
+        <TextButton
+          label={toLocator(pass.observer)}
+          onPress={() => router.push("/location")}
+          className="-mr-2"
+        />
       </View>
     </View>
   );

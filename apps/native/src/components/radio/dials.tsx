@@ -15,7 +15,7 @@ interface DialProps {
   link: Link;
   /** In megahertz. */
   figure: string;
-  /** A small figure beside it. */
+  /** A small figure above it. */
   aside?: { label: string; value: string };
 }
 
@@ -23,28 +23,22 @@ interface DialProps {
 function Dial({ link, figure, aside }: DialProps): ReactNode {
   const kilohertzEnd = figure.indexOf(".") + 4;
   return (
-    <View
-      accessible
-      aria-label={`${DIAL_LABELS[link]} ${figure} MHz`}
-      className="flex-row flex-wrap items-end justify-between gap-x-2"
-    >
-      <View>
-        <Text variant="caption">{DIAL_LABELS[link]} (MHz)</Text>
-        <Text maxFontSizeMultiplier={1.2} className="font-mono text-4xl">
-          {figure.slice(0, kilohertzEnd)}
-          <Text maxFontSizeMultiplier={1.2} className="text-muted font-mono text-[20px] leading-10">
-            {figure.slice(kilohertzEnd)}
-          </Text>
+    <View accessible aria-label={`${DIAL_LABELS[link]} ${figure} MHz`}>
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <Text variant="caption" className="grow">
+          {DIAL_LABELS[link]} (MHz)
+        </Text>
+        <Text variant="caption">{aside?.label}</Text>
+        <Text variant="caption" className="font-mono">
+          {aside?.value}
         </Text>
       </View>
-      {aside && (
-        <View className="items-end pb-1">
-          <Text variant="caption">{aside.label}</Text>
-          <Text variant="mono" className="text-muted">
-            {aside.value}
-          </Text>
-        </View>
-      )}
+      <Text allowFontScaling={false} className="font-mono text-[40px] leading-11">
+        {figure.slice(0, kilohertzEnd)}
+        <Text allowFontScaling={false} className="text-muted font-mono text-[24px] leading-11">
+          {figure.slice(kilohertzEnd)}
+        </Text>
+      </Text>
     </View>
   );
 }
@@ -150,7 +144,7 @@ export function ChannelTable({ channels }: { channels: Channel[] }): ReactNode {
               </Text>
             ))}
             <Text variant="caption" className="flex-2 text-right">
-              {times.time(channel.fromMs)}
+              {times.shortTime(channel.fromMs)}
             </Text>
           </View>
         );

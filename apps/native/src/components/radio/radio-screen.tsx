@@ -2,40 +2,35 @@ import IconAntennaOff from "@tabler/icons-react-native/IconAntennaOff";
 import IconVolume from "@tabler/icons-react-native/IconVolume";
 import IconVolumeOff from "@tabler/icons-react-native/IconVolumeOff";
 import { useQuery } from "@tanstack/react-query";
-import { router, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { ReminderBell } from "@/components/notifications/reminder-controls";
-import { PassMissing, StaleBanners } from "@/components/passes/pass-states";
+import { NextPassButton, PassMissing, StaleBanners } from "@/components/passes/pass-states";
 import { Banner } from "@/components/ui/banner";
-import { Button, IconButton, TextButton } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/button";
 import { SkeletonRows } from "@/components/ui/loading";
-import { Text } from "@/components/ui/text";
-import { useApp, useSetting } from "@/hooks/use-app";
+import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
 import { useBottomInset, useScrollProps } from "@/hooks/use-insets";
 import { usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { useHasMotion } from "@/hooks/use-sky";
 import { toLabel } from "@/lib/catalog/catalog";
 import { findPassNear, type PassKey, routeOfRadio } from "@/lib/passes/identity";
 import {
   findObservedObject,
   type ObjectPass,
+  type ObservedObject,
   type PassStage,
   stageOfPass,
 } from "@/lib/passes/passes";
-import { transmittersQuery } from "@/lib/radio/queries";
+import { radioSatellitesQuery, transmittersQuery } from "@/lib/radio/queries";
 import { isTunable } from "@/lib/radio/tuning";
 import type { Transmitter } from "@skyglint/api/radio";
-import { toLocator } from "@skyglint/astro/geometry/locator";
-import { findNextPass, spanOfPass } from "@skyglint/astro/passes/pass-list";
-import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { AimFigures } from "./aim-figures";
 import { AntennaPlot } from "./antenna-plot";
@@ -63,45 +58,10 @@ function HeaderButtons({ pass, stage }: { pass: ObjectPass; stage: PassStage }):
   );
 }
 
-/** The plot, with a note in each of the corners that its circle leaves free at the foot. */
-function PlotWithNotes({ pass }: { pass: ObjectPass }): ReactNode {
-  const hasMotion = useHasMotion();
-  return (
-    <View className="grow">
-      <AntennaPlot pass={pass} />
-      <View className="-mt-9 -mb-2 flex-row items-center justify-between">
-        <Text variant="caption">{hasMotion && "Point the\nphone’s top"}</Text>
-        {/* Stations swap locators in every contact, and someone out on a hill may not know theirs. */}
-        <TextButton
-          label={toLocator(pass.observer)}
-          onPress={() => router.push("/location")}
-          className="-mr-2"
-        />
-      </View>
-    </View>
-  );
-}
-
-/** With no pass in the next three days, it leads to the object's page, which says why. */
-function NextPassButton({ pass }: { pass: ObjectPass }): ReactNode {
-  const { noradId, orbit, observer } = pass;
-  const nowMs = usePassTime([pass]);
-  const times = useTimeFormat();
-  const next = findNextPass(
-    orbit,
-    observer,
-    nowMs + MINUTE_MS,
-    useSetting("leastPeakElevationDeg"),
-  );
-  if (!("pass" in next)) {
-    return <Button label="See its passes" onPress={() => router.replace(`/object/${noradId}`)} />;
-  }
-  return (
-    <Button
-      label={`Next pass: ${times.dayAndTime(spanOfPass(next.pass).fromMs, nowMs)}`}
-      onPress={() => router.replace(routeOfRadio({ noradId, peakMs: next.pass.peakMs }))}
-    />
-  );
+/** Amateurs know Es'hail 2 as QO-100. */
+function useAmateurName(object: ObservedObject): string {
+  const { data } = useQuery({ ...radioSatellitesQuery(useApp().radio), enabled: false });
+  return data?.find(({ noradId }) => noradId === object.noradId)?.name ?? toLabel(object);
 }
 
 function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {
@@ -109,6 +69,7 @@ function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {
   const { data, isError, refetch } = useQuery(transmittersQuery(radio, pass.noradId));
   const [chosenId, setChosenId] = useState(() => radio.find(pass.noradId)?.chosenId);
   const [isChoosing, setIsChoosing] = useState(false);
+  const title = useAmateurName(pass);
   const scrollProps = useScrollProps();
   const bottomInset = useBottomInset();
   const stage = stageOfPass(pass, usePassTime([pass]));
@@ -151,7 +112,7 @@ function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {
     <View className="flex-1">
       <Stack.Screen
         options={{
-          title: toLabel(pass),
+          title,
           headerRight: () => headerButtons,
           // On iOS, a swipe back from anywhere on the screen would take the drags that tune the radio.
           fullScreenGestureEnabled: false,
@@ -168,9 +129,9 @@ function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {
         <View className="grow gap-3 px-4 py-2">
           <StaleBanners object={pass} />
           <AimFigures pass={pass} />
-          <PlotWithNotes pass={pass} />
+          <AntennaPlot pass={pass} stage={stage} />
           {renderRadio()}
-          {stage === "over" && <NextPassButton pass={pass} />}
+          {stage === "over" && <NextPassButton object={pass} routeOf={routeOfRadio} />}
         </View>
       </KeyboardAwareScrollView>
       {isChoosing && transmitter && (

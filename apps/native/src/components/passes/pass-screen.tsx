@@ -1,31 +1,24 @@
 import IconCalendarPlus from "@tabler/icons-react-native/IconCalendarPlus";
-import IconClockExclamation from "@tabler/icons-react-native/IconClockExclamation";
 import IconSatellite from "@tabler/icons-react-native/IconSatellite";
-import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
 import IconShare2 from "@tabler/icons-react-native/IconShare2";
 import { clamp } from "es-toolkit";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { CatalogMissing } from "@/components/catalog/sync-status";
 import { RemindButton, RemindersRow } from "@/components/notifications/reminder-controls";
-import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-location";
 import { RadioRow } from "@/components/radio/radio-row";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { ViewButtons } from "@/components/time/view-buttons";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { RowGroup } from "@/components/ui/list-row";
 import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings";
-import { useApp, useSetting } from "@/hooks/use-app";
+import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
 import { useLimitingMagnitude, useObjectPass } from "@/hooks/use-passes";
-import { usePlace } from "@/hooks/use-places";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import { type Catalog, toLabel } from "@/lib/catalog/catalog";
 import { type PassKey, routeOfPass } from "@/lib/passes/identity";
@@ -36,20 +29,19 @@ import {
   stageOfWatch,
   type WatchedPass,
 } from "@/lib/passes/pass-status";
-import { type ObjectPass, type ObservedObject } from "@/lib/passes/passes";
+import type { ObjectPass, ObservedObject } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
-import { type ObjectSighting, nakedEyeSightingOf } from "@/lib/passes/sightings";
+import { nakedEyeSightingOf, type ObjectSighting } from "@/lib/passes/sightings";
 import { addFollowers } from "@/lib/passes/train-sightings";
 import { toast } from "@/lib/toast";
-import { isStale } from "@skyglint/astro/orbit/orbit";
-import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { PassChart } from "./pass-chart";
 import { PassFigures } from "./pass-figures";
 import { PassHeader } from "./pass-header";
+import { NextPassButton, PassMissing, StaleBanners } from "./pass-states";
 import { ShareSheet } from "./share-sheet";
-import { useComingPasses, useOutlook } from "./use-predictions";
+import { useOutlook } from "./use-predictions";
 
 /** What the eye can see of a pass. If the object leads a train, that is the whole train. */
 function useSighting(catalog: Catalog, pass: ObjectPass): ObjectSighting | null {
@@ -58,29 +50,14 @@ function useSighting(catalog: Catalog, pass: ObjectPass): ObjectSighting | null 
   return useSlicedWork(addFollowers, own && [catalog, own, maxMagnitude]).result ?? own;
 }
 
-/** Shows nothing if no pass starts in the next three days. */
-function NextPassButton({ object }: { object: ObservedObject }): ReactNode {
-  const { noradId } = object;
-  const nowMs = useNow(MINUTE_MS);
-  const times = useTimeFormat();
-  const passes = useComingPasses(object) ?? [];
-  const next = chooseNextPass(passes, nowMs, useSetting("leastPeakElevationDeg"));
-  if (next.kind !== "upcoming") return null;
-  return (
-    <Button
-      label={`Next pass: ${times.dayAndTime(next.pass.riseMs, nowMs)}`}
-      onPress={() => router.replace(routeOfPass({ noradId, peakMs: next.pass.peakMs }))}
-    />
-  );
-}
-
 /** Leads on from a pass that has nothing, or nothing more, to see. */
 function NextButton({ object, isOver }: { object: ObservedObject; isOver: boolean }): ReactNode {
   const outlook = useOutlook(object);
   const nowMs = useNow(MINUTE_MS);
   const times = useTimeFormat();
   if (!outlook) return null;
-  if (typeof outlook === "string") return isOver && <NextPassButton object={object} />;
+  if (typeof outlook === "string")
+    return isOver && <NextPassButton object={object} routeOf={routeOfPass} />;
   return (
     <Button
       label={describeOutlook(outlook, times, nowMs).headline}
@@ -130,7 +107,6 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
   const sighting = useSighting(catalog, pass);
   const watched = { pass, sighting };
   const stage = useClockValue((nowMs) => stageOfWatch(watched, nowMs));
-  const hasStaleOrbit = useClockValue((nowMs) => isStale(pass.orbit.elements.epochMs, nowMs));
   const hasLeaderGone = useClockValue((nowMs) => sighting !== null && nowMs >= sighting.toMs);
   const [isSharing, setIsSharing] = useState(false);
   const name = sighting?.train?.name ?? toLabel(pass);
@@ -145,14 +121,7 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
       <Stack.Screen options={{ title: name }} />
       <PassHeader {...watched} />
       <ScrollScreen className="gap-3 pt-2">
-        {hasStaleOrbit && (
-          <Banner
-            icon={IconClockExclamation}
-            tone="warning"
-            message="This orbit is stale, so the times may be minutes out."
-          />
-        )}
-        <StalePlaceBanner />
+        <StaleBanners object={pass} />
         <PassChart {...watched} isLive={stage === "up"} />
         {(!sighting || stage === "over") && <NextButton object={pass} isOver={stage === "over"} />}
         {stage === "coming" && <RemindButton subject={{ kind: "pass", pass }} variant={variant} />}
@@ -187,21 +156,8 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
 
 export function PassScreen({ passKey }: { passKey: PassKey }): ReactNode {
   const catalog = useCatalog();
-  const place = usePlace();
   const pass = useObjectPass(passKey);
 
-  if (!catalog) return <CatalogMissing />;
-  if (!place) return <PlaceNeeded />;
-  if (pass) return <PassSections catalog={catalog} pass={pass} />;
-  return (
-    <EmptyState
-      icon={IconSatelliteOff}
-      title="No pass at that time"
-      message="The orbit or your location has changed, and the object no longer rises then."
-      action={{
-        label: "See its passes",
-        onPress: () => router.replace(`/object/${passKey.noradId}`),
-      }}
-    />
-  );
+  if (!catalog || !pass) return <PassMissing noradId={passKey.noradId} />;
+  return <PassSections catalog={catalog} pass={pass} />;
 }

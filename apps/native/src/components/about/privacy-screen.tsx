@@ -17,6 +17,7 @@ const PRIVACY_STATEMENT = [
     paragraphs: [
       "The Globe, the Sky and passes are worked out on your phone, which reads its location only while the app is open. The camera’s picture is never recorded or sent.",
       "Your location goes to our server in two cases, rounded to about a kilometre. When you check in, it is kept with the check-in. When you turn on aircraft or ask “What’s that light?”, it is used to find aircraft near you and is not kept. The aircraft provider learns only the nearest whole degree.",
+      "A picture that you share names no place, but its chart shows where you are to roughly 50 km. Skyglint never reads your calendar.",
     ],
   },
   {

@@ -23,7 +23,7 @@ const MAX_EXACT_MS = 5 * DAY_MS;
 /** The faintest moving light that someone who looks for it will find. */
 export const LIMITING_MAGNITUDES: Record<SkyDarkness, number> = { town: 3, suburb: 4, dark: 5 };
 
-export interface SightedTrain {
+interface SightedTrain {
   name: string;
   /** How many of its satellites are seen. */
   count: number;

@@ -82,7 +82,14 @@ test.each([
   expect(left.map(({ noradId }) => noradId)).toEqual(noradIds);
 });
 
-test("every pass of the week is there once, even one that spans two days of the search", () => {
+test("weather satellites are left out of the windows shared with another station", () => {
+  const weather = { ...satellites[0], kinds: ["weather"] };
+  const filters = { kinds: [], hiddenIds: [], station: { label: "Madrid", observer: MADRID } };
+
+  expect(filterSatellites([weather, ...satellites], filters)).toEqual(satellites);
+});
+
+test("every pass of the week is there once, even one that spans two stages of the search", () => {
   const fromMs = RISE_MS + MINUTE_MS - DAY_MS;
   const whole = { fromMs, toMs: fromMs + WEEK_MS, minPeakDeg: 10 };
 

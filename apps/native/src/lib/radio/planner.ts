@@ -25,6 +25,8 @@ export const KIND_LABELS: Record<RadioKind, string> = {
   weather: "Weather",
 };
 
+const RELAY_KINDS: RadioKind[] = ["fm", "linear"];
+
 const Hour = z.int().min(0).max(23).default(0);
 
 const PlannerFilters = z.object({
@@ -106,11 +108,13 @@ export function chooseSatellites(catalog: Catalog, sources: SatelliteSources): P
 
 export function filterSatellites(
   satellites: PlannerSatellite[],
-  { favouritesOnly, kinds, hiddenIds }: PlannerFilters,
+  { favouritesOnly, kinds, hiddenIds, station }: PlannerFilters,
 ): PlannerSatellite[] {
+  // Two stations cannot talk through a weather satellite.
+  const wanted = kinds.length === 0 && station && !favouritesOnly ? RELAY_KINDS : kinds;
   return satellites
     .filter(({ noradId }) => favouritesOnly || !hiddenIds.includes(noradId))
     .filter(
-      (satellite) => kinds.length === 0 || satellite.kinds.some((kind) => kinds.includes(kind)),
+      (satellite) => wanted.length === 0 || satellite.kinds.some((kind) => wanted.includes(kind)),
     );
 }

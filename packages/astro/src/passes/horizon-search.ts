@@ -11,6 +11,9 @@ import { minTimeToRiseMs } from "./rise-bound";
 /** A high object can peak twice a day, and a longer step might pass over a peak. */
 const MAX_STEP_MS = 3 * HOUR_MS;
 
+/** After a shorter wait from the mean orbit, SGP4 will give a longer one. */
+const MIN_MEAN_WAIT_MS = 30 * SECOND_MS;
+
 export interface HorizonSearch {
   orbit: Orbit;
   site: Site;
@@ -63,14 +66,17 @@ export function stepToward(
 /** Null if the object stays down until `toMs`, or decays first. */
 export function findFirstUp(search: HorizonSearch, fromMs: number, toMs: number): Sample | null {
   let timeMs = fromMs;
+  // Close to the horizon, the mean orbit is too rough to rule anything out.
+  let isClose = false;
   while (timeMs <= toMs) {
-    const waitMs = minTimeToRiseMs(search.meanOrbit, search.site, timeMs);
+    const waitMs = isClose ? 0 : minTimeToRiseMs(search.meanOrbit, search.site, timeMs);
     if (waitMs > 0) timeMs = nextSecondMs(timeMs + waitMs);
-    if (waitMs > MINUTE_MS || timeMs > toMs) continue;
+    if (waitMs > MIN_MEAN_WAIT_MS || timeMs > toMs) continue;
     const sample = sampleAt(search, timeMs);
     if (!sample || sample.isUp) return sample;
     if (timeMs === toMs) break;
     timeMs = stepToward(search, sample, toMs);
+    isClose = timeMs - sample.timeMs < 2 * MINUTE_MS;
   }
   return null;
 }

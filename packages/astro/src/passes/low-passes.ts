@@ -8,7 +8,6 @@ import type { Site } from "../geometry/frames";
 import { MINUTE_MS, SECOND_MS } from "../time";
 import type { HorizonSearch } from "./horizon-search";
 import { minTimeToRiseMs } from "./rise-bound";
-import type { Span } from "./spans";
 
 /** The Earth's centre is up to 21 km from straight down. */
 const BULGE_MARGIN_KM = 25;
@@ -27,22 +26,26 @@ export function raiseSite(site: Site, heightKm: number): Site {
   return { ...site, earthCentreKm: [0, site.earthCentreKm[1], site.earthCentreKm[2] - heightKm] };
 }
 
-/** When to begin searching a span, so that no pass that peaks at `minPeakDeg` is missed or cut. */
-export function skipLowPasses(
+/** Gives when to go on searching, from any time, so that no pass of `minPeakDeg` is missed or cut. */
+export function prepareSkip(
   { meanOrbit, site }: HorizonSearch,
-  { fromMs, toMs }: Span,
   minPeakDeg: number,
-): number {
-  const isSurelyDown = (timeMs: number): boolean => minTimeToRiseMs(meanOrbit, site, timeMs) > 0;
-  if (minPeakDeg <= 0 || !meanOrbit || !isSurelyDown(fromMs)) return fromMs;
+  toMs: number,
+): (fromMs: number) => number {
+  if (minPeakDeg <= 0 || !meanOrbit) return (fromMs) => fromMs;
 
   const sinElevation = Math.sin(minPeakDeg * RAD_PER_DEG);
   const perigeeKm = meanOrbit.semiMajorKm * (1 - meanOrbit.elements.eccentricity) - BULGE_MARGIN_KM;
   const raised = raiseSite(site, slantRangeKm(site, perigeeKm, sinElevation) * sinElevation);
-  let lowUntilMs = fromMs;
-  for (let waitMs = Infinity; waitMs > MINUTE_MS && lowUntilMs < toMs; lowUntilMs += waitMs) {
-    waitMs = minTimeToRiseMs(meanOrbit, raised, lowUntilMs);
-  }
-  const startMs = Math.floor((Math.min(lowUntilMs, toMs) - CLIMB_MS) / SECOND_MS) * SECOND_MS;
-  return startMs > fromMs && isSurelyDown(startMs) ? startMs : fromMs;
+
+  return (fromMs) => {
+    let lowUntilMs = fromMs + minTimeToRiseMs(meanOrbit, site, fromMs);
+    if (lowUntilMs === fromMs) return fromMs;
+    for (let waitMs = Infinity; waitMs > MINUTE_MS && lowUntilMs < toMs; lowUntilMs += waitMs) {
+      waitMs = minTimeToRiseMs(meanOrbit, raised, lowUntilMs);
+    }
+    const earlierMs = Math.max(fromMs, Math.min(lowUntilMs, toMs) - CLIMB_MS);
+    const downForMs = minTimeToRiseMs(meanOrbit, site, earlierMs);
+    return downForMs > 0 ? Math.floor((earlierMs + downForMs) / SECOND_MS) * SECOND_MS : fromMs;
+  };
 }

@@ -12,7 +12,7 @@ import {
   type Sample,
   type HorizonSearch,
 } from "./horizon-search";
-import { skipLowPasses } from "./low-passes";
+import { prepareSkip } from "./low-passes";
 import { findRootMs } from "./spans";
 
 /** From horizon to horizon. A rise or set outside the time that was searched is null. */
@@ -94,8 +94,9 @@ export function findPasses(
   minPeakDeg: number = 0,
 ): Pass[] {
   const search = createHorizonSearch(orbit, observer);
+  const skipLowPasses = prepareSkip(search, minPeakDeg, toMs);
   const findNextUp = (timeMs: number): Sample | null =>
-    findFirstUp(search, skipLowPasses(search, { fromMs: timeMs, toMs }, minPeakDeg), toMs);
+    findFirstUp(search, skipLowPasses(timeMs), toMs);
   const passes: Pass[] = [];
   let first = findNextUp(fromMs);
   while (first) {

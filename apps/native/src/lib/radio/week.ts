@@ -13,6 +13,12 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 import type { PlannerFilters, PlannerSatellite } from "./planner";
 
 export const WEEK_MS = 7 * DAY_MS;
+/** The days that are searched at a time: the first alone, and never more than fit in a slice. */
+const STAGES = [
+  { fromDay: 0, toDay: 1 },
+  { fromDay: 1, toDay: 4 },
+  { fromDay: 4, toDay: 7 },
+];
 /** About the time that two stations need to swap call signs and locators. */
 const MIN_SHARED_MS = 30 * SECOND_MS;
 
@@ -84,14 +90,15 @@ export function* searchWeek(
   const objects = noradIds.flatMap((id) => findObservedObject(catalog, id, observer) ?? []);
   const searched = new Set(objects);
   let week: RadioWindow[] = [];
-  for (let fromMs = query.fromMs; fromMs < query.fromMs + WEEK_MS; fromMs += DAY_MS) {
-    const day = { fromMs, toMs: fromMs + DAY_MS, minPeakDeg };
-    const isFirstDay = fromMs === query.fromMs;
+  for (const { fromDay, toDay } of STAGES) {
+    const fromMs = query.fromMs + fromDay * DAY_MS;
+    const stage = { fromMs, toMs: query.fromMs + toDay * DAY_MS, minPeakDeg };
+    const isFirstDay = fromDay === 0;
     const found: RadioWindow[] = [];
     for (const object of searched) {
       yield;
-      for (const pass of listPasses(object.orbit, observer, day)) {
-        // A pass that was already up belongs to the day before.
+      for (const pass of listPasses(object.orbit, observer, stage)) {
+        // A pass that was already up belongs to the stage before.
         if (isFirstDay || (pass.riseMs ?? 0) >= fromMs)
           found.push(...listWindows(object, pass, query));
         if (isAlwaysUp(pass)) searched.delete(object);

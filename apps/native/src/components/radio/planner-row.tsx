@@ -12,6 +12,7 @@ import { twMerge } from "@/lib/classes";
 import { formatCount, formatDegrees } from "@/lib/format";
 import { routeOfRadio } from "@/lib/passes/identity";
 import { stageOfPass } from "@/lib/passes/passes";
+import { roundToChannel } from "@/lib/radio/dials";
 import { formatMegahertz } from "@/lib/radio/format";
 import { KIND_LABELS } from "@/lib/radio/planner";
 import { tuneToMiddle } from "@/lib/radio/tuning";
@@ -30,10 +31,11 @@ function nameMode(transmitter: Transmitter): string | null {
   return kind === "other" ? transmitter.mode : KIND_LABELS[kind];
 }
 
-/** Where to listen: on a transponder, the middle of its band. */
+/** Where to listen: a repeater's nearest channel, or the middle of a transponder's band. */
 function formatFrequency(transmitter: Transmitter): string | null {
   const { downlink } = tuneToMiddle(transmitter);
-  return downlink === null ? null : formatMegahertz(downlink);
+  if (downlink === null) return null;
+  return formatMegahertz(findKind(transmitter) === "fm" ? roundToChannel(downlink) : downlink);
 }
 
 function formatOverlaps(names: string[]): string | null {

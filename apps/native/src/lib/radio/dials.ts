@@ -49,7 +49,7 @@ export function findHigherLink({ downlink, uplink }: Dials): Link {
   return (uplink ?? 0) > (downlink ?? 0) ? "uplink" : "downlink";
 }
 
-function roundToChannel(frequencyHz: number): number {
+export function roundToChannel(frequencyHz: number): number {
   return Math.round(frequencyHz / CHANNEL_STEP_HZ) * CHANNEL_STEP_HZ;
 }
 

@@ -33,7 +33,6 @@ import {
   createSightingAlertsStore,
   type SightingAlertsStore,
 } from "@/lib/notifications/sighting-alerts";
-import { createTonightViewStore, type TonightView } from "@/lib/passes/tonight";
 import { createPlacesStore, type PlacesStore } from "@/lib/places/place";
 import {
   createQueryClient,
@@ -79,7 +78,6 @@ export interface App extends Services {
   skyMode: SkyModeStore;
   skyOptions: StoreApi<SkyOptions>;
   pointing: PointingStore;
-  tonightView: StoreApi<TonightView>;
   scheduler: Scheduler;
   reminders: RemindersStore;
   sightingAlerts: SightingAlertsStore;
@@ -118,7 +116,6 @@ export function createApp(services: Services): App {
   const skyOptions = createSkyOptionsStore(services);
   const pointing = createPointingStore(services);
 
-  const tonightView = createTonightViewStore(services);
   // In order of their claim on the phone's slots.
   const scheduler: Scheduler = createScheduler(services, [
     () => reminders.plan(),
@@ -199,7 +196,6 @@ export function createApp(services: Services): App {
     skyMode,
     skyOptions,
     pointing,
-    tonightView,
     scheduler,
     reminders,
     sightingAlerts,

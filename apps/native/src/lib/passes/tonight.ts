@@ -1,12 +1,8 @@
 import { intersection, sortBy } from "es-toolkit";
-import { z } from "zod";
-import type { StoreApi } from "zustand/vanilla";
 
 import type { Catalog } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
 import type { SlicedWork } from "@/lib/slices";
-import type { Services } from "@/services/services";
-import { createStoredState } from "@/services/stored-state";
 import { STATION_IDS } from "@skyglint/api/catalog/objects";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { findSightingsInPass } from "@skyglint/astro/passes/sightings";
@@ -48,7 +44,7 @@ interface BrightNight {
 const highlightsByCatalog = new WeakMap<Catalog, Map<string, ObjectSighting[]>>();
 
 /** Of these rows, or of every row. */
-export function* listNightSightings(
+function* listNightSightings(
   catalog: Catalog,
   { observer, noonMs, maxMagnitude }: NightQuery,
   rows?: number[],
@@ -141,15 +137,4 @@ export function chooseBest(highlights: ObjectSighting[], midnightMs: number): Ob
 export function chooseNext(best: ObjectSighting[]): ObjectSighting | undefined {
   const firstMs = Math.min(...best.map(({ fromMs }) => fromMs));
   return best.find(({ fromMs }) => fromMs - firstMs <= MAX_OUTING_MS);
-}
-
-const TonightView = z.object({ kind: z.enum(["visible", "favourites"]), brightOnly: z.boolean() });
-export type TonightView = z.infer<typeof TonightView>;
-
-export function createTonightViewStore(services: Services): StoreApi<TonightView> {
-  return createStoredState(services, {
-    key: "tonight-view",
-    schema: TonightView,
-    initial: { kind: "visible", brightOnly: false },
-  });
 }

@@ -53,18 +53,14 @@ function ReminderRow({ reminder, leadMs }: { reminder: Reminder; leadMs: number 
     nowMs: usePassTime([]),
   };
   const { result } = useSlicedWork(forecastReminder, [reminder, inputs]);
-  const leading = <Icon icon={icon} colour="muted" />;
-  if (!result)
-    return <ListRow title={reminder.name} subtitle={UNKNOWN} facts={label} leading={leading} />;
-
-  const { name, url, when, problem } = result;
+  const { name, when } = result ?? { name: reminder.name, when: UNKNOWN };
   return (
     <ListRow
       title={name}
       subtitle={when}
-      facts={compact([label, problem]).join(" · ")}
-      leading={leading}
-      onPress={() => router.push(url)}
+      facts={compact([label, result?.problem]).join(" · ")}
+      leading={<Icon icon={icon} colour="muted" />}
+      onPress={() => result && router.push(result.url)}
       actions={
         <IconButton
           icon={IconBellOff}

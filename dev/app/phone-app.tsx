@@ -9,7 +9,7 @@ import { routes } from "@/routes";
 import { createDeviceServices } from "@/services/device-services";
 
 import { DataMark } from "./data-mark";
-import { API_PORT, CLOCK_OFFSET_MS, createShiftedClock } from "./launch";
+import { API_PORT, CLOCK_OFFSET_MS, shiftClock } from "./launch";
 import { keepOnRealTime } from "./real-time-notifications";
 
 // The API runs on the machine that served this bundle.
@@ -19,7 +19,7 @@ const device = createDeviceServices(`http://${hostname}:${API_PORT}`);
 const app = createApp({
   ...device,
   notifications: keepOnRealTime(device.notifications, CLOCK_OFFSET_MS),
-  clock: createShiftedClock(CLOCK_OFFSET_MS),
+  clock: shiftClock(device.clock, CLOCK_OFFSET_MS),
 });
 app.backgroundRefresh.onWake(() => refreshWhileClosed(app));
 

@@ -1,9 +1,9 @@
 import { type App, createApp } from "@/create-app";
-import { type Clock, deviceClock } from "@/services/clock";
+import { type Clock, createDeviceClock } from "@/services/clock";
 import type { Services } from "@/services/services";
 import { openStorage } from "@/services/storage";
 
-import { API_PORT, CLOCK_OFFSET_MS, createShiftedClock, DATA_SOURCE } from "../launch";
+import { API_PORT, CLOCK_OFFSET_MS, DATA_SOURCE, shiftClock } from "../launch";
 import { createStandInNetwork, type StandInNetwork } from "../stand-ins/network";
 import { createStandInPhone, type StandInPhone } from "../stand-ins/phone";
 import { createStandInSecrets } from "../stand-ins/storage";
@@ -14,9 +14,14 @@ import { createBrowserSystem } from "./system";
 export type BrowserServices = Services &
   StandInPhone & { catalogStorage: LargeStorage; network: StandInNetwork };
 
+const crashReporter = { report: console.error };
+const deviceClock = createDeviceClock(crashReporter);
+
 function createClock({ now, hold }: PreviewOptions): Clock {
   const startMs = now ? Date.parse(now) : Date.now() + CLOCK_OFFSET_MS;
-  return hold ? { ...deviceClock, nowMs: () => startMs } : createShiftedClock(startMs - Date.now());
+  return hold
+    ? { ...deviceClock, nowMs: () => startMs }
+    : shiftClock(deviceClock, startMs - Date.now());
 }
 
 /** Waits for the catalog's storage, which a browser cannot read at once. */
@@ -52,7 +57,7 @@ export function createBrowserServices(
     apiUrl: options.apiUrl ?? `http://${window.location.hostname}:${API_PORT}`,
     catalogStorage: openLargeStorage(`${DATA_SOURCE}-catalog`),
     clock: createClock(options),
-    crashReporter: { report: console.error },
+    crashReporter,
     network: createStandInNetwork(fetch),
     secrets: createStandInSecrets(openStorage(`${DATA_SOURCE}-secrets`)),
     storage: openStorage(DATA_SOURCE),

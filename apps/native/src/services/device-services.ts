@@ -1,6 +1,6 @@
 import { deviceBackgroundRefresh } from "./background-refresh";
 import { deviceCamera } from "./camera";
-import { deviceClock } from "./clock";
+import { createDeviceClock } from "./clock";
 import { startCrashReporter } from "./crash-reporter";
 import { deviceDialogs } from "./dialogs";
 import { deviceLifecycle } from "./lifecycle";
@@ -23,7 +23,7 @@ export function createDeviceServices(apiUrl: string): Services {
     backgroundRefresh: deviceBackgroundRefresh,
     camera: deviceCamera,
     catalogStorage: openStorage("catalog"),
-    clock: deviceClock,
+    clock: createDeviceClock(crashReporter),
     crashReporter,
     dialogs: deviceDialogs,
     lifecycle: deviceLifecycle,

@@ -2,7 +2,7 @@ import { compact, upperFirst } from "es-toolkit";
 
 import type { Catalog } from "@/lib/catalog/catalog";
 import { describeViewpoint, formatTransitTime, warnOfSun } from "@/lib/events/describe-transit";
-import { formatLaunchDate } from "@/lib/events/launches";
+import { formatLaunchDate, hasFlown } from "@/lib/events/launches";
 import { findObjectTransit, routeOfTransit } from "@/lib/events/transits";
 import { describeSighting, explainUnseen, nameOfSighting } from "@/lib/passes/describe-sighting";
 import { describePass } from "@/lib/passes/format";
@@ -12,7 +12,7 @@ import { nakedEyeSightingOf, type ObjectSighting } from "@/lib/passes/sightings"
 import { addFollowers } from "@/lib/passes/train-sightings";
 import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
-import { FLOWN_STATUSES, isGoodToTheHour } from "@skyglint/api/events/launches";
+import { isGoodToTheHour } from "@skyglint/api/events/launches";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
@@ -158,9 +158,8 @@ function findLaunchProblem({ status, precision }: LaunchReminder): string | unde
 }
 
 function forecastLaunch(launch: LaunchReminder, { times, nowMs }: ForecastInputs): Forecast {
-  const { id, name, date, precision, status, vehicle } = launch;
+  const { id, name, date, precision, vehicle } = launch;
   const startMs = Date.parse(date);
-  const hasFlown = FLOWN_STATUSES.some((flown) => flown === status);
   const problem = findLaunchProblem(launch);
   const liftoff = `${precision === "hour" ? "around" : "at"} ${times.time(startMs)}`;
   const body = `Its ${vehicle} is due to lift off ${liftoff}. Launches often slip, so tap for the latest.`;
@@ -168,7 +167,7 @@ function forecastLaunch(launch: LaunchReminder, { times, nowMs }: ForecastInputs
     name,
     url: `/launch/${id}`,
     when: formatLaunchDate(launch, times),
-    endMs: hasFlown ? nowMs : startMs + MAX_LAUNCH_OVERDUE_MS,
+    endMs: hasFlown(launch) ? nowMs : startMs + MAX_LAUNCH_OVERDUE_MS,
     announcement: problem
       ? null
       : { title: `${name} launches soon`, body, startMs, leadMs: LAUNCH_LEAD_MS },

@@ -77,6 +77,12 @@ test.each(["2027-06-21T23:00:00Z", "2029-12-24T12:00:00Z"])(
   },
 );
 
+test("two rocket stages are about to re-enter on any day", () => {
+  const stages = full.filter(({ type, elements }) => type === "rocket_body" && elements);
+  const falling = stages.filter(({ elements }) => estimateDecay(elements)?.predictedAtMs > NOW_MS);
+  expect(falling).toHaveLength(2);
+});
+
 test("QO-100 stands over its real longitude on any day", () => {
   expect(groundPositionAt(createOrbit(byId[43700].elements), NOW_MS).lonDeg).toBeCloseTo(25.9, 0);
 });

@@ -9,6 +9,7 @@ import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { ObjectPass } from "./passes";
 import {
+  BRIGHT_MAGNITUDE,
   isApproximate,
   isInShadow,
   isTooFar,
@@ -20,7 +21,7 @@ import {
 const SIRIUS_MAGNITUDE = -1.5;
 const RATINGS = [
   { faintest: SIRIUS_MAGNITUDE, word: "Brilliant", phrase: "brighter than any star" },
-  { faintest: 1.5, word: "Bright", phrase: "like a bright star" },
+  { faintest: BRIGHT_MAGNITUDE, word: "Bright", phrase: "like a bright star" },
   { faintest: LIMITING_MAGNITUDES.town, word: "Fair", phrase: "like an ordinary star" },
   { faintest: LIMITING_MAGNITUDES.suburb, word: "Faint", phrase: "like a faint star" },
   { faintest: LIMITING_MAGNITUDES.dark, word: "Very faint", phrase: "only seen in a dark sky" },

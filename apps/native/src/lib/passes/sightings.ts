@@ -20,6 +20,8 @@ export const SIGHTING_WINDOW_MS = 14 * DAY_MS;
 /** Further from its elements' epoch, drag or a manoeuvre may have moved a sighting by minutes. */
 const MAX_EXACT_MS = 5 * DAY_MS;
 
+/** The twenty or so brightest stars reach this. */
+export const BRIGHT_MAGNITUDE = 1.5;
 /** The faintest moving light that someone who looks for it will find. */
 export const LIMITING_MAGNITUDES: Record<SkyDarkness, number> = { town: 3, suburb: 4, dark: 5 };
 

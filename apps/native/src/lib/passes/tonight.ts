@@ -12,6 +12,7 @@ import { searchBrightPasses } from "./bright-passes";
 import { findDarkHours } from "./nights";
 import { findObservedObject } from "./passes";
 import {
+  BRIGHT_MAGNITUDE,
   findNextSighting,
   LIMITING_MAGNITUDES,
   type ObjectSighting,
@@ -21,8 +22,6 @@ import {
 import { foldTrains } from "./train-sightings";
 
 export const ISS_ID = STATION_IDS[0]!;
-/** That of the twenty or so brightest stars. */
-const BRIGHT_MAGNITUDE = 1.5;
 const MAX_BEST = 3;
 /** In magnitudes. People go out for a station or a train, and would rather not get up for anything. */
 const FAME_BONUS = 2;

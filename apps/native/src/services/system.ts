@@ -17,7 +17,7 @@ export interface CalendarEvent {
   toMs: number;
 }
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** In bytes, so that a huge one can be refused unread. */
   size: number;

@@ -42,6 +42,6 @@ test("a train is one answer, in place of its members", () => {
   const { candidates } = createIdentifyQuery(sky, [0, 0, 1], nowMs);
 
   expect(candidates.filter(({ id }) => typeof id === "number")).toMatchObject([
-    { name: "Starlink train", description: expect.stringMatching(/^5 satellites in a line/) },
+    { name: "Starlink train", description: expect.stringMatching(/^5 satellites, launched/) },
   ]);
 });

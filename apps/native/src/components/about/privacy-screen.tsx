@@ -23,7 +23,7 @@ const PRIVACY_STATEMENT = [
   {
     title: "Without an account",
     paragraphs: [
-      "Your place and the last few that you chose, your favourites, presets, reminders and settings are stored on your phone, and in any backup that you make of it.",
+      "Your place and the last few that you chose, your favourites, presets, reminders and settings are stored on your phone, and in any backup that you make of it. So are elements that you add, which are never sent to us.",
       "Our server sees your IP address and what the app asks for: the pages that you open, your searches for objects and launches, and your favourites’ close approaches and transmitters. With alerts or reminders on, the closed app also asks it for new orbits and about your launches. It keeps no record of who asked. To limit abuse, it counts some requests under a scrambled form of the IP or email address.",
     ],
   },

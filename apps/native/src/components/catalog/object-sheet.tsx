@@ -61,8 +61,10 @@ function Description({ object }: { object: CatalogObject }): ReactNode {
         <OwnBadge noradId={object.noradId} />
         {elements && <StaleBadge epochMs={elements.epochMs} />}
       </View>
-      {summary ? <Text className="mt-2">{summary}</Text> : null}
-      <TrainLink noradId={object.noradId} />
+      <TrainLink
+        noradId={object.noradId}
+        fallback={summary ? <Text className="mt-2">{summary}</Text> : null}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import IconFile from "@tabler/icons-react-native/IconFile";
 import IconX from "@tabler/icons-react-native/IconX";
+import { intersectionBy } from "es-toolkit";
 import { router, Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -52,7 +53,9 @@ export function AddElementsScreen(): ReactNode {
       if (!sets)
         return setFailure(`You can keep at most ${MAX_OWN_SETS} objects, so none was added.`);
       if (downlink) for (const { ownId } of sets) ownElements.setDownlink(ownId, downlink);
-      toast.success(`${formatCount(sets.length, "object")} saved`);
+      const saved = intersectionBy(sets, elements, (set) => set.elements);
+      if (saved.length === 0) toast.info("You already have newer elements");
+      else toast.success(`${formatCount(saved.length, "object")} saved`);
       router.dismissTo("/own-elements");
     },
   });

@@ -46,12 +46,18 @@ export function TrainRow({ train }: { train: Train }): ReactNode {
   );
 }
 
-/** Says that an object is in a train, and leads to that. Shows nothing if it is in none. */
-export function TrainLink({ noradId }: { noradId: number }): ReactNode {
+/** Says that an object is in a train, and leads to that. Shows `fallback` if it is in none. */
+export function TrainLink({
+  noradId,
+  fallback,
+}: {
+  noradId: number;
+  fallback?: ReactNode;
+}): ReactNode {
   const catalog = useCatalog();
   const nowMs = useNow(HOUR_MS);
   const train = catalog && findTrainOf(catalog, noradId, nowMs);
-  if (!train) return null;
+  if (!train) return fallback;
   return (
     <Pressable
       role="link"

@@ -1,7 +1,7 @@
 import IconLineDotted from "@tabler/icons-react-native/IconLineDotted";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { groupBy } from "es-toolkit";
-import { router } from "expo-router";
+import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G } from "react-native-svg";
@@ -9,7 +9,7 @@ import Svg, { Circle, G } from "react-native-svg";
 import { CatalogMissing } from "@/components/catalog/sync-status";
 import { Stars } from "@/components/drawing/stars";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
+import { TextButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/loading";
@@ -120,8 +120,15 @@ export function TrainScreen({ noradId }: { noradId: number }): ReactNode {
     );
   }
 
+  const headerRight = () => (
+    <TextButton
+      label="Show on the Globe"
+      onPress={() => openTab(`/?train=${train.leaderId}&at=now`)}
+    />
+  );
   return (
     <ScrollScreen className="pt-0">
+      <Stack.Screen options={{ headerRight }} />
       <View className="gap-2">
         <TrainDrawing train={train} />
         <Text variant="title" role="heading">
@@ -129,12 +136,6 @@ export function TrainScreen({ noradId }: { noradId: number }): ReactNode {
         </Text>
         <Text variant="row">{describeTrain(train)}.</Text>
         <Text variant="muted">{describeSpread(train)}</Text>
-        <Button
-          label="Show on the Globe"
-          variant="secondary"
-          onPress={() => openTab(`/?train=${train.leaderId}&at=now`)}
-          className="mt-2"
-        />
       </View>
       <Section title="When to see it">
         <PlaceLine />

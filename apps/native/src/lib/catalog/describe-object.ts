@@ -74,13 +74,13 @@ export function describeOrbit(elements: OrbitElements): string {
 }
 
 export function describeTrain({ rows, launchDate }: Train): string {
-  return `${rows.length} satellites in a line, launched on ${UTC_FORMAT.date(Date.parse(launchDate))}`;
+  return `${rows.length} satellites, launched ${UTC_FORMAT.date(Date.parse(launchDate))}`;
 }
 
 export function describeSpread({ lengthMs }: Train): string {
   const minutes = Math.round(lengthMs / MINUTE_MS);
   const lag = minutes > 0 ? formatCount(minutes, "minute") : "only seconds";
-  return `The last comes ${lag} after the first. They drift apart day by day.`;
+  return `They fly in a line, the last ${lag} after the first, and drift apart day by day.`;
 }
 
 /** How old a set of the user's is, and whether it is in use. */
@@ -91,7 +91,7 @@ export function describeOwnSet(catalog: Catalog | null, set: OwnSet, nowMs: numb
   const name = toLabel(findObject(catalog, set.noradId)!);
   return hasOwnElements(catalog, set.noradId)
     ? `${epoch} · In use for ${name}`
-    : `Not in use: the catalog's orbit for ${name} is as new or newer`;
+    : "Not in use: the catalog has caught up";
 }
 
 /** A newer server may have types that this build lacks. */

@@ -27,7 +27,7 @@ function toFacts(set: OwnSet): ObjectFacts {
     shortName: null,
     // So that Search finds it by that number.
     otherNames: [String(set.noradId)],
-    summary: "Tracked from elements that you added.",
+    summary: `Number ${set.noradId}, which the catalog lacks.`,
     groups: [],
     // That of a CubeSat, which most of them are.
     standardMagnitude: 9,

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { listTargets } from "@/lib/game/targets";
 import { runToEnd } from "@/lib/slices";
+import { FIRST_TEMPORARY_ID } from "@skyglint/api/catalog/objects";
 import { toPlayerDay } from "@skyglint/api/game/catches";
 import { EMPTY_COLLECTION } from "@skyglint/api/game/collection";
 import { SETS } from "@skyglint/api/game/sets";
@@ -45,6 +46,13 @@ test.each([
   const sky = makeSky(makeCatalog([{ noradId: 25544 }]), { nowMs });
 
   expect(list(sky, nowMs)).toHaveLength(count);
+});
+
+test("an object with a temporary number is no target", () => {
+  const nowMs = Date.parse("2027-01-02T00:05:00Z");
+  const sky = makeSky(makeCatalog([{ noradId: FIRST_TEMPORARY_ID }]), { nowMs });
+
+  expect(list(sky, nowMs, { collection: EMPTY_COLLECTION })).toEqual([]);
 });
 
 test("rows keep their places, even those that sink, and new ones follow", () => {

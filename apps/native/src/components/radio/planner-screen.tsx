@@ -27,7 +27,7 @@ import type { Catalog } from "@/lib/catalog/catalog";
 import { formatDegrees } from "@/lib/format";
 import { routeOfRadio } from "@/lib/passes/identity";
 import { listOwnTransmitters } from "@/lib/radio/own-transmitters";
-import { chooseSatellites, filterSatellites } from "@/lib/radio/planner";
+import { chooseSatellites, filterSatellites, type PlannerSatellite } from "@/lib/radio/planner";
 import { radioSatellitesQuery } from "@/lib/radio/queries";
 import { arrangeWeek, searchWeek, type Slot } from "@/lib/radio/week";
 import type { RadioSatellite } from "@skyglint/api/radio";
@@ -110,15 +110,20 @@ function useWeekStart(): number {
   return useClockValue((nowMs) => nowMs - ((nowMs - openedMs) % DAY_MS));
 }
 
-function Planner({ catalog, observer, listed }: PlannerProps): ReactNode {
+function useSatellites(catalog: Catalog, listed: RadioSatellite[]): PlannerSatellite[] {
   const { ownElements, planner, radio } = useApp();
-  const times = useTimeFormat();
-  const filters = useStore(planner);
-  const saved = useStore(radio, ({ latestFirst }) => latestFirst);
+  const favouritesOnly = useStore(planner, (filters) => filters.favouritesOnly);
   const favourites = useFavourites();
-  const favouriteIds = filters.favouritesOnly ? favourites : null;
+  const saved = useStore(radio, ({ latestFirst }) => latestFirst);
   const own = listOwnTransmitters(catalog, useStore(ownElements));
-  const satellites = chooseSatellites(catalog, { listed, saved, own, favouriteIds });
+  const favouriteIds = favouritesOnly ? favourites : null;
+  return chooseSatellites(catalog, { listed, saved, own, favouriteIds });
+}
+
+function Planner({ catalog, observer, listed }: PlannerProps): ReactNode {
+  const times = useTimeFormat();
+  const filters = useStore(useApp().planner);
+  const satellites = useSatellites(catalog, listed);
 
   // Every satellite is searched, so that a change of mode or hours needs no new search.
   const noradIds = satellites.map(({ noradId }) => noradId);

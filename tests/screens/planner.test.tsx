@@ -13,7 +13,7 @@ async function readRows() {
   return (await screen.findAllByLabelText(/° high/)).map(readLabel);
 }
 
-test("offline, and never opened before, the planner leads from the Globe to a pass's dials", async () => {
+test("offline, and never opened before, the planner leads from the Globe to a pass's channels", async () => {
   const app = await openAt(server, "17:50:00", "/");
   const button = await screen.findByLabelText("Radio planner");
   await waitFor(() => expect(app.services.radio.listSatellites()).toBeDefined());
@@ -22,7 +22,7 @@ test("offline, and never opened before, the planner leads from the Globe to a pa
   await app.user.press(button);
   await app.user.press(await screen.findByLabelText(SO_50_ROW));
 
-  expect(await screen.findByLabelText(/^Listen on/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Channel 1, from 17:56/)).toBeOnTheScreen();
 });
 
 test("the mode and the hours narrow the list, and are remembered", async () => {

@@ -5,16 +5,7 @@ import { getAnimatedStyle } from "react-native-reanimated";
 import { routeOfRadio } from "@/lib/passes/identity";
 
 import { openApp } from "../support/app/open-app";
-import {
-  at,
-  findPassRows,
-  ISS,
-  openAt,
-  readLabel,
-  SO_50,
-  SO_50_PASS,
-  SO_50_RADIO,
-} from "../support/app/passes";
+import { at, ISS, openAt, readLabel, SO_50, SO_50_PASS, SO_50_RADIO } from "../support/app/passes";
 import { pressButtons } from "../support/app/press";
 import { readRenderedText } from "../support/app/renders";
 import { serverForFile } from "../support/app/server";
@@ -45,7 +36,7 @@ async function typeUplink(user, text) {
 }
 
 async function restartOffline(app, route) {
-  await findPassRows();
+  await waitFor(() => expect(app.services.catalog.getState().catalog).not.toBeNull());
   await app.setOnline(false);
   await app.restart(route);
 }
@@ -66,7 +57,7 @@ test("a band at 10 GHz keeps every digit", async () => {
 });
 
 test("transmitters that were never downloaded are not said to be none", async () => {
-  const app = await openApp(server, { route: "/tonight" });
+  const app = await openApp(server, { route: "/about" });
 
   await restartOffline(app, `/object/${HUBBLE}`);
 
@@ -77,7 +68,7 @@ test("transmitters that were never downloaded are not said to be none", async ()
 test("that an object has no transmitters is remembered offline", async () => {
   const app = await openApp(server, { route: `/object/${HUBBLE}` });
   await screen.findByText("No transmitter data");
-  await app.go("/tonight");
+  await app.go("/about");
 
   await restartOffline(app, `/object/${HUBBLE}`);
 
@@ -86,7 +77,7 @@ test("that an object has no transmitters is remembered offline", async () => {
 });
 
 test("a favourite can be tuned to offline without ever having been opened", async () => {
-  const app = await openAt(server, "17:57:00", "/tonight", {
+  const app = await openAt(server, "17:57:00", "/about", {
     prepare: (services) => services.favourites.add(SO_50),
   });
   await waitFor(() => expect(app.services.radio.find(SO_50)).toBeDefined());

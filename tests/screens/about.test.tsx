@@ -36,7 +36,7 @@ test("a credit leads to its source", async () => {
 });
 
 test("the star chart's licence can be read in full", async () => {
-  await pressButtons(await openAbout(), "Licence texts");
+  await pressButtons(await openAbout(), "Licence texts", /^d3-celestial/);
 
   expect(await screen.findByText(/Olaf Frohn.*POSSIBILITY OF SUCH DAMAGE/s)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { length, subtract } from "@skyglint/astro/geometry/vectors";
 import { estimateDecay } from "@skyglint/astro/orbit/decay";
 import { createOrbit, groundPositionAt, isStale, stateAt } from "@skyglint/astro/orbit/orbit";
-import { findSightings } from "@skyglint/astro/passes/sightings";
+import { findSightings } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { createSampleCatalog } from "../sample/catalog";

@@ -1,7 +1,7 @@
 import { countBy, range } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { answerDecayPath, findDecayPath, maxLatitudeDeg } from "@/lib/events/decay-passes";
+import { summariseDecayPath, findDecayPath, maxLatitudeDeg } from "@/lib/events/decay-passes";
 import { runToEnd } from "@/lib/slices";
 import { estimateDecay } from "@skyglint/astro/orbit/decay";
 import { lookAt } from "@skyglint/astro/orbit/look";
@@ -26,19 +26,19 @@ const answers = ELEMENT_SETS.flatMap((elements) => {
   return OBSERVERS.flatMap((observer) => {
     const path = runToEnd(findDecayPath(elements, { fromMs, toMs }, observer));
     return [NOW_MS, toMs - 6 * HOUR_MS].map((nowMs) => {
-      const { verdict } = answerDecayPath(path, nowMs);
+      const { likelihood } = summariseDecayPath(path, nowMs);
       return {
         elements,
         observer,
         kind: path.kind,
-        verdict,
+        likelihood,
         fromMs: Math.max(nowMs, fromMs),
         toMs,
       };
     });
   });
 });
-const noes = answers.filter(({ verdict }) => verdict === "no");
+const noes = answers.filter(({ likelihood }) => likelihood === "no");
 
 /** By plain stepping, so that it shares no shortcut with the search. */
 function comesOver({ elements, observer, fromMs, toMs }, dragFactor) {

@@ -5,7 +5,7 @@ import { buildCatalog } from "@/lib/catalog/build";
 import { findRow, objectAt } from "@/lib/catalog/catalog";
 import { findTrains } from "@/lib/catalog/trains";
 import { toCatch } from "@/lib/game/catches";
-import { findOutlooks } from "@/lib/game/chances";
+import { findNextChances } from "@/lib/game/chances";
 import { createSky, findSatellite, listRowsNear } from "@/lib/sky/sky";
 import { catchUpSky } from "@/lib/sky/snapshot";
 import { isNearSun, MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
@@ -68,8 +68,8 @@ test.each([[-90, 0], ...GRID, [90, 0]])(
 test.each(SETS)("from Miami, every piece of $name comes within three days", (set) => {
   const miami = { latDeg: 25.8, lonDeg: -80.2, heightM: 0 };
   // From the next day, since nothing in orbit has its birthday on 2 January.
-  const outlooks = runToEnd(findOutlooks(catalog, miami, set, [], nowMs + DAY_MS));
-  expect(Object.entries(outlooks).filter(([, { chance }]) => !chance)).toEqual([]);
+  const nextChances = runToEnd(findNextChances(catalog, miami, set, [], nowMs + DAY_MS));
+  expect(Object.entries(nextChances).filter(([, { chance }]) => !chance)).toEqual([]);
 });
 
 test("every member of a train that the app shows wins the badge for a train", () => {

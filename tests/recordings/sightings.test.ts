@@ -2,18 +2,18 @@ import { expect, test } from "vitest";
 
 import { describeSighting } from "@/lib/passes/describe-sighting";
 import {
-  chooseOutlook,
-  describeOutlook,
+  chooseNextSighting,
+  describeNextSighting,
   explainNextPass,
   searchSightings,
-} from "@/lib/passes/outlook";
+} from "@/lib/passes/next-sighting";
 import { describePassStatus } from "@/lib/passes/pass-status";
 import { findObjectPass } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
 import { nakedEyeSightingOf } from "@/lib/passes/sightings";
 import { runToEnd } from "@/lib/slices";
 import { createTimeFormat, UTC_FORMAT } from "@/lib/time-format";
-import { findSightings } from "@skyglint/astro/passes/sightings";
+import { findSightings } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { makeCatalog } from "../../apps/native/test/catalog/builders";
@@ -75,10 +75,12 @@ test("from Utrecht on 2 January, the ISS is next visible on the 12th, and its ne
   const { pass } = watchIss(52, 5, "2027-01-02T21:35Z");
   const sightings = runToEnd(searchSightings(pass, NOW_MS));
 
-  const outlook = chooseOutlook(pass, sightings, { nowMs: NOW_MS, maxMagnitude: 4 });
+  const next = chooseNextSighting(pass, sightings, { nowMs: NOW_MS, maxMagnitude: 4 });
 
-  expect(describeOutlook(outlook, UTC_FORMAT, NOW_MS).headline).toBe("Next visible on Tue, Jan 12");
-  expect(explainNextPass(pass, outlook)).toBe("It is in the Earth’s shadow.");
+  expect(describeNextSighting(next, UTC_FORMAT, NOW_MS).headline).toBe(
+    "Next visible on Tue, Jan 12",
+  );
+  expect(explainNextPass(pass, next)).toBe("It is in the Earth’s shadow.");
 });
 
 test("a pass over Tokyo that is sunlit only at the horizon is not visible", () => {

@@ -13,8 +13,8 @@ import {
   subtract,
 } from "@skyglint/astro/geometry/vectors";
 import { localStateAt } from "@skyglint/astro/orbit/look";
-import { findTransits, locateBodyKm, TRANSIT_BODIES } from "@skyglint/astro/passes/transits";
 import { DAY_MS } from "@skyglint/astro/time";
+import { findTransits, locateBodyKm, TRANSIT_BODIES } from "@skyglint/astro/transits/transits";
 
 import { near } from "../support/near";
 import { orbitOf, readSkyfield } from "./recorded-orbits";

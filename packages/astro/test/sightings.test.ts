@@ -4,8 +4,8 @@ import { isSunlit } from "../src/light/sun";
 import { isVisibleAt } from "../src/light/visibility";
 import { lookAt } from "../src/orbit/look";
 import { createOrbit, stateAt } from "../src/orbit/orbit";
-import { findShadowTimes, findSightings } from "../src/passes/sightings";
 import { sampleTimes } from "../src/passes/spans";
+import { findShadowTimes, findSightings } from "../src/sightings/sightings";
 import { DAY_MS, SECOND_MS } from "../src/time";
 import { at, ISS, MADE_UP, MADE_UP_DAY, RS_44, SO_50, UTRECHT } from "./known-orbits";
 

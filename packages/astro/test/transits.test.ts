@@ -4,9 +4,9 @@ import { expect, test } from "vitest";
 import { moveOverGround } from "../src/geometry/ground";
 import { angleBetweenDeg, toDirection, toSkyPoint } from "../src/geometry/vectors";
 import { lookAt } from "../src/orbit/look";
-import { viewTransit } from "../src/passes/transit-view";
-import { findTransits, locateBodyKm } from "../src/passes/transits";
 import { DAY_MS } from "../src/time";
+import { viewTransit } from "../src/transits/transit-view";
+import { findTransits, locateBodyKm } from "../src/transits/transits";
 import { at, FALLING, ISS, UTRECHT } from "./known-orbits";
 
 const FROM_MS = at("21:00:00");

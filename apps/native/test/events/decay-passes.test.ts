@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { drawDecay } from "@/lib/events/decay-map";
-import { answerDecayPath, findDecayPath } from "@/lib/events/decay-passes";
+import { summariseDecayPath, findDecayPath } from "@/lib/events/decay-passes";
 import { runToEnd } from "@/lib/slices";
 import { createOrbit } from "@skyglint/astro/orbit/orbit";
 import { findPasses } from "@skyglint/astro/passes/passes";
@@ -21,12 +21,12 @@ const HIGH_PASSES = ALL_PASSES.filter(({ peakElevationDeg }) => peakElevationDeg
 const BEFORE_ANY_PASS = { fromMs: NOW_MS, toMs: ALL_PASSES[0].peakMs - HOUR_MS };
 
 function answer(elements, window, { observer = UTRECHT, nowMs = NOW_MS } = {}) {
-  return answerDecayPath(runToEnd(findDecayPath(elements, window, observer)), nowMs);
+  return summariseDecayPath(runToEnd(findDecayPath(elements, window, observer)), nowMs);
 }
 
 test("the passes of a near window are listed, if they climb to 10°", () => {
   expect(answer(FALLING, hours(0, 36))).toMatchObject({
-    verdict: "yes",
+    likelihood: "yes",
     passes: HIGH_PASSES.map(({ peakMs }) => ({ peakMs: expect.closeTo(peakMs, -4) })),
   });
 });
@@ -37,17 +37,17 @@ test("a pass that has gone by is not listed", () => {
 });
 
 test("a window in which the object never rises gets a no", () => {
-  expect(answer(FALLING, BEFORE_ANY_PASS).verdict).toBe("no");
+  expect(answer(FALLING, BEFORE_ANY_PASS).likelihood).toBe("no");
 });
 
 test("a pass just after the window could come early, so that is not a no", () => {
   const window = { fromMs: NOW_MS, toMs: ALL_PASSES[0].peakMs - 10 * MINUTE_MS };
-  expect(answer(FALLING, window)).toMatchObject({ verdict: "unlikely", passes: [] });
+  expect(answer(FALLING, window)).toMatchObject({ likelihood: "unlikely", passes: [] });
 });
 
 test("laps that SGP4 cannot follow are not a no", () => {
   expect(answer(PLUNGING, BEFORE_ANY_PASS)).toMatchObject({
-    verdict: "maybe",
+    likelihood: "maybe",
     headline: "Possibly",
   });
 });
@@ -67,9 +67,11 @@ test.each([
   [97, 52, "maybe"],
 ])(
   "far ahead, an orbit inclined by %d° gives latitude %d° a %s",
-  (inclination, latDeg, verdict) => {
+  (inclination, latDeg, likelihood) => {
     const observer = { ...UTRECHT, latDeg };
-    expect(answer({ ...FALLING, inclination }, hours(70, 168), { observer }).verdict).toBe(verdict);
+    expect(answer({ ...FALLING, inclination }, hours(70, 168), { observer }).likelihood).toBe(
+      likelihood,
+    );
   },
 );
 

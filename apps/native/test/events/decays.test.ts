@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { formatOutlook, formatSizeOrType } from "@/lib/events/decays";
+import { formatDecayTime, formatSizeOrType } from "@/lib/events/decays";
 
 const DECAY = {
   predictedAt: "2027-01-10T12:00Z",
@@ -16,14 +16,14 @@ test.each([
   ["2027-01-11T11:00Z", "Any time now"],
   ["2027-01-11T13:00Z", "Probably down"],
 ])("at %s, a re-entry due at noon on the 10th reads %s", (now, expected) => {
-  expect(formatOutlook(DECAY, Date.parse(now))).toBe(expected);
+  expect(formatDecayTime(DECAY, Date.parse(now))).toBe(expected);
 });
 
 test.each([
   ["decayed", "2027-01-09T00:00Z", "Came down on Jan 9, 2027"],
   ["withdrawn", null, "No longer predicted"],
 ])("a prediction that ended as %s gives no time left", (status, decayedAt, expected) => {
-  expect(formatOutlook({ ...DECAY, status, decayedAt }, Date.parse("2027-01-10"))).toBe(expected);
+  expect(formatDecayTime({ ...DECAY, status, decayedAt }, Date.parse("2027-01-10"))).toBe(expected);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { findOutlooks } from "@/lib/game/chances";
+import { findNextChances } from "@/lib/game/chances";
 import { runToEnd } from "@/lib/slices";
 import { SETS } from "@skyglint/api/game/sets";
 import { isVisibleAt } from "@skyglint/astro/light/visibility";
@@ -16,7 +16,7 @@ const ISS_ORBIT = createOrbit(ISS_ELEMENTS);
 
 function search(setId, objects, { nowMs = NOW_MS, held = [] } = {}) {
   const set = SETS.find(({ id }) => id === setId);
-  return runToEnd(findOutlooks(makeCatalog(objects), HOME, set, held, nowMs));
+  return runToEnd(findNextChances(makeCatalog(objects), HOME, set, held, nowMs));
 }
 
 test("a chance starts as the object climbs past 10°", () => {

@@ -1,7 +1,11 @@
 import { expect, test } from "vitest";
 
 import { describeSighting, explainUnseen } from "@/lib/passes/describe-sighting";
-import { chooseOutlook, describeOutlook, searchSightings } from "@/lib/passes/outlook";
+import {
+  chooseNextSighting,
+  describeNextSighting,
+  searchSightings,
+} from "@/lib/passes/next-sighting";
 import { describePassStatus, describeSteps, needsScreenAwake } from "@/lib/passes/pass-status";
 import { findObjectPass, findObservedObject } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
@@ -22,8 +26,8 @@ const TRAIN = {
 function foretell(facts, { nowMs = NOW_MS, maxMagnitude = 4, observer = UTRECHT } = {}) {
   const object = findObservedObject(makeCatalog([{ noradId: 1, ...facts }]), 1, observer);
   const sightings = runToEnd(searchSightings(object, nowMs - (nowMs % HOUR_MS)));
-  return describeOutlook(
-    chooseOutlook(object, sightings, { nowMs, maxMagnitude }),
+  return describeNextSighting(
+    chooseNextSighting(object, sightings, { nowMs, maxMagnitude }),
     UTC_FORMAT,
     nowMs,
   );
@@ -63,7 +67,7 @@ test("a sighting that is days ahead is marked as approximate", () => {
   });
 });
 
-test("once a sighting is over, the outlook moves on", () => {
+test("once a sighting is over, the next one takes its place", () => {
   const facts = { elements: SO_50_ELEMENTS, standardMagnitude: 1 };
   const { toMs } = EVENING.sighting;
 

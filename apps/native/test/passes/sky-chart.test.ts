@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 
-import { placeChartLabels } from "@/lib/passes/chart-labels";
-import { toChart } from "@/lib/passes/chart-track";
+import { placeChartLabels } from "@/lib/passes/chart/labels";
+import { createSkyChart } from "@/lib/passes/chart/sky-chart";
+import { toChart } from "@/lib/passes/chart/track";
 import { findObjectPass } from "@/lib/passes/passes";
 import { createSightingPicture } from "@/lib/passes/share";
-import { createSkyChart } from "@/lib/passes/sky-chart";
 import { UTC_FORMAT } from "@/lib/time-format";
 
 import { makeCatalog } from "../catalog/builders";

@@ -46,8 +46,8 @@ function arrange(week, change = {}) {
   return arrangeWeek(week, satellites, { ...view, ...change });
 }
 
-function listSlots({ days }) {
-  return days.flatMap(({ slots }) => slots);
+function listEntries({ days }) {
+  return days.flatMap(({ entries }) => entries);
 }
 
 test("a satellite is listed with the transmitter that people work", () => {
@@ -109,7 +109,7 @@ test("the first day is given before the rest is searched", () => {
 });
 
 test("passes that overlap name each other", () => {
-  const [first, second] = listSlots(arrange(search([FM, LINEAR])));
+  const [first, second] = listEntries(arrange(search([FM, LINEAR])));
 
   expect([first.overlaps, second.overlaps]).toEqual([["RS-44"], ["SO-50"]]);
 });
@@ -118,12 +118,12 @@ test("a satellite that is always up is listed once, apart, and overlaps nothing"
   const timetable = arrange(search([FM, STILL]));
 
   expect(timetable.alwaysUp).toMatchObject([{ satellite: { name: "QO-100" } }]);
-  expect(listSlots(timetable).flatMap(({ overlaps }) => overlaps)).toEqual([]);
+  expect(listEntries(timetable).flatMap(({ overlaps }) => overlaps)).toEqual([]);
 });
 
 test("a pass stays listed until it sets", () => {
   const week = search([FM]);
-  const findFirst = (nowMs) => listSlots(arrange(week, { nowMs }))[0].window;
+  const findFirst = (nowMs) => listEntries(arrange(week, { nowMs }))[0].window;
 
   expect(findFirst(week[0].toMs - 1)).toBe(week[0]);
   expect(findFirst(week[0].toMs)).toBe(week[1]);

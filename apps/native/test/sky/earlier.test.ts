@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { listEarlierTimes, matchMemory, PLACES_IN_SKY } from "@/lib/sky/earlier";
+import { listEarlierTimes, matchObservation, PLACES_IN_SKY } from "@/lib/sky/earlier";
 import { runToEnd } from "@/lib/slices";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { isDark } from "@skyglint/astro/light/visibility";
@@ -11,7 +11,7 @@ import { riseAt, UTRECHT } from "../passes/builders";
 
 const at = (time) => Date.parse(`2027-01-15T${time}Z`);
 /** The ISS's orbit crosses the south of Utrecht's sky from 17:30. */
-const MEMORY = {
+const SEEN = {
   observer: UTRECHT,
   fromMs: at("17:00"),
   toMs: at("18:00"),
@@ -24,7 +24,7 @@ const catalog = makeCatalog([ISS, ...makeBatch([10, 20, 30, 40, 50])]);
 
 const placeOf = (label) => PLACES_IN_SKY.find((place) => place.label === label).value;
 const listNames = (change) =>
-  runToEnd(matchMemory(catalog, { ...MEMORY, ...change })).map(({ name }) => name);
+  runToEnd(matchObservation(catalog, { ...SEEN, ...change })).map(({ name }) => name);
 
 test("the brightest comes first, and a train is one answer", () => {
   expect(listNames({ where: placeOf("In the south") })).toEqual(["ISS", "Starlink train"]);
@@ -50,7 +50,7 @@ test("of two that are alike, the one nearer the remembered time comes first", ()
   }));
   const span = { fromMs: Date.parse("2027-01-02T17:30Z"), toMs: Date.parse("2027-01-02T18:30Z") };
 
-  const matches = runToEnd(matchMemory(makeCatalog(twins), { ...MEMORY, ...span }));
+  const matches = runToEnd(matchObservation(makeCatalog(twins), { ...SEEN, ...span }));
 
   expect(matches.map(({ noradId }) => noradId)).toEqual([2, 1]);
 });
@@ -63,7 +63,7 @@ test("a station can be the answer in a twilight that hides the rest", () => {
   ];
   const span = { fromMs: at("16:20"), toMs: at("16:30") };
 
-  const matches = runToEnd(matchMemory(makeCatalog(objects), { ...MEMORY, ...span }));
+  const matches = runToEnd(matchObservation(makeCatalog(objects), { ...SEEN, ...span }));
 
   expect(isDark(UTRECHT, span.toMs)).toBe(false);
   expect(matches.map(({ name }) => name)).toEqual(["ISS"]);

@@ -1,1 +1,1 @@
-export { TonightScreen as default } from "@/components/passes/tonight-screen";
+export { TonightScreen as default } from "@/components/passes/tonight/tonight-screen";

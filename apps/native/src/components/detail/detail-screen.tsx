@@ -19,7 +19,7 @@ import { Section } from "@/components/ui/section";
 import { useApp } from "@/hooks/use-app";
 import { useCatalogObject, useOrbit } from "@/hooks/use-catalog";
 import { useScrollProps } from "@/hooks/use-insets";
-import { toLabel } from "@/lib/catalog/catalog";
+import { shortNameOf } from "@/lib/catalog/catalog";
 import {
   applyOrbitStatus,
   isDown,
@@ -151,7 +151,7 @@ function TitledScroll({
       {/* On iOS, a swipe back from anywhere on the screen would take the drags that turn a model. */}
       <Stack.Screen
         options={{
-          title: isPastTitle ? toLabel(object) : "",
+          title: isPastTitle ? shortNameOf(object) : "",
           headerRight,
           fullScreenGestureEnabled: false,
         }}

@@ -11,7 +11,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useOpenTab } from "@/hooks/use-navigation";
-import { toLabel } from "@/lib/catalog/catalog";
+import { shortNameOf } from "@/lib/catalog/catalog";
 import { explainNoOrbit } from "@/lib/catalog/describe-object";
 import type { ObjectDetail } from "@/lib/catalog/object-detail";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
@@ -50,7 +50,7 @@ export function TrackingSection({ object, orbit }: TrackingSectionProps): ReactN
       {host && (
         <Banner
           icon={IconLink}
-          message={`Docked to ${toLabel(host)}. In the sky they are one light.`}
+          message={`Docked to ${shortNameOf(host)}. In the sky they are one light.`}
           action={{ label: "Open", onPress: () => router.push(`/object/${host.noradId}`) }}
         />
       )}

@@ -12,7 +12,7 @@ import { useApp } from "@/hooks/use-app";
 import { useCatalogObject } from "@/hooks/use-catalog";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePlace } from "@/hooks/use-places";
-import { answerDecayPath, type DecayPath } from "@/lib/events/decay-passes";
+import { summariseDecayPath, type DecayPath } from "@/lib/events/decay-passes";
 import { formatLeeway, formatSizeOrType } from "@/lib/events/decays";
 import { decaysQuery } from "@/lib/events/queries";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
@@ -22,7 +22,7 @@ import { MINUTE_MS } from "@skyglint/astro/time";
 import { useDecayPaths } from "./decay-path";
 import { EventName, EventRow, NoEvents, type SegmentOptions } from "./list-parts";
 
-const VERDICTS = {
+const LIKELIHOODS = {
   yes: { label: "Passes over you", className: "text-glint font-medium" },
   maybe: { label: "May pass over you", className: "text-ink" },
   unlikely: { label: "Probably not over you", className: "text-muted" },
@@ -33,7 +33,7 @@ function DecayRow({ decay, path }: { decay: DecayPrediction; path?: DecayPath })
   const nowMs = useNow(MINUTE_MS);
   const format = useTimeFormat();
   const object = useCatalogObject(decay.noradId) ?? decay;
-  const verdict = path && VERDICTS[answerDecayPath(path, nowMs).verdict];
+  const likelihood = path && LIKELIHOODS[summariseDecayPath(path, nowMs).likelihood];
   const hasPlace = usePlace() !== null;
   const leeway = formatLeeway(decay);
   return (
@@ -56,9 +56,9 @@ function DecayRow({ decay, path }: { decay: DecayPrediction; path?: DecayPath })
       <EventName name={decay.displayName} />
       <Text variant="muted">{formatSizeOrType(decay)}</Text>
       {hasPlace && (
-        <Text variant="caption" className={verdict?.className}>
+        <Text variant="caption" className={likelihood?.className}>
           {/* The space keeps the row's height during a search. */}
-          {verdict?.label ?? "\u00a0"}
+          {likelihood?.label ?? "\u00a0"}
         </Text>
       )}
     </EventRow>

@@ -16,7 +16,7 @@ import { useSlicedWork } from "@/hooks/use-sliced-work";
 import { locateOnMap, MAP_HEIGHT, MAP_WIDTH } from "@/lib/catalog/ground-track";
 import { drawDecay } from "@/lib/events/decay-map";
 import {
-  answerDecayPath,
+  summariseDecayPath,
   type DecayPass,
   type DecayPath,
   findDecayPaths,
@@ -27,7 +27,7 @@ import type { DecayPrediction } from "@skyglint/api/events/decays";
 import type { OrbitElements } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { Answer, PendingAnswer } from "./answer";
+import { EventSummary, PendingSummary } from "./event-summary";
 
 interface DecayMapProps {
   decay: DecayPrediction;
@@ -106,12 +106,12 @@ export function DecayPathSection({ decay }: { decay: DecayPrediction }): ReactNo
   const nowMs = useNow(MINUTE_MS);
   const elements = useCatalogObject(decay.noradId)?.elements;
   const path = useDecayPaths([decay])?.get(decay.noradId);
-  const answer = path && answerDecayPath(path, nowMs);
-  const passes = answer?.passes ?? [];
+  const summary = path && summariseDecayPath(path, nowMs);
+  const passes = summary?.passes ?? [];
   return (
     <Section title="Does it come over me?">
       <Card className="p-0">
-        {answer ? <Answer {...answer} /> : <PendingAnswer />}
+        {summary ? <EventSummary {...summary} /> : <PendingSummary />}
         {elements && <DecayMap decay={decay} elements={elements} passes={passes} />}
         {passes.map((pass) => (
           <PassLine key={pass.peakMs} pass={pass} nowMs={nowMs} />

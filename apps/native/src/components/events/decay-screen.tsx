@@ -15,7 +15,7 @@ import {
   decayStatusAt,
   describeDecay,
   formatLeeway,
-  formatOutlook,
+  formatDecayTime,
   formatSize,
   roundTimeMs,
   spanOfWindow,
@@ -92,13 +92,13 @@ function Heading({ decay }: { decay: DecayPrediction }): ReactNode {
   return (
     <EventHeading
       status={toStatusBadge(BADGES, decayStatusAt(decay, nowMs))}
-      title={formatOutlook(decay, nowMs)}
+      title={formatDecayTime(decay, nowMs)}
       summary={describeDecay(decay, nowMs)}
     />
   );
 }
 
-function Forecast({ decay }: { decay: DecayPrediction }): ReactNode {
+function PredictionSections({ decay }: { decay: DecayPrediction }): ReactNode {
   const format = useTimeFormat();
   const isAwaited = useClockValue((nowMs) => decayStatusAt(decay, nowMs) === "predicted");
   return (
@@ -128,7 +128,7 @@ export function DecayScreen({ noradId }: { noradId: number }): ReactNode {
             <ObjectRow object={decay} facts={formatSize(decay)} />
           </RowGroup>
           {(decay.status === "predicted" || decay.status === "unconfirmed") && (
-            <Forecast decay={decay} />
+            <PredictionSections decay={decay} />
           )}
         </ScrollScreen>
       )}

@@ -39,7 +39,7 @@ interface LaunchRowProps {
 }
 
 /** Filled for a known day, and only outlined for anything vaguer. */
-function DateLeaf({ launch, format }: Required<LaunchRowProps>): ReactNode {
+function DateBlock({ launch, format }: Required<LaunchRowProps>): ReactNode {
   const { caption, figure, isDay } = toDateBlock(launch, format);
   return (
     <View
@@ -68,7 +68,7 @@ export function LaunchRow({ launch, format }: LaunchRowProps): ReactNode {
   return (
     <EventRow
       href={`/launch/${id}`}
-      leading={<DateLeaf launch={launch} format={format ?? ownFormat} />}
+      leading={<DateBlock launch={launch} format={format ?? ownFormat} />}
     >
       <EventName name={name} />
       <Text variant="muted" numberOfLines={1}>

@@ -14,9 +14,9 @@ import { stageOfSighting } from "@/lib/passes/sightings";
 import type { Launch } from "@skyglint/api/events/launches";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
-import { Answer, PendingAnswer } from "./answer";
+import { EventSummary, PendingSummary } from "./event-summary";
 
-function NextSighting({ launch }: { launch: Launch }): ReactNode {
+function LaunchSighting({ launch }: { launch: Launch }): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
   const format = useTimeFormat();
@@ -31,9 +31,9 @@ function NextSighting({ launch }: { launch: Launch }): ReactNode {
   if (sighting && stageOfSighting(sighting, nowMs) === "over" && fromMs < nowMs) setFromMs(nowMs);
 
   const reason = catalog && explainNoOrbits(catalog, launch, nowMs);
-  if (reason) return <Answer {...reason} />;
-  if (!isDone) return <PendingAnswer />;
-  if (!sighting) return <Answer {...NONE_SOON} />;
+  if (reason) return <EventSummary {...reason} />;
+  if (!isDone) return <PendingSummary />;
+  if (!sighting) return <EventSummary {...NONE_SOON} />;
   return (
     <>
       <Text variant="caption" className="-mb-1 px-4 pt-3 font-medium">
@@ -48,7 +48,7 @@ export function LaunchSightingSection({ launch }: { launch: Launch }): ReactNode
   return (
     <Section title="When can I see it?">
       <Card className="p-0">
-        <NextSighting launch={launch} />
+        <LaunchSighting launch={launch} />
       </Card>
     </Section>
   );

@@ -19,7 +19,12 @@ import { useOpenTab } from "@/hooks/use-navigation";
 import { usePlace } from "@/hooks/use-places";
 import { useHasMotion } from "@/hooks/use-sky";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
-import { type Chance, describeOutlook, findOutlooks, listMissingPieces } from "@/lib/game/chances";
+import {
+  type Chance,
+  describeNextChance,
+  findNextChances,
+  listMissingPieces,
+} from "@/lib/game/chances";
 import { describeProgress, isComplete } from "@/lib/game/progress";
 import { routeOfPass } from "@/lib/passes/identity";
 import { listPieces, type Piece } from "@skyglint/api/game/collection";
@@ -61,11 +66,11 @@ function MissingPieces({ set, held }: SetProps): ReactNode {
   const open = useOpenChance();
   const nowMs = useNow(CHANCE_CHECK_INTERVAL_MS);
   const [searchedAtMs, setSearchedAtMs] = useState(nowMs);
-  const { result: outlooks = {} } = useSlicedWork(
-    findOutlooks,
+  const { result: nextChances = {} } = useSlicedWork(
+    findNextChances,
     catalog && place && [catalog, place.observer, set, held, searchedAtMs],
   );
-  const isOutdated = Object.values(outlooks).some(({ chance }) => chance && chance.toMs < nowMs);
+  const isOutdated = Object.values(nextChances).some(({ chance }) => chance && chance.toMs < nowMs);
   if (isOutdated) setSearchedAtMs(nowMs);
   const whileUnknown = catalog && place ? "Searching your sky…" : undefined;
 
@@ -81,9 +86,9 @@ function MissingPieces({ set, held }: SetProps): ReactNode {
       {place && !catalog && <Banner message="Times will show once the catalog has downloaded." />}
       <RowGroup>
         {listMissingPieces(set, held).map(({ id, name }) => {
-          const outlook = outlooks[id];
-          const chance = outlook?.chance ?? undefined;
-          const when = outlook ? describeOutlook(outlook, times, nowMs) : whileUnknown;
+          const next = nextChances[id];
+          const chance = next?.chance ?? undefined;
+          const when = next ? describeNextChance(next, times, nowMs) : whileUnknown;
           return (
             <ListRow
               key={id}

@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FilterBar } from "@/components/catalog/filter-bar";
 import { SyncBanner } from "@/components/catalog/sync-status";
 import { OVER_SCENE } from "@/components/gl/scene-canvas";
-import { TonightCard } from "@/components/passes/tonight-card";
+import { TonightCard } from "@/components/passes/tonight/tonight-card";
 import { TimeButton, TimeControl } from "@/components/time/time-control";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";

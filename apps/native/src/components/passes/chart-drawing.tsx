@@ -14,9 +14,9 @@ import {
 import { useColours } from "@/hooks/use-colours";
 import { FONTS } from "@/lib/fonts";
 import { formatPoints } from "@/lib/format";
-import { LABEL_SIZE } from "@/lib/passes/chart-labels";
-import { headingDeg } from "@/lib/passes/chart-track";
-import type { SkyChart } from "@/lib/passes/sky-chart";
+import { LABEL_SIZE } from "@/lib/passes/chart/labels";
+import type { SkyChart } from "@/lib/passes/chart/sky-chart";
+import { headingDeg } from "@/lib/passes/chart/track";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 const DISC_RADIUS = 5.5;

@@ -19,12 +19,16 @@ import { findHostOrOwnRow } from "@/lib/catalog/catalog";
 import { twMerge } from "@/lib/classes";
 import { formatNextPass } from "@/lib/passes/format";
 import { type PassKey, routeOfPass } from "@/lib/passes/identity";
-import { describeOutlook, explainNextPass, type Outlook } from "@/lib/passes/outlook";
+import {
+  describeNextSighting,
+  explainNextPass,
+  type NextSighting,
+} from "@/lib/passes/next-sighting";
 import { type ObservedObject, observedObjectAt } from "@/lib/passes/passes";
 import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
 import { SECOND_MS } from "@skyglint/astro/time";
 
-import { useComingPasses, useOutlook } from "./use-predictions";
+import { useComingPasses, useNextSighting } from "./use-predictions";
 
 /** On a narrower phone, the whole sentence would make the sheet cover the Globe. */
 const MIN_FULL_WIDTH = 360;
@@ -36,7 +40,7 @@ const SKELETON = (
   </Skeleton>
 );
 
-interface AnswerProps {
+interface PredictionRowProps {
   icon: ReactNode;
   detail: string;
   /** The pass that a tap opens. */
@@ -44,7 +48,7 @@ interface AnswerProps {
   children: ReactNode;
 }
 
-function Answer({ icon, detail, opens, children }: AnswerProps): ReactNode {
+function PredictionRow({ icon, detail, opens, children }: PredictionRowProps): ReactNode {
   const open = opens && (() => router.push(routeOfPass(opens)));
   return (
     <Pressable
@@ -61,13 +65,13 @@ function Answer({ icon, detail, opens, children }: AnswerProps): ReactNode {
   );
 }
 
-function SightingAnswer({ outlook }: { outlook: Outlook }): ReactNode {
+function NextSightingRow({ nextSighting }: { nextSighting: NextSighting }): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
-  const { headline, detail, brief } = describeOutlook(outlook, useTimeFormat(), nowMs);
+  const { headline, detail, brief } = describeNextSighting(nextSighting, useTimeFormat(), nowMs);
   const isNarrow = useWindowDimensions().width < MIN_FULL_WIDTH;
-  const sighting = typeof outlook === "string" ? undefined : outlook;
+  const sighting = typeof nextSighting === "string" ? undefined : nextSighting;
   return (
-    <Answer
+    <PredictionRow
       icon={<Icon icon={sighting ? IconEye : IconEyeOff} colour={sighting ? "glint" : "muted"} />}
       detail={isNarrow ? brief : detail}
       opens={sighting}
@@ -75,11 +79,17 @@ function SightingAnswer({ outlook }: { outlook: Outlook }): ReactNode {
       <Text variant="row" className={sighting ? "font-medium" : "text-muted"}>
         {headline}
       </Text>
-    </Answer>
+    </PredictionRow>
   );
 }
 
-function PassAnswer({ object, outlook }: { object: ObservedObject; outlook?: Outlook }): ReactNode {
+function NextPassRow({
+  object,
+  nextSighting,
+}: {
+  object: ObservedObject;
+  nextSighting?: NextSighting;
+}): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
   const times = useTimeFormat();
   const minPeakDeg = useSetting("leastPeakElevationDeg");
@@ -89,9 +99,9 @@ function PassAnswer({ object, outlook }: { object: ObservedObject; outlook?: Out
   const next = chooseNextPass(passes, nowMs, minPeakDeg);
   const pass = passes.find(({ peakMs }) => "pass" in next && peakMs === next.pass.peakMs);
   const { headline, detail } = formatNextPass(next, times, nowMs);
-  const whyUnseen = pass && outlook && explainNextPass(pass, outlook);
+  const whyUnseen = pass && nextSighting && explainNextPass(pass, nextSighting);
   return (
-    <Answer
+    <PredictionRow
       icon={<Icon icon={IconClock} colour="muted" />}
       detail={whyUnseen ? `${detail} ${whyUnseen}` : detail}
       opens={pass}
@@ -102,16 +112,16 @@ function PassAnswer({ object, outlook }: { object: ObservedObject; outlook?: Out
       <Text variant="row" className="font-medium">
         {headline}
       </Text>
-    </Answer>
+    </PredictionRow>
   );
 }
 
-function Answers({ object }: { object: ObservedObject }): ReactNode {
-  const outlook = useOutlook(object);
+function Predictions({ object }: { object: ObservedObject }): ReactNode {
+  const nextSighting = useNextSighting(object);
   return (
     <View className="gap-3">
-      {outlook ? <SightingAnswer outlook={outlook} /> : SKELETON}
-      <PassAnswer object={object} outlook={outlook} />
+      {nextSighting ? <NextSightingRow nextSighting={nextSighting} /> : SKELETON}
+      <NextPassRow object={object} nextSighting={nextSighting} />
     </View>
   );
 }
@@ -124,7 +134,7 @@ export function NextPass({ noradId }: { noradId: number }): ReactNode {
     catalog &&
     place &&
     observedObjectAt(catalog, findHostOrOwnRow(catalog, noradId), place.observer);
-  if (object) return <Answers key={noradId} object={object} />;
+  if (object) return <Predictions key={noradId} object={object} />;
   if (place)
     return <Text variant="muted">Its passes will show once the catalog is up to date.</Text>;
   return (

@@ -7,10 +7,10 @@ import { Text } from "@/components/ui/text";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
 import { formatCompassName, formatPoints } from "@/lib/format";
-import { type ChartView, locateOnChart, traceOnChart } from "@/lib/passes/chart-track";
+import { createSkyChart, type SkyChart } from "@/lib/passes/chart/sky-chart";
+import { type ChartView, locateOnChart, traceOnChart } from "@/lib/passes/chart/track";
 import type { ObjectPass } from "@/lib/passes/passes";
 import { type ObjectSighting, nakedEyeSightingOf, spanOfSighting } from "@/lib/passes/sightings";
-import { createSkyChart, type SkyChart } from "@/lib/passes/sky-chart";
 
 import { ChartDrawing } from "./chart-drawing";
 

@@ -7,7 +7,11 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { twMerge } from "@/lib/classes";
-import { describePassStatus, stageOfWatch, type WatchedPass } from "@/lib/passes/pass-status";
+import {
+  describePassStatus,
+  stageForWatcher,
+  type PassWithSighting,
+} from "@/lib/passes/pass-status";
 
 const LOOKS = {
   coming: { icon: IconEye, colour: "glint", text: "text-glint" },
@@ -16,11 +20,11 @@ const LOOKS = {
 } as const;
 
 /** Whether, when and where to look. It stands above the scroll view, so that it is always in sight. */
-export function PassHeader(watched: WatchedPass): ReactNode {
+export function PassHeader(watched: PassWithSighting): ReactNode {
   const nowMs = useNow();
   const times = useTimeFormat();
   const { timing, countdown, headline, detail } = describePassStatus(watched, times, nowMs);
-  const { icon, colour, text } = LOOKS[watched.sighting ? stageOfWatch(watched, nowMs) : "over"];
+  const { icon, colour, text } = LOOKS[watched.sighting ? stageForWatcher(watched, nowMs) : "over"];
 
   return (
     <View className="border-edge gap-0.5 border-b px-4 pt-1 pb-3">

@@ -21,13 +21,13 @@ import {
 } from "@/lib/passes/describe-sighting";
 import { describePass, formatEnds, formatPassLength } from "@/lib/passes/format";
 import { routeOfPass } from "@/lib/passes/identity";
-import { stageOfWatch, type WatchedPass } from "@/lib/passes/pass-status";
+import { stageForWatcher, type PassWithSighting } from "@/lib/passes/pass-status";
 import type { ObjectPass } from "@/lib/passes/passes";
 import { nakedEyeSightingOf } from "@/lib/passes/sightings";
 
 import { PassThumbnail } from "./pass-thumbnail";
 
-function listFacts({ pass, sighting }: WatchedPass): string[] {
+function listFacts({ pass, sighting }: PassWithSighting): string[] {
   if (sighting)
     return [upperFirst(describeSkyPoint(sighting.highest)), `${countMinutes(sighting)} min`];
   const { rise, set } = formatEnds(pass, formatCompassPoint);
@@ -38,7 +38,7 @@ function listFacts({ pass, sighting }: WatchedPass): string[] {
 export const PassRow = memo(function PassRow({ pass }: { pass: ObjectPass }): ReactNode {
   const times = useTimeFormat();
   const sighting = nakedEyeSightingOf(pass);
-  const isUp = useClockValue((nowMs) => stageOfWatch({ pass, sighting }, nowMs) === "up");
+  const isUp = useClockValue((nowMs) => stageForWatcher({ pass, sighting }, nowMs) === "up");
   const hasReminder = useReminder({ kind: "pass", pass }) !== undefined;
   const startMs = sighting?.fromMs ?? pass.riseMs;
   const upLabel = sighting ? "Visible now" : "Up now";

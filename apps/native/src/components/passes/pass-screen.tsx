@@ -20,14 +20,14 @@ import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
 import { useInFront } from "@/hooks/use-focus";
 import { useLimitingMagnitude, useObjectPass } from "@/hooks/use-passes";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
-import { type Catalog, toLabel } from "@/lib/catalog/catalog";
+import { type Catalog, shortNameOf } from "@/lib/catalog/catalog";
 import { type PassKey, routeOfPass } from "@/lib/passes/identity";
-import { describeOutlook } from "@/lib/passes/outlook";
+import { describeNextSighting } from "@/lib/passes/next-sighting";
 import {
   describeSteps,
   needsScreenAwake,
-  stageOfWatch,
-  type WatchedPass,
+  stageForWatcher,
+  type PassWithSighting,
 } from "@/lib/passes/pass-status";
 import type { ObjectPass, ObservedObject } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
@@ -41,7 +41,7 @@ import { PassFigures } from "./pass-figures";
 import { PassHeader } from "./pass-header";
 import { NextPassButton, PassMissing, StaleBanners } from "./pass-states";
 import { ShareSheet } from "./share-sheet";
-import { useOutlook } from "./use-predictions";
+import { useNextSighting } from "./use-predictions";
 
 /** What the eye can see of a pass. If the object leads a train, that is the whole train. */
 function useSighting(catalog: Catalog, pass: ObjectPass): ObjectSighting | null {
@@ -52,16 +52,16 @@ function useSighting(catalog: Catalog, pass: ObjectPass): ObjectSighting | null 
 
 /** Leads on from a pass that has nothing, or nothing more, to see. */
 function NextButton({ object, isOver }: { object: ObservedObject; isOver: boolean }): ReactNode {
-  const outlook = useOutlook(object);
+  const next = useNextSighting(object);
   const nowMs = useNow(MINUTE_MS);
   const times = useTimeFormat();
-  if (!outlook) return null;
-  if (typeof outlook === "string")
+  if (!next) return null;
+  if (typeof next === "string")
     return isOver && <NextPassButton object={object} routeOf={routeOfPass} />;
   return (
     <Button
-      label={describeOutlook(outlook, times, nowMs).headline}
-      onPress={() => router.replace(routeOfPass(outlook))}
+      label={describeNextSighting(next, times, nowMs).headline}
+      onPress={() => router.replace(routeOfPass(next))}
     />
   );
 }
@@ -76,7 +76,7 @@ function Steps({ sighting }: { sighting: ObjectSighting }): ReactNode {
   );
 }
 
-function CalendarRow(watched: WatchedPass): ReactNode {
+function CalendarRow(watched: PassWithSighting): ReactNode {
   const { system } = useApp();
   const times = useTimeFormat();
 
@@ -106,10 +106,10 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
   const { system } = useApp();
   const sighting = useSighting(catalog, pass);
   const watched = { pass, sighting };
-  const stage = useClockValue((nowMs) => stageOfWatch(watched, nowMs));
+  const stage = useClockValue((nowMs) => stageForWatcher(watched, nowMs));
   const hasLeaderGone = useClockValue((nowMs) => sighting !== null && nowMs >= sighting.toMs);
   const [isSharing, setIsSharing] = useState(false);
-  const name = sighting?.train?.name ?? toLabel(pass);
+  const name = sighting?.train?.name ?? shortNameOf(pass);
   const variant = sighting ? "primary" : "secondary";
 
   const isNear = useClockValue((nowMs) => needsScreenAwake(watched, nowMs));

@@ -4,7 +4,7 @@ import { Circle, G, Polyline, Svg } from "react-native-svg";
 
 import { useColours } from "@/hooks/use-colours";
 import { formatPoints } from "@/lib/format";
-import { createChartView, traceOnChart } from "@/lib/passes/chart-track";
+import { createChartView, traceOnChart } from "@/lib/passes/chart/track";
 import type { ObjectPass } from "@/lib/passes/passes";
 
 const HORIZON_RADIUS = 18;

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useClockValue } from "@/hooks/use-clock";
 import { useLimitingMagnitude, usePassQuery } from "@/hooks/use-passes";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
-import { chooseOutlook, type Outlook, searchSightings } from "@/lib/passes/outlook";
+import { chooseNextSighting, type NextSighting, searchSightings } from "@/lib/passes/next-sighting";
 import { type ObjectPass, type ObservedObject, searchPasses } from "@/lib/passes/passes";
 import { SIGHTING_WINDOW_MS } from "@/lib/passes/sightings";
 import { PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
@@ -23,11 +23,11 @@ export function useComingPasses(object: ObservedObject): ObjectPass[] | undefine
 }
 
 /** When the eye can next see an object. Undefined until that is first found. */
-export function useOutlook(object: ObservedObject): Outlook | undefined {
+export function useNextSighting(object: ObservedObject): NextSighting | undefined {
   const { fromMs } = usePassQuery(SIGHTING_WINDOW_MS);
   const maxMagnitude = useLimitingMagnitude();
   const sightings = useLastResult(useSlicedWork(searchSightings, [object, fromMs]));
   return useClockValue(
-    (nowMs) => sightings && chooseOutlook(object, sightings, { nowMs, maxMagnitude }),
+    (nowMs) => sightings && chooseNextSighting(object, sightings, { nowMs, maxMagnitude }),
   );
 }

@@ -16,13 +16,13 @@ import { roundToChannel } from "@/lib/radio/dials";
 import { formatMegahertz } from "@/lib/radio/format";
 import { KIND_LABELS } from "@/lib/radio/planner";
 import { tuneToMiddle } from "@/lib/radio/tuning";
-import type { RadioWindow, Slot } from "@/lib/radio/week";
+import type { RadioWindow, TimetableEntry } from "@/lib/radio/week";
 import type { TimeFormat } from "@/lib/time-format";
 import { findKind, type Transmitter } from "@skyglint/api/radio";
 import { DAY_MS } from "@skyglint/astro/time";
 
 interface PlannerRowProps {
-  slot: Slot;
+  entry: TimetableEntry;
   nowMs: number;
 }
 
@@ -49,9 +49,9 @@ function formatEnd({ fromMs, toMs }: RadioWindow, times: TimeFormat): string {
   return days > 0 ? formatCount(days, "day") : times.shortTime(toMs);
 }
 
-export const PlannerRow = memo(function PlannerRow({ slot, nowMs }: PlannerRowProps): ReactNode {
+export const PlannerRow = memo(function PlannerRow({ entry, nowMs }: PlannerRowProps): ReactNode {
   const times = useTimeFormat();
-  const { window, satellite, overlaps } = slot;
+  const { window, satellite, overlaps } = entry;
   const { name, transmitter } = satellite;
   const pass = { ...window.object, ...window.pass, sighting: null };
   const isUp = window.fromMs <= nowMs;

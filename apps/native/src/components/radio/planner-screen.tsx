@@ -29,7 +29,7 @@ import { routeOfRadio } from "@/lib/passes/identity";
 import { listOwnTransmitters } from "@/lib/radio/own-transmitters";
 import { chooseSatellites, filterSatellites, type PlannerSatellite } from "@/lib/radio/planner";
 import { radioSatellitesQuery } from "@/lib/radio/queries";
-import { arrangeWeek, searchWeek, type Slot } from "@/lib/radio/week";
+import { arrangeWeek, searchWeek, type TimetableEntry } from "@/lib/radio/week";
 import type { RadioSatellite } from "@skyglint/api/radio";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { DAY_MS } from "@skyglint/astro/time";
@@ -78,9 +78,9 @@ function NoPasses(): ReactNode {
 }
 
 /** A geostationary satellite has no passes, so it takes one chip and not a row each day. */
-function AlwaysUp({ slots }: { slots: Slot[] }): ReactNode {
+function AlwaysUp({ entries }: { entries: TimetableEntry[] }): ReactNode {
   const { clock } = useApp();
-  if (slots.length === 0) return null;
+  if (entries.length === 0) return null;
 
   return (
     <ScrollView
@@ -89,7 +89,7 @@ function AlwaysUp({ slots }: { slots: Slot[] }): ReactNode {
       contentContainerClassName="items-center gap-2 px-4"
     >
       <Text variant="muted">Always up</Text>
-      {slots.map(({ satellite: { noradId, name }, window: { peakDeg, otherPeakDeg } }) => {
+      {entries.map(({ satellite: { noradId, name }, window: { peakDeg, otherPeakDeg } }) => {
         const there = otherPeakDeg === null ? "" : `, ${formatDegrees(otherPeakDeg)} there`;
         return (
           <Chip
@@ -143,7 +143,7 @@ function Planner({ catalog, observer, listed }: PlannerProps): ReactNode {
         <View className="pt-2">
           <StalePlaceBanner className="mx-4 mb-2" />
           <PlaceChips />
-          <AlwaysUp slots={alwaysUp} />
+          <AlwaysUp entries={alwaysUp} />
         </View>
       }
       footer={

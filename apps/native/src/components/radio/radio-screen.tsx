@@ -19,7 +19,7 @@ import { useInFront } from "@/hooks/use-focus";
 import { useBottomInset, useScrollProps } from "@/hooks/use-insets";
 import { usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { toLabel } from "@/lib/catalog/catalog";
+import { shortNameOf } from "@/lib/catalog/catalog";
 import { findPassNear, type PassKey, routeOfRadio } from "@/lib/passes/identity";
 import {
   findObservedObject,
@@ -61,7 +61,7 @@ function HeaderButtons({ pass, stage }: { pass: ObjectPass; stage: PassStage }):
 /** Amateurs know Es'hail 2 as QO-100. */
 function useAmateurName(object: ObservedObject): string {
   const { data } = useQuery({ ...radioSatellitesQuery(useApp().radio), enabled: false });
-  return data?.find(({ noradId }) => noradId === object.noradId)?.name ?? toLabel(object);
+  return data?.find(({ noradId }) => noradId === object.noradId)?.name ?? shortNameOf(object);
 }
 
 function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {

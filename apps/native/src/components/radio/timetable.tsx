@@ -10,18 +10,18 @@ import { useTimeFormat } from "@/hooks/use-clock";
 import { useScrollProps } from "@/hooks/use-insets";
 import { twMerge } from "@/lib/classes";
 import { haptics } from "@/lib/haptics";
-import type { Slot, Timetable } from "@/lib/radio/week";
+import type { TimetableEntry, Timetable } from "@/lib/radio/week";
 
 import { PlannerRow } from "./planner-row";
 
 /** So that the last sliver of one day does not count when the next has been scrolled to. */
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 50 };
 
-/** Without a slot, it is the day's heading. */
+/** Without an entry, it is the day's heading. */
 interface Line {
   dayIndex: number;
   startMs: number;
-  slot?: Slot;
+  entry?: TimetableEntry;
 }
 
 interface DayTabsProps {
@@ -85,8 +85,8 @@ function DayHeading({ startMs, nowMs }: { startMs: number; nowMs: number }): Rea
   );
 }
 
-function keyOf({ dayIndex, slot }: Line): string {
-  return slot ? `${slot.satellite.noradId}-${slot.window.fromMs}` : String(dayIndex);
+function keyOf({ dayIndex, entry }: Line): string {
+  return entry ? `${entry.satellite.noradId}-${entry.window.fromMs}` : String(dayIndex);
 }
 
 /** The week as one list, under tabs that jump to a day and follow the scrolling. */
@@ -100,9 +100,9 @@ export function TimetableList({
   const scrollProps = useScrollProps();
   const list = useRef<FlashListRef<Line>>(null);
   const [topDayIndex, setTopDayIndex] = useState(0);
-  const lines = days.flatMap(({ startMs, slots }, dayIndex): Line[] => [
+  const lines = days.flatMap(({ startMs, entries }, dayIndex): Line[] => [
     { dayIndex, startMs },
-    ...slots.map((slot) => ({ dayIndex, startMs, slot })),
+    ...entries.map((entry) => ({ dayIndex, startMs, entry })),
   ]);
 
   function jumpTo(dayIndex: number): void {
@@ -113,12 +113,12 @@ export function TimetableList({
     else void list.current?.scrollToIndex({ index });
   }
 
-  function renderLine({ item: { slot, startMs } }: { item: Line }): ReactElement {
-    if (!slot) return <DayHeading startMs={startMs} nowMs={nowMs} />;
+  function renderLine({ item: { entry, startMs } }: { item: Line }): ReactElement {
+    if (!entry) return <DayHeading startMs={startMs} nowMs={nowMs} />;
     return (
       <>
         <Hairline />
-        <PlannerRow slot={slot} nowMs={nowMs} />
+        <PlannerRow entry={entry} nowMs={nowMs} />
       </>
     );
   }
@@ -133,7 +133,7 @@ export function TimetableList({
         ref={list}
         data={lines}
         keyExtractor={keyOf}
-        getItemType={({ slot }) => (slot ? "slot" : "heading")}
+        getItemType={({ entry }) => (entry ? "entry" : "heading")}
         renderItem={renderLine}
         viewabilityConfig={MOSTLY_IN_VIEW}
         onViewableItemsChanged={({ viewableItems: [top] }) =>

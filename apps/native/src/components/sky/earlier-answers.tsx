@@ -17,18 +17,24 @@ import { useOpenTab } from "@/hooks/use-navigation";
 import { useHasMotion } from "@/hooks/use-sky";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
-import { describeMatch, isDaylight, type Match, matchMemory, type Memory } from "@/lib/sky/earlier";
+import {
+  describeMatch,
+  isDaylight,
+  type Match,
+  matchObservation,
+  type Observation,
+} from "@/lib/sky/earlier";
 import { SECOND_MS } from "@skyglint/astro/time";
 
 /** A replay starts this long before the light gets to where it was seen. */
 const LEAD_MS = 20 * SECOND_MS;
 const NO_MATCH = "Nothing fits";
 
-function explainNoMatch(memory: Memory): string {
-  if (isDaylight(memory.observer, memory)) {
+function explainNoMatch(observation: Observation): string {
+  if (isDaylight(observation.observer, observation)) {
     return "The Sun was up, so the sky was too bright for satellites. Try another time.";
   }
-  return memory.isLine
+  return observation.isLine
     ? "No train of satellites that Skyglint knows could be seen there and then. Try another time or direction."
     : "No satellite was bright enough there and then. A light that blinked was an aircraft, and one that was gone in a second was a meteor.";
 }
@@ -95,12 +101,12 @@ function Matches({ best, others }: { best: Match; others: Match[] }): ReactNode 
 
 export function EarlierAnswers({
   catalog,
-  memory,
+  observation,
 }: {
   catalog: Catalog;
-  memory: Memory;
+  observation: Observation;
 }): ReactNode {
-  const { result: matches } = useSlicedWork(matchMemory, [catalog, memory]);
+  const { result: matches } = useSlicedWork(matchObservation, [catalog, observation]);
   const [best, ...others] = matches ?? [];
   useAnnouncement(matches && (best ? `It was probably ${best.name}` : NO_MATCH));
 
@@ -117,7 +123,7 @@ export function EarlierAnswers({
       <Text variant="figure" role="heading">
         {NO_MATCH}
       </Text>
-      <Text variant="muted">{explainNoMatch(memory)}</Text>
+      <Text variant="muted">{explainNoMatch(observation)}</Text>
     </Card>
   );
 }

@@ -130,7 +130,7 @@ function Earlier({ catalog, observer }: { catalog: Catalog; observer: Observer }
       {span ? (
         <EarlierAnswers
           catalog={catalog}
-          memory={{ ...span, observer, where, isLine, maxMagnitude }}
+          observation={{ ...span, observer, where, isLine, maxMagnitude }}
         />
       ) : (
         <Text variant="muted">

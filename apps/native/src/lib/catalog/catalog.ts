@@ -95,7 +95,7 @@ export function launchAt(catalog: Catalog, row: number): Launch {
 }
 
 /** The name to show where room is short. */
-export function toLabel({
+export function shortNameOf({
   shortName,
   displayName,
 }: Pick<ObjectFacts, "shortName" | "displayName">): string {

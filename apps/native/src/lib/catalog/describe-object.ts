@@ -6,7 +6,7 @@ import { OBJECT_TYPES, type ObjectType, type SpaceObject } from "@skyglint/api/c
 import { isGeostationary, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { type Catalog, findObject, toLabel } from "./catalog";
+import { type Catalog, findObject, shortNameOf } from "./catalog";
 import type { ObjectDetail } from "./object-detail";
 import { findIdOfSet, hasOwnElements } from "./own-catalog";
 import type { OwnSet } from "./own-elements";
@@ -88,7 +88,7 @@ export function describeOwnSet(catalog: Catalog | null, set: OwnSet, nowMs: numb
   const epoch = `Epoch ${formatRelative(set.elements.epochMs, nowMs)}`;
   if (!catalog) return `${epoch} · Waiting for the catalog`;
   if (findIdOfSet(catalog, set) === set.ownId) return `${epoch} · Not in the catalog`;
-  const name = toLabel(findObject(catalog, set.noradId)!);
+  const name = shortNameOf(findObject(catalog, set.noradId)!);
   return hasOwnElements(catalog, set.noradId)
     ? `${epoch} · In use for ${name}`
     : "Not in use: the catalog has caught up";

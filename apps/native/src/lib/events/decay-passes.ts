@@ -45,47 +45,47 @@ export type DecayPath =
       isWhole: boolean;
     };
 
-export interface DecayAnswer {
-  verdict: "yes" | "maybe" | "unlikely" | "no";
+export interface DecaySummary {
+  likelihood: "yes" | "maybe" | "unlikely" | "no";
   headline: string;
   detail: string;
   /** Those that are still to come over the user. */
   passes: DecayPass[];
 }
 
-const ANSWERS = {
+const SUMMARIES = {
   "no-orbit": {
-    verdict: "maybe",
+    likelihood: "maybe",
     headline: "Not known",
     detail: "Its orbit has not reached this phone yet.",
   },
   "out-of-reach": {
-    verdict: "no",
+    likelihood: "no",
     headline: "No",
     detail: "Its orbit keeps too near the equator to reach you.",
   },
   "too-early": {
-    verdict: "maybe",
+    likelihood: "maybe",
     headline: "Too early to tell",
     detail:
       "Its orbit can bring it into your sky. Its passes are listed here in its last few days.",
   },
   "cut-short": {
-    verdict: "maybe",
+    likelihood: "maybe",
     headline: "Possibly",
     detail: "It is sinking too fast for its last laps to be worked out.",
   },
   "near-miss": {
-    verdict: "unlikely",
+    likelihood: "unlikely",
     headline: "Probably not",
     detail: "It comes near, but none of the laps that are left should take it over you.",
   },
   miss: {
-    verdict: "no",
+    likelihood: "no",
     headline: "No",
     detail: "It stays below your horizon for all the time in which it is due to come down.",
   },
-} satisfies Record<string, Omit<DecayAnswer, "passes">>;
+} satisfies Record<string, Omit<DecaySummary, "passes">>;
 
 /** How far north and south the ground track goes. */
 export function maxLatitudeDeg({ inclination }: OrbitElements): number {
@@ -148,8 +148,8 @@ export function* findDecayPaths(
   return paths;
 }
 
-export function answerDecayPath(path: DecayPath, nowMs: number): DecayAnswer {
-  if (path.kind !== "tracked") return { ...ANSWERS[path.kind], passes: [] };
+export function summariseDecayPath(path: DecayPath, nowMs: number): DecaySummary {
+  if (path.kind !== "tracked") return { ...SUMMARIES[path.kind], passes: [] };
 
   const { window, isWhole } = path;
   const possible = path.passes.filter(({ peakMs }) => peakMs > nowMs - MAX_TIMING_ERROR_MS);
@@ -162,10 +162,10 @@ export function answerDecayPath(path: DecayPath, nowMs: number): DecayAnswer {
   if (passes.length === 0) {
     // The Earth turns under a late object, so any pass above the horizon could become a high one.
     const miss = possible.length > 0 ? "near-miss" : "miss";
-    return { ...ANSWERS[isWhole ? miss : "cut-short"], passes };
+    return { ...SUMMARIES[isWhole ? miss : "cut-short"], passes };
   }
   return {
-    verdict: "yes",
+    likelihood: "yes",
     headline: `Yes, ${["once", "twice"][passes.length - 1] ?? `${passes.length} times`}`,
     detail: isWhole
       ? "It crosses your sky at these times, if it is still in orbit."

@@ -40,7 +40,7 @@ export function roundTimeMs(timeMs: number, stepMs: number, format: TimeFormat):
 }
 
 /** "In about 3 days", or what became of the prediction. */
-export function formatOutlook(decay: DecayPrediction, nowMs: number): string {
+export function formatDecayTime(decay: DecayPrediction, nowMs: number): string {
   if (decay.decayedAt) return `Came down on ${UTC_FORMAT.date(Date.parse(decay.decayedAt))}`;
   if (decay.status === "withdrawn") return "No longer predicted";
   if (decayStatusAt(decay, nowMs) === "unconfirmed") return "Probably down";

@@ -1,6 +1,6 @@
 import { round } from "es-toolkit";
 
-import { toLabel } from "@/lib/catalog/catalog";
+import { shortNameOf } from "@/lib/catalog/catalog";
 import { formatCompassName, formatDegrees, formatDistance, formatNumber } from "@/lib/format";
 import type { TimeFormat } from "@/lib/time-format";
 import { SECOND_MS } from "@skyglint/astro/time";
@@ -14,7 +14,7 @@ const MIN_SAFE_ELONGATION_DEG = 20;
 /** "ISS crosses the Moon". */
 export function nameTransit(transit: ObjectTransit): string {
   const isNewMoon = transit.body === "moon" && transit.elongationDeg < MIN_SAFE_ELONGATION_DEG;
-  return `${toLabel(transit)} crosses the ${isNewMoon ? "new Moon" : BODY_NAMES[transit.body]}`;
+  return `${shortNameOf(transit)} crosses the ${isNewMoon ? "new Moon" : BODY_NAMES[transit.body]}`;
 }
 
 /** "21:04:09.3". Hermes's Intl has no fractions of a second. */

@@ -12,7 +12,7 @@ import type { SlicedWork } from "@/lib/slices";
 import type { Launch } from "@skyglint/api/events/launches";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import { findSightingsInPass } from "@skyglint/astro/passes/sightings";
+import { findSightingsInPass } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS } from "@skyglint/astro/time";
 
 interface SightingQuery {

@@ -14,7 +14,7 @@ const ORDINALS = ["First", "Second", "Third", "Fourth"];
 /** Nearer than this, a day and month leave no doubt of the year. */
 const MAX_YEARLESS_MS = 180 * DAY_MS;
 
-/** A leaf of a calendar: a small line over a large one. */
+/** A date as a small line over a large one. */
 interface DateBlock {
   caption: string;
   figure: string;

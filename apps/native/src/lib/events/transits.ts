@@ -6,9 +6,9 @@ import { findObservedObject, type ObservedObject } from "@/lib/passes/passes";
 import type { SlicedWork } from "@/lib/slices";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import type { Span } from "@skyglint/astro/passes/spans";
-import { type TransitView, viewTransit } from "@skyglint/astro/passes/transit-view";
-import { findTransits, type Transit, type TransitBody } from "@skyglint/astro/passes/transits";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
+import { type TransitView, viewTransit } from "@skyglint/astro/transits/transit-view";
+import { findTransits, type Transit, type TransitBody } from "@skyglint/astro/transits/transits";
 
 export const MAX_TRANSIT_DISTANCE_KM = 100;
 export const TRANSIT_WINDOW_MS = 14 * DAY_MS;

@@ -18,9 +18,9 @@ import { lookAt } from "@skyglint/astro/orbit/look";
 import { type Orbit, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
 import { PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
 import { findPasses } from "@skyglint/astro/passes/passes";
-import { findSightings } from "@skyglint/astro/passes/sightings";
 import { findPositiveSpans, type Span } from "@skyglint/astro/passes/spans";
 import { isOverhead, OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
+import { findSightings } from "@skyglint/astro/sightings/sightings";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { toCatch } from "./catches";
@@ -44,7 +44,7 @@ export interface MissingPiece {
   name: string;
 }
 
-export interface Outlook {
+export interface NextChance {
   chance: Chance | null;
   /** What to say if there is no chance. */
   obstacle: keyof typeof OBSTACLES;
@@ -93,16 +93,19 @@ function findTargetSpans(orbit: Orbit, observer: Observer, fromMs: number, toMs:
 }
 
 /** By the id of each missing piece. For what must be visible, it offers only what is bright. */
-export function* findOutlooks(
+export function* findNextChances(
   catalog: Catalog,
   observer: Observer,
   set: CollectionSet,
   held: Piece[],
   nowMs: number,
-): SlicedWork<Record<string, Outlook>> {
-  const outlooks: Record<string, Outlook> = {};
+): SlicedWork<Record<string, NextChance>> {
+  const nextChances: Record<string, NextChance> = {};
   for (const { id } of listMissingPieces(set, held)) {
-    outlooks[id] = { chance: null, obstacle: set.visibleOnly ? "none-visible" : "none-in-orbit" };
+    nextChances[id] = {
+      chance: null,
+      obstacle: set.visibleOnly ? "none-visible" : "none-in-orbit",
+    };
   }
 
   function consider(row: number): void {
@@ -110,43 +113,43 @@ export function* findOutlooks(
     const { elements } = object;
     if (!elements || object.hostId || !isScorable(catalog, object.noradId)) return;
 
-    const findOutlookAt = (atMs: number): Outlook | undefined => {
+    const findEntryAt = (atMs: number): NextChance | undefined => {
       const atBest = { atMs, lonDeg: observer.lonDeg, elevationDeg: 90, visible: true };
       const id = findNewPiece(set, held, toCatch(catalog, object, elements, atBest));
-      return id ? (outlooks[id] ?? outlooks[ANY_PIECE]) : undefined;
+      return id ? (nextChances[id] ?? nextChances[ANY_PIECE]) : undefined;
     };
 
     let toMs = nowMs + PASS_WINDOW_MS;
     if (!set.visibleOnly) {
-      const outlook = findOutlookAt(nowMs);
-      if (!outlook || outlook.chance?.fromMs === nowMs) return;
-      if (outlook.obstacle === "none-in-orbit") outlook.obstacle = "out-of-reach";
+      const next = findEntryAt(nowMs);
+      if (!next || next.chance?.fromMs === nowMs) return;
+      if (next.obstacle === "none-in-orbit") next.obstacle = "out-of-reach";
       if (!isInReach(elements, observer)) return;
-      outlook.obstacle = "none-overhead";
-      if (outlook.chance) toMs = outlook.chance.fromMs + LOOK_PAST_MS;
+      next.obstacle = "none-overhead";
+      if (next.chance) toMs = next.chance.fromMs + LOOK_PAST_MS;
     }
 
     const findSpans = set.visibleOnly ? findSightings : findTargetSpans;
     for (const span of findSpans(createOrbitUntilDecay(elements), observer, nowMs, toMs)) {
       const fromMs = Math.max(span.fromMs, nowMs);
-      const outlook = span.toMs - fromMs >= MIN_CHANCE_MS && findOutlookAt(fromMs);
-      if (outlook && fromMs < (outlook.chance?.fromMs ?? Infinity)) {
-        outlook.chance = { object, fromMs, toMs: span.toMs };
+      const next = span.toMs - fromMs >= MIN_CHANCE_MS && findEntryAt(fromMs);
+      if (next && fromMs < (next.chance?.fromMs ?? Infinity)) {
+        next.chance = { object, fromMs, toMs: span.toMs };
       }
     }
   }
 
-  const all = Object.values(outlooks);
+  const all = Object.values(nextChances);
   for (const row of set.visibleOnly ? findBrightRows(catalog) : range(catalog.size)) {
     if (all.every(({ chance }) => chance?.fromMs === nowMs)) break;
     consider(row);
     yield;
   }
-  return outlooks;
+  return nextChances;
 }
 
-export function describeOutlook(
-  { chance, obstacle }: Outlook,
+export function describeNextChance(
+  { chance, obstacle }: NextChance,
   times: TimeFormat,
   nowMs: number,
 ): string {

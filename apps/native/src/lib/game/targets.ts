@@ -27,7 +27,7 @@ const MAX_LEADING_LIGHTS = 2;
 const MAX_LEADING_NEEDS = 6;
 
 /** What makes one player's list differ from another's. */
-interface Spotter {
+interface PlayerState {
   /** Favourites and the selected object, which are listed first. */
   pinnedRows: number[];
   checkIns: PastCheckIn[];
@@ -94,7 +94,7 @@ function explainTarget(
 }
 
 /** Null unless it can be checked in now, and for a little longer. */
-function toTarget(sky: Sky, row: number, spotter: Spotter, nowMs: number): SpotTarget | null {
+function toTarget(sky: Sky, row: number, player: PlayerState, nowMs: number): SpotTarget | null {
   const satellite = findSatellite(sky, row, nowMs);
   if (!satellite || !isOverhead(satellite.elevationDeg)) return null;
   const object = observedObjectAt(sky.catalog, row, sky.observer)!;
@@ -102,7 +102,7 @@ function toTarget(sky: Sky, row: number, spotter: Spotter, nowMs: number): SpotT
   const later = lookAt(object.orbit, sky.observer, nowMs + MIN_TIME_LEFT_MS);
   if (!later || !isOverhead(later.elevationDeg)) return null;
 
-  const { checkIns, collection } = spotter;
+  const { checkIns, collection } = player;
   const reason = collection ? explainTarget(sky, satellite, collection, nowMs) : undefined;
   const done = isDoneThisPass(object, checkIns, nowMs);
   return { ...satellite, object, reason, done, gone: false };
@@ -112,10 +112,10 @@ function toTarget(sky: Sky, row: number, spotter: Spotter, nowMs: number): SpotT
 function* findNeededRows(
   sky: Sky,
   rows: number[],
-  spotter: Spotter,
+  player: PlayerState,
   readClock: () => number,
 ): SlicedWork<number[]> {
-  const { collection } = spotter;
+  const { collection } = player;
   if (!collection) return [];
   const byReason = new Map<string, Need & { row: number }>();
   for (const row of rows) {
@@ -124,7 +124,7 @@ function* findNeededRows(
     const satellite = findSatellite(sky, row, nowMs);
     const need = satellite && findNeedOf(sky, satellite, collection, nowMs);
     if (!need || byReason.has(need.reason)) continue;
-    if (toTarget(sky, row, spotter, nowMs)?.done === false)
+    if (toTarget(sky, row, player, nowMs)?.done === false)
       byReason.set(need.reason, { ...need, row });
   }
   const needs = orderBy([...byReason.values()], ["priority"], ["desc"]);
@@ -152,7 +152,7 @@ function arrangeTargets(ranked: SpotTarget[], showing: SpotTarget[]): SpotTarget
 /** The best objects overhead. A new list leads with the pinned, the brightest and the most needed. */
 export function* listTargets(
   sky: Sky,
-  spotter: Spotter,
+  player: PlayerState,
   readClock: () => number,
   showing: SpotTarget[] = [],
 ): SlicedWork<SpotTarget[]> {
@@ -169,16 +169,16 @@ export function* listTargets(
   );
   const brightest = intersection(lights, overhead).slice(0, MAX_TARGETS);
   yield;
-  const needed = yield* findNeededRows(sky, union(brightest, overhead), spotter, readClock);
+  const needed = yield* findNeededRows(sky, union(brightest, overhead), player, readClock);
 
   // A few dozen of the thousands overhead, since running SGP4 on all would drop frames.
   const highestOrBright = overhead.filter((row, rank) => rank < MAX_TARGETS || catalog.bright[row]);
   const shortlist = union(findRows(catalog, showing.map(idOf)), [...brightest, ...highestOrBright]);
-  const leading = union(spotter.pinnedRows, [...brightest.slice(0, MAX_LEADING_LIGHTS), ...needed]);
+  const leading = union(player.pinnedRows, [...brightest.slice(0, MAX_LEADING_LIGHTS), ...needed]);
   yield;
   const nowMs = readClock();
   const toTargets = (rows: number[]): SpotTarget[] =>
-    difference(rows, nearSun).flatMap((row) => toTarget(sky, row, spotter, nowMs) ?? []);
+    difference(rows, nearSun).flatMap((row) => toTarget(sky, row, player, nowMs) ?? []);
   const rest = toTargets(difference(shortlist, leading)).sort(compareTargets);
   return arrangeTargets([...toTargets(leading), ...rest], showing);
 }

@@ -1,4 +1,4 @@
-import { type Catalog, findObject, toLabel } from "@/lib/catalog/catalog";
+import { type Catalog, findObject, shortNameOf } from "@/lib/catalog/catalog";
 
 import type { Subset } from "./dot-filter";
 
@@ -34,7 +34,7 @@ export function chooseLabels(catalog: Catalog, subset: Subset | null): DotLabel[
   return APPROACH_STYLES.flatMap((style, index) => {
     const object = findObject(catalog, subset.noradIds[index]!);
     if (!object) return [];
-    const text = toLabel(object);
+    const text = shortNameOf(object);
     return { noradId: object.noradId, text, width: text.length * LETTER_WIDTH + PADDING, ...style };
   });
 }

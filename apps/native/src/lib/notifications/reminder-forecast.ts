@@ -55,7 +55,7 @@ interface Announcement {
 }
 
 /** What a reminder's subject comes to, by the latest elements, place and news. */
-export interface Forecast {
+export interface ReminderForecast {
   name: string;
   url: NotificationRoute;
   /** "Today, 21:04". */
@@ -100,7 +100,10 @@ function announceRise(
   };
 }
 
-function* forecastPass(reminder: PassReminder, inputs: ForecastInputs): SlicedWork<Forecast> {
+function* forecastPass(
+  reminder: PassReminder,
+  inputs: ForecastInputs,
+): SlicedWork<ReminderForecast> {
   const { kind, name, peakMs, countsFromRise } = reminder;
   const { catalog, observer, times, maxMagnitude, leadMs, nowMs } = inputs;
   const url = kind === "radio" ? routeOfRadio(reminder) : routeOfPass(reminder);
@@ -129,7 +132,7 @@ function* forecastPass(reminder: PassReminder, inputs: ForecastInputs): SlicedWo
   };
 }
 
-function forecastTransit(reminder: TransitReminder, inputs: ForecastInputs): Forecast {
+function forecastTransit(reminder: TransitReminder, inputs: ForecastInputs): ReminderForecast {
   const { catalog, observer, times, nowMs } = inputs;
   const transit = catalog && observer && findObjectTransit(catalog, reminder, observer);
   const { atMs } = transit ?? reminder;
@@ -157,7 +160,10 @@ function findLaunchProblem({ status, precision }: LaunchReminder): string | unde
   return isTimed ? undefined : "Waiting for a time to be set";
 }
 
-function forecastLaunch(launch: LaunchReminder, { times, nowMs }: ForecastInputs): Forecast {
+function forecastLaunch(
+  launch: LaunchReminder,
+  { times, nowMs }: ForecastInputs,
+): ReminderForecast {
   const { id, name, date, precision, vehicle } = launch;
   const startMs = Date.parse(date);
   const problem = findLaunchProblem(launch);
@@ -178,7 +184,7 @@ function forecastLaunch(launch: LaunchReminder, { times, nowMs }: ForecastInputs
 export function* forecastReminder(
   reminder: Reminder,
   inputs: ForecastInputs,
-): SlicedWork<Forecast> {
+): SlicedWork<ReminderForecast> {
   if (reminder.kind === "launch") return forecastLaunch(reminder, inputs);
   if (reminder.kind === "transit") return forecastTransit(reminder, inputs);
   return yield* forecastPass(reminder, inputs);

@@ -10,7 +10,7 @@ import type { ObjectPass } from "@/lib/passes/passes";
 import { hostOrOwnId, isCatalogued } from "@skyglint/api/catalog/objects";
 import { DatePrecision, LaunchStatus, type LaunchSummary } from "@skyglint/api/events/launches";
 import { NoradId } from "@skyglint/api/fields";
-import { TRANSIT_BODIES } from "@skyglint/astro/passes/transits";
+import { TRANSIT_BODIES } from "@skyglint/astro/transits/transits";
 
 const AnyReminder = z.object({
   name: z.string(),

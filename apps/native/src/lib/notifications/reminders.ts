@@ -15,7 +15,12 @@ import { createStoredState } from "@/services/stored-state";
 import type { LaunchSummary } from "@skyglint/api/events/launches";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { chooseDueMs, type Forecast, forecastReminder, LAUNCH_LEAD_MS } from "./reminder-forecast";
+import {
+  chooseDueMs,
+  type ReminderForecast,
+  forecastReminder,
+  LAUNCH_LEAD_MS,
+} from "./reminder-forecast";
 import {
   createReminder,
   findReminder,
@@ -85,7 +90,7 @@ export function createRemindersStore(
     save(compact(reminders.map((old) => (formatReminderId(old) === id ? replacement : old))));
   }
 
-  function planOne(id: string, { url, endMs, announcement }: Forecast): Planned | null {
+  function planOne(id: string, { url, endMs, announcement }: ReminderForecast): Planned | null {
     const nowMs = clock.nowMs();
     // It may have been removed between slices.
     const reminder = findById(id);

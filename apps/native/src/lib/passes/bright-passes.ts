@@ -1,8 +1,8 @@
 import { type Catalog, elementsAt, factsAt } from "@/lib/catalog/catalog";
 import type { SlicedWork } from "@/lib/slices";
-import { createBrightSearch, findBrightPasses } from "@skyglint/astro/passes/bright-passes";
-import type { BrightQuery } from "@skyglint/astro/passes/bright-zone";
 import type { Pass } from "@skyglint/astro/passes/passes";
+import { createBrightSearch, findBrightPasses } from "@skyglint/astro/sightings/bright-passes";
+import type { BrightQuery } from "@skyglint/astro/sightings/bright-zone";
 
 import type { ObservedObject } from "./passes";
 

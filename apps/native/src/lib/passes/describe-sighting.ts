@@ -4,7 +4,7 @@ import { formatCompassName, formatNumber } from "@/lib/format";
 import type { TimeFormat } from "@/lib/time-format";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { isDark, isVisibleAt } from "@skyglint/astro/light/visibility";
-import { MIN_SIGHTING_ELEVATION_DEG } from "@skyglint/astro/passes/sightings";
+import { MIN_SIGHTING_ELEVATION_DEG } from "@skyglint/astro/sightings/sightings";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { ObjectPass } from "./passes";
@@ -86,7 +86,7 @@ export function formatSightingTime(sighting: ObjectSighting, times: TimeFormat):
 }
 
 /** "22 lights in a line". Null for a single object. */
-function describeTrain({ train, fromMs, toMs }: ObjectSighting): string | null {
+function describeLine({ train, fromMs, toMs }: ObjectSighting): string | null {
   if (!train) return null;
   const gapMs = (train.durationMs - (toMs - fromMs)) / (train.count - 1);
   return `${formatNumber(train.count)} lights ${gapMs <= MAX_LINE_GAP_MS ? "in a line" : "one after another"}`;
@@ -94,7 +94,7 @@ function describeTrain({ train, fromMs, toMs }: ObjectSighting): string | null {
 
 /** "brighter than any star", or "22 lights in a line, each like a bright star". */
 export function describeLights(sighting: ObjectSighting): string {
-  return compact([describeTrain(sighting), rateMagnitude(sighting.magnitude).phrase]).join(
+  return compact([describeLine(sighting), rateMagnitude(sighting.magnitude).phrase]).join(
     ", each ",
   );
 }
@@ -102,7 +102,7 @@ export function describeLights(sighting: ObjectSighting): string {
 /** "low in the west, four minutes, brighter than any star", for where the time stands beside it. */
 export function describeAppearance(sighting: ObjectSighting): string {
   return compact([
-    describeTrain(sighting),
+    describeLine(sighting),
     describeWhere(sighting),
     describeLength(sighting),
     rateMagnitude(sighting.magnitude).phrase,

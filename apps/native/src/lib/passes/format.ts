@@ -9,7 +9,7 @@ import {
 import type { TimeFormat } from "@/lib/time-format";
 import type { NextPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import { findShadowTimes } from "@skyglint/astro/passes/sightings";
+import { findShadowTimes } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { lookAtObject, type ObjectPass } from "./passes";

@@ -29,7 +29,7 @@ const AWAKE_LEAD_MS = 5 * MINUTE_MS;
 const MIN_STEP_MS = 20 * SECOND_MS;
 
 /** A pass, and what the eye can see of it. */
-export interface WatchedPass {
+export interface PassWithSighting {
   pass: ObjectPass;
   sighting: ObjectSighting | null;
 }
@@ -43,13 +43,13 @@ interface Timing {
 export interface PassStatus extends PassText, Timing {}
 
 /** That of the sighting if there is one, so a pass can be over for a watcher while it is still up. */
-export function stageOfWatch({ pass, sighting }: WatchedPass, nowMs: number): PassStage {
+export function stageForWatcher({ pass, sighting }: PassWithSighting, nowMs: number): PassStage {
   return sighting ? stageOfSighting(sighting, nowMs) : stageOfPass(pass, nowMs);
 }
 
-export function needsScreenAwake(watched: WatchedPass, nowMs: number): boolean {
-  const isNear = stageOfWatch(watched, nowMs + AWAKE_LEAD_MS) !== "coming";
-  return isNear && stageOfWatch(watched, nowMs) !== "over";
+export function needsScreenAwake(watched: PassWithSighting, nowMs: number): boolean {
+  const isNear = stageForWatcher(watched, nowMs + AWAKE_LEAD_MS) !== "coming";
+  return isNear && stageForWatcher(watched, nowMs) !== "over";
 }
 
 function timeUnseenPass(pass: ObjectPass, nowMs: number): Timing {
@@ -91,7 +91,7 @@ function describeSightingStatus(
 
 /** Whether, when and where to look, as of this second. */
 export function describePassStatus(
-  { pass, sighting }: WatchedPass,
+  { pass, sighting }: PassWithSighting,
   times: TimeFormat,
   nowMs: number,
 ): PassStatus {

@@ -8,8 +8,8 @@ import { type Look, lookAt } from "@skyglint/astro/orbit/look";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { listPasses } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import { findSightingsInPass, type Sighting } from "@skyglint/astro/passes/sightings";
 import type { Span } from "@skyglint/astro/passes/spans";
+import { findSightingsInPass, type Sighting } from "@skyglint/astro/sightings/sightings";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { findPassNear, type PassKey } from "./identity";

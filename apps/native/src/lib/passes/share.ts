@@ -4,6 +4,7 @@ import type { TimeFormat } from "@/lib/time-format";
 import type { CalendarEvent } from "@/services/system";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 
+import { createSkyChart, type SkyChart } from "./chart/sky-chart";
 import {
   describeAppearance,
   describeSighting,
@@ -13,10 +14,9 @@ import {
 } from "./describe-sighting";
 import { describePass } from "./format";
 import { findPassNear } from "./identity";
-import type { WatchedPass } from "./pass-status";
+import type { PassWithSighting } from "./pass-status";
 import { type ObjectPass, toObjectPass } from "./passes";
 import { type ObjectSighting, spanOfSighting } from "./sightings";
-import { createSkyChart, type SkyChart } from "./sky-chart";
 
 /** About 55 km. An exact track among the stars would give the place away to within a kilometre or two. */
 const PLACE_GRID_DEG = 0.5;
@@ -57,7 +57,7 @@ export function createSightingPicture(
 
 /** It names no place, since calendars are shared too. */
 export function createCalendarEvent(
-  { pass, sighting }: WatchedPass,
+  { pass, sighting }: PassWithSighting,
   times: TimeFormat,
 ): CalendarEvent {
   if (sighting) {

@@ -8,8 +8,8 @@ import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
 import { isSunlit, sunDirectionTeme } from "@skyglint/astro/light/sun";
 import { MAX_ALTITUDE_KM } from "@skyglint/astro/light/visibility";
 import { type Orbit, orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
-import { findSightings, type Sighting } from "@skyglint/astro/passes/sightings";
 import type { Span } from "@skyglint/astro/passes/spans";
+import { findSightings, type Sighting } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { PassKey } from "./identity";
@@ -68,7 +68,7 @@ export function sightingOfPass(pass: ObjectPass): ObjectSighting | null {
 /** Null also if the object is too faint for the eye. */
 export function nakedEyeSightingOf(pass: ObjectPass): ObjectSighting | null {
   const sighting = sightingOfPass(pass);
-  return sighting && showsToEye(sighting) ? sighting : null;
+  return sighting && isNakedEyeSighting(sighting) ? sighting : null;
 }
 
 /** It is never low enough to be visible. */
@@ -77,7 +77,7 @@ export function isTooFar({ orbit }: Pick<ObservedObject, "orbit">): boolean {
 }
 
 /** Under the darkest sky. */
-export function showsToEye({ magnitude }: ObjectSighting): boolean {
+export function isNakedEyeSighting({ magnitude }: ObjectSighting): boolean {
   return magnitude <= LIMITING_MAGNITUDES.dark;
 }
 

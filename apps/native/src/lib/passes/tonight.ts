@@ -5,7 +5,7 @@ import { findBatches } from "@/lib/catalog/trains";
 import type { SlicedWork } from "@/lib/slices";
 import { STATION_IDS } from "@skyglint/api/catalog/objects";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import { findSightingsInPass } from "@skyglint/astro/passes/sightings";
+import { findSightingsInPass } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { searchBrightPasses } from "./bright-passes";

@@ -4,7 +4,7 @@ import { uniq } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import { type Catalog, findHostOrOwnRow, namesAt, toLabel } from "@/lib/catalog/catalog";
+import { type Catalog, findHostOrOwnRow, namesAt, shortNameOf } from "@/lib/catalog/catalog";
 import { Place } from "@/lib/places/place";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
@@ -88,7 +88,7 @@ function describeSatellite(
   const active = transmitters.filter(({ status }) => status === "active");
   return {
     noradId,
-    name: listed?.name ?? toLabel(namesAt(catalog, row)),
+    name: listed?.name ?? shortNameOf(namesAt(catalog, row)),
     // A frequency alone does not tell, so no filter by kind hides it.
     kinds: own.length > 0 ? [...RADIO_KINDS] : listKinds(active),
     transmitter:

@@ -39,7 +39,7 @@ export interface RadioWindow extends Span {
 }
 
 /** A window as the planner lists it. */
-export interface Slot {
+export interface TimetableEntry {
   window: RadioWindow;
   satellite: PlannerSatellite;
   /** The names of the other listed satellites that are up during it. */
@@ -47,9 +47,9 @@ export interface Slot {
 }
 
 export interface Timetable {
-  alwaysUp: Slot[];
+  alwaysUp: TimetableEntry[];
   /** Only those with a pass. `startMs` is when the day's first one starts, or now if that is up. */
-  days: { startMs: number; slots: Slot[] }[];
+  days: { startMs: number; entries: TimetableEntry[] }[];
 }
 
 type Hours = Pick<PlannerFilters, "fromHour" | "toHour">;
@@ -128,19 +128,19 @@ function touchesHours(
 }
 
 /** One that is always up here can still rise and set for the other station. */
-function lastsAllWeek({ window }: Slot): boolean {
+function lastsAllWeek({ window }: TimetableEntry): boolean {
   return isAlwaysUp(window.pass) && window.toMs - window.fromMs >= WEEK_MS;
 }
 
-function markOverlaps(slots: Slot[]): void {
-  let up: Slot[] = [];
-  for (const slot of slots) {
-    up = up.filter(({ window }) => window.toMs > slot.window.fromMs);
+function markOverlaps(entries: TimetableEntry[]): void {
+  let up: TimetableEntry[] = [];
+  for (const entry of entries) {
+    up = up.filter(({ window }) => window.toMs > entry.window.fromMs);
     for (const earlier of up) {
-      earlier.overlaps.push(slot.satellite.name);
-      slot.overlaps.push(earlier.satellite.name);
+      earlier.overlaps.push(entry.satellite.name);
+      entry.overlaps.push(earlier.satellite.name);
     }
-    up.push(slot);
+    up.push(entry);
   }
 }
 
@@ -151,22 +151,22 @@ export function arrangeWeek(
   { hours, times, nowMs }: { hours: Hours; times: TimeFormat; nowMs: number },
 ): Timetable {
   const toLocalMs = prepareLocalTime(times, nowMs);
-  const startMsOf = ({ window }: Slot): number => Math.max(window.fromMs, nowMs);
+  const startMsOf = ({ window }: TimetableEntry): number => Math.max(window.fromMs, nowMs);
   const satellitesById = keyBy(satellites, ({ noradId }) => noradId);
-  const slots = week.flatMap((window): Slot[] => {
+  const entries = week.flatMap((window): TimetableEntry[] => {
     const satellite = satellitesById[window.object.noradId];
     return satellite && window.toMs > nowMs ? [{ window, satellite, overlaps: [] }] : [];
   });
-  const passing = slots
-    .filter((slot) => !lastsAllWeek(slot))
+  const passing = entries
+    .filter((entry) => !lastsAllWeek(entry))
     .filter(({ window: { fromMs, toMs } }) =>
       touchesHours(hours, toLocalMs(fromMs), toMs - fromMs),
     );
   markOverlaps(passing);
 
-  const byDay = groupBy(passing, (slot) => Math.floor(toLocalMs(startMsOf(slot)) / DAY_MS));
+  const byDay = groupBy(passing, (entry) => Math.floor(toLocalMs(startMsOf(entry)) / DAY_MS));
   return {
-    alwaysUp: slots.filter(lastsAllWeek),
-    days: Object.values(byDay).map((ofDay) => ({ startMs: startMsOf(ofDay[0]!), slots: ofDay })),
+    alwaysUp: entries.filter(lastsAllWeek),
+    days: Object.values(byDay).map((ofDay) => ({ startMs: startMsOf(ofDay[0]!), entries: ofDay })),
   };
 }

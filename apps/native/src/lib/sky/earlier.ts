@@ -35,8 +35,8 @@ import { isSunlit, sunDirectionTeme, sunElevationDeg } from "@skyglint/astro/lig
 import { stateAt } from "@skyglint/astro/orbit/orbit";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import { MIN_SIGHTING_ELEVATION_DEG } from "@skyglint/astro/passes/sightings";
 import type { Span } from "@skyglint/astro/passes/spans";
+import { MIN_SIGHTING_ELEVATION_DEG } from "@skyglint/astro/sightings/sightings";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 const JUST_NOW_MS = 10 * MINUTE_MS;
@@ -64,7 +64,7 @@ export const PLACES_IN_SKY: { label: string; value: SkyPoint | null }[] = [
   })),
 ];
 
-export interface Memory extends Span {
+export interface Observation extends Span {
   observer: Observer;
   /** Null if it could have been anywhere. */
   where: SkyPoint | null;
@@ -72,7 +72,7 @@ export interface Memory extends Span {
   maxMagnitude: number;
 }
 
-interface Glimpse extends Light {
+interface LightSample extends Light {
   timeMs: number;
 }
 
@@ -82,10 +82,10 @@ export interface Match extends Span {
   name: string;
   summary: string;
   isTrain: boolean;
-  /** Where it fits the memory best. */
-  best: Glimpse;
+  /** Where it fits the observation best. */
+  best: LightSample;
   /** Less is likelier. */
-  misfit: number;
+  cost: number;
 }
 
 export function isDaylight(observer: Observer, { fromMs, toMs }: Span): boolean {
@@ -110,7 +110,11 @@ export function listEarlierTimes(
 }
 
 /** Null unless the object is sunlit, clear of the horizon and brighter than the sky. */
-function glimpseAt(object: ObservedObject, timeMs: number, maxMagnitude: number): Glimpse | null {
+function sampleLight(
+  object: ObservedObject,
+  timeMs: number,
+  maxMagnitude: number,
+): LightSample | null {
   const teme = stateAt(object.orbit, timeMs);
   if (!teme || !isSunlit(teme.positionKm, timeMs)) return null;
   const site = createSite(object.observer);
@@ -125,33 +129,36 @@ function glimpseAt(object: ObservedObject, timeMs: number, maxMagnitude: number)
 }
 
 /** Infinite if it is too far from what is remembered. */
-function measureMisfit({ timeMs, direction, magnitude }: Glimpse, memory: Memory): number {
-  const { fromMs, toMs, where } = memory;
+function measureCost(
+  { timeMs, direction, magnitude }: LightSample,
+  observation: Observation,
+): number {
+  const { fromMs, toMs, where } = observation;
   const directionShare = where ? angleBetweenDeg(direction, toDirection(where)) / MAX_OFF_DEG : 0;
   const timeShare = Math.abs(2 * timeMs - fromMs - toMs) / (toMs - fromMs);
   if (directionShare > 1 || timeShare > 1) return Infinity;
   return magnitude + DIRECTION_PENALTY * directionShare ** 2 + TIME_PENALTY * timeShare ** 2;
 }
 
-function matchPass(object: ObservedObject, pass: Pass, memory: Memory): Match | null {
+function matchPass(object: ObservedObject, pass: Pass, observation: Observation): Match | null {
   const { fromMs, toMs } = spanOfPass(pass);
-  const glimpses = range(
-    Math.max(fromMs, memory.fromMs - MAX_OVERRUN_MS),
-    Math.min(toMs, memory.toMs + MAX_OVERRUN_MS),
+  const samples = range(
+    Math.max(fromMs, observation.fromMs - MAX_OVERRUN_MS),
+    Math.min(toMs, observation.toMs + MAX_OVERRUN_MS),
     STEP_MS,
-  ).flatMap((timeMs) => glimpseAt(object, timeMs, memory.maxMagnitude) ?? []);
-  const best = minBy(glimpses, (glimpse) => measureMisfit(glimpse, memory));
-  const misfit = best ? measureMisfit(best, memory) : Infinity;
-  if (!best || misfit === Infinity) return null;
+  ).flatMap((timeMs) => sampleLight(object, timeMs, observation.maxMagnitude) ?? []);
+  const best = minBy(samples, (sample) => measureCost(sample, observation));
+  const cost = best ? measureCost(best, observation) : Infinity;
+  if (!best || cost === Infinity) return null;
   return {
     noradId: object.noradId,
     name: object.displayName,
     summary: object.summary,
     isTrain: false,
-    fromMs: glimpses[0]!.timeMs,
-    toMs: glimpses[glimpses.length - 1]!.timeMs,
+    fromMs: samples[0]!.timeMs,
+    toMs: samples[samples.length - 1]!.timeMs,
     best,
-    misfit,
+    cost,
   };
 }
 
@@ -168,18 +175,21 @@ function toTrainMatch({ name, rows }: Train, members: Match[]): Match {
 }
 
 /** The few satellites and trains that fit, likeliest first. */
-export function* matchMemory(catalog: Catalog, remembered: Memory): SlicedWork<Match[]> {
+export function* matchObservation(catalog: Catalog, reported: Observation): SlicedWork<Match[]> {
   // A train can flare far above its estimate, and nothing else looks like one.
-  const memory = remembered.isLine
-    ? { ...remembered, maxMagnitude: NAKED_EYE_MAGNITUDE }
-    : remembered;
-  const trains = findTrains(catalog, memory.toMs);
-  const query = { ...memory, rows: memory.isLine ? trains.flatMap(({ rows }) => rows) : undefined };
+  const observation = reported.isLine
+    ? { ...reported, maxMagnitude: NAKED_EYE_MAGNITUDE }
+    : reported;
+  const trains = findTrains(catalog, observation.toMs);
+  const query = {
+    ...observation,
+    rows: observation.isLine ? trains.flatMap(({ rows }) => rows) : undefined,
+  };
   const found = yield* searchBrightPasses(catalog, query, (object, pass) =>
-    matchPass(object, pass, memory),
+    matchPass(object, pass, observation),
   );
 
-  const ranked = sortBy(found, ["misfit"]);
+  const ranked = sortBy(found, ["cost"]);
   const trainOf = ({ noradId }: Match): Train | undefined =>
     trains.find(({ rows }) => rows.includes(findRow(catalog, noradId)!));
   return uniqBy(ranked, (match) => trainOf(match) ?? match)

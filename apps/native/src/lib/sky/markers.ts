@@ -1,6 +1,6 @@
 import { minBy } from "es-toolkit";
 
-import { namesAt, toLabel } from "@/lib/catalog/catalog";
+import { namesAt, shortNameOf } from "@/lib/catalog/catalog";
 import type { Aircraft } from "@skyglint/api/sky";
 import { toLocalDirection, toTemeDirection } from "@skyglint/astro/geometry/frames";
 import { angleBetweenDeg, dot, type Vector } from "@skyglint/astro/geometry/vectors";
@@ -47,7 +47,7 @@ function markSatellite(sky: Sky, row: number, kind: MarkerKind, magnitude?: numb
   return {
     id: sky.catalog.noradId[row]!,
     kind,
-    name: toLabel(namesAt(sky.catalog, row)),
+    name: shortNameOf(namesAt(sky.catalog, row)),
     magnitude,
     locate: (timeMs) => locateInSky(sky.tracker, row, timeMs),
   };

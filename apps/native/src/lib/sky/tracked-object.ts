@@ -1,4 +1,4 @@
-import { type Catalog, findHostOrOwnRow, toLabel } from "@/lib/catalog/catalog";
+import { type Catalog, findHostOrOwnRow, shortNameOf } from "@/lib/catalog/catalog";
 import { formatCompassName, formatDegrees, formatRelative } from "@/lib/format";
 import { explainUnseen } from "@/lib/passes/describe-sighting";
 import { formatNextPass } from "@/lib/passes/format";
@@ -94,7 +94,7 @@ export function markTrackedObject(object: TrackedObject): Marker {
   return {
     id: noradId,
     kind: "target",
-    name: riseDirection ? "Rises here" : toLabel(object),
+    name: riseDirection ? "Rises here" : shortNameOf(object),
     locate,
   };
 }

@@ -26,9 +26,9 @@ import {
 } from "../geometry/vectors";
 import { localStateAt } from "../orbit/look";
 import { type Orbit, stateAt } from "../orbit/orbit";
+import { findPasses } from "../passes/passes";
+import { findPositiveSpans, type Span } from "../passes/spans";
 import { MINUTE_MS } from "../time";
-import { findPasses } from "./passes";
-import { findPositiveSpans, type Span } from "./spans";
 
 export const TRANSIT_BODIES = ["sun", "moon"] as const;
 export type TransitBody = (typeof TRANSIT_BODIES)[number];

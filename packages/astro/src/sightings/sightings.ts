@@ -2,10 +2,10 @@ import type { Observer } from "../geometry/frames";
 import { findSunlitSpans, findVisibleSpans, staysTooHigh } from "../light/visibility";
 import { lookAt } from "../orbit/look";
 import type { Orbit } from "../orbit/orbit";
+import { listPasses, spanOfPass } from "../passes/pass-list";
+import { findPasses, type Pass } from "../passes/passes";
+import { findRootMs, type Span } from "../passes/spans";
 import { SECOND_MS } from "../time";
-import { listPasses, spanOfPass } from "./pass-list";
-import { findPasses, type Pass } from "./passes";
-import { findRootMs, type Span } from "./spans";
 
 /** Houses, trees and haze hide what is lower. */
 export const MIN_SIGHTING_ELEVATION_DEG = 10;

@@ -9,7 +9,10 @@ import { useCatalog } from "@/hooks/use-catalog";
 import { usePlace } from "@/hooks/use-places";
 
 /** What an event means for the user's own sky. */
-export function Answer({ headline, detail }: Record<"headline" | "detail", string>): ReactNode {
+export function EventSummary({
+  headline,
+  detail,
+}: Record<"headline" | "detail", string>): ReactNode {
   return (
     <View accessible className="gap-0.5 p-4">
       <Text variant="row" className="font-medium">
@@ -20,8 +23,8 @@ export function Answer({ headline, detail }: Record<"headline" | "detail", strin
   );
 }
 
-/** Says what an answer still needs: a place, the catalog, or a moment to work it out. */
-export function PendingAnswer(): ReactNode {
+/** Says what a summary still needs: a place, the catalog, or a moment to work it out. */
+export function PendingSummary(): ReactNode {
   const place = usePlace();
   const catalog = useCatalog();
   if (place && catalog) return <SkeletonRows count={1} />;

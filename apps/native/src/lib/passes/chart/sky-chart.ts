@@ -1,6 +1,8 @@
 import { compact, range } from "es-toolkit";
 
 import { formatCompassPoint } from "@/lib/format";
+import { listMarkTimes, type ObjectPass } from "@/lib/passes/passes";
+import { endsInShadow } from "@/lib/passes/sightings";
 import type { TimeFormat } from "@/lib/time-format";
 import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
 import { combine, dot, toSkyPoint, type Vector } from "@skyglint/astro/geometry/vectors";
@@ -11,7 +13,7 @@ import { isDark } from "@skyglint/astro/light/visibility";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
-import { type ChartLabel, placeChartLabels } from "./chart-labels";
+import { type ChartLabel, placeChartLabels } from "./labels";
 import {
   type ChartView,
   createChartView,
@@ -19,9 +21,7 @@ import {
   locateOnChart,
   toChart,
   traceOnChart,
-} from "./chart-track";
-import { listMarkTimes, type ObjectPass } from "./passes";
-import { endsInShadow } from "./sightings";
+} from "./track";
 
 const TRACK_POINT_COUNT = 81;
 /** Room outside the horizon for the points of the compass. */
@@ -82,7 +82,7 @@ export interface SkyChart extends ChartedSky, ChartedPass {
   compass: Charted<{ text: string }>[];
 }
 
-function toLabel(kind: ChartLabel["kind"], text: string, { x, y }: ScreenPoint): ChartLabel {
+function toChartLabel(kind: ChartLabel["kind"], text: string, { x, y }: ScreenPoint): ChartLabel {
   return { kind, text, x, y };
 }
 
@@ -117,10 +117,10 @@ function chartSky(observer: Observer, timeMs: number, view: ChartView): ChartedS
     ],
     constellationLines: lines.map((line) => line.map(locate)).filter((line) => line.some(isUp)),
     labels: [
-      ...compact([sun, ...lights]).map((light) => toLabel("light", light.name, light)),
+      ...compact([sun, ...lights]).map((light) => toChartLabel("light", light.name, light)),
       ...constellations
         .filter(({ name }) => NAMED_CONSTELLATIONS.has(name))
-        .map((constellation) => toLabel("constellation", constellation.name, constellation)),
+        .map((constellation) => toChartLabel("constellation", constellation.name, constellation)),
     ],
   };
 }
@@ -132,7 +132,7 @@ function chartPass(pass: ObjectPass, times: TimeFormat, view: ChartView): Charte
   const fade = sighting && endsInShadow(orbit, sighting) ? seenTrack.at(-1) : undefined;
   const minuteMarks = listMarkTimes(sighting ?? spanOfPass(pass)).flatMap((timeMs) => {
     const point = locateOnChart(pass, timeMs, view);
-    return point ? toLabel("minute", times.shortTime(timeMs), point) : [];
+    return point ? toChartLabel("minute", times.shortTime(timeMs), point) : [];
   });
   return {
     track: traceOnChart(pass, view, TRACK_POINT_COUNT),
@@ -140,8 +140,8 @@ function chartPass(pass: ObjectPass, times: TimeFormat, view: ChartView): Charte
     minuteMarks,
     fade,
     labels: compact([
-      start && toLabel("event", "Appears", start),
-      fade && toLabel("event", "Fades", fade),
+      start && toChartLabel("event", "Appears", start),
+      fade && toChartLabel("event", "Fades", fade),
       ...minuteMarks,
     ]),
   };

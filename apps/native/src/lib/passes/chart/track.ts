@@ -1,13 +1,13 @@
 // A chart shows the sky as it is seen from below, turned so that the way to face is at the bottom.
 import { compact } from "es-toolkit";
 
+import { lookAtObject, type ObjectPass, type ObservedObject } from "@/lib/passes/passes";
 import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { sampleTimes, type Span } from "@skyglint/astro/passes/spans";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
-import { lookAtObject, type ObjectPass, type ObservedObject } from "./passes";
 import { toPolar } from "./polar";
 
 export interface ChartView {

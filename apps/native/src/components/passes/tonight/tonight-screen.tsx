@@ -6,6 +6,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
+import { PlaceLine } from "@/components/passes/place-line";
 import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-location";
 import { IconButton } from "@/components/ui/button";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -18,7 +19,6 @@ import { listNoonsMs, nameNight } from "@/lib/passes/nights";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 
 import { NightPage } from "./night-page";
-import { PlaceLine } from "./place-line";
 import { useFirstNoonMs, useMinuteMs } from "./use-verdict";
 
 const SCROLL_INTERVAL_MS = 16;

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { RemindButton } from "@/components/notifications/reminder-controls";
+import { SightingRow } from "@/components/passes/sighting-row";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { ListRow, RowGroup } from "@/components/ui/list-row";
@@ -28,7 +29,6 @@ import { type ObjectSighting, passOfSighting, stageOfSighting } from "@/lib/pass
 import { findLaterIssSighting, type NightQuery } from "@/lib/passes/tonight";
 import { HOUR_MS } from "@skyglint/astro/time";
 
-import { SightingRow } from "./sighting-row";
 import { useMinuteMs, type Verdict } from "./use-verdict";
 
 /** Further off, the day says more than a count of hours. */

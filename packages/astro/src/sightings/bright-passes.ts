@@ -12,6 +12,12 @@ import { combine, dot, length, type Vector } from "../geometry/vectors";
 import { sunDirectionTeme, sunElevationDeg } from "../light/sun";
 import { createOrbitUntilDecay } from "../orbit/decay";
 import { type Orbit, type OrbitElements, stateAt } from "../orbit/orbit";
+import { minTimeToHorizonMs } from "../passes/horizon-bound";
+import { raiseSite } from "../passes/low-passes";
+import { listPasses, spanOfPass } from "../passes/pass-list";
+import type { Pass } from "../passes/passes";
+import { minTimeToDescendMs, minTimeToRiseMs } from "../passes/rise-bound";
+import { findPositiveSpans, type Span } from "../passes/spans";
 import { MINUTE_MS, SECOND_MS } from "../time";
 import {
   type BrightQuery,
@@ -19,12 +25,6 @@ import {
   findBrightZone,
   SIN_MIN_ELEVATION,
 } from "./bright-zone";
-import { minTimeToHorizonMs } from "./horizon-bound";
-import { raiseSite } from "./low-passes";
-import { listPasses, spanOfPass } from "./pass-list";
-import type { Pass } from "./passes";
-import { minTimeToDescendMs, minTimeToRiseMs } from "./rise-bound";
-import { findPositiveSpans, type Span } from "./spans";
 
 /** A shorter wait from the mean orbit is not worth taking, as SGP4 will give a longer one. */
 const MIN_MEAN_WAIT_MS = 30 * SECOND_MS;

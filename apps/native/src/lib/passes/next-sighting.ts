@@ -16,14 +16,14 @@ import {
   isTooFar,
   listSightings,
   type ObjectSighting,
-  showsToEye,
+  isNakedEyeSighting,
   SIGHTING_WINDOW_MS,
   nakedEyeSightingOf,
   stageOfSighting,
 } from "./sightings";
 
 /** When the eye can next see an object, or why it cannot. */
-export type Outlook = ObjectSighting | "too-far" | "too-faint" | "not-soon";
+export type NextSighting = ObjectSighting | "too-far" | "too-faint" | "not-soon";
 
 const NO_SIGHTING = {
   "too-far": "Too far away to see by eye",
@@ -46,14 +46,15 @@ export function* searchSightings(
 }
 
 /** Prefers the first sighting that suits the user's sky, and failing that, one for a darker sky. */
-export function chooseOutlook(
+export function chooseNextSighting(
   object: ObservedObject,
   sightings: ObjectSighting[],
   { nowMs, maxMagnitude }: { nowMs: number; maxMagnitude: number },
-): Outlook {
+): NextSighting {
   if (isTooFar(object)) return "too-far";
   const coming = sightings.filter(({ toMs }) => toMs > nowMs);
-  const next = coming.find(({ magnitude }) => magnitude <= maxMagnitude) ?? coming.find(showsToEye);
+  const next =
+    coming.find(({ magnitude }) => magnitude <= maxMagnitude) ?? coming.find(isNakedEyeSighting);
   return next ?? (coming.length > 0 ? "too-faint" : "not-soon");
 }
 
@@ -65,23 +66,21 @@ function describeDay(sighting: ObjectSighting, times: TimeFormat, nowMs: number)
 }
 
 /** `brief` is the detail cut to when and where. */
-export function describeOutlook(
-  outlook: Outlook,
+export function describeNextSighting(
+  next: NextSighting,
   times: TimeFormat,
   nowMs: number,
 ): PassText & { brief: string } {
-  if (typeof outlook === "string") return { headline: NO_SIGHTING[outlook], detail: "", brief: "" };
+  if (typeof next === "string") return { headline: NO_SIGHTING[next], detail: "", brief: "" };
   return {
-    headline: describeDay(outlook, times, nowMs),
-    detail: upperFirst(`${describeSighting(outlook, times)}.`),
-    brief: upperFirst(
-      `${formatSightingTime(outlook, times)}, ${describeSkyPoint(outlook.highest)}.`,
-    ),
+    headline: describeDay(next, times, nowMs),
+    detail: upperFirst(`${describeSighting(next, times)}.`),
+    brief: upperFirst(`${formatSightingTime(next, times)}, ${describeSkyPoint(next.highest)}.`),
   };
 }
 
-/** Why a pass that is shown beside an outlook cannot be seen. Null if it can, or if the outlook says why. */
-export function explainNextPass(pass: ObjectPass, outlook: Outlook): string | null {
-  const isExplained = outlook === "too-far" || outlook === "too-faint";
+/** Why a pass that is shown beside the next sighting cannot be seen. Null if it can, or if that says why. */
+export function explainNextPass(pass: ObjectPass, next: NextSighting): string | null {
+  const isExplained = next === "too-far" || next === "too-faint";
   return isExplained || nakedEyeSightingOf(pass) ? null : explainUnseen(pass).sentence;
 }

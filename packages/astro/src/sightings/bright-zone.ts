@@ -10,10 +10,10 @@ import { STANDARD_RANGE_KM } from "../light/brightness";
 import { MAX_ALTITUDE_KM, staysTooHigh } from "../light/visibility";
 import { createMeanOrbit, type MeanOrbit } from "../orbit/mean-orbit";
 import type { OrbitElements } from "../orbit/orbit";
+import { slantRangeKm } from "../passes/low-passes";
+import type { Span } from "../passes/spans";
 import { DAY_MS } from "../time";
-import { slantRangeKm } from "./low-passes";
 import { MIN_SIGHTING_ELEVATION_DEG } from "./sightings";
-import type { Span } from "./spans";
 
 export const SIN_MIN_ELEVATION = Math.sin(MIN_SIGHTING_ELEVATION_DEG * RAD_PER_DEG);
 /** In units of the range at which the object is just bright enough when half lit. */

@@ -10,7 +10,7 @@ import { useCatalog } from "@/hooks/use-catalog";
 import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
 import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { toLabel } from "@/lib/catalog/catalog";
+import { shortNameOf } from "@/lib/catalog/catalog";
 import { formatSightingTime } from "@/lib/passes/describe-sighting";
 import { nameNight } from "@/lib/passes/nights";
 import { type ObjectSighting, stageOfSighting } from "@/lib/passes/sightings";
@@ -35,7 +35,7 @@ function SightingLabel({ sighting, day }: { sighting: ObjectSighting; day: strin
   return (
     <View className="flex-1">
       <Text numberOfLines={1} className="text-glint font-medium">
-        See {sighting.train?.name ?? toLabel(sighting)}
+        See {sighting.train?.name ?? shortNameOf(sighting)}
       </Text>
       <Text variant="caption" numberOfLines={1} className={isUp ? "text-good" : "text-ink"}>
         {isUp ? "Visible now" : `${day}, ${formatSightingTime(sighting, times)}`}

@@ -1,9 +1,8 @@
+import { lookAtObject, type ObservedObject } from "@/lib/passes/passes";
 import { RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { sampleTimes, type Span } from "@skyglint/astro/passes/spans";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
-
-import { lookAtObject, type ObservedObject } from "./passes";
 
 /** Laid out like a compass: overhead at the origin, north up and east to the right. */
 export function toPolar(

@@ -7,6 +7,8 @@ import { View } from "react-native";
 import { TransitsSection } from "@/components/events/transits-section";
 import { RemindersRow } from "@/components/notifications/reminder-controls";
 import { SightingAlertsCard } from "@/components/notifications/sighting-alerts";
+import { SightingRow } from "@/components/passes/sighting-row";
+import { SkyDarknessControl } from "@/components/passes/sky-darkness";
 import { EarlierRow } from "@/components/sky/earlier-screen";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -31,8 +33,6 @@ import {
 } from "@/lib/passes/tonight";
 
 import { NextIss, NightVerdict } from "./night-verdict";
-import { SightingRow } from "./sighting-row";
-import { SkyDarknessControl } from "./sky-darkness";
 import { useFirstNoonMs, useMinuteMs, useNightSearch, useVerdict } from "./use-verdict";
 
 /** An evening can have hundreds, nearly all faint, which would bury the good ones and the morning. */

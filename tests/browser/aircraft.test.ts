@@ -9,7 +9,7 @@ import { MIDDLE, pickColoured, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 import { flipOption, pointAt } from "./sky";
 
-const { server, open } = await startPreview({ jobs: ["catalog"] });
+const { server, open } = await startPreview({ jobs: ["catalog", "transmitters"] });
 
 async function watch(flights) {
   // The server remembers the feed's last answer for a while, so each test has an hour of its own.

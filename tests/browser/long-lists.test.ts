@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { startPreview } from "./preview";
 
-const { open } = await startPreview({ jobs: ["catalog"] });
+const { open } = await startPreview({ jobs: ["catalog", "transmitters"] });
 
 /** Hidden ones too. */
 function countRows(page) {

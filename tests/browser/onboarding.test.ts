@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { startPreview } from "./preview";
 
-const { open } = await startPreview({ jobs: ["catalog"] });
+const { open } = await startPreview({ jobs: ["catalog", "transmitters"] });
 const openFreshInstall = () => open("/", { ready: null });
 
 async function measureOffCentre(page, title) {

@@ -12,7 +12,7 @@ import { listLitChannels, MIDDLE, readPixels } from "./pixels";
 import { startPreview } from "./preview";
 import { flipOption, HOME, pointAt } from "./sky";
 
-const { server, open } = await startPreview({ jobs: ["catalog"] });
+const { server, open } = await startPreview({ jobs: ["catalog", "transmitters"] });
 
 const SIRIUS = { azimuthDeg: 141.44, elevationDeg: 13.24 };
 const MIRZAM = { azimuthDeg: 147.03, elevationDeg: 14.13 };

@@ -9,6 +9,11 @@ const YEAR = /^(?:19|20)\d\d$/;
 const JOINED = /^((?:19|20)?\d\d)(\d{3}) ?([A-Z]{0,3})$/;
 const SEPARATED = /^((?:19|20)?\d\d) (\d{1,3}) ?([A-Z]{0,3})$/;
 
+/** The launch's part of a designator: `1998-067` of `1998-067A`. */
+export function toDesignatorPrefix({ intlDesignator }: { intlDesignator: string }): string {
+  return intlDesignator.slice(0, "1998-067".length);
+}
+
 function toFullYear(year: string): string {
   if (year.length === 4) return year;
   return Number(year) >= 57 ? `19${year}` : `20${year}`;

@@ -8,6 +8,16 @@ export const OBJECT_TYPES = ["payload", "rocket_body", "debris", "unknown"] as c
 /** From here on, CelesTrak numbers satellites for the few days until they are catalogued. */
 export const FIRST_TEMPORARY_ID = 799_500_000;
 
+export const ISS_ID = 25_544;
+export const TIANGONG_ID = 48_274;
+export const HUBBLE_ID = 20_580;
+/** The crewed ones. Having a craft docked makes no station: servicing craft dock too. */
+export const STATION_IDS = [ISS_ID, TIANGONG_ID];
+
+/** What a launch must have, and be, for its satellites to count as a train. */
+export const MIN_TRAIN_SIZE = 5;
+export const MAX_TRAIN_AGE_DAYS = 30;
+
 export const ObjectType = z.enum(OBJECT_TYPES).meta({ id: "ObjectType" });
 export type ObjectType = z.infer<typeof ObjectType>;
 
@@ -82,9 +92,6 @@ export type SpaceObject = z.infer<typeof SpaceObject>;
 export function hostOrOwnId({ noradId, hostId }: Pick<SpaceObject, "noradId" | "hostId">): number {
   return hostId ?? noradId;
 }
-
-/** The crewed ones: the ISS and Tiangong. */
-export const STATION_IDS = [25_544, 48_274];
 
 /**
  * Whether a number will always mean this object, to everyone. Only such a one may be a favourite, or

@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { SpaceObject } from "../catalog/objects";
+import { MAX_TRAIN_AGE_DAYS, SpaceObject } from "../catalog/objects";
 
 const DAY_MS = 86_400_000;
 /** By the Sun at the player's longitude, so that no evening is split anywhere, even past midnight. */
 const DAY_START_HOUR = 3;
-const MAX_TRAIN_AGE_DAYS = 30;
 
 /** A check-in, made or possible, with all that sets and challenges may ask about it. */
 export const Catch = z.object({

@@ -1,12 +1,12 @@
 import { range } from "es-toolkit";
 
 import { type GroupId, nameGroup } from "../catalog/groups";
+import { HUBBLE_ID, ISS_ID, MIN_TRAIN_SIZE, TIANGONG_ID } from "../catalog/objects";
 import { isCountry, nameOwner } from "../catalog/owners";
 import { type Catch, isInLastWeek, isLaunchAnniversary, isMorning, toPlayerDay } from "./catches";
 
 // The server and the phone both go by these rules. The ids of sets and pieces are stored.
 
-const MIN_TRAIN_SIZE = 5;
 const MAX_LOW_ORBIT_KM = 2000;
 const MAX_MEDIUM_ORBIT_KM = 35_000;
 const MIN_STRETCH_KM = 10_000;
@@ -196,9 +196,9 @@ const DEFINITIONS = {
     goal: "Catch both space stations and the Hubble telescope.",
     ...oneOfEach(
       {
-        20580: "Hubble Space Telescope",
-        25544: "International Space Station",
-        48274: "Tiangong Space Station",
+        [HUBBLE_ID]: "Hubble Space Telescope",
+        [ISS_ID]: "International Space Station",
+        [TIANGONG_ID]: "Tiangong Space Station",
       },
       ({ object }) => `${object.noradId}`,
     ),

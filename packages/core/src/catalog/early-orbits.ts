@@ -2,6 +2,7 @@
 // served under CelesTrak's temporary numbers, with SpaceX's own orbits.
 import { difference, groupBy, keyBy, uniq, uniqBy, zip } from "es-toolkit";
 
+import { toDesignatorPrefix } from "@skyglint/api/catalog/designators";
 import { isCatalogued } from "@skyglint/api/catalog/objects";
 import { DAY_MS } from "@skyglint/astro/time";
 import {
@@ -32,10 +33,6 @@ const EDITED_FIELDS = ["name", "intlDesignator", "launchDate"] as const;
 
 type EarlyOrbit = Pick<ObjectWithEpoch, "name" | "intlDesignator" | "epoch">;
 
-function toPrefix({ intlDesignator }: { intlDesignator: string }): string {
-  return intlDesignator.slice(0, "1998-067".length);
-}
-
 /**
  * Drops what is stale, and what the catalog has taken over: a satellite once its name has elements
  * there, and a launch once half of its satellites have, which may still be called "OBJECT A".
@@ -49,15 +46,15 @@ async function keepNeeded<Orbit extends EarlyOrbit>(
   );
   const catalogued = await selectCataloguedLike(db, {
     names: fresh.map(({ name }) => name),
-    prefixes: uniq(fresh.map(toPrefix)),
+    prefixes: uniq(fresh.map(toDesignatorPrefix)),
   });
   const cataloguedNames = new Set(catalogued.map(({ name }) => name));
   // The designator is provisional, and may go to another launch.
   const successors = groupBy(
     catalogued.filter(({ name }) => name.startsWith("STARLINK") || isStopGap(name)),
-    toPrefix,
+    toDesignatorPrefix,
   );
-  return Object.entries(groupBy(fresh, toPrefix))
+  return Object.entries(groupBy(fresh, toDesignatorPrefix))
     .filter(([prefix, batch]) => (successors[prefix]?.length ?? 0) < batch.length / 2)
     .flatMap(([, batch]) => batch.filter(({ name }) => !cataloguedNames.has(name)));
 }
@@ -125,12 +122,12 @@ async function listChangedEntries(
 ): Promise<CatalogEntry[]> {
   const served = (await selectTemporaryObjects(context.db)).filter(({ inOrbit }) => inOrbit);
   const servedById = keyBy(served, ({ noradId }) => noradId);
-  const servedByPrefix = keyBy(served, toPrefix);
-  const launches = await matchLaunches(context, uniq(rows.map(toPrefix)));
+  const servedByPrefix = keyBy(served, toDesignatorPrefix);
+  const launches = await matchLaunches(context, uniq(rows.map(toDesignatorPrefix)));
   return rows.flatMap((row) => {
     // Until its launch is known, the day on which it was first seen stands in for that of the launch.
-    const firstSeen = servedByPrefix[toPrefix(row)]?.launchDate ?? context.clock.now();
-    const launchedAt = launches.get(toPrefix(row))?.date ?? new Date(firstSeen);
+    const firstSeen = servedByPrefix[toDesignatorPrefix(row)]?.launchDate ?? context.clock.now();
+    const launchedAt = launches.get(toDesignatorPrefix(row))?.date ?? new Date(firstSeen);
     const entry = toEntry(row, launchedAt.toISOString().slice(0, "2027-01-02".length));
     const old = servedById[row.noradId];
     const isSame = EDITED_FIELDS.every((field) => old?.[field] === entry[field]);

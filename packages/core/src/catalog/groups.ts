@@ -4,8 +4,6 @@ import { findKind, type RadioKind, type Transmitter } from "@skyglint/api/radio"
 import { isGeostationary, orbitShape } from "@skyglint/astro/orbit/orbit";
 import type { SourceFacts } from "@skyglint/db/queries/catalog/derived-facts";
 
-/** The ISS and Tiangong. Having a craft docked makes no station: servicing craft dock too. */
-
 const MAX_BRIGHTEST_MAGNITUDE = 4.1;
 const MAX_BRIGHTEST_APOGEE_KM = 1000;
 

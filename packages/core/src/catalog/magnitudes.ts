@@ -1,14 +1,14 @@
 // Standard magnitudes: how bright an object is when half lit and 1,000 km away.
 import { round } from "es-toolkit";
 
-import type { ObjectType } from "@skyglint/api/catalog/objects";
+import { ISS_ID, type ObjectType, TIANGONG_ID } from "@skyglint/api/catalog/objects";
 import { standardMagnitudeOf } from "@skyglint/astro/light/brightness";
 import { orbitShape } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 import type { SourceFacts } from "@skyglint/db/queries/catalog/derived-facts";
 
 /** The ISS and Tiangong. */
-const STATION_MAGNITUDES: Record<number, number> = { 25544: -1.3, 48274: 0.5 };
+const STATION_MAGNITUDES: Record<number, number> = { [ISS_ID]: -1.3, [TIANGONG_ID]: 0.5 };
 
 const DIRECT_TO_CELL = /^STARLINK-(11\d{3}\b|.*\[DTC\])/;
 

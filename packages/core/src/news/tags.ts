@@ -1,5 +1,6 @@
 import { uniq } from "es-toolkit";
 
+import { HUBBLE_ID, ISS_ID, TIANGONG_ID } from "@skyglint/api/catalog/objects";
 import type { Executor } from "@skyglint/db/client";
 import {
   type PayloadNames,
@@ -15,9 +16,9 @@ const NAMES_PER_QUERY = 2000;
 
 /** Satellites that the press never calls by their catalog names. */
 const WELL_KNOWN: [RegExp, number][] = [
-  [/\bInternational\sSpace\sStation\b|\bISS\b/, 25544],
-  [/(?<!Edwin\s)\bHubble\b(?!(?:[’']s)?\s(?:[Cc]onstant|[Tt]ension|[Ll]aw|Network)\b)/, 20580],
-  [/\bTiangong\b(?![- ][12]\b)|\bChinese\s[Ss]pace\s[Ss]tation\b/, 48274],
+  [/\bInternational\sSpace\sStation\b|\bISS\b/, ISS_ID],
+  [/(?<!Edwin\s)\bHubble\b(?!(?:[’']s)?\s(?:[Cc]onstant|[Tt]ension|[Ll]aw|Network)\b)/, HUBBLE_ID],
+  [/\bTiangong\b(?![- ][12]\b)|\bChinese\s[Ss]pace\s[Ss]tation\b/, TIANGONG_ID],
   [/\bWebb\s(?:Space\s)?[Tt]elescope\b|\bJWST\b/, 50463],
   [/\bChandra\sX-ray\b/, 25867],
 ];

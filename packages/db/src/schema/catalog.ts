@@ -31,6 +31,11 @@ export function hostOrOwnIdSql(table: Record<"noradId" | "hostId", AnyPgColumn>)
   return sql`coalesce(${table.hostId}, ${table.noradId})`;
 }
 
+/** `toDesignatorPrefix`, in the form that is indexed. */
+export function designatorPrefixSql(table: { intlDesignator: AnyPgColumn }): SQL<string> {
+  return sql`left(${table.intlDesignator}, 8)`;
+}
+
 /** Everything that was ever catalogued, whose rows are never deleted, and the early orbits. */
 export const objects = pgTable(
   "objects",
@@ -75,7 +80,7 @@ export const objects = pgTable(
   (table) => [
     index().on(table.revision),
     index().on(table.addedAt),
-    index("objects_designator_prefix").on(sql`left(${table.intlDesignator}, 8)`),
+    index("objects_designator_prefix").on(designatorPrefixSql(table)),
     index("objects_host_or_self").on(hostOrOwnIdSql(table)),
   ],
 );

@@ -3,11 +3,10 @@ import type { ReactNode } from "react";
 import { G, Path, Svg } from "react-native-svg";
 
 import { type ColourName, useColours } from "@/hooks/use-colours";
-import type { SpaceObject } from "@skyglint/api/catalog/objects";
+import { HUBBLE_ID, type SpaceObject } from "@skyglint/api/catalog/objects";
 
 import { box, disc } from "./paths";
 
-const HUBBLE_ID = 20580;
 /** Until about then, a satellite was a ball or a drum with whip aerials. */
 const FIRST_WINGED_DATE = "1966";
 const FLAT_FLEETS = ["starlink", "kuiper", "qianfan"];

@@ -2,7 +2,7 @@
 // across the sky. They drift apart, so who is in one depends on the time.
 import { countBy, groupBy, maxBy, median, range, sortBy } from "es-toolkit";
 
-import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
+import { MAX_TRAIN_AGE_DAYS, MIN_TRAIN_SIZE, OBJECT_TYPES } from "@skyglint/api/catalog/objects";
 import { TWO_PI, wrapTwoPi } from "@skyglint/astro/geometry/angles";
 import { dot, normalise } from "@skyglint/astro/geometry/vectors";
 import { semiMajorAxisKm, stateAt } from "@skyglint/astro/orbit/orbit";
@@ -10,8 +10,7 @@ import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { type Catalog, findRow, launchAt, namesAt, orbitAt } from "./catalog";
 
-const MIN_MEMBERS = 5;
-const MAX_AGE_MS = 30 * DAY_MS;
+const MAX_AGE_MS = MAX_TRAIN_AGE_DAYS * DAY_MS;
 /** About as long as one takes to cross the sky, so the next comes before the last has gone. */
 export const MAX_TRAIN_GAP_MS = 5 * MINUTE_MS;
 /** A rideshare leaves its satellites in several orbits, and a failed one sinks below the rest. */
@@ -60,7 +59,7 @@ function splitAtGaps<Item>(
     parts[parts.length - 1]!.push(item);
     previous = measure(item);
   }
-  return parts.filter((part) => part.length >= MIN_MEMBERS);
+  return parts.filter((part) => part.length >= MIN_TRAIN_SIZE);
 }
 
 /** After the word that most of their names start with. A rideshare has none. */

@@ -1,4 +1,5 @@
 import { type Catalog, findObject, shortNameOf } from "@/lib/catalog/catalog";
+import { ISS_ID, TIANGONG_ID } from "@skyglint/api/catalog/objects";
 
 import type { Subset } from "./dot-filter";
 
@@ -16,10 +17,9 @@ export interface DotLabel {
   colour: "ink" | "glint";
 }
 
-/** The crewed ones. */
 const STATION_LABELS: DotLabel[] = [
-  { noradId: 25_544, text: "ISS", width: 44, top: -LABEL_HEIGHT, colour: "ink" },
-  { noradId: 48_274, text: "Tiangong", width: 72, top: -LABEL_HEIGHT, colour: "ink" },
+  { noradId: ISS_ID, text: "ISS", width: 44, top: -LABEL_HEIGHT, colour: "ink" },
+  { noradId: TIANGONG_ID, text: "Tiangong", width: 72, top: -LABEL_HEIGHT, colour: "ink" },
 ];
 
 /** In the colours of the two orbits. One is above and one below, since their dots meet. */

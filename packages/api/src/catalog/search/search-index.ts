@@ -1,3 +1,4 @@
+import { toDesignatorPrefix } from "../designators";
 // The index is plain text, because `indexOf` is native where all else on Hermes is interpreted, and
 // because a string is cached and loaded as it is.
 import type { SpaceObject } from "../objects";
@@ -23,8 +24,6 @@ export interface SearchIndex {
 export const ID_MARK = "#";
 /** In a line, it comes before the names with their words run together. */
 export const JOINED_MARK = "=";
-
-const LAUNCH_LENGTH = "1998-067".length;
 
 /** What the catalog's abbreviations stand for. */
 const ABBREVIATIONS = [
@@ -88,8 +87,8 @@ export function* buildIndex(entries: Iterable<Searchable>): Generator<void, Sear
     addToLine((namesByRank[rank] ??= new Map()), line, ID_MARK + id);
     for (const word of line.match(/[^ |=\d]+/g) ?? []) vocabulary.add(word);
     if (intlDesignator) {
-      const piece = ` ${intlDesignator.slice(LAUNCH_LENGTH)}${ID_MARK}${id}`;
-      addToLine(launches, intlDesignator.slice(0, LAUNCH_LENGTH), piece);
+      const prefix = toDesignatorPrefix({ intlDesignator });
+      addToLine(launches, prefix, ` ${intlDesignator.slice(prefix.length)}${ID_MARK}${id}`);
     }
     yield;
   }

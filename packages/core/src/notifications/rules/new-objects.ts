@@ -1,6 +1,7 @@
 import { addHours, subHours } from "date-fns";
 import { groupBy } from "es-toolkit";
 
+import { toDesignatorPrefix } from "@skyglint/api/catalog/designators";
 import { type NewObject, selectNewObjects } from "@skyglint/db/queries/catalog/objects";
 import {
   selectLaunchIdOfObject,
@@ -13,10 +14,6 @@ import type { Context } from "../../context";
 const NOTICE_TTL_HOURS = 24;
 const NAMES_SHOWN = 3;
 const LIST_FORMAT = new Intl.ListFormat("en-GB");
-
-function toDesignatorPrefix({ intlDesignator }: NewObject): string {
-  return intlDesignator.slice(0, "1998-067".length);
-}
 
 function listNames(objects: NewObject[]): string {
   const names = objects.slice(0, NAMES_SHOWN).map((object) => object.displayName);

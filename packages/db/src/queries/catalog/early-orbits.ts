@@ -1,8 +1,14 @@
-import { and, eq, inArray, not, or, sql } from "drizzle-orm";
+import { and, eq, inArray, not, or } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
 import type { Executor } from "../../client";
-import { elementSets, hasCatalogNumber, isNotRetired, objects } from "../../schema/catalog";
+import {
+  designatorPrefixSql,
+  elementSets,
+  hasCatalogNumber,
+  isNotRetired,
+  objects,
+} from "../../schema/catalog";
 import { launches } from "../../schema/events";
 import { isAmong } from "../../sql";
 import type { ObjectRow } from "./objects";
@@ -25,7 +31,7 @@ export function selectCataloguedLike(
   db: Executor,
   { names, prefixes }: Record<"names" | "prefixes", string[]>,
 ): Promise<Pick<ObjectRow, "name" | "intlDesignator">[]> {
-  const prefix = sql`left(${objects.intlDesignator}, 8)`;
+  const prefix = designatorPrefixSql(objects);
   return db
     .select({ name: objects.name, intlDesignator: objects.intlDesignator })
     .from(objects)

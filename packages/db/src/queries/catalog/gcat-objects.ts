@@ -1,7 +1,9 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 
+import { toDesignatorPrefix } from "@skyglint/api/catalog/designators";
+
 import type { Executor } from "../../client";
-import { gcatObjects, objects } from "../../schema/catalog";
+import { designatorPrefixSql, gcatObjects, objects } from "../../schema/catalog";
 import { asRecordset, excludedValues, isAmong } from "../../sql";
 
 export type GcatObject = typeof gcatObjects.$inferSelect;
@@ -34,12 +36,12 @@ export async function deleteGcatObjects(db: Executor, noradIds: number[]): Promi
 
 /** A satellite released from a station has the station's designator, but a date of its own. */
 export function toLaunchKey(object: { intlDesignator: string; launchDate: string | null }): string {
-  return `${object.intlDesignator.slice(0, 8)} ${object.launchDate}`;
+  return `${toDesignatorPrefix(object)} ${object.launchDate}`;
 }
 
 /** By `toLaunchKey`. */
 export async function selectMainPayloads(db: Executor): Promise<Map<string, MainPayload>> {
-  const prefix = sql<string>`left(${objects.intlDesignator}, 8)`;
+  const prefix = designatorPrefixSql(objects);
   const rows = await db
     .selectDistinctOn([prefix, objects.launchDate], {
       launchDate: objects.launchDate,

@@ -6,7 +6,7 @@ import type { LaunchObject } from "@skyglint/api/events/launches";
 import type { PageQuery } from "@skyglint/api/fields";
 
 import type { Executor } from "../../client";
-import { isNotRetired, objects } from "../../schema/catalog";
+import { designatorPrefixSql, isNotRetired, objects } from "../../schema/catalog";
 import { launches, launchPayloads } from "../../schema/events";
 
 /** The ISS and Tiangong. */
@@ -14,7 +14,7 @@ const STATION_PREFIXES = ["1998-067", "2021-035"];
 
 const query = new QueryBuilder();
 const isSameObject = eq(launchPayloads.noradId, objects.noradId);
-const ownPrefix = sql<string>`left(${objects.intlDesignator}, 8)`;
+const ownPrefix = designatorPrefixSql(objects);
 
 /** A satellite released from a station carries the station's designator, and its date and site. */
 const isFromStation = sql`(${inArray(ownPrefix, STATION_PREFIXES)}

@@ -1,12 +1,13 @@
 import { and, eq, not, sql, type SQL } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
+import { toDesignatorPrefix } from "@skyglint/api/catalog/designators";
 import type { ElementSet } from "@skyglint/api/catalog/objects";
 import { Catch } from "@skyglint/api/game/catches";
 import type { Collection } from "@skyglint/api/game/collection";
 
 import type { Executor } from "../../client";
-import { elementSets, objects } from "../../schema/catalog";
+import { designatorPrefixSql, elementSets, objects } from "../../schema/catalog";
 import { checkIns, collections } from "../../schema/game";
 import { excludedValues } from "../../sql";
 import { toElementSet } from "../catalog/element-sets";
@@ -60,7 +61,7 @@ export function countLaunchPayloads(
   return db.$count(
     objects,
     and(
-      sql`left(${objects.intlDesignator}, 8) = left(${intlDesignator}, 8)`,
+      eq(designatorPrefixSql(objects), toDesignatorPrefix({ intlDesignator })),
       sql`${objects.launchDate} = ${launchDate}`,
       eq(objects.type, "payload"),
     ),

@@ -5,12 +5,11 @@ import {
   chooseNextSighting,
   describeNextSighting,
   explainNextPass,
-  searchSightings,
 } from "@/lib/passes/next-sighting";
 import { describePassStatus } from "@/lib/passes/pass-status";
 import { findObjectPass } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
-import { nakedEyeSightingOf } from "@/lib/passes/sightings";
+import { nakedEyeSightingOf, searchSightings } from "@/lib/passes/sightings";
 import { runToEnd } from "@/lib/slices";
 import { createTimeFormat, UTC_FORMAT } from "@/lib/time-format";
 import { findSightings } from "@skyglint/astro/sightings/sightings";

@@ -1,15 +1,11 @@
 import { expect, test } from "vitest";
 
 import { describeSighting, explainUnseen } from "@/lib/passes/describe-sighting";
-import {
-  chooseNextSighting,
-  describeNextSighting,
-  searchSightings,
-} from "@/lib/passes/next-sighting";
+import { chooseNextSighting, describeNextSighting } from "@/lib/passes/next-sighting";
 import { describePassStatus, describeSteps, needsScreenAwake } from "@/lib/passes/pass-status";
 import { findObjectPass, findObservedObject } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
-import { nakedEyeSightingOf } from "@/lib/passes/sightings";
+import { nakedEyeSightingOf, searchSightings } from "@/lib/passes/sightings";
 import { runToEnd } from "@/lib/slices";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";

@@ -1,6 +1,12 @@
 import { RAD_PER_DEG } from "../geometry/angles";
 import { EARTH_RADIUS_KM } from "../geometry/earth";
-import { createSite, J2000_MS, toLocalDirection, type Observer } from "../geometry/frames";
+import {
+  createSite,
+  J2000_MS,
+  type Observer,
+  type Site,
+  toLocalDirection,
+} from "../geometry/frames";
 import { dot, elevationDegOf, type Vector } from "../geometry/vectors";
 import { DAY_MS } from "../time";
 
@@ -22,9 +28,12 @@ export function sunDirectionTeme(timeMs: number): Vector {
   ];
 }
 
+export function localSunDirection(site: Site, timeMs: number): Vector {
+  return toLocalDirection(site, sunDirectionTeme(timeMs), timeMs);
+}
+
 export function sunElevationDeg(observer: Observer, timeMs: number): number {
-  const local = toLocalDirection(createSite(observer), sunDirectionTeme(timeMs), timeMs);
-  return elevationDegOf(local);
+  return elevationDegOf(localSunDirection(createSite(observer), timeMs));
 }
 
 /** How far the line from an object to the Sun's centre clears the Earth. Negative in shadow. */

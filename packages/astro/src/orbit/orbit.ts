@@ -1,6 +1,6 @@
 import { eciToGeodetic, json2satrec, type OMMJsonObject, type SatRec, sgp4 } from "satellite.js";
 
-import { DEG_PER_RAD, TWO_PI } from "../geometry/angles";
+import { DEG_PER_RAD, RAD_PER_DEG, TWO_PI } from "../geometry/angles";
 import { altitudeKmOf, EARTH_GM_KM3_S2, EARTH_RADIUS_KM } from "../geometry/earth";
 import { siderealRad, type State } from "../geometry/frames";
 import type { GroundPoint } from "../geometry/ground";
@@ -131,6 +131,19 @@ export function orbitShape({
     perigeeKm: semiMajorKm * (1 - eccentricity) - EARTH_RADIUS_KM,
     apogeeKm: semiMajorKm * (1 + eccentricity) - EARTH_RADIUS_KM,
   };
+}
+
+/** How far north and south the ground track goes. */
+export function maxLatitudeDeg({ inclination }: OrbitElements): number {
+  return Math.min(inclination, 180 - inclination);
+}
+
+/** How far north and south the object is ever `elevationDeg` up, were it `marginKm` above its apogee. */
+export function maxReachDeg(elements: OrbitElements, elevationDeg: number, marginKm = 0): number {
+  const radiusKm = EARTH_RADIUS_KM + orbitShape(elements).apogeeKm + marginKm;
+  const cosine = (EARTH_RADIUS_KM * Math.cos(elevationDeg * RAD_PER_DEG)) / radiusKm;
+  const footprintDeg = Math.acos(cosine) * DEG_PER_RAD - elevationDeg;
+  return maxLatitudeDeg(elements) + footprintDeg;
 }
 
 export interface GroundPosition extends GroundPoint {

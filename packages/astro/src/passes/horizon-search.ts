@@ -12,7 +12,7 @@ import { minTimeToRiseMs } from "./rise-bound";
 const MAX_STEP_MS = 3 * HOUR_MS;
 
 /** After a shorter wait from the mean orbit, SGP4 will give a longer one. */
-const MIN_MEAN_WAIT_MS = 30 * SECOND_MS;
+export const MIN_MEAN_WAIT_MS = 30 * SECOND_MS;
 
 export interface HorizonSearch {
   orbit: Orbit;

@@ -2,7 +2,7 @@ import type { Observer } from "../geometry/frames";
 import { isGeosynchronous, stateAt, type Orbit } from "../orbit/orbit";
 import { DAY_MS, SECOND_MS } from "../time";
 import { createHorizonSearch, findFirstDownMs } from "./horizon-search";
-import { findPasses, type Pass } from "./passes";
+import { findPasses, isAlwaysUp, type Pass } from "./passes";
 import type { Span } from "./spans";
 
 export const PASS_WINDOW_MS = 3 * DAY_MS;
@@ -53,8 +53,7 @@ export function listPasses(orbit: Orbit, observer: Observer, query: PassQuery): 
 export function chooseNextPass(listed: Pass[], nowMs: number, minPeakDeg: number): NextPass {
   const passes = listed.filter(({ setMs }) => setMs === null || setMs > nowMs);
   if (passes.length === 0) return { kind: "does-not-rise" };
-  if (passes.some((pass) => pass.riseMs === null && pass.setMs === null))
-    return { kind: "always-up" };
+  if (passes.some(isAlwaysUp)) return { kind: "always-up" };
 
   const pass = passes.find(({ peakElevationDeg }) => peakElevationDeg >= minPeakDeg);
   if (!pass) {

@@ -13,7 +13,7 @@ import {
   type HorizonSearch,
 } from "./horizon-search";
 import { prepareSkip } from "./low-passes";
-import { findRootMs } from "./spans";
+import { findRootMs, type Span } from "./spans";
 
 /** From horizon to horizon. A rise or set outside the time that was searched is null. */
 export interface Pass {
@@ -21,6 +21,15 @@ export interface Pass {
   peakMs: number;
   setMs: number | null;
   peakElevationDeg: number;
+}
+
+export function isAlwaysUp({ riseMs, setMs }: Pass): boolean {
+  return riseMs === null && setMs === null;
+}
+
+/** From rise to set, or to the end of the search where one is missing. */
+export function spanWithin({ riseMs, setMs }: Pass, searched: Span): Span {
+  return { fromMs: riseMs ?? searched.fromMs, toMs: setMs ?? searched.toMs };
 }
 
 /** When the horizon was crossed, given the sample that follows within a second. */

@@ -11,6 +11,15 @@ export function sampleTimes({ fromMs, toMs }: Span, count: number): number[] {
   return Array.from({ length: count }, (_, i) => fromMs + ((toMs - fromMs) * i) / (count - 1));
 }
 
+/** Consecutive spans of `stepMs`, the last of which may be shorter. */
+export function splitSpan(span: Span, stepMs: number): Span[] {
+  const steps: Span[] = [];
+  for (let fromMs = span.fromMs; fromMs < span.toMs; fromMs += stepMs) {
+    steps.push({ fromMs, toMs: Math.min(fromMs + stepMs, span.toMs) });
+  }
+  return steps;
+}
+
 /** When a smooth measure is zero, given opposite signs at a span's ends (the Illinois method). */
 export function findRootMs(
   measure: (timeMs: number) => number,

@@ -13,6 +13,7 @@ import { sunDirectionTeme, sunElevationDeg } from "../light/sun";
 import { createOrbitUntilDecay } from "../orbit/decay";
 import { type Orbit, type OrbitElements, stateAt } from "../orbit/orbit";
 import { minTimeToHorizonMs } from "../passes/horizon-bound";
+import { MIN_MEAN_WAIT_MS } from "../passes/horizon-search";
 import { raiseSite } from "../passes/low-passes";
 import { listPasses, spanOfPass } from "../passes/pass-list";
 import type { Pass } from "../passes/passes";
@@ -26,8 +27,6 @@ import {
   SIN_MIN_ELEVATION,
 } from "./bright-zone";
 
-/** A shorter wait from the mean orbit is not worth taking, as SGP4 will give a longer one. */
-const MIN_MEAN_WAIT_MS = 30 * SECOND_MS;
 /** An object that could be seen this soon is taken to be seen. */
 const MIN_WAIT_MS = 2 * SECOND_MS;
 /** Gravity at the ground, with what the Earth's turning adds at the speed of escape. */

@@ -9,7 +9,7 @@ import type { Observer, Site } from "../geometry/frames";
 import { STANDARD_RANGE_KM } from "../light/brightness";
 import { MAX_ALTITUDE_KM, staysTooHigh } from "../light/visibility";
 import { createMeanOrbit, type MeanOrbit } from "../orbit/mean-orbit";
-import type { OrbitElements } from "../orbit/orbit";
+import { maxLatitudeDeg, type OrbitElements } from "../orbit/orbit";
 import { slantRangeKm } from "../passes/low-passes";
 import type { Span } from "../passes/spans";
 import { DAY_MS } from "../time";
@@ -64,7 +64,7 @@ export function findBrightZone(
   const meanOrbit = createMeanOrbit(elements);
   if (!meanOrbit && staysTooHigh({ elements })) return null;
 
-  const { epochMs, eccentricity, inclination } = elements;
+  const { epochMs, eccentricity } = elements;
   const days = Math.max(toMs - epochMs, epochMs - fromMs) / DAY_MS;
   const errorKm = meanOrbit ? maxHeightErrorKm(meanOrbit, days) : 0;
   const halfLitKm = STANDARD_RANGE_KM * 10 ** ((maxMagnitude - standardMagnitude) / 5);
@@ -84,8 +84,7 @@ export function findBrightZone(
   const rangeKm = Math.min(reachKm, slantRangeKm(site, lowestKm, SIN_MIN_ELEVATION));
   const floorKm = (lowestKm ** 2 - groundKm ** 2 - rangeKm ** 2) / (2 * groundKm) - MARGIN_KM;
   const footprintDeg = Math.acos((groundKm + floorKm) / highestKm) * DEG_PER_RAD + MARGIN_DEG;
-  const maxLatDeg =
-    Math.min(inclination, 180 - inclination) + TILT_DRIFT_DEG_DAY * eccentricity * days;
+  const maxLatDeg = maxLatitudeDeg(elements) + TILT_DRIFT_DEG_DAY * eccentricity * days;
   if (Math.abs(observer.latDeg) > maxLatDeg + footprintDeg) return null;
 
   // The sphere rises as the Sun sinks, but the shadow may get to the floor before it does.

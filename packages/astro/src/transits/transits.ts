@@ -26,8 +26,8 @@ import {
 } from "../geometry/vectors";
 import { localStateAt } from "../orbit/look";
 import { type Orbit, stateAt } from "../orbit/orbit";
-import { findPasses } from "../passes/passes";
-import { findPositiveSpans, type Span } from "../passes/spans";
+import { findPasses, spanWithin } from "../passes/passes";
+import { findPositiveSpans, type Span, splitSpan } from "../passes/spans";
 import { MINUTE_MS } from "../time";
 
 export const TRANSIT_BODIES = ["sun", "moon"] as const;
@@ -165,10 +165,8 @@ export function findTransits(
   const transits: Transit[] = [];
   // With a margin, since a transit at an end may be bracketed from just outside it.
   const searched = { fromMs: fromMs - MINUTE_MS, toMs: toMs + MINUTE_MS };
-  for (const { riseMs, setMs } of findPasses(orbit, observer, searched.fromMs, searched.toMs)) {
-    const endMs = setMs ?? searched.toMs;
-    for (let startMs = riseMs ?? searched.fromMs; startMs < endMs; startMs += MAX_SPAN_MS) {
-      const span = { fromMs: startMs, toMs: Math.min(startMs + MAX_SPAN_MS, endMs) };
+  for (const pass of findPasses(orbit, observer, searched.fromMs, searched.toMs)) {
+    for (const span of splitSpan(spanWithin(pass, searched), MAX_SPAN_MS)) {
       for (const body of TRANSIT_BODIES)
         transits.push(...searchSpan(orbit, observer, body, span, withinKm));
     }

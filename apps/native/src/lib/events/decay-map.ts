@@ -2,13 +2,13 @@ import { drawBand, drawSpan } from "@/lib/catalog/ground-track";
 import { formatDegrees } from "@/lib/format";
 import type { SlicedWork } from "@/lib/slices";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
-import { type OrbitElements, stateAt } from "@skyglint/astro/orbit/orbit";
+import { maxLatitudeDeg, type OrbitElements, stateAt } from "@skyglint/astro/orbit/orbit";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import type { Span } from "@skyglint/astro/passes/spans";
+import { type Span, splitSpan } from "@skyglint/astro/passes/spans";
 import { HOUR_MS } from "@skyglint/astro/time";
 
-import { createFallingOrbit, maxLatitudeDeg } from "./decay-passes";
+import { createFallingOrbit } from "./decay-passes";
 
 const TRACK_STEP_MS = 2 * HOUR_MS;
 const SAMPLE_LAPS_MS = 4.5 * HOUR_MS;
@@ -41,8 +41,8 @@ export function* drawDecay(
   }
 
   let track = "";
-  for (let fromMs = window.fromMs; fromMs < window.toMs; fromMs += TRACK_STEP_MS) {
-    track += drawSpan(orbit, { fromMs, toMs: Math.min(fromMs + TRACK_STEP_MS, window.toMs) });
+  for (const step of splitSpan(window, TRACK_STEP_MS)) {
+    track += drawSpan(orbit, step);
     yield;
   }
   let highlights = "";

@@ -6,16 +6,14 @@ import { inRange } from "es-toolkit";
 import { type Catalog, findObject } from "@/lib/catalog/catalog";
 import type { SlicedWork } from "@/lib/slices";
 import type { DecayPrediction } from "@skyglint/api/events/decays";
-import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
-import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 import { lookAt } from "@skyglint/astro/orbit/look";
-import { type Orbit, type OrbitElements, orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
+import { maxReachDeg, type Orbit, type OrbitElements, stateAt } from "@skyglint/astro/orbit/orbit";
 import { listPasses } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
-import type { Span } from "@skyglint/astro/passes/spans";
+import { type Span, splitSpan } from "@skyglint/astro/passes/spans";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { spanOfWindow } from "./decays";
@@ -87,18 +85,6 @@ const SUMMARIES = {
   },
 } satisfies Record<string, Omit<DecaySummary, "passes">>;
 
-/** How far north and south the ground track goes. */
-export function maxLatitudeDeg({ inclination }: OrbitElements): number {
-  return Math.min(inclination, 180 - inclination);
-}
-
-/** How far from the ground track, as an arc, the object can still be `MIN_PEAK_DEG` up. */
-function reachDeg(elements: OrbitElements): number {
-  const radiusKm = EARTH_RADIUS_KM + orbitShape(elements).apogeeKm + HEIGHT_MARGIN_KM;
-  const cosPeak = Math.cos(MIN_PEAK_DEG * RAD_PER_DEG);
-  return Math.acos((EARTH_RADIUS_KM * cosPeak) / radiusKm) * DEG_PER_RAD - MIN_PEAK_DEG;
-}
-
 /** The orbit to follow through a window. Null if that ends too far ahead for a track to be trusted. */
 export function createFallingOrbit(elements: OrbitElements, window: Span): Orbit | null {
   if (window.toMs - elements.epochMs > MAX_TRACKED_MS) return null;
@@ -111,7 +97,7 @@ export function* findDecayPath(
   window: Span,
   observer: Observer,
 ): SlicedWork<DecayPath> {
-  if (Math.abs(observer.latDeg) > maxLatitudeDeg(elements) + reachDeg(elements)) {
+  if (Math.abs(observer.latDeg) > maxReachDeg(elements, MIN_PEAK_DEG, HEIGHT_MARGIN_KM)) {
     return { kind: "out-of-reach" };
   }
   const orbit = createFallingOrbit(elements, window);
@@ -121,8 +107,7 @@ export function* findDecayPath(
   const startMs = Math.max(window.fromMs - MAX_TIMING_ERROR_MS, elements.epochMs);
   const endMs = window.toMs + MAX_TIMING_ERROR_MS;
   const passes: DecayPass[] = [];
-  for (let fromMs = startMs; fromMs < endMs; fromMs += SEARCH_STEP_MS) {
-    const toMs = Math.min(fromMs + SEARCH_STEP_MS, endMs);
+  for (const { fromMs, toMs } of splitSpan({ fromMs: startMs, toMs: endMs }, SEARCH_STEP_MS)) {
     for (const pass of listPasses(orbit, observer, { fromMs, toMs, minPeakDeg: 0 })) {
       const highest = inRange(pass.peakMs, fromMs, toMs) && lookAt(orbit, observer, pass.peakMs);
       if (highest) passes.push({ ...pass, highest });

@@ -5,7 +5,7 @@ import type { Catalog } from "@/lib/catalog/catalog";
 import { findObservedObject, type ObservedObject } from "@/lib/passes/passes";
 import type { SlicedWork } from "@/lib/slices";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import type { Span } from "@skyglint/astro/passes/spans";
+import { type Span, splitSpan } from "@skyglint/astro/passes/spans";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 import { type TransitView, viewTransit } from "@skyglint/astro/transits/transit-view";
 import { findTransits, type Transit, type TransitBody } from "@skyglint/astro/transits/transits";
@@ -85,8 +85,7 @@ export function* searchTransits(
   const transits: ObjectTransit[] = [];
   const objects = noradIds.flatMap((id) => findObservedObject(catalog, id, observer) ?? []);
   for (const object of objects) {
-    for (let fromMs = nowMs; fromMs < nowMs + TRANSIT_WINDOW_MS; fromMs += STEP_MS) {
-      const step = { fromMs, toMs: fromMs + STEP_MS };
+    for (const step of splitSpan({ fromMs: nowMs, toMs: nowMs + TRANSIT_WINDOW_MS }, STEP_MS)) {
       transits.push(...listTransits(object, step, MAX_TRANSIT_DISTANCE_KM));
       yield;
     }

@@ -1,3 +1,4 @@
+// When each piece that a set lacks can next be caught from a place.
 import { range } from "es-toolkit";
 
 import { type Catalog, findBrightRows, objectAt } from "@/lib/catalog/catalog";
@@ -8,24 +9,20 @@ import type { TimeFormat } from "@/lib/time-format";
 import type { ObjectSummary } from "@skyglint/api/catalog/objects";
 import { findNewPiece, type Piece } from "@skyglint/api/game/collection";
 import type { CollectionSet } from "@skyglint/api/game/sets";
-import { DEG_PER_RAD, RAD_PER_DEG } from "@skyglint/astro/geometry/angles";
-import { EARTH_RADIUS_KM } from "@skyglint/astro/geometry/earth";
-import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { createSite, type Observer } from "@skyglint/astro/geometry/frames";
 import { angleBetweenDeg, toDirection } from "@skyglint/astro/geometry/vectors";
-import { sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { localSunDirection } from "@skyglint/astro/light/sun";
 import { createOrbitUntilDecay } from "@skyglint/astro/orbit/decay";
 import { lookAt } from "@skyglint/astro/orbit/look";
-import { type Orbit, type OrbitElements, orbitShape } from "@skyglint/astro/orbit/orbit";
+import { maxReachDeg, type Orbit } from "@skyglint/astro/orbit/orbit";
 import { PASS_WINDOW_MS } from "@skyglint/astro/passes/pass-list";
-import { findPasses } from "@skyglint/astro/passes/passes";
+import { findPasses, spanWithin } from "@skyglint/astro/passes/passes";
 import { findPositiveSpans, type Span } from "@skyglint/astro/passes/spans";
 import { isOverhead, OVERHEAD_DEG } from "@skyglint/astro/pointing/scoring";
 import { findSightings } from "@skyglint/astro/sightings/sightings";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { toCatch } from "./catches";
-
-// When each piece that a set lacks can next be caught from a place.
 
 /** Time enough to open the Sky, find the object and hold. */
 const MIN_CHANCE_MS = MINUTE_MS;
@@ -64,14 +61,6 @@ export function listMissingPieces(set: CollectionSet, held: Piece[]): MissingPie
   return named.filter(({ id }) => !held.some((piece) => piece.id === id));
 }
 
-/** Whether the orbit ever comes far enough from the equator to be overhead at this latitude. */
-function isInReach(elements: OrbitElements, { latDeg }: Observer): boolean {
-  const radiusKm = EARTH_RADIUS_KM + orbitShape(elements).apogeeKm;
-  const cosine = (EARTH_RADIUS_KM * Math.cos(OVERHEAD_DEG * RAD_PER_DEG)) / radiusKm;
-  const footprintDeg = Math.acos(cosine) * DEG_PER_RAD - OVERHEAD_DEG;
-  return Math.abs(latDeg) <= 90 - Math.abs(90 - elements.inclination) + footprintDeg;
-}
-
 /** When it is high enough for a check-in, and clear of the Sun. */
 function findTargetSpans(orbit: Orbit, observer: Observer, fromMs: number, toMs: number): Span[] {
   const site = createSite(observer);
@@ -79,15 +68,14 @@ function findTargetSpans(orbit: Orbit, observer: Observer, fromMs: number, toMs:
   function marginDeg(timeMs: number): number {
     const look = lookAt(orbit, observer, timeMs);
     if (!look) return -OVERHEAD_DEG;
-    const sun = toLocalDirection(site, sunDirectionTeme(timeMs), timeMs);
-    const fromSunDeg = angleBetweenDeg(toDirection(look), sun);
+    const fromSunDeg = angleBetweenDeg(toDirection(look), localSunDirection(site, timeMs));
     return Math.min(look.elevationDeg - OVERHEAD_DEG, fromSunDeg - MIN_FROM_SUN_DEG);
   }
 
   return findPasses(orbit, observer, fromMs, toMs)
     .filter(({ peakElevationDeg }) => isOverhead(peakElevationDeg))
-    .flatMap(({ riseMs, setMs }) => {
-      const up = { fromMs: riseMs ?? fromMs, toMs: setMs ?? toMs };
+    .flatMap((pass) => {
+      const up = spanWithin(pass, { fromMs, toMs });
       return findPositiveSpans(marginDeg, up, (up.toMs - up.fromMs) / STEPS_PER_PASS);
     });
 }
@@ -124,7 +112,7 @@ export function* findNextChances(
       const next = findEntryAt(nowMs);
       if (!next || next.chance?.fromMs === nowMs) return;
       if (next.obstacle === "none-in-orbit") next.obstacle = "out-of-reach";
-      if (!isInReach(elements, observer)) return;
+      if (Math.abs(observer.latDeg) > maxReachDeg(elements, OVERHEAD_DEG)) return;
       next.obstacle = "none-overhead";
       if (next.chance) toMs = next.chance.fromMs + LOOK_PAST_MS;
     }

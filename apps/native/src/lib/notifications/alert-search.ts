@@ -3,8 +3,13 @@ import { z } from "zod";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
 import { findObservedObject } from "@/lib/passes/passes";
-import { listSightings, type ObjectSighting, spanOfSighting } from "@/lib/passes/sightings";
-import { listTrainSightings, type TrainQuery } from "@/lib/passes/train-sightings";
+import {
+  type NextSightingQuery,
+  type ObjectSighting,
+  searchSightings,
+  spanOfSighting,
+} from "@/lib/passes/sightings";
+import { listTrainSightings } from "@/lib/passes/train-sightings";
 import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
 import { DAY_MS, MINUTE_MS } from "@skyglint/astro/time";
@@ -34,7 +39,7 @@ export const SightingAlert = z.object({
 });
 export type SightingAlert = z.infer<typeof SightingAlert>;
 
-export interface AlertQuery extends TrainQuery {
+export interface AlertQuery extends NextSightingQuery {
   noradIds: number[];
   hasTrains: boolean;
 }
@@ -71,11 +76,8 @@ export function* searchAlerts(
   const sightings: ObjectSighting[] = [];
   const objects = noradIds.flatMap((id) => findObservedObject(catalog, id, query.observer) ?? []);
   for (const object of objects) {
-    for (let fromMs = query.fromMs; fromMs < query.toMs; fromMs += DAY_MS) {
-      const ofDay = listSightings(object, { fromMs, toMs: Math.min(fromMs + DAY_MS, query.toMs) });
-      sightings.push(...ofDay.filter((sighting) => sighting.fromMs >= fromMs));
-      yield;
-    }
+    const ofObject = yield* searchSightings(object, query.fromMs);
+    sightings.push(...ofObject.filter(({ fromMs }) => fromMs >= query.fromMs));
   }
   const soon = { ...query, toMs: query.fromMs + MAX_TRAIN_AHEAD_MS };
   for (const batch of hasTrains ? findBatches(catalog, query.fromMs) : [])

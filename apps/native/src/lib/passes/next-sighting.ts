@@ -1,8 +1,6 @@
 import { upperFirst } from "es-toolkit";
 
-import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
-import { DAY_MS } from "@skyglint/astro/time";
 
 import {
   describeSighting,
@@ -14,10 +12,8 @@ import type { PassText } from "./format";
 import type { ObjectPass, ObservedObject } from "./passes";
 import {
   isTooFar,
-  listSightings,
   type ObjectSighting,
   isNakedEyeSighting,
-  SIGHTING_WINDOW_MS,
   nakedEyeSightingOf,
   stageOfSighting,
 } from "./sightings";
@@ -30,20 +26,6 @@ const NO_SIGHTING = {
   "too-faint": "Too faint to see by eye",
   "not-soon": "Not visible in the next two weeks",
 };
-
-/** Every sighting of the next 14 days, however faint. */
-export function* searchSightings(
-  object: ObservedObject,
-  fromMs: number,
-): SlicedWork<ObjectSighting[]> {
-  const sightings: ObjectSighting[] = [];
-  if (isTooFar(object)) return sightings;
-  for (let dayMs = fromMs; dayMs < fromMs + SIGHTING_WINDOW_MS; dayMs += DAY_MS) {
-    sightings.push(...listSightings(object, { fromMs: dayMs, toMs: dayMs + DAY_MS }));
-    yield;
-  }
-  return sightings;
-}
 
 /** Prefers the first sighting that suits the user's sky, and failing that, one for a darker sky. */
 export function chooseNextSighting(

@@ -23,7 +23,7 @@ export function findFirstNoonMs(observer: Observer, nowMs: number): number {
   return nowMs - sinceNoonMs + (hasDawned ? DAY_MS : 0);
 }
 
-/** Of each night that is foretold. */
+/** Of each night in the sighting window. */
 export function listNoonsMs(firstNoonMs: number): number[] {
   return range(firstNoonMs, firstNoonMs + SIGHTING_WINDOW_MS, DAY_MS);
 }

@@ -2,20 +2,20 @@ import { uniqBy } from "es-toolkit";
 
 import type { SkyDarkness } from "@/lib/settings";
 import type { SlicedWork } from "@/lib/slices";
-import { createSite, toLocalDirection } from "@skyglint/astro/geometry/frames";
+import { createSite, type Observer } from "@skyglint/astro/geometry/frames";
 import { type SkyPoint, toDirection } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
-import { isSunlit, sunDirectionTeme } from "@skyglint/astro/light/sun";
+import { isSunlit, localSunDirection } from "@skyglint/astro/light/sun";
 import { MAX_ALTITUDE_KM } from "@skyglint/astro/light/visibility";
 import { type Orbit, orbitShape, stateAt } from "@skyglint/astro/orbit/orbit";
-import type { Span } from "@skyglint/astro/passes/spans";
+import { type Span, splitSpan } from "@skyglint/astro/passes/spans";
 import { findSightings, type Sighting } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import type { PassKey } from "./identity";
 import { lookAtObject, type ObjectPass, type ObservedObject, type PassStage } from "./passes";
 
-/** How far ahead a sighting is foretold. */
+/** How far ahead a sighting is predicted. */
 export const SIGHTING_WINDOW_MS = 14 * DAY_MS;
 /** Further from its elements' epoch, drag or a manoeuvre may have moved a sighting by minutes. */
 const MAX_EXACT_MS = 5 * DAY_MS;
@@ -44,6 +44,12 @@ export interface ObjectSighting extends Sighting, ObservedObject, PassKey {
   train?: SightedTrain;
 }
 
+export interface NextSightingQuery {
+  observer: Observer;
+  fromMs: number;
+  maxMagnitude: number;
+}
+
 /** Null if the object has no position at either end. */
 export function toObjectSighting(
   object: ObservedObject,
@@ -55,7 +61,7 @@ export function toObjectSighting(
   const end = lookAtObject(object, toMs);
   if (!start || !highest || !end) return null;
 
-  const sun = toLocalDirection(createSite(object.observer), sunDirectionTeme(highestMs), highestMs);
+  const sun = localSunDirection(createSite(object.observer), highestMs);
   const position = { direction: toDirection(highest), rangeKm: highest.rangeKm };
   const magnitude = estimateSatelliteMagnitude(object.standardMagnitude, position, sun);
   return { ...object, ...sighting, peakMs: pass.peakMs, start, highest, end, magnitude };
@@ -93,15 +99,33 @@ export function listSightings(object: ObservedObject, { fromMs, toMs }: Span): O
   );
 }
 
+/** The sighting window in days, so that a search can pause or stop after each. */
+export function listDaysAhead(fromMs: number): Span[] {
+  return splitSpan({ fromMs, toMs: fromMs + SIGHTING_WINDOW_MS }, DAY_MS);
+}
+
+/** Every sighting of the next 14 days, however faint. The first may be under way. */
+export function* searchSightings(
+  object: ObservedObject,
+  fromMs: number,
+): SlicedWork<ObjectSighting[]> {
+  if (isTooFar(object)) return [];
+  const sightings: ObjectSighting[] = [];
+  for (const day of listDaysAhead(fromMs)) {
+    sightings.push(...listSightings(object, day));
+    yield;
+  }
+  return uniqBy(sightings, (sighting) => sighting.fromMs);
+}
+
 /** The first in 14 days that is no fainter than `maxMagnitude`. It may be under way. */
 export function* findNextSighting(
   object: ObservedObject,
   fromMs: number,
   maxMagnitude: number,
 ): SlicedWork<ObjectSighting | null> {
-  for (let dayMs = fromMs; dayMs < fromMs + SIGHTING_WINDOW_MS; dayMs += DAY_MS) {
-    const sightings = listSightings(object, { fromMs: dayMs, toMs: dayMs + DAY_MS });
-    const next = sightings.find(({ magnitude }) => magnitude <= maxMagnitude);
+  for (const day of listDaysAhead(fromMs)) {
+    const next = listSightings(object, day).find(({ magnitude }) => magnitude <= maxMagnitude);
     if (next) return next;
     yield;
   }

@@ -10,12 +10,7 @@ import { describeSkyPoint, rateMagnitude } from "@/lib/passes/describe-sighting"
 import type { ObservedObject } from "@/lib/passes/passes";
 import type { SlicedWork } from "@/lib/slices";
 import type { TimeFormat } from "@/lib/time-format";
-import {
-  createSite,
-  type Observer,
-  toLocalDirection,
-  toLocalState,
-} from "@skyglint/astro/geometry/frames";
+import { createSite, type Observer, toLocalState } from "@skyglint/astro/geometry/frames";
 import {
   angleBetweenDeg,
   elevationDegOf,
@@ -31,7 +26,7 @@ import {
   satelliteLimitingMagnitude,
 } from "@skyglint/astro/light/brightness";
 import type { Light } from "@skyglint/astro/light/identify";
-import { isSunlit, sunDirectionTeme, sunElevationDeg } from "@skyglint/astro/light/sun";
+import { isSunlit, localSunDirection, sunElevationDeg } from "@skyglint/astro/light/sun";
 import { stateAt } from "@skyglint/astro/orbit/orbit";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
@@ -119,7 +114,7 @@ function sampleLight(
   if (!teme || !isSunlit(teme.positionKm, timeMs)) return null;
   const site = createSite(object.observer);
   const { positionKm } = toLocalState(site, teme, timeMs);
-  const sun = toLocalDirection(site, sunDirectionTeme(timeMs), timeMs);
+  const sun = localSunDirection(site, timeMs);
   const position = { direction: normalise(positionKm), rangeKm: length(positionKm) };
   const magnitude = estimateSatelliteMagnitude(object.standardMagnitude, position, sun);
   const shows =
@@ -196,12 +191,9 @@ export function* matchObservation(catalog: Catalog, reported: Observation): Slic
     .slice(0, MAX_MATCHES)
     .map((match) => {
       const train = trainOf(match);
-      return train
-        ? toTrainMatch(
-            train,
-            ranked.filter((other) => trainOf(other) === train),
-          )
-        : match;
+      if (!train) return match;
+      const members = ranked.filter((other) => trainOf(other) === train);
+      return toTrainMatch(train, members);
     });
 }
 

@@ -108,7 +108,7 @@ export function markMinutes({ minuteMarks }: TrackedObject, times: TimeFormat): 
   }));
 }
 
-function foretellVisibility(pass: ObjectPass, times: TimeFormat): string {
+function describeVisibility(pass: ObjectPass, times: TimeFormat): string {
   const sighting = nakedEyeSightingOf(pass);
   if (sighting) return `Visible from ${times.time(sighting.fromMs)}.`;
   return `Not visible: ${explainUnseen(pass).word.toLowerCase()}.`;
@@ -123,7 +123,7 @@ export function describeTrackedObject(
   const rise = next.kind === "upcoming" && track[0];
   if (rise && pass) {
     const when = `${formatRelative(rise.timeMs, nowMs)}, at ${times.time(rise.timeMs)}`;
-    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}. ${foretellVisibility(pass, times)}`;
+    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}. ${describeVisibility(pass, times)}`;
   }
   const { detail } = formatNextPass(next, times, nowMs);
   const look = lookAt(orbit, observer, nowMs);

@@ -64,6 +64,11 @@ export function useClockValue<Value>(read: (nowMs: number) => Value): Value {
   return useSyncExternalStore(subscribe, () => read(clock.nowMs()));
 }
 
+/** The start of the present minute, hour or other step. Unlike `useNow`, it moves only on the step. */
+export function useStartOf(stepMs: number): number {
+  return useClockValue((nowMs) => nowMs - (nowMs % stepMs));
+}
+
 /** Writes times in the zone of the user's place, or in UTC if they have chosen that. */
 export function useTimeFormat(): TimeFormat {
   return useStore(useApp().timeFormat, ({ chosen }) => chosen);

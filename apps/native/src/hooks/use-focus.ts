@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useSyncExternalStore } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 
 import { useApp } from "./use-app";
 
@@ -13,4 +13,11 @@ export function useInFront(): boolean {
   const focused = useIsFocused();
   const active = useAppActive();
   return focused && active;
+}
+
+/** Keeps the display on while this screen is in front. */
+export function useKeepAwake(isNeeded = true): void {
+  const { system } = useApp();
+  const isOn = useInFront() && isNeeded;
+  useEffect(() => (isOn ? system.keepAwake() : undefined), [isOn, system]);
 }

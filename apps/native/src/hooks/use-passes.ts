@@ -8,7 +8,7 @@ import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { useSetting } from "./use-app";
 import { useCatalog } from "./use-catalog";
-import { useClockValue } from "./use-clock";
+import { useClockValue, useStartOf } from "./use-clock";
 import { usePlace } from "./use-places";
 
 /** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
@@ -24,7 +24,7 @@ export function useObjectPass({ noradId, peakMs }: PassKey): ObjectPass | null {
 /** What a list should search. It changes only on the hour, so it also finds passes that are over. */
 export function usePassQuery(lengthMs: number): PassQuery {
   const minPeakDeg = useSetting("leastPeakElevationDeg");
-  const fromMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
+  const fromMs = useStartOf(HOUR_MS);
   return { fromMs, toMs: fromMs + HOUR_MS + lengthMs, minPeakDeg };
 }
 

@@ -58,3 +58,13 @@ export function useSlicedWork<Inputs extends unknown[], Result>(
 
   return isCurrent && answer?.asked === asked ? answer.progress : NOT_STARTED;
 }
+
+/** Keeps a result on the screen while its search runs again, unless its subject has changed. */
+export function useLastResult<Result>(
+  result: Result | undefined,
+  subject: unknown,
+): Result | undefined {
+  const [last, setLast] = useState({ result, subject });
+  if (result && result !== last.result) setLast({ result, subject });
+  return result ?? (shallow(last.subject, subject) ? last.result : undefined);
+}

@@ -9,7 +9,7 @@ import { Hairline } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useCatalog, useCatalogObject } from "@/hooks/use-catalog";
-import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
+import { useNow, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
 import { usePlace } from "@/hooks/use-places";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
@@ -48,7 +48,7 @@ function DecayMap({ decay, elements, passes }: DecayMapProps): ReactNode {
   const place = usePlace();
   const you = place && locateOnMap(place.observer);
   const window = spanOfWindow(decay);
-  const fromMs = useClockValue((nowMs) => Math.max(window.fromMs, nowMs - (nowMs % HOUR_MS)));
+  const fromMs = Math.max(window.fromMs, useStartOf(HOUR_MS));
   const drawing = useSlicedWork(drawDecay, [elements, { ...window, fromMs }, passes]).result;
   return (
     <View className="gap-2 px-2 pb-4">

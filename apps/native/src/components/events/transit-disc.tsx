@@ -3,10 +3,11 @@ import { type ReactNode, useId } from "react";
 import { View } from "react-native";
 import { Circle, Defs, G, Path, RadialGradient, Stop, Svg } from "react-native-svg";
 
+import { moonPhase } from "@/components/drawing/paths";
 import { Text } from "@/components/ui/text";
 import { useColours } from "@/hooks/use-colours";
 import { isInStrip, type ObjectTransit } from "@/lib/events/transits";
-import { RAD_PER_DEG, wrap360 } from "@skyglint/astro/geometry/angles";
+import { wrap360 } from "@skyglint/astro/geometry/angles";
 
 const RADIUS = 100;
 const PATH_END = 128;
@@ -18,20 +19,13 @@ const STATIONS = range(-2, 3)
   .map((index) => `M0 ${index * 38}${STATION}`)
   .join("");
 
-/** The lit part of a disc whose Sun lies straight up. */
-function outlineLitSide(elongationDeg: number): string {
-  const bulge = RADIUS * Math.cos(elongationDeg * RAD_PER_DEG);
-  const limb = `M${-RADIUS} 0A${RADIUS} ${RADIUS} 0 0 1 ${RADIUS} 0`;
-  return `${limb}A${RADIUS} ${Math.abs(bulge).toFixed(1)} 0 0 ${bulge > 0 ? 0 : 1} ${-RADIUS} 0`;
-}
-
 function Disc({ transit }: { transit: ObjectTransit }): ReactNode {
   const { glint, ink, muted } = useColours();
   if (transit.body === "sun") return <Circle r={RADIUS} fill={glint} />;
   return (
     <G transform={`rotate(${transit.sunwardDeg})`}>
       <Circle r={RADIUS} fill={muted} fillOpacity={0.3} />
-      <Path d={outlineLitSide(transit.elongationDeg)} fill={ink} />
+      <Path d={moonPhase(RADIUS, transit.elongationDeg)} fill={ink} />
     </G>
   );
 }

@@ -2,7 +2,7 @@ import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
 import IconMap from "@tabler/icons-react-native/IconMap";
 import IconSatelliteOff from "@tabler/icons-react-native/IconSatelliteOff";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
@@ -18,7 +18,7 @@ import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
-import { useInFront } from "@/hooks/use-focus";
+import { useKeepAwake } from "@/hooks/use-focus";
 import { usePlace } from "@/hooks/use-places";
 import {
   BODY_NAMES,
@@ -47,12 +47,10 @@ import { TransitPicture } from "./transit-disc";
 const AWAKE_BEFORE_MS = 10 * MINUTE_MS;
 
 function TransitTime({ transit }: { transit: ObjectTransit }): ReactNode {
-  const { system } = useApp();
   const times = useTimeFormat();
   const nowMs = useNow();
   const leftMs = transit.atMs - nowMs;
-  const isWatched = useInFront() && leftMs > 0 && leftMs < AWAKE_BEFORE_MS;
-  useEffect(() => (isWatched ? system.keepAwake() : undefined), [isWatched, system]);
+  useKeepAwake(leftMs > 0 && leftMs < AWAKE_BEFORE_MS);
 
   return (
     <View accessible role="timer" className="items-center gap-1">

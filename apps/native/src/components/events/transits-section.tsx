@@ -5,8 +5,7 @@ import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useNow, useTimeFormat } from "@/hooks/use-clock";
-import { usePassQuery } from "@/hooks/use-passes";
+import { useNow, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { usePlace } from "@/hooks/use-places";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import { describeViewpoint, nameTransit } from "@/lib/events/describe-transit";
@@ -15,10 +14,9 @@ import {
   type ObjectTransit,
   routeOfTransit,
   searchTransits,
-  TRANSIT_WINDOW_MS,
 } from "@/lib/events/transits";
 import { STATION_IDS } from "@skyglint/api/catalog/objects";
-import { MINUTE_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
 import { TransitThumbnail } from "./transit-disc";
 
@@ -43,7 +41,7 @@ export function TransitsSection({ noradId }: { noradId?: number }): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
   const nowMs = useNow(MINUTE_MS);
-  const { fromMs } = usePassQuery(TRANSIT_WINDOW_MS);
+  const fromMs = useStartOf(HOUR_MS);
   const [showsAll, setShowsAll] = useState(false);
   const { result } = useSlicedWork(
     searchTransits,

@@ -11,6 +11,16 @@ export const OFF_SCREEN = "vec4(2.0, 2.0, 2.0, 1.0)";
 /** In points. On the densest screens this is still under the 64 pixels that every driver allows. */
 export const MAX_POINT_SIZE = 18;
 
+/** For a mesh that never moves. It gives the fragment shader each point of its `surface`. */
+export const SURFACE_VERTEX_SHADER = `
+  varying vec3 surface;
+
+  void main() {
+    surface = position;
+    gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+  }
+`;
+
 /** A round dot of the vertex shader's `dotColour`. Its rim is soft, as Android has no antialiasing. */
 export const DOT_FRAGMENT_SHADER = `
   varying vec4 dotColour;

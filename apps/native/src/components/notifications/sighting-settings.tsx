@@ -9,7 +9,7 @@ import { useApp } from "@/hooks/use-app";
 import type { WatchedPermission } from "@/hooks/use-permission";
 import { ALERT_LEAD_MS, MAX_ALERTS_PER_NIGHT } from "@/lib/notifications/alert-rules";
 import { wantsAlerts } from "@/lib/notifications/sighting-alerts";
-import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { ObjectChoice } from "./object-alerts";
 import { SightingAlertsSwitch } from "./sighting-alerts";
@@ -22,10 +22,7 @@ function QuietHours(): ReactNode {
   const fromHour = useStore(sightingAlerts, (state) => state.quietFromHour);
   const untilHour = useStore(sightingAlerts, (state) => state.quietUntilHour);
   const times = useStore(timeFormat, ({ local }) => local);
-  const toOption = (hour: number) => ({
-    label: times.time(hour * HOUR_MS - times.utcOffsetMs(0)),
-    value: hour,
-  });
+  const toOption = (hour: number) => ({ label: times.hourOfDay(hour), value: hour });
   return (
     <View className="flex-row gap-3 p-4">
       <View className="flex-1">

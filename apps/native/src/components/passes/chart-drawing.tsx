@@ -1,3 +1,4 @@
+import { round } from "es-toolkit";
 import type { ReactNode } from "react";
 import {
   Circle,
@@ -11,13 +12,12 @@ import {
   Text,
 } from "react-native-svg";
 
+import { arrowhead, disc, moonPhase } from "@/components/drawing/paths";
 import { useColours } from "@/hooks/use-colours";
 import { FONTS } from "@/lib/fonts";
 import { formatPoints } from "@/lib/format";
 import { LABEL_SIZE } from "@/lib/passes/chart/labels";
 import type { SkyChart } from "@/lib/passes/chart/sky-chart";
-import { headingDeg } from "@/lib/passes/chart/track";
-import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 const DISC_RADIUS = 5.5;
 /** From the middle of a line of text down to its baseline. */
@@ -35,17 +35,7 @@ interface ChartProps {
 
 /** As part of a path, since a view for each of 450 stars would be slow to make. */
 function outlineStar({ x, y, magnitude }: SkyChart["stars"][number]): string {
-  const radius = Math.min(2.3 * 0.72 ** magnitude, 3.2);
-  const arc = `a${radius.toFixed(1)},${radius.toFixed(1)} 0 1,0`;
-  const width = 2 * Number(radius.toFixed(1));
-  return `M${formatPoints([{ x: x - radius, y }])} ${arc} ${width},0 ${arc} ${-width},0`;
-}
-
-/** Lit from the right: half a circle, closed by the half ellipse between its day and its night. */
-function outlineMoon(litShare: number): string {
-  const limb = `M0,${-DISC_RADIUS} A${DISC_RADIUS},${DISC_RADIUS} 0 0,1 0,${DISC_RADIUS}`;
-  const halfWidth = (Math.abs(2 * litShare - 1) * DISC_RADIUS).toFixed(2);
-  return `${limb} A${halfWidth},${DISC_RADIUS} 0 0,${litShare > 0.5 ? 1 : 0} 0,${-DISC_RADIUS}`;
+  return disc(x, y, round(Math.min(2.3 * 0.72 ** magnitude, 3.2), 1));
 }
 
 function Sky({ chart }: ChartProps): ReactNode {
@@ -78,24 +68,17 @@ function Sky({ chart }: ChartProps): ReactNode {
       {moon && (
         <G transform={`translate(${moon.x} ${moon.y}) rotate(${moon.sunwardDeg})`}>
           <Circle r={DISC_RADIUS} fill={muted} fillOpacity={0.3} />
-          <Path d={outlineMoon(moon.litShare)} fill={ink} />
+          <Path d={moonPhase(DISC_RADIUS, moon.elongationDeg)} fill={ink} />
         </G>
       )}
     </>
   );
 }
 
-/** At the middle point of a line. */
-function Arrowhead({ line, fill }: { line: ScreenPoint[]; fill: string }): ReactNode {
-  const [from, to] = line.slice(line.length / 2);
-  if (!from || !to) return null;
-  const transform = `translate(${from.x} ${from.y}) rotate(${headingDeg(from, to)})`;
-  return <Path d="M7 0 L-5 -6 L-2 0 L-5 6 Z" fill={fill} transform={transform} />;
-}
-
 function Track({ chart: { track, seenTrack, minuteMarks, fade } }: ChartProps): ReactNode {
   const { glint, muted, surface } = useColours();
   const isSeen = seenTrack.length > 0;
+  const line = isSeen ? seenTrack : track;
   const colour = isSeen ? glint : muted;
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -109,7 +92,7 @@ function Track({ chart: { track, seenTrack, minuteMarks, fade } }: ChartProps): 
       {minuteMarks.map(({ x, y }) => (
         <Circle key={`${x} ${y}`} cx={x} cy={y} r={3.5} fill={colour} stroke={surface} />
       ))}
-      <Arrowhead line={isSeen ? seenTrack : track} fill={colour} />
+      <Path d={arrowhead(line, Math.floor(line.length / 2))} fill={colour} />
       {fade && (
         <Circle cx={fade.x} cy={fade.y} r={4} fill={surface} stroke={glint} strokeWidth={1.5} />
       )}

@@ -9,22 +9,22 @@ import Animated, {
 } from "react-native-reanimated";
 import { Circle, G, Line, Path, Polyline, Svg, Text as SvgText } from "react-native-svg";
 
+import { arrowhead } from "@/components/drawing/paths";
 import { TextButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
 import { useColours } from "@/hooks/use-colours";
-import { useInFront } from "@/hooks/use-focus";
-import { useHasMotion, useIsPointing } from "@/hooks/use-sky";
+import { useHasMotion, useIsPointing, usePointingSensors } from "@/hooks/use-sky";
 import { FONTS } from "@/lib/fonts";
 import { formatCompassPoint, formatDegrees, formatPoints } from "@/lib/format";
 import { toPolar, tracePolar } from "@/lib/passes/chart/polar";
 import { lookAtObject, type ObjectPass, type PassStage, stageOfPass } from "@/lib/passes/passes";
-import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { toLocator } from "@skyglint/astro/geometry/locator";
 import { type SkyPoint, toSkyPoint } from "@skyglint/astro/geometry/vectors";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
+import { isAlwaysUp } from "@skyglint/astro/passes/passes";
 
 /** Room outside the horizon for the points of the compass. */
 const RIM = 22;
@@ -48,17 +48,13 @@ type Aim = SharedValue<SkyPoint>;
  */
 function useBoomAim(observer: Observer, isAimed: boolean): Aim {
   const { pointing } = useApp();
-  const isSensing = useInFront() && isAimed;
   const aim = useSharedValue<SkyPoint>({ azimuthDeg: 0, elevationDeg: 0 });
 
   useEffect(
     () => pointing.subscribe(({ axes }) => axes && aim.set(toSkyPoint(axes.up))),
     [aim, pointing],
   );
-  useEffect(
-    () => (isSensing ? pointing.start(observer) : undefined),
-    [isSensing, observer, pointing],
-  );
+  usePointingSensors(observer, isAimed);
   return aim;
 }
 
@@ -110,7 +106,7 @@ function Bearings({ radius }: LayerProps): ReactNode {
 
 function Track({ pass, radius }: LayerProps & { pass: ObjectPass }): ReactNode {
   const { muted, ink } = useColours();
-  if (pass.riseMs === null && pass.setMs === null) return null;
+  if (isAlwaysUp(pass)) return null;
   const path = tracePolar(pass, spanOfPass(pass), {
     horizonRadius: radius,
     pointCount: POINT_COUNT,
@@ -118,15 +114,7 @@ function Track({ pass, radius }: LayerProps & { pass: ObjectPass }): ReactNode {
   return (
     <>
       <Polyline points={formatPoints(path)} fill="none" stroke={muted} strokeWidth={2} />
-      {ARROW_INDEXES.map((index) => {
-        const [at, next] = path.slice(index);
-        if (!at || !next) return null;
-        const turnDeg = Math.atan2(next.y - at.y, next.x - at.x) * DEG_PER_RAD;
-        const transform = `translate(${at.x} ${at.y}) rotate(${turnDeg})`;
-        return (
-          <Path key={index} d="M6 0 L-5 -5 L-2.5 0 L-5 5 Z" fill={ink} transform={transform} />
-        );
-      })}
+      <Path d={ARROW_INDEXES.map((index) => arrowhead(path, index)).join("")} fill={ink} />
     </>
   );
 }

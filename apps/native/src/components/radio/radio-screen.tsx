@@ -3,7 +3,7 @@ import IconVolume from "@tabler/icons-react-native/IconVolume";
 import IconVolumeOff from "@tabler/icons-react-native/IconVolumeOff";
 import { useQuery } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
@@ -15,7 +15,7 @@ import { IconButton } from "@/components/ui/button";
 import { SkeletonRows } from "@/components/ui/loading";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useInFront } from "@/hooks/use-focus";
+import { useKeepAwake } from "@/hooks/use-focus";
 import { useBottomInset, useScrollProps } from "@/hooks/use-insets";
 import { usePassTime } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
@@ -65,7 +65,7 @@ function useAmateurName(object: ObservedObject): string {
 }
 
 function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {
-  const { radio, system } = useApp();
+  const { radio } = useApp();
   const { data, isError, refetch } = useQuery(transmittersQuery(radio, pass.noradId));
   const [chosenId, setChosenId] = useState(() => radio.find(pass.noradId)?.chosenId);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -73,9 +73,8 @@ function OperatingView({ pass }: { pass: ObjectPass }): ReactNode {
   const scrollProps = useScrollProps();
   const bottomInset = useBottomInset();
   const stage = stageOfPass(pass, usePassTime([pass]));
-  const isInUse = useInFront() && stage !== "over";
   // Someone who holds a radio and an antenna has no hand free to wake the screen.
-  useEffect(() => (isInUse ? system.keepAwake() : undefined), [isInUse, system]);
+  useKeepAwake(stage !== "over");
 
   const transmitters = data?.filter(isTunable) ?? [];
   const transmitter = transmitters.find(({ id }) => id === chosenId) ?? transmitters[0];

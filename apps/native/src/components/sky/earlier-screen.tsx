@@ -2,7 +2,7 @@ import IconFocus2 from "@tabler/icons-react-native/IconFocus2";
 import IconHistory from "@tabler/icons-react-native/IconHistory";
 import { upperFirst } from "es-toolkit";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -19,10 +19,9 @@ import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useTimeFormat } from "@/hooks/use-clock";
-import { useInFront } from "@/hooks/use-focus";
 import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
-import { useHasMotion } from "@/hooks/use-sky";
+import { useHasMotion, usePointingSensors } from "@/hooks/use-sky";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { haptics } from "@/lib/haptics";
 import { describeSkyPoint } from "@/lib/passes/describe-sighting";
@@ -46,8 +45,7 @@ interface PointingCardProps {
 
 function PointingCard({ observer, onPoint, onCancel }: PointingCardProps): ReactNode {
   const { pointing } = useApp();
-  const inFront = useInFront();
-  useEffect(() => (inFront ? pointing.start(observer) : undefined), [inFront, observer, pointing]);
+  usePointingSensors(observer);
   const aim = useStore(pointing, ({ axes }) =>
     axes && axes.forward[2] > 0 ? describeSkyPoint(toSkyPoint(axes.forward)) : null,
   );

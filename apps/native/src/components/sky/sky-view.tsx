@@ -19,9 +19,9 @@ import { useApp, useSetting } from "@/hooks/use-app";
 import { useCatalogObject, useFilters, useSelectedId } from "@/hooks/use-catalog";
 import { useIsLive, useTimeFormat } from "@/hooks/use-clock";
 import { usePolling } from "@/hooks/use-connection";
-import { useInFront } from "@/hooks/use-focus";
+import { useInFront, useKeepAwake } from "@/hooks/use-focus";
 import { useBottomInset } from "@/hooks/use-insets";
-import { useFavouriteRows } from "@/hooks/use-sky";
+import { useFavouriteRows, usePointingSensors } from "@/hooks/use-sky";
 import { useThrowToBoundary } from "@/hooks/use-throw-to-boundary";
 import { type Catalog, findHostOrOwnRow, findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { MAX_FONT_SCALE } from "@/lib/fonts";
@@ -90,7 +90,7 @@ function useSkyFrame(): MeasuredFrame {
 
 /** Runs the sky and the sensors, and keeps the display on, while the screen is in front. */
 function useSky(catalog: Catalog, observer: Observer): Sky {
-  const { clock, pointing, system, viewTime } = useApp();
+  const { clock, viewTime } = useApp();
   const inFront = useInFront();
   const onError = useThrowToBoundary();
   const filters = useFilters();
@@ -109,8 +109,8 @@ function useSky(catalog: Catalog, observer: Observer): Sky {
     return startUpdating(sky, { clock, viewTime }, onError);
   }, [clock, favouriteRows, filters, inFront, onError, sky, viewTime]);
 
-  useEffect(() => (inFront ? pointing.start(observer) : undefined), [inFront, observer, pointing]);
-  useEffect(() => (inFront ? system.keepAwake() : undefined), [inFront, system]);
+  usePointingSensors(observer);
+  useKeepAwake();
   return sky;
 }
 

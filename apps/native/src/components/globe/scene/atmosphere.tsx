@@ -1,28 +1,19 @@
 import type { ReactNode } from "react";
 
-import { ShaderMaterial } from "@/components/gl/shader-material";
+import { ShaderMaterial, SURFACE_VERTEX_SHADER } from "@/components/gl/shader-material";
 
 import type { SunlitProps } from "./earth";
 import { LAYERS, OCCLUSION_GLSL } from "./layers";
 
 const GLOW_RADIUS = 1.5;
 
-const VERTEX_SHADER = `
-  varying vec3 shell;
-
-  void main() {
-    shell = position;
-    gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
-  }
-`;
-
 const FRAGMENT_SHADER = `
   uniform vec3 sunDirection, airColour;
-  varying vec3 shell;
+  varying vec3 surface;
   ${OCCLUSION_GLSL}
 
   void main() {
-    vec3 limb = closestApproach(shell);
+    vec3 limb = closestApproach(surface);
     float height = length(limb) - 1.0;
     float sunlight = 0.3 + 0.7 * smoothstep(-0.35, 0.3, dot(limb, sunDirection));
 
@@ -39,7 +30,7 @@ export function Atmosphere({ sunDirection, colours }: SunlitProps): ReactNode {
     <mesh renderOrder={LAYERS.atmosphere}>
       <sphereGeometry args={[GLOW_RADIUS, 32, 16]} />
       <ShaderMaterial
-        vertexShader={VERTEX_SHADER}
+        vertexShader={SURFACE_VERTEX_SHADER}
         fragmentShader={FRAGMENT_SHADER}
         uniforms={{ sunDirection, airColour: colours.sky }}
       />

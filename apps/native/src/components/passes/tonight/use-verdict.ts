@@ -1,7 +1,5 @@
-import { useState } from "react";
-
 import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
-import { useSlicedWork } from "@/hooks/use-sliced-work";
+import { useLastResult, useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { findFirstNoonMs, findMidnightMs, listNoonsMs } from "@/lib/passes/nights";
 import type { ObjectSighting } from "@/lib/passes/sightings";
@@ -37,10 +35,7 @@ export function useNightSearch(
   query: NightQuery,
 ): { sightings: ObjectSighting[] | undefined; isDone: boolean } {
   const { result, isDone } = useSlicedWork(search, catalog && [catalog, query]);
-  const [last, setLast] = useState({ result, query });
-  if (result && result !== last.result) setLast({ result, query });
-  const isSameNight = last.query.noonMs === query.noonMs && last.query.observer === query.observer;
-  return { sightings: result ?? (isSameNight ? last.result : undefined), isDone };
+  return { sightings: useLastResult(result, [query.noonMs, query.observer]), isDone };
 }
 
 /** Nothing is searched without a catalog. */

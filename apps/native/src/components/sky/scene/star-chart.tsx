@@ -8,6 +8,7 @@ import {
   DOT_FRAGMENT_SHADER,
   MAX_POINT_SIZE,
   ShaderMaterial,
+  SURFACE_VERTEX_SHADER,
 } from "@/components/gl/shader-material";
 import { useApp } from "@/hooks/use-app";
 import type { Sky } from "@/lib/sky/sky";
@@ -19,22 +20,13 @@ import { listConstellationLines, listStars, type Star } from "@skyglint/astro/li
 import { LAYERS, orient } from "./layers";
 import { SkyLines } from "./sky-lines";
 
-const DOME_VERTEX_SHADER = `
-  varying float height;
-
-  void main() {
-    height = position.z;
-    gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
-  }
-`;
-
 const DOME_FRAGMENT_SHADER = `
   uniform vec3 colour;
-  varying float height;
+  varying vec3 surface;
 
   void main() {
-    float glow = 0.02 + 0.17 * exp(-6.0 * abs(height));
-    gl_FragColor = height > 0.0 ? glow * vec4(colour, 1.0) : vec4(0.0, 0.0, 0.0, 0.5);
+    float glow = 0.02 + 0.17 * exp(-6.0 * abs(surface.z));
+    gl_FragColor = surface.z > 0.0 ? glow * vec4(colour, 1.0) : vec4(0.0, 0.0, 0.0, 0.5);
   }
 `;
 
@@ -44,7 +36,7 @@ function Dome({ colour }: { colour: Color }): ReactNode {
     <mesh renderOrder={LAYERS.dome}>
       <sphereGeometry />
       <ShaderMaterial
-        vertexShader={DOME_VERTEX_SHADER}
+        vertexShader={SURFACE_VERTEX_SHADER}
         fragmentShader={DOME_FRAGMENT_SHADER}
         uniforms={{ colour }}
         side={BackSide}

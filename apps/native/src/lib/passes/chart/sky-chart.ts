@@ -4,8 +4,14 @@ import { formatCompassPoint } from "@/lib/format";
 import { listMarkTimes, type ObjectPass } from "@/lib/passes/passes";
 import { endsInShadow } from "@/lib/passes/sightings";
 import type { TimeFormat } from "@/lib/time-format";
+import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import { createSite, type Observer, toLocalDirection } from "@skyglint/astro/geometry/frames";
-import { combine, dot, toSkyPoint, type Vector } from "@skyglint/astro/geometry/vectors";
+import {
+  angleBetweenDeg,
+  combine,
+  toSkyPoint,
+  type Vector,
+} from "@skyglint/astro/geometry/vectors";
 import { listNaturalLights } from "@skyglint/astro/light/natural-lights";
 import { listConstellationLines, listConstellations, listStars } from "@skyglint/astro/light/stars";
 import { sunDirectionTeme } from "@skyglint/astro/light/sun";
@@ -14,14 +20,7 @@ import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { ScreenPoint } from "@skyglint/astro/pointing/projection";
 
 import { type ChartLabel, placeChartLabels } from "./labels";
-import {
-  type ChartView,
-  createChartView,
-  headingDeg,
-  locateOnChart,
-  toChart,
-  traceOnChart,
-} from "./track";
+import { type ChartView, createChartView, locateOnChart, toChart, traceOnChart } from "./track";
 
 const TRACK_POINT_COUNT = 81;
 /** Room outside the horizon for the points of the compass. */
@@ -50,8 +49,9 @@ const NAMED_CONSTELLATIONS = new Set([
 type Charted<Thing> = Thing & ScreenPoint;
 
 interface ChartedMoon extends ScreenPoint {
-  litShare: number;
-  /** The way that its lit side faces on the chart. */
+  /** From the Sun, which gives its phase. */
+  elongationDeg: number;
+  /** The way that its lit side faces, clockwise from the top of the chart. */
   sunwardDeg: number;
 }
 
@@ -86,6 +86,10 @@ function toChartLabel(kind: ChartLabel["kind"], text: string, { x, y }: ScreenPo
   return { kind, text, x, y };
 }
 
+function headingDeg(from: ScreenPoint, to: ScreenPoint): number {
+  return Math.atan2(to.x - from.x, from.y - to.y) * DEG_PER_RAD;
+}
+
 function chartSky(observer: Observer, timeMs: number, view: ChartView): ChartedSky {
   const site = createSite(observer);
   const locate = (teme: Vector): ScreenPoint =>
@@ -108,7 +112,7 @@ function chartSky(observer: Observer, timeMs: number, view: ChartView): ChartedS
     sun,
     moon: moon && {
       ...moon,
-      litShare: (1 - dot(moon.teme, sunTeme)) / 2,
+      elongationDeg: angleBetweenDeg(moon.teme, sunTeme),
       sunwardDeg: headingDeg(moon, locate(combine(moon.teme, 1, sunTeme, 0.01))),
     },
     stars: [

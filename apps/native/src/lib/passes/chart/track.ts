@@ -2,7 +2,6 @@
 import { compact } from "es-toolkit";
 
 import { lookAtObject, type ObjectPass, type ObservedObject } from "@/lib/passes/passes";
-import { DEG_PER_RAD } from "@skyglint/astro/geometry/angles";
 import type { SkyPoint } from "@skyglint/astro/geometry/vectors";
 import { spanOfPass } from "@skyglint/astro/passes/pass-list";
 import { sampleTimes, type Span } from "@skyglint/astro/passes/spans";
@@ -44,9 +43,4 @@ export function traceOnChart(
   span: Span = spanOfPass(pass),
 ): ScreenPoint[] {
   return compact(sampleTimes(span, pointCount).map((timeMs) => locateOnChart(pass, timeMs, view)));
-}
-
-/** Clockwise from the chart's right. */
-export function headingDeg(from: ScreenPoint, to: ScreenPoint): number {
-  return Math.atan2(to.y - from.y, to.x - from.x) * DEG_PER_RAD;
 }

@@ -16,7 +16,7 @@ test("deleting the account signs the player out, and nobody can find the handle"
   await pressButton(adasApp, "Delete account");
   await pressButton(adasApp, "Delete");
 
-  expect(await screen.findByText("Aim at satellites, win points")).toBeOnTheScreen();
+  expect(await screen.findByText("Try SatSpot")).toBeOnTheScreen();
   expect(await adasApp.phone.secrets.get("session-token")).toBeNull();
   expect((await ada.api.get("/me")).status).toBe(401);
   adasApp.close();

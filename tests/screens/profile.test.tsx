@@ -40,12 +40,6 @@ test("a player sees their points, rank and points of this week", async () => {
   expect(screen.getByLabelText("This week: 0")).toBeOnTheScreen();
 });
 
-test("a player who reaches a milestone is shown the next", async () => {
-  await openProfile({ player: await createScorer(server, 100) });
-
-  expect(await screen.findByText(/320 more to reach the Space Station/)).toBeOnTheScreen();
-});
-
 test("offline, Profile shows the points that it last knew", async () => {
   const app = await openProfile({ player: await createScorer(server, 80) });
   await app.waitUntilStored("weeklyPoints");

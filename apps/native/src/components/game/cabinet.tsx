@@ -24,19 +24,17 @@ import { SetTile } from "./set-badge";
 const MAX_CABINET_BADGES = 8;
 
 /** The day's challenge, and the streak once there is one. A streak that has ended goes unmentioned. */
-export function ChallengeCard(): ReactNode {
+export function Challenge(): ReactNode {
   const { collection } = useCollection();
   const today = usePlayerDay();
-  if (!useHasMotion() || !collection) return null;
+  if (!collection) return null;
 
   const isDone = collection.challengeDays.includes(today);
   const streak = countStreak(collection, today);
   return (
-    <Card accessible className="gap-1 py-3">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="caption" className="shrink">
-          Today's challenge
-        </Text>
+    <View accessible className="border-line gap-0.5 border-t pt-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="caption">Today's challenge</Text>
         {streak > 1 && (
           <Badge icon={IconFlame} tone="glint" label={`${formatCount(streak, "day")} in a row`} />
         )}
@@ -47,7 +45,7 @@ export function ChallengeCard(): ReactNode {
         </Text>
         {isDone && <Badge icon={IconCheck} tone="good" label="Done" />}
       </View>
-    </Card>
+    </View>
   );
 }
 

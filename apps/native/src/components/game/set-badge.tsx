@@ -99,17 +99,17 @@ interface SetTileProps {
 
 /** A badge over its name. It opens the set. */
 export function SetTile({ set, count, size = 60, className }: SetTileProps): ReactNode {
-  const progress = count === undefined ? null : describeProgress({ set, count });
+  const progress = { set, count: count ?? set.size };
   return (
     <Pressable
       role="button"
-      aria-label={progress ? `${set.name}, ${progress}` : set.name}
+      aria-label={count === undefined ? set.name : `${set.name}, ${describeProgress(progress)}`}
       onPress={() => router.push(`/set/${set.id}`)}
       className={twMerge("items-center active:opacity-60", className)}
     >
-      <SetBadge set={set} count={count ?? set.size} size={size} />
+      <SetBadge {...progress} size={size} />
       <Text className="mt-1 text-center text-xs font-medium">{set.name}</Text>
-      {progress && <Text variant="caption">{progress}</Text>}
+      {!isComplete(progress) && <Text variant="caption">{describeProgress(progress)}</Text>}
     </Pressable>
   );
 }

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { SIGN_IN } from "@/components/account/players-only";
 import { Avatar } from "@/components/friends/avatar";
+import { Challenge } from "@/components/game/cabinet";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -17,57 +18,35 @@ import { Text } from "@/components/ui/text";
 import { useMe, useSession } from "@/hooks/use-account";
 import { usePlayAction } from "@/hooks/use-game";
 import type { SessionUser } from "@/lib/account/session";
-import { formatCount, formatNumber, UNKNOWN } from "@/lib/format";
-import { measureClimb } from "@/lib/game/milestones";
+import { formatNumber, UNKNOWN } from "@/lib/format";
 
 const TO_PLAY = {
-  title: "Aim at satellites, win points",
-  message:
-    "A free account keeps what you catch. It also brings friends, alerts and your favourites on every phone.",
+  title: "Catch a satellite",
+  message: "Aim your phone at one to win points and badges. A free account keeps them.",
 };
 
 const TO_SYNC = {
   title: "Make Skyglint yours",
-  message:
-    "A free account lets you get alerts, follow friends and keep your favourites on every phone.",
+  message: "A free account lets you follow friends and keep your favourites on every phone.",
 };
-
-function MilestoneBar({ points }: { points: number }): ReactNode {
-  const climb = measureClimb(points);
-  if (!climb) return null;
-  const { next, fraction } = climb;
-  return (
-    <View className="gap-2">
-      <View aria-hidden className="bg-line h-1.5 rounded-full">
-        <View
-          className="bg-glint h-full min-w-1.5 rounded-full"
-          style={{ width: `${100 * fraction}%` }}
-        />
-      </View>
-      <Text variant="caption">
-        Each point lifts you a kilometre: {formatNumber(next.points - points)} more to reach{" "}
-        {next.name}.
-      </Text>
-    </View>
-  );
-}
 
 export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
   const me = useMe().data;
   const play = usePlayAction();
   const player = me ?? user;
   return (
-    <Card className="gap-4">
+    <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Avatar player={player} size={60} />
-        <View className="flex-1">
-          <Text variant="figure" role="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {player.handle}
-          </Text>
-          {play && me && (
-            <Text variant="muted">{formatCount(me.checkInsLeftToday, "check-in")} left today</Text>
-          )}
-        </View>
+        <Avatar player={player} size={48} />
+        <Text
+          variant="figure"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="flex-1"
+        >
+          {player.handle}
+        </Text>
       </View>
       <View className="flex-row gap-3">
         <Figure label="Points" value={formatNumber(me?.points)} className="flex-1" />
@@ -78,7 +57,7 @@ export function PlayerCard({ user }: { user: SessionUser }): ReactNode {
         />
         <Figure label="This week" value={formatNumber(me?.weeklyPoints)} className="flex-1" />
       </View>
-      {play && me && <MilestoneBar points={me.points} />}
+      {play && <Challenge />}
       {play && <Button {...play} icon={IconFocus2} />}
     </Card>
   );
@@ -93,11 +72,9 @@ export function GuestCard(): ReactNode {
         {title}
       </Text>
       <Text variant="muted">{message}</Text>
-      <View className="mt-3 flex-row gap-2">
-        {play && (
-          <Button {...play} label="Try SatSpot" variant="secondary" className="flex-1 px-3" />
-        )}
-        <Button {...SIGN_IN} className="flex-1 px-3" />
+      <View className="mt-3 flex-row flex-wrap gap-2">
+        {play && <Button {...play} label="Try SatSpot" className="grow" />}
+        <Button {...SIGN_IN} variant={play ? "secondary" : "primary"} className="grow" />
       </View>
     </Card>
   );

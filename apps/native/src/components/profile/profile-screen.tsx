@@ -19,7 +19,7 @@ import { View } from "react-native";
 import { SIGN_IN } from "@/components/account/players-only";
 import { SyncNotices } from "@/components/account/sync-status";
 import { OwnElementsRow } from "@/components/catalog/own-elements-screen";
-import { Cabinet, ChallengeCard } from "@/components/game/cabinet";
+import { Cabinet } from "@/components/game/cabinet";
 import { PendingCheckIns } from "@/components/game/pending-check-ins";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { RemindersRow } from "@/components/notifications/reminder-controls";
@@ -205,7 +205,6 @@ export function ProfileScreen(): ReactNode {
       <View className="gap-3">
         {user && <SessionNotice />}
         {user ? <PlayerCard user={user} /> : <GuestCard />}
-        {user && <ChallengeCard />}
         <PendingCheckIns />
         <SyncNotices />
       </View>

@@ -80,7 +80,7 @@ test("the merge happens once, so what another phone removes stays removed", asyn
   await app.services.accountSync.run();
 
   await player.api.delete(`/me/favourites/${ISS}`);
-  await app.restart("/profile");
+  await app.restart("/profile/favourites");
 
   expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
 });

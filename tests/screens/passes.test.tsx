@@ -119,7 +119,7 @@ test("the sheet and Detail give one next pass, skipping those under 10°", async
 test("lowering the least peak brings in the low passes", async () => {
   const app = await openAt(server, "01:00:00", "/pass-settings", FROM_AUSTRALIA);
 
-  pickOption("Least peak elevation", "Every pass");
+  pickOption("List passes that reach", "Any height");
   await app.go(`/object/${ISS}`);
 
   await findPassRows();

@@ -78,8 +78,8 @@ function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
   return (
     <Section title="Passes" action={SETTINGS}>
       <Text variant="muted">
-        None reaches {formatDegrees(minPeakDeg)} in the next three days. Lower the least peak
-        elevation to see the rest.
+        None reaches {formatDegrees(minPeakDeg)} in the next three days. Settings can list lower
+        ones.
       </Text>
     </Section>
   );

@@ -1,3 +1,4 @@
+import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconAt from "@tabler/icons-react-native/IconAt";
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconFilter from "@tabler/icons-react-native/IconFilter";
@@ -18,12 +19,10 @@ import { View } from "react-native";
 
 import { SIGN_IN } from "@/components/account/players-only";
 import { SyncNotices } from "@/components/account/sync-status";
-import { OwnElementsRow } from "@/components/catalog/own-elements-screen";
 import { Cabinet } from "@/components/game/cabinet";
 import { PendingCheckIns } from "@/components/game/pending-check-ins";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { RemindersRow } from "@/components/notifications/reminder-controls";
-import { PassSettings } from "@/components/passes/pass-settings-screen";
 import { Banner } from "@/components/ui/banner";
 import { ScrollScreen } from "@/components/ui/screen";
 import { SettingsRow, SettingsSection, SwitchRow } from "@/components/ui/settings";
@@ -47,6 +46,7 @@ function GameSection(): ReactNode {
   const lists = useFriendLists().data;
   const friends = lists?.friends.length;
   const requests = lists?.incoming.length;
+  const isGuest = useSession().status === "guest";
   const canPlay = useHasMotion();
   // On another phone, if not on this one.
   const hasPlayed = Boolean(useMe().data?.points);
@@ -64,7 +64,7 @@ function GameSection(): ReactNode {
         value={requests ? formatCount(requests, "request") : undefined}
         onPress={() => router.push("/profile/orbit")}
       />
-      {(canPlay || hasPlayed) && (
+      {!isGuest && (canPlay || hasPlayed) && (
         <SettingsRow
           icon={IconHistory}
           label="Your check-ins"
@@ -75,25 +75,25 @@ function GameSection(): ReactNode {
   );
 }
 
-function summarise(items: unknown[], whenEmpty: string): { value?: string; description?: string } {
-  return items.length > 0 ? { value: formatNumber(items.length) } : { description: whenEmpty };
+function countIfAny(items: unknown[]): string | undefined {
+  return items.length > 0 ? formatNumber(items.length) : undefined;
 }
 
 function SavedSection(): ReactNode {
-  const favourites = summarise(useFavourites(), "No favourites yet");
-  const presets = summarise(usePresets(), "No presets yet");
+  const favourites = useFavourites();
+  const presets = usePresets();
   return (
     <SettingsSection title="Saved">
       <SettingsRow
         icon={IconStar}
         label="Favourites"
-        {...favourites}
+        value={countIfAny(favourites)}
         onPress={() => router.push("/profile/favourites")}
       />
       <SettingsRow
         icon={IconFilter}
         label="Filter presets"
-        {...presets}
+        value={countIfAny(presets)}
         onPress={() => router.push("/profile/presets")}
       />
       <RemindersRow />
@@ -127,7 +127,11 @@ function PreferencesSection(): ReactNode {
         value={isNight}
         onChange={(nightMode) => settings.setState({ nightMode })}
       />
-      <OwnElementsRow />
+      <SettingsRow
+        icon={IconAdjustmentsHorizontal}
+        label="Pass settings"
+        onPress={() => router.push("/pass-settings")}
+      />
     </SettingsSection>
   );
 }
@@ -212,7 +216,6 @@ export function ProfileScreen(): ReactNode {
       <GameSection />
       <SavedSection />
       <PreferencesSection />
-      <PassSettings />
       {user && <AccountSection key={user.id} />}
       <SettingsSection>
         <SettingsRow

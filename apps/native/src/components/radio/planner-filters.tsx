@@ -9,7 +9,6 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
-import { OwnElementsRow } from "@/components/catalog/own-elements-screen";
 import { PassSettings } from "@/components/passes/pass-settings-screen";
 import { Banner } from "@/components/ui/banner";
 import { Chip } from "@/components/ui/chip";
@@ -153,9 +152,6 @@ export function PlannerFiltersScreen(): ReactNode {
       )}
       <PassSettings />
       <HoursSection />
-      <SettingsSection>
-        <OwnElementsRow />
-      </SettingsSection>
       {RADIO_KINDS.map((kind) => (
         <SatelliteSwitches key={kind} kind={kind} />
       ))}

@@ -111,7 +111,7 @@ test("a friend's cheers of one day are one entry", async () => {
   await cheerBob([51850, 60133, 43700]);
 
   expect((await readInbox()).notifications).toMatchObject([
-    { title: "3 cheers", body: `${ann.handle} cheered you for spotting Es'hail 2 and 2 more.` },
+    { title: "3 cheers", body: `${ann.handle} cheered you for catching Es'hail 2 and 2 more.` },
   ]);
 });
 

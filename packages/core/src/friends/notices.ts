@@ -51,7 +51,7 @@ function describeNotice({ kind, handle, cheeredNames }: ShownNotice): {
       const more = others.length > 0 ? ` and ${others.length} more` : "";
       return {
         title: others.length > 0 ? `${cheeredNames.length} cheers` : "A cheer",
-        body: `${handle} cheered you for spotting ${name}${more}.`,
+        body: `${handle} cheered you for catching ${name}${more}.`,
       };
     }
   }

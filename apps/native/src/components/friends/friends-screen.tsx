@@ -71,7 +71,7 @@ export function FriendsScreen(): ReactNode {
       <PlayersOnly
         icon={IconUsers}
         title="Add friends to build your Orbit"
-        message="Sign in to find them by handle and see what they have spotted."
+        message="Sign in to find them by handle and see what they have caught."
       >
         <PlayerSheetHost>{(open) => <FriendsView onOpen={open} />}</PlayerSheetHost>
       </PlayersOnly>

@@ -81,7 +81,7 @@ function History(): ReactNode {
           <EmptyState
             icon={IconFocus2}
             title="No check-ins yet"
-            message="Each satellite that you spot will be logged here."
+            message="Each satellite that you catch is logged here, with its points."
             action={play}
           />
         )
@@ -97,7 +97,7 @@ export function CheckInsScreen(): ReactNode {
       <PlayersOnly
         icon={IconFocus2}
         title="No check-ins yet"
-        message="Sign in, and each satellite that you spot will be logged here."
+        message="Sign in, and each satellite that you catch is logged here."
       >
         <History />
       </PlayersOnly>

@@ -143,7 +143,7 @@ function Win({ checkIn, before, outcome }: Submission & { outcome: CheckInOutcom
       ))}
       <ObjectCard object={caught.object} />
       {!isKept && (
-        <Text>Sign in, free, to keep your next catches and collect badges like these.</Text>
+        <Text>Sign in, free, to keep what you catch next and win badges like these.</Text>
       )}
       {advanced.length > 0 && <GainsRow gains={advanced} isKept={isKept} />}
       {result && <Totals result={result} />}

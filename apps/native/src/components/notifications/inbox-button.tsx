@@ -1,4 +1,4 @@
-import IconBell from "@tabler/icons-react-native/IconBell";
+import IconInbox from "@tabler/icons-react-native/IconInbox";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -12,7 +12,7 @@ export function InboxButton(): ReactNode {
   return (
     <View>
       <IconButton
-        icon={IconBell}
+        icon={IconInbox}
         label={unread > 0 ? `Inbox, ${formatNumber(unread)} unread` : "Inbox"}
         onPress={() => router.push("/inbox")}
       />

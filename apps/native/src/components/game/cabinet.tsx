@@ -34,7 +34,7 @@ export function Challenge(): ReactNode {
   return (
     <View accessible className="border-line gap-0.5 border-t pt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="caption">Today's challenge</Text>
+        <Text variant="caption">Today’s challenge</Text>
         {streak > 1 && (
           <Badge icon={IconFlame} tone="glint" label={`${formatCount(streak, "day")} in a row`} />
         )}

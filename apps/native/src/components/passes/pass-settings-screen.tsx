@@ -22,7 +22,7 @@ export function PassSettings(): ReactNode {
       <View className="p-4">
         <PickerField
           label="List passes that reach"
-          hint="A fist at arm's length is about 10°."
+          hint="A fist at arm’s length is about 10°."
           options={PEAK_OPTIONS}
           value={useSetting("leastPeakElevationDeg")}
           onChange={(leastPeakElevationDeg) => settings.setState({ leastPeakElevationDeg })}

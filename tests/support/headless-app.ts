@@ -1,6 +1,7 @@
 import { vi } from "vitest";
 
 import { createApp } from "@/create-app";
+import { createStandInLifecycle } from "@skyglint/dev-app/stand-ins/lifecycle";
 import { createStandInLocalization } from "@skyglint/dev-app/stand-ins/localization";
 import { createStandInLocation } from "@skyglint/dev-app/stand-ins/location";
 import { createStandInMotion } from "@skyglint/dev-app/stand-ins/motion";
@@ -18,6 +19,7 @@ export function createHeadlessApp(services = {}) {
     catalogStorage: createMemoryStorage(),
     clock,
     crashReporter: { report: vi.fn() },
+    lifecycle: createStandInLifecycle(),
     localization: createStandInLocalization(),
     location: createStandInLocation(),
     motion: createStandInMotion("android", clock),

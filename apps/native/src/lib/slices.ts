@@ -1,3 +1,7 @@
+import { noop } from "es-toolkit";
+
+import type { Lifecycle } from "@/services/lifecycle";
+
 /** About a third of a frame, which leaves the rest to touches and drawing. */
 const SLICE_MS = 6;
 
@@ -56,5 +60,30 @@ export function runToEnd<Result>(work: SlicedWork<Result>): Result {
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
+  }
+}
+
+/**
+ * For work that must get done though the user puts the phone away. Android stops all timers as the
+ * app leaves the front, so what is left then runs in one go.
+ */
+export async function awaitSlicesOrFinish<Result>(
+  work: SlicedWork<Result>,
+  lifecycle: Lifecycle,
+): Promise<Result> {
+  let wake = noop;
+  const stopListening = lifecycle.onChange(() => wake());
+  try {
+    while (lifecycle.isActive()) {
+      await new Promise<void>((resume) => {
+        wake = resume;
+        setTimeout(resume, 0);
+      });
+      const step = runSlice(work);
+      if (step.done) return step.value;
+    }
+    return runToEnd(work);
+  } finally {
+    stopListening();
   }
 }

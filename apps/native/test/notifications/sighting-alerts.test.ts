@@ -1,5 +1,7 @@
+import { setImmediate } from "node:timers/promises";
+
 import { countBy, range, sortBy } from "es-toolkit";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { refreshWhileClosed } from "@/background-tasks";
 import { MAX_REMINDERS } from "@/lib/notifications/reminders";
@@ -84,6 +86,20 @@ test("the first alert skips a low sighting, and comes ten minutes before a good 
     title: "ISS passes over",
     body: expect.stringMatching(/^About 19:18, .*, three minutes, brighter than any star\.$/),
   });
+});
+
+test("alerts are scheduled though the phone is locked at once, which stops Android's timers", async () => {
+  vi.useFakeTimers({ toFake: ["setTimeout"] });
+  onTestFinished(() => vi.useRealTimers());
+  const phone = createPhone();
+  sync(phone, [ISS]);
+
+  void phone.sightingAlerts.setOn(true);
+  await setImmediate();
+  phone.lifecycle.setActive(false);
+  await setImmediate();
+
+  expect(listAlerts(phone)).not.toEqual([]);
 });
 
 test("the last notification, at noon in two weeks, asks for the app to be opened", async () => {

@@ -8,7 +8,7 @@ import type { CatalogStore } from "@/lib/catalog/store";
 import { LIMITING_MAGNITUDES } from "@/lib/passes/sightings";
 import { type PlacesStore, selectPlace } from "@/lib/places/place";
 import type { Settings } from "@/lib/settings";
-import { awaitSlices, type SlicedWork } from "@/lib/slices";
+import { awaitSlicesOrFinish, type SlicedWork } from "@/lib/slices";
 import type { TimeFormatStore } from "@/lib/time-format";
 import type { Services } from "@/services/services";
 import { createStoredState } from "@/services/stored-state";
@@ -70,7 +70,7 @@ export function createRemindersStore(
   services: Services,
   { api, catalog, places, settings, timeFormat, scheduler }: Dependencies,
 ): RemindersStore {
-  const { clock, crashReporter } = services;
+  const { clock, crashReporter, lifecycle } = services;
   const store = createStoredState(services, {
     key: "reminders",
     schema: RemindersState,
@@ -171,6 +171,6 @@ export function createRemindersStore(
           .catch((error) => reportUnexpected(crashReporter, error));
       }
     },
-    plan: () => awaitSlices(planAll()),
+    plan: () => awaitSlicesOrFinish(planAll(), lifecycle),
   };
 }

@@ -6,7 +6,7 @@ import type { CatalogStore } from "@/lib/catalog/store";
 import { LIMITING_MAGNITUDES, SIGHTING_WINDOW_MS } from "@/lib/passes/sightings";
 import { type PlacesStore, selectPlace } from "@/lib/places/place";
 import type { Settings } from "@/lib/settings";
-import { awaitSlices } from "@/lib/slices";
+import { awaitSlicesOrFinish } from "@/lib/slices";
 import type { TimeFormat, TimeFormatStore } from "@/lib/time-format";
 import type { LocalNotification } from "@/services/notifications";
 import type { Services } from "@/services/services";
@@ -80,7 +80,7 @@ export function createSightingAlertsStore(
   services: Services,
   { catalog, places, settings, timeFormat, reminders, scheduler }: Dependencies,
 ): SightingAlertsStore {
-  const { clock, crashReporter } = services;
+  const { clock, crashReporter, lifecycle } = services;
   const store = createStoredState(services, {
     key: "sighting-alerts",
     schema: SightingAlerts,
@@ -108,7 +108,7 @@ export function createSightingAlertsStore(
     const searchKey = toSearchKey(query, marks.elementsTag, times);
     if (searchKey === state.searchKey) return;
 
-    const found = await awaitSlices(searchAlerts(objects, query, times));
+    const found = await awaitSlicesOrFinish(searchAlerts(objects, query, times), lifecycle);
     const alerts = mergeAlerts(store.getState().alerts, found, clock.nowMs());
     store.setState({ alerts, searchedToMs: query.toMs, searchKey });
     await scheduler.refresh();

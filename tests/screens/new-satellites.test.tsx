@@ -11,6 +11,7 @@ import { createWellKnownObjects } from "@skyglint/dev/sample/objects/well-known"
 import { findCount, pressButton } from "../support/app/globe";
 import { openApp } from "../support/app/open-app";
 import { SO_50 } from "../support/app/passes";
+import { pressButtons } from "../support/app/press";
 import { serverForFile } from "../support/app/server";
 import { TEST_NOW } from "../support/now";
 
@@ -85,6 +86,17 @@ test("a faulty file is refused with its line, and what was typed is kept", async
 
   await pressButton(app, "Leave out this file");
   expect(screen.getByLabelText("Elements")).toHaveDisplayValue("1 98765U");
+});
+
+test("typed elements are discarded only after a question", async () => {
+  const app = await openApp(server, { route: "/own-elements/add" });
+  await app.user.paste(await screen.findByLabelText("Elements"), "1 98765U");
+
+  await pressButtons(app, "Close", "Cancel");
+  expect(screen.getByLabelText("Elements")).toHaveDisplayValue("1 98765U");
+
+  await pressButtons(app, "Close", "Discard");
+  await waitFor(() => expect(screen.queryByLabelText("Elements")).toBeNull());
 });
 
 test("a file over the limit is refused unread", async () => {

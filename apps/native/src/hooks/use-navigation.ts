@@ -1,5 +1,6 @@
-import { type Href, router, useFocusEffect } from "expo-router";
+import { type Href, router, useFocusEffect, useNavigation } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { use } from "react";
 import { BackHandler, Platform } from "react-native";
 
@@ -35,5 +36,16 @@ export function useBackButton(close: () => void): void {
       return true;
     });
     return () => subscription.remove();
+  });
+}
+
+/** Asks before a form with unsaved input is left, by a button or by a swipe. */
+export function useConfirmDiscard(isUnsaved: boolean, title: string): void {
+  const { dialogs } = useApp();
+  const navigation = useNavigation();
+  usePreventRemove(isUnsaved, async ({ data }) => {
+    const message = "What you entered has not been saved.";
+    if (await dialogs.confirm({ title, message, action: "Discard", destructive: true }))
+      navigation.dispatch(data.action);
   });
 }

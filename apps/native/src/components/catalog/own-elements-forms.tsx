@@ -2,7 +2,7 @@ import IconFile from "@tabler/icons-react-native/IconFile";
 import IconX from "@tabler/icons-react-native/IconX";
 import { intersectionBy } from "es-toolkit";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { z } from "zod";
 import { useStore } from "zustand";
@@ -15,6 +15,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { FormScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
 import { useForm } from "@/hooks/use-form";
+import { useConfirmDiscard } from "@/hooks/use-navigation";
 import { MAX_OWN_SETS } from "@/lib/catalog/own-elements";
 import { formatCount } from "@/lib/format";
 import { formatMegahertz } from "@/lib/radio/format";
@@ -45,6 +46,7 @@ export function AddElementsScreen(): ReactNode {
   // It stays out of the field, which is slow with a long text and may hold something typed.
   const [file, setFile] = useState<{ name: string; text: string } | null>(null);
   const [failure, setFailure] = useState<string>();
+  const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     initial: { elements: "", downlink: "" },
     schema: z.object({ elements: TypedElements, downlink: TypedDownlink }),
@@ -56,11 +58,18 @@ export function AddElementsScreen(): ReactNode {
       const saved = intersectionBy(sets, elements, (set) => set.elements);
       if (saved.length === 0) toast.info("You already have newer elements");
       else toast.success(`${formatCount(saved.length, "object")} saved`);
-      router.dismissTo("/own-elements");
+      setIsSaved(true);
     },
   });
   const field = form.field("elements");
   const error = failure ?? field.error;
+
+  const hasInput = file !== null || Object.values(form.texts).some(Boolean);
+  useConfirmDiscard(hasInput && !isSaved, "Discard these elements?");
+  // Only after a render, since until then leaving would raise that question.
+  useEffect(() => {
+    if (isSaved) router.dismissTo("/own-elements");
+  }, [isSaved]);
 
   function change(text: string, chosen: typeof file): void {
     form.change({ elements: text });

@@ -84,6 +84,17 @@ test("a picked file tells its name and size before it is read", async () => {
   expect(await picked.text()).toBe("1 98765U");
 });
 
+test.each([
+  ["primary%3ADownload%2Fkeps.tle", "keps.tle"],
+  ["primary%3Akeps.tle", "keps.tle"],
+  ["acc%3D1%3Bdoc%3Dencoded%3DkW3x", "Your file"],
+])("the Android document %s is called %s", async (id, name) => {
+  const uri = `content://documents/document/${id}`;
+  requireNativeModule("FileSystem").pickFileAsync = async () => ({ uri });
+
+  expect(await deviceSystem.pickFile()).toMatchObject({ name });
+});
+
 test("a picker that is closed gives no file", async () => {
   requireNativeModule("FileSystem").pickFileAsync = () => Promise.reject(new Error("Cancelled"));
 

@@ -59,10 +59,10 @@ export const deviceSystem: System = {
   async pickFile() {
     // Of any type, since the systems know none for ".tle".
     const { result: file } = await File.pickFileAsync();
-    // On Android the name is a document's id, which may be just a number, after "primary:" or the like.
-    return (
-      file && { name: file.name.replace(/^.*[:/]/, ""), size: file.size, text: () => file.text() }
-    );
+    if (!file) return null;
+    // Android gives a document's id: "primary:keps.tle", or one with no name in it, such as "msf:31".
+    const name = /[^:]+\.\w+$/.exec(file.name)?.[0] ?? "Your file";
+    return { name, size: file.size, text: () => file.text() };
   },
   keepAwake() {
     const tag = randomUUID();

@@ -252,6 +252,19 @@ test("a second tap takes a cheer back", async () => {
   await expectCheers(other, 0);
 });
 
+test("a cheer stays if the connection is lost just after it was saved", async () => {
+  const { app } = await openFeed();
+  const { network } = app.phone;
+  const send = network.fetch;
+  network.fetch = (request, init) =>
+    send(request, init).finally(() => request.method === "PUT" && network.setOnline(false));
+
+  await pressButton(app, /^Cheer /);
+
+  await screen.findByText(/offline/i);
+  expect(screen.getByRole("button", { name: /1 cheer$/, selected: true })).toBeOnTheScreen();
+});
+
 test("a cheer that cannot be sent is taken back, with a notice", async () => {
   const { app } = await openFeed();
   await app.setOnline(false);

@@ -15,7 +15,12 @@ import { useNow } from "@/hooks/use-clock";
 import { isRefusal, unwrap } from "@/lib/api-error";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatNumber } from "@/lib/format";
-import { friendFeedQuery, invalidateFriendFeed } from "@/lib/friends/queries";
+import {
+  friendFeedQuery,
+  invalidateFriendFeed,
+  setCachedCheer,
+  withCheer,
+} from "@/lib/friends/queries";
 import { haptics } from "@/lib/haptics";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { toast } from "@/lib/toast";
@@ -26,7 +31,6 @@ import { Avatar } from "./avatar";
 
 function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
   const { api, queryClient } = useApp();
-  const refreshFeed = (): Promise<void> => invalidateFriendFeed(queryClient);
   const { mutate, isPending, variables } = useMutation({
     // Quick taps reach the server in their order.
     scope: { id: `cheer ${checkIn.id}` },
@@ -35,16 +39,18 @@ function CheerButton({ checkIn }: { checkIn: FriendCheckIn }): ReactNode {
       const params = { path: { checkInId: checkIn.id } };
       return unwrap(isCheering ? api.PUT(path, { params }) : api.DELETE(path, { params }));
     },
-    onSuccess: refreshFeed,
+    onSuccess(_, isCheering) {
+      setCachedCheer(queryClient, checkIn.id, isCheering);
+      void invalidateFriendFeed(queryClient);
+    },
     onError(error) {
       toast.error("That did not go through");
-      if (isRefusal(error, "not_found")) void refreshFeed();
+      if (isRefusal(error, "not_found")) void invalidateFriendFeed(queryClient);
     },
   });
 
   // An optimistic update: the tap shows before the server has answered.
-  const cheered = isPending ? variables : checkIn.cheered;
-  const cheers = checkIn.cheers - Number(checkIn.cheered) + Number(cheered);
+  const { cheered, cheers } = isPending ? withCheer(checkIn, variables) : checkIn;
 
   return (
     <Pressable

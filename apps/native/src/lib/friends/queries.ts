@@ -1,9 +1,14 @@
-import { keepPreviousData, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  type UseQueryOptions,
+} from "@tanstack/react-query";
 
 import type { Api } from "@/lib/api";
 import { unwrap } from "@/lib/api-error";
 import { BY_OFFSET, type PagedQueryOptions } from "@/lib/query-client";
-import type { FriendFeed, FriendLists, PlayerMatches } from "@skyglint/api/friends";
+import type { FriendCheckIn, FriendFeed, FriendLists, PlayerMatches } from "@skyglint/api/friends";
 
 const FRIENDS_KEY = "friends";
 const LISTS_KEY = [FRIENDS_KEY, "lists"];
@@ -46,6 +51,23 @@ export function forgetRequest(client: QueryClient, playerId: string): void {
   client.setQueryData<FriendLists>(
     LISTS_KEY,
     (lists) => lists && withoutRequestsFrom(lists, [playerId]),
+  );
+}
+
+export function withCheer(checkIn: FriendCheckIn, cheered: boolean): FriendCheckIn {
+  const cheers = checkIn.cheers - Number(checkIn.cheered) + Number(cheered);
+  return { ...checkIn, cheered, cheers };
+}
+
+/** So that a cheer that was saved stays, though the feed cannot be fetched again. */
+export function setCachedCheer(client: QueryClient, checkInId: string, cheered: boolean): void {
+  const update = (page: FriendFeed): FriendFeed => ({
+    ...page,
+    checkIns: page.checkIns.map((old) => (old.id === checkInId ? withCheer(old, cheered) : old)),
+  });
+  client.setQueryData<InfiniteData<FriendFeed>>(
+    FEED_KEY,
+    (feed) => feed && { ...feed, pages: feed.pages.map(update) },
   );
 }
 

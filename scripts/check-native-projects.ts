@@ -1,9 +1,10 @@
+// Generates both native projects for each kind of build, and looks for faults that would otherwise
+// show only in Xcode, in Gradle or on a phone.
+
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
-// Generates both native projects for each kind of build, and looks for faults that would otherwise
-// show only in Xcode, in Gradle or on a phone.
 import { join, relative } from "node:path";
 
 import { APP_FOLDER, runExpo } from "./run-expo";
@@ -17,6 +18,10 @@ interface Build {
 }
 
 const API_SETTING = "EXPO_PUBLIC_API_URL=https://api.skyglint.test";
+const PAID_ENTITLEMENTS = [
+  "aps-environment",
+  "com.apple.developer.usernotifications.time-sensitive",
+];
 
 const BUILDS: Build[] = [
   { name: "development", files: {}, hasPaidEntitlements: false, hasFirebase: false },
@@ -63,6 +68,11 @@ function listLinkedPackages(app: string, platform: string): string[] {
   return Object.keys(JSON.parse(json).dependencies);
 }
 
+function listEntitlements(app: string): string[] {
+  const plist = readFileSync(join(app, "ios/Skyglint/Skyglint.entitlements"), "utf8");
+  return Array.from(plist.matchAll(/<key>(.+?)<\/key>/g), ([, key]) => key!).sort();
+}
+
 function checkProjects(app: string, { name, hasPaidEntitlements, hasFirebase }: Build): void {
   function expectIn(file: string, text: string, isExpected = true): void {
     const isFound = readFileSync(join(app, file), "utf8").includes(text);
@@ -71,11 +81,10 @@ function checkProjects(app: string, { name, hasPaidEntitlements, hasFirebase }: 
 
   expectIn("ios/Skyglint/Info.plist", "<key>UIApplicationSceneManifest</key>");
   expectIn("ios/Skyglint/AppDelegate.swift", "ExpoReactNativeFactoryProvider");
-  expectIn("ios/Skyglint/Skyglint.entitlements", "aps-environment", hasPaidEntitlements);
-  expectIn(
-    "ios/Skyglint/Skyglint.entitlements",
-    "usernotifications.time-sensitive",
-    hasPaidEntitlements,
+  assert.deepEqual(
+    listEntitlements(app),
+    hasPaidEntitlements ? PAID_ENTITLEMENTS : [],
+    `${name}: iOS has the wrong entitlements`,
   );
   expectIn(
     "android/app/src/main/res/values/strings.xml",

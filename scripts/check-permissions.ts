@@ -1,5 +1,6 @@
-import assert from "node:assert/strict";
 // Libraries add permissions of their own accord. This fails if the app asks for one that it does not use.
+
+import assert from "node:assert/strict";
 import { existsSync, readFileSync } from "node:fs";
 
 import { dependencies } from "@skyglint/native/package.json";

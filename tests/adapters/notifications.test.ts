@@ -4,6 +4,8 @@ import { Platform } from "react-native";
 import { startNotifications } from "@/services/notifications";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 
+import stored from "../screens/stored-by-0.2.0.json";
+
 const TAP_EVENT = "onDidReceiveNotificationResponse";
 const REMINDER = {
   id: "25544-1",
@@ -78,6 +80,13 @@ describe("a tap", () => {
     const storage = createMemoryStorage();
     launch(tap, storage);
     emitter.emit(TAP_EVENT, makeTap("m2", { url: "/decay/7" }));
+
+    expect(launch(tap, storage)).toEqual([]);
+  });
+
+  test("that release 0.2.0 handled is ignored", () => {
+    const storage = createMemoryStorage();
+    storage.set("notification-taps", JSON.stringify(stored.storage["notification-taps"]));
 
     expect(launch(tap, storage)).toEqual([]);
   });

@@ -19,9 +19,10 @@ const Settings = z.object({
 export type Settings = z.infer<typeof Settings>;
 
 export function createSettingsStore(services: Services): StoreApi<Settings> {
-  return createStoredState(services, {
-    key: "settings",
-    schema: Settings,
-    initial: Settings.parse({}),
-  });
+  // Release 0.1.0 had a "Bright only" switch in Tonight, which listed what a town's sky shows.
+  const wasBrightOnly = services.storage.getString("tonight-view")?.includes('"brightOnly":true');
+  const schema = wasBrightOnly
+    ? Settings.extend({ skyDarkness: SkyDarkness.default("town") })
+    : Settings;
+  return createStoredState(services, { key: "settings", schema, initial: schema.parse({}) });
 }

@@ -20,9 +20,10 @@ export function toCatch(
   circumstances: Circumstances,
 ): Catch {
   const { noradId, displayName, type, owner, groups, active, launchDate } = object;
+  const { perigeeKm, apogeeKm } = orbitShape(elements);
   return {
     object: { noradId, displayName, type, owner, groups, active, launchDate },
-    orbit: orbitShape(elements),
+    orbit: { perigeeKm, apogeeKm },
     reentryMs: predictReentryMs(elements),
     newLaunchSize: isNewLaunch(launchDate, circumstances.atMs)
       ? countLaunchPayloads(catalog, object)

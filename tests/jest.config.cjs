@@ -5,16 +5,15 @@ process.env.TZ = "America/New_York";
 // The app follows the system's locale, which must not decide whether a test passes.
 process.env.LC_ALL = "en_US.UTF-8";
 
+/** Those that do not ship as CommonJS, or that have worklets. */
 const PACKAGES_TO_COMPILE = [
   "@expo",
   "@gorhom",
   "@react-native",
-  "@shopify/flash-list",
   "d3-",
-  "expo",
+  "expo(?!-router/build)",
   "internmap",
-  "react-native",
-  "satellite.js",
+  "react-native(?!-svg|-screens)",
   "standard-navigation",
   "three",
   "uniwind",
@@ -37,7 +36,13 @@ const SCREENS_ON_ANDROID = [
 
 function createBabel(platform, options) {
   // As in Metro, the React Compiler takes the app's code and leaves the libraries'.
-  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  const caller = {
+    name: "metro",
+    bundler: "jest",
+    engine: "hermes",
+    platform,
+    supportsReactCompiler: true,
+  };
   const preset = ["babel-preset-expo", { "react-compiler": { sources: ["/apps/native/src/"] } }];
   return ["babel-jest", { presets: [preset], caller, ...options }];
 }
@@ -60,7 +65,7 @@ function createProject(platform, screens) {
     setupFiles: [...setupFiles, "<rootDir>/tests/support/app/native-edges.ts"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/app/set-up.ts"],
     // A global is slow to look up in Jest's sandbox, unless it is handed to each module.
-    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object", "Reflect", "Symbol"],
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object"],
     modulePaths: ["<rootDir>/apps/native/node_modules"],
     haste,
     moduleFileExtensions,
@@ -70,6 +75,7 @@ function createProject(platform, screens) {
       ...moduleNameMapper,
     },
     transform: {
+      "/node_modules/(three|d3-|internmap)": "<rootDir>/tests/support/app/to-commonjs.cjs",
       ...transform,
       "\\.[jt]sx?$": babel,
       "\\.mjs$": babel,
@@ -106,7 +112,7 @@ module.exports = {
   globalSetup: `${__dirname}/support/app/start-server-process.cjs`,
   // A worker spends a third of its time waiting for its server or a timer.
   maxWorkers: Math.min(Math.ceil(1.5 * availableParallelism()), 6),
-  // Each file leaves about 250 MB behind, which would soon exhaust a worker that lived on.
+  // Each file leaves some memory behind.
   workerIdleMemoryLimit: "1GB",
   testTimeout: 120_000,
   slowTestThreshold: 60,

@@ -8,14 +8,14 @@ module.exports = class extends ReactNativeEnvironment {
     // Expo replaces `fetch` with a stub here. Node's own lets the app talk to a real server.
     this.global.nodeFetch = fetch;
     this.global.setTimeout = (...args) => {
-      const timer = setTimeout(...args);
+      // The query cache sets timers for a day ahead, which must not keep Jest from ending.
+      const timer = setTimeout(...args).unref();
       this.#timers.push(timer);
       return timer;
     };
   }
 
   async teardown() {
-    // The query cache sets timers for a day ahead, which would keep Jest from ending.
     for (const timer of this.#timers) clearTimeout(timer);
     await super.teardown();
   }

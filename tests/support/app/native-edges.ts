@@ -1,8 +1,15 @@
 // Libraries whose native half Jest lacks. None of our own modules is mocked.
 import "react-native-gesture-handler/jestSetup";
+import { Platform } from "react-native";
+
+// Babel writes this into the libraries that it compiles, and the rest read it here.
+process.env.EXPO_OS = Platform.OS;
 
 // As on a phone, where the app must supply it for three.
 process.emitWarning = undefined;
+
+// React Native's preset makes this a mock, which would record each of React's millions of calls.
+performance.now = Date.now;
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),

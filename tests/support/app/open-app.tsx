@@ -1,6 +1,7 @@
 import { join } from "node:path";
 
 import { act, render, userEvent, waitFor } from "@testing-library/react-native";
+import { shuffle } from "es-toolkit";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 
@@ -15,8 +16,9 @@ const ROUTES_FOLDER = join(__dirname, "../../../apps/native/src/app");
 const ALL_GRANTED = { camera: "granted", location: "granted", notifications: "granted" };
 
 // Loaded now, when no time limit runs: with a cold cache, compiling one screen can outlast any wait.
+// Each worker takes them in another order, so that it finds most of them compiled by the others.
 const appRoutes = getMockContext(ROUTES_FOLDER);
-for (const file of appRoutes.keys()) appRoutes(file);
+for (const file of shuffle(appRoutes.keys())) appRoutes(file);
 
 let closeRunningApp = null;
 let toastMessages = [];

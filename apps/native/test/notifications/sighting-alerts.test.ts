@@ -242,6 +242,15 @@ test("after a restart the alerts are scheduled again from storage, with no searc
   expect(listScheduled(phone)).toEqual(before);
 });
 
+test("two satellites of one launch that are in no train get an alert each", async () => {
+  const phone = await turnOn(makeBatch([0, 60], { firstId: 1, standardMagnitude: 1 }));
+
+  await phone.sightingAlerts.setObject(1, true);
+  await phone.sightingAlerts.setObject(2, true);
+
+  expect(listAlerts(phone).filter(({ atMs }) => atMs < FIRST_MS)).toHaveLength(2);
+});
+
 function makeTrain(firstId) {
   return makeBatch([0, 10, 20, 30, 40], { firstId, standardMagnitude: 2 });
 }
@@ -254,6 +263,25 @@ test("a train gets one alert, though one of its satellites is watched too", asyn
   expect(listAlerts(phone).filter(({ atMs }) => atMs < FIRST_MS)).toMatchObject([
     { title: "Starlink train passes over", body: expect.stringContaining("5 lights") },
   ]);
+});
+
+test("a train keeps its alert beside a reminder of the stage that launched it", async () => {
+  const [stage] = makeBatch([120], { firstId: 100_006, type: "rocket_body" });
+  const phone = await turnOn([...makeTrain(100_001), stage]);
+  const [first] = listAlerts(phone);
+
+  await remindOf(phone, { url: first.url.replace("100001", "100006") });
+
+  expect(listAlerts(phone)[0]).toEqual(first);
+});
+
+test("a reminder of any satellite of a train takes the place of the train's alert", async () => {
+  const phone = await turnOn(makeTrain(100_001));
+  const [first] = listAlerts(phone);
+
+  await remindOf(phone, { url: first.url.replace("100001", "100003") });
+
+  expect(listAlerts(phone)).not.toContainEqual(first);
 });
 
 test("a reminder of an early train follows it to its catalogued numbers", async () => {

@@ -5,9 +5,8 @@ import type { TimeFormat } from "@/lib/time-format";
 import type { LocalNotification } from "@/services/notifications";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import type { SightingAlert } from "./alert-search";
+import type { AlertedPass, SightingAlert } from "./alert-search";
 import { chooseDueMs } from "./reminder-forecast";
-import type { Reminder } from "./reminder-kinds";
 
 /** Time to get outside, though the orbit has drifted by a few minutes. */
 export const ALERT_LEAD_MS = 10 * MINUTE_MS;
@@ -23,24 +22,17 @@ interface QuietHours {
 }
 
 interface Limits extends QuietHours {
-  reminders: Reminder[];
+  /** The passes that have a reminder. */
+  reminded: AlertedPass[];
   phoneTimes: TimeFormat;
   nowMs: number;
 }
 
-type AlertedPass = Pick<SightingAlert, "noradId" | "launchDate" | "peakMs">;
 type DueAlert = SightingAlert & { dueMs: number };
 
 function isSamePass(a: AlertedPass, b: AlertedPass): boolean {
-  const isSameLaunch = a.launchDate !== null && a.launchDate === b.launchDate;
-  return (a.noradId === b.noradId || isSameLaunch) && Math.abs(a.peakMs - b.peakMs) < SAME_PASS_MS;
-}
-
-function hasReminder(alert: SightingAlert, reminders: Reminder[]): boolean {
-  return reminders.some(
-    (reminder) =>
-      "carrierId" in reminder && isSamePass(alert, { ...reminder, noradId: reminder.carrierId }),
-  );
+  const isSameTrain = a.launchDate !== null && a.launchDate === b.launchDate;
+  return (a.noradId === b.noradId || isSameTrain) && Math.abs(a.peakMs - b.peakMs) < SAME_PASS_MS;
 }
 
 function hasGoneOff(alert: SightingAlert, nowMs: number): alert is DueAlert {
@@ -78,12 +70,13 @@ export function mergeAlerts(
 
 /** The same alerts in order, with a `dueMs` for those that have gone off or should. */
 export function timeAlerts(alerts: SightingAlert[], limits: Limits): SightingAlert[] {
-  const { reminders, nowMs } = limits;
+  const { reminded, nowMs } = limits;
 
   function time(alert: SightingAlert): SightingAlert {
     if (hasGoneOff(alert, nowMs)) return alert;
     const dueMs = chooseDueMs(alert.dueMs, { ...alert, leadMs: ALERT_LEAD_MS }, nowMs);
-    const isAllowed = dueMs !== null && !isQuiet(dueMs, limits) && !hasReminder(alert, reminders);
+    const hasReminder = reminded.some((pass) => isSamePass(alert, pass));
+    const isAllowed = dueMs !== null && !isQuiet(dueMs, limits) && !hasReminder;
     return { ...alert, dueMs: isAllowed ? dueMs : null };
   }
 

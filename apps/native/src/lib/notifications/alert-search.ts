@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import type { Catalog } from "@/lib/catalog/catalog";
-import { findBatches } from "@/lib/catalog/trains";
+import { findBatches, findTrainOf } from "@/lib/catalog/trains";
+import type { PassKey } from "@/lib/passes/identity";
 import { findObservedObject } from "@/lib/passes/passes";
 import {
   type NextSightingQuery,
@@ -25,6 +26,7 @@ const MAX_TRAIN_AHEAD_MS = 4 * DAY_MS;
 /** A sighting that is worth a notification, as it is stored between searches. */
 export const SightingAlert = z.object({
   noradId: z.number(),
+  /** Of the train that it is in, which outlasts a change of leader or of numbers. Otherwise null. */
   launchDate: z.string().nullable(),
   isTrain: z.boolean(),
   startMs: z.number(),
@@ -38,6 +40,8 @@ export const SightingAlert = z.object({
   dueMs: z.number().nullable(),
 });
 export type SightingAlert = z.infer<typeof SightingAlert>;
+
+export type AlertedPass = Pick<SightingAlert, "noradId" | "launchDate" | "peakMs">;
 
 export interface AlertQuery extends NextSightingQuery {
   noradIds: number[];
@@ -53,15 +57,18 @@ function isGood(sighting: ObjectSighting, maxMagnitude: number): boolean {
   );
 }
 
-function toAlert(sighting: ObjectSighting, times: TimeFormat): SightingAlert {
-  const { noradId, launchDate, train, fromMs, peakMs, magnitude, observer } = sighting;
+export function toAlertedPass(catalog: Catalog | null, { noradId, peakMs }: PassKey): AlertedPass {
+  const train = catalog && findTrainOf(catalog, noradId, peakMs);
+  return { noradId, peakMs, launchDate: train?.launchDate ?? null };
+}
+
+function toAlert(catalog: Catalog, sighting: ObjectSighting, times: TimeFormat): SightingAlert {
+  const { train, fromMs, magnitude, observer } = sighting;
   return {
     ...announceSighting(sighting, times),
-    noradId,
-    launchDate,
+    ...toAlertedPass(catalog, sighting),
     isTrain: train !== undefined,
     startMs: fromMs,
-    peakMs,
     night: Math.round(fromMs / DAY_MS + observer.lonDeg / 360),
     magnitude,
     dueMs: null,
@@ -83,7 +90,10 @@ export function* searchAlerts(
   for (const batch of hasTrains ? findBatches(catalog, query.fromMs) : [])
     sightings.push(...(yield* listTrainSightings(catalog, batch, soon)));
 
-  return sightings
-    .filter((sighting) => isGood(sighting, query.maxMagnitude))
-    .map((sighting) => toAlert(sighting, times));
+  const alerts: SightingAlert[] = [];
+  for (const sighting of sightings) {
+    if (isGood(sighting, query.maxMagnitude)) alerts.push(toAlert(catalog, sighting, times));
+    yield;
+  }
+  return alerts;
 }

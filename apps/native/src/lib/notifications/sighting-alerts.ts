@@ -16,7 +16,13 @@ import { NoradId } from "@skyglint/api/fields";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { mergeAlerts, timeAlerts, toNotifications } from "./alert-rules";
-import { type AlertQuery, searchAlerts, SightingAlert } from "./alert-search";
+import {
+  type AlertedPass,
+  type AlertQuery,
+  searchAlerts,
+  SightingAlert,
+  toAlertedPass,
+} from "./alert-search";
 import type { RemindersStore } from "./reminders";
 import type { Scheduler } from "./scheduler";
 
@@ -103,14 +109,13 @@ export function createSightingAlertsStore(
       observer: place.observer,
       maxMagnitude: LIMITING_MAGNITUDES[settings.getState().skyDarkness],
       fromMs,
-      toMs: fromMs + SIGHTING_WINDOW_MS,
     };
     const searchKey = toSearchKey(query, marks.elementsTag, times);
     if (searchKey === state.searchKey) return;
 
     const found = await awaitSlicesOrFinish(searchAlerts(objects, query, times), lifecycle);
     const alerts = mergeAlerts(store.getState().alerts, found, clock.nowMs());
-    store.setState({ alerts, searchedToMs: query.toMs, searchKey });
+    store.setState({ alerts, searchedToMs: fromMs + SIGHTING_WINDOW_MS, searchKey });
     await scheduler.refresh();
   }
 
@@ -118,6 +123,14 @@ export function createSightingAlertsStore(
     await mutex.acquire();
     await searchIfChanged().catch(crashReporter.report);
     mutex.release();
+  }
+
+  function listRemindedPasses(): AlertedPass[] {
+    const objects = catalog.getState().catalog;
+    return reminders
+      .getState()
+      .reminders.filter((reminder) => "carrierId" in reminder)
+      .map(({ carrierId, peakMs }) => toAlertedPass(objects, { noradId: carrierId, peakMs }));
   }
 
   /** What has been turned off is cancelled at once, without waiting for the search. */
@@ -156,7 +169,7 @@ export function createSightingAlertsStore(
         isTrain ? state.isOn : watchedIds.includes(noradId),
       );
       const phoneTimes = timeFormat.getState().local;
-      const limits = { ...state, ...reminders.getState(), phoneTimes, nowMs: clock.nowMs() };
+      const limits = { ...state, reminded: listRemindedPasses(), phoneTimes, nowMs: clock.nowMs() };
       const alerts = timeAlerts(wanted, limits);
       store.setState({ alerts });
       return toNotifications(alerts, state.searchedToMs, freeSlots, phoneTimes);

@@ -7,7 +7,6 @@ import { orbitShape } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS } from "@skyglint/astro/time";
 import type { SourceFacts } from "@skyglint/db/queries/catalog/derived-facts";
 
-/** The ISS and Tiangong. */
 const STATION_MAGNITUDES: Record<number, number> = { [ISS_ID]: -1.3, [TIANGONG_ID]: 0.5 };
 
 const DIRECT_TO_CELL = /^STARLINK-(11\d{3}\b|.*\[DTC\])/;

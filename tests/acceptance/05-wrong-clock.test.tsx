@@ -16,6 +16,6 @@ test("a check-in with a time ten minutes off is refused, and wins no points", as
 
   await spot(app, ISS);
 
-  expect(await screen.findByText(/^Your phone's clock is 10 minutes fast/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your phone’s clock is 10 minutes fast/)).toBeOnTheScreen();
   expect(await fetchPoints(player)).toBe(0);
 });

@@ -24,7 +24,7 @@ test("searching a known launch date leads to every object from that launch", asy
 
   await screen.findByRole("heading", { name: "8 objects" });
   // Those in orbit show at once from the phone's catalog. The decayed one comes with the reply.
-  await screen.findByText(/· Decayed$/);
+  await screen.findByText(/· Came down$/);
   const listed = screen.getAllByText(/^Rider \d$/).map(({ props }) => props.children.toUpperCase());
   expect(new Set(listed)).toEqual(new Set(objects.map(({ name }) => name)));
 });

@@ -218,7 +218,7 @@ test("a pending check-in that is the day's last stops play until 00:00 UTC", asy
 
   await pressButton(app, "Next target");
   expect(
-    screen.getByText(/^You have made today's 30 check-ins\. A new day starts in 3 h/),
+    screen.getByText(/^You have made today’s 30 check-ins\. A new day starts in 3 h/),
   ).toBeOnTheScreen();
 
   await app.advance(3 * HOUR_MS);

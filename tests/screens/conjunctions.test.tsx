@@ -36,10 +36,10 @@ async function fetchFirstRoute() {
 test("a conjunction's detail has both objects and every figure", async () => {
   await pressButton(await openConjunctions(), "Hubble Space Telescope");
 
-  expect(await screen.findByText("Payload · 20580")).toBeOnTheScreen();
+  expect(await screen.findByText("Satellite · 20580")).toBeOnTheScreen();
   expect(screen.getByText("Debris · 12767")).toBeOnTheScreen();
   expect(screen.getByLabelText("Closest approach: Jan 4, 2027, 4:37:31 AM")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Miss distance: 629 m")).toBeOnTheScreen();
+  expect(screen.getByText("629 m apart")).toBeOnTheScreen();
   expect(screen.getByLabelText("Relative speed: 13.39 km/s")).toBeOnTheScreen();
   expect(screen.getByLabelText("Worst-case probability: 1 in 20,000")).toBeOnTheScreen();
 });
@@ -97,5 +97,5 @@ test("offline after a restart, a conjunction that was only listed still opens", 
   await app.user.press(await screen.findByText("Conjunctions"));
   await pressButton(app, "Landsat 9");
 
-  expect(await screen.findByLabelText("Miss distance: 128 m")).toBeOnTheScreen();
+  expect(await screen.findByText("128 m apart")).toBeOnTheScreen();
 });

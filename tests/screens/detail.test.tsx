@@ -173,14 +173,14 @@ test("a decayed object keeps its launch, but has nothing to track or to be alert
 
   expect(await screen.findByText("It came down on Dec 31, 1985.")).toBeOnTheScreen();
   expect(await screen.findByText("Soyuz rocket stage")).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Next pass|Show on the Globe|Orbit|Alerts)$/)).toBeNull();
+  expect(screen.queryByText(/^(Next pass:.*|Show on the Globe|Orbit|Alerts)$/)).toBeNull();
 });
 
 test("an object with no published orbit says that it cannot be tracked", async () => {
   await openDetail(WITHOUT_ORBIT);
 
   expect(await screen.findByText(/^No orbit is published/)).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Next pass|Show on the Globe|Orbit)$/)).toBeNull();
+  expect(screen.queryByText(/^(Next pass:.*|Show on the Globe|Orbit)$/)).toBeNull();
 });
 
 test("a docked craft leads to its station", async () => {

@@ -33,7 +33,7 @@ test("a filter in use moves to the front of the chips", async () => {
 
   await pressButton(app, "Active");
 
-  const [first] = screen.getAllByRole("button", { name: /^(Payload|Debris|Active)$/ });
+  const [first] = screen.getAllByRole("button", { name: /^(Satellite|Debris|Active)$/ });
   expect(first).toHaveTextContent("Active");
 });
 

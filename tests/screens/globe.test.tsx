@@ -13,7 +13,7 @@ const server = serverForFile({ jobs: ["catalog"] });
 
 async function search(app, query) {
   await pressButton(app, "Search the catalog");
-  await app.user.paste(screen.getByLabelText("Name, number or designator"), query);
+  await app.user.paste(screen.getByLabelText("Name or number"), query);
 }
 
 function listFrameloops() {
@@ -27,7 +27,7 @@ test("a search result leads back to the Globe with that object's sheet open", as
   await app.user.press(await screen.findByText("SO-50"));
 
   expect(await screen.findByRole("heading", { name: "SO-50" })).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Name, number or designator")).toBeNull();
+  expect(screen.queryByLabelText("Name or number")).toBeNull();
 });
 
 test("the same object can be found again after its sheet was closed", async () => {
@@ -87,16 +87,14 @@ test("the sheet's next pass skips those that stay under 10°", async () => {
     prepare: ({ location }) => (location.fix = { ...location.fix, latDeg: -31, lonDeg: 152 }),
   });
 
-  expect(await screen.findByText(/^Today, 07:10:0[1-7] UTC$/)).toBeOnTheScreen();
-  expect(
-    await screen.findByText("Rises in 6 hours and peaks at 59°. The sky is too bright."),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("Next pass: Today, 07:10 UTC")).toBeOnTheScreen();
+  expect(await screen.findByText("The sky is too bright. Climbs to 59°.")).toBeOnTheScreen();
 });
 
 test("the sheet's next pass leads straight to its reminder", async () => {
   const app = await openApp(server, { route: "/?focus=25544" });
 
-  await app.user.press(await screen.findByText("Next pass"));
+  await app.user.press(await screen.findByText(/^Next pass/));
 
   expect(await screen.findByRole("button", { name: "Remind me" })).toBeOnTheScreen();
 });

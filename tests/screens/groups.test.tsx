@@ -29,7 +29,7 @@ test("offline, a tile in Search shows its group on the Globe, whatever filters w
   await app.setOnline(false);
   await pressButton(app, /^Search/);
 
-  await pressButton(app, new RegExp(`^GPS, ${count} objects. The United States' navigation`));
+  await pressButton(app, new RegExp(`^GPS, ${count} objects. The United States’ navigation`));
 
   expect(await findCount(count)).toBeOnTheScreen();
 });

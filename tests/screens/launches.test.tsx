@@ -88,7 +88,7 @@ test("a launch's objects run on past the first page, to one that has decayed", a
 
   await scrollDownTo("Rider 60");
 
-  expect(screen.getByText("Payload · 47465 · 2021-006CH · Decayed")).toBeOnTheScreen();
+  expect(screen.getByText("Satellite · 47465 · 2021-006CH · Came down")).toBeOnTheScreen();
 });
 
 test("a launch's objects can be shown on the Globe", async () => {

@@ -120,7 +120,7 @@ test("a reminder pauses where its pass does not happen, and resumes back home", 
 
 test("choosing more notice moves the reminders that are already set", async () => {
   const app = await openWithReminder();
-  await app.user.press(screen.getByText("Reminders"));
+  await app.go("/reminders");
 
   pickOption("When to remind", "15 minutes before a pass");
 

@@ -21,12 +21,12 @@ function readRenderedByTicks({ phone }) {
 
 test("on the Globe, the clock renders the sheet's live figures, not the sheet or the controls", async () => {
   const app = await openAt(server, "18:00:00", `/?focus=${ISS}`);
-  await screen.findByText("Next pass");
+  await screen.findByText(/^Next pass/);
 
   const rendered = readRenderedByTicks(app);
 
   expect(rendered).toMatch(/Altitude/);
-  expect(rendered).not.toMatch(/Search|Payload|Details/);
+  expect(rendered).not.toMatch(/Search|Satellite|Details/);
 });
 
 test("in Sky, the clock renders the selected object's position, not the controls", async () => {

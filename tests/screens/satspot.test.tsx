@@ -227,7 +227,7 @@ test("a refusal that arrives after the player has moved on is still shown", asyn
 
   letThrough();
 
-  expect(await screen.findByText(/did not count\. Your phone's clock/)).toBeOnTheScreen();
+  expect(await screen.findByText(/did not count\. Your phone’s clock/)).toBeOnTheScreen();
 });
 
 test("a geostationary target is still marked done hours later", async () => {

@@ -17,7 +17,7 @@ function openSearch(options) {
 }
 
 async function search(app, query) {
-  await app.user.paste(await screen.findByLabelText("Name, number or designator"), query);
+  await app.user.paste(await screen.findByLabelText("Name or number"), query);
 }
 
 /** Gives `reply()` for the server's part of a search, unless that is null. */
@@ -53,7 +53,7 @@ test("a kind of thing finds its group, which a tap shows on the Globe", async ()
   const app = await openSearch();
   await search(app, "gps");
 
-  await app.user.press(await screen.findByText(/^2 objects · The United States' navigation/));
+  await app.user.press(await screen.findByText(/^2 objects · The United States’ navigation/));
 
   await waitFor(() => expect(app.services.filters.getState().groups).toEqual(["gps"]));
 });

@@ -145,7 +145,7 @@ test("a light can be named as a plane while the layer is off", async () => {
   await scriptFlights(server, [EASTBOUND]);
   const app = await openFacingNorth();
 
-  await pressButton(app, "What's that light?");
+  await pressButton(app, "What’s that light?");
 
   expect(await screen.findByText("An aircraft, 51 km away")).toBeOnTheScreen();
 });
@@ -154,7 +154,7 @@ test("offline, the answer about a light says that aircraft were not checked", as
   const app = await openFacingNorth();
   await app.setOnline(false);
 
-  await pressButton(app, "What's that light?");
+  await pressButton(app, "What’s that light?");
 
   expect(await screen.findByText(/^Aircraft could not be checked/)).toBeOnTheScreen();
 });

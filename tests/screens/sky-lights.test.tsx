@@ -28,7 +28,7 @@ beforeEach(() => scriptFlights(server, []));
 
 async function askAbout(app, skyPoint) {
   await pointAt(app, skyPoint);
-  await pressButton(app, "What's that light?");
+  await pressButton(app, "What’s that light?");
   await screen.findByRole("heading");
   await waitFor(() => expect(screen.queryByLabelText("Loading")).toBeNull());
 }
@@ -118,7 +118,7 @@ test("an answer closes after a minute", async () => {
   expect(screen.getByText("That light is probably")).toBeOnTheScreen();
 
   await app.advance(MINUTE_MS / 2);
-  expect(screen.getByRole("button", { name: "What's that light?" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "What’s that light?" })).toBeOnTheScreen();
 });
 
 test("a warning shows for as long as the crosshair is near the Sun", async () => {

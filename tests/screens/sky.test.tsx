@@ -109,7 +109,7 @@ test("a sheet opened in the Sky and closed on the Globe gives the Sky its button
   await app.go("/sky");
 
   expect(await screen.findByRole("button", { name: "SatSpot" })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "What's that light?" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "What’s that light?" })).toBeOnTheScreen();
 });
 
 test("an object that the Globe's filters leave out loses its label", async () => {

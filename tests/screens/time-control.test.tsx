@@ -99,7 +99,7 @@ test("the time chosen on the Globe is the Sky's too", async () => {
   await expectShown("Today, 22:00 UTC");
 });
 
-test.each(["See in the sky", "See on the Globe"])(
+test.each(["Show in the Sky", "Show on the Globe"])(
   "%j opens a pass at its own time",
   async (name) => {
     await pressButtons(await openAt(server, "15:00:00", SO_50_PASS), name);
@@ -122,7 +122,7 @@ test("a close approach plays on the Globe with its two objects alone", async () 
   const { conjunctions } = (await server.api.get("/events?kind=conjunctions")).body;
   const app = await openAt(server, "21:00:00", `/conjunction/${conjunctions[0].id}`);
 
-  await pressButtons(app, "See on the Globe");
+  await pressButtons(app, "Show on the Globe");
   expect(await findCount(2)).toBeOnTheScreen();
   await app.advance(12 * SECOND_MS);
 

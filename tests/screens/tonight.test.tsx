@@ -80,7 +80,7 @@ test("a light seen earlier is named from where the phone points, and replayed in
   const app = await openAt(server, "21:00:00", "/sky", { settings: { skyDarkness: "dark" } });
   await waitFor(() => expect(app.phone.motion.subscriberCount).toBe(1));
   await pointAt(app, { azimuthDeg: 0, elevationDeg: 45 });
-  await pressButton(app, "What's that light?");
+  await pressButton(app, "What’s that light?");
   await pressButton(app, "I saw something earlier");
   await pressButton(app, "Point");
   await pointAt(app, locate(app, ENVISAT, at("17:56:00")));

@@ -57,7 +57,7 @@ export function useEmptyReason(): EmptyReason {
     };
   }
   if (favouritesOnly && !hasFavourites) {
-    return { title: "No favourites yet", message: "Tap an object's star to keep it here.", action };
+    return { title: "No favourites yet", message: "Tap an object’s star to keep it here.", action };
   }
   return {
     title: "No objects match",

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { use, useState } from "react";
-import { RefreshControl, type ScrollViewProps } from "react-native";
+import { RefreshControl, type ScrollViewProps, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColours } from "./use-colours";
@@ -14,6 +14,13 @@ export function useBottomInset(): number {
   // The navigator's figure waits for the bar to be measured, so it lags behind a change of insets.
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   return hasTabBar ? TAB_BAR_HEIGHT + bottom : bottom;
+}
+
+const MIN_TALL_HEIGHT = 700;
+
+/** Whether the whole of an object's sheet would hide the scene behind it. */
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < MIN_TALL_HEIGHT;
 }
 
 const END_GAP = 24;

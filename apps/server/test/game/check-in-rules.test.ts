@@ -97,7 +97,7 @@ test.each([
       (await checkIn(server, player, { noradId, at: NOW_MS + minutes * MINUTE_MS })).body,
     ).toEqual({
       code: "clock_wrong",
-      message: `Your phone's clock is ${words}. Turn on automatic date and time, then try again.`,
+      message: `Your phone’s clock is ${words}. Turn on automatic date and time, then try again.`,
     });
     expect(await readPoints()).toBe(0);
   },

@@ -52,12 +52,12 @@ const WORDING: Record<GroupId, Omit<Group, "id">> = {
   },
   starlink: {
     name: "Starlink",
-    sentence: "SpaceX's internet satellites, the largest fleet in orbit.",
+    sentence: "SpaceX’s internet satellites, the largest fleet in orbit.",
     keywords: ["spacex", ...INTERNET],
   },
   gps: {
     name: "GPS",
-    sentence: "The United States' navigation satellites, working and retired.",
+    sentence: "The United States’ navigation satellites, working and retired.",
     keywords: ["navstar", "global positioning system", ...NAVIGATION],
   },
   weather: {
@@ -92,12 +92,12 @@ const WORDING: Record<GroupId, Omit<Group, "id">> = {
   },
   oneweb: {
     name: "OneWeb",
-    sentence: "Eutelsat's internet satellites, which pass over the poles.",
+    sentence: "Eutelsat’s internet satellites, which pass over the poles.",
     keywords: ["one web", ...INTERNET],
   },
   kuiper: {
     name: "Kuiper",
-    sentence: "Amazon's internet satellites, also called Amazon Leo.",
+    sentence: "Amazon’s internet satellites, also called Amazon Leo.",
     keywords: ["amazon leo", "project kuiper", ...INTERNET],
   },
   qianfan: {
@@ -107,7 +107,7 @@ const WORDING: Record<GroupId, Omit<Group, "id">> = {
   },
   guowang: {
     name: "Guowang",
-    sentence: "China's state-owned internet satellites.",
+    sentence: "China’s state-owned internet satellites.",
     keywords: ["hulianwang", "china satnet", "xingwang", ...INTERNET],
   },
   iridium: {
@@ -122,17 +122,17 @@ const WORDING: Record<GroupId, Omit<Group, "id">> = {
   },
   galileo: {
     name: "Galileo",
-    sentence: "The European Union's navigation satellites.",
+    sentence: "The European Union’s navigation satellites.",
     keywords: NAVIGATION,
   },
   glonass: {
     name: "GLONASS",
-    sentence: "Russia's navigation satellites, working and retired.",
+    sentence: "Russia’s navigation satellites, working and retired.",
     keywords: NAVIGATION,
   },
   beidou: {
     name: "BeiDou",
-    sentence: "China's navigation satellites, at two heights.",
+    sentence: "China’s navigation satellites, at two heights.",
     keywords: ["bds", ...NAVIGATION],
   },
   fengyun_1c_debris: {

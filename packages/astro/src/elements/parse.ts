@@ -37,7 +37,7 @@ export function parseElementSets(text: string): ParsedElementSet[] {
   const sets = [...messages, ...readTles(plain).filter((set) => !keys.has(toKey(set)))];
   if (sets.length === 0) {
     throw new ElementsError(
-      "No elements were found. Give both lines of a TLE, or CelesTrak's JSON, or its CSV with the header.",
+      "No elements were found. Give both lines of a TLE, or CelesTrak’s JSON, or its CSV with the header.",
     );
   }
   return sets;

@@ -151,10 +151,10 @@ export function readTles(text: string): ParsedElementSet[] {
     const second = lines[index + 1];
     const { lineNumber } = first;
     if (!first.isFirst) {
-      throw new ElementsError(`A TLE's first line is missing before line ${lineNumber}.`);
+      throw new ElementsError(`A TLE’s first line is missing before line ${lineNumber}.`);
     }
     if (!second || second.isFirst) {
-      throw new ElementsError(`A TLE's second line is missing after line ${lineNumber}.`);
+      throw new ElementsError(`A TLE’s second line is missing after line ${lineNumber}.`);
     }
     if (readNumber(first.fields[0]!) !== readNumber(second.fields[0]!)) {
       throw new ElementsError(

@@ -37,7 +37,7 @@ export async function addCheer(
   checkInId: string,
 ): Promise<void> {
   const friendId = await selectFriendOfCheckIn(db, userId, checkInId);
-  if (!friendId) throw new Refusal("not_found", "You can only cheer a friend's check-in.");
+  if (!friendId) throw new Refusal("not_found", "You can only cheer a friend’s check-in.");
   await withPlayersLocked(db, [userId, friendId], async (tx) => {
     const noticeId = await notifyPlayer(
       tx,

@@ -47,7 +47,7 @@ async function acceptFriendship(tx: Executor, received: Friendship, now: Date): 
   const { fromId, toId } = received;
   await checkFriendLimit(tx, toId);
   if ((await countFriends(tx, fromId)) >= MAX_FRIENDS) {
-    throw new Refusal("limit_reached", `That player's Orbit is full, at ${MAX_FRIENDS} friends.`);
+    throw new Refusal("limit_reached", `That player’s Orbit is full, at ${MAX_FRIENDS} friends.`);
   }
   const noticeId = await notifyPlayer(
     tx,

@@ -45,13 +45,13 @@ function checkClock({ at, queuedMs }: CheckInClaim, now: Date): void {
     throw new Refusal("clock_wrong", `This check-in is over ${MAX_QUEUED_HOURS} hours old.`);
   }
   if (queuedMs < 0) {
-    throw new Refusal("clock_wrong", "Your phone's clock was set back after this check-in.");
+    throw new Refusal("clock_wrong", "Your phone’s clock was set back after this check-in.");
   }
   if (Math.abs(aheadMs) > CLOCK_TOLERANCE_MS) {
     const offset = `${formatDistanceStrict(0, aheadMs)} ${aheadMs > 0 ? "fast" : "slow"}`;
     throw new Refusal(
       "clock_wrong",
-      `Your phone's clock is ${offset}. Turn on automatic date and time, then try again.`,
+      `Your phone’s clock is ${offset}. Turn on automatic date and time, then try again.`,
     );
   }
 }
@@ -127,7 +127,7 @@ export async function validateClaim(
   if ((await countCheckInsLeft(db, userId, at)) <= 0) {
     throw new Refusal(
       "limit_reached",
-      `You have made the day's ${MAX_CHECK_INS_PER_DAY} check-ins. A new day starts at 00:00 UTC.`,
+      `You have made the day’s ${MAX_CHECK_INS_PER_DAY} check-ins. A new day starts at 00:00 UTC.`,
     );
   }
 

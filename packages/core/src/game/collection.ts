@@ -70,7 +70,7 @@ export async function getFriendBadges(
   friendId: string,
 ): Promise<Badges> {
   if (!(await areFriends(context.db, userId, friendId))) {
-    throw new Refusal("not_found", "You can only see a friend's badges.");
+    throw new Refusal("not_found", "You can only see a friend’s badges.");
   }
   const { badges } = await readCollection(context, userId, friendId);
   return { badges };

@@ -1,7 +1,7 @@
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { NextPass } from "@/components/passes/next-pass";
 import { TrainLink } from "@/components/passes/train-row";
@@ -12,7 +12,8 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCatalogObject, useOrbit } from "@/hooks/use-catalog";
 import { useIsLive } from "@/hooks/use-clock";
-import type { CatalogObject } from "@/lib/catalog/catalog";
+import { useIsShortScreen } from "@/hooks/use-insets";
+import { type CatalogObject, shortNameOf } from "@/lib/catalog/catalog";
 import { explainNoOrbit, TYPE_LABELS } from "@/lib/catalog/describe-object";
 import { nameOwner } from "@skyglint/api/catalog/owners";
 
@@ -22,9 +23,6 @@ import { OwnBadge, StaleBadge, TypeDot, ViewTimeFigures } from "./object-status"
 /** A longer name is set smaller, since a second line would hide more of the scene. */
 const LONG_NAME_LENGTH = 22;
 
-/** On a shorter screen, the whole sheet with the time control would hide what the control moves. */
-const MIN_FULL_HEIGHT = 700;
-
 interface ObjectOverviewProps {
   object: CatalogObject;
   onClose(): void;
@@ -32,15 +30,16 @@ interface ObjectOverviewProps {
 
 function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
   const { noradId, displayName } = object;
+  const name = useIsShortScreen() ? shortNameOf(object) : displayName;
   return (
     <View className="-mr-2.5 flex-row items-center">
       <Text
-        variant={displayName.length > LONG_NAME_LENGTH ? "section" : "figure"}
+        variant={name.length > LONG_NAME_LENGTH ? "section" : "figure"}
         role="heading"
         numberOfLines={2}
         className="flex-1"
       >
-        {displayName}
+        {name}
       </Text>
       <FavouriteButton noradId={noradId} name={displayName} />
       <IconButton icon={IconX} label="Close" colour="muted" onPress={onClose} />
@@ -49,7 +48,8 @@ function Heading({ object, onClose }: ObjectOverviewProps): ReactNode {
 }
 
 function Description({ object }: { object: CatalogObject }): ReactNode {
-  const { summary, type, owner, elements } = object;
+  const { type, owner, elements } = object;
+  const summary = useIsShortScreen() ? null : object.summary;
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -73,10 +73,12 @@ function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
   const { noradId, elements } = object;
   const { orbit, status } = useOrbit(elements);
   const isLive = useIsLive();
-  const isFull = useWindowDimensions().height >= MIN_FULL_HEIGHT || isLive;
+  const isShort = useIsShortScreen();
+  // The time control needs room, and so does what it moves.
+  const isFull = !isShort || isLive;
 
   return (
-    <View className={isFull ? "gap-4 px-4 pb-4" : "gap-2 px-4 pb-3"}>
+    <View className={isShort ? "gap-2 px-4 pb-3" : "gap-4 px-4 pb-4"}>
       <View>
         <Heading object={object} onClose={onClose} />
         {isFull && <Description object={object} />}
@@ -84,7 +86,7 @@ function ObjectOverview({ object, onClose }: ObjectOverviewProps): ReactNode {
       {orbit ? (
         <>
           <ViewTimeFigures orbit={orbit} />
-          {isLive && <NextPass noradId={noradId} />}
+          {isLive && <NextPass noradId={noradId} isBrief={isShort} />}
         </>
       ) : (
         <Text variant="muted">{explainNoOrbit({ ...object, orbitStatus: status })}</Text>

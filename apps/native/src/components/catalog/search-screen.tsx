@@ -59,7 +59,7 @@ function Search({ catalog }: { catalog: Catalog }): ReactNode {
     <>
       <SearchField
         autoFocus
-        label="Name, number or designator"
+        label="Name or number"
         maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={setQuery}

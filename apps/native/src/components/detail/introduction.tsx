@@ -65,7 +65,7 @@ function StatusLine({ object }: { object: ObjectDetail }): ReactNode {
         {nameOwner(owner)}
       </Text>
       {decayedAt ? (
-        <Badge label="Decayed" />
+        <Badge label="Came down" />
       ) : (
         isInService && <Badge label="In service" tone="good" />
       )}

@@ -23,7 +23,7 @@ function renderObject(object: LaunchObject): ReactNode {
     <ObjectRow
       key={object.noradId}
       object={object}
-      facts={object.decayed ? "Decayed" : undefined}
+      facts={object.decayed ? "Came down" : undefined}
     />
   );
 }

@@ -170,7 +170,9 @@ function Figures({ conjunction }: { conjunction: Conjunction }): ReactNode {
         value={`${format.date(tcaMs)}, ${format.exactTime(tcaMs)}`}
         className="w-full"
       />
-      <Fact label="Miss distance" value={formatDistance(conjunction.missKm)} />
+      {conjunction.status === "withdrawn" && (
+        <Fact label="Distance apart" value={formatDistance(conjunction.missKm)} />
+      )}
       <Fact label="Relative speed" value={formatSpeed(conjunction.relativeSpeedKmS)} />
       <Fact
         label="Worst-case probability"
@@ -199,8 +201,8 @@ export function ConjunctionScreen({ id }: { id: string }): ReactNode {
           >
             <Figures conjunction={conjunction} />
             <Text variant="muted">
-              The worst case is a ceiling, not the chance of a collision, which is usually far
-              smaller. Thousands of approaches like this pass without incident every week.
+              The real chance of a collision is usually far smaller. Thousands of approaches like
+              this pass without incident every week.
             </Text>
           </Section>
           <Text variant="caption">Predicted by CelesTrak’s SOCRATES from public orbits.</Text>

@@ -134,7 +134,7 @@ function keyOf({ noradId }: LaunchObject): string {
 function renderObject({ item }: { item: LaunchObject }): ReactElement {
   const { intlDesignator, decayed } = item;
   return (
-    <ObjectRow object={item} facts={decayed ? `${intlDesignator} · Decayed` : intlDesignator} />
+    <ObjectRow object={item} facts={decayed ? `${intlDesignator} · Came down` : intlDesignator} />
   );
 }
 

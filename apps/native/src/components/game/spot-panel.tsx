@@ -115,7 +115,7 @@ function Game({ sky, tracked, holdProgress }: GameProps): ReactNode {
     return (
       <SkyPanel title="SatSpot" mayCoverCrosshair onClose={close}>
         <PanelBody>
-          <Text variant="muted">{`You have made today's ${MAX_CHECK_INS_PER_DAY} check-ins. A new day starts ${wait}, at 00:00 UTC.`}</Text>
+          <Text variant="muted">{`You have made today’s ${MAX_CHECK_INS_PER_DAY} check-ins. A new day starts ${wait}, at 00:00 UTC.`}</Text>
           <PendingCheckIns />
         </PanelBody>
       </SkyPanel>

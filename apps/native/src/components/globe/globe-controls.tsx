@@ -61,11 +61,13 @@ function ObjectCount(): ReactNode {
       accessibilityHint="Opens them as a list."
       onPress={() => router.push("/objects")}
       className={twMerge(
-        "min-h-11 flex-row items-center gap-1 self-start active:opacity-70",
+        "min-h-11 shrink flex-row items-center gap-1 active:opacity-70",
         OVER_SCENE,
       )}
     >
-      <Text variant="title">{formatCount(count, "object")}</Text>
+      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+        {formatCount(count, "object")}
+      </Text>
       <Icon icon={IconChevronRight} colour="muted" />
     </Pressable>
   );
@@ -113,14 +115,6 @@ export function GlobeHeader(): ReactNode {
       <View className="flex-row gap-2 px-4">
         <SearchButton />
         <TonightCard className={twMerge(PILL, "flex-1 px-3")} />
-        <IconButton
-          variant="floating"
-          icon={IconAntenna}
-          label="Radio planner"
-          colour="muted"
-          onPress={() => router.push("/planner")}
-          className="size-12"
-        />
       </View>
       <FilterBar />
       <SyncBanner className="mx-4" />
@@ -134,8 +128,15 @@ export function GlobeFooter({ camera, recentre }: CameraControls): ReactNode {
   return (
     <View pointerEvents="box-none" className="px-4 pb-3">
       <TimeControl />
-      <View pointerEvents="box-none" className="my-1 flex-row items-center justify-between">
+      <View pointerEvents="box-none" className="my-1 flex-row items-center gap-1">
         <ObjectCount />
+        <IconButton
+          variant="floating"
+          icon={IconAntenna}
+          label="Radio planner"
+          onPress={() => router.push("/planner")}
+          className="ml-auto"
+        />
         <TimeButton />
       </View>
       <View className={twMerge("flex-row items-center gap-1", OVER_SCENE)}>

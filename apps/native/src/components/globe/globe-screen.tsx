@@ -9,7 +9,7 @@ import { useTimeLink } from "@/components/time/time-control";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog, useCatalogObject, useSelectedId } from "@/hooks/use-catalog";
 import { useRunningDots } from "@/hooks/use-globe";
-import { useBottomInset } from "@/hooks/use-insets";
+import { useBottomInset, useIsShortScreen } from "@/hooks/use-insets";
 import { type Catalog, findRow, findRows, hasOrbit, orbitAt } from "@/lib/catalog/catalog";
 import { findGroupSummary } from "@/lib/catalog/groups";
 import { findTrainOf } from "@/lib/catalog/trains";
@@ -129,6 +129,7 @@ function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   const { selection } = useApp();
   const selectedId = useSelectedId();
   const isSheetOpen = useCatalogObject(selectedId) !== undefined;
+  const isShort = useIsShortScreen();
   const { camera, recentre } = useGlobeCamera(isSheetOpen);
   const deselect = () => selection.setState({ noradId: null });
   // First, so that the Globe turns to where an object is at the link's time.
@@ -139,11 +140,15 @@ function Globe({ catalog }: { catalog: Catalog }): ReactNode {
   return (
     <View collapsable={false} className="flex-1">
       <GlobeView camera={camera} />
-      <Scrim />
-      <SafeArea>
-        <GlobeHeader />
-        {!isSheetOpen && <GlobeFooter camera={camera} recentre={recentre} />}
-      </SafeArea>
+      {!(isSheetOpen && isShort) && (
+        <>
+          <Scrim />
+          <SafeArea>
+            <GlobeHeader />
+            {!isSheetOpen && <GlobeFooter camera={camera} recentre={recentre} />}
+          </SafeArea>
+        </>
+      )}
       <ObjectSheet noradId={selectedId} onClose={deselect} />
     </View>
   );

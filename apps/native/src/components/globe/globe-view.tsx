@@ -8,6 +8,7 @@ import { SceneCanvas } from "@/components/gl/scene-canvas";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { App } from "@/create-app";
 import { useApp } from "@/hooks/use-app";
+import { useIsShortScreen } from "@/hooks/use-insets";
 import { usePlace } from "@/hooks/use-places";
 import {
   createCamera,
@@ -28,7 +29,7 @@ import { DotLabels, type LabelPoints } from "./dot-labels";
 import { GlobeScene } from "./scene/globe-scene";
 
 /** Centres the Earth in the space above the object sheet. */
-const LIFT_OVER_SHEET = 0.14;
+const LIFT_OVER_SHEET = { tall: 0.14, short: 0.29 };
 
 const CANNOT_DRAW = (
   <EmptyState
@@ -86,10 +87,8 @@ export function useGlobeCamera(isSheetOpen: boolean): CameraControls {
   const [camera] = useState(() => createCamera(findHome(), Dimensions.get("window")));
   const recentre = useCallback(() => glideTo(camera, findHome()), [camera, findHome]);
 
-  useEffect(
-    () => glideTo(camera, { lift: isSheetOpen ? LIFT_OVER_SHEET : 0 }),
-    [camera, isSheetOpen],
-  );
+  const lift = LIFT_OVER_SHEET[useIsShortScreen() ? "short" : "tall"];
+  useEffect(() => glideTo(camera, { lift: isSheetOpen ? lift : 0 }), [camera, isSheetOpen, lift]);
 
   // A new place turns the Earth to it, unless the user is looking at an object.
   useEffect(() => {

@@ -92,7 +92,7 @@ export function RemindersScreen(): ReactNode {
           icon={IconAlarm}
           title="No reminders"
           message="Open a pass or a launch and choose “Remind me”."
-          action={{ label: "See tonight's passes", onPress: () => router.push("/tonight") }}
+          action={{ label: "See what is up tonight", onPress: () => router.push("/tonight") }}
         />
       ) : (
         <>

@@ -1,8 +1,7 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconEye from "@tabler/icons-react-native/IconEye";
 import { compact } from "es-toolkit";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 
 import { RowGroup } from "@/components/ui/list-row";
@@ -91,16 +90,20 @@ export function WatchSwitch({ noradId, permission }: SwitchProps & { noradId: nu
   );
 }
 
-/** The switch in a card of its own, with whatever would keep its alerts from arriving. */
-export function SightingAlertsCard(): ReactNode {
+/** Offers the switch to those who have it off, and tells the rest what would keep an alert from them. */
+export function SightingAlertsOffer(): ReactNode {
   const isOn = useStore(useApp().sightingAlerts, (state) => state.isOn);
+  // Fixed while the screen is open, so that the switch does not leave when it is tapped.
+  const [isOffered] = useState(!isOn);
   const permission = usePushPermission();
   return (
-    <View className="gap-3">
-      <RowGroup>
-        <SightingAlertsSwitch permission={permission} />
-      </RowGroup>
+    <>
+      {isOffered && (
+        <RowGroup>
+          <SightingAlertsSwitch permission={permission} />
+        </RowGroup>
+      )}
       {isOn && <DeliveryWarnings permission={permission} />}
-    </View>
+    </>
   );
 }

@@ -101,7 +101,7 @@ export function NotificationsStep({ onDone }: { onDone(): void }): ReactNode {
     <PermissionStep
       picture={<ReminderPicture />}
       title="Never miss a pass"
-      text="Get a nudge before a good one, but not late at night. It needs no account."
+      text="A few minutes before something bright comes over, but never late at night."
     >
       <RowGroup>
         <SwitchRow {...SIGHTING_ALERTS_LABEL} value={wantsSightings} onChange={setWantsSightings} />

@@ -2,9 +2,10 @@ import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconClock from "@tabler/icons-react-native/IconClock";
 import IconEye from "@tabler/icons-react-native/IconEye";
 import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
+import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { TextButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -17,8 +18,8 @@ import { useNow, useTimeFormat } from "@/hooks/use-clock";
 import { usePlace } from "@/hooks/use-places";
 import { findHostOrOwnRow } from "@/lib/catalog/catalog";
 import { twMerge } from "@/lib/classes";
-import { formatNextPass } from "@/lib/passes/format";
-import { type PassKey, routeOfPass } from "@/lib/passes/identity";
+import { formatNextPass, type PassText } from "@/lib/passes/format";
+import { isPassNear, type PassKey, routeOfPass } from "@/lib/passes/identity";
 import {
   describeNextSighting,
   explainNextPass,
@@ -30,9 +31,6 @@ import { SECOND_MS } from "@skyglint/astro/time";
 
 import { useComingPasses, useNextSighting } from "./use-predictions";
 
-/** On a narrower phone, the whole sentence would make the sheet cover the Globe. */
-const MIN_FULL_WIDTH = 360;
-
 const SKELETON = (
   <Skeleton className="min-h-11 justify-center gap-2">
     <SkeletonBlock className="h-4 w-3/5" />
@@ -40,15 +38,18 @@ const SKELETON = (
   </Skeleton>
 );
 
-interface PredictionRowProps {
-  icon: ReactNode;
-  detail: string;
-  /** The pass that a tap opens. */
-  opens: PassKey | undefined;
-  children: ReactNode;
+interface PredictionsProps {
+  object: ObservedObject;
+  isBrief: boolean;
 }
 
-function PredictionRow({ icon, detail, opens, children }: PredictionRowProps): ReactNode {
+interface PredictionRowProps extends PassText {
+  icon: ReactNode;
+  /** The pass that a tap opens. */
+  opens: PassKey | undefined;
+}
+
+function PredictionRow({ icon, headline, detail, opens }: PredictionRowProps): ReactNode {
   const open = opens && (() => router.push(routeOfPass(opens)));
   return (
     <Pressable
@@ -57,7 +58,9 @@ function PredictionRow({ icon, detail, opens, children }: PredictionRowProps): R
     >
       {icon}
       <View className="flex-1">
-        <View className="flex-row flex-wrap gap-x-2">{children}</View>
+        <Text variant="row" className={open ? "font-medium" : undefined}>
+          {headline}
+        </Text>
         {detail !== "" && <Text variant="muted">{detail}</Text>}
       </View>
       {open && <Icon icon={IconChevronRight} size={16} colour="muted" />}
@@ -65,31 +68,31 @@ function PredictionRow({ icon, detail, opens, children }: PredictionRowProps): R
   );
 }
 
-function NextSightingRow({ nextSighting }: { nextSighting: NextSighting }): ReactNode {
+function NextSightingRow({
+  nextSighting,
+  isBrief,
+}: {
+  nextSighting: NextSighting;
+  isBrief: boolean;
+}): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
   const { headline, detail, brief } = describeNextSighting(nextSighting, useTimeFormat(), nowMs);
-  const isNarrow = useWindowDimensions().width < MIN_FULL_WIDTH;
   const sighting = typeof nextSighting === "string" ? undefined : nextSighting;
   return (
     <PredictionRow
       icon={<Icon icon={sighting ? IconEye : IconEyeOff} colour={sighting ? "glint" : "muted"} />}
-      detail={isNarrow ? brief : detail}
+      headline={headline}
+      detail={isBrief ? brief : detail}
       opens={sighting}
-    >
-      <Text variant="row" className={sighting ? "font-medium" : "text-muted"}>
-        {headline}
-      </Text>
-    </PredictionRow>
+    />
   );
 }
 
 function NextPassRow({
   object,
   nextSighting,
-}: {
-  object: ObservedObject;
-  nextSighting?: NextSighting;
-}): ReactNode {
+  isBrief,
+}: PredictionsProps & { nextSighting?: NextSighting }): ReactNode {
   const nowMs = useNow(5 * SECOND_MS);
   const times = useTimeFormat();
   const minPeakDeg = useSetting("leastPeakElevationDeg");
@@ -98,43 +101,46 @@ function NextPassRow({
 
   const next = chooseNextPass(passes, nowMs, minPeakDeg);
   const pass = passes.find(({ peakMs }) => "pass" in next && peakMs === next.pass.peakMs);
+  if (pass && typeof nextSighting === "object" && isPassNear(pass, nextSighting.peakMs))
+    return null;
+
   const { headline, detail } = formatNextPass(next, times, nowMs);
-  const whyUnseen = pass && nextSighting && explainNextPass(pass, nextSighting);
+  const sentences = compact([pass && nextSighting && explainNextPass(pass, nextSighting), detail]);
   return (
     <PredictionRow
       icon={<Icon icon={IconClock} colour="muted" />}
-      detail={whyUnseen ? `${detail} ${whyUnseen}` : detail}
+      headline={headline}
+      detail={isBrief ? sentences[0]! : sentences.join(" ")}
       opens={pass}
-    >
-      {(next.kind === "upcoming" || next.kind === "stays-low") && (
-        <Text variant="row">Next pass</Text>
-      )}
-      <Text variant="row" className="font-medium">
-        {headline}
-      </Text>
-    </PredictionRow>
+    />
   );
 }
 
-function Predictions({ object }: { object: ObservedObject }): ReactNode {
+function Predictions({ object, isBrief }: PredictionsProps): ReactNode {
   const nextSighting = useNextSighting(object);
   return (
-    <View className="gap-3">
-      {nextSighting ? <NextSightingRow nextSighting={nextSighting} /> : SKELETON}
-      <NextPassRow object={object} nextSighting={nextSighting} />
+    <View className={isBrief ? "gap-1" : "gap-3"}>
+      {nextSighting ? <NextSightingRow nextSighting={nextSighting} isBrief={isBrief} /> : SKELETON}
+      <NextPassRow object={object} nextSighting={nextSighting} isBrief={isBrief} />
     </View>
   );
 }
 
-/** When an object can next be seen, and when it next crosses the user's sky. A tap opens that pass. */
-export function NextPass({ noradId }: { noradId: number }): ReactNode {
+/** When an object can next be seen, and its next pass if that is another. A tap opens either. */
+export function NextPass({
+  noradId,
+  isBrief = false,
+}: {
+  noradId: number;
+  isBrief?: boolean;
+}): ReactNode {
   const catalog = useCatalog();
   const place = usePlace();
   const object =
     catalog &&
     place &&
     observedObjectAt(catalog, findHostOrOwnRow(catalog, noradId), place.observer);
-  if (object) return <Predictions key={noradId} object={object} />;
+  if (object) return <Predictions key={noradId} object={object} isBrief={isBrief} />;
   if (place)
     return <Text variant="muted">Its passes will show once the catalog is up to date.</Text>;
   return (

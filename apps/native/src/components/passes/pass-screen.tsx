@@ -6,7 +6,7 @@ import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { RemindButton, RemindersRow } from "@/components/notifications/reminder-controls";
+import { RemindButton } from "@/components/notifications/reminder-controls";
 import { RadioRow } from "@/components/radio/radio-row";
 import { FindInSkyButton } from "@/components/sky/find-in-sky-button";
 import { ViewButtons } from "@/components/time/view-buttons";
@@ -142,7 +142,6 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
               router.push(sighting?.train ? `/train/${noradId}` : `/object/${noradId}`)
             }
           />
-          <RemindersRow />
         </RowGroup>
         <PassFigures pass={pass} />
         {stage !== "over" && <RadioRow passKey={pass} />}

@@ -3,9 +3,11 @@ import { withTimeout } from "es-toolkit";
 import { type ReactNode, type Ref, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { G, Rect, Svg, Text } from "react-native-svg";
+import { ScopedTheme } from "uniwind";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { NightTint } from "@/components/ui/picture";
 import { Sheet } from "@/components/ui/sheet";
 import { useApp } from "@/hooks/use-app";
 import { useTimeFormat } from "@/hooks/use-clock";
@@ -106,8 +108,13 @@ export function ShareSheet({ sighting, onClose }: ShareSheetProps): ReactNode {
           role="img"
           aria-label={`${picture.name}. ${picture.when}. ${picture.sentence}`}
           className="self-center p-0"
+          style={{ isolation: "isolate" }}
         >
-          <Picture ref={svg} picture={picture} />
+          {/* What is sent keeps its colours in night mode, where only the view of it is red. */}
+          <ScopedTheme theme="dark">
+            <Picture ref={svg} picture={picture} />
+          </ScopedTheme>
+          <NightTint />
         </Card>
         <Button label="Share this picture" icon={IconShare2} busy={isBusy} onPress={share} />
       </View>

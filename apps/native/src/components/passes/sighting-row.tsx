@@ -32,10 +32,15 @@ import { PassThumbnail } from "./pass-thumbnail";
 
 interface SightingRowProps {
   sighting: ObjectSighting;
+  /** False where every row would have the same name. */
+  isNamed?: boolean;
 }
 
 /** When to look, at what, where and how bright. The day is for the list's heading to give. */
-export const SightingRow = memo(function SightingRow({ sighting }: SightingRowProps): ReactNode {
+export const SightingRow = memo(function SightingRow({
+  sighting,
+  isNamed = true,
+}: SightingRowProps): ReactNode {
   const { highest, magnitude, train } = sighting;
   const pass = passOfSighting(sighting);
   const times = useTimeFormat();
@@ -68,9 +73,11 @@ export const SightingRow = memo(function SightingRow({ sighting }: SightingRowPr
           {isUp && <Badge label="Visible now" tone="good" />}
           {hasReminder && <Icon icon={IconBellFilled} size={14} colour="glint" />}
         </View>
-        <Text numberOfLines={1} className="font-medium">
-          {nameOfSighting(sighting)}
-        </Text>
+        {isNamed && (
+          <Text numberOfLines={2} className="font-medium">
+            {nameOfSighting(sighting)}
+          </Text>
+        )}
         <Text variant="muted">{facts.join(" · ")}</Text>
       </View>
       <View className="items-end">

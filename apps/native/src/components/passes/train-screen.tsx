@@ -80,7 +80,7 @@ function NextSightings({ catalog, batch, observer }: NextSightingsProps): ReactN
   const coming = result.filter((sighting) => stageOfSighting(sighting, nowMs) !== "over");
   if (coming.length === 0) {
     return isDone ? (
-      <Banner message="Not from here in the next two weeks. It comes over only by day, in the Earth's shadow or too faint for your sky." />
+      <Banner message="Not from here in the next two weeks. It comes over only by day, in the Earth’s shadow or too faint for your sky." />
     ) : (
       <Card className="p-0">
         <SkeletonRows count={2} />
@@ -92,7 +92,7 @@ function NextSightings({ catalog, batch, observer }: NextSightingsProps): ReactN
   return Object.entries(days).map(([day, sightings]) => (
     <SettingsSection key={day} title={day}>
       {sightings.map((sighting) => (
-        <SightingRow key={sighting.fromMs} sighting={sighting} />
+        <SightingRow key={sighting.fromMs} sighting={sighting} isNamed={false} />
       ))}
     </SettingsSection>
   ));

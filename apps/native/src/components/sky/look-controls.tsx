@@ -74,7 +74,7 @@ export function LookControls({
             onPress={() => skyMode.enter({ name: "spot", noradId: null })}
             className="px-3"
           />
-          <Button label="What's that light?" onPress={identify} className="flex-1 px-3" />
+          <Button label="What’s that light?" onPress={identify} className="flex-1 px-3" />
         </View>
       )}
     </>

@@ -27,7 +27,7 @@ export function SkyScreen(): ReactNode {
         <EmptyState
           icon={IconMapPinOff}
           title="Where are you watching from?"
-          message="Sky needs a place to show what is above it. Use your location, or enter a city or coordinates."
+          message="What is above you depends on where you are."
           action={{ label: "Set location", onPress: () => router.push("/location") }}
         />
       )}

@@ -36,14 +36,14 @@ export function ViewButtons({
       {isUp && hasMotion && (
         <Button
           variant="secondary"
-          label="See in the sky"
+          label="Show in the Sky"
           onPress={() => openTab({ pathname: "/sky", params: { find: noradId, ...params } })}
           className="grow px-2"
         />
       )}
       <Button
         variant="secondary"
-        label="See on the Globe"
+        label="Show on the Globe"
         onPress={() => openTab({ pathname: "/", params: { focus: noradId, ...params } })}
         className="grow px-2"
       />

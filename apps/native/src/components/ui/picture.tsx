@@ -9,7 +9,9 @@ import { twMerge } from "@/lib/classes";
 const FADE_MS = 300;
 const ANDROID_10_API_LEVEL = 29;
 
-function NightTint(): ReactNode {
+/** Reddens what lies under it in night mode. Its parent needs `isolation: "isolate"`. */
+export function NightTint(): ReactNode {
+  if (!useSetting("nightMode")) return null;
   // Before Android 10 nothing is blended, so the red would cover the picture. It is dimmed instead.
   if (Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL) {
     return <View className="bg-raised/80 absolute inset-0" />;
@@ -29,7 +31,6 @@ interface PictureProps
 /** A picture from the web, red in night mode. It needs a size from `className` or `style`. */
 export function Picture({ url, label, className, style, ...props }: PictureProps): ReactNode {
   const { api } = useApp();
-  const nightMode = useSetting("nightMode");
   // Wikimedia refuses a request that does not say who is asking.
   const userAgent = `Skyglint/${Constants.expoConfig?.version} (${api.baseUrl})`;
 
@@ -47,7 +48,7 @@ export function Picture({ url, label, className, style, ...props }: PictureProps
         style={StyleSheet.absoluteFill}
         {...props}
       />
-      {nightMode && <NightTint />}
+      <NightTint />
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function describeFate({
 }
 
 export const TYPE_LABELS: Record<ObjectType, string> = {
-  payload: "Payload",
+  payload: "Satellite",
   rocket_body: "Rocket body",
   debris: "Debris",
   unknown: "Unknown",

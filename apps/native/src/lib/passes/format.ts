@@ -95,8 +95,8 @@ export function formatNextPass(next: NextPass, times: TimeFormat, nowMs: number)
     case "upcoming": {
       const { riseMs, peakElevationDeg } = next.pass;
       return {
-        headline: `${times.day(riseMs, nowMs)}, ${times.exactTime(riseMs)}`,
-        detail: `Rises ${formatRelative(riseMs, nowMs)} and peaks at ${formatDegrees(peakElevationDeg)}.`,
+        headline: `Next pass: ${times.dayAndTime(riseMs, nowMs)}`,
+        detail: `Climbs to ${formatDegrees(peakElevationDeg)}.`,
       };
     }
     case "up-now": {
@@ -112,7 +112,7 @@ export function formatNextPass(next: NextPass, times: TimeFormat, nowMs: number)
       // 44.7° must not be rounded up to a limit of 45°.
       const peak = formatDegrees(Math.min(next.highestPeakDeg, next.minPeakDeg - 1));
       return {
-        headline: "None high enough",
+        headline: "No pass high enough",
         detail: `Its highest pass in the next three days peaks at ${peak}, under your ${formatDegrees(next.minPeakDeg)} limit.`,
       };
     }

@@ -97,7 +97,7 @@ export function isNearSun(sky: Sky, direction: Vector, withinDeg: number, timeMs
 export function describeLight(light: NaturalLight): string {
   if (light.kind === "star") return `A star in ${light.constellation}`;
   return light.kind === "moon"
-    ? "The Earth's own natural satellite"
+    ? "The Earth’s own natural satellite"
     : "A planet, which shines without twinkling";
 }
 

@@ -18,7 +18,7 @@ export const WELL_KNOWN = new Map<string, Partial<DerivedFacts>>(
     "CSS (TIANHE)": {
       displayName: "Tiangong Space Station",
       shortName: "Tiangong",
-      summary: "China's crewed space station, run by the China Manned Space Agency.",
+      summary: "China’s crewed space station, run by the China Manned Space Agency.",
       massKg: 69_000,
       spanM: 55,
     },
@@ -41,7 +41,7 @@ export const WELL_KNOWN = new Map<string, Partial<DerivedFacts>>(
     "VANGUARD 1": { summary: "The oldest satellite in orbit, launched for the US Navy in 1958." },
     "DFH 1": {
       displayName: "Dong Fang Hong 1",
-      summary: "China's first satellite, launched in 1970.",
+      summary: "China’s first satellite, launched in 1970.",
     },
     "ATLAS CENTAUR 2": {
       summary: "The first Centaur rocket stage to reach orbit, on a test flight for NASA in 1963.",

@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { TransitsSection } from "@/components/events/transits-section";
 import { RemindersRow } from "@/components/notifications/reminder-controls";
-import { SightingAlertsCard } from "@/components/notifications/sighting-alerts";
+import { SightingAlertsOffer } from "@/components/notifications/sighting-alerts";
 import { SightingRow } from "@/components/passes/sighting-row";
 import { SkyDarknessControl } from "@/components/passes/sky-darkness";
 import { EarlierRow } from "@/components/sky/earlier-screen";
@@ -176,7 +176,7 @@ function DarkNight({ catalog, query, isInView, onShowNight }: NightPageProps): R
           {isFirstNight && verdict.next?.best[0]?.noradId !== ISS_ID && (
             <NextIss catalog={catalog} query={query} />
           )}
-          {isFirstNight && <SightingAlertsCard />}
+          {isFirstNight && <SightingAlertsOffer />}
           <SkyChoice count={isDone ? listed.length : undefined} />
         </View>
       }

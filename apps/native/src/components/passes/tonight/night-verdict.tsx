@@ -17,7 +17,7 @@ import { Text } from "@/components/ui/text";
 import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
-import { formatNumber, formatRelative } from "@/lib/format";
+import { formatRelative } from "@/lib/format";
 import {
   describeAppearance,
   formatSightingTime,
@@ -70,17 +70,14 @@ function BestSighting({ sighting, noonMs }: BestSightingProps): ReactNode {
           </Text>
           <WhenBadge sighting={sighting} noonMs={noonMs} />
         </View>
-        <View className="flex-row items-center gap-3">
-          <Text
-            variant="title"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="text-glint flex-1 text-4xl"
-          >
-            {upperFirst(formatSightingTime(sighting, times))}
-          </Text>
-          <Text variant="caption">mag {formatNumber(sighting.magnitude, 1)}</Text>
-        </View>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="text-glint text-4xl"
+        >
+          {upperFirst(formatSightingTime(sighting, times))}
+        </Text>
         <View className="flex-row items-center gap-3">
           <View className="flex-1 gap-0.5">
             <Text variant="row" className="font-medium">

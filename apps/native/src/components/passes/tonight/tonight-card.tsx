@@ -11,6 +11,7 @@ import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
 import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { shortNameOf } from "@/lib/catalog/catalog";
+import { twMerge } from "@/lib/classes";
 import { formatSightingTime } from "@/lib/passes/describe-sighting";
 import { nameNight } from "@/lib/passes/nights";
 import { type ObjectSighting, stageOfSighting } from "@/lib/passes/sightings";
@@ -34,11 +35,11 @@ function SightingLabel({ sighting, day }: { sighting: ObjectSighting; day: strin
   const isUp = useClockValue((nowMs) => stageOfSighting(sighting, nowMs) === "up");
   return (
     <View className="flex-1">
-      <Text numberOfLines={1} className="text-glint font-medium">
-        See {sighting.train?.name ?? shortNameOf(sighting)}
-      </Text>
-      <Text variant="caption" numberOfLines={1} className={isUp ? "text-good" : "text-ink"}>
+      <Text numberOfLines={1} className={twMerge("font-medium", isUp ? "text-good" : "text-glint")}>
         {isUp ? "Visible now" : `${day}, ${formatSightingTime(sighting, times)}`}
+      </Text>
+      <Text variant="caption" numberOfLines={1} className="text-ink">
+        See {sighting.train?.name ?? shortNameOf(sighting)}
       </Text>
     </View>
   );

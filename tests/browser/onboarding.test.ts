@@ -18,7 +18,7 @@ test("a fresh install goes through onboarding to the Globe", async () => {
     ["What’s that light?", "Next"],
     ["Aim, hold, score", "Get started"],
     ["Find your sky", "Allow location"],
-    ["Never miss a pass", "Allow notifications"],
+    ["Get a heads-up", "Allow notifications"],
   ]) {
     await expect.poll(() => measureOffCentre(page, title)).toBeLessThan(1);
     await page.getByRole("button", { name: button }).click();

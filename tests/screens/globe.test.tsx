@@ -112,9 +112,7 @@ test.each([
 test("with no place, the sheet asks for one", async () => {
   await openApp(server, { route: "/?focus=25544", permissions: { location: "blocked" } });
 
-  expect(
-    await screen.findByText("Set your location to see when it passes over."),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("When does it come over you?")).toBeOnTheScreen();
 });
 
 test("elements are marked stale once they are 14 days old", async () => {

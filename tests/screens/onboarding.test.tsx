@@ -75,7 +75,7 @@ test("a slow fix need not be waited for", async () => {
 
   await pressButtons(app, "Skip", "Allow location", "Not now");
 
-  expect(await screen.findByText("Never miss a pass")).toBeOnTheScreen();
+  expect(await screen.findByText("Get a heads-up")).toBeOnTheScreen();
 });
 
 test("a city can be chosen in place of the phone's location", async () => {
@@ -85,7 +85,7 @@ test("a city can be chosen in place of the phone's location", async () => {
   expect(await screen.findByText("Watching from Shanghai")).toBeOnTheScreen();
   await pressButtons(app, "Continue");
 
-  expect(await screen.findByText("Never miss a pass")).toBeOnTheScreen();
+  expect(await screen.findByText("Get a heads-up")).toBeOnTheScreen();
 });
 
 test("onboarding works with no connection", async () => {

@@ -124,12 +124,12 @@ export function DecayScreen({ noradId }: { noradId: number }): ReactNode {
         <ScrollScreen onRefresh={query.refetch}>
           <SavedCopyBanner query={query} />
           <Heading decay={decay} />
-          <RowGroup>
-            <ObjectRow object={decay} facts={formatSize(decay)} />
-          </RowGroup>
           {(decay.status === "predicted" || decay.status === "unconfirmed") && (
             <PredictionSections decay={decay} />
           )}
+          <RowGroup>
+            <ObjectRow object={decay} facts={formatSize(decay)} />
+          </RowGroup>
         </ScrollScreen>
       )}
     </QueryView>

@@ -100,8 +100,8 @@ export function NotificationsStep({ onDone }: { onDone(): void }): ReactNode {
   return (
     <PermissionStep
       picture={<ReminderPicture />}
-      title="Never miss a pass"
-      text="A few minutes before something bright comes over, but never late at night."
+      title="Get a heads-up"
+      text="Just before something bright comes over, but not late at night."
     >
       <RowGroup>
         <SwitchRow {...SIGHTING_ALERTS_LABEL} value={wantsSightings} onChange={setWantsSightings} />

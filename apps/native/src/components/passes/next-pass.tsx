@@ -146,7 +146,7 @@ export function NextPass({
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="muted" className="flex-1">
-        Set your location to see when it passes over.
+        When does it come over you?
       </Text>
       <TextButton label="Set location" onPress={() => router.push("/location")} className="-mr-2" />
     </View>

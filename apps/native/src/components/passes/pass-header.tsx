@@ -13,6 +13,9 @@ import {
   type PassWithSighting,
 } from "@/lib/passes/pass-status";
 
+/** Larger text would leave a small phone no room for the chart. */
+const MAX_PINNED_FONT_SCALE = 1.15;
+
 const LOOKS = {
   coming: { icon: IconEye, colour: "glint", text: "text-glint" },
   up: { icon: IconEye, colour: "good", text: "text-good" },
@@ -42,7 +45,7 @@ export function PassHeader(watched: PassWithSighting): ReactNode {
           )}
         </Text>
       </View>
-      <Text variant="figure" role="heading">
+      <Text variant="figure" role="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {headline}
       </Text>
       <Text>{detail}</Text>

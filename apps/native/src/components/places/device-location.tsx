@@ -81,7 +81,7 @@ export function PlaceNeeded(): ReactNode {
     <EmptyState
       icon={IconMapPin}
       title="Where are you watching from?"
-      message="The times and paths of passes depend on your location."
+      message="What comes over, and when, is different in every place."
       action={{ label: "Set location", onPress: () => router.push("/location") }}
     />
   );

@@ -1,11 +1,9 @@
-import IconMapPinOff from "@tabler/icons-react-native/IconMapPinOff";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatalogMissing } from "@/components/catalog/sync-status";
-import { EmptyState } from "@/components/ui/empty-state";
+import { PlaceNeeded } from "@/components/places/device-location";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useBottomInset } from "@/hooks/use-insets";
 import { usePlace } from "@/hooks/use-places";
@@ -21,16 +19,7 @@ export function SkyScreen(): ReactNode {
 
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop, paddingBottom }}>
-      {place ? (
-        <CatalogMissing />
-      ) : (
-        <EmptyState
-          icon={IconMapPinOff}
-          title="Where are you watching from?"
-          message="What is above you depends on where you are."
-          action={{ label: "Set location", onPress: () => router.push("/location") }}
-        />
-      )}
+      {place ? <CatalogMissing /> : <PlaceNeeded />}
     </ScrollView>
   );
 }

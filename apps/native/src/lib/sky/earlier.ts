@@ -199,7 +199,9 @@ export function* matchObservation(catalog: Catalog, reported: Observation): Slic
 
 /** "20:42 to 20:46, high in the west, like a bright star". */
 export function describeMatch({ fromMs, toMs, best }: Match, times: TimeFormat): string {
-  const when = [...new Set([times.time(fromMs), times.time(toMs)])].join(" to ");
+  const start = times.shortTime(fromMs);
+  const when =
+    start === times.shortTime(toMs) ? times.time(toMs) : `${start} to ${times.time(toMs)}`;
   const where = describeSkyPoint(toSkyPoint(best.direction));
   return `${when}, ${where}, ${rateMagnitude(best.magnitude).phrase}`;
 }

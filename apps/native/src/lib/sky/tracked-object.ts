@@ -103,7 +103,7 @@ export function markMinutes({ minuteMarks }: TrackedObject, times: TimeFormat): 
   return minuteMarks.map(({ timeMs, direction }) => ({
     id: `minute ${timeMs}`,
     kind: "minute",
-    name: times.time(timeMs),
+    name: times.shortTime(timeMs),
     locate: () => direction,
   }));
 }

@@ -157,7 +157,7 @@ export function NextIss({ catalog, query }: { catalog: Catalog; query: NightQuer
   return (
     <RowGroup>
       <ListRow
-        title="Next sight of the ISS"
+        title="Next ISS sighting"
         facts={`${times.day(sighting.fromMs, nowMs)}, ${formatSightingTime(sighting, times)}`}
         leading={<Icon icon={IconSatellite} colour="muted" />}
         onPress={() => router.push(routeOfPass(sighting))}

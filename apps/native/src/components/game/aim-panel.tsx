@@ -107,7 +107,7 @@ export function AimPanel({ tracked, holdProgress, onHeld, onClose }: AimPanelPro
   return (
     <SkyPanel title={tracked.displayName} onClose={onClose}>
       <PanelBody>
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
           <Figure
             mono
             label="Off target"
@@ -120,7 +120,7 @@ export function AimPanel({ tracked, holdProgress, onHeld, onClose }: AimPanelPro
             value={formatNumber(sample?.overhead ? sample.points : null)}
             className="min-w-11"
           />
-          <Text className="flex-1">{advice}</Text>
+          <Text className="min-w-26 flex-1">{advice}</Text>
         </View>
       </PanelBody>
     </SkyPanel>

@@ -91,7 +91,7 @@ function GainsRow({ gains, isKept }: { gains: SetProgress[]; isKept: boolean }):
             set={set}
             count={isKept ? count : undefined}
             size={48}
-            className="min-w-19 px-1.5"
+            className="px-2"
           />
         ))}
       </View>

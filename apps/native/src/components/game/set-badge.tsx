@@ -1,11 +1,13 @@
 import { router } from "expo-router";
 import { type ReactNode, useId } from "react";
+import { useWindowDimensions } from "react-native";
 import { Circle, Defs, G, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useColours } from "@/hooks/use-colours";
 import { twMerge } from "@/lib/classes";
+import { MAX_FONT_SCALE } from "@/lib/fonts";
 import { describeProgress, isComplete, type SetProgress } from "@/lib/game/progress";
 import type { CollectionSet } from "@skyglint/api/game/sets";
 import { TWO_PI } from "@skyglint/astro/geometry/angles";
@@ -14,6 +16,8 @@ import { EMBLEMS } from "./emblems";
 
 const FACE_RADIUS = 34;
 const FACE_LENGTH = TWO_PI * FACE_RADIUS;
+/** Room for the longest word of a name, so that large text puts fewer tiles in a row. */
+const MIN_TILE_WIDTH = 62;
 
 function Picture({ set, ink, gold }: { set: CollectionSet; ink: string; gold: string }): ReactNode {
   const { ground } = useColours();
@@ -99,6 +103,7 @@ interface SetTileProps {
 
 /** A badge over its name. It opens the set. */
 export function SetTile({ set, count, size = 60, className }: SetTileProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const progress = { set, count: count ?? set.size };
   return (
     <Pressable
@@ -106,6 +111,7 @@ export function SetTile({ set, count, size = 60, className }: SetTileProps): Rea
       aria-label={count === undefined ? set.name : `${set.name}, ${describeProgress(progress)}`}
       onPress={() => router.push(`/set/${set.id}`)}
       className={twMerge("items-center active:opacity-60", className)}
+      style={{ minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
     >
       <SetBadge {...progress} size={size} />
       <Text className="mt-1 text-center text-xs font-medium">{set.name}</Text>

@@ -16,7 +16,7 @@ import { DAY_MS } from "@skyglint/astro/time";
 
 function Countdown({ label, remainingMs }: { label: string; remainingMs: number }): ReactNode {
   const format = remainingMs < DAY_MS ? formatCountdown : formatDuration;
-  return <Figure mono label={label} value={format(remainingMs)} />;
+  return <Figure mono label={label} value={format(remainingMs)} className="flex-1" />;
 }
 
 /** The countdown, direction and height. Before a pass, they are those of its rise and its peak. */
@@ -36,9 +36,13 @@ export function AimFigures({ pass }: { pass: ObjectPass }): ReactNode {
   const endMs = isComing ? riseMs : setMs;
   const look = lookAtObject(pass, isComing ? riseMs : nowMs);
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-4">
+    <View className="flex-row gap-3">
       {endMs === null ? (
-        <Figure label="From where you are" value={riseMs === null ? "Always up" : "Up for days"} />
+        <Figure
+          label="From where you are"
+          value={riseMs === null ? "Always up" : "Up for days"}
+          className="flex-1"
+        />
       ) : (
         <Countdown
           label={isComing ? `Until it rises at ${times.time(endMs)}` : "Until it sets"}
@@ -46,7 +50,7 @@ export function AimFigures({ pass }: { pass: ObjectPass }): ReactNode {
         />
       )}
       {look && (
-        <View className="flex-row gap-6">
+        <View className="flex-row gap-4">
           <Figure
             mono
             label={`${isComing ? "Rises" : "Direction"} ${formatCompassPoint(look.azimuthDeg)}`}

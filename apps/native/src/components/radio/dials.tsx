@@ -28,10 +28,14 @@ function Dial({ link, figure, aside }: DialProps): ReactNode {
         <Text variant="caption" className="grow">
           {DIAL_LABELS[link]} (MHz)
         </Text>
-        <Text variant="caption">{aside?.label}</Text>
-        <Text variant="caption" className="font-mono">
-          {aside?.value}
-        </Text>
+        {aside && (
+          <Text variant="caption">
+            {aside.label}{" "}
+            <Text variant="caption" className="font-mono">
+              {aside.value}
+            </Text>
+          </Text>
+        )}
       </View>
       <Text allowFontScaling={false} className="font-mono text-[40px] leading-11">
         {figure.slice(0, kilohertzEnd)}

@@ -88,7 +88,7 @@ export const PlannerRow = memo(function PlannerRow({ entry, nowMs }: PlannerRowP
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="row" numberOfLines={1} className="shrink font-medium">
               {name}
             </Text>

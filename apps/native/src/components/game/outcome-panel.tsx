@@ -148,7 +148,7 @@ function Win({ checkIn, before, outcome }: Submission & { outcome: CheckInOutcom
       {advanced.length > 0 && <GainsRow gains={advanced} isKept={isKept} />}
       {result && <Totals result={result} />}
       {outcome.kind === "queued" && (
-        <Text variant="muted">{`The server has not confirmed it yet. Skyglint will keep trying for ${MAX_QUEUED_HOURS} hours, whenever it is open.`}</Text>
+        <Text variant="muted">{`It counts if you open Skyglint online within ${MAX_QUEUED_HOURS} hours.`}</Text>
       )}
     </>
   );

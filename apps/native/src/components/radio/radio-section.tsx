@@ -91,9 +91,7 @@ function Transmitters({ noradId, isDown }: RadioSectionProps): ReactNode {
     );
   }
   const shownCount = isUnfolded ? transmitters.length : countLeading(transmitters);
-  const note = isDown
-    ? "It carried these while in orbit."
-    : "Each pass shows these corrected for Doppler.";
+  const note = isDown ? "It carried these while in orbit." : "Open a pass to work it by radio.";
   return (
     <SettingsSection footnote={`From SatNOGS DB, CC BY-SA 4.0. ${note}`}>
       {transmitters.slice(0, shownCount).map((transmitter) => (

@@ -31,7 +31,7 @@ const EMPTY = (
   <EmptyState
     icon={IconClipboardText}
     title="Track a new satellite"
-    message="Paste its TLE to follow it days before the catalog does."
+    message="Paste its elements, the figures of its orbit, to follow it days before the catalog does."
     action={ADD}
   />
 );

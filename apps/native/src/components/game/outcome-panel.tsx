@@ -173,8 +173,8 @@ export function OutcomePanel({ outcome, onNext, onClose, ...made }: OutcomePanel
   const buttons =
     outcome.kind === "trial" ? (
       <>
-        <Button label="Try another" variant="secondary" onPress={onNext} />
-        <Button {...SIGN_IN} className="flex-1" />
+        <Button label="Try another" variant="secondary" onPress={onNext} className="grow px-3" />
+        <Button {...SIGN_IN} className="shrink grow px-3" />
       </>
     ) : (
       <Button label="Next target" onPress={onNext} className="flex-1" />

@@ -40,7 +40,9 @@ import { toast } from "@/lib/toast";
 
 import { GuestCard, PlayerCard, SessionNotice } from "./player-card";
 
-const HEADER = { headerRight: () => <InboxButton /> };
+function renderInboxButton(): ReactNode {
+  return <InboxButton />;
+}
 
 function GameSection(): ReactNode {
   const lists = useFriendLists().data;
@@ -205,7 +207,7 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <ScrollScreen onRefresh={user ? refresh : undefined}>
-      <Stack.Screen options={HEADER} />
+      <Stack.Screen options={{ headerRight: user ? renderInboxButton : undefined }} />
       <View className="gap-3">
         {user && <SessionNotice />}
         {user ? <PlayerCard user={user} /> : <GuestCard />}

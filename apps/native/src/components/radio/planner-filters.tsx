@@ -3,7 +3,7 @@ import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconStar from "@tabler/icons-react-native/IconStar";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { useQuery } from "@tanstack/react-query";
-import { range, sortBy, xor } from "es-toolkit";
+import { range, xor } from "es-toolkit";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -126,11 +126,13 @@ function SatelliteSwitches({ kind }: { kind: RadioKind }): ReactNode {
   const { planner, radio } = useApp();
   const hiddenIds = useStore(planner, (filters) => filters.hiddenIds);
   const { data = [] } = useQuery(radioSatellitesQuery(radio));
-  const satellites = data.filter(({ transmitters }) => listKinds(transmitters).includes(kind));
+  const satellites = data
+    .filter(({ transmitters }) => listKinds(transmitters).includes(kind))
+    .sort((a, b) => a.name.localeCompare(b.name, "en", { numeric: true }));
   if (satellites.length === 0) return null;
   return (
     <SettingsSection title={`${KIND_LABELS[kind]} satellites`}>
-      {sortBy(satellites, ["name"]).map(({ noradId, name }) => (
+      {satellites.map(({ noradId, name }) => (
         <SwitchRow
           key={noradId}
           label={name}

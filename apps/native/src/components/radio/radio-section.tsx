@@ -26,7 +26,7 @@ function Line({ label, value }: { label: string; value: string | null }): ReactN
   if (value === null) return null;
   return (
     <View className="flex-row items-baseline gap-2">
-      <Text variant="caption" className="min-w-9">
+      <Text variant="caption" className="min-w-12">
         {label}
       </Text>
       <Text variant="mono" className="flex-1">

@@ -39,7 +39,13 @@ export function SkyPanel({
   return (
     <Card className="border-line shrink p-0" style={mayCoverCrosshair ? undefined : { maxHeight }}>
       <View className="flex-row items-center gap-2 pt-1 pr-1 pl-4">
-        <Text variant="section" role="heading" numberOfLines={1} className="flex-1">
+        <Text
+          variant="section"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="flex-1"
+        >
           {title}
         </Text>
         {aside}

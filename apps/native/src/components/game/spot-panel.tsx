@@ -1,4 +1,4 @@
-import { lowerFirst, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useSession } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { useNow } from "@/hooks/use-clock";
-import { useCollection, useOwnCheckIns, usePendingCheckIns, usePlayerDay } from "@/hooks/use-game";
+import { useCollection, useOwnCheckIns, usePendingCheckIns } from "@/hooks/use-game";
 import { usePlace, useStalePlaceAge } from "@/hooks/use-places";
 import { isScorable } from "@/lib/catalog/own-catalog";
 import { formatRelative } from "@/lib/format";
@@ -20,9 +20,7 @@ import { isDoneThisPass } from "@/lib/game/targets";
 import { haptics } from "@/lib/haptics";
 import type { Sky } from "@/lib/sky/sky";
 import type { TrackedObject } from "@/lib/sky/tracked-object";
-import { getChallenge } from "@skyglint/api/game/challenges";
 import { MAX_CHECK_INS_PER_DAY } from "@skyglint/api/game/check-ins";
-import type { Collection } from "@skyglint/api/game/collection";
 import { DAY_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { AimPanel } from "./aim-panel";
@@ -64,19 +62,6 @@ function usePastCheckIns(): PastCheckIn[] {
     atMs: Date.parse(at),
   }));
   return uniqBy([...fetched, ...accepted, ...pending.map(toPastCheckIn)], ({ id }) => id);
-}
-
-/** How to start, for a newcomer. After that it is the day's challenge, until that is done. */
-function Prompt({ collection }: { collection: Collection | null }): ReactNode {
-  const today = usePlayerDay();
-  const isChallenged = collection?.objectCount && !collection.challengeDays.includes(today);
-  return (
-    <Text variant="muted" className="px-4 pb-2">
-      {isChallenged
-        ? `Today: ${lowerFirst(getChallenge(today).goal)}.`
-        : "Choose a target, or tap any dot."}
-    </Text>
-  );
 }
 
 interface GameProps {
@@ -148,7 +133,11 @@ function Game({ sky, tracked, holdProgress }: GameProps): ReactNode {
 
   return (
     <SkyPanel title="SatSpot" onClose={close}>
-      <Prompt collection={collection} />
+      {!collection?.objectCount && (
+        <Text variant="muted" className="px-4 pb-2">
+          Choose a target, or tap any dot.
+        </Text>
+      )}
       <PendingCheckIns className="px-4 pb-3" />
       <TargetList sky={sky} checkIns={pastCheckIns} collection={collection} />
     </SkyPanel>

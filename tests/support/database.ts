@@ -38,8 +38,11 @@ async function createTemplate(client, serverUrl, template) {
   await client.query(`alter database ${draft} rename to ${template}`);
 }
 
-/** A new, migrated and empty database, beside the one at `DATABASE_URL` or on this machine. */
-export async function createTestDatabase() {
+/**
+ * A new and migrated database, beside the one at `DATABASE_URL` or on this machine. It is empty, or a
+ * copy of another that is not in use.
+ */
+export async function createTestDatabase({ copyOf }: { copyOf?: string } = {}) {
   const serverUrl = process.env.DATABASE_URL || (await findPostgres());
   const name = `skyglint_test_${randomUUID().replaceAll("-", "")}`;
 
@@ -48,10 +51,11 @@ export async function createTestDatabase() {
     const template = templateName();
     if (!(await databaseExists(client, template)))
       await createTemplate(client, serverUrl, template);
-    await client.query(`create database ${name} template ${template}`);
+    await client.query(`create database ${name} template ${copyOf ?? template}`);
   });
 
   return {
+    name,
     url: addressOfDatabase(serverUrl, name),
     drop: () => withConnection(serverUrl, (client) => dropDatabase(client, name)),
   };

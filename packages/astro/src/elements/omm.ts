@@ -11,6 +11,7 @@ import {
 const KEYWORD = /\b(?:OBJECT.NAME|NORAD.CAT.ID|MEAN.MOTION)\b/i;
 /** A spreadsheet saves with semicolons where the decimal mark is a comma, and copies with tabs. */
 const DELIMITER = /[,;\t]/;
+const JSON_KEY = /"\w+"\s*:/;
 const DECIMAL = /^[-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?$/i;
 const TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(Z|[-+]\d\d:\d\d)?$/i;
 const DESIGNATOR = /^\d{4}-\d{3}[A-Z]{0,3}$/;
@@ -103,6 +104,8 @@ export function readCsv(lines: string[]): ParsedElementSet[] {
   let header: string[] = [];
   let delimiter: string | undefined;
   lines.forEach((line, index) => {
+    // CelesTrak's JSON is one long line, whose quote marks would take seconds to read as CSV.
+    if (JSON_KEY.test(line)) return;
     const mayBeHeader = KEYWORD.test(line);
     const lineDelimiter = mayBeHeader ? DELIMITER.exec(line)?.[0] : delimiter;
     if (!lineDelimiter || !line.includes(lineDelimiter)) return;

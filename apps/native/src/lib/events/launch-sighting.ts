@@ -4,15 +4,12 @@ import { minBy, uniq } from "es-toolkit";
 
 import { type Catalog, findHostOrOwnRow, findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
-import { searchBrightPasses } from "@/lib/passes/bright-passes";
-import type { ObservedObject } from "@/lib/passes/passes";
-import { type ObjectSighting, SIGHTING_WINDOW_MS, toObjectSighting } from "@/lib/passes/sightings";
+import { searchBrightSightings } from "@/lib/passes/bright-passes";
+import { type ObjectSighting, SIGHTING_WINDOW_MS } from "@/lib/passes/sightings";
 import { findNextTrainSighting } from "@/lib/passes/train-sightings";
 import type { SlicedWork } from "@/lib/slices";
 import type { Launch } from "@skyglint/api/events/launches";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import type { Pass } from "@skyglint/astro/passes/passes";
-import { findSightingsInPass } from "@skyglint/astro/sightings/sightings";
 import { DAY_MS } from "@skyglint/astro/time";
 
 interface SightingQuery {
@@ -60,16 +57,11 @@ function* findFirstSighting(
   rows: number[],
   { observer, fromMs, maxMagnitude }: SightingQuery,
 ): SlicedWork<ObjectSighting | null> {
-  function readSighting(object: ObservedObject, pass: Pass): ObjectSighting | null {
-    const [part] = findSightingsInPass(object.orbit, observer, pass);
-    const sighting = part && part.toMs > fromMs && toObjectSighting(object, part);
-    return sighting && sighting.magnitude <= maxMagnitude ? sighting : null;
-  }
-
   for (let dayMs = fromMs; dayMs < fromMs + SIGHTING_WINDOW_MS; dayMs += DAY_MS) {
     const day = { rows, observer, maxMagnitude, fromMs: dayMs, toMs: dayMs + DAY_MS };
-    const sightings = yield* searchBrightPasses(catalog, day, readSighting);
-    const first = minBy(sightings, (sighting) => sighting.fromMs);
+    const sightings = yield* searchBrightSightings(catalog, day);
+    const coming = sightings.filter(({ toMs }) => toMs > fromMs);
+    const first = minBy(coming, (sighting) => sighting.fromMs);
     if (first) return first;
   }
   return null;

@@ -1,15 +1,13 @@
-import { intersection, sortBy } from "es-toolkit";
+import { inRange, intersection, sortBy } from "es-toolkit";
 
 import type { Catalog } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
 import type { SlicedWork } from "@/lib/slices";
 import { STATION_IDS } from "@skyglint/api/catalog/objects";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import { findSightingsInPass } from "@skyglint/astro/sightings/sightings";
-import { DAY_MS, HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
+import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 
-import { searchBrightPasses } from "./bright-passes";
-import { findDarkHours } from "./nights";
+import { searchBrightSightings } from "./bright-passes";
 import { findObservedObject } from "./passes";
 import {
   BRIGHT_MAGNITUDE,
@@ -17,7 +15,6 @@ import {
   LIMITING_MAGNITUDES,
   type ObjectSighting,
   stageOfSighting,
-  toObjectSighting,
 } from "./sightings";
 import { foldTrains } from "./train-sightings";
 
@@ -48,17 +45,9 @@ function* listNightSightings(
   { observer, noonMs, maxMagnitude }: NightQuery,
   rows?: number[],
 ): SlicedWork<ObjectSighting[]> {
-  const dark = findDarkHours(observer, noonMs);
-  if (!dark) return [];
-  // A sighting can be at its best at the very moment of dusk, which is known to under a second.
-  const span = { fromMs: dark.fromMs - SECOND_MS, toMs: dark.toMs + SECOND_MS };
-  const query = { ...span, observer, maxMagnitude, rows };
-  return yield* searchBrightPasses(catalog, query, (object, pass) => {
-    const [part] = findSightingsInPass(object.orbit, observer, pass);
-    if (!part || part.highestMs < noonMs || part.highestMs >= noonMs + DAY_MS) return null;
-    const sighting = toObjectSighting(object, part);
-    return sighting && sighting.magnitude <= maxMagnitude ? sighting : null;
-  });
+  const query = { observer, maxMagnitude, rows, fromMs: noonMs, toMs: noonMs + DAY_MS };
+  const sightings = yield* searchBrightSightings(catalog, query);
+  return sightings.filter(({ highestMs }) => inRange(highestMs, query.fromMs, query.toMs));
 }
 
 /** Every sighting of a night that is bright enough, in order of time, with a train's as one. */

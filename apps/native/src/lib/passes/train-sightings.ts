@@ -7,13 +7,8 @@ import type { Observer } from "@skyglint/astro/geometry/frames";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 
-import { observedObjectAt } from "./passes";
-import {
-  listSightings,
-  type ObjectSighting,
-  SIGHTING_WINDOW_MS,
-  spanOfSighting,
-} from "./sightings";
+import { searchBrightSightings } from "./bright-passes";
+import { type ObjectSighting, SIGHTING_WINDOW_MS, spanOfSighting } from "./sightings";
 
 /** A train cannot be longer than its orbit. */
 const MAX_TRAIN_MS = 2 * HOUR_MS;
@@ -71,19 +66,6 @@ export function* foldTrains(
   return sortBy(folded, ["fromMs"]);
 }
 
-function* listMemberSightings(
-  catalog: Catalog,
-  { rows }: Batch,
-  { observer, maxMagnitude, ...span }: TrainQuery,
-): SlicedWork<ObjectSighting[]> {
-  const sightings: ObjectSighting[] = [];
-  for (const row of rows) {
-    sightings.push(...listSightings(observedObjectAt(catalog, row, observer)!, span));
-    yield;
-  }
-  return sightings.filter(({ magnitude }) => magnitude <= maxMagnitude);
-}
-
 /** The same sighting, standing for its train if members that are bright enough follow it. */
 export function* addFollowers(
   catalog: Catalog,
@@ -93,7 +75,8 @@ export function* addFollowers(
   const { noradId, observer, fromMs, toMs, peakMs } = sighting;
   const train = findTrainOf(catalog, noradId, peakMs);
   if (!train) return sighting;
-  const members = yield* listMemberSightings(catalog, train, {
+  const members = yield* searchBrightSightings(catalog, {
+    rows: train.rows,
     observer,
     maxMagnitude,
     fromMs,
@@ -109,8 +92,13 @@ export function* listTrainSightings(
   query: TrainQuery,
 ): SlicedWork<ObjectSighting[]> {
   const { fromMs, toMs } = query;
-  const around = { ...query, fromMs: fromMs - MAX_TRAIN_MS, toMs: toMs + MAX_TRAIN_MS };
-  const sightings = yield* foldTrains(catalog, yield* listMemberSightings(catalog, batch, around));
+  const around = {
+    ...query,
+    rows: batch.rows,
+    fromMs: fromMs - MAX_TRAIN_MS,
+    toMs: toMs + MAX_TRAIN_MS,
+  };
+  const sightings = yield* foldTrains(catalog, yield* searchBrightSightings(catalog, around));
   return sightings.filter(
     (sighting) =>
       sighting.train && sighting.fromMs < toMs && spanOfSighting(sighting).toMs > fromMs,

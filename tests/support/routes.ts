@@ -101,6 +101,7 @@ const EXAMPLES = {
     body: { subscriptions: [{ kind: "decay", noradId: ISS, enabled: true }] },
   },
   "PUT /push-token": { body: { platform: "ios", token: "0a1b2c3d" } },
+  "GET /inbox": { query: { friends: "true" } },
   "POST /inbox/read": { body: { url: `/object/${ISS}` } },
 };
 

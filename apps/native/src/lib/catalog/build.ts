@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit";
+
 import { runToEnd, type SlicedWork } from "@/lib/slices";
 import type { CatalogReply, ElementColumns } from "@skyglint/api/catalog/catalog";
 import { OBJECT_TYPES } from "@skyglint/api/catalog/objects";
@@ -16,6 +18,8 @@ import { type Columns, createColumns, ELEMENT_FIELDS, extendColumns } from "./co
 /** A newer server may know types that this app does not. */
 const UNKNOWN_TYPE = OBJECT_TYPES.indexOf("unknown");
 
+/** Joining all the text at once would take a whole frame. */
+const ENTRIES_PER_STEP = 2000;
 const EMPTY: Catalog = { ...createColumns(0), text: ENTRY_END, owners: [], groupSets: [] };
 
 type Change = Omit<CatalogReply, "cursor">;
@@ -70,16 +74,30 @@ function intern(indexes: Map<string, number>, value: string): number {
   return indexes.get(value)!;
 }
 
+function* appendEntries(text: string, entries: string[]): SlicedWork<string> {
+  const parts = [text];
+  for (const batch of chunk(entries, ENTRIES_PER_STEP)) {
+    parts.push(batch.join(ENTRY_END), ENTRY_END);
+    yield;
+  }
+  return parts.join("");
+}
+
 /** A new catalog with the rows of `head`, and then the objects, which have no elements yet. */
 function* packFacts(head: Catalog, objects: ObjectFacts[]): SlicedWork<Catalog> {
   const columns = extendColumns(head, objects.length);
   const ownerIndexes = new Map(head.owners.map((owner, index) => [owner, index]));
   const groupSetIndexes = new Map(head.groupSets.map((ids, index) => [ids.join(" "), index]));
-  const entryStarts = new Map<string, number>();
+  // One map for all three would take most of a frame each time that it grew.
+  const namesStarts = new Map<string, number>();
+  const launchStarts = new Map<string, number>();
+  const summaryStarts = new Map<string, number>();
+  const entries: string[] = [];
   let textLength = head.text.length;
 
-  function storeEntry(entry: string): number {
+  function storeEntry(entryStarts: Map<string, number>, entry: string): number {
     if (!entryStarts.has(entry)) {
+      entries.push(entry);
       entryStarts.set(entry, textLength);
       textLength += entry.length + ENTRY_END.length;
     }
@@ -92,9 +110,9 @@ function* packFacts(head: Catalog, objects: ObjectFacts[]): SlicedWork<Catalog> 
     const type = OBJECT_TYPES.indexOf(facts.type);
 
     columns.noradId[row] = facts.noradId;
-    columns.namesStart[row] = storeEntry(packNames(facts));
-    columns.launchStart[row] = storeEntry(packLaunch(facts));
-    columns.summaryStart[row] = storeEntry(facts.summary);
+    columns.namesStart[row] = storeEntry(namesStarts, packNames(facts));
+    columns.launchStart[row] = storeEntry(launchStarts, packLaunch(facts));
+    columns.summaryStart[row] = storeEntry(summaryStarts, facts.summary);
     columns.piece[row] = packPiece(facts);
     columns.type[row] = type < 0 ? UNKNOWN_TYPE : type;
     columns.groupSet[row] = intern(groupSetIndexes, facts.groups.join(" "));
@@ -106,10 +124,9 @@ function* packFacts(head: Catalog, objects: ObjectFacts[]): SlicedWork<Catalog> 
     columns.bright[row] = facts.bright ? 1 : 0;
     columns.rcsM2[row] = facts.rcsM2 ?? NaN;
   }
-  yield;
   return {
     ...columns,
-    text: [head.text.slice(0, -ENTRY_END.length), ...entryStarts.keys(), ""].join(ENTRY_END),
+    text: yield* appendEntries(head.text, entries),
     owners: [...ownerIndexes.keys()],
     groupSets: [...groupSetIndexes.keys()].map((ids) => (ids ? ids.split(" ") : [])),
   };

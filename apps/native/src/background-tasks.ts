@@ -91,7 +91,11 @@ function listTasks(app: App): Task[] {
       run: sightingAlerts.refresh,
       // The app starts with a sync, so the search neither delays the Globe nor runs twice.
       isNeeded: () => catalog.getState().step === null,
-      triggers: [...onChangeOfSky, onChangeOf(catalog, ({ step }) => step)],
+      triggers: [
+        ...onChangeOfSky,
+        onChangeOf(catalog, ({ step }) => step),
+        app.ownElements.subscribe,
+      ],
     },
     {
       run: () => app.backgroundRefresh.setEnabled(hasPlans(app)).catch(app.crashReporter.report),

@@ -193,6 +193,16 @@ test("new elements move an alert", async () => {
   expect((FIRST_MS - listAlerts(phone)[0].atMs) / MINUTE_MS).toBeCloseTo(7, 0);
 });
 
+test("the user's own, newer elements move an alert too", async () => {
+  const phone = await turnOn();
+  const [before] = listAlerts(phone);
+
+  phone.ownElements.add([{ ...LATER_ISS, elements: { ...ISS_ELEMENTS, ...LATER_ISS.elements } }]);
+  await phone.sightingAlerts.refresh();
+
+  expect((listAlerts(phone)[0].atMs - before.atMs) / MINUTE_MS).toBeCloseTo(3, 0);
+});
+
 test("an alert that has gone off does not come again when new elements delay its pass", async () => {
   const phone = await turnOn();
   const [first, second] = listAlerts(phone);

@@ -2,7 +2,7 @@ import { difference, Mutex, round, union, without } from "es-toolkit";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import type { CatalogStore } from "@/lib/catalog/store";
+import type { CatalogState, CatalogStore } from "@/lib/catalog/store";
 import { LIMITING_MAGNITUDES, SIGHTING_WINDOW_MS } from "@/lib/passes/sightings";
 import { type PlacesStore, selectPlace } from "@/lib/places/place";
 import type { Settings } from "@/lib/settings";
@@ -75,11 +75,16 @@ export function wantsAlerts({ isOn, addedIds }: SightingAlerts): boolean {
 }
 
 /** The same for two searches that would find the same. A move of 5 km shifts a sighting by a second. */
-function toSearchKey(query: AlertQuery, elementsTag: string | null, times: TimeFormat): string {
+function toSearchKey(
+  query: AlertQuery,
+  { catalog, marks }: CatalogState,
+  times: TimeFormat,
+): string {
   const { observer, fromMs, noradIds, hasTrains, maxMagnitude } = query;
+  const orbits = [marks?.elementsTag, catalog?.own?.sets.map(({ elements }) => elements.epochMs)];
   const place = [round(observer.latDeg, 1), round(observer.lonDeg, 1)];
   const day = times.dateAndTime(fromMs - (fromMs % DAY_MS));
-  return JSON.stringify([elementsTag, day, place, noradIds, hasTrains, maxMagnitude]);
+  return JSON.stringify([orbits, day, place, noradIds, hasTrains, maxMagnitude]);
 }
 
 export function createSightingAlertsStore(
@@ -110,7 +115,7 @@ export function createSightingAlertsStore(
       maxMagnitude: LIMITING_MAGNITUDES[settings.getState().skyDarkness],
       fromMs,
     };
-    const searchKey = toSearchKey(query, marks.elementsTag, times);
+    const searchKey = toSearchKey(query, catalog.getState(), times);
     if (searchKey === state.searchKey) return;
 
     const found = await awaitSlicesOrFinish(searchAlerts(objects, query, times), lifecycle);

@@ -136,7 +136,8 @@ export function findBrightRows({ bright, groupSet, groupSets }: Catalog): number
 
 /** By date as well as designator, since what a station releases has the station's designator. */
 export function findLaunchRows({ text, launchStart }: Catalog, launch: Launch): number[] {
-  const at = text.indexOf(ENTRY_END + packLaunch(launch) + ENTRY_END);
+  // New launches are asked for most, and come last.
+  const at = text.lastIndexOf(ENTRY_END + packLaunch(launch) + ENTRY_END);
   return at < 0 ? [] : findRowsWith(launchStart, at + ENTRY_END.length);
 }
 

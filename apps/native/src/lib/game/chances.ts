@@ -1,7 +1,7 @@
 // When each piece that a set lacks can next be caught from a place.
 import { range } from "es-toolkit";
 
-import { type Catalog, findBrightRows, objectAt } from "@/lib/catalog/catalog";
+import { type Catalog, elementsAt, factsAt, findBrightRows } from "@/lib/catalog/catalog";
 import { isScorable } from "@/lib/catalog/own-catalog";
 import { MIN_FROM_SUN_DEG } from "@/lib/sky/visible-lights";
 import type { SlicedWork } from "@/lib/slices";
@@ -97,8 +97,8 @@ export function* findNextChances(
   }
 
   function consider(row: number): void {
-    const object = objectAt(catalog, row);
-    const { elements } = object;
+    const object = factsAt(catalog, row);
+    const elements = elementsAt(catalog, row);
     if (!elements || object.hostId || !isScorable(catalog, object.noradId)) return;
 
     const findEntryAt = (atMs: number): NextChance | undefined => {

@@ -1,5 +1,6 @@
 import { partition, range, sortBy } from "es-toolkit";
 
+import { toDesignatorPrefix } from "@skyglint/api/catalog/designators";
 import { FIRST_TEMPORARY_ID } from "@skyglint/api/catalog/objects";
 import { DAY_MS } from "@skyglint/astro/time";
 
@@ -62,8 +63,8 @@ function bringUpToDate(objects: SampleObject[], now: Date): SampleObject[] {
 
 /** The newest train is not catalogued yet, and can be seen from the preview's place within two days. */
 function featureNewestTrain(objects: SampleObject[]): SampleObject[] {
-  const { launchDate } = objects.at(-1)!;
-  const [newest, older] = partition(objects, (object) => object.launchDate === launchDate);
+  const launch = toDesignatorPrefix(objects.at(-1)!);
+  const [newest, older] = partition(objects, (object) => toDesignatorPrefix(object) === launch);
   const train = newest.map((object) => ({
     ...object,
     temporaryId: FIRST_TEMPORARY_ID + object.noradId,

@@ -65,7 +65,8 @@ test("a week later there are new objects, and every old number means the same", 
   expect(known.map(toIdentity)).toEqual(known.map(({ noradId }) => toIdentity(byId[noradId])));
 });
 
-test.each(["2027-06-21T23:00:00Z", "2029-12-24T12:00:00Z"])(
+// On the first of these, the newest train shares its launch day with another launch.
+test.each(["2027-01-02T21:00:00Z", "2027-06-21T23:00:00Z", "2029-12-24T12:00:00Z"])(
   "at %s, a train that is not yet catalogued will pass high over 52°N 5°E within two days",
   (now) => {
     const catalog = createSampleCatalog(new Date(now), "full");

@@ -6,6 +6,7 @@ import { describePassStatus, describeSteps, needsScreenAwake } from "@/lib/passe
 import { findObjectPass, findObservedObject } from "@/lib/passes/passes";
 import { createCalendarEvent } from "@/lib/passes/share";
 import { nakedEyeSightingOf, searchSightings } from "@/lib/passes/sightings";
+import { describeTrackedObject, trackObject } from "@/lib/sky/tracked-object";
 import { runToEnd } from "@/lib/slices";
 import { UTC_FORMAT } from "@/lib/time-format";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
@@ -69,6 +70,18 @@ test("once a sighting is over, the next one takes its place", () => {
 
   expect(foretell(facts, { nowMs: toMs - 1 }).headline).toBe("Visible now");
   expect(foretell(facts, { nowMs: toMs }).headline).toBe("Next visible tomorrow");
+});
+
+test.each([
+  ["17:58", "Visible from 17:59 UTC."],
+  ["18:02", "Visible until 18:0"],
+  ["18:09", "Sets in"],
+])("at %s, the Sky says of the object that it follows %j", (time, words) => {
+  const catalog = makeCatalog([{ noradId: 1, elements: SO_50_ELEMENTS, standardMagnitude: 1 }]);
+  const nowMs = Date.parse(`2027-01-02T${time}Z`);
+  const tracked = trackObject(catalog, { noradId: 1, observer: UTRECHT, minPeakDeg: 10 }, nowMs);
+
+  expect(describeTrackedObject(tracked, UTC_FORMAT, nowMs)).toContain(words);
 });
 
 test("a sighting that needs a darker sky than the user's is given if there is no other", () => {

@@ -111,7 +111,7 @@ export function AddElementsScreen(): ReactNode {
             multiline
             label="Elements"
             placeholder="Paste them here"
-            hint="TLEs, or CelesTrak's CSV or JSON, up to 500 kB. A whole mail or forum post will do."
+            hint="TLEs, or CelesTrak’s CSV or JSON, up to 500 kB. A whole mail or forum post will do."
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}

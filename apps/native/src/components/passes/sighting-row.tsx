@@ -48,8 +48,7 @@ export const SightingRow = memo(function SightingRow({
   const isUp = useClockValue((nowMs) => stageOfSighting(sighting, nowMs) === "up");
   const facts = compact([
     train && formatCount(train.count, "light"),
-    `${upperFirst(describeSkyPoint(highest))}, ${formatDegrees(highest.elevationDeg)}`,
-    `${countMinutes(sighting)}\u00a0min`,
+    upperFirst(describeSkyPoint(highest)),
   ]);
   const spoken = compact([
     nameOfSighting(sighting),
@@ -70,6 +69,7 @@ export const SightingRow = memo(function SightingRow({
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="section">{upperFirst(formatSightingTime(sighting, times))}</Text>
+          <Text variant="caption">{`${countMinutes(sighting)} min · ${formatDegrees(highest.elevationDeg)} high`}</Text>
           {isUp && <Badge label="Visible now" tone="good" />}
           {hasReminder && <Icon icon={IconBellFilled} size={14} colour="glint" />}
         </View>

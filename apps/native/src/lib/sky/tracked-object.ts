@@ -13,7 +13,6 @@ import { nakedEyeSightingOf } from "@/lib/passes/sightings";
 import type { TimeFormat } from "@/lib/time-format";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { toDirection, type Vector } from "@skyglint/astro/geometry/vectors";
-import { isVisibleAt } from "@skyglint/astro/light/visibility";
 import { lookAt } from "@skyglint/astro/orbit/look";
 import { traceSkyTrack, type TrackPoint } from "@skyglint/astro/orbit/tracks";
 import { findNextPass, type NextPass } from "@skyglint/astro/passes/pass-list";
@@ -108,10 +107,13 @@ export function markMinutes({ minuteMarks }: TrackedObject, times: TimeFormat): 
   }));
 }
 
-function describeVisibility(pass: ObjectPass, times: TimeFormat): string {
+/** Null if none of the pass is left to see. It can fade long before it sets. */
+function describeVisibility(pass: ObjectPass, times: TimeFormat, nowMs: number): string | null {
   const sighting = nakedEyeSightingOf(pass);
-  if (sighting) return `Visible from ${times.time(sighting.fromMs)}.`;
-  return `Not visible: ${explainUnseen(pass).word.toLowerCase()}.`;
+  if (!sighting || nowMs >= sighting.toMs) return null;
+  return nowMs < sighting.fromMs
+    ? `Visible from ${times.time(sighting.fromMs)}.`
+    : `Visible until ${times.time(sighting.toMs)}.`;
 }
 
 /** Where to look for the object, or when and where it will rise. */
@@ -123,11 +125,14 @@ export function describeTrackedObject(
   const rise = next.kind === "upcoming" && track[0];
   if (rise && pass) {
     const when = `${formatRelative(rise.timeMs, nowMs)}, at ${times.time(rise.timeMs)}`;
-    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}. ${describeVisibility(pass, times)}`;
+    const visibility =
+      describeVisibility(pass, times, nowMs) ??
+      `Not visible: ${explainUnseen(pass).word.toLowerCase()}.`;
+    return `Rises in the ${formatCompassName(rise.azimuthDeg)} ${when}. ${visibility}`;
   }
   const { detail } = formatNextPass(next, times, nowMs);
   const look = lookAt(orbit, observer, nowMs);
   if (!look || look.elevationDeg < 0) return detail;
   const where = `${formatDegrees(look.elevationDeg)} up in the ${formatCompassName(look.azimuthDeg)}`;
-  return `${where}${isVisibleAt(orbit, observer, nowMs) ? ", visible" : ""}. ${detail}`;
+  return `${where}. ${(pass && describeVisibility(pass, times, nowMs)) ?? detail}`;
 }

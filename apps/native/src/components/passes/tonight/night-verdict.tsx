@@ -31,8 +31,8 @@ import { HOUR_MS } from "@skyglint/astro/time";
 
 import { useMinuteMs, type Verdict } from "./use-verdict";
 
-/** Further off, the day says more than a count of hours. */
-const MAX_COUNTDOWN_MS = 2 * HOUR_MS;
+/** Further off, a count of whole hours would be too rough. */
+const MAX_COUNTDOWN_MS = HOUR_MS;
 
 interface NightVerdictProps extends Verdict {
   noonMs: number;

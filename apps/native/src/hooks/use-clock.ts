@@ -3,13 +3,15 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { TimeFormat } from "@/lib/time-format";
-import { SECOND_MS } from "@skyglint/astro/time";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { useApp } from "./use-app";
 import { useInFront } from "./use-focus";
 
 /** Figures that change faster than this cannot be read, and would take frames from the scene. */
 const MIN_TICK_MS = 100;
+/** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
+export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** The time, ticking while the screen is in front. Call it in the leaf that shows it. */
 export function useNow(intervalMs: number = SECOND_MS): number {

@@ -4,15 +4,12 @@ import { LIMITING_MAGNITUDES } from "@/lib/passes/sightings";
 import { type PassQuery, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import type { Span } from "@skyglint/astro/passes/spans";
-import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
+import { HOUR_MS } from "@skyglint/astro/time";
 
 import { useSetting } from "./use-app";
 import { useCatalog } from "./use-catalog";
-import { useClockValue, useStartOf } from "./use-clock";
+import { QUARTER_HOUR_MS, useClockValue, useStartOf } from "./use-clock";
 import { usePlace } from "./use-places";
-
-/** Midnight, when "Tomorrow" becomes "Today", falls on a quarter hour in every zone. */
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** A pass, by the latest elements and from the present place. */
 export function useObjectPass({ noradId, peakMs }: PassKey): ObjectPass | null {

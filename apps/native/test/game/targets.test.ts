@@ -7,7 +7,7 @@ import { toPlayerDay } from "@skyglint/api/game/catches";
 import { EMPTY_COLLECTION } from "@skyglint/api/game/collection";
 import { SETS } from "@skyglint/api/game/sets";
 import { angleBetweenDeg } from "@skyglint/astro/geometry/vectors";
-import { localSunDirection } from "@skyglint/astro/sky/sky-queries";
+import { localSunDirection } from "@skyglint/astro/light/sun";
 import { HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { makeCatalog } from "../catalog/builders";
@@ -87,7 +87,7 @@ test("a target that is done goes last", () => {
 test("with the Sun overhead there are thirty targets, and none is within 15° of it", () => {
   const nowMs = Date.parse("2027-01-02T12:00:00Z");
   const sky = makeSky(catalog, { nowMs, observer: { latDeg: -23, lonDeg: 0, heightM: 0 } });
-  const sun = localSunDirection(sky.tracker, nowMs);
+  const sun = localSunDirection(sky.tracker.site, nowMs);
 
   const fromSunDeg = list(sky, nowMs).map(({ direction }) => angleBetweenDeg(direction, sun));
 

@@ -2,15 +2,10 @@ import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { describePass, formatNextPass, formatPassLength } from "@/lib/passes/format";
-import {
-  findObjectPass,
-  findObservedObject,
-  risesOrSets,
-  searchPasses,
-  stageOfPass,
-} from "@/lib/passes/passes";
+import { findObjectPass, findObservedObject, searchPasses, stageOfPass } from "@/lib/passes/passes";
 import { runToEnd } from "@/lib/slices";
 import { UTC_FORMAT } from "@/lib/time-format";
+import { isAlwaysUp } from "@skyglint/astro/passes/passes";
 import { DAY_MS } from "@skyglint/astro/time";
 
 import { makeCatalog, NOW_MS } from "../catalog/builders";
@@ -24,7 +19,7 @@ function listFrom(elements, fromMs = NOW_MS) {
   const catalog = makeCatalog([{ noradId: 1, elements }]);
   const object = findObservedObject(catalog, 1, UTRECHT);
   const passes = runToEnd(searchPasses(object, { fromMs, toMs: fromMs + 3 * DAY_MS }));
-  return { catalog, listed: passes.filter(risesOrSets) };
+  return { catalog, listed: passes.filter((pass) => !isAlwaysUp(pass)) };
 }
 
 test.each([0.953, 0.978, 1])(

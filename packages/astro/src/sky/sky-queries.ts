@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_KM } from "../geometry/earth";
-import { toLocalDirection, toTemeKm } from "../geometry/frames";
+import { toTemeKm } from "../geometry/frames";
 import { elevationDegOf, length, normalise, type Vector } from "../geometry/vectors";
-import { isSunlit, sunDirectionTeme } from "../light/sun";
+import { isSunlit } from "../light/sun";
 import { isVisible } from "../light/visibility";
 import { arcTimeS, readArc } from "../orbit/arcs";
 import { createOrbitUntilDecay } from "../orbit/decay";
@@ -24,10 +24,6 @@ export interface SkyObject {
   rangeKm: number;
   sunlit: boolean;
   visible: boolean;
-}
-
-export function localSunDirection(sky: SkyTracker, timeMs: number): Vector {
-  return toLocalDirection(sky.site, sunDirectionTeme(timeMs), timeMs);
 }
 
 function locateOnArc(sky: SkyTracker, index: number, timeMs: number): Vector | undefined {

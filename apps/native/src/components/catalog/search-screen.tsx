@@ -10,6 +10,7 @@ import { useFavourites } from "@/hooks/use-account";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { type Catalog, findRows } from "@/lib/catalog/catalog";
+import { HUBBLE_ID, STATION_IDS } from "@skyglint/api/catalog/objects";
 import { MAX_QUERY_LENGTH } from "@skyglint/api/catalog/search/schemas";
 import type { SearchIndex } from "@skyglint/api/catalog/search/search-index";
 
@@ -18,8 +19,8 @@ import { GroupTiles } from "./group-tiles";
 import { SearchResults } from "./search-results";
 import { CatalogMissing } from "./sync-status";
 
-/** The ISS, Tiangong, Hubble, and Vanguard 1, the oldest object in orbit. */
-const WELL_KNOWN_IDS = [25_544, 48_274, 20_580, 5];
+/** The last is Vanguard 1, the oldest object in orbit. */
+const WELL_KNOWN_IDS = [...STATION_IDS, HUBBLE_ID, 5];
 
 const SUGGESTIONS_HEADING = (
   <Text variant="caption" role="heading" className="px-4 pt-2 pb-1 font-medium">

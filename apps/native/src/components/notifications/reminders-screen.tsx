@@ -17,9 +17,9 @@ import { PickerField } from "@/components/ui/picker-field";
 import { ScrollScreen } from "@/components/ui/screen";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useTimeFormat } from "@/hooks/use-clock";
+import { QUARTER_HOUR_MS, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";
-import { useLimitingMagnitude, usePassTime } from "@/hooks/use-passes";
+import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import { formatCount, UNKNOWN } from "@/lib/format";
@@ -50,7 +50,7 @@ function ReminderRow({ reminder, leadMs }: { reminder: Reminder; leadMs: number 
     times: useTimeFormat(),
     maxMagnitude: useLimitingMagnitude(),
     leadMs,
-    nowMs: usePassTime([]),
+    nowMs: useStartOf(QUARTER_HOUR_MS),
   };
   const { result } = useSlicedWork(forecastReminder, [reminder, inputs]);
   const { name, when } = result ?? { name: reminder.name, when: UNKNOWN };

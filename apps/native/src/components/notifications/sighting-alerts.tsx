@@ -7,9 +7,8 @@ import { useStore } from "zustand";
 import { RowGroup } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
-import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
+import { QUARTER_HOUR_MS, useClockValue, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { usePushPermission } from "@/hooks/use-notifications";
-import { usePassTime } from "@/hooks/use-passes";
 import type { WatchedPermission } from "@/hooks/use-permission";
 import { usePlace } from "@/hooks/use-places";
 import { listWatchedIds, MAX_ADDED_OBJECTS } from "@/lib/notifications/sighting-alerts";
@@ -28,7 +27,7 @@ function useNextAlert(noradId?: number): string | undefined {
   const { alerts, searchKey } = useStore(useApp().sightingAlerts);
   const times = useTimeFormat();
   const hasPlace = usePlace() !== null;
-  const todayMs = usePassTime([]);
+  const todayMs = useStartOf(QUARTER_HOUR_MS);
   const own = alerts.filter((alert) => noradId === undefined || alert.noradId === noradId);
   const next = useClockValue((nowMs) => own.find(({ dueMs }) => dueMs !== null && dueMs > nowMs));
 

@@ -3,7 +3,7 @@ import IconSatellite from "@tabler/icons-react-native/IconSatellite";
 import IconShare2 from "@tabler/icons-react-native/IconShare2";
 import { clamp } from "es-toolkit";
 import { router, Stack } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { RemindButton } from "@/components/notifications/reminder-controls";
@@ -17,7 +17,7 @@ import { SettingsRow } from "@/components/ui/settings";
 import { useApp } from "@/hooks/use-app";
 import { useCatalog } from "@/hooks/use-catalog";
 import { useClockValue, useNow, useTimeFormat } from "@/hooks/use-clock";
-import { useInFront } from "@/hooks/use-focus";
+import { useKeepAwake } from "@/hooks/use-focus";
 import { useLimitingMagnitude, useObjectPass } from "@/hooks/use-passes";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import { type Catalog, shortNameOf } from "@/lib/catalog/catalog";
@@ -103,7 +103,6 @@ function findBestMs({ peakMs, sighting }: ObjectPass): number {
 
 function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass }): ReactNode {
   const { noradId } = pass;
-  const { system } = useApp();
   const sighting = useSighting(catalog, pass);
   const watched = { pass, sighting };
   const stage = useClockValue((nowMs) => stageForWatcher(watched, nowMs));
@@ -112,9 +111,7 @@ function PassSections({ catalog, pass }: { catalog: Catalog; pass: ObjectPass })
   const name = sighting?.train?.name ?? shortNameOf(pass);
   const variant = sighting ? "primary" : "secondary";
 
-  const isNear = useClockValue((nowMs) => needsScreenAwake(watched, nowMs));
-  const staysAwake = useInFront() && isNear;
-  useEffect(() => (staysAwake ? system.keepAwake() : undefined), [staysAwake, system]);
+  useKeepAwake(useClockValue((nowMs) => needsScreenAwake(watched, nowMs)));
 
   return (
     <View className="flex-1">

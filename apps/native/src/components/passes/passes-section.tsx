@@ -18,9 +18,9 @@ import {
   groupByDay,
   type ObjectPass,
   type ObservedObject,
-  risesOrSets,
 } from "@/lib/passes/passes";
 import { chooseNextPass } from "@skyglint/astro/passes/pass-list";
+import { isAlwaysUp } from "@skyglint/astro/passes/passes";
 
 import { LivePointing } from "./live-pointing";
 import { PassRow } from "./pass-row";
@@ -59,7 +59,7 @@ function ObjectPasses({ object }: { object: ObservedObject }): ReactNode {
   const found = useComingPasses(object) ?? [];
   const nowMs = usePassTime(found);
   const passes = dropEnded(found, nowMs).filter(
-    (pass) => risesOrSets(pass) && pass.peakElevationDeg >= minPeakDeg,
+    (pass) => !isAlwaysUp(pass) && pass.peakElevationDeg >= minPeakDeg,
   );
   if (passes.length > 0) return <PassDays passes={passes} nowMs={nowMs} />;
 

@@ -18,10 +18,10 @@ import { Section } from "@/components/ui/section";
 import { SettingsSection } from "@/components/ui/settings";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useNow, useTimeFormat } from "@/hooks/use-clock";
+import { useNow, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useColour } from "@/hooks/use-colours";
 import { useOpenTab } from "@/hooks/use-navigation";
-import { useLimitingMagnitude, usePassQuery } from "@/hooks/use-passes";
+import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
@@ -33,7 +33,7 @@ import {
   findTrainOf,
   type Train,
 } from "@/lib/catalog/trains";
-import { stageOfSighting } from "@/lib/passes/sightings";
+import { dropEndedSightings } from "@/lib/passes/sightings";
 import { listNextTrainSightings } from "@/lib/passes/train-sightings";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
@@ -75,9 +75,9 @@ interface NextSightingsProps {
 function NextSightings({ catalog, batch, observer }: NextSightingsProps): ReactNode {
   const times = useTimeFormat();
   const nowMs = useNow(MINUTE_MS);
-  const query = { observer, fromMs: usePassQuery(0).fromMs, maxMagnitude: useLimitingMagnitude() };
+  const query = { observer, fromMs: useStartOf(HOUR_MS), maxMagnitude: useLimitingMagnitude() };
   const { result = [], isDone } = useSlicedWork(listNextTrainSightings, [catalog, batch, query]);
-  const coming = result.filter((sighting) => stageOfSighting(sighting, nowMs) !== "over");
+  const coming = dropEndedSightings(result, nowMs);
   if (coming.length === 0) {
     return isDone ? (
       <Banner message="Not from here in the next two weeks. It comes over only by day, in the Earth’s shadow or too faint for your sky." />

@@ -19,7 +19,7 @@ import {
 } from "@skyglint/astro/orbit/ellipses";
 
 import { createDotFilter, type FilterInputs } from "./dot-filter";
-import { chooseLabels, type DotLabel } from "./labels";
+import { chooseDotLabels, type DotLabel } from "./labels";
 
 /** Even close up, a dot moves less than a pixel in this time, so more frames would show nothing. */
 export const IDLE_FRAME_MS = 200;
@@ -110,7 +110,7 @@ export function* createDots(
     fittedAtMs: ellipses.fittedAtMs,
     band,
     styles,
-    labels: chooseLabels(catalog, inputs.subset),
+    labels: chooseDotLabels(catalog, inputs.subset),
     eligibleCount: 0,
     borderlineRows: [],
     hiddenRows: [],

@@ -29,7 +29,7 @@ const APPROACH_STYLES = [
 ] as const;
 
 /** The two objects of a close approach, and otherwise the stations. */
-export function chooseLabels(catalog: Catalog, subset: Subset | null): DotLabel[] {
+export function chooseDotLabels(catalog: Catalog, subset: Subset | null): DotLabel[] {
   if (!subset?.isApproach) return STATION_LABELS;
   return APPROACH_STYLES.flatMap((style, index) => {
     const object = findObject(catalog, subset.noradIds[index]!);

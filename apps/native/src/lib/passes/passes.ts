@@ -7,7 +7,7 @@ import type { Observer } from "@skyglint/astro/geometry/frames";
 import { type Look, lookAt } from "@skyglint/astro/orbit/look";
 import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { listPasses } from "@skyglint/astro/passes/pass-list";
-import type { Pass } from "@skyglint/astro/passes/passes";
+import { isAlwaysUp, type Pass } from "@skyglint/astro/passes/passes";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { findSightingsInPass, type Sighting } from "@skyglint/astro/sightings/sightings";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -39,10 +39,6 @@ export interface PassDay {
 export function toObjectPass(object: ObservedObject, pass: Pass): ObjectPass {
   const [sighting = null] = findSightingsInPass(object.orbit, object.observer, pass);
   return { ...object, ...pass, sighting };
-}
-
-export function risesOrSets({ riseMs, setMs }: Pass): boolean {
-  return riseMs !== null || setMs !== null;
 }
 
 /** Null without a row, or for an object that has no orbit. */
@@ -79,7 +75,7 @@ export function findObjectPass(
 ): ObjectPass | null {
   const object = findObservedObject(catalog, key.noradId, observer);
   const pass = object && findPassNear(object.orbit, observer, key.peakMs);
-  return pass && risesOrSets(pass) ? toObjectPass(object, pass) : null;
+  return pass && !isAlwaysUp(pass) ? toObjectPass(object, pass) : null;
 }
 
 export function lookAtObject({ orbit, observer }: ObservedObject, timeMs: number): Look | null {

@@ -142,6 +142,10 @@ export function stageOfSighting(sighting: ObjectSighting, nowMs: number): PassSt
   return nowMs < spanOfSighting(sighting).toMs ? "up" : "over";
 }
 
+export function dropEndedSightings(sightings: ObjectSighting[], nowMs: number): ObjectSighting[] {
+  return sightings.filter((sighting) => stageOfSighting(sighting, nowMs) !== "over");
+}
+
 export function isApproximate({ fromMs, orbit }: ObjectSighting): boolean {
   return fromMs - orbit.elements.epochMs > MAX_EXACT_MS;
 }

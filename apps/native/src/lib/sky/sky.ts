@@ -18,11 +18,11 @@ import { dot, length, type Vector } from "@skyglint/astro/geometry/vectors";
 import { estimateSatelliteMagnitude } from "@skyglint/astro/light/brightness";
 import { listNaturalLights, type NaturalLight } from "@skyglint/astro/light/natural-lights";
 import { type Constellation, listConstellations } from "@skyglint/astro/light/stars";
+import { localSunDirection } from "@skyglint/astro/light/sun";
 import { ARC_FLOATS } from "@skyglint/astro/orbit/arcs";
 import {
   findInSky,
   forEachInSky,
-  localSunDirection,
   locateInSky,
   type SkyObject,
 } from "@skyglint/astro/sky/sky-queries";
@@ -171,7 +171,7 @@ export function findSatellite(
   const magnitude = estimateSatelliteMagnitude(
     catalog.standardMagnitude[row]!,
     object,
-    localSunDirection(tracker, timeMs),
+    localSunDirection(tracker.site, timeMs),
   );
   return { ...object, row, magnitude };
 }

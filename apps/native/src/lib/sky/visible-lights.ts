@@ -8,9 +8,8 @@ import {
   satelliteLimitingMagnitude,
 } from "@skyglint/astro/light/brightness";
 import { moveNaturalLights, type NaturalLight } from "@skyglint/astro/light/natural-lights";
-import { sunElevationDeg } from "@skyglint/astro/light/sun";
+import { localSunDirection, sunElevationDeg } from "@skyglint/astro/light/sun";
 import { MAX_SUN_ELEVATION_DEG } from "@skyglint/astro/light/visibility";
-import { localSunDirection } from "@skyglint/astro/sky/sky-queries";
 import { MINUTE_MS } from "@skyglint/astro/time";
 
 import type { Sky } from "./sky";
@@ -74,7 +73,7 @@ export function listVisibleLights(sky: Sky, timeMs: number): VisibleLight[] {
 
 /** What decides which satellites the eye can see. */
 export function measureLighting(sky: Sky, timeMs: number): Lighting {
-  const sunDirection = localSunDirection(sky.tracker, timeMs);
+  const sunDirection = localSunDirection(sky.tracker.site, timeMs);
   const sunDeg = elevationDegOf(sunDirection);
   return {
     sunDirection,
@@ -85,7 +84,7 @@ export function measureLighting(sky: Sky, timeMs: number): Lighting {
 
 /** Null once it has set. */
 export function findSun(sky: Sky, timeMs: number): Vector | null {
-  const sun = localSunDirection(sky.tracker, timeMs);
+  const sun = localSunDirection(sky.tracker.site, timeMs);
   return elevationDegOf(sun) < SUNSET_DEG ? null : sun;
 }
 

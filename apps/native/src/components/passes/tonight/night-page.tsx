@@ -16,24 +16,20 @@ import { Hairline, RowGroup } from "@/components/ui/list-row";
 import { SkeletonRows, Spinner } from "@/components/ui/loading";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useTimeFormat } from "@/hooks/use-clock";
+import { useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useScrollProps } from "@/hooks/use-insets";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { twMerge } from "@/lib/classes";
 import { formatCount, formatNumber } from "@/lib/format";
 import { formatPassId } from "@/lib/passes/identity";
 import { findDarkHours, findEndOfPolarDayMs, findMidnightMs } from "@/lib/passes/nights";
-import type { ObjectSighting } from "@/lib/passes/sightings";
-import {
-  dropOver,
-  ISS_ID,
-  type NightQuery,
-  pickBrightest,
-  searchNight,
-} from "@/lib/passes/tonight";
+import { dropEndedSightings, type ObjectSighting } from "@/lib/passes/sightings";
+import { type NightQuery, pickBrightest, searchNight } from "@/lib/passes/tonight";
+import { ISS_ID } from "@skyglint/api/catalog/objects";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { NextIss, NightVerdict } from "./night-verdict";
-import { useFirstNoonMs, useMinuteMs, useNightSearch, useVerdict } from "./use-verdict";
+import { useFirstNoonMs, useNightSearch, useVerdict } from "./use-verdict";
 
 /** An evening can have hundreds, nearly all faint, which would bury the good ones and the morning. */
 const MAX_FOLDED_ROWS = 6;
@@ -77,7 +73,7 @@ function HalfHeading({ half, fromMs }: { half: Half; fromMs: number }): ReactNod
       <Text variant="section" role="heading">
         {half}
       </Text>
-      <Text variant="muted">{useTimeFormat().day(fromMs, useMinuteMs())}</Text>
+      <Text variant="muted">{useTimeFormat().day(fromMs, useStartOf(MINUTE_MS))}</Text>
     </View>
   );
 }
@@ -128,7 +124,7 @@ function PolarDay({ observer, noonMs }: NightQuery): ReactNode {
 function DarkNight({ catalog, query, isInView, onShowNight }: NightPageProps): ReactNode {
   const { observer, noonMs, maxMagnitude } = query;
   const scrollProps = useScrollProps();
-  const nowMs = useMinuteMs();
+  const nowMs = useStartOf(MINUTE_MS);
   const isFirstNight = useFirstNoonMs(observer) === noonMs;
   const midnightMs = findMidnightMs(noonMs, useTimeFormat());
   const verdict = useVerdict(catalog, query);
@@ -139,7 +135,7 @@ function DarkNight({ catalog, query, isInView, onShowNight }: NightPageProps): R
   if (!isListWanted && isInView && verdict.best) setIsListWanted(true);
   const { sightings, isDone } = useNightSearch(searchNight, isListWanted ? catalog : null, query);
 
-  const listed = dropOver(sightings ?? [], nowMs).filter(
+  const listed = dropEndedSightings(sightings ?? [], nowMs).filter(
     ({ magnitude }) => magnitude <= maxMagnitude,
   );
   const [evening, morning] = partition(listed, ({ fromMs }) => fromMs < midnightMs);

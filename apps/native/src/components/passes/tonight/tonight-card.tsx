@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
+import { useClockValue, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import { shortNameOf } from "@/lib/catalog/catalog";
@@ -17,9 +17,9 @@ import { nameNight } from "@/lib/passes/nights";
 import { type ObjectSighting, stageOfSighting } from "@/lib/passes/sightings";
 import { chooseNext } from "@/lib/passes/tonight";
 import type { Observer } from "@skyglint/astro/geometry/frames";
-import { SECOND_MS } from "@skyglint/astro/time";
+import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
 
-import { useFirstNoonMs, useMinuteMs, useVerdict } from "./use-verdict";
+import { useFirstNoonMs, useVerdict } from "./use-verdict";
 
 /** Leaves the thread to the Globe until it has drawn itself. */
 const START_DELAY_MS = SECOND_MS;
@@ -48,7 +48,7 @@ function SightingLabel({ sighting, day }: { sighting: ObjectSighting; day: strin
 function NextLabel({ observer }: { observer: Observer }): ReactNode {
   const catalog = useCatalog();
   const times = useTimeFormat();
-  const nowMs = useMinuteMs();
+  const nowMs = useStartOf(MINUTE_MS);
   const noonMs = useFirstNoonMs(observer);
   const [hasWaited, setHasWaited] = useState(false);
   useEffect(() => {

@@ -11,15 +11,16 @@ import { PlaceNeeded, StalePlaceBanner } from "@/components/places/device-locati
 import { IconButton } from "@/components/ui/button";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCatalog } from "@/hooks/use-catalog";
-import { useTimeFormat } from "@/hooks/use-clock";
+import { useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useLimitingMagnitude } from "@/hooks/use-passes";
 import { usePlace } from "@/hooks/use-places";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { listNoonsMs, nameNight } from "@/lib/passes/nights";
 import type { Observer } from "@skyglint/astro/geometry/frames";
+import { MINUTE_MS } from "@skyglint/astro/time";
 
 import { NightPage } from "./night-page";
-import { useFirstNoonMs, useMinuteMs } from "./use-verdict";
+import { useFirstNoonMs } from "./use-verdict";
 
 const SCROLL_INTERVAL_MS = 16;
 
@@ -33,7 +34,7 @@ function Nights({ catalog, observer }: { catalog: Catalog; observer: Observer })
   const lastPage = noonsMs.length - 1;
   const pager = useRef<ScrollView>(null);
   const [page, setPage] = useState(0);
-  const { title } = nameNight(noonsMs[page]!, useTimeFormat(), useMinuteMs());
+  const { title } = nameNight(noonsMs[page]!, useTimeFormat(), useStartOf(MINUTE_MS));
   useAnnouncement(title);
 
   function turnTo(chosen: number): void {

@@ -1,11 +1,10 @@
-import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
+import { useClockValue, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useLastResult, useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { findFirstNoonMs, findMidnightMs, listNoonsMs } from "@/lib/passes/nights";
-import type { ObjectSighting } from "@/lib/passes/sightings";
+import { dropEndedSightings, type ObjectSighting } from "@/lib/passes/sightings";
 import {
   chooseBest,
-  dropOver,
   findHighlights,
   findNextBrightNight,
   type NightQuery,
@@ -24,10 +23,6 @@ export function useFirstNoonMs(observer: Observer): number {
   return useClockValue((nowMs) => findFirstNoonMs(observer, nowMs));
 }
 
-export function useMinuteMs(): number {
-  return useClockValue((nowMs) => nowMs - (nowMs % MINUTE_MS));
-}
-
 /** While new elements or another sky are searched, the last answer for that night and place stays. */
 export function useNightSearch(
   search: typeof findHighlights,
@@ -41,11 +36,12 @@ export function useNightSearch(
 /** Nothing is searched without a catalog. */
 export function useVerdict(catalog: Catalog | null, query: NightQuery): Verdict {
   const times = useTimeFormat();
-  const nowMs = useMinuteMs();
+  const nowMs = useStartOf(MINUTE_MS);
   const lastNoonMs = Math.max(...listNoonsMs(useFirstNoonMs(query.observer)));
   const { sightings } = useNightSearch(findHighlights, catalog, query);
   const best =
-    sightings && chooseBest(dropOver(sightings, nowMs), findMidnightMs(query.noonMs, times));
+    sightings &&
+    chooseBest(dropEndedSightings(sightings, nowMs), findMidnightMs(query.noonMs, times));
   const { result: next } = useSlicedWork(
     findNextBrightNight,
     catalog && best?.length === 0 ? [catalog, query, lastNoonMs] : null,
@@ -57,4 +53,8 @@ export function useVerdict(catalog: Catalog | null, query: NightQuery): Verdict 
       best: chooseBest(next.highlights, findMidnightMs(next.noonMs, times)),
     },
   };
+}
+
+export function useMinuteMs(): number {
+  return useStartOf(MINUTE_MS);
 }

@@ -1,6 +1,6 @@
 import type { Observer } from "../geometry/frames";
 import type { Orbit } from "../orbit/orbit";
-import { findPasses, type Pass } from "./passes";
+import { findPasses, spanWithin } from "./passes";
 import type { Span } from "./spans";
 
 /** While an object is above two horizons, so that two stations can talk through it. */
@@ -8,10 +8,6 @@ export interface SharedWindow extends Span {
   /** The greatest elevation within the window, for each observer. */
   peakADeg: number;
   peakBDeg: number;
-}
-
-function spanWithin({ riseMs, setMs }: Pass, searched: Span): Span {
-  return { fromMs: riseMs ?? searched.fromMs, toMs: setMs ?? searched.toMs };
 }
 
 /** A window that is open at either end of the search is cut there. */

@@ -5,18 +5,11 @@ import { minBy, uniq } from "es-toolkit";
 import { type Catalog, findHostOrOwnRow, findRows, hasOrbit } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
 import { searchBrightSightings } from "@/lib/passes/bright-passes";
-import { type ObjectSighting, SIGHTING_WINDOW_MS } from "@/lib/passes/sightings";
+import { listDaysAhead, type NextSightingQuery, type ObjectSighting } from "@/lib/passes/sightings";
 import { findNextTrainSighting } from "@/lib/passes/train-sightings";
 import type { SlicedWork } from "@/lib/slices";
 import type { Launch } from "@skyglint/api/events/launches";
-import type { Observer } from "@skyglint/astro/geometry/frames";
 import { DAY_MS } from "@skyglint/astro/time";
-
-interface SightingQuery {
-  observer: Observer;
-  fromMs: number;
-  maxMagnitude: number;
-}
 
 type Reason = Record<"headline" | "detail", string>;
 
@@ -55,11 +48,11 @@ export function explainNoOrbits(catalog: Catalog, launch: Launch, nowMs: number)
 function* findFirstSighting(
   catalog: Catalog,
   rows: number[],
-  { observer, fromMs, maxMagnitude }: SightingQuery,
+  { observer, fromMs, maxMagnitude }: NextSightingQuery,
 ): SlicedWork<ObjectSighting | null> {
-  for (let dayMs = fromMs; dayMs < fromMs + SIGHTING_WINDOW_MS; dayMs += DAY_MS) {
-    const day = { rows, observer, maxMagnitude, fromMs: dayMs, toMs: dayMs + DAY_MS };
-    const sightings = yield* searchBrightSightings(catalog, day);
+  for (const day of listDaysAhead(fromMs)) {
+    const query = { ...day, rows, observer, maxMagnitude };
+    const sightings = yield* searchBrightSightings(catalog, query);
     const coming = sightings.filter(({ toMs }) => toMs > fromMs);
     const first = minBy(coming, (sighting) => sighting.fromMs);
     if (first) return first;
@@ -71,7 +64,7 @@ function* findFirstSighting(
 export function* findLaunchSighting(
   catalog: Catalog,
   noradIds: number[],
-  query: SightingQuery,
+  query: NextSightingQuery,
 ): SlicedWork<ObjectSighting | null> {
   const rows = findRows(catalog, noradIds);
   const batch = findBatches(catalog, query.fromMs).find((other) => rows.includes(other.rows[0]!));

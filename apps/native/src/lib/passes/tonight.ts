@@ -3,7 +3,7 @@ import { inRange, intersection, sortBy } from "es-toolkit";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { findBatches } from "@/lib/catalog/trains";
 import type { SlicedWork } from "@/lib/slices";
-import { STATION_IDS } from "@skyglint/api/catalog/objects";
+import { ISS_ID, STATION_IDS } from "@skyglint/api/catalog/objects";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
 
@@ -14,11 +14,9 @@ import {
   findNextSighting,
   LIMITING_MAGNITUDES,
   type ObjectSighting,
-  stageOfSighting,
 } from "./sightings";
 import { foldTrains } from "./train-sightings";
 
-export const ISS_ID = STATION_IDS[0]!;
 const MAX_BEST = 3;
 /** In magnitudes. People go out for a station or a train, and would rather not get up for anything. */
 const FAME_BONUS = 2;
@@ -101,10 +99,6 @@ export function* findLaterIssSighting(
   const iss = findObservedObject(catalog, ISS_ID, observer);
   const next = iss && (yield* findNextSighting(iss, fromMs, LIMITING_MAGNITUDES.town));
   return next && next.highestMs >= noonMs + DAY_MS ? next : null;
-}
-
-export function dropOver(sightings: ObjectSighting[], nowMs: number): ObjectSighting[] {
-  return sightings.filter((sighting) => stageOfSighting(sighting, nowMs) !== "over");
 }
 
 /** They keep their order. */

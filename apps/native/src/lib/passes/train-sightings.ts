@@ -3,21 +3,20 @@ import { sortBy, takeWhile, uniqBy } from "es-toolkit";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { type Batch, findTrainOf, MAX_TRAIN_GAP_MS, type Train } from "@/lib/catalog/trains";
 import type { SlicedWork } from "@/lib/slices";
-import type { Observer } from "@skyglint/astro/geometry/frames";
-import type { Span } from "@skyglint/astro/passes/spans";
-import { DAY_MS, HOUR_MS } from "@skyglint/astro/time";
+import type { BrightQuery } from "@skyglint/astro/sightings/bright-zone";
+import { HOUR_MS } from "@skyglint/astro/time";
 
 import { searchBrightSightings } from "./bright-passes";
-import { type ObjectSighting, SIGHTING_WINDOW_MS, spanOfSighting } from "./sightings";
+import {
+  listDaysAhead,
+  type NextSightingQuery,
+  type ObjectSighting,
+  spanOfSighting,
+} from "./sightings";
 
 /** A train cannot be longer than its orbit. */
 const MAX_TRAIN_MS = 2 * HOUR_MS;
 const MIN_LISTED_SIGHTINGS = 5;
-
-export interface TrainQuery extends Span {
-  observer: Observer;
-  maxMagnitude: number;
-}
 
 /** The leader's sighting, then those of the members that come over after it with no long pause. */
 function pickLine(
@@ -89,7 +88,7 @@ export function* addFollowers(
 export function* listTrainSightings(
   catalog: Catalog,
   batch: Batch,
-  query: TrainQuery,
+  query: BrightQuery,
 ): SlicedWork<ObjectSighting[]> {
   const { fromMs, toMs } = query;
   const around = {
@@ -109,11 +108,10 @@ export function* listTrainSightings(
 export function* findNextTrainSighting(
   catalog: Catalog,
   batch: Batch,
-  query: Omit<TrainQuery, "toMs">,
+  query: NextSightingQuery,
 ): SlicedWork<ObjectSighting | null> {
-  for (let fromMs = query.fromMs; fromMs < query.fromMs + SIGHTING_WINDOW_MS; fromMs += DAY_MS) {
-    const day = { ...query, fromMs, toMs: fromMs + DAY_MS };
-    const [next] = yield* listTrainSightings(catalog, batch, day);
+  for (const day of listDaysAhead(query.fromMs)) {
+    const [next] = yield* listTrainSightings(catalog, batch, { ...query, ...day });
     if (next) return next;
   }
   return null;
@@ -123,18 +121,14 @@ export function* findNextTrainSighting(
 export function* listNextTrainSightings(
   catalog: Catalog,
   batch: Batch,
-  query: Omit<TrainQuery, "toMs">,
+  query: NextSightingQuery,
 ): Generator<ObjectSighting[] | void, ObjectSighting[], void> {
   let found: ObjectSighting[] = [];
-  for (let fromMs = query.fromMs; fromMs < query.fromMs + SIGHTING_WINDOW_MS; fromMs += DAY_MS) {
-    const day = yield* listTrainSightings(catalog, batch, {
-      ...query,
-      fromMs,
-      toMs: fromMs + DAY_MS,
-    });
-    found = uniqBy([...found, ...day], (sighting) => sighting.fromMs);
+  for (const day of listDaysAhead(query.fromMs)) {
+    const ofDay = yield* listTrainSightings(catalog, batch, { ...query, ...day });
+    found = uniqBy([...found, ...ofDay], (sighting) => sighting.fromMs);
     if (found.length >= MIN_LISTED_SIGHTINGS) break;
-    if (day.length > 0) yield found;
+    if (ofDay.length > 0) yield found;
   }
   return found;
 }

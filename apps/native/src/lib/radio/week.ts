@@ -5,7 +5,7 @@ import { findObservedObject, type ObservedObject } from "@/lib/passes/passes";
 import type { TimeFormat } from "@/lib/time-format";
 import type { Observer } from "@skyglint/astro/geometry/frames";
 import { listPasses } from "@skyglint/astro/passes/pass-list";
-import type { Pass } from "@skyglint/astro/passes/passes";
+import { isAlwaysUp, type Pass, spanWithin } from "@skyglint/astro/passes/passes";
 import { findSharedWindows } from "@skyglint/astro/passes/shared-windows";
 import type { Span } from "@skyglint/astro/passes/spans";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
@@ -54,13 +54,8 @@ export interface Timetable {
 
 type Hours = Pick<PlannerFilters, "fromHour" | "toHour">;
 
-function isAlwaysUp({ riseMs, setMs }: Pass): boolean {
-  return riseMs === null && setMs === null;
-}
-
 function listWindows(object: ObservedObject, pass: Pass, query: WeekQuery): RadioWindow[] {
-  const fromMs = pass.riseMs ?? query.fromMs;
-  const toMs = pass.setMs ?? query.fromMs + WEEK_MS;
+  const { fromMs, toMs } = spanWithin(pass, { fromMs: query.fromMs, toMs: query.fromMs + WEEK_MS });
   if (!query.other) {
     return [{ object, pass, fromMs, toMs, peakDeg: pass.peakElevationDeg, otherPeakDeg: null }];
   }

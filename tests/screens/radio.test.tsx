@@ -202,7 +202,7 @@ test("sliding and nudging move both links, over what was typed", async () => {
 test("a pass of the ISS starts tuned to its repeater, not to the crew's own channel", async () => {
   await openAt(server, "21:00:00", routeOfRadio({ noradId: ISS, peakMs: at("21:38:00") }));
 
-  expect(await screen.findByText(/^Voice repeater, tone 67\.0 Hz/)).toBeOnTheScreen();
+  expect(await screen.findByText("Voice repeater")).toBeOnTheScreen();
 });
 
 test("the chosen transmitter is still chosen the next time", async () => {

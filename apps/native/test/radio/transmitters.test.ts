@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { countLeading, rankTransmitters } from "@/lib/radio/ranking";
-import { formatTone } from "@/lib/radio/tones";
+import { describeWithoutTone, formatTone } from "@/lib/radio/tones";
 import { findKind } from "@skyglint/api/radio";
 import { createMemoryStorage } from "@skyglint/dev-app/stand-ins/storage";
 import { createHeadlessApp } from "@skyglint/tests/support/headless-app";
@@ -59,6 +59,14 @@ test.each([
   ["Tone 145.850 MHz", null],
 ])("the tone of %j is %s", (description, tone) => {
   expect(formatTone({ ...REPEATER, description })).toBe(tone);
+});
+
+test.each([
+  ["FM repeater CTCSS 67.0 Hz", "FM repeater"],
+  ["FM repeater (PL 88.5Hz)", "FM repeater"],
+  ["FM repeater, tone 67.0 Hz or tone 88.5 Hz", "FM repeater, tone 67.0 Hz or tone 88.5 Hz"],
+])("beside its tone, %j reads %j", (description, name) => {
+  expect(describeWithoutTone({ ...REPEATER, description })).toBe(name);
 });
 
 test("the satellites' transmitters are there offline after one request", async () => {

@@ -16,6 +16,7 @@ import type { ObjectPass, PassStage } from "@/lib/passes/passes";
 import { cueAt, formatCue, watchCues } from "@/lib/radio/cues";
 import { type Channel, planChannels, usesChannels } from "@/lib/radio/dials";
 import { formatSettings } from "@/lib/radio/format";
+import { describeWithoutTone } from "@/lib/radio/tones";
 import { applyCorrection, restoreTuning } from "@/lib/radio/tuner";
 import { combineStops, onChangeOf } from "@/lib/tasks";
 import { toast } from "@/lib/toast";
@@ -101,6 +102,7 @@ export function RadioPanel(props: RadioPanelProps): ReactNode {
           >
             <TransmitterLabel
               transmitter={transmitter}
+              name={describeWithoutTone(transmitter)}
               facts={formatSettings(transmitter, correctionHz)}
               numberOfLines={1}
             />

@@ -17,23 +17,25 @@ import { StatusBadge } from "./radio-section";
 
 interface TransmitterLabelProps {
   transmitter: Transmitter;
+  name: string;
   facts: string;
-  /** For the description, some of which are whole sentences. */
+  /** For the name, some of which are whole sentences. */
   numberOfLines?: number;
 }
 
 /** A transmitter's name over its facts. Only one that may not be heard has a badge. */
 export function TransmitterLabel({
   transmitter,
+  name,
   facts,
   numberOfLines,
 }: TransmitterLabelProps): ReactNode {
-  const { description, status, unconfirmed } = transmitter;
+  const { status, unconfirmed } = transmitter;
   return (
     <View className="flex-1">
       <View className="flex-row items-center gap-2">
         <Text variant="row" numberOfLines={numberOfLines} className="shrink font-medium">
-          {description}
+          {name}
         </Text>
         {(status !== "active" || unconfirmed) && <StatusBadge transmitter={transmitter} />}
       </View>
@@ -70,6 +72,7 @@ export function TransmitterSheet(props: TransmitterSheetProps): ReactNode {
         >
           <TransmitterLabel
             transmitter={transmitter}
+            name={transmitter.description}
             facts={`${frequency} · ${formatMode(transmitter)}`}
           />
           {transmitter === chosen && <Icon icon={IconCheck} colour="glint" />}

@@ -10,6 +10,7 @@ const NO_TONE = /\b(?:no|without) (?:CTCSS|PL|tone)\b/i;
 /** "CTCSS 67.0", "88.5Hz" or "67.0 PL", but not the start of "tone 145.850 MHz". */
 const TONE =
   /\b(?:CTCSS|PL|tone)[ :]*(\d+(?:[.,]\d)?)(?![.,]?\d| *[kM]Hz)|(\d+(?:[.,]\d+)?) *(?:Hz|PL|CTCSS)\b/gi;
+const TRAILING_TONE = /[,( ]+(?:CTCSS|PL|tone) [\d.]+ ?Hz\)?$/i;
 const CLAUSE_END = /[;()]|, | and | then /i;
 /** A short burst of an arming tone switches a repeater on. It does not open it. */
 const ARMING = /\barm|activat|timer|wake/i;
@@ -37,4 +38,10 @@ export function formatTone({ description, uplinkHz }: Transmitter): string | nul
   ];
   if (NO_TONE.test(description)) return tones.length === 0 ? "None" : null;
   return access.length > 1 || arming.length > 1 ? null : tones.join(", ") || null;
+}
+
+/** The description, for where the tone is shown beside it. */
+export function describeWithoutTone(transmitter: Transmitter): string {
+  const { description } = transmitter;
+  return formatTone(transmitter) ? description.replace(TRAILING_TONE, "") : description;
 }

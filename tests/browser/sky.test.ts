@@ -161,7 +161,7 @@ test("dragging the preview's sky down raises the camera", async () => {
 });
 
 test.each([
-  ["SatSpot", ["SatSpot"], /^OneWeb 104 Today's challenge/],
+  ["SatSpot", ["SatSpot"], /^OneWeb 104 Today’s challenge/],
   ["Align the compass", ["Sky options", "Align the compass"], /^Align$/],
 ])(
   "at 320×568, %s has its title and its action between the crosshair and the tabs",

@@ -102,7 +102,7 @@ test("the two brightest lead, and the day's challenge comes next", () => {
   const targets = list(sky, debrisDayMs, { collection: EMPTY_COLLECTION });
 
   expect(idsOf(targets).slice(0, 2)).toEqual(idsOf(list(sky, debrisDayMs)).slice(0, 2));
-  expect(targets[2]).toMatchObject({ object: { type: "debris" }, reason: "Today's challenge" });
+  expect(targets[2]).toMatchObject({ object: { type: "debris" }, reason: "Today’s challenge" });
 });
 
 test("a faint object that would win a badge goes ahead of most that are visible, and says so", () => {

@@ -23,7 +23,7 @@ export interface Need {
   priority: number;
 }
 
-const CHALLENGE: Need = { reason: "Today's challenge", priority: Infinity };
+const CHALLENGE: Need = { reason: "Today’s challenge", priority: Infinity };
 
 export function isComplete({ set, count }: SetProgress): boolean {
   return count >= set.size;

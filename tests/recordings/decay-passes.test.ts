@@ -1,11 +1,11 @@
 import { countBy, range } from "es-toolkit";
 import { expect, test } from "vitest";
 
-import { summariseDecayPath, findDecayPath, maxLatitudeDeg } from "@/lib/events/decay-passes";
+import { summariseDecayPath, findDecayPath } from "@/lib/events/decay-passes";
 import { runToEnd } from "@/lib/slices";
 import { estimateDecay } from "@skyglint/astro/orbit/decay";
 import { lookAt } from "@skyglint/astro/orbit/look";
-import { createOrbit } from "@skyglint/astro/orbit/orbit";
+import { createOrbit, maxLatitudeDeg } from "@skyglint/astro/orbit/orbit";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@skyglint/astro/time";
 
 import { TEST_NOW } from "../support/now";

@@ -14,7 +14,7 @@ import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { Skeleton, SkeletonBlock, SkeletonRows } from "@/components/ui/loading";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useClockValue, useTimeFormat } from "@/hooks/use-clock";
+import { useClockValue, useStartOf, useTimeFormat } from "@/hooks/use-clock";
 import { useSlicedWork } from "@/hooks/use-sliced-work";
 import type { Catalog } from "@/lib/catalog/catalog";
 import { formatRelative } from "@/lib/format";
@@ -27,9 +27,9 @@ import { formatPassId, routeOfPass } from "@/lib/passes/identity";
 import { nameHalfOfNight, nameNight } from "@/lib/passes/nights";
 import { type ObjectSighting, passOfSighting, stageOfSighting } from "@/lib/passes/sightings";
 import { findLaterIssSighting, type NightQuery } from "@/lib/passes/tonight";
-import { HOUR_MS } from "@skyglint/astro/time";
+import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
-import { useMinuteMs, type Verdict } from "./use-verdict";
+import type { Verdict } from "./use-verdict";
 
 /** Further off, a count of whole hours would be too rough. */
 const MAX_COUNTDOWN_MS = HOUR_MS;
@@ -45,7 +45,7 @@ interface BestSightingProps {
 }
 
 function WhenBadge({ sighting, noonMs }: BestSightingProps): ReactNode {
-  const day = nameHalfOfNight(sighting.fromMs, noonMs, useTimeFormat(), useMinuteMs());
+  const day = nameHalfOfNight(sighting.fromMs, noonMs, useTimeFormat(), useStartOf(MINUTE_MS));
   const isUp = useClockValue((nowMs) => stageOfSighting(sighting, nowMs) === "up");
   const countdown = useClockValue((nowMs) =>
     sighting.fromMs - nowMs < MAX_COUNTDOWN_MS ? formatRelative(sighting.fromMs, nowMs) : null,
@@ -99,7 +99,7 @@ function BestSighting({ sighting, noonMs }: BestSightingProps): ReactNode {
 
 function NothingBright({ noonMs, next, onShowNight }: NightVerdictProps): ReactNode {
   const times = useTimeFormat();
-  const nowMs = useMinuteMs();
+  const nowMs = useStartOf(MINUTE_MS);
   const sighting = next?.best[0];
   return (
     <RowGroup>
@@ -148,11 +148,10 @@ export function NightVerdict(props: NightVerdictProps): ReactNode {
 /** What most people come to ask. It shows nothing if the answer is the night itself. */
 export function NextIss({ catalog, query }: { catalog: Catalog; query: NightQuery }): ReactNode {
   const times = useTimeFormat();
-  const hourMs = useClockValue((nowMs) => nowMs - (nowMs % HOUR_MS));
   const { observer, noonMs } = query;
-  const inputs = { observer, noonMs, fromMs: hourMs };
+  const inputs = { observer, noonMs, fromMs: useStartOf(HOUR_MS) };
   const { result: sighting } = useSlicedWork(findLaterIssSighting, [catalog, inputs]);
-  const nowMs = useMinuteMs();
+  const nowMs = useStartOf(MINUTE_MS);
   if (!sighting) return null;
   return (
     <RowGroup>

@@ -54,7 +54,3 @@ export function useVerdict(catalog: Catalog | null, query: NightQuery): Verdict 
     },
   };
 }
-
-export function useMinuteMs(): number {
-  return useStartOf(MINUTE_MS);
-}

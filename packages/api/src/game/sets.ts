@@ -1,11 +1,10 @@
+// The server and the phone both go by these rules. The ids of sets and pieces are stored.
 import { range } from "es-toolkit";
 
 import { type GroupId, nameGroup } from "../catalog/groups";
 import { HUBBLE_ID, ISS_ID, MIN_TRAIN_SIZE, TIANGONG_ID } from "../catalog/objects";
 import { isCountry, nameOwner } from "../catalog/owners";
 import { type Catch, isInLastWeek, isLaunchAnniversary, isMorning, toPlayerDay } from "./catches";
-
-// The server and the phone both go by these rules. The ids of sets and pieces are stored.
 
 const MAX_LOW_ORBIT_KM = 2000;
 const MAX_MEDIUM_ORBIT_KM = 35_000;

@@ -1,3 +1,4 @@
+// What a collection means to its player: how far each set has come, and what a catch would add.
 import { maxBy, orderBy } from "es-toolkit";
 
 import { formatCount, formatNumber } from "@/lib/format";
@@ -9,8 +10,6 @@ import {
   meetsOpenChallenge,
 } from "@skyglint/api/game/collection";
 import { type CollectionSet, SETS } from "@skyglint/api/game/sets";
-
-// What a collection means to its player: how far each set has come, and what a catch would add.
 
 export interface SetProgress {
   set: CollectionSet;

@@ -1,3 +1,5 @@
+// A pass is known by its object and the time of its peak. New elements or a new place move that
+// time a little, so a pass is found again by looking near it.
 import { minBy } from "es-toolkit";
 import { z } from "zod";
 
@@ -6,9 +8,6 @@ import type { Orbit } from "@skyglint/astro/orbit/orbit";
 import { listPasses, spanOfPass } from "@skyglint/astro/passes/pass-list";
 import type { Pass } from "@skyglint/astro/passes/passes";
 import { MINUTE_MS, SECOND_MS } from "@skyglint/astro/time";
-
-// A pass is known by its object and the time of its peak. New elements or a new place move that
-// time a little, so a pass is found again by looking near it.
 
 /** Two passes in low orbit are over an hour apart. */
 const TOLERANCE_MS = 20 * MINUTE_MS;

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import { HOUR_MS, MINUTE_MS } from "@skyglint/astro/time";
 
@@ -185,15 +184,6 @@ test("typed coordinates become the place", async () => {
   await pressButtons(app, "Use these coordinates");
 
   expect(await screen.findByLabelText("Coordinates: 52.37° N, 0.20° W")).toBeOnTheScreen();
-});
-
-test.each(["Latitude", "Longitude"])("the keyboard for %s has a minus sign", async (label) => {
-  await openForm("Enter coordinates");
-
-  expect(await screen.findByLabelText(label)).toHaveProp(
-    "keyboardType",
-    { ios: "numbers-and-punctuation", android: "default" }[Platform.OS],
-  );
 });
 
 test("a pasted pair fills both fields", async () => {

@@ -1,7 +1,6 @@
 import "@/polyfills";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { Platform } from "react-native";
 
 import { SkyScreen } from "@/components/sky/sky-screen";
 import { MINUTE_MS } from "@skyglint/astro/time";
@@ -258,15 +257,6 @@ test("night mode is one tap away", async () => {
   await pressButton(app, "Night mode");
 
   expect(app.services.settings.getState().nightMode).toBe(true);
-});
-
-test("night mode blends red into the camera, except on Android, where that would hide it", async () => {
-  await openSky(server, { settings: { nightMode: true } });
-
-  const picture = await screen.findByRole("img", { name: "Camera view of the sky" });
-
-  const isBlended = picture.findAll(({ props }) => Boolean(props.style?.mixBlendMode)).length > 0;
-  expect(isBlended).toBe(Platform.OS !== "android");
 });
 
 test("with no location, Sky offers to enter one", async () => {

@@ -51,6 +51,7 @@ export async function createTestDatabase({ copyOf }: { copyOf?: string } = {}) {
     const template = templateName();
     if (!(await databaseExists(client, template)))
       await createTemplate(client, serverUrl, template);
+    await client.query("select pg_advisory_unlock_all()");
     await client.query(`create database ${name} template ${copyOf ?? template}`);
   });
 

@@ -10,6 +10,9 @@ import { createTestDatabase } from "./database";
 import { createHttpClient } from "./http";
 import { TEST_NOW } from "./now";
 
+/** The stand-in matches a designator's start, so these spare the sample's forty queries by year. */
+const QUERIES_BY_CENTURY = ["INTDES=19", "INTDES=20"];
+
 interface TestServerOptions {
   now?: string;
   /** The jobs to run at the start, in order. No other runs unless the test asks for it. */
@@ -29,12 +32,13 @@ interface TestServerOptions {
 export async function startTestServer({
   now = TEST_NOW,
   jobs = [],
-  catalog = createSampleCatalog(new Date(now), "small"),
+  catalog: ownCatalog,
   recordings,
   databaseUrl,
   trustedProxies,
   changeFeeds = (settings) => settings,
 }: TestServerOptions = {}) {
+  const catalog = ownCatalog ?? createSampleCatalog(new Date(now), "small");
   const clock = createMovableClock();
   clock.holdAt(new Date(now));
   const database = databaseUrl ? { url: databaseUrl, drop() {} } : await createTestDatabase();
@@ -43,6 +47,7 @@ export async function startTestServer({
       ? { kind: "recordings", clock, folder: recordings }
       : { kind: "sample", clock, catalog },
   );
+  if (!ownCatalog && !recordings) feeds.settings.celestrak.elementQueries = QUERIES_BY_CENTURY;
   const logLines: string[] = [];
   const server = await startDevServer({
     databaseUrl: database.url,

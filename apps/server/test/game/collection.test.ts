@@ -1,14 +1,11 @@
-import { readFile } from "node:fs/promises";
-
 import { afterAll, expect, onTestFinished, test } from "vitest";
 
-import { withConnection } from "@skyglint/db/client";
-import { MIGRATIONS_FOLDER } from "@skyglint/db/migrate";
 import { checkIn, claimFor, GEOSTATIONARY, ISS } from "@skyglint/tests/support/check-ins";
-import { createTestDatabase } from "@skyglint/tests/support/database";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { createPlayer, makeFriends } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
+
+import { createReleasedDatabase } from "../support/released-database";
 
 const BIG_THREE = [ISS, 48274, 20580];
 const GPS = 24876;
@@ -88,15 +85,8 @@ test("an account that is deleted and opened again has an empty collection", asyn
 });
 
 test("check-ins stored by 0.1.0 count, by what their object was at the time", async () => {
-  const database = await createTestDatabase();
+  const database = await createReleasedDatabase(STORED_BY_0_1_0);
   onTestFinished(database.drop);
-  const schema = await readFile(`${MIGRATIONS_FOLDER}/0000_initial.sql`, "utf8");
-  await withConnection(database.url, (client) =>
-    client.query(`
-      drop schema public cascade; create schema public;
-      delete from drizzle.__drizzle_migrations where id > 1;
-      ${schema}; ${STORED_BY_0_1_0}`),
-  );
   const upgraded = await startOwnServer({ databaseUrl: database.url });
 
   expect(

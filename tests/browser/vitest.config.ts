@@ -7,8 +7,8 @@ export default defineConfig({
   test: {
     include: ["tests/browser/*.test.ts"],
     globalSetup: "tests/browser/serve-app.ts",
-    // Drawing in software takes every core that there is.
-    fileParallelism: false,
+    // A page that is drawn in software keeps nearly two cores busy.
+    maxWorkers: Math.ceil(unitConfig.test.maxWorkers / 2),
     // Otherwise every file would load the server's modules afresh.
     isolate: false,
     testTimeout: 180_000,

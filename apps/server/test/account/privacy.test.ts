@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 
 import { NO_FILTERS } from "@skyglint/api/catalog/filters";
 import { checkIn, claimFor } from "@skyglint/tests/support/check-ins";
@@ -15,6 +15,7 @@ import {
   signIn,
 } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
+import { dropSpareDatabases } from "@skyglint/tests/support/spare-databases";
 
 const FROM_HOME = { noradId: 43700, place: { latDeg: 52.37, lonDeg: 14.89 } };
 const PRESET = { ...NO_FILTERS, id: randomUUID(), name: "Mine" };
@@ -193,6 +194,7 @@ test("the log holds no address, code, token, handle or place", async () => {
 });
 
 test("failed queries are logged without what they were given", async () => {
+  onTestFinished(dropSpareDatabases);
   const own = await startOwnServer({ jobs: ["catalog"] });
   const pool = own.context.db.$client;
   const [player, email] = [await signIn(own), newAddress()];

@@ -1,5 +1,5 @@
 import { countBy, range } from "es-toolkit";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import {
@@ -10,6 +10,7 @@ import {
   signIn,
 } from "@skyglint/tests/support/players";
 import { startTestServer } from "@skyglint/tests/support/server";
+import { dropSpareDatabases } from "@skyglint/tests/support/spare-databases";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -230,6 +231,7 @@ test("a session ignores the game's clock", async () => {
 });
 
 test("a database fault is not mistaken for being signed out", async () => {
+  onTestFinished(dropSpareDatabases);
   const own = await startOwnServer();
   const player = await signIn(own);
   await own.context.db.$client.query("alter table sessions rename to misplaced");

@@ -1,5 +1,5 @@
 import { countBy, range, uniqBy } from "es-toolkit";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { announceEvents } from "@skyglint/core/notifications/announce";
 import { withTransaction } from "@skyglint/db/client";
@@ -7,6 +7,7 @@ import { deleteUser } from "@skyglint/db/queries/account/users";
 import { replacePredictions } from "@skyglint/db/queries/events/decays";
 import { startOwnServer } from "@skyglint/tests/support/own-server";
 import { createPlayers } from "@skyglint/tests/support/players";
+import { dropSpareDatabases } from "@skyglint/tests/support/spare-databases";
 
 import { HUBBLE, SO_50 } from "../support/catalog";
 import {
@@ -194,6 +195,7 @@ test("two instances in the job at once send each push once, and keep to each pla
 });
 
 test("a rule that fails stops no other", async () => {
+  onTestFinished(dropSpareDatabases);
   const server = await startWithApproaches(1);
   await server.context.db.$client.query("alter table decay_predictions rename to misplaced");
 

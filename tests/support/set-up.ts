@@ -1,0 +1,5 @@
+import { afterAll } from "vitest";
+
+import { dropSpareDatabases } from "./spare-databases";
+
+afterAll(dropSpareDatabases);

@@ -108,7 +108,7 @@ module.exports = {
   globalSetup: `${__dirname}/support/app/start-server-process.cjs`,
   // A worker spends a third of its time waiting for its server or a timer.
   maxWorkers: Math.min(Math.ceil(1.5 * availableParallelism()), 6),
-    // Each file leaves some memory behind, and large workers take longer to exit than Jest allows.
+  // Each file leaves some memory behind, and large workers take longer to exit than Jest allows.
   // With `--expose-gc`, logging the heap collects it after each file.
   logHeapUsage: true,
   workerIdleMemoryLimit: "600MB",
